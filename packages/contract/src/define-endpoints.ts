@@ -1,0 +1,26 @@
+import type { TSchema } from 'typebox';
+
+export type Audience = 'public' | 'user';
+
+export interface Endpoint {
+  audience: Audience;
+  summary: string;
+  params?: TSchema;
+  query?: TSchema;
+  body?: TSchema;
+  /** An endpoint with neither a response nor `redirects` answers 204. */
+  response?: TSchema;
+  redirects?: true;
+}
+
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+/**
+ * An endpoint's name is its method and path. Clients therefore need only this package's types,
+ * and no schema reaches the app's bundle.
+ */
+export function defineEndpoints<const T extends Record<`${Method} /${string}`, Endpoint>>(
+  endpoints: T,
+): T {
+  return endpoints;
+}

@@ -1,0 +1,32 @@
+import type { Static, TSchema } from 'typebox';
+import { authEndpoints } from './features/auth.ts';
+import { dashboardEndpoints } from './features/dashboard.ts';
+import { parkingEndpoints } from './features/parking.ts';
+import { paymentEndpoints } from './features/payments.ts';
+import { profileEndpoints } from './features/profile.ts';
+import { vehicleEndpoints } from './features/vehicles.ts';
+import { zoneEndpoints } from './features/zones.ts';
+
+export const endpoints = {
+  ...authEndpoints,
+  ...profileEndpoints,
+  ...dashboardEndpoints,
+  ...vehicleEndpoints,
+  ...zoneEndpoints,
+  ...parkingEndpoints,
+  ...paymentEndpoints,
+};
+
+type Endpoints = typeof endpoints;
+type StaticOf<Schema> = Schema extends TSchema ? Static<Schema> : never;
+
+export type Route = keyof Endpoints;
+export type AudienceOf<R extends Route> = Endpoints[R]['audience'];
+
+export type InputOf<R extends Route> = {
+  [Part in keyof Endpoints[R] & ('params' | 'query' | 'body')]: StaticOf<Endpoints[R][Part]>;
+};
+
+export type OutputOf<R extends Route> = Endpoints[R] extends { response: infer Schema }
+  ? StaticOf<Schema>
+  : void;

@@ -1,0 +1,55 @@
+import { Type, type Static } from 'typebox';
+import { defineEndpoints } from '../define-endpoints.ts';
+import { Exact, Locale, ReturnUrl, Text } from '../shapes.ts';
+import { Profile } from './profile.ts';
+
+const Tokens = Type.Object({ accessToken: Type.String(), refreshToken: Type.String() });
+export type Tokens = Static<typeof Tokens>;
+
+const State = Text(100);
+const AuthorizationCode = Text(2000);
+const WithRefreshToken = Exact({ refreshToken: Text(100) });
+
+export const authEndpoints = defineEndpoints({
+  'POST /v1/auth/attempts': {
+    audience: 'public',
+    summary: 'Begin a UAE PASS sign-in with an S256 PKCE challenge',
+    body: Exact({
+      codeChallenge: Type.String({ pattern: '^[\\w-]{43}$' }),
+      returnUrl: ReturnUrl,
+      locale: Locale,
+    }),
+    response: Type.Object({ state: Type.String(), authorizeUrl: Type.String() }),
+  },
+  'GET /v1/auth/callback': {
+    audience: 'public',
+    summary: 'Where UAE PASS returns; forwards to the app',
+    query: Type.Object({
+      state: State,
+      code: Type.Optional(AuthorizationCode),
+      error: Type.Optional(Text(200)),
+    }),
+    redirects: true,
+  },
+  'POST /v1/auth/sign-in': {
+    audience: 'public',
+    summary: 'Exchange the authorization code for tokens',
+    body: Exact({
+      state: State,
+      code: AuthorizationCode,
+      codeVerifier: Type.String({ pattern: '^[\\w.~-]{43,128}$' }),
+    }),
+    response: Type.Object({ tokens: Tokens, profile: Profile }),
+  },
+  'POST /v1/auth/refresh': {
+    audience: 'public',
+    summary: 'Exchange a refresh token for the next pair of tokens',
+    body: WithRefreshToken,
+    response: Tokens,
+  },
+  'POST /v1/auth/sign-out': {
+    audience: 'public',
+    summary: 'End the sign-in to which a refresh token belongs',
+    body: WithRefreshToken,
+  },
+});

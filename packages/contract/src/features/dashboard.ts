@@ -1,0 +1,21 @@
+import { Type, type Static } from 'typebox';
+import { defineEndpoints } from '../define-endpoints.ts';
+import { ParkingSession } from './parking.ts';
+import { Purchase } from './payments.ts';
+import { Vehicle } from './vehicles.ts';
+
+const Dashboard = Type.Object({
+  activeSessions: Type.Array(ParkingSession),
+  /** Payments still waiting, and refunds that the user has not acknowledged. */
+  openPurchases: Type.Array(Purchase),
+  vehicles: Type.Array(Vehicle),
+});
+export type Dashboard = Static<typeof Dashboard>;
+
+export const dashboardEndpoints = defineEndpoints({
+  'GET /v1/dashboard': {
+    audience: 'user',
+    summary: 'Everything that Home shows',
+    response: Dashboard,
+  },
+});

@@ -1,0 +1,61 @@
+import { LONGEST_STAY_MINUTES, PARKING_STEP_MINUTES, SESSION_STATUSES } from '@city/domain';
+import { Type, type Static } from 'typebox';
+import { defineEndpoints } from '../define-endpoints.ts';
+import { ById, Exact, Fils, Id, Moment, Nullable, Plate } from '../shapes.ts';
+import { TypedZoneCode, ZoneSummary } from './zones.ts';
+
+const Duration = Type.Integer({
+  minimum: PARKING_STEP_MINUTES,
+  maximum: LONGEST_STAY_MINUTES,
+  multipleOf: PARKING_STEP_MINUTES,
+});
+
+export const ParkingOrder = Exact({
+  product: Type.Literal('parking'),
+  zoneId: TypedZoneCode,
+  vehicleId: Id,
+  durationMinutes: Duration,
+});
+
+export const ExtensionOrder = Exact({
+  product: Type.Literal('parkingExtension'),
+  sessionId: Id,
+  durationMinutes: Duration,
+});
+
+const stay = { zone: ZoneSummary, vehicleId: Id, plate: Plate, durationMinutes: Type.Integer() };
+export const ParkingItem = Type.Object({ product: Type.Literal('parking'), ...stay });
+export const ExtensionItem = Type.Object({ product: Type.Literal('parkingExtension'), ...stay });
+
+export const ParkingSession = Type.Object({
+  id: Id,
+  status: Type.Enum(SESSION_STATUSES),
+  ...stay,
+  startsAt: Moment,
+  /** The end of the paid time, which ending early leaves as it was. */
+  endsAt: Moment,
+  endedAt: Nullable(Moment),
+  feeFils: Fils,
+});
+export type ParkingSession = Static<typeof ParkingSession>;
+
+export const parkingEndpoints = defineEndpoints({
+  'GET /v1/parking/sessions': {
+    audience: 'user',
+    summary: 'List the user’s sessions, newest first, a page at a time',
+    query: Type.Object({ cursor: Type.Optional(Id) }),
+    response: Type.Object({ sessions: Type.Array(ParkingSession), nextCursor: Nullable(Id) }),
+  },
+  'GET /v1/parking/sessions/:id': {
+    audience: 'user',
+    summary: 'Read a session',
+    params: ById,
+    response: ParkingSession,
+  },
+  'POST /v1/parking/sessions/:id/end': {
+    audience: 'user',
+    summary: 'End a session early, with no refund',
+    params: ById,
+    response: ParkingSession,
+  },
+});

@@ -1,0 +1,12 @@
+export * from './endpoints.ts';
+export * from './refusals.ts';
+export { Day, Plate } from './shapes.ts';
+export type { Audience, Endpoint } from './define-endpoints.ts';
+export type * from './features/auth.ts';
+export type * from './features/dashboard.ts';
+export type * from './features/parking.ts';
+export type * from './features/payments.ts';
+export type * from './features/profile.ts';
+export type * from './features/vehicles.ts';
+export type * from './features/zones.ts';
+export type * from './products.ts';

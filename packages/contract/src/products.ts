@@ -1,0 +1,14 @@
+import { Type, type Static } from 'typebox';
+import { ExtensionItem, ExtensionOrder, ParkingItem, ParkingOrder } from './features/parking.ts';
+
+/** What the buyer asks for. */
+export const Order = Type.Union([ParkingOrder, ExtensionOrder]);
+export type Order = Static<typeof Order>;
+
+/** What an order buys, in words fit for a receipt. It is kept as it was when priced. */
+export const Item = Type.Union([ParkingItem, ExtensionItem]);
+export type Item = Static<typeof Item>;
+
+export type ProductName = Order['product'];
+export type OrderOf<Name extends ProductName> = Extract<Order, { product: Name }>;
+export type ItemOf<Name extends ProductName> = Extract<Item, { product: Name }>;

@@ -1,0 +1,43 @@
+const refusal = <Params extends object | undefined = undefined>(status: number, title: string) =>
+  ({ status, title }) as { status: number; title: string; params: Params };
+
+/** Every way in which the API says no. Clients translate the code and its parameters. */
+export const refusals = {
+  invalidRequest: refusal<{ detail: string }>(400, 'The request is not valid'),
+  signInRequired: refusal(401, 'Sign in to continue'),
+  notFound: refusal(404, 'There is no such record'),
+  requestTooLarge: refusal(413, 'The request is too large'),
+  serverFault: refusal(500, 'The server failed'),
+  serviceUnavailable: refusal<{ service: string }>(503, 'An outside service is not answering'),
+
+  returnUrlNotAllowed: refusal(400, 'The return address is not one of the app’s'),
+  signInFailed: refusal(400, 'The sign-in could not be completed'),
+  emiratesIdRequired: refusal(403, 'This service needs an account with an Emirates ID'),
+
+  invalidPlate: refusal(422, 'That emirate issues no such plate'),
+  nicknameTooLong: refusal<{ maxLength: number }>(422, 'The nickname is too long'),
+  vehicleAlreadyAdded: refusal(409, 'The vehicle is already on the list'),
+  tooManyVehicles: refusal<{ maxVehicles: number }>(409, 'The list of vehicles is full'),
+  vehicleInUse: refusal(409, 'The vehicle is in use'),
+
+  zoneNotFound: refusal<{ zoneId: string }>(404, 'There is no such zone'),
+  stayTooLong: refusal<{ maxMinutes: number; availableMinutes: number }>(
+    422,
+    'The stay would pass the zone’s maximum',
+  ),
+  vehicleAlreadyParked: refusal<{ sessionId: string }>(409, 'The vehicle has an active session'),
+  sessionNotActive: refusal(409, 'The session is over'),
+
+  priceChanged: refusal<{ amountFils: number }>(409, 'The price has changed'),
+  paymentPending: refusal<{ purchaseId: string }>(409, 'An earlier payment is still pending'),
+  idempotencyKeyReused: refusal(422, 'The idempotency key belongs to a different order'),
+  notRefundable: refusal(409, 'The purchase cannot be refunded'),
+};
+
+export type RefusalCode = keyof typeof refusals;
+export type RefusalParams<Code extends RefusalCode> = (typeof refusals)[Code]['params'];
+
+/** An RFC 9457 problem, extended with `code` and `params`. */
+export type Problem<Code extends RefusalCode = RefusalCode> = {
+  [C in Code]: { type: string; title: string; status: number; code: C; params: RefusalParams<C> };
+}[Code];

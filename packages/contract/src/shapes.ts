@@ -1,0 +1,23 @@
+import { EMIRATES, LOCALES } from '@city/domain';
+import { Type, type TProperties, type TSchema } from 'typebox';
+
+/** An object that refuses unknown fields, so that a misspelt one is not silently dropped. */
+export const Exact = <Properties extends TProperties>(properties: Properties) =>
+  Type.Object(properties, { additionalProperties: false });
+
+export const Nullable = <Schema extends TSchema>(schema: Schema) =>
+  Type.Union([Type.Null(), schema]);
+
+/** Text that PostgreSQL can store: no NUL and no lone surrogate. */
+export const Text = (maxLength: number) =>
+  Type.String({ maxLength, pattern: '^[^\\u0000\\p{Cs}]*$' });
+
+export const Id = Type.String({ pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' });
+export const ById = Type.Object({ id: Id });
+export const Fils = Type.Integer({ minimum: 0, maximum: 1_000_000_000 });
+export const Moment = Type.String({ format: 'date-time' });
+export const Day = Type.String({ format: 'date' });
+export const Locale = Type.Enum(LOCALES);
+export const Localised = Type.Object({ en: Type.String(), ar: Type.String() });
+export const Plate = Exact({ emirate: Type.Enum(EMIRATES), code: Text(20), number: Text(20) });
+export const ReturnUrl = Text(500);

@@ -1,0 +1,84 @@
+import { arabicPlural, defineTexts, leftToRight, type Localised } from './language.ts';
+import { filsToDecimal } from './money.ts';
+import { addMs, DAY_MS, dubaiDate, dubaiTime, SECOND_MS, type Instant } from './time.ts';
+
+const vocabulary = defineTexts({
+  en: {
+    code: (text: string) => text,
+    money: (amount: string) => `AED ${amount}`,
+    hours: (count: number) => `${count} h`,
+    minutes: (count: number) => `${count} min`,
+    and: ' ',
+    comma: ', ',
+    tomorrow: (time: string) => `${time} tomorrow`,
+    months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' '),
+  },
+  ar: {
+    code: leftToRight,
+    money: (amount) => `${leftToRight(amount)} د.إ`,
+    hours: arabicPlural({
+      zero: '# ساعة',
+      one: 'ساعة',
+      two: 'ساعتان',
+      few: '# ساعات',
+      many: '# ساعة',
+      other: '# ساعة',
+    }),
+    minutes: arabicPlural({
+      zero: '# دقيقة',
+      one: 'دقيقة',
+      two: 'دقيقتان',
+      few: '# دقائق',
+      many: '# دقيقة',
+      other: '# دقيقة',
+    }),
+    and: ' و',
+    comma: '، ',
+    tomorrow: (time) => `${time} غدًا`,
+    months: 'يناير فبراير مارس أبريل مايو يونيو يوليو أغسطس سبتمبر أكتوبر نوفمبر ديسمبر'.split(' '),
+  },
+});
+
+function createFormat(words: typeof vocabulary.en) {
+  const time = (instant: Instant) => words.code(dubaiTime(instant));
+  const date = (day: string) =>
+    `${Number(day.slice(8))} ${words.months[Number(day.slice(5, 7)) - 1]} ${day.slice(0, 4)}`;
+  const dateTime = (instant: Instant) => date(dubaiDate(instant)) + words.comma + time(instant);
+
+  return {
+    code: words.code,
+    minutes: words.minutes,
+    time,
+    date,
+    dateTime,
+    money: (fils: number) => words.money(filsToDecimal(fils)),
+    duration: (totalMinutes: number) => {
+      const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
+      if (hours === 0) return words.minutes(minutes);
+      return words.hours(hours) + (minutes === 0 ? '' : words.and + words.minutes(minutes));
+    },
+    /** A time, with its day unless that is today. */
+    moment: (instant: Instant, now: Instant) => {
+      if (dubaiDate(instant) === dubaiDate(now)) return time(instant);
+      const isTomorrow = dubaiDate(instant) === dubaiDate(addMs(now, DAY_MS));
+      return isTomorrow ? words.tomorrow(time(instant)) : dateTime(instant);
+    },
+  };
+}
+
+export type Format = ReturnType<typeof createFormat>;
+
+/** Written without Intl, so that Hermes, browsers and the server print the same text. */
+export const formats: Localised<Format> = {
+  en: createFormat(vocabulary.en),
+  ar: createFormat(vocabulary.ar),
+};
+
+const twoDigits = (count: number) => String(count).padStart(2, '0');
+
+/** `1:12:40`, rounded down so that it never promises a second that is not paid for. */
+export function formatCountdown(remainingMs: number): string {
+  const seconds = Math.max(0, Math.floor(remainingMs / SECOND_MS));
+  const minutes = Math.floor(seconds / 60);
+  return `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}:${twoDigits(seconds % 60)}`;
+}

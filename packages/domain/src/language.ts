@@ -1,0 +1,26 @@
+import { ar, en } from 'make-plural/cardinals';
+
+export const LOCALES = ['en', 'ar'] as const;
+export type Locale = (typeof LOCALES)[number];
+export type Localised<T = string> = Record<Locale, T>;
+
+/** Each in its own language, so that anyone can find theirs. */
+export const LANGUAGE_NAMES: Localised = { en: 'English', ar: 'العربية' };
+
+/** English sets the shape, so a missing or mistyped Arabic text fails the type check. */
+export function defineTexts<T>(texts: { en: T; ar: NoInfer<T> }): Localised<T> {
+  return texts;
+}
+
+const pluralBy =
+  <Form extends string>(formOf: (count: number) => Form) =>
+  (forms: Record<Form, string>) =>
+  (count: number) =>
+    forms[formOf(count)].replace('#', String(count));
+
+/** `#` stands for the count. The rules come from a library because Hermes lacks Intl.PluralRules. */
+export const englishPlural = pluralBy(en);
+export const arabicPlural = pluralBy(ar);
+
+/** Keeps a plate, number or time in its own order inside an Arabic sentence. */
+export const leftToRight = (text: string) => `\u2066${text}\u2069`;

@@ -1,0 +1,53 @@
+import type { Localised } from './language.ts';
+import { searchKey } from './typed-input.ts';
+
+export const SERVICE_GROUPS = [
+  { key: 'parking', name: { en: 'Parking', ar: 'المواقف' } },
+  { key: 'driving', name: { en: 'Drivers and vehicles', ar: 'السائقون والمركبات' } },
+] as const;
+
+interface ServiceEntry {
+  key: string;
+  group: (typeof SERVICE_GROUPS)[number]['key'];
+  name: Localised;
+  summary: Localised;
+}
+
+/** Every service that the app offers, in the order of the Services tab. */
+export const SERVICES = [
+  {
+    key: 'payForParking',
+    group: 'parking',
+    name: { en: 'Pay for parking', ar: 'دفع رسوم المواقف' },
+    summary: { en: 'On the street or in a car park', ar: 'في الشارع أو في ساحات المواقف' },
+  },
+  {
+    key: 'parkingMap',
+    group: 'parking',
+    name: { en: 'Find a zone', ar: 'البحث عن منطقة' },
+    summary: { en: 'Zones and tariffs on the map', ar: 'المناطق وتعرفتها على الخريطة' },
+  },
+  {
+    key: 'parkingSessions',
+    group: 'parking',
+    name: { en: 'My parking', ar: 'سجل الوقوف' },
+    summary: { en: 'Running and past sessions', ar: 'جلسات الوقوف الحالية والسابقة' },
+  },
+  {
+    key: 'vehicles',
+    group: 'driving',
+    name: { en: 'My vehicles', ar: 'مركباتي' },
+    summary: { en: 'Add, name or remove a plate', ar: 'إضافة لوحة أو تسميتها أو إزالتها' },
+  },
+] as const satisfies ServiceEntry[];
+
+export type Service = (typeof SERVICES)[number];
+export type ServiceKey = Service['key'];
+
+export function searchServices(typed: string): Service[] {
+  const words = typed.split(/\s+/).map(searchKey);
+  return SERVICES.filter(({ name, summary }) => {
+    const text = searchKey([name.en, name.ar, summary.en, summary.ar].join('|'));
+    return words.every((word) => text.includes(word));
+  });
+}
