@@ -1,0 +1,162 @@
+import { describe, expect, test } from 'vitest';
+import {
+  authorize,
+  createApiClient,
+  followRedirect,
+  RETURN_URL,
+  signIn,
+  useCity,
+} from '../../../../../test/support/index.ts';
+import { hashSecret, randomSecret } from '../../platform/secrets.ts';
+
+const city = await useCity();
+const call = createApiClient(city.apiUrl);
+const refresh = ({ refreshToken }) => call('POST /v1/auth/refresh', { body: { refreshToken } });
+const profileWith = ({ accessToken }) =>
+  createApiClient(city.apiUrl, () => accessToken)('GET /v1/profile');
+const signInRequired = { status: 401, code: 'signInRequired' };
+
+describe('signing in', () => {
+  test('takes the name from UAE PASS, and the birth date and flags from the registry', async () => {
+    expect((await signIn(city, 'senior', 'ar')).profile).toMatchObject({
+      name: { en: 'Obaid Al Ketbi', ar: 'عبيد الكتبي' },
+      nationalId: '784195400000022',
+      dob: '1954-09-30',
+      eligibility: { seniorCitizen: true, determination: false },
+      persona: null,
+      locale: 'ar',
+    });
+  });
+
+  test('finds a returning user by uuid, refreshes their attributes and keeps their choices', async () => {
+    const first = await signIn(city, { account: 'basic' });
+    await first.call('PATCH /v1/profile', { body: { persona: 'rider', locale: 'ar' } });
+    const again = await signIn(city, { key: first.key, lastName: { en: 'Saleh', ar: 'صالح' } });
+    expect(again.profile).toMatchObject({
+      id: first.profile.id,
+      name: { en: 'Noor Saleh' },
+      accountLevel: 'verified',
+      persona: 'rider',
+      locale: 'ar',
+    });
+  });
+
+  test.each(['basic', 'visitor'])('gives a %s account no Emirates ID', async (key) => {
+    expect((await signIn(city, key)).profile).toMatchObject({
+      accountLevel: key,
+      nationalId: null,
+      dob: null,
+    });
+  });
+
+  test('works while the registry is down, keeping what it said before', async () => {
+    await signIn(city, 'determination');
+    city.standIns.availability.set('registry', 'down');
+    expect((await signIn(city, 'determination')).profile).toMatchObject({
+      dob: '1986-01-23',
+      eligibility: { determination: true },
+    });
+  });
+
+  test('tells the app when the user backs out', async () => {
+    expect((await authorize(city, '')).error).toBe('cancelled');
+  });
+
+  test('names UAE PASS when that is down', async () => {
+    const { grant } = await authorize(city, 'driver');
+    city.standIns.availability.set('uae-pass', 'down');
+    await expect(call('POST /v1/auth/sign-in', { body: grant })).rejects.toMatchObject({
+      status: 503,
+      params: { service: 'uaePass' },
+    });
+  });
+
+  test('needs the verifier, and accepts a code once', async () => {
+    const { grant } = await authorize(city, 'driver');
+    const exchange = (body) => call('POST /v1/auth/sign-in', { body });
+    await expect(exchange({ ...grant, codeVerifier: randomSecret() })).rejects.toMatchObject({
+      code: 'signInFailed',
+    });
+    await exchange(grant);
+    await expect(exchange(grant)).rejects.toMatchObject({ code: 'signInFailed' });
+  });
+
+  test('refuses a code that was issued for another attempt', async () => {
+    const { code } = (await authorize(city, 'driver')).grant;
+    const codeVerifier = randomSecret();
+    const { state } = await call('POST /v1/auth/attempts', {
+      body: { codeChallenge: hashSecret(codeVerifier), returnUrl: RETURN_URL, locale: 'en' },
+    });
+    await followRedirect(`${city.apiUrl}/v1/auth/callback?state=${state}&code=${code}`);
+    await expect(
+      call('POST /v1/auth/sign-in', { body: { state, code, codeVerifier } }),
+    ).rejects.toMatchObject({ code: 'signInFailed' });
+  });
+
+  test('returns only to the app’s own addresses', async () => {
+    const body = {
+      codeChallenge: hashSecret('a'),
+      returnUrl: `${RETURN_URL}.example`,
+      locale: 'en' as const,
+    };
+    await expect(call('POST /v1/auth/attempts', { body })).rejects.toMatchObject({
+      code: 'returnUrlNotAllowed',
+    });
+  });
+});
+
+describe('tokens', () => {
+  test('an access token lasts ten minutes, and a refresh gives a new pair', async () => {
+    const { tokens, profile } = await signIn(city);
+    await city.pass(10);
+    await expect(profileWith(tokens)).rejects.toMatchObject(signInRequired);
+    const next = await refresh(tokens);
+    expect(next.refreshToken).not.toBe(tokens.refreshToken);
+    expect(await profileWith(next)).toEqual(profile);
+  });
+
+  test('refresh tokens are stored only as hashes', async () => {
+    const { tokens } = await signIn(city);
+    const stored = JSON.stringify(await city.db.selectFrom('refresh_tokens').selectAll().execute());
+    expect(stored).toContain(hashSecret(tokens.refreshToken));
+    expect(stored).not.toContain(tokens.refreshToken);
+  });
+
+  test('a refresh whose reply was lost can be repeated within the grace', async () => {
+    const { tokens } = await signIn(city);
+    const [lost, rival] = await Promise.all([refresh(tokens), refresh(tokens)]);
+    await city.pass(0.5);
+    const repeated = await refresh(tokens);
+    expect([rival.refreshToken, repeated.refreshToken]).toEqual([
+      lost.refreshToken,
+      lost.refreshToken,
+    ]);
+  });
+
+  test('reuse after the grace ends that sign-in and no other', async () => {
+    const phone = await signIn(city);
+    const tablet = await signIn(city, phone.key);
+    const next = await refresh(phone.tokens);
+    await city.pass(2);
+    await expect(refresh(phone.tokens)).rejects.toMatchObject(signInRequired);
+    await expect(refresh(next)).rejects.toMatchObject(signInRequired);
+    await expect(profileWith(next)).rejects.toMatchObject(signInRequired);
+    expect(await profileWith(await refresh(tablet.tokens))).toEqual(phone.profile);
+  });
+
+  test('signing out ends both tokens at once', async () => {
+    const { tokens } = await signIn(city);
+    await profileWith(tokens);
+    await call('POST /v1/auth/sign-out', { body: { refreshToken: tokens.refreshToken } });
+    await expect(profileWith(tokens)).rejects.toMatchObject(signInRequired);
+    await expect(refresh(tokens)).rejects.toMatchObject(signInRequired);
+  });
+
+  test('a sign-in left unused for 90 days lapses and is purged', async () => {
+    const { tokens } = await signIn(city);
+    await city.clock.advance(92 * 1440);
+    await expect(refresh(tokens)).rejects.toMatchObject(signInRequired);
+    await city.pass(0);
+    expect(await city.db.selectFrom('refresh_tokens').selectAll().execute()).toEqual([]);
+  });
+});

@@ -1,0 +1,95 @@
+import { createHmac } from 'node:crypto';
+import type { Tokens } from '@city/contract';
+import { addMs, DAY_MS, MINUTE_MS, msBetween } from '@city/domain';
+import { Refusal } from '../../platform/refusal.ts';
+import { hashSecret, randomSecret } from '../../platform/secrets.ts';
+import type { AuthContext } from './context.ts';
+
+/** A sign-in lapses after this long without use. */
+export const SIGN_IN_IDLE_MS = 90 * DAY_MS;
+/** Time for an app that lost the reply to ask again with the same token. */
+const REUSE_GRACE_MS = MINUTE_MS;
+
+export function openSignIn(
+  { db, clock, accessTokens }: AuthContext,
+  userId: string,
+): Promise<Tokens> {
+  const now = clock.now();
+  const refreshToken = randomSecret();
+  return db.transaction().execute(async (tx) => {
+    const { id } = await tx
+      .insertInto('sign_ins')
+      .values({ user_id: userId, created_at: now, expires_at: addMs(now, SIGN_IN_IDLE_MS) })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await tx
+      .insertInto('refresh_tokens')
+      .values({ token_hash: hashSecret(refreshToken), sign_in_id: id })
+      .execute();
+    return { accessToken: accessTokens.issue(userId, id), refreshToken };
+  });
+}
+
+export async function refreshSignIn(context: AuthContext, refreshToken: string): Promise<Tokens> {
+  const tokens = await rotate(context, refreshToken);
+  if (tokens) return tokens;
+  // A spent token that comes back late has been copied, and the thief cannot be told from the owner.
+  await signOut(context, refreshToken);
+  throw new Refusal('signInRequired');
+}
+
+function rotate(
+  { db, clock, settings, accessTokens }: AuthContext,
+  refreshToken: string,
+): Promise<Tokens | undefined> {
+  const now = clock.now();
+  // Derived, so that a repeat within the grace gets the same successor and the chain never forks.
+  const successor = createHmac('sha256', settings.TOKEN_SECRET)
+    .update(`refresh ${refreshToken}`)
+    .digest('base64url');
+
+  return db.transaction().execute(async (tx) => {
+    const spent = await tx
+      .updateTable('refresh_tokens')
+      .set((eb) => ({ used_at: eb.fn.coalesce('used_at', eb.val(now)) }))
+      .where('token_hash', '=', hashSecret(refreshToken))
+      .returning(['sign_in_id', 'used_at'])
+      .$narrowType<{ used_at: Date }>()
+      .executeTakeFirst();
+    if (!spent || msBetween(spent.used_at, now) > REUSE_GRACE_MS) return undefined;
+
+    const signIn = await tx
+      .updateTable('sign_ins')
+      .set({ expires_at: addMs(now, SIGN_IN_IDLE_MS) })
+      .where('id', '=', spent.sign_in_id)
+      .where('ended_at', 'is', null)
+      .where('expires_at', '>', now)
+      .returning(['id', 'user_id'])
+      .executeTakeFirst();
+    if (!signIn) return undefined;
+
+    await tx
+      .insertInto('refresh_tokens')
+      .values({ token_hash: hashSecret(successor), sign_in_id: signIn.id })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    return { accessToken: accessTokens.issue(signIn.user_id, signIn.id), refreshToken: successor };
+  });
+}
+
+export async function signOut(
+  { db, clock, accessTokens }: AuthContext,
+  refreshToken: string,
+): Promise<void> {
+  const owner = db
+    .selectFrom('refresh_tokens')
+    .select('sign_in_id')
+    .where('token_hash', '=', hashSecret(refreshToken));
+  const { numUpdatedRows } = await db
+    .updateTable('sign_ins')
+    .set({ ended_at: clock.now() })
+    .where('id', '=', owner)
+    .where('ended_at', 'is', null)
+    .executeTakeFirst();
+  if (numUpdatedRows > 0) accessTokens.noteEndedSignIn();
+}

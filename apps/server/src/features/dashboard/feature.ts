@@ -1,0 +1,31 @@
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Context, Feature } from '../../platform/feature.ts';
+import { found } from '../../platform/refusal.ts';
+import { selectActiveSessions } from '../parking/index.ts';
+import { selectOpenPurchases, toPurchase } from '../payments/index.ts';
+import { selectVehicles } from '../vehicles/index.ts';
+
+/** Each feature lends its own query, and together they make one round trip. */
+const selectDashboard = compileOnce((db, params: { userId: string; now: Date }) =>
+  db.selectNoFrom([
+    jsonArrayFrom(selectActiveSessions(db, params)).as('activeSessions'),
+    jsonArrayFrom(selectOpenPurchases(db, params)).as('openPurchases'),
+    jsonArrayFrom(selectVehicles(db, params)).as('vehicles'),
+  ]),
+);
+
+export function dashboardFeature({ db, clock }: Context): Feature {
+  return {
+    routes: {
+      'GET /v1/dashboard': async ({ userId }) => {
+        const now = clock.now();
+        const dashboard = found((await selectDashboard(db, { userId, now }))[0]);
+        return {
+          ...dashboard,
+          openPurchases: dashboard.openPurchases.map((row) => toPurchase(row, now)),
+        };
+      },
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import type { ParkingSession } from '@city/contract';
+import { inUserTransaction } from '../../platform/database/user-transaction.ts';
+import type { Context } from '../../platform/feature.ts';
+import { isRecordedActive, readSession } from './read-sessions.ts';
+
+/** A session that is already over stays as it is, so a repeated request does no harm. */
+export function endSession(
+  { db, clock }: Context,
+  userId: string,
+  id: string,
+): Promise<ParkingSession> {
+  return inUserTransaction(db, userId, async (tx) => {
+    const now = clock.now();
+    await tx
+      .updateTable('parking_sessions')
+      .set({ status: 'ended', ended_at: now })
+      .where('id', '=', id)
+      .where('user_id', '=', userId)
+      .where(isRecordedActive)
+      .where('ends_at', '>', now)
+      .execute();
+    return readSession(tx, userId, id, now);
+  });
+}
+
+/** No reader waits for this. It keeps the indexes of active sessions small. */
+export async function expireSessions({ db, clock }: Context): Promise<void> {
+  await db
+    .updateTable('parking_sessions')
+    .set({ status: 'expired' })
+    .where(isRecordedActive)
+    .where('ends_at', '<=', clock.now())
+    .execute();
+}

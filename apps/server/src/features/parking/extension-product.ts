@@ -1,0 +1,45 @@
+import { addMinutes } from '@city/domain';
+import { Refusal } from '../../platform/refusal.ts';
+import type { Product } from '../payments/index.ts';
+import { readSession } from './read-sessions.ts';
+import { openSession, priceStay, withdrawStay } from './stays.ts';
+import { holdVehicle, readVehicleUse, releaseVehicle } from './vehicle-holds.ts';
+
+export const extensionProduct: Product<'parkingExtension'> = {
+  kind: 'parking',
+
+  async price(db, userId, { product, sessionId, durationMinutes }, now) {
+    const session = await readSession(db, userId, sessionId, now);
+    if (session.status !== 'active') throw new Refusal('sessionNotActive');
+    const { zone, vehicleId, plate } = session;
+    const { purchaseId } = await readVehicleUse(db, vehicleId, now);
+    if (purchaseId) throw new Refusal('paymentPending', { purchaseId });
+    return {
+      amountFils: priceStay(zone, session.durationMinutes, durationMinutes),
+      item: { product, zone, vehicleId, plate, durationMinutes },
+    };
+  },
+
+  async deliver(tx, sale, now) {
+    const session = await readSession(tx, sale.userId, sale.order.sessionId, now);
+    if (session.status === 'ended') return undefined;
+    // The gap was not paid for, so it is neither charged nor shown as covered.
+    if (session.status === 'expired') return openSession(tx, sale, now);
+
+    await tx
+      .updateTable('parking_sessions')
+      .set({
+        // The expiry job takes no user's lock, and may have marked the session since it was read.
+        status: 'active',
+        ends_at: addMinutes(session.endsAt, sale.item.durationMinutes),
+        fee_fils: session.feeFils + sale.amountFils,
+      })
+      .where('id', '=', session.id)
+      .execute();
+    return session.id;
+  },
+
+  hold: holdVehicle,
+  release: releaseVehicle,
+  withdraw: withdrawStay,
+};

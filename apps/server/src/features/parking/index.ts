@@ -1,0 +1,5 @@
+export { extensionProduct } from './extension-product.ts';
+export { parkingFeature } from './feature.ts';
+export { parkingProduct } from './parking-product.ts';
+export { selectActiveSessions } from './read-sessions.ts';
+export { isVehicleParking } from './vehicle-holds.ts';

@@ -1,0 +1,79 @@
+import type { ParkingSession } from '@city/contract';
+import { sessionStatus } from '@city/domain';
+import { sql } from 'kysely';
+import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Database } from '../../platform/database/connection.ts';
+import { isoText } from '../../platform/database/expressions.ts';
+import { found } from '../../platform/refusal.ts';
+import { plateOfVehicle } from '../vehicles/index.ts';
+import { summaryOfZone } from '../zones/index.ts';
+
+const PAGE_SIZE = 20;
+
+/** A literal, because a prepared plan can use the partial indexes only when it sees the value. */
+export const isRecordedActive = sql<boolean>`parking_sessions.status = 'active'`;
+
+function selectSessions(db: Database, userId: string) {
+  return db
+    .selectFrom('parking_sessions')
+    .innerJoin('zones', 'zones.id', 'zone_id')
+    .innerJoin('vehicles', 'vehicles.id', 'vehicle_id')
+    .select((eb) => [
+      'parking_sessions.id',
+      'status',
+      summaryOfZone.as('zone'),
+      'vehicle_id as vehicleId',
+      plateOfVehicle.as('plate'),
+      sql<number>`(extract(epoch from ends_at - starts_at) / 60)::integer`.as('durationMinutes'),
+      isoText(eb.ref('starts_at')).as('startsAt'),
+      isoText(eb.ref('ends_at')).as('endsAt'),
+      isoText(eb.ref('ended_at')).as('endedAt'),
+      'fee_fils as feeFils',
+    ])
+    .where('parking_sessions.user_id', '=', userId);
+}
+
+export function selectActiveSessions(db: Database, { userId, now }: { userId: string; now: Date }) {
+  return selectSessions(db, userId)
+    .where(isRecordedActive)
+    .where('ends_at', '>', now)
+    .orderBy('ends_at');
+}
+
+const asOf = (session: ParkingSession, now: Date) => ({
+  ...session,
+  status: sessionStatus(session, now),
+});
+
+const selectSession = compileOnce((db, { userId, id }: { userId: string; id: string }) =>
+  selectSessions(db, userId).where('parking_sessions.id', '=', id),
+);
+
+export async function readSession(
+  db: Database,
+  userId: string,
+  id: string,
+  now: Date,
+): Promise<ParkingSession> {
+  const [session] = await selectSession(db, { userId, id });
+  return asOf(found(session), now);
+}
+
+/** The cursor is the id of the last session on the page before. */
+export async function listSessions(
+  db: Database,
+  userId: string,
+  cursor: string | undefined,
+  now: Date,
+) {
+  const isOlder = sql<boolean>`(starts_at, parking_sessions.id) <
+    (select starts_at, id from parking_sessions where id = ${cursor} and user_id = ${userId})`;
+  const rows = await selectSessions(db, userId)
+    .$if(cursor !== undefined, (query) => query.where(isOlder))
+    .orderBy('starts_at', 'desc')
+    .orderBy('parking_sessions.id', 'desc')
+    .limit(sql.lit(PAGE_SIZE + 1))
+    .execute();
+  const sessions = rows.slice(0, PAGE_SIZE).map((session) => asOf(session, now));
+  return { sessions, nextCursor: (rows.length > PAGE_SIZE && sessions.at(-1)?.id) || null };
+}

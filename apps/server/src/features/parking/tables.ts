@@ -1,0 +1,24 @@
+import type { SessionStatus } from '@city/domain';
+import type { Generated } from 'kysely';
+
+declare module '../../platform/database/connection.ts' {
+  interface Tables {
+    parking_sessions: {
+      id: Generated<string>;
+      user_id: string;
+      vehicle_id: string;
+      zone_id: string;
+      status: Generated<SessionStatus>;
+      starts_at: Date;
+      ends_at: Date;
+      ended_at: Date | null;
+      fee_fils: number;
+    };
+    parking_holds: {
+      vehicle_id: string;
+      user_id: string;
+      transaction_id: string;
+      held_until: Date;
+    };
+  }
+}

@@ -1,0 +1,49 @@
+import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Database } from '../../platform/database/connection.ts';
+import { found } from '../../platform/refusal.ts';
+import type { VehicleUsageCheck } from '../vehicles/index.ts';
+import { isRecordedActive } from './read-sessions.ts';
+import type { StaySale } from './stays.ts';
+
+const selectVehicleUse = compileOnce((db, { vehicleId, now }: { vehicleId: string; now: Date }) =>
+  db.selectNoFrom((eb) => [
+    eb
+      .selectFrom('parking_sessions')
+      .select('id')
+      .where('vehicle_id', '=', vehicleId)
+      .where(isRecordedActive)
+      .where('ends_at', '>', now)
+      .limit(eb.lit(1))
+      .as('sessionId'),
+    eb
+      .selectFrom('parking_holds')
+      .select('transaction_id')
+      .where('vehicle_id', '=', vehicleId)
+      .where('held_until', '>', now)
+      .as('purchaseId'),
+  ]),
+);
+
+/** The vehicle's active session and its payment under way, where it has them. */
+export async function readVehicleUse(db: Database, vehicleId: string, now: Date) {
+  return found((await selectVehicleUse(db, { vehicleId, now }))[0]);
+}
+
+export const isVehicleParking: VehicleUsageCheck = async (tx, vehicleId, now) => {
+  const { sessionId, purchaseId } = await readVehicleUse(tx, vehicleId, now);
+  return sessionId !== null || purchaseId !== null;
+};
+
+/** Pricing has refused a live hold under the same lock, so a row found here is a lapsed one. */
+export async function holdVehicle(tx: Database, sale: StaySale): Promise<void> {
+  const hold = { transaction_id: sale.transactionId, held_until: sale.heldUntil };
+  await tx
+    .insertInto('parking_holds')
+    .values({ ...hold, vehicle_id: sale.item.vehicleId, user_id: sale.userId })
+    .onConflict((conflict) => conflict.column('vehicle_id').doUpdateSet(hold))
+    .execute();
+}
+
+export async function releaseVehicle(tx: Database, sale: StaySale): Promise<void> {
+  await tx.deleteFrom('parking_holds').where('transaction_id', '=', sale.transactionId).execute();
+}

@@ -1,0 +1,8 @@
+import type { PaymentGateway } from '../../integrations/gateway/index.ts';
+import type { Context } from '../../platform/feature.ts';
+import type { Products } from './product.ts';
+
+export interface PaymentsContext extends Context {
+  gateway: PaymentGateway;
+  products: Products;
+}

@@ -1,0 +1,41 @@
+import type { Feature } from '../../platform/feature.ts';
+import { redirectTo } from '../../platform/http/raw-replies.ts';
+import { found } from '../../platform/refusal.ts';
+import { beginPurchase } from './begin-purchase.ts';
+import { cancelPurchase } from './cancel-purchase.ts';
+import type { PaymentsContext } from './context.ts';
+import { POLL_MS, pollPayments } from './poll-payments.ts';
+import { productOf } from './product.ts';
+import { readPurchase } from './read-purchases.ts';
+import { acknowledgeRefund, returnMoney } from './refund.ts';
+import { refundJob } from './refund-job.ts';
+import { settleOrLeaveToPoller } from './settle.ts';
+import { findTransaction } from './transaction.ts';
+
+export function paymentsFeature(context: PaymentsContext): Feature {
+  const { db, clock, products } = context;
+  return {
+    routes: {
+      'POST /v1/quotes': ({ userId, body: { order } }) =>
+        productOf(products, order).price(db, userId, order, clock.now()),
+      'POST /v1/purchases': ({ userId, body }) => beginPurchase(context, userId, body),
+      'GET /v1/purchases/:id': ({ userId, params }) => readPurchase(context, userId, params.id),
+      'POST /v1/purchases/:id/cancel': ({ userId, params }) =>
+        cancelPurchase(context, userId, params.id),
+      'POST /v1/purchases/:id/acknowledge': ({ userId, params }) =>
+        acknowledgeRefund(context, userId, params.id),
+      'GET /v1/purchases/:id/return': async ({ params }) => {
+        const transaction = found(await findTransaction(db, { id: params.id }));
+        await settleOrLeaveToPoller(context, transaction);
+        return redirectTo(transaction.return_url, { purchase: transaction.id });
+      },
+      'POST /v1/payments/webhook': async ({ body }) => {
+        const transaction = await findTransaction(db, { gateway_ref: body.order.reference });
+        if (transaction) await settleOrLeaveToPoller(context, transaction);
+        return {};
+      },
+    },
+    jobs: [refundJob.handle(({ transactionId }) => returnMoney(context, transactionId))],
+    schedules: [{ name: 'poll-payments', everyMs: POLL_MS, run: () => pollPayments(context) }],
+  };
+}

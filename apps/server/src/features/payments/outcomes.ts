@@ -1,0 +1,84 @@
+import { addMinutes, type FailureReason, type RefundReason } from '@city/domain';
+import { sql } from 'kysely';
+import type { PaymentStatus } from '../../integrations/gateway/index.ts';
+import { refundJob } from './refund-job.ts';
+import { isHeld, type Locked } from './transaction.ts';
+
+const REFUND_RECHECK_MINUTES = 5;
+
+const nextReceiptRef = sql<string>`'R-' || nextval('receipt_numbers')`;
+
+/** Ends the hold, if it has not ended, and saves `changes` in the same statement. */
+export async function releaseHold(
+  locked: Locked,
+  changes: Parameters<Locked['update']>[0] = {},
+): Promise<void> {
+  const { tx, now, transaction, product, sale, update } = locked;
+  if (!transaction.is_released) await product.release(tx, sale);
+  await update({
+    ...changes,
+    is_released: true,
+    ...(isHeld(transaction, now) && { held_until: now }),
+  });
+}
+
+export async function recordFailure(locked: Locked, reason: FailureReason): Promise<void> {
+  if (locked.transaction.status !== 'pending') return;
+  await releaseHold(locked, { status: 'failed', failure_reason: reason, next_check_at: null });
+}
+
+/** Money was taken. In this one commit it either buys the product or is set to go back. */
+export async function recordPayment(locked: Locked, payment: PaymentStatus): Promise<void> {
+  const { status, refund_reason: owedFor } = locked.transaction;
+  // A refund is still owed, and its job may have died with a worker or be deep in its back-off.
+  if (status === 'paid' && owedFor) return orderRefund(locked, owedFor);
+  if (status === 'paid' || status === 'refunded') return;
+
+  const { deliveredId, refundReason } = await deliver(locked, payment);
+  await releaseHold(locked, {
+    status: 'paid',
+    failure_reason: null,
+    paid_at: locked.now,
+    receipt_ref: nextReceiptRef,
+    delivered_id: deliveredId ?? null,
+    next_check_at: null,
+  });
+  if (refundReason) await orderRefund(locked, refundReason);
+}
+
+async function deliver(
+  { tx, now, transaction, product, sale }: Locked,
+  payment: PaymentStatus,
+): Promise<{ deliveredId?: string; refundReason?: RefundReason }> {
+  if (payment.amountFils !== transaction.amount_fils || payment.currency !== transaction.currency) {
+    return { refundReason: 'wrongAmount' };
+  }
+  if (!isHeld(transaction, now)) return { refundReason: 'tooLate' };
+  const deliveredId = await product.deliver(tx, sale, now);
+  return deliveredId ? { deliveredId } : { refundReason: 'undeliverable' };
+}
+
+export async function orderRefund(
+  { tx, now, transaction, update }: Locked,
+  reason: RefundReason,
+): Promise<void> {
+  await update({ refund_reason: reason, next_check_at: addMinutes(now, REFUND_RECHECK_MINUTES) });
+  await refundJob.enqueue(tx, transaction.id, { transactionId: transaction.id });
+}
+
+/** The gateway says that the money is back: at our request, or by hand in the acquirer's portal. */
+export async function recordReturn(locked: Locked): Promise<void> {
+  const { tx, now, transaction, product, sale } = locked;
+  if (transaction.status === 'refunded') return;
+  if (transaction.delivered_id && !transaction.refund_reason) {
+    await product.withdraw(tx, sale, transaction.delivered_id, now);
+  }
+  await releaseHold(locked, {
+    status: 'refunded',
+    failure_reason: null,
+    refund_reason: transaction.refund_reason ?? 'granted',
+    receipt_ref: transaction.receipt_ref ?? nextReceiptRef,
+    refunded_at: now,
+    next_check_at: null,
+  });
+}

@@ -1,0 +1,55 @@
+import type { Purchase } from '@city/contract';
+import { purchaseStage } from '@city/domain';
+import { sql } from 'kysely';
+import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Database } from '../../platform/database/connection.ts';
+import { isoText } from '../../platform/database/expressions.ts';
+import type { Context } from '../../platform/feature.ts';
+import { found } from '../../platform/refusal.ts';
+
+function selectPurchases(db: Database, userId: string) {
+  return db
+    .selectFrom('transactions')
+    .select((eb) => [
+      'id',
+      'status',
+      'order',
+      'item',
+      'amount_fils as amountFils',
+      isoText(eb.ref('created_at')).as('createdAt'),
+      isoText(eb.ref('held_until')).as('heldUntil'),
+      'pay_url as payUrl',
+      'delivered_id as deliveredId',
+      'receipt_ref as receiptRef',
+      'failure_reason as failureReason',
+      'refund_reason as refundReason',
+    ])
+    .where('user_id', '=', userId);
+}
+
+export function selectOpenPurchases(db: Database, { userId, now }: { userId: string; now: Date }) {
+  return selectPurchases(db, userId)
+    .where(
+      sql<boolean>`((status = 'pending' and held_until > ${now})
+      or (refund_reason is not null and not is_refund_acknowledged))`,
+    )
+    .orderBy('created_at', 'desc');
+}
+
+export function toPurchase(row: Omit<Purchase, 'stage'>, now: Date): Purchase {
+  const stage = purchaseStage(row, now);
+  return { ...row, stage, payUrl: stage === 'waiting' ? row.payUrl : null };
+}
+
+const selectPurchase = compileOnce((db, { userId, id }: { userId: string; id: string }) =>
+  selectPurchases(db, userId).where('id', '=', id),
+);
+
+export async function readPurchase(
+  { db, clock }: Context,
+  userId: string,
+  id: string,
+): Promise<Purchase> {
+  const [row] = await selectPurchase(db, { userId, id });
+  return toPurchase(found(row), clock.now());
+}

@@ -1,0 +1,20 @@
+import { formats, normaliseCode } from '@city/domain';
+import { readArguments, type AdminCommand } from '../../platform/admin-command.ts';
+import { OperatorError } from '../../platform/operator-error.ts';
+import type { Products } from './product.ts';
+import { grantRefund } from './refund.ts';
+import { findTransaction, withLock } from './transaction.ts';
+
+export function refundCommand(products: Products): AdminCommand {
+  return {
+    name: 'refund',
+    usage: 'RECEIPT',
+    async run(context, args) {
+      const receiptRef = normaliseCode(readArguments(this, args, {}).operand).replace(/^R?/, 'R-');
+      const transaction = await findTransaction(context.db, { receipt_ref: receiptRef });
+      if (!transaction) throw new OperatorError(`No payment has the receipt number ${receiptRef}.`);
+      await withLock({ ...context, products }, transaction, grantRefund);
+      return `A refund of ${formats.en.money(transaction.amount_fils)} is ordered for ${receiptRef}.`;
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import { defineJob } from '../../platform/jobs/job.ts';
+
+export const refundJob = defineJob<{ transactionId: string }>('refund');

@@ -1,0 +1,33 @@
+import type { Item, Order } from '@city/contract';
+import type { FailureReason, RefundReason, TransactionKind, TransactionStatus } from '@city/domain';
+import type { Generated } from 'kysely';
+
+declare module '../../platform/database/connection.ts' {
+  interface Tables {
+    transactions: {
+      id: Generated<string>;
+      user_id: string;
+      idempotency_key: string;
+      kind: TransactionKind;
+      order: Order;
+      item: Item;
+      amount_fils: number;
+      currency: Generated<string>;
+      status: Generated<TransactionStatus>;
+      failure_reason: FailureReason | null;
+      refund_reason: RefundReason | null;
+      is_refund_acknowledged: Generated<boolean>;
+      return_url: string;
+      gateway_ref: string | null;
+      pay_url: string | null;
+      delivered_id: string | null;
+      receipt_ref: string | null;
+      created_at: Date;
+      held_until: Date;
+      is_released: Generated<boolean>;
+      paid_at: Date | null;
+      refunded_at: Date | null;
+      next_check_at: Date | null;
+    };
+  }
+}

@@ -1,0 +1,64 @@
+import type { Selectable, UpdateObject } from 'kysely';
+import type { Database, Tables } from '../../platform/database/connection.ts';
+import { inUserTransaction } from '../../platform/database/user-transaction.ts';
+import { found } from '../../platform/refusal.ts';
+import type { PaymentsContext } from './context.ts';
+import { productOf, type Product, type Sale } from './product.ts';
+
+export type Transaction = Selectable<Tables['transactions']>;
+
+type Key = Partial<
+  Pick<Transaction, 'id' | 'user_id' | 'idempotency_key' | 'gateway_ref' | 'receipt_ref'>
+>;
+
+const selectBy = (db: Database, key: Key) =>
+  db
+    .selectFrom('transactions')
+    .selectAll()
+    .where((eb) => eb.and(key));
+
+export const findTransaction = (db: Database, key: Key) => selectBy(db, key).executeTakeFirst();
+
+export function saleOf(transaction: Transaction): Sale {
+  return {
+    transactionId: transaction.id,
+    userId: transaction.user_id,
+    order: transaction.order,
+    item: transaction.item,
+    amountFils: transaction.amount_fils,
+    heldUntil: transaction.held_until,
+  };
+}
+
+/** Whether money that arrived now would still buy the product. */
+export const isHeld = (transaction: Transaction, now: Date) =>
+  !transaction.is_released && now < transaction.held_until;
+
+/** A Transaction under its row lock, with all that a change to it needs. */
+export interface Locked {
+  tx: Database;
+  now: Date;
+  transaction: Transaction;
+  product: Product;
+  sale: Sale;
+  update: (changes: UpdateObject<Tables, 'transactions'>) => Promise<unknown>;
+}
+
+export function withLock<T>(
+  { db, clock, products }: Pick<PaymentsContext, 'db' | 'clock' | 'products'>,
+  { id, user_id }: Pick<Transaction, 'id' | 'user_id'>,
+  change: (locked: Locked) => Promise<T>,
+): Promise<T> {
+  return inUserTransaction(db, user_id, async (tx) => {
+    const transaction = found(await selectBy(tx, { id, user_id }).forUpdate().executeTakeFirst());
+    return change({
+      tx,
+      now: clock.now(),
+      transaction,
+      product: productOf(products, transaction.order),
+      sale: saleOf(transaction),
+      update: (changes) =>
+        tx.updateTable('transactions').set(changes).where('id', '=', id).execute(),
+    });
+  });
+}

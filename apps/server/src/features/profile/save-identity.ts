@@ -1,0 +1,33 @@
+import type { Profile } from '@city/contract';
+import type { Locale } from '@city/domain';
+import type { Identity } from '../../integrations/identity/index.ts';
+import type { Person } from '../../integrations/registry/index.ts';
+import type { Context } from '../../platform/feature.ts';
+import { readProfile } from './read-profile.ts';
+
+/** Creates the user, or refreshes what is known of them. Without `person`, the registry's last word stands. */
+export async function saveIdentity(
+  { db, clock }: Context,
+  identity: Identity,
+  person: Person | undefined,
+  locale: Locale,
+): Promise<Profile> {
+  const attributes = {
+    account_level: identity.accountLevel,
+    national_id: identity.nationalId,
+    name: identity.name,
+    first_name: identity.firstName,
+    last_name_en: identity.lastNameEn,
+    identity_email: identity.email,
+    dob: identity.dob ?? person?.dateOfBirth,
+    is_determination: person?.determination,
+    is_senior_citizen: person?.seniorCitizen,
+  };
+  const { id } = await db
+    .insertInto('users')
+    .values({ ...attributes, uae_pass_uuid: identity.uuid, locale, created_at: clock.now() })
+    .onConflict((conflict) => conflict.column('uae_pass_uuid').doUpdateSet(attributes))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return readProfile(db, id);
+}

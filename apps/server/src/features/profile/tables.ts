@@ -1,0 +1,23 @@
+import type { AccountLevel, Locale, Localised, Persona } from '@city/domain';
+import type { Generated } from 'kysely';
+
+declare module '../../platform/database/connection.ts' {
+  interface Tables {
+    users: {
+      id: Generated<string>;
+      uae_pass_uuid: string;
+      account_level: AccountLevel;
+      national_id: string | null;
+      name: Localised;
+      first_name: Localised;
+      last_name_en: string;
+      identity_email: string | null;
+      dob: string | null;
+      is_determination: Generated<boolean>;
+      is_senior_citizen: Generated<boolean>;
+      persona: Persona | null;
+      locale: Locale;
+      created_at: Date;
+    };
+  }
+}

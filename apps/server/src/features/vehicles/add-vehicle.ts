@@ -1,0 +1,79 @@
+import type { InputOf, RegisteredVehicle, Vehicle } from '@city/contract';
+import { isPlate, isSamePlate, MAX_VEHICLES, normalisePlate, type Plate } from '@city/domain';
+import { inUserTransaction } from '../../platform/database/user-transaction.ts';
+import { unlessOutage } from '../../platform/outside-service.ts';
+import { Refusal } from '../../platform/refusal.ts';
+import { readNationalId } from '../profile/index.ts';
+import type { VehiclesContext } from './context.ts';
+import { readNickname } from './read-nickname.ts';
+import { listVehicles, readVehicle } from './read-vehicles.ts';
+
+const hasPlate = (plate: Plate) => (vehicle: { plate: Plate }) => isSamePlate(vehicle.plate, plate);
+
+export async function listOffers(
+  { db, registry }: VehiclesContext,
+  userId: string,
+): Promise<RegisteredVehicle[]> {
+  const nationalId = await readNationalId(db, userId);
+  if (!nationalId) throw new Refusal('emiratesIdRequired');
+  const [registered, added] = await Promise.all([
+    registry.listVehicles(nationalId),
+    listVehicles(db, { userId }),
+  ]);
+  return registered.filter(({ plate }) => !added.some(hasPlate(plate)));
+}
+
+/** Looks only among the user's own vehicles, so that a typed plate reveals nothing of a stranger's. */
+async function findRegistration(
+  { db, log, registry }: VehiclesContext,
+  userId: string,
+  plate: Plate,
+) {
+  const nationalId = await readNationalId(db, userId);
+  if (!nationalId) return undefined;
+  return (await unlessOutage(log, registry.listVehicles(nationalId)))?.find(hasPlate(plate));
+}
+
+export async function addVehicle(
+  context: VehiclesContext,
+  userId: string,
+  typed: InputOf<'POST /v1/vehicles'>['body'],
+): Promise<Vehicle> {
+  if (!isPlate(typed.plate)) throw new Refusal('invalidPlate');
+  const plate = normalisePlate(typed.plate);
+  const nickname = readNickname(typed.nickname ?? '');
+  const registration = await findRegistration(context, userId, plate);
+
+  return inUserTransaction(context.db, userId, async (tx) => {
+    const others = await listVehicles(tx, { userId });
+    if (others.some(hasPlate(plate))) throw new Refusal('vehicleAlreadyAdded');
+    if (others.length >= MAX_VEHICLES)
+      throw new Refusal('tooManyVehicles', { maxVehicles: MAX_VEHICLES });
+
+    const details = {
+      nickname,
+      make: registration?.make ?? null,
+      registration_expiry: registration?.registrationExpiry ?? null,
+      is_default: others.length === 0,
+      added_at: context.clock.now(),
+      removed_at: null,
+    };
+    const { id } = await tx
+      .insertInto('vehicles')
+      .values({
+        ...details,
+        user_id: userId,
+        plate_emirate: plate.emirate,
+        plate_code: plate.code,
+        plate_number: plate.number,
+      })
+      .onConflict((conflict) =>
+        conflict
+          .columns(['user_id', 'plate_emirate', 'plate_code', 'plate_number'])
+          .doUpdateSet(details),
+      )
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    return readVehicle(tx, userId, id);
+  });
+}

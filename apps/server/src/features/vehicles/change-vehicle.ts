@@ -1,0 +1,55 @@
+import type { InputOf, Vehicle } from '@city/contract';
+import type { Database } from '../../platform/database/connection.ts';
+import { inUserTransaction } from '../../platform/database/user-transaction.ts';
+import { Refusal } from '../../platform/refusal.ts';
+import type { VehiclesContext } from './context.ts';
+import { readNickname } from './read-nickname.ts';
+import { listVehicles, readVehicle } from './read-vehicles.ts';
+
+const updateOwn = (tx: Database, userId: string) =>
+  tx.updateTable('vehicles').where('user_id', '=', userId);
+
+async function makeDefault(tx: Database, userId: string, id: string): Promise<void> {
+  await updateOwn(tx, userId).set({ is_default: false }).where('is_default', '=', true).execute();
+  await updateOwn(tx, userId).set({ is_default: true }).where('id', '=', id).execute();
+}
+
+export function updateVehicle(
+  { db }: VehiclesContext,
+  userId: string,
+  id: string,
+  { nickname, isDefault }: InputOf<'PATCH /v1/vehicles/:id'>['body'],
+): Promise<Vehicle> {
+  return inUserTransaction(db, userId, async (tx) => {
+    const vehicle = await readVehicle(tx, userId, id);
+    if (isDefault && !vehicle.isDefault) await makeDefault(tx, userId, id);
+    if (nickname !== undefined) {
+      await updateOwn(tx, userId)
+        .set({ nickname: readNickname(nickname) })
+        .where('id', '=', id)
+        .execute();
+    }
+    return readVehicle(tx, userId, id);
+  });
+}
+
+export function removeVehicle(
+  { db, clock, usageChecks }: VehiclesContext,
+  userId: string,
+  id: string,
+): Promise<void> {
+  return inUserTransaction(db, userId, async (tx) => {
+    const now = clock.now();
+    const vehicle = await readVehicle(tx, userId, id);
+    for (const isInUse of usageChecks) {
+      if (await isInUse(tx, id, now)) throw new Refusal('vehicleInUse');
+    }
+    await updateOwn(tx, userId)
+      .set({ removed_at: now, is_default: false })
+      .where('id', '=', id)
+      .execute();
+
+    const [oldest] = await listVehicles(tx, { userId });
+    if (vehicle.isDefault && oldest) await makeDefault(tx, userId, oldest.id);
+  });
+}

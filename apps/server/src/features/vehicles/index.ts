@@ -1,0 +1,3 @@
+export type { VehicleUsageCheck } from './context.ts';
+export { vehiclesFeature } from './feature.ts';
+export { plateOfVehicle, readVehicle, selectVehicles } from './read-vehicles.ts';

@@ -1,0 +1,45 @@
+import { isDeepStrictEqual } from 'node:util';
+import { isInCity, type Coordinate, type Outline } from '@city/domain';
+import { Type } from 'typebox';
+import { Compile } from 'typebox/compile';
+import { FieldError } from './zone-fields.ts';
+
+const Rings = Type.Array(Type.Array(Type.Array(Type.Number(), { minItems: 2 })), { minItems: 1 });
+
+const geometrySchema = Compile(
+  Type.Union([
+    Type.Object({ type: Type.Literal('Polygon'), coordinates: Rings }),
+    Type.Object({
+      type: Type.Literal('MultiPolygon'),
+      coordinates: Type.Array(Rings, { minItems: 1 }),
+    }),
+  ]),
+);
+
+export function readOutline(geometry: unknown): Outline {
+  if (!geometrySchema.Check(geometry)) {
+    throw new FieldError('must be a Polygon or MultiPolygon of [longitude, latitude] numbers');
+  }
+  const polygons = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
+  return { type: 'MultiPolygon', coordinates: polygons.map((rings) => rings.map(readRing)) };
+}
+
+function readRing(positions: number[][]): Coordinate[] {
+  const ring = positions.map(readCoordinate);
+  if (ring.length < 4) throw new FieldError('has a ring of fewer than four positions');
+  if (!isDeepStrictEqual(ring[0], ring.at(-1)))
+    throw new FieldError('has a ring that does not end where it starts');
+  return ring;
+}
+
+/** A third number, the height, is dropped. */
+function readCoordinate(position: number[]): Coordinate {
+  const [longitude, latitude] = position as Coordinate;
+  if (isInCity({ longitude, latitude })) return [longitude, latitude];
+
+  const isSwapped = isInCity({ longitude: latitude, latitude: longitude });
+  const advice = isSwapped
+    ? 'longitude and latitude are swapped'
+    : 'coordinates must be WGS 84 degrees';
+  throw new FieldError(`has the position [${longitude}, ${latitude}], outside Dubai: ${advice}`);
+}

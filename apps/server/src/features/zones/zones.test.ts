@@ -1,0 +1,72 @@
+import { expect, test } from 'vitest';
+import {
+  createApiClient,
+  runAdmin,
+  useCity,
+  writeTemporaryFile,
+  zoneFeature,
+  zoneFile,
+} from '../../../../../test/support/index.ts';
+
+const city = await useCity();
+const call = createApiClient(city.apiUrl);
+const readZone = (id: string) => call('GET /v1/zones/:id', { params: { id } });
+const importFile = async (content: string, ...flags: string[]) =>
+  runAdmin(city, 'import-zones', await writeTemporaryFile(content), ...flags);
+
+test('anyone can list the zones, and read one by its code as typed', async () => {
+  expect(await call('GET /v1/zones')).toHaveLength(40);
+  expect(await readZone('z-٢١٤')).toMatchObject({
+    id: 'Z214',
+    rateFilsPerHour: 400,
+    maxMinutes: 240,
+  });
+  await expect(readZone('Q1')).rejects.toMatchObject({ status: 404, params: { zoneId: 'Q1' } });
+});
+
+test('an import can be rehearsed, repeated and corrected', async () => {
+  const file = zoneFile(zoneFeature({ id: '901A' }), zoneFeature({ id: '902A' }));
+  expect(await importFile(file, '--dry-run')).toBe(
+    'Dry run, nothing saved: 2 added, 0 changed, 0 unchanged.',
+  );
+  await expect(readZone('901A')).rejects.toMatchObject({ status: 404 });
+
+  expect(await importFile(file)).toContain('2 added, 0 changed, 0 unchanged');
+  expect(await importFile(file)).toContain('0 added, 0 changed, 2 unchanged');
+  expect(await importFile(zoneFile(zoneFeature({ id: '901A', ratePerHour: 3.15 })))).toContain(
+    '0 added, 1 changed',
+  );
+  expect([
+    (await readZone('901A')).rateFilsPerHour,
+    (await readZone('902A')).rateFilsPerHour,
+  ]).toEqual([315, 400]);
+});
+
+test('one bad feature stops the whole import', async () => {
+  const file = zoneFile(zoneFeature({ id: '903A' }), zoneFeature({ id: '904A', capacity: -1 }));
+  await expect(importFile(file)).rejects.toThrow(
+    'Feature 2 (904A): capacity must be a whole number',
+  );
+  await expect(readZone('903A')).rejects.toMatchObject({ status: 404 });
+});
+
+test('a mistyped flag or a missing file imports nothing and says why', async () => {
+  await expect(importFile(zoneFile(zoneFeature()), '--dryrun')).rejects.toThrow(
+    'Usage: import-zones FILE',
+  );
+  await expect(runAdmin(city, 'import-zones', 'absent.geojson')).rejects.toThrow(
+    'Cannot read absent.geojson',
+  );
+});
+
+test('the list is sent again only after it changes', async () => {
+  const statusWith = async (etag: string) =>
+    (await fetch(`${city.apiUrl}/v1/zones`, { method: 'HEAD', headers: { 'if-none-match': etag } }))
+      .status;
+  const etag = (await fetch(`${city.apiUrl}/v1/zones`, { method: 'HEAD' })).headers.get('etag')!;
+  expect(await statusWith(etag)).toBe(304);
+
+  await importFile(zoneFile(zoneFeature({ id: '905A' })));
+  expect(await statusWith(etag)).toBe(200);
+  expect((await call('GET /v1/zones')).map(({ id }) => id)).toContain('905A');
+});

@@ -1,0 +1,15 @@
+import type { Settings } from '../platform/settings.ts';
+import { connectNGenius } from './gateway/index.ts';
+import { connectUaePass } from './identity/index.ts';
+import { connectRegistry } from './registry/index.ts';
+
+/** The production adapter of each outside service, at the address that the settings give. */
+export function connectServices(settings: Settings) {
+  return {
+    identity: connectUaePass(settings),
+    gateway: connectNGenius(settings),
+    registry: connectRegistry(settings),
+  };
+}
+
+export type Services = ReturnType<typeof connectServices>;

@@ -1,0 +1,21 @@
+import { connectServices } from './integrations/index.ts';
+import { systemClock } from './platform/clock.ts';
+import { OperatorError, runProgram } from './platform/operator-error.ts';
+import { readSettings } from './platform/settings.ts';
+import { ROLES, start } from './start.ts';
+
+await runProgram(async () => {
+  const asked = process.argv.slice(2);
+  const roles = ROLES.filter((role) => asked.includes(role));
+  if (roles.length === 0 || roles.length < asked.length)
+    throw new OperatorError('Say what to run: api, worker, or both.');
+
+  const settings = readSettings(process.env);
+  const server = await start({
+    settings,
+    clock: systemClock,
+    services: connectServices(settings),
+    roles,
+  });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+});

@@ -1,0 +1,26 @@
+import { parseArgs, type ParseArgsOptionsConfig } from 'node:util';
+import type { Context } from './feature.ts';
+import { OperatorError } from './operator-error.ts';
+
+export interface AdminCommand {
+  name: string;
+  usage: string;
+  /** Resolves to the text to print. */
+  run(context: Pick<Context, 'db' | 'clock'>, args: string[]): Promise<string>;
+}
+
+/** Reads a command line of one operand and some options. */
+export function readArguments<const Options extends ParseArgsOptionsConfig>(
+  { name, usage }: AdminCommand,
+  args: string[],
+  options: Options,
+) {
+  try {
+    const { positionals, values } = parseArgs({ args, options, allowPositionals: true });
+    const [operand, ...extra] = positionals;
+    if (operand === undefined || extra.length > 0) throw new Error('Give exactly one operand.');
+    return { operand, values };
+  } catch (error) {
+    throw new OperatorError(`${(error as Error).message}\nUsage: ${name} ${usage}`);
+  }
+}

@@ -1,0 +1,8 @@
+import { sql, type Expression } from 'kysely';
+
+/** A timestamp as the API's ISO text, which reads the same in a row and in nested JSON. */
+export function isoText<T extends Date | null>(timestamp: Expression<T>) {
+  return sql<
+    T extends Date ? string : null
+  >`to_char(${timestamp} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}

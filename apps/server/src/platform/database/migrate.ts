@@ -1,0 +1,36 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { basename } from 'node:path';
+import { runMigrations } from 'graphile-worker';
+import { sql } from 'kysely';
+import { Migrator, type Migration } from 'kysely/migration';
+import type { Pool } from 'pg';
+import { OperatorError } from '../operator-error.ts';
+import type { Database } from './connection.ts';
+
+const folder = new URL('migrations/', import.meta.url);
+
+async function getMigrations(): Promise<Record<string, Migration>> {
+  const files = await readdir(folder);
+  return Object.fromEntries(
+    files.map((file): [string, Migration] => [
+      basename(file, '.sql'),
+      {
+        async up(db) {
+          await sql.raw(await readFile(new URL(file, folder), 'utf8')).execute(db);
+        },
+      },
+    ]),
+  );
+}
+
+/** Brings our tables and the job queue's up to date. */
+export async function migrate({ db, pool }: { db: Database; pool: Pool }): Promise<void> {
+  await pool.query('select').catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(
+      `Cannot reach the database at DATABASE_URL: ${error.message || error.code}.`,
+    );
+  });
+  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+  if (error) throw new Error('A migration failed', { cause: error });
+  await runMigrations({ pgPool: pool });
+}

@@ -1,0 +1,18 @@
+create table users (
+  id uuid primary key default gen_random_uuid(),
+  uae_pass_uuid text not null unique,
+  account_level text not null check (account_level in ('verified', 'basic', 'visitor')),
+  national_id text,
+  name jsonb not null,
+  first_name jsonb not null,
+  last_name_en text not null,
+  -- As UAE PASS reports it. We have not confirmed it, so only the acquirer is given it.
+  identity_email text,
+  dob date,
+  is_determination boolean not null default false,
+  is_senior_citizen boolean not null default false,
+  persona text check (persona in ('driver', 'rider', 'permit')),
+  locale text not null check (locale in ('en', 'ar')),
+  created_at timestamptz not null,
+  check ((account_level = 'verified') = (national_id is not null))
+);

@@ -1,0 +1,35 @@
+create sequence receipt_numbers start 10000001;
+
+create table transactions (
+  id uuid primary key default gen_random_uuid(),
+  user_id uuid not null references users,
+  idempotency_key uuid not null,
+  kind text not null check (kind in ('parking', 'permit', 'licence', 'test', 'recharge', 'toll')),
+  "order" jsonb not null,
+  item jsonb not null,
+  amount_fils integer not null check (amount_fils > 0),
+  currency text not null default 'AED' check (currency = 'AED'),
+  status text not null default 'pending' check (status in ('pending', 'paid', 'failed', 'refunded')),
+  failure_reason text,
+  refund_reason text,
+  is_refund_acknowledged boolean not null default false,
+  return_url text not null,
+  gateway_ref text unique,
+  pay_url text,
+  delivered_id uuid,
+  receipt_ref text unique,
+  created_at timestamptz not null,
+  held_until timestamptz not null,
+  is_released boolean not null default false,
+  paid_at timestamptz,
+  refunded_at timestamptz,
+  -- Set for as long as the gateway still owes us a final answer.
+  next_check_at timestamptz,
+  unique (user_id, idempotency_key),
+  check ((status in ('paid', 'refunded')) = (receipt_ref is not null)),
+  check ((status = 'failed') = (failure_reason is not null)),
+  check (delivered_id is null or status in ('paid', 'refunded'))
+);
+create index on transactions (next_check_at) where next_check_at is not null;
+create index transactions_open on transactions (user_id)
+  where status = 'pending' or (refund_reason is not null and not is_refund_acknowledged);

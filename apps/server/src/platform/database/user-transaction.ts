@@ -1,0 +1,17 @@
+import { sql } from 'kysely';
+import type { Database } from './connection.ts';
+
+/**
+ * A transaction that waits for the same user's other ones, so that a rule checked inside it still
+ * holds at the commit. Taking this lock before any row's also rules out deadlocks between them.
+ */
+export function inUserTransaction<T>(
+  db: Database,
+  userId: string,
+  work: (tx: Database) => Promise<T>,
+): Promise<T> {
+  return db.transaction().execute(async (tx) => {
+    await sql`select pg_advisory_xact_lock(hashtextextended(${userId}, 0))`.execute(tx);
+    return work(tx);
+  });
+}

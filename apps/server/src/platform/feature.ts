@@ -1,0 +1,21 @@
+import type { Logger } from 'pino';
+import type { Clock } from './clock.ts';
+import type { Database } from './database/connection.ts';
+import type { Routes } from './http/routes.ts';
+import type { JobHandler, Schedule } from './jobs/job.ts';
+import type { Settings } from './settings.ts';
+
+/** What every feature is given. Each adds the outside services that it needs, and no others. */
+export interface Context {
+  db: Database;
+  clock: Clock;
+  log: Logger;
+  settings: Settings;
+}
+
+/** What a feature gives back. */
+export interface Feature {
+  routes: Partial<Routes>;
+  jobs?: JobHandler[];
+  schedules?: Schedule[];
+}

@@ -1,0 +1,48 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import type { FastifyReply } from 'fastify';
+
+/** What a handler returns when its answer is not a value to serialise. */
+export class RawReply {
+  readonly send: (reply: FastifyReply) => FastifyReply;
+  constructor(send: RawReply['send']) {
+    this.send = send;
+  }
+}
+
+export function redirectTo(address: string, query: Record<string, string>): RawReply {
+  return new RawReply((reply) =>
+    reply.redirect(`${address}?${new URLSearchParams(query).toString()}`, 303),
+  );
+}
+
+/** Large public JSON: loaded and compressed once a revision, and not sent to whoever has it. */
+export function revisedJson(load: () => Promise<unknown>) {
+  let latest: { revision: string; reply: Promise<RawReply> } | undefined;
+
+  return async (revision: string): Promise<RawReply> => {
+    if (latest?.revision !== revision)
+      latest = { revision, reply: load().then((value) => prepareJson(value, revision)) };
+    try {
+      return await latest.reply;
+    } catch (error) {
+      latest = undefined;
+      throw error;
+    }
+  };
+}
+
+async function prepareJson(value: unknown, revision: string): Promise<RawReply> {
+  const etag = `W/"${revision}"`;
+  const plain = Buffer.from(JSON.stringify(value));
+  const compressed = await promisify(gzip)(plain);
+
+  return new RawReply((reply) => {
+    const { headers } = reply.request;
+    reply.headers({ etag, 'cache-control': 'no-cache', vary: 'accept-encoding, origin' });
+    if (headers['if-none-match']?.includes(revision)) return reply.code(304).send();
+    reply.type('application/json; charset=utf-8');
+    if (!headers['accept-encoding']?.includes('gzip')) return reply.send(plain);
+    return reply.header('content-encoding', 'gzip').send(compressed);
+  });
+}

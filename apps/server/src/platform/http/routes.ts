@@ -1,0 +1,78 @@
+import {
+  endpoints,
+  type Audience,
+  type AudienceOf,
+  type Endpoint,
+  type InputOf,
+  type OutputOf,
+  type Route,
+} from '@city/contract';
+import type { FastifyInstance, FastifySchema } from 'fastify';
+import { RawReply } from './raw-replies.ts';
+
+/** What a handler learns about a caller of each audience. */
+interface Callers {
+  public: object;
+  user: { userId: string; signInId: string };
+}
+
+/** Each turns a bearer token into a caller, or refuses. */
+export type Authenticators = {
+  [A in Exclude<Audience, 'public'>]: (bearerToken: string) => Promise<Callers[A]>;
+};
+
+export type Routes = {
+  [R in Route]: (request: InputOf<R> & Callers[AudienceOf<R>]) => Promise<OutputOf<R> | RawReply>;
+};
+
+function schemaOf(endpoint: Endpoint): FastifySchema {
+  const { audience, summary, params, query, body, response, redirects } = endpoint;
+  const success = response ? { 200: response } : { [redirects ? 303 : 204]: { type: 'null' } };
+  return {
+    summary,
+    security: audience === 'public' ? [] : [{ [audience]: [] }],
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    response: { ...success, default: { $ref: 'Problem#' } },
+  };
+}
+
+/** The contract drives registration, so no route exists without an audience and its schemas. */
+export function registerRoutes(
+  http: FastifyInstance,
+  routes: Partial<Routes>,
+  authenticators: Authenticators,
+): void {
+  http.decorateRequest('caller');
+
+  for (const [route, endpoint] of Object.entries<Endpoint>(endpoints)) {
+    const handle = routes[route as Route] as ((request: object) => Promise<unknown>) | undefined;
+    if (!handle) throw new Error(`No feature handles ${route}`);
+    const [method, url] = route.split(' ') as [string, string];
+    const { audience } = endpoint;
+
+    http.route({
+      method,
+      url,
+      schema: schemaOf(endpoint),
+      // Before the body is read, so that a stranger's request costs next to nothing.
+      async onRequest(request) {
+        if (audience === 'public') return;
+        const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+        request.setDecorator('caller', await authenticators[audience](token));
+      },
+      async handler(request, reply) {
+        const { params, query, body } = request;
+        const result = await handle({
+          params,
+          query,
+          body,
+          ...request.getDecorator<object>('caller'),
+        });
+        if (result instanceof RawReply) return result.send(reply);
+        return reply.code(endpoint.response ? 200 : 204).send(result);
+      },
+    });
+  }
+}

@@ -1,0 +1,27 @@
+import { sql } from 'kysely';
+import type { Database } from '../database/connection.ts';
+
+export interface JobHandler {
+  name: string;
+  run: (payload: never) => Promise<void>;
+}
+
+/** Work that time brings due. It fires once across all workers, at each multiple of `everyMs` on Dubai's clock. */
+export interface Schedule {
+  name: string;
+  everyMs: number;
+  run: () => Promise<void>;
+}
+
+/** Work to do as soon as possible, retried until it succeeds. A handler must bear running twice. */
+export function defineJob<Payload extends object>(name: string) {
+  return {
+    /** Commits or rolls back with `tx`. A job that still waits under the same key is replaced. */
+    async enqueue(tx: Database, key: string, payload: Payload): Promise<void> {
+      await sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json, job_key => ${`${name}:${key}`})`.execute(
+        tx,
+      );
+    },
+    handle: (run: (payload: Payload) => Promise<void>): JobHandler => ({ name, run }),
+  };
+}

@@ -1,0 +1,55 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Logger, run, runOnce, type RunnerOptions } from 'graphile-worker';
+import type { Pool } from 'pg';
+import type { Context, Feature } from '../feature.ts';
+import { enqueueDueSchedules } from './scheduler.ts';
+
+const TICK_MS = 500;
+const CONCURRENT_JOBS = 8;
+
+export function createWorker(context: Context, pool: Pool, features: Feature[]) {
+  const { log } = context;
+  const schedules = features.flatMap((feature) => feature.schedules ?? []);
+  const handlers = [...schedules, ...features.flatMap((feature) => feature.jobs ?? [])];
+  const options: RunnerOptions = {
+    pgPool: pool,
+    noHandleSignals: true,
+    parsedCronItems: [],
+    taskList: Object.fromEntries(
+      handlers.map((handler) => [
+        handler.name,
+        (payload: unknown) => handler.run(payload as never),
+      ]),
+    ),
+    logger: new Logger(
+      () => (level: string, message) =>
+        level === 'error' ? log.error(message) : log.debug(message),
+    ),
+  };
+
+  return {
+    /** Does all that is due at this moment, then returns. */
+    async runDue(): Promise<void> {
+      await enqueueDueSchedules(context, schedules);
+      await runOnce(options);
+    },
+
+    /** Keeps working until the function that it resolves to is called. */
+    async keepRunning(): Promise<() => Promise<void>> {
+      const runner = await run({ ...options, concurrency: CONCURRENT_JOBS });
+      const stopping = new AbortController();
+      const ticking = (async () => {
+        while (!stopping.signal.aborted) {
+          await enqueueDueSchedules(context, schedules).catch((err: unknown) =>
+            log.error({ err }, 'scheduling failed'),
+          );
+          await sleep(TICK_MS);
+        }
+      })();
+      return async () => {
+        stopping.abort();
+        await Promise.all([ticking, runner.stop()]);
+      };
+    },
+  };
+}

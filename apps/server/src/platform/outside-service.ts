@@ -1,0 +1,72 @@
+import type { Static, TSchema } from 'typebox';
+import { Compile, type Validator } from 'typebox/compile';
+import { request } from 'undici';
+
+/** An outside service did not answer, or not as agreed. What was asked may still have happened. */
+export class Outage extends Error {
+  readonly service: string;
+  constructor(service: string, reason: string, options?: ErrorOptions) {
+    super(`${service} ${reason}`, options);
+    this.service = service;
+  }
+}
+
+interface Call {
+  method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  headers?: Record<string, string>;
+  body?: string;
+}
+
+const validators = new WeakMap<TSchema, Validator>();
+
+function parseJson<Schema extends TSchema>(
+  schema: Schema,
+  text: string,
+): Static<Schema> | undefined {
+  const validator = validators.get(schema) ?? Compile<TSchema>(schema);
+  validators.set(schema, validator);
+  try {
+    const value: unknown = JSON.parse(text);
+    return validator.Check(value) ? (value as Static<Schema>) : undefined;
+  } catch {
+    // The parser's message quotes the reply, which may be personal, so it is not passed on.
+    return undefined;
+  }
+}
+
+/** An HTTP client for one service: every call has a deadline, and every reply is checked. */
+export function outsideService(service: string, deadlineMs: number) {
+  return async (url: string, call: Call) => {
+    try {
+      const reply = await request(url, { ...call, signal: AbortSignal.timeout(deadlineMs) });
+      const status = reply.statusCode;
+      const text = await reply.body.text();
+      const expectSuccess = () => {
+        if (status >= 300) throw new Outage(service, `answered ${status}`);
+      };
+      const read = <Schema extends TSchema>(schema: Schema): Static<Schema> => {
+        expectSuccess();
+        const value = parseJson(schema, text);
+        if (value === undefined) throw new Outage(service, 'answered in an unknown form');
+        return value;
+      };
+      return { status, expectSuccess, read };
+    } catch (cause) {
+      throw new Outage(service, 'did not answer', { cause });
+    }
+  };
+}
+
+/** For a call that the work can do without: an outage is logged and gives undefined. */
+export async function unlessOutage<T>(
+  log: { warn(fields: object, message: string): void },
+  call: Promise<T>,
+): Promise<T | undefined> {
+  try {
+    return await call;
+  } catch (error) {
+    if (!(error instanceof Outage)) throw error;
+    log.warn({ err: error }, 'carrying on without an outside service');
+    return undefined;
+  }
+}

@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { endpoints } from '@city/contract';
+import { HOUR_MS } from '@city/domain';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { createApiClient, useCity } from '../../../../test/support/index.ts';
+import { enqueueDueSchedules } from './jobs/scheduler.ts';
+import { readSettings } from './settings.ts';
+
+const city = await useCity();
+const post = (path: string, body: string) =>
+  fetch(city.apiUrl + path, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body,
+  });
+
+test('health answers with the server’s time', async () => {
+  const response = await fetch(`${city.apiUrl}/health`);
+  expect(await response.json()).toEqual({ status: 'ok' });
+  expect(response.headers.get('server-time')).toBe(city.clock.now().toISOString());
+});
+
+test('the OpenAPI document describes every endpoint', async () => {
+  const { paths } = await (await fetch(`${city.apiUrl}/openapi.json`)).json();
+  for (const [route, { summary }] of Object.entries(endpoints)) {
+    const [method, path] = route.split(' ');
+    expect(paths[path.replace(/:(\w+)/g, '{$1}')][method.toLowerCase()].summary).toBe(summary);
+  }
+});
+
+test.each(Object.entries(endpoints).filter(([, { audience }]) => audience !== 'public'))(
+  '%s is closed to strangers',
+  async (route) => {
+    const params = new Proxy({}, { get: () => randomUUID() });
+    for (const readToken of [undefined, () => 'not.a.token']) {
+      await expect(
+        createApiClient(city.apiUrl, readToken)(route, { params }),
+      ).rejects.toMatchObject({ status: 401 });
+    }
+  },
+);
+
+test.each([
+  ['broken JSON', '/v1/auth/refresh', '{', 'invalidRequest'],
+  [
+    'a huge body',
+    '/v1/auth/refresh',
+    JSON.stringify({ refreshToken: 'x'.repeat(70_000) }),
+    'requestTooLarge',
+  ],
+  ['a broken address', '/v1/purchases/%E0/cancel', '{}', 'invalidRequest'],
+  ['an unknown address', '/v1/nothing', '{}', 'notFound'],
+])('%s is answered with a problem', async (_, path, body, code) => {
+  const response = await post(path, body);
+  expect(response.headers.get('content-type')).toContain('application/problem+json');
+  expect(await response.json()).toMatchObject({ code, status: response.status });
+});
+
+test('an invalid request names its field', async () => {
+  const { params } = await (await post('/v1/auth/refresh', '{"refreshToken":7}')).json();
+  expect(params.detail).toBe('body/refreshToken must be string');
+});
+
+test('every missing or bad setting is named at once', () => {
+  const read = () => readSettings({ PORT: 'eighty', TOKEN_SECRET: 'short' });
+  expect(read).toThrow(
+    /DATABASE_URL is not set[^]*PORT must be a whole number[^]*TOKEN_SECRET must be at least 32/,
+  );
+});
+
+test('a schedule fires once a period, however many workers ask', async () => {
+  const askTwice = async () => {
+    const schedules = [{ name: 'hourly', everyMs: HOUR_MS }];
+    await Promise.all([enqueueDueSchedules(city, schedules), enqueueDueSchedules(city, schedules)]);
+    const { rows } =
+      await sql`select revision + 1 as fired from graphile_worker.jobs where task_identifier = 'hourly'`.execute(
+        city.db,
+      );
+    return rows[0].fired;
+  };
+  expect(await askTwice()).toBe(1);
+  await city.clock.advance(59);
+  expect(await askTwice()).toBe(1);
+  await city.clock.advance(1);
+  expect(await askTwice()).toBe(2);
+});

@@ -1,0 +1,64 @@
+import { Type, type Static } from 'typebox';
+import { Value } from 'typebox/value';
+import { OperatorError } from './operator-error.ts';
+
+const Address = Type.String({
+  pattern: '^https?://\\S*[^/\\s]$',
+  description: 'an http(s) address with no final slash',
+});
+const Secret = Type.String({ minLength: 1, description: 'set' });
+const Count = (fallback: number) =>
+  Type.Integer({
+    minimum: 1,
+    maximum: 65_535,
+    default: fallback,
+    description: 'a whole number from 1 to 65535',
+  });
+
+const Settings = Type.Object({
+  DATABASE_URL: Type.String({ pattern: '^postgres(ql)?://', description: 'a postgres:// address' }),
+  DATABASE_POOL_SIZE: Count(10),
+  HOST: Type.String({ default: '127.0.0.1' }),
+  PORT: Count(3000),
+  LOG_LEVEL: Type.Enum(['debug', 'info', 'warn', 'error', 'silent'], {
+    default: 'info',
+    description: 'debug, info, warn, error or silent',
+  }),
+  PUBLIC_URL: Address,
+  APP_RETURN_URLS: Type.String({
+    pattern: '^[a-z][\\w+.-]*://[^\\s,?#]+(, ?[a-z][\\w+.-]*://[^\\s,?#]+)*$',
+    description: 'addresses separated by commas',
+  }),
+  WEB_APP_DIR: Type.Optional(Type.String()),
+  TOKEN_SECRET: Type.String({ minLength: 32, description: 'at least 32 characters long' }),
+  UAE_PASS_URL: Address,
+  UAE_PASS_CLIENT_ID: Secret,
+  UAE_PASS_CLIENT_SECRET: Secret,
+  NGENIUS_URL: Address,
+  NGENIUS_OUTLET: Secret,
+  NGENIUS_API_KEY: Secret,
+  REGISTRY_URL: Address,
+  REGISTRY_API_KEY: Secret,
+});
+export type Settings = Static<typeof Settings>;
+
+type SettingName = keyof Settings;
+
+/** Reads the named settings, or all of them, and reports every bad one at once. */
+export function readSettings<Name extends SettingName = SettingName>(
+  environment: Record<string, string | undefined>,
+  names = Object.keys(Settings.properties) as Name[],
+): Pick<Settings, Name> {
+  const problems: string[] = [];
+  const entries = names.map((name) => {
+    const schema: Type.TSchema & { description?: string } = Settings.properties[name];
+    const given = Value.Default(schema, environment[name] || undefined);
+    const value = given === undefined ? undefined : Value.Convert(schema, given);
+    if (value === undefined) {
+      if (!Type.IsOptional(schema)) problems.push(`${name} is not set.`);
+    } else if (!Value.Check(schema, value)) problems.push(`${name} must be ${schema.description}.`);
+    return [name, value];
+  });
+  if (problems.length > 0) throw new OperatorError(problems.join('\n'));
+  return Object.fromEntries(entries) as Pick<Settings, Name>;
+}

@@ -1,0 +1,30 @@
+import { refundCommand } from './features/payments/index.ts';
+import { importZonesCommand } from './features/zones/index.ts';
+import type { Clock } from './platform/clock.ts';
+import { openDatabase } from './platform/database/connection.ts';
+import { migrate } from './platform/database/migrate.ts';
+import { createLog } from './platform/log.ts';
+import { OperatorError } from './platform/operator-error.ts';
+import { products } from './products.ts';
+
+const commands = [importZonesCommand, refundCommand(products)];
+
+export async function runAdminCommand(
+  databaseUrl: string,
+  clock: Clock,
+  [asked, ...args]: string[],
+): Promise<string> {
+  const command = commands.find(({ name }) => name === asked);
+  if (!command) {
+    const usages = commands.map(({ name, usage }) => `  ${name} ${usage}`);
+    throw new OperatorError(['Give one of these commands:', ...usages].join('\n'));
+  }
+
+  const { db, pool } = openDatabase(databaseUrl, createLog('warn'));
+  try {
+    await migrate({ db, pool });
+    return await command.run({ db, clock }, args);
+  } finally {
+    await pool.end();
+  }
+}

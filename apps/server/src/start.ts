@@ -1,0 +1,44 @@
+import type { Services } from './integrations/index.ts';
+import type { Clock } from './platform/clock.ts';
+import { openDatabase } from './platform/database/connection.ts';
+import { migrate } from './platform/database/migrate.ts';
+import { createHttpServer } from './platform/http/server.ts';
+import { createWorker } from './platform/jobs/worker.ts';
+import { createLog } from './platform/log.ts';
+import type { Settings } from './platform/settings.ts';
+import { wireFeatures } from './wire-features.ts';
+
+export const ROLES = ['api', 'worker'] as const;
+export type Role = (typeof ROLES)[number];
+
+interface Dependencies {
+  settings: Settings;
+  clock: Clock;
+  services: Services;
+  roles: readonly Role[];
+}
+
+export async function start({ settings, clock, services, roles }: Dependencies) {
+  const log = createLog(settings.LOG_LEVEL);
+  const { db, pool } = openDatabase(settings.DATABASE_URL, log, settings.DATABASE_POOL_SIZE);
+  const running = new AsyncDisposableStack();
+  running.defer(() => pool.end());
+  await migrate({ db, pool });
+
+  const context = { db, clock, log, settings };
+  const { features, authenticators } = wireFeatures(context, services);
+
+  const worker = createWorker(context, pool, features);
+  if (roles.includes('worker')) running.defer(await worker.keepRunning());
+
+  if (roles.includes('api')) {
+    const routes = Object.fromEntries(
+      features.flatMap((feature) => Object.entries(feature.routes)),
+    );
+    const http = await createHttpServer(context, routes, authenticators);
+    await http.listen({ host: settings.HOST, port: settings.PORT });
+    running.defer(() => http.close());
+  }
+
+  return { db, runDueJobs: () => worker.runDue(), stop: () => running.disposeAsync() };
+}

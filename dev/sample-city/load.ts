@@ -1,0 +1,16 @@
+import { importZones } from '../../apps/server/src/features/zones/index.ts';
+import type { Database } from '../../apps/server/src/platform/database/connection.ts';
+import type { Shelf } from '../stand-ins/shelf.ts';
+import { sampleZones } from './zones.ts';
+
+const parts = { zones: (db: Database) => importZones(db, sampleZones) };
+
+/** Each part loads once, so that what a developer changes afterwards survives a restart. */
+export async function loadSampleCity(db: Database, shelf: Shelf): Promise<void> {
+  const loaded = shelf.book<boolean>('sample-city');
+  for (const [name, load] of Object.entries(parts)) {
+    if (loaded.get(name)) continue;
+    await load(db);
+    await loaded.set(name, true);
+  }
+}

@@ -1,0 +1,22 @@
+interface Options {
+  databaseUrl: string;
+  listenHost: string;
+  apiUrl: string;
+  appOrigins: string[];
+}
+
+/** The server's own settings for a local run. The stand-ins supply the rest. */
+export function serverEnvironment({ databaseUrl, listenHost, apiUrl, appOrigins }: Options) {
+  const returnUrls = [
+    'citytransport://return',
+    ...appOrigins.map((origin) => `${origin}/return.html`),
+  ];
+  return {
+    DATABASE_URL: databaseUrl,
+    HOST: listenHost,
+    PORT: new URL(apiUrl).port,
+    PUBLIC_URL: apiUrl,
+    APP_RETURN_URLS: returnUrls.join(','),
+    TOKEN_SECRET: 'for-development-only-and-known-to-everyone',
+  };
+}

@@ -1,0 +1,52 @@
+import { connectServices } from '../../apps/server/src/integrations/index.ts';
+import type { Clock } from '../../apps/server/src/platform/clock.ts';
+import { readSettings } from '../../apps/server/src/platform/settings.ts';
+import { ROLES, start, type Role } from '../../apps/server/src/start.ts';
+import { loadSampleCity } from '../sample-city/load.ts';
+import { createMovableClock } from '../stand-ins/movable-clock.ts';
+import type { Shelf } from '../stand-ins/shelf.ts';
+import { startStandIns } from '../stand-ins/start.ts';
+import { serverEnvironment } from './environment.ts';
+
+interface SystemOptions {
+  databaseUrl: string;
+  shelf: Shelf;
+  listenHost: string;
+  hostname: string;
+  apiPort: number;
+  standInsPort: number;
+  appOrigins: string[];
+  baseClock?: Clock;
+  roles?: readonly Role[];
+  overrides?: Record<string, string>;
+}
+
+/** The production server and adapters, with the stand-ins behind them and one clock for all. */
+export async function startSystem(options: SystemOptions) {
+  const { shelf, listenHost, hostname, roles = ROLES } = options;
+  const running = new AsyncDisposableStack();
+  running.defer(() => shelf.close());
+
+  const clock = createMovableClock(shelf, options.baseClock);
+  const apiUrl = `http://${hostname}:${options.apiPort}`;
+  const standIns = await startStandIns({
+    clock,
+    shelf,
+    apiUrl,
+    listenHost,
+    hostname,
+    port: options.standInsPort,
+  });
+  running.defer(() => standIns.stop());
+
+  const settings = readSettings({
+    ...serverEnvironment({ ...options, apiUrl }),
+    ...standIns.environment,
+    ...options.overrides,
+  });
+  const server = await start({ settings, clock, services: connectServices(settings), roles });
+  running.defer(() => server.stop());
+
+  await loadSampleCity(server.db, shelf);
+  return { apiUrl, clock, settings, server, standIns, stop: () => running.disposeAsync() };
+}

@@ -1,0 +1,73 @@
+import { formats } from '@city/domain';
+import { html } from 'ghtml';
+import { accepting, choices, table } from '../page.ts';
+import type { StandIn, StandInContext } from '../stand-in.ts';
+import { API_KEY, registerMerchantAccess } from './merchant-access.ts';
+import { registerOrderApi } from './order-api.ts';
+import { createOrders, OUTLET, TEST_AMOUNTS, type Orders } from './orders.ts';
+import { registerPayPage } from './pay-page.ts';
+
+const WEBHOOK_CHOICES = { sent: 'Send webhooks', dropped: 'Drop webhooks' };
+const ORDERS_SHOWN = 15;
+
+function panel(orders: Orders): string {
+  const { money } = formats.en;
+  const testAmounts = Object.entries(TEST_AMOUNTS).map(
+    ([fils, answer]) => `${money(Number(fils))}: ${answer}`,
+  );
+  const rows = orders
+    .all()
+    .slice(-ORDERS_SHOWN)
+    .reverse()
+    .map((order) => [order.merchantOrderReference, money(order.amount.value), order.state]);
+  return [
+    choices(
+      '/control/acquirer/webhooks',
+      'webhooks',
+      WEBHOOK_CHOICES,
+      orders.webhooks.areSent ? 'sent' : 'dropped',
+    ),
+    html`<p>
+      The pay page lets you choose the answer. Its Pay button approves, or follows these test
+      amounts. ${testAmounts.join('; ')}.
+    </p>`,
+    table(['Transaction', 'Amount', 'State'], rows),
+  ].join('');
+}
+
+/** Speaks N-Genius Online's protocol. */
+export function createAcquirer(context: StandInContext): StandIn & { orders: Orders } {
+  const orders = createOrders(context);
+  return {
+    orders,
+    title: 'Card acquirer',
+    path: 'acquirer',
+    environment: (url) => ({ NGENIUS_URL: url, NGENIUS_OUTLET: OUTLET, NGENIUS_API_KEY: API_KEY }),
+    panel: () => panel(orders),
+
+    routes(http) {
+      const requireToken = registerMerchantAccess(http, context.clock);
+      http.register(
+        async (scope) => registerOrderApi(scope.addHook('onRequest', requireToken), orders),
+        {
+          prefix: `/transactions/outlets/${OUTLET}/orders`,
+        },
+      );
+      registerPayPage(http, orders);
+
+      const timer = setInterval(() => void orders.giveLateAnswers(), 250);
+      http.addHook('onClose', async () => clearInterval(timer));
+    },
+
+    controls(http) {
+      http.post<{ Body: { webhooks: string } }>(
+        '/webhooks',
+        accepting('webhooks', WEBHOOK_CHOICES),
+        ({ body }, reply) => {
+          orders.webhooks.areSent = body.webhooks === 'sent';
+          return reply.redirect('/', 303);
+        },
+      );
+    },
+  };
+}

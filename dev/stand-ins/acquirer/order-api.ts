@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { Type, type Static } from 'typebox';
+import { refuse } from './merchant-access.ts';
+import type { Order, Orders } from './orders.ts';
+
+const WebAddress = Type.String({ pattern: '^https?://' });
+
+const NewOrder = Type.Object({
+  action: Type.Literal('PURCHASE'),
+  amount: Type.Object({ currencyCode: Type.String(), value: Type.Integer({ minimum: 1 }) }),
+  emailAddress: Type.Optional(Type.String({ format: 'email' })),
+  billingAddress: Type.Object({ firstName: Type.String(), lastName: Type.String() }),
+  language: Type.Enum(['en', 'ar']),
+  merchantOrderReference: Type.String({ pattern: '^[a-zA-Z0-9-]{1,37}$' }),
+  merchantAttributes: Type.Object({ redirectUrl: WebAddress, cancelUrl: WebAddress }),
+});
+
+export function registerOrderApi(http: FastifyInstance, orders: Orders): void {
+  function present(order: Order, { protocol, host }: FastifyRequest) {
+    const { reference, amount, state } = order;
+    const paymentUrl = `${protocol}://${host}${http.prefix}/${reference}/payments/1`;
+    const wayBack = orders.isSettled(order)
+      ? { 'cnp:refund': { href: `${paymentUrl}/refund` } }
+      : { 'cnp:cancel': { href: `${paymentUrl}/cancel` } };
+    return {
+      reference,
+      amount,
+      merchantOrderReference: order.merchantOrderReference,
+      _links: { payment: { href: `${protocol}://${host}/acquirer/pay/${reference}` } },
+      _embedded: { payment: [{ state, amount, _links: state === 'PURCHASED' ? wayBack : {} }] },
+    };
+  }
+
+  /** A handler that moves an order to `state` where `isAllowed`, and otherwise answers 409. */
+  const transition =
+    (state: Order['state'], errorCode: string, isAllowed: (order: Order) => boolean) =>
+    async (request: FastifyRequest<{ Params: { reference: string } }>, reply: FastifyReply) => {
+      const order = orders.get(request.params.reference);
+      if (!order) return refuse(reply, 404, 'invalidOrderReference');
+      if (!isAllowed(order)) return refuse(reply, 409, errorCode);
+      return present(await orders.save({ ...order, state }), request);
+    };
+
+  http.post<{ Body: Static<typeof NewOrder> }>(
+    '/',
+    { schema: { body: NewOrder }, attachValidation: true },
+    async (request, reply) => {
+      if (request.validationError) return refuse(reply, 422, 'invalidRequest');
+      const { amount, language, merchantOrderReference, merchantAttributes } = request.body;
+      const { redirectUrl, cancelUrl } = merchantAttributes;
+      const order = await orders.save({
+        reference: randomUUID(),
+        state: 'STARTED',
+        amount,
+        language,
+        merchantOrderReference,
+        redirectUrl,
+        cancelUrl,
+      });
+      return reply.code(201).send(present(order, request));
+    },
+  );
+
+  http.get<{ Params: { reference: string } }>('/:reference', (request, reply) => {
+    const order = orders.get(request.params.reference);
+    return order ? present(order, request) : refuse(reply, 404, 'invalidOrderReference');
+  });
+
+  http.put(
+    '/:reference/cancel',
+    transition('CANCELLED', 'notCancellable', (order) => order.state === 'STARTED'),
+  );
+  http.put(
+    '/:reference/payments/1/cancel',
+    transition(
+      'REVERSED',
+      'notReversible',
+      (order) => order.state === 'PURCHASED' && !orders.isSettled(order),
+    ),
+  );
+  http.post(
+    '/:reference/payments/1/refund',
+    transition(
+      'REFUNDED',
+      'notRefundable',
+      (order) => order.state === 'PURCHASED' && orders.isSettled(order),
+    ),
+  );
+}

@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { addMs, dubaiDate, hasPassed, SECOND_MS, type Locale } from '@city/domain';
+import { request } from 'undici';
+import type { StandInContext } from '../stand-in.ts';
+
+export const OUTLET = 'development-outlet';
+export const LATE_ANSWER_SECONDS = 75;
+
+export type Answer = 'approve' | 'decline' | 'late';
+
+/** No tariff or recharge in the sample city comes to any of these. */
+export const TEST_AMOUNTS: Record<number, Answer> = {
+  9101: 'approve',
+  9102: 'decline',
+  9103: 'late',
+};
+
+export interface Order {
+  reference: string;
+  merchantOrderReference: string;
+  amount: { currencyCode: string; value: number };
+  language: Locale;
+  redirectUrl: string;
+  cancelUrl: string;
+  state: 'STARTED' | 'AWAIT_3DS' | 'PURCHASED' | 'FAILED' | 'CANCELLED' | 'REVERSED' | 'REFUNDED';
+  answerDueAt?: string;
+  purchasedAt?: string;
+}
+
+const EVENTS: Partial<Record<Order['state'], string>> = {
+  PURCHASED: 'PURCHASED',
+  FAILED: 'PURCHASE_DECLINED',
+  CANCELLED: 'ORDER_CLOSED',
+  REVERSED: 'PURCHASE_REVERSED',
+  REFUNDED: 'REFUNDED',
+};
+
+/** The acquirer's own books. */
+export function createOrders({ clock, shelf, apiUrl }: StandInContext) {
+  const book = shelf.book<Order>('acquirer-orders');
+  const webhooks = { areSent: true };
+
+  /** Sent once and never again, whatever becomes of it. */
+  async function sendWebhook({ reference, state }: Order): Promise<void> {
+    if (!webhooks.areSent || !EVENTS[state]) return;
+    const reply = await request(`${apiUrl}/v1/payments/webhook`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({
+        eventId: randomUUID(),
+        eventName: EVENTS[state],
+        outletId: OUTLET,
+        order: { reference },
+      }),
+    });
+    await reply.body.dump();
+  }
+
+  async function save(order: Order): Promise<Order> {
+    await book.set(order.reference, order);
+    sendWebhook(order).catch(() => {});
+    return order;
+  }
+
+  const purchase = (order: Order) =>
+    save({ ...order, state: 'PURCHASED', purchasedAt: clock.now().toISOString() });
+
+  return {
+    webhooks,
+    save,
+    get: (reference: string) => book.get(reference),
+    all: () => book.values(),
+
+    /** Purchases settle at midnight in Dubai. */
+    isSettled: ({ purchasedAt }: Order) =>
+      purchasedAt !== undefined && dubaiDate(purchasedAt) < dubaiDate(clock.now()),
+
+    /** An order allows one attempt. */
+    async attempt(
+      order: Order,
+      answer = TEST_AMOUNTS[order.amount.value] ?? 'approve',
+    ): Promise<Order> {
+      if (order.state !== 'STARTED') return order;
+      if (answer === 'approve') return purchase(order);
+      if (answer === 'decline') return save({ ...order, state: 'FAILED' });
+      const answerDueAt = addMs(clock.now(), LATE_ANSWER_SECONDS * SECOND_MS).toISOString();
+      return save({ ...order, state: 'AWAIT_3DS', answerDueAt });
+    },
+
+    async giveLateAnswers(): Promise<void> {
+      const isDue = ({ state, answerDueAt }: Order) =>
+        state === 'AWAIT_3DS' && answerDueAt && hasPassed(answerDueAt, clock.now());
+      await Promise.all(book.values().filter(isDue).map(purchase));
+    },
+  };
+}
+
+export type Orders = ReturnType<typeof createOrders>;

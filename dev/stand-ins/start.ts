@@ -1,0 +1,43 @@
+import formBody from '@fastify/formbody';
+import fastify from 'fastify';
+import { createAcquirer } from './acquirer/acquirer.ts';
+import { createAvailability } from './availability.ts';
+import { registerControlPage } from './control-page.ts';
+import { createPeople } from './people.ts';
+import { createRegistry } from './registry.ts';
+import type { StandIn, StandInContext } from './stand-in.ts';
+import { createUaePass } from './uae-pass/uae-pass.ts';
+
+interface Options extends StandInContext {
+  listenHost: string;
+  hostname: string;
+  port: number;
+}
+
+export async function startStandIns({ listenHost, hostname, port, ...context }: Options) {
+  const people = createPeople(context.shelf);
+  const services = {
+    uaePass: createUaePass(context, people),
+    acquirer: createAcquirer(context),
+    registry: createRegistry(context, people),
+  };
+  const standIns: StandIn[] = Object.values(services);
+  const availability = createAvailability();
+
+  const http = fastify({ forceCloseConnections: true });
+  await http.register(formBody);
+  registerControlPage(http, context.clock, standIns, availability);
+  for (const { path, routes, controls } of standIns) {
+    await http.register(async (scope) => controls?.(scope), { prefix: `/control/${path}` });
+    await http.register(
+      async (scope) => routes(scope.addHook('onRequest', availability.gate(path))),
+      { prefix: `/${path}` },
+    );
+  }
+
+  const url = `http://${hostname}:${new URL(await http.listen({ host: listenHost, port })).port}`;
+  const environment = Object.fromEntries(
+    standIns.flatMap((standIn) => Object.entries(standIn.environment(`${url}/${standIn.path}`))),
+  );
+  return { ...services, people, availability, url, environment, stop: () => http.close() };
+}

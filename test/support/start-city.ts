@@ -1,0 +1,55 @@
+import { randomBytes } from 'node:crypto';
+import { addMs } from '@city/domain';
+import getPort from 'get-port';
+import { databaseUrl, dropDatabase, ensureDatabase } from '../../dev/database.ts';
+import { startSystem } from '../../dev/server/start-system.ts';
+import { createMemoryShelf } from '../../dev/stand-ins/shelf.ts';
+
+/** A Monday, 09:00 in Dubai. Far from the machine's own time, so that any use of that shows. */
+const OPENING_TIME = new Date('2030-01-07T05:00:00Z');
+
+/**
+ * The whole system on a throwaway database and ports of its own. Unless `isLive`, nothing happens
+ * by itself: the clock stands still, and jobs and webhooks wait for the test.
+ */
+export async function startCity({ isLive = false, settings = {} } = {}) {
+  const url = databaseUrl(`city_test_${randomBytes(6).toString('hex')}`);
+  await ensureDatabase(url);
+  const apiPort = await getPort({ host: '127.0.0.1' });
+  const startedAtMs = Date.now();
+
+  const system = await startSystem({
+    databaseUrl: url,
+    shelf: createMemoryShelf(),
+    listenHost: '127.0.0.1',
+    hostname: '127.0.0.1',
+    apiPort,
+    standInsPort: 0,
+    appOrigins: [`http://127.0.0.1:${apiPort}`],
+    baseClock: { now: () => addMs(OPENING_TIME, isLive ? Date.now() - startedAtMs : 0) },
+    roles: isLive ? ['api', 'worker'] : ['api'],
+    overrides: {
+      LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
+      DATABASE_POOL_SIZE: '5',
+      ...settings,
+    },
+  });
+  system.standIns.acquirer.orders.webhooks.areSent = isLive;
+
+  return {
+    ...system,
+    db: system.server.db,
+    /** Moves the clock and finishes all that falls due. */
+    async pass(minutes: number) {
+      await system.clock.advance(minutes);
+      await system.standIns.acquirer.orders.giveLateAnswers();
+      await system.server.runDueJobs();
+    },
+    async stop() {
+      await system.stop();
+      await dropDatabase(url);
+    },
+  };
+}
+
+export type City = Awaited<ReturnType<typeof startCity>>;
