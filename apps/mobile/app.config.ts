@@ -1,0 +1,63 @@
+import { join, relative } from 'node:path';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+
+const NAVY = '#0B3C6F';
+const APP_ID = 'ae.citytransport.app';
+
+const LOCATION_REASON = {
+  en: 'Your position shows which parking zone you are in.',
+  ar: 'يُستخدم موقعك لمعرفة منطقة المواقف التي تقف فيها.',
+};
+
+export default ({ projectRoot }: ConfigContext): ExpoConfig => {
+  // Expo reads paths from the project that it runs in, which need not be this folder.
+  const asset = (name: string) =>
+    `./${relative(projectRoot, join(projectRoot, '../../apps/mobile/assets', name))}`;
+
+  return {
+    name: 'City Transport',
+    slug: 'city-transport',
+    version: '1.0.0',
+    scheme: 'citytransport',
+    platforms: ['ios', 'android', 'web'],
+    userInterfaceStyle: 'automatic',
+    icon: asset('icon.png'),
+    locales: {
+      ar: {
+        ios: {
+          CFBundleDisplayName: 'مواصلات المدينة',
+          NSLocationWhenInUseUsageDescription: LOCATION_REASON.ar,
+        },
+        android: { app_name: 'مواصلات المدينة' },
+      },
+    },
+    ios: { bundleIdentifier: APP_ID },
+    android: {
+      package: APP_ID,
+      allowBackup: false,
+      adaptiveIcon: { foregroundImage: asset('icon.png'), backgroundColor: NAVY },
+      blockedPermissions: [
+        'SYSTEM_ALERT_WINDOW',
+        'READ_EXTERNAL_STORAGE',
+        'WRITE_EXTERNAL_STORAGE',
+      ].map((name) => `android.permission.${name}`),
+    },
+    web: { output: 'single', favicon: asset('icon.png'), themeColor: NAVY },
+    plugins: [
+      ['expo-router', { asyncRoutes: false }],
+      ['expo-splash-screen', { image: asset('icon.png'), imageWidth: 180, backgroundColor: NAVY }],
+      ['expo-localization', { supportsRTL: true, supportedLocales: ['en', 'ar'] }],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: LOCATION_REASON.en,
+          locationAlwaysPermission: false,
+          locationAlwaysAndWhenInUsePermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
+    ],
+  };
+};

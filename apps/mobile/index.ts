@@ -1,0 +1,4 @@
+import { phone } from './src/device/phone/index.ts';
+import { start } from './src/start.tsx';
+
+start(phone);

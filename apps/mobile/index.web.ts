@@ -1,0 +1,4 @@
+import { browser } from './src/device/browser/index.ts';
+import { start } from './src/start.tsx';
+
+start(browser);

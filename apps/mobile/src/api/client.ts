@@ -1,0 +1,86 @@
+import type { InputOf, OutputOf, Route, Tokens } from '@city/contract';
+import { SECOND_MS } from '@city/domain';
+import type { AxiosRequestConfig } from 'axios';
+import type { Device } from '../device/index.ts';
+import { asFailure } from './failure.ts';
+import { createTransport } from './transport.ts';
+
+const TOKENS_KEY = 'tokens';
+
+const needsSignIn = (error: unknown) => asFailure(error).code === 'signInRequired';
+
+/** A lost reply has spent the token, so every try must fall within the server's minute of grace. */
+const REFRESH_OPTIONS: AxiosRequestConfig = {
+  timeout: 8 * SECOND_MS,
+  'axios-retry': {
+    retries: 3,
+    shouldResetTimeout: true,
+    retryDelay: (count) => count * 400,
+    retryCondition: (error) => !needsSignIn(error),
+  },
+};
+
+export function createClient(
+  { apiUrl, secureStorage }: Pick<Device, 'apiUrl' | 'secureStorage'>,
+  onSignInLost: () => void,
+) {
+  const send = createTransport(apiUrl);
+  let refreshing: Promise<Tokens> | undefined;
+
+  // Read each time, because another tab may have rotated them.
+  const readTokens = async () =>
+    JSON.parse((await secureStorage.get(TOKENS_KEY)) ?? 'null') as Tokens | null;
+  const saveTokens = (tokens: Tokens) => secureStorage.set(TOKENS_KEY, JSON.stringify(tokens));
+
+  async function refresh(refused: Tokens | null): Promise<Tokens> {
+    const stored = await readTokens();
+    if (stored && stored.accessToken !== refused?.accessToken) return stored;
+
+    const refreshToken = stored?.refreshToken ?? '';
+    const isStillCurrent = async () => ((await readTokens())?.refreshToken ?? '') === refreshToken;
+    try {
+      const tokens = await send(
+        'POST /v1/auth/refresh',
+        { body: { refreshToken } },
+        REFRESH_OPTIONS,
+      );
+      // The user may have signed out while this was under way.
+      if (await isStillCurrent()) await saveTokens(tokens);
+      return tokens;
+    } catch (error) {
+      if (needsSignIn(error) && (await isStillCurrent())) onSignInLost();
+      throw error;
+    }
+  }
+
+  return {
+    readTokens,
+    saveTokens,
+    forgetTokens: () => secureStorage.remove(TOKENS_KEY),
+    callAnonymously: send,
+
+    /** Calls as the signed-in user. Requests that are refused together share one refresh. */
+    async call<R extends Route>(
+      route: R,
+      input: InputOf<R>,
+      options?: AxiosRequestConfig,
+    ): Promise<OutputOf<R>> {
+      const sendWith = (tokens: Tokens | null) =>
+        send(route, input, {
+          ...options,
+          headers: tokens ? { authorization: `Bearer ${tokens.accessToken}` } : {},
+        });
+
+      const tokens = await readTokens();
+      try {
+        return await sendWith(tokens);
+      } catch (error) {
+        if (!needsSignIn(error)) throw error;
+        refreshing ??= refresh(tokens).finally(() => (refreshing = undefined));
+        return sendWith(await refreshing);
+      }
+    },
+  };
+}
+
+export type Client = ReturnType<typeof createClient>;

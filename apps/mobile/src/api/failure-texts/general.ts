@@ -1,0 +1,42 @@
+import type { Explanations } from './explanations.ts';
+
+export const unexpected = {
+  en: 'The app sent something that we could not accept. Go back and try again, or update the app.',
+  ar: 'أرسل التطبيق طلبًا تعذّر قبوله. ارجع وحاول مرة أخرى، أو حدّث التطبيق.',
+};
+
+export const general = {
+  offline: {
+    en: 'There is no connection. Check your internet and try again.',
+    ar: 'لا يوجد اتصال. تحقق من الإنترنت وحاول مرة أخرى.',
+  },
+  timedOut: {
+    en: 'This is taking too long. Check your internet and try again.',
+    ar: 'استغرق الطلب وقتًا طويلًا. تحقق من الإنترنت وحاول مرة أخرى.',
+  },
+  serverFault: {
+    en: 'Something went wrong on our side. Try again in a moment.',
+    ar: 'حدث خطأ من جهتنا. حاول مرة أخرى بعد قليل.',
+  },
+  serviceUnavailable: {
+    en: 'A service that we depend on is not answering. Try again in a few minutes.',
+    ar: 'إحدى الجهات التي نعتمد عليها لا تستجيب. حاول مرة أخرى بعد دقائق.',
+  },
+  invalidRequest: unexpected,
+  returnUrlNotAllowed: unexpected,
+  requestTooLarge: { en: 'That is too large to send.', ar: 'الحجم أكبر من أن يُرسل.' },
+  notFound: { en: 'We could not find this in your account.', ar: 'لم نعثر على هذا في حسابك.' },
+  signInRequired: {
+    en: 'Your sign-in has ended. Sign in again to continue.',
+    ar: 'انتهت جلسة الدخول. سجّل الدخول مرة أخرى للمتابعة.',
+  },
+  // UAE PASS prescribes this wording.
+  signInFailed: {
+    en: 'Something went wrong during the login, please try again later!',
+    ar: 'حدث خطأ ما أثناء تسجيل الدخول، يرجى المحاولة مرة أخرى لاحقًا!',
+  },
+  emiratesIdRequired: {
+    en: 'Government records are found by Emirates ID, and your UAE PASS account has none.',
+    ar: 'يُستدل على السجلات الحكومية بالهوية الإماراتية، وحسابك في الهوية الرقمية غير مرتبط بها.',
+  },
+} satisfies Partial<Explanations>;

@@ -1,0 +1,29 @@
+import type { Explanations } from './explanations.ts';
+
+export const parking = {
+  zoneNotFound: {
+    en: ({ zoneId }) => `There is no zone ${zoneId}. Check the code on the sign.`,
+    ar: ({ zoneId }, { code }) =>
+      `لا توجد منطقة بالرمز ${code(zoneId)}. تحقق من الرمز على اللافتة.`,
+  },
+  stayTooLong: {
+    en: ({ maxMinutes, availableMinutes }, { duration }) =>
+      `The maximum stay in this zone is ${duration(maxMinutes)}. ` +
+      (availableMinutes > 0
+        ? `You can add up to ${duration(availableMinutes)}.`
+        : 'No more time can be added.'),
+    ar: ({ maxMinutes, availableMinutes }, { duration }) =>
+      `الحد الأقصى للوقوف في هذه المنطقة ${duration(maxMinutes)}. ` +
+      (availableMinutes > 0
+        ? `أقصى ما يمكنك إضافته ${duration(availableMinutes)}.`
+        : 'لا يمكن إضافة وقت آخر.'),
+  },
+  vehicleAlreadyParked: {
+    en: 'This vehicle already has a running session. Extend it, or end it to park elsewhere.',
+    ar: 'لهذه المركبة جلسة وقوف سارية. مدّدها، أو أنهِها للوقوف في مكان آخر.',
+  },
+  sessionNotActive: {
+    en: 'This session is over. Start a new one to stay covered.',
+    ar: 'انتهت هذه الجلسة. ابدأ جلسة جديدة ليبقى وقوفك مدفوعًا.',
+  },
+} satisfies Partial<Explanations>;

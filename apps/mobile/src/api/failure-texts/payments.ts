@@ -1,0 +1,16 @@
+import type { Explanations } from './explanations.ts';
+import { unexpected } from './general.ts';
+
+export const payments = {
+  priceChanged: {
+    en: ({ amountFils }, { money }) =>
+      `The price has changed to ${money(amountFils)}. Nothing was charged.`,
+    ar: ({ amountFils }, { money }) => `تغيّر السعر إلى ${money(amountFils)}، ولم يُخصم أي مبلغ.`,
+  },
+  paymentPending: {
+    en: 'An earlier payment for this is still open. Finish or cancel it first, so that you do not pay twice.',
+    ar: 'هناك عملية دفع سابقة لم تكتمل. أكملها أو ألغِها أولًا حتى لا تدفع مرتين.',
+  },
+  idempotencyKeyReused: unexpected,
+  notRefundable: { en: 'This payment cannot be refunded.', ar: 'لا يمكن استرداد هذه الدفعة.' },
+} satisfies Partial<Explanations>;

@@ -1,0 +1,30 @@
+import { Stack } from 'expo-router';
+import { useRefetchOnReturn } from '../api/index.ts';
+import { useSession, WelcomeScreen } from '../features/auth/index.ts';
+import { ProductViewsContext } from '../features/payments/index.ts';
+import { ProfileGate } from '../features/profile/index.ts';
+import { productViews } from '../products.ts';
+import { AppFrame } from '../ui/index.ts';
+
+export { CrashScreen as ErrorBoundary } from '../ui/index.ts';
+
+/** A screen opened by its link has the tabs beneath it to go back to. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+/** Welcome and Profile setup have no address, so a link survives the sign-in that it leads through. */
+export default function RootLayout() {
+  const { isRestored, profile, locale } = useSession();
+  return (
+    <AppFrame locale={locale} isReady={isRestored}>
+      {profile ? (
+        <ProfileGate>
+          <ProductViewsContext value={productViews}>
+            <Stack screenOptions={{ headerShown: false }} />
+          </ProductViewsContext>
+        </ProfileGate>
+      ) : (
+        <WelcomeScreen />
+      )}
+    </AppFrame>
+  );
+}

@@ -1,0 +1,1 @@
+export { ExtendScreen as default } from '../../../../features/parking/index.ts';

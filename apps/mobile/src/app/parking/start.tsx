@@ -1,0 +1,1 @@
+export { StartParkingScreen as default } from '../../features/parking/index.ts';

@@ -1,0 +1,21 @@
+import { ExpoRoot } from 'expo-router';
+import type { ComponentProps } from 'react';
+import { Provider } from 'react-redux';
+import { DeviceContext, type Device } from './device/index.ts';
+import { restoreSession } from './features/auth/index.ts';
+import { createStore } from './store.ts';
+
+export function createApp(device: Device, routes: ComponentProps<typeof ExpoRoot>['context']) {
+  const store = createStore(device);
+  void store.dispatch(restoreSession());
+
+  return function App() {
+    return (
+      <DeviceContext value={device}>
+        <Provider store={store}>
+          <ExpoRoot context={routes} />
+        </Provider>
+      </DeviceContext>
+    );
+  };
+}

@@ -1,0 +1,16 @@
+import type { Device } from '../device.ts';
+import { preferredLocale } from '../preferred-locale.ts';
+import { externalPages } from './external-pages.ts';
+import { LazyMap } from './lazy-map.tsx';
+import { position } from './position.ts';
+import { localDatabase, secureStorage } from './stores.ts';
+
+export const browser: Device = {
+  apiUrl: process.env.EXPO_PUBLIC_API_URL ?? location.origin,
+  preferredLocale: preferredLocale(),
+  secureStorage,
+  localDatabase,
+  externalPages,
+  position,
+  Map: LazyMap,
+};

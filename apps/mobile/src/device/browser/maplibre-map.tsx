@@ -1,0 +1,75 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { Map as MapLibre, setWorkerUrl, type MapMouseEvent } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { MapProps } from '../map.ts';
+import { AREAS_LAYER, outlineStyle, useTileStyle, withOverlays } from './map-style.ts';
+
+setWorkerUrl('/workers/maplibre-gl-worker.mjs');
+
+const MARGIN = 24;
+
+const viewOf = ({ camera, insets }: Pick<MapProps, 'camera' | 'insets'>) => ({
+  bounds: [camera.west, camera.south, camera.east, camera.north] as [
+    number,
+    number,
+    number,
+    number,
+  ],
+  padding: { top: insets.top, bottom: insets.bottom, left: MARGIN, right: MARGIN },
+});
+
+export default function MapLibreMap(props: MapProps) {
+  const { camera, insets, colors, isDark, areas, selectedAreaId, userPosition } = props;
+  const container = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<MapLibre>();
+  const tileStyle = useTileStyle(isDark);
+
+  const create = useEffectEvent((element: HTMLElement) => {
+    const { bounds, padding } = viewOf(props);
+    return new MapLibre({
+      container: element,
+      style: outlineStyle(colors),
+      bounds,
+      fitBoundsOptions: { padding },
+      minZoom: 8,
+      maxPitch: 0,
+      dragRotate: false,
+      locale: { 'Map.Title': props.label },
+    });
+  });
+
+  const onClick = useEffectEvent(({ target, point }: MapMouseEvent) => {
+    const [area] = target.queryRenderedFeatures(point, { layers: [AREAS_LAYER] });
+    props.onPressArea(area?.properties.id as string | undefined);
+  });
+
+  useEffect(() => {
+    if (!container.current) return undefined;
+    const created = create(container.current);
+    created.touchZoomRotate.disableRotation();
+    created.on('click', (event) => onClick(event));
+    void created.once('style.load', () => setMap(created));
+    return () => created.remove();
+  }, []);
+
+  // MapLibre compares styles and applies only what differs.
+  useEffect(() => {
+    map?.setStyle(
+      withOverlays(tileStyle ?? outlineStyle(colors), {
+        colors,
+        areas,
+        selectedAreaId,
+        userPosition,
+      }),
+      { validate: false },
+    );
+  }, [map, tileStyle, colors, areas, selectedAreaId, userPosition]);
+
+  const { top, bottom } = insets;
+  useEffect(() => {
+    const { bounds, padding } = viewOf({ camera, insets: { top, bottom } });
+    map?.fitBounds(bounds, { padding, duration: 500 });
+  }, [map, camera, top, bottom]);
+
+  return <div ref={container} dir="ltr" style={{ position: 'absolute', inset: 0 }} />;
+}

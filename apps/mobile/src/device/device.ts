@@ -1,0 +1,25 @@
+import type { Locale } from '@city/domain';
+import { createContext, use, type ComponentType } from 'react';
+import type { ExternalPages } from './external-pages.ts';
+import type { MapProps } from './map.ts';
+import type { Position } from './position.ts';
+import type { LocalDatabase, SecureStorage } from './stores.ts';
+
+/** All that differs between a phone, a browser and a test. */
+export interface Device {
+  apiUrl: string;
+  preferredLocale: Locale;
+  secureStorage: SecureStorage;
+  localDatabase: LocalDatabase;
+  externalPages: ExternalPages;
+  position: Position;
+  Map: ComponentType<MapProps>;
+}
+
+export const DeviceContext = createContext<Device | undefined>(undefined);
+
+export function useDevice(): Device {
+  const device = use(DeviceContext);
+  if (!device) throw new Error('The app was started without a device');
+  return device;
+}

@@ -1,0 +1,22 @@
+import type { Device } from '../device.ts';
+import { preferredLocale } from '../preferred-locale.ts';
+import { externalPages } from './external-pages.ts';
+import { NativeMap } from './native-map.tsx';
+import { position } from './position.ts';
+import { localDatabase, secureStorage } from './stores.ts';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+
+export const phone: Device = {
+  get apiUrl() {
+    if (!apiUrl)
+      throw new Error('Build the app with EXPO_PUBLIC_API_URL set to the server’s address');
+    return apiUrl;
+  },
+  preferredLocale: preferredLocale(),
+  secureStorage,
+  localDatabase,
+  externalPages,
+  position,
+  Map: NativeMap,
+};

@@ -1,0 +1,122 @@
+import { boundsOverlap, centreOf, toPoint, type Bounds } from '@city/domain';
+import { useNetworkState } from 'expo-network';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import MapView, { Marker, Polygon, Polyline, type Region } from 'react-native-maps';
+import { CREEK, PALM, ROADS, SEA } from '../city-outline.ts';
+import type { MapProps } from '../map.ts';
+
+/** Native maps slow down with many hundreds of shapes, and labels crowd long before that. */
+const MAX_AREAS = 300;
+const MAX_LABELS = 30;
+const FILL_ALPHA = '4D';
+/** On iOS a tap on a polygon can reach the map too, just before or after. */
+const SAME_TAP_MS = 300;
+
+const regionOf = (bounds: Bounds): Region => ({
+  ...centreOf(bounds),
+  latitudeDelta: bounds.north - bounds.south,
+  longitudeDelta: bounds.east - bounds.west,
+});
+
+const boundsOfRegion = ({
+  latitude,
+  longitude,
+  latitudeDelta,
+  longitudeDelta,
+}: Region): Bounds => ({
+  west: longitude - longitudeDelta / 2,
+  south: latitude - latitudeDelta / 2,
+  east: longitude + longitudeDelta / 2,
+  north: latitude + latitudeDelta / 2,
+});
+
+function CityOutline({ colors }: Pick<MapProps, 'colors'>) {
+  return (
+    <>
+      <Polygon coordinates={SEA.map(toPoint)} fillColor={colors.water} strokeColor={colors.water} />
+      <Polyline coordinates={CREEK.map(toPoint)} strokeColor={colors.water} strokeWidth={8} />
+      {[...PALM, ...ROADS].map((path, index) => (
+        <Polyline
+          key={index}
+          coordinates={path.map(toPoint)}
+          strokeColor={colors.road}
+          strokeWidth={3}
+        />
+      ))}
+    </>
+  );
+}
+
+export function NativeMap({
+  label,
+  camera,
+  insets,
+  colors,
+  isDark,
+  areas,
+  selectedAreaId,
+  userPosition,
+  onPressArea,
+}: MapProps) {
+  const map = useRef<MapView>(null);
+  const areaPressedAtMs = useRef(0);
+  const [view, setView] = useState(camera);
+  const { isInternetReachable } = useNetworkState();
+  const visible = areas.filter(({ bounds }) => boundsOverlap(bounds, view)).slice(0, MAX_AREAS);
+
+  useEffect(() => map.current?.animateToRegion(regionOf(camera)), [camera, insets.bottom]);
+
+  const pressArea = (id: string) => {
+    areaPressedAtMs.current = Date.now();
+    onPressArea(id);
+  };
+
+  return (
+    <MapView
+      ref={map}
+      aria-label={label}
+      style={StyleSheet.absoluteFill}
+      initialRegion={regionOf(camera)}
+      mapPadding={{ ...insets, left: 0, right: 0 }}
+      userInterfaceStyle={isDark ? 'dark' : 'light'}
+      showsUserLocation={userPosition !== undefined}
+      showsMyLocationButton={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      onRegionChangeComplete={(region) => setView(boundsOfRegion(region))}
+      onPress={() => Date.now() - areaPressedAtMs.current > SAME_TAP_MS && onPressArea()}
+    >
+      {isInternetReachable === false && <CityOutline colors={colors} />}
+      {visible.flatMap(({ id, outline, color }) =>
+        outline.coordinates.map(([edge = [], ...holes], part) => (
+          <Polygon
+            key={`${id} ${part}`}
+            coordinates={edge.map(toPoint)}
+            holes={holes.map((hole) => hole.map(toPoint))}
+            fillColor={color + FILL_ALPHA}
+            strokeColor={id === selectedAreaId ? colors.selection : color}
+            strokeWidth={id === selectedAreaId ? 3 : 1}
+            // Google Maps ignores taps on a polygon without this.
+            tappable
+            onPress={() => pressArea(id)}
+          />
+        )),
+      )}
+      {visible.length <= MAX_LABELS &&
+        visible.map(({ id, bounds }) => (
+          <Marker
+            key={`${id} ${colors.label}`}
+            coordinate={centreOf(bounds)}
+            anchor={{ x: 0.5, y: 0.5 }}
+            tracksViewChanges={false}
+            onPress={() => pressArea(id)}
+          >
+            <Text style={{ color: colors.label, fontWeight: '600' }}>{id}</Text>
+          </Marker>
+        ))}
+    </MapView>
+  );
+}

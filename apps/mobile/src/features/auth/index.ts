@@ -1,0 +1,3 @@
+export { changeLocale, keepProfile, restoreSession, signInLost, signOut } from './session.ts';
+export { sessionSlice, useSession } from './session-slice.ts';
+export { WelcomeScreen } from './welcome-screen.tsx';

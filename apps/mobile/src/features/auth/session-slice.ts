@@ -1,0 +1,52 @@
+import type { Profile } from '@city/contract';
+import type { Locale } from '@city/domain';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { useSelector } from 'react-redux';
+import type { Failure } from '../../api/index.ts';
+
+export type SignInProgress =
+  | { step: 'idle' | 'working' | 'approving' | 'cancelled' | 'blocked' }
+  | { step: 'failed'; failure: Failure };
+
+interface Session {
+  isRestored: boolean;
+  locale: Locale;
+  profile?: Profile;
+  signIn: SignInProgress;
+}
+
+export interface WithSession {
+  session: Session;
+}
+
+const initialState: Session = { isRestored: false, locale: 'en', signIn: { step: 'idle' } };
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    restored: (session, { payload }: PayloadAction<Pick<Session, 'locale' | 'profile'>>) => ({
+      ...session,
+      ...payload,
+      isRestored: true,
+    }),
+    localeChanged: (session, { payload }: PayloadAction<Locale>) => ({
+      ...session,
+      locale: payload,
+    }),
+    signInProgressed: (session, { payload }: PayloadAction<SignInProgress>) => ({
+      ...session,
+      signIn: payload,
+    }),
+    profileReceived: (session, { payload }: PayloadAction<Profile>) => ({
+      ...session,
+      profile: payload,
+    }),
+    signedOut: ({ locale }) => ({ ...initialState, isRestored: true, locale }),
+  },
+});
+
+export const { restored, localeChanged, signInProgressed, profileReceived, signedOut } =
+  sessionSlice.actions;
+
+export const useSession = () => useSelector(({ session }: WithSession) => session);

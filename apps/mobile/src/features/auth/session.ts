@@ -1,0 +1,88 @@
+import type { Profile } from '@city/contract';
+import type { Locale } from '@city/domain';
+import { api, type Thunk } from '../../api/index.ts';
+import { defineRecord } from '../../storage/index.ts';
+import {
+  localeChanged,
+  profileReceived,
+  restored,
+  signedOut,
+  signInProgressed,
+  type WithSession,
+} from './session-slice.ts';
+
+const savedLocale = defineRecord<Locale>('device', 'locale');
+const savedProfile = defineRecord<Profile>('user', 'profile');
+
+/** Needs no connection: whoever was signed in still is, until the server says otherwise. */
+export const restoreSession =
+  (): Thunk =>
+  async (dispatch, _, { client, device, storage }) => {
+    try {
+      if (await storage.isNewInstall()) {
+        // iOS keeps the keychain when an app is deleted.
+        await client.forgetTokens();
+        await storage.markInstalled();
+      }
+      const [tokens, profile, locale] = await Promise.all([
+        client.readTokens(),
+        storage.read(savedProfile),
+        storage.read(savedLocale),
+      ]);
+      dispatch(
+        restored({
+          locale: locale ?? device.preferredLocale,
+          profile: tokens ? profile : undefined,
+        }),
+      );
+    } catch {
+      // Storage that cannot be read must lead to Welcome, not to a splash screen that never ends.
+      dispatch(restored({ locale: device.preferredLocale }));
+    }
+  };
+
+export const changeLocale =
+  (locale: Locale): Thunk =>
+  async (dispatch, _, { storage }) => {
+    dispatch(localeChanged(locale));
+    await storage.write(savedLocale, locale);
+  };
+
+export const keepProfile =
+  (profile: Profile): Thunk =>
+  async (dispatch, _, { storage }) => {
+    dispatch(profileReceived(profile));
+    await Promise.all([
+      storage.write(savedProfile, profile),
+      // Until Profile setup is saved, the language on screen is the user's latest choice.
+      profile.persona && dispatch(changeLocale(profile.locale)),
+    ]);
+  };
+
+const forgetUser =
+  (): Thunk =>
+  async (dispatch, _, { client, storage }) => {
+    await Promise.all([client.forgetTokens(), storage.forgetUser()]);
+    dispatch(signedOut());
+    dispatch(api.util.resetApiState());
+  };
+
+export const signInLost = (): Thunk<void, WithSession> => async (dispatch, getState) => {
+  if (!getState().session.profile) return;
+  await dispatch(forgetUser());
+  dispatch(
+    signInProgressed({ step: 'failed', failure: { code: 'signInRequired', params: undefined } }),
+  );
+};
+
+/** Works offline too. The tokens are then gone from the phone, and lapse on the server. */
+export const signOut =
+  (): Thunk =>
+  async (dispatch, _, { client }) => {
+    const tokens = await client.readTokens();
+    await dispatch(forgetUser());
+    if (tokens)
+      await client
+        .callAnonymously('POST /v1/auth/sign-out', { body: { refreshToken: tokens.refreshToken } })
+        .catch(() => {});
+  };

@@ -1,0 +1,9 @@
+import { api, route } from '../../api/index.ts';
+
+const tags = ['vehicles', 'parking', 'payments'] as const;
+
+export const { useDashboardQuery } = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
+  endpoints: (build) => ({
+    dashboard: build.query({ ...route('GET /v1/dashboard'), providesTags: tags }),
+  }),
+});

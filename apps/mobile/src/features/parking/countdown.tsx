@@ -1,0 +1,66 @@
+import type { ParkingSession } from '@city/contract';
+import { formatCountdown, MINUTE_MS, msBetween, SECOND_MS } from '@city/domain';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import { useNow } from '../../api/index.ts';
+import { useFormat, useTexts } from '../../i18n/index.ts';
+import { Badge, ProgressBar, ProgressRing, Text } from '../../ui/index.ts';
+import { texts } from './texts.ts';
+
+// Only the parts in this file render each second.
+
+const ENDING_SOON_MS = 10 * MINUTE_MS;
+
+interface Props {
+  session: ParkingSession;
+}
+
+function useTimeLeft({ startsAt, endsAt }: ParkingSession) {
+  const now = useNow(SECOND_MS);
+  const paidMs = msBetween(startsAt, endsAt);
+  const leftMs = Math.min(paidMs, Math.max(0, msBetween(now, endsAt)));
+  return { now, leftMs, fraction: leftMs / paidMs, isEndingSoon: leftMs <= ENDING_SOON_MS };
+}
+
+export function Countdown({ session, onHero }: Props & { onHero?: boolean }) {
+  const t = useTexts(texts);
+  const format = useFormat();
+  const { now, leftMs } = useTimeLeft(session);
+  return (
+    <>
+      <Text
+        role="timer"
+        aria-label={t.timeLeft(format.duration(Math.floor(leftMs / MINUTE_MS)))}
+        variant="display"
+        color={onHero ? 'onHero' : 'text'}
+      >
+        {formatCountdown(leftMs)}
+      </Text>
+      <Text variant="caption" color={onHero ? 'onHeroMuted' : 'muted'} centred={!onHero}>
+        {t.paidUntil(format.moment(session.endsAt, now))}
+      </Text>
+    </>
+  );
+}
+
+export function CountdownBar({ session }: Props) {
+  const { fraction, isEndingSoon } = useTimeLeft(session);
+  return (
+    <ProgressBar fraction={fraction} color={isEndingSoon ? 'sign' : 'onHero'} track="heroTrack" />
+  );
+}
+
+export function CountdownRing({ session }: Props) {
+  const t = useTexts(texts);
+  const { fraction, isEndingSoon } = useTimeLeft(session);
+  return (
+    <ProgressRing fraction={fraction} color={isEndingSoon ? 'sign' : 'primary'}>
+      {isEndingSoon ? (
+        <Badge tone="warning" icon={Clock} label={t.endingSoon} />
+      ) : (
+        <Badge tone="good" icon={Check} label={t.covered} />
+      )}
+      <Countdown session={session} />
+    </ProgressRing>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ParkingSession } from '@city/contract';
+import { useLocalSearchParams } from 'expo-router';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import { Loaded } from '../../api/index.ts';
+import { useFormat, useTexts } from '../../i18n/index.ts';
+import { EmptyState, Fact, RowGroup, Screen } from '../../ui/index.ts';
+import { CountdownRing } from './countdown.tsx';
+import { useParkingSessionQuery } from './queries.ts';
+import { SessionActions } from './session-actions.tsx';
+import { StaySummary } from './stay-summary.tsx';
+import { texts } from './texts.ts';
+import { useSessionStatus } from './use-session-status.ts';
+
+export function SessionScreen() {
+  const t = useTexts(texts);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useParkingSessionQuery({ params: { id } });
+  return (
+    <Screen
+      title={t.session}
+      onRefresh={query.refetch}
+      footer={query.currentData && <SessionActions session={query.currentData} />}
+    >
+      <Loaded query={query}>{(session) => <SessionFacts session={session} />}</Loaded>
+    </Screen>
+  );
+}
+
+function SessionFacts({ session }: { session: ParkingSession }) {
+  const t = useTexts(texts);
+  const format = useFormat();
+  const status = useSessionStatus(session);
+  return (
+    <>
+      {status === 'active' ? (
+        <CountdownRing session={session} />
+      ) : (
+        <EmptyState icon={TimerOff} tone="muted" title={t.over[status]} hint={t.noLongerCovered} />
+      )}
+      <RowGroup>
+        <StaySummary item={session} />
+        <Fact label={t.started} value={format.dateTime(session.startsAt)} />
+        {status !== 'active' && (
+          <Fact
+            label={t.statuses[status]}
+            value={format.dateTime(session.endedAt ?? session.endsAt)}
+          />
+        )}
+        <Fact
+          label={t.paidFor(format.duration(session.durationMinutes))}
+          value={format.money(session.feeFils)}
+        />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ParkingSession } from '@city/contract';
+import { router } from 'expo-router';
+import { Loaded } from '../../api/index.ts';
+import { useFormat, useTexts } from '../../i18n/index.ts';
+import { Badge, List, Row, Screen, Text, Touchable } from '../../ui/index.ts';
+import { sessionLink } from './links.ts';
+import { ParkPrompt } from './park-prompt.tsx';
+import { useParkingSessionsInfiniteQuery } from './queries.ts';
+import { StaySummary } from './stay-summary.tsx';
+import { texts } from './texts.ts';
+import { useSessionStatus } from './use-session-status.ts';
+
+export function SessionsScreen() {
+  const t = useTexts(texts);
+  const query = useParkingSessionsInfiniteQuery();
+  return (
+    <Screen title={t.sessions} fixed>
+      <Loaded query={query}>
+        {({ pages }) => (
+          <List
+            items={pages.flatMap((page) => page.sessions)}
+            renderRow={(session) => <SessionRow session={session} />}
+            empty={<ParkPrompt />}
+            onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function SessionRow({ session }: { session: ParkingSession }) {
+  const t = useTexts(texts);
+  const format = useFormat();
+  const status = useSessionStatus(session);
+  return (
+    <Touchable
+      onPress={() => router.navigate(sessionLink(session.id))}
+      style={{ paddingTop: 4, paddingBottom: 14 }}
+    >
+      <StaySummary item={session} />
+      <Row spread wrap>
+        <Text variant="caption">{`${format.dateTime(session.startsAt)} · ${format.money(session.feeFils)}`}</Text>
+        <Badge tone={status === 'active' ? 'good' : 'muted'} label={t.statuses[status]} />
+      </Row>
+    </Touchable>
+  );
+}

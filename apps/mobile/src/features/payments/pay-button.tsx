@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { FailureNotice, type Failure } from '../../api/index.ts';
+import { commonTexts, useFormat, useTexts } from '../../i18n/index.ts';
+import { Button } from '../../ui/index.ts';
+import { texts } from './texts.ts';
+import type { Checkout } from './use-checkout.ts';
+
+const PASSING_FAILURES: Failure['code'][] = [
+  'offline',
+  'timedOut',
+  'serverFault',
+  'serviceUnavailable',
+];
+
+interface Props {
+  checkout: Checkout;
+  /** Takes the button's place when the order is refused and the feature knows a way on. */
+  wayOn?: { label: string; onPress: () => void };
+  isRetry?: boolean;
+}
+
+/** A screen's main action when that costs money, with the reason above it when it cannot be done. */
+export function PayButton({
+  checkout: { quote, failure, isBusy, pay, priceAgain },
+  wayOn,
+  isRetry,
+}: Props) {
+  const t = useTexts(texts);
+  const common = useTexts(commonTexts);
+  const { money } = useFormat();
+
+  function action() {
+    if (quote)
+      return { label: (isRetry ? t.payAgain : t.payAmount)(money(quote.amountFils)), onPress: pay };
+    if (failure?.code === 'paymentPending') {
+      return {
+        label: t.seeOpenPayment,
+        onPress: () => router.navigate(`/payments/${failure.params.purchaseId}`),
+      };
+    }
+    if (failure && PASSING_FAILURES.includes(failure.code))
+      return { label: common.tryAgain, onPress: priceAgain };
+    return wayOn ?? { label: t.pay, onPress: pay, isDisabled: !isBusy };
+  }
+
+  return (
+    <>
+      <FailureNotice error={failure} />
+      <Button {...action()} isBusy={isBusy} />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Purchase } from '@city/contract';
+import { useState } from 'react';
+import { FailureNotice } from '../../api/index.ts';
+import { useDevice } from '../../device/index.ts';
+import { useTexts } from '../../i18n/index.ts';
+import { Button, goBack, Notice } from '../../ui/index.ts';
+import { PayButton } from './pay-button.tsx';
+import { useAcknowledgeRefundMutation, useCancelPurchaseMutation } from './queries.ts';
+import { texts } from './texts.ts';
+import { useCheckout } from './use-checkout.ts';
+
+interface Props {
+  purchase: Purchase;
+  onChange: () => unknown;
+}
+
+export function PurchaseActions(props: Props) {
+  const { stage, refundReason } = props.purchase;
+  if (stage === 'delivered') return null;
+  if (stage === 'waiting') return <ResumeOrCancel {...props} />;
+  return refundReason ? <Acknowledge {...props} /> : <Retry {...props} />;
+}
+
+function ResumeOrCancel({ purchase: { id, payUrl }, onChange }: Props) {
+  const t = useTexts(texts);
+  const { externalPages } = useDevice();
+  const [cancel, { error, isLoading }] = useCancelPurchaseMutation();
+  const [isBlocked, setIsBlocked] = useState(false);
+  const resume = (url: string) => {
+    setIsBlocked(false);
+    externalPages
+      .reserve()
+      .show(url)
+      .catch(() => setIsBlocked(true));
+  };
+  return (
+    <>
+      <FailureNotice error={error} />
+      {isBlocked && <Notice tone="warning" text={t.blocked} />}
+      {payUrl !== null && <Button label={t.resume} onPress={() => resume(payUrl)} />}
+      <Button
+        kind="quietDanger"
+        label={t.cancel}
+        isBusy={isLoading}
+        onPress={() => cancel({ params: { id } }).then(onChange)}
+      />
+    </>
+  );
+}
+
+function Retry({ purchase }: Props) {
+  return <PayButton checkout={useCheckout(purchase.order)} isRetry />;
+}
+
+function Acknowledge({ purchase: { id } }: Props) {
+  const t = useTexts(texts);
+  const [acknowledge, { error, isLoading }] = useAcknowledgeRefundMutation();
+  const dismiss = async () => {
+    if (!(await acknowledge({ params: { id } })).error) goBack();
+  };
+  return (
+    <>
+      <FailureNotice error={error} />
+      <Button label={t.understood} isBusy={isLoading} onPress={dismiss} />
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { defineTexts } from '@city/domain';
+
+export const texts = defineTexts({
+  en: {
+    payment: 'Payment',
+    amount: 'Amount',
+    receipt: 'Receipt number',
+    card: 'Credit or debit card',
+    cardHint: 'Entered on the bank’s secure page',
+    pay: 'Pay',
+    payAmount: (amount: string) => `Pay ${amount}`,
+    payAgain: (amount: string) => `Try again: pay ${amount}`,
+    seeOpenPayment: 'See the open payment',
+    resume: 'Resume payment',
+    cancel: 'Cancel payment',
+    blocked: 'The bank’s page could not open. Allow pop-ups and try again.',
+    waitingHint: (amount: string) => `We are waiting for the bank to confirm ${amount}.`,
+    slowHint: (amount: string) =>
+      `The bank has not confirmed ${amount} yet. If you have paid, do not pay again: we keep checking.`,
+    cancellingHint: 'If the bank still takes the money, we return it without your asking.',
+    paid: 'Paid',
+    failures: {
+      declined: {
+        title: 'Payment declined',
+        hint: 'Nothing was charged. Try again, or use another card.',
+      },
+      cancelled: { title: 'Payment cancelled', hint: 'Nothing was charged.' },
+      bankUnavailable: {
+        title: 'The bank is not answering',
+        hint: 'Nothing was charged. Try again in a moment.',
+      },
+    },
+    refunding: 'Your money is being returned',
+    refunded: 'Your money was returned',
+    refundReasons: {
+      tooLate: 'The bank confirmed after the payment had been closed, so nothing was bought.',
+      undeliverable: 'What you paid for was no longer available when the bank confirmed.',
+      wrongAmount: 'The bank took an amount other than the price, so nothing was bought.',
+      granted: 'This purchase was cancelled.',
+    },
+    refundArrival: 'A refund can take some days to show on your card.',
+    understood: 'Got it',
+  },
+  ar: {
+    payment: 'الدفع',
+    amount: 'المبلغ',
+    receipt: 'رقم الإيصال',
+    card: 'بطاقة ائتمان أو خصم',
+    cardHint: 'تُدخل بياناتها في صفحة البنك الآمنة',
+    pay: 'ادفع',
+    payAmount: (amount) => `ادفع ${amount}`,
+    payAgain: (amount) => `حاول مرة أخرى: ادفع ${amount}`,
+    seeOpenPayment: 'عرض عملية الدفع المفتوحة',
+    resume: 'متابعة الدفع',
+    cancel: 'إلغاء الدفع',
+    blocked: 'تعذّر فتح صفحة البنك. اسمح بالنوافذ المنبثقة وحاول مرة أخرى.',
+    waitingHint: (amount) => `ننتظر تأكيد البنك لمبلغ ${amount}`,
+    slowHint: (amount) =>
+      `لم يؤكد البنك مبلغ ${amount} بعد. إن كنت قد دفعت فلا تدفع مرة أخرى، فنحن نتابع التحقق.`,
+    cancellingHint: 'إذا خصم البنك المبلغ رغم ذلك فسنعيده إليك تلقائيًا.',
+    paid: 'تم الدفع',
+    failures: {
+      declined: {
+        title: 'رُفضت عملية الدفع',
+        hint: 'لم يُخصم أي مبلغ. حاول مرة أخرى أو استخدم بطاقة أخرى.',
+      },
+      cancelled: { title: 'أُلغيت عملية الدفع', hint: 'لم يُخصم أي مبلغ.' },
+      bankUnavailable: {
+        title: 'البنك لا يستجيب',
+        hint: 'لم يُخصم أي مبلغ. حاول مرة أخرى بعد قليل.',
+      },
+    },
+    refunding: 'جارٍ إعادة المبلغ إليك',
+    refunded: 'أُعيد المبلغ إليك',
+    refundReasons: {
+      tooLate: 'وصل تأكيد البنك بعد إغلاق عملية الدفع، فلم يتم الشراء.',
+      undeliverable: 'لم تعد الخدمة متاحة عند وصول تأكيد البنك.',
+      wrongAmount: 'خصم البنك مبلغًا يختلف عن السعر، فلم يتم الشراء.',
+      granted: 'أُلغيت عملية الشراء هذه.',
+    },
+    refundArrival: 'قد يستغرق ظهور المبلغ في بطاقتك بضعة أيام.',
+    understood: 'حسنًا',
+  },
+});

@@ -1,0 +1,48 @@
+import type { Order } from '@city/contract';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { router, useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { asFailure, useAppDispatch, type Failure } from '../../api/index.ts';
+import { checkOut, type WithCart } from './cart.ts';
+import { useQuoteQuery } from './queries.ts';
+
+const isUnanswered = ({ code }: Failure) => code === 'offline' || code === 'timedOut';
+
+/** Prices an order on the server and pays for it. Give no order while the form is incomplete. */
+export function useCheckout(order: Order | undefined) {
+  const dispatch = useAppDispatch();
+  const isPaying = useSelector(({ cart }: WithCart) => cart.checkingOut !== null);
+  // Priced afresh whenever the screen comes back, since another may have changed what is allowed.
+  const isFocused = useIsFocused();
+  const pricing = useQuoteQuery(order && isFocused ? { body: { order } } : skipToken);
+  const orderText = JSON.stringify(order);
+  const [attempt, setAttempt] = useState<{ orderText: string; failure: Failure }>();
+
+  const pricingFailure =
+    pricing.error && !pricing.isFetching ? asFailure(pricing.error) : undefined;
+  const quote = pricingFailure ? undefined : pricing.currentData;
+
+  const pay = async () => {
+    if (!order || !quote) return;
+    setAttempt(undefined);
+    try {
+      const purchase = await dispatch(checkOut({ order, amountFils: quote.amountFils }));
+      if (purchase) router.replace(`/payments/${purchase.id}`);
+    } catch (error) {
+      const failure = asFailure(error);
+      setAttempt({ orderText, failure });
+      if (!isUnanswered(failure)) void pricing.refetch();
+    }
+  };
+
+  return {
+    quote,
+    failure: pricingFailure ?? (attempt?.orderText === orderText ? attempt?.failure : undefined),
+    isBusy: isPaying || (order !== undefined && !quote && !pricingFailure),
+    pay,
+    priceAgain: pricing.refetch,
+  };
+}
+
+export type Checkout = ReturnType<typeof useCheckout>;

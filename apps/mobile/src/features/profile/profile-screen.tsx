@@ -1,0 +1,58 @@
+import type { InputOf } from '@city/contract';
+import { router } from 'expo-router';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState } from 'react';
+import { FailureNotice, useAppDispatch } from '../../api/index.ts';
+import { useTexts } from '../../i18n/index.ts';
+import { Button, ConfirmSheet, Screen } from '../../ui/index.ts';
+import { keepProfile, signOut } from '../auth/index.ts';
+import { IdentityCard } from './identity-card.tsx';
+import { Preferences } from './preferences.tsx';
+import { useUpdateProfileMutation } from './queries.ts';
+import { texts } from './texts.ts';
+import { useProfile } from './use-profile.ts';
+
+export function ProfileScreen() {
+  const t = useTexts(texts);
+  const dispatch = useAppDispatch();
+  const profile = useProfile();
+  const [update, { error }] = useUpdateProfileMutation();
+  const [isLeaving, setIsLeaving] = useState(false);
+
+  /** Shown at once, and rolled back if the server does not take it. */
+  const change = async (body: InputOf<'PATCH /v1/profile'>['body']) => {
+    void dispatch(keepProfile({ ...profile, ...body }));
+    if ((await update({ body })).error) await dispatch(keepProfile(profile));
+  };
+
+  const leave = () => {
+    router.dismissTo('/');
+    return dispatch(signOut());
+  };
+
+  return (
+    <Screen title={t.profile} footer={error && <FailureNotice error={error} />}>
+      <IdentityCard />
+      <Preferences
+        persona={profile.persona}
+        onPersona={(persona) => change({ persona })}
+        onLocale={(locale) => change({ locale })}
+      />
+      <Button
+        kind="quietDanger"
+        icon={LogOut}
+        label={t.signOut}
+        onPress={() => setIsLeaving(true)}
+      />
+      {isLeaving && (
+        <ConfirmSheet
+          title={t.signOutQuestion}
+          consequence={t.signOutConsequence}
+          confirm={{ label: t.signOut, onPress: leave }}
+          keepLabel={t.staySignedIn}
+          onClose={() => setIsLeaving(false)}
+        />
+      )}
+    </Screen>
+  );
+}

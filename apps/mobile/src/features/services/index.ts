@@ -1,0 +1,2 @@
+export { QuickAccess } from './quick-access.tsx';
+export { ServicesScreen } from './services-screen.tsx';

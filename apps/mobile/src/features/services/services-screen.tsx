@@ -1,0 +1,58 @@
+import { searchServices, SERVICE_GROUPS } from '@city/domain';
+import { router } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { useLocale, useTexts } from '../../i18n/index.ts';
+import {
+  EmptyState,
+  IconTile,
+  ListRow,
+  RowGroup,
+  Screen,
+  SearchField,
+  Section,
+} from '../../ui/index.ts';
+import { ENTRANCES } from './entrances.ts';
+import { texts } from './texts.ts';
+
+export function ServicesScreen() {
+  const t = useTexts(texts);
+  const locale = useLocale();
+  const [typed, setTyped] = useState('');
+  const matches = searchServices(typed);
+  const groups = SERVICE_GROUPS.map((group) => ({
+    ...group,
+    services: matches.filter((service) => service.group === group.key),
+  }));
+
+  return (
+    <Screen kind="tab" title={t.title}>
+      <SearchField label={t.search} value={typed} onChange={setTyped} />
+      {matches.length === 0 && (
+        <EmptyState
+          icon={SearchX}
+          title={t.noMatch}
+          hint={t.noMatchHint}
+          action={{ label: t.showAll, onPress: () => setTyped('') }}
+        />
+      )}
+      {groups
+        .filter(({ services }) => services.length > 0)
+        .map((group) => (
+          <Section key={group.key} title={group.name[locale]}>
+            <RowGroup>
+              {group.services.map(({ key, name, summary }) => (
+                <ListRow
+                  key={key}
+                  leading={<IconTile of={ENTRANCES[key].icon} />}
+                  title={name[locale]}
+                  detail={summary[locale]}
+                  onPress={() => router.navigate(ENTRANCES[key].link)}
+                />
+              ))}
+            </RowGroup>
+          </Section>
+        ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import {
+  EMIRATES,
+  isNickname,
+  isPlateCode,
+  isPlateNumber,
+  plateCodeKind,
+  type Emirate,
+} from '@city/domain';
+import { object, string } from 'yup';
+import type { texts } from './texts.ts';
+
+type Texts = typeof texts.en;
+
+export const nicknameForm = (t: Texts) =>
+  object({ nickname: string().defined().test('length', t.nicknameTooLong, isNickname) });
+
+export const vehicleForm = (t: Texts) =>
+  nicknameForm(t).shape({
+    emirate: string().oneOf(EMIRATES).defined(),
+    code: string()
+      .defined()
+      .test('code', (code, context) => {
+        const { emirate } = context.parent as { emirate: Emirate };
+        return (
+          isPlateCode(emirate, code) ||
+          context.createError({ message: t.badCode[plateCodeKind(emirate)] })
+        );
+      }),
+    number: string().defined().test('number', t.badNumber, isPlateNumber),
+  });

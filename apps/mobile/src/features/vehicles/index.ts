@@ -1,0 +1,7 @@
+export { AddVehicleScreen } from './add-vehicle-screen.tsx';
+export { NoVehicles } from './no-vehicles.tsx';
+export { useVehicleChoice } from './use-vehicle-choice.ts';
+export { VehicleChoiceRow } from './vehicle-choice-row.tsx';
+export { VehicleRows } from './vehicle-rows.tsx';
+export { VehicleScreen } from './vehicle-screen.tsx';
+export { VehiclesScreen } from './vehicles-screen.tsx';

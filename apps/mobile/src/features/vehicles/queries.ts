@@ -1,0 +1,19 @@
+import { api, route } from '../../api/index.ts';
+
+const tags = ['vehicles'] as const;
+
+export const {
+  useVehiclesQuery,
+  useVehicleOffersQuery,
+  useAddVehicleMutation,
+  useUpdateVehicleMutation,
+  useRemoveVehicleMutation,
+} = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
+  endpoints: (build) => ({
+    vehicles: build.query({ ...route('GET /v1/vehicles'), providesTags: tags }),
+    vehicleOffers: build.query({ ...route('GET /v1/vehicles/offers'), providesTags: tags }),
+    addVehicle: build.mutation({ ...route('POST /v1/vehicles'), invalidatesTags: tags }),
+    updateVehicle: build.mutation({ ...route('PATCH /v1/vehicles/:id'), invalidatesTags: tags }),
+    removeVehicle: build.mutation({ ...route('DELETE /v1/vehicles/:id'), invalidatesTags: tags }),
+  }),
+});

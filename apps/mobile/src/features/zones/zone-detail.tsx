@@ -1,0 +1,75 @@
+import type { Zone } from '@city/contract';
+import { router } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { ScrollView, StyleSheet } from 'react-native';
+import { commonTexts, useFormat, useLocale, useTexts } from '../../i18n/index.ts';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  IconButton,
+  metrics,
+  Row,
+  Text,
+  ZoneSign,
+} from '../../ui/index.ts';
+import { texts } from './texts.ts';
+import { useTariffText } from './use-tariff-text.ts';
+
+interface Props {
+  zone: Zone;
+  onClose: () => void;
+  onHeight: (height: number) => void;
+}
+
+export function ZoneDetail({ zone, onClose, onHeight }: Props) {
+  const t = useTexts(texts);
+  const common = useTexts(commonTexts);
+  const locale = useLocale();
+  const format = useFormat();
+  const tariffText = useTariffText();
+  return (
+    <Card
+      role="region"
+      aria-label={t.detail}
+      style={styles.panel}
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+    >
+      <ScrollView contentContainerStyle={{ gap: 8 }}>
+        <Row>
+          <Row grow wrap>
+            <ZoneSign code={zone.id} large />
+            <Text role="heading" variant="heading">
+              {zone.name[locale]}
+            </Text>
+          </Row>
+          <IconButton icon={X} label={common.close} onPress={onClose} />
+        </Row>
+        <Column gap={0}>
+          <Text variant="strong">{tariffText(zone)}</Text>
+          <Text variant="caption">{`${t.maxStay(format.duration(zone.maxMinutes))} · ${t.spaces(zone.capacity)}`}</Text>
+        </Column>
+        <Row spread wrap>
+          <Text variant="caption">{t.occupancy}</Text>
+          <Badge tone="muted" label={t.noPrediction} />
+        </Row>
+      </ScrollView>
+      <Button
+        label={t.startParking}
+        onPress={() => router.navigate(`/parking/start?zone=${zone.id}`)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexShrink: 1,
+    marginTop: 'auto',
+    paddingHorizontal: metrics.margin,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    boxShadow: metrics.shadow,
+  },
+});

@@ -1,0 +1,80 @@
+import type { Zone } from '@city/contract';
+import { boundsAround, boundsOf, centreOf, type Bounds, type Point } from '@city/domain';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDevice, type MapArea } from '../../device/index.ts';
+import { useTexts } from '../../i18n/index.ts';
+import { useColors, useIsDark } from '../../ui/index.ts';
+import { texts } from './texts.ts';
+
+/** Both banks of the creek, where paid parking is densest. */
+const OPENING_VIEW = boundsAround({ latitude: 25.25, longitude: 55.312 }, 0.04);
+const STREET_VIEW_DEGREES = 0.008;
+
+const spanOf = ({ west, south, east, north }: Bounds) => Math.max(east - west, north - south);
+
+function viewOf(target: Zone | Point): Bounds {
+  if (!('polygon' in target)) return boundsAround(target, STREET_VIEW_DEGREES);
+  const bounds = boundsOf(target.polygon);
+  return boundsAround(centreOf(bounds), Math.max(spanOf(bounds), STREET_VIEW_DEGREES));
+}
+
+/** The camera goes to each new zone or position, and stays where it is when a zone is closed. */
+function useCamera(selected: Zone | undefined, position: Point | undefined): Bounds {
+  const [last, setLast] = useState<{ camera: Bounds; zoneId?: string; position?: Point }>({
+    camera: OPENING_VIEW,
+  });
+  if (last.zoneId !== selected?.id || last.position !== position) {
+    const target = last.position === position ? selected : position;
+    setLast({ camera: target ? viewOf(target) : last.camera, zoneId: selected?.id, position });
+  }
+  return last.camera;
+}
+
+interface Props {
+  zones: Zone[];
+  selected: Zone | undefined;
+  position: Point | undefined;
+  insets: { top: number; bottom: number };
+  isHidden: boolean;
+  onSelect: (zoneId?: string) => void;
+}
+
+export function ZoneMap({ zones, selected, position, insets, isHidden, onSelect }: Props) {
+  const t = useTexts(texts);
+  const { Map } = useDevice();
+  const colors = useColors();
+  const isDark = useIsDark();
+  const camera = useCamera(selected, position);
+
+  // Largest first, so that a car park inside a district can still be tapped.
+  const areas = useMemo(
+    () =>
+      zones
+        .map(({ id, polygon }): MapArea => ({
+          id,
+          outline: polygon,
+          bounds: boundsOf(polygon),
+          color: colors.unknownOccupancy,
+        }))
+        .sort((a, b) => spanOf(b.bounds) - spanOf(a.bounds)),
+    [zones, colors],
+  );
+
+  if (isHidden) return null;
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.map.land }]}>
+      <Map
+        label={t.map}
+        camera={camera}
+        insets={insets}
+        colors={colors.map}
+        isDark={isDark}
+        areas={areas}
+        selectedAreaId={selected?.id}
+        userPosition={position}
+        onPressArea={onSelect}
+      />
+    </View>
+  );
+}

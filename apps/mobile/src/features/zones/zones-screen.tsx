@@ -1,0 +1,124 @@
+import { normaliseCode, ZONE_TYPES } from '@city/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import ListIcon from 'lucide-react-native/icons/list';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapIcon from 'lucide-react-native/icons/map';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Loaded } from '../../api/index.ts';
+import { useDevice, type PositionReading } from '../../device/index.ts';
+import { useTexts } from '../../i18n/index.ts';
+import {
+  Badge,
+  Chips,
+  Column,
+  IconButton,
+  metrics,
+  Notice,
+  Row,
+  SearchField,
+} from '../../ui/index.ts';
+import { texts } from './texts.ts';
+import { useZoneFilter } from './use-zone-filter.ts';
+import { ZoneDetail } from './zone-detail.tsx';
+import { NoZones, ZoneList } from './zone-list.tsx';
+import { ZoneMap } from './zone-map.tsx';
+
+const { margin } = metrics;
+const CONTROLS_HEIGHT = 130;
+
+const select = (zoneId?: string) => router.setParams({ zone: zoneId });
+
+export function ZonesScreen() {
+  const t = useTexts(texts);
+  const { position } = useDevice();
+  const { top } = useSafeAreaInsets();
+  const filter = useZoneFilter();
+  const params = useLocalSearchParams<{ zone?: string }>();
+  const [prefersList, setPrefersList] = useState(false);
+  const [reading, setReading] = useState<PositionReading | { status: 'searching' }>();
+  const [detailHeight, setDetailHeight] = useState(0);
+
+  const isList = prefersList || filter.text !== '';
+  const selectedId = normaliseCode(String(params.zone ?? ''));
+  const selected = filter.ofType.find(({ id }) => id === selectedId);
+
+  const showMap = () => {
+    Keyboard.dismiss();
+    setPrefersList(false);
+    filter.setText('');
+  };
+  const locate = async () => {
+    showMap();
+    setReading({ status: 'searching' });
+    setReading(await position.read());
+  };
+
+  return (
+    <Column role="main" grow>
+      <ZoneMap
+        zones={filter.ofType}
+        selected={selected}
+        position={reading?.status === 'found' ? reading.point : undefined}
+        insets={{ top: top + CONTROLS_HEIGHT, bottom: detailHeight }}
+        isHidden={isList}
+        onSelect={select}
+      />
+      <Column gap={8} style={{ marginTop: top + 16, marginHorizontal: margin }}>
+        <Row gap={8}>
+          <Column grow>
+            <SearchField label={t.search} value={filter.text} onChange={filter.setText} floating />
+          </Column>
+          {isList ? (
+            <IconButton icon={MapIcon} label={t.showMap} onPress={showMap} floating />
+          ) : (
+            <IconButton
+              icon={ListIcon}
+              label={t.showList}
+              onPress={() => setPrefersList(true)}
+              floating
+            />
+          )}
+          <IconButton icon={LocateFixed} label={t.locate} onPress={locate} floating />
+        </Row>
+        <Chips
+          label={t.kindOfParking}
+          options={['all', ...ZONE_TYPES] as const}
+          nameOf={(type) => t.types[type]}
+          value={filter.type}
+          onChange={filter.setType}
+          compact
+        />
+        {!isList && reading && reading.status !== 'found' && !selected && (
+          <Notice
+            tone={reading.status === 'searching' ? 'primary' : 'warning'}
+            text={t.position[reading.status]}
+          />
+        )}
+        {!isList && (
+          <Loaded query={filter.query}>{(zones) => zones.length === 0 && <NoZones />}</Loaded>
+        )}
+      </Column>
+      {isList && (
+        <Column grow style={{ paddingHorizontal: margin }}>
+          <ZoneList
+            filter={filter}
+            onChoose={({ id }) => {
+              showMap();
+              select(id);
+            }}
+          />
+        </Column>
+      )}
+      {!isList && selected && (
+        <ZoneDetail zone={selected} onClose={() => select()} onHeight={setDetailHeight} />
+      )}
+      {!isList && !selected && (
+        <Row style={{ marginTop: 'auto', marginBottom: 36, alignSelf: 'center' }}>
+          <Badge tone="muted" label={t.greyMeans} />
+        </Row>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Locale } from '@city/domain';
+import { IBMPlexSansArabic_400Regular } from '@expo-google-fonts/ibm-plex-sans-arabic/400Regular';
+import { IBMPlexSansArabic_600SemiBold } from '@expo-google-fonts/ibm-plex-sans-arabic/600SemiBold';
+import { useFonts } from 'expo-font';
+import { DefaultTheme, LocaleProvider, ThemeProvider } from 'expo-router';
+import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { LocaleContext } from '../i18n/index.ts';
+import { centredColumn, Directed } from './layout.tsx';
+import { fonts, useColors } from './theme.ts';
+
+void preventAutoHideAsync();
+
+/** Language, direction, fonts and colours. The splash screen stays until there is something to show. */
+export function AppFrame({
+  locale,
+  isReady,
+  children,
+}: PropsWithChildren<{ locale: Locale; isReady: boolean }>) {
+  const { background } = useColors();
+  const [hasFonts, fontError] = useFonts({
+    [fonts.regular]: IBMPlexSansArabic_400Regular,
+    [fonts.strong]: IBMPlexSansArabic_600SemiBold,
+  });
+  const isShown = isReady && (hasFonts || fontError !== null);
+
+  useEffect(() => {
+    if (isShown) void hideAsync();
+  }, [isShown]);
+
+  return (
+    <LocaleContext value={locale}>
+      <LocaleProvider direction={locale === 'ar' ? 'rtl' : 'ltr'}>
+        <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
+          <StatusBar style="auto" />
+          <Directed style={{ flex: 1, backgroundColor: background }}>
+            <View style={[centredColumn, { flex: 1 }]}>{isShown && children}</View>
+          </Directed>
+        </ThemeProvider>
+      </LocaleProvider>
+    </LocaleContext>
+  );
+}

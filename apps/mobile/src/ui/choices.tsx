@@ -1,0 +1,80 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { Icon } from './icon.tsx';
+import { Row } from './layout.tsx';
+import { ListRow, type RowContent } from './rows.tsx';
+import { Text } from './text.tsx';
+import { metrics, useColors } from './theme.ts';
+import { Touchable } from './touchable.tsx';
+
+interface ChipsProps<Value> {
+  label: string;
+  options: readonly Value[];
+  nameOf: (option: Value) => string;
+  value: Value | undefined;
+  onChange: (option: Value) => unknown;
+  /** Keeps each chip to its own width instead of filling the row. */
+  compact?: boolean;
+}
+
+export function Chips<Value extends string | number>({
+  label,
+  options,
+  nameOf,
+  value,
+  onChange,
+  compact,
+}: ChipsProps<Value>) {
+  const colors = useColors();
+  return (
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      gap={8}
+      wrap
+      style={compact && { alignSelf: 'flex-start' }}
+    >
+      {options.map((option) => {
+        const isChosen = option === value;
+        return (
+          <Touchable
+            key={option}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChange(option)}
+            style={{
+              flexGrow: compact ? 0 : 1,
+              paddingHorizontal: compact ? 14 : 8,
+              borderRadius: metrics.controlRadius,
+              borderWidth: 1,
+              borderColor: isChosen ? colors.primary : colors.line,
+              backgroundColor: isChosen ? colors.primary : colors.surface,
+            }}
+          >
+            <Text variant="label" color={isChosen ? 'onPrimary' : 'text'} centred>
+              {nameOf(option)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+/** One of several rows in a group with the role `radiogroup`. */
+export function ChoiceRow({
+  isChosen,
+  onPress,
+  ...content
+}: RowContent & { isChosen: boolean; onPress: () => unknown }) {
+  const mark = isChosen ? (
+    <Icon of={CircleCheck} color="primary" />
+  ) : (
+    <Icon of={Circle} color="fieldLine" />
+  );
+  return (
+    <Touchable role="radio" aria-checked={isChosen} onPress={onPress}>
+      <ListRow {...content} trailing={mark} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,46 @@
+import { LOCALES } from '@city/domain';
+import { router, type ErrorBoundaryProps } from 'expo-router';
+import Signpost from 'lucide-react-native/icons/signpost';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { commonTexts, LocaleContext, useTexts } from '../i18n/index.ts';
+import { AppFrame } from './app-frame.tsx';
+import { EmptyState } from './empty-state.tsx';
+import { Screen } from './screen.tsx';
+
+export function NotFoundScreen() {
+  const t = useTexts(commonTexts);
+  return (
+    <Screen title={t.appName}>
+      <EmptyState
+        icon={Signpost}
+        title={t.noSuchScreen}
+        hint={t.noSuchScreenHint}
+        action={{ label: t.goHome, onPress: () => router.dismissTo('/') }}
+      />
+    </Screen>
+  );
+}
+
+/** It speaks both languages, since what crashed may be what knew the user's. */
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  return (
+    <AppFrame locale="en" isReady>
+      <Screen kind="gate">
+        {LOCALES.map((locale) => {
+          const t = commonTexts[locale];
+          return (
+            <LocaleContext key={locale} value={locale}>
+              <EmptyState
+                icon={TriangleAlert}
+                tone="warning"
+                title={t.crashed}
+                hint={t.crashedHint}
+                action={{ label: t.tryAgain, onPress: retry }}
+              />
+            </LocaleContext>
+          );
+        })}
+      </Screen>
+    </AppFrame>
+  );
+}

@@ -1,0 +1,36 @@
+import { Button, type Action } from './buttons.tsx';
+import { Card } from './card.tsx';
+import { IconTile, type Glyph } from './icon.tsx';
+import { Column } from './layout.tsx';
+import { Text } from './text.tsx';
+import type { Tone } from './theme.ts';
+
+interface Props {
+  icon: Glyph;
+  tone?: Tone;
+  title: string;
+  hint: string;
+  action?: Action;
+}
+
+/** Says how things stand and what to do next. */
+export function EmptyState({ icon, tone, title, hint, action }: Props) {
+  return (
+    <Card>
+      <Column
+        aria-live="polite"
+        gap={4}
+        style={{ alignItems: 'center', paddingTop: 10, paddingBottom: 4 }}
+      >
+        <IconTile of={icon} tone={tone} size={72} />
+        <Text variant="heading" centred style={{ marginTop: 10 }}>
+          {title}
+        </Text>
+        <Text color="muted" centred>
+          {hint}
+        </Text>
+      </Column>
+      {action && <Button {...action} />}
+    </Card>
+  );
+}

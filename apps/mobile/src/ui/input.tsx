@@ -1,0 +1,31 @@
+import type { ComponentProps } from 'react';
+import { TextInput } from 'react-native';
+import { useIsRightToLeft } from '../i18n/index.ts';
+import { fonts, metrics, useColors } from './theme.ts';
+
+export type InputProps = ComponentProps<typeof TextInput>;
+
+export function Input({ style, ...props }: InputProps) {
+  const colors = useColors();
+  const isRightToLeft = useIsRightToLeft();
+  return (
+    <TextInput
+      placeholderTextColor={colors.muted}
+      {...props}
+      style={[
+        {
+          minHeight: metrics.touchTarget,
+          minWidth: 0,
+          paddingHorizontal: 14,
+          borderRadius: metrics.controlRadius,
+          backgroundColor: colors.surface,
+          color: colors.text,
+          fontFamily: fonts.regular,
+          fontSize: 16,
+          textAlign: isRightToLeft ? 'right' : 'left',
+        },
+        style,
+      ]}
+    />
+  );
+}

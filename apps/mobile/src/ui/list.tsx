@@ -1,0 +1,35 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { Card } from './card.tsx';
+import { metrics } from './theme.ts';
+
+interface Props<Item> {
+  items: Item[];
+  renderRow: (item: Item) => ReactElement;
+  empty: ReactElement;
+  onEndReached?: () => unknown;
+}
+
+/** A list of any length, which draws only the rows in view. Its screen must not scroll as well. */
+export function List<Item extends { id: string }>({
+  items,
+  renderRow,
+  empty,
+  onEndReached,
+}: Props<Item>) {
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <Card style={{ paddingVertical: 0, marginBottom: 8 }}>{renderRow(item)}</Card>
+      )}
+      ListEmptyComponent={empty}
+      onEndReached={onEndReached}
+      // Otherwise a new search would stay scrolled to the row that was on top before it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: metrics.margin }}
+    />
+  );
+}

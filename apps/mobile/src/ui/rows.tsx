@@ -1,0 +1,48 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Icon } from './icon.tsx';
+import { Column, Row } from './layout.tsx';
+import { Text } from './text.tsx';
+import { Touchable } from './touchable.tsx';
+
+export interface RowContent {
+  leading?: ReactNode;
+  title?: string;
+  detail?: string;
+}
+
+interface Props extends RowContent {
+  /** A row that can be pressed shows an arrow here unless it is given something else. */
+  trailing?: ReactNode;
+  onPress?: () => unknown;
+}
+
+/** Below this width the words move under what leads the row, rather than being squeezed. */
+const MIN_WORDS_WIDTH = 96;
+
+export function ListRow({ leading, title, detail, trailing, onPress }: Props) {
+  const content = (
+    <Row style={{ paddingVertical: 12 }}>
+      <Row grow wrap style={{ rowGap: 4 }}>
+        {leading}
+        {title || detail ? (
+          <Column gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_WORDS_WIDTH }}>
+            {title ? <Text variant="strong">{title}</Text> : null}
+            {detail ? <Text variant="caption">{detail}</Text> : null}
+          </Column>
+        ) : null}
+      </Row>
+      {trailing ?? (onPress && <Icon of={ChevronRight} size={20} directional />)}
+    </Row>
+  );
+  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+}
+
+export function Fact({ label, value }: { label: string; value: ReactNode }) {
+  return (
+    <Row spread wrap style={{ paddingVertical: 12, rowGap: 0 }}>
+      <Text color="muted">{label}</Text>
+      {typeof value === 'string' ? <Text variant="strong">{value}</Text> : value}
+    </Row>
+  );
+}

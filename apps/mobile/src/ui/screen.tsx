@@ -1,0 +1,97 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonTexts, useTexts } from '../i18n/index.ts';
+import { IconButton } from './buttons.tsx';
+import { Column, Row } from './layout.tsx';
+import { goBack } from './navigation.ts';
+import { Text } from './text.tsx';
+import { metrics } from './theme.ts';
+
+interface Props {
+  /** A pushed screen has a back button. A tab has the tab bar beneath it. A gate has neither. */
+  kind?: 'pushed' | 'tab' | 'gate';
+  title?: string;
+  /** A small line above the title. */
+  eyebrow?: string;
+  actions?: ReactNode;
+  /** The main action. It stays in view, above the keyboard. */
+  footer?: ReactNode;
+  /** Set it for content that scrolls by itself, such as a List. */
+  fixed?: boolean;
+  onRefresh?: () => PromiseLike<unknown>;
+}
+
+const { margin, gap } = metrics;
+
+export function Screen({
+  kind = 'pushed',
+  title,
+  eyebrow,
+  actions,
+  footer,
+  fixed,
+  onRefresh,
+  children,
+}: PropsWithChildren<Props>) {
+  const t = useTexts(commonTexts);
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <Column
+        role="main"
+        gap={0}
+        grow
+        style={{ paddingTop: insets.top, paddingBottom: kind === 'tab' ? 0 : insets.bottom }}
+      >
+        <Row style={{ paddingHorizontal: margin, paddingTop: 16, paddingBottom: gap }}>
+          {kind === 'pushed' && (
+            <IconButton icon={ArrowLeft} label={t.back} onPress={goBack} directional />
+          )}
+          <Column gap={0} grow>
+            {eyebrow ? <Text variant="caption">{eyebrow}</Text> : null}
+            {title ? (
+              <Text role="heading" variant={kind === 'pushed' ? 'heading' : 'title'}>
+                {title}
+              </Text>
+            ) : null}
+          </Column>
+          {actions}
+        </Row>
+        {fixed ? (
+          <Column grow style={{ paddingHorizontal: margin }}>
+            {children}
+          </Column>
+        ) : (
+          <ScrollingBody onRefresh={onRefresh}>{children}</ScrollingBody>
+        )}
+        {footer ? (
+          <Column gap={8} style={{ paddingHorizontal: margin, paddingTop: 8, paddingBottom: 16 }}>
+            {footer}
+          </Column>
+        ) : null}
+      </Column>
+    </KeyboardAvoidingView>
+  );
+}
+
+function ScrollingBody({ onRefresh, children }: PropsWithChildren<Pick<Props, 'onRefresh'>>) {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refresh = async () => {
+    setIsRefreshing(true);
+    await onRefresh?.();
+    setIsRefreshing(false);
+  };
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={
+        onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={() => void refresh()} />
+      }
+      contentContainerStyle={{ flexGrow: 1, gap, paddingHorizontal: margin, paddingBottom: margin }}
+    >
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,102 @@
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonTexts, useTexts } from '../i18n/index.ts';
+import { Button, IconButton, type Action } from './buttons.tsx';
+import { centredColumn, Directed, Row } from './layout.tsx';
+import { Text } from './text.tsx';
+import { metrics, useColors } from './theme.ts';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Fills the screen and leaves the scrolling to its content. */
+  tall?: boolean;
+}
+
+/** It is open for as long as it is rendered. */
+export function Sheet({ title, onClose, tall, children }: PropsWithChildren<SheetProps>) {
+  const t = useTexts(commonTexts);
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { backgroundColor: colors.scrim, paddingTop: insets.top + 32 }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Directed
+          style={[
+            centredColumn,
+            styles.sheet,
+            tall && { flexGrow: 1 },
+            { backgroundColor: colors.background, paddingBottom: insets.bottom + metrics.margin },
+          ]}
+        >
+          <Row spread>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            <IconButton icon={X} label={t.close} onPress={onClose} />
+          </Row>
+          {tall ? (
+            children
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ gap: metrics.gap }}
+            >
+              {children}
+            </ScrollView>
+          )}
+        </Directed>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ConfirmProps extends Omit<SheetProps, 'tall'> {
+  consequence: string;
+  confirm: Action;
+  keepLabel: string;
+  isBusy?: boolean;
+}
+
+/** Asks before something that cannot be undone. */
+export function ConfirmSheet({
+  consequence,
+  confirm,
+  keepLabel,
+  isBusy,
+  children,
+  ...sheet
+}: PropsWithChildren<ConfirmProps>) {
+  return (
+    <Sheet {...sheet}>
+      <Text>{consequence}</Text>
+      {children}
+      <Button kind="danger" {...confirm} isBusy={isBusy} />
+      <Button kind="secondary" label={keepLabel} onPress={sheet.onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    gap: metrics.gap,
+    padding: metrics.margin,
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+  },
+});

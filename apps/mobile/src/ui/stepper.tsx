@@ -1,0 +1,40 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { PropsWithChildren } from 'react';
+import { IconTile, type Glyph } from './icon.tsx';
+import { Column, Row } from './layout.tsx';
+import { metrics } from './theme.ts';
+import { Touchable } from './touchable.tsx';
+
+interface Props {
+  value: number;
+  range: { min: number; max: number; step: number };
+  labels: { less: string; more: string };
+  onChange: (value: number) => void;
+}
+
+/** The children show the value. */
+export function Stepper({ value, range, labels, onChange, children }: PropsWithChildren<Props>) {
+  const stepTo = (next: number, icon: Glyph, label: string) => {
+    const isOutOfRange = next < range.min || next > range.max;
+    return (
+      <Touchable
+        aria-label={label}
+        disabled={isOutOfRange}
+        onPress={() => onChange(next)}
+        style={isOutOfRange && { opacity: 0.4 }}
+      >
+        <IconTile of={icon} size={metrics.buttonHeight} />
+      </Touchable>
+    );
+  };
+  return (
+    <Row gap={8}>
+      {stepTo(value - range.step, Minus, labels.less)}
+      <Column aria-live="polite" gap={0} grow>
+        {children}
+      </Column>
+      {stepTo(value + range.step, Plus, labels.more)}
+    </Row>
+  );
+}

@@ -1,0 +1,71 @@
+import type { Localised } from '@city/domain';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { router } from 'expo-router';
+import { useLocale } from '../i18n/index.ts';
+import { Icon, type Glyph } from './icon.tsx';
+import { Row } from './layout.tsx';
+import { Text } from './text.tsx';
+import { useColors } from './theme.ts';
+import { Touchable } from './touchable.tsx';
+
+export interface Tab {
+  route: string;
+  name: Localised;
+  icon: Glyph;
+}
+
+export function TabNavigator({ tabs }: { tabs: Tab[] }) {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+    >
+      {tabs.map(({ route }) => (
+        <Tabs.Screen key={route} name={route} />
+      ))}
+    </Tabs>
+  );
+}
+
+function TabBar({ tabs, state, insets }: BottomTabBarProps & { tabs: Tab[] }) {
+  const locale = useLocale();
+  const { surface, line } = useColors();
+  return (
+    <Row
+      role="tablist"
+      gap={0}
+      style={{
+        backgroundColor: surface,
+        borderTopWidth: 1,
+        borderTopColor: line,
+        paddingBottom: insets.bottom,
+      }}
+    >
+      {tabs.map(({ route, name, icon }) => {
+        const isOpen = state.routes[state.index]?.name === route;
+        const color = isOpen ? 'primary' : 'muted';
+        return (
+          <Touchable
+            key={route}
+            role="tab"
+            aria-selected={isOpen}
+            onPress={() => router.navigate(route === 'index' ? '/' : `/${route}`)}
+            style={{ flex: 1, alignItems: 'center', paddingTop: 10, paddingBottom: 6 }}
+          >
+            <Icon of={icon} color={color} size={24} />
+            <Text
+              variant={isOpen ? 'label' : 'caption'}
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.2}
+              style={{ fontSize: 12 }}
+            >
+              {name[locale]}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}

@@ -1,0 +1,54 @@
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { Input, type InputProps } from './input.tsx';
+import { Column } from './layout.tsx';
+import { Text } from './text.tsx';
+import { metrics, useColors } from './theme.ts';
+
+interface Props<Form extends FieldValues> extends InputProps {
+  control: Control<Form>;
+  name: FieldPath<Form>;
+  label: string;
+}
+
+export function TextField<Form extends FieldValues>({
+  control,
+  name,
+  label,
+  style,
+  ...props
+}: Props<Form>) {
+  const colors = useColors();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <Column gap={4}>
+      <Text variant="label" aria-hidden>
+        {label}
+      </Text>
+      <Input
+        {...props}
+        {...{ 'aria-invalid': error !== undefined }}
+        ref={ref}
+        aria-label={label}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        style={[
+          {
+            minHeight: metrics.buttonHeight,
+            borderWidth: 1,
+            borderColor: error ? colors.bad : colors.fieldLine,
+          },
+          style,
+        ]}
+      />
+      {error && (
+        <Text variant="caption" color="bad" role="alert">
+          {error.message}
+        </Text>
+      )}
+    </Column>
+  );
+}

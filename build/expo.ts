@@ -1,0 +1,38 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { cp } from 'node:fs/promises';
+import { basename, join, resolve } from 'node:path';
+
+/** Expo otherwise waits for its online services. */
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
+
+/** Scripts that libraries load into workers by address, so that Metro cannot bundle them. */
+const WORKER_SCRIPTS = [
+  'maplibre-gl/dist/maplibre-gl-worker.mjs',
+  'maplibre-gl/dist/maplibre-gl-shared.mjs',
+];
+
+/** Expo refuses a linked `public/`, so each of the two Expo projects gets a copy. */
+export async function preparePublicFolder(project: string): Promise<void> {
+  const folder = join(project, 'public');
+  await cp('apps/mobile/static', folder, { recursive: true });
+  for (const script of WORKER_SCRIPTS) {
+    await cp(new URL(import.meta.resolve(script)), join(folder, 'workers', basename(script)));
+  }
+}
+
+/** The project's folder chooses the entry: `apps/mobile` for production, `dev/mobile` otherwise. */
+export async function exportApp(project: string, output: string, flags: string[]): Promise<void> {
+  await preparePublicFolder(project);
+  const expo = spawn('npx', ['expo', 'export', '--output-dir', resolve(output), ...flags], {
+    cwd: project,
+    env: { ...process.env, ...EXPO_ENVIRONMENT },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  const [code] = (await once(expo, 'exit')) as [number];
+  if (code !== 0) throw new Error(`expo export failed in ${project}`);
+}

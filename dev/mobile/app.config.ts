@@ -1,0 +1,1 @@
+export { default } from '../../apps/mobile/app.config.ts';

@@ -1,0 +1,5 @@
+import '@expo/metro-runtime';
+import { browser } from '../../apps/mobile/src/device/browser/index.ts';
+import { start } from '../../apps/mobile/src/start.tsx';
+
+start(browser);
