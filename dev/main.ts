@@ -1,4 +1,4 @@
-import concurrently from 'concurrently';
+import { concurrently } from 'concurrently';
 import getPort from 'get-port';
 import { OperatorError, runProgram } from '../apps/server/src/platform/operator-error.ts';
 import { EXPO_ENVIRONMENT, preparePublicFolder } from '../build/expo.ts';

@@ -3,6 +3,6 @@ export { chargesFor, extension, newDriver } from './drivers.ts';
 export { followRedirect, submitForm } from './pages.ts';
 export { runAdmin, writeTemporaryFile } from './admin.ts';
 export { raceAtUserLock } from './race.ts';
-export { useCity } from './use-city.ts';
+export { cityForFile } from './city-for-file.ts';
 export { authorize, RETURN_URL, signIn } from './users.ts';
 export { zoneFeature, zoneFile } from './zone-files.ts';

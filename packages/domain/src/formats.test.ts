@@ -46,13 +46,13 @@ test('plates and amounts are isolated inside Arabic, so that their order holds',
   expect(formats.ar.money(12_050)).toBe('\u2066120.50\u2069 د.إ');
 });
 
-test('Dubai dates and times agree with the time zone database', () => {
+test('Dubai dates and times agree with the time zone database', async () => {
   const reference = new Intl.DateTimeFormat('sv', {
     timeZone: 'Asia/Dubai',
     dateStyle: 'short',
     timeStyle: 'short',
   });
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.date({ min: new Date('2000-01-01'), max: new Date('2100-01-01'), noInvalidDate: true }),
       (instant) => {

@@ -16,7 +16,7 @@ const pluralBy =
   <Form extends string>(formOf: (count: number) => Form) =>
   (forms: Record<Form, string>) =>
   (count: number) =>
-    forms[formOf(count)].replace('#', String(count));
+    forms[formOf(count)].replace('#', count.toLocaleString('en'));
 
 /** `#` stands for the count. The rules come from a library because Hermes lacks Intl.PluralRules. */
 export const englishPlural = pluralBy(en);

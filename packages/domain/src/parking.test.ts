@@ -11,8 +11,8 @@ test('90 minutes cost 6.00 at AED 4, and 4.73 at AED 3.15, where floating point 
   expect(parkingFeeFils(315, 90)).toBe(473);
 });
 
-test('a fee is the exact product rounded half up', () => {
-  fc.assert(
+test('a fee is the exact product rounded half up', async () => {
+  await fc.assert(
     fc.property(rate, minutes, (rateFils, duration) => {
       const sixtieths = BigInt(rateFils) * BigInt(duration);
       const expected = sixtieths / 60n + (sixtieths % 60n >= 30n ? 1n : 0n);
@@ -21,8 +21,8 @@ test('a fee is the exact product rounded half up', () => {
   );
 });
 
-test('any amount survives being printed and read back, and a fraction of a fils is refused', () => {
-  fc.assert(
+test('any amount survives being printed and read back, and a fraction of a fils is refused', async () => {
+  await fc.assert(
     fc.property(fc.nat(1e9), (fils) => {
       expect(dirhamsToFils(Number(filsToDecimal(fils)))).toBe(fils);
     }),
@@ -30,8 +30,8 @@ test('any amount survives being printed and read back, and a fraction of a fils 
   expect(dirhamsToFils(3.155)).toBeUndefined();
 });
 
-test('what is left to buy is the largest whole step that fits', () => {
-  fc.assert(
+test('what is left to buy is the largest whole step that fits', async () => {
+  await fc.assert(
     fc.property(minutes, minutes, (max, paid) => {
       const left = minutesLeftToBuy(max, paid);
       expect(left % 30).toBe(0);

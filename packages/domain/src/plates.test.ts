@@ -2,10 +2,10 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { isPlate, normalisePlate } from './plates.ts';
 
-test('a plate is the same in any digits, case, spacing or hyphenation', () => {
+test('a plate is the same in any digits, case, spacing or hyphenation', async () => {
   const noise = fc.constantFrom('', ' ', '-', '\u00A0', '\u200F', '–');
   const zero = fc.constantFrom(0x30, 0x660, 0x6f0, 0xff10);
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.stringMatching(/^[a-zA-Z]{1,2}$/),
       fc.integer({ min: 1, max: 99_999 }),

@@ -14,6 +14,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 /** Welcome and Profile setup have no address, so a link survives the sign-in that it leads through. */
 export default function RootLayout() {
   const { isRestored, profile, locale } = useSession();
+  useRefetchOnReturn();
   return (
     <AppFrame locale={locale} isReady={isRestored}>
       {profile ? (

@@ -1,5 +1,4 @@
 export { DeviceContext, useDevice, type Device } from './device.ts';
-export type { ExternalPages } from './external-pages.ts';
 export type { MapArea } from './map.ts';
 export type { PositionReading } from './position.ts';
-export type { LocalDatabase, SecureStorage } from './stores.ts';
+export type { LocalDatabase } from './stores.ts';

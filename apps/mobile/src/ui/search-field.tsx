@@ -1,11 +1,11 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
 import { commonTexts, useTexts } from '../i18n/index.ts';
-import { IconButton } from './buttons.tsx';
 import { Icon } from './icon.tsx';
 import { Input } from './input.tsx';
-import { Row } from './layout.tsx';
-import { metrics, useColors } from './theme.ts';
+import { metrics } from './theme.ts';
+import { Touchable } from './touchable.tsx';
 
 interface Props {
   label: string;
@@ -16,16 +16,8 @@ interface Props {
 
 export function SearchField({ label, value, onChange, floating }: Props) {
   const t = useTexts(commonTexts);
-  const { surface } = useColors();
   return (
-    <Row
-      gap={0}
-      style={[
-        { paddingStart: 14, borderRadius: metrics.controlRadius, backgroundColor: surface },
-        floating && { boxShadow: metrics.shadow },
-      ]}
-    >
-      <Icon of={Search} color="muted" size={20} />
+    <View style={{ justifyContent: 'center' }}>
       <Input
         role="searchbox"
         aria-label={label}
@@ -34,9 +26,20 @@ export function SearchField({ label, value, onChange, floating }: Props) {
         onChangeText={onChange}
         autoCorrect={false}
         enterKeyHint="search"
-        style={{ flex: 1, paddingHorizontal: 10 }}
+        style={[{ paddingHorizontal: 44 }, floating && { boxShadow: metrics.shadow }]}
       />
-      {value !== '' && <IconButton icon={X} label={t.clear} onPress={() => onChange('')} />}
-    </Row>
+      <View style={{ position: 'absolute', insetInlineStart: 14, pointerEvents: 'none' }}>
+        <Icon of={Search} color="muted" size={20} />
+      </View>
+      {value !== '' && (
+        <Touchable
+          aria-label={t.clear}
+          onPress={() => onChange('')}
+          style={{ position: 'absolute', insetInlineEnd: 0, alignItems: 'center' }}
+        >
+          <Icon of={X} size={20} />
+        </Touchable>
+      )}
+    </View>
   );
 }

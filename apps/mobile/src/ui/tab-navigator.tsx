@@ -1,6 +1,8 @@
 import type { Localised } from '@city/domain';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
+import type { PropsWithChildren } from 'react';
+import { Platform, View } from 'react-native';
 import { useLocale } from '../i18n/index.ts';
 import { Icon, type Glyph } from './icon.tsx';
 import { Row } from './layout.tsx';
@@ -18,6 +20,7 @@ export function TabNavigator({ tabs }: { tabs: Tab[] }) {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => <TabBar {...props} tabs={tabs} />}
     >
       {tabs.map(({ route }) => (
@@ -25,6 +28,12 @@ export function TabNavigator({ tabs }: { tabs: Tab[] }) {
       ))}
     </Tabs>
   );
+}
+
+/** A browser would otherwise let the keyboard and screen readers into the tabs behind the open one. */
+function TabScene({ children }: PropsWithChildren) {
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  return <View style={{ flex: 1, display: isHidden ? 'none' : 'flex' }}>{children}</View>;
 }
 
 function TabBar({ tabs, state, insets }: BottomTabBarProps & { tabs: Tab[] }) {

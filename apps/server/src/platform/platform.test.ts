@@ -3,11 +3,11 @@ import { endpoints } from '@city/contract';
 import { HOUR_MS } from '@city/domain';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { createApiClient, useCity } from '../../../../test/support/index.ts';
+import { createApiClient, cityForFile } from '../../../../test/support/index.ts';
 import { enqueueDueSchedules } from './jobs/scheduler.ts';
 import { readSettings } from './settings.ts';
 
-const city = await useCity();
+const city = await cityForFile();
 const post = (path: string, body: string) =>
   fetch(city.apiUrl + path, {
     method: 'POST',

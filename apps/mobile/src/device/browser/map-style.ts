@@ -89,7 +89,10 @@ export function withOverlays(
     sources: {
       ...base.sources,
       areas: source(areas.map(({ id, color, outline }) => feature(outline, { id, color }))),
-      labels: source(areas.map(({ id, bounds }) => feature(pointAt(centreOf(bounds)), { id }))),
+      // The first label wins a collision, and it must name the area that a tap there would choose.
+      labels: source(
+        areas.toReversed().map(({ id, bounds }) => feature(pointAt(centreOf(bounds)), { id })),
+      ),
       user: source(userPosition ? [feature(pointAt(userPosition))] : []),
     },
     layers: [

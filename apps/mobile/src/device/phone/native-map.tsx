@@ -65,7 +65,7 @@ export function NativeMap({
   const { isInternetReachable } = useNetworkState();
   const visible = areas.filter(({ bounds }) => boundsOverlap(bounds, view)).slice(0, MAX_AREAS);
 
-  useEffect(() => map.current?.animateToRegion(regionOf(camera)), [camera, insets.bottom]);
+  useEffect(() => map.current?.animateToRegion(regionOf(camera)), [camera]);
 
   const pressArea = (id: string) => {
     areaPressedAtMs.current = Date.now();

@@ -15,7 +15,7 @@ const PASSING_FAILURES: Failure['code'][] = [
 interface Props {
   checkout: Checkout;
   /** Takes the button's place when the order is refused and the feature knows a way on. */
-  wayOn?: { label: string; onPress: () => void };
+  wayOn?: { label: string; onPress: () => unknown };
   isRetry?: boolean;
 }
 

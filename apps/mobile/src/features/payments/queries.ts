@@ -2,7 +2,7 @@ import { api, route } from '../../api/index.ts';
 
 const tags = ['payments'] as const;
 
-export const paymentsApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
+const paymentsApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
     // A price is never shown from memory.
     quote: build.query({ ...route('POST /v1/quotes'), keepUnusedDataFor: 0 }),

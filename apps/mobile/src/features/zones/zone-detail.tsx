@@ -1,7 +1,7 @@
 import type { Zone } from '@city/contract';
 import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, type ViewStyle } from 'react-native';
 import { commonTexts, useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import {
   Badge,
@@ -33,7 +33,7 @@ export function ZoneDetail({ zone, onClose, onHeight }: Props) {
     <Card
       role="region"
       aria-label={t.detail}
-      style={styles.panel}
+      style={panel}
       onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
     >
       <ScrollView contentContainerStyle={{ gap: 8 }}>
@@ -63,13 +63,11 @@ export function ZoneDetail({ zone, onClose, onHeight }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  panel: {
-    flexShrink: 1,
-    marginTop: 'auto',
-    paddingHorizontal: metrics.margin,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-    boxShadow: metrics.shadow,
-  },
-});
+const panel: ViewStyle = {
+  flexShrink: 1,
+  marginTop: 'auto',
+  paddingHorizontal: metrics.margin,
+  borderBottomLeftRadius: 0,
+  borderBottomRightRadius: 0,
+  boxShadow: metrics.shadow,
+};

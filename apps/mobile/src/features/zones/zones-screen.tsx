@@ -41,7 +41,7 @@ export function ZonesScreen() {
   const [detailHeight, setDetailHeight] = useState(0);
 
   const isList = prefersList || filter.text !== '';
-  const selectedId = normaliseCode(String(params.zone ?? ''));
+  const selectedId = normaliseCode(params.zone ?? '');
   const selected = filter.ofType.find(({ id }) => id === selectedId);
 
   const showMap = () => {

@@ -5,11 +5,11 @@ import {
   followRedirect,
   RETURN_URL,
   signIn,
-  useCity,
+  cityForFile,
 } from '../../../../../test/support/index.ts';
 import { hashSecret, randomSecret } from '../../platform/secrets.ts';
 
-const city = await useCity();
+const city = await cityForFile();
 const call = createApiClient(city.apiUrl);
 const refresh = ({ refreshToken }) => call('POST /v1/auth/refresh', { body: { refreshToken } });
 const profileWith = ({ accessToken }) =>

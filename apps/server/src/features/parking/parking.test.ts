@@ -6,13 +6,13 @@ import {
   newDriver,
   raceAtUserLock,
   runAdmin,
-  useCity,
+  cityForFile,
   writeTemporaryFile,
   zoneFeature,
   zoneFile,
 } from '../../../../../test/support/index.ts';
 
-const city = await useCity();
+const city = await cityForFile();
 const inMinutes = (minutes: number) => addMinutes(city.clock.now(), minutes).toISOString();
 const end = (driver, { id }) =>
   driver.call('POST /v1/parking/sessions/:id/end', { params: { id } });

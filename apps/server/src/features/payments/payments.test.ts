@@ -10,10 +10,10 @@ import {
   raceAtUserLock,
   RETURN_URL,
   submitForm,
-  useCity,
+  cityForFile,
 } from '../../../../../test/support/index.ts';
 
-const city = await useCity();
+const city = await cityForFile();
 const { availability, acquirer } = city.standIns;
 const referenceOf = (purchase) => purchase.payUrl.split('/').at(-1);
 const sendWebhook = (purchase) =>

@@ -5,10 +5,10 @@ import {
   extension,
   newDriver,
   runAdmin,
-  useCity,
+  cityForFile,
 } from '../../../../../test/support/index.ts';
 
-const city = await useCity();
+const city = await cityForFile();
 const { availability, acquirer } = city.standIns;
 const cancel = (driver, { id }) => driver.call('POST /v1/purchases/:id/cancel', { params: { id } });
 const openPurchases = async (driver) => (await driver.call('GET /v1/dashboard')).openPurchases;

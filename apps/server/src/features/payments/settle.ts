@@ -7,7 +7,7 @@ import { isHeld, withLock, type Transaction } from './transaction.ts';
  * Brings a Transaction into line with the gateway, believing only what it fetches from there.
  * The pay page's return, the webhook, the poller and refunds all end here, in any order or at once.
  */
-export async function settle(context: PaymentsContext, seen: Transaction): Promise<void> {
+async function settle(context: PaymentsContext, seen: Transaction): Promise<void> {
   if (seen.status === 'refunded') return;
   const isGivenUp = seen.status === 'pending' && !isHeld(seen, context.clock.now());
   const reference = isGivenUp ? await giveUp(context, seen) : seen.gateway_ref;

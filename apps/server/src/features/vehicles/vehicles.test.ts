@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { newDriver, signIn, useCity } from '../../../../../test/support/index.ts';
+import { newDriver, signIn, cityForFile } from '../../../../../test/support/index.ts';
 
-const city = await useCity();
+const city = await cityForFile();
 const dubai = (code: string, number: string) => ({ emirate: 'dubai' as const, code, number });
 const add = (user, plate, nickname?: string) =>
   user.call('POST /v1/vehicles', { body: { plate, nickname } });

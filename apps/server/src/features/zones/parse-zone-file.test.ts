@@ -74,9 +74,9 @@ test('text in another encoding is refused, not garbled', () => {
   );
 });
 
-test('any value in any place gives a zone or a problem, never a crash', () => {
+test('any value in any place gives a zone or a problem, never a crash', async () => {
   const field = fc.constantFrom(...Object.keys(clean.properties));
-  fc.assert(
+  await fc.assert(
     fc.property(field, fc.jsonValue(), (name, value) => {
       for (const feature of [
         value,

@@ -2,13 +2,13 @@ import { expect, test } from 'vitest';
 import {
   createApiClient,
   runAdmin,
-  useCity,
+  cityForFile,
   writeTemporaryFile,
   zoneFeature,
   zoneFile,
 } from '../../../../../test/support/index.ts';
 
-const city = await useCity();
+const city = await cityForFile();
 const call = createApiClient(city.apiUrl);
 const readZone = (id: string) => call('GET /v1/zones/:id', { params: { id } });
 const importFile = async (content: string, ...flags: string[]) =>

@@ -18,8 +18,9 @@ export async function createHttpServer(
   routes: Partial<Routes>,
   authenticators: Authenticators,
 ): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = log;
   const http = fastify({
-    loggerInstance: log as FastifyBaseLogger,
+    loggerInstance,
     bodyLimit: BODY_LIMIT_BYTES,
     frameworkErrors: (error, _request, reply) => sendProblem(reply, error),
   });

@@ -1,0 +1,58 @@
+const TESTS = '\\.test\\.tsx?$';
+const forbid = (name, from, to) => ({
+  name,
+  severity: 'error',
+  from: { pathNot: TESTS, ...from },
+  to,
+});
+
+export default {
+  forbidden: [
+    forbid('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
+    forbid(
+      'production-knows-no-tooling',
+      { path: '^(apps|packages)/' },
+      { path: '^(dev|test|bench|build)/' },
+    ),
+    forbid('packages-know-no-app', { path: '^packages/' }, { path: '^apps/' }),
+    forbid(
+      'domain-is-pure',
+      { path: '^packages/domain/' },
+      { pathNot: '^(packages/domain|node_modules)/' },
+    ),
+    forbid(
+      'apps-meet-in-the-contract',
+      { path: '^(apps/[^/]+)/' },
+      { path: '^apps/', pathNot: '^$1/' },
+    ),
+    forbid(
+      'clients-take-only-types-from-the-contract',
+      { path: '^apps/(?!server)' },
+      { path: '^packages/contract/', dependencyTypesNot: ['type-only'] },
+    ),
+    forbid(
+      'features-meet-through-their-index',
+      { path: '^(apps/[^/]+/src/features/[^/]+)/' },
+      { path: '^apps/[^/]+/src/features/', pathNot: ['^$1/', '/features/[^/]+/index\\.ts$'] },
+    ),
+    forbid(
+      'features-are-entered-by-their-index',
+      { path: '^apps/', pathNot: [TESTS, '/src/features/'] },
+      { path: '^apps/[^/]+/src/features/', pathNot: '/features/[^/]+/index\\.ts$' },
+    ),
+    forbid(
+      'foundations-know-no-feature',
+      { path: '^apps/[^/]+/src/(platform|integrations|ui|device|api|storage|i18n)/' },
+      { path: '^apps/[^/]+/src/features/' },
+    ),
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    exclude: { path: '^(apps|dev)/[^/]+/(public|dist|\\.expo|\\.cache)/' },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'default'],
+    },
+  },
+};

@@ -1,0 +1,58 @@
+import { boundsAround, boundsOf } from '@city/domain';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useNetworkState } from 'expo-network';
+import { drawBlock } from '../../../../../dev/sample-city/zones.ts';
+import { NativeMap } from './native-map.tsx';
+
+jest.mock('react-native-maps', () => {
+  const { createElement } = jest.requireActual('react');
+  const native =
+    (name: string) =>
+    ({ ref: _ref, ...props }) =>
+      createElement(name, { testID: name, ...props });
+  return {
+    __esModule: true,
+    default: native('MapView'),
+    Marker: native('Marker'),
+    Polygon: native('Polygon'),
+    Polyline: native('Polyline'),
+  };
+});
+
+const area = (id: string, longitude: number) => {
+  const outline = drawBlock(longitude, 25.2, 500, 500, 0);
+  return { id, outline, bounds: boundsOf(outline), color: '#777777' };
+};
+const props = {
+  camera: boundsAround({ latitude: 25.2, longitude: 55.3 }, 0.02),
+  areas: [area('NEAR', 55.3), area('FAR', 55.5)],
+  insets: { top: 0, bottom: 0 },
+  colors: {},
+  onPressArea: jest.fn(),
+};
+
+test('a tapped polygon opens its zone on Google Maps, and the map’s echo of the tap does not close it', async () => {
+  await render(<NativeMap {...props} />);
+  expect(screen.getByTestId('Polygon')).toHaveProp('tappable', true);
+  const [polygon, map] = [screen.getByTestId('Polygon'), screen.getByTestId('MapView')];
+  polygon.props.onPress();
+  map.props.onPress();
+  expect(props.onPressArea.mock.calls).toEqual([['NEAR']]);
+});
+
+test('only the areas in view are drawn', async () => {
+  await render(<NativeMap {...props} />);
+  await fireEvent(screen.getByTestId('MapView'), 'regionChangeComplete', {
+    latitude: 25.2,
+    longitude: 55.5,
+    latitudeDelta: 0.04,
+    longitudeDelta: 0.04,
+  });
+  expect(screen.getByTestId('Marker')).toHaveTextContent('FAR');
+});
+
+test('with no internet, the bundled outline stands in for the tiles', async () => {
+  jest.mocked(useNetworkState).mockReturnValue({ isInternetReachable: false });
+  await render(<NativeMap {...props} />);
+  expect(screen.getAllByTestId('Polyline').length).toBeGreaterThan(10);
+});

@@ -1,0 +1,65 @@
+import { act, screen } from '@testing-library/react-native';
+import {
+  answerInBrowser,
+  createTestDevice,
+  launch,
+  launchSignedIn,
+  tap,
+  waitForBrowser,
+} from '../../../../../test/screens/index.tsx';
+
+test('a callback that arrives after the browser was reported dismissed still signs in', async () => {
+  const device = createTestDevice();
+  await launch(device);
+  await tap('Sign in with UAE PASS');
+  await waitForBrowser(device);
+  await act(async () => device.browser.dismiss());
+  expect(await screen.findByText('Sign-in cancelled')).toBeVisible();
+
+  await answerInBrowser(device, { person: 'new' });
+  expect(await screen.findByText('Noor Khalil')).toBeVisible();
+});
+
+test('a sign-in survives the app being killed while the user approves', async () => {
+  const device = createTestDevice();
+  const app = await launch(device);
+  await tap('Sign in with UAE PASS');
+  await waitForBrowser(device);
+  await app.unmount();
+
+  await launch(device);
+  await screen.findByText('Sign in with UAE PASS');
+  await answerInBrowser(device, { person: 'new' });
+  expect(await screen.findByText('Profile setup')).toBeVisible();
+});
+
+test('tokens that outlived an uninstall are wiped, and Welcome shows', async () => {
+  const { device, quit } = await launchSignedIn();
+  await quit();
+
+  await launch({ ...createTestDevice(), secureStorage: device.secureStorage });
+  expect(await screen.findByText('Sign in with UAE PASS')).toBeVisible();
+  expect(await device.secureStorage.get('tokens')).toBeNull();
+});
+
+test('a cold start with no connection stays signed in, and says what failed', async () => {
+  const { device, quit } = await launchSignedIn();
+  await quit();
+
+  await launch({ ...device, apiUrl: 'unreachable://server' });
+  expect(await screen.findByText('Noor')).toBeVisible();
+  expect(await screen.findByText(/There is no connection/)).toBeVisible();
+});
+
+test('a sign-in that the server has ended leads to Welcome, with the reason and nothing kept', async () => {
+  const { device, quit } = await launchSignedIn();
+  await quit();
+  await device.secureStorage.set(
+    'tokens',
+    JSON.stringify({ accessToken: 'ended', refreshToken: 'ended' }),
+  );
+
+  await launch(device);
+  expect(await screen.findByText(/Your sign-in has ended/)).toBeVisible();
+  expect((await device.localDatabase.keys()).filter((key) => key.startsWith('user/'))).toEqual([]);
+});

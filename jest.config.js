@@ -1,0 +1,40 @@
+/** Libraries that publish only modules, or React Native's own syntax. */
+const UNCOMPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@reduxjs',
+  '@shopify',
+  'immer',
+  'lucide-react-native',
+  'make-plural',
+  'react-redux',
+  'standard-navigation',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  rootDir: 'apps/mobile',
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src'],
+  testMatch: ['**/*.test.ts?(x)'],
+  transform: {
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+  // The presets stub the phone's network, so requests go through Node's instead.
+  moduleNameMapper: { '^axios$': 'axios/dist/node/axios.cjs' },
+  setupFilesAfterEnv: ['<rootDir>/../../test/screens/native-modules.ts'],
+});
+
+export default {
+  projects: ['ios', 'android'].map(project),
+  globalSetup: './test/screens/global-setup.js',
+  globalTeardown: './test/screens/global-teardown.js',
+  testTimeout: 180_000,
+  // An app that has quit leaves its cache's timers behind.
+  forceExit: true,
+};

@@ -1,0 +1,65 @@
+import type { Locale } from '@city/domain';
+import axios from 'axios';
+import { Pressable } from 'react-native';
+import type { Device } from '../../apps/mobile/src/device/index.ts';
+
+function createMemoryStore() {
+  const values = new Map<string, string>();
+  return {
+    get: async (key: string) => values.get(key) ?? null,
+    set: async (key: string, value: string) => void values.set(key, value),
+    remove: async (key: string) => void values.delete(key),
+    keys: async () => [...values.keys()],
+  };
+}
+
+async function redirectOf(url: string, fields?: Record<string, string>): Promise<string> {
+  const form = fields && { method: 'POST', data: new URLSearchParams(fields).toString() };
+  return (
+    await axios({ url, ...form, maxRedirects: 0, validateStatus: (status) => status === 303 })
+  ).headers.location;
+}
+
+/** A phone that the test holds: its stores are in memory, and its browser answers when told to. */
+export function createTestDevice(preferredLocale: Locale = 'en') {
+  const listeners = new Set<(url: string) => void>();
+
+  const browser = {
+    url: undefined as string | undefined,
+    dismiss: () => {},
+    /** Presses a button on the stand-in's page, and follows it back to the app. */
+    async answer(fields: Record<string, string>) {
+      const { url, dismiss } = browser;
+      browser.url = undefined;
+      const returned = await redirectOf(await redirectOf(url!, fields));
+      for (const listener of listeners) listener(returned);
+      dismiss();
+    },
+  };
+
+  const device: Device = {
+    apiUrl: process.env.TEST_API_URL!,
+    preferredLocale,
+    secureStorage: createMemoryStore(),
+    localDatabase: createMemoryStore(),
+    position: { read: async () => ({ status: 'denied' }) },
+    externalPages: {
+      returnUrl: 'citytransport://return',
+      reserve: () => ({
+        show: (url) => new Promise((dismiss) => Object.assign(browser, { url, dismiss })),
+        discard() {},
+      }),
+      onReturn(listener) {
+        listeners.add(listener);
+        return () => void listeners.delete(listener);
+      },
+    },
+    Map: ({ areas, onPressArea }) =>
+      areas.map(({ id }) => (
+        <Pressable key={id} aria-label={`Area ${id}`} onPress={() => onPressArea(id)} />
+      )),
+  };
+  return { ...device, browser };
+}
+
+export type TestDevice = ReturnType<typeof createTestDevice>;
