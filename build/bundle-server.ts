@@ -1,0 +1,20 @@
+import { cp } from 'node:fs/promises';
+import { build } from 'esbuild';
+import manifest from '../apps/server/package.json' with { type: 'json' };
+
+/** Our own packages are bundled, since Node runs no TypeScript from node_modules. Libraries are not. */
+export async function bundleServer(folder: string): Promise<void> {
+  await build({
+    entryPoints: ['apps/server/src/main.ts', 'apps/server/src/admin.ts'],
+    outdir: folder,
+    bundle: true,
+    platform: 'node',
+    target: 'node24',
+    format: 'esm',
+    sourcemap: true,
+    external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@city/')),
+  });
+  await cp('apps/server/src/platform/database/migrations', `${folder}/migrations`, {
+    recursive: true,
+  });
+}
