@@ -27,7 +27,7 @@ export default {
     ),
     forbid(
       'clients-take-only-types-from-the-contract',
-      { path: '^apps/(?!server)' },
+      { path: '^(apps/(?!server)|packages/client/)' },
       { path: '^packages/contract/', dependencyTypesNot: ['type-only'] },
     ),
     forbid(

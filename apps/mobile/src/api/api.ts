@@ -1,21 +1,9 @@
-import type { InputOf, OutputOf, Route } from '@city/contract';
+import { toQueryResult, type Call, type Failure } from '@city/client';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
-import { asFailure, type Failure } from './failure.ts';
 import type { Services } from './thunks.ts';
 
-interface Call {
-  route: Route;
-  input: unknown;
-}
-
-const baseQuery: BaseQueryFn<Call, unknown, Failure> = async (call, { extra }) => {
-  try {
-    // RTK Query does not take undefined for data.
-    return { data: (await (extra as Services).client.call(call.route, call.input ?? {})) ?? null };
-  } catch (error) {
-    return { error: asFailure(error) };
-  }
-};
+const baseQuery: BaseQueryFn<Call, unknown, Failure> = ({ route, input }, { extra }) =>
+  toQueryResult((extra as Services).client.call(route, input ?? {}));
 
 /**
  * Features inject their endpoints. A tag is a feature's name: a write invalidates its own
@@ -28,13 +16,3 @@ export const api = createApi({
   refetchOnFocus: true,
   refetchOnReconnect: true,
 });
-
-type ArgumentOf<R extends Route> = keyof InputOf<R> extends never ? void : InputOf<R>;
-
-/** An endpoint definition whose argument and result take their types from the contract. */
-export function route<R extends Route>(name: R) {
-  return {
-    query: (input: ArgumentOf<R>): Call => ({ route: name, input }),
-    transformResponse: (data: unknown) => data as OutputOf<R>,
-  };
-}

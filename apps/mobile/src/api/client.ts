@@ -1,9 +1,8 @@
+import { asFailure, createTransport } from '@city/client';
 import type { InputOf, OutputOf, Route, Tokens } from '@city/contract';
 import { SECOND_MS } from '@city/domain';
 import type { AxiosRequestConfig } from 'axios';
 import type { Device } from '../device/index.ts';
-import { asFailure } from './failure.ts';
-import { createTransport } from './transport.ts';
 
 const TOKENS_KEY = 'tokens';
 

@@ -1,11 +1,10 @@
+import { asFailure, serverNow } from '@city/client';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { commonTexts, useFormat, useTexts } from '../i18n/index.ts';
 import { EmptyState, Notice, Skeleton } from '../ui/index.ts';
-import { asFailure } from './failure.ts';
 import { useFailureText } from './failure-texts/index.ts';
-import { serverNow } from './server-clock.ts';
 
 interface Props<T> {
   query: { currentData?: T; error?: unknown; fulfilledTimeStamp?: number; refetch(): unknown };

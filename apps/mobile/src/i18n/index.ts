@@ -1,2 +1,2 @@
+export { LocaleContext, useFormat, useIsRightToLeft, useLocale, useTexts } from '@city/client';
 export { commonTexts } from './common-texts.ts';
-export { LocaleContext, useFormat, useIsRightToLeft, useLocale, useTexts } from './locale.ts';

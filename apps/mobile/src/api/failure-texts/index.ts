@@ -1,6 +1,5 @@
-import { formats } from '@city/domain';
+import { explainFailure } from '@city/client';
 import { useLocale } from '../../i18n/index.ts';
-import { asFailure } from '../failure.ts';
 import type { Explanations } from './explanations.ts';
 import { general } from './general.ts';
 import { parking } from './parking.ts';
@@ -17,10 +16,5 @@ const explanations: Explanations = {
 
 export function useFailureText() {
   const locale = useLocale();
-  return (error: unknown): string => {
-    const { code, params } = asFailure(error);
-    // A newer server may know codes that this release does not.
-    const text = (explanations[code] ?? explanations.serverFault)[locale];
-    return typeof text === 'string' ? text : text(params as never, formats[locale]);
-  };
+  return (error: unknown) => explainFailure(explanations, error, locale);
 }

@@ -1,0 +1,24 @@
+import type { InputOf, OutputOf, Route } from '@city/contract';
+import { asFailure } from './failure.ts';
+
+export interface Call {
+  route: Route;
+  input: unknown;
+}
+
+type ArgumentOf<R extends Route> = keyof InputOf<R> extends never ? void : InputOf<R>;
+
+/** An endpoint definition whose argument and result take their types from the contract. */
+export function route<R extends Route>(name: R) {
+  return {
+    query: (input: ArgumentOf<R>): Call => ({ route: name, input }),
+    transformResponse: (data: unknown) => data as OutputOf<R>,
+  };
+}
+
+/** A request's outcome as RTK Query wants it, which does not take undefined for data. */
+export const toQueryResult = (request: Promise<unknown>) =>
+  request.then(
+    (data) => ({ data: data ?? null }),
+    (error: unknown) => ({ error: asFailure(error) }),
+  );
