@@ -1,9 +1,13 @@
-import { importZones } from '../../apps/server/src/features/zones/index.ts';
+import { importExceptions, importZones } from '../../apps/server/src/features/zones/index.ts';
 import type { Database } from '../../apps/server/src/platform/database/connection.ts';
 import type { Shelf } from '../stand-ins/shelf.ts';
+import { sampleHolidays } from './tariffs.ts';
 import { sampleZones } from './zones.ts';
 
-const parts = { zones: (db: Database) => importZones(db, sampleZones) };
+const parts = {
+  zones: (db: Database) => importZones(db, sampleZones),
+  holidays: (db: Database) => importExceptions(db, sampleHolidays),
+};
 
 /** Each part loads once, so that what a developer changes afterwards survives a restart. */
 export async function loadSampleCity(db: Database, shelf: Shelf): Promise<void> {

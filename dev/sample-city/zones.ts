@@ -1,5 +1,6 @@
 import type { Zone } from '@city/contract';
 import type { Coordinate, Outline } from '@city/domain';
+import { sampleSchedules } from './tariffs.ts';
 
 const TARIFFS = {
   shops: { type: 'street', rateFilsPerHour: 400, maxMinutes: 240 },
@@ -94,5 +95,6 @@ export const sampleZones: Zone[] = ZONES.map(([id, en, ar, tariffName, ...block]
   const tariff = TARIFFS[tariffName];
   const [, , length, width] = block;
   const capacity = Math.round((length * width) / SQUARE_METRES_PER_SPACE[tariff.type]);
-  return { id, name: { en, ar }, ...tariff, capacity, polygon: drawBlock(...block) };
+  const schedule = sampleSchedules[id] ?? null;
+  return { id, name: { en, ar }, ...tariff, capacity, schedule, polygon: drawBlock(...block) };
 });

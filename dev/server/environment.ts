@@ -18,5 +18,6 @@ export function serverEnvironment({ databaseUrl, listenHost, apiUrl, appOrigins 
     PUBLIC_URL: apiUrl,
     APP_RETURN_URLS: returnUrls.join(','),
     TOKEN_SECRET: 'for-development-only-and-known-to-everyone',
+    ENCRYPTION_SECRET: 'also-for-development-only-and-no-secret',
   };
 }

@@ -24,6 +24,17 @@ export async function newDriver(...args: Parameters<typeof signIn>) {
   return { ...user, vehicle, parking, session, sessions, park };
 }
 
+/** A driver who has parked before, and saved the Visa that paid for it. */
+export async function returningDriver(city: City, durationMinutes = 30) {
+  const driver = await newDriver(city);
+  const purchase = await driver.pay(
+    await driver.order(driver.parking(durationMinutes), { save: true }),
+  );
+  await driver.call('POST /v1/parking/sessions/:id/end', { params: { id: purchase.deliveredId! } });
+  const [{ id }] = await driver.call('GET /v1/saved-cards');
+  return { ...driver, card: { savedId: id } };
+}
+
 export const extension = ({ id }: { id: string }, durationMinutes: number) => ({
   product: 'parkingExtension' as const,
   sessionId: id,

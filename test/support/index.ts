@@ -1,5 +1,5 @@
 export { createApiClient } from './api-client.ts';
-export { chargesFor, extension, newDriver } from './drivers.ts';
+export { chargesFor, extension, newDriver, returningDriver } from './drivers.ts';
 export { followRedirect, submitForm } from './pages.ts';
 export { runAdmin, writeTemporaryFile } from './admin.ts';
 export { raceAtUserLock } from './race.ts';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Order, Purchase } from '@city/contract';
+import type { CardChoice, Order, Purchase } from '@city/contract';
 import { MINUTE_MS, msBetween, type Locale } from '@city/domain';
 import { hashSecret, randomSecret } from '../../apps/server/src/platform/secrets.ts';
 import type { Person } from '../../dev/stand-ins/people.ts';
@@ -42,10 +42,16 @@ export async function signIn(city: City, who: string | Partial<Person> = {}, loc
   const reread = ({ id }: Purchase) => call('GET /v1/purchases/:id', { params: { id } });
 
   /** Begins a purchase at the quoted price, and stops before the pay page. */
-  const order = async (wanted: Order) => {
+  const order = async (wanted: Order, card?: CardChoice) => {
     const { amountFils } = await call('POST /v1/quotes', { body: { order: wanted } });
     return call('POST /v1/purchases', {
-      body: { order: wanted, amountFils, idempotencyKey: randomUUID(), returnUrl: RETURN_URL },
+      body: {
+        order: wanted,
+        amountFils,
+        card,
+        idempotencyKey: randomUUID(),
+        returnUrl: RETURN_URL,
+      },
     });
   };
 

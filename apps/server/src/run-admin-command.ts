@@ -1,5 +1,6 @@
+import { machineKeyCommands } from './features/enforcement/index.ts';
 import { refundCommand } from './features/payments/index.ts';
-import { importZonesCommand } from './features/zones/index.ts';
+import { importExceptionsCommand, importZonesCommand } from './features/zones/index.ts';
 import type { Clock } from './platform/clock.ts';
 import { openDatabase } from './platform/database/connection.ts';
 import { migrate } from './platform/database/migrate.ts';
@@ -7,7 +8,12 @@ import { createLog } from './platform/log.ts';
 import { OperatorError } from './platform/operator-error.ts';
 import { products } from './products.ts';
 
-const commands = [importZonesCommand, refundCommand(products)];
+const commands = [
+  importZonesCommand,
+  importExceptionsCommand,
+  refundCommand(products),
+  ...machineKeyCommands,
+];
 
 export async function runAdminCommand(
   databaseUrl: string,

@@ -1,11 +1,13 @@
 import { authFeature } from './features/auth/index.ts';
 import { dashboardFeature } from './features/dashboard/index.ts';
-import { isVehicleParking, parkingFeature } from './features/parking/index.ts';
+import { enforcementFeature } from './features/enforcement/index.ts';
+import { isVehicleParking, parkingFeature, sessionCover } from './features/parking/index.ts';
 import { paymentsFeature } from './features/payments/index.ts';
 import { profileFeature } from './features/profile/index.ts';
 import { vehiclesFeature } from './features/vehicles/index.ts';
 import { zonesFeature } from './features/zones/index.ts';
 import type { Services } from './integrations/index.ts';
+import { createEncryption } from './platform/encryption.ts';
 import type { Context, Feature } from './platform/feature.ts';
 import type { Authenticators } from './platform/http/routes.ts';
 import { products } from './products.ts';
@@ -13,14 +15,20 @@ import { products } from './products.ts';
 /** The one place where a lower feature is handed what it needs of a higher one. */
 export function wireFeatures(context: Context, { identity, gateway, registry }: Services) {
   const auth = authFeature({ ...context, identity, registry });
-  const authenticators: Authenticators = { user: auth.authenticate };
+  const encryption = createEncryption(context.settings.ENCRYPTION_SECRET);
+  const enforcement = enforcementFeature({ ...context, coverSources: [sessionCover] });
+  const authenticators: Authenticators = {
+    user: auth.authenticate,
+    machine: enforcement.authenticate,
+  };
   const features: Feature[] = [
     auth,
     profileFeature(context),
     vehiclesFeature({ ...context, registry, usageChecks: [isVehicleParking] }),
     zonesFeature(context),
-    paymentsFeature({ ...context, gateway, products }),
+    paymentsFeature({ ...context, gateway, encryption, products }),
     parkingFeature(context),
+    enforcement,
     dashboardFeature(context),
   ];
   return { features, authenticators };

@@ -2,6 +2,7 @@ import { formats } from '@city/domain';
 import { html } from 'ghtml';
 import { accepting, choices, table } from '../page.ts';
 import type { StandIn, StandInContext } from '../stand-in.ts';
+import { SAVED_CARD_ANSWERS, type SavedCardAnswer } from './cards.ts';
 import { API_KEY, registerMerchantAccess } from './merchant-access.ts';
 import { registerOrderApi } from './order-api.ts';
 import { createOrders, OUTLET, TEST_AMOUNTS, type Orders } from './orders.ts';
@@ -31,6 +32,13 @@ function panel(orders: Orders): string {
       The pay page lets you choose the answer. Its Pay button approves, or follows these test
       amounts. ${testAmounts.join('; ')}.
     </p>`,
+    '<p>The next charge of a saved card:</p>',
+    choices(
+      '/control/acquirer/saved-card',
+      'answer',
+      SAVED_CARD_ANSWERS,
+      orders.savedCards.nextAnswer,
+    ),
     table(['Transaction', 'Amount', 'State'], rows),
   ].join('');
 }
@@ -60,6 +68,14 @@ export function createAcquirer(context: StandInContext): StandIn & { orders: Ord
     },
 
     controls(http) {
+      http.post<{ Body: { answer: SavedCardAnswer } }>(
+        '/saved-card',
+        accepting('answer', SAVED_CARD_ANSWERS),
+        ({ body }, reply) => {
+          orders.savedCards.nextAnswer = body.answer;
+          return reply.redirect('/', 303);
+        },
+      );
       http.post<{ Body: { webhooks: string } }>(
         '/webhooks',
         accepting('webhooks', WEBHOOK_CHOICES),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { Type, type Static } from 'typebox';
+import { TEST_CARDS } from './cards.ts';
 import { refuse } from './merchant-access.ts';
 import type { Order, Orders } from './orders.ts';
 
@@ -23,12 +24,16 @@ export function registerOrderApi(http: FastifyInstance, orders: Orders): void {
     const wayBack = orders.isSettled(order)
       ? { 'cnp:refund': { href: `${paymentUrl}/refund` } }
       : { 'cnp:cancel': { href: `${paymentUrl}/cancel` } };
+    const details: Partial<Record<Order['state'], object>> = {
+      STARTED: { _links: { 'payment:saved-card': { href: `${paymentUrl}/saved-card` } } },
+      PURCHASED: { _links: wayBack, savedCard: order.card },
+    };
     return {
       reference,
       amount,
       merchantOrderReference: order.merchantOrderReference,
       _links: { payment: { href: `${protocol}://${host}/acquirer/pay/${reference}` } },
-      _embedded: { payment: [{ state, amount, _links: state === 'PURCHASED' ? wayBack : {} }] },
+      _embedded: { payment: [{ state, amount, ...details[state] }] },
     };
   }
 
@@ -66,6 +71,27 @@ export function registerOrderApi(http: FastifyInstance, orders: Orders): void {
     const order = orders.get(request.params.reference);
     return order ? present(order, request) : refuse(reply, 404, 'invalidOrderReference');
   });
+
+  http.put<{ Params: { reference: string }; Body: { cardToken?: string } }>(
+    '/:reference/payments/1/saved-card',
+    async (request, reply) => {
+      const order = orders.get(request.params.reference);
+      const card = Object.values(TEST_CARDS).find(
+        ({ cardToken }) => cardToken === request.body.cardToken,
+      );
+      if (order?.state !== 'STARTED') return refuse(reply, 409, 'invalidPaymentState');
+      if (!card) return refuse(reply, 422, 'invalidCardToken');
+
+      const answer = orders.savedCards.nextAnswer;
+      orders.savedCards.nextAnswer = 'approve';
+      if (answer === 'lostRequest') return refuse(reply, 504, 'gatewayTimeout');
+      const charged = await (answer === 'challenge'
+        ? orders.save({ ...order, card, state: 'AWAIT_3DS' })
+        : orders.attempt({ ...order, card }, answer === 'decline' ? answer : undefined));
+      if (answer === 'lostReply') return refuse(reply, 504, 'gatewayTimeout');
+      return present(charged, request)._embedded.payment[0];
+    },
+  );
 
   http.put(
     '/:reference/cancel',

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addMs, dubaiDate, hasPassed, SECOND_MS, type Locale } from '@city/domain';
 import { request } from 'undici';
 import type { StandInContext } from '../stand-in.ts';
+import type { Card, SavedCardAnswer } from './cards.ts';
 
 export const OUTLET = 'development-outlet';
 export const LATE_ANSWER_SECONDS = 75;
@@ -23,9 +24,14 @@ export interface Order {
   redirectUrl: string;
   cancelUrl: string;
   state: 'STARTED' | 'AWAIT_3DS' | 'PURCHASED' | 'FAILED' | 'CANCELLED' | 'REVERSED' | 'REFUNDED';
+  card?: Card;
   answerDueAt?: string;
   purchasedAt?: string;
 }
+
+/** Whether the page still wants a card, or the answer to a saved card's 3-D Secure challenge. */
+export const awaitsPayer = ({ state, answerDueAt }: Order) =>
+  state === 'STARTED' || (state === 'AWAIT_3DS' && !answerDueAt);
 
 const EVENTS: Partial<Record<Order['state'], string>> = {
   PURCHASED: 'PURCHASED',
@@ -39,6 +45,7 @@ const EVENTS: Partial<Record<Order['state'], string>> = {
 export function createOrders({ clock, shelf, apiUrl }: StandInContext) {
   const book = shelf.book<Order>('acquirer-orders');
   const webhooks = { areSent: true };
+  const savedCards = { nextAnswer: 'approve' as SavedCardAnswer };
 
   /** Sent once and never again, whatever becomes of it. */
   async function sendWebhook({ reference, state }: Order): Promise<void> {
@@ -67,6 +74,7 @@ export function createOrders({ clock, shelf, apiUrl }: StandInContext) {
 
   return {
     webhooks,
+    savedCards,
     save,
     get: (reference: string) => book.get(reference),
     all: () => book.values(),
@@ -80,7 +88,7 @@ export function createOrders({ clock, shelf, apiUrl }: StandInContext) {
       order: Order,
       answer = TEST_AMOUNTS[order.amount.value] ?? 'approve',
     ): Promise<Order> {
-      if (order.state !== 'STARTED') return order;
+      if (!awaitsPayer(order)) return order;
       if (answer === 'approve') return purchase(order);
       if (answer === 'decline') return save({ ...order, state: 'FAILED' });
       const answerDueAt = addMs(clock.now(), LATE_ANSWER_SECONDS * SECOND_MS).toISOString();

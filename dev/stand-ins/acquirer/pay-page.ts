@@ -2,15 +2,18 @@ import { defineTexts, formats } from '@city/domain';
 import type { FastifyInstance } from 'fastify';
 import { html } from 'ghtml';
 import { accepting, sendPage } from '../page.ts';
-import { LATE_ANSWER_SECONDS, type Order, type Orders } from './orders.ts';
+import { TEST_CARDS } from './cards.ts';
+import { awaitsPayer, LATE_ANSWER_SECONDS, type Order, type Orders } from './orders.ts';
 
 const texts = defineTexts({
   en: {
     title: 'Bank stand-in',
     card: 'Test card: Visa ending in 4242',
+    challenge: '3-D Secure: confirm this payment with your saved card.',
     closed: 'This order has had its one attempt, or was cancelled.',
     choices: {
       pay: 'Pay',
+      otherCard: 'Pay with Mastercard 4444',
       decline: 'Decline',
       late: `Approve after ${LATE_ANSWER_SECONDS} seconds`,
       leave: 'Back to the app',
@@ -19,9 +22,11 @@ const texts = defineTexts({
   ar: {
     title: 'بديل البنك',
     card: 'بطاقة تجريبية: فيزا تنتهي بـ 4242',
+    challenge: 'التحقق الآمن: أكّد هذه الدفعة ببطاقتك المحفوظة.',
     closed: 'استُخدمت المحاولة الوحيدة لهذا الطلب، أو تم إلغاؤه.',
     choices: {
       pay: 'ادفع',
+      otherCard: 'ادفع بماستركارد 4444',
       decline: 'رفض',
       late: `الموافقة بعد ${LATE_ANSWER_SECONDS} ثانية`,
       leave: 'العودة إلى التطبيق',
@@ -36,11 +41,22 @@ interface PayPage {
   Body: { choice: Choice };
 }
 
-function content({ language, amount, state }: Order): string {
+const STEPS = {
+  card: ['pay', 'otherCard', 'decline', 'late', 'leave'],
+  challenge: ['pay', 'decline', 'leave'],
+  closed: ['leave'],
+} satisfies Record<string, Choice[]>;
+
+function stepOf(order: Order): keyof typeof STEPS {
+  if (!awaitsPayer(order)) return 'closed';
+  return order.card ? 'challenge' : 'card';
+}
+
+function content(order: Order): string {
+  const { language, amount } = order;
   const t = texts[language];
-  const isOpen = state === 'STARTED';
-  const offered: Choice[] = isOpen ? ['pay', 'decline', 'late', 'leave'] : ['leave'];
-  const buttons = offered.map(
+  const step = stepOf(order);
+  const buttons = STEPS[step].map(
     (choice, index) =>
       html`<button name="choice" value="${choice}" class="${index === 0 ? 'main' : ''}">
         ${t.choices[choice]}
@@ -48,7 +64,7 @@ function content({ language, amount, state }: Order): string {
   );
   return html`<section>
     <h2>${formats[language].money(amount.value)}</h2>
-    <p>${isOpen ? t.card : t.closed}</p>
+    <p>${t[step]}</p>
     <form method="post" class="stack">!${buttons}</form>
   </section>`;
 }
@@ -66,7 +82,9 @@ export function registerPayPage(http: FastifyInstance, orders: Orders): void {
     async ({ params, body: { choice } }, reply) => {
       const order = orders.get(params.reference);
       if (!order) return reply.callNotFound();
-      if (choice !== 'leave') await orders.attempt(order, choice === 'pay' ? undefined : choice);
+      const card = order.card ?? TEST_CARDS[choice === 'otherCard' ? 'mastercard' : 'visa'];
+      const answer = choice === 'decline' || choice === 'late' ? choice : undefined;
+      if (choice !== 'leave') await orders.attempt({ ...order, card }, answer);
       return reply.redirect(
         `${choice === 'leave' ? order.cancelUrl : order.redirectUrl}?ref=${order.reference}`,
         303,

@@ -1,6 +1,6 @@
 import type { TSchema } from 'typebox';
 
-export type Audience = 'public' | 'user';
+export type Audience = 'public' | 'user' | 'machine';
 
 export interface Endpoint {
   audience: Audience;

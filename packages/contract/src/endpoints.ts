@@ -1,6 +1,7 @@
 import type { Static, TSchema } from 'typebox';
 import { authEndpoints } from './features/auth.ts';
 import { dashboardEndpoints } from './features/dashboard.ts';
+import { enforcementEndpoints } from './features/enforcement.ts';
 import { parkingEndpoints } from './features/parking.ts';
 import { paymentEndpoints } from './features/payments.ts';
 import { profileEndpoints } from './features/profile.ts';
@@ -15,6 +16,7 @@ export const endpoints = {
   ...zoneEndpoints,
   ...parkingEndpoints,
   ...paymentEndpoints,
+  ...enforcementEndpoints,
 };
 
 type Endpoints = typeof endpoints;

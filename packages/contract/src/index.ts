@@ -4,6 +4,7 @@ export { Day, Plate } from './shapes.ts';
 export type { Audience, Endpoint } from './define-endpoints.ts';
 export type * from './features/auth.ts';
 export type * from './features/dashboard.ts';
+export type * from './features/enforcement.ts';
 export type * from './features/parking.ts';
 export type * from './features/payments.ts';
 export type * from './features/profile.ts';

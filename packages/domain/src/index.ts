@@ -7,6 +7,7 @@ export * from './payments.ts';
 export * from './plates.ts';
 export * from './profile.ts';
 export * from './services.ts';
+export * from './tariffs.ts';
 export * from './time.ts';
 export * from './typed-input.ts';
 export * from './vehicles.ts';

@@ -1,14 +1,18 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { dirhamsToFils, filsToDecimal } from './money.ts';
-import { minutesLeftToBuy, parkingFeeFils, sessionStatus } from './parking.ts';
+import { minutesLeftToBuy, sessionStatus } from './parking.ts';
+import { parkingFeeFils } from './tariffs.ts';
+
+const flatFee = (rateFilsPerHour: number, duration: number) =>
+  parkingFeeFils([{ rateFilsPerHour, minutes: duration }]);
 
 const rate = fc.integer({ min: 1, max: 100_000 });
 const minutes = fc.integer({ min: 1, max: 43_200 });
 
 test('90 minutes cost 6.00 at AED 4, and 4.73 at AED 3.15, where floating point gives 4.72', () => {
-  expect(parkingFeeFils(400, 90)).toBe(600);
-  expect(parkingFeeFils(315, 90)).toBe(473);
+  expect(flatFee(400, 90)).toBe(600);
+  expect(flatFee(315, 90)).toBe(473);
 });
 
 test('a fee is the exact product rounded half up', async () => {
@@ -16,7 +20,7 @@ test('a fee is the exact product rounded half up', async () => {
     fc.property(rate, minutes, (rateFils, duration) => {
       const sixtieths = BigInt(rateFils) * BigInt(duration);
       const expected = sixtieths / 60n + (sixtieths % 60n >= 30n ? 1n : 0n);
-      expect(parkingFeeFils(rateFils, duration)).toBe(Number(expected));
+      expect(flatFee(rateFils, duration)).toBe(Number(expected));
     }),
   );
 });

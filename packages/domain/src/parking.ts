@@ -1,5 +1,4 @@
-import { divideRoundingHalfUp } from './money.ts';
-import { hasPassed, type Instant } from './time.ts';
+import { addMinutes, hasPassed, type Instant } from './time.ts';
 
 export const PARKING_STEP_MINUTES = 30;
 /** Thirty days, the longest stay that any car park in the city allows. */
@@ -8,8 +7,18 @@ export const LONGEST_STAY_MINUTES = 30 * 24 * 60;
 export const SESSION_STATUSES = ['active', 'ended', 'expired'] as const;
 export type SessionStatus = (typeof SESSION_STATUSES)[number];
 
-export function parkingFeeFils(rateFilsPerHour: number, durationMinutes: number): number {
-  return divideRoundingHalfUp(rateFilsPerHour * durationMinutes, 60);
+const CORRECTION_MINUTES = 5;
+
+export const correctionDeadline = ({ startsAt }: { startsAt: Instant }) =>
+  addMinutes(startsAt, CORRECTION_MINUTES);
+
+/** A session's vehicle or zone can be put right once, in its first minutes. */
+export function isCorrectable(
+  session: { status: SessionStatus; startsAt: Instant; correctedAt: Instant | null },
+  now: Instant,
+): boolean {
+  const isInTime = !hasPassed(correctionDeadline(session), now);
+  return isInTime && session.status === 'active' && !session.correctedAt;
 }
 
 /** The most that can still be bought, in whole steps. */

@@ -7,6 +7,7 @@ const Address = Type.String({
   description: 'an http(s) address with no final slash',
 });
 const Secret = Type.String({ minLength: 1, description: 'set' });
+const OwnSecret = Type.String({ minLength: 32, description: 'at least 32 characters long' });
 const Count = (fallback: number) =>
   Type.Integer({
     minimum: 1,
@@ -30,7 +31,8 @@ const Settings = Type.Object({
     description: 'addresses separated by commas',
   }),
   WEB_APP_DIR: Type.Optional(Type.String()),
-  TOKEN_SECRET: Type.String({ minLength: 32, description: 'at least 32 characters long' }),
+  TOKEN_SECRET: OwnSecret,
+  ENCRYPTION_SECRET: OwnSecret,
   UAE_PASS_URL: Address,
   UAE_PASS_CLIENT_ID: Secret,
   UAE_PASS_CLIENT_SECRET: Secret,

@@ -24,8 +24,18 @@ export const ExtensionOrder = Exact({
 });
 
 const stay = { zone: ZoneSummary, vehicleId: Id, plate: Plate, durationMinutes: Type.Integer() };
-export const ParkingItem = Type.Object({ product: Type.Literal('parking'), ...stay });
-export const ExtensionItem = Type.Object({ product: Type.Literal('parkingExtension'), ...stay });
+const pricedStay = {
+  ...stay,
+  /** The stay as it was quoted, split wherever the rate changes. A free stretch has a rate of 0. */
+  stretches: Type.Array(
+    Type.Object({ startsAt: Moment, minutes: Type.Integer(), rateFilsPerHour: Fils }),
+  ),
+};
+export const ParkingItem = Type.Object({ product: Type.Literal('parking'), ...pricedStay });
+export const ExtensionItem = Type.Object({
+  product: Type.Literal('parkingExtension'),
+  ...pricedStay,
+});
 
 export const ParkingSession = Type.Object({
   id: Id,
@@ -35,11 +45,24 @@ export const ParkingSession = Type.Object({
   /** The end of the paid time, which ending early leaves as it was. */
   endsAt: Moment,
   endedAt: Nullable(Moment),
+  correctedAt: Nullable(Moment),
   feeFils: Fils,
 });
 export type ParkingSession = Static<typeof ParkingSession>;
 
+const ParkingHabits = Type.Object({
+  /** The latest first. */
+  recentZones: Type.Array(ZoneSummary),
+  usualMinutes: Nullable(Type.Integer()),
+});
+export type ParkingHabits = Static<typeof ParkingHabits>;
+
 export const parkingEndpoints = defineEndpoints({
+  'GET /v1/parking/habits': {
+    audience: 'user',
+    summary: 'Read where and for how long the user tends to park',
+    response: ParkingHabits,
+  },
   'GET /v1/parking/sessions': {
     audience: 'user',
     summary: 'List the user’s sessions, newest first, a page at a time',
@@ -50,6 +73,13 @@ export const parkingEndpoints = defineEndpoints({
     audience: 'user',
     summary: 'Read a session',
     params: ById,
+    response: ParkingSession,
+  },
+  'POST /v1/parking/sessions/:id/correct': {
+    audience: 'user',
+    summary: 'Change a session’s vehicle or zone: once, in its first 5 minutes, at no cost',
+    params: ById,
+    body: Exact({ vehicleId: Type.Optional(Id), zoneId: Type.Optional(TypedZoneCode) }),
     response: ParkingSession,
   },
   'POST /v1/parking/sessions/:id/end': {

@@ -9,8 +9,27 @@ import { defineEndpoints } from '../define-endpoints.ts';
 import { Item, Order } from '../products.ts';
 import { ById, Exact, Fils, Id, Moment, Nullable, ReturnUrl, Text } from '../shapes.ts';
 
-const Quote = Type.Object({ amountFils: Fils, item: Item });
+/** Why an order needs no payment, and until when that holds: null if no end is in sight. */
+const NothingToPay = Type.Object({ reason: Type.Enum(['freeHours']), until: Nullable(Moment) });
+export type NothingToPay = Static<typeof NothingToPay>;
+
+const priced = { amountFils: Fils, item: Item };
+
+const Quote = Type.Object({ ...priced, nothingToPay: Type.Optional(NothingToPay) });
 export type Quote = Static<typeof Quote>;
+
+const SavedCard = Type.Object({
+  id: Id,
+  scheme: Type.String(),
+  lastDigits: Type.String(),
+  /** `YYYY-MM` */
+  expiryMonth: Type.String(),
+});
+export type SavedCard = Static<typeof SavedCard>;
+
+/** A saved card, or a new one on the acquirer's page that is saved if the payment succeeds. */
+const CardChoice = Type.Union([Exact({ savedId: Id }), Exact({ save: Type.Boolean() })]);
+export type CardChoice = Static<typeof CardChoice>;
 
 /** A Transaction as its buyer sees it. */
 export const Purchase = Type.Object({
@@ -18,10 +37,10 @@ export const Purchase = Type.Object({
   status: Type.Enum(TRANSACTION_STATUSES),
   stage: Type.Enum(PURCHASE_STAGES),
   order: Order,
-  ...Quote.properties,
+  ...priced,
   createdAt: Moment,
   heldUntil: Moment,
-  /** The acquirer's page, while the purchase can still be paid. */
+  /** The acquirer's page, while the payer is needed there. */
   payUrl: Nullable(Type.String()),
   /** What the payment bought, such as a parking session. */
   deliveredId: Nullable(Id),
@@ -41,7 +60,13 @@ export const paymentEndpoints = defineEndpoints({
   'POST /v1/purchases': {
     audience: 'user',
     summary: 'Begin to pay for an order; the same key returns the same purchase',
-    body: Exact({ idempotencyKey: Id, order: Order, amountFils: Fils, returnUrl: ReturnUrl }),
+    body: Exact({
+      idempotencyKey: Id,
+      order: Order,
+      amountFils: Fils,
+      returnUrl: ReturnUrl,
+      card: Type.Optional(CardChoice),
+    }),
     response: Purchase,
   },
   'GET /v1/purchases/:id': {
@@ -67,6 +92,12 @@ export const paymentEndpoints = defineEndpoints({
     params: ById,
     redirects: true,
   },
+  'GET /v1/saved-cards': {
+    audience: 'user',
+    summary: 'List the user’s saved cards, the last used first',
+    response: Type.Array(SavedCard),
+  },
+  'DELETE /v1/saved-cards/:id': { audience: 'user', summary: 'Forget a saved card', params: ById },
   'POST /v1/payments/webhook': {
     audience: 'public',
     summary: 'The acquirer’s hint that an order changed; nothing in it is believed',

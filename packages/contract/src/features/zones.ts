@@ -1,7 +1,7 @@
-import { ZONE_TYPES, type Coordinate } from '@city/domain';
+import { WEEKDAYS, ZONE_TYPES, type Coordinate } from '@city/domain';
 import { Type, type Static } from 'typebox';
 import { defineEndpoints } from '../define-endpoints.ts';
-import { Fils, Localised, Text } from '../shapes.ts';
+import { Day, Fils, Localised, Nullable, Text } from '../shapes.ts';
 
 export const TypedZoneCode = Text(40);
 
@@ -16,9 +16,27 @@ export const ZoneSummary = Type.Object({
 });
 export type ZoneSummary = Static<typeof ZoneSummary>;
 
+const TimeOfDay = Type.String({ pattern: '^(([01]\\d|2[0-3]):[0-5]\\d|24:00)$' });
+const PaidPeriods = Type.Array(
+  Type.Object({ from: TimeOfDay, to: TimeOfDay, rateFilsPerHour: Type.Optional(Fils) }),
+);
+
+const TariffException = Type.Object({
+  id: Type.String(),
+  name: Localised,
+  firstDay: Day,
+  lastDay: Day,
+  periods: PaidPeriods,
+  /** Null for every zone that has a schedule. */
+  zoneIds: Nullable(Type.Array(Type.String())),
+});
+export type TariffException = Static<typeof TariffException>;
+
 const Zone = Type.Object({
   ...ZoneSummary.properties,
   capacity: Type.Integer(),
+  /** Null where every hour is paid at the flat rate. */
+  schedule: Nullable(Type.Record(Type.Enum(WEEKDAYS), PaidPeriods)),
   polygon: Type.Object({
     type: Type.Literal('MultiPolygon'),
     coordinates: Type.Array(Type.Array(Type.Array(Position))),

@@ -24,6 +24,7 @@ export const general = {
   },
   invalidRequest: unexpected,
   returnUrlNotAllowed: unexpected,
+  machineKeyRequired: unexpected,
   requestTooLarge: { en: 'That is too large to send.', ar: 'الحجم أكبر من أن يُرسل.' },
   notFound: { en: 'We could not find this in your account.', ar: 'لم نعثر على هذا في حسابك.' },
   signInRequired: {

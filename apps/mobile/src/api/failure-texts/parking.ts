@@ -26,4 +26,20 @@ export const parking = {
     en: 'This session is over. Start a new one to stay covered.',
     ar: 'انتهت هذه الجلسة. ابدأ جلسة جديدة ليبقى وقوفك مدفوعًا.',
   },
+  correctionClosed: {
+    en: 'A session can be corrected once, in its first 5 minutes. End this one and start again.',
+    ar: 'يمكن تصحيح الجلسة مرة واحدة خلال أول 5 دقائق. أنهِ هذه الجلسة وابدأ من جديد.',
+  },
+  correctionTooLong: {
+    en: ({ maxMinutes }, { duration }) =>
+      `That zone allows only ${duration(maxMinutes)}. End this session and start a new one there.`,
+    ar: ({ maxMinutes }, { duration }) =>
+      `الحد الأقصى في تلك المنطقة ${duration(maxMinutes)}. أنهِ هذه الجلسة وابدأ جلسة جديدة هناك.`,
+  },
+  correctionPriceDiffers: {
+    en: ({ amountFils }, { money }) =>
+      `This stay has another price in that zone: ${money(amountFils)}. End this session and start a new one there.`,
+    ar: ({ amountFils }, { money }) =>
+      `سعر هذه المدة في تلك المنطقة مختلف (${money(amountFils)}). أنهِ هذه الجلسة وابدأ جلسة جديدة هناك.`,
+  },
 } satisfies Partial<Explanations>;

@@ -7,6 +7,10 @@ export const payments = {
       `The price has changed to ${money(amountFils)}. Nothing was charged.`,
     ar: ({ amountFils }, { money }) => `تغيّر السعر إلى ${money(amountFils)}، ولم يُخصم أي مبلغ.`,
   },
+  nothingToPay: {
+    en: 'There is nothing to pay for this now. Nothing was charged.',
+    ar: 'لا يلزم الدفع الآن، ولم يُخصم أي مبلغ.',
+  },
   paymentPending: {
     en: 'An earlier payment for this is still open. Finish or cancel it first, so that you do not pay twice.',
     ar: 'هناك عملية دفع سابقة لم تكتمل. أكملها أو ألغِها أولًا حتى لا تدفع مرتين.',

@@ -1,4 +1,5 @@
 import type { ParkingSession } from '@city/contract';
+import type { Database } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import type { Context } from '../../platform/feature.ts';
 import { isRecordedActive, readSession } from './read-sessions.ts';
@@ -23,12 +24,14 @@ export function endSession(
   });
 }
 
-/** No reader waits for this. It keeps the indexes of active sessions small. */
-export async function expireSessions({ db, clock }: Context): Promise<void> {
-  await db
+export const markExpired = (db: Database, now: Date) =>
+  db
     .updateTable('parking_sessions')
     .set({ status: 'expired' })
     .where(isRecordedActive)
-    .where('ends_at', '<=', clock.now())
-    .execute();
+    .where('ends_at', '<=', now);
+
+/** No reader waits for this. It keeps the indexes of active sessions small. */
+export async function expireSessions({ db, clock }: Context): Promise<void> {
+  await markExpired(db, clock.now()).execute();
 }

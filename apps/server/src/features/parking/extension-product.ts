@@ -1,6 +1,7 @@
 import { addMinutes } from '@city/domain';
 import { Refusal } from '../../platform/refusal.ts';
 import type { Product } from '../payments/index.ts';
+import { readZoneTariff } from '../zones/index.ts';
 import { readSession } from './read-sessions.ts';
 import { openSession, priceStay, withdrawStay } from './stays.ts';
 import { holdVehicle, readVehicleUse, releaseVehicle } from './vehicle-holds.ts';
@@ -14,10 +15,11 @@ export const extensionProduct: Product<'parkingExtension'> = {
     const { zone, vehicleId, plate } = session;
     const { purchaseId } = await readVehicleUse(db, vehicleId, now);
     if (purchaseId) throw new Refusal('paymentPending', { purchaseId });
-    return {
-      amountFils: priceStay(zone, session.durationMinutes, durationMinutes),
-      item: { product, zone, vehicleId, plate, durationMinutes },
-    };
+    const { tariff } = await readZoneTariff(db, zone.id, now);
+    return priceStay({ product, zone, vehicleId, plate, durationMinutes }, tariff, {
+      start: session.endsAt,
+      paidMinutes: session.durationMinutes,
+    });
   },
 
   async deliver(tx, sale, now) {

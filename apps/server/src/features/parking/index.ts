@@ -1,3 +1,4 @@
+export { sessionCover } from './cover.ts';
 export { extensionProduct } from './extension-product.ts';
 export { parkingFeature } from './feature.ts';
 export { parkingProduct } from './parking-product.ts';

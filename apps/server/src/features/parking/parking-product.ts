@@ -1,23 +1,44 @@
-import { Refusal } from '../../platform/refusal.ts';
+import { normaliseCode } from '@city/domain';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { compileOnce } from '../../platform/database/compile-once.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
 import type { Product } from '../payments/index.ts';
-import { readVehicle } from '../vehicles/index.ts';
-import { readZoneSummary } from '../zones/index.ts';
+import { selectVehicles } from '../vehicles/index.ts';
+import { selectZoneTariff } from '../zones/index.ts';
 import { openSession, priceStay, withdrawStay } from './stays.ts';
-import { holdVehicle, readVehicleUse, releaseVehicle } from './vehicle-holds.ts';
+import { holdVehicle, refuseIfInUse, releaseVehicle, selectVehicleUse } from './vehicle-holds.ts';
+
+/** All that a price depends on, in one round trip. */
+const selectFacts = compileOnce(
+  (
+    db,
+    {
+      userId,
+      vehicleId,
+      zoneId,
+      now,
+    }: { userId: string; vehicleId: string; zoneId: string; now: Date },
+  ) =>
+    selectVehicleUse(db, { vehicleId, now }).select([
+      jsonObjectFrom(selectVehicles(db, { userId }).where('id', '=', vehicleId)).as('vehicle'),
+      jsonObjectFrom(selectZoneTariff(db, { zoneId, from: now })).as('place'),
+    ]),
+);
 
 export const parkingProduct: Product<'parking'> = {
   kind: 'parking',
 
-  async price(db, userId, { product, zoneId, vehicleId, durationMinutes }, now) {
-    const { plate } = await readVehicle(db, userId, vehicleId);
-    const zone = await readZoneSummary(db, zoneId);
-    const { sessionId, purchaseId } = await readVehicleUse(db, vehicleId, now);
-    if (sessionId) throw new Refusal('vehicleAlreadyParked', { sessionId });
-    if (purchaseId) throw new Refusal('paymentPending', { purchaseId });
-    return {
-      amountFils: priceStay(zone, 0, durationMinutes),
-      item: { product, zone, vehicleId, plate, durationMinutes },
-    };
+  async price(db, userId, order, now) {
+    const { product, vehicleId, durationMinutes } = order;
+    const zoneId = normaliseCode(order.zoneId);
+    const [facts] = await selectFacts(db, { userId, vehicleId, zoneId, now });
+    const { vehicle, place, ...use } = found(facts);
+    if (!vehicle) throw new Refusal('notFound');
+    if (!place) throw new Refusal('zoneNotFound', { zoneId });
+    refuseIfInUse(use);
+
+    const item = { product, zone: place.zone, vehicleId, plate: vehicle.plate, durationMinutes };
+    return priceStay(item, place.tariff, { start: now, paidMinutes: 0 });
   },
 
   hold: holdVehicle,

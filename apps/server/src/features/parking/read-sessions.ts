@@ -13,21 +13,25 @@ const PAGE_SIZE = 20;
 /** A literal, because a prepared plan can use the partial indexes only when it sees the value. */
 export const isRecordedActive = sql<boolean>`parking_sessions.status = 'active'`;
 
+export const minutesOfSession = sql<number>`(extract(epoch from ends_at - starts_at) / 60)::integer`;
+
 function selectSessions(db: Database, userId: string) {
   return db
     .selectFrom('parking_sessions')
     .innerJoin('zones', 'zones.id', 'zone_id')
     .innerJoin('vehicles', 'vehicles.id', 'vehicle_id')
+    .leftJoin('parking_corrections', 'session_id', 'parking_sessions.id')
     .select((eb) => [
       'parking_sessions.id',
       'status',
       summaryOfZone.as('zone'),
       'vehicle_id as vehicleId',
       plateOfVehicle.as('plate'),
-      sql<number>`(extract(epoch from ends_at - starts_at) / 60)::integer`.as('durationMinutes'),
+      minutesOfSession.as('durationMinutes'),
       isoText(eb.ref('starts_at')).as('startsAt'),
       isoText(eb.ref('ends_at')).as('endsAt'),
       isoText(eb.ref('ended_at')).as('endedAt'),
+      isoText(eb.ref('corrected_at')).as('correctedAt'),
       'fee_fils as feeFils',
     ])
     .where('parking_sessions.user_id', '=', userId);

@@ -1,5 +1,14 @@
 import type { ZoneSummary } from '@city/contract';
-import { addMinutes, hasPassed, minutesLeftToBuy, parkingFeeFils } from '@city/domain';
+import {
+  addMinutes,
+  hasPassed,
+  minutesLeftToBuy,
+  nextPaidMinute,
+  parkingFeeFils,
+  stretchesOf,
+  type Instant,
+  type Tariff,
+} from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import type { Sale } from '../payments/index.ts';
@@ -8,11 +17,22 @@ import { readSession } from './read-sessions.ts';
 /** A stay is the time that one payment buys: a session's start, or an extension of it. */
 export type StaySale = Sale<'parking'> | Sale<'parkingExtension'>;
 
-export function priceStay(zone: ZoneSummary, paidMinutes: number, durationMinutes: number): number {
+/** Quotes a stay that follows `paidMinutes` of the same session. */
+export function priceStay<Stay extends { zone: ZoneSummary; durationMinutes: number }>(
+  stay: Stay,
+  tariff: Tariff,
+  { start, paidMinutes }: { start: Instant; paidMinutes: number },
+) {
+  const { zone, durationMinutes } = stay;
   const availableMinutes = minutesLeftToBuy(zone.maxMinutes, paidMinutes);
   if (durationMinutes > availableMinutes)
     throw new Refusal('stayTooLong', { maxMinutes: zone.maxMinutes, availableMinutes });
-  return parkingFeeFils(zone.rateFilsPerHour, durationMinutes);
+
+  const stretches = stretchesOf(tariff, start, durationMinutes);
+  const quote = { amountFils: parkingFeeFils(stretches), item: { ...stay, stretches } };
+  if (quote.amountFils > 0) return quote;
+  const until = nextPaidMinute(tariff, addMinutes(start, durationMinutes));
+  return { ...quote, nothingToPay: { reason: 'freeHours' as const, until } };
 }
 
 /** The full time runs from the confirmation, however late that comes. */

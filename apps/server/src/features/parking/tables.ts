@@ -14,6 +14,12 @@ declare module '../../platform/database/connection.ts' {
       ended_at: Date | null;
       fee_fils: number;
     };
+    parking_corrections: {
+      session_id: string;
+      former_vehicle_id: string;
+      former_zone_id: string;
+      corrected_at: Date;
+    };
     parking_holds: {
       vehicle_id: string;
       user_id: string;

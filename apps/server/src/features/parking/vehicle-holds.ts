@@ -1,11 +1,14 @@
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { found } from '../../platform/refusal.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
 import type { VehicleUsageCheck } from '../vehicles/index.ts';
 import { isRecordedActive } from './read-sessions.ts';
 import type { StaySale } from './stays.ts';
 
-const selectVehicleUse = compileOnce((db, { vehicleId, now }: { vehicleId: string; now: Date }) =>
+export const selectVehicleUse = (
+  db: Database,
+  { vehicleId, now }: { vehicleId: string; now: Date },
+) =>
   db.selectNoFrom((eb) => [
     eb
       .selectFrom('parking_sessions')
@@ -21,12 +24,21 @@ const selectVehicleUse = compileOnce((db, { vehicleId, now }: { vehicleId: strin
       .where('vehicle_id', '=', vehicleId)
       .where('held_until', '>', now)
       .as('purchaseId'),
-  ]),
-);
+  ]);
+
+const findVehicleUse = compileOnce(selectVehicleUse);
 
 /** The vehicle's active session and its payment under way, where it has them. */
 export async function readVehicleUse(db: Database, vehicleId: string, now: Date) {
-  return found((await selectVehicleUse(db, { vehicleId, now }))[0]);
+  return found((await findVehicleUse(db, { vehicleId, now }))[0]);
+}
+
+export function refuseIfInUse({
+  sessionId,
+  purchaseId,
+}: Awaited<ReturnType<typeof readVehicleUse>>) {
+  if (sessionId) throw new Refusal('vehicleAlreadyParked', { sessionId });
+  if (purchaseId) throw new Refusal('paymentPending', { purchaseId });
 }
 
 export const isVehicleParking: VehicleUsageCheck = async (tx, vehicleId, now) => {

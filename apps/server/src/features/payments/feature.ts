@@ -9,6 +9,7 @@ import { productOf } from './product.ts';
 import { readPurchase } from './read-purchases.ts';
 import { acknowledgeRefund, returnMoney } from './refund.ts';
 import { refundJob } from './refund-job.ts';
+import { listSavedCards, removeSavedCard } from './saved-cards.ts';
 import { settleOrLeaveToPoller } from './settle.ts';
 import { findTransaction } from './transaction.ts';
 
@@ -29,6 +30,8 @@ export function paymentsFeature(context: PaymentsContext): Feature {
         await settleOrLeaveToPoller(context, transaction);
         return redirectTo(transaction.return_url, { purchase: transaction.id });
       },
+      'GET /v1/saved-cards': ({ userId }) => listSavedCards(db, { userId }),
+      'DELETE /v1/saved-cards/:id': ({ userId, params }) => removeSavedCard(db, userId, params.id),
       'POST /v1/payments/webhook': async ({ body }) => {
         const transaction = await findTransaction(db, { gateway_ref: body.order.reference });
         if (transaction) await settleOrLeaveToPoller(context, transaction);

@@ -1,4 +1,4 @@
-import type { ItemOf, OrderOf, ProductName } from '@city/contract';
+import type { ItemOf, OrderOf, ProductName, Quote } from '@city/contract';
 import type { TransactionKind } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
 
@@ -19,13 +19,13 @@ export interface Sale<Name extends ProductName = ProductName> {
  */
 export interface Product<Name extends ProductName = ProductName> {
   kind: TransactionKind;
-  /** Checks the rules, refusing by throwing, and prices the order. */
+  /** Checks the rules, refusing by throwing, and prices the order or says why it costs nothing. */
   price(
     db: Database,
     userId: string,
     order: OrderOf<Name>,
     now: Date,
-  ): Promise<{ amountFils: number; item: ItemOf<Name> }>;
+  ): Promise<Omit<Quote, 'item'> & { item: ItemOf<Name> }>;
   /** Reserves what is scarce. The hold must lapse at `heldUntil` even if nobody releases it. */
   hold(tx: Database, sale: Sale<Name>): Promise<void>;
   /** Ends the hold. It is called once, whatever the outcome, and after any delivery. */

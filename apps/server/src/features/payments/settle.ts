@@ -1,6 +1,7 @@
 import type { PaymentStatus } from '../../integrations/gateway/index.ts';
 import type { PaymentsContext } from './context.ts';
 import { recordFailure, recordPayment, recordReturn, releaseHold } from './outcomes.ts';
+import { saveCardIfAsked } from './saved-cards.ts';
 import { isHeld, withLock, type Transaction } from './transaction.ts';
 
 /**
@@ -14,7 +15,7 @@ async function settle(context: PaymentsContext, seen: Transaction): Promise<void
   if (!reference) return;
 
   if (isGivenUp) await context.gateway.cancel(reference);
-  await record(context, seen, await context.gateway.getStatus(reference));
+  await recordStatus(context, seen, await context.gateway.getStatus(reference));
 }
 
 /** For callers who must carry on whatever happens. The poller tries until there is a final state. */
@@ -38,15 +39,20 @@ function giveUp(context: PaymentsContext, seen: Transaction): Promise<string | n
   });
 }
 
-async function record(
+export async function recordStatus(
   context: PaymentsContext,
   seen: Transaction,
   payment: PaymentStatus,
 ): Promise<void> {
   const { state } = payment;
   if (state === 'pending') return;
-  await withLock(context, seen, (locked) => {
-    if (state === 'paid') return recordPayment(locked, payment);
-    return state === 'returned' ? recordReturn(locked) : recordFailure(locked, state);
+  await withLock(context, seen, async (locked) => {
+    if (state === 'returned') return recordReturn(locked);
+    // The buyer's own cancellation releases the hold first, so this one followed a lost charge.
+    if (state === 'cancelled' && isHeld(locked.transaction, locked.now))
+      return recordFailure(locked, 'bankUnavailable');
+    if (state !== 'paid') return recordFailure(locked, state);
+    await saveCardIfAsked(context, locked, payment.card);
+    return recordPayment(locked, payment);
   });
 }

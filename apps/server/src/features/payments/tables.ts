@@ -18,6 +18,8 @@ declare module '../../platform/database/connection.ts' {
       refund_reason: RefundReason | null;
       is_refund_acknowledged: Generated<boolean>;
       return_url: string;
+      saved_card_id: string | null;
+      saves_card: Generated<boolean>;
       gateway_ref: string | null;
       pay_url: string | null;
       delivered_id: string | null;
@@ -28,6 +30,16 @@ declare module '../../platform/database/connection.ts' {
       paid_at: Date | null;
       refunded_at: Date | null;
       next_check_at: Date | null;
+    };
+    saved_cards: {
+      id: Generated<string>;
+      user_id: string;
+      encrypted_card: Buffer;
+      fingerprint: string;
+      scheme: string;
+      last_digits: string;
+      expiry_month: string;
+      last_used_at: Date;
     };
   }
 }

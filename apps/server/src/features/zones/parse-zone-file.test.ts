@@ -32,7 +32,7 @@ const variants = {
 };
 
 test.each(Object.entries(variants))('a file with %s reads as the clean one does', (_, text) => {
-  expect(parse(text)).toEqual({ zones: parse(zoneFile(clean)).zones, problems: [] });
+  expect(parse(text)).toEqual({ records: parse(zoneFile(clean)).records, problems: [] });
 });
 
 test.each([
@@ -56,8 +56,8 @@ test.each([
     'coordinates must be WGS 84 degrees',
   ],
 ])('a problem names its feature and field (%#)', (feature, message) => {
-  const { zones, problems } = parse(zoneFile(zoneFeature({ id: '1A' }), feature));
-  expect(zones).toEqual([]);
+  const { records, problems } = parse(zoneFile(zoneFeature({ id: '1A' }), feature));
+  expect(records).toEqual([]);
   expect(problems).toEqual([expect.stringMatching(/^Feature 2 \(900A\): /)]);
   expect(problems[0]).toContain(message);
 });
@@ -84,8 +84,8 @@ test('any value in any place gives a zone or a problem, never a crash', async ()
         { ...clean, geometry: value },
         zoneFeature({ [name]: value }),
       ]) {
-        const { zones, problems } = parse(zoneFile(feature));
-        expect(zones).toHaveLength(problems.length > 0 ? 0 : 1);
+        const { records, problems } = parse(zoneFile(feature));
+        expect(records).toHaveLength(problems.length > 0 ? 0 : 1);
       }
     }),
   );

@@ -9,10 +9,8 @@ export const summaryOfZone = sql<ZoneSummary>`json_build_object(
   'id', zones.id, 'name', zones.name, 'type', zones.type,
   'rateFilsPerHour', zones.rate_fils_per_hour, 'maxMinutes', zones.max_minutes)`;
 
-const selectSummaries = (db: Database) =>
-  db.selectFrom('zones').select(summaryOfZone.as('summary'));
-const selectZones = (db: Database) => selectSummaries(db).select(['capacity', 'polygon']);
-const unknownZone = (zoneId: string) => () => new Refusal('zoneNotFound', { zoneId });
+const selectZones = (db: Database) =>
+  db.selectFrom('zones').select([summaryOfZone.as('summary'), 'capacity', 'schedule', 'polygon']);
 
 export async function listZones(db: Database): Promise<Zone[]> {
   const rows = await selectZones(db).orderBy('id').execute();
@@ -23,14 +21,8 @@ export async function readZone(db: Database, typedCode: string): Promise<Zone> {
   const id = normaliseCode(typedCode);
   const { summary, ...rest } = await selectZones(db)
     .where('id', '=', id)
-    .executeTakeFirstOrThrow(unknownZone(id));
+    .executeTakeFirstOrThrow(() => new Refusal('zoneNotFound', { zoneId: id }));
   return { ...summary, ...rest };
-}
-
-export async function readZoneSummary(db: Database, typedCode: string): Promise<ZoneSummary> {
-  const id = normaliseCode(typedCode);
-  return (await selectSummaries(db).where('id', '=', id).executeTakeFirstOrThrow(unknownZone(id)))
-    .summary;
 }
 
 export async function readZonesRevision(db: Database): Promise<string> {

@@ -1,4 +1,4 @@
-import type { Localised, Outline, ZoneType } from '@city/domain';
+import type { Localised, Outline, PaidPeriod, WeeklySchedule, ZoneType } from '@city/domain';
 
 declare module '../../platform/database/connection.ts' {
   interface Tables {
@@ -9,7 +9,16 @@ declare module '../../platform/database/connection.ts' {
       rate_fils_per_hour: number;
       max_minutes: number;
       capacity: number;
+      schedule: WeeklySchedule | null;
       polygon: Outline;
+    };
+    tariff_exceptions: {
+      id: string;
+      name: Localised;
+      first_day: string;
+      last_day: string;
+      periods: PaidPeriod[];
+      zone_ids: string[] | null;
     };
     zones_revision: { revision: string };
   }

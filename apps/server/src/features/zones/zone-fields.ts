@@ -15,7 +15,7 @@ const MAX_RATE_DIRHAMS = 1000;
 /** Its message continues a sentence that starts with the field's name. */
 export class FieldError extends Error {}
 
-function refuse(expected: string, value: unknown): never {
+export function refuse(expected: string, value: unknown): never {
   throw new FieldError(`must be ${expected}, not ${JSON.stringify(value).slice(0, 60)}`);
 }
 
@@ -23,7 +23,7 @@ function refuse(expected: string, value: unknown): never {
 export const foldName = (name: string) => normaliseCode(name).replaceAll('_', '');
 
 /** The same tools export numbers as text and numeric codes as numbers. */
-const asText = (value: unknown) =>
+export const asText = (value: unknown) =>
   typeof value === 'string' || typeof value === 'number' ? String(value) : '';
 
 /** A separator before three digits could mark thousands or decimals, so such text is not a number. */

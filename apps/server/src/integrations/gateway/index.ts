@@ -1,2 +1,2 @@
 export { connectNGenius } from './n-genius.ts';
-export type { PaymentGateway, PaymentStatus } from './payment-gateway.ts';
+export type { CardOnFile, OpenedOrder, PaymentGateway, PaymentStatus } from './payment-gateway.ts';

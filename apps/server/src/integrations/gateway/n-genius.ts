@@ -2,18 +2,32 @@ import { CURRENCY } from '@city/domain';
 import { Outage } from '../../platform/outside-service.ts';
 import type { Settings } from '../../platform/settings.ts';
 import { createNGeniusClient } from './n-genius-client.ts';
-import { CreatedOrder, Order, returnLinksOf, statusOf } from './n-genius-orders.ts';
-import type { PaymentGateway } from './payment-gateway.ts';
+import {
+  Charge,
+  chargeLinkOf,
+  CreatedOrder,
+  Order,
+  returnLinksOf,
+  statusOf,
+} from './n-genius-orders.ts';
+import type { CardOnFile, PaymentGateway } from './payment-gateway.ts';
 
-/** N-Genius Online's hosted pay page. */
+/** N-Genius Online's hosted pay page and saved cards. */
 export function connectNGenius(settings: Settings): PaymentGateway {
   const call = createNGeniusClient(settings);
   const ordersUrl = `${settings.NGENIUS_URL}/transactions/outlets/${settings.NGENIUS_OUTLET}/orders`;
   const retrieve = async (reference: string) =>
     (await call('GET', `${ordersUrl}/${reference}`)).read(Order);
 
+  async function charge(url: string, { cardToken, expiry, cardholderName }: CardOnFile) {
+    const reply = await call('PUT', url, { cardToken, expiry, cardholderName });
+    const { state, amount } = reply.read(Charge);
+    if (state === 'AWAIT_3DS') return 'needsPayer';
+    return statusOf({ amount, _embedded: { payment: [{ state }] } });
+  }
+
   return {
-    async createPayment({ transactionId, amountFils, returnUrl, payer }) {
+    async createPayment({ transactionId, amountFils, returnUrl, payer, card }) {
       const reply = await call('POST', ordersUrl, {
         action: 'PURCHASE',
         amount: { currencyCode: CURRENCY, value: amountFils },
@@ -22,6 +36,7 @@ export function connectNGenius(settings: Settings): PaymentGateway {
         language: payer.locale,
         merchantOrderReference: transactionId,
         paymentAttempts: 1,
+        savedCard: card && { ...card, recaptureCsc: false },
         merchantAttributes: {
           redirectUrl: returnUrl,
           cancelUrl: returnUrl,
@@ -29,7 +44,12 @@ export function connectNGenius(settings: Settings): PaymentGateway {
         },
       });
       const order = reply.read(CreatedOrder);
-      return { reference: order.reference, payUrl: order._links.payment.href };
+      const chargeUrl = chargeLinkOf(order);
+      return {
+        reference: order.reference,
+        payUrl: order._links.payment.href,
+        chargeCard: card && chargeUrl ? () => charge(chargeUrl, card) : undefined,
+      };
     },
 
     getStatus: async (reference) => statusOf(await retrieve(reference)),

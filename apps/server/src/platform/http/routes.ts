@@ -14,6 +14,7 @@ import { RawReply } from './raw-replies.ts';
 interface Callers {
   public: object;
   user: { userId: string; signInId: string };
+  machine: { machineKeyId: string };
 }
 
 /** Each turns a bearer token into a caller, or refuses. */

@@ -46,7 +46,12 @@ export async function createHttpServer(
     openapi: {
       openapi: '3.1.0',
       info: { title: 'City Transport', version: '1' },
-      components: { securitySchemes: { user: { type: 'http', scheme: 'bearer' } } },
+      components: {
+        securitySchemes: {
+          user: { type: 'http', scheme: 'bearer' },
+          machine: { type: 'http', scheme: 'bearer' },
+        },
+      },
     },
   });
   if (settings.WEB_APP_DIR)

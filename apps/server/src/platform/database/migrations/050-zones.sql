@@ -5,6 +5,7 @@ create table zones (
   rate_fils_per_hour integer not null check (rate_fils_per_hour > 0),
   max_minutes integer not null check (max_minutes > 0),
   capacity integer not null check (capacity > 0),
+  schedule jsonb,
   polygon jsonb not null
 );
 

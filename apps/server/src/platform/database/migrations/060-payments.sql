@@ -14,6 +14,9 @@ create table transactions (
   refund_reason text,
   is_refund_acknowledged boolean not null default false,
   return_url text not null,
+  -- Not a reference, since the card may be removed.
+  saved_card_id uuid,
+  saves_card boolean not null default false,
   gateway_ref text unique,
   pay_url text,
   delivered_id uuid,

@@ -1,0 +1,75 @@
+import type { InputOf, ParkingSession } from '@city/contract';
+import {
+  isCorrectable,
+  normaliseCode,
+  parkingFeeFils,
+  stretchesOf,
+  type Tariff,
+} from '@city/domain';
+import type { Database } from '../../platform/database/connection.ts';
+import { inUserTransaction } from '../../platform/database/user-transaction.ts';
+import type { Context } from '../../platform/feature.ts';
+import { Refusal } from '../../platform/refusal.ts';
+import { readVehicle } from '../vehicles/index.ts';
+import { readZoneTariff } from '../zones/index.ts';
+import { markExpired } from './end-sessions.ts';
+import { readSession } from './read-sessions.ts';
+import { readVehicleUse, refuseIfInUse } from './vehicle-holds.ts';
+
+/** Asking for what the session already has changes nothing, so a repeated request does no harm. */
+export function correctSession(
+  { db, clock }: Context,
+  userId: string,
+  id: string,
+  wanted: InputOf<'POST /v1/parking/sessions/:id/correct'>['body'],
+): Promise<ParkingSession> {
+  return inUserTransaction(db, userId, async (tx) => {
+    const now = clock.now();
+    const session = await readSession(tx, userId, id, now);
+    const vehicleId = wanted.vehicleId?.toLowerCase() ?? session.vehicleId;
+    const zoneId = normaliseCode(wanted.zoneId ?? session.zone.id);
+    if (vehicleId === session.vehicleId && zoneId === session.zone.id) return session;
+
+    if (!isCorrectable(session, now)) throw new Refusal('correctionClosed');
+    // An extension under way was priced for the plate and zone as they are.
+    refuseIfInUse({ ...(await readVehicleUse(tx, session.vehicleId, now)), sessionId: null });
+    if (zoneId !== session.zone.id) await checkZone(tx, session, zoneId);
+    if (vehicleId !== session.vehicleId) await takeVehicle(tx, userId, vehicleId, now);
+
+    await tx
+      .insertInto('parking_corrections')
+      .values({
+        session_id: id,
+        former_vehicle_id: session.vehicleId,
+        former_zone_id: session.zone.id,
+        corrected_at: now,
+      })
+      .execute();
+    await tx
+      .updateTable('parking_sessions')
+      .set({ vehicle_id: vehicleId, zone_id: zoneId })
+      .where('id', '=', id)
+      .execute();
+    return readSession(tx, userId, id, now);
+  });
+}
+
+async function checkZone(tx: Database, session: ParkingSession, zoneId: string): Promise<void> {
+  const start = new Date(session.startsAt);
+  const former = await readZoneTariff(tx, session.zone.id, start);
+  const { zone, tariff } = await readZoneTariff(tx, zoneId, start);
+  if (session.durationMinutes > zone.maxMinutes)
+    throw new Refusal('correctionTooLong', { maxMinutes: zone.maxMinutes });
+
+  // Tariff against tariff, since the fee that was paid may be an earlier minute's quote.
+  const feeBy = (each: Tariff) => parkingFeeFils(stretchesOf(each, start, session.durationMinutes));
+  if (feeBy(tariff) !== feeBy(former.tariff))
+    throw new Refusal('correctionPriceDiffers', { amountFils: feeBy(tariff) });
+}
+
+async function takeVehicle(tx: Database, userId: string, id: string, now: Date): Promise<void> {
+  await readVehicle(tx, userId, id);
+  refuseIfInUse(await readVehicleUse(tx, id, now));
+  // A session of its own that has only just run out would still count as an overlap.
+  await markExpired(tx, now).where('vehicle_id', '=', id).execute();
+}

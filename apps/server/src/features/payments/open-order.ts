@@ -1,0 +1,68 @@
+import type { CardOnFile, OpenedOrder } from '../../integrations/gateway/index.ts';
+import { unlessOutage } from '../../platform/outside-service.ts';
+import { readPayer } from '../profile/index.ts';
+import type { PaymentsContext } from './context.ts';
+import { recordFailure } from './outcomes.ts';
+import { recordStatus, settleOrLeaveToPoller } from './settle.ts';
+import { withLock, type Transaction } from './transaction.ts';
+
+/**
+ * Only the order that is stored first is ever revealed or charged, and only by the request that
+ * stored it. One that loses a race with a replay, or whose reply never reached us, is never paid.
+ */
+export async function openOrder(
+  context: PaymentsContext,
+  transaction: Transaction,
+  card: CardOnFile | undefined,
+): Promise<void> {
+  const { db, log, settings, gateway } = context;
+  const order = await unlessOutage(
+    log,
+    gateway.createPayment({
+      transactionId: transaction.id,
+      amountFils: transaction.amount_fils,
+      returnUrl: `${settings.PUBLIC_URL}/v1/purchases/${transaction.id}/return`,
+      payer: await readPayer(db, transaction.user_id),
+      card,
+    }),
+  );
+
+  if (!order) {
+    return withLock(context, transaction, async (locked) => {
+      if (!locked.transaction.gateway_ref) await recordFailure(locked, 'bankUnavailable');
+    });
+  }
+  const { numUpdatedRows } = await db
+    .updateTable('transactions')
+    .set({ gateway_ref: order.reference, pay_url: order.chargeCard ? null : order.payUrl })
+    .where('id', '=', transaction.id)
+    .where('gateway_ref', 'is', null)
+    .where('is_released', '=', false)
+    .executeTakeFirst();
+  if (numUpdatedRows > 0)
+    await chargeSavedCard(context, { ...transaction, gateway_ref: order.reference }, order);
+}
+
+async function chargeSavedCard(
+  context: PaymentsContext,
+  transaction: Transaction,
+  { reference, payUrl, chargeCard }: OpenedOrder,
+): Promise<void> {
+  if (!chargeCard) return;
+  const { db, log, gateway } = context;
+  const answer = await unlessOutage(log, chargeCard());
+
+  if (answer === 'needsPayer') {
+    await db
+      .updateTable('transactions')
+      .set({ pay_url: payUrl })
+      .where('id', '=', transaction.id)
+      .execute();
+  } else if (answer) {
+    await recordStatus(context, transaction, answer);
+  } else {
+    // A charge in doubt is never sent again. Cancelling closes the order only if it did not arrive.
+    await unlessOutage(log, gateway.cancel(reference));
+    await settleOrLeaveToPoller(context, transaction);
+  }
+}

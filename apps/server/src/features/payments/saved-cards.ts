@@ -1,0 +1,65 @@
+import type { CardOnFile } from '../../integrations/gateway/index.ts';
+import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Database } from '../../platform/database/connection.ts';
+import { found } from '../../platform/refusal.ts';
+import type { PaymentsContext } from './context.ts';
+import type { Locked, Transaction } from './transaction.ts';
+
+export const listSavedCards = compileOnce((db, { userId }: { userId: string }) =>
+  db
+    .selectFrom('saved_cards')
+    .select(['id', 'scheme', 'last_digits as lastDigits', 'expiry_month as expiryMonth'])
+    .where('user_id', '=', userId)
+    .orderBy('last_used_at', 'desc'),
+);
+
+/** Only with the payment's first confirmation, so that a later one cannot bring back a removed card. */
+export async function saveCardIfAsked(
+  { encryption }: PaymentsContext,
+  { tx, now, transaction }: Locked,
+  card: CardOnFile | undefined,
+): Promise<void> {
+  if (!card || !transaction.saves_card || transaction.status !== 'pending') return;
+  const { user_id } = transaction;
+  const details = {
+    encrypted_card: encryption.encrypt(JSON.stringify(card), user_id),
+    scheme: card.scheme,
+    last_digits: card.maskedPan.slice(-4),
+    expiry_month: card.expiry,
+    last_used_at: now,
+  };
+  await tx
+    .insertInto('saved_cards')
+    .values({ ...details, user_id, fingerprint: encryption.fingerprint(user_id + card.cardToken) })
+    .onConflict((conflict) => conflict.columns(['user_id', 'fingerprint']).doUpdateSet(details))
+    .execute();
+}
+
+const markUsed = compileOnce((db, { userId, id, now }: { userId: string; id: string; now: Date }) =>
+  db
+    .updateTable('saved_cards')
+    .set((eb) => ({ last_used_at: eb.val(now) }))
+    .where('id', '=', id)
+    .where('user_id', '=', userId)
+    .returning('encrypted_card'),
+);
+
+/** The card that a Transaction names, if its buyer has it. It becomes the one offered first. */
+export async function takeSavedCard(
+  { db, encryption }: PaymentsContext,
+  { user_id: userId, saved_card_id: id, created_at: now }: Transaction,
+): Promise<CardOnFile | undefined> {
+  const [row] = id ? await markUsed(db, { userId, id, now }) : [];
+  return row && (JSON.parse(encryption.decrypt(row.encrypted_card, userId)) as CardOnFile);
+}
+
+export async function removeSavedCard(db: Database, userId: string, id: string): Promise<void> {
+  found(
+    await db
+      .deleteFrom('saved_cards')
+      .where('id', '=', id)
+      .where('user_id', '=', userId)
+      .returning('id')
+      .executeTakeFirst(),
+  );
+}

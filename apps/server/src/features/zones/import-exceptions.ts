@@ -1,0 +1,53 @@
+import type { TariffException } from '@city/contract';
+import { sql } from 'kysely';
+import type { Database } from '../../platform/database/connection.ts';
+import { OperatorError } from '../../platform/operator-error.ts';
+import { defineImport } from './import-records.ts';
+
+const listExceptions = (db: Database): Promise<TariffException[]> =>
+  db
+    .selectFrom('tariff_exceptions')
+    .select([
+      'id',
+      'name',
+      'first_day as firstDay',
+      'last_day as lastDay',
+      'periods',
+      'zone_ids as zoneIds',
+    ])
+    .orderBy('first_day')
+    .execute();
+
+async function saveExceptions(tx: Database, exceptions: TariffException[]): Promise<void> {
+  await sql`
+    insert into tariff_exceptions (id, name, first_day, last_day, periods, zone_ids)
+    select * from json_to_recordset(${JSON.stringify(exceptions)}::json) as given (
+      id text, name jsonb, "firstDay" date, "lastDay" date, periods jsonb, "zoneIds" text[])
+    on conflict (id) do update set
+      name = excluded.name, first_day = excluded.first_day, last_day = excluded.last_day,
+      periods = excluded.periods, zone_ids = excluded.zone_ids
+  `.execute(tx);
+}
+
+/** An exception for a mistyped or unscheduled zone would silently do nothing. */
+async function checkZones(tx: Database, exceptions: TariffException[]): Promise<void> {
+  const zones = await tx
+    .selectFrom('zones')
+    .select('id')
+    .where('schedule', 'is not', null)
+    .execute();
+  const scheduled = new Set(zones.map(({ id }) => id));
+  for (const { id, zoneIds } of exceptions) {
+    const stray = zoneIds?.find((zoneId) => !scheduled.has(zoneId));
+    if (stray)
+      throw new OperatorError(
+        `Nothing was imported: ${id} names ${stray}, which is not a zone with a schedule.`,
+      );
+  }
+}
+
+export const importExceptions = defineImport({
+  list: listExceptions,
+  save: saveExceptions,
+  check: checkZones,
+});

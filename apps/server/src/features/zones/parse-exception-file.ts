@@ -1,0 +1,40 @@
+import { Day, type TariffException } from '@city/contract';
+import { normaliseDigits } from '@city/domain';
+import { Value } from 'typebox/value';
+import { parseRecords, type FieldReader } from './parse-records.ts';
+import { readPaidHours } from './read-schedule.ts';
+import { asText, readCode, readName, refuse } from './zone-fields.ts';
+
+const readId = (value: unknown) => readName(value).toLowerCase();
+
+const dayFrom = (earliest: string | undefined) => (value: unknown) => {
+  const day = normaliseDigits(asText(value)).trim();
+  if (!Value.Check(Day, day) || day < '2000') refuse('a date such as 2030-12-02', value);
+  return earliest && day < earliest ? refuse(`${earliest} or later`, value) : day;
+};
+
+function readZoneCodes(value: unknown): string[] | null {
+  const codes: unknown[] = Array.isArray(value) ? value : asText(value).split(/[,;،]/);
+  return codes.length > 0 ? [...new Set(codes.map(readCode))].sort() : null;
+}
+
+function readException(field: FieldReader) {
+  const firstDay = field('firstDay', dayFrom(undefined));
+  return {
+    id: field('id', readId),
+    name: { en: field('nameEn', readName), ar: field('nameAr', readName) },
+    firstDay,
+    lastDay: field('lastDay', dayFrom(firstDay)),
+    periods: field('paidHours', readPaidHours),
+    zoneIds: field('zones', readZoneCodes, null),
+  };
+}
+
+export const parseExceptionFile = (bytes: Uint8Array) =>
+  parseRecords<TariffException>(bytes, {
+    noun: 'Exception',
+    expected: 'a JSON list with at least one exception',
+    entriesOf: (json) =>
+      Array.isArray(json) ? json.map((entry: object) => ({ ...entry })) : undefined,
+    read: readException,
+  });

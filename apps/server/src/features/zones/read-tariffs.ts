@@ -1,0 +1,34 @@
+import { normaliseCode, type Tariff } from '@city/domain';
+import { sql } from 'kysely';
+import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Database } from '../../platform/database/connection.ts';
+import { Refusal } from '../../platform/refusal.ts';
+import { summaryOfZone } from './read-zones.ts';
+
+/**
+ * For any query that joins `zones`: the tariff from a moment on. The shortest exception comes
+ * first, so that a holiday within Ramadan is free, and then the one that names the zone.
+ */
+export const tariffOfZone = (from: Date) => sql<Tariff>`json_build_object(
+  'rateFilsPerHour', zones.rate_fils_per_hour, 'schedule', zones.schedule,
+  'exceptions', array(
+    select json_build_object('firstDay', first_day, 'lastDay', last_day, 'periods', periods)
+    from tariff_exceptions
+    where zones.schedule is not null and (zone_ids is null or zones.id = any(zone_ids))
+      and last_day >= (${from}::timestamptz at time zone 'Asia/Dubai')::date
+    order by last_day - first_day, zone_ids is null, tariff_exceptions.id))`;
+
+export const selectZoneTariff = (db: Database, { zoneId, from }: { zoneId: string; from: Date }) =>
+  db
+    .selectFrom('zones')
+    .select([summaryOfZone.as('zone'), tariffOfZone(from).as('tariff')])
+    .where('id', '=', zoneId);
+
+const findZoneTariff = compileOnce(selectZoneTariff);
+
+export async function readZoneTariff(db: Database, typedCode: string, from: Date) {
+  const zoneId = normaliseCode(typedCode);
+  const [priced] = await findZoneTariff(db, { zoneId, from });
+  if (!priced) throw new Refusal('zoneNotFound', { zoneId });
+  return priced;
+}

@@ -1,0 +1,96 @@
+import { divideRoundingHalfUp } from './money.ts';
+import { addMinutes, dubaiDate, dubaiTime, MINUTE_MS, type Instant } from './time.ts';
+
+export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
+export type Weekday = (typeof WEEKDAYS)[number];
+
+/** Part of one day, as `HH:mm` up to `24:00`. Without a rate of its own, the zone's applies. */
+export interface PaidPeriod {
+  from: string;
+  to: string;
+  rateFilsPerHour?: number;
+}
+
+/** Each day's periods are in order and do not overlap. The time between them is free. */
+export type WeeklySchedule = Record<Weekday, PaidPeriod[]>;
+
+/** Takes the schedule's place from its first day to its last. */
+export interface DatedHours {
+  firstDay: string;
+  lastDay: string;
+  periods: PaidPeriod[];
+}
+
+export interface Tariff {
+  rateFilsPerHour: number;
+  /** Without one, every minute is paid at the flat rate and no exception applies. */
+  schedule: WeeklySchedule | null;
+  /** Of two that share a day, the earlier in this list applies. */
+  exceptions: DatedHours[];
+}
+
+/** Part of a stay at one rate, which is zero where parking is free. */
+export interface Stretch {
+  startsAt: string;
+  minutes: number;
+  rateFilsPerHour: number;
+}
+
+const END_OF_DAY = '24:00';
+const FREE_TIME_HORIZON_MINUTES = 60 * 24 * 60;
+
+const minuteOfDay = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+const weekdayOf = (day: string) => WEEKDAYS[(new Date(day).getUTCDay() + 6) % 7] as Weekday;
+
+function periodsOn({ schedule, exceptions }: Tariff, day: string): PaidPeriod[] {
+  if (!schedule) return [{ from: '00:00', to: END_OF_DAY }];
+  const exception = exceptions.find(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay);
+  return exception?.periods ?? schedule[weekdayOf(day)];
+}
+
+/** The rate at a moment, and for how many minutes of that day it holds. */
+function rateAt(tariff: Tariff, moment: Date) {
+  const time = dubaiTime(moment);
+  const next = periodsOn(tariff, dubaiDate(moment)).find(({ to }) => time < to);
+  const isPaid = next !== undefined && next.from <= time;
+  return {
+    rateFilsPerHour: isPaid ? (next.rateFilsPerHour ?? tariff.rateFilsPerHour) : 0,
+    holdsMinutes: minuteOfDay(isPaid ? next.to : (next?.from ?? END_OF_DAY)) - minuteOfDay(time),
+  };
+}
+
+function* piecesOf(tariff: Tariff, start: Instant, durationMinutes: number): Generator<Stretch> {
+  const firstMinute = new Date(Math.floor(new Date(start).getTime() / MINUTE_MS) * MINUTE_MS);
+  for (let done = 0; done < durationMinutes;) {
+    const moment = addMinutes(firstMinute, done);
+    const { rateFilsPerHour, holdsMinutes } = rateAt(tariff, moment);
+    const minutes = Math.min(holdsMinutes, durationMinutes - done);
+    yield { startsAt: moment.toISOString(), minutes, rateFilsPerHour };
+    done += minutes;
+  }
+}
+
+/** Splits a stay wherever its rate changes, counting from the whole minute in which it starts. */
+export function stretchesOf(tariff: Tariff, start: Instant, durationMinutes: number): Stretch[] {
+  const stretches: Stretch[] = [];
+  for (const piece of piecesOf(tariff, start, durationMinutes)) {
+    const last = stretches.at(-1);
+    if (last?.rateFilsPerHour === piece.rateFilsPerHour) last.minutes += piece.minutes;
+    else stretches.push(piece);
+  }
+  return stretches;
+}
+
+/** The hourly rate × minutes ÷ 60 of each stretch, rounded once for the whole stay. */
+export function parkingFeeFils(stretches: Omit<Stretch, 'startsAt'>[]): number {
+  const sixtieths = stretches.reduce((sum, part) => sum + part.rateFilsPerHour * part.minutes, 0);
+  return divideRoundingHalfUp(sixtieths, 60);
+}
+
+/** The first paid minute from a moment on, or null when none comes within sixty days. */
+export function nextPaidMinute(tariff: Tariff, from: Instant): string | null {
+  for (const { startsAt, rateFilsPerHour } of piecesOf(tariff, from, FREE_TIME_HORIZON_MINUTES)) {
+    if (rateFilsPerHour > 0) return startsAt;
+  }
+  return null;
+}
