@@ -9,6 +9,15 @@ const LOCATION_REASON = {
   ar: 'يُستخدم موقعك لمعرفة منطقة المواقف التي تقف فيها.',
 };
 
+const CAMERA_REASON = {
+  en: 'The camera takes the photos that you attach to an application or a report.',
+  ar: 'تُستخدم الكاميرا لالتقاط الصور التي ترفقها بطلب أو بلاغ.',
+};
+const PHOTOS_REASON = {
+  en: 'You choose the photos to attach to an application or a report.',
+  ar: 'تختار الصور التي ترفقها بطلب أو بلاغ.',
+};
+
 export default ({ projectRoot }: ConfigContext): ExpoConfig => {
   // Expo reads paths from the project that it runs in, which need not be this folder.
   const asset = (name: string) =>
@@ -27,6 +36,8 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
         ios: {
           CFBundleDisplayName: 'مواصلات المدينة',
           NSLocationWhenInUseUsageDescription: LOCATION_REASON.ar,
+          NSCameraUsageDescription: CAMERA_REASON.ar,
+          NSPhotoLibraryUsageDescription: PHOTOS_REASON.ar,
         },
         android: { app_name: 'مواصلات المدينة' },
       },
@@ -55,6 +66,15 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
           motionUsagePermission: false,
+        },
+      ],
+      ['expo-notifications', { color: NAVY }],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: CAMERA_REASON.en,
+          photosPermission: PHOTOS_REASON.en,
+          microphonePermission: false,
         },
       ],
       ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],

@@ -16,6 +16,7 @@ export function serverEnvironment({ databaseUrl, listenHost, apiUrl, appOrigins 
     HOST: listenHost,
     PORT: new URL(apiUrl).port,
     PUBLIC_URL: apiUrl,
+    FILES_DIR: '.cache/files',
     APP_RETURN_URLS: returnUrls.join(','),
     TOKEN_SECRET: 'for-development-only-and-known-to-everyone',
     ENCRYPTION_SECRET: 'also-for-development-only-and-no-secret',

@@ -3,7 +3,9 @@ import fastify from 'fastify';
 import { createAcquirer } from './acquirer/acquirer.ts';
 import { createAvailability } from './availability.ts';
 import { registerControlPage } from './control-page.ts';
+import { createMail } from './mail.ts';
 import { createPeople } from './people.ts';
+import { createPush } from './push.ts';
 import { createRegistry } from './registry.ts';
 import type { StandIn, StandInContext } from './stand-in.ts';
 import { createUaePass } from './uae-pass/uae-pass.ts';
@@ -15,14 +17,16 @@ interface Options extends StandInContext {
 }
 
 export async function startStandIns({ listenHost, hostname, port, ...context }: Options) {
+  const availability = createAvailability();
   const people = createPeople(context.shelf);
   const services = {
     uaePass: createUaePass(context, people),
     acquirer: createAcquirer(context),
     registry: createRegistry(context, people),
+    push: createPush(context),
+    mail: createMail(context, availability),
   };
   const standIns: StandIn[] = Object.values(services);
-  const availability = createAvailability();
 
   const http = fastify({ forceCloseConnections: true });
   await http.register(formBody);

@@ -13,6 +13,19 @@ function createMemoryStore() {
   };
 }
 
+/** A phone that allows notifications when asked, but can get no push token. */
+function createTestNotifications(): Device['notifications'] {
+  const requestPermission = jest.fn(async () => {});
+  return {
+    permission: async () => (requestPermission.mock.calls.length > 0 ? 'granted' : 'undetermined'),
+    requestPermission,
+    pushToken: jest.fn(async () => undefined),
+    schedule: jest.fn(async () => {}),
+    onOpen: jest.fn(() => () => {}),
+    forgetUser: jest.fn(async () => {}),
+  };
+}
+
 async function redirectOf(url: string, fields?: Record<string, string>): Promise<string> {
   const form = fields && { method: 'POST', data: new URLSearchParams(fields).toString() };
   return (
@@ -43,6 +56,8 @@ export function createTestDevice(preferredLocale: Locale = 'en') {
     secureStorage: createMemoryStore(),
     localDatabase: createMemoryStore(),
     position: { read: async () => ({ status: 'denied' }) },
+    notifications: createTestNotifications(),
+    pickers: { pick: jest.fn(async () => []), recover: jest.fn(async () => []) },
     externalPages: {
       returnUrl: 'citytransport://return',
       reserve: () => ({

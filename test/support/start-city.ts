@@ -1,4 +1,7 @@
 import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { addMs } from '@city/domain';
 import getPort from 'get-port';
 import { databaseUrl, dropDatabase, ensureDatabase } from '../../dev/database.ts';
@@ -16,6 +19,7 @@ export async function startCity({ isLive = false, settings = {} } = {}) {
   const url = databaseUrl(`city_test_${randomBytes(6).toString('hex')}`);
   await ensureDatabase(url);
   const apiPort = await getPort({ host: '127.0.0.1' });
+  const filesFolder = await mkdtemp(join(tmpdir(), 'city-files-'));
   const startedAtMs = Date.now();
 
   const system = await startSystem({
@@ -31,6 +35,7 @@ export async function startCity({ isLive = false, settings = {} } = {}) {
     overrides: {
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
       DATABASE_POOL_SIZE: '5',
+      FILES_DIR: filesFolder,
       ...settings,
     },
   });
@@ -47,7 +52,7 @@ export async function startCity({ isLive = false, settings = {} } = {}) {
     },
     async stop() {
       await system.stop();
-      await dropDatabase(url);
+      await Promise.all([dropDatabase(url), rm(filesFolder, { recursive: true })]);
     },
   };
 }

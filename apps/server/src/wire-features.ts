@@ -1,6 +1,8 @@
 import { authFeature } from './features/auth/index.ts';
 import { dashboardFeature } from './features/dashboard/index.ts';
 import { enforcementFeature } from './features/enforcement/index.ts';
+import { filesFeature } from './features/files/index.ts';
+import { notificationsFeature } from './features/notifications/index.ts';
 import { isVehicleParking, parkingFeature, sessionCover } from './features/parking/index.ts';
 import { paymentsFeature } from './features/payments/index.ts';
 import { profileFeature } from './features/profile/index.ts';
@@ -13,7 +15,8 @@ import type { Authenticators } from './platform/http/routes.ts';
 import { products } from './products.ts';
 
 /** The one place where a lower feature is handed what it needs of a higher one. */
-export function wireFeatures(context: Context, { identity, gateway, registry }: Services) {
+export function wireFeatures(context: Context, services: Services) {
+  const { identity, gateway, registry, notifier, fileStore } = services;
   const auth = authFeature({ ...context, identity, registry });
   const encryption = createEncryption(context.settings.ENCRYPTION_SECRET);
   const enforcement = enforcementFeature({ ...context, coverSources: [sessionCover] });
@@ -24,6 +27,8 @@ export function wireFeatures(context: Context, { identity, gateway, registry }: 
   const features: Feature[] = [
     auth,
     profileFeature(context),
+    notificationsFeature({ ...context, notifier }),
+    filesFeature({ ...context, fileStore }),
     vehiclesFeature({ ...context, registry, usageChecks: [isVehicleParking] }),
     zonesFeature(context),
     paymentsFeature({ ...context, gateway, encryption, products }),

@@ -8,8 +8,11 @@ export interface Endpoint {
   params?: TSchema;
   query?: TSchema;
   body?: TSchema;
-  /** An endpoint with neither a response nor `redirects` answers 204. */
+  /** The body is one file, as multipart form data. */
+  uploads?: true;
+  /** An endpoint with none of these three answers 204. */
   response?: TSchema;
+  downloads?: true;
   redirects?: true;
 }
 

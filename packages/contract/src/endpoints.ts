@@ -2,6 +2,8 @@ import type { Static, TSchema } from 'typebox';
 import { authEndpoints } from './features/auth.ts';
 import { dashboardEndpoints } from './features/dashboard.ts';
 import { enforcementEndpoints } from './features/enforcement.ts';
+import { fileEndpoints } from './features/files.ts';
+import { notificationEndpoints } from './features/notifications.ts';
 import { parkingEndpoints } from './features/parking.ts';
 import { paymentEndpoints } from './features/payments.ts';
 import { profileEndpoints } from './features/profile.ts';
@@ -16,6 +18,8 @@ export const endpoints = {
   ...zoneEndpoints,
   ...parkingEndpoints,
   ...paymentEndpoints,
+  ...notificationEndpoints,
+  ...fileEndpoints,
   ...enforcementEndpoints,
 };
 

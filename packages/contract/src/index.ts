@@ -5,6 +5,8 @@ export type { Audience, Endpoint } from './define-endpoints.ts';
 export type * from './features/auth.ts';
 export type * from './features/dashboard.ts';
 export type * from './features/enforcement.ts';
+export type * from './features/files.ts';
+export type * from './features/notifications.ts';
 export type * from './features/parking.ts';
 export type * from './features/payments.ts';
 export type * from './features/profile.ts';

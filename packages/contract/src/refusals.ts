@@ -37,6 +37,20 @@ export const refusals = {
   paymentPending: refusal<{ purchaseId: string }>(409, 'An earlier payment is still pending'),
   idempotencyKeyReused: refusal(422, 'The idempotency key belongs to a different order'),
   notRefundable: refusal(409, 'The purchase cannot be refunded'),
+
+  invalidEmail: refusal(422, 'Mail cannot be sent to that address'),
+  wrongCode: refusal(422, 'That is not the code'),
+  codeExpired: refusal(410, 'The code has expired, or was tried too often'),
+
+  fileTooLarge: refusal<{ maxMegabytes: number }>(413, 'The file is too large'),
+  imageTooLarge: refusal<{ maxMegapixels: number }>(413, 'The image has too many pixels'),
+  unsupportedFile: refusal<{ detectedType: string | null }>(
+    415,
+    'The file is not a PDF, JPEG, PNG, WebP or HEIC',
+  ),
+  damagedImage: refusal(422, 'The image cannot be decoded'),
+  tooManyUploads: refusal(429, 'Too many uploads are unused'),
+  fileMissing: refusal(404, 'A file to attach is not stored'),
 };
 
 export type RefusalCode = keyof typeof refusals;

@@ -1,7 +1,7 @@
 import { asFailure, createTransport } from '@city/client';
 import type { InputOf, OutputOf, Route, Tokens } from '@city/contract';
 import { SECOND_MS } from '@city/domain';
-import type { AxiosRequestConfig } from 'axios';
+import { AxiosHeaders, type AxiosRequestConfig } from 'axios';
 import type { Device } from '../device/index.ts';
 
 const TOKENS_KEY = 'tokens';
@@ -67,7 +67,9 @@ export function createClient(
       const sendWith = (tokens: Tokens | null) =>
         send(route, input, {
           ...options,
-          headers: tokens ? { authorization: `Bearer ${tokens.accessToken}` } : {},
+          headers: AxiosHeaders.concat(options?.headers as AxiosHeaders, {
+            authorization: tokens && `Bearer ${tokens.accessToken}`,
+          }),
         });
 
       const tokens = await readTokens();

@@ -2,6 +2,8 @@ import type { Locale } from '@city/domain';
 import { createContext, use, type ComponentType } from 'react';
 import type { ExternalPages } from './external-pages.ts';
 import type { MapProps } from './map.ts';
+import type { Notifications } from './notifications.ts';
+import type { Pickers } from './pickers.ts';
 import type { Position } from './position.ts';
 import type { LocalDatabase, SecureStorage } from './stores.ts';
 
@@ -13,6 +15,8 @@ export interface Device {
   localDatabase: LocalDatabase;
   externalPages: ExternalPages;
   position: Position;
+  notifications: Notifications;
+  pickers: Pickers;
   Map: ComponentType<MapProps>;
 }
 

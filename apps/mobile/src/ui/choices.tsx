@@ -1,5 +1,6 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { View, type ViewStyle } from 'react-native';
 import { Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { ListRow, type RowContent } from './rows.tsx';
@@ -74,6 +75,32 @@ export function ChoiceRow({
   );
   return (
     <Touchable role="radio" aria-checked={isChosen} onPress={onPress}>
+      <ListRow {...content} trailing={mark} />
+    </Touchable>
+  );
+}
+
+export function SwitchRow({
+  isOn,
+  onChange,
+  ...content
+}: RowContent & { isOn: boolean; onChange: (isOn: boolean) => unknown }) {
+  const { primary, fieldLine, surface } = useColors();
+  const track: ViewStyle = {
+    width: 48,
+    padding: 3,
+    borderRadius: 14,
+    alignItems: isOn ? 'flex-end' : 'flex-start',
+    backgroundColor: isOn ? primary : fieldLine,
+  };
+  // Drawn, so that the whole row is the one control and it mirrors with the layout.
+  const mark = (
+    <View style={track}>
+      <View style={{ width: 22, height: 22, borderRadius: 11, backgroundColor: surface }} />
+    </View>
+  );
+  return (
+    <Touchable role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
       <ListRow {...content} trailing={mark} />
     </Touchable>
   );

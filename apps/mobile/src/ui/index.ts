@@ -2,7 +2,7 @@ export { AppFrame } from './app-frame.tsx';
 export { Badge } from './badge.tsx';
 export { Button, IconButton, LinkButton } from './buttons.tsx';
 export { Card, RowGroup, Section } from './card.tsx';
-export { Chips, ChoiceRow } from './choices.tsx';
+export { Chips, ChoiceRow, SwitchRow } from './choices.tsx';
 export { CrashScreen, NotFoundScreen } from './dead-ends.tsx';
 export { EmptyState } from './empty-state.tsx';
 export { Icon, IconTile, type Glyph } from './icon.tsx';

@@ -1,6 +1,8 @@
 import type { Settings } from '../platform/settings.ts';
+import { connectFileStore } from './file-store/index.ts';
 import { connectNGenius } from './gateway/index.ts';
 import { connectUaePass } from './identity/index.ts';
+import { connectNotifier } from './notifier/index.ts';
 import { connectRegistry } from './registry/index.ts';
 
 /** The production adapter of each outside service, at the address that the settings give. */
@@ -9,6 +11,8 @@ export function connectServices(settings: Settings) {
     identity: connectUaePass(settings),
     gateway: connectNGenius(settings),
     registry: connectRegistry(settings),
+    notifier: connectNotifier(settings),
+    fileStore: connectFileStore(settings),
   };
 }
 

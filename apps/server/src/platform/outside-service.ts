@@ -14,7 +14,7 @@ export class Outage extends Error {
 interface Call {
   method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
   headers?: Record<string, string>;
-  body?: string;
+  body?: string | Buffer;
 }
 
 const validators = new WeakMap<TSchema, Validator>();
@@ -40,17 +40,17 @@ export function outsideService(service: string, deadlineMs: number) {
     try {
       const reply = await request(url, { ...call, signal: AbortSignal.timeout(deadlineMs) });
       const status = reply.statusCode;
-      const text = await reply.body.text();
+      const bytes = Buffer.from(await reply.body.arrayBuffer());
       const expectSuccess = () => {
         if (status >= 300) throw new Outage(service, `answered ${status}`);
       };
       const read = <Schema extends TSchema>(schema: Schema): Static<Schema> => {
         expectSuccess();
-        const value = parseJson(schema, text);
+        const value = parseJson(schema, bytes.toString());
         if (value === undefined) throw new Outage(service, 'answered in an unknown form');
         return value;
       };
-      return { status, expectSuccess, read };
+      return { status, bytes, expectSuccess, read };
     } catch (cause) {
       throw new Outage(service, 'did not answer', { cause });
     }

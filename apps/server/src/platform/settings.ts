@@ -41,6 +41,15 @@ const Settings = Type.Object({
   NGENIUS_API_KEY: Secret,
   REGISTRY_URL: Address,
   REGISTRY_API_KEY: Secret,
+  EXPO_PUSH_URL: Address,
+  EXPO_PUSH_ACCESS_TOKEN: Type.Optional(Secret),
+  SMTP_URL: Type.String({ pattern: '^smtps?://', description: 'an smtp:// or smtps:// address' }),
+  MAIL_FROM: Type.String({ pattern: '@', description: 'a sender’s address' }),
+  FILES_DIR: Type.String({ default: 'files' }),
+  S3_BUCKET_URL: Type.Optional(Address),
+  S3_REGION: Type.String({ default: 'us-east-1' }),
+  S3_ACCESS_KEY_ID: Type.Optional(Secret),
+  S3_SECRET_ACCESS_KEY: Type.Optional(Secret),
 });
 export type Settings = Static<typeof Settings>;
 

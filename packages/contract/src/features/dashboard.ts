@@ -9,6 +9,7 @@ const Dashboard = Type.Object({
   /** Payments still waiting, and refunds that the user has not acknowledged. */
   openPurchases: Type.Array(Purchase),
   vehicles: Type.Array(Vehicle),
+  unreadCount: Type.Integer(),
 });
 export type Dashboard = Static<typeof Dashboard>;
 

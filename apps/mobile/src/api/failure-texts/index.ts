@@ -1,7 +1,9 @@
 import { explainFailure } from '@city/client';
 import { useLocale } from '../../i18n/index.ts';
 import type { Explanations } from './explanations.ts';
+import { files } from './files.ts';
 import { general } from './general.ts';
+import { notifications } from './notifications.ts';
 import { parking } from './parking.ts';
 import { payments } from './payments.ts';
 import { vehicles } from './vehicles.ts';
@@ -12,6 +14,8 @@ const explanations: Explanations = {
   ...vehicles,
   ...parking,
   ...payments,
+  ...notifications,
+  ...files,
 };
 
 export function useFailureText() {

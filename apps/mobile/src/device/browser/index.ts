@@ -2,6 +2,8 @@ import type { Device } from '../device.ts';
 import { preferredLocale } from '../preferred-locale.ts';
 import { externalPages } from './external-pages.ts';
 import { LazyMap } from './lazy-map.tsx';
+import { notifications } from './notifications.ts';
+import { pickers } from './pickers.ts';
 import { position } from './position.ts';
 import { localDatabase, secureStorage } from './stores.ts';
 
@@ -12,5 +14,7 @@ export const browser: Device = {
   localDatabase,
   externalPages,
   position,
+  notifications,
+  pickers,
   Map: LazyMap,
 };

@@ -2,6 +2,8 @@ import type { Device } from '../device.ts';
 import { preferredLocale } from '../preferred-locale.ts';
 import { externalPages } from './external-pages.ts';
 import { NativeMap } from './native-map.tsx';
+import { notifications } from './notifications.ts';
+import { pickers } from './pickers.ts';
 import { position } from './position.ts';
 import { localDatabase, secureStorage } from './stores.ts';
 
@@ -18,5 +20,7 @@ export const phone: Device = {
   localDatabase,
   externalPages,
   position,
+  notifications,
+  pickers,
   Map: NativeMap,
 };

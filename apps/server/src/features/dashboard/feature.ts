@@ -2,6 +2,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Context, Feature } from '../../platform/feature.ts';
 import { found } from '../../platform/refusal.ts';
+import { selectUnreadCount } from '../notifications/index.ts';
 import { selectActiveSessions } from '../parking/index.ts';
 import { selectOpenPurchases, toPurchase } from '../payments/index.ts';
 import { selectVehicles } from '../vehicles/index.ts';
@@ -12,6 +13,7 @@ const selectDashboard = compileOnce((db, params: { userId: string; now: Date }) 
     jsonArrayFrom(selectActiveSessions(db, params)).as('activeSessions'),
     jsonArrayFrom(selectOpenPurchases(db, params)).as('openPurchases'),
     jsonArrayFrom(selectVehicles(db, params)).as('vehicles'),
+    selectUnreadCount(db, params).as('unreadCount'),
   ]),
 );
 

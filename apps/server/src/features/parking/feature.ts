@@ -1,9 +1,10 @@
-import { MINUTE_MS } from '@city/domain';
+import { MINUTE_MS, SECOND_MS } from '@city/domain';
 import type { Context, Feature } from '../../platform/feature.ts';
 import { correctSession } from './correct-session.ts';
 import { endSession, expireSessions } from './end-sessions.ts';
 import { readHabits } from './read-habits.ts';
 import { listSessions, readSession } from './read-sessions.ts';
+import { remindDrivers } from './remind-drivers.ts';
 
 export function parkingFeature(context: Context): Feature {
   const { db, clock } = context;
@@ -20,6 +21,7 @@ export function parkingFeature(context: Context): Feature {
         endSession(context, userId, params.id),
     },
     schedules: [
+      { name: 'remind-drivers', everyMs: 5 * SECOND_MS, run: () => remindDrivers(context) },
       { name: 'expire-sessions', everyMs: MINUTE_MS, run: () => expireSessions(context) },
     ],
   };

@@ -12,6 +12,7 @@ declare module '../../platform/database/connection.ts' {
       starts_at: Date;
       ends_at: Date;
       ended_at: Date | null;
+      reminded_of_end: Date | null;
       fee_fils: number;
     };
     parking_corrections: {

@@ -1,10 +1,19 @@
 import { addMinutes, type FailureReason, type RefundReason } from '@city/domain';
 import { sql } from 'kysely';
 import type { PaymentStatus } from '../../integrations/gateway/index.ts';
+import { notify } from '../notifications/index.ts';
 import { refundJob } from './refund-job.ts';
 import { isHeld, type Locked } from './transaction.ts';
 
 const REFUND_RECHECK_MINUTES = 5;
+
+const REFUNDED = {
+  en: {
+    title: 'Your money was returned',
+    body: 'A payment has gone back to your card. Open it to see why.',
+  },
+  ar: { title: 'أُعيد المبلغ إليك', body: 'أُعيدت دفعة إلى بطاقتك. افتحها لمعرفة السبب.' },
+};
 
 const nextReceiptRef = sql<string>`'R-' || nextval('receipt_numbers')`;
 
@@ -80,5 +89,11 @@ export async function recordReturn(locked: Locked): Promise<void> {
     receipt_ref: transaction.receipt_ref ?? nextReceiptRef,
     refunded_at: now,
     next_check_at: null,
+  });
+  await notify(tx, {
+    userId: sale.userId,
+    now,
+    text: REFUNDED,
+    link: `/payments/${transaction.id}`,
   });
 }

@@ -1,5 +1,6 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
+import { create as attachment } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 
 /** What a handler returns when its answer is not a value to serialise. */
@@ -14,6 +15,15 @@ export function redirectTo(address: string, query: Record<string, string>): RawR
   return new RawReply((reply) =>
     reply.redirect(`${address}?${new URLSearchParams(query).toString()}`, 303),
   );
+}
+
+/** Always an attachment, so that no browser runs what is in it as a page of ours. */
+export function download(file: { name: string; contentType: string; bytes: Buffer }): RawReply {
+  const headers = {
+    'content-disposition': attachment(file.name),
+    'x-content-type-options': 'nosniff',
+  };
+  return new RawReply((reply) => reply.type(file.contentType).headers(headers).send(file.bytes));
 }
 
 /** Large public JSON: loaded and compressed once a revision, and not sent to whoever has it. */

@@ -9,6 +9,7 @@ import {
 } from '@city/contract';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { RawReply } from './raw-replies.ts';
+import { readUpload, type Upload } from './uploads.ts';
 
 /** What a handler learns about a caller of each audience. */
 interface Callers {
@@ -22,20 +23,32 @@ export type Authenticators = {
   [A in Exclude<Audience, 'public'>]: (bearerToken: string) => Promise<Callers[A]>;
 };
 
+type UploadOf<R extends Route> = (typeof endpoints)[R] extends { uploads: true }
+  ? { upload: Upload }
+  : object;
+
 export type Routes = {
-  [R in Route]: (request: InputOf<R> & Callers[AudienceOf<R>]) => Promise<OutputOf<R> | RawReply>;
+  [R in Route]: (
+    request: InputOf<R> & UploadOf<R> & Callers[AudienceOf<R>],
+  ) => Promise<OutputOf<R> | RawReply>;
 };
 
+function successOf({ response, downloads, redirects }: Endpoint) {
+  if (downloads)
+    return { 200: { content: { '*/*': { schema: { type: 'string', format: 'binary' } } } } };
+  return response ? { 200: response } : { [redirects ? 303 : 204]: { type: 'null' } };
+}
+
 function schemaOf(endpoint: Endpoint): FastifySchema {
-  const { audience, summary, params, query, body, response, redirects } = endpoint;
-  const success = response ? { 200: response } : { [redirects ? 303 : 204]: { type: 'null' } };
+  const { audience, summary, params, query, body, uploads } = endpoint;
   return {
     summary,
+    ...(uploads && { description: 'The body is multipart/form-data with one file.' }),
     security: audience === 'public' ? [] : [{ [audience]: [] }],
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),
-    response: { ...success, default: { $ref: 'Problem#' } },
+    response: { ...successOf(endpoint), default: { $ref: 'Problem#' } },
   };
 }
 
@@ -69,6 +82,7 @@ export function registerRoutes(
           params,
           query,
           body,
+          upload: endpoint.uploads && (await readUpload(request)),
           ...request.getDecorator<object>('caller'),
         });
         if (result instanceof RawReply) return result.send(reply);

@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import cors from '@fastify/cors';
+import multipart from '@fastify/multipart';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
 import { TypeBoxValidatorCompiler } from '@fastify/type-provider-typebox';
@@ -42,6 +43,7 @@ export async function createHttpServer(
     exposedHeaders: ['server-time'],
     maxAge: 7200,
   });
+  await http.register(multipart);
   await http.register(swagger, {
     openapi: {
       openapi: '3.1.0',

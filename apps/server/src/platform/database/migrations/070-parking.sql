@@ -9,6 +9,7 @@ create table parking_sessions (
   starts_at timestamptz not null,
   ends_at timestamptz not null,
   ended_at timestamptz,
+  reminded_of_end timestamptz,
   fee_fils integer not null check (fee_fils >= 0),
   foreign key (vehicle_id, user_id) references vehicles (id, user_id),
   check (ends_at >= starts_at),

@@ -1,0 +1,52 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import { pickers } from './pickers.ts';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
+
+test('a picked document is sent from its place on disk', async () => {
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValue({
+      canceled: false,
+      assets: [{ uri: 'file:///a.pdf', name: 'Lease.pdf', size: 9 }],
+    });
+  const [file] = await pickers.pick('files', 5);
+  const append = jest.fn();
+  file.appendTo({ append });
+  expect(append).toHaveBeenCalledWith(
+    'file',
+    expect.objectContaining({ uri: 'file:///a.pdf', name: 'Lease.pdf', type: expect.any(String) }),
+  );
+});
+
+test('backing out gives no files', async () => {
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
+  expect(await pickers.pick('gallery', 3)).toEqual([]);
+});
+
+test('the camera does not open without permission', async () => {
+  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: false });
+  expect(await pickers.pick('camera', 1)).toBe('denied');
+  expect(launchCameraAsync).not.toHaveBeenCalled();
+});
+
+test.each([
+  [{ canceled: false, assets: [{ uri: 'file:///a.jpg', fileName: null }] }, ['photo.jpg']],
+  [{ code: 'ERR_FAILED', message: 'Failed' }, []],
+  [null, []],
+])('what the camera left behind a killed app is recovered (%#)', async (pending, names) => {
+  jest.mocked(getPendingResultAsync).mockResolvedValue(pending);
+  expect((await pickers.recover()).map(({ name }) => name)).toEqual(names);
+});

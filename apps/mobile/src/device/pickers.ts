@@ -1,0 +1,15 @@
+export type FileSource = 'camera' | 'gallery' | 'files';
+
+export interface PickedFile {
+  name: string;
+  sizeBytes?: number;
+  /** Adds the file to a request, in the form that this platform's networking takes. */
+  appendTo: (form: FormData) => void;
+}
+
+export interface Pickers {
+  /** No files when the user backs out. Call it during the tap, or a browser ignores it. */
+  pick(source: FileSource, limit: number): Promise<PickedFile[] | 'denied'>;
+  /** What was taken while the system had killed the app, as Android does behind its camera. */
+  recover(): Promise<PickedFile[]>;
+}

@@ -1,0 +1,73 @@
+import { EMAIL_CODE_DIGITS, isEmail, normaliseCode, normaliseEmail } from '@city/domain';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { object, string } from 'yup';
+import { FailureNotice } from '../../api/index.ts';
+import { useFormat, useTexts } from '../../i18n/index.ts';
+import { Button, Card, LinkButton, Text, TextField } from '../../ui/index.ts';
+import { useConfirmEmailMutation, useSendEmailCodeMutation } from './queries.ts';
+import { texts } from './texts.ts';
+
+export function EmailForm() {
+  const t = useTexts(texts);
+  const [send, { error, isLoading, isSuccess, originalArgs, reset }] = useSendEmailCodeMutation();
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(
+      object({ address: string().defined().test('address', t.badAddress, isEmail) }),
+    ),
+    defaultValues: { address: '' },
+  });
+
+  if (isSuccess && originalArgs)
+    return <CodeForm address={normaliseEmail(originalArgs.body.address)} onRestart={reset} />;
+  return (
+    <Card>
+      <TextField
+        control={control}
+        name="address"
+        label={t.address}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FailureNotice error={error} />
+      <Button
+        label={t.sendCode}
+        isBusy={isLoading}
+        onPress={handleSubmit((body) => send({ body }))}
+      />
+    </Card>
+  );
+}
+
+const isCode = (typed: string) => normaliseCode(typed).length === EMAIL_CODE_DIGITS;
+
+function CodeForm({ address, onRestart }: { address: string; onRestart: () => void }) {
+  const t = useTexts(texts);
+  const format = useFormat();
+  const [confirm, { error, isLoading, isSuccess }] = useConfirmEmailMutation();
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(object({ code: string().defined().test('code', t.badCode, isCode) })),
+    defaultValues: { code: '' },
+  });
+  return (
+    <Card>
+      <Text>{t.codeSent(format.code(address))}</Text>
+      <TextField
+        control={control}
+        name="code"
+        label={t.code}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+      />
+      <FailureNotice error={error} />
+      <Button
+        label={t.confirm}
+        isBusy={isLoading || isSuccess}
+        onPress={handleSubmit((body) => confirm({ body }))}
+      />
+      <LinkButton label={t.restart} onPress={onRestart} />
+    </Card>
+  );
+}

@@ -1,0 +1,5 @@
+export { ChannelsScreen } from './channels-screen.tsx';
+export { InboxButton } from './inbox-button.tsx';
+export { InboxScreen } from './inbox-screen.tsx';
+export { useReachQuery } from './queries.ts';
+export { useAskForPermissionOnce, useNotificationTaps } from './use-notifications.ts';

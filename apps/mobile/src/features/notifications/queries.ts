@@ -1,0 +1,63 @@
+import type { Channels, OutputOf } from '@city/contract';
+import { api, asFailure, route, type Services } from '../../api/index.ts';
+import type { NotificationPermission } from '../../device/index.ts';
+
+/** How the user can be reached, as this device and the server know it between them. */
+export type Reach = Channels & { permission: NotificationPermission };
+
+/** Registering on each reading follows a token that changed, and a permission given in Settings. */
+async function readReach({ client, device: { notifications } }: Services): Promise<Reach> {
+  const permission = await notifications.permission();
+  const token = permission === 'granted' ? await notifications.pushToken() : undefined;
+  if (token) await client.call('PUT /v1/notifications/push-token', { body: { token } });
+  return { ...(await client.call('GET /v1/notifications/channels', {})), permission };
+}
+
+const changesReach = { invalidatesTags: ['reach'] as const };
+
+export const {
+  useInboxInfiniteQuery,
+  useMarkReadMutation,
+  useReachQuery,
+  useRequestPermissionMutation,
+  useChooseChannelsMutation,
+  useSendEmailCodeMutation,
+  useConfirmEmailMutation,
+  useForgetEmailMutation,
+} = api.enhanceEndpoints({ addTagTypes: ['notifications', 'reach'] }).injectEndpoints({
+  endpoints: (build) => ({
+    // It provides no tag, so that what was new stays marked for as long as the inbox is open.
+    inbox: build.infiniteQuery<OutputOf<'GET /v1/notifications'>, void, string>({
+      query: ({ pageParam }) =>
+        route('GET /v1/notifications').query({ query: { cursor: pageParam || undefined } }),
+      infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },
+    }),
+    markRead: build.mutation({
+      ...route('POST /v1/notifications/read'),
+      invalidatesTags: ['notifications'],
+    }),
+    reach: build.query<Reach, void>({
+      queryFn: (_, { extra }) =>
+        readReach(extra as Services).then(
+          (data) => ({ data }),
+          (error: unknown) => ({ error: asFailure(error) }),
+        ),
+      providesTags: ['reach'],
+    }),
+    requestPermission: build.mutation<null, void>({
+      queryFn: (_, { extra }) =>
+        (extra as Services).device.notifications.requestPermission().then(() => ({ data: null })),
+      ...changesReach,
+    }),
+    chooseChannels: build.mutation({
+      ...route('PATCH /v1/notifications/channels'),
+      ...changesReach,
+    }),
+    sendEmailCode: build.mutation(route('POST /v1/notifications/email')),
+    confirmEmail: build.mutation({
+      ...route('POST /v1/notifications/email/confirm'),
+      ...changesReach,
+    }),
+    forgetEmail: build.mutation({ ...route('DELETE /v1/notifications/email'), ...changesReach }),
+  }),
+});

@@ -1,0 +1,62 @@
+import { MAX_IMAGE_MEGAPIXELS } from '@city/domain';
+import { fileTypeFromBuffer } from 'file-type';
+import type decodeHeic from 'heic-decode';
+import { Piscina } from 'piscina';
+import sharp, { type Sharp } from 'sharp';
+import { Refusal } from '../../platform/refusal.ts';
+
+/** Enough to read the small print of a photographed page. */
+const MAX_SIDE_PIXELS = 2560;
+const HEIC_TYPES = ['image/heic', 'image/heif'];
+const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp', ...HEIC_TYPES];
+
+// No upload is read twice, so the cache would only hold memory.
+sharp.cache(false);
+
+/** sharp cannot decode HEIC, and the decoder that can takes a second or more of its thread. */
+const heicThread = new Piscina<{ buffer: Uint8Array }, Awaited<ReturnType<typeof decodeHeic>>>({
+  filename: import.meta.resolve('heic-decode'),
+  minThreads: 0,
+  maxThreads: 1,
+  idleTimeout: 5000,
+});
+
+/** Recognises a file by its content. A PDF stays as it is, and any image becomes a plain JPEG. */
+export async function cleanContent(bytes: Buffer) {
+  const { mime = '', ext } = (await fileTypeFromBuffer(bytes).catch(() => undefined)) ?? {};
+  if (mime === 'application/pdf') return { bytes, contentType: mime, extension: 'pdf' } as const;
+  if (!IMAGE_TYPES.includes(mime))
+    throw new Refusal('unsupportedFile', { detectedType: ext ?? null });
+
+  try {
+    return {
+      bytes: await toJpeg(bytes, mime),
+      contentType: 'image/jpeg',
+      extension: 'jpg',
+    } as const;
+  } catch (error) {
+    throw error instanceof Refusal ? error : new Refusal('damagedImage');
+  }
+}
+
+async function toJpeg(bytes: Buffer, mime: string): Promise<Buffer> {
+  // From the header alone, before any pixel is decoded.
+  const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata();
+  if (width * height > MAX_IMAGE_MEGAPIXELS * 1e6)
+    throw new Refusal('imageTooLarge', { maxMegapixels: MAX_IMAGE_MEGAPIXELS });
+
+  // Some phones write JPEGs that only raise warnings. sharp drops all metadata unless asked not to.
+  const image = HEIC_TYPES.includes(mime)
+    ? await openHeic(bytes)
+    : sharp(bytes, { autoOrient: true, failOn: 'error' });
+  return image
+    .resize(MAX_SIDE_PIXELS, MAX_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 85 })
+    .toBuffer();
+}
+
+async function openHeic(buffer: Buffer): Promise<Sharp> {
+  const { data, width, height } = await heicThread.run({ buffer });
+  return sharp(data, { raw: { width, height, channels: 4 } });
+}

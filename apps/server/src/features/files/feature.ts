@@ -1,0 +1,17 @@
+import { HOUR_MS } from '@city/domain';
+import type { Feature } from '../../platform/feature.ts';
+import type { FilesContext } from './context.ts';
+import { sendOwnFile } from './send-file.ts';
+import { storeUpload } from './store-upload.ts';
+import { sweepFiles } from './sweep-files.ts';
+
+export function filesFeature(context: FilesContext): Feature {
+  return {
+    routes: {
+      'PUT /v1/files/:id': ({ userId, params, upload }) =>
+        storeUpload(context, userId, params.id, upload),
+      'GET /v1/files/:id': ({ userId, params }) => sendOwnFile(context, userId, params.id),
+    },
+    schedules: [{ name: 'sweep-files', everyMs: HOUR_MS, run: () => sweepFiles(context) }],
+  };
+}

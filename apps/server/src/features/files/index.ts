@@ -1,0 +1,3 @@
+export { attachFiles, attachmentsOf } from './attachments.ts';
+export { filesFeature } from './feature.ts';
+export { sendAttachment } from './send-file.ts';

@@ -1,0 +1,67 @@
+import type { Channels } from '@city/contract';
+import { sql, type Updateable } from 'kysely';
+import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Database, Tables } from '../../platform/database/connection.ts';
+import { inUserTransaction } from '../../platform/database/user-transaction.ts';
+import { found } from '../../platform/refusal.ts';
+
+const selectChannels = compileOnce(
+  (db, { userId, signInId }: { userId: string; signInId: string }) =>
+    db
+      .selectFrom('users')
+      .leftJoin('notification_channels', 'user_id', 'id')
+      .select([
+        'email',
+        sql<boolean>`wants_push is not false`.as('wantsPush'),
+        sql<boolean>`wants_email is not false`.as('wantsEmail'),
+        sql<boolean>`exists (select from push_tokens where sign_in_id = ${signInId})`.as(
+          'hasPushToken',
+        ),
+      ])
+      .where('id', '=', userId),
+);
+
+export async function readChannels(
+  db: Database,
+  userId: string,
+  signInId: string,
+): Promise<Channels> {
+  return found((await selectChannels(db, { userId, signInId }))[0]);
+}
+
+export async function saveChannels(
+  db: Database,
+  userId: string,
+  changes: Updateable<Tables['notification_channels']>,
+): Promise<void> {
+  const row = { ...changes, user_id: userId };
+  await db
+    .insertInto('notification_channels')
+    .values(row)
+    .onConflict((conflict) => conflict.column('user_id').doUpdateSet(row))
+    .execute();
+}
+
+/** A token moves to whoever signed in on that phone last, and a sign-in keeps only its latest token. */
+export function registerPhone(
+  db: Database,
+  userId: string,
+  signInId: string,
+  token: string,
+): Promise<void> {
+  return inUserTransaction(db, userId, async (tx) => {
+    await tx.deleteFrom('push_tokens').where('sign_in_id', '=', signInId).execute();
+    await tx
+      .insertInto('push_tokens')
+      .values({ token, sign_in_id: signInId })
+      .onConflict((conflict) => conflict.column('token').doUpdateSet({ sign_in_id: signInId }))
+      .execute();
+  });
+}
+
+export async function forgetPhones(db: Database, deadTokens: string[]): Promise<void> {
+  await db
+    .deleteFrom('push_tokens')
+    .where('token', '=', sql<string>`any(${deadTokens})`)
+    .execute();
+}

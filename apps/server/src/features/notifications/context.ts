@@ -1,0 +1,6 @@
+import type { Notifier } from '../../integrations/notifier/index.ts';
+import type { Context } from '../../platform/feature.ts';
+
+export interface NotificationsContext extends Context {
+  notifier: Notifier;
+}

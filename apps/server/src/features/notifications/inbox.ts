@@ -1,0 +1,47 @@
+import { sql } from 'kysely';
+import type { Database } from '../../platform/database/connection.ts';
+import { isoText } from '../../platform/database/expressions.ts';
+
+const PAGE_SIZE = 30;
+
+const isUnread = sql<boolean>`not is_read`;
+const selectOwn = (db: Database, userId: string) =>
+  db.selectFrom('notifications').where('user_id', '=', userId);
+const positionOf = (db: Database, userId: string, id: string) =>
+  selectOwn(db, userId).select('position').where('id', '=', id);
+
+export function selectUnreadCount(db: Database, { userId }: { userId: string }) {
+  return sql<number>`${selectOwn(db, userId).select(db.fn.countAll().as('count')).where(isUnread)}`;
+}
+
+export async function listInbox(db: Database, userId: string, cursor: string | undefined) {
+  const newest = selectOwn(db, userId)
+    .select((eb) => [
+      'id',
+      'text',
+      'link',
+      'is_read as isRead',
+      isoText(eb.ref('created_at')).as('createdAt'),
+    ])
+    .orderBy('position', 'desc')
+    .limit(sql.lit(PAGE_SIZE + 1));
+  const rows = await (
+    cursor ? newest.where('position', '<', positionOf(db, userId, cursor)) : newest
+  ).execute();
+  const notifications = rows.slice(0, PAGE_SIZE);
+  return {
+    notifications,
+    nextCursor: (rows.length > PAGE_SIZE && notifications.at(-1)?.id) || null,
+  };
+}
+
+/** Only as far as the user has seen, so that one which arrives meanwhile stays unread. */
+export async function markRead(db: Database, userId: string, throughId: string): Promise<void> {
+  await db
+    .updateTable('notifications')
+    .set({ is_read: true })
+    .where('user_id', '=', userId)
+    .where(isUnread)
+    .where('position', '<=', positionOf(db, userId, throughId))
+    .execute();
+}

@@ -1,0 +1,22 @@
+import pMap from 'p-map';
+import { unlessOutage } from '../../platform/outside-service.ts';
+import type { NotificationsContext } from './context.ts';
+import { drainOutbox } from './outbox.ts';
+
+const BATCH_SIZE = 40;
+const CONNECTIONS = 8;
+
+export function sendMail(context: NotificationsContext): Promise<void> {
+  const { log, notifier } = context;
+  return drainOutbox(context, 'email', BATCH_SIZE, async (_tx, deliveries) => {
+    const results = await pMap(
+      deliveries,
+      ({ address, wording }) => unlessOutage(log, notifier.sendMail({ to: address, ...wording })),
+      {
+        concurrency: CONNECTIONS,
+      },
+    );
+    if (results.includes(false)) log.warn('the mail server refused an address');
+    return deliveries.filter((_, index) => results[index] === undefined);
+  });
+}

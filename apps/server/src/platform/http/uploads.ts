@@ -1,0 +1,30 @@
+import { unescape } from 'node:querystring';
+import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '@city/domain';
+import type { FastifyRequest } from 'fastify';
+import { Refusal } from '../refusal.ts';
+
+export interface Upload {
+  name: string;
+  bytes: Buffer;
+}
+
+/** Room for the boundaries and headers around the file. */
+const ENVELOPE_BYTES = 16 * 1024;
+
+const tooLarge = () => new Refusal('fileTooLarge', { maxMegabytes: MAX_FILE_MEGABYTES });
+
+/** Reads the one file of a multipart request. One that announces too much is refused unread. */
+export async function readUpload(request: FastifyRequest): Promise<Upload> {
+  if (Number(request.headers['content-length']) > MAX_FILE_BYTES + ENVELOPE_BYTES) throw tooLarge();
+  try {
+    const part = await request.file({ limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 0 } });
+    if (!part) throw new Error('it has no file');
+    // React Native percent-encodes the name.
+    return { name: unescape(part.filename ?? ''), bytes: await part.toBuffer() };
+  } catch (error) {
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge();
+    throw new Refusal('invalidRequest', {
+      detail: `the body must be multipart with one file: ${(error as Error).message}`,
+    });
+  }
+}
