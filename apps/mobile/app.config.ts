@@ -18,6 +18,13 @@ const PHOTOS_REASON = {
   ar: 'تختار الصور التي ترفقها بطلب أو بلاغ.',
 };
 
+const NFC_REASON = {
+  en: 'NFC reads and recharges your fare card.',
+  ar: 'تُستخدم خاصية NFC لقراءة بطاقة المواصلات وتعبئتها.',
+};
+/** Naming DESFire's application makes iOS hand the card over as ISO 7816, as Android does. */
+const DESFIRE_APPLICATIONS = ['D2760000850100', 'D2760000850101'];
+
 export default ({ projectRoot }: ConfigContext): ExpoConfig => {
   // Expo reads paths from the project that it runs in, which need not be this folder.
   const asset = (name: string) =>
@@ -36,6 +43,7 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
         ios: {
           CFBundleDisplayName: 'مواصلات المدينة',
           NSLocationWhenInUseUsageDescription: LOCATION_REASON.ar,
+          NFCReaderUsageDescription: NFC_REASON.ar,
           NSCameraUsageDescription: CAMERA_REASON.ar,
           NSPhotoLibraryUsageDescription: PHOTOS_REASON.ar,
         },
@@ -75,6 +83,14 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
           cameraPermission: CAMERA_REASON.en,
           photosPermission: PHOTOS_REASON.en,
           microphonePermission: false,
+        },
+      ],
+      [
+        'react-native-nfc-manager',
+        {
+          nfcPermission: NFC_REASON.en,
+          selectIdentifiers: DESFIRE_APPLICATIONS,
+          includeNdefEntitlement: false,
         },
       ],
       ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],

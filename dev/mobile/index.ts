@@ -1,4 +1,4 @@
 import { phone } from '../../apps/mobile/src/device/phone/index.ts';
-import { start } from '../../apps/mobile/src/start.tsx';
+import { startSimulated } from './start-simulated.tsx';
 
-start(phone);
+startSimulated(phone);

@@ -1,6 +1,6 @@
 import '@expo/metro-runtime';
 import { browser } from '../../apps/mobile/src/device/browser/index.ts';
-import { start } from '../../apps/mobile/src/start.tsx';
 import { simulatePush } from './simulated-push.ts';
+import { startSimulated } from './start-simulated.tsx';
 
-start({ ...browser, notifications: simulatePush(browser) });
+startSimulated({ ...browser, notifications: simulatePush(browser) });

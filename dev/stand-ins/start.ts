@@ -4,6 +4,8 @@ import { createAcquirer } from './acquirer/acquirer.ts';
 import { createAvailability } from './availability.ts';
 import { registerControlPage } from './control-page.ts';
 import { createMail } from './mail.ts';
+import { createFareCardIssuer } from './operators/fare-card-issuer.ts';
+import { createTollOperator } from './operators/toll-operator.ts';
 import { createPeople } from './people.ts';
 import { createPush } from './push.ts';
 import { createRegistry } from './registry.ts';
@@ -23,6 +25,8 @@ export async function startStandIns({ listenHost, hostname, port, ...context }: 
     uaePass: createUaePass(context, people),
     acquirer: createAcquirer(context),
     registry: createRegistry(context, people),
+    fareCardIssuer: createFareCardIssuer(context),
+    tollOperator: createTollOperator(context),
     push: createPush(context),
     mail: createMail(context, availability),
   };

@@ -2,6 +2,7 @@ import type { Locale } from '@city/domain';
 import axios from 'axios';
 import { Pressable } from 'react-native';
 import type { Device } from '../../apps/mobile/src/device/index.ts';
+import { createSimulatedReader } from '../../dev/mobile/fare-card/simulated-reader.ts';
 
 function createMemoryStore() {
   const values = new Map<string, string>();
@@ -55,6 +56,7 @@ export function createTestDevice(preferredLocale: Locale = 'en') {
     preferredLocale,
     secureStorage: createMemoryStore(),
     localDatabase: createMemoryStore(),
+    nfc: createSimulatedReader(createMemoryStore()),
     position: { read: async () => ({ status: 'denied' }) },
     notifications: createTestNotifications(),
     pickers: { pick: jest.fn(async () => []), recover: jest.fn(async () => []) },

@@ -1,3 +1,4 @@
+export { linkToll, newNumber, newRider } from './account-holders.ts';
 export { createApiClient } from './api-client.ts';
 export { chargesFor, extension, newDriver, returningDriver } from './drivers.ts';
 export { followRedirect, submitForm } from './pages.ts';

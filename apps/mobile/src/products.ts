@@ -1,3 +1,4 @@
+import { rechargeView } from './features/accounts/index.ts';
 import { extensionView, parkingView } from './features/parking/index.ts';
 import type { ProductViews } from './features/payments/index.ts';
 
@@ -5,4 +6,6 @@ import type { ProductViews } from './features/payments/index.ts';
 export const productViews: ProductViews = {
   parking: parkingView,
   parkingExtension: extensionView,
+  fareCardRecharge: rechargeView,
+  tollRecharge: rechargeView,
 };

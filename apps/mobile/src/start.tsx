@@ -1,9 +1,16 @@
 import { registerRootComponent } from 'expo';
+import { Fragment, type ComponentType, type PropsWithChildren } from 'react';
 import type { Device } from './device/index.ts';
 import { createApp } from './create-app.tsx';
 
 const routes = require.context('./app', true, /\.tsx?$/, 'sync');
 
-export function start(device: Device): void {
-  registerRootComponent(createApp(device, routes));
+/** The app is drawn inside `Host`. */
+export function start(device: Device, Host: ComponentType<PropsWithChildren> = Fragment): void {
+  const App = createApp(device, routes);
+  registerRootComponent(() => (
+    <Host>
+      <App />
+    </Host>
+  ));
 }

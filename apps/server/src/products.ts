@@ -1,3 +1,4 @@
+import { fareCardProduct, tollProduct } from './features/accounts/index.ts';
 import { extensionProduct, parkingProduct } from './features/parking/index.ts';
 import type { Products } from './features/payments/index.ts';
 
@@ -5,4 +6,6 @@ import type { Products } from './features/payments/index.ts';
 export const products: Products = {
   parking: parkingProduct,
   parkingExtension: extensionProduct,
+  fareCardRecharge: fareCardProduct,
+  tollRecharge: tollProduct,
 };

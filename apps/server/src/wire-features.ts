@@ -1,3 +1,4 @@
+import { accountsFeature } from './features/accounts/index.ts';
 import { authFeature } from './features/auth/index.ts';
 import { dashboardFeature } from './features/dashboard/index.ts';
 import { enforcementFeature } from './features/enforcement/index.ts';
@@ -6,6 +7,8 @@ import { notificationsFeature } from './features/notifications/index.ts';
 import { isVehicleParking, parkingFeature, sessionCover } from './features/parking/index.ts';
 import { paymentsFeature } from './features/payments/index.ts';
 import { profileFeature } from './features/profile/index.ts';
+import { rewardsFeature } from './features/rewards/index.ts';
+import { servicesFeature } from './features/services/index.ts';
 import { vehiclesFeature } from './features/vehicles/index.ts';
 import { zonesFeature } from './features/zones/index.ts';
 import type { Services } from './integrations/index.ts';
@@ -16,7 +19,7 @@ import { products } from './products.ts';
 
 /** The one place where a lower feature is handed what it needs of a higher one. */
 export function wireFeatures(context: Context, services: Services) {
-  const { identity, gateway, registry, notifier, fileStore } = services;
+  const { identity, gateway, registry, operators, notifier, fileStore } = services;
   const auth = authFeature({ ...context, identity, registry });
   const encryption = createEncryption(context.settings.ENCRYPTION_SECRET);
   const enforcement = enforcementFeature({ ...context, coverSources: [sessionCover] });
@@ -34,6 +37,9 @@ export function wireFeatures(context: Context, services: Services) {
     paymentsFeature({ ...context, gateway, encryption, products }),
     parkingFeature(context),
     enforcement,
+    accountsFeature({ ...context, operators, products }),
+    rewardsFeature(context),
+    servicesFeature(context),
     dashboardFeature(context),
   ];
   return { features, authenticators };

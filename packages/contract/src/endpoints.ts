@@ -1,4 +1,5 @@
 import type { Static, TSchema } from 'typebox';
+import { accountEndpoints } from './features/accounts.ts';
 import { authEndpoints } from './features/auth.ts';
 import { dashboardEndpoints } from './features/dashboard.ts';
 import { enforcementEndpoints } from './features/enforcement.ts';
@@ -7,6 +8,8 @@ import { notificationEndpoints } from './features/notifications.ts';
 import { parkingEndpoints } from './features/parking.ts';
 import { paymentEndpoints } from './features/payments.ts';
 import { profileEndpoints } from './features/profile.ts';
+import { rewardEndpoints } from './features/rewards.ts';
+import { serviceEndpoints } from './features/services.ts';
 import { vehicleEndpoints } from './features/vehicles.ts';
 import { zoneEndpoints } from './features/zones.ts';
 
@@ -18,6 +21,9 @@ export const endpoints = {
   ...zoneEndpoints,
   ...parkingEndpoints,
   ...paymentEndpoints,
+  ...accountEndpoints,
+  ...rewardEndpoints,
+  ...serviceEndpoints,
   ...notificationEndpoints,
   ...fileEndpoints,
   ...enforcementEndpoints,

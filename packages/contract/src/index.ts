@@ -1,7 +1,9 @@
 export * from './endpoints.ts';
 export * from './refusals.ts';
+export { CardBytes } from './features/accounts.ts';
 export { Day, Plate } from './shapes.ts';
 export type { Audience, Endpoint } from './define-endpoints.ts';
+export type * from './features/accounts.ts';
 export type * from './features/auth.ts';
 export type * from './features/dashboard.ts';
 export type * from './features/enforcement.ts';
@@ -10,6 +12,7 @@ export type * from './features/notifications.ts';
 export type * from './features/parking.ts';
 export type * from './features/payments.ts';
 export type * from './features/profile.ts';
+export type * from './features/rewards.ts';
 export type * from './features/vehicles.ts';
 export type * from './features/zones.ts';
 export type * from './products.ts';

@@ -1,12 +1,13 @@
 import { Type, type Static } from 'typebox';
+import { FareCardItem, FareCardOrder, TollItem, TollOrder } from './features/accounts.ts';
 import { ExtensionItem, ExtensionOrder, ParkingItem, ParkingOrder } from './features/parking.ts';
 
 /** What the buyer asks for. */
-export const Order = Type.Union([ParkingOrder, ExtensionOrder]);
+export const Order = Type.Union([ParkingOrder, ExtensionOrder, FareCardOrder, TollOrder]);
 export type Order = Static<typeof Order>;
 
 /** What an order buys, in words fit for a receipt. It is kept as it was when priced. */
-export const Item = Type.Union([ParkingItem, ExtensionItem]);
+export const Item = Type.Union([ParkingItem, ExtensionItem, FareCardItem, TollItem]);
 export type Item = Static<typeof Item>;
 
 export type ProductName = Order['product'];

@@ -8,6 +8,7 @@ export const refusals = {
   machineKeyRequired: refusal(401, 'The machine key is missing, unknown or revoked'),
   notFound: refusal(404, 'There is no such record'),
   requestTooLarge: refusal(413, 'The request is too large'),
+  tooManyAttempts: refusal<{ waitMinutes: number }>(429, 'There were too many wrong attempts'),
   serverFault: refusal(500, 'The server failed'),
   serviceUnavailable: refusal<{ service: string }>(503, 'An outside service is not answering'),
 
@@ -31,6 +32,23 @@ export const refusals = {
   correctionClosed: refusal(409, 'The session can no longer be corrected'),
   correctionTooLong: refusal<{ maxMinutes: number }>(422, 'The stay does not fit in that zone'),
   correctionPriceDiffers: refusal<{ amountFils: number }>(422, 'That zone has another price'),
+
+  invalidTagId: refusal(422, 'A tag ID has ten digits'),
+  invalidTollDetails: refusal(422, 'A toll account’s number has eight digits, and its PIN four'),
+  fareCardRefused: refusal(422, 'The issuer does not accept the card'),
+  wrongTollDetails: refusal(422, 'The operator does not recognise the number and PIN'),
+  accountAlreadyLinked: refusal(409, 'Another account of that kind is linked'),
+  invalidRechargeAmount: refusal(422, 'Recharges run from AED 20 to 500 in steps of 10'),
+  balanceCapReached: refusal<{ capFils: number; availableFils: number }>(
+    422,
+    'The card’s balance would pass its cap',
+  ),
+  loadPending: refusal(409, 'A recharge is still under way'),
+  loadInDoubt: refusal(409, 'Only a tap can tell whether the load was written'),
+  loadRefused: refusal(409, 'The issuer refused the load, and it is being refunded'),
+  wrongCard: refusal<{ linked: string; tapped: string }>(409, 'That is not the linked card'),
+  tapInterrupted: refusal(409, 'The exchange with the card broke off'),
+  tapTakenOver: refusal(409, 'A later tap has taken over'),
 
   priceChanged: refusal<{ amountFils: number }>(409, 'The price has changed'),
   nothingToPay: refusal(409, 'The order costs nothing'),

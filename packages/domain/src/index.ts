@@ -1,3 +1,4 @@
+export * from './accounts.ts';
 export * from './files.ts';
 export * from './formats.ts';
 export * from './geography.ts';
@@ -8,6 +9,8 @@ export * from './parking.ts';
 export * from './payments.ts';
 export * from './plates.ts';
 export * from './profile.ts';
+export * from './quick-access.ts';
+export * from './rewards.ts';
 export * from './services.ts';
 export * from './tariffs.ts';
 export * from './time.ts';

@@ -3,6 +3,7 @@ import { searchKey } from './typed-input.ts';
 
 export const SERVICE_GROUPS = [
   { key: 'parking', name: { en: 'Parking', ar: 'المواقف' } },
+  { key: 'accounts', name: { en: 'nol and Salik', ar: 'نول وسالك' } },
   { key: 'driving', name: { en: 'Drivers and vehicles', ar: 'السائقون والمركبات' } },
 ] as const;
 
@@ -11,6 +12,8 @@ interface ServiceEntry {
   group: (typeof SERVICE_GROUPS)[number]['key'];
   name: Localised;
   summary: Localised;
+  /** It has no action to complete, so quick access counts visits to it. */
+  onlyShows?: true;
 }
 
 /** Every service that the app offers, in the order of the Services tab. */
@@ -24,14 +27,42 @@ export const SERVICES = [
   {
     key: 'parkingMap',
     group: 'parking',
+    onlyShows: true,
     name: { en: 'Find a zone', ar: 'البحث عن منطقة' },
     summary: { en: 'Zones and tariffs on the map', ar: 'المناطق وتعرفتها على الخريطة' },
   },
   {
     key: 'parkingSessions',
     group: 'parking',
+    onlyShows: true,
     name: { en: 'My parking', ar: 'سجل الوقوف' },
     summary: { en: 'Running and past sessions', ar: 'جلسات الوقوف الحالية والسابقة' },
+  },
+  {
+    key: 'fareCardRecharge',
+    group: 'accounts',
+    name: { en: 'Recharge nol', ar: 'تعبئة نول' },
+    summary: { en: 'Top up your fare card', ar: 'تعبئة رصيد بطاقة المواصلات' },
+  },
+  {
+    key: 'tollRecharge',
+    group: 'accounts',
+    name: { en: 'Recharge Salik', ar: 'تعبئة سالك' },
+    summary: { en: 'Top up your toll account', ar: 'تعبئة رصيد حساب التعرفة المرورية' },
+  },
+  {
+    key: 'accounts',
+    group: 'accounts',
+    onlyShows: true,
+    name: { en: 'My balances', ar: 'أرصدتي' },
+    summary: { en: 'Link, check or unlink nol and Salik', ar: 'ربط نول وسالك والاطلاع على الرصيد' },
+  },
+  {
+    key: 'rewards',
+    group: 'accounts',
+    onlyShows: true,
+    name: { en: 'My points', ar: 'نقاطي' },
+    summary: { en: 'The rewards that parking has earned', ar: 'مكافآتك عن دفع رسوم المواقف' },
   },
   {
     key: 'vehicles',

@@ -10,6 +10,7 @@ export {
 export { api } from './api.ts';
 export { createClient } from './client.ts';
 export { FailureNotice } from './failure-notice.tsx';
+export { useFailureText } from './failure-texts/index.ts';
 export { Loaded } from './loaded.tsx';
 export { useRefetchOnReturn } from './refetch-on-return.ts';
 export { useAppDispatch, type Services, type Thunk } from './thunks.ts';

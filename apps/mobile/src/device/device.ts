@@ -2,6 +2,7 @@ import type { Locale } from '@city/domain';
 import { createContext, use, type ComponentType } from 'react';
 import type { ExternalPages } from './external-pages.ts';
 import type { MapProps } from './map.ts';
+import type { Nfc } from './nfc.ts';
 import type { Notifications } from './notifications.ts';
 import type { Pickers } from './pickers.ts';
 import type { Position } from './position.ts';
@@ -15,6 +16,7 @@ export interface Device {
   localDatabase: LocalDatabase;
   externalPages: ExternalPages;
   position: Position;
+  nfc: Nfc;
   notifications: Notifications;
   pickers: Pickers;
   Map: ComponentType<MapProps>;

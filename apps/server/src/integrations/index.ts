@@ -3,6 +3,7 @@ import { connectFileStore } from './file-store/index.ts';
 import { connectNGenius } from './gateway/index.ts';
 import { connectUaePass } from './identity/index.ts';
 import { connectNotifier } from './notifier/index.ts';
+import { connectFareCardIssuer, connectTollOperator } from './operators/index.ts';
 import { connectRegistry } from './registry/index.ts';
 
 /** The production adapter of each outside service, at the address that the settings give. */
@@ -11,6 +12,7 @@ export function connectServices(settings: Settings) {
     identity: connectUaePass(settings),
     gateway: connectNGenius(settings),
     registry: connectRegistry(settings),
+    operators: { fareCard: connectFareCardIssuer(settings), toll: connectTollOperator(settings) },
     notifier: connectNotifier(settings),
     fileStore: connectFileStore(settings),
   };

@@ -1,5 +1,7 @@
+import { SERVICES } from '@city/domain';
 import { Type, type Static } from 'typebox';
 import { defineEndpoints } from '../define-endpoints.ts';
+import { Accounts } from './accounts.ts';
 import { ParkingSession } from './parking.ts';
 import { Purchase } from './payments.ts';
 import { Vehicle } from './vehicles.ts';
@@ -9,6 +11,10 @@ const Dashboard = Type.Object({
   /** Payments still waiting, and refunds that the user has not acknowledged. */
   openPurchases: Type.Array(Purchase),
   vehicles: Type.Array(Vehicle),
+  ...Accounts.properties,
+  rewardPoints: Type.Integer(),
+  /** At most four, the most used first. */
+  mostUsedServices: Type.Array(Type.Enum(SERVICES.map(({ key }) => key))),
   unreadCount: Type.Integer(),
 });
 export type Dashboard = Static<typeof Dashboard>;

@@ -26,6 +26,8 @@ export const ExtensionOrder = Exact({
 const stay = { zone: ZoneSummary, vehicleId: Id, plate: Plate, durationMinutes: Type.Integer() };
 const pricedStay = {
   ...stay,
+  /** The reward points that paying for it earns. */
+  points: Type.Integer(),
   /** The stay as it was quoted, split wherever the rate changes. A free stretch has a rate of 0. */
   stretches: Type.Array(
     Type.Object({ startsAt: Moment, minutes: Type.Integer(), rateFilsPerHour: Fils }),
@@ -47,6 +49,7 @@ export const ParkingSession = Type.Object({
   endedAt: Nullable(Moment),
   correctedAt: Nullable(Moment),
   feeFils: Fils,
+  pointsEarned: Type.Integer(),
 });
 export type ParkingSession = Static<typeof ParkingSession>;
 

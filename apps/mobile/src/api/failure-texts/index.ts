@@ -1,5 +1,6 @@
 import { explainFailure } from '@city/client';
 import { useLocale } from '../../i18n/index.ts';
+import { accounts } from './accounts.ts';
 import type { Explanations } from './explanations.ts';
 import { files } from './files.ts';
 import { general } from './general.ts';
@@ -14,6 +15,7 @@ const explanations: Explanations = {
   ...vehicles,
   ...parking,
   ...payments,
+  ...accounts,
   ...notifications,
   ...files,
 };

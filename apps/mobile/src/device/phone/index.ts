@@ -2,6 +2,7 @@ import type { Device } from '../device.ts';
 import { preferredLocale } from '../preferred-locale.ts';
 import { externalPages } from './external-pages.ts';
 import { NativeMap } from './native-map.tsx';
+import { nfc } from './nfc.ts';
 import { notifications } from './notifications.ts';
 import { pickers } from './pickers.ts';
 import { position } from './position.ts';
@@ -20,6 +21,7 @@ export const phone: Device = {
   localDatabase,
   externalPages,
   position,
+  nfc,
   notifications,
   pickers,
   Map: NativeMap,

@@ -16,12 +16,10 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 test('a picked document is sent from its place on disk', async () => {
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: 'file:///a.pdf', name: 'Lease.pdf', size: 9 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'file:///a.pdf', name: 'Lease.pdf', size: 9 }],
+  });
   const [file] = await pickers.pick('files', 5);
   const append = jest.fn();
   file.appendTo({ append });

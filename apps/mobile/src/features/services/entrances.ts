@@ -1,13 +1,21 @@
 import type { ServiceKey } from '@city/domain';
 import CarFront from 'lucide-react-native/icons/car-front';
 import CircleParking from 'lucide-react-native/icons/circle-parking';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Gift from 'lucide-react-native/icons/gift';
 import MapIcon from 'lucide-react-native/icons/map';
+import Route from 'lucide-react-native/icons/route';
 import Timer from 'lucide-react-native/icons/timer';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { Glyph } from '../../ui/index.ts';
 
 export const ENTRANCES: Record<ServiceKey, { icon: Glyph; link: string }> = {
   payForParking: { icon: CircleParking, link: '/parking/start' },
   parkingMap: { icon: MapIcon, link: '/parking' },
   parkingSessions: { icon: Timer, link: '/parking/sessions' },
+  fareCardRecharge: { icon: CreditCard, link: '/accounts/fare-card/recharge' },
+  tollRecharge: { icon: Route, link: '/accounts/toll/recharge' },
+  accounts: { icon: Wallet, link: '/accounts' },
+  rewards: { icon: Gift, link: '/rewards' },
   vehicles: { icon: CarFront, link: '/vehicles' },
 };

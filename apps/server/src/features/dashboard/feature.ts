@@ -2,9 +2,12 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Context, Feature } from '../../platform/feature.ts';
 import { found } from '../../platform/refusal.ts';
+import { selectAccounts, selectOpenLoads } from '../accounts/index.ts';
 import { selectUnreadCount } from '../notifications/index.ts';
 import { selectActiveSessions } from '../parking/index.ts';
 import { selectOpenPurchases, toPurchase } from '../payments/index.ts';
+import { selectPoints } from '../rewards/index.ts';
+import { mostUsedServices } from '../services/index.ts';
 import { selectVehicles } from '../vehicles/index.ts';
 
 /** Each feature lends its own query, and together they make one round trip. */
@@ -13,6 +16,10 @@ const selectDashboard = compileOnce((db, params: { userId: string; now: Date }) 
     jsonArrayFrom(selectActiveSessions(db, params)).as('activeSessions'),
     jsonArrayFrom(selectOpenPurchases(db, params)).as('openPurchases'),
     jsonArrayFrom(selectVehicles(db, params)).as('vehicles'),
+    jsonArrayFrom(selectAccounts(db, params)).as('accounts'),
+    jsonArrayFrom(selectOpenLoads(db, params)).as('openLoads'),
+    selectPoints(db, params).$asScalar().$notNull().as('rewardPoints'),
+    mostUsedServices(params).as('mostUsedServices'),
     selectUnreadCount(db, params).as('unreadCount'),
   ]),
 );

@@ -27,16 +27,14 @@ const upload = (bytes: Uint8Array, options?: object) => uploadFile(city, user, b
 const bytesOf = async ({ id }) =>
   Buffer.from(await (await fetchFile(city, user, id)).arrayBuffer());
 const attach = (recordId: string, files: { id: string }[], owner = user) =>
-  city.db
-    .transaction()
-    .execute((tx) =>
-      attachFiles(tx, {
-        userId: owner.profile.id,
-        recordId,
-        fileIds: files.map(({ id }) => id),
-        now: city.clock.now(),
-      }),
-    );
+  city.db.transaction().execute((tx) =>
+    attachFiles(tx, {
+      userId: owner.profile.id,
+      recordId,
+      fileIds: files.map(({ id }) => id),
+      now: city.clock.now(),
+    }),
+  );
 const paddedPdf = (size: number) => Buffer.concat([SAMPLE_PDF], size);
 
 test('a 400 × 300 photo with orientation 6 is stored upright, without its metadata', async () => {

@@ -1,6 +1,8 @@
 import { addMinutes } from '@city/domain';
 import { Refusal } from '../../platform/refusal.ts';
+import { selectFareCard } from '../accounts/index.ts';
 import type { Product } from '../payments/index.ts';
+import { recordPoints } from '../rewards/index.ts';
 import { readZoneTariff } from '../zones/index.ts';
 import { readSession } from './read-sessions.ts';
 import { openSession, priceStay, withdrawStay } from './stays.ts';
@@ -8,6 +10,7 @@ import { holdVehicle, readVehicleUse, releaseVehicle } from './vehicle-holds.ts'
 
 export const extensionProduct: Product<'parkingExtension'> = {
   kind: 'parking',
+  service: 'payForParking',
 
   async price(db, userId, { product, sessionId, durationMinutes }, now) {
     const session = await readSession(db, userId, sessionId, now);
@@ -16,9 +19,11 @@ export const extensionProduct: Product<'parkingExtension'> = {
     const { purchaseId } = await readVehicleUse(db, vehicleId, now);
     if (purchaseId) throw new Refusal('paymentPending', { purchaseId });
     const { tariff } = await readZoneTariff(db, zone.id, now);
+    const fareCard = await selectFareCard(db, { userId }).executeTakeFirst();
     return priceStay({ product, zone, vehicleId, plate, durationMinutes }, tariff, {
       start: session.endsAt,
-      paidMinutes: session.durationMinutes,
+      earnsPoints: fareCard !== undefined,
+      session,
     });
   },
 
@@ -35,9 +40,11 @@ export const extensionProduct: Product<'parkingExtension'> = {
         status: 'active',
         ends_at: addMinutes(session.endsAt, sale.item.durationMinutes),
         fee_fils: session.feeFils + sale.amountFils,
+        points_earned: session.pointsEarned + sale.item.points,
       })
       .where('id', '=', session.id)
       .execute();
+    await recordPoints(tx, sale, sale.item.points, now);
     return session.id;
   },
 

@@ -2,6 +2,7 @@ import { normaliseCode } from '@city/domain';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
+import { selectFareCard } from '../accounts/index.ts';
 import type { Product } from '../payments/index.ts';
 import { selectVehicles } from '../vehicles/index.ts';
 import { selectZoneTariff } from '../zones/index.ts';
@@ -22,23 +23,25 @@ const selectFacts = compileOnce(
     selectVehicleUse(db, { vehicleId, now }).select([
       jsonObjectFrom(selectVehicles(db, { userId }).where('id', '=', vehicleId)).as('vehicle'),
       jsonObjectFrom(selectZoneTariff(db, { zoneId, from: now })).as('place'),
+      selectFareCard(db, { userId }).as('fareCardId'),
     ]),
 );
 
 export const parkingProduct: Product<'parking'> = {
   kind: 'parking',
+  service: 'payForParking',
 
   async price(db, userId, order, now) {
     const { product, vehicleId, durationMinutes } = order;
     const zoneId = normaliseCode(order.zoneId);
     const [facts] = await selectFacts(db, { userId, vehicleId, zoneId, now });
-    const { vehicle, place, ...use } = found(facts);
+    const { vehicle, place, fareCardId, ...use } = found(facts);
     if (!vehicle) throw new Refusal('notFound');
     if (!place) throw new Refusal('zoneNotFound', { zoneId });
     refuseIfInUse(use);
 
     const item = { product, zone: place.zone, vehicleId, plate: vehicle.plate, durationMinutes };
-    return priceStay(item, place.tariff, { start: now, paidMinutes: 0 });
+    return priceStay(item, place.tariff, { start: now, earnsPoints: fareCardId !== null });
   },
 
   hold: holdVehicle,

@@ -33,6 +33,7 @@ function selectSessions(db: Database, userId: string) {
       isoText(eb.ref('ended_at')).as('endedAt'),
       isoText(eb.ref('corrected_at')).as('correctedAt'),
       'fee_fils as feeFils',
+      'points_earned as pointsEarned',
     ])
     .where('parking_sessions.user_id', '=', userId);
 }

@@ -1,10 +1,12 @@
-import type { ZoneSummary } from '@city/contract';
+import type { ParkingSession, ZoneSummary } from '@city/contract';
 import {
   addMinutes,
   hasPassed,
   minutesLeftToBuy,
   nextPaidMinute,
   parkingFeeFils,
+  pointsToEarn,
+  pointsToTakeBack,
   stretchesOf,
   type Instant,
   type Tariff,
@@ -12,35 +14,39 @@ import {
 import type { Database } from '../../platform/database/connection.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import type { Sale } from '../payments/index.ts';
+import { recordPoints } from '../rewards/index.ts';
 import { readSession } from './read-sessions.ts';
 
 /** A stay is the time that one payment buys: a session's start, or an extension of it. */
 export type StaySale = Sale<'parking'> | Sale<'parkingExtension'>;
 
-/** Quotes a stay that follows `paidMinutes` of the same session. */
+/** Quotes a stay that opens a session, or extends `session`. */
 export function priceStay<Stay extends { zone: ZoneSummary; durationMinutes: number }>(
   stay: Stay,
   tariff: Tariff,
-  { start, paidMinutes }: { start: Instant; paidMinutes: number },
+  {
+    start,
+    earnsPoints,
+    session,
+  }: { start: Instant; earnsPoints: boolean; session?: ParkingSession },
 ) {
   const { zone, durationMinutes } = stay;
-  const availableMinutes = minutesLeftToBuy(zone.maxMinutes, paidMinutes);
+  const availableMinutes = minutesLeftToBuy(zone.maxMinutes, session?.durationMinutes ?? 0);
   if (durationMinutes > availableMinutes)
     throw new Refusal('stayTooLong', { maxMinutes: zone.maxMinutes, availableMinutes });
 
   const stretches = stretchesOf(tariff, start, durationMinutes);
-  const quote = { amountFils: parkingFeeFils(stretches), item: { ...stay, stretches } };
-  if (quote.amountFils > 0) return quote;
+  const amountFils = parkingFeeFils(stretches);
+  const points = earnsPoints && amountFils > 0 ? pointsToEarn(amountFils, session) : 0;
+  const quote = { amountFils, item: { ...stay, stretches, points } };
+  if (amountFils > 0) return quote;
   const until = nextPaidMinute(tariff, addMinutes(start, durationMinutes));
   return { ...quote, nothingToPay: { reason: 'freeHours' as const, until } };
 }
 
 /** The full time runs from the confirmation, however late that comes. */
-export async function openSession(
-  tx: Database,
-  { userId, item, amountFils }: StaySale,
-  now: Date,
-): Promise<string> {
+export async function openSession(tx: Database, sale: StaySale, now: Date): Promise<string> {
+  const { userId, item, amountFils } = sale;
   const { id } = await tx
     .insertInto('parking_sessions')
     .values({
@@ -50,9 +56,11 @@ export async function openSession(
       starts_at: now,
       ends_at: addMinutes(now, item.durationMinutes),
       fee_fils: amountFils,
+      points_earned: item.points,
     })
     .returning('id')
     .executeTakeFirstOrThrow();
+  await recordPoints(tx, sale, item.points, now);
   return id;
 }
 
@@ -68,13 +76,19 @@ export async function withdrawStay(
   const shortening = hasPassed(shortenedEnd, now)
     ? { status: 'ended' as const, ended_at: now }
     : { ends_at: shortenedEnd };
+  const points = pointsToTakeBack(session, {
+    feeFils: sale.amountFils,
+    pointsEarned: sale.item.points,
+  });
   await tx
     .updateTable('parking_sessions')
     .set({
       fee_fils: session.feeFils - sale.amountFils,
+      points_earned: session.pointsEarned - points,
       ...(session.status === 'active' && shortening),
     })
     .where('id', '=', sessionId)
     .execute();
+  await recordPoints(tx, sale, -points, now);
   return true;
 }

@@ -14,6 +14,7 @@ declare module '../../platform/database/connection.ts' {
       ended_at: Date | null;
       reminded_of_end: Date | null;
       fee_fils: number;
+      points_earned: Generated<number>;
     };
     parking_corrections: {
       session_id: string;

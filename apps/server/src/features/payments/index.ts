@@ -1,4 +1,5 @@
 export { paymentsFeature } from './feature.ts';
 export type { Product, Products, Sale } from './product.ts';
-export { selectOpenPurchases, toPurchase } from './read-purchases.ts';
+export { readPurchase, selectOpenPurchases, toPurchase } from './read-purchases.ts';
 export { refundCommand } from './refund-command.ts';
+export { refundUndeliverable } from './refund-undeliverable.ts';

@@ -2,6 +2,7 @@ import { addMinutes, type FailureReason, type RefundReason } from '@city/domain'
 import { sql } from 'kysely';
 import type { PaymentStatus } from '../../integrations/gateway/index.ts';
 import { notify } from '../notifications/index.ts';
+import { countUse } from '../services/index.ts';
 import { refundJob } from './refund-job.ts';
 import { isHeld, type Locked } from './transaction.ts';
 
@@ -64,7 +65,9 @@ async function deliver(
   }
   if (!isHeld(transaction, now)) return { refundReason: 'tooLate' };
   const deliveredId = await product.deliver(tx, sale, now);
-  return deliveredId ? { deliveredId } : { refundReason: 'undeliverable' };
+  if (!deliveredId) return { refundReason: 'undeliverable' };
+  await countUse(tx, { userId: sale.userId, service: product.service, now });
+  return { deliveredId };
 }
 
 export async function orderRefund(

@@ -4,6 +4,7 @@ import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import { unlessOutage } from '../../platform/outside-service.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { readNationalId } from '../profile/index.ts';
+import { countUse } from '../services/index.ts';
 import type { VehiclesContext } from './context.ts';
 import { readNickname } from './read-nickname.ts';
 import { listVehicles, readVehicle } from './read-vehicles.ts';
@@ -74,6 +75,7 @@ export async function addVehicle(
       )
       .returning('id')
       .executeTakeFirstOrThrow();
+    await countUse(tx, { userId, service: 'vehicles', now: details.added_at });
     return readVehicle(tx, userId, id);
   });
 }

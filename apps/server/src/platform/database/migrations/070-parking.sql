@@ -11,6 +11,7 @@ create table parking_sessions (
   ended_at timestamptz,
   reminded_of_end timestamptz,
   fee_fils integer not null check (fee_fils >= 0),
+  points_earned integer not null default 0 check (points_earned >= 0),
   foreign key (vehicle_id, user_id) references vehicles (id, user_id),
   check (ends_at >= starts_at),
   check ((status = 'ended') = (ended_at is not null)),

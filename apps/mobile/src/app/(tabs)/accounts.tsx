@@ -1,0 +1,10 @@
+import { AccountsScreen } from '../../features/accounts/index.ts';
+import { RewardsSummary } from '../../features/rewards/index.ts';
+
+export default function AccountsTab() {
+  return (
+    <AccountsScreen>
+      <RewardsSummary />
+    </AccountsScreen>
+  );
+}

@@ -1,0 +1,1 @@
+export { LinkFareCardScreen as default } from '../../../features/accounts/index.ts';

@@ -1,0 +1,1 @@
+export { FareCardRechargeScreen as default } from '../../../features/accounts/index.ts';

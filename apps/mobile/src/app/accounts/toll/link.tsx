@@ -1,0 +1,1 @@
+export { LinkTollScreen as default } from '../../../features/accounts/index.ts';

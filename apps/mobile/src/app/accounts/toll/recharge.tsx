@@ -1,0 +1,1 @@
+export { TollRechargeScreen as default } from '../../../features/accounts/index.ts';

@@ -1,0 +1,65 @@
+import type { LinkedAccount } from '@city/contract';
+import { router } from 'expo-router';
+import Nfc from 'lucide-react-native/icons/nfc';
+import { useState } from 'react';
+import { FailureNotice } from '../../api/index.ts';
+import { useTexts } from '../../i18n/index.ts';
+import { Button, Card, Column, ConfirmSheet, LinkButton, Notice, Row } from '../../ui/index.ts';
+import { Balance } from './balances.tsx';
+import { rechargeLink } from './kinds.ts';
+import { AccountSummary } from './product-view.tsx';
+import { useUnlinkAccountMutation } from './queries.ts';
+import { texts } from './texts.ts';
+import { useHasNfc } from './use-tap.ts';
+
+export function AccountCard({ account }: { account: LinkedAccount }) {
+  const t = useTexts(texts);
+  const words = t.kinds[account.kind];
+  const canTap = useHasNfc() && account.kind === 'fareCard';
+  const [isUnlinking, setIsUnlinking] = useState(false);
+  const link = rechargeLink(account.kind);
+  return (
+    <Card style={{ paddingTop: 4, gap: 8 }}>
+      <Row>
+        <Column grow>
+          <AccountSummary item={account} />
+        </Column>
+        <LinkButton
+          label={t.unlink}
+          spokenLabel={words.unlink}
+          onPress={() => setIsUnlinking(true)}
+        />
+      </Row>
+      <Balance account={account} large />
+      {account.isStale && <Notice tone="warning" text={words.stale} />}
+      <Column gap={8} style={{ marginTop: 4 }}>
+        {canTap && (
+          <Button icon={Nfc} label={t.rechargeByTap} onPress={() => router.navigate(link)} />
+        )}
+        <Button
+          kind="secondary"
+          label={words.topUp}
+          onPress={() => router.navigate(`${link}?method=number`)}
+        />
+      </Column>
+      {isUnlinking && <UnlinkSheet account={account} onClose={() => setIsUnlinking(false)} />}
+    </Card>
+  );
+}
+
+function UnlinkSheet({ account, onClose }: { account: LinkedAccount; onClose: () => void }) {
+  const t = useTexts(texts);
+  const [unlink, { error, isLoading }] = useUnlinkAccountMutation();
+  return (
+    <ConfirmSheet
+      title={t.kinds[account.kind].unlink}
+      consequence={t.kinds[account.kind].unlinkConsequence}
+      confirm={{ label: t.unlink, onPress: () => unlink({ params: { id: account.id } }) }}
+      keepLabel={t.keepLinked}
+      isBusy={isLoading}
+      onClose={onClose}
+    >
+      <FailureNotice error={error} />
+    </ConfirmSheet>
+  );
+}

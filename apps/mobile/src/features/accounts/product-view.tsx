@@ -1,0 +1,19 @@
+import type { LinkedAccount } from '@city/contract';
+import { formatAccountNumber } from '@city/domain';
+import { useFormat, useTexts } from '../../i18n/index.ts';
+import { IconTile, ListRow } from '../../ui/index.ts';
+import type { ProductView } from '../payments/index.ts';
+import { ICONS, loadLink } from './kinds.ts';
+import { texts } from './texts.ts';
+
+export function AccountSummary({ item }: { item: Pick<LinkedAccount, 'kind' | 'number'> }) {
+  const { name } = useTexts(texts).kinds[item.kind];
+  const number = useFormat().code(formatAccountNumber(item.number));
+  return <ListRow leading={<IconTile of={ICONS[item.kind]} />} title={name} detail={number} />;
+}
+
+export const rechargeView = {
+  Summary: AccountSummary,
+  waitingTitle: { en: 'Not recharged yet', ar: 'لم تتم التعبئة بعد' },
+  destination: loadLink,
+} satisfies ProductView<'fareCardRecharge' | 'tollRecharge'>;

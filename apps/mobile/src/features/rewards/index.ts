@@ -1,0 +1,2 @@
+export { PointsFact, PointsRow } from './points.tsx';
+export { RewardsScreen, RewardsSummary } from './rewards-screen.tsx';

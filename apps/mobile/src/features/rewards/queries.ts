@@ -1,0 +1,17 @@
+import type { OutputOf } from '@city/contract';
+import { api, route } from '../../api/index.ts';
+
+const tags = ['payments'] as const;
+
+export const { useRewardsInfiniteQuery } = api
+  .enhanceEndpoints({ addTagTypes: tags })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      rewards: build.infiniteQuery<OutputOf<'GET /v1/rewards'>, void, string>({
+        query: ({ pageParam }) =>
+          route('GET /v1/rewards').query({ query: { cursor: pageParam || undefined } }),
+        infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },
+        providesTags: tags,
+      }),
+    }),
+  });

@@ -1,0 +1,63 @@
+import type { RewardEntry } from '@city/contract';
+import { router } from 'expo-router';
+import Gift from 'lucide-react-native/icons/gift';
+import { Loaded } from '../../api/index.ts';
+import { useFormat, useTexts } from '../../i18n/index.ts';
+import { Badge, Card, EmptyState, List, ListRow, Screen, Text } from '../../ui/index.ts';
+import { PointsRow } from './points.tsx';
+import { useRewardsInfiniteQuery } from './queries.ts';
+import { texts } from './texts.ts';
+
+export function RewardsSummary() {
+  const points = useRewardsInfiniteQuery().data?.pages[0]?.points;
+  return points === undefined ? null : <PointsRow points={points} />;
+}
+
+export function RewardsScreen() {
+  const t = useTexts(texts);
+  const query = useRewardsInfiniteQuery();
+  const action = { label: t.seeAccounts, onPress: () => router.dismissTo('/accounts') };
+  return (
+    <Screen title={t.title} fixed>
+      <Loaded query={query}>
+        {({ pages }) => (
+          <>
+            <Card fill="hero" style={{ gap: 0 }}>
+              <Text variant="display" color="onHero">
+                {t.points(pages[0]?.points ?? 0)}
+              </Text>
+              <Text variant="caption" color="onHeroMuted">
+                {t.rule}
+              </Text>
+            </Card>
+            <List
+              items={pages.flatMap((page) => page.entries)}
+              renderRow={(entry) => <EntryRow entry={entry} />}
+              empty={<EmptyState icon={Gift} title={t.none} hint={t.noneHint} action={action} />}
+              onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+            />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function EntryRow({ entry: { points, amountFils, at, sessionId } }: { entry: RewardEntry }) {
+  const t = useTexts(texts);
+  const { code, dateTime, money } = useFormat();
+  const isEarned = points > 0;
+  return (
+    <ListRow
+      title={(isEarned ? t.earned : t.takenBack)(money(amountFils))}
+      detail={dateTime(at)}
+      trailing={
+        <Badge
+          tone={isEarned ? 'good' : 'muted'}
+          label={code(isEarned ? `+${points}` : `−${-points}`)}
+        />
+      }
+      onPress={() => router.navigate(`/parking/sessions/${sessionId}`)}
+    />
+  );
+}

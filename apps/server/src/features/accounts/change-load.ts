@@ -1,0 +1,34 @@
+import type { Selectable, Updateable } from 'kysely';
+import type { Database, Tables } from '../../platform/database/connection.ts';
+import { refundUndeliverable } from '../payments/index.ts';
+import type { AccountsContext } from './context.ts';
+import type { OwnedKey } from './read-accounts.ts';
+
+type State = Partial<Pick<Selectable<Tables['loads']>, 'status' | 'method'>>;
+
+/** Changes a load only if it is still as `expected`, and says whether it was. */
+export async function changeLoad(
+  db: Database,
+  id: string,
+  expected: State,
+  changes: Updateable<Tables['loads']>,
+): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('loads')
+    .set(changes)
+    .where((eb) => eb.and({ id, ...expected }))
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+export const withdrawLoad = (db: Database, id: string, expected: State) =>
+  changeLoad(db, id, expected, { status: 'withdrawn', next_check_at: null });
+
+export const refundRefusedLoad = (
+  context: AccountsContext,
+  { id, userId }: OwnedKey,
+  expected: State,
+) =>
+  refundUndeliverable(context, { transactionId: id, userId }, (tx) =>
+    withdrawLoad(tx, id, expected),
+  );

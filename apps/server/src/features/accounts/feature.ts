@@ -1,0 +1,33 @@
+import { purgeAttempts } from '../../platform/attempt-limits.ts';
+import type { Feature } from '../../platform/feature.ts';
+import { refreshBalances } from './balances.ts';
+import type { AccountsContext } from './context.ts';
+import { linkFareCard, linkTollAccount, unlinkAccount } from './link-accounts.ts';
+import { readAccounts, readLoad } from './read-accounts.ts';
+import { beginTap, relayResponse } from './relay-tap.ts';
+import { CHECK_MS, checkTopUps, sendByNumber, sendTopUp, topUpJob } from './top-ups.ts';
+
+export function accountsFeature(context: AccountsContext): Feature {
+  const { db } = context;
+  return {
+    routes: {
+      'GET /v1/accounts': ({ userId }) => readAccounts(db, userId),
+      'POST /v1/accounts/refresh': ({ userId }) => refreshBalances(context, userId),
+      'POST /v1/accounts/fare-card': ({ userId, body }) =>
+        linkFareCard(context, userId, body.tagId),
+      'POST /v1/accounts/toll': ({ userId, body }) => linkTollAccount(context, userId, body),
+      'DELETE /v1/accounts/:id': ({ userId, params }) => unlinkAccount(context, userId, params.id),
+      'GET /v1/loads/:id': ({ userId, params }) => readLoad(db, { userId, id: params.id }),
+      'POST /v1/loads/:id/send': ({ userId, params }) =>
+        sendByNumber(context, { userId, id: params.id }),
+      'POST /v1/taps': ({ userId }) => beginTap(context, userId),
+      'POST /v1/taps/:id/responses': ({ userId, params, body }) =>
+        relayResponse(context, { userId, id: params.id }, body.response),
+    },
+    jobs: [topUpJob.handle((key) => sendTopUp(context, key))],
+    schedules: [
+      { name: 'check-top-ups', everyMs: CHECK_MS, run: () => checkTopUps(context) },
+      purgeAttempts(context),
+    ],
+  };
+}

@@ -1,0 +1,93 @@
+import type { Load } from '@city/contract';
+import { addMinutes, addMs, formats, SECOND_MS } from '@city/domain';
+import { sql } from 'kysely';
+import pMap from 'p-map';
+import type { Database } from '../../platform/database/connection.ts';
+import { inUserTransaction } from '../../platform/database/user-transaction.ts';
+import { defineJob } from '../../platform/jobs/job.ts';
+import { unlessOutage } from '../../platform/outside-service.ts';
+import { Refusal } from '../../platform/refusal.ts';
+import { notify } from '../notifications/index.ts';
+import { saveBalance } from './balances.ts';
+import { changeLoad, refundRefusedLoad } from './change-load.ts';
+import type { AccountsContext } from './context.ts';
+import { readLoad, type OwnedKey } from './read-accounts.ts';
+
+export const CHECK_MS = 5 * SECOND_MS;
+const LONGEST_CHECK_MINUTES = 10;
+const BATCH_SIZE = 100;
+const CALLS_AT_ONCE = 8;
+
+const confirmation = ({ kind, amountFils }: Load) => ({
+  en: {
+    title: kind === 'toll' ? 'Salik recharge confirmed' : 'nol top-up confirmed',
+    body: `${formats.en.money(amountFils)} was added to your balance.`,
+  },
+  ar: {
+    title: kind === 'toll' ? 'تمت تعبئة حساب سالك' : 'تمت تعبئة بطاقة نول',
+    body: `أُضيف مبلغ ${formats.ar.money(amountFils)} إلى رصيدك.`,
+  },
+});
+
+export const topUpJob = defineJob<OwnedKey>('top-up');
+
+/** False, changing nothing, unless the load is still pending. */
+export async function queueTopUp(tx: Database, key: OwnedKey, now: Date): Promise<boolean> {
+  const byNumber = { method: 'number' as const, next_check_at: addMs(now, CHECK_MS) };
+  const isQueued = await changeLoad(tx, key.id, { status: 'pending' }, byNumber);
+  if (isQueued) await topUpJob.enqueue(tx, key.id, key);
+  return isQueued;
+}
+
+/** The way out for someone who can no longer tap. A write in doubt can be settled only by the card. */
+export function sendByNumber({ db, clock }: AccountsContext, key: OwnedKey): Promise<Load> {
+  return inUserTransaction(db, key.userId, async (tx) => {
+    const { method, status } = await readLoad(tx, key);
+    if (method === 'tap' && status === 'inDoubt') throw new Refusal('loadInDoubt');
+    await queueTopUp(tx, key, clock.now());
+    return readLoad(tx, key);
+  });
+}
+
+/** Sends the top-up, or asks after it: to the operator these are one call. */
+export async function sendTopUp(context: AccountsContext, key: OwnedKey): Promise<void> {
+  const { db, clock, log, operators } = context;
+  const inDoubt = { status: 'inDoubt' } as const;
+  await changeLoad(db, key.id, { status: 'pending' }, inDoubt);
+  const load = await readLoad(db, key);
+  if (load.status !== 'inDoubt') return;
+
+  const answer = await unlessOutage(log, operators[load.kind].topUp(load));
+  if (answer?.state === 'refused') await refundRefusedLoad(context, key, inDoubt);
+  if (answer?.state !== 'confirmed') return;
+
+  await inUserTransaction(db, key.userId, async (tx) => {
+    if (!(await changeLoad(tx, key.id, inDoubt, { status: 'loaded', next_check_at: null }))) return;
+    const now = clock.now();
+    await saveBalance(tx, load, answer.balanceFils, now);
+    await notify(tx, { userId: key.userId, now, link: '/accounts', text: confirmation(load) });
+  });
+}
+
+export async function checkTopUps(context: AccountsContext): Promise<void> {
+  const now = context.clock.now();
+  let due: OwnedKey[];
+  do {
+    due = await claimDue(context.db, now);
+    await pMap(due, (key) => sendTopUp(context, key), { concurrency: CALLS_AT_ONCE });
+  } while (due.length === BATCH_SIZE);
+}
+
+/** Claiming sets the next check, which is further away the longer the top-up has waited. */
+function claimDue(db: Database, now: Date): Promise<OwnedKey[]> {
+  const byAge = sql`${addMs(now, CHECK_MS)}::timestamptz + (${now} - paid_at) / 20`;
+  return db
+    .updateTable('loads')
+    .set({ next_check_at: sql`least(${byAge}, ${addMinutes(now, LONGEST_CHECK_MINUTES)})` })
+    .where(
+      sql<boolean>`id = any(array(select id from loads where next_check_at <= ${now}
+        order by next_check_at limit ${sql.lit(BATCH_SIZE)} for update skip locked))`,
+    )
+    .returning(['id', 'user_id as userId'])
+    .execute();
+}

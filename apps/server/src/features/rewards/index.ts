@@ -1,0 +1,2 @@
+export { rewardsFeature } from './feature.ts';
+export { recordPoints, selectPoints } from './ledger.ts';

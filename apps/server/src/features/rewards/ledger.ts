@@ -1,0 +1,61 @@
+import { sql, type NotNull } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Database } from '../../platform/database/connection.ts';
+import { isoText } from '../../platform/database/expressions.ts';
+import { found } from '../../platform/refusal.ts';
+import type { Sale } from '../payments/index.ts';
+
+const PAGE_SIZE = 30;
+
+type Payment = Pick<Sale, 'userId' | 'transactionId'>;
+
+const insertEntry = compileOnce(
+  (db, { userId, transactionId, points, at }: Payment & { points: number; at: Date }) =>
+    db
+      .insertInto('reward_entries')
+      .values({ user_id: userId, transaction_id: transactionId, points, at }),
+);
+
+/** Points below zero are taken back. */
+export async function recordPoints(
+  tx: Database,
+  payment: Payment,
+  points: number,
+  at: Date,
+): Promise<void> {
+  if (points !== 0) await insertEntry(tx, { ...payment, points, at });
+}
+
+export const selectPoints = (db: Database, { userId }: { userId: string }) =>
+  db
+    .selectFrom('reward_entries')
+    .select(sql<number>`coalesce(sum(points), 0)`.as('points'))
+    .where('user_id', '=', userId);
+
+const selectLedger = compileOnce((db, params: { userId: string; before: number }) => {
+  const page = db
+    .selectFrom('reward_entries as entry')
+    .innerJoin('transactions', 'transactions.id', 'transaction_id')
+    .select((eb) => [
+      sql<string>`entry.id::text`.as('id'),
+      'points',
+      isoText(eb.ref('at')).as('at'),
+      'delivered_id as sessionId',
+      'amount_fils as amountFils',
+    ])
+    .where('entry.user_id', '=', params.userId)
+    .where('entry.id', '<', params.before)
+    .orderBy('entry.id', 'desc')
+    .limit(sql.lit(PAGE_SIZE + 1))
+    .$narrowType<{ sessionId: NotNull }>();
+  return selectPoints(db, params).select(jsonArrayFrom(page).as('rows'));
+});
+
+/** The cursor is the id of the last entry on the page before. */
+export async function readLedger(db: Database, userId: string, cursor: string | undefined) {
+  const before = Number(cursor ?? Number.MAX_SAFE_INTEGER);
+  const { points, rows } = found((await selectLedger(db, { userId, before }))[0]);
+  const entries = rows.slice(0, PAGE_SIZE);
+  return { points, entries, nextCursor: (rows.length > PAGE_SIZE && entries.at(-1)?.id) || null };
+}

@@ -1,0 +1,13 @@
+import type { Generated } from 'kysely';
+
+declare module '../../platform/database/connection.ts' {
+  interface Tables {
+    reward_entries: {
+      id: Generated<number>;
+      user_id: string;
+      transaction_id: string;
+      points: number;
+      at: Date;
+    };
+  }
+}

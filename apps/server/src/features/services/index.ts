@@ -1,0 +1,2 @@
+export { servicesFeature } from './feature.ts';
+export { countUse, mostUsedServices } from './usage.ts';

@@ -1,0 +1,33 @@
+import { addMs, DAY_MS, nextDubaiBoundary, QUICK_ACCESS_SIZE, type ServiceKey } from '@city/domain';
+import { sql } from 'kysely';
+import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Database } from '../../platform/database/connection.ts';
+
+type Use = { userId: string; service: ServiceKey; now: Date };
+
+const addUse = compileOnce(
+  (db, { userId, service, now, unlessUsedSince }: Use & { unlessUsedSince: Date | null }) =>
+    db
+      .insertInto('service_usage')
+      .values({ user_id: userId, service, last_used_at: now })
+      .onConflict((conflict) =>
+        conflict
+          .columns(['user_id', 'service'])
+          .doUpdateSet({ count: sql`service_usage.count + 1`, last_used_at: now })
+          .where(sql<boolean>`(service_usage.last_used_at >= ${unlessUsedSince}) is not true`),
+      ),
+);
+
+/** Counts a completed action, in the transaction that completes it. Payments does so for every product. */
+export async function countUse(tx: Database, use: Use): Promise<void> {
+  await addUse(tx, { ...use, unlessUsedSince: null });
+}
+
+export async function countVisit(db: Database, visit: Use): Promise<void> {
+  const midnight = addMs(nextDubaiBoundary(visit.now, DAY_MS), -DAY_MS);
+  await addUse(db, { ...visit, unlessUsedSince: midnight });
+}
+
+export const mostUsedServices = ({ userId }: { userId: string }) => sql<ServiceKey[]>`array(
+  select service from service_usage where user_id = ${userId}
+  order by count desc, last_used_at desc, service limit ${sql.lit(QUICK_ACCESS_SIZE)})`;

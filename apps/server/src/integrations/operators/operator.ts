@@ -1,0 +1,46 @@
+import { Type, type Static } from 'typebox';
+import { outsideService } from '../../platform/outside-service.ts';
+
+const DEADLINE_MS = 3000;
+
+export const Balance = Type.Integer({ minimum: -1_000_000_000, maximum: 1_000_000_000 });
+
+export const OperatorAccount = Type.Object({
+  balanceFils: Balance,
+  capFils: Type.Optional(Balance),
+});
+export type OperatorAccount = Static<typeof OperatorAccount>;
+
+const TopUp = Type.Union([
+  Type.Object({ state: Type.Literal('confirmed'), balanceFils: Balance }),
+  Type.Object({ state: Type.Enum(['waiting', 'refused']) }),
+]);
+
+/** What the fare card's issuer and the toll operator have in common. */
+export interface Operator {
+  /** Undefined for a number that is unknown, or that can no longer be recharged. */
+  findAccount(number: string): Promise<OperatorAccount | undefined>;
+  /** Sending the same id again adds nothing, and says how the top-up stands. */
+  topUp(load: { id: string; number: string; amountFils: number }): Promise<Static<typeof TopUp>>;
+}
+
+export function connectOperator(service: string, url: string, apiKey: string) {
+  const call = outsideService(service, DEADLINE_MS);
+  // Numbers travel in bodies, which keeps them out of access logs.
+  const send = (method: 'POST' | 'PUT', path: string, body: object) =>
+    call(url + path, {
+      method,
+      headers: { authorization: `Bearer ${apiKey}`, 'content-type': 'application/json' },
+      body: JSON.stringify(body),
+    });
+
+  const operator: Operator = {
+    async findAccount(number) {
+      const reply = await send('POST', '/accounts/lookup', { number });
+      return reply.status === 404 ? undefined : reply.read(OperatorAccount);
+    },
+    topUp: async ({ id, number, amountFils }) =>
+      (await send('PUT', `/top-ups/${id}`, { number, amountFils })).read(TopUp),
+  };
+  return { operator, send };
+}

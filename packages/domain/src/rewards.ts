@@ -1,0 +1,23 @@
+const FILS_PER_POINT = 100;
+
+interface Earning {
+  feeFils: number;
+  pointsEarned: number;
+}
+
+const pointsFor = (feeFils: number) => Math.floor(feeFils / FILS_PER_POINT);
+
+/** A payment brings a session's points up to the floor of its whole fee. */
+export const pointsToEarn = (
+  amountFils: number,
+  session: Earning = { feeFils: 0, pointsEarned: 0 },
+) => Math.max(0, pointsFor(session.feeFils + amountFils) - session.pointsEarned);
+
+/** A refund takes the payment's own points, and any that the remaining fee no longer supports. */
+export function pointsToTakeBack(session: Earning, refunded: Earning): number {
+  const kept = Math.min(
+    session.pointsEarned - refunded.pointsEarned,
+    pointsFor(session.feeFils - refunded.feeFils),
+  );
+  return session.pointsEarned - Math.max(0, kept);
+}
