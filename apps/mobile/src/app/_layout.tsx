@@ -3,6 +3,7 @@ import { useRefetchOnReturn } from '../api/index.ts';
 import { useSession, WelcomeScreen } from '../features/auth/index.ts';
 import { ProductViewsContext } from '../features/payments/index.ts';
 import { ProfileGate } from '../features/profile/index.ts';
+import { VisitCounter } from '../features/services/index.ts';
 import { productViews } from '../products.ts';
 import { AppFrame } from '../ui/index.ts';
 
@@ -22,6 +23,7 @@ export default function RootLayout() {
           <ProductViewsContext value={productViews}>
             <Stack screenOptions={{ headerShown: false }} />
           </ProductViewsContext>
+          <VisitCounter />
         </ProfileGate>
       ) : (
         <WelcomeScreen />

@@ -68,10 +68,18 @@ interface IconButtonProps extends Action {
   directional?: boolean;
   /** Casts a shadow, for use over a map. */
   floating?: boolean;
+  isBusy?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, directional, floating }: IconButtonProps) {
-  const { surface } = useColors();
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  directional,
+  floating,
+  isBusy,
+}: IconButtonProps) {
+  const { surface, text } = useColors();
   return (
     <Touchable
       aria-label={label}
@@ -81,7 +89,11 @@ export function IconButton({ icon, label, onPress, directional, floating }: Icon
         floating && { boxShadow: metrics.shadow },
       ]}
     >
-      <Icon of={icon} directional={directional} />
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={text} />
+      ) : (
+        <Icon of={icon} directional={directional} />
+      )}
     </Touchable>
   );
 }

@@ -1,6 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonTexts, useTexts } from '../i18n/index.ts';
 import { IconButton } from './buttons.tsx';
@@ -20,6 +21,7 @@ interface Props {
   footer?: ReactNode;
   /** Set it for content that scrolls by itself, such as a List. */
   fixed?: boolean;
+  /** Run by a pull on a phone, and by a button in a browser, which has no such gesture. */
   onRefresh?: () => PromiseLike<unknown>;
 }
 
@@ -37,6 +39,12 @@ export function Screen({
 }: PropsWithChildren<Props>) {
   const t = useTexts(commonTexts);
   const insets = useSafeAreaInsets();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refresh = async () => {
+    setIsRefreshing(true);
+    await onRefresh?.();
+    setIsRefreshing(false);
+  };
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <Column
@@ -57,6 +65,14 @@ export function Screen({
               </Text>
             ) : null}
           </Column>
+          {onRefresh && Platform.OS === 'web' && (
+            <IconButton
+              icon={RefreshCw}
+              label={t.refresh}
+              onPress={refresh}
+              isBusy={isRefreshing}
+            />
+          )}
           {actions}
         </Row>
         {fixed ? (
@@ -64,7 +80,22 @@ export function Screen({
             {children}
           </Column>
         ) : (
-          <ScrollingBody onRefresh={onRefresh}>{children}</ScrollingBody>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={
+              onRefresh && (
+                <RefreshControl refreshing={isRefreshing} onRefresh={() => void refresh()} />
+              )
+            }
+            contentContainerStyle={{
+              flexGrow: 1,
+              gap,
+              paddingHorizontal: margin,
+              paddingBottom: margin,
+            }}
+          >
+            {children}
+          </ScrollView>
         )}
         {footer ? (
           <Column gap={8} style={{ paddingHorizontal: margin, paddingTop: 8, paddingBottom: 16 }}>
@@ -73,25 +104,5 @@ export function Screen({
         ) : null}
       </Column>
     </KeyboardAvoidingView>
-  );
-}
-
-function ScrollingBody({ onRefresh, children }: PropsWithChildren<Pick<Props, 'onRefresh'>>) {
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  const refresh = async () => {
-    setIsRefreshing(true);
-    await onRefresh?.();
-    setIsRefreshing(false);
-  };
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      refreshControl={
-        onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={() => void refresh()} />
-      }
-      contentContainerStyle={{ flexGrow: 1, gap, paddingHorizontal: margin, paddingBottom: margin }}
-    >
-      {children}
-    </ScrollView>
   );
 }

@@ -14,11 +14,7 @@ import { useFreshAccounts } from './use-fresh-accounts.ts';
 export function AccountsScreen({ children }: PropsWithChildren) {
   const t = useTexts(texts);
   const query = useAccountsQuery();
-  const askOperators = useFreshAccounts(query.data);
-  const refresh = () => {
-    askOperators();
-    return query.refetch();
-  };
+  const refresh = useFreshAccounts(query);
 
   return (
     <Screen kind="tab" title={t.title} onRefresh={refresh}>

@@ -23,7 +23,7 @@ function RechargeScreen({ kind }: { kind: AccountKind }) {
   const t = useTexts(texts);
   const params = useLocalSearchParams<{ amount?: string; method?: string }>();
   const query = useAccountsQuery();
-  useFreshAccounts(query.data);
+  useFreshAccounts(query);
   const hasNfc = useHasNfc();
   const [chosenMethod, setChosenMethod] = useState<LoadMethod>();
 

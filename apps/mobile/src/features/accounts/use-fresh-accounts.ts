@@ -25,9 +25,15 @@ export function useFollowTopUps(loads: Load[]): void {
 
 /**
  * Screens show the last known balances at once. This asks the operators behind them when those
- * have aged, and gives a way to ask sooner.
+ * have aged, and gives the screen's refresh, which asks them too without waiting for them.
  */
-export function useFreshAccounts(shown: Accounts | undefined): () => void {
+export function useFreshAccounts({
+  data: shown,
+  refetch,
+}: {
+  data?: Accounts;
+  refetch: () => PromiseLike<unknown>;
+}) {
   const [refresh] = useRefreshBalancesMutation();
   const isFocused = useIsFocused();
   const accounts = shown?.accounts ?? [];
@@ -44,5 +50,6 @@ export function useFreshAccounts(shown: Accounts | undefined): () => void {
 
   return () => {
     if (accounts.length > 0) void refresh();
+    return refetch();
   };
 }

@@ -1,15 +1,15 @@
-import type { Dashboard } from '@city/contract';
-import { dubaiHour, SERVICES } from '@city/domain';
+import { dubaiHour, quickAccess } from '@city/domain';
 import { router } from 'expo-router';
 import User from 'lucide-react-native/icons/user';
 import { Loaded, useByServerClock } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { IconButton, Screen, Section } from '../../ui/index.ts';
-import { ParkPrompt, SessionCard } from '../parking/index.ts';
-import { PurchaseAlert, useRefetchWhileUndecided } from '../payments/index.ts';
+import { useFreshAccounts } from '../accounts/index.ts';
+import { useRefetchWhileUndecided } from '../payments/index.ts';
 import { useProfile } from '../profile/index.ts';
 import { QuickAccess } from '../services/index.ts';
-import { NoVehicles, VehicleRows } from '../vehicles/index.ts';
+import { VehicleRows } from '../vehicles/index.ts';
+import { Cards } from './cards.tsx';
 import { useDashboardQuery } from './queries.ts';
 import { texts } from './texts.ts';
 
@@ -22,11 +22,14 @@ function partOfDay(now: Date) {
 
 export function DashboardScreen() {
   const t = useTexts(texts);
-  const firstName = useTexts(useProfile().firstName);
+  const profile = useProfile();
+  const firstName = useTexts(profile.firstName);
+  const persona = profile.persona ?? 'driver';
   const greeting = t.greetings[useByServerClock(partOfDay)];
   const query = useDashboardQuery();
   const vehicles = query.data?.vehicles ?? [];
   useRefetchWhileUndecided(query.data?.openPurchases ?? [], query.refetch);
+  const refresh = useFreshAccounts(query);
 
   return (
     <Screen
@@ -36,31 +39,19 @@ export function DashboardScreen() {
       actions={
         <IconButton icon={User} label={t.profile} onPress={() => router.navigate('/profile')} />
       }
-      onRefresh={query.refetch}
+      onRefresh={refresh}
     >
-      <Loaded query={query}>{(dashboard) => <Cards {...dashboard} />}</Loaded>
-      <QuickAccess services={SERVICES.slice(0, 4)} />
+      <Loaded query={query}>
+        {(dashboard) => <Cards dashboard={dashboard} persona={persona} />}
+      </Loaded>
+      {!query.isLoading && (
+        <QuickAccess services={quickAccess(query.data?.mostUsedServices ?? [], persona)} />
+      )}
       {vehicles.length > 0 && (
         <Section title={t.vehicles}>
           <VehicleRows vehicles={vehicles.slice(0, VEHICLES_SHOWN)} />
         </Section>
       )}
     </Screen>
-  );
-}
-
-function Cards({ activeSessions, openPurchases, vehicles }: Dashboard) {
-  const isIdle =
-    activeSessions.length === 0 && !openPurchases.some(({ stage }) => stage === 'waiting');
-  return (
-    <>
-      {openPurchases.map((purchase) => (
-        <PurchaseAlert key={purchase.id} purchase={purchase} />
-      ))}
-      {activeSessions.map((session) => (
-        <SessionCard key={session.id} session={session} />
-      ))}
-      {isIdle && (vehicles.length > 0 ? <ParkPrompt /> : <NoVehicles />)}
-    </>
   );
 }

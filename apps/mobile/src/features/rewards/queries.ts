@@ -1,7 +1,7 @@
 import type { OutputOf } from '@city/contract';
 import { api, route } from '../../api/index.ts';
 
-const tags = ['payments'] as const;
+const tags = ['payments', 'accounts'] as const;
 
 export const { useRewardsInfiniteQuery } = api
   .enhanceEndpoints({ addTagTypes: tags })

@@ -1,2 +1,3 @@
 export { QuickAccess } from './quick-access.tsx';
 export { ServicesScreen } from './services-screen.tsx';
+export { VisitCounter } from './visit-counter.tsx';

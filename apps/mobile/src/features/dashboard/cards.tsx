@@ -1,0 +1,67 @@
+import type { Dashboard } from '@city/contract';
+import { isLowBalance, type Persona } from '@city/domain';
+import { Fragment } from 'react';
+import { BalanceTiles, LinkPrompt, LinkRows, LoadAlert } from '../accounts/index.ts';
+import { ParkPrompt, SessionCard } from '../parking/index.ts';
+import { PurchaseAlert } from '../payments/index.ts';
+import { PointsRow } from '../rewards/index.ts';
+import { NoVehicles } from '../vehicles/index.ts';
+import { arrange, LAYOUTS, type HomeCard } from './arrange.ts';
+
+export function Cards({ dashboard, persona }: { dashboard: Dashboard; persona: Persona }) {
+  const cards = [paymentCards, parkingCards, accountCards].flatMap((cardsOf) =>
+    cardsOf(dashboard, persona),
+  );
+  return arrange(cards, persona).map(({ key, content }) => (
+    <Fragment key={key}>{content}</Fragment>
+  ));
+}
+
+function paymentCards({ openPurchases }: Dashboard): HomeCard[] {
+  const content = openPurchases.map((purchase) => (
+    <PurchaseAlert key={purchase.id} purchase={purchase} />
+  ));
+  return [{ key: 'purchases', place: 'payment', content }];
+}
+
+function parkingCards(dashboard: Dashboard, persona: Persona): HomeCard[] {
+  const { activeSessions, openPurchases, vehicles } = dashboard;
+  const isPaying = openPurchases.some(
+    ({ stage, item }) => stage === 'waiting' && item.product === 'parking',
+  );
+  const prompt = vehicles.length > 0 ? <ParkPrompt /> : persona !== 'rider' && <NoVehicles />;
+  const sessions = activeSessions.map((session) => (
+    <SessionCard key={session.id} session={session} />
+  ));
+  return [
+    { key: 'sessions', place: 'running', content: sessions },
+    { key: 'park', place: 'parking', content: sessions.length === 0 && !isPaying && prompt },
+  ];
+}
+
+function accountCards(
+  { accounts, openLoads, rewardPoints }: Dashboard,
+  persona: Persona,
+): HomeCard[] {
+  const isShort = accounts.some(
+    (account) => isLowBalance(account) && !openLoads.some(({ kind }) => kind === account.kind),
+  );
+  const unlinked = LAYOUTS[persona].accounts.filter(
+    (kind) => !accounts.some((account) => account.kind === kind),
+  );
+  const prompts =
+    persona === 'rider' ? (
+      unlinked.map((kind) => <LinkPrompt key={kind} kind={kind} />)
+    ) : (
+      <LinkRows kinds={unlinked} />
+    );
+  const loads = openLoads.map((load) => <LoadAlert key={load.id} load={load} />);
+  const balances = accounts.length > 0 && <BalanceTiles accounts={accounts} />;
+  const points = rewardPoints > 0 && <PointsRow points={rewardPoints} />;
+  return [
+    { key: 'loads', place: 'attention', content: loads },
+    { key: 'balances', place: isShort ? 'attention' : 'accounts', content: balances },
+    { key: 'points', place: 'accounts', content: points },
+    { key: 'link', place: 'accounts', content: prompts },
+  ];
+}
