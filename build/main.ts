@@ -1,11 +1,13 @@
 import { rm } from 'node:fs/promises';
 import { runProgram } from '../apps/server/src/platform/operator-error.ts';
 import { bundleServer } from './bundle-server.ts';
+import { buildConsole } from './console.ts';
 import { exportApp } from './expo.ts';
 import { checkBundledSources } from './production-only.ts';
 
 const targets = {
   server: bundleServer,
+  console: buildConsole,
   web: (folder: string) => exportApp('apps/mobile', folder, ['--platform', 'web', '--source-maps']),
   phones: (folder: string) =>
     exportApp('apps/mobile', folder, [

@@ -12,13 +12,19 @@ function lanAddress(): string {
 /** Loopback only, unless `--lan` lets a phone on the same network in. */
 export function developmentAddresses() {
   const isLan = process.argv.includes('--lan');
-  const { APP_PORT = 8081, API_PORT = 3000, STAND_INS_PORT = 4000 } = process.env;
+  const {
+    APP_PORT = 8081,
+    CONSOLE_PORT = 5173,
+    API_PORT = 3000,
+    STAND_INS_PORT = 4000,
+  } = process.env;
   return {
     isLan,
     listenHost: isLan ? '0.0.0.0' : '127.0.0.1',
     hostname: isLan ? lanAddress() : 'localhost',
     ports: {
       APP_PORT: Number(APP_PORT),
+      CONSOLE_PORT: Number(CONSOLE_PORT),
       API_PORT: Number(API_PORT),
       STAND_INS_PORT: Number(STAND_INS_PORT),
     },

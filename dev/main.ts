@@ -23,6 +23,7 @@ await runProgram(async () => {
         name: 'server',
         command: `node --watch --watch-preserve-output dev/server/main.ts ${isLan ? '--lan' : ''}`,
       },
+      { name: 'console', command: 'node dev/console.ts' },
       {
         name: 'app',
         cwd: 'dev/mobile',

@@ -2,11 +2,18 @@ interface Options {
   databaseUrl: string;
   listenHost: string;
   apiUrl: string;
+  consoleUrl: string;
   appOrigins: string[];
 }
 
 /** The server's own settings for a local run. The stand-ins supply the rest. */
-export function serverEnvironment({ databaseUrl, listenHost, apiUrl, appOrigins }: Options) {
+export function serverEnvironment({
+  databaseUrl,
+  listenHost,
+  apiUrl,
+  consoleUrl,
+  appOrigins,
+}: Options) {
   const returnUrls = [
     'citytransport://return',
     ...appOrigins.map((origin) => `${origin}/return.html`),
@@ -16,6 +23,7 @@ export function serverEnvironment({ databaseUrl, listenHost, apiUrl, appOrigins 
     HOST: listenHost,
     PORT: new URL(apiUrl).port,
     PUBLIC_URL: apiUrl,
+    CONSOLE_URL: consoleUrl,
     FILES_DIR: '.cache/files',
     APP_RETURN_URLS: returnUrls.join(','),
     TOKEN_SECRET: 'for-development-only-and-known-to-everyone',

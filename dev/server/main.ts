@@ -16,6 +16,7 @@ await runProgram(async () => {
     appOrigins: ['localhost', '127.0.0.1', hostname].map(
       (name) => `http://${name}:${ports.APP_PORT}`,
     ),
+    consoleUrl: `http://localhost:${ports.CONSOLE_PORT}`,
     overrides: { LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn' },
   });
 
@@ -23,6 +24,7 @@ await runProgram(async () => {
 City Transport is running. Ctrl-C stops it.
 
   App        http://localhost:${ports.APP_PORT}
+  Console    ${system.settings.CONSOLE_URL}
   API        ${system.apiUrl}  (/health, /openapi.json)
   Stand-ins  ${system.standIns.url}
 `);

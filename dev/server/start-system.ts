@@ -16,6 +16,7 @@ interface SystemOptions {
   apiPort: number;
   standInsPort: number;
   appOrigins: string[];
+  consoleUrl: string;
   baseClock?: Clock;
   roles?: readonly Role[];
   overrides?: Record<string, string>;
@@ -33,6 +34,7 @@ export async function startSystem(options: SystemOptions) {
     clock,
     shelf,
     apiUrl,
+    consoleUrl: options.consoleUrl,
     listenHost,
     hostname,
     port: options.standInsPort,
@@ -47,6 +49,6 @@ export async function startSystem(options: SystemOptions) {
   const server = await start({ settings, clock, services: connectServices(settings), roles });
   running.defer(() => server.stop());
 
-  await loadSampleCity(server.db, shelf);
+  await loadSampleCity(server.db, clock, shelf);
   return { apiUrl, clock, settings, server, standIns, stop: () => running.disposeAsync() };
 }

@@ -6,6 +6,7 @@ export interface StandInContext {
   clock: MovableClock;
   shelf: Shelf;
   apiUrl: string;
+  consoleUrl: string;
 }
 
 /** A small local server that speaks one outside service's protocol. */

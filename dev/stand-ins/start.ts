@@ -9,6 +9,7 @@ import { createTollOperator } from './operators/toll-operator.ts';
 import { createPeople } from './people.ts';
 import { createPush } from './push.ts';
 import { createRegistry } from './registry.ts';
+import { createStaffProvider } from './staff-provider/staff-provider.ts';
 import type { StandIn, StandInContext } from './stand-in.ts';
 import { createUaePass } from './uae-pass/uae-pass.ts';
 
@@ -23,6 +24,7 @@ export async function startStandIns({ listenHost, hostname, port, ...context }: 
   const people = createPeople(context.shelf);
   const services = {
     uaePass: createUaePass(context, people),
+    staffProvider: createStaffProvider(context),
     acquirer: createAcquirer(context),
     registry: createRegistry(context, people),
     fareCardIssuer: createFareCardIssuer(context),

@@ -3,7 +3,11 @@ import { endpoints, type Endpoint, type InputOf, type OutputOf, type Route } fro
 import { Value } from 'typebox/value';
 
 /** Calls an endpoint by its name in the contract. A refusal is thrown, with the problem's fields. */
-export function createApiClient(apiUrl: string, readToken?: () => string | Promise<string>) {
+export function createApiClient(
+  apiUrl: string,
+  readToken?: () => string | Promise<string>,
+  headers = {},
+) {
   return async <R extends Route>(route: R, input?: Partial<InputOf<R>>): Promise<OutputOf<R>> => {
     const { params, query, body } = (input ?? {}) as Record<string, Record<string, string>>;
     const [method, path] = route.split(' ');
@@ -12,6 +16,7 @@ export function createApiClient(apiUrl: string, readToken?: () => string | Promi
       method,
       redirect: 'manual',
       headers: {
+        ...headers,
         ...(readToken && { authorization: `Bearer ${await readToken()}` }),
         ...(body !== undefined && { 'content-type': 'application/json' }),
       },

@@ -30,6 +30,8 @@ export async function startCity({ isLive = false, settings = {} } = {}) {
     apiPort,
     standInsPort: 0,
     appOrigins: [`http://127.0.0.1:${apiPort}`],
+    // Another name for the same server gives the console an origin of its own.
+    consoleUrl: `http://localhost:${apiPort}`,
     baseClock: { now: () => addMs(OPENING_TIME, isLive ? Date.now() - startedAtMs : 0) },
     roles: isLive ? ['api', 'worker'] : ['api'],
     overrides: {

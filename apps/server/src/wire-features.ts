@@ -1,7 +1,10 @@
 import { accountsFeature } from './features/accounts/index.ts';
+import { auditFeature } from './features/audit/index.ts';
 import { authFeature } from './features/auth/index.ts';
+import { casesFeature } from './features/cases/index.ts';
 import { dashboardFeature } from './features/dashboard/index.ts';
 import { enforcementFeature } from './features/enforcement/index.ts';
+import { feesFeature } from './features/fees/index.ts';
 import { filesFeature } from './features/files/index.ts';
 import { notificationsFeature } from './features/notifications/index.ts';
 import { isVehicleParking, parkingFeature, sessionCover } from './features/parking/index.ts';
@@ -9,6 +12,7 @@ import { paymentsFeature } from './features/payments/index.ts';
 import { profileFeature } from './features/profile/index.ts';
 import { rewardsFeature } from './features/rewards/index.ts';
 import { servicesFeature } from './features/services/index.ts';
+import { staffFeature } from './features/staff/index.ts';
 import { vehiclesFeature } from './features/vehicles/index.ts';
 import { zonesFeature } from './features/zones/index.ts';
 import type { Services } from './integrations/index.ts';
@@ -23,12 +27,18 @@ export function wireFeatures(context: Context, services: Services) {
   const auth = authFeature({ ...context, identity, registry });
   const encryption = createEncryption(context.settings.ENCRYPTION_SECRET);
   const enforcement = enforcementFeature({ ...context, coverSources: [sessionCover] });
+  const staff = staffFeature({ ...context, staffProvider: services.staffProvider });
   const authenticators: Authenticators = {
     user: auth.authenticate,
     machine: enforcement.authenticate,
+    staff: staff.authenticate,
   };
   const features: Feature[] = [
     auth,
+    staff,
+    auditFeature(context),
+    casesFeature(context),
+    feesFeature(context),
     profileFeature(context),
     notificationsFeature({ ...context, notifier }),
     filesFeature({ ...context, fileStore }),

@@ -1,6 +1,8 @@
+import type { StaffRole } from '@city/domain';
 import type { TSchema } from 'typebox';
 
-export type Audience = 'public' | 'user' | 'machine';
+/** `staff` is anyone with a role in the console. */
+export type Audience = 'public' | 'user' | 'machine' | 'staff' | StaffRole;
 
 export interface Endpoint {
   audience: Audience;

@@ -1,8 +1,11 @@
 import type { Static, TSchema } from 'typebox';
 import { accountEndpoints } from './features/accounts.ts';
+import { auditEndpoints } from './features/audit.ts';
 import { authEndpoints } from './features/auth.ts';
+import { caseEndpoints } from './features/cases.ts';
 import { dashboardEndpoints } from './features/dashboard.ts';
 import { enforcementEndpoints } from './features/enforcement.ts';
+import { feeEndpoints } from './features/fees.ts';
 import { fileEndpoints } from './features/files.ts';
 import { notificationEndpoints } from './features/notifications.ts';
 import { parkingEndpoints } from './features/parking.ts';
@@ -10,6 +13,7 @@ import { paymentEndpoints } from './features/payments.ts';
 import { profileEndpoints } from './features/profile.ts';
 import { rewardEndpoints } from './features/rewards.ts';
 import { serviceEndpoints } from './features/services.ts';
+import { staffEndpoints } from './features/staff.ts';
 import { vehicleEndpoints } from './features/vehicles.ts';
 import { zoneEndpoints } from './features/zones.ts';
 
@@ -27,6 +31,10 @@ export const endpoints = {
   ...notificationEndpoints,
   ...fileEndpoints,
   ...enforcementEndpoints,
+  ...staffEndpoints,
+  ...auditEndpoints,
+  ...caseEndpoints,
+  ...feeEndpoints,
 };
 
 type Endpoints = typeof endpoints;

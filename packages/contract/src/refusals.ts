@@ -1,5 +1,19 @@
+import type { StaffRole } from '@city/domain';
+
 const refusal = <Params extends object | undefined = undefined>(status: number, title: string) =>
   ({ status, title }) as { status: number; title: string; params: Params };
+
+/** Only the console meets these. */
+const staffRefusals = {
+  roleRequired: refusal<{ role: StaffRole }>(403, 'This needs another role'),
+  wrongOrigin: refusal(403, 'The request did not come from the console'),
+  invalidWorkEmail: refusal(422, 'That is not a mail address'),
+  staffAlreadyAdded: refusal(409, 'That address is already on the staff'),
+  lastAdministrator: refusal(409, 'There must be an administrator'),
+  caseChanged: refusal(409, 'The case has changed since it was read'),
+  reasonRequired: refusal(422, 'A reason is required'),
+};
+export type StaffRefusalCode = keyof typeof staffRefusals;
 
 /** Every way in which the API says no. Clients translate the code and its parameters. */
 export const refusals = {
@@ -69,6 +83,8 @@ export const refusals = {
   damagedImage: refusal(422, 'The image cannot be decoded'),
   tooManyUploads: refusal(429, 'Too many uploads are unused'),
   fileMissing: refusal(404, 'A file to attach is not stored'),
+
+  ...staffRefusals,
 };
 
 export type RefusalCode = keyof typeof refusals;

@@ -1,4 +1,10 @@
-import { arabicPlural, defineTexts, leftToRight, type Localised } from './language.ts';
+import {
+  arabicPlural,
+  defineTexts,
+  englishPlural,
+  leftToRight,
+  type Localised,
+} from './language.ts';
 import { filsToDecimal } from './money.ts';
 import { addMs, DAY_MS, dubaiDate, dubaiTime, SECOND_MS, type Instant } from './time.ts';
 
@@ -8,10 +14,13 @@ const vocabulary = defineTexts({
     money: (amount: string) => `AED ${amount}`,
     hours: (count: number) => `${count} h`,
     minutes: (count: number) => `${count} min`,
+    days: englishPlural({ one: '# day', other: '# days' }),
+    months: englishPlural({ one: '# month', other: '# months' }),
+    years: englishPlural({ one: '# year', other: '# years' }),
     and: ' ',
     comma: ', ',
     tomorrow: (time: string) => `${time} tomorrow`,
-    months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' '),
+    monthNames: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' '),
   },
   ar: {
     code: leftToRight,
@@ -32,22 +41,50 @@ const vocabulary = defineTexts({
       many: '# دقيقة',
       other: '# دقيقة',
     }),
+    days: arabicPlural({
+      zero: '# يوم',
+      one: 'يوم',
+      two: 'يومان',
+      few: '# أيام',
+      many: '# يومًا',
+      other: '# يوم',
+    }),
+    months: arabicPlural({
+      zero: '# شهر',
+      one: 'شهر',
+      two: 'شهران',
+      few: '# أشهر',
+      many: '# شهرًا',
+      other: '# شهر',
+    }),
+    years: arabicPlural({
+      zero: '# سنة',
+      one: 'سنة',
+      two: 'سنتان',
+      few: '# سنوات',
+      many: '# سنة',
+      other: '# سنة',
+    }),
     and: ' و',
     comma: '، ',
     tomorrow: (time) => `${time} غدًا`,
-    months: 'يناير فبراير مارس أبريل مايو يونيو يوليو أغسطس سبتمبر أكتوبر نوفمبر ديسمبر'.split(' '),
+    monthNames: 'يناير فبراير مارس أبريل مايو يونيو يوليو أغسطس سبتمبر أكتوبر نوفمبر ديسمبر'.split(
+      ' ',
+    ),
   },
 });
 
 function createFormat(words: typeof vocabulary.en) {
   const time = (instant: Instant) => words.code(dubaiTime(instant));
   const date = (day: string) =>
-    `${Number(day.slice(8))} ${words.months[Number(day.slice(5, 7)) - 1]} ${day.slice(0, 4)}`;
+    `${Number(day.slice(8))} ${words.monthNames[Number(day.slice(5, 7)) - 1]} ${day.slice(0, 4)}`;
   const dateTime = (instant: Instant) => date(dubaiDate(instant)) + words.comma + time(instant);
 
   return {
     code: words.code,
     minutes: words.minutes,
+    days: words.days,
+    months: (count: number) => (count % 12 === 0 ? words.years(count / 12) : words.months(count)),
     time,
     date,
     dateTime,

@@ -1,4 +1,7 @@
 export * from './accounts.ts';
+export * from './audit.ts';
+export * from './cases.ts';
+export * from './fees.ts';
 export * from './files.ts';
 export * from './formats.ts';
 export * from './geography.ts';
@@ -12,6 +15,7 @@ export * from './profile.ts';
 export * from './quick-access.ts';
 export * from './rewards.ts';
 export * from './services.ts';
+export * from './staff.ts';
 export * from './tariffs.ts';
 export * from './time.ts';
 export * from './typed-input.ts';

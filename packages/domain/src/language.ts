@@ -4,6 +4,11 @@ export const LOCALES = ['en', 'ar'] as const;
 export type Locale = (typeof LOCALES)[number];
 export type Localised<T = string> = Record<Locale, T>;
 
+export const localise = <T>(inLanguage: (locale: Locale) => T): Localised<T> => ({
+  en: inLanguage('en'),
+  ar: inLanguage('ar'),
+});
+
 /** Each in its own language, so that anyone can find theirs. */
 export const LANGUAGE_NAMES: Localised = { en: 'English', ar: 'العربية' };
 

@@ -1,5 +1,12 @@
+import { buildConsole } from '../../../build/console.ts';
 import { exportApp } from '../../../build/expo.ts';
 
 export const WEB_APP_DIR = '.cache/e2e-web';
+export const CONSOLE_DIR = '.cache/e2e-console';
 
-export default () => exportApp('dev/mobile', WEB_APP_DIR, ['--platform', 'web']);
+export default async () => {
+  await Promise.all([
+    exportApp('dev/mobile', WEB_APP_DIR, ['--platform', 'web']),
+    buildConsole(CONSOLE_DIR),
+  ]);
+};

@@ -5,11 +5,13 @@ import { connectUaePass } from './identity/index.ts';
 import { connectNotifier } from './notifier/index.ts';
 import { connectFareCardIssuer, connectTollOperator } from './operators/index.ts';
 import { connectRegistry } from './registry/index.ts';
+import { connectStaffProvider } from './staff-identity/index.ts';
 
 /** The production adapter of each outside service, at the address that the settings give. */
 export function connectServices(settings: Settings) {
   return {
     identity: connectUaePass(settings),
+    staffProvider: connectStaffProvider(settings),
     gateway: connectNGenius(settings),
     registry: connectRegistry(settings),
     operators: { fareCard: connectFareCardIssuer(settings), toll: connectTollOperator(settings) },

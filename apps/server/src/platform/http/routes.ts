@@ -1,3 +1,4 @@
+import type { IncomingHttpHeaders } from 'node:http';
 import {
   endpoints,
   type Audience,
@@ -7,21 +8,24 @@ import {
   type OutputOf,
   type Route,
 } from '@city/contract';
-import type { FastifyInstance, FastifySchema } from 'fastify';
+import type { StaffRole } from '@city/domain';
+import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { RawReply } from './raw-replies.ts';
 import { readUpload, type Upload } from './uploads.ts';
 
 /** What a handler learns about a caller of each audience. */
-interface Callers {
+interface Callers extends Record<'staff' | StaffRole, { staffId: string }> {
   public: object;
   user: { userId: string; signInId: string };
   machine: { machineKeyId: string };
 }
 
-/** Each turns a bearer token into a caller, or refuses. */
-export type Authenticators = {
-  [A in Exclude<Audience, 'public'>]: (bearerToken: string) => Promise<Callers[A]>;
-};
+/** Each turns a credential into a caller, or refuses. */
+export interface Authenticators {
+  user: (bearerToken: string) => Promise<Callers['user']>;
+  machine: (bearerToken: string) => Promise<Callers['machine']>;
+  staff: (request: FastifyRequest, role?: StaffRole) => Promise<Callers['staff']>;
+}
 
 type UploadOf<R extends Route> = (typeof endpoints)[R] extends { uploads: true }
   ? { upload: Upload }
@@ -29,7 +33,7 @@ type UploadOf<R extends Route> = (typeof endpoints)[R] extends { uploads: true }
 
 export type Routes = {
   [R in Route]: (
-    request: InputOf<R> & UploadOf<R> & Callers[AudienceOf<R>],
+    request: InputOf<R> & UploadOf<R> & Callers[AudienceOf<R>] & { headers: IncomingHttpHeaders },
   ) => Promise<OutputOf<R> | RawReply>;
 };
 
@@ -50,6 +54,16 @@ function schemaOf(endpoint: Endpoint): FastifySchema {
     ...(body && { body }),
     response: { ...successOf(endpoint), default: { $ref: 'Problem#' } },
   };
+}
+
+function identify(
+  request: FastifyRequest,
+  audience: Exclude<Audience, 'public'>,
+  authenticators: Authenticators,
+): Promise<object> {
+  if (audience === 'user' || audience === 'machine')
+    return authenticators[audience](request.headers.authorization?.replace(/^Bearer /i, '') ?? '');
+  return authenticators.staff(request, audience === 'staff' ? undefined : audience);
 }
 
 /** The contract drives registration, so no route exists without an audience and its schemas. */
@@ -73,15 +87,15 @@ export function registerRoutes(
       // Before the body is read, so that a stranger's request costs next to nothing.
       async onRequest(request) {
         if (audience === 'public') return;
-        const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-        request.setDecorator('caller', await authenticators[audience](token));
+        request.setDecorator('caller', await identify(request, audience, authenticators));
       },
       async handler(request, reply) {
-        const { params, query, body } = request;
+        const { params, query, body, headers } = request;
         const result = await handle({
           params,
           query,
           body,
+          headers,
           upload: endpoint.uploads && (await readUpload(request)),
           ...request.getDecorator<object>('caller'),
         });

@@ -1,18 +1,18 @@
-import { resolve } from 'node:path';
+import { STAFF_ROLES } from '@city/domain';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
-import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
 import { TypeBoxValidatorCompiler } from '@fastify/type-provider-typebox';
 import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import type { Context } from '../feature.ts';
-import { Refusal } from '../refusal.ts';
 import { appReturnUrls } from '../return-urls.ts';
 import { problemSchema, sendProblem } from './problems.ts';
 import { registerRoutes, type Authenticators, type Routes } from './routes.ts';
+import { serveWebApps } from './web-apps.ts';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
+const STAFF_COOKIE = { type: 'apiKey', in: 'cookie', name: '__Host-staff' } as const;
 
 export async function createHttpServer(
   { db, clock, log, settings }: Context,
@@ -52,23 +52,20 @@ export async function createHttpServer(
         securitySchemes: {
           user: { type: 'http', scheme: 'bearer' },
           machine: { type: 'http', scheme: 'bearer' },
+          ...Object.fromEntries(
+            ['staff', ...STAFF_ROLES].map((audience) => [audience, STAFF_COOKIE]),
+          ),
         },
       },
     },
   });
-  if (settings.WEB_APP_DIR)
-    await http.register(staticFiles, { root: resolve(settings.WEB_APP_DIR) });
+  await serveWebApps(http, settings);
 
   registerRoutes(http, routes, authenticators);
   http.get('/openapi.json', { schema: { hide: true } }, () => http.swagger());
   http.get('/health', async () => {
     await sql`select`.execute(db);
     return { status: 'ok' };
-  });
-  http.setNotFoundHandler(({ url, headers }, reply) => {
-    const isScreen = !url.startsWith('/v1/') && headers.accept?.includes('text/html');
-    if (settings.WEB_APP_DIR && isScreen) reply.sendFile('index.html');
-    else sendProblem(reply, new Refusal('notFound'));
   });
   return http;
 }

@@ -1,0 +1,57 @@
+import { explainFailure, useLocale, type Explanations } from '@city/client';
+import type { StaffRefusalCode } from '@city/contract';
+import { STAFF_ROLE_NAMES } from '@city/domain';
+
+/** A refusal meant for staff that has no text here fails the type check. */
+const explanations: Partial<Explanations> & Pick<Explanations, StaffRefusalCode | 'serverFault'> = {
+  offline: {
+    en: 'The server cannot be reached. Check the connection and try again.',
+    ar: 'تعذّر الوصول إلى الخادم. تحقق من الاتصال وحاول مرة أخرى.',
+  },
+  timedOut: {
+    en: 'The server did not answer in time. Reload to see whether anything was saved.',
+    ar: 'لم يستجب الخادم في الوقت المحدد. أعد تحميل الصفحة لمعرفة ما تم حفظه.',
+  },
+  serverFault: {
+    en: 'The server failed. Try again in a moment.',
+    ar: 'حدث خطأ في الخادم. حاول مرة أخرى بعد قليل.',
+  },
+  serviceUnavailable: {
+    en: 'An outside service is not answering. Try again in a few minutes.',
+    ar: 'إحدى الجهات الخارجية لا تستجيب. حاول مرة أخرى بعد دقائق.',
+  },
+  invalidRequest: {
+    en: ({ detail }) => `The server could not accept this: ${detail}`,
+    ar: ({ detail }, { code }) => `تعذّر قبول الطلب: ${code(detail)}`,
+  },
+  requestTooLarge: { en: 'That is too large to send.', ar: 'الحجم أكبر من أن يُرسل.' },
+  notFound: { en: 'There is no such record.', ar: 'لا يوجد سجل بهذه البيانات.' },
+  signInRequired: { en: 'Your sign-in has ended.', ar: 'انتهت جلسة الدخول.' },
+  roleRequired: {
+    en: ({ role }) => `This needs the role “${STAFF_ROLE_NAMES[role].en}”.`,
+    ar: ({ role }) => `يتطلب هذا دور «${STAFF_ROLE_NAMES[role].ar}».`,
+  },
+  wrongOrigin: {
+    en: 'Changes can be made only at the console’s own address.',
+    ar: 'لا يمكن إجراء التغييرات إلا من عنوان المنصة نفسه.',
+  },
+  invalidWorkEmail: { en: 'That is not a mail address.', ar: 'هذا ليس عنوان بريد إلكتروني.' },
+  staffAlreadyAdded: {
+    en: 'This address is already on the list. Change its roles there.',
+    ar: 'هذا العنوان موجود في القائمة. غيّر أدواره منها.',
+  },
+  lastAdministrator: {
+    en: 'Make someone else an administrator first.',
+    ar: 'عيّن مسؤول نظام آخر أولًا.',
+  },
+  caseChanged: {
+    en: 'Someone else changed this case while you had it open. Your decision was not saved.',
+    ar: 'غيّر شخص آخر هذه المعاملة أثناء فتحك لها، ولم يُحفظ قرارك.',
+  },
+  reasonRequired: { en: 'Give a reason.', ar: 'اذكر السبب.' },
+};
+
+export function useFailureText() {
+  const locale = useLocale();
+  return (error: unknown) => explainFailure(explanations, error, locale);
+}

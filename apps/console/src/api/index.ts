@@ -1,0 +1,3 @@
+export { api, send, store } from './api.ts';
+export { FailureNotice, Loaded, MorePages } from './loaded.tsx';
+export { useFailureText } from './failure-texts.ts';

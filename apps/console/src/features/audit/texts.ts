@@ -1,0 +1,32 @@
+import { defineTexts } from '@city/domain';
+
+export const texts = defineTexts({
+  en: {
+    auditLog: 'Audit log',
+    hint: 'Every change, and every opening of a case or document. Nobody can edit it.',
+    search: 'Reference, zone or address',
+    when: 'When',
+    who: 'Who',
+    action: 'Action',
+    subject: 'Subject',
+    details: 'Details',
+    anyone: 'Anyone',
+    anyAction: 'Any action',
+    commandLine: 'Command line',
+    none: 'No entry matches',
+  },
+  ar: {
+    auditLog: 'سجل التدقيق',
+    hint: 'كل تغيير وكل فتح لمعاملة أو مستند، ولا يمكن لأحد تعديله.',
+    search: 'الرقم المرجعي أو المنطقة أو البريد',
+    when: 'الوقت',
+    who: 'الموظف',
+    action: 'الإجراء',
+    subject: 'الموضوع',
+    details: 'التفاصيل',
+    anyone: 'جميع الموظفين',
+    anyAction: 'جميع الإجراءات',
+    commandLine: 'سطر الأوامر',
+    none: 'لا توجد قيود مطابقة',
+  },
+});

@@ -1,0 +1,53 @@
+.desk {
+  display: grid;
+  grid-template: minmax(0, 1fr) / clamp(18rem, 24vw, 22rem) minmax(0, 1fr);
+  height: 100%;
+}
+
+.queue {
+  display: flex;
+  flex-direction: column;
+  border-inline-end: 1px solid var(--line);
+  background: var(--surface);
+}
+
+.rows {
+  flex: 1;
+  overflow: auto;
+  border-top: 1px solid var(--line);
+}
+
+.row {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px;
+  padding: 10px 20px;
+  border-bottom: 1px solid var(--line);
+  color: inherit;
+  text-decoration: none;
+  outline-offset: -2px;
+
+  &:hover {
+    background: var(--background);
+  }
+  &[aria-current] {
+    background: var(--primaryTint);
+  }
+}
+
+.pane {
+  overflow: auto;
+  container-type: inline-size;
+}
+
+.columns {
+  display: grid;
+  flex: 1;
+  gap: 16px;
+  grid-template: auto 80dvh / minmax(0, 1fr);
+
+  @container (width > 42rem) {
+    grid-template: 1fr / 21rem minmax(0, 1fr);
+  }
+}

@@ -1,0 +1,50 @@
+import { useTexts } from '@city/client';
+import { useDocumentTitle } from '@mantine/hooks';
+import { Keyboard } from 'lucide-react';
+import { Empty, MenuCount, useKeys, type Section } from '../../ui/index.ts';
+import classes from './cases.module.css';
+import { DeskContext, type Desk } from './desk.ts';
+import { QueuePane } from './queue-pane.tsx';
+import { texts } from './texts.ts';
+import { useCounts } from './use-counts.ts';
+import { useQueue } from './use-queue.ts';
+
+/** A section for officers: the queue on one side, and the open case on the other. */
+export function deskSection({
+  name,
+  icon,
+  ...desk
+}: Desk & Pick<Section, 'name' | 'icon'>): Section {
+  const Count = () => <MenuCount count={useCounts(desk.kind).waiting} />;
+  return {
+    path: desk.path,
+    role: 'officer',
+    name,
+    icon,
+    Count,
+    Page: () => <DeskPage desk={desk} />,
+  };
+}
+
+function DeskPage({ desk }: { desk: Desk }) {
+  const t = useTexts(texts);
+  const queue = useQueue(desk);
+  const { openId, openNext, step } = queue;
+  useDocumentTitle(useTexts(desk.title));
+  useKeys({ J: () => step(1), K: () => step(-1) });
+
+  return (
+    <DeskContext value={{ ...desk, openNext }}>
+      <div className={classes.desk}>
+        <QueuePane queue={queue} />
+        <div className={classes.pane}>
+          {openId ? (
+            <desk.OpenCase key={openId} id={openId} />
+          ) : (
+            <Empty icon={Keyboard} title={t.choose} hint={t.keys} />
+          )}
+        </div>
+      </div>
+    </DeskContext>
+  );
+}

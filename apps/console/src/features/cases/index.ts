@@ -1,0 +1,6 @@
+export { CaseView } from './case-view.tsx';
+export { deskSection } from './desk-page.tsx';
+export { NoteDialog } from './note-dialog.tsx';
+export { casesApi, DECISION, OPEN_CASE } from './queries.ts';
+export { TakeButton } from './take-button.tsx';
+export { useDecision } from './use-decision.ts';

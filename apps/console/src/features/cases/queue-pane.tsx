@@ -1,0 +1,87 @@
+import { useLocale, useTexts } from '@city/client';
+import { QUEUE_VIEWS } from '@city/domain';
+import { Button, Group, NativeSelect, Stack, Title } from '@mantine/core';
+import { Inbox } from 'lucide-react';
+import { Loaded, MorePages } from '../../api/index.ts';
+import { Empty, SearchBox } from '../../ui/index.ts';
+import classes from './cases.module.css';
+import { useDesk } from './desk.ts';
+import { QueueRow } from './queue-row.tsx';
+import { texts } from './texts.ts';
+import { useCounts } from './use-counts.ts';
+import type { Queue } from './use-queue.ts';
+
+export function QueuePane({
+  queue: { query, cases, filter, setFilter, linkTo, openId },
+}: {
+  queue: Queue;
+}) {
+  const t = useTexts(texts);
+  const locale = useLocale();
+  const { kind, title, searchLabel, categoryNames } = useDesk();
+  const counts = useCounts(kind);
+  const categories = Object.entries(categoryNames).map(([value, name]) => ({
+    value,
+    label: name[locale],
+  }));
+
+  return (
+    <section className={classes.queue} aria-label={title[locale]}>
+      <Stack gap="xs" p="lg" pb="md">
+        <Title>{title[locale]}</Title>
+        <SearchBox
+          label={searchLabel[locale]}
+          value={filter.search ?? ''}
+          // Someone who types a reference wants that case, whatever has become of it.
+          onChange={(search) => setFilter({ search, view: search && 'all' })}
+        />
+        <NativeSelect
+          aria-label={t.category}
+          data={[{ value: '', label: t.anyCategory }, ...categories]}
+          value={filter.category ?? ''}
+          onChange={({ target }) => setFilter({ category: target.value })}
+        />
+        <Group gap={2}>
+          {QUEUE_VIEWS.map((view) => (
+            <Button
+              key={view}
+              size="xs"
+              px="xs"
+              radius="xl"
+              aria-pressed={view === filter.view}
+              {...(view === filter.view
+                ? { variant: 'light' }
+                : { variant: 'subtle', color: 'muted' })}
+              onClick={() => setFilter({ view })}
+            >
+              {t.views[view]} {counts[view]}
+            </Button>
+          ))}
+        </Group>
+      </Stack>
+      <div className={classes.rows}>
+        <Loaded query={query}>
+          {() =>
+            cases.length === 0 ? (
+              <Empty
+                icon={Inbox}
+                title={t.none}
+                hint={filter.search || filter.category ? t.noMatchHint : t.noneHint}
+              />
+            ) : (
+              cases.map((queued) => (
+                <QueueRow
+                  key={queued.id}
+                  queued={queued}
+                  link={linkTo(queued.id)}
+                  isOpen={queued.id === openId}
+                />
+              ))
+            )
+          }
+        </Loaded>
+        <MorePages query={query} />
+      </div>
+    </section>
+  );
+}

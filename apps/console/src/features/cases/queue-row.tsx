@@ -1,0 +1,54 @@
+import { serverNow, useFormat, useLocale } from '@city/client';
+import type { QueuedCase } from '@city/contract';
+import { DAY_MS, HOUR_MS, MINUTE_MS, msBetween } from '@city/domain';
+import { Text } from '@mantine/core';
+import { Link } from 'react-router';
+import { Pill } from '../../ui/index.ts';
+import classes from './cases.module.css';
+import { useDesk } from './desk.ts';
+import { StatusPill, useHolderText } from './status-pill.tsx';
+
+const OVERDUE_DAYS = 3;
+
+const keepInView = (row: HTMLElement | null) => void row?.scrollIntoView({ block: 'nearest' });
+
+export function QueueRow({
+  queued,
+  link,
+  isOpen,
+}: {
+  queued: QueuedCase;
+  link: string;
+  isOpen: boolean;
+}) {
+  const locale = useLocale();
+  const { code } = useFormat();
+  const { categoryNames } = useDesk();
+  const holder = useHolderText(queued);
+  return (
+    <Link
+      to={link}
+      className={classes.row}
+      {...(isOpen && { 'aria-current': true, ref: keepInView })}
+    >
+      <div>
+        <Text fw={600}>{categoryNames[queued.category]?.[locale]}</Text>
+        <Text c="dimmed">{[code(queued.reference), holder].filter(Boolean).join(' · ')}</Text>
+      </div>
+      {queued.closedAt ? <StatusPill status={queued.status} /> : <Age since={queued.openedAt} />}
+    </Link>
+  );
+}
+
+function Age({ since }: { since: string }) {
+  const format = useFormat();
+  const ageIn = (unitMs: number) => Math.floor(msBetween(since, serverNow()) / unitMs);
+  const [days, hours] = [ageIn(DAY_MS), ageIn(HOUR_MS)];
+  if (days > 0)
+    return <Pill tone={days < OVERDUE_DAYS ? 'warning' : 'bad'}>{format.days(days)}</Pill>;
+  return (
+    <Pill tone="primary">
+      {format.duration(hours > 0 ? hours * 60 : Math.max(1, ageIn(MINUTE_MS)))}
+    </Pill>
+  );
+}

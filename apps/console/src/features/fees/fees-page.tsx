@@ -1,0 +1,88 @@
+import { useLocale, useTexts } from '@city/client';
+import { FEE_KEYS, FEE_LIMITS, FEE_SETTINGS, localise, type FeeKey, type Fees } from '@city/domain';
+import { Button, SimpleGrid, Stack, TextInput } from '@mantine/core';
+import { useForm } from '@mantine/form';
+import { Coins } from 'lucide-react';
+import { FailureNotice, Loaded } from '../../api/index.ts';
+import {
+  announce,
+  commonTexts,
+  moneyField,
+  Page,
+  Panel,
+  wholeNumberField,
+  type Section,
+} from '../../ui/index.ts';
+import { useChangeFeesMutation, useFeesQuery } from './queries.ts';
+import { texts } from './texts.ts';
+
+export const feesSection: Section = {
+  path: '/fees',
+  role: 'administrator',
+  name: localise((locale) => texts[locale].fees),
+  icon: Coins,
+  Page: FeesPage,
+};
+
+const fieldOf = (key: FeeKey) =>
+  FEE_SETTINGS[key].unit === 'fils' ? moneyField : wholeNumberField;
+
+const byKey = <T,>(valueOf: (key: FeeKey) => T) =>
+  Object.fromEntries(FEE_KEYS.map((key) => [key, valueOf(key)])) as Record<FeeKey, T>;
+
+function FeesPage() {
+  const t = useTexts(texts);
+  const query = useFeesQuery();
+  return (
+    <Page title={t.fees} hint={t.hint}>
+      <Panel maw={820} p="lg">
+        <Loaded query={query}>
+          {(fees) => <FeesForm key={JSON.stringify(fees)} fees={fees} />}
+        </Loaded>
+      </Panel>
+    </Page>
+  );
+}
+
+function FeesForm({ fees }: { fees: Fees }) {
+  const t = useTexts(texts);
+  const common = useTexts(commonTexts);
+  const locale = useLocale();
+  const [change, { error, isLoading }] = useChangeFeesMutation();
+  const form = useForm({
+    initialValues: byKey((key) => fieldOf(key).write(fees[key])),
+    validate: byKey((key) => (typed: string) => {
+      const [{ read, write }, { min, max }] = [fieldOf(key), FEE_LIMITS[FEE_SETTINGS[key].unit]];
+      return read(typed) >= min && read(typed) <= max
+        ? null
+        : common.between(write(min), write(max));
+    }),
+  });
+
+  // Only what was edited is sent, so that a colleague's change to another field stands.
+  const save = async (typed: Record<FeeKey, string>) => {
+    const body = byKey((key) => (form.isDirty(key) ? fieldOf(key).read(typed[key]) : undefined));
+    if ((await change({ body })).data) announce(common.saved);
+  };
+
+  return (
+    <form onSubmit={form.onSubmit(save)}>
+      <Stack align="start">
+        <SimpleGrid cols={2} w="100%">
+          {FEE_KEYS.map((key) => (
+            <TextInput
+              key={key}
+              inputMode="decimal"
+              label={`${FEE_SETTINGS[key].name[locale]} (${t.units[FEE_SETTINGS[key].unit]})`}
+              {...form.getInputProps(key)}
+            />
+          ))}
+        </SimpleGrid>
+        <FailureNotice error={error} />
+        <Button type="submit" loading={isLoading}>
+          {common.save}
+        </Button>
+      </Stack>
+    </form>
+  );
+}

@@ -1,0 +1,1 @@
+export { feesSection } from './fees-page.tsx';

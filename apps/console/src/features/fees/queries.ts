@@ -1,0 +1,13 @@
+import { route } from '@city/client';
+import { api } from '../../api/index.ts';
+
+const tags = ['fees'] as const;
+
+export const { useFeesQuery, useChangeFeesMutation } = api
+  .enhanceEndpoints({ addTagTypes: tags })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      fees: build.query({ ...route('GET /v1/fees'), providesTags: tags }),
+      changeFees: build.mutation({ ...route('PATCH /v1/staff/fees'), invalidatesTags: tags }),
+    }),
+  });

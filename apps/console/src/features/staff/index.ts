@@ -1,0 +1,3 @@
+export { useMembersQuery, useMeQuery } from './queries.ts';
+export { StaffGate } from './staff-gate.tsx';
+export { staffSection } from './staff-page.tsx';

@@ -1,0 +1,70 @@
+import { useFormat, useLocale, useTexts } from '@city/client';
+import type { StaffMember } from '@city/contract';
+import { localise, STAFF_ROLE_NAMES, STAFF_ROLES } from '@city/domain';
+import { Button, Checkbox, Table, Text } from '@mantine/core';
+import { Users } from 'lucide-react';
+import { useState } from 'react';
+import { FailureNotice, Loaded } from '../../api/index.ts';
+import { Page, Panel, type Section } from '../../ui/index.ts';
+import { AddMemberDialog } from './add-member-dialog.tsx';
+import { useChangeRoleMutation, useMembersQuery } from './queries.ts';
+import { texts } from './texts.ts';
+
+export const staffSection: Section = {
+  path: '/staff',
+  role: 'administrator',
+  name: localise((locale) => texts[locale].staff),
+  icon: Users,
+  Page: StaffPage,
+};
+
+function StaffPage() {
+  const t = useTexts(texts);
+  const query = useMembersQuery();
+  const [isAdding, setIsAdding] = useState(false);
+  return (
+    <Page
+      title={t.staff}
+      hint={t.hint}
+      actions={<Button onClick={() => setIsAdding(true)}>{t.add}</Button>}
+    >
+      <Panel>
+        <Loaded query={query}>{(members) => <MemberTable members={members} />}</Loaded>
+      </Panel>
+      {isAdding && <AddMemberDialog onClose={() => setIsAdding(false)} />}
+    </Page>
+  );
+}
+
+function MemberTable({ members }: { members: StaffMember[] }) {
+  const t = useTexts(texts);
+  const locale = useLocale();
+  const { dateTime } = useFormat();
+  const [changeRole, { error }] = useChangeRoleMutation();
+
+  const roleNames = STAFF_ROLES.map((role) => STAFF_ROLE_NAMES[role][locale]);
+  const body = members.map(({ id, name, email, roles, lastSignedInAt }) => [
+    <div key="member">
+      <Text fw={600}>{name}</Text>
+      {name !== email && <Text c="dimmed">{email}</Text>}
+    </div>,
+    ...STAFF_ROLES.map((role) => (
+      <Checkbox
+        key={role}
+        size="md"
+        aria-label={`${email}: ${STAFF_ROLE_NAMES[role][locale]}`}
+        checked={roles.includes(role)}
+        onChange={({ target }) =>
+          void changeRole({ params: { id }, body: { role, isGranted: target.checked } })
+        }
+      />
+    )),
+    lastSignedInAt ? dateTime(lastSignedInAt) : t.never,
+  ]);
+  return (
+    <>
+      <FailureNotice error={error} />
+      <Table data={{ head: [t.member, ...roleNames, t.lastSignIn], body }} />
+    </>
+  );
+}

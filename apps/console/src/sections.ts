@@ -1,0 +1,7 @@
+import { auditSection } from './features/audit/index.ts';
+import { feesSection } from './features/fees/index.ts';
+import { staffSection } from './features/staff/index.ts';
+import type { Section } from './ui/index.ts';
+
+/** In the order of the menu. Each member of staff starts on the first that their roles allow. */
+export const SECTIONS: Section[] = [feesSection, staffSection, auditSection];

@@ -1,0 +1,55 @@
+import { useTexts } from '@city/client';
+import { Button, Group, Modal, Stack } from '@mantine/core';
+import type { PropsWithChildren, SubmitEvent } from 'react';
+import { commonTexts } from './common-texts.ts';
+
+interface Props {
+  title: string;
+  submitLabel: string;
+  onSubmit: () => unknown;
+  onClose: () => void;
+  isBusy: boolean;
+  isDisabled?: boolean;
+  isDangerous?: boolean;
+  size?: 'md' | 'lg' | 'xl';
+}
+
+/** It is open for as long as it is rendered. Enter submits it and Escape closes it. */
+export function FormDialog(props: PropsWithChildren<Props>) {
+  const { title, size, onClose, isBusy, isDisabled } = props;
+  const t = useTexts(commonTexts);
+  const submit = (event: SubmitEvent) => {
+    event.preventDefault();
+    if (!isBusy) props.onSubmit();
+  };
+  return (
+    <Modal
+      opened
+      centered
+      radius="lg"
+      padding="lg"
+      withCloseButton={false}
+      closeOnClickOutside={false}
+      {...{ title, size, onClose }}
+    >
+      <form noValidate onSubmit={submit}>
+        <Stack>
+          {props.children}
+          <Group justify="end" gap="sm">
+            <Button variant="subtle" onClick={onClose}>
+              {t.cancel}
+            </Button>
+            <Button
+              type="submit"
+              color={props.isDangerous ? 'bad' : 'primary'}
+              loading={isBusy}
+              disabled={isDisabled}
+            >
+              {props.submitLabel}
+            </Button>
+          </Group>
+        </Stack>
+      </form>
+    </Modal>
+  );
+}

@@ -1,0 +1,24 @@
+@import '@fontsource/ibm-plex-sans-arabic/400.css';
+@import '@fontsource/ibm-plex-sans-arabic/600.css';
+@import '@mantine/core/styles.layer.css';
+@import '@mantine/notifications/styles.layer.css';
+
+body {
+  background: var(--background);
+}
+
+.mantine-Input-input:not(:focus, [data-error]),
+.mantine-Checkbox-input:not(:checked),
+.mantine-Radio-radio:not(:checked) {
+  border-color: var(--fieldLine);
+}
+
+.mantine-Checkbox-icon,
+.mantine-Radio-icon {
+  color: var(--onPrimary);
+}
+
+.mantine-Modal-title {
+  font-size: 1.125rem;
+  font-weight: 600;
+}

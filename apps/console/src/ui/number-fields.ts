@@ -1,0 +1,23 @@
+import { dirhamsToFils, filsToDecimal, normaliseDigits } from '@city/domain';
+
+// Numbers are typed as text, since a number field drops the digits of an Arabic keyboard.
+// What cannot be read gives NaN, which no range includes.
+
+export const wholeNumberField = {
+  write: String,
+  read(this: void, typed: string): number {
+    const text = normaliseDigits(typed).trim();
+    return /^\d+$/.test(text) ? Number(text) : NaN;
+  },
+};
+
+/** Typed in dirhams, and read as fils. */
+export const moneyField = {
+  write: filsToDecimal,
+  read(this: void, typed: string): number {
+    const text = normaliseDigits(typed)
+      .trim()
+      .replace(/[,٬](?=\d{3}(\D|$))/g, '');
+    return /^\d+(\.\d*)?$/.test(text) ? (dirhamsToFils(Number(text)) ?? NaN) : NaN;
+  },
+};

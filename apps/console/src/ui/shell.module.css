@@ -1,0 +1,42 @@
+.shell {
+  display: grid;
+  grid-template-columns: 13.75rem minmax(0, 1fr);
+  min-width: 60rem;
+  height: 100dvh;
+
+  & > main {
+    position: relative;
+    overflow: auto;
+  }
+}
+
+.menu {
+  display: flex;
+  flex-direction: column;
+  gap: 4px;
+  padding: 20px 12px 12px;
+  overflow: auto;
+  background: var(--hero);
+  color: var(--onHero);
+}
+
+.entry {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding: 9px 12px;
+  border-radius: var(--mantine-radius-md);
+  color: inherit;
+  text-decoration: none;
+
+  &:hover,
+  &[aria-current] {
+    background: #ffffff26;
+  }
+  &[aria-current] {
+    font-weight: 600;
+  }
+  &:focus-visible {
+    outline: 2px solid var(--onHero);
+  }
+}

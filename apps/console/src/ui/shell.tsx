@@ -1,0 +1,77 @@
+import { useLocale, useTexts } from '@city/client';
+import type { Localised, StaffRole } from '@city/domain';
+import { Text, UnstyledButton } from '@mantine/core';
+import { Languages, LogOut, type LucideIcon } from 'lucide-react';
+import type { ComponentType } from 'react';
+import { Navigate, NavLink, Route, Routes } from 'react-router';
+import { useLanguageSwitch } from './appearance.tsx';
+import { commonTexts } from './common-texts.ts';
+import classes from './shell.module.css';
+
+/** An entry of the menu. Its page also answers at `<path>/:id`. */
+export interface Section {
+  path: string;
+  role: StaffRole;
+  name: Localised;
+  icon: LucideIcon;
+  Page: ComponentType;
+  /** How much waits there, as a `MenuCount`. */
+  Count?: ComponentType;
+}
+
+export function MenuCount({ count }: { count: string }) {
+  return (
+    <Text span inherit ms="auto">
+      {count}
+    </Text>
+  );
+}
+
+interface Props {
+  sections: Section[];
+  staffName: string;
+  onSignOut: () => unknown;
+}
+
+export function Shell({ sections, staffName, onSignOut }: Props) {
+  const t = useTexts(commonTexts);
+  const locale = useLocale();
+  const language = useLanguageSwitch();
+  return (
+    <div className={classes.shell}>
+      <nav className={classes.menu} aria-label={t.sections}>
+        <Text fz="lg" fw={600} px="sm" mb="sm">
+          {t.consoleName}
+        </Text>
+        {sections.map(({ path, name, icon: Icon, Count }) => (
+          <NavLink key={path} to={path} className={classes.entry}>
+            <Icon size={19} />
+            {name[locale]} {Count && <Count />}
+          </NavLink>
+        ))}
+        <Text c="var(--onHeroMuted)" px="sm" pt="lg" mt="auto">
+          {staffName}
+        </Text>
+        <UnstyledButton {...language} className={classes.entry}>
+          <Languages size={19} />
+          {language.children}
+        </UnstyledButton>
+        <UnstyledButton className={classes.entry} onClick={() => void onSignOut()}>
+          <LogOut size={19} />
+          {t.signOut}
+        </UnstyledButton>
+      </nav>
+      <main>
+        <Routes>
+          {sections.map(({ path, Page }) => (
+            <Route key={path} path={`${path}/:id?`} element={<Page />} />
+          ))}
+          <Route
+            path="*"
+            element={sections[0] ? <Navigate to={sections[0].path} replace /> : null}
+          />
+        </Routes>
+      </main>
+    </div>
+  );
+}

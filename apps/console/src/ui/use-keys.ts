@@ -1,0 +1,19 @@
+import { useHotkeys, type HotkeyItem } from '@mantine/hooks';
+
+/**
+ * Single-key shortcuts, by the key's place, so that they work on an Arabic layout too. They rest
+ * while a field or a dialog is in use.
+ */
+export function useKeys(actions: Record<string, (() => unknown) | undefined>): void {
+  useHotkeys(
+    Object.entries(actions).map(([key, act]): HotkeyItem => [
+      key,
+      (event) => {
+        if (!act || event.repeat || document.querySelector('[role=dialog]')) return;
+        event.preventDefault();
+        act();
+      },
+      { usePhysicalKeys: true, preventDefault: false },
+    ]),
+  );
+}

@@ -1,0 +1,2 @@
+export { auditFeature } from './feature.ts';
+export { audit } from './record-entry.ts';

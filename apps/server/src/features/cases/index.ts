@@ -1,0 +1,4 @@
+export { decideCase, readNote, type Decision } from './decide-case.ts';
+export { casesFeature } from './feature.ts';
+export { fileCase, recordStep } from './record-steps.ts';
+export { openCase, selectTimeline } from './read-case.ts';

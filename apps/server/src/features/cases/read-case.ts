@@ -1,0 +1,54 @@
+import type { Case } from '@city/contract';
+import type { CaseKind } from '@city/domain';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Database } from '../../platform/database/connection.ts';
+import { isoText } from '../../platform/database/expressions.ts';
+import type { Context } from '../../platform/feature.ts';
+import { found } from '../../platform/refusal.ts';
+import { audit } from '../audit/index.ts';
+import { selectCases } from './read-queue.ts';
+
+/** The steps as the resident sees them, oldest first. */
+export function selectTimeline<Status extends string>(db: Database, caseId: string) {
+  return db
+    .selectFrom('case_steps')
+    .select((eb) => [
+      eb.ref('case_steps.status').$castTo<Status>().as('status'),
+      isoText(eb.ref('at')).as('at'),
+      'note',
+    ])
+    .where('case_id', '=', caseId)
+    .orderBy('case_steps.id');
+}
+
+const selectCase = compileOnce((db, { kind, id }: { kind: CaseKind; id: string }) =>
+  selectCases(db, kind)
+    .select((eb) => [
+      'version',
+      'user_id as userId',
+      jsonObjectFrom(
+        eb.selectFrom('users').select(['name', 'locale']).whereRef('users.id', '=', 'user_id'),
+      )
+        .$notNull()
+        .as('resident'),
+      jsonArrayFrom(
+        selectTimeline(db, id)
+          .leftJoin('staff', 'staff.id', 'staff_id')
+          .select('staff.name as staffName'),
+      ).as('timeline'),
+    ])
+    .where('id', '=', id),
+);
+
+/** The only way to read a case for an officer, so that no opening goes unaudited. */
+export async function openCase(
+  { db, clock }: Context,
+  kind: CaseKind,
+  { id, staffId }: { id: string; staffId: string },
+  action: 'caseOpened' | 'documentOpened' = 'caseOpened',
+): Promise<{ userId: string; case: Case }> {
+  const { userId, ...opened } = found((await selectCase(db, { kind, id }))[0]);
+  await audit(db, { staffId, now: clock.now(), action, subject: opened.reference });
+  return { userId, case: opened };
+}

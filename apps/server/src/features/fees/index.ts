@@ -1,0 +1,2 @@
+export { feesFeature } from './feature.ts';
+export { readFees } from './read-fees.ts';

@@ -1,0 +1,77 @@
+import type { InputOf, StaffMember } from '@city/contract';
+import { localise, STAFF_ROLE_NAMES, STAFF_ROLES, type StaffRole } from '@city/domain';
+import { sql } from 'kysely';
+import { IsEmail } from 'typebox/format';
+import type { Database } from '../../platform/database/connection.ts';
+import { isoText } from '../../platform/database/expressions.ts';
+import type { Context } from '../../platform/feature.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
+import { audit } from '../audit/index.ts';
+
+export const foldEmail = (typed: string) => typed.trim().toLowerCase();
+
+const selectMembers = (db: Database) =>
+  db
+    .selectFrom('staff')
+    .select(['id', 'email', 'name', 'roles'])
+    .select((eb) => isoText(eb.ref('last_signed_in_at')).as('lastSignedInAt'));
+
+export const listMembers = (db: Database) => selectMembers(db).orderBy('email').execute();
+
+export const readMember = async (db: Database, id: string): Promise<StaffMember> =>
+  found(await selectMembers(db).where('id', '=', id).executeTakeFirst());
+
+const describeRoles = (sign: '+' | '−', roles: StaffRole[]) =>
+  localise((locale) => roles.map((role) => `${sign} ${STAFF_ROLE_NAMES[role][locale]}`).join(' '));
+
+export async function addMember(
+  { db, clock }: Pick<Context, 'db' | 'clock'>,
+  staffId: string | null,
+  typed: InputOf<'POST /v1/staff/members'>['body'],
+): Promise<StaffMember> {
+  const email = foldEmail(typed.email);
+  if (!IsEmail(email)) throw new Refusal('invalidWorkEmail');
+  const roles = STAFF_ROLES.filter((role) => typed.roles.includes(role));
+
+  return db.transaction().execute(async (tx) => {
+    const { id } = await tx
+      .insertInto('staff')
+      .values({ email, name: email, roles })
+      .onConflict((conflict) => conflict.column('email').doNothing())
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new Refusal('staffAlreadyAdded'));
+    const details = describeRoles('+', roles);
+    await audit(tx, { staffId, now: clock.now(), action: 'staffAdded', subject: email, details });
+    return readMember(tx, id);
+  });
+}
+
+export function changeRole(
+  { db, clock }: Context,
+  staffId: string,
+  id: string,
+  { role, isGranted }: InputOf<'PATCH /v1/staff/members/:id'>['body'],
+): Promise<StaffMember> {
+  return db.transaction().execute(async (tx) => {
+    // Changes take turns, or two administrators could each remove the other.
+    await sql`select pg_advisory_xact_lock(hashtextextended('staff', 0))`.execute(tx);
+    const member = await readMember(tx, id);
+    if (member.roles.includes(role) === isGranted) return member;
+
+    const roles = STAFF_ROLES.filter((one) =>
+      one === role ? isGranted : member.roles.includes(one),
+    );
+    await tx.updateTable('staff').set({ roles }).where('id', '=', id).execute();
+    if (!(await listMembers(tx)).some((one) => one.roles.includes('administrator')))
+      throw new Refusal('lastAdministrator');
+
+    await audit(tx, {
+      staffId,
+      now: clock.now(),
+      action: 'rolesChanged',
+      subject: member.email,
+      details: describeRoles(isGranted ? '+' : '−', [role]),
+    });
+    return { ...member, roles };
+  });
+}

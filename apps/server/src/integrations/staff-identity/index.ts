@@ -1,0 +1,2 @@
+export { connectStaffProvider } from './open-id-connect.ts';
+export type { StaffIdentity, StaffProvider } from './staff-provider.ts';

@@ -1,0 +1,26 @@
+import { FEE_KEYS, FEE_LIMITS, FEE_SETTINGS, type Fees } from '@city/domain';
+import { Type } from 'typebox';
+import { defineEndpoints } from '../define-endpoints.ts';
+
+const EveryFee = Type.Object(
+  Object.fromEntries(
+    FEE_KEYS.map((key) => {
+      const { min, max } = FEE_LIMITS[FEE_SETTINGS[key].unit];
+      return [key, Type.Integer({ minimum: min, maximum: max })];
+    }),
+  ),
+);
+
+export const feeEndpoints = defineEndpoints({
+  'GET /v1/fees': {
+    audience: 'public',
+    summary: 'Read the fees and terms in force',
+    response: Type.Unsafe<Fees>(EveryFee),
+  },
+  'PATCH /v1/staff/fees': {
+    audience: 'administrator',
+    summary: 'Change fees or terms for whatever is ordered from now on',
+    body: Type.Unsafe<Partial<Fees>>(Type.Partial(EveryFee, { additionalProperties: false })),
+    response: Type.Unsafe<Fees>(EveryFee),
+  },
+});

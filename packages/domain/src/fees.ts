@@ -1,0 +1,57 @@
+import { formats } from './formats.ts';
+import type { Locale, Localised } from './language.ts';
+
+export const FEE_LIMITS = {
+  fils: { min: 0, max: 10_000_000 },
+  months: { min: 1, max: 120 },
+};
+
+interface FeeSetting {
+  unit: keyof typeof FEE_LIMITS;
+  /** What holds until an administrator changes it. */
+  initial: number;
+  name: Localised;
+}
+
+/** The fees and terms that administrators set. A new entry appears in the console by itself. */
+export const FEE_SETTINGS = {
+  residentPermitFeeFils: {
+    unit: 'fils',
+    initial: 30_000,
+    name: { en: 'Resident permit fee', ar: 'رسم تصريح السكان' },
+  },
+  commercialPermitFeeFils: {
+    unit: 'fils',
+    initial: 240_000,
+    name: { en: 'Commercial permit fee', ar: 'رسم التصريح التجاري' },
+  },
+  residentPermitTermMonths: {
+    unit: 'months',
+    initial: 12,
+    name: { en: 'Resident permit term', ar: 'مدة تصريح السكان' },
+  },
+  commercialPermitTermMonths: {
+    unit: 'months',
+    initial: 12,
+    name: { en: 'Commercial permit term', ar: 'مدة التصريح التجاري' },
+  },
+  determinationPermitTermMonths: {
+    unit: 'months',
+    initial: 36,
+    name: { en: 'People of determination permit term', ar: 'مدة تصريح أصحاب الهمم' },
+  },
+  seniorPermitTermMonths: {
+    unit: 'months',
+    initial: 60,
+    name: { en: 'Senior citizen permit term', ar: 'مدة تصريح كبار المواطنين' },
+  },
+} satisfies Record<string, FeeSetting>;
+
+export type FeeKey = keyof typeof FEE_SETTINGS;
+export const FEE_KEYS = Object.keys(FEE_SETTINGS) as FeeKey[];
+export type Fees = Record<FeeKey, number>;
+
+export function formatFee(key: FeeKey, value: number, locale: Locale): string {
+  const { money, months } = formats[locale];
+  return FEE_SETTINGS[key].unit === 'fils' ? money(value) : months(value);
+}

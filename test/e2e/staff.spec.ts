@@ -1,0 +1,49 @@
+import { AUDIT_ACTION_NAMES, FEE_SETTINGS, STAFF_ROLE_NAMES } from '@city/domain';
+import { texts as audit } from '../../apps/console/src/features/audit/texts.ts';
+import { texts as fees } from '../../apps/console/src/features/fees/texts.ts';
+import { texts } from '../../apps/console/src/features/staff/texts.ts';
+import { commonTexts } from '../../apps/console/src/ui/common-texts.ts';
+import { expect, test } from './support/fixtures.ts';
+
+test(
+  'an administrator adds a colleague, changes a fee and finds both in the audit log',
+  { tag: '@bilingual' },
+  async ({ desk }) => {
+    const [t, common] = [desk.t(texts), desk.t(commonTexts)];
+    await desk.enter('new-colleague');
+    await expect(desk.role('alert')).toHaveText(t.notStaff);
+    await desk.inspect('console-sign-in');
+
+    await desk.enter('administrator', '/staff');
+    await desk.button(t.add).click();
+    await desk.field(t.email).fill('new-colleague@authority.example');
+    await desk.inspect('console-add-staff');
+    await desk.press('Enter');
+    const inspector = desk.field(
+      `new-colleague@authority.example: ${desk.t(STAFF_ROLE_NAMES.inspector)}`,
+    );
+    await inspector.click();
+    await expect(inspector).toBeChecked();
+    await desk.inspect('console-staff');
+
+    await desk.role('link', desk.t(fees).fees).click();
+    const fee = desk.page.getByLabel(desk.t(FEE_SETTINGS.residentPermitFeeFils.name));
+    await fee.fill('1.005');
+    await desk.press('Enter');
+    await expect(desk.text(common.between('0.00', '100000.00'))).toBeVisible();
+    await desk.inspect('console-fees');
+    await fee.fill('١٬٢٥٠٫٥');
+    await desk.press('Enter');
+    await expect(desk.text(common.saved)).toBeVisible();
+
+    await desk.role('link', desk.t(audit).auditLog).click();
+    await expect(desk.role('row').nth(1)).toContainText(desk.format.money(125_050));
+    await desk.inspect('console-audit');
+    await desk.role('searchbox').fill('new-colleague@authority.example');
+    await expect(desk.role('row')).toHaveCount(3);
+    await expect(desk.role('row').nth(1)).toContainText(desk.t(AUDIT_ACTION_NAMES.rolesChanged));
+
+    await desk.button(common.signOut).click();
+    await expect(desk.role('link', t.signIn)).toBeVisible();
+  },
+);
