@@ -1,4 +1,5 @@
 import { unescape } from 'node:querystring';
+import { buffer } from 'node:stream/consumers';
 import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '@city/domain';
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '../refusal.ts';
@@ -19,10 +20,13 @@ export async function readUpload(request: FastifyRequest): Promise<Upload> {
   try {
     const part = await request.file({ limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 0 } });
     if (!part) throw new Error('it has no file');
+    const bytes = await buffer(part.file);
+    // Asked here, because the library's own check can miss a cut that falls between two chunks.
+    if (part.file.truncated) throw tooLarge();
     // React Native percent-encodes the name.
-    return { name: unescape(part.filename ?? ''), bytes: await part.toBuffer() };
+    return { name: unescape(part.filename ?? ''), bytes };
   } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge();
+    if (error instanceof Refusal) throw error;
     throw new Refusal('invalidRequest', {
       detail: `the body must be multipart with one file: ${(error as Error).message}`,
     });
