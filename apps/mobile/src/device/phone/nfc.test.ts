@@ -63,4 +63,7 @@ test('a new scan waits until the old one has closed', async () => {
   manager.requestTechnology.mockImplementationOnce(async () => void events.push('opened'));
   await Promise.all([nfc.close(), nfc.connect('')]);
   expect(events).toEqual(['closed', 'opened']);
+
+  const [closedWhileWaiting] = await Promise.all([nfc.connect(''), nfc.close()]);
+  expect(closedWhileWaiting).toBeUndefined();
 });

@@ -40,7 +40,9 @@ export const nfc: Nfc = {
 
   async connect(alertMessage) {
     // Android lets go of the reader a second after a scan, which would end one begun meanwhile.
-    await closing;
+    const earlier = closing;
+    await earlier;
+    if (closing !== earlier) return undefined;
     try {
       await NfcManager.requestTechnology(NfcTech.IsoDep, {
         alertMessage,

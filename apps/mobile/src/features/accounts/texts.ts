@@ -8,7 +8,7 @@ export const texts = defineTexts({
         name: 'nol card',
         none: 'No nol card is linked',
         link: 'Link your nol card',
-        benefit: 'Recharge it here, and earn points when you park',
+        benefit: 'Recharge it and earn parking points',
         recharge: 'Recharge nol card',
         topUp: 'Top up by card number',
         waiting:
@@ -70,7 +70,7 @@ export const texts = defineTexts({
     done: 'Done',
     loadTitles: {
       toWrite: (amount: string) => `${amount} is waiting for your card`,
-      toCheck: (amount: string) => `Tap your card to confirm ${amount}`,
+      toCheck: (amount: string) => `${amount} needs one more tap`,
       waiting: (amount: string) => `${amount} is on its way`,
       loaded: (amount: string) => `${amount} added`,
       withdrawn: (amount: string) => `${amount} was not added`,
@@ -89,7 +89,7 @@ export const texts = defineTexts({
         name: 'بطاقة نول',
         none: 'لا توجد بطاقة نول مرتبطة',
         link: 'اربط بطاقة نول',
-        benefit: 'عبّئ رصيدها هنا، واكسب نقاطًا عند دفع رسوم المواقف',
+        benefit: 'عبّئ رصيدها واكسب نقاط المواقف',
         recharge: 'تعبئة بطاقة نول',
         topUp: 'التعبئة برقم البطاقة',
         waiting:

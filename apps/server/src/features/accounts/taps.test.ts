@@ -128,3 +128,18 @@ test('a load that the issuer refuses is refunded', async () => {
   await city.pass(0);
   expect((await rider.reread(purchase)).status).toBe('refunded');
 });
+
+test('a load in doubt whose payment was returned from the acquirer’s portal is not written again', async () => {
+  const { rider, purchase } = await withPaidLoad();
+  await expect(rider.tap(pulledAway(rider.card, 'beforeCommit'))).rejects.toThrow('pulled away');
+  const order = await city.standIns.acquirer.orders.save({
+    ...chargesFor(city, purchase)[0],
+    state: 'REVERSED',
+  });
+  await rider.call('POST /v1/payments/webhook', { body: { order } });
+  await rider.tap();
+  expect([rider.card.memory().creditedFils, await rider.loadStatus(purchase)]).toEqual([
+    0,
+    'withdrawn',
+  ]);
+});
