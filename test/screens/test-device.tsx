@@ -57,7 +57,10 @@ export function createTestDevice(preferredLocale: Locale = 'en') {
     secureStorage: createMemoryStore(),
     localDatabase: createMemoryStore(),
     nfc: createSimulatedReader(createMemoryStore()),
-    position: { read: async () => ({ status: 'denied' }) },
+    position: {
+      read: async () => ({ status: 'denied' }),
+      readIfAllowed: async () => ({ status: 'denied' }),
+    },
     notifications: createTestNotifications(),
     pickers: { pick: jest.fn(async () => []), recover: jest.fn(async () => []) },
     externalPages: {

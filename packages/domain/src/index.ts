@@ -20,4 +20,5 @@ export * from './tariffs.ts';
 export * from './time.ts';
 export * from './typed-input.ts';
 export * from './vehicles.ts';
+export * from './whereabouts.ts';
 export * from './zones.ts';

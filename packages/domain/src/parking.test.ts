@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { dirhamsToFils, filsToDecimal } from './money.ts';
-import { minutesLeftToBuy, sessionStatus } from './parking.ts';
+import { fitDuration, minutesLeftToBuy, sessionStatus } from './parking.ts';
 import { parkingFeeFils } from './tariffs.ts';
 
 const flatFee = (rateFilsPerHour: number, duration: number) =>
@@ -43,6 +43,10 @@ test('what is left to buy is the largest whole step that fits', async () => {
       expect(paid + left + 30).toBeGreaterThan(max);
     }),
   );
+});
+
+test('a wanted duration rounds up to a step, within the zone’s maximum', () => {
+  expect([-5, 30, 31, 1e9].map((wanted) => fitDuration(wanted, 100))).toEqual([30, 30, 60, 90]);
 });
 
 test('a session expires at its end to the millisecond, unless it was ended', () => {

@@ -27,6 +27,12 @@ export function minutesLeftToBuy(maxMinutes: number, paidMinutes: number): numbe
   return Math.max(0, steps) * PARKING_STEP_MINUTES;
 }
 
+/** The shortest duration on sale that is as long as wanted, or else the longest. */
+export function fitDuration(wantedMinutes: number, maxMinutes: number): number {
+  const steps = Math.max(1, Math.ceil(wantedMinutes / PARKING_STEP_MINUTES));
+  return Math.min(steps * PARKING_STEP_MINUTES, minutesLeftToBuy(maxMinutes, 0));
+}
+
 /** Reads right from the moment that time runs out, before any job has recorded it. */
 export function sessionStatus(
   session: { status: SessionStatus; endsAt: Instant },

@@ -9,6 +9,8 @@ export type PositionReading =
 export interface Position {
   /** Asks for permission where that is still open, and never rejects. */
   read(): Promise<PositionReading>;
+  /** Never prompts: a permission that is not granted yet reads as denied. */
+  readIfAllowed(): Promise<PositionReading>;
 }
 
 /** Browsers and expo-location report a fix in the same shape. */

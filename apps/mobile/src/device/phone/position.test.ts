@@ -1,9 +1,14 @@
-import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import {
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
 import { position } from './position.ts';
 
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getCurrentPositionAsync: jest.fn(),
 }));
 jest.useFakeTimers();
@@ -28,6 +33,17 @@ test('a refused permission is told apart from location being switched off', asyn
     .mocked(getCurrentPositionAsync)
     .mockRejectedValue(new Error('Location services are disabled'));
   expect(await position.read()).toEqual({ status: 'unavailable' });
+});
+
+test('reading only if allowed asks neither for permission nor to switch location on', async () => {
+  jest.clearAllMocks();
+  jest.mocked(getForegroundPermissionsAsync).mockResolvedValueOnce({ granted: false });
+  expect(await position.readIfAllowed()).toEqual({ status: 'denied' });
+  await position.readIfAllowed();
+  expect(jest.mocked(getCurrentPositionAsync).mock.calls).toEqual([
+    [{ accuracy: 4, mayShowUserSettingsDialog: false }],
+  ]);
+  expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('a fix that never comes is given up after ten seconds', async () => {

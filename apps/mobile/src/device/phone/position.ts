@@ -8,12 +8,17 @@ import {
 
 const UNAVAILABLE: PositionReading = { status: 'unavailable' };
 
-async function read(): Promise<PositionReading> {
-  const { granted } = await Location.requestForegroundPermissionsAsync();
+async function read({ mayAsk }: { mayAsk: boolean }): Promise<PositionReading> {
+  const { granted } = await (mayAsk
+    ? Location.requestForegroundPermissionsAsync()
+    : Location.getForegroundPermissionsAsync());
   if (!granted) return { status: 'denied' };
   // Indoors a fix may never come.
   return Promise.race([
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }).then(readingOf),
+    Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      mayShowUserSettingsDialog: mayAsk,
+    }).then(readingOf),
     new Promise<PositionReading>((resolve) =>
       setTimeout(() => resolve(UNAVAILABLE), POSITION_DEADLINE_MS),
     ),
@@ -21,4 +26,7 @@ async function read(): Promise<PositionReading> {
 }
 
 /** The library rejects when location services are switched off. */
-export const position: Position = { read: () => read().catch(() => UNAVAILABLE) };
+export const position: Position = {
+  read: () => read({ mayAsk: true }).catch(() => UNAVAILABLE),
+  readIfAllowed: () => read({ mayAsk: false }).catch(() => UNAVAILABLE),
+};

@@ -45,7 +45,7 @@ export function ExtendScreen() {
               from={session.endsAt}
               onChange={setDurationMinutes}
             />
-            <PaymentMethod />
+            {!checkout.quote?.nothingToPay && <PaymentMethod />}
             {checkout.quote && <FeeCard quote={checkout.quote} />}
           </>
         )}

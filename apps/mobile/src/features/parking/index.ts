@@ -1,3 +1,4 @@
+export { CorrectionScreen } from './correction-screen.tsx';
 export { ExtendScreen } from './extend-screen.tsx';
 export { ParkPrompt } from './park-prompt.tsx';
 export { extensionView, parkingView } from './product-views.ts';

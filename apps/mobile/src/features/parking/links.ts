@@ -2,5 +2,7 @@ import type { ParkingSession } from '@city/contract';
 
 export const sessionLink = (id: string) => `/parking/sessions/${id}`;
 export const extendLink = (id: string) => `${sessionLink(id)}/extend`;
+export const parkingLink = (zoneId: string, vehicleId: string) =>
+  `/parking/start?zone=${zoneId}&vehicle=${vehicleId}`;
 export const parkAgainLink = ({ zone, vehicleId }: ParkingSession) =>
-  `/parking/start?zone=${zone.id}&vehicle=${vehicleId}`;
+  parkingLink(zone.id, vehicleId);

@@ -1,17 +1,64 @@
+import { fitDuration } from '@city/domain';
 import { router } from 'expo-router';
-import CircleParking from 'lucide-react-native/icons/circle-parking';
-import { useTexts } from '../../i18n/index.ts';
-import { EmptyState } from '../../ui/index.ts';
-import { texts } from './texts.ts';
+import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
+import {
+  Button,
+  Card,
+  Column,
+  LinkButton,
+  Row,
+  Skeleton,
+  Text,
+  Touchable,
+  ZoneSign,
+} from '../../ui/index.ts';
+import { useCardChoice, useCardRow } from '../payments/index.ts';
+import { useVehicleChoice } from '../vehicles/index.ts';
+import { useWhereabouts } from '../zones/index.ts';
+import { parkingLink } from './links.ts';
+import { offerTexts } from './offer-texts.ts';
+import { NoParking } from './no-parking.tsx';
+import { StaySummary } from './stay-summary.tsx';
+import { useHabits } from './use-habits.ts';
 
+/** The first of two taps, for Home: the zone that the driver stands in, else their last one. */
 export function ParkPrompt() {
-  const t = useTexts(texts);
+  const t = useTexts(offerTexts);
+  const locale = useLocale();
+  const format = useFormat();
+  const { recentZones, usualMinutes, isLoading } = useHabits();
+  const { zoneHere } = useWhereabouts();
+  const { vehicle, query: vehicles } = useVehicleChoice();
+  const { savedCard } = useCardChoice();
+  const cardName = useCardRow()(savedCard).title;
+
+  const zone = zoneHere ?? recentZones[0];
+  if (isLoading || vehicles.isLoading) return <Skeleton />;
+  if (!zone || !vehicle) return <NoParking />;
+
+  const duration = format.duration(fitDuration(usualMinutes, zone.maxMinutes));
+  const otherZones = recentZones.filter(({ id }) => id !== zone.id);
+  const parkIn = (zoneId: string) => () => router.navigate(parkingLink(zoneId, vehicle.id));
   return (
-    <EmptyState
-      icon={CircleParking}
-      title={t.none}
-      hint={t.noneHint}
-      action={{ label: t.start, onPress: () => router.navigate('/parking/start') }}
-    />
+    <Card style={{ gap: 4, paddingBottom: 4 }}>
+      <Column gap={0}>
+        <Row spread wrap style={{ rowGap: 0 }}>
+          <Text variant="label" color={zoneHere ? 'good' : 'muted'}>
+            {zoneHere ? t.here : t.lastZone}
+          </Text>
+          <Text variant="caption">{savedCard ? `${duration} · ${cardName}` : duration}</Text>
+        </Row>
+        <StaySummary item={{ zone, plate: vehicle.plate }} />
+      </Column>
+      <Button label={t.parkHere} onPress={parkIn(zone.id)} />
+      <Row gap={8} wrap style={{ justifyContent: 'center', rowGap: 0 }}>
+        {otherZones.map(({ id, name }) => (
+          <Touchable key={id} aria-label={t.parkIn(id, name[locale])} onPress={parkIn(id)}>
+            <ZoneSign code={id} />
+          </Touchable>
+        ))}
+        <LinkButton label={t.anotherZone} onPress={() => router.navigate('/parking/start')} />
+      </Row>
+    </Card>
   );
 }

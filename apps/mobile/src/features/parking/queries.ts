@@ -3,19 +3,29 @@ import { api, route } from '../../api/index.ts';
 
 const tags = ['parking', 'payments'] as const;
 
-export const { useParkingSessionQuery, useParkingSessionsInfiniteQuery, useEndSessionMutation } =
-  api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
-    endpoints: (build) => ({
-      parkingSession: build.query({ ...route('GET /v1/parking/sessions/:id'), providesTags: tags }),
-      parkingSessions: build.infiniteQuery<OutputOf<'GET /v1/parking/sessions'>, void, string>({
-        query: ({ pageParam }) =>
-          route('GET /v1/parking/sessions').query({ query: { cursor: pageParam || undefined } }),
-        infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },
-        providesTags: tags,
-      }),
-      endSession: build.mutation({
-        ...route('POST /v1/parking/sessions/:id/end'),
-        invalidatesTags: ['parking'],
-      }),
+export const {
+  useParkingSessionQuery,
+  useParkingSessionsInfiniteQuery,
+  useParkingHabitsQuery,
+  useCorrectSessionMutation,
+  useEndSessionMutation,
+} = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
+  endpoints: (build) => ({
+    parkingSession: build.query({ ...route('GET /v1/parking/sessions/:id'), providesTags: tags }),
+    parkingSessions: build.infiniteQuery<OutputOf<'GET /v1/parking/sessions'>, void, string>({
+      query: ({ pageParam }) =>
+        route('GET /v1/parking/sessions').query({ query: { cursor: pageParam || undefined } }),
+      infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },
+      providesTags: tags,
     }),
-  });
+    parkingHabits: build.query({ ...route('GET /v1/parking/habits'), providesTags: tags }),
+    correctSession: build.mutation({
+      ...route('POST /v1/parking/sessions/:id/correct'),
+      invalidatesTags: ['parking'],
+    }),
+    endSession: build.mutation({
+      ...route('POST /v1/parking/sessions/:id/end'),
+      invalidatesTags: ['parking'],
+    }),
+  }),
+});

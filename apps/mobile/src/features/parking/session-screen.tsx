@@ -4,6 +4,7 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import { Loaded } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { EmptyState, Fact, RowGroup, Screen } from '../../ui/index.ts';
+import { CorrectionOffer } from './correction-offer.tsx';
 import { CountdownRing } from './countdown.tsx';
 import { useParkingSessionQuery } from './queries.ts';
 import { SessionActions } from './session-actions.tsx';
@@ -51,6 +52,7 @@ function SessionFacts({ session }: { session: ParkingSession }) {
           value={format.money(session.feeFils)}
         />
       </RowGroup>
+      <CorrectionOffer session={session} />
     </>
   );
 }

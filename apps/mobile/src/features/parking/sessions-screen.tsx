@@ -4,7 +4,7 @@ import { Loaded } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Badge, List, Row, Screen, Text, Touchable } from '../../ui/index.ts';
 import { sessionLink } from './links.ts';
-import { ParkPrompt } from './park-prompt.tsx';
+import { NoParking } from './no-parking.tsx';
 import { useParkingSessionsInfiniteQuery } from './queries.ts';
 import { StaySummary } from './stay-summary.tsx';
 import { texts } from './texts.ts';
@@ -20,7 +20,7 @@ export function SessionsScreen() {
           <List
             items={pages.flatMap((page) => page.sessions)}
             renderRow={(session) => <SessionRow session={session} />}
-            empty={<ParkPrompt />}
+            empty={<NoParking />}
             onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
           />
         )}

@@ -1,4 +1,4 @@
-import { LONGEST_STAY_MINUTES, minutesLeftToBuy } from '@city/domain';
+import { fitDuration, LONGEST_STAY_MINUTES, minutesLeftToBuy, normaliseDigits } from '@city/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -7,28 +7,36 @@ import { useTexts } from '../../i18n/index.ts';
 import { RowGroup, Screen } from '../../ui/index.ts';
 import { PayButton, PaymentMethod, useCheckout } from '../payments/index.ts';
 import { useVehicleChoice, VehicleChoiceRow } from '../vehicles/index.ts';
-import { useZoneQuery, ZoneChoiceRow } from '../zones/index.ts';
+import { PositionWarning, useWhereabouts, useZoneQuery, ZoneChoiceRow } from '../zones/index.ts';
 import { DurationPicker } from './duration-picker.tsx';
 import { FeeCard } from './fee-card.tsx';
 import { sessionLink } from './links.ts';
 import { texts } from './texts.ts';
+import { useHabits } from './use-habits.ts';
 
-const USUAL_MINUTES = 60;
+const chooseZone = (id: string) => router.setParams({ zone: id });
 
 export function StartParkingScreen() {
   const t = useTexts(texts);
-  const params = useLocalSearchParams<{ zone?: string; vehicle?: string }>();
+  const params = useLocalSearchParams<{ zone?: string; vehicle?: string; minutes?: string }>();
   const zoneQuery = useZoneQuery(params.zone ? { params: { id: params.zone } } : skipToken);
   const vehicleChoice = useVehicleChoice(params.vehicle);
-  const [wantedMinutes, setWantedMinutes] = useState(USUAL_MINUTES);
+  const habits = useHabits();
+  const whereabouts = useWhereabouts();
+  const [chosenMinutes, setChosenMinutes] = useState<number>();
+  const linkedMinutes = Number(normaliseDigits(String(params.minutes)));
 
   const zone = zoneQuery.currentData;
   const { vehicle } = vehicleChoice;
   const maxMinutes = minutesLeftToBuy(zone?.maxMinutes ?? LONGEST_STAY_MINUTES, 0);
-  const durationMinutes = Math.min(wantedMinutes, maxMinutes);
+  const durationMinutes = fitDuration(
+    chosenMinutes ?? (linkedMinutes || habits.usualMinutes),
+    maxMinutes,
+  );
   const checkout = useCheckout(
-    zone &&
-      vehicle && { product: 'parking', zoneId: zone.id, vehicleId: vehicle.id, durationMinutes },
+    zone && vehicle && !habits.isLoading
+      ? { product: 'parking', zoneId: zone.id, vehicleId: vehicle.id, durationMinutes }
+      : undefined,
   );
 
   const { failure } = checkout;
@@ -39,10 +47,25 @@ export function StartParkingScreen() {
   const isUnknownZone =
     zoneQuery.isError &&
     ['zoneNotFound', 'invalidRequest'].includes(asFailure(zoneQuery.error).code);
-  const zoneRow = <ZoneChoiceRow zone={zone} onChoose={(id) => router.setParams({ zone: id })} />;
+  const zoneRow = (
+    <ZoneChoiceRow
+      zone={zone}
+      zoneHere={whereabouts.zoneHere}
+      recentZones={habits.recentZones}
+      onChoose={chooseZone}
+    />
+  );
 
   return (
-    <Screen title={t.start} footer={<PayButton checkout={checkout} wayOn={wayOn} />}>
+    <Screen
+      title={t.start}
+      footer={
+        <>
+          <PositionWarning {...whereabouts} zone={zone} onChoose={chooseZone} />
+          <PayButton checkout={checkout} wayOn={wayOn} />
+        </>
+      }
+    >
       {isUnknownZone && <FailureNotice error={zoneQuery.error} />}
       <RowGroup>
         {params.zone && !zone && !isUnknownZone ? (
@@ -55,9 +78,9 @@ export function StartParkingScreen() {
       <DurationPicker
         minutes={durationMinutes}
         maxMinutes={maxMinutes}
-        onChange={setWantedMinutes}
+        onChange={setChosenMinutes}
       />
-      <PaymentMethod />
+      {!checkout.quote?.nothingToPay && <PaymentMethod />}
       {checkout.quote && <FeeCard quote={checkout.quote} />}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import type { Order, Purchase } from '@city/contract';
+import type { CardChoice, Order, Purchase } from '@city/contract';
 import { addMinutes, hasPassed, PAYMENT_HOLD_MINUTES } from '@city/domain';
 import { createSlice } from '@reduxjs/toolkit';
 import { randomUUID } from 'expo-crypto';
@@ -12,17 +12,21 @@ interface Cart {
 }
 
 export interface WithCart {
-  cart: { checkingOut: Cart | null };
+  cart: { checkingOut: Cart | null; card: CardChoice | null };
 }
 
-const initialState: WithCart['cart'] = { checkingOut: null };
+const initialState: WithCart['cart'] = { checkingOut: null, card: null };
 
 export const cartSlice = createSlice({
   name: 'cart',
   initialState,
   reducers: {
-    checkoutBegan: (_, { payload }: { payload: Cart }) => ({ checkingOut: payload }),
-    checkoutEnded: () => initialState,
+    cardChosen: (state, { payload }: { payload: CardChoice | null }) => ({
+      ...state,
+      card: payload,
+    }),
+    checkoutBegan: (state, { payload }: { payload: Cart }) => ({ ...state, checkingOut: payload }),
+    checkoutEnded: (state) => ({ ...state, checkingOut: null }),
   },
 });
 
@@ -34,7 +38,7 @@ const unansweredCart = defineRecord<{
 }>('user', 'cart');
 
 const sendCart =
-  (cart: Cart): Thunk<Purchase> =>
+  (cart: Cart, card: CardChoice): Thunk<Purchase> =>
   async (_dispatch, _getState, { client, device, storage }) => {
     const contents = JSON.stringify(cart);
     const earlier = await storage.read(unansweredCart);
@@ -44,27 +48,29 @@ const sendCart =
     await storage.write(unansweredCart, { contents, idempotencyKey, expiresAt });
 
     const purchase = await client.call('POST /v1/purchases', {
-      body: { ...cart, idempotencyKey, returnUrl: device.externalPages.returnUrl },
+      body: { ...cart, card, idempotencyKey, returnUrl: device.externalPages.returnUrl },
     });
     await storage.remove(unansweredCart);
     return purchase;
   };
 
-/** Begins the purchase and opens the bank's page. A second tap meanwhile resolves to undefined. */
+/** Begins the purchase and opens the bank's page if needed. A second tap meanwhile gives undefined. */
 export const checkOut =
-  (cart: Cart): Thunk<Purchase | undefined, WithCart> =>
+  (cart: Cart, card: CardChoice): Thunk<Purchase | undefined, WithCart> =>
   async (dispatch, getState, { device }) => {
     if (getState().cart.checkingOut) return undefined;
     dispatch(cartSlice.actions.checkoutBegan(cart));
-    const page = device.externalPages.reserve();
+    // A saved card seldom needs the page, so no window flashes open for it.
+    const page = 'savedId' in card ? undefined : device.externalPages.reserve();
     let purchase: Purchase | undefined;
     try {
-      purchase = await dispatch(sendCart(cart));
+      purchase = await dispatch(sendCart(cart, card));
       return purchase;
     } finally {
       // Where the page cannot open, the payment screen offers to open it again.
-      if (purchase?.payUrl) page.show(purchase.payUrl).catch(() => {});
-      else page.discard();
+      if (purchase?.payUrl)
+        (page ?? device.externalPages.reserve()).show(purchase.payUrl).catch(() => {});
+      else page?.discard();
       dispatch(cartSlice.actions.checkoutEnded());
       dispatch(paymentsChanged());
     }

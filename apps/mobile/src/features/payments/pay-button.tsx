@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { FailureNotice, type Failure } from '../../api/index.ts';
 import { commonTexts, useFormat, useTexts } from '../../i18n/index.ts';
 import { Button } from '../../ui/index.ts';
+import { NothingToPayNotice } from './nothing-to-pay.tsx';
 import { texts } from './texts.ts';
 import type { Checkout } from './use-checkout.ts';
 
@@ -43,6 +44,7 @@ export function PayButton({
     return wayOn ?? { label: t.pay, onPress: pay, isDisabled: !isBusy };
   }
 
+  if (quote?.nothingToPay) return <NothingToPayNotice {...quote.nothingToPay} />;
   return (
     <>
       <FailureNotice error={failure} />

@@ -1,13 +1,53 @@
-import CreditCard from 'lucide-react-native/icons/credit-card';
-import { useTexts } from '../../i18n/index.ts';
-import { IconTile, ListRow, RowGroup } from '../../ui/index.ts';
-import { texts } from './texts.ts';
+import type { CardChoice } from '@city/contract';
+import { useEffect, useState } from 'react';
+import { useAppDispatch } from '../../api/index.ts';
+import { commonTexts, useTexts } from '../../i18n/index.ts';
+import { LinkButton, ListRow, RowGroup, SwitchRow } from '../../ui/index.ts';
+import { CardSheet } from './card-sheet.tsx';
+import { cardTexts } from './card-texts.ts';
+import { cartSlice } from './cart.ts';
+import { useCardChoice } from './use-card-choice.ts';
+import { useCardRow } from './use-card-row.tsx';
 
+const { cardChosen } = cartSlice.actions;
+
+/** Shows and changes the card with which `useCheckout` pays. A choice lasts while this is shown. */
 export function PaymentMethod() {
-  const t = useTexts(texts);
+  const t = useTexts(cardTexts);
+  const common = useTexts(commonTexts);
+  const dispatch = useAppDispatch();
+  const rowOf = useCardRow();
+  const { cards, savedCard, choice, isLoading } = useCardChoice();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const choose = (card: CardChoice) => dispatch(cardChosen(card));
+  useEffect(() => () => void dispatch(cardChosen(null)), [dispatch]);
+
+  if (isLoading) return null;
   return (
-    <RowGroup>
-      <ListRow leading={<IconTile of={CreditCard} />} title={t.card} detail={t.cardHint} />
-    </RowGroup>
+    <>
+      <RowGroup>
+        <ListRow
+          {...rowOf(savedCard)}
+          trailing={
+            cards.length > 0 && (
+              <LinkButton
+                label={common.change}
+                spokenLabel={t.change}
+                onPress={() => setIsChoosing(true)}
+              />
+            )
+          }
+        />
+        {'save' in choice && (
+          <SwitchRow
+            title={t.save}
+            detail={t.saveHint}
+            isOn={choice.save}
+            onChange={(save) => choose({ save })}
+          />
+        )}
+      </RowGroup>
+      {isChoosing && <CardSheet onChoose={choose} onClose={() => setIsChoosing(false)} />}
+    </>
   );
 }

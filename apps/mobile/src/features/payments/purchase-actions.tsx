@@ -14,11 +14,13 @@ interface Props {
   onChange: () => unknown;
 }
 
+export const canBeRetried = ({ stage }: Purchase) => stage === 'failed' || stage === 'cancelling';
+
 export function PurchaseActions(props: Props) {
-  const { stage, refundReason } = props.purchase;
+  const { stage } = props.purchase;
   if (stage === 'delivered') return null;
   if (stage === 'waiting') return <ResumeOrCancel {...props} />;
-  return refundReason ? <Acknowledge {...props} /> : <Retry {...props} />;
+  return canBeRetried(props.purchase) ? <Retry {...props} /> : <Acknowledge {...props} />;
 }
 
 function ResumeOrCancel({ purchase: { id, payUrl }, onChange }: Props) {

@@ -4,8 +4,9 @@ import { useEffect } from 'react';
 import { Loaded, useAppDispatch } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { EmptyState, Fact, RowGroup, Screen } from '../../ui/index.ts';
+import { PaymentMethod } from './payment-method.tsx';
 import { useProductView } from './product-views.ts';
-import { PurchaseActions } from './purchase-actions.tsx';
+import { canBeRetried, PurchaseActions } from './purchase-actions.tsx';
 import { paymentsChanged, usePurchaseQuery } from './queries.ts';
 import { texts } from './texts.ts';
 import { usePurchaseMessage } from './use-purchase-message.ts';
@@ -55,6 +56,7 @@ function PurchaseProgress({ purchase }: { purchase: Purchase }) {
         <Fact label={t.amount} value={format.money(purchase.amountFils)} />
         {receiptRef !== null && <Fact label={t.receipt} value={format.code(receiptRef)} />}
       </RowGroup>
+      {canBeRetried(purchase) && <PaymentMethod />}
     </>
   );
 }

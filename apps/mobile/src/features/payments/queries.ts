@@ -7,6 +7,11 @@ const paymentsApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints(
     // A price is never shown from memory.
     quote: build.query({ ...route('POST /v1/quotes'), keepUnusedDataFor: 0 }),
     purchase: build.query(route('GET /v1/purchases/:id')),
+    savedCards: build.query({ ...route('GET /v1/saved-cards'), providesTags: tags }),
+    removeSavedCard: build.mutation({
+      ...route('DELETE /v1/saved-cards/:id'),
+      invalidatesTags: tags,
+    }),
     cancelPurchase: build.mutation({
       ...route('POST /v1/purchases/:id/cancel'),
       invalidatesTags: tags,
@@ -21,6 +26,8 @@ const paymentsApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints(
 export const {
   useQuoteQuery,
   usePurchaseQuery,
+  useSavedCardsQuery,
+  useRemoveSavedCardMutation,
   useCancelPurchaseMutation,
   useAcknowledgeRefundMutation,
 } = paymentsApi;

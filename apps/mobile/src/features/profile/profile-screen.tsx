@@ -4,8 +4,9 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { FailureNotice, useAppDispatch } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { Button, ConfirmSheet, Screen } from '../../ui/index.ts';
+import { Button, ConfirmSheet, RowGroup, Screen } from '../../ui/index.ts';
 import { keepProfile, signOut } from '../auth/index.ts';
+import { SavedCardsRow } from '../payments/index.ts';
 import { IdentityCard } from './identity-card.tsx';
 import { Preferences } from './preferences.tsx';
 import { useUpdateProfileMutation } from './queries.ts';
@@ -38,6 +39,9 @@ export function ProfileScreen() {
         onPersona={(persona) => change({ persona })}
         onLocale={(locale) => change({ locale })}
       />
+      <RowGroup>
+        <SavedCardsRow />
+      </RowGroup>
       <Button
         kind="quietDanger"
         icon={LogOut}

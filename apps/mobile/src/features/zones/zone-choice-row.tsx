@@ -9,10 +9,12 @@ import { ZoneList } from './zone-list.tsx';
 
 interface Props {
   zone: ZoneSummary | undefined;
+  zoneHere?: ZoneSummary;
+  recentZones?: ZoneSummary[];
   onChoose: (zoneId: string) => void;
 }
 
-export function ZoneChoiceRow({ zone, onChoose }: Props) {
+export function ZoneChoiceRow({ zone, ...choices }: Props) {
   const t = useTexts(texts);
   const common = useTexts(commonTexts);
   const locale = useLocale();
@@ -24,7 +26,7 @@ export function ZoneChoiceRow({ zone, onChoose }: Props) {
         <ListRow
           leading={<ZoneSign code={zone.id} large />}
           title={zone.name[locale]}
-          detail={t.types[zone.type]}
+          detail={zone.id === choices.zoneHere?.id ? t.here : t.types[zone.type]}
           trailing={<LinkButton label={common.change} spokenLabel={t.change} onPress={open} />}
         />
       ) : (
@@ -35,12 +37,17 @@ export function ZoneChoiceRow({ zone, onChoose }: Props) {
           onPress={open}
         />
       )}
-      {isChoosing && <ZoneSheet onChoose={onChoose} onClose={() => setIsChoosing(false)} />}
+      {isChoosing && <ZoneSheet {...choices} onClose={() => setIsChoosing(false)} />}
     </>
   );
 }
 
-function ZoneSheet({ onChoose, onClose }: Pick<Props, 'onChoose'> & { onClose: () => void }) {
+function ZoneSheet({
+  zoneHere,
+  recentZones = [],
+  onChoose,
+  onClose,
+}: Omit<Props, 'zone'> & { onClose: () => void }) {
   const t = useTexts(texts);
   const filter = useZoneFilter();
   return (
@@ -48,6 +55,10 @@ function ZoneSheet({ onChoose, onClose }: Pick<Props, 'onChoose'> & { onClose: (
       <SearchField label={t.search} value={filter.text} onChange={filter.setText} />
       <ZoneList
         filter={filter}
+        suggestions={[
+          ...(zoneHere ? [{ id: zoneHere.id, reason: t.here }] : []),
+          ...recentZones.map(({ id }) => ({ id, reason: t.recent })),
+        ]}
         onChoose={({ id }) => {
           onClose();
           onChoose(id);

@@ -14,6 +14,7 @@ import {
   Text,
   ZoneSign,
 } from '../../ui/index.ts';
+import { PaidHours } from './paid-hours.tsx';
 import { texts } from './texts.ts';
 import { useTariffText } from './use-tariff-text.ts';
 
@@ -49,6 +50,7 @@ export function ZoneDetail({ zone, onClose, onHeight }: Props) {
         <Column gap={0}>
           <Text variant="strong">{tariffText(zone)}</Text>
           <Text variant="caption">{`${t.maxStay(format.duration(zone.maxMinutes))} · ${t.spaces(zone.capacity)}`}</Text>
+          <PaidHours schedule={zone.schedule} />
         </Column>
         <Row spread wrap>
           <Text variant="caption">{t.occupancy}</Text>

@@ -7,16 +7,24 @@ import { texts } from './texts.ts';
 import { useTariffText } from './use-tariff-text.ts';
 import type { ZoneFilter } from './use-zone-filter.ts';
 
-export function ZoneList({
-  filter,
-  onChoose,
-}: {
+interface Props {
   filter: ZoneFilter;
+  /** Zones that lead the list until something is typed, each with the reason. */
+  suggestions?: { id: string; reason: string }[];
   onChoose: (zone: Zone) => void;
-}) {
+}
+
+export function ZoneList({ filter, suggestions = [], onChoose }: Props) {
   const t = useTexts(texts);
   const locale = useLocale();
   const tariffText = useTariffText();
+  const leading = filter.text
+    ? []
+    : suggestions.flatMap(({ id }) => filter.zones.filter((zone) => zone.id === id));
+  const detailOf = (zone: Zone) =>
+    [suggestions.find(({ id }) => id === zone.id)?.reason, tariffText(zone)]
+      .filter(Boolean)
+      .join('\n');
   const showAll = () => {
     filter.setText('');
     filter.setType('all');
@@ -34,12 +42,12 @@ export function ZoneList({
     <Loaded query={filter.query}>
       {(all) => (
         <List
-          items={filter.zones}
+          items={[...new Set([...leading, ...filter.zones])]}
           renderRow={(zone) => (
             <ListRow
               leading={<ZoneSign code={zone.id} />}
               title={zone.name[locale]}
-              detail={tariffText(zone)}
+              detail={detailOf(zone)}
               onPress={() => onChoose(zone)}
             />
           )}

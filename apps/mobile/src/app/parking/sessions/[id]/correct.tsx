@@ -1,0 +1,1 @@
+export { CorrectionScreen as default } from '../../../../features/parking/index.ts';

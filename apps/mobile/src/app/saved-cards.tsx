@@ -1,0 +1,1 @@
+export { SavedCardsScreen as default } from '../features/payments/index.ts';

@@ -1,0 +1,48 @@
+import { defineTexts } from '@city/domain';
+
+export const cardTexts = defineTexts({
+  en: {
+    newCard: 'Credit or debit card',
+    newCardHint: 'Entered on the bank’s secure page',
+    anotherCard: 'Another card',
+    save: 'Save this card',
+    saveHint: 'Pay in one tap next time',
+    change: 'Change card',
+    choose: 'Choose a card',
+    expires: (month: string) => `Expires ${month}`,
+    expired: (month: string) => `Expired ${month}`,
+    savedCards: 'Saved cards',
+    keptByBank: 'The bank keeps your card’s number. We never see it.',
+    none: 'No saved cards',
+    noneHint: 'Turn on “Save this card” when you next pay.',
+    remove: 'Remove',
+    removeNamed: (card: string) => `Remove ${card}`,
+    removeQuestion: (card: string) => `Remove ${card}?`,
+    removeConsequence:
+      'To pay with it again, you will enter it on the bank’s page. Refunds still reach it.',
+    removeNow: 'Remove card',
+    keep: 'Keep card',
+  },
+  ar: {
+    newCard: 'بطاقة ائتمان أو خصم',
+    newCardHint: 'تُدخل بياناتها في صفحة البنك الآمنة',
+    anotherCard: 'بطاقة أخرى',
+    save: 'حفظ هذه البطاقة',
+    saveHint: 'ادفع بلمسة واحدة في المرة القادمة',
+    change: 'تغيير البطاقة',
+    choose: 'اختر بطاقة',
+    expires: (month) => `تنتهي في ${month}`,
+    expired: (month) => `انتهت في ${month}`,
+    savedCards: 'البطاقات المحفوظة',
+    keptByBank: 'يحتفظ البنك برقم بطاقتك، ولا نطّلع عليه أبدًا.',
+    none: 'لا توجد بطاقات محفوظة',
+    noneHint: 'فعّل «حفظ هذه البطاقة» عند الدفع في المرة القادمة.',
+    remove: 'إزالة',
+    removeNamed: (card) => `إزالة ${card}`,
+    removeQuestion: (card) => `هل تريد إزالة ${card}؟`,
+    removeConsequence:
+      'للدفع بها مجددًا ستُدخل بياناتها في صفحة البنك. وتظل المبالغ المستردة تصل إليها.',
+    removeNow: 'إزالة البطاقة',
+    keep: 'الاحتفاظ بالبطاقة',
+  },
+});

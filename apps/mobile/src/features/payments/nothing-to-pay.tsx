@@ -1,0 +1,23 @@
+import type { NothingToPay } from '@city/contract';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { serverNow } from '../../api/index.ts';
+import { useFormat, useTexts } from '../../i18n/index.ts';
+import { Button, goBack, IconTile, ListRow, RowGroup } from '../../ui/index.ts';
+import { texts } from './texts.ts';
+
+export function NothingToPayNotice({ reason, until }: NothingToPay) {
+  const t = useTexts(texts);
+  const { moment } = useFormat();
+  return (
+    <>
+      <RowGroup aria-live="polite">
+        <ListRow
+          leading={<IconTile of={CircleCheck} tone="good" />}
+          title={t.nothingToPayReasons[reason](until && moment(until, serverNow()))}
+          detail={t.nothingToPay}
+        />
+      </RowGroup>
+      <Button kind="secondary" label={t.understood} onPress={goBack} />
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import type { SavedCard } from '@city/contract';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import { useFormat, useTexts } from '../../i18n/index.ts';
+import { IconTile } from '../../ui/index.ts';
+import { cardTexts } from './card-texts.ts';
+import { isExpired } from './use-card-choice.ts';
+
+/** The acquirer writes `AMERICAN_EXPRESS`. */
+const schemeName = (scheme: string) =>
+  scheme
+    .split('_')
+    .map((word) => word.charAt(0) + word.slice(1).toLowerCase())
+    .join(' ');
+
+/** How a saved card, or a new one, reads in any row. */
+export function useCardRow() {
+  const t = useTexts(cardTexts);
+  const { code } = useFormat();
+  return (card?: SavedCard) => {
+    const leading = <IconTile of={CreditCard} />;
+    if (!card) return { leading, title: t.newCard, detail: t.newCardHint };
+    const month = code(`${card.expiryMonth.slice(5)}/${card.expiryMonth.slice(2, 4)}`);
+    return {
+      leading,
+      title: code(`${schemeName(card.scheme)} •••• ${card.lastDigits}`),
+      detail: isExpired(card) ? t.expired(month) : t.expires(month),
+    };
+  };
+}

@@ -1,0 +1,64 @@
+import { boundsOf, type Coordinate, type Outline, type Point } from './geography.ts';
+
+const METRES_PER_DEGREE = 111_000;
+/** Kerbs lie on a zone's edge, and towers throw a fix further off than it admits. */
+const KERB_METRES = 25;
+/** A rougher fix cannot tell neighbouring zones apart. */
+const PRECISE_METRES = 100;
+
+export interface Fix {
+  point: Point;
+  accuracyMetres: number;
+}
+
+/** Each side of a ring, in metres east and north of a point. A zone is small enough to be flat. */
+function sidesAround({ latitude, longitude }: Point, ring: Coordinate[]) {
+  const eastScale = METRES_PER_DEGREE * Math.cos((latitude * Math.PI) / 180);
+  const corners = ring.map(([east, north]) => ({
+    x: (east - longitude) * eastScale,
+    y: (north - latitude) * METRES_PER_DEGREE,
+  }));
+  return corners.map((a, index) => ({ a, b: corners[index + 1] ?? a }));
+}
+
+type Side = ReturnType<typeof sidesAround>[number];
+
+const passesToTheEast = ({ a, b }: Side) =>
+  a.y > 0 !== b.y > 0 && a.x - (a.y * (b.x - a.x)) / (b.y - a.y) > 0;
+
+function metresTo({ a, b }: Side): number {
+  const [dx, dy] = [b.x - a.x, b.y - a.y];
+  const along = Math.min(1, Math.max(0, -(a.x * dx + a.y * dy) / (dx * dx + dy * dy || 1)));
+  return Math.hypot(a.x + along * dx, a.y + along * dy);
+}
+
+const contains = ({ coordinates }: Outline, point: Point) =>
+  coordinates.some(
+    (rings) =>
+      rings.flatMap((ring) => sidesAround(point, ring)).filter(passesToTheEast).length % 2 === 1,
+  );
+
+/** True only when the fix's error cannot explain it. */
+export function isClearlyOutside(outline: Outline, { point, accuracyMetres }: Fix): boolean {
+  const sides = outline.coordinates.flat().flatMap((ring) => sidesAround(point, ring));
+  return (
+    !contains(outline, point) &&
+    sides.every((side) => metresTo(side) > accuracyMetres + KERB_METRES)
+  );
+}
+
+function extentOf(outline: Outline): number {
+  const { west, south, east, north } = boundsOf(outline);
+  return (east - west) * (north - south);
+}
+
+/** Of a car park and the district around it, the car park. */
+export function zoneAt<Zone extends { polygon: Outline }>(
+  zones: Zone[],
+  fix: Fix,
+): Zone | undefined {
+  if (fix.accuracyMetres > PRECISE_METRES) return undefined;
+  return zones
+    .filter(({ polygon }) => contains(polygon, fix.point))
+    .sort((a, b) => extentOf(a.polygon) - extentOf(b.polygon))[0];
+}
