@@ -24,7 +24,7 @@ export async function newRider(city: City, tagId = newNumber(10)) {
       amountFils,
       method,
     }),
-    tap: (transceive = card.transceive) => relay(user.call, transceive),
+    tap: (transceive = card.transceive) => relay(user, transceive),
     loadStatus: async ({ id }: { id: string }) =>
       (await user.call('GET /v1/loads/:id', { params: { id } })).status,
     balanceFils: async () => (await user.call('GET /v1/accounts')).accounts[0].balanceFils,

@@ -58,6 +58,7 @@ export async function spendAttempt({ db, clock }: Context, limits: AttemptLimit[
 export const purgeAttempts = ({ db, clock }: Context): Schedule => ({
   name: 'purge-attempts',
   everyMs: HOUR_MS,
-  run: async () =>
-    void (await db.deleteFrom('attempts').where('resets_at', '<=', clock.now()).execute()),
+  run: async () => {
+    await db.deleteFrom('attempts').where('resets_at', '<=', clock.now()).execute();
+  },
 });

@@ -26,7 +26,7 @@ const tapCard =
       const transceive = await nfc.connect(prompt).catch(asInterruption);
       if (!transceive) return undefined;
       onConnect();
-      return await relay(client.call, (command) => transceive(command).catch(asInterruption));
+      return await relay(client, (command) => transceive(command).catch(asInterruption));
     } finally {
       void nfc.close();
       dispatch(accountsChanged());
