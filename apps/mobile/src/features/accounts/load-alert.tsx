@@ -1,11 +1,10 @@
 import type { Load } from '@city/contract';
-import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Nfc from 'lucide-react-native/icons/nfc';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { IconTile, ListRow, RowGroup } from '../../ui/index.ts';
+import { MessageCard } from '../../ui/index.ts';
 import { loadLink } from './kinds.ts';
 import { loadStage } from './load-stage.ts';
 import { texts } from './texts.ts';
@@ -28,15 +27,5 @@ export function useLoadMessage(load: Load) {
 
 /** A load that is paid for and has not arrived, for Accounts and Home. */
 export function LoadAlert({ load }: { load: Load }) {
-  const { icon, tone, title, hint } = useLoadMessage(load);
-  return (
-    <RowGroup>
-      <ListRow
-        leading={<IconTile of={icon} tone={tone} />}
-        title={title}
-        detail={hint}
-        onPress={() => router.navigate(loadLink(load.id))}
-      />
-    </RowGroup>
-  );
+  return <MessageCard {...useLoadMessage(load)} link={loadLink(load.id)} />;
 }

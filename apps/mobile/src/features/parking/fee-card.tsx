@@ -2,6 +2,7 @@ import type { Quote } from '@city/contract';
 import { addMinutes, type Stretch } from '@city/domain';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Fact, ListRow, RowGroup, Text } from '../../ui/index.ts';
+import { PointsFact } from '../rewards/index.ts';
 import { texts } from './texts.ts';
 
 export function FeeCard({ quote: { item, amountFils, nothingToPay } }: { quote: Quote }) {
@@ -17,6 +18,7 @@ export function FeeCard({ quote: { item, amountFils, nothingToPay } }: { quote: 
         label={only ? t.feeFor(minutes(only.minutes), money(only.rateFilsPerHour)) : t.total}
         value={money(amountFils)}
       />
+      {item.points > 0 && <PointsFact points={item.points} />}
     </RowGroup>
   );
 }
