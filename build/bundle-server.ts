@@ -5,7 +5,12 @@ import manifest from '../apps/server/package.json' with { type: 'json' };
 /** Our own packages are bundled, since Node runs no TypeScript from node_modules. Libraries are not. */
 export async function bundleServer(folder: string): Promise<void> {
   await build({
-    entryPoints: ['apps/server/src/main.ts', 'apps/server/src/admin.ts'],
+    entryPoints: [
+      'apps/server/src/main.ts',
+      'apps/server/src/admin.ts',
+      'apps/server/src/**/*-thread.ts',
+    ],
+    entryNames: '[name]',
     outdir: folder,
     bundle: true,
     platform: 'node',

@@ -1,3 +1,5 @@
+import { SIMULATED_APP_SHARE } from '../sample-city/simulate-stays.ts';
+
 interface Options {
   databaseUrl: string;
   listenHost: string;
@@ -24,6 +26,7 @@ export function serverEnvironment({
     PORT: new URL(apiUrl).port,
     PUBLIC_URL: apiUrl,
     CONSOLE_URL: consoleUrl,
+    APP_PARKING_SHARE: String(SIMULATED_APP_SHARE),
     FILES_DIR: '.cache/files',
     APP_RETURN_URLS: returnUrls.join(','),
     TOKEN_SECRET: 'for-development-only-and-known-to-everyone',

@@ -1,6 +1,7 @@
 import { runProgram } from '../../apps/server/src/platform/operator-error.ts';
 import { developmentAddresses } from '../addresses.ts';
 import { databaseUrl } from '../database.ts';
+import { keepSimulatingOtherDrivers } from '../sample-city/other-drivers.ts';
 import { openDatabaseShelf } from '../stand-ins/shelf.ts';
 import { startSystem } from './start-system.ts';
 
@@ -19,6 +20,8 @@ await runProgram(async () => {
     consoleUrl: `http://localhost:${ports.CONSOLE_PORT}`,
     overrides: { LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn' },
   });
+
+  void keepSimulatingOtherDrivers(system.server.db, system.clock);
 
   console.log(`
 City Transport is running. Ctrl-C stops it.

@@ -1,6 +1,7 @@
 import { localise } from '@city/domain';
 import { audit } from './features/audit/index.ts';
 import { machineKeyCommands } from './features/enforcement/index.ts';
+import { setAppShareCommand } from './features/forecast/index.ts';
 import { refundCommand } from './features/payments/index.ts';
 import { addStaffCommand } from './features/staff/index.ts';
 import { importExceptionsCommand, importZonesCommand } from './features/zones/index.ts';
@@ -16,6 +17,7 @@ const commands = [
   addStaffCommand,
   importZonesCommand,
   importExceptionsCommand,
+  setAppShareCommand,
   refundCommand(products),
   ...machineKeyCommands,
 ];

@@ -6,6 +6,7 @@ import { dashboardFeature } from './features/dashboard/index.ts';
 import { enforcementFeature } from './features/enforcement/index.ts';
 import { feesFeature } from './features/fees/index.ts';
 import { filesFeature } from './features/files/index.ts';
+import { forecastFeature } from './features/forecast/index.ts';
 import { notificationsFeature } from './features/notifications/index.ts';
 import { isVehicleParking, parkingFeature, sessionCover } from './features/parking/index.ts';
 import { paymentsFeature } from './features/payments/index.ts';
@@ -46,6 +47,7 @@ export function wireFeatures(context: Context, services: Services) {
     zonesFeature(context),
     paymentsFeature({ ...context, gateway, encryption, products }),
     parkingFeature(context),
+    forecastFeature(context),
     enforcement,
     accountsFeature({ ...context, operators, products }),
     rewardsFeature(context),

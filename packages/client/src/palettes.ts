@@ -6,6 +6,9 @@ const fixed = {
   onHero: '#FFFFFF',
   onHeroMuted: '#CFDDEE',
   heroTrack: '#FFFFFF40',
+  greenOccupancy: '#2E9E63',
+  amberOccupancy: '#E09A12',
+  redOccupancy: '#D6453B',
   unknownOccupancy: '#7C8798',
   scrim: '#060A10A6',
 };

@@ -7,6 +7,7 @@ import { dashboardEndpoints } from './features/dashboard.ts';
 import { enforcementEndpoints } from './features/enforcement.ts';
 import { feeEndpoints } from './features/fees.ts';
 import { fileEndpoints } from './features/files.ts';
+import { forecastEndpoints } from './features/forecast.ts';
 import { notificationEndpoints } from './features/notifications.ts';
 import { parkingEndpoints } from './features/parking.ts';
 import { paymentEndpoints } from './features/payments.ts';
@@ -30,6 +31,7 @@ export const endpoints = {
   ...serviceEndpoints,
   ...notificationEndpoints,
   ...fileEndpoints,
+  ...forecastEndpoints,
   ...enforcementEndpoints,
   ...staffEndpoints,
   ...auditEndpoints,

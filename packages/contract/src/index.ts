@@ -10,6 +10,7 @@ export type * from './features/cases.ts';
 export type * from './features/dashboard.ts';
 export type * from './features/enforcement.ts';
 export type * from './features/files.ts';
+export type * from './features/forecast.ts';
 export type * from './features/notifications.ts';
 export type * from './features/parking.ts';
 export type * from './features/payments.ts';

@@ -17,6 +17,8 @@ const vocabulary = defineTexts({
     days: englishPlural({ one: '# day', other: '# days' }),
     months: englishPlural({ one: '# month', other: '# months' }),
     years: englishPlural({ one: '# year', other: '# years' }),
+    metres: 'm',
+    kilometres: 'km',
     and: ' ',
     comma: ', ',
     tomorrow: (time: string) => `${time} tomorrow`,
@@ -65,6 +67,8 @@ const vocabulary = defineTexts({
       many: '# سنة',
       other: '# سنة',
     }),
+    metres: 'م',
+    kilometres: 'كم',
     and: ' و',
     comma: '، ',
     tomorrow: (time) => `${time} غدًا`,
@@ -89,6 +93,10 @@ function createFormat(words: typeof vocabulary.en) {
     date,
     dateTime,
     money: (fils: number) => words.money(filsToDecimal(fils)),
+    distance: (metres: number) =>
+      metres < 995
+        ? `${Math.round(metres / 10) * 10} ${words.metres}`
+        : `${(metres / 1000).toFixed(1)} ${words.kilometres}`,
     duration: (totalMinutes: number) => {
       const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
       if (hours === 0) return words.minutes(minutes);

@@ -52,3 +52,13 @@ export function boundsOf(outline: Outline): Bounds {
 export function centreOf({ west, south, east, north }: Bounds): Point {
   return { latitude: (south + north) / 2, longitude: (west + east) / 2 };
 }
+
+const METRES_PER_DEGREE = 111_195;
+
+/** In a straight line. Across one city, the ground can be taken as flat. */
+export function distanceMetres(a: Point, b: Point): number {
+  const shrink = Math.cos(((a.latitude + b.latitude) / 2) * (Math.PI / 180));
+  return (
+    METRES_PER_DEGREE * Math.hypot(a.latitude - b.latitude, (a.longitude - b.longitude) * shrink)
+  );
+}

@@ -8,6 +8,7 @@ export * from './geography.ts';
 export * from './language.ts';
 export * from './money.ts';
 export * from './notifications.ts';
+export * from './occupancy.ts';
 export * from './parking.ts';
 export * from './payments.ts';
 export * from './plates.ts';

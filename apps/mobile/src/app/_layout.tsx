@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { useRefetchOnReturn } from '../api/index.ts';
+import { Background } from '../background.tsx';
 import { useSession, WelcomeScreen } from '../features/auth/index.ts';
 import { ProductViewsContext } from '../features/payments/index.ts';
 import { ProfileGate } from '../features/profile/index.ts';
@@ -22,6 +23,7 @@ export default function RootLayout() {
         <ProfileGate>
           <ProductViewsContext value={productViews}>
             <Stack screenOptions={{ headerShown: false }} />
+            <Background />
           </ProductViewsContext>
           <VisitCounter />
         </ProfileGate>

@@ -53,6 +53,11 @@ const Settings = Type.Object({
   FARE_CARD_API_KEY: Secret,
   TOLL_URL: Address,
   TOLL_API_KEY: Secret,
+  APP_PARKING_SHARE: Type.Number({
+    minimum: 0.001,
+    maximum: 1,
+    description: 'a fraction from 0.001 to 1',
+  }),
   EXPO_PUSH_URL: Address,
   EXPO_PUSH_ACCESS_TOKEN: Type.Optional(Secret),
   SMTP_URL: Type.String({ pattern: '^smtps?://', description: 'an smtp:// or smtps:// address' }),

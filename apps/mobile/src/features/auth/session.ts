@@ -61,7 +61,9 @@ export const keepProfile =
 
 const forgetUser =
   (): Thunk =>
-  async (dispatch, _, { client, storage }) => {
+  async (dispatch, _, { client, device, storage }) => {
+    // Not awaited, since giving up the push token can wait for a connection.
+    void device.notifications.forgetUser();
     await Promise.all([client.forgetTokens(), storage.forgetUser()]);
     dispatch(signedOut());
     dispatch(api.util.resetApiState());

@@ -5,6 +5,7 @@ import { Loaded, useByServerClock } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { IconButton, Screen, Section } from '../../ui/index.ts';
 import { useFreshAccounts } from '../accounts/index.ts';
+import { InboxButton } from '../notifications/index.ts';
 import { useRefetchWhileUndecided } from '../payments/index.ts';
 import { useProfile } from '../profile/index.ts';
 import { QuickAccess } from '../services/index.ts';
@@ -37,7 +38,10 @@ export function DashboardScreen() {
       eyebrow={greeting}
       title={firstName}
       actions={
-        <IconButton icon={User} label={t.profile} onPress={() => router.navigate('/profile')} />
+        <>
+          <InboxButton unreadCount={query.data?.unreadCount ?? 0} />
+          <IconButton icon={User} label={t.profile} onPress={() => router.navigate('/profile')} />
+        </>
       }
       onRefresh={refresh}
     >

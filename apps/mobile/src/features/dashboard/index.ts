@@ -1,1 +1,2 @@
 export { DashboardScreen } from './dashboard-screen.tsx';
+export { useDashboardQuery } from './queries.ts';

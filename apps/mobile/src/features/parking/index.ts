@@ -6,3 +6,4 @@ export { SessionCard } from './session-card.tsx';
 export { SessionScreen } from './session-screen.tsx';
 export { SessionsScreen } from './sessions-screen.tsx';
 export { StartParkingScreen } from './start-parking-screen.tsx';
+export { useLocalReminders } from './use-local-reminders.ts';

@@ -7,6 +7,7 @@ import { EmptyState, Fact, RowGroup, Screen } from '../../ui/index.ts';
 import { CorrectionOffer } from './correction-offer.tsx';
 import { CountdownRing } from './countdown.tsx';
 import { useParkingSessionQuery } from './queries.ts';
+import { ReminderRow } from './reminder-row.tsx';
 import { SessionActions } from './session-actions.tsx';
 import { StaySummary } from './stay-summary.tsx';
 import { texts } from './texts.ts';
@@ -40,6 +41,7 @@ function SessionFacts({ session }: { session: ParkingSession }) {
       )}
       <RowGroup>
         <StaySummary item={session} />
+        {status === 'active' && <ReminderRow session={session} />}
         <Fact label={t.started} value={format.dateTime(session.startsAt)} />
         {status !== 'active' && (
           <Fact

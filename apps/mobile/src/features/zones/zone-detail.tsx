@@ -3,28 +3,22 @@ import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { ScrollView, type ViewStyle } from 'react-native';
 import { commonTexts, useFormat, useLocale, useTexts } from '../../i18n/index.ts';
-import {
-  Badge,
-  Button,
-  Card,
-  Column,
-  IconButton,
-  metrics,
-  Row,
-  Text,
-  ZoneSign,
-} from '../../ui/index.ts';
+import { Button, Card, Column, IconButton, metrics, Row, Text, ZoneSign } from '../../ui/index.ts';
+import { ZoneForecast } from '../forecast/index.ts';
+import { QuieterNearby } from './quieter-nearby.tsx';
 import { PaidHours } from './paid-hours.tsx';
 import { texts } from './texts.ts';
 import { useTariffText } from './use-tariff-text.ts';
 
 interface Props {
   zone: Zone;
-  onClose: () => void;
+  zones: Zone[];
+  /** Called with no id to close the detail. */
+  onSelect: (zoneId?: string) => void;
   onHeight: (height: number) => void;
 }
 
-export function ZoneDetail({ zone, onClose, onHeight }: Props) {
+export function ZoneDetail({ zone, zones, onSelect, onHeight }: Props) {
   const t = useTexts(texts);
   const common = useTexts(commonTexts);
   const locale = useLocale();
@@ -45,17 +39,15 @@ export function ZoneDetail({ zone, onClose, onHeight }: Props) {
               {zone.name[locale]}
             </Text>
           </Row>
-          <IconButton icon={X} label={common.close} onPress={onClose} />
+          <IconButton icon={X} label={common.close} onPress={() => onSelect()} />
         </Row>
         <Column gap={0}>
           <Text variant="strong">{tariffText(zone)}</Text>
           <Text variant="caption">{`${t.maxStay(format.duration(zone.maxMinutes))} · ${t.spaces(zone.capacity)}`}</Text>
           <PaidHours schedule={zone.schedule} />
         </Column>
-        <Row spread wrap>
-          <Text variant="caption">{t.occupancy}</Text>
-          <Badge tone="muted" label={t.noPrediction} />
-        </Row>
+        <ZoneForecast zoneId={zone.id} />
+        <QuieterNearby zone={zone} among={zones} onChoose={onSelect} />
       </ScrollView>
       <Button
         label={t.startParking}

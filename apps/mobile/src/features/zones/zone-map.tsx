@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDevice, type MapArea } from '../../device/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { useColors, useIsDark } from '../../ui/index.ts';
+import { occupancyColor, useComingOccupancy } from '../forecast/index.ts';
 import { texts } from './texts.ts';
 
 /** Both banks of the creek, where paid parking is densest. */
@@ -45,6 +46,7 @@ export function ZoneMap({ zones, selected, position, insets, isHidden, onSelect 
   const { Map } = useDevice();
   const colors = useColors();
   const isDark = useIsDark();
+  const occupancy = useComingOccupancy();
   const camera = useCamera(selected, position);
 
   // Largest first, so that a car park inside a district can still be tapped.
@@ -55,10 +57,10 @@ export function ZoneMap({ zones, selected, position, insets, isHidden, onSelect 
           id,
           outline: polygon,
           bounds: boundsOf(polygon),
-          color: colors.unknownOccupancy,
+          color: colors[occupancyColor(occupancy.get(id))],
         }))
         .sort((a, b) => spanOf(b.bounds) - spanOf(a.bounds)),
-    [zones, colors],
+    [zones, colors, occupancy],
   );
 
   if (isHidden) return null;

@@ -9,16 +9,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Loaded } from '../../api/index.ts';
 import { useDevice, type PositionReading } from '../../device/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import {
-  Badge,
-  Chips,
-  Column,
-  IconButton,
-  metrics,
-  Notice,
-  Row,
-  SearchField,
-} from '../../ui/index.ts';
+import { Chips, Column, IconButton, metrics, Notice, Row, SearchField } from '../../ui/index.ts';
+import { OccupancyLegend } from '../forecast/index.ts';
 import { texts } from './texts.ts';
 import { useZoneFilter } from './use-zone-filter.ts';
 import { ZoneDetail } from './zone-detail.tsx';
@@ -112,12 +104,17 @@ export function ZonesScreen() {
         </Column>
       )}
       {!isList && selected && (
-        <ZoneDetail zone={selected} onClose={() => select()} onHeight={setDetailHeight} />
+        <ZoneDetail
+          zone={selected}
+          zones={filter.ofType}
+          onSelect={select}
+          onHeight={setDetailHeight}
+        />
       )}
       {!isList && !selected && (
-        <Row style={{ marginTop: 'auto', marginBottom: 36, alignSelf: 'center' }}>
-          <Badge tone="muted" label={t.greyMeans} />
-        </Row>
+        <Column style={{ marginTop: 'auto', marginBottom: 44, marginStart: margin, width: '68%' }}>
+          <OccupancyLegend />
+        </Column>
       )}
     </Column>
   );

@@ -8,11 +8,13 @@ import {
   normaliseCode,
   normaliseEmail,
 } from '@city/domain';
+import { spendAttempt } from '../../platform/attempt-limits.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { saveChannels } from './channels.ts';
 import type { NotificationsContext } from './context.ts';
 
 const TRIES_PER_CODE = 5;
+const CODES_PER_HOUR = 5;
 
 const codeMail = defineTexts({
   en: (code: string) => ({
@@ -36,6 +38,9 @@ export async function sendEmailCode(
 ): Promise<void> {
   const { db, clock, notifier } = context;
   if (!isEmail(typed)) throw new Refusal('invalidEmail');
+  await spendAttempt(context, [
+    { key: `email-code ${userId}`, maxAttempts: CODES_PER_HOUR, windowMinutes: 60 },
+  ]);
 
   const code = String(randomInt(10 ** EMAIL_CODE_DIGITS)).padStart(EMAIL_CODE_DIGITS, '0');
   const pending = {

@@ -160,6 +160,12 @@ describe('mail', () => {
     await expect(confirm(user, leftTooLong)).rejects.toMatchObject({ code: 'codeExpired' });
   });
 
+  test('a user can ask for five codes an hour', async () => {
+    const user = await signIn(city);
+    for (let count = 0; count < 5; count++) await requestCode(user, 'b@mail.example');
+    await expect(requestCode(user, 'b@mail.example')).rejects.toMatchObject({ status: 429 });
+  });
+
   test.each([
     'plain',
     'a@mail.example, b@mail.example',

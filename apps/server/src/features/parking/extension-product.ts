@@ -44,6 +44,14 @@ export const extensionProduct: Product<'parkingExtension'> = {
       })
       .where('id', '=', session.id)
       .execute();
+    await tx
+      .insertInto('parking_extensions')
+      .values({
+        session_id: session.id,
+        extended_at: now,
+        former_ends_at: new Date(session.endsAt),
+      })
+      .execute();
     await recordPoints(tx, sale, sale.item.points, now);
     return session.id;
   },

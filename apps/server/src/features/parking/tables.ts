@@ -22,6 +22,7 @@ declare module '../../platform/database/connection.ts' {
       former_zone_id: string;
       corrected_at: Date;
     };
+    parking_extensions: { session_id: string; extended_at: Date; former_ends_at: Date };
     parking_holds: {
       vehicle_id: string;
       user_id: string;

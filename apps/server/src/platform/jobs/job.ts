@@ -3,14 +3,13 @@ import type { Database } from '../database/connection.ts';
 
 export interface JobHandler {
   name: string;
-  run: (payload: never) => Promise<void>;
+  /** The signal fires a few seconds into a shutdown, for work that cannot be waited for. */
+  run: (payload: never, signal: AbortSignal) => Promise<void>;
 }
 
 /** Work that time brings due. It fires once across all workers, at each multiple of `everyMs` on Dubai's clock. */
-export interface Schedule {
-  name: string;
+export interface Schedule extends JobHandler {
   everyMs: number;
-  run: () => Promise<void>;
 }
 
 /** Work to do as soon as possible, retried until it succeeds. A handler must bear running twice. */

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Logger, run, runOnce, type RunnerOptions } from 'graphile-worker';
+import { Logger, run, runOnce, type JobHelpers, type RunnerOptions } from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { Context, Feature } from '../feature.ts';
 import { enqueueDueSchedules } from './scheduler.ts';
@@ -18,7 +18,8 @@ export function createWorker(context: Context, pool: Pool, features: Feature[]) 
     taskList: Object.fromEntries(
       handlers.map((handler) => [
         handler.name,
-        (payload: unknown) => handler.run(payload as never),
+        (payload: unknown, { abortSignal }: JobHelpers) =>
+          handler.run(payload as never, abortSignal),
       ]),
     ),
     logger: new Logger(

@@ -23,6 +23,15 @@ create table parking_sessions (
 create index on parking_sessions (user_id, starts_at desc, id desc);
 create index on parking_sessions (user_id) where status = 'active';
 create index on parking_sessions (ends_at) where status = 'active';
+create index on parking_sessions (ends_at, starts_at);
+
+-- Lets the forecast see each session's end as it was known at the time.
+create table parking_extensions (
+  session_id uuid not null references parking_sessions on delete cascade,
+  extended_at timestamptz not null,
+  former_ends_at timestamptz not null
+);
+create index on parking_extensions (session_id);
 
 -- A vehicle has at most one parking payment under way.
 create table parking_holds (

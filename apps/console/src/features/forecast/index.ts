@@ -1,0 +1,1 @@
+export { forecastSection } from './forecast-page.tsx';

@@ -1,0 +1,3 @@
+export { OccupancyBadge, occupancyColor, OccupancyLegend } from './levels.tsx';
+export { useComingOccupancy } from './use-forecasts.ts';
+export { ZoneForecast } from './zone-forecast.tsx';

@@ -1,0 +1,21 @@
+import { defineTexts } from '@city/domain';
+
+export const texts = defineTexts({
+  en: {
+    nextHour: 'Expected in the next hour',
+    levels: {
+      green: 'Quiet',
+      amber: 'Filling up',
+      red: 'Nearly full',
+      unknown: 'Prediction unavailable',
+    },
+    byHour: 'Expected occupancy by hour.',
+    from: (level: string, time: string) => `${level} from ${time}.`,
+  },
+  ar: {
+    nextHour: 'الإشغال المتوقع خلال ساعة',
+    levels: { green: 'هادئة', amber: 'مزدحمة', red: 'شبه ممتلئة', unknown: 'التوقع غير متاح' },
+    byHour: 'الإشغال المتوقع لكل ساعة.',
+    from: (level, time) => `${level} من ${time}.`,
+  },
+});

@@ -1,0 +1,44 @@
+import type { ParkingSession } from '@city/contract';
+import { defineTexts, reminderTime } from '@city/domain';
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { serverNow, useHasPassed } from '../../api/index.ts';
+import { useFormat, useTexts } from '../../i18n/index.ts';
+import { Icon, ListRow } from '../../ui/index.ts';
+import { useAskForPermissionOnce, useReachQuery } from '../notifications/index.ts';
+
+const texts = defineTexts({
+  en: {
+    due: (moment: string) => `Reminder at ${moment}`,
+    past: (moment: string) => `Reminder was at ${moment}`,
+    silent: 'Only inside the app. Turn on alerts or email.',
+  },
+  ar: {
+    due: (moment) => `التذكير عند ${moment}`,
+    past: (moment) => `كان التذكير عند ${moment}`,
+    silent: 'داخل التطبيق فقط. فعّل التنبيهات أو البريد.',
+  },
+});
+
+/** Says when the reminder comes, and warns when nothing would make the driver notice it. */
+export function ReminderRow({ session }: { session: ParkingSession }) {
+  const t = useTexts(texts);
+  const time = reminderTime(session.endsAt);
+  const title = (useHasPassed(time) ? t.past : t.due)(useFormat().moment(time, serverNow()));
+  const { data: reach } = useReachQuery(undefined, { refetchOnMountOrArgChange: false });
+  useAskForPermissionOnce();
+
+  const isHeard =
+    !reach ||
+    (reach.wantsPush && reach.permission === 'granted') ||
+    (reach.wantsEmail && reach.email !== null);
+  return (
+    <ListRow
+      leading={isHeard ? <Icon of={Bell} /> : <Icon of={BellOff} color="warning" />}
+      title={title}
+      detail={isHeard ? undefined : t.silent}
+      onPress={() => router.navigate('/notifications/channels')}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { setAppShareCommand } from './app-share-command.ts';
+export { forecastFeature } from './feature.ts';

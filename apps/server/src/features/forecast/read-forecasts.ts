@@ -1,0 +1,65 @@
+import type { Forecasts, OccupancyForecast } from '@city/contract';
+import { addMs, comingHour, HOUR_MS, isForecastFresh, normaliseCode } from '@city/domain';
+import { sql } from 'kysely';
+import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Database, Tables } from '../../platform/database/connection.ts';
+
+type Row = Tables['occupancy_forecasts'];
+
+const selectLatest = (db: Database) =>
+  db
+    .selectFrom('occupancy_forecasts')
+    .where('first_hour', '=', sql<Date>`(select max(first_hour) from occupancy_forecasts)`);
+
+const selectRun = compileOnce((db) =>
+  selectLatest(db).select('made_at').orderBy('zone_id').limit(sql.lit(1)),
+);
+const selectZone = compileOnce((db, { zoneId }: { zoneId: string }) =>
+  selectLatest(db).selectAll().where('zone_id', '=', zoneId),
+);
+
+export async function readLatestRun(db: Database, now: Date) {
+  return (await selectRun(db, {})).find((run) => isForecastFresh(run.made_at, now));
+}
+
+function hoursOf({ zone_id: zoneId, first_hour, percents, confidences }: Row): OccupancyForecast[] {
+  return percents.flatMap((predictedPct, ahead) => {
+    const hourStart = addMs(first_hour, ahead * HOUR_MS).toISOString();
+    return predictedPct === null
+      ? []
+      : { zoneId, hourStart, predictedPct, confidence: confidences[ahead] ?? 0 };
+  });
+}
+
+function present(
+  rows: Row[],
+  now: Date,
+  isWanted: (hourStart: string, coming: string) => boolean,
+): Forecasts {
+  const coming = comingHour(now).toISOString();
+  const fresh = rows.filter((row) => isForecastFresh(row.made_at, now));
+  return {
+    madeAt: rows[0]?.made_at.toISOString() ?? null,
+    forecasts: fresh.flatMap(hoursOf).filter(({ hourStart }) => isWanted(hourStart, coming)),
+  };
+}
+
+export async function readComingHour(db: Database, now: Date): Promise<Forecasts> {
+  return present(
+    await selectLatest(db).selectAll().execute(),
+    now,
+    (hour, coming) => hour === coming,
+  );
+}
+
+export async function readZoneForecast(
+  db: Database,
+  typedCode: string,
+  now: Date,
+): Promise<Forecasts> {
+  return present(
+    await selectZone(db, { zoneId: normaliseCode(typedCode) }),
+    now,
+    (hour, coming) => hour >= coming,
+  );
+}

@@ -1,0 +1,40 @@
+import { parkingReminder, reminderTime } from '@city/domain';
+import { texts } from '../../apps/mobile/src/features/notifications/texts.ts';
+import { texts as parking } from '../../apps/mobile/src/features/parking/texts.ts';
+import { newDriver } from '../support/drivers.ts';
+import { expect, test } from './support/fixtures.ts';
+
+test(
+  'one reminder reaches push, a confirmed address and the inbox, and opens Extend',
+  { tag: '@bilingual' },
+  async ({ app, city }) => {
+    const t = app.t(texts);
+    const { mail, push } = city.standIns;
+    const driver = await newDriver(city);
+    const session = await driver.park(60);
+    const { title } = app.t(parkingReminder({ ...session, zoneId: 'Z214' }).text);
+    await app.enter(driver.key, `/parking/sessions/${session.id}`);
+    const reminderRow = app.button(new RegExp(app.format.time(reminderTime(session.endsAt))));
+    await expect(reminderRow).toBeVisible();
+    await app.inspect('session-reminder');
+
+    await reminderRow.click();
+    await app.role('textbox', t.address).fill('Noor@mail.example ');
+    await app.button(t.sendCode).click();
+    await expect(app.role('textbox', t.code)).toBeVisible();
+    await app.role('textbox', t.code).fill(/\d{6}/.exec(mail.messages()[0].text)![0]);
+    await app.inspect('channels-code');
+    await app.button(t.confirm).click();
+    await expect(app.role('switch', /noor@mail.example/)).toBeChecked();
+    await app.inspect('channels');
+
+    await city.clock.advance(51);
+    await expect.poll(() => mail.messages().slice(1)).toMatchObject([{ subject: title }]);
+    await app.open();
+    await app.button(t.unread(1)).click();
+    await app.inspect('inbox');
+    await app.button(new RegExp(title)).click();
+    await expect(app.role('heading', app.t(parking).extendTitle)).toBeVisible();
+    expect(push.messages()).toMatchObject([{ title }]);
+  },
+);
