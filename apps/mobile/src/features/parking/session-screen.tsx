@@ -4,6 +4,7 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import { Loaded } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { EmptyState, Fact, RowGroup, Screen } from '../../ui/index.ts';
+import { PointsFact } from '../rewards/index.ts';
 import { CorrectionOffer } from './correction-offer.tsx';
 import { CountdownRing } from './countdown.tsx';
 import { useParkingSessionQuery } from './queries.ts';
@@ -53,6 +54,7 @@ function SessionFacts({ session }: { session: ParkingSession }) {
           label={t.paidFor(format.duration(session.durationMinutes))}
           value={format.money(session.feeFils)}
         />
+        {session.pointsEarned > 0 && <PointsFact points={session.pointsEarned} />}
       </RowGroup>
       <CorrectionOffer session={session} />
     </>
