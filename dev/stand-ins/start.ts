@@ -7,6 +7,7 @@ import { createMail } from './mail.ts';
 import { createFareCardIssuer } from './operators/fare-card-issuer.ts';
 import { createTollOperator } from './operators/toll-operator.ts';
 import { createPeople } from './people.ts';
+import { createPermitOffice } from './permit-office.ts';
 import { createPush } from './push.ts';
 import { createRegistry } from './registry.ts';
 import { createStaffProvider } from './staff-provider/staff-provider.ts';
@@ -25,6 +26,7 @@ export async function startStandIns({ listenHost, hostname, port, ...context }: 
   const services = {
     uaePass: createUaePass(context, people),
     staffProvider: createStaffProvider(context),
+    permitOffice: createPermitOffice(context),
     acquirer: createAcquirer(context),
     registry: createRegistry(context, people),
     fareCardIssuer: createFareCardIssuer(context),

@@ -1,8 +1,17 @@
 import { auditSection } from './features/audit/index.ts';
+import { plateCheckSection } from './features/enforcement/index.ts';
 import { feesSection } from './features/fees/index.ts';
 import { forecastSection } from './features/forecast/index.ts';
+import { permitsSection } from './features/permits/index.ts';
 import { staffSection } from './features/staff/index.ts';
 import type { Section } from './ui/index.ts';
 
 /** In the order of the menu. Each member of staff starts on the first that their roles allow. */
-export const SECTIONS: Section[] = [feesSection, forecastSection, staffSection, auditSection];
+export const SECTIONS: Section[] = [
+  permitsSection,
+  plateCheckSection,
+  feesSection,
+  forecastSection,
+  staffSection,
+  auditSection,
+];

@@ -10,6 +10,7 @@ import { forecastFeature } from './features/forecast/index.ts';
 import { notificationsFeature } from './features/notifications/index.ts';
 import { isVehicleParking, parkingFeature, sessionCover } from './features/parking/index.ts';
 import { paymentsFeature } from './features/payments/index.ts';
+import { hasVehiclePermit, permitCover, permitsFeature } from './features/permits/index.ts';
 import { profileFeature } from './features/profile/index.ts';
 import { rewardsFeature } from './features/rewards/index.ts';
 import { servicesFeature } from './features/services/index.ts';
@@ -27,7 +28,7 @@ export function wireFeatures(context: Context, services: Services) {
   const { identity, gateway, registry, operators, notifier, fileStore } = services;
   const auth = authFeature({ ...context, identity, registry });
   const encryption = createEncryption(context.settings.ENCRYPTION_SECRET);
-  const enforcement = enforcementFeature({ ...context, coverSources: [sessionCover] });
+  const enforcement = enforcementFeature({ ...context, coverSources: [sessionCover, permitCover] });
   const staff = staffFeature({ ...context, staffProvider: services.staffProvider });
   const authenticators: Authenticators = {
     user: auth.authenticate,
@@ -43,11 +44,12 @@ export function wireFeatures(context: Context, services: Services) {
     profileFeature(context),
     notificationsFeature({ ...context, notifier }),
     filesFeature({ ...context, fileStore }),
-    vehiclesFeature({ ...context, registry, usageChecks: [isVehicleParking] }),
+    vehiclesFeature({ ...context, registry, usageChecks: [isVehicleParking, hasVehiclePermit] }),
     zonesFeature(context),
     paymentsFeature({ ...context, gateway, encryption, products }),
     parkingFeature(context),
     forecastFeature(context),
+    permitsFeature({ ...context, registry, permitOffice: services.permitOffice, fileStore }),
     enforcement,
     accountsFeature({ ...context, operators, products }),
     rewardsFeature(context),

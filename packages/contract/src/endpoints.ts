@@ -11,6 +11,7 @@ import { forecastEndpoints } from './features/forecast.ts';
 import { notificationEndpoints } from './features/notifications.ts';
 import { parkingEndpoints } from './features/parking.ts';
 import { paymentEndpoints } from './features/payments.ts';
+import { permitEndpoints } from './features/permits.ts';
 import { profileEndpoints } from './features/profile.ts';
 import { rewardEndpoints } from './features/rewards.ts';
 import { serviceEndpoints } from './features/services.ts';
@@ -33,6 +34,7 @@ export const endpoints = {
   ...fileEndpoints,
   ...forecastEndpoints,
   ...enforcementEndpoints,
+  ...permitEndpoints,
   ...staffEndpoints,
   ...auditEndpoints,
   ...caseEndpoints,

@@ -14,6 +14,7 @@ export type * from './features/forecast.ts';
 export type * from './features/notifications.ts';
 export type * from './features/parking.ts';
 export type * from './features/payments.ts';
+export type * from './features/permits.ts';
 export type * from './features/profile.ts';
 export type * from './features/rewards.ts';
 export type * from './features/staff.ts';

@@ -1,13 +1,20 @@
 import { Type, type Static } from 'typebox';
 import { FareCardItem, FareCardOrder, TollItem, TollOrder } from './features/accounts.ts';
 import { ExtensionItem, ExtensionOrder, ParkingItem, ParkingOrder } from './features/parking.ts';
+import { PermitItem, PermitOrder } from './features/permits.ts';
 
 /** What the buyer asks for. */
-export const Order = Type.Union([ParkingOrder, ExtensionOrder, FareCardOrder, TollOrder]);
+export const Order = Type.Union([
+  ParkingOrder,
+  ExtensionOrder,
+  PermitOrder,
+  FareCardOrder,
+  TollOrder,
+]);
 export type Order = Static<typeof Order>;
 
 /** What an order buys, in words fit for a receipt. It is kept as it was when priced. */
-export const Item = Type.Union([ParkingItem, ExtensionItem, FareCardItem, TollItem]);
+export const Item = Type.Union([ParkingItem, ExtensionItem, PermitItem, FareCardItem, TollItem]);
 export type Item = Static<typeof Item>;
 
 export type ProductName = Order['product'];

@@ -12,6 +12,7 @@ const staffRefusals = {
   lastAdministrator: refusal(409, 'There must be an administrator'),
   caseChanged: refusal(409, 'The case has changed since it was read'),
   reasonRequired: refusal(422, 'A reason is required'),
+  invalidValidity: refusal(422, 'The permit cannot run for those days'),
 };
 export type StaffRefusalCode = keyof typeof staffRefusals;
 
@@ -83,6 +84,14 @@ export const refusals = {
   damagedImage: refusal(422, 'The image cannot be decoded'),
   tooManyUploads: refusal(429, 'Too many uploads are unused'),
   fileMissing: refusal(404, 'A file to attach is not stored'),
+
+  notEligible: refusal(403, 'The registry does not list the user as eligible'),
+  permitIncomplete: refusal(422, 'The application lacks a vehicle, a zone or documents'),
+  permitAlreadySubmitted: refusal(409, 'The permit is no longer a draft'),
+  permitAlreadyHeld: refusal(409, 'The vehicle has this permit, or an application for it'),
+  permitNotCancellable: refusal(409, 'The permit cannot be cancelled as it now stands'),
+  permitRenewalNotOpen: refusal(409, 'The permit is not open for renewal'),
+  tooManyDrafts: refusal<{ maxDrafts: number }>(409, 'There are too many drafts'),
 
   ...staffRefusals,
 };

@@ -92,6 +92,8 @@ function createFormat(words: typeof vocabulary.en) {
     time,
     date,
     dateTime,
+    dateRange: (firstDay: string, lastDay: string) => `${date(firstDay)} – ${date(lastDay)}`,
+    list: (items: string[]) => items.join(words.comma),
     money: (fils: number) => words.money(filsToDecimal(fils)),
     distance: (metres: number) =>
       metres < 995

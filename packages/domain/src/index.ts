@@ -1,5 +1,6 @@
 export * from './accounts.ts';
 export * from './audit.ts';
+export * from './calendar.ts';
 export * from './cases.ts';
 export * from './fees.ts';
 export * from './files.ts';
@@ -11,6 +12,8 @@ export * from './notifications.ts';
 export * from './occupancy.ts';
 export * from './parking.ts';
 export * from './payments.ts';
+export * from './permit-texts.ts';
+export * from './permits.ts';
 export * from './plates.ts';
 export * from './profile.ts';
 export * from './quick-access.ts';

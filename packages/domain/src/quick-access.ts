@@ -6,7 +6,7 @@ export const QUICK_ACCESS_SIZE = 4;
 const DEFAULTS: Record<Persona, ServiceKey[]> = {
   driver: ['payForParking', 'parkingMap', 'parkingSessions', 'vehicles'],
   rider: ['fareCardRecharge', 'accounts', 'rewards', 'payForParking'],
-  permit: ['parkingMap', 'vehicles', 'payForParking', 'accounts'],
+  permit: ['permits', 'applyForPermit', 'parkingMap', 'vehicles'],
 };
 
 /** The most used services, then the persona's own. A key that this release lacks is passed over. */

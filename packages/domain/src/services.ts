@@ -39,6 +39,22 @@ export const SERVICES = [
     summary: { en: 'Running and past sessions', ar: 'جلسات الوقوف الحالية والسابقة' },
   },
   {
+    key: 'permits',
+    group: 'parking',
+    onlyShows: true,
+    name: { en: 'My permits', ar: 'تصاريحي' },
+    summary: { en: 'Follow, renew or cancel a permit', ar: 'متابعة تصريح أو تجديده أو إلغاؤه' },
+  },
+  {
+    key: 'applyForPermit',
+    group: 'parking',
+    name: { en: 'Apply for a permit', ar: 'طلب تصريح' },
+    summary: {
+      en: 'Resident, commercial, senior or people of determination',
+      ar: 'للسكان والمنشآت وكبار المواطنين وأصحاب الهمم',
+    },
+  },
+  {
     key: 'fareCardRecharge',
     group: 'accounts',
     name: { en: 'Recharge nol', ar: 'تعبئة نول' },

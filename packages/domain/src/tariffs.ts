@@ -37,13 +37,14 @@ export interface Stretch {
 }
 
 const END_OF_DAY = '24:00';
+const ALL_DAY = [{ from: '00:00', to: END_OF_DAY }];
 const FREE_TIME_HORIZON_MINUTES = 60 * 24 * 60;
 
 const minuteOfDay = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 const weekdayOf = (day: string) => WEEKDAYS[(new Date(day).getUTCDay() + 6) % 7] as Weekday;
 
 function periodsOn({ schedule, exceptions }: Tariff, day: string): PaidPeriod[] {
-  if (!schedule) return [{ from: '00:00', to: END_OF_DAY }];
+  if (!schedule) return ALL_DAY;
   const exception = exceptions.find(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay);
   return exception?.periods ?? schedule[weekdayOf(day)];
 }
@@ -93,4 +94,17 @@ export function nextPaidMinute(tariff: Tariff, from: Instant): string | null {
     if (rateFilsPerHour > 0) return startsAt;
   }
   return null;
+}
+
+export const weeklySchedule = (periodsOf: (day: Weekday) => PaidPeriod[]) =>
+  Object.fromEntries(WEEKDAYS.map((day) => [day, periodsOf(day)])) as WeeklySchedule;
+
+/** The tariff as it is for someone who pays nothing on certain days. */
+export function withFreeDays(tariff: Tariff, days: Omit<DatedHours, 'periods'>[]): Tariff {
+  if (days.length === 0) return tariff;
+  return {
+    ...tariff,
+    schedule: tariff.schedule ?? weeklySchedule(() => ALL_DAY),
+    exceptions: [...days.map((range) => ({ ...range, periods: [] })), ...tariff.exceptions],
+  };
 }

@@ -48,6 +48,18 @@ const explanations: Partial<Explanations> & Pick<Explanations, StaffRefusalCode 
     en: 'Someone else changed this case while you had it open. Your decision was not saved.',
     ar: 'غيّر شخص آخر هذه المعاملة أثناء فتحك لها، ولم يُحفظ قرارك.',
   },
+  invalidValidity: {
+    en: 'A permit starts today or within a year, and runs from one day to ten years.',
+    ar: 'يبدأ التصريح اليوم أو خلال سنة، وتتراوح مدته بين يوم وعشر سنوات.',
+  },
+  invalidPlate: {
+    en: 'That emirate issues no such plate.',
+    ar: 'لا تصدر هذه الإمارة لوحة بهذا الشكل.',
+  },
+  zoneNotFound: {
+    en: ({ zoneId }) => `There is no zone ${zoneId}.`,
+    ar: ({ zoneId }, { code }) => `لا توجد منطقة بالرمز ${code(zoneId)}.`,
+  },
   reasonRequired: { en: 'Give a reason.', ar: 'اذكر السبب.' },
 };
 

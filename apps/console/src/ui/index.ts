@@ -6,5 +6,7 @@ export { announce, Notice, Pill } from './messages.tsx';
 export { moneyField, wholeNumberField } from './number-fields.ts';
 export { SearchBox } from './search-box.tsx';
 export { MenuCount, Shell, type Section } from './shell.tsx';
+export { PlateView, ZoneSign } from './signs.tsx';
+export { Toggle } from './toggle.tsx';
 export { useAddressState } from './use-address-state.ts';
 export { useKeys } from './use-keys.ts';

@@ -23,4 +23,5 @@ export { TabNavigator, type Tab } from './tab-navigator.tsx';
 export { Text } from './text.tsx';
 export { TextField } from './text-field.tsx';
 export { metrics, useColors, useIsDark, type Tone } from './theme.ts';
+export { Timeline } from './timeline.tsx';
 export { Touchable } from './touchable.tsx';

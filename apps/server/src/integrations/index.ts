@@ -4,6 +4,7 @@ import { connectNGenius } from './gateway/index.ts';
 import { connectUaePass } from './identity/index.ts';
 import { connectNotifier } from './notifier/index.ts';
 import { connectFareCardIssuer, connectTollOperator } from './operators/index.ts';
+import { connectPermitOffice } from './permit-office/index.ts';
 import { connectRegistry } from './registry/index.ts';
 import { connectStaffProvider } from './staff-identity/index.ts';
 
@@ -14,6 +15,7 @@ export function connectServices(settings: Settings) {
     staffProvider: connectStaffProvider(settings),
     gateway: connectNGenius(settings),
     registry: connectRegistry(settings),
+    permitOffice: connectPermitOffice(settings),
     operators: { fareCard: connectFareCardIssuer(settings), toll: connectTollOperator(settings) },
     notifier: connectNotifier(settings),
     fileStore: connectFileStore(settings),

@@ -49,6 +49,8 @@ const Settings = Type.Object({
   NGENIUS_API_KEY: Secret,
   REGISTRY_URL: Address,
   REGISTRY_API_KEY: Secret,
+  PERMIT_OFFICE_URL: Address,
+  PERMIT_OFFICE_API_KEY: Secret,
   FARE_CARD_URL: Address,
   FARE_CARD_API_KEY: Secret,
   TOLL_URL: Address,

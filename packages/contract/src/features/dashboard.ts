@@ -4,6 +4,7 @@ import { defineEndpoints } from '../define-endpoints.ts';
 import { Accounts } from './accounts.ts';
 import { ParkingSession } from './parking.ts';
 import { Purchase } from './payments.ts';
+import { PermitSummary } from './permits.ts';
 import { Vehicle } from './vehicles.ts';
 
 const Dashboard = Type.Object({
@@ -11,6 +12,8 @@ const Dashboard = Type.Object({
   /** Payments still waiting, and refunds that the user has not acknowledged. */
   openPurchases: Type.Array(Purchase),
   vehicles: Type.Array(Vehicle),
+  /** Those applied for or granted, and not over. */
+  permits: Type.Array(PermitSummary),
   ...Accounts.properties,
   rewardPoints: Type.Integer(),
   /** At most four, the most used first. */

@@ -5,8 +5,8 @@ import { TypedZoneCode } from './zones.ts';
 
 /** What lets a vehicle stand in a zone. It says nothing of who arranged it. */
 const Cover = Type.Object({
-  kind: Type.Enum(['session', 'freeHours']),
-  /** Null for free hours. */
+  kind: Type.Enum(['session', 'permit', 'freeHours']),
+  /** Given only for a session. */
   from: Nullable(Moment),
   /** Null for free hours with no end in sight. */
   until: Nullable(Moment),
@@ -26,11 +26,13 @@ const PlateCheck = Type.Object({
 });
 export type PlateCheck = Static<typeof PlateCheck>;
 
+const check = {
+  summary: 'Say whether a plate is covered in a zone, and record the check',
+  body: Exact({ plate: Plate, zoneId: TypedZoneCode }),
+  response: PlateCheck,
+};
+
 export const enforcementEndpoints = defineEndpoints({
-  'POST /v1/enforcement/checks': {
-    audience: 'machine',
-    summary: 'Say whether a plate is covered in a zone, and record the check',
-    body: Exact({ plate: Plate, zoneId: TypedZoneCode }),
-    response: PlateCheck,
-  },
+  'POST /v1/enforcement/checks': { audience: 'machine', ...check },
+  'POST /v1/staff/plate-checks': { audience: 'inspector', ...check },
 });

@@ -10,7 +10,10 @@ import { Item, Order } from '../products.ts';
 import { ById, Exact, Fils, Id, Moment, Nullable, ReturnUrl, Text } from '../shapes.ts';
 
 /** Why an order needs no payment, and until when that holds: null if no end is in sight. */
-const NothingToPay = Type.Object({ reason: Type.Enum(['freeHours']), until: Nullable(Moment) });
+const NothingToPay = Type.Object({
+  reason: Type.Enum(['freeHours', 'permit']),
+  until: Nullable(Moment),
+});
 export type NothingToPay = Static<typeof NothingToPay>;
 
 const priced = { amountFils: Fils, item: Item };

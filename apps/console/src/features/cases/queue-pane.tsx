@@ -1,9 +1,9 @@
 import { useLocale, useTexts } from '@city/client';
 import { QUEUE_VIEWS } from '@city/domain';
-import { Button, Group, NativeSelect, Stack, Title } from '@mantine/core';
+import { Group, NativeSelect, Stack, Title } from '@mantine/core';
 import { Inbox } from 'lucide-react';
 import { Loaded, MorePages } from '../../api/index.ts';
-import { Empty, SearchBox } from '../../ui/index.ts';
+import { Empty, SearchBox, Toggle } from '../../ui/index.ts';
 import classes from './cases.module.css';
 import { useDesk } from './desk.ts';
 import { QueueRow } from './queue-row.tsx';
@@ -43,19 +43,9 @@ export function QueuePane({
         />
         <Group gap={2}>
           {QUEUE_VIEWS.map((view) => (
-            <Button
-              key={view}
-              size="xs"
-              px="xs"
-              radius="xl"
-              aria-pressed={view === filter.view}
-              {...(view === filter.view
-                ? { variant: 'light' }
-                : { variant: 'subtle', color: 'muted' })}
-              onClick={() => setFilter({ view })}
-            >
+            <Toggle key={view} isOn={view === filter.view} onClick={() => setFilter({ view })}>
               {t.views[view]} {counts[view]}
-            </Button>
+            </Toggle>
           ))}
         </Group>
       </Stack>

@@ -7,6 +7,7 @@ import { general } from './general.ts';
 import { notifications } from './notifications.ts';
 import { parking } from './parking.ts';
 import { payments } from './payments.ts';
+import { permits } from './permits.ts';
 import { vehicles } from './vehicles.ts';
 
 /** A refusal code without a text in both languages fails the type check here. */
@@ -15,6 +16,7 @@ const explanations: Explanations = {
   ...vehicles,
   ...parking,
   ...payments,
+  ...permits,
   ...accounts,
   ...notifications,
   ...files,

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 /** These lead for everyone: money in the air, then time running, then whatever else needs doing. */
 const URGENT = ['payment', 'running', 'attention'] as const;
 
-type Topic = 'parking' | 'accounts';
+type Topic = 'parking' | 'accounts' | 'permits';
 
 /** Each persona's order for the rest, and the accounts that it is prompted to link. */
 export const LAYOUTS: Record<Persona, { topics: Topic[]; accounts: AccountKind[] }> = {
-  driver: { topics: ['parking', 'accounts'], accounts: ['toll', 'fareCard'] },
-  rider: { topics: ['accounts', 'parking'], accounts: ['fareCard'] },
-  permit: { topics: ['parking', 'accounts'], accounts: ['fareCard', 'toll'] },
+  driver: { topics: ['parking', 'accounts', 'permits'], accounts: ['toll', 'fareCard'] },
+  rider: { topics: ['accounts', 'parking', 'permits'], accounts: ['fareCard'] },
+  permit: { topics: ['permits', 'parking', 'accounts'], accounts: ['fareCard', 'toll'] },
 };
 
 /** A card without content is not drawn. */

@@ -1,15 +1,17 @@
 import type { Dashboard } from '@city/contract';
-import { isLowBalance, type Persona } from '@city/domain';
+import { isLowBalance, isRenewable, type Persona } from '@city/domain';
 import { Fragment } from 'react';
+import { serverNow } from '../../api/index.ts';
 import { BalanceTiles, LinkPrompt, LinkRows, LoadAlert } from '../accounts/index.ts';
 import { ParkPrompt, SessionCard } from '../parking/index.ts';
 import { PurchaseAlert } from '../payments/index.ts';
+import { NoPermits, PermitCard } from '../permits/index.ts';
 import { PointsRow } from '../rewards/index.ts';
 import { NoVehicles } from '../vehicles/index.ts';
 import { arrange, LAYOUTS, type HomeCard } from './arrange.ts';
 
 export function Cards({ dashboard, persona }: { dashboard: Dashboard; persona: Persona }) {
-  const cards = [paymentCards, parkingCards, accountCards].flatMap((cardsOf) =>
+  const cards = [paymentCards, parkingCards, permitCards, accountCards].flatMap((cardsOf) =>
     cardsOf(dashboard, persona),
   );
   return arrange(cards, persona).map(({ key, content }) => (
@@ -37,6 +39,16 @@ function parkingCards(dashboard: Dashboard, persona: Persona): HomeCard[] {
     { key: 'sessions', place: 'running', content: sessions },
     { key: 'park', place: 'parking', content: sessions.length === 0 && !isPaying && prompt },
   ];
+}
+
+function permitCards({ permits }: Dashboard, persona: Persona): HomeCard[] {
+  if (permits.length === 0)
+    return [{ key: 'apply', place: 'permits', content: persona === 'permit' && <NoPermits /> }];
+  return permits.map((permit) => ({
+    key: permit.id,
+    place: isRenewable(permit, serverNow()) ? 'attention' : 'permits',
+    content: <PermitCard permit={permit} />,
+  }));
 }
 
 function accountCards(

@@ -1,6 +1,6 @@
 import { api, route } from '../../api/index.ts';
 
-const tags = ['vehicles', 'parking', 'payments', 'notifications', 'accounts'] as const;
+const tags = ['vehicles', 'parking', 'payments', 'permits', 'notifications', 'accounts'] as const;
 
 export const { useDashboardQuery } = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({

@@ -8,6 +8,7 @@ export const texts = defineTexts({
     nothingToPay: 'There is nothing to pay.',
     nothingToPayReasons: {
       freeHours: (until: string | null) => (until ? `Free until ${until}` : 'Free for now'),
+      permit: () => 'Your permit covers this vehicle here',
     },
     pay: 'Pay',
     payAmount: (amount: string) => `Pay ${amount}`,
@@ -50,6 +51,7 @@ export const texts = defineTexts({
     nothingToPay: 'لا يلزمك دفع أي مبلغ.',
     nothingToPayReasons: {
       freeHours: (until) => (until ? `مجاني حتى ${until}` : 'مجاني حاليًا'),
+      permit: () => 'تصريحك يغطي هذه المركبة هنا',
     },
     pay: 'ادفع',
     payAmount: (amount) => `ادفع ${amount}`,

@@ -1,4 +1,6 @@
 import type { ServiceKey } from '@city/domain';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import BadgePlus from 'lucide-react-native/icons/badge-plus';
 import CarFront from 'lucide-react-native/icons/car-front';
 import CircleParking from 'lucide-react-native/icons/circle-parking';
 import CreditCard from 'lucide-react-native/icons/credit-card';
@@ -13,6 +15,8 @@ export const ENTRANCES: Record<ServiceKey, { icon: Glyph; link: string }> = {
   payForParking: { icon: CircleParking, link: '/parking/start' },
   parkingMap: { icon: MapIcon, link: '/parking' },
   parkingSessions: { icon: Timer, link: '/parking/sessions' },
+  permits: { icon: BadgeCheck, link: '/permits' },
+  applyForPermit: { icon: BadgePlus, link: '/permits/apply' },
   fareCardRecharge: { icon: CreditCard, link: '/accounts/fare-card/recharge' },
   tollRecharge: { icon: Route, link: '/accounts/toll/recharge' },
   accounts: { icon: Wallet, link: '/accounts' },

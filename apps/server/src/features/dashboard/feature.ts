@@ -6,6 +6,7 @@ import { selectAccounts, selectOpenLoads } from '../accounts/index.ts';
 import { selectUnreadCount } from '../notifications/index.ts';
 import { selectActiveSessions } from '../parking/index.ts';
 import { selectOpenPurchases, toPurchase } from '../payments/index.ts';
+import { permitAsOf, selectCurrentPermits } from '../permits/index.ts';
 import { selectPoints } from '../rewards/index.ts';
 import { mostUsedServices } from '../services/index.ts';
 import { selectVehicles } from '../vehicles/index.ts';
@@ -16,6 +17,7 @@ const selectDashboard = compileOnce((db, params: { userId: string; now: Date }) 
     jsonArrayFrom(selectActiveSessions(db, params)).as('activeSessions'),
     jsonArrayFrom(selectOpenPurchases(db, params)).as('openPurchases'),
     jsonArrayFrom(selectVehicles(db, params)).as('vehicles'),
+    jsonArrayFrom(selectCurrentPermits(db, params)).as('permits'),
     jsonArrayFrom(selectAccounts(db, params)).as('accounts'),
     jsonArrayFrom(selectOpenLoads(db, params)).as('openLoads'),
     selectPoints(db, params).$asScalar().$notNull().as('rewardPoints'),
@@ -33,6 +35,7 @@ export function dashboardFeature({ db, clock }: Context): Feature {
         return {
           ...dashboard,
           openPurchases: dashboard.openPurchases.map((row) => toPurchase(row, now)),
+          permits: dashboard.permits.map((permit) => permitAsOf(permit, now)),
         };
       },
     },

@@ -12,6 +12,7 @@ export function enforcementFeature(
     authenticate: (key) => authenticateMachine(context.db, key),
     routes: {
       'POST /v1/enforcement/checks': ({ machineKeyId, body }) => checkPlate(machineKeyId, body),
+      'POST /v1/staff/plate-checks': ({ staffId, body }) => checkPlate(staffId, body),
     },
   };
 }

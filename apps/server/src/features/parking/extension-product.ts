@@ -2,6 +2,7 @@ import { addMinutes } from '@city/domain';
 import { Refusal } from '../../platform/refusal.ts';
 import { selectFareCard } from '../accounts/index.ts';
 import type { Product } from '../payments/index.ts';
+import { selectPermitDays } from '../permits/index.ts';
 import { recordPoints } from '../rewards/index.ts';
 import { readZoneTariff } from '../zones/index.ts';
 import { readSession } from './read-sessions.ts';
@@ -23,6 +24,7 @@ export const extensionProduct: Product<'parkingExtension'> = {
     return priceStay({ product, zone, vehicleId, plate, durationMinutes }, tariff, {
       start: session.endsAt,
       earnsPoints: fareCard !== undefined,
+      permits: await selectPermitDays(db, { vehicleId, zoneId: zone.id, now }).execute(),
       session,
     });
   },

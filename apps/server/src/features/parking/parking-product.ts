@@ -1,9 +1,10 @@
 import { normaliseCode } from '@city/domain';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { selectFareCard } from '../accounts/index.ts';
 import type { Product } from '../payments/index.ts';
+import { selectPermitDays } from '../permits/index.ts';
 import { selectVehicles } from '../vehicles/index.ts';
 import { selectZoneTariff } from '../zones/index.ts';
 import { openSession, priceStay, withdrawStay } from './stays.ts';
@@ -23,6 +24,7 @@ const selectFacts = compileOnce(
     selectVehicleUse(db, { vehicleId, now }).select([
       jsonObjectFrom(selectVehicles(db, { userId }).where('id', '=', vehicleId)).as('vehicle'),
       jsonObjectFrom(selectZoneTariff(db, { zoneId, from: now })).as('place'),
+      jsonArrayFrom(selectPermitDays(db, { vehicleId, zoneId, now })).as('permits'),
       selectFareCard(db, { userId }).as('fareCardId'),
     ]),
 );
@@ -35,13 +37,13 @@ export const parkingProduct: Product<'parking'> = {
     const { product, vehicleId, durationMinutes } = order;
     const zoneId = normaliseCode(order.zoneId);
     const [facts] = await selectFacts(db, { userId, vehicleId, zoneId, now });
-    const { vehicle, place, fareCardId, ...use } = found(facts);
+    const { vehicle, place, permits, fareCardId, ...use } = found(facts);
     if (!vehicle) throw new Refusal('notFound');
     if (!place) throw new Refusal('zoneNotFound', { zoneId });
     refuseIfInUse(use);
 
     const item = { product, zone: place.zone, vehicleId, plate: vehicle.plate, durationMinutes };
-    return priceStay(item, place.tariff, { start: now, earnsPoints: fareCardId !== null });
+    return priceStay(item, place.tariff, { start: now, earnsPoints: fareCardId !== null, permits });
   },
 
   hold: holdVehicle,

@@ -1,6 +1,8 @@
 import type { ParkingSession, ZoneSummary } from '@city/contract';
 import {
   addMinutes,
+  dubaiDate,
+  endOfDubaiDay,
   hasPassed,
   minutesLeftToBuy,
   nextPaidMinute,
@@ -8,8 +10,10 @@ import {
   pointsToEarn,
   pointsToTakeBack,
   stretchesOf,
+  withFreeDays,
   type Instant,
   type Tariff,
+  type Validity,
 } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
 import { Refusal } from '../../platform/refusal.ts';
@@ -20,26 +24,41 @@ import { readSession } from './read-sessions.ts';
 /** A stay is the time that one payment buys: a session's start, or an extension of it. */
 export type StaySale = Sale<'parking'> | Sale<'parkingExtension'>;
 
+interface Circumstances {
+  start: Instant;
+  earnsPoints: boolean;
+  /** Their days cost nothing. */
+  permits: Validity[];
+  session?: ParkingSession;
+}
+
 /** Quotes a stay that opens a session, or extends `session`. */
 export function priceStay<Stay extends { zone: ZoneSummary; durationMinutes: number }>(
   stay: Stay,
-  tariff: Tariff,
-  {
-    start,
-    earnsPoints,
-    session,
-  }: { start: Instant; earnsPoints: boolean; session?: ParkingSession },
+  zoneTariff: Tariff,
+  { start, earnsPoints, permits, session }: Circumstances,
 ) {
   const { zone, durationMinutes } = stay;
   const availableMinutes = minutesLeftToBuy(zone.maxMinutes, session?.durationMinutes ?? 0);
   if (durationMinutes > availableMinutes)
     throw new Refusal('stayTooLong', { maxMinutes: zone.maxMinutes, availableMinutes });
 
+  const tariff = withFreeDays(
+    zoneTariff,
+    permits.map(({ validFrom, validTo }) => ({ firstDay: validFrom, lastDay: validTo })),
+  );
   const stretches = stretchesOf(tariff, start, durationMinutes);
   const amountFils = parkingFeeFils(stretches);
   const points = earnsPoints && amountFils > 0 ? pointsToEarn(amountFils, session) : 0;
   const quote = { amountFils, item: { ...stay, stretches, points } };
   if (amountFils > 0) return quote;
+
+  const day = dubaiDate(start);
+  const permit = permits.find(({ validFrom, validTo }) => validFrom <= day && day <= validTo);
+  if (permit) {
+    const until = endOfDubaiDay(permit.validTo).toISOString();
+    return { ...quote, nothingToPay: { reason: 'permit' as const, until } };
+  }
   const until = nextPaidMinute(tariff, addMinutes(start, durationMinutes));
   return { ...quote, nothingToPay: { reason: 'freeHours' as const, until } };
 }

@@ -3,3 +3,4 @@ export type { Product, Products, Sale } from './product.ts';
 export { readPurchase, selectOpenPurchases, toPurchase } from './read-purchases.ts';
 export { refundCommand } from './refund-command.ts';
 export { refundUndeliverable } from './refund-undeliverable.ts';
+export { refundWithdrawn } from './refund-withdrawn.ts';

@@ -71,10 +71,14 @@ async function deliver(
 }
 
 export async function orderRefund(
-  { tx, now, transaction, update }: Locked,
+  { tx, now, transaction }: Pick<Locked, 'tx' | 'now' | 'transaction'>,
   reason: RefundReason,
 ): Promise<void> {
-  await update({ refund_reason: reason, next_check_at: addMinutes(now, REFUND_RECHECK_MINUTES) });
+  await tx
+    .updateTable('transactions')
+    .set({ refund_reason: reason, next_check_at: addMinutes(now, REFUND_RECHECK_MINUTES) })
+    .where('id', '=', transaction.id)
+    .execute();
   await refundJob.enqueue(tx, transaction.id, { transactionId: transaction.id });
 }
 

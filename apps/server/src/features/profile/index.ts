@@ -1,3 +1,3 @@
 export { profileFeature } from './feature.ts';
-export { readNationalId, readPayer } from './read-profile.ts';
-export { saveIdentity } from './save-identity.ts';
+export { readNationalId, readPayer, readProfile, requireNationalId } from './read-profile.ts';
+export { saveEligibility, saveIdentity } from './save-identity.ts';

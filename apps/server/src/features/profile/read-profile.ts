@@ -1,7 +1,7 @@
 import type { Profile } from '@city/contract';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { found } from '../../platform/refusal.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
 
 const selectUser = compileOnce((db, { userId }: { userId: string }) =>
   db.selectFrom('users').selectAll().where('id', '=', userId),
@@ -28,6 +28,12 @@ export async function readProfile(db: Database, userId: string): Promise<Profile
 /** Null for a basic or visitor account. */
 export async function readNationalId(db: Database, userId: string): Promise<string | null> {
   return (await readUser(db, userId)).national_id;
+}
+
+export async function requireNationalId(db: Database, userId: string): Promise<string> {
+  const nationalId = await readNationalId(db, userId);
+  if (!nationalId) throw new Refusal('emiratesIdRequired');
+  return nationalId;
 }
 
 /** All that the acquirer is told about a user. */

@@ -2,6 +2,7 @@ import type { Profile } from '@city/contract';
 import type { Locale } from '@city/domain';
 import type { Identity } from '../../integrations/identity/index.ts';
 import type { Person } from '../../integrations/registry/index.ts';
+import type { Database } from '../../platform/database/connection.ts';
 import type { Context } from '../../platform/feature.ts';
 import { readProfile } from './read-profile.ts';
 
@@ -30,4 +31,18 @@ export async function saveIdentity(
     .returning('id')
     .executeTakeFirstOrThrow();
   return readProfile(db, id);
+}
+
+export async function saveEligibility(
+  db: Database,
+  userId: string,
+  { determination, seniorCitizen }: Profile['eligibility'],
+): Promise<void> {
+  const flags = { is_determination: determination, is_senior_citizen: seniorCitizen };
+  await db
+    .updateTable('users')
+    .set(flags)
+    .where('id', '=', userId)
+    .where((eb) => eb.not(eb.and(flags)))
+    .execute();
 }

@@ -1,14 +1,18 @@
 import type { InputOf, StaffMember } from '@city/contract';
-import { localise, STAFF_ROLE_NAMES, STAFF_ROLES, type StaffRole } from '@city/domain';
+import {
+  isEmail,
+  localise,
+  normaliseEmail,
+  STAFF_ROLE_NAMES,
+  STAFF_ROLES,
+  type StaffRole,
+} from '@city/domain';
 import { sql } from 'kysely';
-import { IsEmail } from 'typebox/format';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
 import type { Context } from '../../platform/feature.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { audit } from '../audit/index.ts';
-
-export const foldEmail = (typed: string) => typed.trim().toLowerCase();
 
 const selectMembers = (db: Database) =>
   db
@@ -29,8 +33,8 @@ export async function addMember(
   staffId: string | null,
   typed: InputOf<'POST /v1/staff/members'>['body'],
 ): Promise<StaffMember> {
-  const email = foldEmail(typed.email);
-  if (!IsEmail(email)) throw new Refusal('invalidWorkEmail');
+  const email = normaliseEmail(typed.email);
+  if (!isEmail(email)) throw new Refusal('invalidWorkEmail');
   const roles = STAFF_ROLES.filter((role) => typed.roles.includes(role));
 
   return db.transaction().execute(async (tx) => {

@@ -1,6 +1,6 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { InputOf } from '@city/contract';
-import { addMinutes, normaliseLine } from '@city/domain';
+import { addMinutes, normaliseEmail, normaliseLine } from '@city/domain';
 import type { StaffIdentity } from '../../integrations/staff-identity/index.ts';
 import { RawReply } from '../../platform/http/raw-replies.ts';
 import { unlessOutage } from '../../platform/outside-service.ts';
@@ -8,7 +8,6 @@ import { hashSecret, randomSecret } from '../../platform/secrets.ts';
 import { audit } from '../audit/index.ts';
 import type { StaffContext } from './context.ts';
 import { attemptCookie, SIGN_IN_MINUTES, signInCookie } from './cookies.ts';
-import { foldEmail } from './members.ts';
 
 const callbackUrl = ({ settings }: StaffContext) => `${settings.CONSOLE_URL}/v1/staff/callback`;
 
@@ -68,7 +67,7 @@ function openSignIn(
       .select(['id', 'email', 'roles'])
       .where((eb) =>
         eb('subject', '=', subject).or(
-          eb('email', '=', foldEmail(email)).and('subject', 'is', null),
+          eb('email', '=', normaliseEmail(email)).and('subject', 'is', null),
         ),
       )
       .orderBy('subject', (order) => order.nullsLast())

@@ -3,7 +3,7 @@ import { isPlate, isSamePlate, MAX_VEHICLES, normalisePlate, type Plate } from '
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import { unlessOutage } from '../../platform/outside-service.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { readNationalId } from '../profile/index.ts';
+import { readNationalId, requireNationalId } from '../profile/index.ts';
 import { countUse } from '../services/index.ts';
 import type { VehiclesContext } from './context.ts';
 import { readNickname } from './read-nickname.ts';
@@ -15,8 +15,7 @@ export async function listOffers(
   { db, registry }: VehiclesContext,
   userId: string,
 ): Promise<RegisteredVehicle[]> {
-  const nationalId = await readNationalId(db, userId);
-  if (!nationalId) throw new Refusal('emiratesIdRequired');
+  const nationalId = await requireNationalId(db, userId);
   const [registered, added] = await Promise.all([
     registry.listVehicles(nationalId),
     listVehicles(db, { userId }),

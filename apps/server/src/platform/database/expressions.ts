@@ -6,3 +6,6 @@ export function isoText<T extends Date | null>(timestamp: Expression<T>) {
     T extends Date ? string : null
   >`to_char(${timestamp} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
+
+export const dubaiDay = (moment: Date) =>
+  sql<string>`(${moment}::timestamptz at time zone 'Asia/Dubai')::date`;

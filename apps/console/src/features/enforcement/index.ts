@@ -1,0 +1,1 @@
+export { plateCheckSection } from './plate-check-page.tsx';

@@ -1,0 +1,114 @@
+import { useFormat, useLocale, useTexts } from '@city/client';
+import type { PlateCheck } from '@city/contract';
+import { EMIRATE_NAMES, EMIRATES, localise, type Emirate } from '@city/domain';
+import { Button, Group, NativeSelect, Stack, Text, TextInput } from '@mantine/core';
+import { useForm } from '@mantine/form';
+import { ScanLine } from 'lucide-react';
+import { FailureNotice } from '../../api/index.ts';
+import {
+  Fact,
+  Facts,
+  Notice,
+  Page,
+  Panel,
+  PlateView,
+  ZoneSign,
+  type Section,
+} from '../../ui/index.ts';
+import { useCheckPlateMutation } from './queries.ts';
+import { texts } from './texts.ts';
+
+export const plateCheckSection: Section = {
+  path: '/plate-check',
+  role: 'inspector',
+  name: localise((locale) => texts[locale].plateCheck),
+  icon: ScanLine,
+  Page: PlateCheckPage,
+};
+
+const CODE_FIELD = { dir: 'ltr', maxLength: 20, autoComplete: 'off' };
+
+function PlateCheckPage() {
+  const t = useTexts(texts);
+  const locale = useLocale();
+  const [check, { data, error, isLoading }] = useCheckPlateMutation();
+  const form = useForm({
+    initialValues: { zoneId: '', emirate: 'dubai' as Emirate, code: '', number: '' },
+  });
+  const emirates = EMIRATES.map((value) => ({ value, label: EMIRATE_NAMES[value][locale] }));
+
+  return (
+    <Page title={t.plateCheck} hint={t.hint}>
+      <Stack maw={820}>
+        <Panel>
+          <form
+            onSubmit={form.onSubmit(
+              ({ zoneId, ...plate }) => void check({ body: { zoneId, plate } }),
+            )}
+          >
+            <Group grow align="end">
+              <TextInput
+                {...CODE_FIELD}
+                required
+                withAsterisk={false}
+                autoFocus
+                label={t.zone}
+                {...form.getInputProps('zoneId')}
+              />
+              <NativeSelect label={t.emirate} data={emirates} {...form.getInputProps('emirate')} />
+              <TextInput {...CODE_FIELD} label={t.code} {...form.getInputProps('code')} />
+              <TextInput
+                {...CODE_FIELD}
+                required
+                withAsterisk={false}
+                label={t.number}
+                {...form.getInputProps('number')}
+              />
+              <Button type="submit" loading={isLoading}>
+                {t.check}
+              </Button>
+            </Group>
+          </form>
+        </Panel>
+        <FailureNotice error={error} />
+        {data && <Verdict check={data} />}
+      </Stack>
+    </Page>
+  );
+}
+
+function Verdict({
+  check: { plate, zoneId, cover, recentlyEnded, checkedAt },
+}: {
+  check: PlateCheck;
+}) {
+  const t = useTexts(texts);
+  const { moment, time, dateTime } = useFormat();
+  return (
+    <Panel>
+      <Stack>
+        <Notice tone={cover ? 'good' : 'bad'}>
+          <Text fz="h1" fw={600}>
+            {cover ? t.covered : t.notCovered}
+          </Text>
+        </Notice>
+        <Facts>
+          <Fact label={t.vehicle}>
+            <PlateView plate={plate} />
+          </Fact>
+          <Fact label={t.zone}>
+            <ZoneSign code={zoneId} />
+          </Fact>
+          {cover && <Fact label={t.coveredBy}>{t.kinds[cover.kind]}</Fact>}
+          {cover?.until && <Fact label={t.until}>{moment(cover.until, checkedAt)}</Fact>}
+          {recentlyEnded?.until && (
+            <Fact label={t.justEnded}>
+              {t.kinds[recentlyEnded.kind]} · {time(recentlyEnded.until)}
+            </Fact>
+          )}
+          <Fact label={t.checkedAt}>{dateTime(checkedAt)}</Fact>
+        </Facts>
+      </Stack>
+    </Panel>
+  );
+}

@@ -1,0 +1,38 @@
+import { defineTexts } from '@city/domain';
+
+export const texts = defineTexts({
+  en: {
+    plateCheck: 'Plate check',
+    hint: 'Whether a vehicle may stand in a zone now. Each check is recorded.',
+    zone: 'Zone',
+    emirate: 'Emirate',
+    code: 'Code',
+    number: 'Number',
+    check: 'Check',
+    covered: 'Covered',
+    notCovered: 'Not covered',
+    vehicle: 'Vehicle',
+    coveredBy: 'By',
+    kinds: { session: 'Paid parking', permit: 'Permit', freeHours: 'Free hours' },
+    until: 'Until',
+    justEnded: 'Just ended',
+    checkedAt: 'Checked',
+  },
+  ar: {
+    plateCheck: 'التحقق من لوحة',
+    hint: 'هل يحق للمركبة الوقوف في المنطقة الآن؟ تُسجَّل كل عملية تحقق.',
+    zone: 'المنطقة',
+    emirate: 'الإمارة',
+    code: 'الرمز',
+    number: 'الرقم',
+    check: 'تحقق',
+    covered: 'الوقوف مغطّى',
+    notCovered: 'الوقوف غير مغطّى',
+    vehicle: 'المركبة',
+    coveredBy: 'بموجب',
+    kinds: { session: 'وقوف مدفوع', permit: 'تصريح', freeHours: 'ساعات مجانية' },
+    until: 'حتى',
+    justEnded: 'انتهى للتو',
+    checkedAt: 'وقت التحقق',
+  },
+});

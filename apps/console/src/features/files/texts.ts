@@ -1,0 +1,20 @@
+import { defineTexts } from '@city/domain';
+
+export const texts = defineTexts({
+  en: {
+    next: 'Next document (D)',
+    rotate: 'Rotate (O)',
+    zoom: 'Enlarge (Z)',
+    download: 'Download',
+    page: (page: number, count: number) => `Page ${page} of ${count}`,
+    notShown: 'This file could not be shown. It may be damaged or locked with a password.',
+  },
+  ar: {
+    next: 'المستند التالي (D)',
+    rotate: 'تدوير (O)',
+    zoom: 'تكبير (Z)',
+    download: 'تنزيل',
+    page: (page, count) => `الصفحة ${page} من ${count}`,
+    notShown: 'تعذّر عرض هذا الملف. قد يكون تالفًا أو محميًا بكلمة مرور.',
+  },
+});

@@ -1,0 +1,1 @@
+export { permitsSection } from './section.ts';

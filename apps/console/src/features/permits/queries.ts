@@ -1,0 +1,24 @@
+import { route } from '@city/client';
+import type { OutputOf } from '@city/contract';
+import { casesApi, DECISION, OPEN_CASE } from '../cases/index.ts';
+
+export type Application = OutputOf<'GET /v1/staff/permits/:id'>;
+
+export const {
+  useApplicationQuery,
+  useRegistryCheckQuery,
+  useTakePermitMutation,
+  useApprovePermitMutation,
+  useRejectPermitMutation,
+} = casesApi.injectEndpoints({
+  endpoints: (build) => ({
+    application: build.query({ ...route('GET /v1/staff/permits/:id'), ...OPEN_CASE }),
+    registryCheck: build.query(route('GET /v1/staff/permits/:id/registry')),
+    takePermit: build.mutation({
+      ...route('POST /v1/staff/permits/:id/take'),
+      invalidatesTags: ['cases', 'openCase'],
+    }),
+    approvePermit: build.mutation({ ...route('POST /v1/staff/permits/:id/approve'), ...DECISION }),
+    rejectPermit: build.mutation({ ...route('POST /v1/staff/permits/:id/reject'), ...DECISION }),
+  }),
+});

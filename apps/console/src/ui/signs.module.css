@@ -1,0 +1,29 @@
+.sign,
+.plate {
+  display: inline-flex;
+  align-items: center;
+  gap: 10px;
+  padding: 2px 10px;
+  border-radius: 7px;
+  color: var(--ink);
+  font-weight: 600;
+  direction: ltr;
+  vertical-align: middle;
+}
+
+.sign {
+  background: var(--sign);
+}
+
+.plate {
+  border: 1.5px solid;
+  background: var(--plate);
+  font-size: 1.125rem;
+
+  & small {
+    font-size: 0.5625rem;
+    line-height: 1.25;
+    text-align: center;
+    text-transform: uppercase;
+  }
+}

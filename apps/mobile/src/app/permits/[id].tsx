@@ -1,0 +1,1 @@
+export { PermitScreen as default } from '../../features/permits/index.ts';

@@ -1,0 +1,1 @@
+export { PermitsScreen as default } from '../../features/permits/index.ts';

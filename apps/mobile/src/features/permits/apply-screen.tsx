@@ -1,0 +1,43 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import IdCard from 'lucide-react-native/icons/id-card';
+import { asFailure, Loaded } from '../../api/index.ts';
+import { useTexts } from '../../i18n/index.ts';
+import { EmptyState, Screen } from '../../ui/index.ts';
+import { ApplicationForm } from './application-form.tsx';
+import { applyTexts } from './apply-texts.ts';
+import { permitLink } from './links.ts';
+import { usePermitDraftQuery, usePermitOffersQuery } from './queries.ts';
+import { texts } from './texts.ts';
+
+/** Opens the draft that the link names, or else goes on with the one that was left unfinished. */
+export function ApplyScreen() {
+  const t = useTexts(applyTexts);
+  const { apply } = useTexts(texts);
+  const params = useLocalSearchParams<{ draft?: string; type?: string }>();
+  const offers = usePermitOffersQuery();
+  const named = usePermitDraftQuery(params.draft ? { params: { id: params.draft } } : skipToken);
+  const draft = params.draft ? named.currentData : offers.data?.draft;
+
+  if (draft && draft.status !== 'draft') return <Redirect href={permitLink(draft.id)} />;
+  if (offers.data && draft !== undefined) {
+    return (
+      <ApplicationForm
+        key={params.draft}
+        draft={draft}
+        askedType={params.type}
+        offers={offers.data.offers}
+        onCheckAgain={offers.refetch}
+      />
+    );
+  }
+  return (
+    <Screen title={apply}>
+      {asFailure(offers.error).code === 'emiratesIdRequired' ? (
+        <EmptyState icon={IdCard} title={t.needsId} hint={t.needsIdHint} />
+      ) : (
+        <Loaded<unknown> query={offers.data ? named : offers}>{() => null}</Loaded>
+      )}
+    </Screen>
+  );
+}

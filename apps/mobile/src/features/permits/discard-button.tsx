@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { FailureNotice } from '../../api/index.ts';
+import { useTexts } from '../../i18n/index.ts';
+import { Button, ConfirmSheet, goBack } from '../../ui/index.ts';
+import { applyTexts } from './apply-texts.ts';
+import { useDiscardDraftMutation } from './queries.ts';
+
+export function DiscardButton({ id }: { id: string }) {
+  const t = useTexts(applyTexts);
+  const [isAsking, setIsAsking] = useState(false);
+  const [discard, { error, isLoading }] = useDiscardDraftMutation();
+  const confirm = async () => {
+    if (!(await discard({ params: { id } })).error) goBack();
+  };
+  return (
+    <>
+      <Button kind="quietDanger" label={t.discard} onPress={() => setIsAsking(true)} />
+      {isAsking && (
+        <ConfirmSheet
+          title={t.discardQuestion}
+          consequence={t.discardConsequence}
+          confirm={{ label: t.discardNow, onPress: confirm }}
+          keepLabel={t.keepDraft}
+          isBusy={isLoading}
+          onClose={() => setIsAsking(false)}
+        >
+          <FailureNotice error={error} />
+        </ConfirmSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { PERMIT_STATUS_TONES } from '@city/client';
+import type { PermitSummary } from '@city/contract';
+import { isRenewable, PERMIT_NAMES, PERMIT_STATUS_NAMES } from '@city/domain';
+import { router } from 'expo-router';
+import { serverNow } from '../../api/index.ts';
+import { useFormat, useTexts } from '../../i18n/index.ts';
+import { Badge, Card, PlateView, Row, Text, Touchable } from '../../ui/index.ts';
+import { CopyButton } from './copy-button.tsx';
+import { draftLink, permitLink } from './links.ts';
+import { texts } from './texts.ts';
+
+export function PermitHeading({ permit: { type, status } }: { permit: PermitSummary }) {
+  return (
+    <Row spread wrap style={{ rowGap: 4 }}>
+      <Text variant="heading">{useTexts(PERMIT_NAMES[type])}</Text>
+      <Badge tone={PERMIT_STATUS_TONES[status]} label={useTexts(PERMIT_STATUS_NAMES[status])} />
+    </Row>
+  );
+}
+
+export function PermitCard({ permit }: { permit: PermitSummary }) {
+  const t = useTexts(texts);
+  const { date, code } = useFormat();
+  const { id, status, plate, reference, validFrom, validTo } = permit;
+  const isExpiring = isRenewable(permit, serverNow());
+
+  function detail() {
+    if (status === 'approved' && validFrom) return t.from(date(validFrom));
+    return status === 'active' && validTo ? t.until(date(validTo)) : code(reference ?? '');
+  }
+
+  return (
+    <Card>
+      <Touchable
+        style={{ gap: 10 }}
+        onPress={() => router.navigate(status === 'draft' ? draftLink(id) : permitLink(id))}
+      >
+        <PermitHeading permit={permit} />
+        <Row spread wrap style={{ rowGap: 4 }}>
+          {plate && <PlateView plate={plate} />}
+          <Text variant={isExpiring ? 'label' : 'caption'} color={isExpiring ? 'warning' : 'muted'}>
+            {detail()}
+          </Text>
+        </Row>
+      </Touchable>
+      {isExpiring && <CopyButton id={id} label={t.renew} />}
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import { api, route } from '../../api/index.ts';
+
+const tags = ['permits', 'payments'] as const;
+const changes = { invalidatesTags: ['permits'] } as const;
+/** A form is filled in once, from an answer that is fresh. */
+const forForm = { keepUnusedDataFor: 0 };
+
+export const {
+  usePermitsQuery,
+  usePermitQuery,
+  usePermitOffersQuery,
+  usePermitDraftQuery,
+  useSaveDraftMutation,
+  useDiscardDraftMutation,
+  useSubmitPermitMutation,
+  useCancelPermitMutation,
+  useCopyPermitMutation,
+} = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
+  endpoints: (build) => ({
+    permits: build.query({ ...route('GET /v1/permits'), providesTags: tags }),
+    permit: build.query({ ...route('GET /v1/permits/:id'), providesTags: tags }),
+    permitOffers: build.query({ ...route('GET /v1/permits/offers'), ...forForm }),
+    permitDraft: build.query({ ...route('GET /v1/permits/:id'), ...forForm }),
+    saveDraft: build.mutation({ ...route('PUT /v1/permits/:id'), ...changes }),
+    discardDraft: build.mutation({ ...route('DELETE /v1/permits/:id'), ...changes }),
+    submitPermit: build.mutation({ ...route('POST /v1/permits/:id/submit'), ...changes }),
+    cancelPermit: build.mutation({ ...route('POST /v1/permits/:id/cancel'), ...changes }),
+    copyPermit: build.mutation({ ...route('POST /v1/permits/:id/copy'), ...changes }),
+  }),
+});

@@ -1,0 +1,52 @@
+import { addDays, dubaiDate, isRenewable, renewalOpensOn, type Validity } from '@city/domain';
+import pMap from 'p-map';
+import type { Database } from '../../platform/database/connection.ts';
+import { inUserTransaction } from '../../platform/database/user-transaction.ts';
+import type { Context } from '../../platform/feature.ts';
+import { announce, changeStatus } from './change-status.ts';
+import type { PermitKey } from './context.ts';
+import { readPermit } from './read-permits.ts';
+
+const PERMITS_AT_ONCE = 4;
+
+/** The next day on which the calendar does something to a granted permit. */
+export function nextDueDay({ validFrom, validTo }: Validity, now: Date): string | null {
+  const days = [validFrom, renewalOpensOn(validTo), addDays(validTo, 1)];
+  return days.find((day) => day > dubaiDate(now)) ?? null;
+}
+
+const selectDue = (db: Database, now: Date) =>
+  db.selectFrom('permits').where('due_on', '<=', dubaiDate(now));
+
+async function advancePermit(tx: Database, key: PermitKey, now: Date): Promise<void> {
+  const recorded = await selectDue(tx, now)
+    .select('status')
+    .where('id', '=', key.id)
+    .executeTakeFirst();
+  if (!recorded) return;
+
+  const permit = await readPermit(tx, key, now);
+  await tx
+    .updateTable('permits')
+    .set({ due_on: nextDueDay(permit as Validity, now) })
+    .where('id', '=', key.id)
+    .execute();
+  if (permit.status !== recorded.status) {
+    await changeStatus(tx, key.id, { status: permit.status, now });
+    await announce(tx, key, now);
+  }
+  if (isRenewable(permit, now)) await announce(tx, key, now, 'renewalOpen');
+}
+
+/** No reader waits for this. It writes the timeline, and tells the holder and the back office. */
+export async function advanceDuePermits({ db, clock }: Context): Promise<void> {
+  const due = await selectDue(db, clock.now()).select(['id', 'user_id as userId']).execute();
+  await pMap(
+    due,
+    (key) => inUserTransaction(db, key.userId, (tx) => advancePermit(tx, key, clock.now())),
+    {
+      concurrency: PERMITS_AT_ONCE,
+      stopOnError: false,
+    },
+  );
+}

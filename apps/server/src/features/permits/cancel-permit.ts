@@ -1,0 +1,46 @@
+import type { Permit } from '@city/contract';
+import { canCancelPermit, type PermitStatus } from '@city/domain';
+import type { Database } from '../../platform/database/connection.ts';
+import { inUserTransaction } from '../../platform/database/user-transaction.ts';
+import type { Context } from '../../platform/feature.ts';
+import { Refusal } from '../../platform/refusal.ts';
+import { announce, changeStatus, refundFee } from './change-status.ts';
+import type { PermitKey } from './context.ts';
+import { readPermit } from './read-permits.ts';
+
+export async function endPermit(
+  tx: Database,
+  key: PermitKey,
+  from: PermitStatus,
+  now: Date,
+): Promise<void> {
+  const queue = from === 'submitted' || from === 'underReview' ? 'leave' : undefined;
+  await changeStatus(
+    tx,
+    key.id,
+    { status: 'cancelled', now, queue },
+    { cancelled_at: now, due_on: null },
+  );
+  await announce(tx, key, now);
+}
+
+/**
+ * `seen` is the status that the user was shown. Someone who withdraws an application for its refund
+ * must not lose a permit that was approved a moment before.
+ */
+export function cancelPermit(
+  { db, clock }: Context,
+  key: PermitKey,
+  seen: PermitStatus,
+): Promise<Permit> {
+  return inUserTransaction(db, key.userId, async (tx) => {
+    const now = clock.now();
+    const permit = await readPermit(tx, key, now);
+    if (permit.status === 'cancelled') return permit;
+    if (permit.status !== seen || !canCancelPermit(seen)) throw new Refusal('permitNotCancellable');
+
+    if (seen === 'submitted') await refundFee(tx, key.id, now);
+    await endPermit(tx, key, seen, now);
+    return readPermit(tx, key, now);
+  });
+}

@@ -1,0 +1,48 @@
+import type { PermitStatus } from '@city/domain';
+import type { Updateable } from 'kysely';
+import type { Database, Tables } from '../../platform/database/connection.ts';
+import { recordStep } from '../cases/index.ts';
+import { notify } from '../notifications/index.ts';
+import { refundWithdrawn } from '../payments/index.ts';
+import type { PermitKey } from './context.ts';
+import { permitNews, type News } from './news.ts';
+import { readPermit } from './read-permits.ts';
+import { reportJob } from './report-permit.ts';
+
+type Step = Parameters<typeof recordStep>[2] & { status: PermitStatus };
+
+export async function changeStatus(
+  tx: Database,
+  id: string,
+  step: Step,
+  changes: Updateable<Tables['permits']> = {},
+): Promise<void> {
+  await tx
+    .updateTable('permits')
+    .set({ ...changes, status: step.status })
+    .where('id', '=', id)
+    .execute();
+  await recordStep(tx, id, step);
+}
+
+/** Tells the holder and the back office how the permit now stands: once, however many steps it took. */
+export async function announce(
+  tx: Database,
+  key: PermitKey,
+  now: Date,
+  news?: News,
+): Promise<void> {
+  const permit = await readPermit(tx, key, now);
+  const text = permitNews(permit, news ?? (permit.status as News));
+  await notify(tx, { userId: key.userId, now, link: `/permits/${key.id}`, text });
+  await reportJob.enqueue(tx, key.id, key);
+}
+
+export async function refundFee(tx: Database, id: string, now: Date): Promise<void> {
+  const permit = await tx
+    .selectFrom('permits')
+    .select('transaction_id')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (permit?.transaction_id) await refundWithdrawn(tx, permit.transaction_id, now);
+}

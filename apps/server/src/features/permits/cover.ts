@@ -1,0 +1,39 @@
+import { CONCESSIONS, type PermitType, type Validity } from '@city/domain';
+import { sql, type Expression } from 'kysely';
+import type { Database } from '../../platform/database/connection.ts';
+import { dubaiDay, isoText } from '../../platform/database/expressions.ts';
+import type { CoverSource } from '../enforcement/index.ts';
+
+const CITY_WIDE_TYPES = Object.keys(CONCESSIONS) as PermitType[];
+
+const selectForZone = (db: Database, vehicleId: string | Expression<string>, zoneId: string) =>
+  db
+    .selectFrom('permits')
+    .where('vehicle_id', '=', vehicleId)
+    .where((eb) => eb('zone_id', '=', zoneId).or('permits.type', 'in', CITY_WIDE_TYPES));
+
+/** A vehicle's id is one user's own, so nobody learns of a permit by typing its plate. */
+export function selectPermitDays(
+  db: Database,
+  { vehicleId, zoneId, now }: { vehicleId: string; zoneId: string; now: Date },
+) {
+  return selectForZone(db, vehicleId, zoneId)
+    .select(['valid_from as validFrom', 'valid_to as validTo'])
+    .where('status', 'in', ['approved', 'active'])
+    .where('valid_to', '>=', dubaiDay(now))
+    .orderBy('valid_from')
+    .$castTo<Validity>();
+}
+
+const coveredUntil = sql<Date>`least(cancelled_at, (valid_to + 1)::timestamp at time zone 'Asia/Dubai')`;
+
+/** The first day is left out, since the length of a term would give away the type. */
+export const permitCover: CoverSource = (db, { anyVehicleId, zoneId, since, now }) =>
+  selectForZone(db, anyVehicleId, zoneId)
+    .select([
+      sql.lit('permit' as const).as('kind'),
+      sql.lit(null).as('from'),
+      isoText(coveredUntil).as('until'),
+    ])
+    .where('valid_from', '<=', dubaiDay(now))
+    .where(coveredUntil, '>=', since);

@@ -1,0 +1,70 @@
+import {
+  formats,
+  isGrantable,
+  localise,
+  permitStatus,
+  type Localised,
+  type Validity,
+} from '@city/domain';
+import type { Database } from '../../platform/database/connection.ts';
+import type { Context } from '../../platform/feature.ts';
+import { Refusal } from '../../platform/refusal.ts';
+import { decideCase, readNote, type Decision } from '../cases/index.ts';
+import { nextDueDay } from './advance-permits.ts';
+import { announce, changeStatus, refundFee } from './change-status.ts';
+import { readPermit } from './read-permits.ts';
+
+/** Deciding a case takes it too, so every decided permit has been under review. */
+async function review(tx: Database, { id, staffId }: Decision, userId: string, now: Date) {
+  const permit = await readPermit(tx, { userId, id }, now);
+  if (permit.status === 'submitted')
+    await changeStatus(tx, id, { status: 'underReview', now, staffId });
+  return permit;
+}
+
+export function takePermit(context: Context, decision: Decision): Promise<void> {
+  const { id, staffId } = decision;
+  return decideCase(context, 'permit', decision, async (tx, { userId, now }) => {
+    const { status } = await readPermit(tx, { userId, id }, now);
+    await changeStatus(tx, id, { status: 'underReview', now, staffId });
+    if (status === 'submitted') await announce(tx, { userId, id }, now);
+    return { action: 'caseTaken' };
+  });
+}
+
+export function approvePermit(context: Context, decision: Decision & Validity): Promise<void> {
+  const { id, staffId, validFrom, validTo } = decision;
+  return decideCase(context, 'permit', decision, async (tx, { userId, now }) => {
+    const { renewalStartsOn } = await review(tx, decision, userId, now);
+    if (!isGrantable(decision, renewalStartsOn, now)) throw new Refusal('invalidValidity');
+
+    await changeStatus(
+      tx,
+      id,
+      { status: 'approved', now, staffId, queue: 'leave' },
+      { valid_from: validFrom, valid_to: validTo, due_on: nextDueDay(decision, now) },
+    );
+    const status = permitStatus({ status: 'approved', validFrom, validTo }, now);
+    if (status === 'active') await changeStatus(tx, id, { status, now });
+    await announce(tx, { userId, id }, now, 'approved');
+    return {
+      action: 'permitApproved',
+      details: localise((locale) => formats[locale].dateRange(validFrom, validTo)),
+    };
+  });
+}
+
+export function rejectPermit(
+  context: Context,
+  decision: Decision & { reason: Localised },
+): Promise<void> {
+  const { id, staffId } = decision;
+  return decideCase(context, 'permit', decision, async (tx, { userId, now }) => {
+    const note = readNote(decision.reason);
+    await review(tx, decision, userId, now);
+    await changeStatus(tx, id, { status: 'rejected', now, staffId, note, queue: 'leave' });
+    await refundFee(tx, id, now);
+    await announce(tx, { userId, id }, now);
+    return { action: 'permitRejected' };
+  });
+}

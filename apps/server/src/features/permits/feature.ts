@@ -1,0 +1,50 @@
+import { MINUTE_MS } from '@city/domain';
+import type { Feature } from '../../platform/feature.ts';
+import { advanceDuePermits } from './advance-permits.ts';
+import { cancelPermit } from './cancel-permit.ts';
+import type { PermitsContext } from './context.ts';
+import { approvePermit, rejectPermit, takePermit } from './decide-permit.ts';
+import { copyPermit, discardDraft, saveDraft } from './drafts.ts';
+import { checkWithRegistry, listOffers } from './eligibility.ts';
+import { openApplication, openDocument } from './open-application.ts';
+import { listPermits, readPermit } from './read-permits.ts';
+import { reportJob, reportPermit } from './report-permit.ts';
+import { submitFreePermit } from './submit-permit.ts';
+
+export function permitsFeature(context: PermitsContext): Feature {
+  const { db, clock } = context;
+  return {
+    routes: {
+      'GET /v1/permits': ({ userId }) => listPermits(db, userId, clock.now()),
+      'GET /v1/permits/offers': ({ userId }) => listOffers(context, userId),
+      'GET /v1/permits/:id': ({ userId, params: { id } }) =>
+        readPermit(db, { userId, id }, clock.now()),
+      'PUT /v1/permits/:id': ({ userId, params: { id }, body }) =>
+        saveDraft(context, { userId, id }, body),
+      'DELETE /v1/permits/:id': ({ userId, params: { id } }) =>
+        discardDraft(context, { userId, id }),
+      'POST /v1/permits/:id/submit': ({ userId, params: { id } }) =>
+        submitFreePermit(context, { userId, id }),
+      'POST /v1/permits/:id/cancel': ({ userId, params: { id }, body }) =>
+        cancelPermit(context, { userId, id }, body.status),
+      'POST /v1/permits/:id/copy': ({ userId, params: { id } }) =>
+        copyPermit(context, { userId, id }),
+
+      'GET /v1/staff/permits/:id': ({ staffId, params: { id } }) =>
+        openApplication(context, { id, staffId }),
+      'GET /v1/staff/permits/:id/registry': ({ params }) => checkWithRegistry(context, params.id),
+      'GET /v1/staff/permits/:id/documents/:fileId': ({ staffId, params: { id, fileId } }) =>
+        openDocument(context, { id, staffId }, fileId),
+      'POST /v1/staff/permits/:id/take': ({ staffId, params: { id }, body }) =>
+        takePermit(context, { ...body, id, staffId }),
+      'POST /v1/staff/permits/:id/approve': ({ staffId, params: { id }, body }) =>
+        approvePermit(context, { ...body, id, staffId }),
+      'POST /v1/staff/permits/:id/reject': ({ staffId, params: { id }, body }) =>
+        rejectPermit(context, { ...body, id, staffId }),
+    },
+    jobs: [reportJob.handle((key) => reportPermit(context, key))],
+    schedules: [
+      { name: 'advance-permits', everyMs: MINUTE_MS, run: () => advanceDuePermits(context) },
+    ],
+  };
+}

@@ -1,0 +1,171 @@
+import {
+  addDays,
+  dubaiDate,
+  endOfDubaiDay,
+  MINUTE_MS,
+  msBetween,
+  startOfDubaiDay,
+} from '@city/domain';
+import { describe, expect, test } from 'vitest';
+import { cityForFile, extension, newDriver, runAdmin } from '../../../../../test/support/index.ts';
+import { newApplicant, newOfficer } from '../../../../../test/support/permits.ts';
+import { registerPhone } from '../../../../../test/support/phones.ts';
+import { signInAsStaff } from '../../../../../test/support/staff.ts';
+
+const city = await cityForFile();
+const inDays = (days: number) => addDays(dubaiDate(city.clock.now()), days);
+const minutesUntil = (moment: Date) => msBetween(city.clock.now(), moment) / MINUTE_MS;
+const refuses = (request, code) => expect(request).rejects.toMatchObject({ code });
+const quote = ({ call }, order) => call('POST /v1/quotes', { body: { order } });
+
+/** The second step sends what the first has queued. */
+async function passTo(moment: Date) {
+  await city.pass(minutesUntil(moment));
+  await city.pass(1);
+}
+
+async function newHolder(type, validFrom = inDays(0), validTo = inDays(40)) {
+  const holder = await newApplicant(city, { isSenior: true });
+  const permit = await holder.apply(type);
+  await (await newOfficer(city)).approve(permit, validFrom, validTo);
+  return { ...holder, permit: await holder.read(permit) };
+}
+
+test('each status and the opening of renewal notify the holder once', async () => {
+  const [holder, officer] = [await newApplicant(city, { isSenior: true }), await newOfficer(city)];
+  const pushes = await registerPhone(city, holder);
+  const permit = await holder.apply('senior');
+  await city.pass(1);
+  await officer.take(permit);
+  await city.pass(1);
+  await officer.approve(permit, inDays(2), inDays(35));
+  for (const day of [1, 2, 4, 5, 6, 20, 35, 36, 37].map(inDays)) await passTo(startOfDubaiDay(day));
+
+  expect(pushes().map(({ title }) => title)).toEqual([
+    'Application received',
+    'Application under review',
+    'Permit approved',
+    'Your permit is active',
+    'You can renew your permit',
+    'Permit expired',
+  ]);
+  expect((await holder.read(permit)).timeline.map(({ status }) => status)).toEqual([
+    'submitted',
+    'underReview',
+    'approved',
+    'active',
+    'expired',
+  ]);
+  expect(city.standIns.permitOffice.permits.get(permit.reference).status).toBe('expired');
+});
+
+test('the last day is included, and expiry shows before any job has run', async () => {
+  const { permit, read, call } = await newHolder('senior', inDays(0), inDays(1));
+  await city.clock.advance(minutesUntil(endOfDubaiDay(permit.validTo)) - 1);
+  expect((await call('GET /v1/dashboard')).permits).toMatchObject([{ status: 'active' }]);
+  await city.clock.advance(1);
+  expect((await read(permit)).status).toBe('expired');
+  expect((await call('GET /v1/dashboard')).permits).toEqual([]);
+});
+
+describe('renewal', () => {
+  test('opens 30 days before the last day, once, and starts the day after it', async () => {
+    const { permit, ...holder } = await newHolder('senior', inDays(0), inDays(31));
+    await refuses(holder.copy(permit), 'permitRenewalNotOpen');
+    await passTo(startOfDubaiDay(inDays(1)));
+    const renewal = await holder.submit(await holder.copy(permit));
+    expect(renewal.renewalStartsOn).toBe(addDays(permit.validTo, 1));
+    await refuses(holder.copy(permit), 'permitRenewalNotOpen');
+
+    const officer = await newOfficer(city);
+    await refuses(officer.approve(renewal), 'invalidValidity');
+    await officer.approve(renewal, renewal.renewalStartsOn);
+    expect(await holder.call('GET /v1/permits')).toMatchObject([
+      { status: 'approved' },
+      { status: 'active', renewalId: renewal.id },
+    ]);
+  });
+
+  test('that was rejected is sent again as a renewal, or as a new application once it is too late', async () => {
+    const { permit, ...holder } = await newHolder('senior', inDays(0), inDays(1));
+    const rejected = await holder.submit(await holder.copy(permit));
+    await (await newOfficer(city)).reject(rejected);
+    const again = await holder.copy(rejected);
+    expect(again.renewalStartsOn).toBe(inDays(2));
+    await passTo(startOfDubaiDay(inDays(3)));
+    expect(await holder.submit(again)).toMatchObject({
+      status: 'submitted',
+      renewalStartsOn: null,
+    });
+  });
+});
+
+describe('parking', () => {
+  const otherFlatZone = async ({ call }) =>
+    (await call('GET /v1/zones')).find(({ id, schedule }) => id !== 'Z214' && !schedule).id;
+
+  test('is free in every zone for a senior, and in their own for a resident', async () => {
+    const [senior, resident] = [await newHolder('senior'), await newHolder('resident')];
+    const elsewhere = await otherFlatZone(senior);
+    const free = {
+      amountFils: 0,
+      nothingToPay: { reason: 'permit', until: endOfDubaiDay(inDays(40)).toISOString() },
+    };
+    expect(await quote(senior, senior.parking(60, elsewhere))).toMatchObject(free);
+    expect(await quote(resident, resident.parking(60))).toMatchObject(free);
+    expect((await quote(resident, resident.parking(60, elsewhere))).amountFils).toBeGreaterThan(0);
+    await refuses(senior.park(60), 'nothingToPay');
+  });
+
+  test('costs a stranger who types the same plate the usual price', async () => {
+    const [holder, stranger] = [await newHolder('senior'), await newDriver(city)];
+    expect(stranger.vehicle.plate).toEqual(holder.vehicle.plate);
+    expect(await quote(stranger, stranger.parking(60))).toEqual({
+      amountFils: 400,
+      item: expect.anything(),
+    });
+  });
+
+  test('is charged only for the minutes before a permit starts or after it ends', async () => {
+    const [ending, starting] = [
+      await newHolder('senior', inDays(0), inDays(0)),
+      await newHolder('senior', inDays(1)),
+    ];
+    await city.pass(minutesUntil(endOfDubaiDay(inDays(0))) - 30);
+    expect((await quote(ending, ending.parking(120))).amountFils).toBe(600);
+    const session = await starting.park(60);
+    expect(session.feeFils).toBe(200);
+    expect((await quote(starting, extension(session, 60))).nothingToPay.reason).toBe('permit');
+  });
+
+  test('is charged again once the permit’s fee has been refunded', async () => {
+    const holder = await newApplicant(city);
+    const draft = await holder.draft('resident');
+    const { receiptRef } = await holder.buy(draft.order);
+    await (await newOfficer(city)).approve(draft);
+    await runAdmin(city, 'refund', receiptRef);
+    expect((await holder.read(draft)).status).toBe('cancelled');
+    expect((await quote(holder, holder.parking(60))).amountFils).toBe(400);
+  });
+});
+
+test('the plate check answers "permit" without its type, from approval until cancellation', async () => {
+  const holder = await newApplicant(city, { isOfDetermination: true });
+  const plate = { emirate: 'dubai', code: 'P', number: '909' };
+  const vehicle = await holder.call('POST /v1/vehicles', { body: { plate } });
+  const permit = await holder.apply('determination', { vehicleId: vehicle.id });
+  const inspector = await signInAsStaff(city, 'inspector');
+  const check = () =>
+    inspector.call('POST /v1/staff/plate-checks', { body: { plate, zoneId: 'Z214' } });
+  expect((await check()).isCovered).toBe(false);
+
+  await (await newOfficer(city)).approve(permit, inDays(0), inDays(9));
+  expect((await check()).cover).toEqual({
+    kind: 'permit',
+    from: null,
+    until: endOfDubaiDay(inDays(9)).toISOString(),
+  });
+
+  await holder.cancel(await holder.read(permit));
+  expect(await check()).toMatchObject({ isCovered: false, recentlyEnded: { kind: 'permit' } });
+});

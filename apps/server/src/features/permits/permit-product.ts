@@ -1,0 +1,40 @@
+import { isPermitOver } from '@city/domain';
+import type { Product } from '../payments/index.ts';
+import { endPermit } from './cancel-permit.ts';
+import { readPermit } from './read-permits.ts';
+import { priceDraft, submitDraft } from './submit-permit.ts';
+
+/** What the fee buys is the submission. The types that need the registry's word have no fee. */
+export const permitProduct: Product<'permit'> = {
+  kind: 'permit',
+  service: 'applyForPermit',
+
+  price: (db, userId, { permitId }, now) => priceDraft(db, { userId, id: permitId }, now),
+
+  async hold(tx, { order, transactionId, heldUntil }) {
+    await tx
+      .updateTable('permits')
+      .set({ transaction_id: transactionId, held_until: heldUntil })
+      .where('id', '=', order.permitId)
+      .execute();
+  },
+
+  async release(tx, { order, transactionId }) {
+    await tx
+      .updateTable('permits')
+      .set({ held_until: null })
+      .where((eb) => eb.and({ id: order.permitId, transaction_id: transactionId }))
+      .execute();
+  },
+
+  async deliver(tx, { userId, order, item }, now) {
+    await submitDraft(tx, { userId, id: order.permitId }, item, now);
+    return order.permitId;
+  },
+
+  async withdraw(tx, { userId }, id, now) {
+    const { status } = await readPermit(tx, { userId, id }, now);
+    if (!isPermitOver(status)) await endPermit(tx, { userId, id }, status, now);
+    return true;
+  },
+};

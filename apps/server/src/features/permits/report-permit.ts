@@ -1,0 +1,36 @@
+import { isConcession } from '@city/domain';
+import { defineJob } from '../../platform/jobs/job.ts';
+import { readNationalId } from '../profile/index.ts';
+import { plateOfVehicle } from '../vehicles/index.ts';
+import type { PermitKey, PermitsContext } from './context.ts';
+
+export const reportJob = defineJob<PermitKey>('report-permit');
+
+/** Sends the permit as it is by now, so a late retry never reports an old status. */
+export async function reportPermit(
+  { db, permitOffice }: PermitsContext,
+  { userId, id }: PermitKey,
+): Promise<void> {
+  const permit = await db
+    .selectFrom('permits')
+    .innerJoin('cases', 'cases.id', 'permits.id')
+    .innerJoin('vehicles', 'vehicles.id', 'vehicle_id')
+    .select([
+      'reference',
+      'version',
+      'type',
+      'permits.status',
+      plateOfVehicle.as('plate'),
+      'zone_id as zoneId',
+      'valid_from as validFrom',
+      'valid_to as validTo',
+    ])
+    .where('permits.id', '=', id)
+    .executeTakeFirst();
+  if (!permit) return;
+  await permitOffice.report({
+    ...permit,
+    zoneId: isConcession(permit.type) ? null : permit.zoneId,
+    emiratesId: await readNationalId(db, userId),
+  });
+}

@@ -1,0 +1,1 @@
+export { connectPermitOffice, type PermitOffice, type PermitRecord } from './permit-office.ts';

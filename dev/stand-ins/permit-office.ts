@@ -1,0 +1,32 @@
+import type { PermitRecord } from '../../apps/server/src/integrations/permit-office/index.ts';
+import { table } from './page.ts';
+import type { StandIn, StandInContext } from './stand-in.ts';
+
+const API_KEY = 'permit-office-development-key';
+
+export function createPermitOffice({ shelf }: StandInContext) {
+  const permits = shelf.book<PermitRecord>('permit-office');
+  const standIn: StandIn = {
+    title: 'Permit back office',
+    path: 'permit-office',
+    environment: (url) => ({ PERMIT_OFFICE_URL: url, PERMIT_OFFICE_API_KEY: API_KEY }),
+
+    routes(http) {
+      http.put<{ Body: PermitRecord }>('/permits/:reference', async ({ headers, body }, reply) => {
+        if (headers.authorization !== `Bearer ${API_KEY}`) return reply.code(401).send();
+        if (body.version > (permits.get(body.reference)?.version ?? 0))
+          await permits.set(body.reference, body);
+        return reply.code(204).send();
+      });
+    },
+
+    panel: () =>
+      table(
+        ['Reference', 'Type', 'Status', 'Last day'],
+        permits
+          .values()
+          .map(({ reference, type, status, validTo }) => [reference, type, status, validTo ?? '']),
+      ),
+  };
+  return { ...standIn, permits };
+}

@@ -1,0 +1,13 @@
+import type { PermitStatus } from '@city/domain';
+import type { Tone } from './palettes.ts';
+
+export const PERMIT_STATUS_TONES: Record<PermitStatus, Tone> = {
+  draft: 'warning',
+  submitted: 'primary',
+  underReview: 'primary',
+  approved: 'good',
+  rejected: 'bad',
+  active: 'good',
+  expired: 'muted',
+  cancelled: 'muted',
+};

@@ -1,0 +1,151 @@
+import { MAX_PERMIT_DOCUMENTS, PERMIT_STATUSES, PERMIT_TYPES } from '@city/domain';
+import { Type, type Static } from 'typebox';
+import { defineEndpoints } from '../define-endpoints.ts';
+import { ById, Day, Exact, Fils, Id, Nullable, Plate } from '../shapes.ts';
+import { Case, CaseStep, CaseVersion, Note } from './cases.ts';
+import { StoredFile } from './files.ts';
+import { TypedZoneCode, ZoneSummary } from './zones.ts';
+
+const PermitType = Type.Enum(PERMIT_TYPES);
+const PermitStatus = Type.Enum(PERMIT_STATUSES);
+
+export const PermitOrder = Exact({ product: Type.Literal('permit'), permitId: Id });
+
+export const PermitItem = Type.Object({
+  product: Type.Literal('permit'),
+  type: PermitType,
+  plate: Plate,
+  zone: ZoneSummary,
+  termMonths: Type.Integer(),
+});
+
+export const PermitSummary = Type.Object({
+  id: Id,
+  type: PermitType,
+  status: PermitStatus,
+  /** Only a draft lacks a reference, a plate or a zone. */
+  reference: Nullable(Type.String()),
+  plate: Nullable(Plate),
+  zone: Nullable(ZoneSummary),
+  validFrom: Nullable(Day),
+  validTo: Nullable(Day),
+  /** The permit that follows this one, once it has been applied for. */
+  renewalId: Nullable(Id),
+});
+export type PermitSummary = Static<typeof PermitSummary>;
+
+const Permit = Type.Object({
+  ...PermitSummary.properties,
+  vehicleId: Nullable(Id),
+  /** Set on a renewal: the day after the permit that it follows. */
+  renewalStartsOn: Nullable(Day),
+  /** As it stood at submission. */
+  termMonths: Nullable(Type.Integer()),
+  fee: Nullable(
+    Type.Object({ amountFils: Fils, state: Type.Enum(['paid', 'refunding', 'refunded']) }),
+  ),
+  documents: Type.Array(StoredFile),
+  timeline: Type.Array(CaseStep(PermitStatus)),
+});
+export type Permit = Static<typeof Permit>;
+
+const PermitOffer = Type.Object({
+  type: PermitType,
+  feeFils: Fils,
+  termMonths: Type.Integer(),
+  /** Null when the registry could not be asked. */
+  isEligible: Nullable(Type.Boolean()),
+});
+export type PermitOffer = Static<typeof PermitOffer>;
+
+export const permitEndpoints = defineEndpoints({
+  'GET /v1/permits': {
+    audience: 'user',
+    summary: 'List the user’s permits and drafts, newest first',
+    response: Type.Array(PermitSummary),
+  },
+  'GET /v1/permits/offers': {
+    audience: 'user',
+    summary: 'Read each type’s terms and, from the registry, whether the user may have it',
+    response: Type.Object({
+      offers: Type.Array(PermitOffer),
+      /** The latest application that was left unfinished, renewals aside. */
+      draft: Nullable(Permit),
+    }),
+  },
+  'GET /v1/permits/:id': {
+    audience: 'user',
+    summary: 'Read a permit',
+    params: ById,
+    response: Permit,
+  },
+  'PUT /v1/permits/:id': {
+    audience: 'user',
+    summary: 'Save a draft, the first time under a new random id',
+    params: ById,
+    body: Exact({
+      type: PermitType,
+      vehicleId: Nullable(Id),
+      zoneId: Nullable(TypedZoneCode),
+      documentIds: Type.Array(Id, { maxItems: MAX_PERMIT_DOCUMENTS }),
+    }),
+  },
+  'DELETE /v1/permits/:id': { audience: 'user', summary: 'Discard a draft', params: ById },
+  'POST /v1/permits/:id/submit': {
+    audience: 'user',
+    summary: 'Submit a draft that has no fee; one with a fee is submitted by buying it',
+    params: ById,
+    response: Permit,
+  },
+  'POST /v1/permits/:id/cancel': {
+    audience: 'user',
+    summary: 'Cancel a submitted permit, refunding its fee, or an active one',
+    params: ById,
+    body: Exact({ status: Type.Enum(PERMIT_STATUSES, { description: 'As the user last saw it' }) }),
+    response: Permit,
+  },
+  'POST /v1/permits/:id/copy': {
+    audience: 'user',
+    summary:
+      'Make a filled-in draft that renews this permit, or applies again for one that is over',
+    params: ById,
+    response: Permit,
+  },
+
+  'GET /v1/staff/permits/:id': {
+    audience: 'officer',
+    summary: 'Open an application',
+    params: ById,
+    response: Type.Object({ case: Case, permit: Permit, nationalId: Nullable(Type.String()) }),
+  },
+  'GET /v1/staff/permits/:id/registry': {
+    audience: 'officer',
+    summary: 'Ask the registry whether the applicant is eligible and owns the vehicle',
+    params: ById,
+    response: Type.Object({ isEligible: Type.Boolean(), ownsVehicle: Type.Boolean() }),
+  },
+  'GET /v1/staff/permits/:id/documents/:fileId': {
+    audience: 'officer',
+    summary: 'Download one of an application’s documents',
+    params: Type.Object({ id: Id, fileId: Id }),
+    downloads: true,
+  },
+  'POST /v1/staff/permits/:id/take': {
+    audience: 'officer',
+    summary: 'Take an application for review, from the queue or from a colleague',
+    params: ById,
+    body: Exact({ version: CaseVersion }),
+  },
+  'POST /v1/staff/permits/:id/approve': {
+    audience: 'officer',
+    summary: 'Approve an application for these days, both included',
+    params: ById,
+    body: Exact({ version: CaseVersion, validFrom: Day, validTo: Day }),
+  },
+  'POST /v1/staff/permits/:id/reject': {
+    audience: 'officer',
+    summary: 'Reject an application and refund its fee',
+    params: ById,
+    body: Exact({ version: CaseVersion, reason: Note }),
+  },
+});
