@@ -44,8 +44,8 @@ function recordPending(
 
     const now = clock.now();
     const product = productOf(products, order);
-    const { amountFils, item, nothingToPay } = await product.price(tx, userId, order, now);
-    if (nothingToPay) throw new Refusal('nothingToPay');
+    const { amountFils, item } = await product.price(tx, userId, order, now);
+    if (amountFils === 0) throw new Refusal('nothingToPay');
     if (amountFils !== request.amountFils) throw new Refusal('priceChanged', { amountFils });
 
     const transaction = await tx
