@@ -7,31 +7,48 @@ import { sampleZones } from '../../dev/sample-city/zones.ts';
 import { createApiClient } from '../support/api-client.ts';
 import { expect, test } from './support/fixtures.ts';
 
-test('a full zone charts its hours and suggests a quieter one, until the forecast grows old', { tag: '@bilingual' }, async ({ app, city, desk, context, page }) => {
-  const { levels, byHour } = app.t(texts);
-  const madeAt = async () => (await createApiClient(city.apiUrl)('GET /v1/forecasts')).madeAt;
-  await city.db.insertInto('zone_app_shares').values([{ zone_id: 'Z318', share: 0.01 }, { zone_id: 'Z313', share: 0.2 }, { zone_id: 'Z314', share: 0.12 }]).execute();
-  await simulateOtherDrivers(city.db, city.clock.now(), sampleZones.filter(({ id }) => /Z31[3468]/.test(id)));
-  await expect.poll(madeAt, { timeout: 80_000 }).not.toBeNull();
+test(
+  'a full zone charts its hours and suggests a quieter one, until the forecast grows old',
+  { tag: '@bilingual' },
+  async ({ app, city, desk, context, page }) => {
+    const { levels, byHour } = app.t(texts);
+    const madeAt = async () => (await createApiClient(city.apiUrl)('GET /v1/forecasts')).madeAt;
+    await city.db
+      .insertInto('zone_app_shares')
+      .values([
+        { zone_id: 'Z318', share: 0.01 },
+        { zone_id: 'Z313', share: 0.2 },
+        { zone_id: 'Z314', share: 0.12 },
+      ])
+      .execute();
+    await simulateOtherDrivers(
+      city.db,
+      city.clock.now(),
+      sampleZones.filter(({ id }) => /Z31[3468]/.test(id)),
+    );
+    await expect.poll(madeAt, { timeout: 80_000 }).not.toBeNull();
 
-  await app.enter('new', '/parking?zone=Z318');
-  const detail = app.role('region', app.t(zones).detail);
-  await expect(detail).toContainText(levels.red);
-  await expect(app.role('img', new RegExp(`${byHour} ${levels.red}`))).toBeVisible();
-  await app.inspect('forecast-red');
-  await app.button(/Z314/).click();
-  await expect(detail).not.toContainText(levels.red);
-  await app.inspect('forecast-green');
+    await app.enter('new', '/parking?zone=Z318');
+    const detail = app.role('region', app.t(zones).detail);
+    await expect(detail).toContainText(levels.red);
+    await expect(app.role('img', new RegExp(`${byHour} ${levels.red}`))).toBeVisible();
+    await app.inspect('forecast-red');
+    await app.button(/Z314/).click();
+    await expect(detail).not.toContainText(levels.red);
+    await app.inspect('forecast-green');
 
-  await context.setOffline(true);
-  await page.clock.setSystemTime(Date.now() + 121 * 60_000);
-  await expect(detail).toContainText(levels.unknown);
-  await app.button(app.t(commonTexts).close).click();
-  await app.inspect('forecast-stale');
+    await context.setOffline(true);
+    await page.clock.setSystemTime(Date.now() + 121 * 60_000);
+    await expect(detail).toContainText(levels.unknown);
+    await app.button(app.t(commonTexts).close).click();
+    await app.inspect('forecast-stale');
 
-  await city.clock.advance(60);
-  await expect.poll(() => city.db.selectFrom('forecast_scores').select('count').execute()).toEqual([{ count: 4 }]);
-  await desk.enter('administrator', '/forecasts');
-  await expect(desk.role('columnheader', desk.t(accuracy).meanError)).toBeVisible();
-  await desk.inspect('console-forecasts');
-});
+    await city.clock.advance(60);
+    await expect
+      .poll(() => city.db.selectFrom('forecast_scores').select('count').execute())
+      .toEqual([{ count: 4 }]);
+    await desk.enter('administrator', '/forecasts');
+    await expect(desk.role('columnheader', desk.t(accuracy).meanError)).toBeVisible();
+    await desk.inspect('console-forecasts');
+  },
+);

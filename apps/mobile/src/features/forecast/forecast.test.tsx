@@ -8,13 +8,24 @@ import { ZoneForecast } from './index.ts';
 
 test('the chart is spoken as the hours at which the level changes', async () => {
   const store = createStore({ ...createTestDevice(), apiUrl: 'unreachable://server' });
-  const forecasts = [59, 60, 85, 86].map((predictedPct, ahead) => ({ predictedPct, hourStart: addMs(comingHour(serverNow()), ahead * HOUR_MS).toISOString() }));
-  await store.dispatch(api.util.upsertQueryData('zoneForecast', { params: { zoneId: 'Z1' } }, { madeAt: serverNow().toISOString(), forecasts }));
+  const forecasts = [59, 60, 85, 86].map((predictedPct, ahead) => ({
+    predictedPct,
+    hourStart: addMs(comingHour(serverNow()), ahead * HOUR_MS).toISOString(),
+  }));
+  await store.dispatch(
+    api.util.upsertQueryData(
+      'zoneForecast',
+      { params: { zoneId: 'Z1' } },
+      { madeAt: serverNow().toISOString(), forecasts },
+    ),
+  );
 
   await render(
     <Provider store={store}>
       <ZoneForecast zoneId="Z1" />
     </Provider>,
   );
-  expect(screen.getByRole('img')).toHaveAccessibleName(/hour\. Quiet from [\d:]+\. Filling up from [\d:]+\. Nearly full from [\d:]+\. Prediction unavailable/);
+  expect(screen.getByRole('img')).toHaveAccessibleName(
+    /hour\. Quiet from [\d:]+\. Filling up from [\d:]+\. Nearly full from [\d:]+\. Prediction unavailable/,
+  );
 });
