@@ -5,10 +5,23 @@ import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
 const publicDir = join(import.meta.dirname, '.cache/public');
-const pdfjs = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
+const require = createRequire(import.meta.url);
 
-// pdf.js fetches these by name, so they cannot be bundled.
-for (const folder of ['cmaps', 'standard_fonts', 'wasm'])
-  await cp(join(pdfjs, folder), join(publicDir, 'pdfjs', folder), { recursive: true });
+/** What libraries fetch by address, and so cannot be bundled. */
+const LOOSE_FILES = [
+  { from: 'pdfjs-dist/package.json', to: 'pdfjs', names: ['cmaps', 'standard_fonts', 'wasm'] },
+  {
+    from: 'maplibre-gl/dist/maplibre-gl.css',
+    to: 'workers',
+    names: ['maplibre-gl-worker.mjs', 'maplibre-gl-shared.mjs'],
+  },
+];
+
+for (const { from, to, names } of LOOSE_FILES) {
+  for (const name of names)
+    await cp(join(dirname(require.resolve(from)), name), join(publicDir, to, name), {
+      recursive: true,
+    });
+}
 
 export default defineConfig({ plugins: [react()], publicDir });

@@ -1,7 +1,7 @@
+import type { MapProps } from '@city/client';
 import type { Locale } from '@city/domain';
 import { createContext, use, type ComponentType } from 'react';
 import type { ExternalPages } from './external-pages.ts';
-import type { MapProps } from './map.ts';
 import type { Nfc } from './nfc.ts';
 import type { Notifications } from './notifications.ts';
 import type { Pickers } from './pickers.ts';

@@ -1,7 +1,7 @@
+import type { MapProps } from '@city/client';
 import { lazy, Suspense } from 'react';
-import type { MapProps } from '../map.ts';
 
-const MapLibreMap = lazy(() => import('./maplibre-map.tsx'));
+const MapLibreMap = lazy(() => import('@city/client/maplibre'));
 
 /** MapLibre weighs as much as the rest of the app, so it loads when a map is first shown. */
 export function LazyMap(props: MapProps) {

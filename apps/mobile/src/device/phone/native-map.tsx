@@ -1,10 +1,9 @@
+import { CREEK, PALM, ROADS, SEA, type MapProps } from '@city/client';
 import { boundsOverlap, centreOf, toPoint, type Bounds } from '@city/domain';
 import { useNetworkState } from 'expo-network';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import MapView, { Marker, Polygon, Polyline, type Region } from 'react-native-maps';
-import { CREEK, PALM, ROADS, SEA } from '../city-outline.ts';
-import type { MapProps } from '../map.ts';
 
 /** Native maps slow down with many hundreds of shapes, and labels crowd long before that. */
 const MAX_AREAS = 300;

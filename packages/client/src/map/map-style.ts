@@ -6,8 +6,8 @@ import type {
   StyleSpecification,
 } from 'maplibre-gl';
 import { useEffect, useState } from 'react';
-import { CREEK, PALM, ROADS, SEA } from '../city-outline.ts';
-import type { MapProps } from '../map.ts';
+import { CREEK, PALM, ROADS, SEA } from './city-outline.ts';
+import type { MapProps } from './map.ts';
 
 export const AREAS_LAYER = 'areas';
 const TILE_STYLES_URL = 'https://tiles.openfreemap.org/styles';

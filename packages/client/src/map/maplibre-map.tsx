@@ -1,7 +1,7 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { Map as MapLibre, setWorkerUrl, type MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { MapProps } from '../map.ts';
+import type { MapProps } from './map.ts';
 import { AREAS_LAYER, outlineStyle, useTileStyle, withOverlays } from './map-style.ts';
 
 setWorkerUrl('/workers/maplibre-gl-worker.mjs');
