@@ -20,8 +20,8 @@ test(
     await page.addInitScript(() => {
       const counts = (window.counts = { taps: 0, positionRequests: 0, windows: 0 });
       addEventListener('pointerdown', () => counts.taps++, true);
-      navigator.geolocation.getCurrentPosition = () => void counts.positionRequests++;
-      window.open = () => void counts.windows++;
+      navigator.geolocation.getCurrentPosition = () => counts.positionRequests++;
+      window.open = () => counts.windows++;
     });
     await app.open();
     await expect(app.text('Visa •••• 4242')).toBeVisible();
@@ -100,7 +100,7 @@ test(
     await app.inspect('start-free');
 
     await app.open('/parking?zone=Z317');
-    await expect(app.text('08:00–22:00')).toBeVisible();
+    await expect(app.text(`${eight}–${app.format.code('22:00')}`)).toBeVisible();
     await app.inspect('zone-hours');
   },
 );

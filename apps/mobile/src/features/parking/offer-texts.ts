@@ -6,6 +6,7 @@ export const offerTexts = defineTexts({
     lastZone: 'You last parked in',
     parkHere: 'Park here',
     parkIn: (code: string, name: string) => `Park in ${code}, ${name}`,
+    recent: 'Recent',
     anotherZone: 'Another zone',
   },
   ar: {
@@ -13,6 +14,7 @@ export const offerTexts = defineTexts({
     lastZone: 'آخر وقوف لك في',
     parkHere: 'الوقوف هنا',
     parkIn: (code, name) => `الوقوف في ${code}، ${name}`,
+    recent: 'مؤخرًا',
     anotherZone: 'منطقة أخرى',
   },
 });

@@ -51,13 +51,16 @@ export function ParkPrompt() {
         <StaySummary item={{ zone, plate: vehicle.plate }} />
       </Column>
       <Button label={t.parkHere} onPress={parkIn(zone.id)} />
-      <Row gap={8} wrap style={{ justifyContent: 'center', rowGap: 0 }}>
+      <Row gap={8} wrap style={{ rowGap: 0 }}>
+        {otherZones.length > 0 && <Text variant="caption">{t.recent}</Text>}
         {otherZones.map(({ id, name }) => (
           <Touchable key={id} aria-label={t.parkIn(id, name[locale])} onPress={parkIn(id)}>
             <ZoneSign code={id} />
           </Touchable>
         ))}
-        <LinkButton label={t.anotherZone} onPress={() => router.navigate('/parking/start')} />
+        <Column style={{ flexGrow: 1, alignItems: otherZones.length > 0 ? 'flex-end' : 'center' }}>
+          <LinkButton label={t.anotherZone} onPress={() => router.navigate('/parking/start')} />
+        </Column>
       </Row>
     </Card>
   );

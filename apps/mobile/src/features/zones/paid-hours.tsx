@@ -15,10 +15,10 @@ function runsOf(schedule: WeeklySchedule) {
 }
 
 /** Periods that touch read as one. */
-function spansOf(periods: PaidPeriod[]): string[] {
+function spansOf(periods: PaidPeriod[]): string[][] {
   const starts = periods.filter(({ from }, index) => from !== periods[index - 1]?.to);
   const ends = periods.filter(({ to }, index) => to !== periods[index + 1]?.from);
-  return starts.map(({ from }, index) => `${from}–${ends[index]?.to}`);
+  return starts.map(({ from, to }, index) => [from, ends[index]?.to ?? to]);
 }
 
 export function PaidHours({ schedule }: { schedule: WeeklySchedule | null }) {
@@ -26,7 +26,10 @@ export function PaidHours({ schedule }: { schedule: WeeklySchedule | null }) {
   const { code, money } = useFormat();
   if (!schedule) return <Text variant="caption">{t.alwaysPaid}</Text>;
 
-  const hours = (periods: PaidPeriod[]) => spansOf(periods).map(code).join(t.and);
+  const hours = (periods: PaidPeriod[]) =>
+    spansOf(periods)
+      .map((span) => span.map(code).join('–'))
+      .join(t.and);
   return runsOf(schedule).map(({ first, last, periods }) => {
     const days = [...new Set([first, last])].map((day) => t.weekdays[day]).join('–');
     const ownRates = new Set(periods.flatMap(({ rateFilsPerHour }) => rateFilsPerHour ?? []));

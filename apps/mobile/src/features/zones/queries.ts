@@ -1,8 +1,17 @@
-import { api, route } from '../../api/index.ts';
+import type { Fix } from '@city/domain';
+import { api, route, type Services } from '../../api/index.ts';
 
-export const { useZonesQuery, useZoneQuery } = api.injectEndpoints({
+export const { useZonesQuery, useZoneQuery, useFixQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     zones: build.query(route('GET /v1/zones')),
     zone: build.query(route('GET /v1/zones/:id')),
+    // A query, so that the next screen has Home's fix at once.
+    fix: build.query<(Fix & { takenAtMs: number }) | null, void>({
+      async queryFn(_, { extra }) {
+        const reading = await (extra as Services).device.position.readIfAllowed();
+        if (reading.status !== 'found') return { data: null };
+        return { data: { ...reading, takenAtMs: Date.now() - reading.ageMs } };
+      },
+    }),
   }),
 });
