@@ -10,6 +10,7 @@ import { fileEndpoints } from './features/files.ts';
 import { forecastEndpoints } from './features/forecast.ts';
 import { notificationEndpoints } from './features/notifications.ts';
 import { parkingEndpoints } from './features/parking.ts';
+import { paymentStaffEndpoints } from './features/payments-staff.ts';
 import { paymentEndpoints } from './features/payments.ts';
 import { permitEndpoints } from './features/permits.ts';
 import { profileEndpoints } from './features/profile.ts';
@@ -17,6 +18,7 @@ import { rewardEndpoints } from './features/rewards.ts';
 import { serviceEndpoints } from './features/services.ts';
 import { staffEndpoints } from './features/staff.ts';
 import { vehicleEndpoints } from './features/vehicles.ts';
+import { zoneStaffEndpoints } from './features/zones-staff.ts';
 import { zoneEndpoints } from './features/zones.ts';
 
 export const endpoints = {
@@ -36,6 +38,8 @@ export const endpoints = {
   ...enforcementEndpoints,
   ...permitEndpoints,
   ...staffEndpoints,
+  ...zoneStaffEndpoints,
+  ...paymentStaffEndpoints,
   ...auditEndpoints,
   ...caseEndpoints,
   ...feeEndpoints,

@@ -13,6 +13,7 @@ export type * from './features/files.ts';
 export type * from './features/forecast.ts';
 export type * from './features/notifications.ts';
 export type * from './features/parking.ts';
+export type * from './features/payments-staff.ts';
 export type * from './features/payments.ts';
 export type * from './features/permits.ts';
 export type * from './features/profile.ts';

@@ -13,6 +13,12 @@ const staffRefusals = {
   caseChanged: refusal(409, 'The case has changed since it was read'),
   reasonRequired: refusal(422, 'A reason is required'),
   invalidValidity: refusal(422, 'The permit cannot run for those days'),
+  invalidPaidHours: refusal<{ from: string; to: string }>(
+    422,
+    'The hours overlap or run backwards',
+  ),
+  invalidException: refusal(422, 'An exception needs both names, and its days in order'),
+  zoneNotScheduled: refusal<{ zoneId: string }>(422, 'That is not a zone with a schedule'),
 };
 export type StaffRefusalCode = keyof typeof staffRefusals;
 

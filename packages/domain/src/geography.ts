@@ -62,3 +62,6 @@ export function distanceMetres(a: Point, b: Point): number {
     METRES_PER_DEGREE * Math.hypot(a.latitude - b.latitude, (a.longitude - b.longitude) * shrink)
   );
 }
+
+export const spanOf = ({ west, south, east, north }: Bounds) =>
+  Math.max(east - west, north - south);

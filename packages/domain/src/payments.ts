@@ -1,6 +1,24 @@
+import type { Localised } from './language.ts';
 import { hasPassed, type Instant } from './time.ts';
 
-export type TransactionKind = 'parking' | 'permit' | 'licence' | 'test' | 'recharge' | 'toll';
+export const TRANSACTION_KINDS = [
+  'parking',
+  'permit',
+  'licence',
+  'test',
+  'recharge',
+  'toll',
+] as const;
+export type TransactionKind = (typeof TRANSACTION_KINDS)[number];
+
+export const TRANSACTION_KIND_NAMES: Record<TransactionKind, Localised> = {
+  parking: { en: 'Parking', ar: 'المواقف' },
+  permit: { en: 'Permit', ar: 'تصريح' },
+  licence: { en: 'Licence', ar: 'رخصة القيادة' },
+  test: { en: 'Vehicle test', ar: 'الفحص الفني' },
+  recharge: { en: 'nol recharge', ar: 'تعبئة نول' },
+  toll: { en: 'Salik recharge', ar: 'تعبئة سالك' },
+};
 
 export const TRANSACTION_STATUSES = ['pending', 'paid', 'failed', 'refunded'] as const;
 export type TransactionStatus = (typeof TRANSACTION_STATUSES)[number];

@@ -1,8 +1,21 @@
+import type { Localised } from './language.ts';
 import { divideRoundingHalfUp } from './money.ts';
 import { addMinutes, dubaiDate, dubaiTime, MINUTE_MS, type Instant } from './time.ts';
 
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
+
+export const WEEKDAY_NAMES: Record<Weekday, Localised> = {
+  mon: { en: 'Mon', ar: 'الاثنين' },
+  tue: { en: 'Tue', ar: 'الثلاثاء' },
+  wed: { en: 'Wed', ar: 'الأربعاء' },
+  thu: { en: 'Thu', ar: 'الخميس' },
+  fri: { en: 'Fri', ar: 'الجمعة' },
+  sat: { en: 'Sat', ar: 'السبت' },
+  sun: { en: 'Sun', ar: 'الأحد' },
+};
+
+export const MAX_RATE_FILS = 100_000;
 
 /** Part of one day, as `HH:mm` up to `24:00`. Without a rate of its own, the zone's applies. */
 export interface PaidPeriod {

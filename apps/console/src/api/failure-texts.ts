@@ -60,6 +60,28 @@ const explanations: Partial<Explanations> & Pick<Explanations, StaffRefusalCode 
     en: ({ zoneId }) => `There is no zone ${zoneId}.`,
     ar: ({ zoneId }, { code }) => `لا توجد منطقة بالرمز ${code(zoneId)}.`,
   },
+  invalidPaidHours: {
+    en: ({ from, to }) =>
+      `${from}–${to} overlaps other hours, or does not end later on the same day.`,
+    ar: ({ from, to }, { code }) =>
+      `الفترة ${code(`${from}–${to}`)} تتداخل مع غيرها، أو لا تنتهي في وقت لاحق من اليوم نفسه.`,
+  },
+  invalidException: {
+    en: 'Check the names and the years. The last day cannot come before the first.',
+    ar: 'تحقق من الاسمين والسنة. لا يمكن أن يسبق اليومُ الأخير اليومَ الأول.',
+  },
+  zoneNotScheduled: {
+    en: ({ zoneId }) => `${zoneId} is not a zone with a weekly schedule.`,
+    ar: ({ zoneId }, { code }) => `${code(zoneId)} ليست منطقة ذات جدول أسبوعي.`,
+  },
+  fileTooLarge: {
+    en: ({ maxMegabytes }) => `The file is larger than ${maxMegabytes} MB.`,
+    ar: ({ maxMegabytes }) => `حجم الملف يتجاوز ${maxMegabytes} ميغابايت.`,
+  },
+  notRefundable: {
+    en: 'What this bought has reached an outside system, or may have, so it cannot be refunded.',
+    ar: 'ما اشتُري بهذه الدفعة وصل إلى جهة خارجية أو ربما وصل، فلا يمكن ردّها.',
+  },
   reasonRequired: { en: 'Give a reason.', ar: 'اذكر السبب.' },
 };
 

@@ -1,9 +1,10 @@
 export { Appearance, useLanguageSwitch } from './appearance.tsx';
+export { CityMap } from './city-map.tsx';
 export { commonTexts } from './common-texts.ts';
 export { FormDialog } from './form-dialog.tsx';
 export { Empty, Fact, Facts, Page, Panel } from './layout.tsx';
 export { announce, Notice, Pill } from './messages.tsx';
-export { moneyField, wholeNumberField } from './number-fields.ts';
+export { DAY_FIELD, moneyField, wholeNumberField } from './number-fields.ts';
 export { SearchBox } from './search-box.tsx';
 export { MenuCount, Shell, type Section } from './shell.tsx';
 export { PlateView, ZoneSign } from './signs.tsx';

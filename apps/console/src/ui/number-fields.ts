@@ -21,3 +21,6 @@ export const moneyField = {
     return /^\d+(\.\d*)?$/.test(text) ? (dirhamsToFils(Number(text)) ?? NaN) : NaN;
   },
 };
+
+/** Keeps the year to four digits. */
+export const DAY_FIELD = { type: 'date', max: '2999-12-31' };

@@ -1,5 +1,4 @@
 export { DeviceContext, useDevice, type Device } from './device.ts';
-export type { MapArea } from '@city/client';
 export type { Nfc } from './nfc.ts';
 export type { NotificationPermission } from './notifications.ts';
 export type { FileSource, PickedFile } from './pickers.ts';

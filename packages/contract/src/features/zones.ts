@@ -16,12 +16,12 @@ export const ZoneSummary = Type.Object({
 });
 export type ZoneSummary = Static<typeof ZoneSummary>;
 
-const TimeOfDay = Type.String({ pattern: '^(([01]\\d|2[0-3]):[0-5]\\d|24:00)$' });
+export const TimeOfDay = Type.String({ pattern: '^(([01]\\d|2[0-3]):[0-5]\\d|24:00)$' });
 const PaidPeriods = Type.Array(
   Type.Object({ from: TimeOfDay, to: TimeOfDay, rateFilsPerHour: Type.Optional(Fils) }),
 );
 
-const TariffException = Type.Object({
+export const TariffException = Type.Object({
   id: Type.String(),
   name: Localised,
   firstDay: Day,

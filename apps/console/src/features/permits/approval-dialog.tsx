@@ -4,11 +4,8 @@ import { dubaiDate, isGrantable, lastDayOfTerm, type Validity } from '@city/doma
 import { Group, Text, TextInput } from '@mantine/core';
 import { useState } from 'react';
 import { FailureNotice } from '../../api/index.ts';
-import { FormDialog } from '../../ui/index.ts';
+import { DAY_FIELD, FormDialog } from '../../ui/index.ts';
 import { texts } from './texts.ts';
-
-/** Keeps the year to four digits. */
-const DAY_FIELD = { type: 'date', max: '2999-12-31' };
 
 interface Props {
   permit: Permit;

@@ -1,5 +1,11 @@
-import { WEEKDAYS, type PaidPeriod, type Weekday, type WeeklySchedule } from '@city/domain';
-import { useFormat, useTexts } from '../../i18n/index.ts';
+import {
+  WEEKDAY_NAMES,
+  WEEKDAYS,
+  type PaidPeriod,
+  type Weekday,
+  type WeeklySchedule,
+} from '@city/domain';
+import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { Column, Text } from '../../ui/index.ts';
 import { texts } from './texts.ts';
 
@@ -23,6 +29,7 @@ function spansOf(periods: PaidPeriod[]): string[][] {
 
 export function PaidHours({ schedule }: { schedule: WeeklySchedule | null }) {
   const t = useTexts(texts);
+  const locale = useLocale();
   const { code, money } = useFormat();
   if (!schedule) return <Text variant="caption">{t.alwaysPaid}</Text>;
 
@@ -31,7 +38,7 @@ export function PaidHours({ schedule }: { schedule: WeeklySchedule | null }) {
       .map((span) => span.map(code).join('–'))
       .join(t.and);
   return runsOf(schedule).map(({ first, last, periods }) => {
-    const days = [...new Set([first, last])].map((day) => t.weekdays[day]).join('–');
+    const days = [...new Set([first, last])].map((day) => WEEKDAY_NAMES[day][locale]).join('–');
     const ownRates = new Set(periods.flatMap(({ rateFilsPerHour }) => rateFilsPerHour ?? []));
     return (
       <Column key={first} gap={0}>

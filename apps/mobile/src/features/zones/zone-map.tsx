@@ -1,8 +1,9 @@
+import { areasOf } from '@city/client';
 import type { Zone } from '@city/contract';
-import { boundsAround, boundsOf, centreOf, type Bounds, type Point } from '@city/domain';
+import { boundsAround, boundsOf, centreOf, spanOf, type Bounds, type Point } from '@city/domain';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDevice, type MapArea } from '../../device/index.ts';
+import { useDevice } from '../../device/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { useColors, useIsDark } from '../../ui/index.ts';
 import { occupancyColor, useComingOccupancy } from '../forecast/index.ts';
@@ -11,8 +12,6 @@ import { texts } from './texts.ts';
 /** Both banks of the creek, where paid parking is densest. */
 const OPENING_VIEW = boundsAround({ latitude: 25.25, longitude: 55.312 }, 0.04);
 const STREET_VIEW_DEGREES = 0.008;
-
-const spanOf = ({ west, south, east, north }: Bounds) => Math.max(east - west, north - south);
 
 function viewOf(target: Zone | Point): Bounds {
   if (!('polygon' in target)) return boundsAround(target, STREET_VIEW_DEGREES);
@@ -49,17 +48,8 @@ export function ZoneMap({ zones, selected, position, insets, isHidden, onSelect 
   const occupancy = useComingOccupancy();
   const camera = useCamera(selected, position);
 
-  // Largest first, so that a car park inside a district can still be tapped.
   const areas = useMemo(
-    () =>
-      zones
-        .map(({ id, polygon }): MapArea => ({
-          id,
-          outline: polygon,
-          bounds: boundsOf(polygon),
-          color: colors[occupancyColor(occupancy.get(id))],
-        }))
-        .sort((a, b) => spanOf(b.bounds) - spanOf(a.bounds)),
+    () => areasOf(zones, (id) => colors[occupancyColor(occupancy.get(id))]),
     [zones, colors, occupancy],
   );
 

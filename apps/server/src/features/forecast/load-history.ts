@@ -80,6 +80,7 @@ export async function loadHistory(run: Run) {
     .selectFrom('zones')
     .leftJoin('zone_app_shares', 'zone_id', 'id')
     .select(['id', 'capacity', 'share', tariffOfZone(start).as('tariff')])
+    .where('retired_at', 'is', null)
     .orderBy('id')
     .execute();
 

@@ -25,6 +25,7 @@ const selectHabits = compileOnce((db, { userId }: { userId: string }) =>
         eb
           .selectFrom('latest')
           .innerJoin('zones', 'zones.id', 'zone_id')
+          .where('retired_at', 'is', null)
           .select(summaryOfZone.as('zone'))
           .groupBy('zones.id')
           .orderBy(sql`max(starts_at)`, 'desc')

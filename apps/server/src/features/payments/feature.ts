@@ -11,12 +11,14 @@ import { acknowledgeRefund, returnMoney } from './refund.ts';
 import { refundJob } from './refund-job.ts';
 import { listSavedCards, removeSavedCard } from './saved-cards.ts';
 import { settleOrLeaveToPoller } from './settle.ts';
+import { staffRoutes } from './staff-routes.ts';
 import { findTransaction } from './transaction.ts';
 
 export function paymentsFeature(context: PaymentsContext): Feature {
   const { db, clock, products } = context;
   return {
     routes: {
+      ...staffRoutes(context),
       'POST /v1/quotes': ({ userId, body: { order } }) =>
         productOf(products, order).price(db, userId, order, clock.now()),
       'POST /v1/purchases': ({ userId, body }) => beginPurchase(context, userId, body),

@@ -1,16 +1,16 @@
-import { formats, normaliseCode } from '@city/domain';
+import { formats } from '@city/domain';
 import { readArguments, type AdminCommand } from '../../platform/admin-command.ts';
 import { OperatorError } from '../../platform/operator-error.ts';
 import type { Products } from './product.ts';
 import { grantRefund } from './refund.ts';
-import { findTransaction, withLock } from './transaction.ts';
+import { findTransaction, readReceiptRef, withLock } from './transaction.ts';
 
 export function refundCommand(products: Products): AdminCommand {
   return {
     name: 'refund',
     usage: 'RECEIPT',
     async run(context, args) {
-      const receiptRef = normaliseCode(readArguments(this, args, {}).operand).replace(/^R?/, 'R-');
+      const receiptRef = readReceiptRef(readArguments(this, args, {}).operand);
       const transaction = await findTransaction(context.db, { receipt_ref: receiptRef });
       if (!transaction) throw new OperatorError(`No payment has the receipt number ${receiptRef}.`);
       await withLock({ ...context, products }, transaction, grantRefund);

@@ -1,3 +1,4 @@
+import { normaliseCode } from '@city/domain';
 import type { Selectable, UpdateObject } from 'kysely';
 import type { Database, Tables } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
@@ -18,6 +19,8 @@ const selectBy = (db: Database, key: Key) =>
     .where((eb) => eb.and(key));
 
 export const findTransaction = (db: Database, key: Key) => selectBy(db, key).executeTakeFirst();
+
+export const readReceiptRef = (typed: string) => normaliseCode(typed).replace(/^R?/, 'R-');
 
 export function saleOf(transaction: Transaction): Sale {
   return {

@@ -3,14 +3,13 @@ import { readArguments, type AdminCommand } from '../../platform/admin-command.t
 import { OperatorError } from '../../platform/operator-error.ts';
 import { readInputFile } from '../../platform/read-input-file.ts';
 import { importExceptions } from './import-exceptions.ts';
-import type { Import } from './import-records.ts';
+import { MAX_PROBLEMS_SHOWN, type Import } from './import-records.ts';
 import { importZones } from './import-zones.ts';
 import { parseExceptionFile } from './parse-exception-file.ts';
 import type { Parsed } from './parse-records.ts';
 import { parseZoneFile } from './parse-zone-file.ts';
 
 const MAX_FILE_MEGABYTES = 50;
-const MAX_PROBLEMS_SHOWN = 50;
 
 function importCommand<T extends { id: string; name: Localised }>(
   subject: string,

@@ -4,7 +4,7 @@ import type { Database } from '../../platform/database/connection.ts';
 import { OperatorError } from '../../platform/operator-error.ts';
 import { defineImport } from './import-records.ts';
 
-const listExceptions = (db: Database): Promise<TariffException[]> =>
+export const listExceptions = (db: Database): Promise<TariffException[]> =>
   db
     .selectFrom('tariff_exceptions')
     .select([
@@ -18,7 +18,7 @@ const listExceptions = (db: Database): Promise<TariffException[]> =>
     .orderBy('first_day')
     .execute();
 
-async function saveExceptions(tx: Database, exceptions: TariffException[]): Promise<void> {
+export async function saveExceptions(tx: Database, exceptions: TariffException[]): Promise<void> {
   await sql`
     insert into tariff_exceptions (id, name, first_day, last_day, periods, zone_ids)
     select * from json_to_recordset(${JSON.stringify(exceptions)}::json) as given (
@@ -29,14 +29,18 @@ async function saveExceptions(tx: Database, exceptions: TariffException[]): Prom
   `.execute(tx);
 }
 
-/** An exception for a mistyped or unscheduled zone would silently do nothing. */
-async function checkZones(tx: Database, exceptions: TariffException[]): Promise<void> {
-  const zones = await tx
+export async function listScheduledZones(db: Database): Promise<Set<string>> {
+  const zones = await db
     .selectFrom('zones')
     .select('id')
     .where('schedule', 'is not', null)
     .execute();
-  const scheduled = new Set(zones.map(({ id }) => id));
+  return new Set(zones.map(({ id }) => id));
+}
+
+/** An exception for a mistyped or unscheduled zone would silently do nothing. */
+async function checkZones(tx: Database, exceptions: TariffException[]): Promise<void> {
+  const scheduled = await listScheduledZones(tx);
   for (const { id, zoneIds } of exceptions) {
     const stray = zoneIds?.find((zoneId) => !scheduled.has(zoneId));
     if (stray)

@@ -1,6 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../../platform/database/connection.ts';
 
+export const MAX_PROBLEMS_SHOWN = 50;
+
+/** Imports and edits take turns, so that each reports what it really changed. */
+export function inZonesTransaction<T>(
+  db: Database,
+  work: (tx: Database) => Promise<T>,
+): Promise<T> {
+  const inTurn = async (tx: Database) => {
+    await tx.selectFrom('zones_revision').select('revision').forUpdate().execute();
+    return work(tx);
+  };
+  return db.isTransaction ? inTurn(db) : db.transaction().execute(inTurn);
+}
+
 interface Store<T> {
   list(tx: Database): Promise<T[]>;
   save(tx: Database, records: T[]): Promise<void>;
@@ -11,9 +25,7 @@ interface Store<T> {
 /** Adds and updates records by id, all or none. Those that are not mentioned stay as they are. */
 export function defineImport<T extends { id: string }>(store: Store<T>) {
   return (db: Database, records: T[], { isDryRun = false } = {}) =>
-    db.transaction().execute(async (tx) => {
-      // Two imports at once take turns, so that each reports what it really changed.
-      await tx.selectFrom('zones_revision').select('revision').forUpdate().execute();
+    inZonesTransaction(db, async (tx) => {
       await store.check?.(tx, records);
       const stored = new Map((await store.list(tx)).map((record) => [record.id, record]));
       const {
@@ -27,7 +39,7 @@ export function defineImport<T extends { id: string }>(store: Store<T>) {
 
       if (!isDryRun && unchanged.length < records.length)
         await store.save(tx, [...added, ...changed]);
-      return { added, changed, unchanged };
+      return { added, changed, unchanged, stored };
     });
 }
 

@@ -14,7 +14,7 @@ async function saveZones(tx: Database, zones: Zone[]): Promise<void> {
     on conflict (id) do update set
       name = excluded.name, type = excluded.type, rate_fils_per_hour = excluded.rate_fils_per_hour,
       max_minutes = excluded.max_minutes, capacity = excluded.capacity, polygon = excluded.polygon,
-      schedule = excluded.schedule
+      schedule = excluded.schedule, retired_at = null
   `.execute(tx);
 }
 

@@ -1,6 +1,7 @@
 import {
   normaliseDigits,
   WEEKDAYS,
+  weeklySchedule,
   type PaidPeriod,
   type Weekday,
   type WeeklySchedule,
@@ -65,5 +66,5 @@ export function readSchedule(value: unknown): WeeklySchedule {
       named.set(day, readPaidHours(hours));
     }
   }
-  return Object.fromEntries(WEEKDAYS.map((day) => [day, named.get(day) ?? []])) as WeeklySchedule;
+  return weeklySchedule((day) => named.get(day) ?? []);
 }

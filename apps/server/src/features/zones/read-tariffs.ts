@@ -2,6 +2,7 @@ import { normaliseCode, type Tariff } from '@city/domain';
 import { sql } from 'kysely';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import { dubaiDay } from '../../platform/database/expressions.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { summaryOfZone } from './read-zones.ts';
 
@@ -15,14 +16,15 @@ export const tariffOfZone = (from: Date) => sql<Tariff>`json_build_object(
     select json_build_object('firstDay', first_day, 'lastDay', last_day, 'periods', periods)
     from tariff_exceptions
     where zones.schedule is not null and (zone_ids is null or zones.id = any(zone_ids))
-      and last_day >= (${from}::timestamptz at time zone 'Asia/Dubai')::date
+      and last_day >= ${dubaiDay(from)}
     order by last_day - first_day, zone_ids is null, tariff_exceptions.id))`;
 
 export const selectZoneTariff = (db: Database, { zoneId, from }: { zoneId: string; from: Date }) =>
   db
     .selectFrom('zones')
     .select([summaryOfZone.as('zone'), tariffOfZone(from).as('tariff')])
-    .where('id', '=', zoneId);
+    .where('id', '=', zoneId)
+    .where('retired_at', 'is', null);
 
 const findZoneTariff = compileOnce(selectZoneTariff);
 

@@ -10,7 +10,10 @@ export const summaryOfZone = sql<ZoneSummary>`json_build_object(
   'rateFilsPerHour', zones.rate_fils_per_hour, 'maxMinutes', zones.max_minutes)`;
 
 const selectZones = (db: Database) =>
-  db.selectFrom('zones').select([summaryOfZone.as('summary'), 'capacity', 'schedule', 'polygon']);
+  db
+    .selectFrom('zones')
+    .select([summaryOfZone.as('summary'), 'capacity', 'schedule', 'polygon'])
+    .where('retired_at', 'is', null);
 
 export async function listZones(db: Database): Promise<Zone[]> {
   const rows = await selectZones(db).orderBy('id').execute();

@@ -11,6 +11,7 @@ declare module '../../platform/database/connection.ts' {
       capacity: number;
       schedule: WeeklySchedule | null;
       polygon: Outline;
+      retired_at: Date | null;
     };
     tariff_exceptions: {
       id: string;

@@ -1,6 +1,7 @@
 import {
   dirhamsToFils,
   isZoneCode,
+  MAX_RATE_FILS,
   normaliseCode,
   normaliseDigits,
   normaliseLine,
@@ -10,7 +11,7 @@ import {
 } from '@city/domain';
 
 const MAX_NAME_LENGTH = 100;
-const MAX_RATE_DIRHAMS = 1000;
+const MAX_RATE_DIRHAMS = MAX_RATE_FILS / 100;
 
 /** Its message continues a sentence that starts with the field's name. */
 export class FieldError extends Error {}

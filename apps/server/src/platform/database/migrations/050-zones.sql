@@ -6,7 +6,9 @@ create table zones (
   max_minutes integer not null check (max_minutes > 0),
   capacity integer not null check (capacity > 0),
   schedule jsonb,
-  polygon jsonb not null
+  polygon jsonb not null,
+  -- A retired zone keeps its row for the sessions and permits that name it.
+  retired_at timestamptz
 );
 
 -- One row that changes with any zone. It is the list's ETag, and tells each API process when the

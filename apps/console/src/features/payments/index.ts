@@ -1,0 +1,1 @@
+export { paymentsSection } from './payments-page.tsx';

@@ -1,0 +1,2 @@
+export { holidaysSection } from './holidays-page.tsx';
+export { zonesSection } from './zones-page.tsx';

@@ -1,0 +1,103 @@
+import { areasOf, palettes, useLocale, useTexts } from '@city/client';
+import type { Zone } from '@city/contract';
+import {
+  boundsAround,
+  boundsOf,
+  centreOf,
+  CITY_BOUNDS,
+  createZoneSearch,
+  localise,
+} from '@city/domain';
+import { Button, Flex, NavLink, Stack } from '@mantine/core';
+import { MapIcon, SearchX } from 'lucide-react';
+import { useMemo, useState } from 'react';
+import { Loaded } from '../../api/index.ts';
+import {
+  CityMap,
+  Empty,
+  Page,
+  Panel,
+  SearchBox,
+  useAddressState,
+  ZoneSign,
+  type Section,
+} from '../../ui/index.ts';
+import { ImportDialog } from './import-dialog.tsx';
+import { useZonesQuery } from './queries.ts';
+import { texts } from './texts.ts';
+import { ZonePanel } from './zone-panel.tsx';
+
+const ZONES_LISTED = 100;
+const DISTRICT_DEGREES = 0.015;
+
+export const zonesSection: Section = {
+  path: '/zones',
+  role: 'administrator',
+  name: localise((locale) => texts[locale].zones),
+  icon: MapIcon,
+  Page: ZonesPage,
+};
+
+function ZonesPage() {
+  const t = useTexts(texts);
+  const query = useZonesQuery();
+  const [isImporting, setIsImporting] = useState(false);
+  return (
+    <Page
+      title={t.zones}
+      hint={t.hint}
+      actions={<Button onClick={() => setIsImporting(true)}>{t.import}</Button>}
+    >
+      <Loaded query={query}>{(zones) => <ZoneBrowser zones={zones} />}</Loaded>
+      {isImporting && <ImportDialog onClose={() => setIsImporting(false)} />}
+    </Page>
+  );
+}
+
+function cameraFor(zones: Zone[], selected: Zone | undefined) {
+  if (selected) return boundsAround(centreOf(boundsOf(selected.polygon)), DISTRICT_DEGREES);
+  const coordinates = zones.flatMap(({ polygon }) => polygon.coordinates);
+  return zones.length > 0 ? boundsOf({ type: 'MultiPolygon', coordinates }) : CITY_BOUNDS;
+}
+
+function ZoneBrowser({ zones }: { zones: Zone[] }) {
+  const t = useTexts(texts);
+  const locale = useLocale();
+  const [{ zone: code, search = '' }, setAddress] = useAddressState<'zone' | 'search'>();
+  const selected = zones.find(({ id }) => id === code);
+  const matches = useMemo(() => createZoneSearch(zones), [zones])(search).slice(0, ZONES_LISTED);
+  const areas = useMemo(() => areasOf(zones, () => palettes.light.sign), [zones]);
+  const camera = useMemo(() => cameraFor(zones, selected), [zones, selected]);
+
+  return (
+    <Flex gap="md" flex={1}>
+      <Stack w={340}>
+        <SearchBox
+          label={t.search}
+          value={search}
+          onChange={(text) => setAddress({ search: text })}
+        />
+        {selected && <ZonePanel key={selected.id} zone={selected} />}
+        <Panel p={6} flex="1 1 0px" mih={120} style={{ overflow: 'auto' }}>
+          {matches.map(({ id, name }) => (
+            <NavLink
+              key={id}
+              component="button"
+              label={name[locale]}
+              rightSection={<ZoneSign code={id} />}
+              onClick={() => setAddress({ zone: id })}
+            />
+          ))}
+          {matches.length === 0 && <Empty icon={SearchX} title={t.noMatch} />}
+        </Panel>
+      </Stack>
+      <CityMap
+        label={t.map}
+        areas={areas}
+        camera={camera}
+        selectedAreaId={code}
+        onPressArea={(id) => setAddress({ zone: id })}
+      />
+    </Flex>
+  );
+}

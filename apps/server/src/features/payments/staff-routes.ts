@@ -1,0 +1,85 @@
+import { addMinutes, localise, PAYMENT_HOLD_MINUTES, purchaseStage } from '@city/domain';
+import { sql } from 'kysely';
+import { IsUuid } from 'typebox/format';
+import type { Feature } from '../../platform/feature.ts';
+import { found } from '../../platform/refusal.ts';
+import { audit } from '../audit/index.ts';
+import { readNote } from '../cases/index.ts';
+import { readProfile } from '../profile/index.ts';
+import type { PaymentsContext } from './context.ts';
+import { grantRefund } from './refund.ts';
+import { findTransaction, readReceiptRef, withLock, type Transaction } from './transaction.ts';
+
+const OVERDUE_SHOWN = 100;
+
+function toPayment(row: Transaction, now: Date) {
+  const { id, kind, status } = row;
+  return {
+    id,
+    kind,
+    stage: purchaseStage(
+      { status, heldUntil: row.held_until, refundReason: row.refund_reason },
+      now,
+    ),
+    amountFils: row.amount_fils,
+    createdAt: row.created_at.toISOString(),
+    receiptRef: row.receipt_ref,
+    gatewayRef: row.gateway_ref,
+  };
+}
+
+const subjectOf = (transaction: Transaction) => transaction.receipt_ref ?? transaction.id;
+
+async function lookUp({ db, clock }: PaymentsContext, staffId: string, reference: string) {
+  const transaction =
+    (await findTransaction(
+      db,
+      IsUuid(reference) ? { id: reference } : { receipt_ref: readReceiptRef(reference) },
+    )) ?? (await findTransaction(db, { gateway_ref: reference }));
+  if (!transaction) return [];
+
+  const now = clock.now();
+  await audit(db, { staffId, now, action: 'paymentOpened', subject: subjectOf(transaction) });
+  const { name } = await readProfile(db, transaction.user_id);
+  return [{ ...toPayment(transaction, now), payerName: name }];
+}
+
+async function listOverdue({ db, clock }: PaymentsContext) {
+  const now = clock.now();
+  const rows = await db
+    .selectFrom('transactions')
+    .selectAll()
+    .select(sql<number>`count(*) over ()`.as('count'))
+    .where(sql<boolean>`status = 'pending'`)
+    .where('created_at', '<', addMinutes(now, -PAYMENT_HOLD_MINUTES))
+    .orderBy('created_at')
+    .limit(sql.lit(OVERDUE_SHOWN))
+    .execute();
+  return { payments: rows.map((row) => toPayment(row, now)), count: rows[0]?.count ?? 0 };
+}
+
+async function refund(context: PaymentsContext, staffId: string, id: string, reason: string) {
+  const details = readNote(localise(() => reason));
+  await withLock(context, found(await findTransaction(context.db, { id })), async (locked) => {
+    const { tx, now, transaction } = locked;
+    if (transaction.refund_reason) return;
+    await grantRefund(locked);
+    await audit(tx, {
+      staffId,
+      now,
+      action: 'paymentRefunded',
+      subject: subjectOf(transaction),
+      details,
+    });
+  });
+}
+
+export function staffRoutes(context: PaymentsContext): Feature['routes'] {
+  return {
+    'GET /v1/staff/payments': ({ staffId, query }) =>
+      lookUp(context, staffId, query.reference.replace(/[\s\p{Cf}]/gu, '')),
+    'GET /v1/staff/payments/overdue': () => listOverdue(context),
+    'POST /v1/staff/payments/:id/refund': ({ staffId, params, body }) =>
+      refund(context, staffId, params.id, body.reason),
+  };
+}
