@@ -81,7 +81,9 @@ export function Screen({
           </Column>
         ) : (
           <ScrollView
-            keyboardShouldPersistTaps="handled"
+            // So that a keyboard can scroll a screen that has nothing to press.
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
             refreshControl={
               onRefresh && (
                 <RefreshControl refreshing={isRefreshing} onRefresh={() => void refresh()} />
