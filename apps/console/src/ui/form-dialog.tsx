@@ -1,6 +1,6 @@
 import { useTexts } from '@city/client';
 import { Button, Group, Modal, Stack } from '@mantine/core';
-import type { PropsWithChildren, SubmitEvent } from 'react';
+import { useEffect, useState, type PropsWithChildren, type SubmitEvent } from 'react';
 import { commonTexts } from './common-texts.ts';
 
 interface Props {
@@ -18,6 +18,9 @@ interface Props {
 export function FormDialog(props: PropsWithChildren<Props>) {
   const { title, size, onClose, isBusy, isDisabled } = props;
   const t = useTexts(commonTexts);
+  const [opener] = useState(() => document.activeElement as HTMLElement | null);
+  useEffect(() => () => opener?.focus(), [opener]);
+
   const submit = (event: SubmitEvent) => {
     event.preventDefault();
     if (!isBusy) props.onSubmit();

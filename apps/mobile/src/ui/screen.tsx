@@ -82,8 +82,8 @@ export function Screen({
         ) : (
           <ScrollView
             // So that a keyboard can scroll a screen that has nothing to press.
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
             refreshControl={
               onRefresh && (
                 <RefreshControl refreshing={isRefreshing} onRefresh={() => void refresh()} />

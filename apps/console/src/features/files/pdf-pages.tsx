@@ -82,6 +82,8 @@ function PdfPage({
   return (
     <canvas
       ref={useMergedRef(element, watched)}
+      // A canvas inherits the page's direction, which would misplace each letter in Arabic.
+      dir="ltr"
       width={210}
       height={297}
       className={classes.page}

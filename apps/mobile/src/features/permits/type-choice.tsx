@@ -57,7 +57,7 @@ export function TypeChoice({ offers, value, onChange, onCheckAgain }: Props) {
         </RowGroup>
       )}
       {reasons.length > 0 && !(value && isConcession(value)) && (
-        <Notice tone="muted" text={[...reasons, t.ifWrong].join(' ')} />
+        <Notice tone="muted" text={[...reasons, t.ifWrong].join('\n\n')} />
       )}
       {offers.some(({ isEligible }) => isEligible === null) && (
         <>

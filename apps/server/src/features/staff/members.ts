@@ -50,6 +50,12 @@ export async function addMember(
   });
 }
 
+/** Someone who has left frees their address for whoever is given it next. */
+async function untieAccount(tx: Database, id: string): Promise<void> {
+  await tx.updateTable('staff').set({ subject: null }).where('id', '=', id).execute();
+  await tx.deleteFrom('staff_sign_ins').where('staff_id', '=', id).execute();
+}
+
 export function changeRole(
   { db, clock }: Context,
   staffId: string,
@@ -66,6 +72,7 @@ export function changeRole(
       one === role ? isGranted : member.roles.includes(one),
     );
     await tx.updateTable('staff').set({ roles }).where('id', '=', id).execute();
+    if (roles.length === 0) await untieAccount(tx, id);
     if (!(await listMembers(tx)).some((one) => one.roles.includes('administrator')))
       throw new Refusal('lastAdministrator');
 

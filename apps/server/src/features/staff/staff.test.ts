@@ -110,6 +110,9 @@ test('add-staff makes an administrator, and removing a role takes effect at once
     ['rolesChanged', 'Reem Al Nuaimi', '− Administrator'],
     ['rolesChanged', 'Reem Al Nuaimi', '− Officer'],
   ]);
+
+  await setRole(administrator, colleague, 'officer', true);
+  await expect(colleague.call('GET /v1/staff/me')).rejects.toMatchObject({ status: 401 });
 });
 
 test.each([
