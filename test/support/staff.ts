@@ -31,8 +31,6 @@ export async function signInAsStaff(city: City, employee: string) {
   return { ...(await call('GET /v1/staff/me')), headers, call };
 }
 
-export type Staff = Awaited<ReturnType<typeof signInAsStaff>>;
-
 /** What the audit log holds about something, oldest first. */
 export async function auditTrail(city: City, subject: string) {
   const { call } = await signInAsStaff(city, 'administrator');

@@ -1,4 +1,3 @@
-export { api, send, store } from './api.ts';
+export { api, store } from './api.ts';
 export { ConfirmDialog } from './confirm-dialog.tsx';
 export { FailureNotice, Loaded, MorePages } from './loaded.tsx';
-export { useFailureText } from './failure-texts.ts';

@@ -1,3 +1,5 @@
+import '@fontsource/ibm-plex-sans-arabic/400.css';
+import '@fontsource/ibm-plex-sans-arabic/600.css';
 import './global.css';
 import { LocaleContext } from '@city/client';
 import { LANGUAGE_NAMES, type Locale } from '@city/domain';

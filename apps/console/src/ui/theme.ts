@@ -29,7 +29,7 @@ export const theme = createTheme({
 });
 
 /** Each colour becomes a variable of its own name, and Mantine's are pointed at those. */
-function variablesOf({ map: _, ...colors }: typeof palettes.light) {
+function variablesOf({ map: _map, ...colors }: typeof palettes.light) {
   return {
     ...Object.fromEntries(Object.entries(colors).map(([name, color]) => [`--${name}`, color])),
     '--mantine-color-body': colors.surface,

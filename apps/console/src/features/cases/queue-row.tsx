@@ -10,7 +10,9 @@ import { StatusPill, useHolderText } from './status-pill.tsx';
 
 const OVERDUE_DAYS = 3;
 
-const keepInView = (row: HTMLElement | null) => void row?.scrollIntoView({ block: 'nearest' });
+function keepInView(row: HTMLElement | null): void {
+  row?.scrollIntoView({ block: 'nearest' });
+}
 
 export function QueueRow({
   queued,

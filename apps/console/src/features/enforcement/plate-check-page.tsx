@@ -1,6 +1,6 @@
 import { useFormat, useLocale, useTexts } from '@city/client';
 import type { PlateCheck } from '@city/contract';
-import { EMIRATE_NAMES, EMIRATES, localise, type Emirate } from '@city/domain';
+import { EMIRATE_NAMES, EMIRATES, localise, type Plate } from '@city/domain';
 import { Button, Group, NativeSelect, Stack, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { ScanLine } from 'lucide-react';
@@ -32,8 +32,8 @@ function PlateCheckPage() {
   const t = useTexts(texts);
   const locale = useLocale();
   const [check, { data, error, isLoading }] = useCheckPlateMutation();
-  const form = useForm({
-    initialValues: { zoneId: '', emirate: 'dubai' as Emirate, code: '', number: '' },
+  const form = useForm<Plate & { zoneId: string }>({
+    initialValues: { zoneId: '', emirate: 'dubai', code: '', number: '' },
   });
   const emirates = EMIRATES.map((value) => ({ value, label: EMIRATE_NAMES[value][locale] }));
 

@@ -1,5 +1,5 @@
 import { useLocale, useTexts } from '@city/client';
-import { FileInput, List, Table, Text } from '@mantine/core';
+import { FileInput, List, Table } from '@mantine/core';
 import { Upload } from 'lucide-react';
 import { FailureNotice } from '../../api/index.ts';
 import { announce, commonTexts, FormDialog, Notice, ZoneSign } from '../../ui/index.ts';
