@@ -1,4 +1,5 @@
 export * from './accounts.ts';
+export * from './assistant.ts';
 export * from './audit.ts';
 export * from './calendar.ts';
 export * from './cases.ts';

@@ -22,13 +22,16 @@ export function normaliseLine(text: string): string {
   return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
-/** Folds the spellings that people do not tell apart when they search. */
-export function searchKey(text: string): string {
-  return normaliseCode(text)
-    .replace(/[\u064B-\u0652\u0640'’.]/g, '')
+export const searchKey = (text: string) => foldArabic(normaliseCode(text)).replace(/['’.]/g, '');
+
+/** Folds the Arabic spellings that people do not tell apart when they type. */
+export function foldArabic(text: string): string {
+  return text
+    .replace(/[\u064B-\u0652\u0640]/g, '')
+    .replace(/ک/g, 'ك')
     .replace(/[أإآ]/g, 'ا')
     .replace(/ة/g, 'ه')
-    .replace(/ى/g, 'ي');
+    .replace(/[ىی]/g, 'ي');
 }
 
 /** Counts code points, as PostgreSQL does, so that form and server agree about emoji. */
