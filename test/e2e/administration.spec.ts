@@ -68,10 +68,7 @@ test(
     await desk.button(t.retire).click();
     await submit(t.retire);
     await expect(desk.button(/900A/)).toBeHidden();
-    await desk
-      .button(/\d{3}[A-Z]$/)
-      .first()
-      .click();
+    await desk.button(/Z118/).click();
     await desk.inspect('console-zones');
   },
 );
