@@ -36,8 +36,12 @@ export function connectS3(settings: Settings): FileStore {
   };
 
   return {
-    put: async (id, bytes) => void (await send('PUT', id, bytes)),
+    put: async (id, bytes) => {
+      await send('PUT', id, bytes);
+    },
     get: (id) => send('GET', id),
-    remove: async (id) => void (await send('DELETE', id)),
+    remove: async (id) => {
+      await send('DELETE', id);
+    },
   };
 }

@@ -1,4 +1,4 @@
-import { bisectLeft, mean, median, range } from 'd3-array';
+import { bisectLeft, greatest, mean, median, range } from 'd3-array';
 import { randomLcg } from 'd3-random';
 import { at, orElse } from './history.ts';
 
@@ -6,7 +6,9 @@ import { at, orElse } from './history.ts';
 type Tree = number | { input: number; upTo: number; low: Tree; high: Tree };
 export type Forest = Tree[];
 
-interface Options {
+interface Options<Row> {
+  inputsOf: (row: Row) => Float32Array;
+  targetOf: (row: Row) => number;
   /** Whether the forest should predict the target's median or its mean. */
   aim: 'median' | 'mean';
   trees: number;
@@ -30,25 +32,27 @@ export function askForest(forest: Forest, inputs: Float32Array): number {
   return sum;
 }
 
-/** Cuts one input at its quantiles, so that a split is found by counting and not by sorting. */
-function toColumn(rows: Float32Array[], input: number) {
+/** Cuts each input at its quantiles, so that a split is found by counting and not by sorting. */
+function toColumns<Row>(rows: Row[], inputsOf: (row: Row) => Float32Array) {
   const stride = Math.ceil(rows.length / ROWS_FOR_EDGES);
-  const values = Float32Array.from(rows, (row) => at(row, input));
-  const sample = values.filter((value, row) => row % stride === 0 && !Number.isNaN(value)).sort();
-  const edges = [
-    ...new Set(
-      range(BINS - 1).flatMap(
-        (bin) => sample[Math.floor((bin * sample.length) / (BINS - 1))] ?? [],
-      ),
-    ),
-  ];
-  return {
-    input,
-    edges,
-    bins: Uint8Array.from(values, (value) => bisectLeft(edges, orElse(value, -Infinity))),
-  };
+  const sample = rows.filter((_, index) => index % stride === 0).map(inputsOf);
+  const columns = range(sample[0]?.length ?? 0).map((input) => {
+    const values = Float32Array.from(sample, (inputs) => at(inputs, input))
+      .filter((value) => !Number.isNaN(value))
+      .sort();
+    const quantiles = range(BINS - 1).flatMap(
+      (bin) => values[Math.floor((bin * values.length) / (BINS - 1))] ?? [],
+    );
+    return { input, edges: [...new Set(quantiles)], bins: new Uint8Array(rows.length) };
+  });
+  rows.forEach((row, index) => {
+    const inputs = inputsOf(row);
+    for (const { input, edges, bins } of columns)
+      bins[index] = bisectLeft(edges, orElse(at(inputs, input), -Infinity));
+  });
+  return columns;
 }
-type Column = ReturnType<typeof toColumn>;
+type Column = ReturnType<typeof toColumns>[number];
 
 const sums = new Float64Array(BINS);
 const counts = new Int32Array(BINS);
@@ -88,45 +92,49 @@ function divide(rows: Int32Array, bins: Uint8Array, lastLowBin: number) {
 }
 
 /** Gradient boosting. It draws from a fixed seed, so the same rows give the same forest. */
-export function growForest(
-  inputs: Float32Array[],
-  targets: number[],
-  { aim, trees, depth, learningRate }: Options,
+export function growForest<Row>(
+  rows: Row[],
+  { inputsOf, targetOf, aim, trees, depth, learningRate }: Options<Row>,
 ): Forest {
   const random = randomLcg(0.5);
-  const columns = range(inputs[0]?.length ?? 0).map((input) => toColumn(inputs, input));
-  const errors = Float32Array.from(targets);
-  const allRows = Int32Array.from(targets.keys());
+  const columns = toColumns(rows, inputsOf);
+  const errors = Float32Array.from(rows, targetOf);
+  const slopeOf = aim === 'median' ? Math.sign : Number;
   const centreOf = aim === 'median' ? median : mean;
+  const slopes = errors.map(slopeOf);
 
-  function grow(rows: Int32Array, slopes: Float32Array, levelsLeft: number): Tree {
+  /** A tree learns from the `drawn` rows, and corrects the errors of `all` that reach each leaf. */
+  function grow(drawn: Int32Array, all: Int32Array, levelsLeft: number): Tree {
     const candidates =
-      levelsLeft > 0 && rows.length >= 2 * MIN_LEAF_ROWS
+      levelsLeft > 0 && drawn.length >= 2 * MIN_LEAF_ROWS
         ? columns.filter(() => random() < INPUT_SHARE)
         : [];
-    const [best] = candidates
-      .map((column) => ({ column, ...bestCut(column, rows, slopes) }))
-      .sort((a, b) => b.gain - a.gain);
-    if (!best?.gain) return learningRate * (centreOf(rows, (row) => errors[row]) ?? 0);
+    const best = greatest(
+      candidates.map((column) => ({ column, ...bestCut(column, drawn, slopes) })),
+      ({ gain }) => gain,
+    );
+    if (!best?.gain) {
+      const value = learningRate * (centreOf(drawn, (row) => errors[row]) ?? 0);
+      for (const row of all) slopes[row] = slopeOf((errors[row] = at(errors, row) - value));
+      return value;
+    }
 
     const { input, edges, bins } = best.column;
-    const [low, high] = divide(rows, bins, best.bin);
+    const [[drawnLow, drawnHigh], [allLow, allHigh]] = [
+      divide(drawn, bins, best.bin),
+      divide(all, bins, best.bin),
+    ];
     return {
       input,
       upTo: edges[best.bin] ?? 0,
-      low: grow(low, slopes, levelsLeft - 1),
-      high: grow(high, slopes, levelsLeft - 1),
+      low: grow(drawnLow, allLow, levelsLeft - 1),
+      high: grow(drawnHigh, allHigh, levelsLeft - 1),
     };
   }
 
-  return range(trees).map(() => {
-    const tree = grow(
-      allRows.filter(() => random() < ROW_SHARE),
-      aim === 'median' ? errors.map(Math.sign) : errors,
-      depth,
-    );
-    const alone = [tree];
-    inputs.forEach((row, index) => (errors[index] = at(errors, index) - askForest(alone, row)));
-    return tree;
-  });
+  const indexes = range(rows.length);
+  const everyRow = Int32Array.from(indexes);
+  return range(trees).map(() =>
+    grow(new Int32Array(indexes.filter(() => random() < ROW_SHARE)), everyRow, depth),
+  );
 }

@@ -29,24 +29,24 @@ function inputsFor({ hints, context }: Situation, estimate: number): Float32Arra
 export function fitForecaster(examples: Example[]): Forecaster {
   const regression = fitRegression(examples);
   const fitted = examples.map((example) => ({ example, ...regress(regression, example) }));
-  const corrections = growForest(
-    fitted.map(({ example, shared }) => inputsFor(example, shared)),
-    fitted.map(({ example, shared }) => example.percent - shared),
-    {
-      aim: 'median',
-      trees: Math.min(MAX_TREES, examples.length / EXAMPLES_PER_TREE),
-      depth: 8,
-      learningRate: 0.06,
-    },
-  );
+  const corrections = growForest(fitted, {
+    inputsOf: ({ example, shared }) => inputsFor(example, shared),
+    targetOf: ({ example, shared }) => example.percent - shared,
+    aim: 'median',
+    trees: Math.min(MAX_TREES, examples.length / EXAMPLES_PER_TREE),
+    depth: 8,
+    learningRate: 0.06,
+  });
   // Learnt from the regression's mistakes: the trees have seen these rows, and make too few on them.
-  const doubts = growForest(
-    fitted.map(({ example, tailored }) => inputsFor(example, tailored)),
-    fitted.map(({ example, tailored }) =>
+  const doubts = growForest(fitted, {
+    inputsOf: ({ example, tailored }) => inputsFor(example, tailored),
+    targetOf: ({ example, tailored }) =>
       Number(occupancyLevel(tailored) !== occupancyLevel(example.percent)),
-    ),
-    { aim: 'mean', trees: 40, depth: 5, learningRate: 0.12 },
-  );
+    aim: 'mean',
+    trees: 40,
+    depth: 5,
+    learningRate: 0.12,
+  });
   return { regression, corrections, doubts };
 }
 

@@ -62,7 +62,9 @@ test('a model predicts the same after being stored as JSON', () => {
 test('trees aimed at the median find a step, and ignore outliers', () => {
   const inputs = range(600).map(() => Float32Array.from(range(4), random));
   const targets = inputs.map(([first], row) => (row % 10 === 0 ? 1000 : 10 * Number(first > 0.5)));
-  const forest = growForest(inputs, targets, {
+  const forest = growForest(range(600), {
+    inputsOf: (row) => inputs[row],
+    targetOf: (row) => targets[row],
     aim: 'median',
     trees: 150,
     depth: 2,

@@ -13,7 +13,7 @@ export const MODEL_VERSION = 1;
 /** The first week only feeds the profiles. */
 const WARM_UP_HOURS = 168;
 /** Bounds the time and memory of training. A larger city is sampled. */
-const MAX_EXAMPLES = 200_000;
+const MAX_EXAMPLES = 150_000;
 
 export type Model = { horizon: number; forecaster: Forecaster }[];
 
