@@ -21,11 +21,11 @@ jest.mock('../files/upload-file.ts', () => ({
   uploadFile:
     (id, { name }) =>
     async (_dispatch, _getState, { client, device }) => {
-      const file = Object.assign(Buffer.from('%PDF-1.4\n%%EOF'), { name });
+      const axios = require('axios');
+      const form = axios.toFormData({});
+      form.append('file', Buffer.from('%PDF-1.4\n%%EOF'), name);
       const headers = { authorization: `Bearer ${(await client.readTokens()).accessToken}` };
-      return (
-        await require('axios').putForm(`${device.apiUrl}/v1/files/${id}`, { file }, { headers })
-      ).data;
+      return (await axios.put(`${device.apiUrl}/v1/files/${id}`, form, { headers })).data;
     },
 }));
 
