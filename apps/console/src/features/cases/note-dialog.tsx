@@ -44,7 +44,7 @@ export function NoteDialog({
   const chooseByDigit = (event: KeyboardEvent<HTMLElement>) => {
     const digit = Number(/^(?:Digit|Numpad)(\d)$/.exec(event.code)?.[1]);
     const radio = event.currentTarget.querySelectorAll('input')[digit - 1];
-    if (!radio) return;
+    if (!radio || (isTyping && typed)) return;
     event.preventDefault();
     radio.focus();
     setChoice(digit - 1);
@@ -77,6 +77,8 @@ export function NoteDialog({
       {isTyping && (
         <TextInput
           autoFocus
+          // The dialog places the focus a moment after opening, when a quick typist is already here.
+          data-autofocus
           dir="auto"
           label={t.otherReason}
           description={t.typedReason(LANGUAGE_NAMES[residentLocale])}
