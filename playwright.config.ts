@@ -23,6 +23,8 @@ export default defineConfig({
     // Far from Dubai, so that any use of the device's zone shows.
     timezoneId: 'America/Los_Angeles',
     actionTimeout: 20_000,
+    // Each test would otherwise download the whole app. The offline tests allow it.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: { executablePath, args: ['--enable-unsafe-swiftshader'] },
   },

@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { cp } from 'node:fs/promises';
 import { basename, join, resolve } from 'node:path';
+import { addServiceWorker } from './service-worker.ts';
 
 /** Expo otherwise waits for its online services. */
 export const EXPO_ENVIRONMENT = {
@@ -14,6 +15,7 @@ export const EXPO_ENVIRONMENT = {
 const WORKER_SCRIPTS = [
   'maplibre-gl/dist/maplibre-gl-worker.mjs',
   'maplibre-gl/dist/maplibre-gl-shared.mjs',
+  'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
 ];
 
 /** Expo refuses a linked `public/`, so each of the two Expo projects gets a copy. */
@@ -35,4 +37,5 @@ export async function exportApp(project: string, output: string, flags: string[]
   });
   const [code] = (await once(expo, 'exit')) as [number];
   if (code !== 0) throw new Error(`expo export failed in ${project}`);
+  if (flags.includes('web')) await addServiceWorker(output);
 }

@@ -15,13 +15,11 @@ test(
       (await driver.call('POST /v1/quotes', { body: { order: driver.parking(60, '900A') } }))
         .amountFils;
     const choose = (...features) =>
-      desk.page
-        .locator('input[type=file]')
-        .setInputFiles({
-          name: 'zones.geojson',
-          mimeType: 'application/geo+json',
-          buffer: Buffer.from(zoneFile(...features)),
-        });
+      desk.page.locator('input[type=file]').setInputFiles({
+        name: 'zones.geojson',
+        mimeType: 'application/geo+json',
+        buffer: Buffer.from(zoneFile(...features)),
+      });
     const submit = async (name) => {
       await desk.role('dialog').getByRole('button', { name, exact: true }).click();
       await expect(desk.role('dialog')).toBeHidden();

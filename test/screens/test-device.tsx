@@ -2,6 +2,7 @@ import type { Locale } from '@city/domain';
 import axios from 'axios';
 import { Pressable } from 'react-native';
 import type { Device } from '../../apps/mobile/src/device/index.ts';
+import { network } from '../../apps/mobile/src/device/network.ts';
 import { createSimulatedReader } from '../../dev/mobile/fare-card/simulated-reader.ts';
 
 function createMemoryStore() {
@@ -11,6 +12,20 @@ function createMemoryStore() {
     set: async (key: string, value: string) => void values.set(key, value),
     remove: async (key: string) => void values.delete(key),
     keys: async () => [...values.keys()],
+  };
+}
+
+function createMemoryFiles(): Device['files'] {
+  const folders = new Map();
+  const keep = async ({ folder, name }, file) =>
+    void folders.set(folder, { ...folders.get(folder), [name]: file });
+  return {
+    keep,
+    write: (place, bytes) => keep(place, { name: place.name, uri: `file:///${place.name}`, bytes }),
+    open: async ({ folder, name }) => folders.get(folder)?.[name],
+    share: jest.fn(async () => {}),
+    folders: async () => [...folders.keys()],
+    remove: async (folder) => void folders.delete(folder),
   };
 }
 
@@ -56,6 +71,8 @@ export function createTestDevice(preferredLocale: Locale = 'en') {
     preferredLocale,
     secureStorage: createMemoryStore(),
     localDatabase: createMemoryStore(),
+    files: createMemoryFiles(),
+    network,
     nfc: createSimulatedReader(createMemoryStore()),
     position: {
       read: async () => ({ status: 'denied' }),

@@ -1,18 +1,29 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
-import { api, createClient, type Services } from './api/index.ts';
+import {
+  api,
+  connectionSlice,
+  createClient,
+  createConnection,
+  type Services,
+} from './api/index.ts';
 import type { Device } from './device/index.ts';
 import { sessionSlice, signInLost } from './features/auth/index.ts';
 import { cartSlice } from './features/payments/index.ts';
 import { createStorage } from './storage/index.ts';
 
 export function createStore(device: Device) {
+  const connection = createConnection(device, (isOffline) => {
+    store.dispatch(connectionSlice.actions.changed(isOffline));
+    if (!isOffline) store.dispatch(api.internalActions.onOnline());
+  });
   const services: Services = {
     device,
-    storage: createStorage(device.localDatabase),
-    client: createClient(device, () => void store.dispatch(signInLost())),
+    connection,
+    storage: createStorage(device),
+    client: createClient(device, connection, () => void store.dispatch(signInLost())),
   };
   const store = configureStore({
-    reducer: combineSlices(api, sessionSlice, cartSlice),
+    reducer: combineSlices(api, connectionSlice, sessionSlice, cartSlice),
     // The two checks walk the whole state at each action, zone outlines included.
     middleware: (defaults) =>
       defaults({

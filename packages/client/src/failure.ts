@@ -10,6 +10,8 @@ export type Failure =
 const hasCode = (value: unknown): value is Failure =>
   typeof value === 'object' && value !== null && 'code' in value && !('message' in value);
 
+export const isUnanswered = ({ code }: Failure) => code === 'offline' || code === 'timedOut';
+
 export function asFailure(error: unknown): Failure {
   if (isAxiosError(error) && !error.response) {
     return {

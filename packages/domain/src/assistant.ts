@@ -6,14 +6,22 @@ import { isZoneCode } from './zones.ts';
 
 export const MAX_CHAT_MESSAGE_LENGTH = 500;
 
-export const isChatMessage = (typed: string) => normaliseLine(typed) !== '' && textLength(typed.trim()) <= MAX_CHAT_MESSAGE_LENGTH;
+export const isChatMessage = (typed: string) =>
+  normaliseLine(typed) !== '' && textLength(typed.trim()) <= MAX_CHAT_MESSAGE_LENGTH;
 
 type Check = (value: unknown) => boolean;
 
-const oneOf = (options: readonly unknown[]): Check => (value) => options.includes(value);
+const oneOf =
+  (options: readonly unknown[]): Check =>
+  (value) =>
+    options.includes(value);
 const zone: Check = (value) => typeof value === 'string' && isZoneCode(value);
 const amount: Check = (dirhams) => typeof dirhams === 'number' && isRechargeAmount(dirhams * 100);
-const minutes: Check = (value) => typeof value === 'number' && value > 0 && value <= LONGEST_STAY_MINUTES && value % PARKING_STEP_MINUTES === 0;
+const minutes: Check = (value) =>
+  typeof value === 'number' &&
+  value > 0 &&
+  value <= LONGEST_STAY_MINUTES &&
+  value % PARKING_STEP_MINUTES === 0;
 
 /** The screens that the assistant can offer, with the check of each thing that it may fill in. */
 const PARAMETERS = {
@@ -27,7 +35,16 @@ const PARAMETERS = {
   'test.book': {},
   'test.list': {},
   documents: { kind: oneOf(['licence', 'registration', 'permit', 'receipt']) },
-  locations: { category: oneOf(['serviceCentre', 'tollGate', 'kiosk', 'eyeTest', 'drivingSchool', 'testCentre']) },
+  locations: {
+    category: oneOf([
+      'serviceCentre',
+      'tollGate',
+      'kiosk',
+      'eyeTest',
+      'drivingSchool',
+      'testCentre',
+    ]),
+  },
   'fareCard.recharge': { amount },
   'toll.recharge': { amount },
   'account.link': { kind: oneOf(ACCOUNT_KINDS) },
@@ -45,7 +62,14 @@ export const ACTION_NAMES = Object.keys(PARAMETERS) as ActionName[];
 export interface Action {
   name: ActionName;
   /** `amount` is in whole dirhams. */
-  params: { zone?: string; minutes?: number; amount?: number; type?: string; kind?: string; category?: string };
+  params: {
+    zone?: string;
+    minutes?: number;
+    amount?: number;
+    type?: string;
+    kind?: string;
+    category?: string;
+  };
 }
 
 /** Whether this release knows the action, and its parameters would pass if they were typed. */

@@ -5,7 +5,7 @@ import { createDeskDriver, type Desk } from './desk-driver.ts';
 import { CONSOLE_DIR, WEB_APP_DIR } from './export-app.ts';
 
 /** Chromium's own remarks, on refused requests and on drawing WebGL without a graphics card. */
-const BROWSER_NOISE = /Failed to load resource|GL Driver Message/;
+const BROWSER_NOISE = /Failed to load resource|GL Driver Message|blocked by Playwright/;
 
 /** Gives a list that fills with whatever the pages complain of. */
 async function watch(context: BrowserContext) {

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createTestDevice } from '../../../../test/screens/test-device.tsx';
 import { createClient } from './client.ts';
+import { createConnection } from './connection.ts';
 
 test('five requests refused at once share one refresh, which is repeated when its reply is lost', async () => {
   const fresh = { accessToken: 'fresh', refreshToken: 'second' };
@@ -17,8 +18,10 @@ test('five requests refused at once share one refresh, which is repeated when it
   await once(server.listen(0, '127.0.0.1').unref(), 'listening');
 
   const onSignInLost = jest.fn();
+  const device = { ...createTestDevice(), apiUrl: `http://127.0.0.1:${server.address().port}` };
   const client = createClient(
-    { ...createTestDevice(), apiUrl: `http://127.0.0.1:${server.address().port}` },
+    device,
+    createConnection(device, () => {}),
     onSignInLost,
   );
   await client.saveTokens({ accessToken: 'expired', refreshToken: 'first' });

@@ -3,9 +3,11 @@ import type { InputOf, OutputOf, Route, Tokens } from '@city/contract';
 import { SECOND_MS } from '@city/domain';
 import { AxiosHeaders, type AxiosRequestConfig } from 'axios';
 import type { Device } from '../device/index.ts';
+import type { Connection } from './connection.ts';
 
 const TOKENS_KEY = 'tokens';
 
+const isRead = (route: Route) => route.startsWith('GET ') || route === 'POST /v1/quotes';
 const needsSignIn = (error: unknown) => asFailure(error).code === 'signInRequired';
 
 /** A lost reply has spent the token, so every try must fall within the server's minute of grace. */
@@ -21,9 +23,12 @@ const REFRESH_OPTIONS: AxiosRequestConfig = {
 
 export function createClient(
   { apiUrl, secureStorage }: Pick<Device, 'apiUrl' | 'secureStorage'>,
+  connection: Connection,
   onSignInLost: () => void,
 ) {
-  const send = createTransport(apiUrl);
+  const transport = createTransport(apiUrl);
+  const send: typeof transport = (route, input, options) =>
+    connection.carry(() => transport(route, input, options), isRead(route));
   let refreshing: Promise<Tokens> | undefined;
 
   // Read each time, because another tab may have rotated them.

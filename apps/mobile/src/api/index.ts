@@ -1,5 +1,6 @@
 export {
   asFailure,
+  isUnanswered,
   route,
   serverNow,
   useByServerClock,
@@ -9,8 +10,11 @@ export {
 } from '@city/client';
 export { api } from './api.ts';
 export { createClient } from './client.ts';
+export { createConnection } from './connection.ts';
+export { connectionSlice, useIsOffline } from './connection-slice.ts';
 export { FailureNotice } from './failure-notice.tsx';
 export { useFailureText } from './failure-texts/index.ts';
 export { Loaded } from './loaded.tsx';
 export { useRefetchOnReturn } from './refetch-on-return.ts';
+export { fallsBackOnCopy, opensFromCopy, savedClockOffsetMs } from './saved-copies.ts';
 export { useAppDispatch, type Services, type Thunk } from './thunks.ts';

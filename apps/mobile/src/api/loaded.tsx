@@ -1,10 +1,12 @@
-import { asFailure, serverNow } from '@city/client';
+import { asFailure, isUnanswered, serverNow } from '@city/client';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { commonTexts, useFormat, useTexts } from '../i18n/index.ts';
 import { EmptyState, Notice, Skeleton } from '../ui/index.ts';
+import { useIsOffline } from './connection-slice.ts';
 import { useFailureText } from './failure-texts/index.ts';
+import { readTimeOf } from './saved-copies.ts';
 
 interface Props<T> {
   query: { currentData?: T; error?: unknown; fulfilledTimeStamp?: number; refetch(): unknown };
@@ -15,12 +17,14 @@ interface Props<T> {
 export function Loaded<T>({ query, children }: Props<T>) {
   const t = useTexts(commonTexts);
   const explain = useFailureText();
-  const { currentData: data, error, fulfilledTimeStamp } = query;
+  const data = query.currentData;
+  const error = useIsOffline() ? { code: 'offline' } : query.error;
+  const readAtMs = readTimeOf(query);
 
   if (data !== undefined) {
     return (
       <>
-        {error && fulfilledTimeStamp ? <AsOf readAtMs={fulfilledTimeStamp} error={error} /> : null}
+        {error && readAtMs ? <AsOf readAtMs={readAtMs} error={error} /> : null}
         {children(data)}
       </>
     );
@@ -33,7 +37,7 @@ export function Loaded<T>({ query, children }: Props<T>) {
 function AsOf({ readAtMs, error }: { readAtMs: number; error: unknown }) {
   const t = useTexts(commonTexts);
   const moment = useFormat().moment(serverNow(readAtMs), serverNow());
-  const isOffline = ['offline', 'timedOut'].includes(asFailure(error).code);
+  const isOffline = isUnanswered(asFailure(error));
   return (
     <Notice
       tone="warning"

@@ -3,9 +3,11 @@ import { useDispatch } from 'react-redux';
 import type { Device } from '../device/index.ts';
 import type { Storage } from '../storage/index.ts';
 import type { Client } from './client.ts';
+import type { Connection } from './connection.ts';
 
 export interface Services {
   client: Client;
+  connection: Connection;
   device: Device;
   storage: Storage;
 }

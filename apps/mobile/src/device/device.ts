@@ -2,6 +2,8 @@ import type { MapProps } from '@city/client';
 import type { Locale } from '@city/domain';
 import { createContext, use, type ComponentType } from 'react';
 import type { ExternalPages } from './external-pages.ts';
+import type { Files } from './files.ts';
+import type { Network } from './network.ts';
 import type { Nfc } from './nfc.ts';
 import type { Notifications } from './notifications.ts';
 import type { Pickers } from './pickers.ts';
@@ -14,6 +16,8 @@ export interface Device {
   preferredLocale: Locale;
   secureStorage: SecureStorage;
   localDatabase: LocalDatabase;
+  files: Files;
+  network: Network;
   externalPages: ExternalPages;
   position: Position;
   nfc: Nfc;

@@ -2,6 +2,8 @@ export type FileSource = 'camera' | 'gallery' | 'files';
 
 export interface PickedFile {
   name: string;
+  /** Where an image or a viewer can read it. */
+  uri: string;
   sizeBytes?: number;
   /** Adds the file to a request, in the form that this platform's networking takes. */
   appendTo: (form: FormData) => void;

@@ -1,7 +1,10 @@
-import type { LocalDatabase } from '../device/index.ts';
+import type { Device } from '../device/index.ts';
 
 const FORMAT_KEY = 'format';
-const FORMAT_VERSION = 1;
+/** Raise it when a saved answer changes shape. Copies in any other format are dropped. */
+const FORMAT_VERSION = '1';
+const COPIES = 'user/copies/';
+const MAX_COPIES = 400;
 
 /** Names one stored value and carries its type. */
 export interface StoredRecord<T> {
@@ -14,21 +17,51 @@ export function defineRecord<T>(owner: 'device' | 'user', name: string): StoredR
   return { key: `${owner}/${name}` };
 }
 
-export function createStorage(database: LocalDatabase) {
+interface Copy {
+  data: unknown;
+  readAtMs: number;
+}
+
+/** An answer of the server's, which can be dropped because it can be read again. */
+export const defineCopy = (name: string): StoredRecord<Copy> => ({ key: COPIES + name });
+
+export function createStorage({ localDatabase: database, files }: Device) {
+  const keysUnder = async (prefix: string) =>
+    (await database.keys()).filter((key) => key.startsWith(prefix));
+  const removeAll = (keys: string[]) => Promise.all(keys.map((key) => database.remove(key)));
+
+  async function read<T>({ key }: StoredRecord<T>): Promise<T | undefined> {
+    const text = await database.get(key);
+    return text === null ? undefined : (JSON.parse(text) as T);
+  }
+
+  async function dropOlderHalf(keys: string[]): Promise<void> {
+    const copies = await Promise.all(
+      keys.map(async (key) => ({ key, readAtMs: (await read<Copy>({ key }))?.readAtMs ?? 0 })),
+    );
+    copies.sort((a, b) => a.readAtMs - b.readAtMs);
+    await removeAll(copies.slice(0, keys.length / 2).map(({ key }) => key));
+  }
+
   return {
     isNewInstall: async () => (await database.get(FORMAT_KEY)) === null,
-    markInstalled: () => database.set(FORMAT_KEY, String(FORMAT_VERSION)),
 
-    async read<T>({ key }: StoredRecord<T>): Promise<T | undefined> {
-      const text = await database.get(key);
-      return text === null ? undefined : (JSON.parse(text) as T);
+    /** Run at each start, before anything is read. */
+    async prepare(): Promise<void> {
+      const [format, copies] = await Promise.all([database.get(FORMAT_KEY), keysUnder(COPIES)]);
+      if (format !== FORMAT_VERSION) {
+        await removeAll(copies);
+        await database.set(FORMAT_KEY, FORMAT_VERSION);
+      } else if (copies.length > MAX_COPIES) await dropOlderHalf(copies);
     },
+
+    read,
     write: <T>({ key }: StoredRecord<T>, value: T) => database.set(key, JSON.stringify(value)),
     remove: ({ key }: StoredRecord<unknown>) => database.remove(key),
 
     async forgetUser(): Promise<void> {
-      const keys = (await database.keys()).filter((key) => key.startsWith('user/'));
-      await Promise.all(keys.map((key) => database.remove(key)));
+      await removeAll(await keysUnder('user/'));
+      await Promise.all((await files.folders()).map((folder) => files.remove(folder)));
     },
   };
 }

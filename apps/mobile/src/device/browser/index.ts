@@ -1,6 +1,8 @@
 import type { Device } from '../device.ts';
+import { network } from '../network.ts';
 import { preferredLocale } from '../preferred-locale.ts';
 import { externalPages } from './external-pages.ts';
+import { files } from './files.ts';
 import { LazyMap } from './lazy-map.tsx';
 import { nfc } from './nfc.ts';
 import { notifications } from './notifications.ts';
@@ -13,6 +15,8 @@ export const browser: Device = {
   preferredLocale: preferredLocale(),
   secureStorage,
   localDatabase,
+  files,
+  network,
   externalPages,
   position,
   nfc,

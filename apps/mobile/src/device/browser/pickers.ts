@@ -2,8 +2,9 @@ import type { PickedFile, Pickers } from '../pickers.ts';
 
 const IMAGES = 'image/*,.heic,.heif';
 
-const picked = (file: File): PickedFile => ({
+export const picked = (file: File): PickedFile => ({
   name: file.name,
+  uri: URL.createObjectURL(file),
   sizeBytes: file.size,
   appendTo: (form) => form.append('file', file),
 });

@@ -1,6 +1,8 @@
 import type { Device } from '../device.ts';
+import { network } from '../network.ts';
 import { preferredLocale } from '../preferred-locale.ts';
 import { externalPages } from './external-pages.ts';
+import { files } from './files.ts';
 import { NativeMap } from './native-map.tsx';
 import { nfc } from './nfc.ts';
 import { notifications } from './notifications.ts';
@@ -19,6 +21,8 @@ export const phone: Device = {
   preferredLocale: preferredLocale(),
   secureStorage,
   localDatabase,
+  files,
+  network,
   externalPages,
   position,
   nfc,

@@ -2,10 +2,10 @@ import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 import type { PickedFile, Pickers } from '../pickers.ts';
 
-function picked(uri: string, name: string, sizeBytes?: number): PickedFile {
+export function picked(uri: string, name: string, sizeBytes?: number): PickedFile {
   // React Native streams such a part from disk. Android insists on a type, which the server ignores.
   const part = { uri, name, type: 'application/octet-stream' };
-  return { name, sizeBytes, appendTo: (form) => form.append('file', part as unknown as Blob) };
+  return { name, uri, sizeBytes, appendTo: (form) => form.append('file', part as unknown as Blob) };
 }
 
 const photosOf = ({ assets }: ImagePicker.ImagePickerResult) =>

@@ -1,11 +1,11 @@
-import { api, route } from '../../api/index.ts';
+import { api, fallsBackOnCopy, route } from '../../api/index.ts';
 
 const tags = ['accounts', 'payments'] as const;
 const invalidatesTags = ['accounts'] as const;
 
 const accountsApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
-    accounts: build.query({ ...route('GET /v1/accounts'), providesTags: tags }),
+    accounts: build.query({ ...route('GET /v1/accounts'), ...fallsBackOnCopy, providesTags: tags }),
     load: build.query({ ...route('GET /v1/loads/:id'), providesTags: tags }),
     refreshBalances: build.mutation({ ...route('POST /v1/accounts/refresh'), invalidatesTags }),
     linkFareCard: build.mutation({ ...route('POST /v1/accounts/fare-card'), invalidatesTags }),

@@ -1,6 +1,7 @@
+import { setServerTime } from '@city/client';
 import type { Profile } from '@city/contract';
 import type { Locale } from '@city/domain';
-import { api, type Thunk } from '../../api/index.ts';
+import { api, savedClockOffsetMs, type Thunk } from '../../api/index.ts';
 import { defineRecord } from '../../storage/index.ts';
 import {
   localeChanged,
@@ -19,16 +20,16 @@ export const restoreSession =
   (): Thunk =>
   async (dispatch, _, { client, device, storage }) => {
     try {
-      if (await storage.isNewInstall()) {
-        // iOS keeps the keychain when an app is deleted.
-        await client.forgetTokens();
-        await storage.markInstalled();
-      }
-      const [tokens, profile, locale] = await Promise.all([
+      // iOS keeps the keychain when an app is deleted.
+      if (await storage.isNewInstall()) await client.forgetTokens();
+      await storage.prepare();
+      const [tokens, profile, locale, clockOffsetMs = 0] = await Promise.all([
         client.readTokens(),
         storage.read(savedProfile),
         storage.read(savedLocale),
+        storage.read(savedClockOffsetMs),
       ]);
+      setServerTime(new Date(Date.now() + clockOffsetMs).toISOString());
       dispatch(
         restored({
           locale: locale ?? device.preferredLocale,
@@ -67,6 +68,8 @@ const forgetUser =
     await Promise.all([client.forgetTokens(), storage.forgetUser()]);
     dispatch(signedOut());
     dispatch(api.util.resetApiState());
+    // Until the reset, an answer that was under way could still be saved.
+    await storage.forgetUser();
   };
 
 export const signInLost = (): Thunk<void, WithSession> => async (dispatch, getState) => {

@@ -62,7 +62,7 @@ export const beginSignIn =
 
 export const finishSignIn =
   (returnedUrl: string): Thunk<void, WithSession> =>
-  async (dispatch, getState, { client, device }) => {
+  async (dispatch, getState, { client, device, storage }) => {
     const answer = new URL(returnedUrl).searchParams;
     const attempt = JSON.parse(
       (await device.secureStorage.get(ATTEMPT_KEY)) ?? 'null',
@@ -92,6 +92,8 @@ export const finishSignIn =
         { body: { ...attempt, code } },
         EXCHANGE,
       );
+      // The app may have been killed part of the way through the last sign-out.
+      await storage.forgetUser();
       await client.saveTokens(tokens);
       await dispatch(keepProfile(profile));
     } catch (error) {

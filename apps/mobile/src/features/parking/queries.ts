@@ -1,5 +1,5 @@
 import type { OutputOf } from '@city/contract';
-import { api, route } from '../../api/index.ts';
+import { api, fallsBackOnCopy, opensFromCopy, route } from '../../api/index.ts';
 
 const tags = ['parking', 'payments'] as const;
 
@@ -11,8 +11,13 @@ export const {
   useEndSessionMutation,
 } = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
-    parkingSession: build.query({ ...route('GET /v1/parking/sessions/:id'), providesTags: tags }),
+    parkingSession: build.query({
+      ...route('GET /v1/parking/sessions/:id'),
+      ...opensFromCopy,
+      providesTags: tags,
+    }),
     parkingSessions: build.infiniteQuery<OutputOf<'GET /v1/parking/sessions'>, void, string>({
+      ...fallsBackOnCopy,
       query: ({ pageParam }) =>
         route('GET /v1/parking/sessions').query({ query: { cursor: pageParam || undefined } }),
       infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { FailureNotice, type Failure } from '../../api/index.ts';
+import { FailureNotice, useIsOffline, type Failure } from '../../api/index.ts';
 import { commonTexts, useFormat, useTexts } from '../../i18n/index.ts';
-import { Button } from '../../ui/index.ts';
+import { Button, Notice } from '../../ui/index.ts';
 import { NothingToPayNotice } from './nothing-to-pay.tsx';
 import { texts } from './texts.ts';
 import type { Checkout } from './use-checkout.ts';
@@ -29,6 +29,7 @@ export function PayButton({
   const t = useTexts(texts);
   const common = useTexts(commonTexts);
   const { money } = useFormat();
+  const isOffline = useIsOffline();
 
   function action() {
     if (quote)
@@ -44,6 +45,14 @@ export function PayButton({
     return wayOn ?? { label: t.pay, onPress: pay, isDisabled: !isBusy };
   }
 
+  if (isOffline) {
+    return (
+      <>
+        <Notice tone="warning" text={t.needsConnection} />
+        <Button label={t.pay} onPress={pay} isDisabled />
+      </>
+    );
+  }
   if (quote?.nothingToPay) return <NothingToPayNotice {...quote.nothingToPay} />;
   return (
     <>

@@ -4,12 +4,16 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { asFailure, serverNow, useAppDispatch, type Failure } from '../../api/index.ts';
+import {
+  asFailure,
+  isUnanswered,
+  serverNow,
+  useAppDispatch,
+  type Failure,
+} from '../../api/index.ts';
 import { checkOut, type WithCart } from './cart.ts';
 import { useQuoteQuery } from './queries.ts';
 import { useCardChoice } from './use-card-choice.ts';
-
-const isUnanswered = ({ code }: Failure) => code === 'offline' || code === 'timedOut';
 
 /** Prices an order on the server and pays for it. Give no order while the form is incomplete. */
 export function useCheckout(order: Order | undefined) {

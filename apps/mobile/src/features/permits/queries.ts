@@ -1,4 +1,4 @@
-import { api, route } from '../../api/index.ts';
+import { api, fallsBackOnCopy, route } from '../../api/index.ts';
 
 const tags = ['permits', 'payments'] as const;
 const changes = { invalidatesTags: ['permits'] } as const;
@@ -17,8 +17,12 @@ export const {
   useCopyPermitMutation,
 } = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
-    permits: build.query({ ...route('GET /v1/permits'), providesTags: tags }),
-    permit: build.query({ ...route('GET /v1/permits/:id'), providesTags: tags }),
+    permits: build.query({ ...route('GET /v1/permits'), ...fallsBackOnCopy, providesTags: tags }),
+    permit: build.query({
+      ...route('GET /v1/permits/:id'),
+      ...fallsBackOnCopy,
+      providesTags: tags,
+    }),
     permitOffers: build.query({ ...route('GET /v1/permits/offers'), ...forForm }),
     permitDraft: build.query({ ...route('GET /v1/permits/:id'), ...forForm }),
     saveDraft: build.mutation({ ...route('PUT /v1/permits/:id'), ...changes }),

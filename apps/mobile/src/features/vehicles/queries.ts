@@ -1,4 +1,4 @@
-import { api, route } from '../../api/index.ts';
+import { api, fallsBackOnCopy, route } from '../../api/index.ts';
 
 const tags = ['vehicles'] as const;
 
@@ -10,7 +10,7 @@ export const {
   useRemoveVehicleMutation,
 } = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
-    vehicles: build.query({ ...route('GET /v1/vehicles'), providesTags: tags }),
+    vehicles: build.query({ ...route('GET /v1/vehicles'), ...fallsBackOnCopy, providesTags: tags }),
     vehicleOffers: build.query({ ...route('GET /v1/vehicles/offers'), providesTags: tags }),
     addVehicle: build.mutation({ ...route('POST /v1/vehicles'), invalidatesTags: tags }),
     updateVehicle: build.mutation({ ...route('PATCH /v1/vehicles/:id'), invalidatesTags: tags }),

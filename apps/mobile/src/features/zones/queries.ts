@@ -1,10 +1,10 @@
 import type { Fix } from '@city/domain';
-import { api, route, type Services } from '../../api/index.ts';
+import { api, fallsBackOnCopy, opensFromCopy, route, type Services } from '../../api/index.ts';
 
 export const { useZonesQuery, useZoneQuery, useFixQuery } = api.injectEndpoints({
   endpoints: (build) => ({
-    zones: build.query(route('GET /v1/zones')),
-    zone: build.query(route('GET /v1/zones/:id')),
+    zones: build.query({ ...route('GET /v1/zones'), ...opensFromCopy }),
+    zone: build.query({ ...route('GET /v1/zones/:id'), ...fallsBackOnCopy }),
     // A query, so that the next screen has Home's fix at once.
     fix: build.query<(Fix & { takenAtMs: number }) | null, void>({
       async queryFn(_, { extra }) {
