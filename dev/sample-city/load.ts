@@ -2,6 +2,7 @@ import { importExceptions, importZones } from '../../apps/server/src/features/zo
 import type { Clock } from '../../apps/server/src/platform/clock.ts';
 import type { Database } from '../../apps/server/src/platform/database/connection.ts';
 import type { Shelf } from '../stand-ins/shelf.ts';
+import { addSampleLocations } from './locations.ts';
 import { addSampleStaff } from './staff.ts';
 import { sampleHolidays } from './tariffs.ts';
 import { sampleZones } from './zones.ts';
@@ -10,6 +11,7 @@ const parts = {
   zones: (db: Database) => importZones(db, sampleZones),
   holidays: (db: Database) => importExceptions(db, sampleHolidays),
   staff: addSampleStaff,
+  locations: addSampleLocations,
 };
 
 /** Each part loads once, so that what a developer changes afterwards survives a restart. */

@@ -2,6 +2,12 @@ import { randomInt, randomUUID } from 'node:crypto';
 import type { AccountLevel, Localised, Plate } from '@city/domain';
 import type { Shelf } from './shelf.ts';
 
+export interface LicenceRecord {
+  expiry: string;
+  eyeTestValidUntil: string | null;
+  finesFils: number;
+}
+
 /** Someone made up, as UAE PASS and the registry know them between them. */
 export interface Person {
   key: string;
@@ -11,10 +17,13 @@ export interface Person {
   account: AccountLevel;
   emiratesId?: string;
   dateOfBirth: string;
+  isCitizen?: boolean;
   isSenior?: boolean;
   isOfDetermination?: boolean;
   hasExpiredEyeTest?: boolean;
-  vehicles: { plate: Plate; make: string }[];
+  /** How it differs from one that is open for renewal. Null for someone who has none. */
+  licence?: Partial<LicenceRecord> | null;
+  vehicles: { plate: Plate; make: string; registrationExpiry?: string }[];
 }
 
 const dubaiCar = (code: string, number: string, make: string) => ({
@@ -32,6 +41,7 @@ const CAST: Person[] = [
     account: 'verified',
     emiratesId: '784199000000011',
     dateOfBirth: '1990-04-12',
+    isCitizen: true,
     vehicles: [
       dubaiCar('D', '12345', 'Toyota Land Cruiser'),
       { plate: { emirate: 'abuDhabi', code: '14', number: '7731' }, make: 'Nissan Sunny' },
@@ -45,6 +55,7 @@ const CAST: Person[] = [
     account: 'verified',
     emiratesId: '784195400000022',
     dateOfBirth: '1954-09-30',
+    isCitizen: true,
     isSenior: true,
     vehicles: [dubaiCar('K', '8820', 'Lexus LX')],
   },

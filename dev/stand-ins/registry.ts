@@ -1,6 +1,9 @@
-import { dubaiDate, plateText } from '@city/domain';
-import { table } from './page.ts';
-import type { People } from './people.ts';
+import { addDays, dubaiDate, plateText } from '@city/domain';
+import { html } from 'ghtml';
+import type { RenewalRequest } from '../../apps/server/src/integrations/registry/index.ts';
+import { createLicences } from './licences.ts';
+import { accepting, choices, table } from './page.ts';
+import type { LicenceRecord, People } from './people.ts';
 import type { StandIn, StandInContext } from './stand-in.ts';
 
 const API_KEY = 'registry-development-key';
@@ -9,10 +12,35 @@ interface Lookup {
   Body: { emiratesId: string };
 }
 
-export function createRegistry({ clock }: StandInContext, people: People): StandIn {
+const EVENTS = { eyeTest: 'Pass an eye test', fine: 'Get a fine', payFines: 'Pay the fines' };
+type LicenceEvent = keyof typeof EVENTS;
+
+const effectsOn = (today: string): Record<LicenceEvent, Partial<LicenceRecord>> => ({
+  eyeTest: { eyeTestValidUntil: addDays(today, 3 * 365) },
+  fine: { finesFils: 60_000 },
+  payFines: { finesFils: 0 },
+});
+
+export function createRegistry(context: StandInContext, people: People) {
+  const { clock } = context;
+  const licences = createLicences(context);
+  const holderOf = (emiratesId: string) => {
+    const person = people.byEmiratesId(emiratesId);
+    return person?.licence === null ? undefined : person;
+  };
   const nextYear = () => Number(dubaiDate(clock.now()).slice(0, 4)) + 1;
 
-  return {
+  const licencePanels = () =>
+    people.all().flatMap(({ key, firstName }) => {
+      const record = licences.records.get(key);
+      if (!record) return [];
+      const { expiry, eyeTestValidUntil, finesFils } = record;
+      const summary = `licence until ${expiry}, eye test until ${eyeTestValidUntil}, fines AED ${finesFils / 100}`;
+      return html`<p>${firstName.en}: ${summary}</p>
+        !${choices(`/control/registry/licences/${key}`, 'event', EVENTS)}`;
+    });
+
+  const standIn: StandIn = {
     title: 'Government registry',
     path: 'registry',
     environment: (url) => ({ REGISTRY_URL: url, REGISTRY_API_KEY: API_KEY }),
@@ -36,11 +64,36 @@ export function createRegistry({ clock }: StandInContext, people: People): Stand
         const owned = people.byEmiratesId(body.emiratesId)?.vehicles ?? [];
         return {
           vehicles: owned.map((vehicle) => ({
-            ...vehicle,
             registrationExpiry: `${nextYear()}-03-01`,
+            ...vehicle,
           })),
         };
       });
+
+      http.post<Lookup>('/licences/lookup', async ({ body }, reply) => {
+        const holder = holderOf(body.emiratesId);
+        return holder ? licences.read(holder) : reply.code(404).send();
+      });
+
+      http.put<{ Params: { id: string }; Body: RenewalRequest }>(
+        '/licence-renewals/:id',
+        async ({ params, body }) => {
+          const holder = holderOf(body.emiratesId);
+          return holder ? licences.renew(params.id, holder, body) : { state: 'refused' };
+        },
+      );
+    },
+
+    controls(http) {
+      http.post<{ Params: { key: string }; Body: { event: LicenceEvent } }>(
+        '/licences/:key',
+        accepting('event', EVENTS),
+        async ({ params, body }, reply) => {
+          const person = people.byKey(params.key);
+          if (person) await licences.change(person, effectsOn(dubaiDate(clock.now()))[body.event]);
+          return reply.redirect('/', 303);
+        },
+      );
     },
 
     panel: () =>
@@ -51,6 +104,7 @@ export function createRegistry({ clock }: StandInContext, people: People): Stand
           .flatMap(({ firstName, vehicles }) =>
             vehicles.map(({ plate, make }) => [firstName.en, plateText(plate), make]),
           ),
-      ),
+      ) + licencePanels().join(''),
   };
+  return { ...standIn, licences };
 }

@@ -1,7 +1,9 @@
 import { rechargeView } from './features/accounts/index.ts';
+import { renewalView } from './features/licence/index.ts';
 import { extensionView, parkingView } from './features/parking/index.ts';
 import type { ProductViews } from './features/payments/index.ts';
 import { permitView } from './features/permits/index.ts';
+import { testView } from './features/vehicle-tests/index.ts';
 
 /** How the payment screens show each thing that can be bought. */
 export const productViews: ProductViews = {
@@ -10,4 +12,6 @@ export const productViews: ProductViews = {
   permit: permitView,
   fareCardRecharge: rechargeView,
   tollRecharge: rechargeView,
+  licenceRenewal: renewalView,
+  vehicleTest: testView,
 };

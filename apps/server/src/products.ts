@@ -1,7 +1,9 @@
 import { fareCardProduct, tollProduct } from './features/accounts/index.ts';
+import { renewalProduct } from './features/licence/index.ts';
 import { extensionProduct, parkingProduct } from './features/parking/index.ts';
 import type { Products } from './features/payments/index.ts';
 import { permitProduct } from './features/permits/index.ts';
+import { testProduct } from './features/vehicle-tests/index.ts';
 
 /** Everything that can be paid for. */
 export const products: Products = {
@@ -10,4 +12,6 @@ export const products: Products = {
   permit: permitProduct,
   fareCardRecharge: fareCardProduct,
   tollRecharge: tollProduct,
+  licenceRenewal: renewalProduct,
+  vehicleTest: testProduct,
 };

@@ -2,6 +2,7 @@ import { localise } from '@city/domain';
 import { audit } from './features/audit/index.ts';
 import { machineKeyCommands } from './features/enforcement/index.ts';
 import { setAppShareCommand } from './features/forecast/index.ts';
+import { importLocationsCommand } from './features/locations/index.ts';
 import { refundCommand } from './features/payments/index.ts';
 import { addStaffCommand } from './features/staff/index.ts';
 import { importExceptionsCommand, importZonesCommand } from './features/zones/index.ts';
@@ -17,6 +18,7 @@ const commands = [
   addStaffCommand,
   importZonesCommand,
   importExceptionsCommand,
+  importLocationsCommand,
   setAppShareCommand,
   refundCommand(products),
   ...machineKeyCommands,

@@ -7,6 +7,8 @@ import { enforcementFeature } from './features/enforcement/index.ts';
 import { feesFeature } from './features/fees/index.ts';
 import { filesFeature } from './features/files/index.ts';
 import { forecastFeature } from './features/forecast/index.ts';
+import { licenceFeature, requireFreshLicence } from './features/licence/index.ts';
+import { locationsFeature } from './features/locations/index.ts';
 import { notificationsFeature } from './features/notifications/index.ts';
 import { isVehicleParking, parkingFeature, sessionCover } from './features/parking/index.ts';
 import { paymentsFeature } from './features/payments/index.ts';
@@ -15,6 +17,7 @@ import { profileFeature } from './features/profile/index.ts';
 import { rewardsFeature } from './features/rewards/index.ts';
 import { servicesFeature } from './features/services/index.ts';
 import { staffFeature } from './features/staff/index.ts';
+import { hasComingTest, vehicleTestsFeature } from './features/vehicle-tests/index.ts';
 import { vehiclesFeature } from './features/vehicles/index.ts';
 import { zonesFeature } from './features/zones/index.ts';
 import type { Services } from './integrations/index.ts';
@@ -44,14 +47,29 @@ export function wireFeatures(context: Context, services: Services) {
     profileFeature(context),
     notificationsFeature({ ...context, notifier }),
     filesFeature({ ...context, fileStore }),
-    vehiclesFeature({ ...context, registry, usageChecks: [isVehicleParking, hasVehiclePermit] }),
+    vehiclesFeature({
+      ...context,
+      registry,
+      usageChecks: [isVehicleParking, hasVehiclePermit, hasComingTest],
+    }),
     zonesFeature(context),
-    paymentsFeature({ ...context, gateway, encryption, products }),
+    paymentsFeature({
+      ...context,
+      gateway,
+      encryption,
+      products,
+      beforePricing: {
+        licenceRenewal: (userId) => requireFreshLicence({ ...context, registry }, userId),
+      },
+    }),
     parkingFeature(context),
     forecastFeature(context),
     permitsFeature({ ...context, registry, permitOffice: services.permitOffice, fileStore }),
     enforcement,
     accountsFeature({ ...context, operators, products }),
+    licenceFeature({ ...context, registry, products }),
+    locationsFeature(context),
+    vehicleTestsFeature(context),
     rewardsFeature(context),
     servicesFeature(context),
     dashboardFeature(context),

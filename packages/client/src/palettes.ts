@@ -38,6 +38,7 @@ const light = {
     road: '#FFFFFF',
     label: '#101B2B',
     selection: '#0B3C6F',
+    pin: fixed.sign,
   },
 };
 
@@ -66,6 +67,7 @@ const dark: typeof light = {
     road: '#2A3646',
     label: '#EEF2F7',
     selection: '#8FC1F7',
+    pin: fixed.sign,
   },
 };
 

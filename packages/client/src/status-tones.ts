@@ -1,4 +1,4 @@
-import type { PermitStatus } from '@city/domain';
+import type { BookingStatus, PermitStatus } from '@city/domain';
 import type { Tone } from './palettes.ts';
 
 export const PERMIT_STATUS_TONES: Record<PermitStatus, Tone> = {
@@ -10,4 +10,11 @@ export const PERMIT_STATUS_TONES: Record<PermitStatus, Tone> = {
   active: 'good',
   expired: 'muted',
   cancelled: 'muted',
+};
+
+export const BOOKING_STATUS_TONES: Record<BookingStatus, Tone> = {
+  booked: 'primary',
+  cancelled: 'muted',
+  done: 'good',
+  noShow: 'bad',
 };

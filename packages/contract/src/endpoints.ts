@@ -8,6 +8,8 @@ import { enforcementEndpoints } from './features/enforcement.ts';
 import { feeEndpoints } from './features/fees.ts';
 import { fileEndpoints } from './features/files.ts';
 import { forecastEndpoints } from './features/forecast.ts';
+import { licenceEndpoints } from './features/licence.ts';
+import { locationEndpoints } from './features/locations.ts';
 import { notificationEndpoints } from './features/notifications.ts';
 import { parkingEndpoints } from './features/parking.ts';
 import { paymentStaffEndpoints } from './features/payments-staff.ts';
@@ -17,6 +19,7 @@ import { profileEndpoints } from './features/profile.ts';
 import { rewardEndpoints } from './features/rewards.ts';
 import { serviceEndpoints } from './features/services.ts';
 import { staffEndpoints } from './features/staff.ts';
+import { vehicleTestEndpoints } from './features/vehicle-tests.ts';
 import { vehicleEndpoints } from './features/vehicles.ts';
 import { zoneStaffEndpoints } from './features/zones-staff.ts';
 import { zoneEndpoints } from './features/zones.ts';
@@ -37,6 +40,9 @@ export const endpoints = {
   ...forecastEndpoints,
   ...enforcementEndpoints,
   ...permitEndpoints,
+  ...licenceEndpoints,
+  ...locationEndpoints,
+  ...vehicleTestEndpoints,
   ...staffEndpoints,
   ...zoneStaffEndpoints,
   ...paymentStaffEndpoints,

@@ -1,7 +1,9 @@
 import { Type, type Static } from 'typebox';
 import { FareCardItem, FareCardOrder, TollItem, TollOrder } from './features/accounts.ts';
+import { RenewalItem, RenewalOrder } from './features/licence.ts';
 import { ExtensionItem, ExtensionOrder, ParkingItem, ParkingOrder } from './features/parking.ts';
 import { PermitItem, PermitOrder } from './features/permits.ts';
+import { TestItem, TestOrder } from './features/vehicle-tests.ts';
 
 /** What the buyer asks for. */
 export const Order = Type.Union([
@@ -10,11 +12,21 @@ export const Order = Type.Union([
   PermitOrder,
   FareCardOrder,
   TollOrder,
+  RenewalOrder,
+  TestOrder,
 ]);
 export type Order = Static<typeof Order>;
 
 /** What an order buys, in words fit for a receipt. It is kept as it was when priced. */
-export const Item = Type.Union([ParkingItem, ExtensionItem, PermitItem, FareCardItem, TollItem]);
+export const Item = Type.Union([
+  ParkingItem,
+  ExtensionItem,
+  PermitItem,
+  FareCardItem,
+  TollItem,
+  RenewalItem,
+  TestItem,
+]);
 export type Item = Static<typeof Item>;
 
 export type ProductName = Order['product'];

@@ -1,4 +1,4 @@
-import type { StaffRole } from '@city/domain';
+import type { BookingStatus, Localised, StaffRole } from '@city/domain';
 
 const refusal = <Params extends object | undefined = undefined>(status: number, title: string) =>
   ({ status, title }) as { status: number; title: string; params: Params };
@@ -19,6 +19,15 @@ const staffRefusals = {
   ),
   invalidException: refusal(422, 'An exception needs both names, and its days in order'),
   zoneNotScheduled: refusal<{ zoneId: string }>(422, 'That is not a zone with a schedule'),
+  unknownPass: refusal(404, 'No booking has that code'),
+  passSpent: refusal<{ status: Exclude<BookingStatus, 'booked'> }>(
+    409,
+    'The pass is no longer valid',
+  ),
+  passNotDueHere: refusal<{ centre: Localised; slot: string }>(
+    409,
+    'The pass is for another centre or day',
+  ),
 };
 export type StaffRefusalCode = keyof typeof staffRefusals;
 
@@ -98,6 +107,21 @@ export const refusals = {
   permitNotCancellable: refusal(409, 'The permit cannot be cancelled as it now stands'),
   permitRenewalNotOpen: refusal(409, 'The permit is not open for renewal'),
   tooManyDrafts: refusal<{ maxDrafts: number }>(409, 'There are too many drafts'),
+
+  eyeTestRequired: refusal(409, 'The eye test is missing or has expired'),
+  noLicence: refusal(404, 'The registry has no licence for the user'),
+  renewalTooEarly: refusal<{ opensOn: string }>(409, 'The licence is not yet open for renewal'),
+  finesUnpaid: refusal<{ finesFils: number }>(409, 'There are unpaid fines'),
+  roadTestRequired: refusal(409, 'The licence expired too long ago'),
+  renewalInProgress: refusal(409, 'A renewal is already in progress'),
+  registryUnavailable: refusal(503, 'The licence registry is not answering'),
+  invalidAddress: refusal(422, 'The address is too short or too long'),
+  invalidMobile: refusal(422, 'That is not a UAE mobile number'),
+
+  slotNotOffered: refusal(422, 'The centre has no such slot in the next 30 days'),
+  slotTaken: refusal(409, 'The slot is full'),
+  testAlreadyBooked: refusal<{ bookingId: string }>(409, 'The vehicle has a coming booking'),
+  cancellationClosed: refusal(409, 'A booking can be cancelled only up to 24 hours before it'),
 
   ...staffRefusals,
 };

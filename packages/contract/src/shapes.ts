@@ -1,5 +1,5 @@
 import { EMIRATES, LOCALES } from '@city/domain';
-import { Type, type TProperties, type TSchema } from 'typebox';
+import { Type, type Static, type TProperties, type TSchema } from 'typebox';
 
 /** An object that refuses unknown fields, so that a misspelt one is not silently dropped. */
 export const Exact = <Properties extends TProperties>(properties: Properties) =>
@@ -21,3 +21,15 @@ export const Locale = Type.Enum(LOCALES);
 export const Localised = Type.Object({ en: Type.String(), ar: Type.String() });
 export const Plate = Exact({ emirate: Type.Enum(EMIRATES), code: Text(20), number: Text(20) });
 export const ReturnUrl = Text(500);
+
+const named = { id: Type.String(), name: Localised };
+
+export const ImportOutcome = Type.Object({
+  /** The first fifty. With any, nothing is imported. */
+  problems: Type.Array(Type.String()),
+  remarks: Type.Array(Type.String()),
+  added: Type.Array(Type.Object(named)),
+  changed: Type.Array(Type.Object({ ...named, changes: Localised })),
+  unchangedCount: Type.Integer(),
+});
+export type ImportOutcome = Static<typeof ImportOutcome>;

@@ -18,6 +18,9 @@ export const AUDIT_ACTION_NAMES = {
   zoneRetired: { en: 'Retired a zone', ar: 'إيقاف منطقة' },
   holidaySaved: { en: 'Saved a holiday', ar: 'حفظ عطلة' },
   holidayRemoved: { en: 'Removed a holiday', ar: 'حذف عطلة' },
+  locationImported: { en: 'Imported a location', ar: 'استيراد موقع' },
+  locationRemoved: { en: 'Removed a location', ar: 'حذف موقع' },
+  testCheckedIn: { en: 'Checked a vehicle in', ar: 'تسجيل حضور مركبة' },
 } satisfies Record<string, Localised>;
 
 export type AuditAction = keyof typeof AUDIT_ACTION_NAMES;

@@ -10,6 +10,8 @@ interface FeeSetting {
   unit: keyof typeof FEE_LIMITS;
   /** What holds until an administrator changes it. */
   initial: number;
+  /** For what can be had only by paying. */
+  min?: number;
   name: Localised;
 }
 
@@ -45,11 +47,37 @@ export const FEE_SETTINGS = {
     initial: 60,
     name: { en: 'Senior citizen permit term', ar: 'مدة تصريح كبار المواطنين' },
   },
+  digitalLicenceFeeFils: {
+    unit: 'fils',
+    initial: 0,
+    name: { en: 'Digital licence fee', ar: 'رسم الرخصة الرقمية' },
+  },
+  kioskLicenceFeeFils: {
+    unit: 'fils',
+    initial: 0,
+    name: { en: 'Licence collection fee', ar: 'رسم استلام الرخصة من الكشك' },
+  },
+  courierLicenceFeeFils: {
+    unit: 'fils',
+    initial: 2000,
+    name: { en: 'Licence courier fee', ar: 'رسم توصيل الرخصة' },
+  },
+  vehicleTestFeeFils: {
+    unit: 'fils',
+    initial: 17_000,
+    min: 100,
+    name: { en: 'Vehicle test fee', ar: 'رسم الفحص الفني' },
+  },
 } satisfies Record<string, FeeSetting>;
 
 export type FeeKey = keyof typeof FEE_SETTINGS;
 export const FEE_KEYS = Object.keys(FEE_SETTINGS) as FeeKey[];
 export type Fees = Record<FeeKey, number>;
+
+export function feeLimits(key: FeeKey) {
+  const { unit, min = FEE_LIMITS[unit].min }: FeeSetting = FEE_SETTINGS[key];
+  return { ...FEE_LIMITS[unit], min };
+}
 
 export function formatFee(key: FeeKey, value: number, locale: Locale): string {
   const { money, months } = formats[locale];

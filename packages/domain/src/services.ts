@@ -81,6 +81,35 @@ export const SERVICES = [
     summary: { en: 'The rewards that parking has earned', ar: 'مكافآتك عن دفع رسوم المواقف' },
   },
   {
+    key: 'renewLicence',
+    group: 'driving',
+    name: { en: 'Renew licence', ar: 'تجديد رخصة القيادة' },
+    summary: { en: 'Your driving licence and eye test', ar: 'رخصتك وحالة فحص النظر' },
+  },
+  {
+    key: 'bookVehicleTest',
+    group: 'driving',
+    name: { en: 'Book a vehicle test', ar: 'حجز فحص فني' },
+    summary: { en: 'Choose a centre and a time', ar: 'اختر المركز والموعد' },
+  },
+  {
+    key: 'vehicleTests',
+    group: 'driving',
+    onlyShows: true,
+    name: { en: 'My test bookings', ar: 'مواعيد الفحص' },
+    summary: { en: 'Show a pass or cancel', ar: 'عرض بطاقة الموعد أو إلغاؤه' },
+  },
+  {
+    key: 'locations',
+    group: 'driving',
+    onlyShows: true,
+    name: { en: 'Locations', ar: 'المواقع' },
+    summary: {
+      en: 'Centres, kiosks, toll gates and schools',
+      ar: 'المراكز والأكشاك والبوابات والمعاهد',
+    },
+  },
+  {
     key: 'vehicles',
     group: 'driving',
     name: { en: 'My vehicles', ar: 'مركباتي' },

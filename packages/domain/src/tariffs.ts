@@ -53,8 +53,8 @@ const END_OF_DAY = '24:00';
 const ALL_DAY = [{ from: '00:00', to: END_OF_DAY }];
 const FREE_TIME_HORIZON_MINUTES = 60 * 24 * 60;
 
-const minuteOfDay = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-const weekdayOf = (day: string) => WEEKDAYS[(new Date(day).getUTCDay() + 6) % 7] as Weekday;
+export const minuteOfDay = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+export const weekdayOf = (day: string) => WEEKDAYS[(new Date(day).getUTCDay() + 6) % 7] as Weekday;
 
 function periodsOn({ schedule, exceptions }: Tariff, day: string): PaidPeriod[] {
   if (!schedule) return ALL_DAY;

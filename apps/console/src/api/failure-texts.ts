@@ -1,6 +1,6 @@
 import { explainFailure, useLocale, type Explanations } from '@city/client';
 import type { StaffRefusalCode } from '@city/contract';
-import { STAFF_ROLE_NAMES } from '@city/domain';
+import { BOOKING_STATUS_NAMES, STAFF_ROLE_NAMES } from '@city/domain';
 
 /** A refusal meant for staff that has no text here fails the type check. */
 const explanations: Partial<Explanations> & Pick<Explanations, StaffRefusalCode | 'serverFault'> = {
@@ -81,6 +81,22 @@ const explanations: Partial<Explanations> & Pick<Explanations, StaffRefusalCode 
   notRefundable: {
     en: 'What this bought has reached an outside system, or may have, so it cannot be refunded.',
     ar: 'ما اشتُري بهذه الدفعة وصل إلى جهة خارجية أو ربما وصل، فلا يمكن ردّها.',
+  },
+  unknownPass: {
+    en: 'No booking has this code. Check it against the pass.',
+    ar: 'لا يوجد حجز بهذا الرمز. طابقه مع بطاقة الموعد.',
+  },
+  passSpent: {
+    en: ({ status }) =>
+      `This pass cannot be used. It is marked “${BOOKING_STATUS_NAMES[status].en}”.`,
+    ar: ({ status }) =>
+      `لا يمكن استخدام هذه البطاقة، فحالتها «${BOOKING_STATUS_NAMES[status].ar}».`,
+  },
+  passNotDueHere: {
+    en: ({ centre, slot }, { dateTime }) =>
+      `This pass is for ${centre.en} on ${dateTime(slot)}. It can be checked in only there, on that day.`,
+    ar: ({ centre, slot }, { dateTime }) =>
+      `هذه البطاقة لموعد في ${centre.ar} بتاريخ ${dateTime(slot)}، ولا يُسجَّل الحضور إلا هناك في ذلك اليوم.`,
   },
   reasonRequired: { en: 'Give a reason.', ar: 'اذكر السبب.' },
 };

@@ -10,6 +10,7 @@ import { CREEK, PALM, ROADS, SEA } from './city-outline.ts';
 import type { MapProps } from './map.ts';
 
 export const AREAS_LAYER = 'areas';
+export const PINS_LAYER = 'pin-targets';
 const TILE_STYLES_URL = 'https://tiles.openfreemap.org/styles';
 
 /** Undefined until the base map's style arrives, and for good where it cannot be reached. */
@@ -78,12 +79,25 @@ export function outlineStyle(colors: MapProps['colors']): StyleSpecification {
   };
 }
 
-type Overlays = Pick<MapProps, 'colors' | 'areas' | 'selectedAreaId' | 'userPosition'>;
+type Overlays = Pick<
+  MapProps,
+  'colors' | 'areas' | 'selectedAreaId' | 'pins' | 'selectedPinId' | 'userPosition'
+>;
 
 export function withOverlays(
   base: StyleSpecification,
-  { colors, areas, selectedAreaId = '', userPosition }: Overlays,
+  { colors, areas = [], selectedAreaId = '', pins = [], selectedPinId, userPosition }: Overlays,
 ): StyleSpecification {
+  const lettering = {
+    'text-size': 13,
+    // With no glyph server, MapLibre draws with a font that the page has loaded.
+    'text-font': [base.glyphs ? 'Noto Sans Bold' : 'IBMPlexSansArabic_600SemiBold'],
+  };
+  const ink = {
+    'text-color': colors.label,
+    'text-halo-color': colors.land,
+    'text-halo-width': 1.5,
+  };
   return {
     ...base,
     sources: {
@@ -92,6 +106,11 @@ export function withOverlays(
       // The first label wins a collision, and it must name the area that a tap there would choose.
       labels: source(
         areas.toReversed().map(({ id, bounds }) => feature(pointAt(centreOf(bounds)), { id })),
+      ),
+      pins: source(
+        pins.map(({ id, label, point }) =>
+          feature(pointAt(point), { id, label, isSelected: id === selectedPinId }),
+        ),
       ),
       user: source(userPosition ? [feature(pointAt(userPosition))] : []),
     },
@@ -121,17 +140,38 @@ export function withOverlays(
         id: 'area-labels',
         source: 'labels',
         type: 'symbol',
-        layout: {
-          'text-field': ['get', 'id'],
-          'text-size': 13,
-          // With no glyph server, MapLibre draws with a font that the page has loaded.
-          'text-font': [base.glyphs ? 'Noto Sans Bold' : 'IBMPlexSansArabic_600SemiBold'],
-        },
+        layout: { ...lettering, 'text-field': ['get', 'id'] },
+        paint: ink,
+      },
+      // Unseen, and as wide as a thumb.
+      {
+        id: PINS_LAYER,
+        source: 'pins',
+        type: 'circle',
+        paint: { 'circle-radius': 24, 'circle-opacity': 0 },
+      },
+      {
+        id: 'pins',
+        source: 'pins',
+        type: 'circle',
         paint: {
-          'text-color': colors.label,
-          'text-halo-color': colors.land,
-          'text-halo-width': 1.5,
+          'circle-radius': ['case', ['get', 'isSelected'], 13, 8],
+          'circle-color': colors.pin,
+          'circle-stroke-color': colors.label,
+          'circle-stroke-width': ['case', ['get', 'isSelected'], 4, 2],
         },
+      },
+      {
+        id: 'pin-labels',
+        source: 'pins',
+        type: 'symbol',
+        layout: {
+          ...lettering,
+          'text-field': ['get', 'label'],
+          'text-anchor': 'top',
+          'text-offset': [0, 1.3],
+        },
+        paint: ink,
       },
       {
         id: 'user',

@@ -1,8 +1,9 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
+import { distanceMetres } from '@city/domain';
 import { Map as MapLibre, setWorkerUrl, type MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { MapProps } from './map.ts';
-import { AREAS_LAYER, outlineStyle, useTileStyle, withOverlays } from './map-style.ts';
+import { AREAS_LAYER, outlineStyle, PINS_LAYER, useTileStyle, withOverlays } from './map-style.ts';
 
 setWorkerUrl('/workers/maplibre-gl-worker.mjs');
 
@@ -20,6 +21,7 @@ const viewOf = ({ camera, insets }: Pick<MapProps, 'camera' | 'insets'>) => ({
 
 export default function MapLibreMap(props: MapProps) {
   const { camera, insets, colors, isDark, areas, selectedAreaId, userPosition } = props;
+  const { pins, selectedPinId } = props;
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibre>();
   const tileStyle = useTileStyle(isDark);
@@ -38,9 +40,21 @@ export default function MapLibreMap(props: MapProps) {
     });
   });
 
-  const onClick = useEffectEvent(({ target, point }: MapMouseEvent) => {
-    const [area] = target.queryRenderedFeatures(point, { layers: [AREAS_LAYER] });
-    props.onPressArea(area?.properties.id as string | undefined);
+  const onClick = useEffectEvent(({ target, point, lngLat }: MapMouseEvent) => {
+    const tapped = { latitude: lngLat.lat, longitude: lngLat.lng };
+    const idsIn = (layer: string) =>
+      target
+        .queryRenderedFeatures(point, { layers: [layer] })
+        .map(({ properties }) => properties.id as string);
+    const pinIds = idsIn(PINS_LAYER);
+    const [nearest] = (pins ?? [])
+      .filter(({ id }) => pinIds.includes(id))
+      .sort((a, b) => distanceMetres(tapped, a.point) - distanceMetres(tapped, b.point));
+    if (nearest && props.onPressPin) return props.onPressPin(nearest.id);
+
+    const [areaId] = idsIn(AREAS_LAYER);
+    props.onPressArea?.(areaId);
+    if (areaId === undefined) props.onPressPoint?.(tapped);
   });
 
   useEffect(() => {
@@ -59,11 +73,13 @@ export default function MapLibreMap(props: MapProps) {
         colors,
         areas,
         selectedAreaId,
+        pins,
+        selectedPinId,
         userPosition,
       }),
       { validate: false },
     );
-  }, [map, tileStyle, colors, areas, selectedAreaId, userPosition]);
+  }, [map, tileStyle, colors, areas, selectedAreaId, pins, selectedPinId, userPosition]);
 
   const { top, bottom } = insets;
   useEffect(() => {

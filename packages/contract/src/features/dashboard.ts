@@ -1,10 +1,12 @@
 import { SERVICES } from '@city/domain';
 import { Type, type Static } from 'typebox';
 import { defineEndpoints } from '../define-endpoints.ts';
+import { Day, Id, Nullable } from '../shapes.ts';
 import { Accounts } from './accounts.ts';
 import { ParkingSession } from './parking.ts';
 import { Purchase } from './payments.ts';
 import { PermitSummary } from './permits.ts';
+import { BookingSummary } from './vehicle-tests.ts';
 import { Vehicle } from './vehicles.ts';
 
 const Dashboard = Type.Object({
@@ -14,6 +16,9 @@ const Dashboard = Type.Object({
   vehicles: Type.Array(Vehicle),
   /** Those applied for or granted, and not over. */
   permits: Type.Array(PermitSummary),
+  licenceExpiry: Nullable(Day),
+  openRenewalId: Nullable(Id),
+  comingTests: Type.Array(BookingSummary),
   ...Accounts.properties,
   rewardPoints: Type.Integer(),
   /** At most four, the most used first. */

@@ -1,11 +1,11 @@
-import { FEE_KEYS, FEE_LIMITS, FEE_SETTINGS, type Fees } from '@city/domain';
+import { FEE_KEYS, feeLimits, type Fees } from '@city/domain';
 import { Type } from 'typebox';
 import { defineEndpoints } from '../define-endpoints.ts';
 
 const EveryFee = Type.Object(
   Object.fromEntries(
     FEE_KEYS.map((key) => {
-      const { min, max } = FEE_LIMITS[FEE_SETTINGS[key].unit];
+      const { min, max } = feeLimits(key);
       return [key, Type.Integer({ minimum: min, maximum: max })];
     }),
   ),

@@ -1,7 +1,7 @@
 import { LONGEST_STAY_MINUTES, MAX_RATE_FILS, PARKING_STEP_MINUTES, WEEKDAYS } from '@city/domain';
 import { Type } from 'typebox';
 import { defineEndpoints } from '../define-endpoints.ts';
-import { Day, Exact, Localised, Nullable, Text } from '../shapes.ts';
+import { Day, Exact, ImportOutcome, Nullable, Text } from '../shapes.ts';
 import { TariffException, TimeOfDay, TypedZoneCode } from './zones.ts';
 
 const ByCode = Type.Object({ id: TypedZoneCode });
@@ -11,7 +11,6 @@ const Periods = Type.Array(
   Exact({ from: TimeOfDay, to: TimeOfDay, rateFilsPerHour: Type.Optional(Rate) }),
   { maxItems: 48 },
 );
-const named = { id: Type.String(), name: Localised };
 
 export const zoneStaffEndpoints = defineEndpoints({
   'POST /v1/staff/zones/import': {
@@ -19,13 +18,7 @@ export const zoneStaffEndpoints = defineEndpoints({
     summary: 'Import a GeoJSON file of zones, all or none, or see what it would change',
     query: Type.Object({ isDryRun: Type.Boolean() }),
     uploads: true,
-    response: Type.Object({
-      /** The first fifty. With any, nothing is imported. */
-      problems: Type.Array(Type.String()),
-      added: Type.Array(Type.Object(named)),
-      changed: Type.Array(Type.Object({ ...named, changes: Localised })),
-      unchangedCount: Type.Integer(),
-    }),
+    response: ImportOutcome,
   },
   'PUT /v1/staff/zones/:id/tariff': {
     audience: 'administrator',

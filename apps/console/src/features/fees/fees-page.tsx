@@ -1,5 +1,5 @@
 import { useLocale, useTexts } from '@city/client';
-import { FEE_KEYS, FEE_LIMITS, FEE_SETTINGS, localise, type FeeKey, type Fees } from '@city/domain';
+import { FEE_KEYS, FEE_SETTINGS, feeLimits, localise, type FeeKey, type Fees } from '@city/domain';
 import { Button, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { Coins } from 'lucide-react';
@@ -52,7 +52,7 @@ function FeesForm({ fees }: { fees: Fees }) {
   const form = useForm({
     initialValues: byKey((key) => fieldOf(key).write(fees[key])),
     validate: byKey((key) => (typed: string) => {
-      const [{ read, write }, { min, max }] = [fieldOf(key), FEE_LIMITS[FEE_SETTINGS[key].unit]];
+      const [{ read, write }, { min, max }] = [fieldOf(key), feeLimits(key)];
       return read(typed) >= min && read(typed) <= max
         ? null
         : common.between(write(min), write(max));

@@ -4,10 +4,12 @@ import { accounts } from './accounts.ts';
 import type { Explanations } from './explanations.ts';
 import { files } from './files.ts';
 import { general } from './general.ts';
+import { licence } from './licence.ts';
 import { notifications } from './notifications.ts';
 import { parking } from './parking.ts';
 import { payments } from './payments.ts';
 import { permits } from './permits.ts';
+import { vehicleTests } from './vehicle-tests.ts';
 import { vehicles } from './vehicles.ts';
 
 /** A refusal code without a text in both languages fails the type check here. */
@@ -18,6 +20,8 @@ const explanations: Explanations = {
   ...payments,
   ...permits,
   ...accounts,
+  ...licence,
+  ...vehicleTests,
   ...notifications,
   ...files,
 };

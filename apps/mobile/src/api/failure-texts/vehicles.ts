@@ -18,7 +18,7 @@ export const vehicles = {
     ar: ({ maxVehicles }) => `الحد الأقصى لعدد المركبات هو ${maxVehicles}. أزل مركبة أولًا.`,
   },
   vehicleInUse: {
-    en: 'This vehicle is in use. You can remove it once its parking or payment has ended.',
-    ar: 'هذه المركبة قيد الاستخدام. يمكنك إزالتها بعد انتهاء الوقوف أو عملية الدفع.',
+    en: 'This vehicle is in use. You can remove it once its parking, permit, test booking or payment has ended.',
+    ar: 'هذه المركبة قيد الاستخدام. يمكنك إزالتها بعد انتهاء الوقوف أو التصريح أو موعد الفحص أو عملية الدفع.',
   },
 } satisfies Partial<Explanations>;

@@ -56,3 +56,17 @@ test('with no internet, the bundled outline stands in for the tiles', async () =
   await render(<NativeMap {...props} />);
   expect(screen.getAllByTestId('Polyline').length).toBeGreaterThan(10);
 });
+
+test('a tap gives its coordinate, unless it is the map’s echo of a tap on a pin', async () => {
+  const point = { latitude: 25.2, longitude: 55.3 };
+  const handlers = { onPressPin: jest.fn(), onPressPoint: jest.fn() };
+  const pins = [{ id: 'kiosk', label: 'Kiosk', point }];
+  await render(<NativeMap {...props} {...handlers} areas={[]} pins={pins} />);
+  const tapMap = () =>
+    screen.getByTestId('MapView').props.onPress({ nativeEvent: { coordinate: point } });
+  tapMap();
+  screen.getByTestId('Marker').props.onPress();
+  tapMap();
+  expect(handlers.onPressPoint.mock.calls).toEqual([[point]]);
+  expect(handlers.onPressPin.mock.calls).toEqual([['kiosk']]);
+});

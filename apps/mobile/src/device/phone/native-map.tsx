@@ -1,15 +1,21 @@
 import { CREEK, PALM, ROADS, SEA, type MapProps } from '@city/client';
-import { boundsOverlap, centreOf, toPoint, type Bounds } from '@city/domain';
+import { boundsAround, boundsOverlap, centreOf, toPoint, type Bounds } from '@city/domain';
 import { useNetworkState } from 'expo-network';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import MapView, { Marker, Polygon, Polyline, type Region } from 'react-native-maps';
+import MapView, {
+  Marker,
+  Polygon,
+  Polyline,
+  type MapPressEvent,
+  type Region,
+} from 'react-native-maps';
 
 /** Native maps slow down with many hundreds of shapes, and labels crowd long before that. */
-const MAX_AREAS = 300;
+const MAX_SHAPES = 300;
 const MAX_LABELS = 30;
 const FILL_ALPHA = '4D';
-/** On iOS a tap on a polygon can reach the map too, just before or after. */
+/** On iOS a tap on a polygon or marker can reach the map too, just before or after. */
 const SAME_TAP_MS = 300;
 
 const regionOf = (bounds: Bounds): Region => ({
@@ -53,22 +59,38 @@ export function NativeMap({
   insets,
   colors,
   isDark,
-  areas,
+  areas = [],
   selectedAreaId,
+  pins = [],
+  selectedPinId,
   userPosition,
   onPressArea,
+  onPressPin,
+  onPressPoint,
 }: MapProps) {
   const map = useRef<MapView>(null);
-  const areaPressedAtMs = useRef(0);
+  const shapePressedAtMs = useRef(0);
   const [view, setView] = useState(camera);
   const { isInternetReachable } = useNetworkState();
-  const visible = areas.filter(({ bounds }) => boundsOverlap(bounds, view)).slice(0, MAX_AREAS);
+  const visible = areas.filter(({ bounds }) => boundsOverlap(bounds, view)).slice(0, MAX_SHAPES);
+  const visiblePins = pins
+    .filter(({ point }) => boundsOverlap(boundsAround(point, 0), view))
+    .slice(0, MAX_SHAPES);
 
   useEffect(() => map.current?.animateToRegion(regionOf(camera)), [camera]);
 
   const pressArea = (id: string) => {
-    areaPressedAtMs.current = Date.now();
-    onPressArea(id);
+    shapePressedAtMs.current = Date.now();
+    onPressArea?.(id);
+  };
+  const pressPin = (id: string) => {
+    shapePressedAtMs.current = Date.now();
+    onPressPin?.(id);
+  };
+  const pressMap = (event: MapPressEvent) => {
+    if (Date.now() - shapePressedAtMs.current <= SAME_TAP_MS) return;
+    onPressArea?.();
+    onPressPoint?.(event.nativeEvent.coordinate);
   };
 
   return (
@@ -86,7 +108,7 @@ export function NativeMap({
       rotateEnabled={false}
       pitchEnabled={false}
       onRegionChangeComplete={(region) => setView(boundsOfRegion(region))}
-      onPress={() => Date.now() - areaPressedAtMs.current > SAME_TAP_MS && onPressArea()}
+      onPress={pressMap}
     >
       {isInternetReachable === false && <CityOutline colors={colors} />}
       {visible.flatMap(({ id, outline, color }) =>
@@ -116,6 +138,19 @@ export function NativeMap({
             <Text style={{ color: colors.label, fontWeight: '600' }}>{id}</Text>
           </Marker>
         ))}
+      {visiblePins.map((pin) => {
+        const color = pin.id === selectedPinId ? colors.selection : colors.pin;
+        return (
+          <Marker
+            // Android does not repaint a pin whose colour changes.
+            key={`${pin.id} ${color}`}
+            accessibilityLabel={pin.label}
+            coordinate={pin.point}
+            pinColor={color}
+            onPress={() => pressPin(pin.id)}
+          />
+        );
+      })}
     </MapView>
   );
 }

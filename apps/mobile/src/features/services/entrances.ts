@@ -1,11 +1,15 @@
 import type { ServiceKey } from '@city/domain';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import BadgePlus from 'lucide-react-native/icons/badge-plus';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CarFront from 'lucide-react-native/icons/car-front';
 import CircleParking from 'lucide-react-native/icons/circle-parking';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Gift from 'lucide-react-native/icons/gift';
+import IdCard from 'lucide-react-native/icons/id-card';
 import MapIcon from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Route from 'lucide-react-native/icons/route';
 import Timer from 'lucide-react-native/icons/timer';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -21,5 +25,9 @@ export const ENTRANCES: Record<ServiceKey, { icon: Glyph; link: string }> = {
   tollRecharge: { icon: Route, link: '/accounts/toll/recharge' },
   accounts: { icon: Wallet, link: '/accounts' },
   rewards: { icon: Gift, link: '/rewards' },
+  renewLicence: { icon: IdCard, link: '/licence' },
+  bookVehicleTest: { icon: CalendarPlus, link: '/vehicle-tests/book' },
+  vehicleTests: { icon: QrCode, link: '/vehicle-tests' },
+  locations: { icon: MapPin, link: '/locations' },
   vehicles: { icon: CarFront, link: '/vehicles' },
 };

@@ -3,12 +3,14 @@ import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Context, Feature } from '../../platform/feature.ts';
 import { found } from '../../platform/refusal.ts';
 import { selectAccounts, selectOpenLoads } from '../accounts/index.ts';
+import { selectLicenceExpiry, selectOpenRenewal } from '../licence/index.ts';
 import { selectUnreadCount } from '../notifications/index.ts';
 import { selectActiveSessions } from '../parking/index.ts';
 import { selectOpenPurchases, toPurchase } from '../payments/index.ts';
 import { permitAsOf, selectCurrentPermits } from '../permits/index.ts';
 import { selectPoints } from '../rewards/index.ts';
 import { mostUsedServices } from '../services/index.ts';
+import { selectComingTests } from '../vehicle-tests/index.ts';
 import { selectVehicles } from '../vehicles/index.ts';
 
 /** Each feature lends its own query, and together they make one round trip. */
@@ -18,6 +20,9 @@ const selectDashboard = compileOnce((db, params: { userId: string; now: Date }) 
     jsonArrayFrom(selectOpenPurchases(db, params)).as('openPurchases'),
     jsonArrayFrom(selectVehicles(db, params)).as('vehicles'),
     jsonArrayFrom(selectCurrentPermits(db, params)).as('permits'),
+    selectLicenceExpiry(db, params).as('licenceExpiry'),
+    selectOpenRenewal(db, params).as('openRenewalId'),
+    jsonArrayFrom(selectComingTests(db, params)).as('comingTests'),
     jsonArrayFrom(selectAccounts(db, params)).as('accounts'),
     jsonArrayFrom(selectOpenLoads(db, params)).as('openLoads'),
     selectPoints(db, params).$asScalar().$notNull().as('rewardPoints'),

@@ -20,6 +20,10 @@ export async function beginPurchase(
   request: PurchaseRequest,
 ): Promise<Purchase> {
   checkReturnUrl(context.settings, request.returnUrl);
+  const fetchTerms = context.beforePricing[request.order.product];
+  const key = { user_id: userId, idempotency_key: request.idempotencyKey };
+  // A replay is not priced again, so an outage cannot hide a purchase that was already made.
+  if (fetchTerms && !(await findTransaction(context.db, key))) await fetchTerms(userId);
   const transaction = await recordPending(context, userId, request);
   if (!transaction.gateway_ref && isHeld(transaction, context.clock.now()))
     await openOrder(context, transaction, await takeSavedCard(context, transaction));

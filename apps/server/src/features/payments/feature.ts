@@ -19,8 +19,10 @@ export function paymentsFeature(context: PaymentsContext): Feature {
   return {
     routes: {
       ...staffRoutes(context),
-      'POST /v1/quotes': ({ userId, body: { order } }) =>
-        productOf(products, order).price(db, userId, order, clock.now()),
+      'POST /v1/quotes': async ({ userId, body: { order } }) => {
+        await context.beforePricing[order.product]?.(userId);
+        return productOf(products, order).price(db, userId, order, clock.now());
+      },
       'POST /v1/purchases': ({ userId, body }) => beginPurchase(context, userId, body),
       'GET /v1/purchases/:id': ({ userId, params }) => readPurchase(context, userId, params.id),
       'POST /v1/purchases/:id/cancel': ({ userId, params }) =>

@@ -23,6 +23,7 @@ export async function saveIdentity(
     dob: identity.dob ?? person?.dateOfBirth,
     is_determination: person?.determination,
     is_senior_citizen: person?.seniorCitizen,
+    records_due_at: identity.nationalId ? clock.now() : null,
   };
   const { id } = await db
     .insertInto('users')

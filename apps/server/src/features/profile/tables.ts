@@ -18,6 +18,7 @@ declare module '../../platform/database/connection.ts' {
       persona: Persona | null;
       locale: Locale;
       created_at: Date;
+      records_due_at: Date | null;
     };
   }
 }

@@ -12,6 +12,7 @@ declare module '../../platform/database/connection.ts' {
       nickname: string | null;
       make: string | null;
       registration_expiry: string | null;
+      reminded_of_expiry: string | null;
       is_default: boolean;
       added_at: Date;
       removed_at: Date | null;

@@ -6,7 +6,7 @@ import { audit } from '../audit/index.ts';
 import { checkPeriods } from './check-periods.ts';
 import { describeException } from './describe-changes.ts';
 import { listExceptions, listScheduledZones, saveExceptions } from './import-exceptions.ts';
-import { inZonesTransaction } from './import-records.ts';
+import { inZonesTransaction } from './zones-transaction.ts';
 
 export function saveException(
   { db, clock }: Context,

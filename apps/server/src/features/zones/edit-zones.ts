@@ -1,13 +1,14 @@
-import type { InputOf, Zone } from '@city/contract';
+import type { InputOf } from '@city/contract';
 import { weeklySchedule } from '@city/domain';
 import type { Context } from '../../platform/feature.ts';
+import { toOutcome } from '../../platform/imports/define-import.ts';
 import { audit } from '../audit/index.ts';
 import { checkPeriods } from './check-periods.ts';
 import { describeZoneChanges } from './describe-changes.ts';
-import { inZonesTransaction, MAX_PROBLEMS_SHOWN } from './import-records.ts';
 import { importZones } from './import-zones.ts';
 import { parseZoneFile } from './parse-zone-file.ts';
 import { readZone } from './read-zones.ts';
+import { inZonesTransaction } from './zones-transaction.ts';
 
 export function importUpload(
   { db, clock }: Context,
@@ -15,28 +16,18 @@ export function importUpload(
   bytes: Uint8Array,
   isDryRun: boolean,
 ) {
-  const { records, problems } = parseZoneFile(bytes);
+  const parsed = parseZoneFile(bytes);
   return inZonesTransaction(db, async (tx) => {
-    const { stored, ...outcome } = await importZones(tx, records, { isDryRun });
-    const added = outcome.added.map(({ id, name }) => ({ id, name }));
-    const changed = outcome.changed.map((zone) => ({
-      id: zone.id,
-      name: zone.name,
-      changes: describeZoneChanges(stored.get(zone.id) as Zone, zone),
-    }));
+    const result = await importZones(tx, parsed.records, { isDryRun });
+    const outcome = toOutcome(parsed, result, describeZoneChanges);
+    if (isDryRun) return outcome;
 
-    if (!isDryRun) {
-      const entry = { staffId, now: clock.now(), action: 'zonesImported' as const };
-      for (const { id, name } of added) await audit(tx, { ...entry, subject: id, details: name });
-      for (const { id, changes } of changed)
-        await audit(tx, { ...entry, subject: id, details: changes });
-    }
-    return {
-      problems: problems.slice(0, MAX_PROBLEMS_SHOWN),
-      added,
-      changed,
-      unchangedCount: outcome.unchanged.length,
-    };
+    const entry = { staffId, now: clock.now(), action: 'zonesImported' as const };
+    for (const { id, name } of outcome.added)
+      await audit(tx, { ...entry, subject: id, details: name });
+    for (const { id, changes } of outcome.changed)
+      await audit(tx, { ...entry, subject: id, details: changes });
+    return outcome;
   });
 }
 

@@ -1,8 +1,9 @@
 import type { TariffException } from '@city/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
+import { defineImport } from '../../platform/imports/define-import.ts';
 import { OperatorError } from '../../platform/operator-error.ts';
-import { defineImport } from './import-records.ts';
+import { inZonesTransaction } from './zones-transaction.ts';
 
 export const listExceptions = (db: Database): Promise<TariffException[]> =>
   db
@@ -51,6 +52,7 @@ async function checkZones(tx: Database, exceptions: TariffException[]): Promise<
 }
 
 export const importExceptions = defineImport({
+  inTurn: inZonesTransaction,
   list: listExceptions,
   save: saveExceptions,
   check: checkZones,

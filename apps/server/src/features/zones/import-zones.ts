@@ -1,8 +1,9 @@
 import type { Zone } from '@city/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
-import { defineImport } from './import-records.ts';
+import { defineImport } from '../../platform/imports/define-import.ts';
 import { listZones } from './read-zones.ts';
+import { inZonesTransaction } from './zones-transaction.ts';
 
 /** The rows travel as one JSON value, since a statement takes at most 65,535 parameters. */
 async function saveZones(tx: Database, zones: Zone[]): Promise<void> {
@@ -18,4 +19,8 @@ async function saveZones(tx: Database, zones: Zone[]): Promise<void> {
   `.execute(tx);
 }
 
-export const importZones = defineImport({ list: listZones, save: saveZones });
+export const importZones = defineImport({
+  inTurn: inZonesTransaction,
+  list: listZones,
+  save: saveZones,
+});

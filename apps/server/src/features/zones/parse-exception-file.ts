@@ -1,15 +1,13 @@
-import { Day, type TariffException } from '@city/contract';
-import { normaliseDigits } from '@city/domain';
-import { Value } from 'typebox/value';
-import { parseRecords, type FieldReader } from './parse-records.ts';
+import type { TariffException } from '@city/contract';
+import { asText, readDay, readName, refuse } from '../../platform/imports/fields.ts';
+import { parseRecords, type FieldReader } from '../../platform/imports/parse-records.ts';
 import { readPaidHours } from './read-schedule.ts';
-import { asText, readCode, readName, refuse } from './zone-fields.ts';
+import { readCode } from './zone-fields.ts';
 
 const readId = (value: unknown) => readName(value).toLowerCase();
 
 const dayFrom = (earliest: string | undefined) => (value: unknown) => {
-  const day = normaliseDigits(asText(value)).trim();
-  if (!Value.Check(Day, day) || day < '2000') refuse('a date such as 2030-12-02', value);
+  const day = readDay(value);
   return earliest && day < earliest ? refuse(`${earliest} or later`, value) : day;
 };
 

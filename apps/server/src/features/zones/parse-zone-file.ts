@@ -1,26 +1,13 @@
 import type { Zone } from '@city/contract';
 import { LONGEST_STAY_MINUTES, PARKING_STEP_MINUTES, type WeeklySchedule } from '@city/domain';
-import { Type } from 'typebox';
-import { Value } from 'typebox/value';
-import { parseRecords, type FieldReader } from './parse-records.ts';
+import { readName, wholeNumber } from '../../platform/imports/fields.ts';
+import { featuresOf } from '../../platform/imports/geojson.ts';
+import { parseRecords, type FieldReader } from '../../platform/imports/parse-records.ts';
 import { readOutline } from './read-outline.ts';
 import { readSchedule } from './read-schedule.ts';
-import { readCode, readName, readRate, readType, wholeNumber } from './zone-fields.ts';
+import { readCode, readRate, readType } from './zone-fields.ts';
 
 const MAX_CAPACITY = 1_000_000;
-
-const Collection = Type.Object({
-  type: Type.Literal('FeatureCollection'),
-  features: Type.Array(Type.Unknown()),
-});
-
-interface Feature {
-  id?: unknown;
-  properties?: object | null;
-  geometry?: unknown;
-}
-
-const flatten = ({ id, properties, geometry }: Feature) => ({ id, ...properties, geometry });
 
 const readZone = (field: FieldReader) => ({
   id: field('id', readCode),
@@ -37,9 +24,6 @@ export const parseZoneFile = (bytes: Uint8Array) =>
   parseRecords<Zone>(bytes, {
     noun: 'Feature',
     expected: 'a GeoJSON FeatureCollection with at least one feature',
-    entriesOf: (json) =>
-      Value.Check(Collection, json)
-        ? json.features.map((feature) => flatten(feature ?? {}))
-        : undefined,
+    entriesOf: featuresOf,
     read: readZone,
   });

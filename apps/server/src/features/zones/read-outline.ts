@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import { isInCity, type Coordinate, type Outline } from '@city/domain';
+import type { Coordinate, Outline } from '@city/domain';
 import { Type } from 'typebox';
 import { Compile } from 'typebox/compile';
-import { FieldError } from './zone-fields.ts';
+import { FieldError } from '../../platform/imports/fields.ts';
+import { readCoordinate } from '../../platform/imports/geojson.ts';
 
 const Rings = Type.Array(Type.Array(Type.Array(Type.Number(), { minItems: 2 })), { minItems: 1 });
 
@@ -30,16 +31,4 @@ function readRing(positions: number[][]): Coordinate[] {
   if (!isDeepStrictEqual(ring[0], ring.at(-1)))
     throw new FieldError('has a ring that does not end where it starts');
   return ring;
-}
-
-/** A third number, the height, is dropped. */
-function readCoordinate(position: number[]): Coordinate {
-  const [longitude, latitude] = position as Coordinate;
-  if (isInCity({ longitude, latitude })) return [longitude, latitude];
-
-  const isSwapped = isInCity({ longitude: latitude, latitude: longitude });
-  const advice = isSwapped
-    ? 'longitude and latitude are swapped'
-    : 'coordinates must be WGS 84 degrees';
-  throw new FieldError(`has the position [${longitude}, ${latitude}], outside Dubai: ${advice}`);
 }

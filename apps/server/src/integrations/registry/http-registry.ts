@@ -1,6 +1,7 @@
-import { Day, Plate } from '@city/contract';
+import { Day, Plate, RegisteredLicence } from '@city/contract';
 import { normalisePlate } from '@city/domain';
 import { Type } from 'typebox';
+import { Value } from 'typebox/value';
 import { outsideService } from '../../platform/outside-service.ts';
 import type { Settings } from '../../platform/settings.ts';
 import type { Registry } from './registry.ts';
@@ -15,19 +16,30 @@ const VehiclesReply = Type.Object({
   vehicles: Type.Array(Type.Object({ plate: Plate, make: Type.String(), registrationExpiry: Day })),
 });
 
+const RenewalReply = Type.Union([
+  Type.Object({ state: Type.Literal('renewed'), licence: RegisteredLicence }),
+  Type.Object({ state: Type.Enum(['waiting', 'refused']) }),
+]);
+
+/** Whatever else the registry knows of someone is not ours to keep. */
+const agreedFieldsOf = (licence: RegisteredLicence) =>
+  Value.Clean(RegisteredLicence, licence) as RegisteredLicence;
+
 const call = outsideService('registry', 3000);
 
 export function connectRegistry(settings: Settings): Registry {
-  // A POST keeps the Emirates ID out of addresses, and so out of access logs.
-  const lookUp = (subject: string, emiratesId: string) =>
-    call(`${settings.REGISTRY_URL}/${subject}/lookup`, {
-      method: 'POST',
+  const send = (method: 'POST' | 'PUT', path: string, body: object) =>
+    call(`${settings.REGISTRY_URL}/${path}`, {
+      method,
       headers: {
         authorization: `Bearer ${settings.REGISTRY_API_KEY}`,
         'content-type': 'application/json',
       },
-      body: JSON.stringify({ emiratesId }),
+      body: JSON.stringify(body),
     });
+  // A POST keeps the Emirates ID out of addresses, and so out of access logs.
+  const lookUp = (subject: string, emiratesId: string) =>
+    send('POST', `${subject}/lookup`, { emiratesId });
 
   return {
     async findPerson(emiratesId) {
@@ -41,6 +53,16 @@ export function connectRegistry(settings: Settings): Registry {
         make,
         registrationExpiry,
       }));
+    },
+    async findLicence(emiratesId) {
+      const reply = await lookUp('licences', emiratesId);
+      return reply.status === 404 ? null : agreedFieldsOf(reply.read(RegisteredLicence));
+    },
+    async renewLicence(id, request) {
+      const answer = (await send('PUT', `licence-renewals/${id}`, request)).read(RenewalReply);
+      return answer.state === 'renewed'
+        ? { ...answer, licence: agreedFieldsOf(answer.licence) }
+        : answer;
     },
   };
 }

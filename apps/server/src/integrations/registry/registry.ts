@@ -1,4 +1,4 @@
-import type { RegisteredVehicle } from '@city/contract';
+import type { Delivery, RegisteredLicence, RegisteredVehicle } from '@city/contract';
 
 export interface Person {
   dateOfBirth: string;
@@ -6,8 +6,23 @@ export interface Person {
   seniorCitizen: boolean;
 }
 
-/** The government's records of people and their vehicles, by Emirates ID. */
+export interface RenewalRequest {
+  emiratesId: string;
+  /** The day whose fee and term the buyer was shown. */
+  appliedOn: string;
+  /** The registry's own fees, without the delivery. */
+  paidFils: number;
+  delivery: Delivery;
+}
+
+/** The government's records of people, their licences and their vehicles, by Emirates ID. */
 export interface Registry {
   findPerson(emiratesId: string): Promise<Person | undefined>;
   listVehicles(emiratesId: string): Promise<RegisteredVehicle[]>;
+  findLicence(emiratesId: string): Promise<RegisteredLicence | null>;
+  /** Sending the same id again renews nothing more, and gives the same decision. */
+  renewLicence(
+    id: string,
+    request: RenewalRequest,
+  ): Promise<{ state: 'renewed'; licence: RegisteredLicence } | { state: 'waiting' | 'refused' }>;
 }

@@ -14,5 +14,8 @@ create table users (
   persona text check (persona in ('driver', 'rider', 'permit')),
   locale text not null check (locale in ('en', 'ar')),
   created_at timestamptz not null,
+  -- When to ask the registry again for the licence and registrations.
+  records_due_at timestamptz,
   check ((account_level = 'verified') = (national_id is not null))
 );
+create index on users (records_due_at) where records_due_at is not null;

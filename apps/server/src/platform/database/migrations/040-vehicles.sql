@@ -9,6 +9,7 @@ create table vehicles (
   nickname text,
   make text,
   registration_expiry date,
+  reminded_of_expiry date,
   is_default boolean not null,
   added_at timestamptz not null,
   removed_at timestamptz,
@@ -18,3 +19,5 @@ create table vehicles (
   check (not (is_default and removed_at is not null))
 );
 create unique index vehicles_one_default on vehicles (user_id) where is_default;
+create index on vehicles (registration_expiry)
+  where reminded_of_expiry is distinct from registration_expiry;

@@ -1,0 +1,1 @@
+export { renewalView } from './product-view.tsx';

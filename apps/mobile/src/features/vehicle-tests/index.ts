@@ -1,0 +1,1 @@
+export { testView } from './product-view.tsx';

@@ -1,0 +1,17 @@
+import type { ItemOf } from '@city/contract';
+import { useFormat, useTexts } from '../../i18n/index.ts';
+import { ListRow, PlateView } from '../../ui/index.ts';
+import type { ProductView } from '../payments/index.ts';
+import { passLink } from './links.ts';
+
+function TestSummary({ item: { plate, centre, slot } }: { item: ItemOf<'vehicleTest'> }) {
+  const { dateTime } = useFormat();
+  const name = useTexts(centre.name);
+  return <ListRow leading={<PlateView plate={plate} />} title={dateTime(slot)} detail={name} />;
+}
+
+export const testView: ProductView<'vehicleTest'> = {
+  Summary: TestSummary,
+  waitingTitle: { en: 'Not booked yet', ar: 'لم يتم الحجز بعد' },
+  destination: passLink,
+};

@@ -1,0 +1,39 @@
+import type { Delivery, LicenceRenewal } from '@city/contract';
+import { sql } from 'kysely';
+import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Database } from '../../platform/database/connection.ts';
+import { found } from '../../platform/refusal.ts';
+import type { RenewalKey } from './context.ts';
+
+export const selectOpenRenewal = (db: Database, { userId }: { userId: string }) =>
+  db
+    .selectFrom('licence_renewals')
+    .select('id')
+    .where('user_id', '=', userId)
+    .where('next_check_at', 'is not', null);
+
+const listOpenRenewals = compileOnce(selectOpenRenewal);
+
+export async function findOpenRenewalId(db: Database, userId: string): Promise<string | null> {
+  return (await listOpenRenewals(db, { userId }))[0]?.id ?? null;
+}
+
+const selectRenewal = compileOnce((db, { userId, id }: RenewalKey) =>
+  db
+    .selectFrom('licence_renewals as renewal')
+    .innerJoin('transactions', 'transactions.id', 'renewal.id')
+    .select((eb) => [
+      'renewal.id',
+      'renewal.status',
+      'new_expiry as newExpiry',
+      sql<Delivery>`"order" -> 'delivery'`.as('delivery'),
+      'amount_fils as amountFils',
+      eb.ref('receipt_ref').$notNull().as('receiptRef'),
+    ])
+    .where('renewal.id', '=', id)
+    .where('renewal.user_id', '=', userId),
+);
+
+export async function readRenewal(db: Database, key: RenewalKey): Promise<LicenceRenewal> {
+  return found((await selectRenewal(db, key))[0]);
+}

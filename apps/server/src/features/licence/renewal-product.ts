@@ -1,0 +1,79 @@
+import type { Delivery, Licence } from '@city/contract';
+import { addMs, deliveryFeeFils, hasValidEyeTest, isAddress, readMobileNumber } from '@city/domain';
+import type { Database } from '../../platform/database/connection.ts';
+import { Refusal } from '../../platform/refusal.ts';
+import { readFees } from '../fees/index.ts';
+import { selectOpenPurchases, type Product } from '../payments/index.ts';
+import type { RegistryContext } from './context.ts';
+import { readFreshLicence, readLicence } from './licence-copy.ts';
+import { findOpenRenewalId } from './read-renewals.ts';
+import { renewalJob, RETRY_MS } from './send-renewal.ts';
+
+/** Runs before each pricing, so that nothing is sold on an old copy's word. */
+export async function requireFreshLicence(context: RegistryContext, userId: string): Promise<void> {
+  if ((await readFreshLicence(context, userId)).isStale) throw new Refusal('registryUnavailable');
+}
+
+async function checkNoneUnderWay(db: Database, userId: string, now: Date): Promise<void> {
+  if (await findOpenRenewalId(db, userId)) throw new Refusal('renewalInProgress');
+  const unpaid = await selectOpenPurchases(db, { userId, now })
+    .where((eb) => eb.and({ kind: 'licence', status: 'pending' }))
+    .executeTakeFirst();
+  if (unpaid) throw new Refusal('paymentPending', { purchaseId: unpaid.id });
+}
+
+function offerFor({ renewal }: Licence) {
+  if (renewal.state === 'tooEarly')
+    throw new Refusal('renewalTooEarly', { opensOn: renewal.opensOn });
+  if (renewal.state === 'finesUnpaid')
+    throw new Refusal('finesUnpaid', { finesFils: renewal.finesFils });
+  if (renewal.state === 'roadTestRequired') throw new Refusal('roadTestRequired');
+  return renewal;
+}
+
+function checkDelivery(delivery: Delivery): void {
+  if (delivery.method !== 'courier') return;
+  if (!isAddress(delivery.address)) throw new Refusal('invalidAddress');
+  if (!readMobileNumber(delivery.mobile)) throw new Refusal('invalidMobile');
+}
+
+export const renewalProduct: Product<'licenceRenewal'> = {
+  kind: 'licence',
+  service: 'renewLicence',
+
+  async price(db, userId, { product, delivery }, now) {
+    const licence = await readLicence(db, userId);
+    if (!licence) throw new Refusal('noLicence');
+    if (!hasValidEyeTest(licence, now)) throw new Refusal('eyeTestRequired');
+    await checkNoneUnderWay(db, userId, now);
+    const { feeFils, lateFeeFils, newExpiry } = offerFor(licence);
+    checkDelivery(delivery);
+
+    const item = {
+      product,
+      licenceNumber: licence.number,
+      feeFils,
+      lateFeeFils,
+      newExpiry,
+      method: delivery.method,
+      deliveryFeeFils: deliveryFeeFils(delivery.method, await readFees(db)),
+    };
+    return { amountFils: feeFils + lateFeeFils + item.deliveryFeeFils, item };
+  },
+
+  // The pending payment is itself what keeps a second renewal out.
+  hold: async () => {},
+  release: async () => {},
+
+  async deliver(tx, { transactionId: id, userId }, now) {
+    await tx
+      .insertInto('licence_renewals')
+      .values({ id, user_id: userId, status: 'inProgress', next_check_at: addMs(now, RETRY_MS) })
+      .execute();
+    await renewalJob.enqueue(tx, id, { id, userId });
+    return id;
+  },
+
+  // It is on its way to the registry from the moment that it is paid for.
+  withdraw: async () => false,
+};

@@ -1,0 +1,48 @@
+import { expect, test } from 'vitest';
+import { cityForFile, runAdmin, writeTemporaryFile } from '../../../../../test/support/index.ts';
+import { auditTrail, signInAsStaff } from '../../../../../test/support/staff.ts';
+import { findLocation } from '../../../../../test/support/vehicle-tests.ts';
+
+const city = await cityForFile();
+
+const importRows = async (rows: string, ...options: string[]) =>
+  runAdmin(
+    city,
+    'import-locations',
+    await writeTemporaryFile(`name,lat,lng,hours\n${rows}`),
+    ...options,
+  );
+
+test('importing again changes a location and does not double it', async () => {
+  const asOpticians = (rows: string) => importRows(rows, '--category', 'Eye test centers');
+  expect(await asOpticians('Lens,25.2,55.3,Ask us')).toMatch(
+    /Lens were not understood.*\n.*1 added/,
+  );
+  expect(await findLocation(city, 'Lens')).toMatchObject({
+    category: 'eyeTest',
+    hours: 'Ask us',
+    schedule: null,
+  });
+  expect(await asOpticians('Lens,25.21,55.3,24/7')).toContain('0 added, 1 changed');
+  expect(await asOpticians('Lens,25.21,55.3,24/7')).toContain('1 unchanged');
+});
+
+test('one bad row keeps the whole file out, as does a missing category', async () => {
+  await expect(
+    importRows('Good,25.2,55.3,\nBad,55.3,25.2,', '--category', 'kiosk'),
+  ).rejects.toThrow('Row 3');
+  await expect(importRows('Good,25.2,55.3,')).rejects.toThrow('category is missing');
+  await expect(importRows('Good,25.2,55.3,', '--category', 'shop')).rejects.toThrow(
+    'must be one of',
+  );
+  expect(await findLocation(city, 'Good')).toBeUndefined();
+});
+
+test('a removal is audited', async () => {
+  const { call } = await signInAsStaff(city, 'administrator');
+  await call('DELETE /v1/staff/locations/:id', {
+    params: await findLocation(city, 'Mirdif kiosk'),
+  });
+  expect(await findLocation(city, 'Mirdif kiosk')).toBeUndefined();
+  expect(await auditTrail(city, 'Mirdif kiosk')).toMatchObject([{ action: 'locationRemoved' }]);
+});

@@ -1,0 +1,107 @@
+import { hash } from 'node:crypto';
+import type { Location } from '@city/contract';
+import { searchKey, type LocationCategory, type Point } from '@city/domain';
+import { MAX_NAME_LENGTH, readName, wholeNumber } from '../../platform/imports/fields.ts';
+import {
+  readRecords,
+  refuseFile,
+  type Entry,
+  type FieldReader,
+  type Parsed,
+} from '../../platform/imports/parse-records.ts';
+import {
+  legibleText,
+  pointAt,
+  readCategory,
+  readClosures,
+  readDegrees,
+  readPointGeometry,
+  readYesOrNo,
+} from './location-fields.ts';
+import { readLocationEntries } from './read-entries.ts';
+import { readOpeningHours } from './read-opening-hours.ts';
+
+const MAX_LOCATIONS = 20_000;
+const MAX_HOURS_LENGTH = 500;
+const MAX_LANES = 100;
+
+const EXPECTED =
+  'The file holds no location. It must be CSV or XLSX with a header of name, lat and lng, or GeoJSON or KML with points.';
+
+type Row = Omit<Location, 'id'> & { id: string | undefined };
+
+function readPoint(field: FieldReader) {
+  const drawn = field<Point | null>('geometry', readPointGeometry, null);
+  if (drawn !== null) return drawn;
+  const latitude = field('lat', readDegrees);
+  return field('lng', (value) => {
+    const longitude = readDegrees(value);
+    return latitude === undefined ? undefined : pointAt([longitude, latitude]);
+  });
+}
+
+/** Either name stands in for the other. */
+function readNames(field: FieldReader) {
+  const ar = field('nameAr', legibleText(MAX_NAME_LENGTH), '');
+  const en = field('nameEn', legibleText(MAX_NAME_LENGTH), ar || undefined);
+  return { en, ar: ar || en };
+}
+
+function readRow(field: FieldReader, usualCategory: LocationCategory | undefined) {
+  const category = field('category', readCategory, usualCategory);
+  const hours = field<string | null>('hours', legibleText(MAX_HOURS_LENGTH), null);
+  return {
+    id: field('id', readName, '') || undefined,
+    category,
+    name: readNames(field),
+    point: readPoint(field),
+    hours,
+    schedule: hours ? readOpeningHours(hours) : null,
+    closures: field('closures', readClosures, []),
+    lanes: category === 'testCentre' ? field('lanes', wholeNumber(1, MAX_LANES), 1) : 0,
+    isSample: field('sample', readYesOrNo, false),
+  };
+}
+
+/** Known by its category and its id, or else its name. A chain's branches are told apart by position. */
+function identify(rows: Row[]): Parsed<Location> {
+  const keyOf = ({ category, id, name }: Row) => `${category} ${id ?? searchKey(name.en)}`;
+  const namesakes = Map.groupBy(rows, keyOf);
+  const locations = new Map<string, Location>();
+  for (const row of rows) {
+    const isBranch = namesakes.get(keyOf(row))?.length !== 1;
+    const id = hash('sha256', keyOf(row) + (isBranch ? JSON.stringify(row.point) : '')).slice(
+      0,
+      16,
+    );
+    if (locations.has(id)) return refuseFile(`${row.name.en} is listed twice at one position.`);
+    locations.set(id, { ...row, id });
+  }
+  return { records: [...locations.values()], problems: [], remarks: rows.flatMap(remarksOn) };
+}
+
+function remarksOn({ name, category, hours, schedule }: Row): string[] {
+  if (schedule) return [];
+  if (category === 'testCentre')
+    return [`${name.en} cannot be booked until it has hours such as Mon-Sat 07:00-22:00.`];
+  return hours ? [`The hours of ${name.en} were not understood, and are shown as written.`] : [];
+}
+
+/** `category` is for the entries that name none. */
+export async function parseLocationFile(
+  bytes: Buffer,
+  category?: LocationCategory,
+): Promise<Parsed<Location>> {
+  let entries: Entry[];
+  try {
+    entries = await readLocationEntries(bytes);
+  } catch (error) {
+    return refuseFile(`The file cannot be read. ${(error as Error).message}.`);
+  }
+  if (entries.length === 0) return refuseFile(EXPECTED);
+  if (entries.length > MAX_LOCATIONS)
+    return refuseFile(`The file holds more than ${MAX_LOCATIONS} locations.`);
+
+  const { records, problems } = readRecords<Row>(entries, (field) => readRow(field, category));
+  return problems.length > 0 ? { records: [], problems } : identify(records);
+}

@@ -1,0 +1,32 @@
+import { MINUTE_MS } from '@city/domain';
+import type { Context, Feature } from '../../platform/feature.ts';
+import { locationsChangedJob } from '../locations/index.ts';
+import { advanceBookings } from './advance-bookings.ts';
+import { cancelBooking, cancelStrandedBookings } from './cancel-booking.ts';
+import { checkIn, listCentreDay } from './check-in.ts';
+import { listCentres, listFreeDays } from './free-slots.ts';
+import { listBookings, readBooking } from './read-bookings.ts';
+
+export function vehicleTestsFeature(context: Context): Feature {
+  const { db, clock } = context;
+  return {
+    routes: {
+      'GET /v1/test-centres': () => listCentres(db, clock.now()),
+      'GET /v1/test-centres/:id/slots': ({ params }) => listFreeDays(db, params.id, clock.now()),
+      'GET /v1/vehicle-tests': ({ userId }) => listBookings(db, userId, clock.now()),
+      'GET /v1/vehicle-tests/:id': ({ userId, params: { id } }) =>
+        readBooking(db, { userId, id }, clock.now()),
+      'POST /v1/vehicle-tests/:id/cancel': ({ userId, params: { id } }) =>
+        cancelBooking(context, { userId, id }),
+
+      'GET /v1/staff/test-centres/:id/bookings': ({ params, query }) =>
+        listCentreDay(context, params.id, query.day),
+      'POST /v1/staff/test-centres/:id/check-ins': ({ staffId, params, body }) =>
+        checkIn(context, { staffId, centreId: params.id, code: body.code }),
+    },
+    jobs: [locationsChangedJob.handle(() => cancelStrandedBookings(context))],
+    schedules: [
+      { name: 'advance-bookings', everyMs: MINUTE_MS, run: () => advanceBookings(context) },
+    ],
+  };
+}

@@ -1,0 +1,73 @@
+import type { TestBooking } from '@city/contract';
+import { addMinutes, bookingAsOf, LATE_ARRIVAL_MINUTES, type BookingStatus } from '@city/domain';
+import { sql } from 'kysely';
+import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Database } from '../../platform/database/connection.ts';
+import { isoText } from '../../platform/database/expressions.ts';
+import { found } from '../../platform/refusal.ts';
+import { placeOfLocation } from '../locations/index.ts';
+import { plateOfVehicle } from '../vehicles/index.ts';
+
+export type BookingKey = { userId: string; id: string };
+
+/** A literal, so that the partial indexes serve a prepared statement. */
+export const isRecordedBooked = sql<boolean>`test_bookings.status = 'booked'`;
+
+export const isComing = (now: Date) => sql<boolean>`(${isRecordedBooked}
+  and slot > ${now}::timestamptz - make_interval(mins => ${sql.lit(LATE_ARRIVAL_MINUTES)}))`;
+
+export const markMissed = (db: Database, now: Date) =>
+  db
+    .updateTable('test_bookings')
+    .set({ status: 'noShow' })
+    .where(isRecordedBooked)
+    .where('slot', '<=', addMinutes(now, -LATE_ARRIVAL_MINUTES));
+
+export const selectSummaries = (db: Database) =>
+  db
+    .selectFrom('test_bookings')
+    .innerJoin('vehicles', 'vehicles.id', 'vehicle_id')
+    .innerJoin('locations', 'locations.id', 'centre_id')
+    .select((eb) => [
+      'test_bookings.id',
+      'vehicle_id as vehicleId',
+      plateOfVehicle.as('plate'),
+      placeOfLocation.as('centre'),
+      isoText(eb.ref('slot')).as('slot'),
+      eb.ref('test_bookings.status').$castTo<BookingStatus>().as('status'),
+    ])
+    .where('test_bookings.status', '<>', 'held');
+
+export const selectComingTests = (db: Database, { userId, now }: { userId: string; now: Date }) =>
+  selectSummaries(db)
+    .where('test_bookings.user_id', '=', userId)
+    .where(isComing(now))
+    .orderBy('test_bookings.slot');
+
+const selectBookings = (db: Database, { userId }: { userId: string }) =>
+  selectSummaries(db)
+    .innerJoin('transactions', 'transactions.id', 'test_bookings.id')
+    .select((eb) => [
+      'qr_code as qrCode',
+      'amount_fils as amountFils',
+      eb.ref('receipt_ref').$notNull().as('receiptRef'),
+    ])
+    .where('test_bookings.user_id', '=', userId)
+    .orderBy('test_bookings.slot', 'desc');
+
+const selectAll = compileOnce(selectBookings);
+const selectOne = compileOnce((db, key: BookingKey) =>
+  selectBookings(db, key).where('test_bookings.id', '=', key.id),
+);
+
+export async function listBookings(
+  db: Database,
+  userId: string,
+  now: Date,
+): Promise<TestBooking[]> {
+  return (await selectAll(db, { userId })).map((booking) => bookingAsOf(booking, now));
+}
+
+export async function readBooking(db: Database, key: BookingKey, now: Date): Promise<TestBooking> {
+  return bookingAsOf(found((await selectOne(db, key))[0]), now);
+}

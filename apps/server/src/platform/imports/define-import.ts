@@ -1,0 +1,73 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { ImportOutcome } from '@city/contract';
+import type { Localised } from '@city/domain';
+import type { Database } from '../database/connection.ts';
+import type { Parsed } from './parse-records.ts';
+
+export const MAX_PROBLEMS_SHOWN = 50;
+
+export interface Named {
+  id: string;
+  name: Localised;
+}
+
+/** Imports and edits take turns at a lock, so that each reports what it really changed. */
+export function takingTurns(lock: (tx: Database) => Promise<unknown>) {
+  return <T>(db: Database, work: (tx: Database) => Promise<T>): Promise<T> => {
+    const inTurn = async (tx: Database) => {
+      await lock(tx);
+      return work(tx);
+    };
+    return db.isTransaction ? inTurn(db) : db.transaction().execute(inTurn);
+  };
+}
+
+interface Store<T> {
+  inTurn: ReturnType<typeof takingTurns>;
+  list(tx: Database): Promise<T[]>;
+  save(tx: Database, records: T[]): Promise<void>;
+  /** Refuses, by throwing, what the file alone could not show to be wrong. */
+  check?(tx: Database, records: T[]): Promise<void>;
+}
+
+/** Adds and updates records by id, all or none. Those that are not mentioned stay as they are. */
+export function defineImport<T extends Named>(store: Store<T>) {
+  return (db: Database, records: T[], { isDryRun = false } = {}) =>
+    store.inTurn(db, async (tx) => {
+      await store.check?.(tx, records);
+      const stored = new Map((await store.list(tx)).map((record) => [record.id, record]));
+      const {
+        added = [],
+        changed = [],
+        unchanged = [],
+      } = Object.groupBy(records, (record) => {
+        if (!stored.has(record.id)) return 'added';
+        return isDeepStrictEqual(stored.get(record.id), record) ? 'unchanged' : 'changed';
+      });
+
+      if (!isDryRun && unchanged.length < records.length)
+        await store.save(tx, [...added, ...changed]);
+      return { added, changed, unchanged, stored };
+    });
+}
+
+export type Import<T extends Named> = ReturnType<typeof defineImport<T>>;
+
+/** An import as the console shows it. */
+export function toOutcome<T extends Named>(
+  { problems, remarks = [] }: Parsed<T>,
+  { added, changed, unchanged, stored }: Awaited<ReturnType<Import<T>>>,
+  describeChanges: (before: T, after: T) => Localised,
+): ImportOutcome {
+  return {
+    problems: problems.slice(0, MAX_PROBLEMS_SHOWN),
+    remarks: remarks.slice(0, MAX_PROBLEMS_SHOWN),
+    added: added.map(({ id, name }) => ({ id, name })),
+    changed: changed.map((record) => ({
+      id: record.id,
+      name: record.name,
+      changes: describeChanges(stored.get(record.id) as T, record),
+    })),
+    unchangedCount: unchanged.length,
+  };
+}

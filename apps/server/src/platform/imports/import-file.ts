@@ -1,0 +1,38 @@
+import type { Database } from '../database/connection.ts';
+import { OperatorError } from '../operator-error.ts';
+import { readInputFile } from '../read-input-file.ts';
+import { MAX_PROBLEMS_SHOWN, type Import, type Named } from './define-import.ts';
+import type { Parsed } from './parse-records.ts';
+
+const MAX_FILE_MEGABYTES = 50;
+
+interface FileImport<T extends Named> {
+  subject: string;
+  path: string;
+  parse: (bytes: Buffer) => Parsed<T> | Promise<Parsed<T>>;
+  importRecords: Import<T>;
+  isDryRun: boolean | undefined;
+}
+
+/** The work of an import command. Resolves to its report. */
+export async function importFile<T extends Named>(
+  db: Database,
+  { subject, path, parse, importRecords, isDryRun }: FileImport<T>,
+): Promise<string> {
+  const bytes = await readInputFile(path, MAX_FILE_MEGABYTES);
+  const { records, problems, remarks = [] } = await parse(bytes);
+  if (problems.length > 0) {
+    const shown = problems.slice(0, MAX_PROBLEMS_SHOWN);
+    throw new OperatorError(
+      [...shown, `Nothing was imported. Problems found: ${problems.length}.`].join('\n'),
+    );
+  }
+
+  const { added, changed, unchanged } = await importRecords(db, records, { isDryRun });
+  const counts = `${added.length} added, ${changed.length} changed, ${unchanged.length} unchanged.`;
+  return [
+    ...remarks.slice(0, MAX_PROBLEMS_SHOWN),
+    ...changed.map(({ id, name }) => `Changed: ${id} ${name.en}`),
+    isDryRun ? `Dry run, nothing saved: ${counts}` : `${subject} imported: ${counts}`,
+  ].join('\n');
+}

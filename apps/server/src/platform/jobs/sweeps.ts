@@ -1,0 +1,31 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
+import pMap from 'p-map';
+import type { Database } from '../database/connection.ts';
+
+const BATCH_SIZE = 500;
+const CALLS_AT_ONCE = 8;
+
+/** The keys of one batch of due rows, for an update to claim. Rows that others hold are passed over. */
+export const amongFirst = <Tables, From extends keyof Tables, Row>(
+  due: SelectQueryBuilder<Tables, From, Row>,
+) => sql<string>`any(array${due.limit(sql.lit(BATCH_SIZE)).forNoKeyUpdate().skipLocked()})`;
+
+/** Commits one batch after another, until one that was not full. `work` gives its batch's size. */
+export async function inBatches(
+  db: Database,
+  work: (tx: Database) => Promise<number>,
+): Promise<void> {
+  while ((await db.transaction().execute(work)) === BATCH_SIZE);
+}
+
+/** For work that calls an outside service: each batch is claimed first, and no lock is kept. */
+export async function workThrough<Row>(
+  claim: { execute(): Promise<Row[]> },
+  work: (row: Row) => Promise<void>,
+): Promise<void> {
+  let rows: Row[];
+  do {
+    rows = await claim.execute();
+    await pMap(rows, work, { concurrency: CALLS_AT_ONCE, stopOnError: false });
+  } while (rows.length === BATCH_SIZE);
+}

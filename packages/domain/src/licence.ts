@@ -1,0 +1,48 @@
+import { addDays } from './calendar.ts';
+import type { Fees } from './fees.ts';
+import type { Localised } from './language.ts';
+import { dubaiDate, type Instant } from './time.ts';
+import { normaliseCode, normaliseLine, textLength } from './typed-input.ts';
+
+export const EXPIRY_NOTICE_DAYS = 30;
+
+/** A licence, registration or eye test holds to the end of its last day in Dubai. */
+export const hasExpired = (lastDay: string, now: Instant) => lastDay < dubaiDate(now);
+
+/** Stays true after the expiry. */
+export const needsRenewing = (lastDay: string, now: Instant) =>
+  lastDay <= addDays(dubaiDate(now), EXPIRY_NOTICE_DAYS);
+
+export const hasValidEyeTest = (
+  { eyeTestValidUntil }: { eyeTestValidUntil: string | null },
+  now: Instant,
+) => eyeTestValidUntil !== null && !hasExpired(eyeTestValidUntil, now);
+
+export const DELIVERY_METHODS = ['digital', 'kiosk', 'courier'] as const;
+export type DeliveryMethod = (typeof DELIVERY_METHODS)[number];
+
+export const DELIVERY_NAMES: Record<DeliveryMethod, Localised> = {
+  digital: { en: 'Digital only', ar: 'رخصة رقمية فقط' },
+  kiosk: { en: 'Collection at a kiosk', ar: 'الاستلام من كشك ذكي' },
+  courier: { en: 'Courier', ar: 'التوصيل إلى عنوانك' },
+};
+
+export const deliveryFeeFils = (method: DeliveryMethod, fees: Fees) =>
+  fees[`${method}LicenceFeeFils`];
+
+export const RENEWAL_STATUSES = ['inProgress', 'renewed', 'refused'] as const;
+export type RenewalStatus = (typeof RENEWAL_STATUSES)[number];
+
+export const ADDRESS_LENGTH = { min: 10, max: 200 };
+
+export function isAddress(typed: string): boolean {
+  const length = textLength(normaliseLine(typed));
+  return length >= ADDRESS_LENGTH.min && length <= ADDRESS_LENGTH.max;
+}
+
+/** A UAE mobile number, however it is written, as `+971501234567`. */
+export function readMobileNumber(typed: string): string | undefined {
+  const digits = normaliseCode(typed).replace(/[().]/g, '');
+  const [, national] = /^(?:(?:\+|00)?971)?0?(5\d{8})$/.exec(digits) ?? [];
+  return national && `+971${national}`;
+}

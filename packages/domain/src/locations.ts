@@ -1,0 +1,67 @@
+import { distanceMetres, type Point } from './geography.ts';
+import type { Locale, Localised } from './language.ts';
+import { weekdayOf, type WeeklySchedule } from './tariffs.ts';
+import { dubaiDate, dubaiTime, type Instant } from './time.ts';
+import { searchKey } from './typed-input.ts';
+
+export const LOCATION_CATEGORIES = [
+  'serviceCentre',
+  'tollGate',
+  'kiosk',
+  'eyeTest',
+  'drivingSchool',
+  'testCentre',
+] as const;
+export type LocationCategory = (typeof LOCATION_CATEGORIES)[number];
+
+export const LOCATION_CATEGORY_NAMES: Record<LocationCategory, Localised> = {
+  serviceCentre: { en: 'Service centre', ar: 'مركز خدمة' },
+  tollGate: { en: 'Toll gate', ar: 'بوابة سالك' },
+  kiosk: { en: 'Smart kiosk', ar: 'كشك ذكي' },
+  eyeTest: { en: 'Eye test centre', ar: 'مركز فحص نظر' },
+  drivingSchool: { en: 'Driving school', ar: 'معهد قيادة' },
+  testCentre: { en: 'Vehicle test centre', ar: 'مركز فحص فني' },
+};
+
+export interface OpeningHours {
+  /** Null when the hours are not given, or could not be understood. */
+  schedule: WeeklySchedule | null;
+  /** Days on which it stays shut. */
+  closures: string[];
+}
+
+export const openingPeriods = ({ schedule, closures }: OpeningHours, day: string) =>
+  schedule && !closures.includes(day) ? schedule[weekdayOf(day)] : [];
+
+export function isOpenAt(hours: OpeningHours, moment: Instant): boolean {
+  const time = dubaiTime(moment);
+  return openingPeriods(hours, dubaiDate(moment)).some(({ from, to }) => from <= time && time < to);
+}
+
+/** Nearest first, or by name when it is not known where the user is. */
+export function sortPlaces<Place extends { name: Localised; point: Point }>(
+  places: Place[],
+  from: Point | undefined,
+  locale: Locale,
+): (Place & { metres?: number })[] {
+  return places
+    .map((place) => ({ ...place, metres: from && distanceMetres(from, place.point) }))
+    .sort(
+      (a, b) =>
+        (a.metres ?? 0) - (b.metres ?? 0) || a.name[locale].localeCompare(b.name[locale], locale),
+    );
+}
+
+export function searchLocations<Place extends { name: Localised; category: LocationCategory }>(
+  places: Place[],
+  typed: string,
+): Place[] {
+  const words = typed.split(/\s+/).map(searchKey).filter(Boolean);
+  return places.filter(({ name, category }) =>
+    words.every((word) =>
+      [name, LOCATION_CATEGORY_NAMES[category]].some(({ en, ar }) =>
+        searchKey(`${en}|${ar}`).includes(word),
+      ),
+    ),
+  );
+}
