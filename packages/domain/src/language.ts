@@ -29,3 +29,5 @@ export const arabicPlural = pluralBy(ar);
 
 /** Keeps a plate, number or time in its own order inside an Arabic sentence. */
 export const leftToRight = (text: string) => `\u2066${text}\u2069`;
+
+export const isArabic = (text: string) => /[\u0621-\u064A]/.test(text);
