@@ -13,7 +13,7 @@ export interface Forecaster {
   doubts: Forest;
 }
 
-const TREES_WEIGHT = 0.6;
+const TREES_WEIGHT = 0.75;
 const MAX_TREES = 300;
 const EXAMPLES_PER_TREE = 30;
 
