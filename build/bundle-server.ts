@@ -19,6 +19,7 @@ export async function bundleServer(folder: string): Promise<void> {
     sourcemap: true,
     external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@city/')),
   });
+  await cp('apps/server/src/features/documents/document.typ', `${folder}/document.typ`);
   await cp('apps/server/src/platform/database/migrations', `${folder}/migrations`, {
     recursive: true,
   });

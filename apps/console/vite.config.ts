@@ -10,6 +10,7 @@ const require = createRequire(import.meta.url);
 /** What libraries fetch by address, and so cannot be bundled. */
 const LOOSE_FILES = [
   { from: 'pdfjs-dist/package.json', to: 'pdfjs', names: ['cmaps', 'standard_fonts', 'wasm'] },
+  { from: 'pdfjs-dist/legacy/build/pdf.mjs', to: 'workers', names: ['pdf.worker.min.mjs'] },
   {
     from: 'maplibre-gl/dist/maplibre-gl.css',
     to: 'workers',

@@ -59,6 +59,7 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
         'SYSTEM_ALERT_WINDOW',
         'READ_EXTERNAL_STORAGE',
         'WRITE_EXTERNAL_STORAGE',
+        'DOWNLOAD_WITHOUT_NOTIFICATION',
       ].map((name) => `android.permission.${name}`),
     },
     web: { output: 'single', favicon: asset('icon.png'), themeColor: NAVY },
@@ -93,6 +94,7 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
           includeNdefEntitlement: false,
         },
       ],
+      '@config-plugins/react-native-pdf',
       ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
     ],
   };

@@ -91,6 +91,7 @@ export function createTestDevice(preferredLocale: Locale = 'en') {
         return () => void listeners.delete(listener);
       },
     },
+    PdfView: ({ uri }) => <Pressable aria-label={uri} />,
     Map: ({ areas, onPressArea }) =>
       areas.map(({ id }) => (
         <Pressable key={id} aria-label={`Area ${id}`} onPress={() => onPressArea(id)} />

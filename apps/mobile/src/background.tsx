@@ -1,4 +1,6 @@
 import { useDashboardQuery } from './features/dashboard/index.ts';
+import { useDocumentsAhead } from './features/documents/index.ts';
+import { useWholeHistory } from './features/history/index.ts';
 import { useNotificationTaps } from './features/notifications/index.ts';
 import { useLocalReminders } from './features/parking/index.ts';
 
@@ -6,5 +8,8 @@ import { useLocalReminders } from './features/parking/index.ts';
 export function Background() {
   useNotificationTaps();
   useLocalReminders(useDashboardQuery().data?.activeSessions);
+  // Read ahead, to be there with no signal even if their screens were never opened.
+  useDocumentsAhead();
+  useWholeHistory();
   return null;
 }

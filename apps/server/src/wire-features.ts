@@ -3,10 +3,12 @@ import { auditFeature } from './features/audit/index.ts';
 import { authFeature } from './features/auth/index.ts';
 import { casesFeature } from './features/cases/index.ts';
 import { dashboardFeature } from './features/dashboard/index.ts';
+import { documentsFeature } from './features/documents/index.ts';
 import { enforcementFeature } from './features/enforcement/index.ts';
 import { feesFeature } from './features/fees/index.ts';
 import { filesFeature } from './features/files/index.ts';
 import { forecastFeature } from './features/forecast/index.ts';
+import { historyFeature } from './features/history/index.ts';
 import { licenceFeature, requireFreshLicence } from './features/licence/index.ts';
 import { locationsFeature } from './features/locations/index.ts';
 import { notificationsFeature } from './features/notifications/index.ts';
@@ -71,6 +73,8 @@ export function wireFeatures(context: Context, services: Services) {
     locationsFeature(context),
     vehicleTestsFeature(context),
     rewardsFeature(context),
+    historyFeature(context),
+    documentsFeature({ ...context, registry }),
     servicesFeature(context),
     dashboardFeature(context),
   ];

@@ -4,10 +4,12 @@ import { auditEndpoints } from './features/audit.ts';
 import { authEndpoints } from './features/auth.ts';
 import { caseEndpoints } from './features/cases.ts';
 import { dashboardEndpoints } from './features/dashboard.ts';
+import { documentEndpoints } from './features/documents.ts';
 import { enforcementEndpoints } from './features/enforcement.ts';
 import { feeEndpoints } from './features/fees.ts';
 import { fileEndpoints } from './features/files.ts';
 import { forecastEndpoints } from './features/forecast.ts';
+import { historyEndpoints } from './features/history.ts';
 import { licenceEndpoints } from './features/licence.ts';
 import { locationEndpoints } from './features/locations.ts';
 import { notificationEndpoints } from './features/notifications.ts';
@@ -40,6 +42,8 @@ export const endpoints = {
   ...forecastEndpoints,
   ...enforcementEndpoints,
   ...permitEndpoints,
+  ...documentEndpoints,
+  ...historyEndpoints,
   ...licenceEndpoints,
   ...locationEndpoints,
   ...vehicleTestEndpoints,

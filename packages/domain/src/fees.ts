@@ -1,9 +1,11 @@
 import { formats } from './formats.ts';
 import type { Locale, Localised } from './language.ts';
+import { TRANSACTION_KIND_NAMES, type TransactionKind } from './payments.ts';
 
 export const FEE_LIMITS = {
   fils: { min: 0, max: 10_000_000 },
   months: { min: 1, max: 120 },
+  percent: { min: 0, max: 100 },
 };
 
 interface FeeSetting {
@@ -13,6 +15,15 @@ interface FeeSetting {
   /** For what can be had only by paying. */
   min?: number;
   name: Localised;
+}
+
+function vatOn(kind: TransactionKind, initial: number): FeeSetting {
+  const { en, ar } = TRANSACTION_KIND_NAMES[kind];
+  return {
+    unit: 'percent',
+    initial,
+    name: { en: `VAT: ${en}`, ar: `ضريبة القيمة المضافة: ${ar}` },
+  };
 }
 
 /** The fees and terms that administrators set. A new entry appears in the console by itself. */
@@ -68,6 +79,12 @@ export const FEE_SETTINGS = {
     min: 100,
     name: { en: 'Vehicle test fee', ar: 'رسم الفحص الفني' },
   },
+  parkingVatPercent: vatOn('parking', 5),
+  permitVatPercent: vatOn('permit', 5),
+  licenceVatPercent: vatOn('licence', 0),
+  testVatPercent: vatOn('test', 0),
+  rechargeVatPercent: vatOn('recharge', 0),
+  tollVatPercent: vatOn('toll', 0),
 } satisfies Record<string, FeeSetting>;
 
 export type FeeKey = keyof typeof FEE_SETTINGS;
@@ -80,6 +97,7 @@ export function feeLimits(key: FeeKey) {
 }
 
 export function formatFee(key: FeeKey, value: number, locale: Locale): string {
-  const { money, months } = formats[locale];
-  return FEE_SETTINGS[key].unit === 'fils' ? money(value) : months(value);
+  const { code, money, months } = formats[locale];
+  const percent = (rate: number) => code(`${rate}%`);
+  return { fils: money, months, percent }[FEE_SETTINGS[key].unit](value);
 }

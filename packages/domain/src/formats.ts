@@ -80,8 +80,9 @@ const vocabulary = defineTexts({
 
 function createFormat(words: typeof vocabulary.en) {
   const time = (instant: Instant) => words.code(dubaiTime(instant));
-  const date = (day: string) =>
-    `${Number(day.slice(8))} ${words.monthNames[Number(day.slice(5, 7)) - 1]} ${day.slice(0, 4)}`;
+  const month = (monthOrDay: string) =>
+    `${words.monthNames[Number(monthOrDay.slice(5, 7)) - 1]} ${monthOrDay.slice(0, 4)}`;
+  const date = (day: string) => `${Number(day.slice(8))} ${month(day)}`;
   const dateTime = (instant: Instant) => date(dubaiDate(instant)) + words.comma + time(instant);
 
   return {
@@ -90,6 +91,7 @@ function createFormat(words: typeof vocabulary.en) {
     days: words.days,
     months: (count: number) => (count % 12 === 0 ? words.years(count / 12) : words.months(count)),
     time,
+    month,
     date,
     dateTime,
     dateRange: (firstDay: string, lastDay: string) => `${date(firstDay)} – ${date(lastDay)}`,

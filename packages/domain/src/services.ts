@@ -5,6 +5,7 @@ export const SERVICE_GROUPS = [
   { key: 'parking', name: { en: 'Parking', ar: 'المواقف' } },
   { key: 'accounts', name: { en: 'nol and Salik', ar: 'نول وسالك' } },
   { key: 'driving', name: { en: 'Drivers and vehicles', ar: 'السائقون والمركبات' } },
+  { key: 'records', name: { en: 'My records', ar: 'سجلاتي' } },
 ] as const;
 
 interface ServiceEntry {
@@ -114,6 +115,20 @@ export const SERVICES = [
     group: 'driving',
     name: { en: 'My vehicles', ar: 'مركباتي' },
     summary: { en: 'Add, name or remove a plate', ar: 'إضافة لوحة أو تسميتها أو إزالتها' },
+  },
+  {
+    key: 'documents',
+    group: 'records',
+    onlyShows: true,
+    name: { en: 'My documents', ar: 'مستنداتي' },
+    summary: { en: 'Licence, registrations and receipts', ar: 'الرخصة والملكيات والإيصالات' },
+  },
+  {
+    key: 'history',
+    group: 'records',
+    onlyShows: true,
+    name: { en: 'History', ar: 'سجل المعاملات' },
+    summary: { en: 'Every payment, by type and month', ar: 'كل عمليات الدفع حسب النوع والشهر' },
   },
 ] as const satisfies ServiceEntry[];
 

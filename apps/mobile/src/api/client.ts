@@ -21,6 +21,13 @@ const REFRESH_OPTIONS: AxiosRequestConfig = {
   },
 };
 
+const DOWNLOAD_OPTIONS: AxiosRequestConfig = {
+  responseType: 'arraybuffer',
+  // A refusal is JSON all the same.
+  transformResponse: (body: ArrayBuffer, _headers, status = 0): unknown =>
+    status < 400 ? body : JSON.parse(new TextDecoder().decode(body)),
+};
+
 export function createClient(
   { apiUrl, secureStorage }: Pick<Device, 'apiUrl' | 'secureStorage'>,
   connection: Connection,
@@ -57,34 +64,39 @@ export function createClient(
     }
   }
 
+  /** Calls as the signed-in user. Requests that are refused together share one refresh. */
+  async function call<R extends Route>(
+    route: R,
+    input: InputOf<R>,
+    options?: AxiosRequestConfig,
+  ): Promise<OutputOf<R>> {
+    const sendWith = (tokens: Tokens | null) =>
+      send(route, input, {
+        ...options,
+        headers: AxiosHeaders.concat(options?.headers as AxiosHeaders, {
+          authorization: tokens && `Bearer ${tokens.accessToken}`,
+        }),
+      });
+
+    const tokens = await readTokens();
+    try {
+      return await sendWith(tokens);
+    } catch (error) {
+      if (!needsSignIn(error)) throw error;
+      refreshing ??= refresh(tokens).finally(() => (refreshing = undefined));
+      return sendWith(await refreshing);
+    }
+  }
+
   return {
     readTokens,
     saveTokens,
     forgetTokens: () => secureStorage.remove(TOKENS_KEY),
     callAnonymously: send,
-
-    /** Calls as the signed-in user. Requests that are refused together share one refresh. */
-    async call<R extends Route>(
-      route: R,
-      input: InputOf<R>,
-      options?: AxiosRequestConfig,
-    ): Promise<OutputOf<R>> {
-      const sendWith = (tokens: Tokens | null) =>
-        send(route, input, {
-          ...options,
-          headers: AxiosHeaders.concat(options?.headers as AxiosHeaders, {
-            authorization: tokens && `Bearer ${tokens.accessToken}`,
-          }),
-        });
-
-      const tokens = await readTokens();
-      try {
-        return await sendWith(tokens);
-      } catch (error) {
-        if (!needsSignIn(error)) throw error;
-        refreshing ??= refresh(tokens).finally(() => (refreshing = undefined));
-        return sendWith(await refreshing);
-      }
+    call,
+    async download<R extends Route>(route: R, input: InputOf<R>, signal: AbortSignal) {
+      const body: unknown = await call(route, input, { ...DOWNLOAD_OPTIONS, signal });
+      return new Uint8Array(body as ArrayBuffer);
     },
   };
 }

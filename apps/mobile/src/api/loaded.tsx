@@ -15,8 +15,6 @@ interface Props<T> {
 
 /** The loading, failed and offline states of any read. The caller adds the empty and full ones. */
 export function Loaded<T>({ query, children }: Props<T>) {
-  const t = useTexts(commonTexts);
-  const explain = useFailureText();
   const data = query.currentData;
   const error = useIsOffline() ? { code: 'offline' } : query.error;
   const readAtMs = readTimeOf(query);
@@ -29,8 +27,15 @@ export function Loaded<T>({ query, children }: Props<T>) {
       </>
     );
   }
+  return <NotLoaded error={error} onRetry={() => query.refetch()} />;
+}
+
+/** Still loading, unless there is an error. */
+export function NotLoaded({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  const t = useTexts(commonTexts);
+  const explain = useFailureText();
   if (!error) return <Skeleton />;
-  const retry = { label: t.tryAgain, onPress: () => void query.refetch() };
+  const retry = { label: t.tryAgain, onPress: () => void onRetry() };
   return <EmptyState icon={CloudOff} title={t.notLoaded} hint={explain(error)} action={retry} />;
 }
 

@@ -6,6 +6,7 @@ import type { Files } from './files.ts';
 import type { Network } from './network.ts';
 import type { Nfc } from './nfc.ts';
 import type { Notifications } from './notifications.ts';
+import type { PdfViewProps } from './pdf-view.ts';
 import type { Pickers } from './pickers.ts';
 import type { Position } from './position.ts';
 import type { LocalDatabase, SecureStorage } from './stores.ts';
@@ -24,6 +25,7 @@ export interface Device {
   notifications: Notifications;
   pickers: Pickers;
   Map: ComponentType<MapProps>;
+  PdfView: ComponentType<PdfViewProps>;
 }
 
 export const DeviceContext = createContext<Device | undefined>(undefined);

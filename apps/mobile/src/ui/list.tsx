@@ -6,6 +6,8 @@ import { metrics } from './theme.ts';
 interface Props<Item> {
   items: Item[];
   renderRow: (item: Item) => ReactElement;
+  /** It scrolls with the rows. */
+  header?: ReactElement;
   empty: ReactElement;
   onEndReached?: () => unknown;
 }
@@ -14,6 +16,7 @@ interface Props<Item> {
 export function List<Item extends { id: string }>({
   items,
   renderRow,
+  header,
   empty,
   onEndReached,
 }: Props<Item>) {
@@ -24,6 +27,8 @@ export function List<Item extends { id: string }>({
       renderItem={({ item }) => (
         <Card style={{ paddingVertical: 0, marginBottom: 8 }}>{renderRow(item)}</Card>
       )}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={{ marginBottom: metrics.gap }}
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
       // Otherwise a new search would stay scrolled to the row that was on top before it.

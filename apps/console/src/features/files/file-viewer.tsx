@@ -7,7 +7,7 @@ import { Notice, Panel, Toggle, useKeys } from '../../ui/index.ts';
 import classes from './files.module.css';
 import { texts } from './texts.ts';
 
-const PdfPages = lazy(() => import('./pdf-pages.tsx'));
+const PdfPages = lazy(() => import('@city/client/pdf-pages'));
 
 const viewOf = (index: number) => ({ index, degrees: 0, isEnlarged: false, hasFailed: false });
 const tool = (name: string) => ({ variant: 'subtle', size: 'lg', title: name, 'aria-label': name });
@@ -33,7 +33,7 @@ export function FileViewer({ files, urlOf }: Props) {
   const url = urlOf(file);
   const content =
     file.contentType === 'application/pdf' ? (
-      <PdfPages url={url} degrees={degrees} onError={fail} />
+      <PdfPages url={url} degrees={degrees} className={classes.page} onError={fail} />
     ) : (
       <div className={classes.frame}>
         <img

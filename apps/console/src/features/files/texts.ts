@@ -6,7 +6,6 @@ export const texts = defineTexts({
     rotate: 'Rotate (O)',
     zoom: 'Enlarge (Z)',
     download: 'Download',
-    page: (page: number, count: number) => `Page ${page} of ${count}`,
     notShown: 'This file could not be shown. It may be damaged or locked with a password.',
   },
   ar: {
@@ -14,7 +13,6 @@ export const texts = defineTexts({
     rotate: 'تدوير (O)',
     zoom: 'تكبير (Z)',
     download: 'تنزيل',
-    page: (page, count) => `الصفحة ${page} من ${count}`,
     notShown: 'تعذّر عرض هذا الملف. قد يكون تالفًا أو محميًا بكلمة مرور.',
   },
 });

@@ -1,3 +1,4 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import CircleParking from 'lucide-react-native/icons/circle-parking';
@@ -9,6 +10,7 @@ const tabs: Tab[] = [
   { route: 'parking', icon: CircleParking, name: { en: 'Parking', ar: 'المواقف' } },
   { route: 'services', icon: LayoutGrid, name: { en: 'Services', ar: 'الخدمات' } },
   { route: 'accounts', icon: Wallet, name: { en: 'Accounts', ar: 'الحسابات' } },
+  { route: 'documents', icon: FileText, name: { en: 'Documents', ar: 'المستندات' } },
 ];
 
 export default function TabsLayout() {

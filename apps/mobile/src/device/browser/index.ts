@@ -4,6 +4,7 @@ import { preferredLocale } from '../preferred-locale.ts';
 import { externalPages } from './external-pages.ts';
 import { files } from './files.ts';
 import { LazyMap } from './lazy-map.tsx';
+import { LazyPdfView } from './lazy-pdf-view.tsx';
 import { nfc } from './nfc.ts';
 import { notifications } from './notifications.ts';
 import { pickers } from './pickers.ts';
@@ -23,4 +24,5 @@ export const browser: Device = {
   notifications,
   pickers,
   Map: LazyMap,
+  PdfView: LazyPdfView,
 };

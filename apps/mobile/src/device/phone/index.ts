@@ -4,6 +4,7 @@ import { preferredLocale } from '../preferred-locale.ts';
 import { externalPages } from './external-pages.ts';
 import { files } from './files.ts';
 import { NativeMap } from './native-map.tsx';
+import { NativePdfView } from './native-pdf-view.tsx';
 import { nfc } from './nfc.ts';
 import { notifications } from './notifications.ts';
 import { pickers } from './pickers.ts';
@@ -29,4 +30,5 @@ export const phone: Device = {
   notifications,
   pickers,
   Map: NativeMap,
+  PdfView: NativePdfView,
 };

@@ -4,6 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { FailureNotice, Loaded } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Button, EmptyState, goBack, Notice, RowGroup, Screen } from '../../ui/index.ts';
+import { ReceiptRows } from '../history/index.ts';
 import { BalanceFact } from './balances.tsx';
 import { useLoadMessage } from './load-alert.tsx';
 import { needsTap } from './load-stage.ts';
@@ -43,6 +44,7 @@ function Outcome({ load }: { load: Load }) {
         <AccountSummary item={load} />
         {account && <BalanceFact account={account} />}
       </RowGroup>
+      <ReceiptRows deliveredId={load.id} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import { Loaded } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { EmptyState, Fact, RowGroup, Screen } from '../../ui/index.ts';
+import { ReceiptRows } from '../history/index.ts';
 import { PointsFact } from '../rewards/index.ts';
 import { CorrectionOffer } from './correction-offer.tsx';
 import { CountdownRing } from './countdown.tsx';
@@ -57,6 +58,7 @@ function SessionFacts({ session }: { session: ParkingSession }) {
         {session.pointsEarned > 0 && <PointsFact points={session.pointsEarned} />}
       </RowGroup>
       <CorrectionOffer session={session} />
+      <ReceiptRows deliveredId={session.id} />
     </>
   );
 }

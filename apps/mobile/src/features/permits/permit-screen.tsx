@@ -18,6 +18,7 @@ import {
   Timeline,
   ZoneSign,
 } from '../../ui/index.ts';
+import { ReceiptRows } from '../history/index.ts';
 import { draftLink } from './links.ts';
 import { PermitActions } from './permit-actions.tsx';
 import { PermitHeading } from './permit-card.tsx';
@@ -72,6 +73,7 @@ function PermitDetail({ permit }: { permit: Permit }) {
         <Notice tone={tone} text={meaning()} />
       </Card>
       <PermitFacts permit={permit} />
+      {permit.fee && <ReceiptRows deliveredId={permit.id} />}
       <Section title={t.timeline}>
         <Timeline steps={steps} tone={tone} />
       </Section>

@@ -5,8 +5,10 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CarFront from 'lucide-react-native/icons/car-front';
 import CircleParking from 'lucide-react-native/icons/circle-parking';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import FileText from 'lucide-react-native/icons/file-text';
 import Gift from 'lucide-react-native/icons/gift';
 import IdCard from 'lucide-react-native/icons/id-card';
+import ListIcon from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import QrCode from 'lucide-react-native/icons/qr-code';
@@ -29,5 +31,7 @@ export const ENTRANCES: Record<ServiceKey, { icon: Glyph; link: string }> = {
   bookVehicleTest: { icon: CalendarPlus, link: '/vehicle-tests/book' },
   vehicleTests: { icon: QrCode, link: '/vehicle-tests' },
   locations: { icon: MapPin, link: '/locations' },
+  documents: { icon: FileText, link: '/documents' },
+  history: { icon: ListIcon, link: '/history' },
   vehicles: { icon: CarFront, link: '/vehicles' },
 };

@@ -1,2 +1,2 @@
 export { feesFeature } from './feature.ts';
-export { readFees } from './read-fees.ts';
+export { readFees, valueOfFee } from './read-fees.ts';

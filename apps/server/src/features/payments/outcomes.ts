@@ -1,8 +1,9 @@
 import { addMinutes, type FailureReason, type RefundReason } from '@city/domain';
-import { sql } from 'kysely';
 import type { PaymentStatus } from '../../integrations/gateway/index.ts';
+import type { Settings } from '../../platform/settings.ts';
 import { notify } from '../notifications/index.ts';
 import { countUse } from '../services/index.ts';
+import { newReceipt } from './issue-receipt.ts';
 import { refundJob } from './refund-job.ts';
 import { isHeld, type Locked } from './transaction.ts';
 
@@ -15,8 +16,6 @@ const REFUNDED = {
   },
   ar: { title: 'أُعيد المبلغ إليك', body: 'أُعيدت دفعة إلى بطاقتك. افتحها لمعرفة السبب.' },
 };
-
-const nextReceiptRef = sql<string>`'R-' || nextval('receipt_numbers')`;
 
 /** Ends the hold, if it has not ended, and saves `changes` in the same statement. */
 export async function releaseHold(
@@ -38,7 +37,11 @@ export async function recordFailure(locked: Locked, reason: FailureReason): Prom
 }
 
 /** Money was taken. In this one commit it either buys the product or is set to go back. */
-export async function recordPayment(locked: Locked, payment: PaymentStatus): Promise<void> {
+export async function recordPayment(
+  locked: Locked,
+  payment: PaymentStatus,
+  settings: Settings,
+): Promise<void> {
   const { status, refund_reason: owedFor } = locked.transaction;
   // A refund is still owed, and its job may have died with a worker or be deep in its back-off.
   if (status === 'paid' && owedFor) return orderRefund(locked, owedFor);
@@ -49,7 +52,7 @@ export async function recordPayment(locked: Locked, payment: PaymentStatus): Pro
     status: 'paid',
     failure_reason: null,
     paid_at: locked.now,
-    receipt_ref: nextReceiptRef,
+    ...newReceipt(locked.transaction, settings),
     delivered_id: deliveredId ?? null,
     next_check_at: null,
   });
@@ -83,7 +86,7 @@ export async function orderRefund(
 }
 
 /** The gateway says that the money is back: at our request, or by hand in the acquirer's portal. */
-export async function recordReturn(locked: Locked): Promise<void> {
+export async function recordReturn(locked: Locked, settings: Settings): Promise<void> {
   const { tx, now, transaction, product, sale } = locked;
   if (transaction.status === 'refunded') return;
   if (transaction.delivered_id && !transaction.refund_reason) {
@@ -93,7 +96,7 @@ export async function recordReturn(locked: Locked): Promise<void> {
     status: 'refunded',
     failure_reason: null,
     refund_reason: transaction.refund_reason ?? 'granted',
-    receipt_ref: transaction.receipt_ref ?? nextReceiptRef,
+    ...(transaction.receipt_ref === null && newReceipt(transaction, settings)),
     refunded_at: now,
     next_check_at: null,
   });

@@ -19,7 +19,8 @@ export async function returnMoney(context: PaymentsContext, transactionId: strin
   if (transaction?.status !== 'paid' || !transaction.gateway_ref) return;
   await context.gateway.refund(transaction.gateway_ref);
   const { state } = await context.gateway.getStatus(transaction.gateway_ref);
-  if (state === 'returned') await withLock(context, transaction, recordReturn);
+  if (state === 'returned')
+    await withLock(context, transaction, (locked) => recordReturn(locked, context.settings));
 }
 
 export function acknowledgeRefund(

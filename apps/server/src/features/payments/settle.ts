@@ -47,12 +47,12 @@ export async function recordStatus(
   const { state } = payment;
   if (state === 'pending') return;
   await withLock(context, seen, async (locked) => {
-    if (state === 'returned') return recordReturn(locked);
+    if (state === 'returned') return recordReturn(locked, context.settings);
     // The buyer's own cancellation releases the hold first, so this one followed a lost charge.
     if (state === 'cancelled' && isHeld(locked.transaction, locked.now))
       return recordFailure(locked, 'bankUnavailable');
     if (state !== 'paid') return recordFailure(locked, state);
     await saveCardIfAsked(context, locked, payment.card);
-    return recordPayment(locked, payment);
+    return recordPayment(locked, payment, context.settings);
   });
 }

@@ -1,6 +1,7 @@
 import type { Item, Order } from '@city/contract';
 import type { FailureReason, RefundReason, TransactionKind, TransactionStatus } from '@city/domain';
 import type { Generated } from 'kysely';
+import type { Supplier } from './issue-receipt.ts';
 
 declare module '../../platform/database/connection.ts' {
   interface Tables {
@@ -24,6 +25,8 @@ declare module '../../platform/database/connection.ts' {
       pay_url: string | null;
       delivered_id: string | null;
       receipt_ref: string | null;
+      supplier: Supplier | null;
+      vat_percent: number | null;
       created_at: Date;
       held_until: Date;
       is_released: Generated<boolean>;

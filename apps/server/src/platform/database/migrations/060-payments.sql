@@ -21,6 +21,9 @@ create table transactions (
   pay_url text,
   delivered_id uuid,
   receipt_ref text unique,
+  -- These two are as they stood when the receipt was issued.
+  supplier jsonb,
+  vat_percent smallint,
   created_at timestamptz not null,
   held_until timestamptz not null,
   is_released boolean not null default false,
@@ -33,6 +36,7 @@ create table transactions (
   check ((status = 'failed') = (failure_reason is not null)),
   check (delivered_id is null or status in ('paid', 'refunded'))
 );
+create index on transactions (user_id, created_at, id);
 create index on transactions (next_check_at) where next_check_at is not null;
 create index transactions_open on transactions (user_id)
   where status = 'pending' or (refund_reason is not null and not is_refund_acknowledged);

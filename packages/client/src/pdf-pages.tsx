@@ -1,36 +1,38 @@
-import { useTexts } from '@city/client';
-import { useIntersection, useMergedRef } from '@mantine/hooks';
+import { defineTexts } from '@city/domain';
 import {
   getDocument,
   GlobalWorkerOptions,
   type PDFDocumentProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import classes from './files.module.css';
-import { texts } from './texts.ts';
+import { useEffect, useEffectEvent, useRef, useState, type CSSProperties } from 'react';
+import { useTexts } from './locale.ts';
 
-GlobalWorkerOptions.workerSrc = new URL(
-  'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
-  import.meta.url,
-).href;
+GlobalWorkerOptions.workerSrc = '/workers/pdf.worker.min.mjs';
 
-/** Scans need the decoders, and some PDFs embed no fonts. `vite.config.ts` puts these in place. */
+/** Sharp when enlarged, and the same memory whatever size the page claims to be. */
+const LONG_SIDE_PIXELS = 2000;
+
+const texts = defineTexts({
+  en: { page: (page: number, count: number) => `Page ${page} of ${count}` },
+  ar: { page: (page, count) => `الصفحة ${page} من ${count}` },
+});
+
+/** Only other people's PDFs need these, for scans and missing fonts, so only the console serves them. */
 const RESOURCES = {
   cMapUrl: '/pdfjs/cmaps/',
   standardFontDataUrl: '/pdfjs/standard_fonts/',
   wasmUrl: '/pdfjs/wasm/',
 };
 
-/** Sharp when enlarged, and the same memory whatever size the page claims to be. */
-const LONG_SIDE_PIXELS = 2000;
-
-interface Props {
-  url: string;
-  degrees: number;
+interface Drawing {
+  degrees?: number;
+  /** These two dress each page. */
+  className?: string;
+  style?: CSSProperties;
   onError: () => void;
 }
 
-export default function PdfPages({ url, ...drawing }: Props) {
+export default function PdfPages({ url, ...drawing }: Drawing & { url: string }) {
   const [pdf, setPdf] = useState<PDFDocumentProxy>();
   const fail = useEffectEvent(drawing.onError);
   useEffect(() => {
@@ -51,14 +53,22 @@ export default function PdfPages({ url, ...drawing }: Props) {
 function PdfPage({
   pdf,
   number,
-  degrees,
+  degrees = 0,
   onError,
-}: Omit<Props, 'url'> & { pdf: PDFDocumentProxy; number: number }) {
+  ...look
+}: Drawing & { pdf: PDFDocumentProxy; number: number }) {
   const t = useTexts(texts);
   const element = useRef<HTMLCanvasElement>(null);
-  const { ref: watched, entry } = useIntersection<HTMLCanvasElement>();
-  const isInView = entry?.isIntersecting;
+  const [isInView, setIsInView] = useState(false);
   const fail = useEffectEvent(onError);
+
+  useEffect(() => {
+    const observer = new IntersectionObserver((entries) =>
+      setIsInView(entries.at(-1)?.isIntersecting ?? false),
+    );
+    if (element.current) observer.observe(element.current);
+    return () => observer.disconnect();
+  }, []);
 
   useEffect(() => {
     const canvas = element.current;
@@ -83,14 +93,14 @@ function PdfPage({
 
   return (
     <canvas
-      ref={useMergedRef(element, watched)}
+      ref={element}
       // A canvas inherits the page's direction, which would misplace each letter in Arabic.
       dir="ltr"
       width={210}
       height={297}
-      className={classes.page}
       role="img"
       aria-label={t.page(number, pdf.numPages)}
+      {...look}
     />
   );
 }

@@ -1,0 +1,16 @@
+import Pdf from 'react-native-pdf';
+import type { PdfViewProps } from '../pdf-view.ts';
+
+const FIT_WIDTH = 0;
+
+export function NativePdfView({ uri, onError }: PdfViewProps) {
+  return (
+    <Pdf
+      source={{ uri }}
+      fitPolicy={FIT_WIDTH}
+      trustAllCerts={false}
+      onError={onError}
+      style={{ flex: 1, backgroundColor: 'transparent' }}
+    />
+  );
+}

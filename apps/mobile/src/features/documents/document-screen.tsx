@@ -1,0 +1,65 @@
+import type { DocumentKey, DocumentSummary } from '@city/contract';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useLocalSearchParams } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { FailureNotice, Loaded, NotLoaded } from '../../api/index.ts';
+import { useDevice } from '../../device/index.ts';
+import { useLocale, useTexts } from '../../i18n/index.ts';
+import { Button, Column, metrics, Notice, Screen } from '../../ui/index.ts';
+import { useDocumentFileQuery, useDocumentQuery, useDocumentsQuery } from './queries.ts';
+import { placeOf } from './stored-files.ts';
+import { texts } from './texts.ts';
+
+/** From the list where it is there, since that is saved even if the document was never opened. */
+function useDocument({ kind, id }: DocumentKey) {
+  const list = useDocumentsQuery();
+  const listed = list.data?.documents.find((one) => one.kind === kind && one.id === id);
+  const single = useDocumentQuery(listed ? skipToken : { params: { kind, id } });
+  return listed ? { ...list, currentData: listed } : single;
+}
+
+export function DocumentScreen() {
+  const t = useTexts(texts);
+  const locale = useLocale();
+  const query = useDocument(useLocalSearchParams<DocumentKey>());
+  return (
+    <Screen title={query.currentData?.title[locale] ?? t.document} fixed>
+      <Loaded query={query}>{(document) => <StoredPdf document={document} />}</Loaded>
+    </Screen>
+  );
+}
+
+function StoredPdf({ document }: { document: DocumentSummary }) {
+  const file = useDocumentFileQuery(document, {
+    refetchOnMountOrArgChange: false,
+    refetchOnFocus: false,
+  });
+  const uri = file.currentData;
+  if (!uri) return <NotLoaded error={file.error} onRetry={file.refetch} />;
+  return <Viewer key={uri} uri={uri} document={document} />;
+}
+
+function Viewer({ uri, document }: { uri: string; document: DocumentSummary }) {
+  const t = useTexts(texts);
+  const { PdfView, files } = useDevice();
+  const [isUnreadable, setIsUnreadable] = useState(false);
+  const [shareError, setShareError] = useState<unknown>();
+  const share = () => {
+    setShareError(undefined);
+    return files.share(placeOf(document), 'application/pdf').catch(setShareError);
+  };
+  return (
+    <Column grow style={{ paddingBottom: metrics.margin }}>
+      <Column grow>
+        {isUnreadable ? (
+          <Notice tone="bad" text={t.notShown} />
+        ) : (
+          <PdfView uri={uri} onError={() => setIsUnreadable(true)} />
+        )}
+      </Column>
+      <FailureNotice error={shareError} />
+      <Button icon={Share} label={t.share} onPress={share} />
+    </Column>
+  );
+}

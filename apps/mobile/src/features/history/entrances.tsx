@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import ListIcon from 'lucide-react-native/icons/list';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
+import { IconTile, ListRow, RowGroup } from '../../ui/index.ts';
+import { useReceiptsQuery } from './queries.ts';
+import { texts } from './texts.ts';
+
+export const openReceipt = (id: string) => router.navigate(`/documents/receipt/${id}`);
+
+export function HistoryRow() {
+  const t = useTexts(texts);
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<IconTile of={ListIcon} />}
+        title={t.title}
+        detail={t.summary}
+        onPress={() => router.navigate('/history')}
+      />
+    </RowGroup>
+  );
+}
+
+/** The receipts for something that was bought: a session has one more for each extension. */
+export function ReceiptRows({ deliveredId }: { deliveredId: string }) {
+  const t = useTexts(texts);
+  const locale = useLocale();
+  const { code } = useFormat();
+  const { currentData: receipts = [] } = useReceiptsQuery({ query: { deliveredId } });
+  if (receipts.length === 0) return null;
+  return (
+    <RowGroup>
+      {receipts.map(({ id, receiptRef, title }) => (
+        <ListRow
+          key={id}
+          leading={<IconTile of={ReceiptText} />}
+          title={t.receipt(code(receiptRef ?? ''))}
+          detail={receipts.length > 1 ? title[locale] : undefined}
+          onPress={() => openReceipt(id)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,33 @@
+import type { HistoryEntry } from '@city/contract';
+import { PURCHASE_STANDINGS } from '@city/domain';
+import { useFormat, useLocale } from '../../i18n/index.ts';
+import { Badge, Row, Text, Touchable } from '../../ui/index.ts';
+import { openReceipt } from './entrances.tsx';
+
+export function EntryRow({ entry }: { entry: HistoryEntry }) {
+  const locale = useLocale();
+  const { dateTime, money } = useFormat();
+  const { id, stage, title, detail, amountFils, createdAt } = entry;
+  const { name, tone } = PURCHASE_STANDINGS[stage];
+  const isPaid = stage === 'delivered';
+  const isVoid = stage === 'failed' || stage === 'refunded';
+  return (
+    <Touchable onPress={() => openReceipt(id)} style={{ paddingVertical: 12, gap: 2 }}>
+      <Row spread wrap>
+        <Text variant="strong">{title[locale]}</Text>
+        <Text
+          variant="strong"
+          color={isPaid ? 'text' : 'muted'}
+          style={isVoid && { textDecorationLine: 'line-through' }}
+        >
+          {money(amountFils)}
+        </Text>
+      </Row>
+      <Text variant="caption">{detail[locale]}</Text>
+      <Row spread wrap>
+        <Text variant="caption">{dateTime(createdAt)}</Text>
+        {!isPaid && <Badge tone={tone} label={name[locale]} />}
+      </Row>
+    </Touchable>
+  );
+}

@@ -1,0 +1,44 @@
+import { toQueryResult } from '@city/client';
+import type { HistoryPage, InputOf } from '@city/contract';
+import { statementFileName, type TransactionKind } from '@city/domain';
+import { api, opensFromCopy, route, type Services } from '../../api/index.ts';
+
+export interface Filter {
+  kind?: TransactionKind;
+  month?: string;
+}
+
+type Export = InputOf<'GET /v1/history/export'>;
+
+const tags = ['payments'] as const;
+
+async function shareMonth({ client, device }: Services, input: Export, signal: AbortSignal) {
+  const place = { folder: 'statements', name: statementFileName(input.query.month) };
+  await device.files.write(place, await client.download('GET /v1/history/export', input, signal));
+  await device.files.share(place, 'text/csv');
+}
+
+export const { useHistoryInfiniteQuery, useReceiptsQuery, useShareMonthMutation } = api
+  .enhanceEndpoints({ addTagTypes: tags })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      history: build.infiniteQuery<HistoryPage, Filter, string>({
+        ...opensFromCopy,
+        query: ({ queryArg, pageParam }) =>
+          route('GET /v1/history').query({
+            query: { ...queryArg, cursor: pageParam || undefined },
+          }),
+        infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },
+        providesTags: tags,
+      }),
+      receipts: build.query({
+        ...route('GET /v1/history/receipts'),
+        ...opensFromCopy,
+        providesTags: tags,
+      }),
+      shareMonth: build.mutation<unknown, Export>({
+        queryFn: (input, { extra, signal }) =>
+          toQueryResult(shareMonth(extra as Services, input, signal)),
+      }),
+    }),
+  });

@@ -1,0 +1,129 @@
+import { expect, test } from 'vitest';
+import { fetchAs, readPdf } from '../../../../../test/support/documents.ts';
+import { cityForFile, newDriver, signIn } from '../../../../../test/support/index.ts';
+import { newApplicant, newOfficer } from '../../../../../test/support/permits.ts';
+import { signInAsStaff } from '../../../../../test/support/staff.ts';
+import {
+  ALWAYS_OPEN,
+  findLocation,
+  slotAfter,
+  testOrder,
+} from '../../../../../test/support/vehicle-tests.ts';
+
+const city = await cityForFile();
+
+const documentsOf = async ({ call }, wanted: string) =>
+  (await call('GET /v1/documents')).documents.filter(({ kind }) => kind === wanted);
+const receiptText = async (user, { id }) =>
+  (await readPdf(city, user, { kind: 'receipt', id })).text;
+
+test('registrations are the registry’s, and a typed plate has none', async () => {
+  const plate = { emirate: 'dubai', code: 'Q', number: '808' };
+  const owner = await newDriver(city, { vehicles: [{ plate, make: 'Kia Rio' }] });
+  const registrations = await documentsOf(owner, 'registration');
+  expect(registrations).toMatchObject([{ fileName: 'Vehicle-registration-dubai-Q-808.pdf' }]);
+  expect((await readPdf(city, owner, registrations[0])).text).toContain('Dubai Q 808');
+  const typed = await fetchAs(city, owner, '/v1/documents/registration/dubai-D-12345/pdf');
+  expect(typed.status).toBe(404);
+});
+
+test('a name that looks like markup is printed as it is', async () => {
+  const name = '#panic("x") *bold* $a$ <b>';
+  const user = await signIn(city, { lastName: { en: name, ar: 'حداد' } });
+  const { text } = await readPdf(city, user, { kind: 'licence', id: 'current' });
+  for (const word of name.split(' ')) expect(text.toLowerCase()).toContain(word);
+});
+
+test('while the registry is down its last word stands, and is said to be old', async () => {
+  const user = await signIn(city);
+  const { documents } = await user.call('GET /v1/documents');
+  city.standIns.availability.set('registry', 'down');
+  await city.pass(20);
+  expect(await user.call('GET /v1/documents')).toEqual({ documents, isStale: true });
+});
+
+test('an account with no Emirates ID has its receipts and nothing else', async () => {
+  const visitor = await newDriver(city, { account: 'visitor', emiratesId: undefined });
+  await visitor.park(30);
+  expect(await visitor.call('GET /v1/documents')).toMatchObject({
+    documents: [{ kind: 'receipt' }],
+    isStale: false,
+  });
+});
+
+test('a renewal gives the licence a new revision, and a receipt of one page', async () => {
+  const user = await signIn(city, 'driver');
+  const [before] = await documentsOf(user, 'licence');
+  const delivery = { method: 'courier', address: 'Villa 12, Al Wasl Road', mobile: '0501234567' };
+  const { id } = await user.buy({ product: 'licenceRenewal', delivery });
+  await city.pass(1);
+  expect((await documentsOf(user, 'licence'))[0].revision).not.toBe(before.revision);
+  expect(await readPdf(city, user, { kind: 'receipt', id })).toEqual({
+    pageCount: 1,
+    text: expect.stringContaining('Delivery fee AED 20.00'),
+  });
+});
+
+test('a permit is a document from its approval until it is cancelled', async () => {
+  const applicant = await newApplicant(city);
+  const permit = await applicant.apply('resident');
+  expect(await documentsOf(applicant, 'permit')).toEqual([]);
+
+  const officer = await newOfficer(city);
+  await officer.take(permit);
+  await officer.approve(permit);
+  const [document] = await documentsOf(applicant, 'permit');
+  expect((await readPdf(city, applicant, document)).text).toContain(permit.reference);
+
+  await applicant.cancel(await applicant.read(permit));
+  expect(await documentsOf(applicant, 'permit')).toEqual([]);
+});
+
+test('a booked test has a pass of one page', async () => {
+  const driver = await newDriver(city);
+  await driver.buy(testOrder(driver, await findLocation(city, ALWAYS_OPEN), slotAfter(city, 48)));
+  const [pass] = await documentsOf(driver, 'testPass');
+  expect(await readPdf(city, driver, pass)).toEqual({
+    pageCount: 1,
+    text: expect.stringContaining(ALWAYS_OPEN),
+  });
+});
+
+test('a tax invoice keeps its rate when the rate changes', async () => {
+  const driver = await newDriver(city);
+  const purchase = await driver.buy(driver.parking(90));
+  const issued = await readPdf(city, driver, { kind: 'receipt', id: purchase.id });
+  expect(issued.pageCount).toBe(1);
+  for (const part of ['Tax Invoice', purchase.receiptRef, 'AED 6.00', '5% AED 0.29', 'TRN 1000'])
+    expect(issued.text).toContain(part);
+
+  const { call } = await signInAsStaff(city, 'administrator');
+  await call('PATCH /v1/staff/fees', { body: { parkingVatPercent: 0 } });
+  expect(await receiptText(driver, purchase)).toBe(issued.text);
+  const next = await newDriver(city);
+  expect(await receiptText(next, await next.buy(next.parking(90)))).not.toMatch(/Tax Invoice|VAT/);
+});
+
+test('unpaid orders are not called receipts, and a refunded receipt says so', async () => {
+  const applicant = await newApplicant(city);
+  const pending = await applicant.order(applicant.parking(30));
+  expect(await receiptText(applicant, pending)).toMatch(/Pending, not paid.*not a receipt/);
+  await applicant.pay(pending, 'decline');
+  expect(await receiptText(applicant, pending)).toMatch(/Failed, not charged.*not a receipt/);
+
+  await applicant.cancel(await applicant.apply('resident'));
+  await city.pass(10);
+  const receipts = await documentsOf(applicant, 'receipt');
+  expect(receipts).toMatchObject([{ revision: 'refunded' }]);
+  expect(await readPdf(city, applicant, receipts[0])).toEqual({
+    pageCount: 1,
+    text: expect.stringMatching(/AED 300.00.*Refunded in full/),
+  });
+});
+
+test('another user’s receipt, and a mistyped one, are not found', async () => {
+  const [driver, stranger] = [await newDriver(city), await signIn(city)];
+  const purchase = await driver.buy(driver.parking(30));
+  for (const path of [purchase.id, `${purchase.id}/pdf`, 'nonsense/pdf'])
+    expect((await fetchAs(city, stranger, `/v1/documents/receipt/${path}`)).status).toBe(404);
+});

@@ -1,0 +1,3 @@
+export { describeItem, plateName } from './describe-item.ts';
+export { historyFeature } from './feature.ts';
+export { readPayment, selectPayments, type Payment } from './read-history.ts';

@@ -1,0 +1,148 @@
+import type { HistoryEntry, HistoryPage, InputOf } from '@city/contract';
+import {
+  dubaiMonth,
+  endOfDubaiDay,
+  lastDayOfTerm,
+  localise,
+  purchaseStage,
+  startOfDubaiDay,
+  type TransactionKind,
+} from '@city/domain';
+import { sql, type InferResult } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Database } from '../../platform/database/connection.ts';
+import { isoText } from '../../platform/database/expressions.ts';
+import { toPage } from '../../platform/database/pages.ts';
+import { found } from '../../platform/refusal.ts';
+import { summariseItem } from './describe-item.ts';
+
+const PAGE_SIZE = 30;
+
+type Period = { from: string; until: string };
+type Filter = Period & { userId: string; kind: TransactionKind | null };
+
+const ALL_TIME: Period = { from: '-infinity', until: 'infinity' };
+
+const periodOf = (month: string): Period => ({
+  from: startOfDubaiDay(`${month}-01`).toISOString(),
+  until: endOfDubaiDay(lastDayOfTerm(`${month}-01`, 1)).toISOString(),
+});
+
+const matches = ({ kind, from, until }: Omit<Filter, 'userId'>) =>
+  sql<boolean>`kind = coalesce(${kind}, kind) and created_at >= ${from} and created_at < ${until}`;
+
+const ownedBy = (db: Database, userId: string) =>
+  db.selectFrom('transactions').where('user_id', '=', userId);
+
+export const selectPayments = (db: Database, { userId }: { userId: string }) =>
+  ownedBy(db, userId)
+    .select((eb) => [
+      'id',
+      'kind',
+      'status',
+      'item',
+      'amount_fils as amountFils',
+      'vat_percent as vatPercent',
+      'receipt_ref as receiptRef',
+      'refund_reason as refundReason',
+      isoText(eb.ref('created_at')).as('createdAt'),
+      isoText(eb.ref('held_until')).as('heldUntil'),
+    ])
+    .orderBy('created_at', 'desc')
+    .orderBy('id', 'desc');
+
+/** A Transaction, as far as a list shows it. */
+export type Payment = InferResult<ReturnType<typeof selectPayments>>[number];
+
+function toEntry(payment: Payment, now: Date): HistoryEntry {
+  const { id, kind, item, amountFils, createdAt, receiptRef } = payment;
+  const summary = localise((locale) => summariseItem(item, locale));
+  return {
+    id,
+    kind,
+    stage: purchaseStage(payment, now),
+    title: localise((locale) => summary[locale].title),
+    detail: localise((locale) => summary[locale].detail),
+    amountFils,
+    createdAt,
+    receiptRef,
+  };
+}
+
+const selectPage = compileOnce(
+  (db, params: Filter & { cursor: string | null; monthFrom: string; monthUntil: string }) => {
+    const { userId, kind, cursor, monthFrom, monthUntil } = params;
+    const page = selectPayments(db, params)
+      .where(matches(params))
+      .where(
+        sql<boolean>`(${cursor}::uuid is null or (created_at, id) <
+          (select created_at, id from transactions where id = ${cursor} and user_id = ${userId}))`,
+      )
+      .limit(sql.lit(PAGE_SIZE + 1));
+    const total = ownedBy(db, userId)
+      .select(sql<number>`sum(amount_fils)`.as('fils'))
+      .where(matches({ kind, from: monthFrom, until: monthUntil }))
+      .where(sql<boolean>`status = 'paid' and refund_reason is null`);
+    const first = ownedBy(db, userId).select('created_at').orderBy('created_at').limit(sql.lit(1));
+    return db.selectNoFrom([
+      jsonArrayFrom(page).as('rows'),
+      total.as('totalFils'),
+      first.as('firstAt'),
+    ]);
+  },
+);
+
+/** The cursor is the id of the last entry on the page before. */
+export async function readHistory(
+  db: Database,
+  userId: string,
+  asked: InputOf<'GET /v1/history'>['query'],
+  now: Date,
+): Promise<HistoryPage> {
+  const month = asked.month ?? dubaiMonth(now);
+  const period = periodOf(month);
+  const [answer] = await selectPage(db, {
+    userId,
+    kind: asked.kind ?? null,
+    cursor: asked.cursor ?? null,
+    ...(asked.month ? period : ALL_TIME),
+    monthFrom: period.from,
+    monthUntil: period.until,
+  });
+  const { rows, totalFils, firstAt } = found(answer);
+  const { page, nextCursor } = toPage(rows, PAGE_SIZE);
+  return {
+    entries: page.map((payment) => toEntry(payment, now)),
+    nextCursor,
+    month,
+    totalFils: totalFils ?? 0,
+    firstMonth: dubaiMonth(firstAt ?? now),
+  };
+}
+
+const selectReceipts = compileOnce((db, params: { userId: string; deliveredId: string }) =>
+  selectPayments(db, params).where('delivered_id', '=', params.deliveredId),
+);
+
+export async function listReceipts(db: Database, userId: string, deliveredId: string, now: Date) {
+  const payments = await selectReceipts(db, { userId, deliveredId });
+  return payments.map((payment) => toEntry(payment, now));
+}
+
+const selectPeriod = compileOnce((db, filter: Filter) =>
+  selectPayments(db, filter).where(matches(filter)),
+);
+
+export const listMonth = (db: Database, userId: string, month: string, kind?: TransactionKind) =>
+  selectPeriod(db, { userId, kind: kind ?? null, ...periodOf(month) });
+
+const selectPayment = compileOnce((db, params: { userId: string; id: string }) =>
+  selectPayments(db, params)
+    .select(['supplier', 'paid_at as paidAt', 'refunded_at as refundedAt'])
+    .where('id', '=', params.id),
+);
+
+export async function readPayment(db: Database, userId: string, id: string) {
+  return found((await selectPayment(db, { userId, id }))[0]);
+}

@@ -1,0 +1,12 @@
+import type { Localised } from './language.ts';
+
+export const DOCUMENT_KINDS = ['licence', 'registration', 'permit', 'testPass', 'receipt'] as const;
+export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
+
+export const STANDING_TONES = ['good', 'warning', 'bad'] as const;
+
+/** Whether a document holds, or a payment was made. */
+export interface Standing {
+  name: Localised;
+  tone: (typeof STANDING_TONES)[number];
+}

@@ -1,0 +1,160 @@
+import { readFile } from 'node:fs/promises';
+import { PURCHASE_STANDINGS, TRANSACTION_KIND_NAMES } from '@city/domain';
+import { texts } from '../../apps/mobile/src/features/documents/texts.ts';
+import { texts as history } from '../../apps/mobile/src/features/history/texts.ts';
+import { texts as payments } from '../../apps/mobile/src/features/payments/texts.ts';
+import { commonTexts } from '../../apps/mobile/src/i18n/common-texts.ts';
+import { TITLES } from '../../apps/server/src/features/documents/texts.ts';
+import { linkToll } from '../support/account-holders.ts';
+import { newDriver } from '../support/drivers.ts';
+import type { App } from './support/app-driver.ts';
+import { expect, test } from './support/fixtures.ts';
+
+const asOf = (app: App) =>
+  app
+    .role('alert')
+    .filter({ hasText: new RegExp(app.t(commonTexts).offlineAsOf('.?09:\\d\\d.?')) });
+
+const payButton = (app: App) => app.button(app.t(payments).payAmount(app.format.money(400)));
+
+const storedKeys = (app: App, database: string, store: string) =>
+  app.page.evaluate(
+    ([databaseName, storeName]) =>
+      new Promise<string>((resolve) => {
+        indexedDB.open(databaseName).addEventListener('success', ({ target }) => {
+          const keys = target.result.transaction(storeName).objectStore(storeName).getAllKeys();
+          keys.addEventListener('success', () => resolve(keys.result.join(' ')));
+        });
+      }),
+    [database, store],
+  );
+const storedFiles = (app: App) => storedKeys(app, 'city-transport-files', 'files');
+
+/** Every document has a navy band across its top. */
+async function expectDrawnPage(app: App) {
+  const colour = () =>
+    app.page
+      .locator('canvas[role=img]:visible')
+      .evaluate((canvas) => [...canvas.getContext('2d').getImageData(700, 120, 1, 1).data]);
+  await expect.poll(colour).toEqual([11, 60, 111, 255]);
+}
+
+async function downloadBy(app: App, label: string) {
+  const [file] = await Promise.all([app.page.waitForEvent('download'), app.button(label).click()]);
+  return { name: file.suggestedFilename(), content: await readFile(await file.path(), 'utf8') };
+}
+
+test.describe(() => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('offline documents: after a reload with no connection, history and a licence never opened are there @bilingual', async ({
+    app,
+    city,
+    context,
+    page,
+  }) => {
+    const t = app.t(texts);
+    await app.enter((await newDriver(city, 'driver')).key, '/parking/start?zone=Z214&minutes=60');
+    await app.answerPopup(payButton(app), 'pay');
+    await expect(app.button(/R-\d+/)).toBeVisible();
+    await expect.poll(() => storedFiles(app)).toMatch(/Driving-licence.*Receipt-/);
+    await page.evaluate(() => navigator.serviceWorker.ready);
+
+    await context.setOffline(true);
+    await page.reload();
+    await expect(asOf(app)).toBeVisible();
+    await app.button(app.t(commonTexts).back).click();
+    await expect(app.role('timer')).toHaveText(/^0:5\d:\d\d$/);
+    await app.inspect('offline-home');
+
+    await app.role('tab', t.title).click();
+    await expect(asOf(app)).toBeVisible();
+    await app.inspect('offline-documents');
+    await app.button(new RegExp(app.t(TITLES.licence))).click();
+    await expectDrawnPage(app);
+    await expect(asOf(app)).toBeVisible();
+    await app.inspect('offline-licence');
+    expect(await downloadBy(app, t.share)).toEqual({
+      name: 'Driving-licence.pdf',
+      content: expect.stringMatching(/^%PDF/),
+    });
+
+    await app.button(app.t(commonTexts).back).click();
+    await app.button(new RegExp(app.t(history).title)).click();
+    await expect(app.button(/Z214/)).toContainText(app.format.money(400));
+    await expect(asOf(app)).toBeVisible();
+    await app.inspect('offline-history');
+    await app.button(app.t(history).allTypes).click();
+    await app.role('radio', app.t(TRANSACTION_KIND_NAMES.toll)).click();
+    await expect(app.text(app.t(history).noneFilteredHint)).toBeVisible();
+
+    await context.setOffline(false);
+    await expect(asOf(app)).toBeHidden();
+  });
+});
+
+test('history is filtered, exported, and leads to each receipt @bilingual', async ({
+  app,
+  city,
+}) => {
+  const t = app.t(history);
+  const driver = await newDriver(city);
+  await driver.buy(driver.parking(30), 'decline');
+  const { receiptRef } = await driver.buy(driver.parking(90));
+  await driver.buy(await linkToll(driver));
+  await app.enter(driver.key, '/history');
+  await expect(app.text(app.format.money(5600))).toBeVisible();
+  await expect(app.text(app.t(PURCHASE_STANDINGS.failed.name))).toBeVisible();
+  await app.inspect('history');
+
+  await app.button(t.allMonths).click();
+  await app.role('radio', app.format.month('2030-01')).click();
+  await app.button(t.allTypes).click();
+  await app.role('radio', app.t(TRANSACTION_KIND_NAMES.parking)).click();
+  await expect(app.text(app.format.money(5000))).toBeHidden();
+  expect(await downloadBy(app, t.export)).toEqual({
+    name: 'City-Transport-2030-01.csv',
+    content: expect.stringContaining(receiptRef),
+  });
+
+  await app.button(/6\.00/).click();
+  await expectDrawnPage(app);
+  await app.inspect('receipt');
+});
+
+test('a connection that carries nothing stops payments, until it recovers', async ({
+  app,
+  city,
+  page,
+}) => {
+  await app.enter((await newDriver(city)).key, '/parking/start?zone=Z214&minutes=30');
+  await expect(app.button('Pay AED 2.00')).toBeEnabled();
+
+  let isDead = true;
+  await page.route(/\/(v1|health)/, (route) => (isDead ? undefined : route.continue()));
+  await app.role('radio', '1 h').click();
+  await expect(app.role('alert')).toHaveText(payments.en.needsConnection);
+  await expect(app.button('Pay')).toBeDisabled();
+  await app.inspect('offline-pay');
+  isDead = false;
+  await expect(payButton(app)).toBeEnabled();
+
+  await app.button('Simulator').click();
+  await app.button('Go offline').click();
+  await expect(app.button('Pay')).toBeDisabled();
+  await app.button('Go online').click();
+  await expect(payButton(app)).toBeEnabled();
+});
+
+test('signing out removes every saved answer and PDF', async ({ app }) => {
+  await app.enter('driver');
+  await app.role('tab', 'Documents').click();
+  await expect(app.button(/Driving licence/)).toBeVisible();
+  await app.role('tab', 'Home').click();
+  await app.button('Profile').click();
+  await expect.poll(() => storedFiles(app)).toContain('Driving-licence.pdf');
+  await app.button('Sign out').click();
+  await app.role('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect.poll(() => storedFiles(app)).toBe('');
+  await expect.poll(() => storedKeys(app, 'city-transport', 'records')).not.toContain('user/');
+});
