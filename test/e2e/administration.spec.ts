@@ -1,3 +1,4 @@
+import { texts as imports } from '../../apps/console/src/features/imports/texts.ts';
 import { texts as payments } from '../../apps/console/src/features/payments/texts.ts';
 import { holidayTexts, texts as zones } from '../../apps/console/src/features/zones/texts.ts';
 import { commonTexts } from '../../apps/console/src/ui/common-texts.ts';
@@ -30,9 +31,9 @@ test(
     await choose(zoneFeature({ ratePerHour: 'four' }));
     await expect(desk.role('alert')).toContainText('Feature 1 (900A): ratePerHour');
     await choose(zoneFeature(), zoneFeature({ id: 'Z214', ratePerHour: 5 }));
-    await expect(desk.text(t.counts(1, 1, 0))).toBeVisible();
+    await expect(desk.text(desk.t(imports).counts(1, 1, 0))).toBeVisible();
     await desk.inspect('console-import');
-    await submit(t.apply);
+    await submit(desk.t(imports).apply);
 
     await desk.button(/900A/).click();
     await desk.button(t.editTariff).click();

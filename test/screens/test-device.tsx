@@ -92,7 +92,7 @@ export function createTestDevice(preferredLocale: Locale = 'en') {
       },
     },
     PdfView: ({ uri }) => <Pressable aria-label={uri} />,
-    Map: ({ areas, onPressArea }) =>
+    Map: ({ areas = [], onPressArea }) =>
       areas.map(({ id }) => (
         <Pressable key={id} aria-label={`Area ${id}`} onPress={() => onPressArea(id)} />
       )),

@@ -49,6 +49,13 @@ export function boundsOf(outline: Outline): Bounds {
   return bounds;
 }
 
+/** A view that holds the points, with some streets around them. */
+export function boundsOfPoints(points: Point[]): Bounds {
+  const ring = points.map(({ longitude, latitude }): Coordinate => [longitude, latitude]);
+  const tight = boundsOf({ type: 'MultiPolygon', coordinates: [[ring]] });
+  return boundsAround(centreOf(tight), spanOf(tight) / 2 + 0.01);
+}
+
 export function centreOf({ west, south, east, north }: Bounds): Point {
   return { latitude: (south + north) / 2, longitude: (west + east) / 2 };
 }

@@ -13,10 +13,26 @@ export const hasExpired = (lastDay: string, now: Instant) => lastDay < dubaiDate
 export const needsRenewing = (lastDay: string, now: Instant) =>
   lastDay <= addDays(dubaiDate(now), EXPIRY_NOTICE_DAYS);
 
-export const hasValidEyeTest = (
-  { eyeTestValidUntil }: { eyeTestValidUntil: string | null },
-  now: Instant,
-) => eyeTestValidUntil !== null && !hasExpired(eyeTestValidUntil, now);
+interface Renewable {
+  eyeTestValidUntil: string | null;
+  renewal:
+    | { state: 'open' | 'roadTestRequired' }
+    | { state: 'tooEarly'; opensOn: string }
+    | { state: 'finesUnpaid'; finesFils: number };
+}
+
+/** The refusal that a renewal would meet. The eye test comes before whatever the registry says. */
+export function renewalObstacle({ eyeTestValidUntil, renewal }: Renewable, now: Instant) {
+  if (!eyeTestValidUntil || hasExpired(eyeTestValidUntil, now))
+    return { code: 'eyeTestRequired' } as const;
+  if (renewal.state === 'tooEarly')
+    return { code: 'renewalTooEarly', params: { opensOn: renewal.opensOn } } as const;
+  if (renewal.state === 'finesUnpaid')
+    return { code: 'finesUnpaid', params: { finesFils: renewal.finesFils } } as const;
+  return renewal.state === 'open' ? undefined : { code: renewal.state };
+}
+
+export type RenewalObstacle = NonNullable<ReturnType<typeof renewalObstacle>>;
 
 export const DELIVERY_METHODS = ['digital', 'kiosk', 'courier'] as const;
 export type DeliveryMethod = (typeof DELIVERY_METHODS)[number];

@@ -1,4 +1,4 @@
-import type { Localised } from './language.ts';
+import { localise, type Localised } from './language.ts';
 import { divideRoundingHalfUp } from './money.ts';
 import { addMinutes, dubaiDate, dubaiTime, MINUTE_MS, type Instant } from './time.ts';
 
@@ -111,6 +111,22 @@ export function nextPaidMinute(tariff: Tariff, from: Instant): string | null {
 
 export const weeklySchedule = (periodsOf: (day: Weekday) => PaidPeriod[]) =>
   Object.fromEntries(WEEKDAYS.map((day) => [day, periodsOf(day)])) as WeeklySchedule;
+
+/** Neighbouring days with the same hours, under a name such as `Mon–Fri`. */
+export function dayRuns(schedule: WeeklySchedule) {
+  const runs: { first: Weekday; last: Weekday; periods: PaidPeriod[] }[] = [];
+  for (const day of WEEKDAYS) {
+    const run = runs.at(-1);
+    if (run && JSON.stringify(run.periods) === JSON.stringify(schedule[day])) run.last = day;
+    else runs.push({ first: day, last: day, periods: schedule[day] });
+  }
+  return runs.map(({ first, last, periods }) => ({
+    days: localise((locale) =>
+      [...new Set([first, last])].map((day) => WEEKDAY_NAMES[day][locale]).join('–'),
+    ),
+    periods,
+  }));
+}
 
 /** The tariff as it is for someone who pays nothing on certain days. */
 export function withFreeDays(tariff: Tariff, days: Omit<DatedHours, 'periods'>[]): Tariff {

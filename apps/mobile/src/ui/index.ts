@@ -19,6 +19,7 @@ export { ConfirmSheet, Sheet } from './sheet.tsx';
 export { PlateView, ZoneSign } from './signs.tsx';
 export { Skeleton } from './skeleton.tsx';
 export { Stepper } from './stepper.tsx';
+export { Strip } from './strip.tsx';
 export { TabNavigator, type Tab } from './tab-navigator.tsx';
 export { Text } from './text.tsx';
 export { TextField } from './text-field.tsx';

@@ -1,4 +1,4 @@
-import { defineTexts, MAX_FILE_MEGABYTES } from '@city/domain';
+import { defineTexts } from '@city/domain';
 
 export const texts = defineTexts({
   en: {
@@ -30,14 +30,7 @@ export const texts = defineTexts({
     retireConsequence:
       'It leaves the map, and no more parking or permits are sold in it. What is already paid runs to its end. Importing it again brings it back.',
     import: 'Import zones',
-    file: `GeoJSON file, up to ${MAX_FILE_MEGABYTES} MB`,
-    fileHint:
-      'You will see what changes before anything is saved. Zones that it leaves out stay as they are.',
-    cannotImport: 'Nothing can be imported until these are corrected:',
-    counts: (added: number, changed: number, same: number) =>
-      `${added} new, ${changed} changed, ${same} unchanged`,
-    newZone: 'New zone',
-    apply: 'Save these changes',
+    file: 'GeoJSON file',
   },
   ar: {
     zones: 'المناطق',
@@ -68,12 +61,7 @@ export const texts = defineTexts({
     retireConsequence:
       'تختفي من الخريطة ويتوقف بيع الوقوف والتصاريح فيها، ويستمر ما دُفع حتى نهايته. استيرادها مجددًا يعيدها.',
     import: 'استيراد مناطق',
-    file: `ملف GeoJSON بحد أقصى ${MAX_FILE_MEGABYTES} ميغابايت`,
-    fileHint: 'سترى التغييرات قبل حفظها، والمناطق غير المذكورة تبقى كما هي.',
-    cannotImport: 'لا يمكن الاستيراد قبل تصحيح ما يلي:',
-    counts: (added, changed, same) => `الجديدة: ${added}، المعدّلة: ${changed}، دون تغيير: ${same}`,
-    newZone: 'منطقة جديدة',
-    apply: 'حفظ هذه التغييرات',
+    file: 'ملف GeoJSON',
   },
 });
 

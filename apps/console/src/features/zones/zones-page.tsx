@@ -22,7 +22,7 @@ import {
   ZoneSign,
   type Section,
 } from '../../ui/index.ts';
-import { ImportDialog } from './import-dialog.tsx';
+import { ImportDialog } from '../imports/index.ts';
 import { useZonesQuery } from './queries.ts';
 import { texts } from './texts.ts';
 import { ZonePanel } from './zone-panel.tsx';
@@ -49,7 +49,15 @@ function ZonesPage() {
       actions={<Button onClick={() => setIsImporting(true)}>{t.import}</Button>}
     >
       <Loaded query={query}>{(zones) => <ZoneBrowser zones={zones} />}</Loaded>
-      {isImporting && <ImportDialog onClose={() => setIsImporting(false)} />}
+      {isImporting && (
+        <ImportDialog
+          subject="zones"
+          title={t.import}
+          fileLabel={t.file}
+          renderId={(id) => <ZoneSign code={id} />}
+          onClose={() => setIsImporting(false)}
+        />
+      )}
     </Page>
   );
 }

@@ -1,18 +1,20 @@
 import type { Dashboard } from '@city/contract';
-import { isLowBalance, isRenewable, type Persona } from '@city/domain';
+import { isLowBalance, isRenewable, needsRenewing, type Persona } from '@city/domain';
 import { Fragment } from 'react';
 import { serverNow } from '../../api/index.ts';
 import { BalanceTiles, LinkPrompt, LinkRows, LoadAlert } from '../accounts/index.ts';
+import { ExpiryAlert, RenewalAlert } from '../licence/index.ts';
 import { ParkPrompt, SessionCard } from '../parking/index.ts';
 import { PurchaseAlert } from '../payments/index.ts';
 import { NoPermits, PermitCard } from '../permits/index.ts';
 import { PointsRow } from '../rewards/index.ts';
+import { BookingCard, RegistrationAlert } from '../vehicle-tests/index.ts';
 import { NoVehicles } from '../vehicles/index.ts';
 import { arrange, LAYOUTS, type HomeCard } from './arrange.ts';
 
 export function Cards({ dashboard, persona }: { dashboard: Dashboard; persona: Persona }) {
-  const cards = [paymentCards, parkingCards, permitCards, accountCards].flatMap((cardsOf) =>
-    cardsOf(dashboard, persona),
+  const cards = [paymentCards, parkingCards, permitCards, drivingCards, accountCards].flatMap(
+    (cardsOf) => cardsOf(dashboard, persona),
   );
   return arrange(cards, persona).map(({ key, content }) => (
     <Fragment key={key}>{content}</Fragment>
@@ -49,6 +51,27 @@ function permitCards({ permits }: Dashboard, persona: Persona): HomeCard[] {
     place: isRenewable(permit, serverNow()) ? 'attention' : 'permits',
     content: <PermitCard permit={permit} />,
   }));
+}
+
+function drivingCards({
+  licenceExpiry,
+  openRenewalId,
+  comingTests,
+  vehicles,
+}: Dashboard): HomeCard[] {
+  const expiry = licenceExpiry && needsRenewing(licenceExpiry, serverNow()) && (
+    <ExpiryAlert expiry={licenceExpiry} />
+  );
+  const licence = openRenewalId ? <RenewalAlert id={openRenewalId} /> : expiry;
+  const tests = comingTests.map((booking) => <BookingCard key={booking.id} booking={booking} />);
+  const registrations = vehicles
+    .filter(({ id }) => !comingTests.some(({ vehicleId }) => vehicleId === id))
+    .map((vehicle) => <RegistrationAlert key={vehicle.id} vehicle={vehicle} />);
+  return [
+    { key: 'licence', place: 'attention', content: licence },
+    { key: 'tests', place: 'attention', content: tests },
+    { key: 'registrations', place: 'attention', content: registrations },
+  ];
 }
 
 function accountCards(

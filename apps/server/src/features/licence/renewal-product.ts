@@ -1,5 +1,5 @@
 import type { Delivery, Licence } from '@city/contract';
-import { addMs, deliveryFeeFils, hasValidEyeTest, isAddress, readMobileNumber } from '@city/domain';
+import { addMs, deliveryFeeFils, isAddress, readMobileNumber, renewalObstacle } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { readFees } from '../fees/index.ts';
@@ -22,13 +22,13 @@ async function checkNoneUnderWay(db: Database, userId: string, now: Date): Promi
   if (unpaid) throw new Refusal('paymentPending', { purchaseId: unpaid.id });
 }
 
-function offerFor({ renewal }: Licence) {
-  if (renewal.state === 'tooEarly')
-    throw new Refusal('renewalTooEarly', { opensOn: renewal.opensOn });
-  if (renewal.state === 'finesUnpaid')
-    throw new Refusal('finesUnpaid', { finesFils: renewal.finesFils });
-  if (renewal.state === 'roadTestRequired') throw new Refusal('roadTestRequired');
-  return renewal;
+function offerFor(licence: Licence, now: Date) {
+  const obstacle = renewalObstacle(licence, now);
+  if (obstacle)
+    throw new Refusal(
+      ...([obstacle.code, obstacle.params] as ConstructorParameters<typeof Refusal>),
+    );
+  return licence.renewal as Extract<Licence['renewal'], { state: 'open' }>;
 }
 
 function checkDelivery(delivery: Delivery): void {
@@ -44,9 +44,8 @@ export const renewalProduct: Product<'licenceRenewal'> = {
   async price(db, userId, { product, delivery }, now) {
     const licence = await readLicence(db, userId);
     if (!licence) throw new Refusal('noLicence');
-    if (!hasValidEyeTest(licence, now)) throw new Refusal('eyeTestRequired');
+    const { feeFils, lateFeeFils, newExpiry } = offerFor(licence, now);
     await checkNoneUnderWay(db, userId, now);
-    const { feeFils, lateFeeFils, newExpiry } = offerFor(licence);
     checkDelivery(delivery);
 
     const item = {

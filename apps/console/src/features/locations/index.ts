@@ -1,0 +1,2 @@
+export { locationsSection } from './locations-page.tsx';
+export { useLocationsQuery } from './queries.ts';

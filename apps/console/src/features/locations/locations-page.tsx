@@ -1,0 +1,141 @@
+import { useLocale, useTexts } from '@city/client';
+import type { Location } from '@city/contract';
+import {
+  localise,
+  LOCATION_CATEGORIES,
+  LOCATION_CATEGORY_NAMES,
+  searchLocations,
+  sortPlaces,
+} from '@city/domain';
+import { Button, Group, NativeSelect, Table } from '@mantine/core';
+import { MapPin, SearchX } from 'lucide-react';
+import { useState } from 'react';
+import { ConfirmDialog, Loaded, MorePages } from '../../api/index.ts';
+import {
+  Empty,
+  Page,
+  Panel,
+  Pill,
+  SearchBox,
+  useAddressState,
+  type Section,
+} from '../../ui/index.ts';
+import { ImportDialog } from '../imports/index.ts';
+import { useLocationsQuery, useRemoveLocationMutation } from './queries.ts';
+import { texts } from './texts.ts';
+
+const PAGE_SIZE = 100;
+
+export const locationsSection: Section = {
+  path: '/locations',
+  role: 'administrator',
+  name: localise((locale) => texts[locale].locations),
+  icon: MapPin,
+  Page: LocationsPage,
+};
+
+function LocationsPage() {
+  const t = useTexts(texts);
+  const locale = useLocale();
+  const query = useLocationsQuery();
+  const [{ search = '' }, setAddress] = useAddressState<'search'>();
+  const [isImporting, setIsImporting] = useState(false);
+  return (
+    <Page
+      title={t.locations}
+      hint={t.hint}
+      actions={<Button onClick={() => setIsImporting(true)}>{t.import}</Button>}
+    >
+      <SearchBox
+        label={t.search}
+        value={search}
+        onChange={(text) => setAddress({ search: text })}
+      />
+      <Panel>
+        <Loaded query={query}>
+          {(all) => (
+            <LocationTable places={sortPlaces(searchLocations(all, search), undefined, locale)} />
+          )}
+        </Loaded>
+      </Panel>
+      {isImporting && <ImportLocations onClose={() => setIsImporting(false)} />}
+    </Page>
+  );
+}
+
+function LocationTable({ places }: { places: Location[] }) {
+  const t = useTexts(texts);
+  const locale = useLocale();
+  const [remove] = useRemoveLocationMutation();
+  const [removing, setRemoving] = useState<Location>();
+  const [shown, setShown] = useState(PAGE_SIZE);
+
+  const head = [t.name, t.category, t.hours, t.lanes, ''];
+  const toCells = (place: Location) => [
+    <Group key="name" gap="xs">
+      {place.name[locale]}
+      {place.isSample && <Pill tone="muted">{t.sample}</Pill>}
+    </Group>,
+    LOCATION_CATEGORY_NAMES[place.category][locale],
+    <Group key="hours" gap="xs">
+      <bdi>{place.hours}</bdi>
+      {place.hours && !place.schedule && <Pill tone="warning">{t.notUnderstood}</Pill>}
+    </Group>,
+    place.lanes || '',
+    <Button key="remove" size="xs" variant="subtle" color="bad" onClick={() => setRemoving(place)}>
+      {t.remove}
+    </Button>,
+  ];
+  const pages = {
+    hasNextPage: shown < places.length,
+    isFetchingNextPage: false,
+    fetchNextPage: () => setShown(shown + PAGE_SIZE),
+  };
+
+  return (
+    <>
+      {places.length === 0 ? (
+        <Empty icon={SearchX} title={t.noMatch} />
+      ) : (
+        <Table data={{ head, body: places.slice(0, shown).map(toCells) }} />
+      )}
+      <MorePages query={pages} />
+      {removing && (
+        <ConfirmDialog
+          title={removing.name[locale]}
+          consequence={t.removeConsequence}
+          submitLabel={t.remove}
+          send={() => remove({ params: { id: removing.id } })}
+          onClose={() => setRemoving(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+function ImportLocations({ onClose }: { onClose: () => void }) {
+  const t = useTexts(texts);
+  const locale = useLocale();
+  const [category, setCategory] = useState('');
+  const categories = LOCATION_CATEGORIES.map((value) => ({
+    value,
+    label: LOCATION_CATEGORY_NAMES[value][locale],
+  }));
+  return (
+    <ImportDialog
+      subject="locations"
+      category={category || undefined}
+      title={t.import}
+      fileLabel={t.file}
+      onClose={onClose}
+    >
+      <NativeSelect
+        label={t.category}
+        description={t.categoryHint}
+        data={[{ value: '', label: t.fromFile }, ...categories]}
+        value={category}
+        onChange={({ target }) => setCategory(target.value)}
+      />
+    </ImportDialog>
+  );
+}

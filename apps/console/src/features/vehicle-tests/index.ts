@@ -1,0 +1,1 @@
+export { vehicleTestsSection } from './centre-day-page.tsx';

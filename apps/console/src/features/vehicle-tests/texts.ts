@@ -1,0 +1,36 @@
+import { defineTexts } from '@city/domain';
+
+export const texts = defineTexts({
+  en: {
+    vehicleTests: 'Vehicle tests',
+    hint: 'A centre’s day, and checking vehicles in.',
+    centre: 'Centre',
+    day: 'Day',
+    noCentres: 'There is no test centre',
+    noCentresHint: 'An administrator imports them under Locations.',
+    code: 'Pass code',
+    codeHint: 'Scan the QR code into this field, or type the digits beneath it.',
+    checkIn: 'Check in',
+    checkedIn: (time: string) => `Checked in for ${time}`,
+    time: 'Time',
+    vehicle: 'Vehicle',
+    status: 'Status',
+    noBookings: 'Nothing is booked on this day',
+  },
+  ar: {
+    vehicleTests: 'الفحص الفني',
+    hint: 'مواعيد المركز وتسجيل حضور المركبات.',
+    centre: 'المركز',
+    day: 'اليوم',
+    noCentres: 'لا يوجد مركز فحص',
+    noCentresHint: 'يستوردها مسؤول النظام من قسم المواقع.',
+    code: 'رمز الموعد',
+    codeHint: 'امسح الرمز بالقارئ في هذا الحقل، أو اكتب الأرقام التي تحته.',
+    checkIn: 'تسجيل الحضور',
+    checkedIn: (time) => `سُجّل الحضور لموعد ${time}`,
+    time: 'الوقت',
+    vehicle: 'المركبة',
+    status: 'الحالة',
+    noBookings: 'لا توجد حجوزات في هذا اليوم',
+  },
+});

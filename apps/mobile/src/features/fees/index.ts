@@ -1,0 +1,1 @@
+export { useFeesQuery } from './queries.ts';

@@ -1,0 +1,64 @@
+import { isAddress, readMobileNumber } from '@city/domain';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { object, string } from 'yup';
+import { useFailureText } from '../../api/index.ts';
+import { commonTexts, useTexts } from '../../i18n/index.ts';
+import { Button, Card, Sheet, TextField } from '../../ui/index.ts';
+import { texts } from './texts.ts';
+
+interface Props {
+  /** It stays mounted while closed, so that what was typed is kept. */
+  isOpen: boolean;
+  onSave: (destination: { address: string; mobile: string }) => void;
+  onClose: () => void;
+}
+
+export function AddressSheet({ isOpen, onSave, onClose }: Props) {
+  const t = useTexts(texts);
+  const common = useTexts(commonTexts);
+  const explain = useFailureText();
+  const form = object({
+    address: string()
+      .defined()
+      .test('length', explain({ code: 'invalidAddress' }), isAddress),
+    mobile: string()
+      .defined()
+      .test(
+        'format',
+        explain({ code: 'invalidMobile' }),
+        (typed) => readMobileNumber(typed) !== undefined,
+      ),
+  });
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(form),
+    defaultValues: { address: '', mobile: '' },
+  });
+  const save = handleSubmit((destination) => {
+    onSave(destination);
+    onClose();
+  });
+
+  if (!isOpen) return null;
+  return (
+    <Sheet title={t.whereTo} onClose={onClose}>
+      <Card>
+        <TextField
+          control={control}
+          name="address"
+          label={t.address}
+          autoComplete="street-address"
+        />
+        <TextField
+          control={control}
+          name="mobile"
+          label={t.mobile}
+          inputMode="tel"
+          autoComplete="tel"
+          maxLength={40}
+        />
+      </Card>
+      <Button label={common.save} onPress={save} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Licence } from '@city/contract';
+import { hasExpired, needsRenewing } from '@city/domain';
+import IdCard from 'lucide-react-native/icons/id-card';
+import { serverNow } from '../../api/index.ts';
+import { useFormat, useTexts } from '../../i18n/index.ts';
+import { Badge, Fact, IconTile, ListRow, RowGroup } from '../../ui/index.ts';
+import { texts } from './texts.ts';
+
+const TONES = { valid: 'good', expiring: 'warning', expired: 'bad' } as const;
+
+function standingOf(expiry: string) {
+  if (hasExpired(expiry, serverNow())) return 'expired';
+  return needsRenewing(expiry, serverNow()) ? 'expiring' : 'valid';
+}
+
+export function LicenceCard({ licence }: { licence: Licence }) {
+  const t = useTexts(texts);
+  const { code, date } = useFormat();
+  const standing = standingOf(licence.expiry);
+  return (
+    <RowGroup role="group" aria-label={t.licence}>
+      <ListRow
+        leading={<IconTile of={IdCard} />}
+        title={code(licence.number)}
+        detail={useTexts(licence.class)}
+        trailing={<Badge tone={TONES[standing]} label={t.standings[standing]} />}
+      />
+      <Fact label={t.expiry} value={date(licence.expiry)} />
+      <Fact label={t.eyeTest} value={<EyeTestBadge lastDay={licence.eyeTestValidUntil} />} />
+    </RowGroup>
+  );
+}
+
+function EyeTestBadge({ lastDay }: { lastDay: string | null }) {
+  const t = useTexts(texts);
+  const { date } = useFormat();
+  if (!lastDay) return <Badge tone="bad" label={t.noEyeTest} />;
+  if (hasExpired(lastDay, serverNow()))
+    return <Badge tone="bad" label={t.expiredOn(date(lastDay))} />;
+  return <Badge tone="good" label={t.validUntil(date(lastDay))} />;
+}

@@ -1,0 +1,14 @@
+import { api, route } from '../../api/index.ts';
+
+const tags = ['licence', 'payments'] as const;
+
+const licenceApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
+  endpoints: (build) => ({
+    licence: build.query({ ...route('GET /v1/licence'), providesTags: tags }),
+    renewal: build.query(route('GET /v1/licence/renewals/:id')),
+  }),
+});
+
+export const { useLicenceQuery, useRenewalQuery } = licenceApi;
+
+export const licenceChanged = () => licenceApi.util.invalidateTags([...tags]);

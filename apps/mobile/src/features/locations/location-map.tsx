@@ -1,0 +1,48 @@
+import type { Place } from '@city/contract';
+import { boundsOfPoints, type Point } from '@city/domain';
+import { useMemo } from 'react';
+import { useDevice } from '../../device/index.ts';
+import { useLocale, useTexts } from '../../i18n/index.ts';
+import { Card, metrics, useColors, useIsDark } from '../../ui/index.ts';
+import { texts } from './texts.ts';
+
+const INSETS = { top: 24, bottom: 24 };
+const NEAREST_IN_VIEW = 4;
+
+interface Props {
+  /** Nearest first, when there is a position. */
+  places: Place[];
+  here: Point | undefined;
+  selectedId: string | undefined;
+  onSelect: (id: string) => void;
+}
+
+export function LocationMap({ places, here, selectedId, onSelect }: Props) {
+  const t = useTexts(texts);
+  const locale = useLocale();
+  const { Map } = useDevice();
+  const pins = useMemo(
+    () => places.map(({ id, point, name }) => ({ id, point, label: name[locale] })),
+    [places, locale],
+  );
+  const camera = useMemo(() => {
+    const points = places.map(({ point }) => point);
+    return boundsOfPoints(here ? points.slice(0, NEAREST_IN_VIEW) : points);
+  }, [places, here]);
+
+  return (
+    <Card style={{ flex: 1, overflow: 'hidden', marginBottom: metrics.margin }}>
+      <Map
+        label={t.map}
+        camera={camera}
+        insets={INSETS}
+        colors={useColors().map}
+        isDark={useIsDark()}
+        pins={pins}
+        selectedPinId={selectedId ?? (here && places[0]?.id)}
+        userPosition={here}
+        onPressPin={onSelect}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Location } from '@city/contract';
+import { dayRuns, dubaiDate, LOCATION_CATEGORY_NAMES } from '@city/domain';
+import { serverNow } from '../../api/index.ts';
+import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
+import { Badge, Fact, Notice, Row, RowGroup, Sheet, Text } from '../../ui/index.ts';
+import { Directions } from './directions.tsx';
+import { useOpenness } from './location-row.tsx';
+import { texts } from './texts.ts';
+
+const CLOSURES_SHOWN = 3;
+
+export function LocationSheet({ place, onClose }: { place: Location; onClose: () => void }) {
+  const t = useTexts(texts);
+  const locale = useLocale();
+  const openness = useOpenness(place);
+  return (
+    <Sheet title={place.name[locale]} onClose={onClose}>
+      <Row wrap>
+        <Text color="muted">{LOCATION_CATEGORY_NAMES[place.category][locale]}</Text>
+        {openness && <Badge tone={openness === 'open' ? 'good' : 'bad'} label={t.now[openness]} />}
+      </Row>
+      {place.isSample && <Notice tone="primary" text={t.sampleHint} />}
+      <Hours {...place} />
+      <Directions to={place.point} />
+    </Sheet>
+  );
+}
+
+function Hours({ hours, schedule, closures }: Location) {
+  const t = useTexts(texts);
+  const locale = useLocale();
+  const { code, date, list } = useFormat();
+  const coming = closures.filter((day) => day >= dubaiDate(serverNow())).slice(0, CLOSURES_SHOWN);
+  const span = ({ from, to }: { from: string; to: string }) =>
+    from === '00:00' && to === '24:00' ? t.allDay : `${code(from)}–${code(to)}`;
+  return (
+    <RowGroup>
+      {schedule ? (
+        dayRuns(schedule).map(({ days, periods }) => (
+          <Fact key={days.en} label={days[locale]} value={list(periods.map(span)) || t.closed} />
+        ))
+      ) : (
+        <Fact label={t.hours} value={hours ? inOwnDirection(hours) : t.noHours} />
+      )}
+      {coming.length > 0 && <Fact label={t.closures} value={list(coming.map(date))} />}
+    </RowGroup>
+  );
+}
+
+/** Hours as written may be in either language. */
+const inOwnDirection = (text: string) => `\u2068${text}\u2069`;

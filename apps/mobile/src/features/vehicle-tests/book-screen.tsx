@@ -1,0 +1,109 @@
+import type { TestCentre } from '@city/contract';
+import { canCancelTest, cancelDeadline } from '@city/domain';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { router, useLocalSearchParams } from 'expo-router';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useEffect, useState } from 'react';
+import { Loaded, useByServerClock } from '../../api/index.ts';
+import { commonTexts, useFormat, useLocale, useTexts } from '../../i18n/index.ts';
+import { IconTile, LinkButton, ListRow, Notice, RowGroup, Screen, Text } from '../../ui/index.ts';
+import { PayButton, PaymentMethod, useCheckout } from '../payments/index.ts';
+import { useVehicleChoice, VehicleChoiceRow } from '../vehicles/index.ts';
+import { BookingCard } from './cards.tsx';
+import { CentreList } from './centre-list.tsx';
+import { useBookingsQuery, useFreeDaysQuery } from './queries.ts';
+import { SlotPicker } from './slot-picker.tsx';
+import { texts } from './texts.ts';
+
+export function BookScreen() {
+  const t = useTexts(texts);
+  const common = useTexts(commonTexts);
+  const locale = useLocale();
+  const vehicleChoice = useVehicleChoice(useLocalSearchParams<{ vehicle?: string }>().vehicle);
+  const [{ centre, slot }, choose] = useState<{ centre?: TestCentre; slot?: string }>({});
+  const freeDays = useFreeDaysQuery(centre ? { params: { id: centre.id } } : skipToken);
+
+  const vehicleId = vehicleChoice.vehicle?.id;
+  const coming = useBookingsQuery().data?.find(
+    (one) => one.vehicleId === vehicleId && one.status === 'booked',
+  );
+  const checkout = useCheckout(
+    vehicleId && centre && slot && !coming
+      ? { product: 'vehicleTest', vehicleId, centreId: centre.id, slot }
+      : undefined,
+  );
+
+  const { refetch } = freeDays;
+  const isGone =
+    checkout.failure?.code === 'slotTaken' || checkout.failure?.code === 'slotNotOffered';
+  useEffect(() => {
+    if (slot && isGone) void refetch();
+  }, [slot, isGone, refetch]);
+
+  const footer = centre && !coming && (
+    <>
+      {slot && !isGone && <SlotTerms slot={slot} />}
+      {slot && !vehicleId && <Notice tone="warning" text={t.vehicleNeeded} />}
+      <PayButton checkout={checkout} />
+    </>
+  );
+  const choices = centre ? (
+    <>
+      <Loaded query={freeDays}>
+        {(days) => (
+          <SlotPicker
+            days={days}
+            slot={slot}
+            onChange={(chosen) => choose({ centre, slot: chosen })}
+          />
+        )}
+      </Loaded>
+      <PaymentMethod />
+    </>
+  ) : (
+    <CentreList onChoose={(chosen) => choose({ centre: chosen })} />
+  );
+
+  return (
+    <Screen title={t.book} footer={footer}>
+      <RowGroup>
+        <VehicleChoiceRow choice={vehicleChoice} />
+        {centre && !coming && (
+          <ListRow
+            leading={<IconTile of={Wrench} />}
+            title={centre.name[locale]}
+            trailing={
+              <LinkButton
+                label={common.change}
+                spokenLabel={t.changeCentre}
+                onPress={() => choose({})}
+              />
+            }
+          />
+        )}
+      </RowGroup>
+      {coming && <Notice tone="primary" text={t.oneAtATime} />}
+      {coming ? <BookingCard booking={coming} /> : choices}
+    </Screen>
+  );
+}
+
+function SlotTerms({ slot }: { slot: string }) {
+  const t = useTexts(texts);
+  const { dateTime } = useFormat();
+  const canCancel = useByServerClock((now) => canCancelTest(slot, now));
+  return (
+    <>
+      <Text variant="strong" centred>
+        {dateTime(slot)}
+      </Text>
+      {canCancel ? (
+        <Text variant="caption" centred>
+          {t.cancelBy(dateTime(cancelDeadline(slot)))}
+        </Text>
+      ) : (
+        <Notice tone="warning" text={t.cannotBeCancelled} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import type { TestBooking } from '@city/contract';
+import { formatPassCode } from '@city/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { Loaded } from '../../api/index.ts';
+import { useFormat, useTexts } from '../../i18n/index.ts';
+import {
+  Button,
+  Card,
+  Column,
+  Fact,
+  metrics,
+  Notice,
+  RowGroup,
+  Screen,
+  Text,
+  useColors,
+} from '../../ui/index.ts';
+import { Directions } from '../locations/index.ts';
+import { CancelButton } from './cancel-button.tsx';
+import { Appointment } from './cards.tsx';
+import { bookVehicleLink } from './links.ts';
+import { useBookingQuery } from './queries.ts';
+import { texts } from './texts.ts';
+
+const QR_SIZE = 168;
+/** Scanners need four modules of white around the code, by night too. */
+const QUIET_ZONE = 32;
+
+export function PassScreen() {
+  const t = useTexts(texts);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useBookingQuery({ params: { id } });
+  return (
+    <Screen
+      title={t.pass}
+      onRefresh={query.refetch}
+      footer={query.currentData && <Actions booking={query.currentData} />}
+    >
+      <Loaded query={query}>{(booking) => <Pass booking={booking} />}</Loaded>
+    </Screen>
+  );
+}
+
+function Actions({ booking }: { booking: TestBooking }) {
+  const t = useTexts(texts);
+  if (booking.status === 'booked') return <CancelButton booking={booking} />;
+  return (
+    <Button
+      kind="secondary"
+      label={t.bookAgain}
+      onPress={() => router.replace(bookVehicleLink(booking.vehicleId))}
+    />
+  );
+}
+
+function Pass({ booking }: { booking: TestBooking }) {
+  const t = useTexts(texts);
+  const { code, money } = useFormat();
+  const isBooked = booking.status === 'booked';
+  return (
+    <>
+      <Card>
+        <Appointment booking={booking} />
+        {isBooked && <PassCode value={booking.qrCode} />}
+        <Notice tone="primary" text={t.meanings[booking.status]} />
+      </Card>
+      <RowGroup>
+        <Fact label={t.paid} value={money(booking.amountFils)} />
+        <Fact label={t.receipt} value={code(booking.receiptRef)} />
+      </RowGroup>
+      {isBooked && <Directions to={booking.centre.point} />}
+    </>
+  );
+}
+
+function PassCode({ value }: { value: string }) {
+  const t = useTexts(texts);
+  const { plate: paper, ink } = useColors();
+  return (
+    <Column gap={4} style={{ alignItems: 'center' }}>
+      <View
+        accessible
+        role="img"
+        aria-label={t.qrCode}
+        style={{ padding: QUIET_ZONE, borderRadius: metrics.controlRadius, backgroundColor: paper }}
+      >
+        <QRCode value={value} size={QR_SIZE} color={ink} backgroundColor={paper} />
+      </View>
+      <Text variant="strong" centred selectable>
+        {useFormat().code(formatPassCode(value))}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,64 @@
+import type { FreeDay } from '@city/contract';
+import {
+  addMinutes,
+  dubaiDate,
+  dubaiTime,
+  minuteOfDay,
+  startOfDubaiDay,
+  WEEKDAY_NAMES,
+  weekdayOf,
+} from '@city/domain';
+import { useState } from 'react';
+import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
+import { Chips, Notice, Section, Strip } from '../../ui/index.ts';
+import { texts } from './texts.ts';
+
+interface Props {
+  days: FreeDay[];
+  slot: string | undefined;
+  onChange: (slot: string | undefined) => void;
+}
+
+export function SlotPicker({ days, slot, onChange }: Props) {
+  const t = useTexts(texts);
+  const locale = useLocale();
+  const { code, date } = useFormat();
+  const [chosenDay, setChosenDay] = useState<string>();
+  const shown = days.find(({ day }) => day === chosenDay) ?? days[0];
+  if (!shown) return <Notice tone="warning" text={t.noSlots} />;
+
+  const dayName = (day: string) => `${WEEKDAY_NAMES[weekdayOf(day)][locale]}\n${date(day)}`;
+  const chooseDay = (day: string) => {
+    setChosenDay(day);
+    onChange(undefined);
+  };
+  const chooseTime = (time: string) =>
+    onChange(addMinutes(startOfDubaiDay(shown.day), minuteOfDay(time)).toISOString());
+  const time = slot && dubaiDate(slot) === shown.day ? dubaiTime(slot) : undefined;
+  return (
+    <>
+      <Section title={t.date}>
+        <Strip>
+          <Chips
+            compact
+            label={t.date}
+            options={days.map(({ day }) => day)}
+            nameOf={dayName}
+            value={shown.day}
+            onChange={chooseDay}
+          />
+        </Strip>
+      </Section>
+      <Section title={t.time}>
+        <Chips
+          compact
+          label={t.time}
+          options={shown.times}
+          nameOf={code}
+          value={time}
+          onChange={chooseTime}
+        />
+      </Section>
+    </>
+  );
+}
