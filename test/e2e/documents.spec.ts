@@ -67,6 +67,12 @@ test.describe(() => {
     await expect(app.role('timer')).toHaveText(/^0:5\d:\d\d$/);
     await app.inspect('offline-home');
 
+    await app.role('tab').nth(1).click();
+    await app.role('searchbox').fill('214');
+    await expect(app.button(/Z214/)).toBeVisible();
+    await app.role('searchbox').clear();
+    await app.inspect('offline-map');
+
     await app.role('tab', t.title).click();
     await expect(asOf(app)).toBeVisible();
     await app.inspect('offline-documents');

@@ -21,8 +21,8 @@ export const savedClockOffsetMs = defineRecord<number>('device', 'clock-offset')
 const restoredReadTimes = new WeakMap<object, number>();
 
 /** By the device's clock. */
-export const readTimeOf = (query: { currentData?: unknown; fulfilledTimeStamp?: number }) =>
-  query.fulfilledTimeStamp ?? restoredReadTimes.get(query.currentData as object);
+export const readTimeOf = (query: { data?: unknown; fulfilledTimeStamp?: number }) =>
+  query.fulfilledTimeStamp ?? restoredReadTimes.get(query.data as object);
 
 /** Typed as `object`, or a query would infer its argument and answer from it as unknown. */
 const keepingCopy = (isShownAtOnce: boolean): object => ({

@@ -49,10 +49,14 @@
 })
 #v(4pt)
 
-#let row-padding = if sides.en.facts.len() > 8 { 5.5pt } else { 10pt }
-#for index in range(sides.en.facts.len()) {
+// The fewer the facts, the larger they are set.
+#let count = sides.en.facts.len()
+#let row-padding = if count > 10 { 4pt } else if count > 8 { 7pt } else if count > 5 { 10pt } else { 15pt }
+#let value-size = if count > 5 or qrSvg != none { 11pt } else { 14pt }
+#for index in range(count) {
   block(inset: (x: 14pt, y: row-padding), stroke: (bottom: rule), {
-    both(side => fact(side.facts.at(index)))
+    set par(leading: value-size * 0.6)
+    both(side => fact(side.facts.at(index), size: value-size))
   })
 }
 

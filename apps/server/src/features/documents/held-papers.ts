@@ -18,6 +18,7 @@ import {
   type Locale,
   type Localised,
   type Plate,
+  type Standing,
 } from '@city/domain';
 import { plateName } from '../history/index.ts';
 import type { Paper } from './paper.ts';
@@ -31,10 +32,15 @@ interface Holder {
 const revisionOf = (...said: unknown[]) => hash('sha1', JSON.stringify(said)).slice(0, 12);
 const plateKey = ({ emirate, code, number }: Plate) =>
   [emirate, code, number].filter(Boolean).join('-');
-const standingUntil = (lastDay: string, now: Date) =>
-  hasExpired(lastDay, now) ? STANDINGS.expired : STANDINGS.valid;
 const until = (subject: string, lastDay: string, locale: Locale) =>
-  `${subject} · ${texts[locale].until(formats[locale].date(lastDay))}`;
+  `${subject} · ${texts[locale].until(formats[locale].date(lastDay)).replaceAll(' ', '\u00A0')}`;
+
+/** Never a bare "Valid", since a saved or shared copy outlives that. */
+function standingUntil(lastDay: string, now: Date): Standing {
+  if (hasExpired(lastDay, now)) return STANDINGS.expired;
+  const name = localise((locale) => texts[locale].validUntil(formats[locale].date(lastDay)));
+  return { tone: 'good', name };
+}
 
 export function licencePaper(
   licence: Pick<RegisteredLicence, 'number' | 'class' | 'expiry'>,
@@ -59,7 +65,7 @@ export function licencePaper(
         facts: [
           [t.holder, name[locale]],
           [t.licenceClass, licence.class[locale]],
-          [t.validUntil, date(expiry)],
+          [t.expiryDate, date(expiry)],
         ],
         notes: [t.registryCopy],
       };
@@ -87,7 +93,7 @@ export function registrationPaper(vehicle: RegisteredVehicle, { name, now }: Hol
         facts: [
           [t.owner, name[locale]],
           [t.make, code(make)],
-          [t.validUntil, date(expiry)],
+          [t.expiryDate, date(expiry)],
         ],
         notes: [t.registryCopy],
       };
@@ -99,7 +105,8 @@ export function registrationPaper(vehicle: RegisteredVehicle, { name, now }: Hol
 export function permitPapers(permit: PermitSummary, { name, now }: Holder): Paper[] {
   const { id, type, reference, plate, zone, validFrom, validTo } = permit;
   if (!(reference && plate && zone && validFrom && validTo)) return [];
-  const standing = permitStatus(permit, now) === 'active' ? STANDINGS.valid : STANDINGS.notStarted;
+  const standing =
+    permitStatus(permit, now) === 'active' ? standingUntil(validTo, now) : STANDINGS.notStarted;
   const paper: Paper = {
     summary: {
       kind: 'permit',
@@ -118,8 +125,8 @@ export function permitPapers(permit: PermitSummary, { name, now }: Holder): Pape
           [t.reference, code(reference)],
           [t.holder, name[locale]],
           [t.validIn, isConcession(type) ? t.allZones : `${code(zone.id)} · ${zone.name[locale]}`],
-          [t.validFrom, date(validFrom)],
-          [t.validUntil, date(validTo)],
+          [t.startDate, date(validFrom)],
+          [t.expiryDate, date(validTo)],
         ],
         notes: [t.permitNote],
       };

@@ -11,7 +11,6 @@ export const TITLES = {
 };
 
 export const STANDINGS = {
-  valid: { tone: 'good', name: { en: 'Valid', ar: 'ساري المفعول' } },
   notStarted: { tone: 'warning', name: { en: 'Not valid yet', ar: 'لم يبدأ سريانه' } },
   expired: { tone: 'bad', name: { en: 'Expired', ar: 'انتهت الصلاحية' } },
 } satisfies Record<string, Standing>;
@@ -20,6 +19,7 @@ export const texts = defineTexts({
   en: {
     issuer: 'City Transport',
     until: (day: string) => `until ${day}`,
+    validUntil: (day: string) => `Valid until ${day}`,
     holder: 'Name',
     owner: 'Owner',
     licenceNumber: 'Licence number',
@@ -29,8 +29,8 @@ export const texts = defineTexts({
     reference: 'Reference',
     validIn: 'Valid in',
     allZones: 'All zones',
-    validFrom: 'Valid from',
-    validUntil: 'Valid until',
+    startDate: 'Start date',
+    expiryDate: 'Expiry date',
     appointment: 'Appointment',
     centre: 'Test centre',
     passCode: 'Pass code',
@@ -51,6 +51,7 @@ export const texts = defineTexts({
   ar: {
     issuer: 'مواصلات المدينة',
     until: (day) => `حتى ${day}`,
+    validUntil: (day) => `الصلاحية حتى ${day}`,
     holder: 'الاسم',
     owner: 'المالك',
     licenceNumber: 'رقم الرخصة',
@@ -60,8 +61,8 @@ export const texts = defineTexts({
     reference: 'الرقم المرجعي',
     validIn: 'نطاق السريان',
     allZones: 'جميع المناطق',
-    validFrom: 'تاريخ البدء',
-    validUntil: 'تاريخ الانتهاء',
+    startDate: 'تاريخ البدء',
+    expiryDate: 'تاريخ الانتهاء',
     appointment: 'الموعد',
     centre: 'مركز الفحص',
     passCode: 'رمز البطاقة',

@@ -1,0 +1,45 @@
+import { render } from '@testing-library/react-native';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import Pdf from 'react-native-pdf';
+import { files } from './files.ts';
+import { NativePdfView } from './native-pdf-view.tsx';
+
+// expo-file-system brings its own file system for Jest, in memory.
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-pdf', () => jest.fn(() => null));
+
+test('a written file is replaced, shown and shared under its name, until its folder is removed', async () => {
+  const place = { folder: 'licence', name: 'Licence.pdf' };
+  expect(await files.open(place)).toBeUndefined();
+  await files.write(place, Uint8Array.of(1));
+  await files.write(place, Uint8Array.of(1, 2, 3));
+  const { uri, sizeBytes } = await files.open(place);
+  expect([sizeBytes, await files.folders()]).toEqual([3, ['licence']]);
+
+  const onError = jest.fn();
+  await render(<NativePdfView uri={uri} onError={onError} />);
+  expect(Pdf.mock.lastCall[0]).toMatchObject({ source: { uri }, onError });
+  await files.share(place, 'application/pdf');
+  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/^file:.*\/Licence\.pdf$/), {
+    mimeType: 'application/pdf',
+  });
+
+  await files.remove('licence');
+  await files.remove('licence');
+  expect(await files.open(place)).toBeUndefined();
+});
+
+test('a kept photo outlives the cache that it was picked into', async () => {
+  const cache = new Directory(Paths.cache, 'picker');
+  cache.create();
+  const photo = new File(cache, 'a.jpg');
+  await photo.write('photo');
+  const place = { folder: 'report', name: 'a.jpg' };
+  await files.keep(place, { uri: photo.uri });
+
+  cache.delete();
+  const { uri } = await files.open(place);
+  expect(uri).toContain(Paths.document.uri);
+  expect(await new File(uri).text()).toBe('photo');
+});
