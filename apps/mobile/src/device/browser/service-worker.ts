@@ -3,13 +3,16 @@
  * the user has touched the page, so that it interrupts no payment and loses no typing.
  */
 export async function registerServiceWorker(): Promise<void> {
+  let isTouched = false;
+  for (const event of ['pointerdown', 'keydown', 'click'])
+    addEventListener(event, () => (isTouched = true), { capture: true, once: true });
+
   // Absent on a page that is not served over HTTPS.
   const registration = await navigator.serviceWorker?.register('/service-worker.js');
   if (!registration) return;
 
   const takeOver = () => {
-    if (!registration.waiting || !registration.active || navigator.userActivation.hasBeenActive)
-      return;
+    if (!registration.waiting || !registration.active || isTouched) return;
     navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
     registration.waiting.postMessage({ type: 'SKIP_WAITING' }, []);
   };
@@ -17,4 +20,6 @@ export async function registerServiceWorker(): Promise<void> {
   registration.addEventListener('updatefound', follow);
   follow();
   takeOver();
+  // It fails with no connection, and the next opening asks again.
+  await registration.update().catch(() => {});
 }
