@@ -1,4 +1,4 @@
-import type { Locale } from '@city/domain';
+import { centreOf, type Locale } from '@city/domain';
 import axios from 'axios';
 import { Pressable } from 'react-native';
 import type { Device } from '../../apps/mobile/src/device/index.ts';
@@ -79,7 +79,11 @@ export function createTestDevice(preferredLocale: Locale = 'en') {
       readIfAllowed: async () => ({ status: 'denied' }),
     },
     notifications: createTestNotifications(),
-    pickers: { pick: jest.fn(async () => []), recover: jest.fn(async () => []) },
+    pickers: {
+      pick: jest.fn(async () => []),
+      recover: jest.fn(async () => []),
+      shrink: async (photo) => photo,
+    },
     externalPages: {
       returnUrl: 'citytransport://return',
       reserve: () => ({
@@ -92,10 +96,13 @@ export function createTestDevice(preferredLocale: Locale = 'en') {
       },
     },
     PdfView: ({ uri }) => <Pressable aria-label={uri} />,
-    Map: ({ areas = [], onPressArea }) =>
-      areas.map(({ id }) => (
-        <Pressable key={id} aria-label={`Area ${id}`} onPress={() => onPressArea(id)} />
-      )),
+    Map: ({ camera, areas = [], onPressArea, onPressPoint }) => (
+      <Pressable aria-label="Middle of the map" onPress={() => onPressPoint(centreOf(camera))}>
+        {areas.map(({ id }) => (
+          <Pressable key={id} aria-label={`Area ${id}`} onPress={() => onPressArea(id)} />
+        ))}
+      </Pressable>
+    ),
   };
   return { ...device, browser };
 }

@@ -3,10 +3,12 @@ import { useDocumentsAhead } from './features/documents/index.ts';
 import { useWholeHistory } from './features/history/index.ts';
 import { useNotificationTaps } from './features/notifications/index.ts';
 import { useLocalReminders } from './features/parking/index.ts';
+import { useReportSender } from './features/reports/index.ts';
 
 /** What goes on for a signed-in user, whichever screen is open. */
 export function Background() {
   useNotificationTaps();
+  useReportSender();
   useLocalReminders(useDashboardQuery().data?.activeSessions);
   // Read ahead, to be there with no signal even if their screens were never opened.
   useDocumentsAhead();

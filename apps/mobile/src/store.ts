@@ -9,6 +9,7 @@ import {
 import type { Device } from './device/index.ts';
 import { sessionSlice, signInLost } from './features/auth/index.ts';
 import { cartSlice } from './features/payments/index.ts';
+import { outboxSlice } from './features/reports/index.ts';
 import { createStorage } from './storage/index.ts';
 
 export function createStore(device: Device) {
@@ -23,7 +24,7 @@ export function createStore(device: Device) {
     client: createClient(device, connection, () => void store.dispatch(signInLost())),
   };
   const store = configureStore({
-    reducer: combineSlices(api, connectionSlice, sessionSlice, cartSlice),
+    reducer: combineSlices(api, connectionSlice, sessionSlice, cartSlice, outboxSlice),
     // The two checks walk the whole state at each action, zone outlines included.
     middleware: (defaults) =>
       defaults({

@@ -16,6 +16,7 @@ import { isVehicleParking, parkingFeature, sessionCover } from './features/parki
 import { paymentsFeature } from './features/payments/index.ts';
 import { hasVehiclePermit, permitCover, permitsFeature } from './features/permits/index.ts';
 import { profileFeature } from './features/profile/index.ts';
+import { reportsFeature } from './features/reports/index.ts';
 import { rewardsFeature } from './features/rewards/index.ts';
 import { servicesFeature } from './features/services/index.ts';
 import { staffFeature } from './features/staff/index.ts';
@@ -73,6 +74,7 @@ export function wireFeatures(context: Context, services: Services) {
     locationsFeature(context),
     vehicleTestsFeature(context),
     rewardsFeature(context),
+    reportsFeature({ ...context, fileStore }),
     historyFeature(context),
     documentsFeature({ ...context, registry }),
     servicesFeature(context),

@@ -1,4 +1,4 @@
-import type { BookingStatus, PermitStatus } from '@city/domain';
+import type { BookingStatus, PermitStatus, ReportStatus } from '@city/domain';
 import type { Tone } from './palettes.ts';
 
 export const PERMIT_STATUS_TONES: Record<PermitStatus, Tone> = {
@@ -17,4 +17,11 @@ export const BOOKING_STATUS_TONES: Record<BookingStatus, Tone> = {
   cancelled: 'muted',
   done: 'good',
   noShow: 'bad',
+};
+
+export const REPORT_STATUS_TONES: Record<ReportStatus, Tone> = {
+  received: 'primary',
+  inProgress: 'warning',
+  resolved: 'good',
+  rejected: 'bad',
 };

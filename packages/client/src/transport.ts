@@ -6,6 +6,13 @@ import { setServerTime } from './server-clock.ts';
 
 const TIMEOUT_MS = 20 * SECOND_MS;
 
+export const DOWNLOAD_OPTIONS: AxiosRequestConfig = {
+  responseType: 'arraybuffer',
+  // A refusal is JSON all the same.
+  transformResponse: (body: ArrayBuffer, _headers, status = 0): unknown =>
+    status < 400 ? body : JSON.parse(new TextDecoder().decode(body)),
+};
+
 interface Parts {
   params?: Record<string, string>;
   query?: object;

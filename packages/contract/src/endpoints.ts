@@ -18,6 +18,7 @@ import { paymentStaffEndpoints } from './features/payments-staff.ts';
 import { paymentEndpoints } from './features/payments.ts';
 import { permitEndpoints } from './features/permits.ts';
 import { profileEndpoints } from './features/profile.ts';
+import { reportEndpoints } from './features/reports.ts';
 import { rewardEndpoints } from './features/rewards.ts';
 import { serviceEndpoints } from './features/services.ts';
 import { staffEndpoints } from './features/staff.ts';
@@ -42,6 +43,7 @@ export const endpoints = {
   ...forecastEndpoints,
   ...enforcementEndpoints,
   ...permitEndpoints,
+  ...reportEndpoints,
   ...documentEndpoints,
   ...historyEndpoints,
   ...licenceEndpoints,

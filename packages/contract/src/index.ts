@@ -23,6 +23,7 @@ export type * from './features/payments-staff.ts';
 export type * from './features/payments.ts';
 export type * from './features/permits.ts';
 export type * from './features/profile.ts';
+export type * from './features/reports.ts';
 export type * from './features/rewards.ts';
 export type * from './features/staff.ts';
 export type * from './features/vehicle-tests.ts';

@@ -12,6 +12,7 @@ const staffRefusals = {
   lastAdministrator: refusal(409, 'There must be an administrator'),
   caseChanged: refusal(409, 'The case has changed since it was read'),
   reasonRequired: refusal(422, 'A reason is required'),
+  exportTooLarge: refusal<{ maxRows: number }>(422, 'The export has too many rows'),
   invalidValidity: refusal(422, 'The permit cannot run for those days'),
   invalidPaidHours: refusal<{ from: string; to: string }>(
     422,
@@ -122,6 +123,14 @@ export const refusals = {
   slotTaken: refusal(409, 'The slot is full'),
   testAlreadyBooked: refusal<{ bookingId: string }>(409, 'The vehicle has a coming booking'),
   cancellationClosed: refusal(409, 'A booking can be cancelled only up to 24 hours before it'),
+
+  outsideCity: refusal(422, 'The place is outside the emirate'),
+  descriptionRequired: refusal(422, 'This category needs a description'),
+  descriptionTooLong: refusal<{ maxLength: number }>(422, 'The description is too long'),
+  seenTooLongAgo: refusal<{ maxDays: number }>(422, 'The violation was seen too long ago'),
+  notAPhoto: refusal(422, 'A report takes only photos'),
+  tooManyReports: refusal<{ maxReports: number }>(429, 'There were too many reports in a day'),
+  reportNotReopenable: refusal(409, 'The report cannot be reopened'),
 
   ...staffRefusals,
 };

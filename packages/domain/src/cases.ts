@@ -1,5 +1,5 @@
 /** A case is something that a resident sends in and an officer decides. Each kind has a queue. */
-export const CASE_KINDS = ['permit'] as const;
+export const CASE_KINDS = ['permit', 'report'] as const;
 export type CaseKind = (typeof CASE_KINDS)[number];
 
 export const QUEUE_VIEWS = ['waiting', 'mine', 'decided', 'all'] as const;

@@ -5,6 +5,7 @@ export const SERVICE_GROUPS = [
   { key: 'parking', name: { en: 'Parking', ar: 'المواقف' } },
   { key: 'accounts', name: { en: 'nol and Salik', ar: 'نول وسالك' } },
   { key: 'driving', name: { en: 'Drivers and vehicles', ar: 'السائقون والمركبات' } },
+  { key: 'reports', name: { en: 'Reports', ar: 'البلاغات' } },
   { key: 'records', name: { en: 'My records', ar: 'سجلاتي' } },
 ] as const;
 
@@ -115,6 +116,28 @@ export const SERVICES = [
     group: 'driving',
     name: { en: 'My vehicles', ar: 'مركباتي' },
     summary: { en: 'Add, name or remove a plate', ar: 'إضافة لوحة أو تسميتها أو إزالتها' },
+  },
+  {
+    key: 'reportViolation',
+    group: 'reports',
+    name: { en: 'Report a violation', ar: 'الإبلاغ عن مخالفة' },
+    summary: { en: 'Dangerous driving or illegal parking', ar: 'قيادة خطرة أو وقوف مخالف' },
+  },
+  {
+    key: 'reportIssue',
+    group: 'reports',
+    name: { en: 'Report an issue', ar: 'الإبلاغ عن مشكلة' },
+    summary: {
+      en: 'A pothole, or a broken signal, sign or light',
+      ar: 'حفرة، أو عطل في إشارة أو لافتة أو إنارة',
+    },
+  },
+  {
+    key: 'reports',
+    group: 'reports',
+    onlyShows: true,
+    name: { en: 'My reports', ar: 'بلاغاتي' },
+    summary: { en: 'Follow what you have reported', ar: 'تابع ما أبلغت عنه' },
   },
   {
     key: 'documents',

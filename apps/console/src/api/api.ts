@@ -2,7 +2,7 @@ import { createTransport, toQueryResult, type Call, type Failure } from '@city/c
 import { configureStore } from '@reduxjs/toolkit';
 import { createApi, setupListeners, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 
-const send = createTransport(location.origin);
+export const send = createTransport(location.origin);
 
 const ACCESS_CHANGES: Failure['code'][] = ['signInRequired', 'roleRequired'];
 

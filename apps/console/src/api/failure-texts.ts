@@ -48,6 +48,10 @@ const explanations: Partial<Explanations> & Pick<Explanations, StaffRefusalCode 
     en: 'Someone else changed this case while you had it open. Your decision was not saved.',
     ar: 'غيّر شخص آخر هذه المعاملة أثناء فتحك لها، ولم يُحفظ قرارك.',
   },
+  exportTooLarge: {
+    en: ({ maxRows }) => `An export holds up to ${maxRows} rows. Filter the queue first.`,
+    ar: ({ maxRows }) => `الحد الأقصى للتصدير ${maxRows} صف. صفِّ القائمة أولًا.`,
+  },
   invalidValidity: {
     en: 'A permit starts today or within a year, and runs from one day to ten years.',
     ar: 'يبدأ التصريح اليوم أو خلال سنة، وتتراوح مدته بين يوم وعشر سنوات.',

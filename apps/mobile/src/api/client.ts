@@ -1,4 +1,4 @@
-import { asFailure, createTransport } from '@city/client';
+import { asFailure, createTransport, DOWNLOAD_OPTIONS } from '@city/client';
 import type { InputOf, OutputOf, Route, Tokens } from '@city/contract';
 import { SECOND_MS } from '@city/domain';
 import { AxiosHeaders, type AxiosRequestConfig } from 'axios';
@@ -19,13 +19,6 @@ const REFRESH_OPTIONS: AxiosRequestConfig = {
     retryDelay: (count) => count * 400,
     retryCondition: (error) => !needsSignIn(error),
   },
-};
-
-const DOWNLOAD_OPTIONS: AxiosRequestConfig = {
-  responseType: 'arraybuffer',
-  // A refusal is JSON all the same.
-  transformResponse: (body: ArrayBuffer, _headers, status = 0): unknown =>
-    status < 400 ? body : JSON.parse(new TextDecoder().decode(body)),
 };
 
 export function createClient(

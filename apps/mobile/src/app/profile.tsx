@@ -1,1 +1,6 @@
-export { ProfileScreen as default } from '../features/profile/index.ts';
+import { ProfileScreen } from '../features/profile/index.ts';
+import { SignOutWarning } from '../features/reports/index.ts';
+
+export default function ProfileRoute() {
+  return <ProfileScreen signOutWarning={<SignOutWarning />} />;
+}

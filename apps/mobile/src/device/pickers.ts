@@ -14,4 +14,6 @@ export interface Pickers {
   pick(source: FileSource, limit: number): Promise<PickedFile[] | 'denied'>;
   /** What was taken while the system had killed the app, as Android does behind its camera. */
   recover(): Promise<PickedFile[]>;
+  /** A JPEG that is small enough for a weak signal. Rejects what the platform cannot decode. */
+  shrink(photo: PickedFile): Promise<PickedFile>;
 }

@@ -5,6 +5,7 @@ const FORMAT_KEY = 'format';
 const FORMAT_VERSION = '1';
 const COPIES = 'user/copies/';
 const MAX_COPIES = 400;
+const UNSENT = 'unsent.';
 
 /** Names one stored value and carries its type. */
 export interface StoredRecord<T> {
@@ -15,6 +16,14 @@ export interface StoredRecord<T> {
 /** A user's record goes when they sign out. A device's record stays. */
 export function defineRecord<T>(owner: 'device' | 'user', name: string): StoredRecord<T> {
   return { key: `${owner}/${name}` };
+}
+
+/**
+ * Work that the server has not got yet. It outlasts an expired sign-in, as does the folder of files
+ * that its key names, and goes when its user signs out.
+ */
+export function defineUnsent<T>(userId: string, name = ''): StoredRecord<T> {
+  return { key: `${UNSENT}${userId}.${name}` };
 }
 
 interface Copy {
@@ -29,6 +38,9 @@ export function createStorage({ localDatabase: database, files }: Device) {
   const keysUnder = async (prefix: string) =>
     (await database.keys()).filter((key) => key.startsWith(prefix));
   const removeAll = (keys: string[]) => Promise.all(keys.map((key) => database.remove(key)));
+
+  const removeFolders = async (isRemoved: (folder: string) => boolean) =>
+    Promise.all((await files.folders()).filter(isRemoved).map((folder) => files.remove(folder)));
 
   async function read<T>({ key }: StoredRecord<T>): Promise<T | undefined> {
     const text = await database.get(key);
@@ -59,9 +71,21 @@ export function createStorage({ localDatabase: database, files }: Device) {
     write: <T>({ key }: StoredRecord<T>, value: T) => database.set(key, JSON.stringify(value)),
     remove: ({ key }: StoredRecord<unknown>) => database.remove(key),
 
+    /** Every record whose name starts as this one's does. */
+    async readUnsent<T>({ key: prefix }: StoredRecord<T>): Promise<T[]> {
+      const values = await Promise.all((await keysUnder(prefix)).map((key) => read<T>({ key })));
+      return values.filter((value) => value !== undefined);
+    },
+
+    /** Every record and folder whose name starts as this one's does. */
+    async removeUnsent({ key: prefix }: StoredRecord<unknown>): Promise<void> {
+      await removeAll(await keysUnder(prefix));
+      await removeFolders((folder) => folder.startsWith(prefix));
+    },
+
     async forgetUser(): Promise<void> {
       await removeAll(await keysUnder('user/'));
-      await Promise.all((await files.folders()).map((folder) => files.remove(folder)));
+      await removeFolders((folder) => !folder.startsWith(UNSENT));
     },
   };
 }

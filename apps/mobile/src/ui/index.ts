@@ -8,6 +8,7 @@ export { EmptyState } from './empty-state.tsx';
 export { Icon, IconTile, type Glyph } from './icon.tsx';
 export { Column, Row } from './layout.tsx';
 export { List } from './list.tsx';
+export { MapCard } from './map-card.tsx';
 export { MessageCard } from './message-card.tsx';
 export { goBack } from './navigation.ts';
 export { Notice } from './notice.tsx';

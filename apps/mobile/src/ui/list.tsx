@@ -8,7 +8,7 @@ interface Props<Item> {
   renderRow: (item: Item) => ReactElement;
   /** It scrolls with the rows. */
   header?: ReactElement;
-  empty: ReactElement;
+  empty?: ReactElement;
   onEndReached?: () => unknown;
 }
 

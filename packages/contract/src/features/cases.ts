@@ -35,6 +35,13 @@ export const Case = Type.Object({
 });
 export type Case = Static<typeof Case>;
 
+export const QueueFilter = Type.Object({
+  view: Type.Enum(QUEUE_VIEWS),
+  category: Type.Optional(Text(40)),
+  search: Type.Optional(Text(100)),
+});
+export type QueueFilter = Static<typeof QueueFilter>;
+
 const ByKind = Type.Object({ kind: Type.Enum(CASE_KINDS) });
 
 export const caseEndpoints = defineEndpoints({
@@ -42,12 +49,7 @@ export const caseEndpoints = defineEndpoints({
     audience: 'officer',
     summary: 'List cases a page at a time: open ones oldest first, the rest newest first',
     params: ByKind,
-    query: Type.Object({
-      view: Type.Enum(QUEUE_VIEWS),
-      category: Type.Optional(Text(40)),
-      search: Type.Optional(Text(100)),
-      cursor: Type.Optional(Id),
-    }),
+    query: Type.Object({ ...QueueFilter.properties, cursor: Type.Optional(Id) }),
     response: Type.Object({ cases: Type.Array(QueuedCase), nextCursor: Nullable(Id) }),
   },
   'GET /v1/staff/queues/:kind/counts': {

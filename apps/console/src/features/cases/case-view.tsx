@@ -13,6 +13,8 @@ interface Props {
   actions: ReactNode;
   notice: ReactNode;
   facts: ReactNode;
+  /** Shown between the facts and the timeline. */
+  aside?: ReactNode;
 }
 
 /** So that a screen reader follows to the next case, and Tab goes on to its actions. */
@@ -24,6 +26,7 @@ export function CaseView({
   actions,
   notice,
   facts,
+  aside,
   children,
 }: PropsWithChildren<Props>) {
   const t = useTexts(texts);
@@ -56,6 +59,7 @@ export function CaseView({
           <Panel>
             <Facts>{facts}</Facts>
           </Panel>
+          {aside}
           <Panel title={t.timeline}>
             <Stack gap="xs">
               {shown.timeline.toReversed().map(({ status, at, staffName, note }, index) => (

@@ -26,23 +26,24 @@ export function deskSection({
   };
 }
 
-function DeskPage({ desk }: { desk: Desk }) {
+function KeysHint() {
   const t = useTexts(texts);
+  return <Empty icon={Keyboard} title={t.choose} hint={t.keys} />;
+}
+
+function DeskPage({ desk }: { desk: Desk }) {
   const queue = useQueue(desk);
-  const { openId, openNext, step } = queue;
+  const { filter, linkTo, openId, openNext, step } = queue;
+  const { OpenCase, Overview = KeysHint } = desk;
   useDocumentTitle(useTexts(desk.title));
   useKeys({ J: () => step(1), K: () => step(-1) });
 
   return (
-    <DeskContext value={{ ...desk, openNext }}>
+    <DeskContext value={{ ...desk, filter, linkTo, openNext }}>
       <div className={classes.desk}>
         <QueuePane queue={queue} />
         <div className={classes.pane}>
-          {openId ? (
-            <desk.OpenCase key={openId} id={openId} />
-          ) : (
-            <Empty icon={Keyboard} title={t.choose} hint={t.keys} />
-          )}
+          {openId ? <OpenCase key={openId} id={openId} /> : <Overview />}
         </div>
       </div>
     </DeskContext>

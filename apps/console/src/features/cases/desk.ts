@@ -1,6 +1,7 @@
 import type { Tone } from '@city/client';
 import type { CaseKind, Localised } from '@city/domain';
 import { createContext, use, type ComponentType } from 'react';
+import type { Queue } from './use-queue.ts';
 
 /** What a feature says about its kind of case. The queue, its address and its keys follow from it. */
 export interface Desk {
@@ -13,11 +14,15 @@ export interface Desk {
   statusTones: Record<string, Tone>;
   /** Reads one case and shows it in a `CaseView`. */
   OpenCase: ComponentType<{ id: string }>;
+  /** Shown while no case is open. */
+  Overview?: ComponentType;
+  /** Shown beneath the queue's filters. */
+  Tools?: ComponentType;
 }
 
-export const DeskContext = createContext<(Desk & { openNext: () => Promise<void> }) | undefined>(
-  undefined,
-);
+type OpenDesk = Desk & Pick<Queue, 'filter' | 'linkTo' | 'openNext'>;
+
+export const DeskContext = createContext<OpenDesk | undefined>(undefined);
 
 export function useDesk() {
   const desk = use(DeskContext);

@@ -18,7 +18,7 @@ export function QueuePane({
 }) {
   const t = useTexts(texts);
   const locale = useLocale();
-  const { kind, title, searchLabel, categoryNames } = useDesk();
+  const { kind, title, searchLabel, categoryNames, Tools } = useDesk();
   const counts = useCounts(kind);
   const categories = Object.entries(categoryNames).map(([value, name]) => ({
     value,
@@ -48,6 +48,7 @@ export function QueuePane({
             </Toggle>
           ))}
         </Group>
+        {Tools && <Tools />}
       </Stack>
       <div className={classes.rows}>
         <Loaded query={query}>

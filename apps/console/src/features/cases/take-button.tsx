@@ -5,14 +5,21 @@ import { useKeys } from '../../ui/index.ts';
 import { useMeQuery } from '../staff/index.ts';
 import { texts } from './texts.ts';
 
-export function TakeButton({ case: { assignee }, onTake }: { case: Case; onTake: () => unknown }) {
+interface Props {
+  case: Case;
+  /** What taking it from the queue is called, if not a review. */
+  label?: string;
+  onTake: () => unknown;
+}
+
+export function TakeButton({ case: { assignee }, label, onTake }: Props) {
   const t = useTexts(texts);
   const isMine = useMeQuery().data?.id === assignee?.id;
   useKeys({ T: isMine ? undefined : onTake });
   if (isMine) return null;
   return (
     <Button variant="light" onClick={() => void onTake()}>
-      {assignee ? t.takeOver : t.take}
+      {assignee ? t.takeOver : (label ?? t.take)}
     </Button>
   );
 }

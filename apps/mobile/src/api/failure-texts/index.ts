@@ -10,6 +10,7 @@ import { parking } from './parking.ts';
 import { payments } from './payments.ts';
 import { permits } from './permits.ts';
 import { vehicleTests } from './vehicle-tests.ts';
+import { reports } from './reports.ts';
 import { vehicles } from './vehicles.ts';
 
 /** A refusal code without a text in both languages fails the type check here. */
@@ -19,6 +20,7 @@ const explanations: Explanations = {
   ...parking,
   ...payments,
   ...permits,
+  ...reports,
   ...accounts,
   ...licence,
   ...vehicleTests,

@@ -1,4 +1,5 @@
 import type { PickedFile, Pickers } from '../pickers.ts';
+import { shrinkPhoto } from '../shrink-photo.ts';
 
 const IMAGES = 'image/*,.heic,.heif';
 
@@ -22,4 +23,8 @@ export const pickers: Pickers = {
       input.click();
     }),
   recover: async () => [],
+  async shrink({ uri }) {
+    const shrunk = await fetch(await shrinkPhoto(uri));
+    return picked(new File([await shrunk.blob()], 'photo.jpg'));
+  },
 };

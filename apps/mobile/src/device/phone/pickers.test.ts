@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { ImageManipulator } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -47,4 +48,16 @@ test.each([
 ])('what the camera left behind a killed app is recovered (%#)', async (pending, names) => {
   jest.mocked(getPendingResultAsync).mockResolvedValue(pending);
   expect((await pickers.recover()).map(({ name }) => name)).toEqual(names);
+});
+
+test('a photo is shrunk as it is decoded, and its memory is given back', async () => {
+  const saved = { uri: 'file:///cache/small.jpg', width: 2048, height: 1536 };
+  const image = { saveAsync: async () => saved, release: jest.fn() };
+  const context = { renderAsync: async () => image, release: jest.fn() };
+  const manipulate = jest.spyOn(ImageManipulator, 'manipulate').mockReturnValue(context);
+
+  expect(await pickers.shrink({ uri: 'file:///a.heic' })).toMatchObject({ uri: saved.uri });
+  expect(manipulate).toHaveBeenCalledWith('file:///a.heic', { maxWidth: 2048, maxHeight: 2048 });
+  expect(image.release).toHaveBeenCalled();
+  expect(context.release).toHaveBeenCalled();
 });

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 import type { PickedFile, Pickers } from '../pickers.ts';
+import { shrinkPhoto } from '../shrink-photo.ts';
 
 export function picked(uri: string, name: string, sizeBytes?: number): PickedFile {
   // React Native streams such a part from disk. Android insists on a type, which the server ignores.
@@ -42,4 +43,6 @@ export const pickers: Pickers = {
     const result = await ImagePicker.getPendingResultAsync();
     return result && 'assets' in result ? photosOf(result) : [];
   },
+
+  shrink: async ({ uri }) => picked(await shrinkPhoto(uri), 'photo.jpg'),
 };

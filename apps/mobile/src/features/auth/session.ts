@@ -2,7 +2,7 @@ import { setServerTime } from '@city/client';
 import type { Profile } from '@city/contract';
 import type { Locale } from '@city/domain';
 import { api, savedClockOffsetMs, type Thunk } from '../../api/index.ts';
-import { defineRecord } from '../../storage/index.ts';
+import { defineRecord, defineUnsent } from '../../storage/index.ts';
 import {
   localeChanged,
   profileReceived,
@@ -82,10 +82,12 @@ export const signInLost = (): Thunk<void, WithSession> => async (dispatch, getSt
 
 /** Works offline too. The tokens are then gone from the phone, and lapse on the server. */
 export const signOut =
-  (): Thunk =>
-  async (dispatch, _, { client }) => {
+  (): Thunk<void, WithSession> =>
+  async (dispatch, getState, { client, storage }) => {
+    const { profile } = getState().session;
     const tokens = await client.readTokens();
     await dispatch(forgetUser());
+    if (profile) await storage.removeUnsent(defineUnsent(profile.id));
     if (tokens)
       await client
         .callAnonymously('POST /v1/auth/sign-out', { body: { refreshToken: tokens.refreshToken } })

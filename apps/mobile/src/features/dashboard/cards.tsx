@@ -7,6 +7,7 @@ import { ExpiryAlert, RenewalAlert } from '../licence/index.ts';
 import { ParkPrompt, SessionCard } from '../parking/index.ts';
 import { PurchaseAlert } from '../payments/index.ts';
 import { NoPermits, PermitCard } from '../permits/index.ts';
+import { UnsentAlert } from '../reports/index.ts';
 import { PointsRow } from '../rewards/index.ts';
 import { BookingCard, RegistrationAlert } from '../vehicle-tests/index.ts';
 import { NoVehicles } from '../vehicles/index.ts';
@@ -16,6 +17,7 @@ export function Cards({ dashboard, persona }: { dashboard: Dashboard; persona: P
   const cards = [paymentCards, parkingCards, permitCards, drivingCards, accountCards].flatMap(
     (cardsOf) => cardsOf(dashboard, persona),
   );
+  cards.push({ key: 'reports', place: 'attention', content: <UnsentAlert /> });
   return arrange(cards, persona).map(({ key, content }) => (
     <Fragment key={key}>{content}</Fragment>
   ));

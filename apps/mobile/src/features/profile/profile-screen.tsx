@@ -1,7 +1,7 @@
 import type { InputOf } from '@city/contract';
 import { router } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FailureNotice, useAppDispatch } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { Button, ConfirmSheet, RowGroup, Screen } from '../../ui/index.ts';
@@ -13,7 +13,7 @@ import { useUpdateProfileMutation } from './queries.ts';
 import { texts } from './texts.ts';
 import { useProfile } from './use-profile.ts';
 
-export function ProfileScreen() {
+export function ProfileScreen({ signOutWarning }: { signOutWarning: ReactNode }) {
   const t = useTexts(texts);
   const dispatch = useAppDispatch();
   const profile = useProfile();
@@ -55,7 +55,9 @@ export function ProfileScreen() {
           confirm={{ label: t.signOut, onPress: leave }}
           keepLabel={t.staySignedIn}
           onClose={() => setIsLeaving(false)}
-        />
+        >
+          {signOutWarning}
+        </ConfirmSheet>
       )}
     </Screen>
   );

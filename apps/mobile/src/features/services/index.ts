@@ -1,3 +1,4 @@
 export { QuickAccess } from './quick-access.tsx';
+export { ServiceRows } from './service-rows.tsx';
 export { ServicesScreen } from './services-screen.tsx';
 export { VisitCounter } from './visit-counter.tsx';

@@ -1,18 +1,9 @@
 import { searchServices, SERVICE_GROUPS } from '@city/domain';
-import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useLocale, useTexts } from '../../i18n/index.ts';
-import {
-  EmptyState,
-  IconTile,
-  ListRow,
-  RowGroup,
-  Screen,
-  SearchField,
-  Section,
-} from '../../ui/index.ts';
-import { ENTRANCES } from './entrances.ts';
+import { EmptyState, Screen, SearchField, Section } from '../../ui/index.ts';
+import { ServiceRows } from './service-rows.tsx';
 import { texts } from './texts.ts';
 
 export function ServicesScreen() {
@@ -40,17 +31,7 @@ export function ServicesScreen() {
         .filter(({ services }) => services.length > 0)
         .map((group) => (
           <Section key={group.key} title={group.name[locale]}>
-            <RowGroup>
-              {group.services.map(({ key, name, summary }) => (
-                <ListRow
-                  key={key}
-                  leading={<IconTile of={ENTRANCES[key].icon} />}
-                  title={name[locale]}
-                  detail={summary[locale]}
-                  onPress={() => router.navigate(ENTRANCES[key].link)}
-                />
-              ))}
-            </RowGroup>
+            <ServiceRows services={group.services} />
           </Section>
         ))}
     </Screen>

@@ -14,17 +14,18 @@ type Texts = typeof texts.en;
 export const nicknameForm = (t: Texts) =>
   object({ nickname: string().defined().test('length', t.nicknameTooLong, isNickname) });
 
-export const vehicleForm = (t: Texts) =>
-  nicknameForm(t).shape({
-    emirate: string().oneOf(EMIRATES).defined(),
-    code: string()
-      .defined()
-      .test('code', (code, context) => {
-        const { emirate } = context.parent as { emirate: Emirate };
-        return (
-          isPlateCode(emirate, code) ||
-          context.createError({ message: t.badCode[plateCodeKind(emirate)] })
-        );
-      }),
-    number: string().defined().test('number', t.badNumber, isPlateNumber),
-  });
+export const plateRules = (t: Texts) => ({
+  emirate: string().oneOf(EMIRATES).defined(),
+  code: string()
+    .defined()
+    .test('code', (code, context) => {
+      const { emirate } = context.parent as { emirate: Emirate };
+      return (
+        isPlateCode(emirate, code) ||
+        context.createError({ message: t.badCode[plateCodeKind(emirate)] })
+      );
+    }),
+  number: string().defined().test('number', t.badNumber, isPlateNumber),
+});
+
+export const vehicleForm = (t: Texts) => nicknameForm(t).shape(plateRules(t));

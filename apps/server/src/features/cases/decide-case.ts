@@ -20,20 +20,20 @@ export interface Decision {
 
 type Work = (
   tx: Database,
-  facts: { userId: string; now: Date },
+  facts: { id: string; userId: string; now: Date },
 ) => Promise<{ action: AuditAction; details?: Localised }>;
 
 /**
- * Runs an officer's change to an open case, and audits it as `work` describes it. It takes the
- * resident's lock, so it cannot cross another officer's decision or the resident's own change.
+ * Runs an officer's change to an open case, or to several as one, and audits it as `work` describes
+ * it. It takes the residents' locks, so it cannot cross another decision or a resident's own change.
  */
 export async function decideCase(
   { db, clock }: Context,
   kind: CaseKind,
-  { id, staffId, version }: Decision,
+  decided: Decision | Decision[],
   work: Work,
 ): Promise<void> {
-  const read = async (from: Database) =>
+  const read = async (from: Database, id: string) =>
     found(
       await from
         .selectFrom('cases')
@@ -42,12 +42,16 @@ export async function decideCase(
         .executeTakeFirst(),
     );
 
-  const { userId, reference } = await read(db);
-  await inUserTransaction(db, userId, async (tx) => {
-    const current = await read(tx);
-    if (current.version !== version || current.closed_at) throw new Refusal('caseChanged');
+  const decisions = [decided].flat();
+  const userIds = await Promise.all(decisions.map(async ({ id }) => (await read(db, id)).userId));
+  await inUserTransaction(db, userIds, async (tx) => {
     const now = clock.now();
-    await audit(tx, { ...(await work(tx, { userId, now })), staffId, now, subject: reference });
+    for (const { id, staffId, version } of decisions) {
+      const { userId, reference, ...current } = await read(tx, id);
+      if (current.version !== version || current.closed_at) throw new Refusal('caseChanged');
+      const done = await work(tx, { id, userId, now });
+      await audit(tx, { ...done, staffId, now, subject: reference });
+    }
   });
 }
 

@@ -1,12 +1,14 @@
 import type { Case } from '@city/contract';
 import type { CaseKind } from '@city/domain';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { FileStore } from '../../integrations/file-store/index.ts';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
 import type { Context } from '../../platform/feature.ts';
 import { found } from '../../platform/refusal.ts';
 import { audit } from '../audit/index.ts';
+import { sendAttachment } from '../files/index.ts';
 import { selectCases } from './read-queue.ts';
 
 /** The steps as the resident sees them, oldest first. */
@@ -52,3 +54,17 @@ export async function openCase(
   await audit(db, { staffId, now: clock.now(), action, subject: opened.reference });
   return { userId, case: opened };
 }
+
+export async function openAttachment(
+  context: Context & { fileStore: FileStore },
+  kind: CaseKind,
+  { fileId, ...opening }: { id: string; fileId: string; staffId: string },
+) {
+  const reply = await sendAttachment(context, opening.id, fileId);
+  await openCase(context, kind, opening, 'documentOpened');
+  return reply;
+}
+
+/** Apps choose the ids of new records, and must not choose that of a case of any kind. */
+export const hasCase = async (db: Database, id: string) =>
+  (await db.selectFrom('cases').select('id').where('id', '=', id).execute()).length > 0;

@@ -1,4 +1,4 @@
-import type { InputOf } from '@city/contract';
+import type { QueueFilter } from '@city/contract';
 import { MAX_QUEUE_COUNT, searchKey, type CaseKind, type QueueView } from '@city/domain';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
@@ -12,7 +12,8 @@ const PAGE_SIZE = 50;
 const MAX_SEARCH_WORDS = 6;
 
 type Queue = { kind: CaseKind; staffId: string };
-type Filter = Queue & InputOf<'GET /v1/staff/queues/:kind'>['query'];
+export type OfficersFilter = QueueFilter & { staffId: string };
+type Filter = Queue & QueueFilter & { cursor?: string };
 
 const ORDERS = {
   waiting: ['opened_at', 'asc'],
@@ -57,7 +58,10 @@ const searchPatterns = (search = '') =>
     .slice(0, MAX_SEARCH_WORDS)
     .map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
 
-function selectQueue(db: Database, { kind, staffId, view, category, search, cursor }: Filter) {
+export function selectQueue(
+  db: Database,
+  { kind, staffId, view, category, search, cursor }: Filter,
+) {
   const [column, direction] = ORDERS[view];
   const place = sql`${sql.ref(column)}, position`;
   const isPastCursor = sql<boolean>`(${place}) ${sql.raw(direction === 'asc' ? '>' : '<')}

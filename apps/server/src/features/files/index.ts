@@ -1,3 +1,3 @@
-export { attachFiles, attachmentsOf } from './attachments.ts';
+export { attachFiles, attachmentsOf, hasAttachments } from './attachments.ts';
 export { filesFeature } from './feature.ts';
 export { sendAttachment } from './send-file.ts';

@@ -8,7 +8,7 @@ import {
   purchaseStage,
   statementFileName,
 } from '@city/domain';
-import Papa from 'papaparse';
+import { csvFile } from '../../platform/csv-file.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { summariseItem } from './describe-item.ts';
 import { listMonth } from './read-history.ts';
@@ -39,11 +39,5 @@ export async function exportMonth(
       ...[payment.amountFils, paidFils, vatFils].map(filsToDecimal),
     ];
   });
-  const csv = Papa.unparse([texts[locale].columns, ...rows], { escapeFormulae: true });
-  return {
-    name: statementFileName(month),
-    contentType: 'text/csv; charset=utf-8',
-    // Without the mark, Excel does not read the file as UTF-8.
-    bytes: Buffer.from(`${Papa.BYTE_ORDER_MARK}${csv}\r\n`),
-  };
+  return csvFile(statementFileName(month), [texts[locale].columns, ...rows]);
 }

@@ -6,6 +6,7 @@ import type { Database, Tables } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import type { Context } from '../../platform/feature.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
+import { hasCase } from '../cases/index.ts';
 import { attachFiles } from '../files/index.ts';
 import { requireNationalId } from '../profile/index.ts';
 import { readVehicle } from '../vehicles/index.ts';
@@ -49,6 +50,7 @@ export function saveDraft(
   return inUserTransaction(db, userId, async (tx) => {
     const now = clock.now();
     const draft = await findOpenDraft(tx, { userId, id }, now);
+    if (await hasCase(tx, id)) throw new Refusal('notFound');
     const answers = {
       type,
       vehicle_id: vehicleId === null ? null : (await readVehicle(tx, userId, vehicleId)).id,

@@ -1,12 +1,13 @@
 import { MINUTE_MS } from '@city/domain';
 import type { Feature } from '../../platform/feature.ts';
+import { openAttachment } from '../cases/index.ts';
 import { advanceDuePermits } from './advance-permits.ts';
 import { cancelPermit } from './cancel-permit.ts';
 import type { PermitsContext } from './context.ts';
 import { approvePermit, rejectPermit, takePermit } from './decide-permit.ts';
 import { copyPermit, discardDraft, saveDraft } from './drafts.ts';
 import { checkWithRegistry, listOffers } from './eligibility.ts';
-import { openApplication, openDocument } from './open-application.ts';
+import { openApplication } from './open-application.ts';
 import { listPermits, readPermit } from './read-permits.ts';
 import { reportJob, reportPermit } from './report-permit.ts';
 import { submitFreePermit } from './submit-permit.ts';
@@ -33,8 +34,8 @@ export function permitsFeature(context: PermitsContext): Feature {
       'GET /v1/staff/permits/:id': ({ staffId, params: { id } }) =>
         openApplication(context, { id, staffId }),
       'GET /v1/staff/permits/:id/registry': ({ params }) => checkWithRegistry(context, params.id),
-      'GET /v1/staff/permits/:id/documents/:fileId': ({ staffId, params: { id, fileId } }) =>
-        openDocument(context, { id, staffId }, fileId),
+      'GET /v1/staff/permits/:id/documents/:fileId': ({ staffId, params }) =>
+        openAttachment(context, 'permit', { ...params, staffId }),
       'POST /v1/staff/permits/:id/take': ({ staffId, params: { id }, body }) =>
         takePermit(context, { ...body, id, staffId }),
       'POST /v1/staff/permits/:id/approve': ({ staffId, params: { id }, body }) =>

@@ -1,5 +1,4 @@
 import { openCase } from '../cases/index.ts';
-import { sendAttachment } from '../files/index.ts';
 import { readNationalId } from '../profile/index.ts';
 import type { PermitsContext } from './context.ts';
 import { readPermit } from './read-permits.ts';
@@ -14,10 +13,4 @@ export async function openApplication(context: PermitsContext, opening: Opening)
     readNationalId(db, userId),
   ]);
   return { case: opened, permit, nationalId };
-}
-
-export async function openDocument(context: PermitsContext, opening: Opening, fileId: string) {
-  const reply = await sendAttachment(context, opening.id, fileId);
-  await openCase(context, 'permit', opening, 'documentOpened');
-  return reply;
 }

@@ -7,11 +7,13 @@ import type { Database } from './connection.ts';
  */
 export function inUserTransaction<T>(
   db: Database,
-  userId: string,
+  userIds: string | string[],
   work: (tx: Database) => Promise<T>,
 ): Promise<T> {
   return db.transaction().execute(async (tx) => {
-    await sql`select pg_advisory_xact_lock(hashtextextended(${userId}, 0))`.execute(tx);
+    // Always in the same order, for the same reason.
+    for (const userId of [userIds].flat().sort())
+      await sql`select pg_advisory_xact_lock(hashtextextended(${userId}, 0))`.execute(tx);
     return work(tx);
   });
 }

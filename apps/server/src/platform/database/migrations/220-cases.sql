@@ -20,6 +20,7 @@ create table cases (
 create index on cases (kind, opened_at, position);
 create index on cases (kind, opened_at, position) where closed_at is null;
 create index on cases (kind, closed_at, position) where closed_at is not null;
+create index on cases (user_id, position);
 create index on cases (assignee_id, kind) where closed_at is null;
 create index on cases using gin (search_text gin_trgm_ops) with (fastupdate = off);
 

@@ -1,0 +1,75 @@
+import { useLocale, useTexts } from '@city/client';
+import type { OutputOf } from '@city/contract';
+import {
+  boundsAround,
+  boundsOf,
+  centreOf,
+  CITY_CENTRE,
+  MAX_MAPPED_REPORTS,
+  REPORT_CATEGORY_NAMES,
+  spanOf,
+  type Coordinate,
+} from '@city/domain';
+import { Stack, Text, Title } from '@mantine/core';
+import { useMemo, useState } from 'react';
+import { useNavigate } from 'react-router';
+import { Loaded } from '../../api/index.ts';
+import { CityMap, Notice } from '../../ui/index.ts';
+import { KEEP_FRESH, useDesk } from '../cases/index.ts';
+import { useOpenPlacesQuery } from './queries.ts';
+import { texts } from './texts.ts';
+
+type Places = OutputOf<'GET /v1/staff/reports/map'>;
+
+const MARGIN_DEGREES = 0.01;
+
+function viewOf(places: Places) {
+  if (places.length === 0) return boundsAround(CITY_CENTRE, 10 * MARGIN_DEGREES);
+  const corners = places.map(({ point }): Coordinate => [point.longitude, point.latitude]);
+  const bounds = boundsOf({ type: 'MultiPolygon', coordinates: [[corners]] });
+  return boundsAround(centreOf(bounds), spanOf(bounds) / 2 + MARGIN_DEGREES);
+}
+
+export function OpenReportsMap() {
+  const t = useTexts(texts);
+  const query = useOpenPlacesQuery({ query: useDesk().filter }, KEEP_FRESH);
+  return (
+    <Stack p="lg" h="100%">
+      <div>
+        <Title order={2} size="h1">
+          {t.openReports}
+        </Title>
+        <Text c="dimmed">{query.currentData?.length === 0 ? t.noneOpen : t.mapHint}</Text>
+      </div>
+      <Loaded query={query}>{(places) => <PlacesMap places={places} />}</Loaded>
+    </Stack>
+  );
+}
+
+function PlacesMap({ places }: { places: Places }) {
+  const t = useTexts(texts);
+  const locale = useLocale();
+  const navigate = useNavigate();
+  const { linkTo } = useDesk();
+  // A report that arrives must not move the map under the officer's hand.
+  const [camera] = useState(() => viewOf(places));
+  const pins = useMemo(
+    () =>
+      places.map(({ category, ...pin }) => ({
+        ...pin,
+        label: REPORT_CATEGORY_NAMES[category][locale],
+      })),
+    [places, locale],
+  );
+  return (
+    <>
+      {places.length === MAX_MAPPED_REPORTS && <Notice tone="warning">{t.mapIsFull}</Notice>}
+      <CityMap
+        label={t.openReports}
+        camera={camera}
+        pins={pins}
+        onPressPin={(id) => void navigate(linkTo(id))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,126 @@
+import type { Report } from '@city/contract';
+import { REPORT_STATUS_NAMES } from '@city/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ComponentProps, PropsWithChildren } from 'react';
+import { FailureNotice, Loaded } from '../../api/index.ts';
+import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
+import {
+  Card,
+  Fact,
+  PlateView,
+  RowGroup,
+  Screen,
+  Section,
+  Text,
+  Timeline,
+} from '../../ui/index.ts';
+import { Photos } from '../files/index.ts';
+import { useOutbox, useQueue } from './outbox.ts';
+import { PlacePreview } from './pin-map.tsx';
+import { useReportQuery } from './queries.ts';
+import { NotFixedButton, UnsentActions } from './report-actions.tsx';
+import { ReportHeading, useStanding, type AnyReport } from './standing.tsx';
+import { texts } from './texts.ts';
+import { isRefused, recordOf, type Content } from './unsent-report.ts';
+
+/** One address shows a report while it is on the phone, and once the server has it. */
+export function ReportScreen() {
+  const t = useTexts(texts);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { isRestored } = useOutbox();
+  const unsent = useQueue().find((report) => report.id === id);
+  const query = useReportQuery({ params: { id } }, { skip: !isRestored || unsent !== undefined });
+  const report = query.currentData;
+
+  if (!isRestored) return null;
+  if (unsent) {
+    return (
+      <Screen title={t.report} footer={<UnsentActions report={unsent} />}>
+        <Summary report={unsent}>
+          {isRefused(unsent) && <FailureNotice error={unsent.failure} />}
+        </Summary>
+        <Particulars
+          content={unsent.content}
+          photos={{ ids: unsent.answers.photoIds, folder: recordOf(unsent).key }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t.report}
+      onRefresh={query.refetch}
+      footer={report?.status === 'resolved' && <NotFixedButton report={report} />}
+    >
+      <Loaded query={query}>{(loaded) => <ReceivedReport report={loaded} />}</Loaded>
+    </Screen>
+  );
+}
+
+function Summary({ report, children }: PropsWithChildren<{ report: AnyReport }>) {
+  return (
+    <Card aria-live="polite">
+      <ReportHeading report={report} />
+      <Text color="muted">{useStanding(report).meaning}</Text>
+      {children}
+    </Card>
+  );
+}
+
+function ReceivedReport({ report }: { report: Report }) {
+  const t = useTexts(texts);
+  const locale = useLocale();
+  const { code, dateTime } = useFormat();
+  const { timeline, reference, photos } = report;
+
+  // Passing from one officer to another is no news to the reporter.
+  const steps = timeline
+    .filter(({ status }, index) => status !== timeline[index - 1]?.status)
+    .map(({ status, at, note }) => ({
+      title: REPORT_STATUS_NAMES[status][locale],
+      moment: dateTime(at),
+      note: note?.[locale],
+    }));
+
+  return (
+    <>
+      <Summary report={report}>
+        <Card fill="primaryTint" style={{ gap: 0 }}>
+          <Text variant="caption" color="primary" centred>
+            {t.reference}
+          </Text>
+          <Text variant="title" color="primary" centred selectable>
+            {code(reference)}
+          </Text>
+        </Card>
+      </Summary>
+      <Section title={t.timeline}>
+        <Timeline steps={steps} tone={useStanding(report).tone} />
+      </Section>
+      <Particulars content={report} photos={{ ids: photos.map(({ id }) => id) }} />
+    </>
+  );
+}
+
+function Particulars({
+  content: { description, madeAt, seenAt, plate, point },
+  photos,
+}: {
+  content: Content;
+  photos: ComponentProps<typeof Photos>;
+}) {
+  const t = useTexts(texts);
+  const { dateTime } = useFormat();
+  return (
+    <Section title={t.particulars}>
+      <RowGroup>
+        {description ? <Text style={{ paddingVertical: 12 }}>{description}</Text> : null}
+        <Fact label={t.made} value={dateTime(madeAt)} />
+        {seenAt ? <Fact label={t.seen} value={dateTime(seenAt)} /> : null}
+        {plate && <Fact label={t.plate} value={<PlateView plate={plate} />} />}
+      </RowGroup>
+      <Photos {...photos} />
+      <PlacePreview point={point} />
+    </Section>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReportSummary } from '@city/contract';
+import {
+  normalisePlate,
+  type Plate,
+  type Point,
+  type ReportCategory,
+  type ReportType,
+} from '@city/domain';
+import type { Failure } from '../../api/index.ts';
+import { defineUnsent } from '../../storage/index.ts';
+
+/** The form's fields. The plate's count only with `hasPlate`. */
+export interface Answers extends Plate {
+  category?: ReportCategory;
+  point?: Point;
+  description: string;
+  photoIds: string[];
+  seenAt: string;
+  hasPlate: boolean;
+}
+
+/** What a report says, whether or not the server has it yet. */
+export type Content = Pick<
+  ReportSummary,
+  'category' | 'point' | 'description' | 'madeAt' | 'seenAt' | 'plate'
+>;
+
+export interface Draft {
+  id: string;
+  userId: string;
+  type: ReportType;
+  answers: Answers;
+}
+
+export interface QueuedReport extends Draft {
+  /** As it was submitted. */
+  content: Content;
+  uploadedIds: string[];
+  /** Why the last attempt to send it failed. */
+  failure?: Failure;
+}
+
+export type UnsentReport = Draft | QueuedReport;
+
+/** Its key also names the folder of the report's photos. */
+export const recordOf = ({ userId, id }: Pick<Draft, 'userId' | 'id'>) =>
+  defineUnsent<UnsentReport>(userId, `report.${id}`);
+
+export const isQueued = (report: UnsentReport) => 'content' in report;
+
+/** These say nothing against the report, so it is sent again. */
+const PASSING: Failure['code'][] = [
+  'offline',
+  'timedOut',
+  'serverFault',
+  'serviceUnavailable',
+  'signInRequired',
+];
+
+export const isRefused = ({ failure }: QueuedReport) =>
+  failure !== undefined && !PASSING.includes(failure.code);
+
+export function toQueued(report: UnsentReport, now: Date): QueuedReport {
+  const { id, userId, type, answers } = report;
+  const { category, point, description, seenAt, hasPlate } = answers;
+  if (!category || !point) throw new Error('Only a complete form can be queued');
+  const content = {
+    category,
+    point,
+    description,
+    madeAt: isQueued(report) ? report.content.madeAt : now.toISOString(),
+    seenAt: type === 'violation' ? seenAt : null,
+    plate: hasPlate ? normalisePlate(answers) : null,
+  };
+  return { id, userId, type, answers, content, uploadedIds: [] };
+}

@@ -1,0 +1,51 @@
+import { fitsDescription, lacksDescription, MAX_DESCRIPTION_LENGTH } from '@city/domain';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect, useEffectEvent } from 'react';
+import { useForm, useWatch, type Resolver } from 'react-hook-form';
+import { mixed, object, string } from 'yup';
+import { useAppDispatch, useFailureText } from '../../api/index.ts';
+import { useTexts } from '../../i18n/index.ts';
+import { usePlateRules } from '../vehicles/index.ts';
+import { formTexts } from './form-texts.ts';
+import { amendReport, keepReport, useOutbox } from './outbox.ts';
+import type { Answers, UnsentReport } from './unsent-report.ts';
+
+function useResolver(): Resolver<Answers> {
+  const t = useTexts(formTexts);
+  const explain = useFailureText();
+  const plateRules = usePlateRules();
+  const required = explain({ code: 'descriptionRequired' });
+  const tooLong = explain({
+    code: 'descriptionTooLong',
+    params: { maxLength: MAX_DESCRIPTION_LENGTH },
+  });
+
+  return (answers, ...rest) => {
+    const schema = object({
+      category: string().required(t.missing.category),
+      point: mixed().required(t.missing.point),
+      description: string()
+        .defined()
+        .test('given', required, (typed) => !lacksDescription(answers.category, typed))
+        .test('length', tooLong, fitsDescription),
+    }).shape(answers.hasPlate ? plateRules : {});
+    return (yupResolver(schema) as unknown as Resolver<Answers>)(answers, ...rest);
+  };
+}
+
+/** Each change is stored, so neither leaving the screen nor a killed app loses the form. */
+export function useReportForm(report: UnsentReport) {
+  const dispatch = useAppDispatch();
+  const isKept = report.id in useOutbox().reports;
+  const form = useForm<Answers>({ resolver: useResolver(), defaultValues: report.answers });
+
+  const keep = useEffectEvent((answers: Answers) => {
+    if (isKept) void dispatch(amendReport(report.id, { answers }));
+    else if (answers.category || answers.description || answers.number || answers.photoIds[0])
+      void dispatch(keepReport({ ...report, answers }));
+  });
+  const text = JSON.stringify(useWatch({ control: form.control }));
+  useEffect(() => keep(JSON.parse(text) as Answers), [text]);
+
+  return form;
+}

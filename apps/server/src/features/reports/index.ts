@@ -1,0 +1,2 @@
+export { reportsFeature } from './feature.ts';
+export { listReports } from './read-reports.ts';

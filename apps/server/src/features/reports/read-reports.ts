@@ -1,0 +1,76 @@
+import type { Report } from '@city/contract';
+import type { Localised, Point, ReportCategory, ReportStatus } from '@city/domain';
+import { sql, type ExpressionBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Database, Tables } from '../../platform/database/connection.ts';
+import { isoText } from '../../platform/database/expressions.ts';
+import { toPage } from '../../platform/database/pages.ts';
+import { found } from '../../platform/refusal.ts';
+import { selectQueue, selectTimeline, type OfficersFilter } from '../cases/index.ts';
+import { attachmentsOf } from '../files/index.ts';
+
+const PAGE_SIZE = 30;
+
+export type ReportKey = { userId: string; id: string };
+
+export const categoryColumn = sql<ReportCategory>`cases.category`.as('category');
+export const pointColumn =
+  sql<Point>`json_build_object('latitude', latitude, 'longitude', longitude)`.as('point');
+
+/** What a report adds to its case. */
+export const reportColumns = (eb: ExpressionBuilder<Tables, 'cases' | 'reports'>) =>
+  [
+    pointColumn,
+    'description',
+    isoText(eb.ref('made_at')).as('madeAt'),
+    isoText(eb.ref('seen_at')).as('seenAt'),
+    'plate',
+    sql<Localised | null>`(select note from case_steps where case_id = cases.id
+      order by case_steps.id desc limit 1)`.as('lastNote'),
+  ] as const;
+
+export const selectSummaries = (db: Database) =>
+  db
+    .selectFrom('cases')
+    .innerJoin('reports', 'reports.id', 'cases.id')
+    .select(['cases.id', 'reference', categoryColumn, sql<ReportStatus>`status`.as('status')])
+    .select(reportColumns);
+
+export const selectQueuedReports = (db: Database, filter: OfficersFilter) =>
+  selectQueue(db, { ...filter, kind: 'report', cursor: undefined }).innerJoin(
+    'reports',
+    'reports.id',
+    'cases.id',
+  );
+
+const selectPage = compileOnce(
+  (db, { userId, cursor }: { userId: string; cursor: string | null }) =>
+    selectSummaries(db)
+      .where('user_id', '=', userId)
+      .where(
+        sql<boolean>`(position >= (select position from cases where id = ${cursor})) is not true`,
+      )
+      .orderBy('position', 'desc')
+      .limit(sql.lit(PAGE_SIZE + 1)),
+);
+
+/** Newest first. */
+export async function listReports(db: Database, userId: string, cursor: string | null = null) {
+  const { page, nextCursor } = toPage(await selectPage(db, { userId, cursor }), PAGE_SIZE);
+  return { reports: page, nextCursor };
+}
+
+const selectReport = compileOnce((db, { userId, id }: ReportKey) =>
+  selectSummaries(db)
+    .select((eb) => [
+      attachmentsOf(db, eb.ref('cases.id')).as('photos'),
+      jsonArrayFrom(selectTimeline<ReportStatus>(db, id)).as('timeline'),
+    ])
+    .where('cases.id', '=', id)
+    .where('user_id', '=', userId),
+);
+
+export async function readReport(db: Database, key: ReportKey): Promise<Report> {
+  return found((await selectReport(db, key))[0]);
+}

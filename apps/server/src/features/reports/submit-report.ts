@@ -1,0 +1,102 @@
+import type { InputOf, Report } from '@city/contract';
+import {
+  addMs,
+  DAY_MS,
+  fitsDescription,
+  isInEmirate,
+  isPlate,
+  lacksDescription,
+  MAX_DESCRIPTION_LENGTH,
+  MAX_REPORTS_A_DAY,
+  MAX_VIOLATION_AGE_DAYS,
+  msBetween,
+  normaliseDescription,
+  normalisePlate,
+  plateText,
+  typeOfReport,
+} from '@city/domain';
+import type { Database } from '../../platform/database/connection.ts';
+import { inUserTransaction } from '../../platform/database/user-transaction.ts';
+import type { Context } from '../../platform/feature.ts';
+import { Refusal } from '../../platform/refusal.ts';
+import { fileCase, hasCase } from '../cases/index.ts';
+import { attachFiles, hasAttachments } from '../files/index.ts';
+import { readProfile } from '../profile/index.ts';
+import { countUse } from '../services/index.ts';
+import { announce } from './announce.ts';
+import { readReport, type ReportKey } from './read-reports.ts';
+
+type Submission = InputOf<'PUT /v1/reports/:id'>['body'];
+
+const SERVICES = { violation: 'reportViolation', issue: 'reportIssue' } as const;
+const MAX_QUEUED_MS = 365 * DAY_MS;
+
+function readDescription({ category, description }: Submission): string {
+  if (lacksDescription(category, description)) throw new Refusal('descriptionRequired');
+  if (!fitsDescription(description))
+    throw new Refusal('descriptionTooLong', { maxLength: MAX_DESCRIPTION_LENGTH });
+  return normaliseDescription(description);
+}
+
+/** A phone's wrong clock costs the report its time, and must not cost the report. */
+function readMadeAt({ madeAt }: Submission, now: Date): Date {
+  const queuedMs = msBetween(madeAt, now);
+  return queuedMs >= 0 && queuedMs <= MAX_QUEUED_MS ? new Date(madeAt) : now;
+}
+
+function readSighting({ plate, seenAt, madeAt: claimed }: Submission, madeAt: Date) {
+  if (plate && !isPlate(plate)) throw new Refusal('invalidPlate');
+  // Both come from one clock, so the time between them holds even if that is wrong.
+  const ageMs = Math.max(0, msBetween(seenAt ?? claimed, claimed));
+  if (Number.isNaN(ageMs) || ageMs > MAX_VIOLATION_AGE_DAYS * DAY_MS)
+    throw new Refusal('seenTooLongAgo', { maxDays: MAX_VIOLATION_AGE_DAYS });
+  return { seen_at: addMs(madeAt, -ageMs), plate: plate && normalisePlate(plate) };
+}
+
+async function refuseFlood(tx: Database, userId: string, now: Date): Promise<void> {
+  const recent = await tx
+    .selectFrom('cases')
+    .select('id')
+    .where((eb) => eb.and({ user_id: userId, kind: 'report' }))
+    .where('opened_at', '>', addMs(now, -DAY_MS))
+    .execute();
+  if (recent.length >= MAX_REPORTS_A_DAY)
+    throw new Refusal('tooManyReports', { maxReports: MAX_REPORTS_A_DAY });
+}
+
+export function submitReport(
+  { db, clock }: Context,
+  key: ReportKey,
+  submission: Submission,
+): Promise<Report> {
+  const { userId, id } = key;
+  const { category, point, photoIds } = submission;
+  return inUserTransaction(db, userId, async (tx) => {
+    // The reply to an earlier request may have been lost.
+    if (await hasCase(tx, id)) return readReport(tx, key);
+    if (await hasAttachments(tx, id)) throw new Refusal('notFound');
+
+    if (!isInEmirate(point)) throw new Refusal('outsideCity');
+    const now = clock.now();
+    const type = typeOfReport(category);
+    const description = readDescription(submission);
+    const madeAt = readMadeAt(submission, now);
+    const sighting = type === 'violation' ? readSighting(submission, madeAt) : undefined;
+    await refuseFlood(tx, userId, now);
+
+    const { name } = await readProfile(tx, userId);
+    const searchTerms = [sighting?.plate ? plateText(sighting.plate) : '', name.en, name.ar];
+    await fileCase(tx, { ...key, kind: 'report', category, status: 'received', now, searchTerms });
+    await tx
+      .insertInto('reports')
+      .values({ id, ...point, description, made_at: madeAt, ...sighting })
+      .execute();
+    await attachFiles(tx, { userId, recordId: id, fileIds: photoIds, now });
+    await countUse(tx, { userId, service: SERVICES[type], now });
+
+    const report = await announce(tx, key, now, 'received');
+    if (report.photos.some(({ contentType }) => contentType !== 'image/jpeg'))
+      throw new Refusal('notAPhoto');
+    return report;
+  });
+}
