@@ -7,13 +7,13 @@ import { expect, test } from './support/fixtures.ts';
 const DOWNTOWN = { latitude: 25.1972, longitude: 55.2744 };
 const KIOSKS_FROM_DOWNTOWN = {
   en: [
-    /Business Bay.*Nearest1\.1/,
-    /Karama.*6\.2/,
-    /Port Saeed.*8\.4/,
-    /Mirdif.*13\.7/,
-    /Marina.*18\.7/,
+    /Business Bay.*Nearest1\.1/s,
+    /Karama.*6\.2/s,
+    /Port Saeed.*8\.4/s,
+    /Mirdif.*13\.7/s,
+    /Marina.*18\.7/s,
   ],
-  ar: [/الخليج.*الأقرب1\.1/, /الكرامة.*6\.2/, /بور سعيد.*8\.4/, /مردف.*13\.7/, /مرسى.*18\.7/],
+  ar: [/الخليج.*الأقرب1\.1/s, /الكرامة.*6\.2/s, /بور سعيد.*8\.4/s, /مردف.*13\.7/s, /مرسى.*18\.7/s],
 };
 
 test('check 10: kiosks are listed by ascending distance', async ({ app, context, page }) => {

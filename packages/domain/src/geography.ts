@@ -53,7 +53,7 @@ export function boundsOf(outline: Outline): Bounds {
 export function boundsOfPoints(points: Point[]): Bounds {
   const ring = points.map(({ longitude, latitude }): Coordinate => [longitude, latitude]);
   const tight = boundsOf({ type: 'MultiPolygon', coordinates: [[ring]] });
-  return boundsAround(centreOf(tight), spanOf(tight) / 2 + 0.01);
+  return boundsAround(centreOf(tight), spanOf(tight) * 0.6 + 0.01);
 }
 
 export function centreOf({ west, south, east, north }: Bounds): Point {

@@ -47,7 +47,6 @@ const LicenceRenewal = Type.Object({
   newExpiry: Nullable(Day),
   delivery: Delivery,
   amountFils: Fils,
-  receiptRef: Type.String(),
 });
 export type LicenceRenewal = Static<typeof LicenceRenewal>;
 

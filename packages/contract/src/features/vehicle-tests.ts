@@ -30,7 +30,6 @@ const TestBooking = Type.Object({
   /** All that the pass's QR holds. */
   qrCode: Type.String(),
   amountFils: Fils,
-  receiptRef: Type.String(),
 });
 export type TestBooking = Static<typeof TestBooking>;
 

@@ -6,6 +6,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { Loaded } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Button, EmptyState, Fact, goBack, RowGroup, Screen } from '../../ui/index.ts';
+import { ReceiptRows } from '../history/index.ts';
 import { locationsLink } from '../locations/index.ts';
 import { AddressRow } from './delivery-choice.tsx';
 import { texts } from './texts.ts';
@@ -27,9 +28,9 @@ export function RenewalScreen() {
   );
 }
 
-function Outcome({ status, newExpiry, delivery, amountFils, receiptRef }: LicenceRenewal) {
+function Outcome({ id, status, newExpiry, delivery, amountFils }: LicenceRenewal) {
   const t = useTexts(texts);
-  const { code, date, money } = useFormat();
+  const { date, money } = useFormat();
   const hint = t.hints[status === 'renewed' ? delivery.method : status];
   return (
     <>
@@ -37,9 +38,9 @@ function Outcome({ status, newExpiry, delivery, amountFils, receiptRef }: Licenc
       <RowGroup>
         {newExpiry !== null && <Fact label={t.newExpiry} value={date(newExpiry)} />}
         <Fact label={t.paid} value={money(amountFils)} />
-        <Fact label={t.receipt} value={code(receiptRef)} />
         {delivery.method === 'courier' && status !== 'refused' && <AddressRow {...delivery} />}
       </RowGroup>
+      <ReceiptRows deliveredId={id} />
       {status === 'renewed' && delivery.method === 'kiosk' && (
         <Button
           kind="secondary"

@@ -30,7 +30,6 @@ export const texts = defineTexts({
     lateFee: 'Late fee',
     newExpiry: 'New expiry date',
     paid: 'Paid',
-    receipt: 'Receipt',
     done: 'Done',
     outcomes: {
       inProgress: 'Renewal in progress',
@@ -77,7 +76,6 @@ export const texts = defineTexts({
     lateFee: 'غرامة التأخير',
     newExpiry: 'تاريخ الانتهاء الجديد',
     paid: 'المبلغ المدفوع',
-    receipt: 'الإيصال',
     done: 'تم',
     outcomes: {
       inProgress: 'التجديد قيد التنفيذ',

@@ -36,16 +36,12 @@ export function LocationRow({ place, isNearest, onPress }: Props) {
   const t = useTexts(texts);
   const { name, category, metres, isSample } = place;
   const openness = useOpenness(place);
-  const facts = [
-    useTexts(LOCATION_CATEGORY_NAMES[category]),
-    openness && t.now[openness],
-    isSample && t.sample,
-  ];
+  const kind = useTexts(LOCATION_CATEGORY_NAMES[category]) + (isSample ? ` · ${t.sample}` : '');
   return (
     <ListRow
       leading={<IconTile of={ICONS[category]} />}
       title={useTexts(name)}
-      detail={facts.filter(Boolean).join(' · ')}
+      detail={openness ? `${kind}\n${t.now[openness]}` : kind}
       trailing={
         metres === undefined ? undefined : <Distance metres={metres} isNearest={isNearest} />
       }

@@ -12,7 +12,7 @@ export const texts = defineTexts({
       all: 'All',
       serviceCentre: 'Service centres',
       tollGate: 'Toll gates',
-      kiosk: 'Kiosks',
+      kiosk: 'Smart kiosks',
       eyeTest: 'Eye test centres',
       drivingSchool: 'Driving schools',
       testCentre: 'Test centres',

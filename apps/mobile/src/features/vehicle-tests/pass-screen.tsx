@@ -17,6 +17,7 @@ import {
   Text,
   useColors,
 } from '../../ui/index.ts';
+import { ReceiptRows } from '../history/index.ts';
 import { Directions } from '../locations/index.ts';
 import { CancelButton } from './cancel-button.tsx';
 import { Appointment } from './cards.tsx';
@@ -57,7 +58,7 @@ function Actions({ booking }: { booking: TestBooking }) {
 
 function Pass({ booking }: { booking: TestBooking }) {
   const t = useTexts(texts);
-  const { code, money } = useFormat();
+  const { money } = useFormat();
   const isBooked = booking.status === 'booked';
   return (
     <>
@@ -68,8 +69,8 @@ function Pass({ booking }: { booking: TestBooking }) {
       </Card>
       <RowGroup>
         <Fact label={t.paid} value={money(booking.amountFils)} />
-        <Fact label={t.receipt} value={code(booking.receiptRef)} />
       </RowGroup>
+      <ReceiptRows deliveredId={booking.id} />
       {isBooked && <Directions to={booking.centre.point} />}
     </>
   );

@@ -51,7 +51,6 @@ export function SlotPicker({ days, slot, onChange }: Props) {
       </Section>
       <Section title={t.time}>
         <Chips
-          compact
           label={t.time}
           options={shown.times}
           nameOf={code}

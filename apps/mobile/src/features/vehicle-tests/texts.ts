@@ -29,7 +29,6 @@ export const texts = defineTexts({
       noShow: 'The vehicle was not checked in. The fee is not refunded.',
     },
     paid: 'Paid',
-    receipt: 'Receipt',
     cancel: 'Cancel booking',
     cancelQuestion: 'Cancel this booking?',
     cancelConsequence: (amount: string) =>
@@ -69,7 +68,6 @@ export const texts = defineTexts({
       noShow: 'لم يُسجَّل حضور المركبة، ولا تُسترد الرسوم.',
     },
     paid: 'المبلغ المدفوع',
-    receipt: 'الإيصال',
     cancel: 'إلغاء الحجز',
     cancelQuestion: 'هل تريد إلغاء هذا الحجز؟',
     cancelConsequence: (amount) => `ستفقد الموعد، ويُعاد مبلغ ${amount} إلى بطاقتك.`,

@@ -22,13 +22,12 @@ const selectRenewal = compileOnce((db, { userId, id }: RenewalKey) =>
   db
     .selectFrom('licence_renewals as renewal')
     .innerJoin('transactions', 'transactions.id', 'renewal.id')
-    .select((eb) => [
+    .select([
       'renewal.id',
       'renewal.status',
       'new_expiry as newExpiry',
       sql<Delivery>`"order" -> 'delivery'`.as('delivery'),
       'amount_fils as amountFils',
-      eb.ref('receipt_ref').$notNull().as('receiptRef'),
     ])
     .where('renewal.id', '=', id)
     .where('renewal.user_id', '=', userId),

@@ -1,16 +1,14 @@
 import { addMinutes, parkingReminder, REMINDER_MINUTES } from '@city/domain';
-import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
 import type { Context } from '../../platform/feature.ts';
+import { amongFirst, inBatches } from '../../platform/jobs/sweeps.ts';
 import { notify } from '../notifications/index.ts';
 import { plateOfVehicle } from '../vehicles/index.ts';
 import { isRecordedActive } from './read-sessions.ts';
 
-const BATCH_SIZE = 1000;
-
 /** A session remembers which end it announced, so an extension brings a new reminder by itself. */
 export async function remindDrivers({ db, clock }: Context): Promise<void> {
-  while ((await db.transaction().execute((tx) => remindBatch(tx, clock.now()))) === BATCH_SIZE);
+  await inBatches(db, (tx) => remindBatch(tx, clock.now()));
 }
 
 async function remindBatch(tx: Database, now: Date): Promise<number> {
@@ -21,16 +19,13 @@ async function remindBatch(tx: Database, now: Date): Promise<number> {
     .where('ends_at', '>', now)
     .where('ends_at', '<=', addMinutes(now, REMINDER_MINUTES))
     .whereRef('reminded_of_end', 'is distinct from', 'ends_at')
-    .orderBy('ends_at')
-    .limit(sql.lit(BATCH_SIZE))
-    .forNoKeyUpdate()
-    .skipLocked();
+    .orderBy('ends_at');
   const sessions = await tx
     .updateTable('parking_sessions')
     .from('vehicles')
     .set((eb) => ({ reminded_of_end: eb.ref('ends_at') }))
     .whereRef('vehicles.id', '=', 'vehicle_id')
-    .where('parking_sessions.id', '=', sql<string>`any(array${due})`)
+    .where('parking_sessions.id', '=', amongFirst(due))
     .returning([
       'parking_sessions.id',
       'parking_sessions.user_id as userId',
