@@ -1,9 +1,11 @@
 import { useDashboardQuery } from './features/dashboard/index.ts';
 import { useDocumentsAhead } from './features/documents/index.ts';
 import { useWholeHistory } from './features/history/index.ts';
+import { useLocationsQuery } from './features/locations/index.ts';
 import { useNotificationTaps } from './features/notifications/index.ts';
 import { useLocalReminders } from './features/parking/index.ts';
 import { useReportSender } from './features/reports/index.ts';
+import { useZonesQuery } from './features/zones/index.ts';
 
 /** What goes on for a signed-in user, whichever screen is open. */
 export function Background() {
@@ -13,5 +15,7 @@ export function Background() {
   // Read ahead, to be there with no signal even if their screens were never opened.
   useDocumentsAhead();
   useWholeHistory();
+  useZonesQuery(undefined, { refetchOnFocus: false });
+  useLocationsQuery(undefined, { refetchOnFocus: false });
   return null;
 }

@@ -12,7 +12,7 @@ export interface Files {
   /** A picked file lies in a cache that the system may empty. */
   keep(place: FilePlace, file: PickedFile): Promise<void>;
   open(place: FilePlace): Promise<PickedFile | undefined>;
-  share(place: FilePlace, mimeType: string): Promise<void>;
+  share: (place: FilePlace, mimeType: string) => Promise<void>;
   folders(): Promise<string[]>;
   remove(folder: string): Promise<void>;
 }

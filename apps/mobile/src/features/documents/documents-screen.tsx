@@ -1,12 +1,13 @@
 import type { DocumentSummary } from '@city/contract';
 import { DOCUMENT_KINDS, type DocumentKind } from '@city/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CarFront from 'lucide-react-native/icons/car-front';
 import FileText from 'lucide-react-native/icons/file-text';
 import IdCard from 'lucide-react-native/icons/id-card';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useCallback } from 'react';
 import { Loaded } from '../../api/index.ts';
 import { useLocale, useTexts } from '../../i18n/index.ts';
 import {
@@ -39,8 +40,11 @@ export function DocumentsScreen() {
   const params = useLocalSearchParams<{ kind?: string }>();
   const only = DOCUMENT_KINDS.find((kind) => kind === params.kind);
   const query = useDocumentsQuery();
+  const { refetch } = query;
+  // A tab stays mounted, and an officer or the registry can add a document meanwhile.
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
   return (
-    <Screen kind="tab" title={t.title} onRefresh={query.refetch}>
+    <Screen kind="tab" title={t.title} onRefresh={refetch}>
       <Loaded query={query}>
         {({ documents, isStale }) => (
           <>

@@ -2,7 +2,7 @@ import type { DocumentSummary } from '@city/contract';
 import { api, asFailure, opensFromCopy, route, type Services } from '../../api/index.ts';
 import { placeOf } from './stored-files.ts';
 
-const tags = ['payments', 'permits', 'licence', 'vehicle-tests'] as const;
+const tags = ['payments', 'permits', 'licence', 'vehicleTests'] as const;
 
 const documentsApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({

@@ -1,3 +1,3 @@
-export { HistoryRow, ReceiptRows } from './entrances.tsx';
+export { HistoryRow, openReceipt, ReceiptRows } from './entrances.tsx';
 export { HistoryScreen } from './history-screen.tsx';
 export { useWholeHistory } from './use-history.ts';

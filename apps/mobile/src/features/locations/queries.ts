@@ -1,9 +1,9 @@
-import { api, fallsBackOnCopy, route, type Services } from '../../api/index.ts';
+import { api, opensFromCopy, route, type Services } from '../../api/index.ts';
 import type { PositionReading } from '../../device/index.ts';
 
 export const { useLocationsQuery, usePositionQuery } = api.injectEndpoints({
   endpoints: (build) => ({
-    locations: build.query({ ...route('GET /v1/locations'), ...fallsBackOnCopy }),
+    locations: build.query({ ...route('GET /v1/locations'), ...opensFromCopy }),
     // A query, so that it is read again on coming back from the phone's settings.
     position: build.query<PositionReading, { mayAsk: boolean }>({
       async queryFn({ mayAsk }, { extra }) {

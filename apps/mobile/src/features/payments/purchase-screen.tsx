@@ -3,7 +3,8 @@ import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { Loaded, useAppDispatch } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { EmptyState, Fact, RowGroup, Screen } from '../../ui/index.ts';
+import { EmptyState, Fact, LinkButton, RowGroup, Screen } from '../../ui/index.ts';
+import { openReceipt } from '../history/index.ts';
 import { PaymentMethod } from './payment-method.tsx';
 import { useProductView } from './product-views.ts';
 import { canBeRetried, PurchaseActions } from './purchase-actions.tsx';
@@ -54,7 +55,17 @@ function PurchaseProgress({ purchase }: { purchase: Purchase }) {
       <RowGroup>
         <Summary item={purchase.item} />
         <Fact label={t.amount} value={format.money(purchase.amountFils)} />
-        {receiptRef !== null && <Fact label={t.receipt} value={format.code(receiptRef)} />}
+        {receiptRef !== null && (
+          <Fact
+            label={t.receipt}
+            value={
+              <LinkButton
+                label={format.code(receiptRef)}
+                onPress={() => openReceipt(purchase.id)}
+              />
+            }
+          />
+        )}
       </RowGroup>
       {canBeRetried(purchase) && <PaymentMethod />}
     </>

@@ -67,7 +67,8 @@ export function describeItem(
         ],
         particulars: [[t.appointment, dateTime(item.slot)]],
       };
-    default:
+    case 'fareCardRecharge':
+    case 'tollRecharge':
       return {
         title: t.products[item.product],
         facts: [[t.accountNumbers[item.kind], code(formatAccountNumber(item.number))]],
