@@ -36,7 +36,7 @@ test('check 10: kiosks are listed by ascending distance', async ({ app, context,
   }).toPass();
   await app.inspect('location');
 
-  await page.evaluate(() => (window.open = (url) => void (document.title = url)) && undefined);
+  await page.evaluate(() => void (window.open = (url) => void (document.title = url)));
   await app.button(t.navigators.google).click();
   await expect(page).toHaveTitle(
     'https://www.google.com/maps/dir/?api=1&destination=25.246%2C55.304',

@@ -2,7 +2,7 @@ import { addDays, startOfDubaiDay } from './calendar.ts';
 import type { Localised } from './language.ts';
 import { openingPeriods, type OpeningHours } from './locations.ts';
 import { minuteOfDay } from './tariffs.ts';
-import { addMinutes, dubaiDate, hasPassed, msBetween, type Instant } from './time.ts';
+import { addMinutes, dubaiDate, hasPassed, MINUTE_MS, msBetween, type Instant } from './time.ts';
 
 export const SLOT_MINUTES = 30;
 export const BOOKING_DAYS_AHEAD = 30;
@@ -24,17 +24,27 @@ export const bookableDays = (now: Instant) =>
   Array.from({ length: BOOKING_DAYS_AHEAD + 1 }, (_, ahead) => addDays(dubaiDate(now), ahead));
 
 /** Slots keep to the hour and half hour, so that those sold under other hours cannot overlap them. */
-export function slotsOn(hours: OpeningHours, day: string): Date[] {
-  const midnight = startOfDubaiDay(day);
-  return openingPeriods(hours, day).flatMap(({ from, to }) => {
-    const first = Math.ceil(minuteOfDay(from) / SLOT_MINUTES);
-    const length = Math.floor(minuteOfDay(to) / SLOT_MINUTES) - first;
-    return Array.from({ length }, (_, n) => addMinutes(midnight, (first + n) * SLOT_MINUTES));
-  });
+const SLOTS_OF_A_DAY = Array.from({ length: (24 * 60) / SLOT_MINUTES }, (_, n) => {
+  const offsetMs = n * SLOT_MINUTES * MINUTE_MS;
+  return { offsetMs, time: new Date(offsetMs).toISOString().slice(11, 16) };
+});
+
+export function slotsOn(hours: OpeningHours, day: string) {
+  const midnightMs = startOfDubaiDay(day).getTime();
+  return openingPeriods(hours, day)
+    .flatMap(({ from, to }) =>
+      SLOTS_OF_A_DAY.slice(
+        Math.ceil(minuteOfDay(from) / SLOT_MINUTES),
+        Math.floor(minuteOfDay(to) / SLOT_MINUTES),
+      ),
+    )
+    .map(({ offsetMs, time }) => ({ time, startsAtMs: midnightMs + offsetMs }));
 }
 
-export const isSlotOf = (hours: OpeningHours, slot: Instant) =>
-  slotsOn(hours, dubaiDate(slot)).some((offered) => msBetween(offered, slot) === 0);
+export function isSlotOf(hours: OpeningHours, slot: Instant): boolean {
+  const wantedMs = new Date(slot).getTime();
+  return slotsOn(hours, dubaiDate(slot)).some(({ startsAtMs }) => startsAtMs === wantedMs);
+}
 
 export const cancelDeadline = (slot: Instant) => addMinutes(slot, -CANCEL_NOTICE_HOURS * 60);
 export const canCancelTest = (slot: Instant, now: Instant) =>

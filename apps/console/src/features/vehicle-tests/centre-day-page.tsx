@@ -33,7 +33,7 @@ function CentreDayPage() {
   const today = useByServerClock(dubaiDate);
   const [day = today, setDay] = useState<string>();
   // A desk stays at its centre.
-  const [centreId, setCentreId] = useLocalStorage<string>({ key: 'test-centre' });
+  const [centreId, setCentreId] = useLocalStorage({ key: 'test-centre' });
 
   const centres = sortPlaces(
     query.data?.filter(({ category }) => category === 'testCentre') ?? [],

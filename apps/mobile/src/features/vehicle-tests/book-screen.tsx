@@ -1,7 +1,7 @@
 import type { TestCentre } from '@city/contract';
 import { canCancelTest, cancelDeadline } from '@city/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useEffect, useState } from 'react';
 import { Loaded, useByServerClock } from '../../api/index.ts';

@@ -4,7 +4,6 @@ import {
   bookableDays,
   BOOKING_DAYS_AHEAD,
   DAY_MS,
-  dubaiTime,
   slotsOn,
   type OpeningHours,
 } from '@city/domain';
@@ -53,7 +52,9 @@ export const findCentre = async (db: Database, id: string, span: Span) =>
 function* freeDays(centre: OpeningHours & { fullSlotsMs: number[] }, days: string[], now: Date) {
   const full = new Set(centre.fullSlotsMs);
   for (const day of days) {
-    const slots = slotsOn(centre, day).filter((slot) => slot > now && !full.has(slot.getTime()));
+    const slots = slotsOn(centre, day).filter(
+      ({ startsAtMs }) => startsAtMs > now.getTime() && !full.has(startsAtMs),
+    );
     if (slots.length > 0) yield { day, slots };
   }
 }
@@ -63,15 +64,17 @@ export async function listFreeDays(db: Database, id: string, now: Date): Promise
   const centre = found(await findCentre(db, id, spanOfDays(now, days.length)));
   return Array.from(freeDays(centre, days, now), ({ day, slots }) => ({
     day,
-    times: slots.map(dubaiTime),
+    times: slots.map(({ time }) => time),
   }));
 }
 
 /** The next few days usually hold a free slot, which saves counting a month of bookings. */
 export async function listCentres(db: Database, now: Date): Promise<TestCentre[]> {
   const days = bookableDays(now);
-  const earliestAt = (centre: Parameters<typeof freeDays>[0] | undefined, among: string[]) =>
-    centre && freeDays(centre, among, now).next().value?.slots[0]?.toISOString();
+  const earliestAt = (centre: Parameters<typeof freeDays>[0] | undefined, among: string[]) => {
+    const first = centre && freeDays(centre, among, now).next().value?.slots[0];
+    return first && new Date(first.startsAtMs).toISOString();
+  };
 
   const centres = await selectEveryCentre(db, spanOfDays(now, NEAR_DAYS));
   const wholeSpan = spanOfDays(now, BOOKING_DAYS_AHEAD + 1);
