@@ -4,27 +4,30 @@ import { bundleServer } from './bundle-server.ts';
 import { buildConsole } from './console.ts';
 import { exportApp } from './expo.ts';
 import { checkBundledSources } from './production-only.ts';
+import { finishRelease } from './release.ts';
+
+const RELEASE = 'dist/release';
+
+const exportFor =
+  (...platforms: string[]) =>
+  (folder: string) =>
+    exportApp('apps/mobile', folder, [
+      ...platforms.flatMap((platform) => ['--platform', platform]),
+      '--source-maps',
+    ]);
 
 const targets = {
-  server: bundleServer,
-  console: buildConsole,
-  web: (folder: string) => exportApp('apps/mobile', folder, ['--platform', 'web', '--source-maps']),
-  phones: (folder: string) =>
-    exportApp('apps/mobile', folder, [
-      '--platform',
-      'ios',
-      '--platform',
-      'android',
-      '--source-maps',
-    ]),
+  [`${RELEASE}/server`]: bundleServer,
+  [`${RELEASE}/console`]: buildConsole,
+  [`${RELEASE}/web`]: exportFor('web'),
+  'dist/phones': exportFor('ios', 'android'),
 };
 
 await runProgram(async () => {
   await rm('dist', { recursive: true, force: true });
-  for (const [name, buildInto] of Object.entries(targets)) {
-    await buildInto(`dist/${name}`);
-    console.log(
-      `dist/${name}: ${await checkBundledSources(`dist/${name}`)} source files, none from dev/`,
-    );
+  for (const [folder, buildInto] of Object.entries(targets)) {
+    await buildInto(folder);
+    console.log(`${folder}: ${await checkBundledSources(folder)} source files, none from dev/`);
   }
+  await finishRelease(RELEASE);
 });

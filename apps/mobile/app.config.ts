@@ -43,6 +43,7 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
         ios: {
           CFBundleDisplayName: 'مواصلات المدينة',
           NSLocationWhenInUseUsageDescription: LOCATION_REASON.ar,
+          ExpoLocationFullAccuracy: LOCATION_REASON.ar,
           NFCReaderUsageDescription: NFC_REASON.ar,
           NSCameraUsageDescription: CAMERA_REASON.ar,
           NSPhotoLibraryUsageDescription: PHOTOS_REASON.ar,
@@ -50,7 +51,13 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
         android: { app_name: 'مواصلات المدينة' },
       },
     },
-    ios: { bundleIdentifier: APP_ID },
+    extra: { eas: { projectId: process.env.EXPO_PROJECT_ID } },
+    ios: {
+      bundleIdentifier: APP_ID,
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
+    },
     android: {
       package: APP_ID,
       allowBackup: false,
@@ -72,6 +79,7 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
         'expo-location',
         {
           locationWhenInUsePermission: LOCATION_REASON.en,
+          locationFullAccuracyPermission: LOCATION_REASON.en,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
           motionUsagePermission: false,

@@ -32,6 +32,10 @@ export function serverEnvironment({
     SUPPLIER_ADDRESS_EN: 'PO Box 12345, Dubai, UAE',
     SUPPLIER_ADDRESS_AR: 'ص.ب 12345، دبي، الإمارات',
     SUPPLIER_TRN: '100000000000003',
+    HELPLINE_NUMBER: '800 0000',
+    // Counted as ever, but out of reach of tests and benchmarks, which crowd into one user or address.
+    PERSON_REQUESTS_PER_MINUTE: '10000000',
+    SHARED_REQUESTS_PER_MINUTE: '10000000',
     FILES_DIR: '.cache/files',
     APP_RETURN_URLS: returnUrls.join(','),
     TOKEN_SECRET: 'for-development-only-and-known-to-everyone',

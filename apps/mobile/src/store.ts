@@ -7,6 +7,7 @@ import {
   type Services,
 } from './api/index.ts';
 import type { Device } from './device/index.ts';
+import { updateSlice } from './features/app-update/index.ts';
 import { sessionSlice, signInLost } from './features/auth/index.ts';
 import { cartSlice } from './features/payments/index.ts';
 import { outboxSlice } from './features/reports/index.ts';
@@ -24,7 +25,7 @@ export function createStore(device: Device) {
     client: createClient(device, connection, () => void store.dispatch(signInLost())),
   };
   const store = configureStore({
-    reducer: combineSlices(api, connectionSlice, sessionSlice, cartSlice, outboxSlice),
+    reducer: combineSlices(api, connectionSlice, updateSlice, sessionSlice, cartSlice, outboxSlice),
     // The two checks walk the whole state at each action, zone outlines included.
     middleware: (defaults) =>
       defaults({

@@ -3,8 +3,10 @@ import type { Clock } from './platform/clock.ts';
 import { openDatabase } from './platform/database/connection.ts';
 import { migrate } from './platform/database/migrate.ts';
 import { createHttpServer } from './platform/http/server.ts';
+import { queueLag } from './platform/jobs/queue-lag.ts';
 import { createWorker } from './platform/jobs/worker.ts';
 import { createLog } from './platform/log.ts';
+import { createMetrics } from './platform/metrics.ts';
 import type { Settings } from './platform/settings.ts';
 import { wireFeatures } from './wire-features.ts';
 
@@ -28,6 +30,13 @@ export async function start({ settings, clock, services, roles }: Dependencies) 
   const context = { db, clock, log, settings };
   const { features, authenticators } = wireFeatures(context, services);
 
+  const metrics = createMetrics(context, [
+    queueLag(context),
+    ...features.flatMap((feature) => feature.readings ?? []),
+  ]);
+  if (settings.METRICS_PORT)
+    running.defer(await metrics.listen(settings.METRICS_HOST, settings.METRICS_PORT));
+
   const worker = createWorker(context, pool, features);
   if (roles.includes('worker')) running.defer(await worker.keepRunning());
 
@@ -35,7 +44,7 @@ export async function start({ settings, clock, services, roles }: Dependencies) 
     const routes = Object.fromEntries(
       features.flatMap((feature) => Object.entries(feature.routes)),
     );
-    const http = await createHttpServer(context, routes, authenticators);
+    const http = await createHttpServer(context, routes, authenticators, metrics);
     await http.listen({ host: settings.HOST, port: settings.PORT });
     running.defer(() => http.close());
   }

@@ -1,4 +1,5 @@
 import { accountsFeature } from './features/accounts/index.ts';
+import { assistantFeature, createRuleAssistant } from './features/assistant/index.ts';
 import { auditFeature } from './features/audit/index.ts';
 import { authFeature } from './features/auth/index.ts';
 import { casesFeature } from './features/cases/index.ts';
@@ -67,6 +68,7 @@ export function wireFeatures(context: Context, services: Services) {
     }),
     parkingFeature(context),
     forecastFeature(context),
+    assistantFeature({ ...context, assistant: createRuleAssistant({ ...context, registry }) }),
     permitsFeature({ ...context, registry, permitOffice: services.permitOffice, fileStore }),
     enforcement,
     accountsFeature({ ...context, operators, products }),

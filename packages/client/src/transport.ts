@@ -20,8 +20,9 @@ interface Parts {
 }
 
 /** Sends one request, named as in the contract. It is repeated only where its options ask. */
-export function createTransport(apiUrl: string) {
+export function createTransport(apiUrl: string, appVersion?: string) {
   const http = axios.create({
+    headers: { 'app-version': appVersion },
     baseURL: apiUrl,
     timeout: TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },

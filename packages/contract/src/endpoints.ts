@@ -1,5 +1,6 @@
 import type { Static, TSchema } from 'typebox';
 import { accountEndpoints } from './features/accounts.ts';
+import { assistantEndpoints } from './features/assistant.ts';
 import { auditEndpoints } from './features/audit.ts';
 import { authEndpoints } from './features/auth.ts';
 import { caseEndpoints } from './features/cases.ts';
@@ -41,6 +42,7 @@ export const endpoints = {
   ...notificationEndpoints,
   ...fileEndpoints,
   ...forecastEndpoints,
+  ...assistantEndpoints,
   ...enforcementEndpoints,
   ...permitEndpoints,
   ...reportEndpoints,

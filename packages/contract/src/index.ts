@@ -6,6 +6,7 @@ export type { ImportOutcome } from './shapes.ts';
 export { Day, Id, Plate } from './shapes.ts';
 export type { Audience, Endpoint } from './define-endpoints.ts';
 export type * from './features/accounts.ts';
+export type * from './features/assistant.ts';
 export type * from './features/audit.ts';
 export type * from './features/auth.ts';
 export type * from './features/cases.ts';

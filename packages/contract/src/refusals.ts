@@ -40,6 +40,8 @@ export const refusals = {
   notFound: refusal(404, 'There is no such record'),
   requestTooLarge: refusal(413, 'The request is too large'),
   tooManyAttempts: refusal<{ waitMinutes: number }>(429, 'There were too many wrong attempts'),
+  updateRequired: refusal<{ updateUrl: string | null }>(426, 'This version of the app is too old'),
+  tooManyRequests: refusal<{ waitSeconds: number }>(429, 'Too many requests'),
   serverFault: refusal(500, 'The server failed'),
   serviceUnavailable: refusal<{ service: string }>(503, 'An outside service is not answering'),
 

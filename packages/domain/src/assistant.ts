@@ -1,6 +1,8 @@
 import { ACCOUNT_KINDS, isRechargeAmount } from './accounts.ts';
+import { LOCATION_CATEGORIES } from './locations.ts';
 import { LONGEST_STAY_MINUTES, PARKING_STEP_MINUTES } from './parking.ts';
 import { PERMIT_TYPES } from './permits.ts';
+import { REPORT_TYPES } from './reports.ts';
 import { normaliseLine, textLength } from './typed-input.ts';
 import { isZoneCode } from './zones.ts';
 
@@ -36,20 +38,13 @@ const PARAMETERS = {
   'test.list': {},
   documents: { kind: oneOf(['licence', 'registration', 'permit', 'receipt']) },
   locations: {
-    category: oneOf([
-      'serviceCentre',
-      'tollGate',
-      'kiosk',
-      'eyeTest',
-      'drivingSchool',
-      'testCentre',
-    ]),
+    category: oneOf(LOCATION_CATEGORIES),
   },
   'fareCard.recharge': { amount },
   'toll.recharge': { amount },
   'account.link': { kind: oneOf(ACCOUNT_KINDS) },
   accounts: {},
-  'report.new': { type: oneOf(['violation', 'issue']) },
+  'report.new': { type: oneOf(REPORT_TYPES) },
   'report.list': {},
   history: {},
   'vehicle.add': {},

@@ -2,6 +2,7 @@ import { asFailure, createTransport, DOWNLOAD_OPTIONS } from '@city/client';
 import type { InputOf, OutputOf, Route, Tokens } from '@city/contract';
 import { SECOND_MS } from '@city/domain';
 import { AxiosHeaders, type AxiosRequestConfig } from 'axios';
+import Constants from 'expo-constants';
 import type { Device } from '../device/index.ts';
 import type { Connection } from './connection.ts';
 
@@ -26,7 +27,7 @@ export function createClient(
   connection: Connection,
   onSignInLost: () => void,
 ) {
-  const transport = createTransport(apiUrl);
+  const transport = createTransport(apiUrl, Constants.expoConfig?.version);
   const send: typeof transport = (route, input, options) =>
     connection.carry(() => transport(route, input, options), isRead(route));
   let refreshing: Promise<Tokens> | undefined;

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useRefetchOnReturn } from '../api/index.ts';
 import { Background } from '../background.tsx';
+import { UpdateGate } from '../features/app-update/index.ts';
 import { useSession, WelcomeScreen } from '../features/auth/index.ts';
 import { ProductViewsContext } from '../features/payments/index.ts';
 import { ProfileGate } from '../features/profile/index.ts';
@@ -22,7 +23,9 @@ export default function RootLayout() {
       {profile ? (
         <ProfileGate>
           <ProductViewsContext value={productViews}>
-            <Stack screenOptions={{ headerShown: false }} />
+            <UpdateGate>
+              <Stack screenOptions={{ headerShown: false }} />
+            </UpdateGate>
             <Background />
           </ProductViewsContext>
           <VisitCounter />

@@ -5,6 +5,8 @@ export { Card, RowGroup, Section } from './card.tsx';
 export { Chips, ChoiceRow, SwitchRow } from './choices.tsx';
 export { CrashScreen, NotFoundScreen } from './dead-ends.tsx';
 export { EmptyState } from './empty-state.tsx';
+export { FloatingAction, FloatingActionContext } from './floating-action.tsx';
+export { Input } from './input.tsx';
 export { Icon, IconTile, type Glyph } from './icon.tsx';
 export { Column, Row } from './layout.tsx';
 export { List } from './list.tsx';

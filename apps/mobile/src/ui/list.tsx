@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { Card } from './card.tsx';
+import { useEndRoom } from './floating-action.tsx';
 import { metrics } from './theme.ts';
 
 interface Props<Item> {
@@ -34,7 +35,7 @@ export function List<Item extends { id: string }>({
       // Otherwise a new search would stay scrolled to the row that was on top before it.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: metrics.margin }}
+      contentContainerStyle={{ paddingBottom: useEndRoom() }}
     />
   );
 }

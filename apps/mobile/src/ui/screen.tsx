@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView } from 'reac
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonTexts, useTexts } from '../i18n/index.ts';
 import { IconButton } from './buttons.tsx';
+import { FloatingAction, useEndRoom } from './floating-action.tsx';
 import { Column, Row } from './layout.tsx';
 import { goBack } from './navigation.ts';
 import { Text } from './text.tsx';
@@ -39,6 +40,7 @@ export function Screen({
 }: PropsWithChildren<Props>) {
   const t = useTexts(commonTexts);
   const insets = useSafeAreaInsets();
+  const endRoom = useEndRoom();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const refresh = async () => {
     setIsRefreshing(true);
@@ -93,12 +95,13 @@ export function Screen({
               flexGrow: 1,
               gap,
               paddingHorizontal: margin,
-              paddingBottom: margin,
+              paddingBottom: endRoom,
             }}
           >
             {children}
           </ScrollView>
         )}
+        <FloatingAction />
         {footer ? (
           <Column gap={8} style={{ paddingHorizontal: margin, paddingTop: 8, paddingBottom: 16 }}>
             {footer}

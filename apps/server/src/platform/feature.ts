@@ -3,6 +3,7 @@ import type { Clock } from './clock.ts';
 import type { Database } from './database/connection.ts';
 import type { Routes } from './http/routes.ts';
 import type { JobHandler, Schedule } from './jobs/job.ts';
+import type { Reading } from './metrics.ts';
 import type { Settings } from './settings.ts';
 
 /** What every feature is given. Each adds the outside services that it needs, and no others. */
@@ -18,4 +19,5 @@ export interface Feature {
   routes: Partial<Routes>;
   jobs?: JobHandler[];
   schedules?: Schedule[];
+  readings?: Reading[];
 }

@@ -8,12 +8,12 @@ const Address = Type.String({
 });
 const Secret = Type.String({ minLength: 1, description: 'set' });
 const OwnSecret = Type.String({ minLength: 32, description: 'at least 32 characters long' });
-const Count = (fallback: number) =>
+const Count = (fallback?: number, maximum = 65_535) =>
   Type.Integer({
     minimum: 1,
-    maximum: 65_535,
+    maximum,
     default: fallback,
-    description: 'a whole number from 1 to 65535',
+    description: `a whole number from 1 to ${maximum}`,
   });
 
 const Settings = Type.Object({
@@ -25,6 +25,18 @@ const Settings = Type.Object({
     default: 'info',
     description: 'debug, info, warn, error or silent',
   }),
+  METRICS_HOST: Type.String({ default: '127.0.0.1' }),
+  METRICS_PORT: Type.Optional(Count()),
+  TRUSTED_PROXIES: Type.Optional(Type.String()),
+  PERSON_REQUESTS_PER_MINUTE: Count(600, 1e9),
+  SHARED_REQUESTS_PER_MINUTE: Count(60_000, 1e9),
+  MIN_APP_VERSION: Type.String({
+    pattern: '^\\d+\\.\\d+\\.\\d+$',
+    default: '0.0.0',
+    description: 'a version such as 1.2.0',
+  }),
+  APP_UPDATE_URL: Type.Optional(Address),
+  HELPLINE_NUMBER: Type.String({ pattern: '^\\+?[\\d ]+$', description: 'a phone number' }),
   PUBLIC_URL: Address,
   APP_RETURN_URLS: Type.String({
     pattern: '^[a-z][\\w+.-]*://[^\\s,?#]+(, ?[a-z][\\w+.-]*://[^\\s,?#]+)*$',

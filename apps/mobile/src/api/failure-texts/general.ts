@@ -25,6 +25,14 @@ export const general = {
   invalidRequest: unexpected,
   returnUrlNotAllowed: unexpected,
   machineKeyRequired: unexpected,
+  updateRequired: {
+    en: 'This version of the app is too old to work with our services. Update it to continue.',
+    ar: 'هذا الإصدار من التطبيق قديم ولم يعد يعمل مع خدماتنا. حدّثه للمتابعة.',
+  },
+  tooManyRequests: {
+    en: 'That was too many requests. Wait a minute and try again.',
+    ar: 'الطلبات كثيرة. انتظر دقيقة وحاول مرة أخرى.',
+  },
   requestTooLarge: { en: 'That is too large to send.', ar: 'الحجم أكبر من أن يُرسل.' },
   notFound: { en: 'We could not find this in your account.', ar: 'لم نعثر على هذا في حسابك.' },
   signInRequired: {

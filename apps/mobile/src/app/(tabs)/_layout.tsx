@@ -3,6 +3,7 @@ import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import CircleParking from 'lucide-react-native/icons/circle-parking';
 import Wallet from 'lucide-react-native/icons/wallet';
+import { ChatButtonProvider } from '../../features/assistant/index.ts';
 import { TabNavigator, type Tab } from '../../ui/index.ts';
 
 const tabs: Tab[] = [
@@ -14,5 +15,9 @@ const tabs: Tab[] = [
 ];
 
 export default function TabsLayout() {
-  return <TabNavigator tabs={tabs} />;
+  return (
+    <ChatButtonProvider>
+      <TabNavigator tabs={tabs} />
+    </ChatButtonProvider>
+  );
 }

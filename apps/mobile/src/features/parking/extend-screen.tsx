@@ -1,4 +1,4 @@
-import { PARKING_STEP_MINUTES } from '@city/domain';
+import { fitDuration, LONGEST_STAY_MINUTES } from '@city/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Loaded, serverNow } from '../../api/index.ts';
@@ -15,9 +15,11 @@ import { texts } from './texts.ts';
 export function ExtendScreen() {
   const t = useTexts(texts);
   const format = useFormat();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, minutes } = useLocalSearchParams<{ id: string; minutes?: string }>();
   const query = useParkingSessionQuery({ params: { id } });
-  const [durationMinutes, setDurationMinutes] = useState(PARKING_STEP_MINUTES);
+  const [durationMinutes, setDurationMinutes] = useState(
+    fitDuration(Number(minutes) || 0, LONGEST_STAY_MINUTES),
+  );
   const checkout = useCheckout({ product: 'parkingExtension', sessionId: id, durationMinutes });
 
   const lapsed = checkout.failure?.code === 'sessionNotActive' ? query.currentData : undefined;

@@ -1,3 +1,4 @@
+export { ENTRANCES } from './entrances.ts';
 export { QuickAccess } from './quick-access.tsx';
 export { ServiceRows } from './service-rows.tsx';
 export { ServicesScreen } from './services-screen.tsx';

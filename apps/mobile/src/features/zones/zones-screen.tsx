@@ -9,7 +9,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Loaded } from '../../api/index.ts';
 import { useDevice, type PositionReading } from '../../device/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { Chips, Column, IconButton, metrics, Notice, Row, SearchField } from '../../ui/index.ts';
+import {
+  Chips,
+  Column,
+  FloatingAction,
+  IconButton,
+  metrics,
+  Notice,
+  Row,
+  SearchField,
+} from '../../ui/index.ts';
 import { OccupancyLegend } from '../forecast/index.ts';
 import { texts } from './texts.ts';
 import { useZoneFilter } from './use-zone-filter.ts';
@@ -116,6 +125,7 @@ export function ZonesScreen() {
           <OccupancyLegend />
         </Column>
       )}
+      <FloatingAction above={!isList && selected ? detailHeight : 0} />
     </Column>
   );
 }

@@ -12,6 +12,7 @@ import { refundJob } from './refund-job.ts';
 import { listSavedCards, removeSavedCard } from './saved-cards.ts';
 import { settleOrLeaveToPoller } from './settle.ts';
 import { staffRoutes } from './staff-routes.ts';
+import { stuckPayments } from './stuck-payments.ts';
 import { findTransaction } from './transaction.ts';
 
 export function paymentsFeature(context: PaymentsContext): Feature {
@@ -43,6 +44,7 @@ export function paymentsFeature(context: PaymentsContext): Feature {
       },
     },
     jobs: [refundJob.handle(({ transactionId }) => returnMoney(context, transactionId))],
+    readings: [stuckPayments(context)],
     schedules: [{ name: 'poll-payments', everyMs: POLL_MS, run: () => pollPayments(context) }],
   };
 }

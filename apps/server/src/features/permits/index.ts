@@ -1,4 +1,4 @@
 export { permitCover, selectPermitDays } from './cover.ts';
 export { permitsFeature } from './feature.ts';
 export { permitProduct } from './permit-product.ts';
-export { hasVehiclePermit, permitAsOf, selectCurrentPermits } from './read-permits.ts';
+export { hasVehiclePermit, listPermits, permitAsOf, selectCurrentPermits } from './read-permits.ts';

@@ -3,7 +3,7 @@ import { basename } from 'node:path';
 import { runMigrations } from 'graphile-worker';
 import { sql } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
-import type { Pool } from 'pg';
+import pg, { type Pool } from 'pg';
 import { OperatorError } from '../operator-error.ts';
 import type { Database } from './connection.ts';
 
@@ -25,12 +25,19 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 
 /** Brings our tables and the job queue's up to date. */
 export async function migrate({ db, pool }: { db: Database; pool: Pool }): Promise<void> {
-  await pool.query('select').catch((error: NodeJS.ErrnoException) => {
+  const turn = new pg.Client(pool.options.connectionString);
+  await turn.connect().catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(
       `Cannot reach the database at DATABASE_URL: ${error.message || error.code}.`,
     );
   });
-  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
-  if (error) throw new Error('A migration failed', { cause: error });
-  await runMigrations({ pgPool: pool });
+  try {
+    // Processes that start together take turns. The lock goes with its connection.
+    await turn.query(`select pg_advisory_lock(hashtextextended('migrate', 0))`);
+    const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+    if (error) throw new Error('A migration failed', { cause: error });
+    await runMigrations({ pgPool: pool });
+  } finally {
+    await turn.end();
+  }
 }

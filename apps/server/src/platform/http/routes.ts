@@ -10,6 +10,7 @@ import {
 } from '@city/contract';
 import type { StaffRole } from '@city/domain';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import type { Admission } from './admission.ts';
 import { RawReply } from './raw-replies.ts';
 import { readUpload, type Upload } from './uploads.ts';
 
@@ -71,6 +72,7 @@ export function registerRoutes(
   http: FastifyInstance,
   routes: Partial<Routes>,
   authenticators: Authenticators,
+  admit: Admission,
 ): void {
   http.decorateRequest('caller');
 
@@ -86,8 +88,10 @@ export function registerRoutes(
       schema: schemaOf(endpoint),
       // Before the body is read, so that a stranger's request costs next to nothing.
       async onRequest(request) {
-        if (audience === 'public') return;
-        request.setDecorator('caller', await identify(request, audience, authenticators));
+        const caller =
+          audience === 'public' ? {} : await identify(request, audience, authenticators);
+        await admit(request, caller);
+        request.setDecorator('caller', caller);
       },
       async handler(request, reply) {
         const { params, query, body, headers } = request;

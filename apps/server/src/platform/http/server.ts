@@ -1,12 +1,16 @@
-import { STAFF_ROLES } from '@city/domain';
+import { randomUUID } from 'node:crypto';
+import { SECOND_MS, STAFF_ROLES } from '@city/domain';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import { TypeBoxValidatorCompiler } from '@fastify/type-provider-typebox';
-import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { sql } from 'kysely';
+import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Context } from '../feature.ts';
+import { routeOf } from '../log.ts';
+import type { Metrics } from '../metrics.ts';
 import { appReturnUrls } from '../return-urls.ts';
+import { createAdmission } from './admission.ts';
+import { registerProbes } from './probes.ts';
 import { problemSchema, sendProblem } from './problems.ts';
 import { registerRoutes, type Authenticators, type Routes } from './routes.ts';
 import { serveWebApps } from './web-apps.ts';
@@ -15,13 +19,18 @@ const BODY_LIMIT_BYTES = 64 * 1024;
 const STAFF_COOKIE = { type: 'apiKey', in: 'cookie', name: '__Host-staff' } as const;
 
 export async function createHttpServer(
-  { db, clock, log, settings }: Context,
+  context: Context,
   routes: Partial<Routes>,
   authenticators: Authenticators,
+  metrics: Metrics,
 ): Promise<FastifyInstance> {
+  const { clock, log, settings } = context;
   const loggerInstance: FastifyBaseLogger = log;
   const http = fastify({
     loggerInstance,
+    genReqId: () => randomUUID(),
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.TRUSTED_PROXIES,
     bodyLimit: BODY_LIMIT_BYTES,
     frameworkErrors: (error, _request, reply) => sendProblem(reply, error),
   });
@@ -30,8 +39,20 @@ export async function createHttpServer(
   http.setSerializerCompiler(() => JSON.stringify);
   http.setErrorHandler((error: Error, _request, reply) => sendProblem(reply, error));
   http.addSchema(problemSchema);
-  http.addHook('onRequest', (_request, reply, done) => {
-    reply.headers({ 'server-time': clock.now().toISOString(), 'cache-control': 'no-store' });
+  http.addHook('onRequest', (request, reply, done) => {
+    reply.headers({
+      'request-id': request.id,
+      'server-time': clock.now().toISOString(),
+      'cache-control': 'no-store',
+    });
+    done();
+  });
+  http.addHook('onResponse', (request, { statusCode: status, elapsedTime }, done) => {
+    const route = routeOf(request);
+    metrics.noteRequest(route, status, elapsedTime / SECOND_MS);
+    request.log.info({ status, ms: Math.round(elapsedTime) }, route);
+    // A kept-alive connection would otherwise hold up a shutdown for over a minute after its answer.
+    if (!http.server.listening) request.socket.end();
     done();
   });
 
@@ -61,11 +82,8 @@ export async function createHttpServer(
   });
   await serveWebApps(http, settings);
 
-  registerRoutes(http, routes, authenticators);
+  registerRoutes(http, routes, authenticators, createAdmission(settings));
+  registerProbes(http, context);
   http.get('/openapi.json', { schema: { hide: true } }, () => http.swagger());
-  http.get('/health', async () => {
-    await sql`select`.execute(db);
-    return { status: 'ok' };
-  });
   return http;
 }

@@ -1,0 +1,1 @@
+export { UpdateGate, updateSlice } from './update-gate.tsx';

@@ -1,0 +1,2 @@
+export { ChatButtonProvider } from './chat-button-provider.tsx';
+export { ChatScreen } from './chat-screen.tsx';

@@ -1,0 +1,75 @@
+import {
+  CANCEL_NOTICE_HOURS,
+  defineTexts,
+  hasExpired,
+  renewalObstacle,
+  plateText,
+} from '@city/domain';
+import { readFees } from '../../fees/index.ts';
+import { readFreshLicence } from '../../licence/index.ts';
+import { readNationalId } from '../../profile/index.ts';
+import { selectComingTests } from '../../vehicle-tests/index.ts';
+import type { Answers } from './answer.ts';
+
+const texts = defineTexts({
+  en: {
+    needsEmiratesId: 'A licence is found by Emirates ID, and your account has none.',
+    registryDown: 'I could not reach the licence records just now.',
+    noLicence: 'The records show no driving licence in your name.',
+    expires: (day: string) => `Your licence expires on ${day}.`,
+    expired: (day: string) => `Your licence expired on ${day}.`,
+    eyeTest: 'You need a new eye test before you can renew.',
+    fee: (amount: string) => `Renewing costs ${amount}, before delivery.`,
+    opens: (day: string) => `Renewal opens on ${day}.`,
+    testFee: (amount: string) => `A vehicle test costs ${amount}.`,
+    cancelling: `A booking can be cancelled, with a refund, until ${CANCEL_NOTICE_HOURS} hours before it.`,
+    noTest: 'You have no vehicle test coming.',
+  },
+  ar: {
+    needsEmiratesId: 'يُستدل على الرخصة بالهوية الإماراتية، وحسابك غير مرتبط بها.',
+    registryDown: 'تعذّر الوصول إلى سجلات الرخص الآن.',
+    noLicence: 'لا تظهر في السجلات رخصة قيادة باسمك.',
+    expires: (day) => `تنتهي رخصتك في ${day}.`,
+    expired: (day) => `انتهت رخصتك في ${day}.`,
+    eyeTest: 'تحتاج إلى فحص نظر جديد قبل التجديد.',
+    fee: (amount) => `رسوم التجديد ${amount} دون التوصيل.`,
+    opens: (day) => `يُتاح التجديد في ${day}.`,
+    testFee: (amount) => `رسوم الفحص الفني ${amount}`,
+    cancelling: `يمكن إلغاء الحجز واسترداد رسومه حتى ${CANCEL_NOTICE_HOURS} ساعة قبل موعده.`,
+    noTest: 'ليس لديك موعد فحص قادم.',
+  },
+});
+
+export const drivingAnswers = {
+  async 'licence.renew'(asking) {
+    const { db, clock, userId, locale, format } = asking;
+    const t = texts[locale];
+    if (!(await readNationalId(db, userId))) return [t.needsEmiratesId];
+    const reading = await readFreshLicence(asking, userId);
+    if (!reading.licence) return [reading.isStale ? t.registryDown : t.noLicence];
+
+    const { expiry, renewal } = reading.licence;
+    const lines = [(hasExpired(expiry, clock.now()) ? t.expired : t.expires)(format.date(expiry))];
+    if (renewal.state === 'open')
+      lines.push(t.fee(format.money(renewal.feeFils + renewal.lateFeeFils)));
+    if (renewal.state === 'tooEarly') lines.push(t.opens(format.date(renewal.opensOn)));
+    if (renewalObstacle(reading.licence, clock.now())?.code === 'eyeTestRequired')
+      lines.push(t.eyeTest);
+    return lines;
+  },
+
+  async 'test.book'({ db, locale, format }) {
+    return [
+      texts[locale].testFee(format.money((await readFees(db)).vehicleTestFeeFils)),
+      texts[locale].cancelling,
+    ];
+  },
+
+  async 'test.list'({ db, clock, userId, locale, format }) {
+    const bookings = await selectComingTests(db, { userId, now: clock.now() }).execute();
+    const lines = bookings.map(({ plate, slot, centre }) =>
+      [format.code(plateText(plate)), format.dateTime(slot), centre.name[locale]].join(' · '),
+    );
+    return [...lines, lines.length > 0 ? texts[locale].cancelling : texts[locale].noTest];
+  },
+} satisfies Partial<Answers>;

@@ -1,0 +1,54 @@
+import { isAction, type Action, type ActionName } from '@city/domain';
+import type { Concept } from '../vocabulary/index.ts';
+import { quantitiesOf } from './quantities.ts';
+import { means, type Term } from './terms.ts';
+
+/** Each parameter's candidates, the weakest first. */
+function candidatesFor(name: ActionName, terms: Term[]): Record<string, unknown[]> {
+  const { durations, numbers } = quantitiesOf(terms);
+  const named = (...concepts: Concept[]) =>
+    terms.flatMap((term) => concepts.filter((concept) => means(term, concept)));
+  const implied = (value: string, ...concepts: Concept[]) => named(...concepts).map(() => value);
+
+  const byAction: Partial<Record<ActionName, Record<string, unknown[]>>> = {
+    'parking.start': { zone: terms.map(({ zoneCode }) => zoneCode), minutes: durations },
+    'parking.extend': { minutes: durations },
+    'permit.apply': {
+      type: [...named('resident', 'commercial'), ...named('senior', 'determination')],
+    },
+    documents: { kind: [...named('licence', 'registration', 'permit'), ...named('receipt')] },
+    locations: {
+      category: [
+        ...implied('serviceCentre', 'office'),
+        ...implied('tollGate', 'gate'),
+        ...implied('testCentre', 'vehicleTest'),
+        ...named('serviceCentre', 'testCentre'),
+        ...named('tollGate', 'kiosk', 'eyeTest', 'drivingSchool'),
+      ],
+    },
+    'fareCard.recharge': { amount: numbers },
+    'toll.recharge': { amount: numbers },
+    'account.link': { kind: named('fareCard', 'toll') },
+    'report.new': {
+      type: [
+        ...implied('issue', 'roadPart'),
+        ...implied('violation', 'someone', 'vehicle'),
+        ...implied('issue', 'fault'),
+        ...implied('violation', 'parked', 'misconduct', 'violation'),
+        ...implied('issue', 'hazard'),
+      ],
+    },
+  };
+  return byAction[name] ?? {};
+}
+
+/** The last valid value wins, which is what a correction asks for. An invalid one is left for the screen to ask. */
+export function withParameters(name: ActionName, terms: Term[]): Action {
+  const entries = Object.entries(candidatesFor(name, terms)).flatMap(([key, values]) => {
+    const value = values.findLast(
+      (each) => each !== undefined && isAction({ name, params: { [key]: each } }),
+    );
+    return value === undefined ? [] : [[key, value] as const];
+  });
+  return { name, params: Object.fromEntries(entries) };
+}

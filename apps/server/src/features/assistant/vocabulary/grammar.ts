@@ -1,0 +1,90 @@
+export const grammar = {
+  my: `my, mine, our, ko, mera, meri, taba3i, beta3i, 3endi
+    تبعي, تبعتي, بتاعي, بتاعتي, حقي, حقتي, مالي, مالتي, الخاص بي, الخاصة بي, عندي, لدي, ركنتي
+    موقفي`,
+  want: `want, wanna, need, would like, wish, gusto, kailangan, chahiye, abi, aba, abgha, abghi
+    abga, badi, baddi, bade, bdi, biddi, bidi, 3ayez, 3ayz, 3awez, 3ayza, ayez, areed, oreed
+    lazem, i have to, have to
+    أريد, أرغب, أود, أحتاج, محتاج, أبا, أبي, أبغى, أبغي, بغيت, نبا, نبي, نبغى, ودي, بدي, بدنا
+    عايز, عاوز, حاب, حابب, لازم`,
+  /** Cancels the one thing that follows. */
+  not: `not, dont, do not, instead of, rather than, hindi, mesh, mish, msh, mu, mub, mob
+    مش, مو, مب, موب, ليس, وليس, مهو, بدال, بدلا من, بدل ما`,
+  /** Cancels a verb that follows. Before anything else it only marks a correction. */
+  no: `no, la, la2
+    لا`,
+  /** Cancels the rest of its clause. */
+  refusal: `dont want, do not want, dont wanna, dont need, do not need, no need, not interested
+    not looking, not trying, never mind, nevermind, forget, ma badi, ma baddi, ma abi, ma aba
+    mesh 3ayez, mish 3ayez, not going to, wont be
+    ما أبا, ما أبي, ما أبغى, ما أريد, لا أريد, لا أرغب, لا أحتاج, ما أحتاج, مابا, مابي, مابغى
+    ما بدي, مابدي, مش عايز, مش عاوز, مش محتاج, بلاش, لا داعي, ما في داعي`,
+  /** Starts a new clause. */
+  but: `but, just, only, instead, rather, sorry, actually, i mean, i meant, wait, oops, make it
+    bas
+    لكن, بس, بل, فقط, قصدي, أقصد, عفوا, آسف, سوري`,
+
+  hour: `hour, hr, hrs, h, oras, ghanta, ghante, sa3a, sa3at, se3a, saa
+    ساعة, ساعات`,
+  twoHours: `sa3ten, sa3tein, sa3tain, sa3teen, sa3tayn
+    ساعتين, ساعتان`,
+  minute: `minute, min, mins, mnt, m, minuto, da2i2a, daqiqa, dagiga, da2ee2a, deqiqa
+    دقيقة, دقائق, دقايق, د`,
+  half: `half, kalahating, aadha, adha, nos, noss, nus, nuss
+    نص, نصف`,
+  currency: `aed, dirham, dhs, dh, derham, bucks
+    درهم, دراهم`,
+  /** Passed over between a negation and its object, and within a number. */
+  article: `a, an, the, and, of, to, for, in, w, wa, el, al, il
+    و, ال, ب, ل, في, على`,
+
+  /** Understood, but says nothing about what is wanted. */
+  filler: `i, im, ive, id, ill, me, we, us, you, your, u, ur, it, its, is, are, am, was, were, be
+    been, do, does, did, have, has, had, can, could, would, will, should, may, must, cant, cannot
+    can not, not able, unable, able, what, whats, which, who, why, how, this, that, these, those
+    there, on, at, by, with, from, into, onto, about, as, or, so, if, up, off, out, all, some
+    also, too, again, now, right now, today, tonight, tomorrow, soon, already, then, get, got, go
+    going, give, let, make, take, tell, know, use, try, like, send, do it, please, pls, plz
+    kindly, sir, madam, bro, boss, dear, bhai, yaar, habibi, ok, okay, yes, yeah, asap, urgent
+    urgently, quick, quickly, needful, online, details, info, page, screen, number, sale, parks
+    month, week, day, year, next, morning, evening, monday, tuesday, wednesday, thursday, friday
+    saturday, sunday, january, february, march, april, june, july, august, september, october
+    november, december, dubai, po, pa, ng, sa, ang, na, ba, mag, paano, yung, naman, hai, ka, ki
+    ke, karna, karo, kaise, mein, mujhe, kya, he, she, they, him, her, his, them, their, hes, shes
+    thats, theres, being, having, didnt, doesnt, isnt, wont, havent, hasnt, wasnt, shall, might
+    than, because, coz, since, while, before, after, until, till, during, through, over, under
+    outside, inside, behind, beside, opposite, front, back, down, away, very, really, quite
+    almost, nearly, maybe, probably, even, ever, never, always, anymore, much, many, little, bit
+    few, each, every, both, other, same, own, something, anything, everything, nothing, anyone
+    thing, stuff, way, say, said, ask, told, think, guess, hope, wonder, forgot, remember, keep
+    come, came, went, look, seem, work, sure, possible, good, big, small, long, ago, later, early
+    late, last night, weekend, afternoon, night, wife, husband, father, mother, dad, mum, mom, son
+    daughter, brother, sister, friend, family, home, meeting, police, drive, driving, myself
+    whether, regarding, humbly, same day, kuya, ate, lang, ako, ito, din, rin, nasa, pwede, paki
+    hey there, man, local park, zabeel park, safa park, creek park, mushrif park, mamzar park
+    beach park, mall, souk, airport, beach, marina, downtown, deira, karama, satwa, barsha
+    jumeirah, jlt, jbr, quoz, qusais, nahda, mirdif, rigga, garhoud, bur dubai, business bay
+    city centre, city center, area, side, kif, keef, kaif, shu, sho, shlon, ezay, ezzay, momken
+    mumkin, ana, 3ala, 3an, lel, bel, yalla, my father, my mother, my dad, my mum, my mom, my wife
+    my husband, my son, my daughter, my brother, my sister, my parents, my friend, date, remind
+    visit, in person, official, queue, fine, ticketed, user, claim, safe, deposit box, start over
+    i have to, have to, i left, building, first, talk, speak, face, wrong, emirati, all year
+    jebel ali, heading, right, light, currently, cheapest, cheap, lodge, file, raise, submit
+    running, writing, total, credit card, debit card, from my phone, on my phone
+    أنا, إحنا, أنت, هو, هي, هذا, هذه, هاد, هاي, هذي, ده, دي, من, عن, إلى, مع, عند, حق, مال, لي
+    لنا, له, إلي, عليه, عنه, فيها, به, بها, أن, إن, إني, أو, هل, ما, ماذا, شو, إيش, وش, شنو, إيه
+    كيف, كيفية, شلون, إزاي, ليش, ليه, لماذا, طريقة, ممكن, يمكن, أقدر, بقدر, فيني, أستطيع, لو سمحت
+    من فضلك, رجاء, أرجو, بليز, يا, لو, طيب, يلا, أخوي, الحين, هلق, هلأ, هسا, دلوقتي, الآن, اليوم
+    النهارده, باجر, بكرة, غدا, بسرعة, ضروري, اللي, الذي, التي, كل, جميع, أي, شي, تم, قد, عم, راح
+    رح, بعد, قبل, أعمل, عمل, أسوي, سوي, أعرف, معرفة, أعطيني, عطني, هات, خبرني, قول, أسألك, أسأل
+    لمدة, إعادة, عشان, علشان, رقم, شهر, أسبوع, يوم, سنة, دبي, أروح, توقفت, كان, كنت, صارلي, يكون
+    لأن, لأني, إذا, لما, حتى, لين, ثم, يعني, والله, مرة, كثير, كتير, وايد, قوي, جدا, شوي, شوية
+    تقريبا, دايما, هنا, هون, هني, أمام, قدام, جدام, خلف, ورا, تحت, فوق, داخل, برا, بين, خلال, منذ
+    عليها, عليك, منه, منها, معي, معايا, عندكم, لكم, أنه, إنو, كذا, كده, هيك, نفس, بعض, حاجة, شيء
+    موضوع, بخصوص, بشأن, نسيت, ناسي, أتذكر, أدري, عارف, ياريت, يرجى, تكرم, حضرتك, سيادتكم, الله
+    يخليك, حبيبي, باشا, معلم, أبوي, والدي, والدتي, أمي, زوجتي, مرتي, مراتي, زوجي, ولدي, ابني, بنتي
+    أخي, البيت, الدوام, الشغل, اجتماع, شرطي, شرطة, الصبح, الليل, كبير, صغير, السبت, الأحد, الجمعة
+    الخميس, الجاي, المقبل, قيادة, سواقة, مول, سوق, مطار, مارينا, ديرة, الكرامة, السطوة, البرشاء
+    جميرا, القوز, القصيص, النهدة, مردف, الرقة, القرهود, إمكاني, رسمي, بكرا, أجي, آجي, أزور, زيارة
+    شخصيا, الفريج, الحي, الحارة, تاريخ, مدرسة, مسجد, بناية, عمارة, طلب, بحط, ارفع, عمره, عمرها, جدي, جدتي, ينفع, من الموبايل, من التلفون, من الجوال`,
+};

@@ -1,0 +1,52 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { isArabic } from '@city/domain';
+import { expect, test } from 'vitest';
+import { EXPO_ENVIRONMENT } from './expo.ts';
+
+const { stdout } = await promisify(execFile)(
+  'npx',
+  ['expo', 'config', '--type', 'introspect', '--json'],
+  {
+    cwd: 'apps/mobile',
+    env: { ...process.env, ...EXPO_ENVIRONMENT },
+  },
+);
+const config = JSON.parse(stdout);
+const { ios, android } = config._internal.modResults;
+
+test('Android asks only for what the app uses', () => {
+  const asked = android.manifest.manifest['uses-permission'].filter(
+    ({ $ }) => $['tools:node'] !== 'remove',
+  );
+  expect(new Set(asked.map(({ $ }) => $['android:name'].split('.').at(-1)))).toEqual(
+    new Set(['INTERNET', 'VIBRATE', 'ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'NFC']),
+  );
+});
+
+test('iOS asks only for what the app uses, with each reason in both languages', () => {
+  // Expo's development launcher adds this one, and removes it from every build but a debug one.
+  const { NSLocalNetworkUsageDescription: _, ...plist } = ios.infoPlist;
+  const reasons = Object.keys(plist).filter((key) => key.endsWith('UsageDescription'));
+  expect(reasons.toSorted()).toEqual([
+    'NFCReaderUsageDescription',
+    'NSCameraUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
+
+  const keys = [
+    ...reasons,
+    ...Object.keys(plist.NSLocationTemporaryUsageDescriptionDictionary ?? {}),
+  ];
+  expect(keys.filter((key) => !isArabic(config.locales.ar.ios[key] ?? ''))).toEqual([]);
+  expect(plist.UIBackgroundModes).toBeUndefined();
+  expect(plist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+});
+
+test('iOS is entitled to push and to tags, and nothing else', () => {
+  expect(ios.entitlements).toEqual({
+    'aps-environment': 'development',
+    'com.apple.developer.nfc.readersession.formats': ['TAG'],
+  });
+});
