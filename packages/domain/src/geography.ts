@@ -51,6 +51,7 @@ export function boundsOf(outline: Outline): Bounds {
 
 /** A view that holds the points, with some streets around them. */
 export function boundsOfPoints(points: Point[]): Bounds {
+  if (points.length === 0) return CITY_BOUNDS;
   const ring = points.map(({ longitude, latitude }): Coordinate => [longitude, latitude]);
   const tight = boundsOf({ type: 'MultiPolygon', coordinates: [[ring]] });
   return boundsAround(centreOf(tight), spanOf(tight) * 0.6 + 0.01);

@@ -31,3 +31,6 @@ export const arabicPlural = pluralBy(ar);
 export const leftToRight = (text: string) => `\u2066${text}\u2069`;
 
 export const isArabic = (text: string) => /[\u0621-\u064A]/.test(text);
+
+/** Lets each line that someone typed take its direction from its own letters. */
+export const ownDirection = (text: string) => text.replace(/.+/g, '\u2068$&\u2069');

@@ -34,8 +34,9 @@ test.each([
 });
 
 test('the counter counts what will be stored', async () => {
+  const unit = fc.constantFrom('a', 'ح', '🚗', ' ', '\t', '\r', '\n', '\0');
   await fc.assert(
-    fc.asyncProperty(fc.string({ unit: fc.constantFrom(...'aح🚗 \t\r\n\0') }), async (typed) => {
+    fc.asyncProperty(fc.string({ unit }), async (typed) => {
       const stored = normaliseDescription(typed);
       expect(normaliseDescription(stored)).toBe(stored);
       expect(stored).not.toContain('\0');

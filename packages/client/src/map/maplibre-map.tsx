@@ -5,6 +5,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { MapProps } from './map.ts';
 import { AREAS_LAYER, outlineStyle, PINS_LAYER, useTileStyle, withOverlays } from './map-style.ts';
 
+export { prewarm } from 'maplibre-gl';
+
 setWorkerUrl('/workers/maplibre-gl-worker.mjs');
 
 const MARGIN = 24;

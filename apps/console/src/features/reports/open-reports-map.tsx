@@ -1,15 +1,6 @@
 import { useLocale, useTexts } from '@city/client';
 import type { OutputOf } from '@city/contract';
-import {
-  boundsAround,
-  boundsOf,
-  centreOf,
-  CITY_CENTRE,
-  MAX_MAPPED_REPORTS,
-  REPORT_CATEGORY_NAMES,
-  spanOf,
-  type Coordinate,
-} from '@city/domain';
+import { boundsOfPoints, MAX_MAPPED_REPORTS, REPORT_CATEGORY_NAMES } from '@city/domain';
 import { Stack, Text, Title } from '@mantine/core';
 import { useMemo, useState } from 'react';
 import { useNavigate } from 'react-router';
@@ -20,15 +11,6 @@ import { useOpenPlacesQuery } from './queries.ts';
 import { texts } from './texts.ts';
 
 type Places = OutputOf<'GET /v1/staff/reports/map'>;
-
-const MARGIN_DEGREES = 0.01;
-
-function viewOf(places: Places) {
-  if (places.length === 0) return boundsAround(CITY_CENTRE, 10 * MARGIN_DEGREES);
-  const corners = places.map(({ point }): Coordinate => [point.longitude, point.latitude]);
-  const bounds = boundsOf({ type: 'MultiPolygon', coordinates: [[corners]] });
-  return boundsAround(centreOf(bounds), spanOf(bounds) / 2 + MARGIN_DEGREES);
-}
 
 export function OpenReportsMap() {
   const t = useTexts(texts);
@@ -52,7 +34,7 @@ function PlacesMap({ places }: { places: Places }) {
   const navigate = useNavigate();
   const { linkTo } = useDesk();
   // A report that arrives must not move the map under the officer's hand.
-  const [camera] = useState(() => viewOf(places));
+  const [camera] = useState(() => boundsOfPoints(places.map(({ point }) => point)));
   const pins = useMemo(
     () =>
       places.map(({ category, ...pin }) => ({

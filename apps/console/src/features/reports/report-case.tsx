@@ -75,7 +75,7 @@ function Review({ case: opened, report, nearby }: OpenedReport) {
         {report.photos.length === 0 ? (
           <Notice tone="muted">{t.noPhotos}</Notice>
         ) : (
-          <Box display="grid" flex={1} mih={360}>
+          <Box display="grid" h="56dvh" mih={360}>
             <FileViewer
               files={report.photos.map((photo, index) => ({ ...photo, name: t.photo(index + 1) }))}
               urlOf={(photo) => `/v1/staff/reports/${id}/photos/${photo.id}`}

@@ -1,12 +1,10 @@
 import type { Place } from '@city/contract';
 import { boundsOfPoints, type Point } from '@city/domain';
 import { useMemo } from 'react';
-import { useDevice } from '../../device/index.ts';
 import { useLocale, useTexts } from '../../i18n/index.ts';
-import { Card, metrics, useColors, useIsDark } from '../../ui/index.ts';
+import { Column, MapCard, metrics } from '../../ui/index.ts';
 import { texts } from './texts.ts';
 
-const INSETS = { top: 24, bottom: 24 };
 const NEAREST_IN_VIEW = 4;
 
 interface Props {
@@ -20,7 +18,6 @@ interface Props {
 export function LocationMap({ places, here, selectedId, onSelect }: Props) {
   const t = useTexts(texts);
   const locale = useLocale();
-  const { Map } = useDevice();
   const pins = useMemo(
     () => places.map(({ id, point, name }) => ({ id, point, label: name[locale] })),
     [places, locale],
@@ -31,18 +28,15 @@ export function LocationMap({ places, here, selectedId, onSelect }: Props) {
   }, [places, here]);
 
   return (
-    <Card style={{ flex: 1, overflow: 'hidden', marginBottom: metrics.margin }}>
-      <Map
+    <Column grow style={{ marginBottom: metrics.margin }}>
+      <MapCard
         label={t.map}
         camera={camera}
-        insets={INSETS}
-        colors={useColors().map}
-        isDark={useIsDark()}
         pins={pins}
         selectedPinId={selectedId ?? (here && places[0]?.id)}
         userPosition={here}
         onPressPin={onSelect}
       />
-    </Card>
+    </Column>
   );
 }

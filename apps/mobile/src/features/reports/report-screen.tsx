@@ -1,5 +1,5 @@
 import type { Report } from '@city/contract';
-import { REPORT_STATUS_NAMES } from '@city/domain';
+import { ownDirection, REPORT_STATUS_NAMES } from '@city/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentProps, PropsWithChildren } from 'react';
 import { FailureNotice, Loaded } from '../../api/index.ts';
@@ -79,7 +79,7 @@ function ReceivedReport({ report }: { report: Report }) {
     .map(({ status, at, note }) => ({
       title: REPORT_STATUS_NAMES[status][locale],
       moment: dateTime(at),
-      note: note?.[locale],
+      note: ownDirection(note?.[locale] ?? ''),
     }));
 
   return (
@@ -114,7 +114,9 @@ function Particulars({
   return (
     <Section title={t.particulars}>
       <RowGroup>
-        {description ? <Text style={{ paddingVertical: 12 }}>{description}</Text> : null}
+        {description ? (
+          <Text style={{ paddingVertical: 12 }}>{ownDirection(description)}</Text>
+        ) : null}
         <Fact label={t.made} value={dateTime(madeAt)} />
         {seenAt ? <Fact label={t.seen} value={dateTime(seenAt)} /> : null}
         {plate && <Fact label={t.plate} value={<PlateView plate={plate} />} />}

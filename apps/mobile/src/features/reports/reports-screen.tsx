@@ -1,3 +1,4 @@
+import { ownDirection } from '@city/domain';
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { Loaded } from '../../api/index.ts';
@@ -22,7 +23,12 @@ export function ReportsScreen() {
   );
 
   return (
-    <Screen title={t.reports} fixed footer={reports.length > 0 && <Button {...action} />}>
+    <Screen
+      title={t.reports}
+      fixed
+      onRefresh={query.refetch}
+      footer={reports.length > 0 && <Button {...action} />}
+    >
       <List
         items={reports}
         renderRow={(report) => <ReportRow report={report} />}
@@ -44,7 +50,7 @@ function ReportRow({ report }: { report: AnyReport }) {
       style={{ paddingVertical: 14, gap: 2 }}
     >
       <ReportHeading report={report} />
-      {description ? <Text numberOfLines={1}>{description}</Text> : null}
+      {description ? <Text numberOfLines={1}>{ownDirection(description)}</Text> : null}
       <Text variant="caption">{facts.join(' · ')}</Text>
     </Touchable>
   );

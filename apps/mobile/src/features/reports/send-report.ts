@@ -1,4 +1,4 @@
-import { asFailure, type Thunk } from '../../api/index.ts';
+import { asFailure, type Failure, type Thunk } from '../../api/index.ts';
 import { photoPlace, uploadFile } from '../files/index.ts';
 import { amendReport, dropReport, selectQueue, type WithOutbox } from './outbox.ts';
 import { CHANGED_TAGS, reportsApi } from './queries.ts';
@@ -38,12 +38,18 @@ const sendReport =
     await dispatch(dropReport(report));
   };
 
+/** The usual words for an unsupported file suggest a PDF, which a report does not take. */
+function reasonFor(error: unknown): Failure {
+  const failure = asFailure(error);
+  return failure.code === 'unsupportedFile' ? { code: 'notAPhoto', params: undefined } : failure;
+}
+
 /** Tries the waiting reports in turn, until one is either received or refused. */
 export const sendNext =
   (signal: AbortSignal): Thunk<void, WithOutbox> =>
   async (dispatch, getState) => {
     for (const report of selectQueue(getState()).filter((queued) => !isRefused(queued))) {
-      const failure = await dispatch(sendReport(report, signal)).then(() => undefined, asFailure);
+      const failure = await dispatch(sendReport(report, signal)).then(() => undefined, reasonFor);
       if (!failure || signal.aborted) return;
       await dispatch(amendReport(report.id, { failure }));
       if (isRefused({ ...report, failure })) return;

@@ -1,0 +1,40 @@
+import { REPORT_CATEGORY_NAMES } from '@city/domain';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { launch, launchSignedIn, tap, type } from '../../../../../test/screens/index.tsx';
+import { texts as files } from '../files/texts.ts';
+import { texts as vehicles } from '../vehicles/texts.ts';
+import { formTexts } from './form-texts.ts';
+import { texts } from './texts.ts';
+
+const form = formTexts.en;
+
+test('a report outlives the app being killed under its camera, and is then sent', async () => {
+  const { device, quit } = await launchSignedIn();
+  await tap('Services', 'tab');
+  await tap(/^Report a violation/);
+  await screen.findByText(form.positions.denied);
+  await tap(REPORT_CATEGORY_NAMES.redLight.en, 'radio');
+  await type(form.description, 'White van');
+  await tap(form.submit);
+  await screen.findByText(form.missing.point);
+  await quit();
+
+  device.pickers.recover.mockResolvedValueOnce([{ uri: 'file:///photo.jpg' }]);
+  await launch(device);
+  await tap('Services', 'tab');
+  await tap(/^My reports/);
+  await tap(texts.en.newReport);
+  await tap(/^Report a violation/);
+  await tap(files.en.remove(files.en.photo(1)));
+  await tap(form.placePin);
+  await fireEvent.press(await screen.findByLabelText('Middle of the map'));
+  await tap(form.confirmPin);
+  await tap(form.hasPlate, 'switch');
+  await type(vehicles.en.code, 'd');
+  await type(vehicles.en.number, '123');
+  await tap(form.submit);
+
+  expect(await screen.findByText(texts.en.meanings.received)).toBeOnTheScreen();
+  expect(screen.getByText(/White van/)).toBeOnTheScreen();
+  expect(screen.getByText(/^RP-/)).toBeOnTheScreen();
+});
