@@ -35,7 +35,9 @@ async function expectDrawnPage(app: App) {
   const colour = () =>
     app.page
       .locator('canvas[role=img]:visible')
-      .evaluate((canvas) => [...canvas.getContext('2d').getImageData(700, 120, 1, 1).data]);
+      .evaluate((canvas) => [
+        ...canvas.getContext('2d').getImageData(canvas.width / 2, canvas.height * 0.06, 1, 1).data,
+      ]);
   await expect.poll(colour).toEqual([11, 60, 111, 255]);
 }
 

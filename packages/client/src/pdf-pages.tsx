@@ -9,8 +9,11 @@ import { useTexts } from './locale.ts';
 
 GlobalWorkerOptions.workerSrc = '/workers/pdf.worker.min.mjs';
 
-/** Sharp when enlarged, and the same memory whatever size the page claims to be. */
-const LONG_SIDE_PIXELS = 2000;
+const MAX_SIDE_PIXELS = 2000;
+
+/** Twice what is shown: sharp when enlarged, and not so fine that shrinking it breaks the letters. */
+const longSidePixels = ({ clientWidth, clientHeight }: HTMLElement) =>
+  Math.min(MAX_SIDE_PIXELS, 2 * devicePixelRatio * Math.max(clientWidth, clientHeight));
 
 const texts = defineTexts({
   en: { page: (page: number, count: number) => `Page ${page} of ${count}` },
@@ -79,7 +82,7 @@ function PdfPage({
       stop.signal.throwIfAborted();
       const { width, height } = page.getViewport({ scale: 1 });
       const viewport = page.getViewport({
-        scale: LONG_SIDE_PIXELS / Math.max(width, height),
+        scale: longSidePixels(canvas) / Math.max(width, height),
         rotation: page.rotate + degrees,
       });
       Object.assign(canvas, { width: viewport.width, height: viewport.height });
