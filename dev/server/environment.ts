@@ -1,5 +1,7 @@
 import { SIMULATED_APP_SHARE } from '../sample-city/simulate-stays.ts';
 
+export const ENCRYPTION_SECRET = 'also-for-development-only-and-no-secret';
+
 interface Options {
   databaseUrl: string;
   listenHost: string;
@@ -39,6 +41,6 @@ export function serverEnvironment({
     FILES_DIR: '.cache/files',
     APP_RETURN_URLS: returnUrls.join(','),
     TOKEN_SECRET: 'for-development-only-and-known-to-everyone',
-    ENCRYPTION_SECRET: 'also-for-development-only-and-no-secret',
+    ENCRYPTION_SECRET,
   };
 }

@@ -5,8 +5,7 @@ import type { Device } from '../../apps/mobile/src/device/index.ts';
 import { network } from '../../apps/mobile/src/device/network.ts';
 import { createSimulatedReader } from '../../dev/mobile/fare-card/simulated-reader.ts';
 
-function createMemoryStore() {
-  const values = new Map<string, string>();
+function createMemoryStore(values = new Map<string, string>()) {
   return {
     get: async (key: string) => values.get(key) ?? null,
     set: async (key: string, value: string) => void values.set(key, value),
@@ -15,8 +14,7 @@ function createMemoryStore() {
   };
 }
 
-function createMemoryFiles(): Device['files'] {
-  const folders = new Map();
+function createMemoryFiles(folders: Map<string, object>): Device['files'] {
   const keep = async ({ folder, name }, file) =>
     void folders.set(folder, { ...folders.get(folder), [name]: file });
   return {
@@ -50,7 +48,13 @@ async function redirectOf(url: string, fields?: Record<string, string>): Promise
 }
 
 /** A phone that the test holds: its stores are in memory, and its browser answers when told to. */
-export function createTestDevice(preferredLocale: Locale = 'en') {
+export function createTestDevice(
+  preferredLocale: Locale = 'en',
+  saved = { secrets: {}, records: {}, folders: {} },
+) {
+  const secrets = new Map<string, string>(Object.entries(saved.secrets));
+  const records = new Map<string, string>(Object.entries(saved.records));
+  const folders = new Map<string, object>(Object.entries(saved.folders));
   const listeners = new Set<(url: string) => void>();
 
   const browser = {
@@ -69,9 +73,9 @@ export function createTestDevice(preferredLocale: Locale = 'en') {
   const device: Device = {
     apiUrl: process.env.TEST_API_URL!,
     preferredLocale,
-    secureStorage: createMemoryStore(),
-    localDatabase: createMemoryStore(),
-    files: createMemoryFiles(),
+    secureStorage: createMemoryStore(secrets),
+    localDatabase: createMemoryStore(records),
+    files: createMemoryFiles(folders),
     network,
     nfc: createSimulatedReader(createMemoryStore()),
     position: {
@@ -104,7 +108,12 @@ export function createTestDevice(preferredLocale: Locale = 'en') {
       </Pressable>
     ),
   };
-  return { ...device, browser };
+  const readStores = () => ({
+    secrets: Object.fromEntries(secrets),
+    records: Object.fromEntries(records),
+    folders: Object.fromEntries(folders),
+  });
+  return { ...device, browser, readStores };
 }
 
 export type TestDevice = ReturnType<typeof createTestDevice>;

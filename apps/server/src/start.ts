@@ -2,6 +2,7 @@ import type { Services } from './integrations/index.ts';
 import type { Clock } from './platform/clock.ts';
 import { openDatabase } from './platform/database/connection.ts';
 import { migrate } from './platform/database/migrate.ts';
+import { createEncryption } from './platform/encryption.ts';
 import { createHttpServer } from './platform/http/server.ts';
 import { queueLag } from './platform/jobs/queue-lag.ts';
 import { createWorker } from './platform/jobs/worker.ts';
@@ -27,7 +28,8 @@ export async function start({ settings, clock, services, roles }: Dependencies) 
   running.defer(() => pool.end());
   await migrate({ db, pool });
 
-  const context = { db, clock, log, settings };
+  const encryption = createEncryption(settings.ENCRYPTION_SECRET);
+  const context = { db, clock, log, settings, encryption };
   const { features, authenticators } = wireFeatures(context, services);
 
   const metrics = createMetrics(context, [

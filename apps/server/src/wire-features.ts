@@ -16,6 +16,7 @@ import { notificationsFeature } from './features/notifications/index.ts';
 import { isVehicleParking, parkingFeature, sessionCover } from './features/parking/index.ts';
 import { paymentsFeature } from './features/payments/index.ts';
 import { hasVehiclePermit, permitCover, permitsFeature } from './features/permits/index.ts';
+import { privacyFeature } from './features/privacy/index.ts';
 import { profileFeature } from './features/profile/index.ts';
 import { reportsFeature } from './features/reports/index.ts';
 import { rewardsFeature } from './features/rewards/index.ts';
@@ -24,17 +25,17 @@ import { staffFeature } from './features/staff/index.ts';
 import { hasComingTest, vehicleTestsFeature } from './features/vehicle-tests/index.ts';
 import { vehiclesFeature } from './features/vehicles/index.ts';
 import { zonesFeature } from './features/zones/index.ts';
+import { encrypted } from './integrations/file-store/index.ts';
 import type { Services } from './integrations/index.ts';
-import { createEncryption } from './platform/encryption.ts';
 import type { Context, Feature } from './platform/feature.ts';
 import type { Authenticators } from './platform/http/routes.ts';
 import { products } from './products.ts';
 
 /** The one place where a lower feature is handed what it needs of a higher one. */
 export function wireFeatures(context: Context, services: Services) {
-  const { identity, gateway, registry, operators, notifier, fileStore } = services;
+  const { identity, gateway, registry, operators, notifier } = services;
+  const fileStore = encrypted(services.fileStore, context.encryption);
   const auth = authFeature({ ...context, identity, registry });
-  const encryption = createEncryption(context.settings.ENCRYPTION_SECRET);
   const enforcement = enforcementFeature({ ...context, coverSources: [sessionCover, permitCover] });
   const staff = staffFeature({ ...context, staffProvider: services.staffProvider });
   const authenticators: Authenticators = {
@@ -60,7 +61,6 @@ export function wireFeatures(context: Context, services: Services) {
     paymentsFeature({
       ...context,
       gateway,
-      encryption,
       products,
       beforePricing: {
         licenceRenewal: (userId) => requireFreshLicence({ ...context, registry }, userId),
@@ -81,6 +81,7 @@ export function wireFeatures(context: Context, services: Services) {
     documentsFeature({ ...context, registry }),
     servicesFeature(context),
     dashboardFeature(context),
+    privacyFeature({ ...context, fileStore, noteEndedSignIn: auth.noteEndedSignIn }),
   ];
   return { features, authenticators };
 }

@@ -18,6 +18,7 @@ import { parkingEndpoints } from './features/parking.ts';
 import { paymentStaffEndpoints } from './features/payments-staff.ts';
 import { paymentEndpoints } from './features/payments.ts';
 import { permitEndpoints } from './features/permits.ts';
+import { privacyEndpoints } from './features/privacy.ts';
 import { profileEndpoints } from './features/profile.ts';
 import { reportEndpoints } from './features/reports.ts';
 import { rewardEndpoints } from './features/rewards.ts';
@@ -31,6 +32,7 @@ import { zoneEndpoints } from './features/zones.ts';
 export const endpoints = {
   ...authEndpoints,
   ...profileEndpoints,
+  ...privacyEndpoints,
   ...dashboardEndpoints,
   ...vehicleEndpoints,
   ...zoneEndpoints,

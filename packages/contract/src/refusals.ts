@@ -48,6 +48,7 @@ export const refusals = {
   returnUrlNotAllowed: refusal(400, 'The return address is not one of the app’s'),
   signInFailed: refusal(400, 'The sign-in could not be completed'),
   emiratesIdRequired: refusal(403, 'This service needs an account with an Emirates ID'),
+  deletionMustWait: refusal(409, 'Money is in flight, or something paid for is still in use'),
 
   invalidPlate: refusal(422, 'That emirate issues no such plate'),
   nicknameTooLong: refusal<{ maxLength: number }>(422, 'The nickname is too long'),

@@ -21,6 +21,7 @@ export * from './payments.ts';
 export * from './permit-texts.ts';
 export * from './permits.ts';
 export * from './plates.ts';
+export * from './privacy.ts';
 export * from './profile.ts';
 export * from './quick-access.ts';
 export * from './report-texts.ts';

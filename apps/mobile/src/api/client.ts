@@ -88,8 +88,17 @@ export function createClient(
     forgetTokens: () => secureStorage.remove(TOKENS_KEY),
     callAnonymously: send,
     call,
-    async download<R extends Route>(route: R, input: InputOf<R>, signal: AbortSignal) {
-      const body: unknown = await call(route, input, { ...DOWNLOAD_OPTIONS, signal });
+    async download<R extends Route>(
+      route: R,
+      input: InputOf<R>,
+      signal: AbortSignal,
+      timeoutMs?: number,
+    ) {
+      const body: unknown = await call(route, input, {
+        ...DOWNLOAD_OPTIONS,
+        signal,
+        timeout: timeoutMs,
+      });
       return new Uint8Array(body as ArrayBuffer);
     },
   };

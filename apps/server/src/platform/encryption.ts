@@ -9,20 +9,23 @@ export function createEncryption(secret: string) {
   const keyFor = (purpose: string) => Buffer.from(hkdfSync('sha256', secret, '', purpose, 32));
   const [key, fingerprintKey] = [keyFor('encryption'), keyFor('fingerprint')];
 
+  function decryptBytes(stored: Buffer, ownerId: string): Buffer {
+    const decipher = createDecipheriv(ALGORITHM, key, stored.subarray(0, NONCE_BYTES))
+      .setAAD(Buffer.from(ownerId))
+      .setAuthTag(stored.subarray(-TAG_BYTES));
+    const body = stored.subarray(NONCE_BYTES, -TAG_BYTES);
+    return Buffer.concat([decipher.update(body), decipher.final()]);
+  }
+
   return {
-    encrypt(text: string, ownerId: string): Buffer {
+    encrypt(value: string | Buffer, ownerId: string): Buffer {
       const nonce = randomBytes(NONCE_BYTES);
       const cipher = createCipheriv(ALGORITHM, key, nonce).setAAD(Buffer.from(ownerId));
-      return Buffer.concat([nonce, cipher.update(text), cipher.final(), cipher.getAuthTag()]);
+      return Buffer.concat([nonce, cipher.update(value), cipher.final(), cipher.getAuthTag()]);
     },
 
-    decrypt(stored: Buffer, ownerId: string): string {
-      const decipher = createDecipheriv(ALGORITHM, key, stored.subarray(0, NONCE_BYTES))
-        .setAAD(Buffer.from(ownerId))
-        .setAuthTag(stored.subarray(-TAG_BYTES));
-      const body = stored.subarray(NONCE_BYTES, -TAG_BYTES);
-      return Buffer.concat([decipher.update(body), decipher.final()]).toString();
-    },
+    decryptBytes,
+    decrypt: (stored: Buffer, ownerId: string) => decryptBytes(stored, ownerId).toString(),
 
     /** The same for the same text, so that an encrypted value can be looked up or kept unique. */
     fingerprint: (text: string) =>

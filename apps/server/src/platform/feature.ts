@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Clock } from './clock.ts';
 import type { Database } from './database/connection.ts';
+import type { Encryption } from './encryption.ts';
 import type { Routes } from './http/routes.ts';
 import type { JobHandler, Schedule } from './jobs/job.ts';
 import type { Reading } from './metrics.ts';
@@ -12,6 +13,7 @@ export interface Context {
   clock: Clock;
   log: Logger;
   settings: Settings;
+  encryption: Encryption;
 }
 
 /** What a feature gives back. */

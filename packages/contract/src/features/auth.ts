@@ -1,10 +1,26 @@
+import { MAX_DEVICE_NAME_LENGTH } from '@city/domain';
 import { Type, type Static } from 'typebox';
 import { defineEndpoints } from '../define-endpoints.ts';
-import { Exact, Locale, ReturnUrl, Text } from '../shapes.ts';
+import { ById, Exact, Id, Locale, Moment, Nullable, ReturnUrl, Text } from '../shapes.ts';
 import { Profile } from './profile.ts';
 
 const Tokens = Type.Object({ accessToken: Type.String(), refreshToken: Type.String() });
 export type Tokens = Static<typeof Tokens>;
+
+const Device = Exact({
+  platform: Type.Enum(['ios', 'android', 'web']),
+  name: Text(MAX_DEVICE_NAME_LENGTH),
+});
+
+const SignIn = Type.Object({
+  id: Id,
+  device: Nullable(Device),
+  isCurrent: Type.Boolean(),
+  signedInAt: Moment,
+  /** To within the life of an access token. */
+  lastUsedAt: Moment,
+});
+export type SignIn = Static<typeof SignIn>;
 
 const State = Text(100);
 const AuthorizationCode = Text(2000);
@@ -38,6 +54,7 @@ export const authEndpoints = defineEndpoints({
       state: State,
       code: AuthorizationCode,
       codeVerifier: Type.String({ pattern: '^[\\w.~-]{43,128}$' }),
+      device: Type.Optional(Device),
     }),
     response: Type.Object({ tokens: Tokens, profile: Profile }),
   },
@@ -51,5 +68,15 @@ export const authEndpoints = defineEndpoints({
     audience: 'public',
     summary: 'End the sign-in to which a refresh token belongs',
     body: WithRefreshToken,
+  },
+  'GET /v1/sign-ins': {
+    audience: 'user',
+    summary: 'List where the user is signed in',
+    response: Type.Array(SignIn),
+  },
+  'DELETE /v1/sign-ins/:id': {
+    audience: 'user',
+    summary: 'End one of the user’s sign-ins',
+    params: ById,
   },
 });

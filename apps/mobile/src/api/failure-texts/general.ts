@@ -48,4 +48,8 @@ export const general = {
     en: 'Government records are found by Emirates ID, and your UAE PASS account has none.',
     ar: 'يُستدل على السجلات الحكومية بالهوية الإماراتية، وحسابك في الهوية الرقمية غير مرتبط بها.',
   },
+  deletionMustWait: {
+    en: 'Something on your account has not finished yet. Close this to see what it is.',
+    ar: 'في حسابك أمر لم ينتهِ بعد. أغلق هذه النافذة لمعرفته.',
+  },
 } satisfies Partial<Explanations>;

@@ -1,3 +1,10 @@
-export { changeLocale, keepProfile, restoreSession, signInLost, signOut } from './session.ts';
+export {
+  accountDeleted,
+  changeLocale,
+  keepProfile,
+  restoreSession,
+  signInLost,
+  signOut,
+} from './session.ts';
 export { sessionSlice, useSession } from './session-slice.ts';
 export { WelcomeScreen } from './welcome-screen.tsx';

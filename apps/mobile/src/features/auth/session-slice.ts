@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import type { Failure } from '../../api/index.ts';
 
 export type SignInProgress =
-  | { step: 'idle' | 'working' | 'approving' | 'cancelled' | 'blocked' }
+  | { step: 'idle' | 'working' | 'approving' | 'cancelled' | 'blocked' | 'deleted' }
   | { step: 'failed'; failure: Failure };
 
 interface Session {

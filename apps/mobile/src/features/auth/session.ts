@@ -13,7 +13,8 @@ import {
 } from './session-slice.ts';
 
 const savedLocale = defineRecord<Locale>('device', 'locale');
-const savedProfile = defineRecord<Profile>('user', 'profile');
+/** In secure storage, since the profile holds the Emirates ID. */
+const PROFILE_KEY = 'profile';
 
 /** Needs no connection: whoever was signed in still is, until the server says otherwise. */
 export const restoreSession =
@@ -25,15 +26,16 @@ export const restoreSession =
       await storage.prepare();
       const [tokens, profile, locale, clockOffsetMs = 0] = await Promise.all([
         client.readTokens(),
-        storage.read(savedProfile),
+        device.secureStorage.get(PROFILE_KEY),
         storage.read(savedLocale),
         storage.read(savedClockOffsetMs),
       ]);
+      if (profile && !tokens) await device.secureStorage.remove(PROFILE_KEY);
       setServerTime(new Date(Date.now() + clockOffsetMs).toISOString());
       dispatch(
         restored({
           locale: locale ?? device.preferredLocale,
-          profile: tokens ? profile : undefined,
+          profile: tokens && profile ? (JSON.parse(profile) as Profile) : undefined,
         }),
       );
     } catch {
@@ -51,10 +53,10 @@ export const changeLocale =
 
 export const keepProfile =
   (profile: Profile): Thunk =>
-  async (dispatch, _, { storage }) => {
+  async (dispatch, _, { device }) => {
     dispatch(profileReceived(profile));
     await Promise.all([
-      storage.write(savedProfile, profile),
+      device.secureStorage.set(PROFILE_KEY, JSON.stringify(profile)),
       // Until Profile setup is saved, the language on screen is the user's latest choice.
       profile.persona && dispatch(changeLocale(profile.locale)),
     ]);
@@ -69,7 +71,15 @@ const forgetUser =
     dispatch(signedOut());
     dispatch(api.util.resetApiState());
     // Until the reset, an answer that was under way could still be saved.
-    await storage.forgetUser();
+    await Promise.all([device.secureStorage.remove(PROFILE_KEY), storage.forgetUser()]);
+  };
+
+export const accountDeleted =
+  (userId: string): Thunk =>
+  async (dispatch, _, { storage }) => {
+    await dispatch(forgetUser());
+    await storage.removeUnsent(defineUnsent(userId));
+    dispatch(signInProgressed({ step: 'deleted' }));
   };
 
 export const signInLost = (): Thunk<void, WithSession> => async (dispatch, getState) => {

@@ -1,5 +1,7 @@
-import { SECOND_MS } from '@city/domain';
+import { MAX_DEVICE_NAME_LENGTH, SECOND_MS } from '@city/domain';
+import Constants from 'expo-constants';
 import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync, randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
 import { asFailure, type Thunk } from '../../api/index.ts';
 import { keepProfile } from './session.ts';
 import { signInProgressed, type WithSession } from './session-slice.ts';
@@ -15,6 +17,18 @@ interface Attempt {
 }
 
 const failed = (error: unknown) => signInProgressed({ step: 'failed', failure: asFailure(error) });
+
+/** How the user will recognise this sign-in among their others. */
+const describeDevice = () => ({
+  platform: Platform.select<'ios' | 'android' | 'web'>({
+    ios: 'ios',
+    android: 'android',
+    default: 'web',
+  }),
+  name: Array.from(Constants.deviceName ?? '')
+    .slice(0, MAX_DEVICE_NAME_LENGTH)
+    .join(''),
+});
 
 async function challengeFor(codeVerifier: string): Promise<string> {
   const digest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, codeVerifier, {
@@ -89,7 +103,7 @@ export const finishSignIn =
       await device.secureStorage.remove(ATTEMPT_KEY);
       const { tokens, profile } = await client.callAnonymously(
         'POST /v1/auth/sign-in',
-        { body: { ...attempt, code } },
+        { body: { ...attempt, code, device: describeDevice() } },
         EXCHANGE,
       );
       // The app may have been killed part of the way through the last sign-out.

@@ -7,6 +7,7 @@ export const texts = defineTexts({
     whoCan: 'For citizens, residents and visitors',
     approving: 'Finish signing in on the UAE PASS page.',
     cancelled: 'Sign-in cancelled',
+    deleted: 'Your account has been deleted.',
     blocked: 'The UAE PASS page could not open. Allow pop-ups and try again.',
   },
   ar: {
@@ -15,6 +16,7 @@ export const texts = defineTexts({
     whoCan: 'للمواطنين والمقيمين والزوار',
     approving: 'أكمل تسجيل الدخول في صفحة الهوية الرقمية.',
     cancelled: 'تم إلغاء تسجيل الدخول',
+    deleted: 'تم حذف حسابك.',
     blocked: 'تعذّر فتح صفحة الهوية الرقمية. اسمح بالنوافذ المنبثقة وحاول مرة أخرى.',
   },
 });

@@ -39,7 +39,9 @@ export function WelcomeScreen() {
       footer={
         <>
           {signIn.step === 'failed' && <FailureNotice error={signIn.failure} />}
-          {signIn.step === 'approving' && <Notice tone="primary" text={t.approving} />}
+          {(signIn.step === 'approving' || signIn.step === 'deleted') && (
+            <Notice tone="primary" text={t[signIn.step]} />
+          )}
           {(signIn.step === 'cancelled' || signIn.step === 'blocked') && (
             <Notice tone="warning" text={t[signIn.step]} />
           )}

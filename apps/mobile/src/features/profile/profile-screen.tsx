@@ -1,10 +1,12 @@
 import type { InputOf } from '@city/contract';
 import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
 import LogOut from 'lucide-react-native/icons/log-out';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 import { FailureNotice, useAppDispatch } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { Button, ConfirmSheet, RowGroup, Screen } from '../../ui/index.ts';
+import { Button, ConfirmSheet, IconTile, ListRow, RowGroup, Screen } from '../../ui/index.ts';
 import { keepProfile, signOut } from '../auth/index.ts';
 import { SavedCardsRow } from '../payments/index.ts';
 import { IdentityCard } from './identity-card.tsx';
@@ -41,6 +43,16 @@ export function ProfileScreen({ signOutWarning }: { signOutWarning: ReactNode })
       />
       <RowGroup>
         <SavedCardsRow />
+        <ListRow
+          leading={<IconTile of={Bell} />}
+          title={t.notifications}
+          onPress={() => router.navigate('/notifications/channels')}
+        />
+        <ListRow
+          leading={<IconTile of={ShieldCheck} />}
+          title={t.privacy}
+          onPress={() => router.navigate('/privacy')}
+        />
       </RowGroup>
       <Button
         kind="quietDanger"

@@ -29,7 +29,11 @@ export async function linkTollAccount(
   // The second limit stops guesses that are spread over many users. One user alone cannot reach it.
   const giveBack = await spendAttempt(context, [
     { key: `toll-pin:user:${userId}`, maxAttempts: 5, windowMinutes: 6 * 60 },
-    { key: `toll-pin:account:${number}`, maxAttempts: 30, windowMinutes: 24 * 60 },
+    {
+      key: `toll-pin:account:${context.encryption.fingerprint(number)}`,
+      maxAttempts: 30,
+      windowMinutes: 24 * 60,
+    },
   ]);
   const account = await context.operators.toll
     .verify(number, normaliseCode(typed.pin))

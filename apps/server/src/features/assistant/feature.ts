@@ -4,6 +4,7 @@ import { sql, type Selectable } from 'kysely';
 import type { Database, Tables } from '../../platform/database/connection.ts';
 import type { Context, Feature } from '../../platform/feature.ts';
 import { Refusal } from '../../platform/refusal.ts';
+import { maskNationalIds } from '../profile/index.ts';
 import type { ChatAssistant } from './chat-assistant.ts';
 
 const TURNS_SHOWN = 50;
@@ -50,7 +51,7 @@ async function answer(
     throw new Refusal('invalidRequest', {
       detail: `body/text must have 1 to ${MAX_CHAT_MESSAGE_LENGTH} characters`,
     });
-  const [now, message] = [clock.now(), text.trim()];
+  const [now, message] = [clock.now(), maskNationalIds(text.trim())];
   const previous = (await selectLatest(db, userId, 1).execute()).find(
     (turn) => addMinutes(turn.created_at, CONVERSATION_MINUTES) > now,
   );

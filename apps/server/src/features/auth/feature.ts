@@ -2,6 +2,7 @@ import { DAY_MS } from '@city/domain';
 import type { Feature } from '../../platform/feature.ts';
 import { createAccessTokens } from './access-tokens.ts';
 import type { AuthContext } from './context.ts';
+import { endSignIn, listSignIns } from './own-sign-ins.ts';
 import { purgeSignIns } from './purge-sign-ins.ts';
 import { beginSignIn, completeSignIn, forwardCallback } from './sign-in.ts';
 import { refreshSignIn, signOut } from './sign-in-tokens.ts';
@@ -15,8 +16,11 @@ export function authFeature(dependencies: Omit<AuthContext, 'accessTokens'>) {
       'POST /v1/auth/sign-in': ({ body }) => completeSignIn(context, body),
       'POST /v1/auth/refresh': ({ body }) => refreshSignIn(context, body.refreshToken),
       'POST /v1/auth/sign-out': ({ body }) => signOut(context, body.refreshToken),
+      'GET /v1/sign-ins': (caller) => listSignIns(context, caller),
+      'DELETE /v1/sign-ins/:id': ({ userId, params }) => endSignIn(context, userId, params.id),
     },
     schedules: [{ name: 'purge-sign-ins', everyMs: DAY_MS, run: () => purgeSignIns(context) }],
   };
-  return { ...feature, authenticate: context.accessTokens.authenticate };
+  const { authenticate, noteEndedSignIn } = context.accessTokens;
+  return { ...feature, authenticate, noteEndedSignIn };
 }

@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import type { Tokens } from '@city/contract';
+import type { SignIn, Tokens } from '@city/contract';
 import { addMs, DAY_MS, MINUTE_MS, msBetween } from '@city/domain';
 import { Refusal } from '../../platform/refusal.ts';
 import { hashSecret, randomSecret } from '../../platform/secrets.ts';
@@ -13,13 +13,14 @@ const REUSE_GRACE_MS = MINUTE_MS;
 export function openSignIn(
   { db, clock, accessTokens }: AuthContext,
   userId: string,
+  device: SignIn['device'],
 ): Promise<Tokens> {
   const now = clock.now();
   const refreshToken = randomSecret();
   return db.transaction().execute(async (tx) => {
     const { id } = await tx
       .insertInto('sign_ins')
-      .values({ user_id: userId, created_at: now, expires_at: addMs(now, SIGN_IN_IDLE_MS) })
+      .values({ user_id: userId, device, created_at: now, expires_at: addMs(now, SIGN_IN_IDLE_MS) })
       .returning('id')
       .executeTakeFirstOrThrow();
     await tx

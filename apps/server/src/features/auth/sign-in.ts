@@ -71,7 +71,7 @@ export async function forwardCallback(
 
 export async function completeSignIn(
   context: AuthContext,
-  { state, code, codeVerifier }: InputOf<'POST /v1/auth/sign-in'>['body'],
+  { state, code, codeVerifier, device }: InputOf<'POST /v1/auth/sign-in'>['body'],
 ) {
   const { db, clock, log, registry } = context;
   const attempt = await db
@@ -102,5 +102,5 @@ export async function completeSignIn(
     ? await unlessOutage(log, registry.findPerson(identity.nationalId))
     : undefined;
   const profile = await saveIdentity(context, identity, person, attempt.locale);
-  return { profile, tokens: await openSignIn(context, profile.id) };
+  return { profile, tokens: await openSignIn(context, profile.id, device ?? null) };
 }

@@ -1,3 +1,4 @@
+import type { SignIn } from '@city/contract';
 import type { Locale } from '@city/domain';
 import type { Generated } from 'kysely';
 
@@ -15,6 +16,7 @@ declare module '../../platform/database/connection.ts' {
     sign_ins: {
       id: Generated<string>;
       user_id: string;
+      device: SignIn['device'];
       created_at: Date;
       expires_at: Date;
       ended_at: Date | null;

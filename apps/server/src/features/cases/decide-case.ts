@@ -10,6 +10,7 @@ import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import type { Context } from '../../platform/feature.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { audit } from '../audit/index.ts';
+import { maskNationalIds } from '../profile/index.ts';
 
 /** Who decides which case, having seen which version of it. */
 export interface Decision {
@@ -56,7 +57,7 @@ export async function decideCase(
 }
 
 export function readNote(typed: Localised): Localised {
-  const note = localise((locale) => normaliseLine(typed[locale]));
+  const note = localise((locale) => maskNationalIds(normaliseLine(typed[locale])));
   if (!note.en || !note.ar) throw new Refusal('reasonRequired');
   return note;
 }

@@ -9,6 +9,7 @@ import { found } from '../../platform/refusal.ts';
 import { selectPayments } from '../history/index.ts';
 import { readFreshLicence, selectLicenceExpiry } from '../licence/index.ts';
 import { selectCurrentPermits } from '../permits/index.ts';
+import { requireNationalId } from '../profile/index.ts';
 import { selectComingTests } from '../vehicle-tests/index.ts';
 
 export interface DocumentsContext extends Context {
@@ -27,7 +28,7 @@ const selectRecords = compileOnce((db, params: { userId: string; now: Date }) =>
     .leftJoin('registrations', 'registrations.user_id', 'users.id')
     .select([
       'name',
-      'national_id as nationalId',
+      'account_level as accountLevel',
       'registrations.vehicles',
       'registrations.read_at as registryReadAt',
       jsonObjectFrom(selectLicenceExpiry(db, params).select(['number', 'class'])).as('licence'),
@@ -39,8 +40,9 @@ const selectRecords = compileOnce((db, params: { userId: string; now: Date }) =>
 });
 
 /** Resolves to whether the registry answered. */
-async function askRegistry(context: DocumentsContext, userId: string, nationalId: string) {
+async function askRegistry(context: DocumentsContext, userId: string) {
   const { db, clock, log, registry } = context;
+  const nationalId = await requireNationalId(context, userId);
   const askedAt = clock.now();
   const [vehicles, { isStale }] = await Promise.all([
     unlessOutage(log, registry.listVehicles(nationalId)),
@@ -63,12 +65,12 @@ export async function readRecords(context: DocumentsContext, userId: string) {
   const read = async () => found((await selectRecords(context.db, { userId, now }))[0]);
 
   const records = await read();
-  const { nationalId, registryReadAt } = records;
+  const { accountLevel, registryReadAt } = records;
   const isFresh =
     registryReadAt && !hasPassed(addMinutes(registryReadAt, REGISTRY_FRESH_MINUTES), now);
-  if (isFresh || !nationalId) return { ...records, isStale: false };
+  if (isFresh || accountLevel !== 'verified') return { ...records, isStale: false };
 
-  const hasAnswered = await askRegistry(context, userId, nationalId);
+  const hasAnswered = await askRegistry(context, userId);
   return { ...(await read()), isStale: !hasAnswered };
 }
 

@@ -3,7 +3,7 @@ import type { Feature } from '../../platform/feature.ts';
 import type { FilesContext } from './context.ts';
 import { sendOwnFile } from './send-file.ts';
 import { storeUpload } from './store-upload.ts';
-import { sweepFiles } from './sweep-files.ts';
+import { sweepFiles, sweepJob } from './sweep-files.ts';
 
 export function filesFeature(context: FilesContext): Feature {
   return {
@@ -12,6 +12,6 @@ export function filesFeature(context: FilesContext): Feature {
         storeUpload(context, userId, params.id, upload),
       'GET /v1/files/:id': ({ userId, params }) => sendOwnFile(context, userId, params.id),
     },
-    schedules: [{ name: 'sweep-files', everyMs: HOUR_MS, run: () => sweepFiles(context) }],
+    schedules: [{ ...sweepJob.handle(() => sweepFiles(context)), everyMs: HOUR_MS }],
   };
 }

@@ -3,6 +3,7 @@ import type { StoredFile } from '@city/contract';
 import { normaliseLine } from '@city/domain';
 import type { Upload } from '../../platform/http/uploads.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
+import { maskNationalIds } from '../profile/index.ts';
 import { isUnattached, selectStoredFiles } from './attachments.ts';
 import { cleanContent } from './clean-content.ts';
 import type { FilesContext } from './context.ts';
@@ -16,7 +17,7 @@ function nameFor(givenName: string, extension: string): string {
   const stem = normaliseLine(
     parse(givenName.toWellFormed()).name.replace(/\p{Bidi_Control}/gu, ''),
   );
-  return `${Array.from(stem).slice(0, MAX_NAME_LENGTH).join('') || 'file'}.${extension}`;
+  return `${Array.from(maskNationalIds(stem)).slice(0, MAX_NAME_LENGTH).join('') || 'file'}.${extension}`;
 }
 
 export async function storeUpload(

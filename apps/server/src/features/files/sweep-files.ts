@@ -1,5 +1,12 @@
+import type { Database } from '../../platform/database/connection.ts';
+import { defineJob } from '../../platform/jobs/job.ts';
 import { isUnattached } from './attachments.ts';
 import type { FilesContext } from './context.ts';
+
+export const sweepJob = defineJob('sweep-files');
+
+/** Does not wait for the hourly sweep. */
+export const sweepFilesNow = (tx: Database) => sweepJob.enqueue(tx, 'due', {});
 
 /** Deletes uploads that nothing came to use, and files whose last record let them go. */
 export async function sweepFiles({ db, clock, fileStore }: FilesContext): Promise<void> {

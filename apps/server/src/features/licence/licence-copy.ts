@@ -41,12 +41,13 @@ export async function saveLicence(
 }
 
 /** Asks the registry, and falls back on our copy. It refuses an account with no Emirates ID. */
-export async function readFreshLicence(
-  { db, clock, log, registry }: RegistryContext,
-  userId: string,
-) {
+export async function readFreshLicence(context: RegistryContext, userId: string) {
+  const { db, clock, log, registry } = context;
   const askedAt = clock.now();
-  const answer = await unlessOutage(log, registry.findLicence(await requireNationalId(db, userId)));
+  const answer = await unlessOutage(
+    log,
+    registry.findLicence(await requireNationalId(context, userId)),
+  );
   if (answer) await saveLicence(db, userId, answer, askedAt);
   if (answer === null) await db.deleteFrom('licences').where('user_id', '=', userId).execute();
   return { licence: await readLicence(db, userId), isStale: answer === undefined };

@@ -8,6 +8,7 @@ import {
 } from '@city/domain';
 import { amongFirst, workThrough } from '../../platform/jobs/sweeps.ts';
 import { unlessOutage } from '../../platform/outside-service.ts';
+import { readNationalId } from '../profile/index.ts';
 import { saveRegistrations } from '../vehicles/index.ts';
 import type { RegistryContext } from './context.ts';
 import { readFreshLicence } from './licence-copy.ts';
@@ -21,9 +22,10 @@ function nextRefresh(expiries: string[], now: Date): Date {
   return isNear ? nextDubaiBoundary(now, DAY_MS) : addMs(now, USUAL_REFRESH_DAYS * DAY_MS);
 }
 
-async function refreshUser(context: RegistryContext, userId: string, nationalId: string) {
+async function refreshUser(context: RegistryContext, userId: string) {
   const { db, clock, log, registry } = context;
-  const vehicles = await unlessOutage(log, registry.listVehicles(nationalId));
+  const nationalId = await readNationalId(context, userId);
+  const vehicles = nationalId && (await unlessOutage(log, registry.listVehicles(nationalId)));
   if (!vehicles) return;
   await saveRegistrations(db, userId, vehicles);
   const { licence, isStale } = await readFreshLicence(context, userId);
@@ -45,11 +47,11 @@ export function refreshRecords(context: RegistryContext): Promise<void> {
     .selectFrom('users')
     .select('id')
     .where('records_due_at', '<=', now)
-    .where('national_id', 'is not', null);
+    .where('encrypted_national_id', 'is not', null);
   const claim = db
     .updateTable('users')
     .set({ records_due_at: addMs(now, HOUR_MS) })
     .where('id', '=', amongFirst(due))
-    .returning((eb) => ['id', eb.ref('national_id').$notNull().as('nationalId')]);
-  return workThrough(claim, ({ id, nationalId }) => refreshUser(context, id, nationalId));
+    .returning('id');
+  return workThrough(claim, ({ id }) => refreshUser(context, id));
 }

@@ -54,7 +54,7 @@ export async function sendRenewal(context: LicenceContext, key: RenewalKey): Pro
   const { item, createdAt } = await readPurchase(context, userId, id);
   const { feeFils, lateFeeFils } = item as ItemOf<'licenceRenewal'>;
   const request = {
-    emiratesId: await requireNationalId(db, userId),
+    emiratesId: await requireNationalId(context, userId),
     appliedOn: dubaiDate(createdAt),
     paidFils: feeFils + lateFeeFils,
     delivery: tidy(delivery),

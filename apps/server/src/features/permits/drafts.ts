@@ -8,7 +8,7 @@ import type { Context } from '../../platform/feature.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { hasCase } from '../cases/index.ts';
 import { attachFiles } from '../files/index.ts';
-import { requireNationalId } from '../profile/index.ts';
+import { hasNationalId } from '../profile/index.ts';
 import { readVehicle } from '../vehicles/index.ts';
 import { readZoneTariff } from '../zones/index.ts';
 import type { PermitKey } from './context.ts';
@@ -30,7 +30,7 @@ export async function findOpenDraft(db: Database, { userId, id }: PermitKey, now
 }
 
 async function addDraft(tx: Database, draft: Insertable<Tables['permits']>): Promise<void> {
-  await requireNationalId(tx, draft.user_id);
+  if (!(await hasNationalId(tx, draft.user_id))) throw new Refusal('emiratesIdRequired');
   if ((await listDrafts(tx, draft.user_id)).length >= MAX_PERMIT_DRAFTS)
     throw new Refusal('tooManyDrafts', { maxDrafts: MAX_PERMIT_DRAFTS });
   // An id that is taken is another user's.

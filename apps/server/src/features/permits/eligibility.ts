@@ -20,8 +20,9 @@ type Flags = Pick<Person, 'determination' | 'seniorCitizen'>;
 const isEligible = (type: PermitType, flags: Flags) =>
   !isConcession(type) || flags[CONCESSIONS[type]];
 
-async function askForFlags({ db, registry }: PermitsContext, userId: string): Promise<Flags> {
-  const person = await registry.findPerson(await requireNationalId(db, userId));
+async function askForFlags(context: PermitsContext, userId: string): Promise<Flags> {
+  const { db, registry } = context;
+  const person = await registry.findPerson(await requireNationalId(context, userId));
   const flags = person ?? { determination: false, seniorCitizen: false };
   await saveEligibility(db, userId, flags);
   return flags;
@@ -66,7 +67,7 @@ export async function checkWithRegistry(context: PermitsContext, id: string) {
       .where('status', '<>', 'draft')
       .executeTakeFirst(),
   );
-  const nationalId = await requireNationalId(db, userId);
+  const nationalId = await requireNationalId(context, userId);
   const [flags, vehicles] = await Promise.all([
     askForFlags(context, userId),
     registry.listVehicles(nationalId),

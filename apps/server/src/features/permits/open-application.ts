@@ -10,7 +10,7 @@ export async function openApplication(context: PermitsContext, opening: Opening)
   const { userId, case: opened } = await openCase(context, 'permit', opening);
   const [permit, nationalId] = await Promise.all([
     readPermit(db, { userId, id: opening.id }, clock.now()),
-    readNationalId(db, userId),
+    readNationalId(context, userId),
   ]);
   return { case: opened, permit, nationalId };
 }

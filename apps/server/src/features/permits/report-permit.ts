@@ -1,4 +1,5 @@
 import { isConcession } from '@city/domain';
+import type { Database } from '../../platform/database/connection.ts';
 import { defineJob } from '../../platform/jobs/job.ts';
 import { readNationalId } from '../profile/index.ts';
 import { plateOfVehicle } from '../vehicles/index.ts';
@@ -6,11 +7,19 @@ import type { PermitKey, PermitsContext } from './context.ts';
 
 export const reportJob = defineJob<PermitKey>('report-permit');
 
+export const selectUnreportedPermits = (db: Database, { userId }: { userId: string }) =>
+  db
+    .selectFrom('permits')
+    .select('id')
+    .where('user_id', '=', userId)
+    .where((eb) => reportJob.isOwed(eb.ref('permits.id')));
+
 /** Sends the permit as it is by now, so a late retry never reports an old status. */
 export async function reportPermit(
-  { db, permitOffice }: PermitsContext,
+  context: PermitsContext,
   { userId, id }: PermitKey,
 ): Promise<void> {
+  const { db, permitOffice } = context;
   const permit = await db
     .selectFrom('permits')
     .innerJoin('cases', 'cases.id', 'permits.id')
@@ -31,6 +40,6 @@ export async function reportPermit(
   await permitOffice.report({
     ...permit,
     zoneId: isConcession(permit.type) ? null : permit.zoneId,
-    emiratesId: await readNationalId(db, userId),
+    emiratesId: await readNationalId(context, userId),
   });
 }

@@ -1,14 +1,15 @@
 import type { Context, Feature } from '../../platform/feature.ts';
-import { readProfile } from './read-profile.ts';
+import { readOwnProfile } from './read-profile.ts';
 
-export function profileFeature({ db }: Context): Feature {
+export function profileFeature(context: Context): Feature {
+  const { db } = context;
   return {
     routes: {
-      'GET /v1/profile': ({ userId }) => readProfile(db, userId),
+      'GET /v1/profile': ({ userId }) => readOwnProfile(context, userId),
       'PATCH /v1/profile': async ({ userId, body: { persona, locale } }) => {
         if (persona || locale)
           await db.updateTable('users').set({ persona, locale }).where('id', '=', userId).execute();
-        return readProfile(db, userId);
+        return readOwnProfile(context, userId);
       },
     },
   };

@@ -1,3 +1,4 @@
 export { profileFeature } from './feature.ts';
-export { readNationalId, readPayer, readProfile, requireNationalId } from './read-profile.ts';
+export { maskNationalIds, readNationalId, requireNationalId } from './national-ids.ts';
+export { hasNationalId, readOwnProfile, readPayer, readProfile } from './read-profile.ts';
 export { saveEligibility, saveIdentity } from './save-identity.ts';

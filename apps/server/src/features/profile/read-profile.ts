@@ -1,7 +1,8 @@
 import type { Profile } from '@city/contract';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { found, Refusal } from '../../platform/refusal.ts';
+import type { Context } from '../../platform/feature.ts';
+import { found } from '../../platform/refusal.ts';
 
 const selectUser = compileOnce((db, { userId }: { userId: string }) =>
   db.selectFrom('users').selectAll().where('id', '=', userId),
@@ -10,14 +11,12 @@ const selectUser = compileOnce((db, { userId }: { userId: string }) =>
 const readUser = async (db: Database, userId: string) =>
   found((await selectUser(db, { userId }))[0]);
 
-export async function readProfile(db: Database, userId: string): Promise<Profile> {
-  const user = await readUser(db, userId);
+function toProfile(user: Awaited<ReturnType<typeof readUser>>): Omit<Profile, 'nationalId'> {
   return {
     id: user.id,
     name: user.name,
     firstName: user.first_name,
     accountLevel: user.account_level,
-    nationalId: user.national_id,
     dob: user.dob,
     persona: user.persona,
     locale: user.locale,
@@ -25,16 +24,21 @@ export async function readProfile(db: Database, userId: string): Promise<Profile
   };
 }
 
-/** Null for a basic or visitor account. */
-export async function readNationalId(db: Database, userId: string): Promise<string | null> {
-  return (await readUser(db, userId)).national_id;
+export const readProfile = async (db: Database, userId: string) =>
+  toProfile(await readUser(db, userId));
+
+/** With the Emirates ID, decrypted. */
+export async function readOwnProfile(
+  { db, encryption }: Pick<Context, 'db' | 'encryption'>,
+  userId: string,
+): Promise<Profile> {
+  const user = await readUser(db, userId);
+  const { encrypted_national_id: stored, uae_pass_uuid: owner } = user;
+  return { ...toProfile(user), nationalId: stored && owner && encryption.decrypt(stored, owner) };
 }
 
-export async function requireNationalId(db: Database, userId: string): Promise<string> {
-  const nationalId = await readNationalId(db, userId);
-  if (!nationalId) throw new Refusal('emiratesIdRequired');
-  return nationalId;
-}
+export const hasNationalId = async (db: Database, userId: string) =>
+  (await readUser(db, userId)).encrypted_national_id !== null;
 
 /** All that the acquirer is told about a user. */
 export async function readPayer(db: Database, userId: string) {

@@ -4,18 +4,21 @@ import type { Identity } from '../../integrations/identity/index.ts';
 import type { Person } from '../../integrations/registry/index.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import type { Context } from '../../platform/feature.ts';
-import { readProfile } from './read-profile.ts';
+import { readOwnProfile } from './read-profile.ts';
 
 /** Creates the user, or refreshes what is known of them. Without `person`, the registry's last word stands. */
 export async function saveIdentity(
-  { db, clock }: Context,
+  { db, clock, encryption }: Context,
   identity: Identity,
   person: Person | undefined,
   locale: Locale,
 ): Promise<Profile> {
   const attributes = {
     account_level: identity.accountLevel,
-    national_id: identity.nationalId,
+    // Bound to UAE PASS's id, since a new user has none of ours yet.
+    encrypted_national_id: identity.nationalId
+      ? encryption.encrypt(identity.nationalId, identity.uuid)
+      : null,
     name: identity.name,
     first_name: identity.firstName,
     last_name_en: identity.lastNameEn,
@@ -31,7 +34,7 @@ export async function saveIdentity(
     .onConflict((conflict) => conflict.column('uae_pass_uuid').doUpdateSet(attributes))
     .returning('id')
     .executeTakeFirstOrThrow();
-  return readProfile(db, id);
+  return readOwnProfile({ db, encryption }, id);
 }
 
 export async function saveEligibility(

@@ -5,9 +5,9 @@ declare module '../../platform/database/connection.ts' {
   interface Tables {
     users: {
       id: Generated<string>;
-      uae_pass_uuid: string;
+      uae_pass_uuid: string | null;
       account_level: AccountLevel;
-      national_id: string | null;
+      encrypted_national_id: Buffer | null;
       name: Localised;
       first_name: Localised;
       last_name_en: string;

@@ -21,7 +21,7 @@ import type { Context } from '../../platform/feature.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { fileCase, hasCase } from '../cases/index.ts';
 import { attachFiles, hasAttachments } from '../files/index.ts';
-import { readProfile } from '../profile/index.ts';
+import { maskNationalIds, readProfile } from '../profile/index.ts';
 import { countUse } from '../services/index.ts';
 import { announce } from './announce.ts';
 import { readReport, type ReportKey } from './read-reports.ts';
@@ -35,7 +35,7 @@ function readDescription({ category, description }: Submission): string {
   if (lacksDescription(category, description)) throw new Refusal('descriptionRequired');
   if (!fitsDescription(description))
     throw new Refusal('descriptionTooLong', { maxLength: MAX_DESCRIPTION_LENGTH });
-  return normaliseDescription(description);
+  return maskNationalIds(normaliseDescription(description));
 }
 
 /** A phone's wrong clock costs the report its time, and must not cost the report. */

@@ -4,7 +4,6 @@ import {
   endOfDubaiDay,
   hasCheckInOpened,
   normaliseCode,
-  plateText,
   startOfDubaiDay,
 } from '@city/domain';
 import { sql } from 'kysely';
@@ -37,17 +36,19 @@ export function checkIn(
 ): Promise<BookingSummary> {
   return db.transaction().execute(async (tx) => {
     const now = clock.now();
-    const booking = await selectSummaries(tx)
+    const { subject, ...booking } = await selectSummaries(tx)
+      .innerJoin('transactions', 'transactions.id', 'test_bookings.id')
+      .select((eb) => eb.ref('receipt_ref').$notNull().as('subject'))
       .where('qr_code', '=', normaliseCode(code))
       .forUpdate('test_bookings')
       .executeTakeFirstOrThrow(() => new Refusal('unknownPass'));
-    const { status, centre, slot, plate } = bookingAsOf(booking, now);
+    const { status, centre, slot } = bookingAsOf(booking, now);
     if (status !== 'booked') throw new Refusal('passSpent', { status });
     if (centre.id !== centreId || !hasCheckInOpened(slot, now))
       throw new Refusal('passNotDueHere', { centre: centre.name, slot });
 
     await endBooking(tx, booking.id, 'done');
-    const subject = plateText(plate);
+    // By its receipt and not its plate, since the log outlives a deleted account.
     await audit(tx, { staffId, now, action: 'testCheckedIn', subject, details: centre.name });
     return { ...booking, status: 'done' };
   });

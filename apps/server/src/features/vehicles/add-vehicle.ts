@@ -12,10 +12,11 @@ import { listVehicles, readVehicle } from './read-vehicles.ts';
 const hasPlate = (plate: Plate) => (vehicle: { plate: Plate }) => isSamePlate(vehicle.plate, plate);
 
 export async function listOffers(
-  { db, registry }: VehiclesContext,
+  context: VehiclesContext,
   userId: string,
 ): Promise<RegisteredVehicle[]> {
-  const nationalId = await requireNationalId(db, userId);
+  const { db, registry } = context;
+  const nationalId = await requireNationalId(context, userId);
   const [registered, added] = await Promise.all([
     registry.listVehicles(nationalId),
     listVehicles(db, { userId }),
@@ -24,12 +25,9 @@ export async function listOffers(
 }
 
 /** Looks only among the user's own vehicles, so that a typed plate reveals nothing of a stranger's. */
-async function findRegistration(
-  { db, log, registry }: VehiclesContext,
-  userId: string,
-  plate: Plate,
-) {
-  const nationalId = await readNationalId(db, userId);
+async function findRegistration(context: VehiclesContext, userId: string, plate: Plate) {
+  const { log, registry } = context;
+  const nationalId = await readNationalId(context, userId);
   if (!nationalId) return undefined;
   return (await unlessOutage(log, registry.listVehicles(nationalId)))?.find(hasPlate(plate));
 }

@@ -3,6 +3,7 @@ import { openDirectory } from './directory.ts';
 import type { FileStore } from './file-store.ts';
 import { connectS3 } from './s3.ts';
 
+export { encrypted } from './encrypted.ts';
 export type { FileStore };
 
 export const connectFileStore = (settings: Settings): FileStore =>

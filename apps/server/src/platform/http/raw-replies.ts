@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { create as attachment } from 'content-disposition';
@@ -18,7 +19,11 @@ export function redirectTo(address: string, query: Record<string, string>): RawR
 }
 
 /** Always an attachment, so that no browser runs what is in it as a page of ours. */
-export function download(file: { name: string; contentType: string; bytes: Buffer }): RawReply {
+export function download(file: {
+  name: string;
+  contentType: string;
+  bytes: Buffer | Readable;
+}): RawReply {
   const headers = {
     'content-disposition': attachment(file.name),
     'x-content-type-options': 'nosniff',

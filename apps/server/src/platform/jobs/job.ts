@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Database } from '../database/connection.ts';
 
 export interface JobHandler {
@@ -21,6 +21,9 @@ export function defineJob<Payload extends object>(name: string) {
         tx,
       );
     },
+    /** Whether the job with that key has yet to succeed, and will be tried. */
+    isOwed: (key: Expression<string>) => sql<boolean>`exists (select from graphile_worker.jobs
+      where key = ${sql.lit(`${name}:`)} || ${key} and attempts < max_attempts)`,
     handle: (run: (payload: Payload) => Promise<void>): JobHandler => ({ name, run }),
   };
 }

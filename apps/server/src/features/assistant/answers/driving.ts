@@ -7,7 +7,7 @@ import {
 } from '@city/domain';
 import { readFees } from '../../fees/index.ts';
 import { readFreshLicence } from '../../licence/index.ts';
-import { readNationalId } from '../../profile/index.ts';
+import { hasNationalId } from '../../profile/index.ts';
 import { selectComingTests } from '../../vehicle-tests/index.ts';
 import type { Answers } from './answer.ts';
 
@@ -44,7 +44,7 @@ export const drivingAnswers = {
   async 'licence.renew'(asking) {
     const { db, clock, userId, locale, format } = asking;
     const t = texts[locale];
-    if (!(await readNationalId(db, userId))) return [t.needsEmiratesId];
+    if (!(await hasNationalId(db, userId))) return [t.needsEmiratesId];
     const reading = await readFreshLicence(asking, userId);
     if (!reading.licence) return [reading.isStale ? t.registryDown : t.noLicence];
 

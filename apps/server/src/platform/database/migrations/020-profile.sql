@@ -1,8 +1,9 @@
 create table users (
   id uuid primary key default gen_random_uuid(),
-  uae_pass_uuid text not null unique,
+  -- Null only for the user who takes over what deleted accounts leave.
+  uae_pass_uuid text unique,
   account_level text not null check (account_level in ('verified', 'basic', 'visitor')),
-  national_id text,
+  encrypted_national_id bytea,
   name jsonb not null,
   first_name jsonb not null,
   last_name_en text not null,
@@ -16,6 +17,6 @@ create table users (
   created_at timestamptz not null,
   -- When to ask the registry again for the licence and registrations.
   records_due_at timestamptz,
-  check ((account_level = 'verified') = (national_id is not null))
+  check ((account_level = 'verified') = (encrypted_national_id is not null))
 );
 create index on users (records_due_at) where records_due_at is not null;

@@ -13,6 +13,8 @@ create index on sign_in_attempts (expires_at);
 create table sign_ins (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users on delete cascade,
+  -- As the app described it.
+  device jsonb,
   created_at timestamptz not null,
   expires_at timestamptz not null,
   ended_at timestamptz

@@ -17,6 +17,8 @@ create table plate_checks (
   -- All that was current or had just ended, from which the answer follows.
   covers jsonb not null
 );
+create index on plate_checks (checked_at);
+create index on plate_checks ((plate ->> 'number'));
 
 -- A check starts from a plate, whoever added it.
 create index on vehicles (plate_number, plate_code, plate_emirate);

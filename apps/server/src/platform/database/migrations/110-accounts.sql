@@ -30,6 +30,7 @@ create table loads (
   check ((status = 'held') = (paid_at is null))
 );
 create index on loads (user_id) where status in ('held', 'pending', 'inDoubt');
+create index on loads (user_id);
 create index on loads (number) where status in ('held', 'pending', 'inDoubt');
 create index on loads (next_check_at) where next_check_at is not null;
 

@@ -20,5 +20,6 @@ create table licence_renewals (
   check ((status = 'renewed') = (new_expiry is not null)),
   check ((status = 'inProgress') = (next_check_at is not null))
 );
+create index on licence_renewals (user_id);
 create unique index on licence_renewals (user_id) where next_check_at is not null;
 create index on licence_renewals (next_check_at) where next_check_at is not null;

@@ -10,3 +10,4 @@ create table chat_turns (
   primary key (user_id, id)
 );
 create index on chat_turns (user_id, position desc);
+create index on chat_turns (created_at);

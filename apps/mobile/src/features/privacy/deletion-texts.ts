@@ -1,0 +1,70 @@
+import { defineTexts } from '@city/domain';
+
+export const deletionTexts = defineTexts({
+  en: {
+    title: 'Delete account',
+    waitsFor: 'These must finish first',
+    obstacles: {
+      payment: { title: 'A payment or refund', detail: 'We are waiting for the bank’s answer.' },
+      recharge: { title: 'A recharge', detail: 'It has not reached your card or account yet.' },
+      renewal: { title: 'Your licence renewal', detail: 'The registry is still working on it.' },
+      parking: { title: 'Your parking', detail: 'End it, or let it run out.' },
+      permit: { title: 'A permit or application', detail: 'Cancel it, or wait until it ends.' },
+      test: { title: 'A vehicle test', detail: 'Attend it, or cancel the booking.' },
+    },
+    whatHappens: 'What happens',
+    deleted: {
+      title: 'Deleted for good',
+      detail:
+        'Your profile, vehicles, saved cards, linked accounts, points, permits, reports, documents and messages. Export your data first if you want a copy.',
+    },
+    kept: {
+      title: 'Kept without your name',
+      detail:
+        'Each payment’s amount, date and receipt number, and when a car stood in a zone. Patrols’ plate checks stay for their usual time.',
+    },
+    untouched: {
+      title: 'Not affected',
+      detail: 'Your UAE PASS, licence and registrations, and your nol and Salik balances.',
+    },
+    delete: 'Delete my account',
+    question: 'Delete your account for good?',
+    consequence:
+      'This cannot be undone. You will be signed out everywhere, and signing in again starts an empty account.',
+    deleteNow: 'Delete for good',
+    keep: 'Keep my account',
+  },
+  ar: {
+    title: 'حذف الحساب',
+    waitsFor: 'يجب أن ينتهي ما يلي أولًا',
+    obstacles: {
+      payment: { title: 'دفعة أو مبلغ مسترد', detail: 'ننتظر رد البنك.' },
+      recharge: { title: 'تعبئة رصيد', detail: 'لم تصل إلى بطاقتك أو حسابك بعد.' },
+      renewal: { title: 'تجديد رخصتك', detail: 'ما زال الطلب قيد المعالجة.' },
+      parking: { title: 'وقوفك الحالي', detail: 'أنهِه أو انتظر انتهاء مدته.' },
+      permit: { title: 'تصريح أو طلب تصريح', detail: 'ألغِه أو انتظر انتهاءه.' },
+      test: { title: 'فحص مركبة', detail: 'احضر الموعد أو ألغِ الحجز.' },
+    },
+    whatHappens: 'ماذا سيحدث',
+    deleted: {
+      title: 'يُحذف نهائيًا',
+      detail:
+        'ملفك الشخصي ومركباتك وبطاقاتك المحفوظة وحساباتك المرتبطة ونقاطك وتصاريحك وبلاغاتك ومستنداتك ورسائلك. صدّر بياناتك أولًا إن أردت نسخة منها.',
+    },
+    kept: {
+      title: 'يبقى دون اسمك',
+      detail:
+        'مبلغ كل دفعة وتاريخها ورقم إيصالها، وأوقات إشغال المواقف. وتبقى سجلات تفتيش اللوحات لمدتها المعتادة.',
+    },
+    untouched: {
+      title: 'لا يتأثر',
+      detail: 'هويتك الرقمية ورخصتك وملكية مركباتك، ورصيدك في نول وسالك.',
+    },
+    delete: 'حذف حسابي',
+    question: 'هل تريد حذف حسابك نهائيًا؟',
+    consequence:
+      'لا يمكن التراجع عن الحذف. سيُسجَّل خروجك من كل الأجهزة، وإن سجّلت الدخول لاحقًا فستبدأ بحساب فارغ.',
+    deleteNow: 'حذف نهائي',
+    keep: 'الاحتفاظ بحسابي',
+  },
+});

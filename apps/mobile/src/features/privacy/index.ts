@@ -1,0 +1,2 @@
+export { DeleteAccountScreen } from './delete-account-screen.tsx';
+export { PrivacyScreen } from './privacy-screen.tsx';

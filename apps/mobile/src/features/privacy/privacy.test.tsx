@@ -1,0 +1,27 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { launchSignedIn, tap } from '../../../../../test/screens/index.tsx';
+import { texts as auth } from '../auth/texts.ts';
+import { deletionTexts } from './deletion-texts.ts';
+import { texts } from './texts.ts';
+
+test('the export is shared, and deleting the account leaves nothing of it on the phone', async () => {
+  const { device } = await launchSignedIn();
+  await tap('Profile');
+  await tap(texts.en.title);
+  expect(await screen.findByText(texts.en.thisDevice)).toBeVisible();
+  const { nationalId } = JSON.parse(device.readStores().secrets.profile);
+  expect(JSON.stringify(device.readStores().records)).not.toContain(nationalId);
+
+  await tap(texts.en.export);
+  await waitFor(() => expect(device.files.share).toHaveBeenCalled());
+  const { bytes } = await device.files.open(device.files.share.mock.calls[0][0]);
+  expect(Buffer.from(bytes).toString()).toContain(nationalId);
+
+  await tap(texts.en.deleteAccount);
+  await tap(deletionTexts.en.delete);
+  await tap(deletionTexts.en.deleteNow);
+  expect(await screen.findByText(auth.en.deleted)).toBeVisible();
+  const { secrets, records, folders } = device.readStores();
+  expect({ secrets, folders }).toEqual({ secrets: {}, folders: {} });
+  expect(Object.keys(records).filter((key) => !key.startsWith('device/'))).toEqual(['format']);
+});

@@ -1,0 +1,39 @@
+import { DATA_EXPORT_FILE } from '@city/domain';
+import { sql } from 'kysely';
+import { download } from '../../platform/http/raw-replies.ts';
+import { found } from '../../platform/refusal.ts';
+import { zipStream } from '../../platform/zip-stream.ts';
+import { readOwnProfile } from '../profile/index.ts';
+import type { PrivacyContext } from './context.ts';
+import { PERSONAL_TABLES } from './personal-tables.ts';
+
+interface Records {
+  files: { id: string; name: string; is_stored: boolean }[];
+}
+
+/** One statement, so that the tables agree with each other. */
+function selectRecords(userId: string) {
+  const lists = PERSONAL_TABLES.map(
+    ([name, { rows, withheld = [] }]) => sql`to_jsonb(array(
+      select to_jsonb(${sql.table(name)}.*) - ${withheld}::text[]
+      from ${sql.table(name)} where ${rows(userId)})) as ${sql.id(name)}`,
+  );
+  return sql<Records>`select ${sql.join(lists)}`;
+}
+
+/** Without the signs that Windows refuses to unpack. */
+const portable = (name: string) => name.replace(/[<>:"/\\|?*]/g, '_');
+
+export async function exportData(context: PrivacyContext, userId: string) {
+  const { db, clock, fileStore } = context;
+  const profile = await readOwnProfile(context, userId);
+  const records = found((await selectRecords(userId).execute(db)).rows[0]);
+
+  async function* entries() {
+    const data = { exportedAt: clock.now(), profile, records };
+    yield { name: 'data.json', bytes: Buffer.from(JSON.stringify(data, null, 2)) };
+    for (const { id, name } of records.files.filter((file) => file.is_stored))
+      yield { name: `files/${id}/${portable(name)}`, bytes: await fileStore.get(id) };
+  }
+  return download({ ...DATA_EXPORT_FILE, bytes: zipStream(entries()) });
+}

@@ -1,0 +1,22 @@
+import type { Context } from '../../platform/feature.ts';
+import { Refusal } from '../../platform/refusal.ts';
+import { readOwnProfile } from './read-profile.ts';
+
+type Source = Pick<Context, 'db' | 'encryption'>;
+
+const TYPED_ID = /(?<=(?<!\p{Nd})[7٧۷][8٨۸][4٤۴])([\s\p{Pd}_.]{0,3}\p{Nd}){12}(?!\p{Nd})/gu;
+
+/** Null for a basic or visitor account. */
+export async function readNationalId(source: Source, userId: string): Promise<string | null> {
+  return (await readOwnProfile(source, userId)).nationalId;
+}
+
+export async function requireNationalId(source: Source, userId: string): Promise<string> {
+  const nationalId = await readNationalId(source, userId);
+  if (!nationalId) throw new Refusal('emiratesIdRequired');
+  return nationalId;
+}
+
+/** For typed text, which is stored unencrypted: `784-••••-•••••••-•`. */
+export const maskNationalIds = (text: string) =>
+  text.replace(TYPED_ID, (digits) => digits.replace(/\p{Nd}/gu, '•'));

@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { readdirSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { expect, test } from 'vitest';
+import { withClient } from '../../dev/database.ts';
+import { emptyDatabase, readAnswers, readTables, runTool, serveCopy } from '../support/copies.ts';
+import { cityForFile, createApiClient, RETURN_URL, writeTemporaryFile } from '../support/index.ts';
+import { regularUser } from '../support/regular.ts';
+
+const RELEASES = 'test/fixtures/releases';
+
+const city = await cityForFile();
+
+const schemaOf = async (url: string) =>
+  (await runTool('pg_dump', '--schema-only', '--schema=public', '--no-owner', url))
+    .split('\n')
+    .filter((line) => !/^(--|\\|$)/.test(line))
+    // A restored expression is the same one, but may be bracketed differently.
+    .map((line) => line.replace(/[()]/g, ''));
+
+test.each(readdirSync(RELEASES))('the database and files of %s open whole', async (release) => {
+  const read = (name: string) => readFile(`${RELEASES}/${release}/${name}`, 'utf8');
+  const { savedAt, encryptionSecret, refreshToken, answers } = JSON.parse(
+    await read('expected.json'),
+  );
+  await using database = await emptyDatabase();
+  await withClient(database.url, async (client) => client.query(await read('database.sql')));
+  const saved = await readTables(database.url);
+
+  await using server = await serveCopy(
+    { ...city, clock: { now: () => new Date(savedAt) } },
+    {
+      DATABASE_URL: database.url,
+      FILES_DIR: `${RELEASES}/${release}/files`,
+      ENCRYPTION_SECRET: encryptionSecret,
+    },
+  );
+  expect(await schemaOf(database.url), 'A released migration has been edited').toEqual(
+    await schemaOf(city.settings.DATABASE_URL),
+  );
+  const migrated = await readTables(database.url);
+  for (const [table, rows] of Object.entries(saved))
+    expect(migrated[table].length, table).toBeGreaterThanOrEqual(rows.length);
+
+  const { accessToken } = await createApiClient(server.apiUrl)('POST /v1/auth/refresh', {
+    body: { refreshToken },
+  });
+  expect(await readAnswers(server.apiUrl, accessToken, Object.keys(answers))).toMatchObject(
+    answers,
+  );
+
+  const { id: accountId } = answers['/v1/accounts'].accounts.find(({ kind }) => kind === 'toll');
+  const purchase = await createApiClient(server.apiUrl, () => accessToken)('POST /v1/purchases', {
+    body: {
+      order: { product: 'tollRecharge', accountId, amountFils: 5000 },
+      amountFils: 5000,
+      card: { savedId: answers['/v1/saved-cards'][0].id },
+      idempotencyKey: randomUUID(),
+      returnUrl: RETURN_URL,
+    },
+  });
+  expect(purchase.stage).toBe('delivered');
+});
+
+test('a backup that is made and restored as the manual says has every row, and serves its users', async () => {
+  const { accessToken, photo } = await regularUser(city);
+  const { DATABASE_URL } = city.settings;
+  const backup = await writeTemporaryFile('', 'city.dump');
+  await runTool('pg_dump', '--format=custom', `--file=${backup}`, DATABASE_URL);
+
+  await using database = await emptyDatabase();
+  await runTool(
+    'pg_restore',
+    '--single-transaction',
+    '--no-owner',
+    `--dbname=${database.url}`,
+    backup,
+  );
+  expect(await readTables(database.url)).toEqual(await readTables(DATABASE_URL));
+
+  await using server = await serveCopy(city, { DATABASE_URL: database.url });
+  const paths = ['/v1/profile', '/v1/dashboard', '/v1/history', `/v1/files/${photo.id}`];
+  expect(await readAnswers(server.apiUrl, await accessToken(), paths)).toEqual(
+    await readAnswers(city.apiUrl, await accessToken(), paths),
+  );
+});
