@@ -11,6 +11,11 @@ import { createMemoryShelf } from '../../dev/stand-ins/shelf.ts';
 /** A Monday, 09:00 in Dubai. Far from the machine's own time, so that any use of that shows. */
 const OPENING_TIME = new Date('2030-01-07T05:00:00Z');
 
+export function clockFromOpening(isLive: boolean) {
+  const startedAtMs = Date.now();
+  return { now: () => addMs(OPENING_TIME, isLive ? Date.now() - startedAtMs : 0) };
+}
+
 /**
  * The whole system on a throwaway database and ports of its own. Unless `isLive`, nothing happens
  * by itself: the clock stands still, and jobs and webhooks wait for the test.
@@ -20,7 +25,6 @@ export async function startCity({ isLive = false, settings = {} } = {}) {
   await ensureDatabase(url);
   const apiPort = await getPort({ host: '127.0.0.1' });
   const filesFolder = await mkdtemp(join(tmpdir(), 'city-files-'));
-  const startedAtMs = Date.now();
 
   const system = await startSystem({
     databaseUrl: url,
@@ -32,7 +36,7 @@ export async function startCity({ isLive = false, settings = {} } = {}) {
     appOrigins: [`http://127.0.0.1:${apiPort}`],
     // Another name for the same server gives the console an origin of its own.
     consoleUrl: `http://localhost:${apiPort}`,
-    baseClock: { now: () => addMs(OPENING_TIME, isLive ? Date.now() - startedAtMs : 0) },
+    baseClock: clockFromOpening(isLive),
     roles: isLive ? ['api', 'worker'] : ['api'],
     overrides: {
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',

@@ -30,6 +30,20 @@ export const paymentStaffEndpoints = defineEndpoints({
     summary: 'List the oldest payments that are still pending after their hold has run out',
     response: Type.Object({ payments: Type.Array(Payment), count: Type.Integer() }),
   },
+  'GET /v1/staff/payments/reconciliation': {
+    audience: 'administrator',
+    summary: 'List the latest payments on which our records and the acquirer’s differed',
+    response: Type.Object({
+      lastDay: Nullable(Type.String()),
+      differences: Type.Array(
+        Type.Object({
+          ...Payment.properties,
+          recordedFils: Type.Integer(),
+          takenFils: Type.Integer(),
+        }),
+      ),
+    }),
+  },
   'POST /v1/staff/payments/:id/refund': {
     audience: 'administrator',
     summary: 'Refund a payment in full and take back what it bought',

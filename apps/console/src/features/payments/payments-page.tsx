@@ -14,8 +14,9 @@ import {
   useAddressState,
   type Section,
 } from '../../ui/index.ts';
+import { Differences } from './differences.tsx';
 import { FoundPayment } from './found-payment.tsx';
-import { useOverduePaymentsQuery } from './queries.ts';
+import { useOverduePaymentsQuery, useReconciliationQuery } from './queries.ts';
 import { texts } from './texts.ts';
 
 export const paymentsSection: Section = {
@@ -36,6 +37,7 @@ function PaymentsPage() {
   const t = useTexts(texts);
   const [{ reference = '' }, setAddress] = useAddressState<'reference'>();
   const overdue = useOverduePaymentsQuery(undefined, { refetchOnMountOrArgChange: true });
+  const reconciliation = useReconciliationQuery(undefined, { refetchOnMountOrArgChange: true });
   return (
     <Page title={t.payments} hint={t.hint}>
       <Stack maw={820}>
@@ -47,6 +49,9 @@ function PaymentsPage() {
         {reference && <FoundPayment key={reference} reference={reference} />}
         <Panel title={t.overdue}>
           <Loaded query={overdue}>{({ payments }) => <OverdueTable payments={payments} />}</Loaded>
+        </Panel>
+        <Panel title={t.differences}>
+          <Loaded query={reconciliation}>{(found) => <Differences {...found} />}</Loaded>
         </Panel>
       </Stack>
     </Page>

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@city/domain';
 import type { Feature } from '../../platform/feature.ts';
 import { redirectTo } from '../../platform/http/raw-replies.ts';
 import { found } from '../../platform/refusal.ts';
@@ -7,6 +8,7 @@ import type { PaymentsContext } from './context.ts';
 import { POLL_MS, pollPayments } from './poll-payments.ts';
 import { productOf } from './product.ts';
 import { readPurchase } from './read-purchases.ts';
+import { reconcile } from './reconcile.ts';
 import { acknowledgeRefund, returnMoney } from './refund.ts';
 import { refundJob } from './refund-job.ts';
 import { listSavedCards, removeSavedCard } from './saved-cards.ts';
@@ -45,6 +47,9 @@ export function paymentsFeature(context: PaymentsContext): Feature {
     },
     jobs: [refundJob.handle(({ transactionId }) => returnMoney(context, transactionId))],
     readings: [stuckPayments(context)],
-    schedules: [{ name: 'poll-payments', everyMs: POLL_MS, run: () => pollPayments(context) }],
+    schedules: [
+      { name: 'poll-payments', everyMs: POLL_MS, run: () => pollPayments(context) },
+      { name: 'reconcile-payments', everyMs: DAY_MS, run: () => reconcile(context) },
+    ],
   };
 }

@@ -7,10 +7,11 @@ import { audit } from '../audit/index.ts';
 import { readNote } from '../cases/index.ts';
 import { readProfile } from '../profile/index.ts';
 import type { PaymentsContext } from './context.ts';
+import { lastReconciledDay } from './reconcile.ts';
 import { grantRefund } from './refund.ts';
 import { findTransaction, readReceiptRef, withLock, type Transaction } from './transaction.ts';
 
-const OVERDUE_SHOWN = 100;
+const ROWS_SHOWN = 100;
 
 function toPayment(row: Transaction, now: Date) {
   const { id, kind, status } = row;
@@ -53,9 +54,27 @@ async function listOverdue({ db, clock }: PaymentsContext) {
     .where(sql<boolean>`status = 'pending'`)
     .where('created_at', '<', addMinutes(now, -PAYMENT_HOLD_MINUTES))
     .orderBy('created_at')
-    .limit(sql.lit(OVERDUE_SHOWN))
+    .limit(sql.lit(ROWS_SHOWN))
     .execute();
   return { payments: rows.map((row) => toPayment(row, now)), count: rows[0]?.count ?? 0 };
+}
+
+async function readReconciliation({ db, clock }: PaymentsContext) {
+  const rows = await db
+    .selectFrom('payment_differences')
+    .innerJoin('transactions', 'id', 'transaction_id')
+    .selectAll()
+    .orderBy('found_at', 'desc')
+    .limit(sql.lit(ROWS_SHOWN))
+    .execute();
+  return {
+    lastDay: await lastReconciledDay(db),
+    differences: rows.map((row) => ({
+      ...toPayment(row, clock.now()),
+      recordedFils: row.recorded_fils,
+      takenFils: row.taken_fils,
+    })),
+  };
 }
 
 async function refund(context: PaymentsContext, staffId: string, id: string, reason: string) {
@@ -79,6 +98,7 @@ export function staffRoutes(context: PaymentsContext): Feature['routes'] {
     'GET /v1/staff/payments': ({ staffId, query }) =>
       lookUp(context, staffId, query.reference.replace(/[\s\p{Cf}]/gu, '')),
     'GET /v1/staff/payments/overdue': () => listOverdue(context),
+    'GET /v1/staff/payments/reconciliation': () => readReconciliation(context),
     'POST /v1/staff/payments/:id/refund': ({ staffId, params, body }) =>
       refund(context, staffId, params.id, body.reason),
   };

@@ -34,6 +34,13 @@ declare module '../../platform/database/connection.ts' {
       refunded_at: Date | null;
       next_check_at: Date | null;
     };
+    reconciled_days: { day: string };
+    payment_differences: {
+      transaction_id: string;
+      recorded_fils: number;
+      taken_fils: number;
+      found_at: Date;
+    };
     saved_cards: {
       id: Generated<string>;
       user_id: string;

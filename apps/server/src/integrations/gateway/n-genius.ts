@@ -16,8 +16,7 @@ import type { CardOnFile, PaymentGateway } from './payment-gateway.ts';
 export function connectNGenius(settings: Settings): PaymentGateway {
   const call = createNGeniusClient(settings);
   const ordersUrl = `${settings.NGENIUS_URL}/transactions/outlets/${settings.NGENIUS_OUTLET}/orders`;
-  const retrieve = async (reference: string) =>
-    (await call('GET', `${ordersUrl}/${reference}`)).read(Order);
+  const retrieve = (reference: string) => call('GET', `${ordersUrl}/${reference}`);
 
   async function charge(url: string, { cardToken, expiry, cardholderName }: CardOnFile) {
     const reply = await call('PUT', url, { cardToken, expiry, cardholderName });
@@ -52,14 +51,19 @@ export function connectNGenius(settings: Settings): PaymentGateway {
       };
     },
 
-    getStatus: async (reference) => statusOf(await retrieve(reference)),
+    async getStatus(reference) {
+      const reply = await retrieve(reference);
+      // An order that cannot be found has taken nothing that we know of, and may yet turn up.
+      if (reply.status === 404) return { state: 'pending', amountFils: 0, currency: CURRENCY };
+      return statusOf(reply.read(Order));
+    },
 
     async cancel(reference) {
       await call('PUT', `${ordersUrl}/${reference}/cancel`);
     },
 
     async refund(reference) {
-      const order = await retrieve(reference);
+      const order = (await retrieve(reference)).read(Order);
       if (statusOf(order).state !== 'paid') return;
 
       const { reverseUrl, refundUrl } = returnLinksOf(order);

@@ -37,6 +37,7 @@ create table transactions (
   check (delivered_id is null or status in ('paid', 'refunded'))
 );
 create index on transactions (user_id, created_at, id);
+create index on transactions using brin (created_at);
 create index on transactions (next_check_at) where next_check_at is not null;
 create index transactions_open on transactions (user_id)
   where status = 'pending' or (refund_reason is not null and not is_refund_acknowledged);

@@ -1,0 +1,44 @@
+import type { Cluster } from './cluster.ts';
+
+/** Our records and the stand-ins' own, side by side and as plain data. */
+export async function readBooks({ select, shelf, standIns }: Cluster, chips) {
+  const transactions = await select(
+    `select id, "order" ->> 'product' as product, amount_fils, status, delivered_id from transactions`,
+  );
+  const ids = transactions.map(({ id }) => id);
+  const idsOf = async (query: string) => (await select(query)).map(({ id }) => id);
+  const confirmedIn = (book: string) =>
+    ids.filter((id) => shelf.book(book).get(id)?.state === 'confirmed');
+
+  return {
+    transactions,
+    chips,
+    charges: standIns.acquirer.orders.all().filter((order) => order.purchasedAt),
+    /** A Transaction's id, once for each time that its buyer was given something other than parking. */
+    deliveries: [
+      ...confirmedIn('toll-top-ups'),
+      ...confirmedIn('fare-card-top-ups'),
+      ...shelf.book('fare-card-landed-loads').values().flat(),
+      ...ids.filter((id) => standIns.registry.licences.renewals.get(id)?.isGranted),
+      ...(await idsOf(`select id from loads where method = 'tap' and status = 'pending'`)),
+      ...(await idsOf(`select id from test_bookings where status = 'booked'`)),
+      ...(await idsOf(`select transaction_id as id from permits where status = 'submitted'`)),
+    ],
+    writtenLoads: await select(
+      `select number, amount_fils from loads where method = 'tap' and status = 'loaded'`,
+    ),
+    sessions: await select(`
+      select id, user_id, vehicle_id, fee_fils, starts_at, coalesce(ended_at, ends_at) as ends_at,
+        (select count(*)::integer from parking_extensions where session_id = id) as extensions
+      from parking_sessions order by starts_at, 6`),
+    slots: await select(`
+      select count(*)::integer as bookings, lanes
+      from test_bookings join locations on locations.id = centre_id
+      where status = 'booked' group by centre_id, slot, lanes`),
+    points: await select(`
+      select users.id, coalesce(sum(points), 0)::integer as points
+      from users left join reward_entries on user_id = users.id group by users.id`),
+  };
+}
+
+export type Books = Awaited<ReturnType<typeof readBooks>>;

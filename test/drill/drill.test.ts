@@ -1,0 +1,36 @@
+import { beforeAll, expect, test } from 'vitest';
+import { products } from '../../apps/server/src/products.ts';
+import { findDifferences } from './audit.ts';
+import { runDrill } from './run-drill.ts';
+
+let drill;
+beforeAll(async () => void (drill = await runDrill(160, 1)), 300_000);
+
+const brokenPromises = (books) =>
+  Object.fromEntries(Object.entries(findDifferences(books)).filter(([, { length }]) => length > 0));
+
+test('every dirham is accounted for after killed processes, cut connections and lost replies', () => {
+  expect(brokenPromises(drill.books)).toEqual({});
+  expect(new Set(drill.books.transactions.map(({ product }) => product))).toEqual(
+    new Set(Object.keys(products)),
+  );
+  expect(Object.keys(drill.faults)).toHaveLength(9);
+});
+
+test.for([
+  ['charged twice', ({ charges }) => charges.push(charges[0])],
+  ['charged an amount that was not asked', ({ charges }) => charges[0].amount.value++],
+  ['neither delivered nor refunded', ({ deliveries }) => deliveries.pop()],
+  ['delivered twice', ({ deliveries }) => deliveries.push(deliveries[0])],
+  ['delivered unpaid', ({ charges }) => charges.splice(0)],
+  ['in another state at the bank', ({ transactions }) => (transactions[0].status = 'pending')],
+  ['sessions unlike their payments', ({ sessions }) => sessions[0].extensions++],
+  ['vehicles with two sessions', ({ sessions }) => sessions.push(...sessions)],
+  ['slots overbooked', ({ slots }) => slots.push({ bookings: 3, lanes: 2 })],
+  ['cards credited wrongly', ({ chips }) => chips[0].creditedFils++],
+  ['points that do not add up', ({ points }) => points[0].points++],
+])('the audit notices: %s', ([name, tamper]) => {
+  const books = structuredClone(drill.books);
+  tamper(books);
+  expect(Object.keys(brokenPromises(books))).toContain(name);
+});
