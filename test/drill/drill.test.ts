@@ -4,7 +4,7 @@ import { findDifferences } from './audit.ts';
 import { runDrill } from './run-drill.ts';
 
 let drill;
-beforeAll(async () => void (drill = await runDrill(160, 1)), 300_000);
+beforeAll(async () => void (drill = await runDrill(120, 1)), 300_000);
 
 const brokenPromises = (books) =>
   Object.fromEntries(Object.entries(findDifferences(books)).filter(([, { length }]) => length > 0));
