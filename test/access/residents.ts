@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { linkToll, newNumber } from '../support/account-holders.ts';
+import { drawPicture, uploadFile } from '../support/files.ts';
+import { newApplicant, newOfficer } from '../support/permits.ts';
+import { KARAMA } from '../support/reports.ts';
+import type { City } from '../support/start-city.ts';
+import { signIn } from '../support/users.ts';
+import { ALWAYS_OPEN, findLocation, slotAfter, testOrder } from '../support/vehicle-tests.ts';
+
+/** Someone with a record of every kind, and those records' ids under the names that requests use. */
+export async function newResident(city: City, lastName: string) {
+  const user = await newApplicant(city, { lastName: { en: lastName, ar: lastName } });
+  const { call, buy, profile } = user;
+
+  await signIn(city, user.key);
+  const signIns = await city.db
+    .selectFrom('sign_ins')
+    .select('id')
+    .where('user_id', '=', profile.id)
+    .execute();
+  const otherSignIn = signIns[1];
+
+  const [{ plate }] = await call('GET /v1/vehicles/offers');
+  const idleVehicle = await call('POST /v1/vehicles', { body: { plate } });
+  const parking = await user.pay(await user.order(user.parking(60), { save: true }));
+  const [savedCard] = await call('GET /v1/saved-cards');
+
+  const fareCard = await call('POST /v1/accounts/fare-card', { body: { tagId: newNumber(10) } });
+  const toll = await linkToll(user);
+  const load = await buy({
+    product: 'fareCardRecharge',
+    accountId: fareCard.id,
+    amountFils: 5000,
+    method: 'tap',
+  });
+  const { tapId } = await call('POST /v1/taps');
+
+  const renewal = await buy({ product: 'licenceRenewal', delivery: { method: 'digital' } });
+  const centre = await findLocation(city, ALWAYS_OPEN);
+  const booking = await buy(testOrder(user, centre, slotAfter(city, 48)));
+
+  const permit = await user.apply('resident');
+  await (await newOfficer(city)).approve(permit);
+  const application = await user.apply('commercial');
+  const draft = await user.draft('resident', { vehicleId: idleVehicle.id });
+
+  const photo = await uploadFile(city, user, await drawPicture().jpeg().toBuffer());
+  const report = await call('PUT /v1/reports/:id', {
+    params: { id: randomUUID() },
+    body: {
+      category: 'pothole',
+      point: KARAMA,
+      description: '',
+      photoIds: [photo.id],
+      madeAt: city.clock.now().toISOString(),
+    },
+  });
+  const [notification] = (await call('GET /v1/notifications')).notifications;
+  const registration = `${plate.emirate}-${plate.code}-${plate.number}`;
+
+  const ids = {
+    'sign-ins/:id': otherSignIn.id,
+    'vehicles/:id': idleVehicle.id,
+    'parking/sessions/:id': parking.deliveredId,
+    'purchases/:id': parking.id,
+    'saved-cards/:id': savedCard.id,
+    'accounts/:id': toll.accountId,
+    'loads/:id': load.id,
+    'taps/:id': tapId,
+    'files/:id': photo.id,
+    'permits/:id': draft.id,
+    'reports/:id': report.id,
+    'documents/:kind/:id': [registration, permit.id, booking.id, parking.id],
+    'licence/renewals/:id': renewal.id,
+    'vehicle-tests/:id': booking.id,
+    'staff/payments/:id': parking.id,
+    'staff/permits/:id': application.id,
+    'staff/permits/:id/documents/:fileId': application.documents[0].id,
+    'staff/reports/:id': report.id,
+    'staff/reports/:id/photos/:fileId': photo.id,
+    'staff/test-centres/:id/check-ins code': (
+      await call('GET /v1/vehicle-tests/:id', { params: booking })
+    ).qrCode,
+    'parking/sessions cursor': parking.deliveredId,
+    'notifications cursor': notification.id,
+    'reports cursor': report.id,
+    'history cursor': parking.id,
+    'fareCardRecharge accountId': fareCard.id,
+    'tollRecharge accountId': toll.accountId,
+    userId: profile.id,
+    vehicleId: idleVehicle.id,
+    sessionId: parking.deliveredId,
+    deliveredId: parking.deliveredId,
+    savedId: savedCard.id,
+    permitId: draft.id,
+    documentIds: photo.id,
+    photoIds: photo.id,
+    throughId: notification.id,
+  };
+  const secrets: string[] = [lastName, profile.nationalId, ...Object.values(ids).flat()];
+  return { ...user, ids, secrets };
+}
+
+export type Resident = Awaited<ReturnType<typeof newResident>>;
