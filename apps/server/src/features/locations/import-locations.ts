@@ -1,14 +1,31 @@
 import type { Location } from '@city/contract';
+import { localise } from '@city/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
 import { defineImport, takingTurns } from '../../platform/imports/define-import.ts';
 import { defineJob } from '../../platform/jobs/job.ts';
+import { eitherName, type GivenLocation } from './parse-location-file.ts';
 import { listLocations, selectRevision } from './read-locations.ts';
 
 /** For the feature that sells a location's time to handle. */
 export const locationsChangedJob = defineJob('locations-changed');
 
 export const inLocationsTransaction = takingTurns((tx) => selectRevision(tx).forUpdate().execute());
+
+function complete(given: GivenLocation, stored: Location | undefined): Location {
+  const blank = {
+    hours: null,
+    schedule: null,
+    closures: [],
+    lanes: given.category === 'testCentre' ? 1 : 0,
+  };
+  // A name that only stood in for the other goes on doing so.
+  const known = stored?.name.en === stored?.name.ar ? undefined : stored?.name;
+  const name = localise(
+    (locale) => given.name[locale] || known?.[locale] || eitherName(given.name),
+  );
+  return { ...blank, ...stored, ...given, name };
+}
 
 async function saveLocations(tx: Database, locations: Location[]): Promise<void> {
   await sql`
@@ -27,5 +44,6 @@ async function saveLocations(tx: Database, locations: Location[]): Promise<void>
 export const importLocations = defineImport({
   inTurn: inLocationsTransaction,
   list: listLocations,
+  complete,
   save: saveLocations,
 });

@@ -27,6 +27,24 @@ test('importing again changes a location and does not double it', async () => {
   expect(await asOpticians('Lens,25.21,55.3,24/7')).toContain('1 unchanged');
 });
 
+test('a column that a later file lacks keeps its value, and an empty cell clears it', async () => {
+  const importCentre = async (headings: string, cells: string) => {
+    const csv = `id,category,lat,lng,${headings}\nC1,testCentre,25.2,55.3,${cells}`;
+    return runAdmin(city, 'import-locations', await writeTemporaryFile(csv));
+  };
+  await importCentre('name,name_ar,hours,closures,lanes', 'Creek,الخور,24/7,2030-12-02,3');
+  const whole = await findLocation(city, 'Creek');
+  expect(await importCentre('name', 'Creek')).toContain('1 unchanged');
+  expect(await importCentre('name_ar', 'الخور')).toContain('1 unchanged');
+
+  await importCentre('name,closures', 'The Creek,');
+  expect(await findLocation(city, 'The Creek')).toEqual({
+    ...whole,
+    name: { en: 'The Creek', ar: 'الخور' },
+    closures: [],
+  });
+});
+
 test('one bad row keeps the whole file out, as does a missing category', async () => {
   await expect(
     importRows('Good,25.2,55.3,\nBad,55.3,25.2,', '--category', 'kiosk'),

@@ -1,11 +1,12 @@
 import { hash } from 'node:crypto';
 import type { Location } from '@city/contract';
-import { searchKey, type LocationCategory, type Point } from '@city/domain';
+import { searchKey, type Localised, type LocationCategory, type Point } from '@city/domain';
 import { MAX_NAME_LENGTH, readName, wholeNumber } from '../../platform/imports/fields.ts';
 import {
   readRecords,
   refuseFile,
   type Entry,
+  type FieldCheck,
   type FieldReader,
   type Parsed,
 } from '../../platform/imports/parse-records.ts';
@@ -28,7 +29,14 @@ const MAX_LANES = 100;
 const EXPECTED =
   'The file holds no location. It must be CSV or XLSX with a header of name, lat and lng, or GeoJSON or KML with points.';
 
-type Row = Omit<Location, 'id'> & { id: string | undefined };
+type Details = Pick<Location, 'hours' | 'schedule' | 'closures' | 'lanes'>;
+
+/** What a file says of a location. A name that it does not give is empty. */
+export type GivenLocation = Omit<Location, keyof Details> & Partial<Details>;
+
+type Row = Omit<GivenLocation, 'id'> & { id: string | undefined };
+
+export const eitherName = ({ en, ar }: Localised) => en || ar;
 
 function readPoint(field: FieldReader) {
   const drawn = field<Point | null>('geometry', readPointGeometry, null);
@@ -40,14 +48,13 @@ function readPoint(field: FieldReader) {
   });
 }
 
-/** Either name stands in for the other. */
+/** One of the two is enough. */
 function readNames(field: FieldReader) {
   const ar = field('nameAr', legibleText(MAX_NAME_LENGTH), '');
-  const en = field('nameEn', legibleText(MAX_NAME_LENGTH), ar || undefined);
-  return { en, ar: ar || en };
+  return { en: field('nameEn', legibleText(MAX_NAME_LENGTH), ar ? '' : undefined), ar };
 }
 
-function readRow(field: FieldReader, usualCategory: LocationCategory | undefined) {
+function readRow(field: FieldReader, has: FieldCheck, usualCategory: LocationCategory | undefined) {
   const category = field('category', readCategory, usualCategory);
   const hours = field<string | null>('hours', legibleText(MAX_HOURS_LENGTH), null);
   return {
@@ -55,26 +62,27 @@ function readRow(field: FieldReader, usualCategory: LocationCategory | undefined
     category,
     name: readNames(field),
     point: readPoint(field),
-    hours,
-    schedule: hours ? readOpeningHours(hours) : null,
-    closures: field('closures', readClosures, []),
-    lanes: category === 'testCentre' ? field('lanes', wholeNumber(1, MAX_LANES), 1) : 0,
+    ...(has('hours') && { hours, schedule: hours ? readOpeningHours(hours) : null }),
+    ...(has('closures') && { closures: field('closures', readClosures, []) }),
+    ...(has('lanes') &&
+      category === 'testCentre' && { lanes: field('lanes', wholeNumber(1, MAX_LANES), 1) }),
     isSample: field('sample', readYesOrNo, false),
   };
 }
 
 /** Known by its category and its id, or else its name. A chain's branches are told apart by position. */
-function identify(rows: Row[]): Parsed<Location> {
-  const keyOf = ({ category, id, name }: Row) => `${category} ${id ?? searchKey(name.en)}`;
+function identify(rows: Row[]): Parsed<GivenLocation> {
+  const keyOf = ({ category, id, name }: Row) => `${category} ${id ?? searchKey(eitherName(name))}`;
   const namesakes = Map.groupBy(rows, keyOf);
-  const locations = new Map<string, Location>();
+  const locations = new Map<string, GivenLocation>();
   for (const row of rows) {
     const isBranch = namesakes.get(keyOf(row))?.length !== 1;
     const id = hash('sha256', keyOf(row) + (isBranch ? JSON.stringify(row.point) : '')).slice(
       0,
       16,
     );
-    if (locations.has(id)) return refuseFile(`${row.name.en} is listed twice at one position.`);
+    if (locations.has(id))
+      return refuseFile(`${eitherName(row.name)} is listed twice at one position.`);
     locations.set(id, { ...row, id });
   }
   return { records: [...locations.values()], problems: [], remarks: rows.flatMap(remarksOn) };
@@ -83,15 +91,17 @@ function identify(rows: Row[]): Parsed<Location> {
 function remarksOn({ name, category, hours, schedule }: Row): string[] {
   if (schedule) return [];
   if (category === 'testCentre')
-    return [`${name.en} cannot be booked until it has hours such as Mon-Sat 07:00-22:00.`];
-  return hours ? [`The hours of ${name.en} were not understood, and are shown as written.`] : [];
+    return [`${eitherName(name)} can be booked only if it has hours such as Mon-Sat 07:00-22:00.`];
+  return hours
+    ? [`The hours of ${eitherName(name)} were not understood, and are shown as written.`]
+    : [];
 }
 
 /** `category` is for the entries that name none. */
 export async function parseLocationFile(
   bytes: Buffer,
   category?: LocationCategory,
-): Promise<Parsed<Location>> {
+): Promise<Parsed<GivenLocation>> {
   let entries: Entry[];
   try {
     entries = await readLocationEntries(bytes);
@@ -102,6 +112,8 @@ export async function parseLocationFile(
   if (entries.length > MAX_LOCATIONS)
     return refuseFile(`The file holds more than ${MAX_LOCATIONS} locations.`);
 
-  const { records, problems } = readRecords<Row>(entries, (field) => readRow(field, category));
+  const { records, problems } = readRecords<Row>(entries, (field, has) =>
+    readRow(field, has, category),
+  );
   return problems.length > 0 ? { records: [], problems } : identify(records);
 }

@@ -7,10 +7,10 @@ import { importZones } from './import-zones.ts';
 import { parseExceptionFile } from './parse-exception-file.ts';
 import { parseZoneFile } from './parse-zone-file.ts';
 
-function importCommand<T extends Named>(
+function importCommand<T extends Named, Given extends { id: string }>(
   subject: string,
-  parse: (bytes: Uint8Array) => Parsed<T>,
-  importRecords: Import<T>,
+  parse: (bytes: Uint8Array) => Parsed<Given>,
+  importRecords: Import<T, Given>,
 ): AdminCommand {
   return {
     name: `import-${subject.toLowerCase().replaceAll(' ', '-')}`,

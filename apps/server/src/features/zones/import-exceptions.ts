@@ -54,6 +54,7 @@ async function checkZones(tx: Database, exceptions: TariffException[]): Promise<
 export const importExceptions = defineImport({
   inTurn: inZonesTransaction,
   list: listExceptions,
+  complete: (given: TariffException) => given,
   save: saveExceptions,
   check: checkZones,
 });

@@ -2,6 +2,7 @@ import type { Zone } from '@city/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
 import { defineImport } from '../../platform/imports/define-import.ts';
+import type { GivenZone } from './parse-zone-file.ts';
 import { listZones } from './read-zones.ts';
 import { inZonesTransaction } from './zones-transaction.ts';
 
@@ -22,5 +23,6 @@ async function saveZones(tx: Database, zones: Zone[]): Promise<void> {
 export const importZones = defineImport({
   inTurn: inZonesTransaction,
   list: listZones,
+  complete: (given: GivenZone, stored): Zone => ({ schedule: stored?.schedule ?? null, ...given }),
   save: saveZones,
 });

@@ -115,3 +115,11 @@ test('a retired zone sells nothing, honours what was paid, and comes back with a
   await upload(false, { id: 'E1' });
   expect(await priceOfAnHour('E1')).toBe(400);
 });
+
+test('a file that says nothing of a schedule keeps it, and an empty one clears it', async () => {
+  await upload(false, { id: 'K1', schedule: 'Sun 08:00-22:00' });
+  expect(await upload(false, { id: 'K1' })).toMatchObject({ unchangedCount: 1 });
+  expect(await priceOfAnHour('K1')).toBe(0);
+  await upload(false, { id: 'K1', schedule: '' });
+  expect(await priceOfAnHour('K1')).toBe(400);
+});

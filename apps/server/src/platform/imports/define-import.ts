@@ -22,20 +22,25 @@ export function takingTurns(lock: (tx: Database) => Promise<unknown>) {
   };
 }
 
-interface Store<T> {
+interface Store<T, Given> {
   inTurn: ReturnType<typeof takingTurns>;
   list(tx: Database): Promise<T[]>;
+  /** Fills in what the file does not speak of, so that a shorter file erases nothing. */
+  complete: (given: Given, stored: T | undefined) => T;
   save(tx: Database, records: T[]): Promise<void>;
   /** Refuses, by throwing, what the file alone could not show to be wrong. */
   check?(tx: Database, records: T[]): Promise<void>;
 }
 
 /** Adds and updates records by id, all or none. Those that are not mentioned stay as they are. */
-export function defineImport<T extends Named>(store: Store<T>) {
-  return (db: Database, records: T[], { isDryRun = false } = {}) =>
+export function defineImport<T extends Named, Given extends { id: string }>(
+  store: Store<T, Given>,
+) {
+  return (db: Database, given: Given[], { isDryRun = false } = {}) =>
     store.inTurn(db, async (tx) => {
-      await store.check?.(tx, records);
       const stored = new Map((await store.list(tx)).map((record) => [record.id, record]));
+      const records = given.map((one) => store.complete(one, stored.get(one.id)));
+      await store.check?.(tx, records);
       const {
         added = [],
         changed = [],
@@ -51,11 +56,13 @@ export function defineImport<T extends Named>(store: Store<T>) {
     });
 }
 
-export type Import<T extends Named> = ReturnType<typeof defineImport<T>>;
+export type Import<T extends Named, Given extends { id: string } = T> = ReturnType<
+  typeof defineImport<T, Given>
+>;
 
 /** An import as the console shows it. */
 export function toOutcome<T extends Named>(
-  { problems, remarks = [] }: Parsed<T>,
+  { problems, remarks = [] }: Parsed<unknown>,
   { added, changed, unchanged, stored }: Awaited<ReturnType<Import<T>>>,
   describeChanges: (before: T, after: T) => Localised,
 ): ImportOutcome {

@@ -6,18 +6,18 @@ import type { Parsed } from './parse-records.ts';
 
 const MAX_FILE_MEGABYTES = 50;
 
-interface FileImport<T extends Named> {
+interface FileImport<T extends Named, Given extends { id: string }> {
   subject: string;
   path: string;
-  parse: (bytes: Buffer) => Parsed<T> | Promise<Parsed<T>>;
-  importRecords: Import<T>;
+  parse: (bytes: Buffer) => Parsed<Given> | Promise<Parsed<Given>>;
+  importRecords: Import<T, Given>;
   isDryRun: boolean | undefined;
 }
 
 /** The work of an import command. Resolves to its report. */
-export async function importFile<T extends Named>(
+export async function importFile<T extends Named, Given extends { id: string }>(
   db: Database,
-  { subject, path, parse, importRecords, isDryRun }: FileImport<T>,
+  { subject, path, parse, importRecords, isDryRun }: FileImport<T, Given>,
 ): Promise<string> {
   const bytes = await readInputFile(path, MAX_FILE_MEGABYTES);
   const { records, problems, remarks = [] } = await parse(bytes);

@@ -20,7 +20,10 @@ export interface Entry {
   fields: object;
 }
 
-type RecordReader = (field: FieldReader) => { id: string | undefined };
+/** Whether the entry has such a field at all, even an empty one. */
+export type FieldCheck = (name: string) => boolean;
+
+type RecordReader = (field: FieldReader, has: FieldCheck) => { id: string | undefined };
 
 interface JsonFormat {
   /** What the file calls one entry, such as "Feature". */
@@ -33,8 +36,7 @@ interface JsonFormat {
 
 export const refuseFile = (problem: string) => ({ records: [], problems: [problem] });
 
-function fieldsOf(entry: object, faults: string[]): FieldReader {
-  const values = new Map(Object.entries(entry).map(([name, value]) => [foldName(name), value]));
+function readerOf(values: Map<string, unknown>, faults: string[]): FieldReader {
   return (name, read, fallback) => {
     const value: unknown = values.get(foldName(name)) ?? '';
     try {
@@ -55,7 +57,8 @@ export function readRecords<T>(entries: Entry[], read: RecordReader): Parsed<T> 
   const firstUse = new Map<string, string>();
   const records = entries.map(({ label, fields }) => {
     const faults: string[] = [];
-    const record = read(fieldsOf(fields, faults));
+    const values = new Map(Object.entries(fields).map(([name, value]) => [foldName(name), value]));
+    const record = read(readerOf(values, faults), (name) => values.has(foldName(name)));
     const { id } = record;
     if (id && firstUse.has(id)) faults.push(`id is already used by ${firstUse.get(id)}`);
     else if (id) firstUse.set(id, label.toLowerCase());
