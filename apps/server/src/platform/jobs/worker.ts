@@ -2,14 +2,32 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, run, runOnce, type JobHelpers, type RunnerOptions } from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { Context, Feature } from '../feature.ts';
+import type { Schedule } from './job.ts';
 import { enqueueDueSchedules } from './scheduler.ts';
 
 const TICK_MS = 500;
 const CONCURRENT_JOBS = 8;
 
+/** Or a schedule that waits on a silent service would soon fill every slot, and hold up reminders. */
+function oneRunAtATime(schedule: Schedule): Schedule {
+  let isRunning = false;
+  return {
+    ...schedule,
+    async run(payload, signal) {
+      if (isRunning) return;
+      isRunning = true;
+      try {
+        await schedule.run(payload, signal);
+      } finally {
+        isRunning = false;
+      }
+    },
+  };
+}
+
 export function createWorker(context: Context, pool: Pool, features: Feature[]) {
   const { log } = context;
-  const schedules = features.flatMap((feature) => feature.schedules ?? []);
+  const schedules = features.flatMap((feature) => feature.schedules ?? []).map(oneRunAtATime);
   const handlers = [...schedules, ...features.flatMap((feature) => feature.jobs ?? [])];
   const options: RunnerOptions = {
     pgPool: pool,
