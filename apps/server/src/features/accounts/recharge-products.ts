@@ -3,6 +3,7 @@ import { isRechargeAmount, RECHARGE_FILS, type AccountKind } from '@city/domain'
 import { sql } from 'kysely';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import { takeTurn } from '../../platform/database/take-turn.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import type { Product, Sale } from '../payments/index.ts';
 import { changeLoad, withdrawLoad } from './change-load.ts';
@@ -38,7 +39,7 @@ const selectRoom = compileOnce((db, { id, now }: { id: string; now: Date }) =>
 
 /** Counts everyone's loads for the card. Their buyers take turns under a lock on its number. */
 async function checkCap(db: Database, tagId: string, order: RechargeOrder, now: Date) {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${tagId}, 0))`.execute(db);
+  await takeTurn(db, tagId);
   const [room] = await selectRoom(db, { id: order.accountId, now });
   if (!room || order.amountFils <= room.roomFils) return;
   const wholeSteps = room.roomFils - (room.roomFils % RECHARGE_FILS.step);

@@ -1,10 +1,10 @@
 import type { Load } from '@city/contract';
 import { addMinutes, addMs, formats, SECOND_MS } from '@city/domain';
 import { sql } from 'kysely';
-import pMap from 'p-map';
 import type { Database } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import { defineJob } from '../../platform/jobs/job.ts';
+import { amongFirst, workThrough } from '../../platform/jobs/sweeps.ts';
 import { unlessOutage } from '../../platform/outside-service.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { notify } from '../notifications/index.ts';
@@ -15,8 +15,6 @@ import { readLoad, type OwnedKey } from './read-accounts.ts';
 
 export const CHECK_MS = 5 * SECOND_MS;
 const LONGEST_CHECK_MINUTES = 10;
-const BATCH_SIZE = 100;
-const CALLS_AT_ONCE = 8;
 
 const confirmation = ({ kind, amountFils }: Load) => ({
   en: {
@@ -69,25 +67,20 @@ export async function sendTopUp(context: AccountsContext, key: OwnedKey): Promis
   });
 }
 
-export async function checkTopUps(context: AccountsContext): Promise<void> {
-  const now = context.clock.now();
-  let due: OwnedKey[];
-  do {
-    due = await claimDue(context.db, now);
-    await pMap(due, (key) => sendTopUp(context, key), { concurrency: CALLS_AT_ONCE });
-  } while (due.length === BATCH_SIZE);
-}
-
-/** Claiming sets the next check, which is further away the longer the top-up has waited. */
-function claimDue(db: Database, now: Date): Promise<OwnedKey[]> {
+export function checkTopUps(context: AccountsContext): Promise<void> {
+  const { db, clock } = context;
+  const now = clock.now();
+  const due = db
+    .selectFrom('loads')
+    .select('id')
+    .where('next_check_at', '<=', now)
+    .orderBy('next_check_at');
+  // Claiming sets the next check, which is further away the longer the top-up has waited.
   const byAge = sql`${addMs(now, CHECK_MS)}::timestamptz + (${now} - paid_at) / 20`;
-  return db
+  const claim = db
     .updateTable('loads')
     .set({ next_check_at: sql`least(${byAge}, ${addMinutes(now, LONGEST_CHECK_MINUTES)})` })
-    .where(
-      sql<boolean>`id = any(array(select id from loads where next_check_at <= ${now}
-        order by next_check_at limit ${sql.lit(BATCH_SIZE)} for update skip locked))`,
-    )
-    .returning(['id', 'user_id as userId'])
-    .execute();
+    .where('id', '=', amongFirst(due))
+    .returning(['id', 'user_id as userId']);
+  return workThrough(claim, (key) => sendTopUp(context, key));
 }

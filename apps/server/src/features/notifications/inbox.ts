@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
+import { toPage } from '../../platform/database/pages.ts';
 
 const PAGE_SIZE = 30;
 
@@ -28,11 +29,8 @@ export async function listInbox(db: Database, userId: string, cursor: string | u
   const rows = await (
     cursor ? newest.where('position', '<', positionOf(db, userId, cursor)) : newest
   ).execute();
-  const notifications = rows.slice(0, PAGE_SIZE);
-  return {
-    notifications,
-    nextCursor: (rows.length > PAGE_SIZE && notifications.at(-1)?.id) || null,
-  };
+  const { page, nextCursor } = toPage(rows, PAGE_SIZE);
+  return { notifications: page, nextCursor };
 }
 
 /** Only as far as the user has seen, so that one which arrives meanwhile stays unread. */

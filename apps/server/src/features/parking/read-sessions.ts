@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
+import { toPage } from '../../platform/database/pages.ts';
 import { found } from '../../platform/refusal.ts';
 import { plateOfVehicle } from '../vehicles/index.ts';
 import { summaryOfZone } from '../zones/index.ts';
@@ -79,6 +80,6 @@ export async function listSessions(
     .orderBy('parking_sessions.id', 'desc')
     .limit(sql.lit(PAGE_SIZE + 1))
     .execute();
-  const sessions = rows.slice(0, PAGE_SIZE).map((session) => asOf(session, now));
-  return { sessions, nextCursor: (rows.length > PAGE_SIZE && sessions.at(-1)?.id) || null };
+  const { page, nextCursor } = toPage(rows, PAGE_SIZE);
+  return { sessions: page.map((session) => asOf(session, now)), nextCursor };
 }

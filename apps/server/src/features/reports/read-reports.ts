@@ -49,7 +49,8 @@ const selectPage = compileOnce(
     selectSummaries(db)
       .where('user_id', '=', userId)
       .where(
-        sql<boolean>`(position >= (select position from cases where id = ${cursor})) is not true`,
+        sql<boolean>`(position >= (select position from cases
+          where id = ${cursor} and user_id = ${userId})) is not true`,
       )
       .orderBy('position', 'desc')
       .limit(sql.lit(PAGE_SIZE + 1)),

@@ -3,6 +3,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
+import { toPage } from '../../platform/database/pages.ts';
 import { found } from '../../platform/refusal.ts';
 import type { Sale } from '../payments/index.ts';
 
@@ -56,6 +57,6 @@ const selectLedger = compileOnce((db, params: { userId: string; before: number }
 export async function readLedger(db: Database, userId: string, cursor: string | undefined) {
   const before = Number(cursor ?? Number.MAX_SAFE_INTEGER);
   const { points, rows } = found((await selectLedger(db, { userId, before }))[0]);
-  const entries = rows.slice(0, PAGE_SIZE);
-  return { points, entries, nextCursor: (rows.length > PAGE_SIZE && entries.at(-1)?.id) || null };
+  const { page, nextCursor } = toPage(rows, PAGE_SIZE);
+  return { points, entries: page, nextCursor };
 }

@@ -3,6 +3,7 @@ import type { OrderOf } from '@city/contract';
 import { bookableDays, dubaiDate, isSlotOf, PASS_CODE_DIGITS } from '@city/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
+import { takeTurn } from '../../platform/database/take-turn.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { readFees } from '../fees/index.ts';
 import type { Product, Sale } from '../payments/index.ts';
@@ -34,9 +35,7 @@ async function findHost(db: Database, order: OrderOf<'vehicleTest'>, now: Date) 
 /** Those who want one slot take turns here, and each first clears the holds that have lapsed. */
 async function takeLane(tx: Database, { transactionId, item }: Sale<'vehicleTest'>) {
   const place = { centre_id: item.centre.id, slot: new Date(item.slot) };
-  await sql`select pg_advisory_xact_lock(hashtextextended(${item.centre.id + item.slot}, 0))`.execute(
-    tx,
-  );
+  await takeTurn(tx, item.centre.id + item.slot);
   const now = tx.selectFrom('transactions').select('created_at').where('id', '=', transactionId);
   await tx
     .deleteFrom('test_bookings')

@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import type { Database } from './connection.ts';
+import { takeTurn } from './take-turn.ts';
 
 /**
  * A transaction that waits for the same user's other ones, so that a rule checked inside it still
@@ -12,8 +12,7 @@ export function inUserTransaction<T>(
 ): Promise<T> {
   return db.transaction().execute(async (tx) => {
     // Always in the same order, for the same reason.
-    for (const userId of [userIds].flat().sort())
-      await sql`select pg_advisory_xact_lock(hashtextextended(${userId}, 0))`.execute(tx);
+    for (const userId of [userIds].flat().sort()) await takeTurn(tx, userId);
     return work(tx);
   });
 }

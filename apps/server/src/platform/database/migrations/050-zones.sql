@@ -16,11 +16,11 @@ create table zones (
 create table zones_revision (revision uuid not null);
 insert into zones_revision values (gen_random_uuid());
 
-create function revise_zones() returns trigger language plpgsql as $$
+create function revise() returns trigger language plpgsql as $$
 begin
-  update zones_revision set revision = gen_random_uuid();
+  execute format('update %I set revision = gen_random_uuid()', tg_argv[0]);
   return null;
 end $$;
 
 create trigger revise_zones after insert or update or delete on zones
-  for each statement execute function revise_zones();
+  for each statement execute function revise('zones_revision');

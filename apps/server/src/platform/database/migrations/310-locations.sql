@@ -18,11 +18,5 @@ create table locations (
 create table locations_revision (revision uuid not null);
 insert into locations_revision values (gen_random_uuid());
 
-create function revise_locations() returns trigger language plpgsql as $$
-begin
-  update locations_revision set revision = gen_random_uuid();
-  return null;
-end $$;
-
 create trigger revise_locations after insert or update or delete on locations
-  for each statement execute function revise_locations();
+  for each statement execute function revise('locations_revision');
