@@ -46,8 +46,3 @@ export async function attachFiles(
   `.execute(tx);
   if (rows.length < ids.length) throw new Refusal('fileMissing');
 }
-
-export async function hasAttachments(db: Database, recordId: string): Promise<boolean> {
-  const attached = db.selectFrom('attachments').select('file_id').where('record_id', '=', recordId);
-  return (await attached.execute()).length > 0;
-}

@@ -74,6 +74,10 @@ export async function readPermit(db: Database, key: PermitKey, now: Date): Promi
   return permitAsOf(found((await selectPermit(db, { ...key, now }))[0]), now);
 }
 
+/** A draft has no case yet, but will need its id for one. */
+export const hasPermit = async (db: Database, id: string) =>
+  (await db.selectFrom('permits').select('id').where('id', '=', id).execute()).length > 0;
+
 export const hasVehiclePermit: VehicleUsageCheck = async (tx, vehicleId, now) => {
   const current = tx.selectFrom('permits').select('id').where(isCurrentOrBeingPaid(now));
   return (await current.where('vehicle_id', '=', vehicleId).execute()).length > 0;

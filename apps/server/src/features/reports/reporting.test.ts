@@ -92,7 +92,7 @@ test('a stranger can neither read, resend nor reopen a report', async () => {
 test('a report and a permit cannot take each other’s id, and with it the files', async () => {
   const [reporter, applicant] = [await newReporter(city), await newApplicant(city)];
   const report = await reporter.report({ photoIds: [await reporter.uploadPhoto()] });
-  const draft = await applicant.draft('resident');
+  const draft = await applicant.draft('resident', { documentIds: [] });
   await expect(reporter.report({}, draft.id)).rejects.toMatchObject({ status: 404 });
   await expect(applicant.draft('resident', {}, report.id)).rejects.toMatchObject({ status: 404 });
   expect(await reporter.read(report)).toEqual(report);

@@ -20,7 +20,8 @@ import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import type { Context } from '../../platform/feature.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { fileCase, hasCase } from '../cases/index.ts';
-import { attachFiles, hasAttachments } from '../files/index.ts';
+import { attachFiles } from '../files/index.ts';
+import { hasPermit } from '../permits/index.ts';
 import { maskNationalIds, readProfile } from '../profile/index.ts';
 import { countUse } from '../services/index.ts';
 import { announce } from './announce.ts';
@@ -74,7 +75,7 @@ export function submitReport(
   return inUserTransaction(db, userId, async (tx) => {
     // The reply to an earlier request may have been lost.
     if (await hasCase(tx, id)) return readReport(tx, key);
-    if (await hasAttachments(tx, id)) throw new Refusal('notFound');
+    if (await hasPermit(tx, id)) throw new Refusal('notFound');
 
     if (!isInEmirate(point)) throw new Refusal('outsideCity');
     const now = clock.now();
