@@ -1,5 +1,6 @@
 import { endpoints } from '@city/contract';
 import { STAFF_ROLES } from '@city/domain';
+import { FormData, request } from 'undici';
 import { runAdmin } from '../support/admin.ts';
 import { SAMPLE_PDF } from '../support/files.ts';
 import { signInAsStaff } from '../support/staff.ts';
@@ -41,14 +42,13 @@ export async function send(city: City, route: string, caller: object, input) {
   const search = Object.entries(query).flatMap(([name, values]) =>
     [values].flat().map((value) => `${name}=${encode(value)}`),
   );
-  const response = await fetch(`${city.apiUrl}${address}?${search.join('&')}`, {
+  const response = await request(`${city.apiUrl}${address}?${search.join('&')}`, {
     method,
-    redirect: 'manual',
     headers: { ...caller, ...(json !== undefined && { 'content-type': 'application/json' }) },
     ...(endpoints[route].uploads && { body: formWith(file) }),
     ...(json !== undefined && { body: json }),
   });
-  const text = await response.text();
-  const isProblem = response.headers.get('content-type')?.startsWith('application/problem+json');
-  return { status: response.status, code: isProblem ? JSON.parse(text).code : undefined, text };
+  const text = await response.body.text();
+  const isProblem = response.headers['content-type']?.startsWith('application/problem+json');
+  return { status: response.statusCode, code: isProblem ? JSON.parse(text).code : undefined, text };
 }

@@ -82,6 +82,8 @@ function* invalidInputsFor(route: string) {
   }
 }
 
+const REQUESTS_AT_ONCE = 4;
+
 const city = await cityForFile();
 const resident = await newResident(city, 'Khalil');
 const validInputs = await validInputsFor(city, resident);
@@ -97,10 +99,14 @@ const takesInput = (route: string) =>
 
 test.each(ROUTES.filter(takesInput))('%s answers invalid input without a fault', async (route) => {
   const faults = [];
-  for (const [change, input] of invalidInputsFor(route)) {
-    const { status, code } = await sendAsAudience(route, input);
-    if (status >= 500 || (status >= 400 && !code)) faults.push(`${status} for ${change}`);
-  }
+  const remaining = invalidInputsFor(route);
+  const sendRemaining = async () => {
+    for (const [change, input] of remaining) {
+      const { status, code } = await sendAsAudience(route, input);
+      if (status >= 500 || (status >= 400 && !code)) faults.push(`${status} for ${change}`);
+    }
+  };
+  await Promise.all(Array.from({ length: REQUESTS_AT_ONCE }, sendRemaining));
   expect(faults).toEqual([]);
 });
 
@@ -110,6 +116,8 @@ test('whatever was accepted breaks no job and no later reading', async () => {
     select task_identifier, last_error from graphile_worker.jobs where last_error is not null
   `.execute(city.db);
   expect(failedJobs.rows).toEqual([]);
+  // Or every request since would have been turned away unread.
+  expect((await sendAsAudience('GET /v1/profile', {})).status).toBe(200);
 
   for (const route of ROUTES.filter((one) => one.startsWith('GET'))) {
     for (const input of validInputs(route))

@@ -13,12 +13,7 @@ export async function newResident(city: City, lastName: string) {
   const { call, buy, profile } = user;
 
   await signIn(city, user.key);
-  const signIns = await city.db
-    .selectFrom('sign_ins')
-    .select('id')
-    .where('user_id', '=', profile.id)
-    .execute();
-  const otherSignIn = signIns[1];
+  const otherSignIn = (await call('GET /v1/sign-ins')).find(({ isCurrent }) => !isCurrent);
 
   const [{ plate }] = await call('GET /v1/vehicles/offers');
   const idleVehicle = await call('POST /v1/vehicles', { body: { plate } });
