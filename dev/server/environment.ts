@@ -1,5 +1,6 @@
 import { SIMULATED_APP_SHARE } from '../sample-city/simulate-stays.ts';
 
+export const FILES_DIR = '.cache/files';
 export const ENCRYPTION_SECRET = 'also-for-development-only-and-no-secret';
 
 interface Options {
@@ -38,7 +39,7 @@ export function serverEnvironment({
     // Counted as ever, but out of reach of tests and benchmarks, which crowd into one user or address.
     PERSON_REQUESTS_PER_MINUTE: '10000000',
     SHARED_REQUESTS_PER_MINUTE: '10000000',
-    FILES_DIR: '.cache/files',
+    FILES_DIR,
     APP_RETURN_URLS: returnUrls.join(','),
     TOKEN_SECRET: 'for-development-only-and-known-to-everyone',
     ENCRYPTION_SECRET,

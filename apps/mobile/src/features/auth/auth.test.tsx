@@ -61,5 +61,7 @@ test('a sign-in that the server has ended leads to Welcome, with the reason and 
 
   await launch(device);
   expect(await screen.findByText(/Your sign-in has ended/)).toBeVisible();
-  expect((await device.localDatabase.keys()).filter((key) => key.startsWith('user/'))).toEqual([]);
+  // The two public lists need no sign-in, so a request that was under way may still save them.
+  const personal = /^user\/(?!copies\/(zones|locations)\/)/;
+  expect((await device.localDatabase.keys()).filter((key) => personal.test(key))).toEqual([]);
 });
