@@ -1,7 +1,7 @@
 import { endpoints } from '@city/contract';
 import { STAFF_ROLES } from '@city/domain';
-import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
+import { withClient } from '../../dev/database.ts';
 import { cityForFile } from '../support/index.ts';
 import { bearer, send, signInEveryAudience } from './callers.ts';
 import { newResident } from './residents.ts';
@@ -54,17 +54,17 @@ const impostors = {
 };
 
 const tables = (await city.db.introspection.getTables()).filter((one) => one.schema === 'public');
-const everyRow = sql.join(
-  tables.map(({ name }) => sql`select ${sql.lit(name)} || t::text as row from ${sql.id(name)} t`),
-  sql` union all `,
-);
+const everyRow = tables
+  .map(({ name }) => `select '${name}' || t::text as row from "${name}" t`)
+  .join(' union all ');
 
 async function readOwnersRows() {
-  const { rows } = await sql`
-    select row from (${everyRow}) rows
-    where row like any(${owner.secrets.map((secret) => `%${secret}%`)})
-      and row not like ${`%${neighbour.profile.id}%`}
-    order by row`.execute(city.db);
+  const { rows } = await withClient(city.settings.DATABASE_URL, (client) =>
+    client.query(
+      `select row from (${everyRow}) rows where row like any($1) and row not like $2 order by row`,
+      [owner.secrets.map((secret) => `%${secret}%`), `%${neighbour.profile.id}%`],
+    ),
+  );
   return rows;
 }
 

@@ -1,6 +1,5 @@
 import { endpoints } from '@city/contract';
 import * as fc from 'fast-check';
-import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { cityForFile } from '../support/index.ts';
 import { signInAsStaff } from '../support/staff.ts';
@@ -112,10 +111,12 @@ test.each(ROUTES.filter(takesInput))('%s answers invalid input without a fault',
 
 test('whatever was accepted breaks no job and no later reading', async () => {
   await city.pass(1);
-  const failedJobs = await sql`
-    select task_identifier, last_error from graphile_worker.jobs where last_error is not null
-  `.execute(city.db);
-  expect(failedJobs.rows).toEqual([]);
+  const failedJobs = await city.db
+    .selectFrom('graphile_worker.jobs')
+    .select(['task_identifier', 'last_error'])
+    .where('last_error', 'is not', null)
+    .execute();
+  expect(failedJobs).toEqual([]);
   // Or every request since would have been turned away unread.
   expect((await sendAsAudience('GET /v1/profile', {})).status).toBe(200);
 
