@@ -15,8 +15,10 @@ import {
   type Tariff,
   type Validity,
 } from '@city/domain';
-import type { Database } from '../../platform/database/connection.ts';
-import { Refusal } from '../../platform/refusal.ts';
+import type { Insertable } from 'kysely';
+import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Database, Tables } from '../../platform/database/connection.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
 import type { Sale } from '../payments/index.ts';
 import { recordPoints } from '../rewards/index.ts';
 import { readSession } from './read-sessions.ts';
@@ -63,22 +65,23 @@ export function priceStay<Stay extends { zone: ZoneSummary; durationMinutes: num
   return { ...quote, nothingToPay: { reason: 'freeHours' as const, until } };
 }
 
+const insertSession = compileOnce((db, row: Insertable<Tables['parking_sessions']>) =>
+  db.insertInto('parking_sessions').values(row).returning('id'),
+);
+
 /** The full time runs from the confirmation, however late that comes. */
 export async function openSession(tx: Database, sale: StaySale, now: Date): Promise<string> {
   const { userId, item, amountFils } = sale;
-  const { id } = await tx
-    .insertInto('parking_sessions')
-    .values({
-      user_id: userId,
-      vehicle_id: item.vehicleId,
-      zone_id: item.zone.id,
-      starts_at: now,
-      ends_at: addMinutes(now, item.durationMinutes),
-      fee_fils: amountFils,
-      points_earned: item.points,
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  const [session] = await insertSession(tx, {
+    user_id: userId,
+    vehicle_id: item.vehicleId,
+    zone_id: item.zone.id,
+    starts_at: now,
+    ends_at: addMinutes(now, item.durationMinutes),
+    fee_fils: amountFils,
+    points_earned: item.points,
+  });
+  const { id } = found(session);
   await recordPoints(tx, sale, item.points, now);
   return id;
 }

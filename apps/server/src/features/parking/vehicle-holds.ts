@@ -47,15 +47,26 @@ export const isVehicleParking: VehicleUsageCheck = async (tx, vehicleId, now) =>
 };
 
 /** Pricing has refused a live hold under the same lock, so a row found here is a lapsed one. */
-export async function holdVehicle(tx: Database, sale: StaySale): Promise<void> {
-  const hold = { transaction_id: sale.transactionId, held_until: sale.heldUntil };
-  await tx
+const saveHold = compileOnce((db, hold: Tables['parking_holds']) =>
+  db
     .insertInto('parking_holds')
-    .values({ ...hold, vehicle_id: sale.item.vehicleId, user_id: sale.userId })
-    .onConflict((conflict) => conflict.column('vehicle_id').doUpdateSet(hold))
-    .execute();
+    .values(hold)
+    .onConflict((conflict) => conflict.column('vehicle_id').doUpdateSet(hold)),
+);
+
+export async function holdVehicle(tx: Database, sale: StaySale): Promise<void> {
+  await saveHold(tx, {
+    vehicle_id: sale.item.vehicleId,
+    user_id: sale.userId,
+    transaction_id: sale.transactionId,
+    held_until: sale.heldUntil,
+  });
 }
 
-export async function releaseVehicle(tx: Database, sale: StaySale): Promise<void> {
-  await tx.deleteFrom('parking_holds').where('transaction_id', '=', sale.transactionId).execute();
+const deleteHold = compileOnce((db, { transactionId }: { transactionId: string }) =>
+  db.deleteFrom('parking_holds').where('transaction_id', '=', transactionId),
+);
+
+export async function releaseVehicle(tx: Database, { transactionId }: StaySale): Promise<void> {
+  await deleteHold(tx, { transactionId });
 }

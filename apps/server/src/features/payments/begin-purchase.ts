@@ -1,8 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { InputOf, Purchase } from '@city/contract';
 import { addMinutes, addMs, PAYMENT_HOLD_MINUTES } from '@city/domain';
+import type { Insertable } from 'kysely';
+import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Tables } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
-import { Refusal } from '../../platform/refusal.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
 import { checkReturnUrl } from '../../platform/return-urls.ts';
 import type { PaymentsContext } from './context.ts';
 import { openOrder } from './open-order.ts';
@@ -13,6 +16,10 @@ import { takeSavedCard } from './saved-cards.ts';
 import { findTransaction, isHeld, saleOf, type Transaction } from './transaction.ts';
 
 type PurchaseRequest = InputOf<'POST /v1/purchases'>['body'];
+
+const insertTransaction = compileOnce((db, row: Insertable<Tables['transactions']>) =>
+  db.insertInto('transactions').values(row).returningAll(),
+);
 
 export async function beginPurchase(
   context: PaymentsContext,
@@ -52,24 +59,21 @@ function recordPending(
     if (amountFils === 0) throw new Refusal('nothingToPay');
     if (amountFils !== request.amountFils) throw new Refusal('priceChanged', { amountFils });
 
-    const transaction = await tx
-      .insertInto('transactions')
-      .values({
-        user_id: userId,
-        idempotency_key: idempotencyKey,
-        kind: product.kind,
-        order,
-        item,
-        amount_fils: amountFils,
-        return_url: request.returnUrl,
-        saved_card_id: 'savedId' in card ? card.savedId : null,
-        saves_card: 'save' in card && card.save,
-        created_at: now,
-        held_until: addMinutes(now, PAYMENT_HOLD_MINUTES),
-        next_check_at: addMs(now, POLL_MS),
-      })
-      .returningAll()
-      .executeTakeFirstOrThrow();
+    const [inserted] = await insertTransaction(tx, {
+      user_id: userId,
+      idempotency_key: idempotencyKey,
+      kind: product.kind,
+      order,
+      item,
+      amount_fils: amountFils,
+      return_url: request.returnUrl,
+      saved_card_id: 'savedId' in card ? card.savedId : null,
+      saves_card: 'save' in card && card.save,
+      created_at: now,
+      held_until: addMinutes(now, PAYMENT_HOLD_MINUTES),
+      next_check_at: addMs(now, POLL_MS),
+    });
+    const transaction = found(inserted);
     await product.hold(tx, saleOf(transaction));
     return transaction;
   });

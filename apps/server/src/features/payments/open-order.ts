@@ -1,10 +1,22 @@
 import type { CardOnFile, OpenedOrder } from '../../integrations/gateway/index.ts';
+import { compileOnce } from '../../platform/database/compile-once.ts';
 import { unlessOutage } from '../../platform/outside-service.ts';
 import { readPayer } from '../profile/index.ts';
 import type { PaymentsContext } from './context.ts';
 import { recordFailure } from './outcomes.ts';
 import { recordStatus, settleOrLeaveToPoller } from './settle.ts';
 import { withLock, type Transaction } from './transaction.ts';
+
+const storeOrder = compileOnce(
+  (db, { id, ...order }: Pick<Transaction, 'id' | 'gateway_ref' | 'pay_url'>) =>
+    db
+      .updateTable('transactions')
+      .set(order)
+      .where('id', '=', id)
+      .where('gateway_ref', 'is', null)
+      .where('is_released', '=', false)
+      .returning('id'),
+);
 
 /**
  * Only the order that is stored first is ever revealed or charged, and only by the request that
@@ -32,14 +44,12 @@ export async function openOrder(
       if (!locked.transaction.gateway_ref) await recordFailure(locked, 'bankUnavailable');
     });
   }
-  const { numUpdatedRows } = await db
-    .updateTable('transactions')
-    .set({ gateway_ref: order.reference, pay_url: order.chargeCard ? null : order.payUrl })
-    .where('id', '=', transaction.id)
-    .where('gateway_ref', 'is', null)
-    .where('is_released', '=', false)
-    .executeTakeFirst();
-  if (numUpdatedRows > 0)
+  const [stored] = await storeOrder(db, {
+    id: transaction.id,
+    gateway_ref: order.reference,
+    pay_url: order.chargeCard ? null : order.payUrl,
+  });
+  if (stored)
     await chargeSavedCard(context, { ...transaction, gateway_ref: order.reference }, order);
 }
 

@@ -1,5 +1,6 @@
 import { normaliseCode } from '@city/domain';
 import type { Selectable, UpdateObject } from 'kysely';
+import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database, Tables } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import { found } from '../../platform/refusal.ts';
@@ -18,7 +19,11 @@ const selectBy = (db: Database, key: Key) =>
     .selectAll()
     .where((eb) => eb.and(key));
 
-export const findTransaction = (db: Database, key: Key) => selectBy(db, key).executeTakeFirst();
+const selectTransaction = compileOnce(selectBy);
+const lockTransaction = compileOnce((db, key: Key) => selectBy(db, key).forUpdate());
+
+export const findTransaction = async (db: Database, key: Key) =>
+  (await selectTransaction(db, key))[0];
 
 export const readReceiptRef = (typed: string) => normaliseCode(typed).replace(/^R?/, 'R-');
 
@@ -53,7 +58,7 @@ export function withLock<T>(
   change: (locked: Locked) => Promise<T>,
 ): Promise<T> {
   return inUserTransaction(db, user_id, async (tx) => {
-    const transaction = found(await selectBy(tx, { id, user_id }).forUpdate().executeTakeFirst());
+    const transaction = found((await lockTransaction(tx, { id, user_id }))[0]);
     return change({
       tx,
       now: clock.now(),

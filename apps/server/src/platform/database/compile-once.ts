@@ -9,19 +9,24 @@ class Placeholder {
 }
 
 /**
- * For hot queries, where building the SQL costs more than running it. `build` runs once, with
- * placeholders for parameters: it may pass them to the query, but not read or branch on them.
+ * For hot queries, where building the SQL costs more than running it. `build` runs once for each
+ * set of parameter names, with placeholders for values: it may pass them on, but not read them.
  */
 export function compileOnce<Params extends Record<string, unknown>, Row>(
   build: (db: Database, params: Params) => Compilable<Row>,
 ) {
-  let compiled: CompiledQuery<Row> | undefined;
+  const byNames = new Map<string, CompiledQuery<Row>>();
+
+  function compileFor(db: Database, names: string[]) {
+    const placeholders = Object.fromEntries(names.map((name) => [name, new Placeholder(name)]));
+    const compiled = build(db, placeholders as Params).compile();
+    byNames.set(names.join(), compiled);
+    return compiled;
+  }
 
   return async (db: Database, params: Params): Promise<Row[]> => {
-    compiled ??= build(
-      db,
-      new Proxy({} as Params, { get: (_, name: string) => new Placeholder(name) }),
-    ).compile();
+    const names = Object.keys(params);
+    const compiled = byNames.get(names.join()) ?? compileFor(db, names);
     const parameters = compiled.parameters.map((value) =>
       value instanceof Placeholder ? params[value.name] : value,
     );
