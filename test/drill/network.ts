@@ -19,14 +19,11 @@ async function forward({ url, method, headers }: IncomingMessage, body: Buffer, 
 }
 
 export async function startProxy(route: Route) {
-  const server = createServer(async (incoming, outgoing) => {
-    try {
-      const body = await buffer(incoming);
-      const answer = await route((origin) => forward(incoming, body, origin), incoming.url);
-      outgoing.writeHead(answer.status!, answer.headers).end(answer.bytes);
-    } catch {
-      outgoing.destroy();
-    }
+  const server = createServer((incoming, outgoing) => {
+    buffer(incoming)
+      .then((body) => route((origin) => forward(incoming, body, origin), incoming.url))
+      .then(({ status, headers, bytes }) => outgoing.writeHead(status!, headers).end(bytes))
+      .catch(() => outgoing.destroy());
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {

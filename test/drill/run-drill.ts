@@ -21,17 +21,18 @@ export async function runDrill(purchases: number, seed: number) {
   const gap = Math.min(PURCHASES_BETWEEN_BLOWS, Math.ceil(purchases / (FEWEST_BLOWS + 1)));
 
   let made = 0;
+  const wantsMore = () => made < purchases;
   const onPurchase = () => {
-    if (++made % gap === 0 && made < purchases) blows.dealNext();
+    if (++made % gap === 0 && wantsMore()) blows.dealNext();
   };
   const chips = [];
   let people = 0;
   async function keepBuying() {
-    do {
+    while (wantsMore()) {
       const ordinal = people++;
       const dice = createDice(seed, `person ${ordinal}`);
       chips.push(await runErrands(cluster, dice, ordinal, onPurchase));
-    } while (made < purchases);
+    }
   }
   await Promise.all(
     Array.from({ length: Math.min(PEOPLE_AT_ONCE, Math.ceil(purchases / 10)) }, keepBuying),

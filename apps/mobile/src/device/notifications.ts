@@ -10,14 +10,14 @@ export interface LocalNotification {
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined' | 'unsupported';
 
 export interface Notifications {
-  permission(): Promise<NotificationPermission>;
-  requestPermission(): Promise<void>;
+  permission: () => Promise<NotificationPermission>;
+  requestPermission: () => Promise<void>;
   /** Undefined where none can be had, as on a phone without Google's services. */
-  pushToken(): Promise<string | undefined>;
+  pushToken: () => Promise<string | undefined>;
   /** Makes these the only notifications that the device will raise by itself. */
-  schedule(notifications: LocalNotification[]): Promise<void>;
+  schedule: (notifications: LocalNotification[]) => Promise<void>;
   /** Tells of each tap, and of one that started the app. */
-  onOpen(listener: (link: string) => void): () => void;
+  onOpen: (listener: (link: string) => void) => () => void;
   /** Leaves nothing of a user who signs out: scheduled, on show, or still to be pushed. */
-  forgetUser(): Promise<void>;
+  forgetUser: () => Promise<void>;
 }

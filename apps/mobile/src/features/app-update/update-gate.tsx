@@ -26,13 +26,14 @@ export const updateSlice = createSlice({
       const failure = asFailure(payload);
       return failure.code === 'updateRequired' ? failure : demand;
     }),
+  selectors: { demand: (demand) => demand },
 });
 
 /** It can be passed, since a saved licence or a running countdown needs no server. */
 export function UpdateGate({ children }: PropsWithChildren) {
   const t = useTexts(texts);
   const explain = useFailureText();
-  const demand = useSelector(updateSlice.selectSlice);
+  const demand = useSelector(updateSlice.selectors.demand);
   const [isPutOff, setIsPutOff] = useState(false);
   if (!demand || isPutOff) return children;
 

@@ -1,5 +1,5 @@
 import { compileOnce } from '../../platform/database/compile-once.ts';
-import type { Database } from '../../platform/database/connection.ts';
+import type { Database, Tables } from '../../platform/database/connection.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import type { VehicleUsageCheck } from '../vehicles/index.ts';
 import { isRecordedActive } from './read-sessions.ts';

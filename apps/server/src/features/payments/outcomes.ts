@@ -4,6 +4,7 @@ import type { Settings } from '../../platform/settings.ts';
 import { notify } from '../notifications/index.ts';
 import { countUse } from '../services/index.ts';
 import { newReceipt } from './issue-receipt.ts';
+import { noteDifference } from './note-difference.ts';
 import { refundJob } from './refund-job.ts';
 import { isHeld, type Locked } from './transaction.ts';
 
@@ -89,8 +90,14 @@ export async function orderRefund(
 export async function recordReturn(locked: Locked, settings: Settings): Promise<void> {
   const { tx, now, transaction, product, sale } = locked;
   if (transaction.status === 'refunded') return;
-  if (transaction.delivered_id && !transaction.refund_reason) {
-    await product.withdraw(tx, sale, transaction.delivered_id, now);
+  const stillOwned = transaction.refund_reason ? null : transaction.delivered_id;
+  if (stillOwned && !(await product.withdraw(tx, sale, stillOwned, now))) {
+    await noteDifference(tx, {
+      transaction_id: transaction.id,
+      recorded_fils: transaction.amount_fils,
+      taken_fils: 0,
+      found_at: now,
+    });
   }
   await releaseHold(locked, {
     status: 'refunded',

@@ -1,6 +1,6 @@
 import { addDays, dubaiDate } from '@city/domain';
 import { expect, test } from 'vitest';
-import { chargesFor, cityForFile, newDriver } from '../../../../../test/support/index.ts';
+import { chargesFor, cityForFile, linkToll, newDriver } from '../../../../../test/support/index.ts';
 import { signInAsStaff } from '../../../../../test/support/staff.ts';
 
 const DAY_MINUTES = 24 * 60;
@@ -31,6 +31,20 @@ test('each night lists the payments on which the bank disagrees, and records a r
     { id: returned, recordedFils: 400, takenFils: 0, stage: 'refunded' },
     { id: larger, recordedFils: 400, takenFils: 4000, stage: 'delivered' },
   ]);
+});
+
+test('a recharge returned at the bank after it was loaded is listed at once', async () => {
+  const driver = await newDriver(city);
+  const purchase = await driver.buy(await linkToll(driver));
+  await city.pass(1);
+  const [charge] = chargesFor(city, purchase);
+  await city.standIns.acquirer.orders.save({ ...charge, state: 'REVERSED' });
+  await driver.call('POST /v1/payments/webhook', { body: { order: charge } });
+  expect((await reconciliation()).differences[0]).toMatchObject({
+    id: purchase.id,
+    recordedFils: 5000,
+    takenFils: 0,
+  });
 });
 
 test('a day that the bank’s outage left unchecked is made up for', async () => {

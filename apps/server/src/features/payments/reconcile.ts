@@ -3,6 +3,7 @@ import pMap from 'p-map';
 import type { Database } from '../../platform/database/connection.ts';
 import { found } from '../../platform/refusal.ts';
 import type { PaymentsContext } from './context.ts';
+import { noteDifference } from './note-difference.ts';
 import { settleOrLeaveToPoller } from './settle.ts';
 import { findTransaction } from './transaction.ts';
 
@@ -61,10 +62,6 @@ async function compareOrder(context: PaymentsContext, reference: string): Promis
   };
   if (sides.recorded_fils === sides.taken_fils) return;
 
-  await db
-    .insertInto('payment_differences')
-    .values({ transaction_id: ours.id, ...sides })
-    .onConflict((conflict) => conflict.column('transaction_id').doUpdateSet(sides))
-    .execute();
+  await noteDifference(db, { transaction_id: ours.id, ...sides });
   await settleOrLeaveToPoller(context, ours);
 }
