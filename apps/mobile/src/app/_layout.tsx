@@ -6,6 +6,7 @@ import { useSession, WelcomeScreen } from '../features/auth/index.ts';
 import { ProductViewsContext } from '../features/payments/index.ts';
 import { ProfileGate } from '../features/profile/index.ts';
 import { VisitCounter } from '../features/services/index.ts';
+import { LinkKeeper } from '../link-keeper.tsx';
 import { productViews } from '../products.ts';
 import { AppFrame } from '../ui/index.ts';
 
@@ -33,6 +34,7 @@ export default function RootLayout() {
       ) : (
         <WelcomeScreen />
       )}
+      <LinkKeeper />
     </AppFrame>
   );
 }
