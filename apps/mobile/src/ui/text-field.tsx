@@ -3,6 +3,7 @@ import { Input, type InputProps } from './input.tsx';
 import { Column } from './layout.tsx';
 import { Text } from './text.tsx';
 import { metrics, useColors } from './theme.ts';
+import { useSpokenAlert } from './use-spoken-alert.ts';
 
 interface Props<Form extends FieldValues> extends InputProps {
   control: Control<Form>;
@@ -22,6 +23,7 @@ export function TextField<Form extends FieldValues>({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  useSpokenAlert(error?.message);
   return (
     <Column gap={4}>
       <Text variant="label" aria-hidden>

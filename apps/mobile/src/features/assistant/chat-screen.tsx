@@ -50,7 +50,6 @@ export function ChatScreen() {
       <ScrollView
         ref={scroller}
         role="log"
-        aria-live="polite"
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={showLatest}

@@ -1,5 +1,6 @@
 import type { InputOf } from '@city/contract';
 import { SECOND_MS } from '@city/domain';
+import { AccessibilityInfo } from 'react-native';
 import { api, opensFromCopy, route, type Thunk } from '../../api/index.ts';
 
 const PATIENCE_MS = 15 * SECOND_MS;
@@ -25,4 +26,7 @@ export const sendMessage =
         thread.some(({ id }) => id === body.id) ? thread : [...thread, ...turn],
       ),
     );
+    // Only a browser speaks what is added to a log.
+    for (const { role, text } of turn)
+      if (role === 'bot') AccessibilityInfo.announceForAccessibility(text);
   };
