@@ -28,6 +28,8 @@ import { ZoneMap } from './zone-map.tsx';
 
 const { margin } = metrics;
 const CONTROLS_HEIGHT = 130;
+/** Every map names its makers along its foot, and nothing may cover that. */
+const CREDITS_HEIGHT = 28;
 
 const select = (zoneId?: string) => router.setParams({ zone: zoneId });
 
@@ -121,11 +123,18 @@ export function ZonesScreen() {
         />
       )}
       {!isList && !selected && (
-        <Column style={{ marginTop: 'auto', marginBottom: 44, marginStart: margin, width: '68%' }}>
+        <Column
+          style={{
+            marginTop: 'auto',
+            marginBottom: CREDITS_HEIGHT + 16,
+            marginStart: margin,
+            width: '68%',
+          }}
+        >
           <OccupancyLegend />
         </Column>
       )}
-      <FloatingAction above={!isList && selected ? detailHeight : 0} />
+      <FloatingAction above={isList ? 0 : CREDITS_HEIGHT + (selected ? detailHeight : 0)} />
     </Column>
   );
 }
