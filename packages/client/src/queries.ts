@@ -17,8 +17,8 @@ export function route<R extends Route>(name: R) {
 }
 
 /** A request's outcome as RTK Query wants it, which does not take undefined for data. */
-export const toQueryResult = (request: Promise<unknown>) =>
+export const toQueryResult = <T>(request: Promise<T>) =>
   request.then(
-    (data) => ({ data: data ?? null }),
+    (data) => ({ data: (data ?? null) as T extends undefined ? null : T }),
     (error: unknown) => ({ error: asFailure(error) }),
   );

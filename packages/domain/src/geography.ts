@@ -40,11 +40,13 @@ export const isInCity = (point: Point) => boundsOverlap(CITY_BOUNDS, boundsAroun
 
 export function boundsOf(outline: Outline): Bounds {
   const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
-  for (const [longitude, latitude] of outline.coordinates.flat(2)) {
-    bounds.west = Math.min(bounds.west, longitude);
-    bounds.south = Math.min(bounds.south, latitude);
-    bounds.east = Math.max(bounds.east, longitude);
-    bounds.north = Math.max(bounds.north, latitude);
+  for (const ring of outline.coordinates.flat()) {
+    for (const [longitude, latitude] of ring) {
+      bounds.west = Math.min(bounds.west, longitude);
+      bounds.south = Math.min(bounds.south, latitude);
+      bounds.east = Math.max(bounds.east, longitude);
+      bounds.north = Math.max(bounds.north, latitude);
+    }
   }
   return bounds;
 }

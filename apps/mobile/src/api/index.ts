@@ -14,7 +14,13 @@ export { createConnection } from './connection.ts';
 export { connectionSlice, useIsOffline } from './connection-slice.ts';
 export { FailureNotice } from './failure-notice.tsx';
 export { useFailureText } from './failure-texts/index.ts';
+export { keptUntilChanged } from './kept-until-changed.ts';
 export { Loaded, NotLoaded } from './loaded.tsx';
 export { useRefetchOnReturn } from './refetch-on-return.ts';
-export { fallsBackOnCopy, opensFromCopy, savedClockOffsetMs } from './saved-copies.ts';
+export {
+  fallsBackOnCopy,
+  opensFromCopy,
+  opensFromFirstPages,
+  savedClockOffsetMs,
+} from './saved-copies.ts';
 export { useAppDispatch, type Services, type Thunk } from './thunks.ts';

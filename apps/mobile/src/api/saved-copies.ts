@@ -1,9 +1,12 @@
 import { asFailure, serverNow } from '@city/client';
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { defineCopy, defineRecord } from '../storage/index.ts';
+import type { InfiniteData } from '@reduxjs/toolkit/query';
+import { defineCopy, defineRecord, type Storage } from '../storage/index.ts';
 import { api } from './api.ts';
 import { connectionSlice } from './connection-slice.ts';
 import type { Services } from './thunks.ts';
+
+const SAVED_PAGES = 20;
 
 /** The part of RTK Query's lifecycle that is the same for every query. */
 interface Lifecycle {
@@ -24,19 +27,31 @@ const restoredReadTimes = new WeakMap<object, number>();
 export const readTimeOf = (query: { data?: unknown; fulfilledTimeStamp?: number }) =>
   query.fulfilledTimeStamp ?? restoredReadTimes.get(query.data as object);
 
+/** The ETag that each answer came with, where its query notes one. */
+export const etags = new WeakMap<object, string | undefined>();
+
+const copyOf = (endpointName?: string, arg?: unknown) =>
+  defineCopy(`${endpointName}/${JSON.stringify(arg ?? null)}`);
+
+export async function readCopy(storage: Storage, endpointName?: string, arg?: unknown) {
+  const saved = await storage.read(copyOf(endpointName, arg)).catch(() => undefined);
+  if (saved) etags.set(saved.data as object, saved.etag);
+  return saved;
+}
+
 /** Typed as `object`, or a query would infer its argument and answer from it as unknown. */
-const keepingCopy = (isShownAtOnce: boolean): object => ({
+const keepingCopy = (isShownAtOnce: boolean, savedPartOf = (data: unknown) => data): object => ({
   async onQueryStarted(arg: unknown, lifecycle: Lifecycle): Promise<void> {
     const { dispatch, getState, getCacheEntry, queryFulfilled, requestId } = lifecycle;
     const { storage } = lifecycle.extra as Services;
-    const { endpointName } = getCacheEntry();
-    const copy = defineCopy(`${endpointName}/${JSON.stringify(arg ?? null)}`);
+    const { endpointName, data: previous } = getCacheEntry();
+    const copy = copyOf(endpointName, arg);
     // No longer so once the user has signed out.
     const isCurrent = () => getCacheEntry().requestId === requestId;
     const isEmpty = () => isCurrent() && getCacheEntry().data === undefined;
 
     async function restore() {
-      const saved = isEmpty() && (await storage.read(copy));
+      const saved = isEmpty() && (await readCopy(storage, endpointName, arg));
       if (!saved || !isEmpty()) return;
       restoredReadTimes.set(saved.data as object, saved.readAtMs);
       const entry = { endpointName, arg, value: saved.data };
@@ -44,9 +59,12 @@ const keepingCopy = (isShownAtOnce: boolean): object => ({
     }
 
     async function save({ data }: { data: unknown }) {
-      if (!isCurrent()) return;
+      if (!isCurrent() || data === previous) return;
+      const etag = etags.get(data as object);
       await Promise.all([
-        data ? storage.write(copy, { data, readAtMs: Date.now() }) : storage.remove(copy),
+        data
+          ? storage.write(copy, { data: savedPartOf(data), etag, readAtMs: Date.now() })
+          : storage.remove(copy),
         storage.write(savedClockOffsetMs, serverNow(0).getTime()),
       ]);
     }
@@ -65,6 +83,12 @@ const keepingCopy = (isShownAtOnce: boolean): object => ({
 
 /** Spread into a query: it shows its last answer at once, from a cold start too, and then refreshes. */
 export const opensFromCopy = keepingCopy(true);
+
+/** The same for an infinite query, whose copy is written again with each page and so must stay small. */
+export const opensFromFirstPages = keepingCopy(true, (data) => {
+  const { pages, pageParams } = data as InfiniteData<unknown, unknown>;
+  return { pages: pages.slice(0, SAVED_PAGES), pageParams: pageParams.slice(0, SAVED_PAGES) };
+});
 
 /** Spread into a query: it shows its last answer only when no new one can be had. */
 export const fallsBackOnCopy = keepingCopy(false);

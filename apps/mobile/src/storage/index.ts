@@ -28,6 +28,7 @@ export function defineUnsent<T>(userId: string, name = ''): StoredRecord<T> {
 
 interface Copy {
   data: unknown;
+  etag?: string;
   readAtMs: number;
 }
 

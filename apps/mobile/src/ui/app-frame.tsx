@@ -6,19 +6,25 @@ import { DefaultTheme, LocaleProvider, ThemeProvider } from 'expo-router';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { LocaleContext } from '../i18n/index.ts';
 import { centredColumn, Directed } from './layout.tsx';
-import { fonts, useColors } from './theme.ts';
+import { fonts, IsDarkContext, useColors } from './theme.ts';
 
 void preventAutoHideAsync();
 
+type Props = PropsWithChildren<{ locale: Locale; isReady: boolean }>;
+
 /** Language, direction, fonts and colours. The splash screen stays until there is something to show. */
-export function AppFrame({
-  locale,
-  isReady,
-  children,
-}: PropsWithChildren<{ locale: Locale; isReady: boolean }>) {
+export function AppFrame(props: Props) {
+  return (
+    <IsDarkContext value={useColorScheme() === 'dark'}>
+      <Frame {...props} />
+    </IsDarkContext>
+  );
+}
+
+function Frame({ locale, isReady, children }: Props) {
   const { background } = useColors();
   const [hasFonts, fontError] = useFonts({
     [fonts.regular]: IBMPlexSansArabic_400Regular,

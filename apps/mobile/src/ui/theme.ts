@@ -1,5 +1,5 @@
 import { palettes } from '@city/client';
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 
 export type { ColorName, Tone } from '@city/client';
 
@@ -20,5 +20,8 @@ export const fonts = {
   strong: 'IBMPlexSansArabic_600SemiBold',
 };
 
-export const useIsDark = () => useColorScheme() === 'dark';
+/** Asked of the system once: in a browser, each `useColorScheme` subscribes anew at every render. */
+export const IsDarkContext = createContext(false);
+
+export const useIsDark = () => use(IsDarkContext);
 export const useColors = () => palettes[useIsDark() ? 'dark' : 'light'];

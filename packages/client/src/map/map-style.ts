@@ -1,6 +1,7 @@
 import { centreOf, type Coordinate, type Point } from '@city/domain';
 import type { Feature, Geometry } from 'geojson';
 import type {
+  FilterSpecification,
   GeoJSONSourceSpecification,
   LayerSpecification,
   StyleSpecification,
@@ -10,6 +11,7 @@ import { CREEK, PALM, ROADS, SEA } from './city-outline.ts';
 import type { MapProps } from './map.ts';
 
 export const AREAS_LAYER = 'areas';
+export const SELECTION_LAYER = 'selected-area';
 export const PINS_LAYER = 'pin-targets';
 const TILE_STYLES_URL = 'https://tiles.openfreemap.org/styles';
 
@@ -79,6 +81,8 @@ export function outlineStyle(colors: MapProps['colors']): StyleSpecification {
   };
 }
 
+export const onlyArea = (id = ''): FilterSpecification => ['==', ['get', 'id'], id];
+
 type Overlays = Pick<
   MapProps,
   'colors' | 'areas' | 'selectedAreaId' | 'pins' | 'selectedPinId' | 'userPosition'
@@ -86,7 +90,7 @@ type Overlays = Pick<
 
 export function withOverlays(
   base: StyleSpecification,
-  { colors, areas = [], selectedAreaId = '', pins = [], selectedPinId, userPosition }: Overlays,
+  { colors, areas = [], selectedAreaId, pins = [], selectedPinId, userPosition }: Overlays,
 ): StyleSpecification {
   const lettering = {
     'text-size': 13,
@@ -129,10 +133,10 @@ export function withOverlays(
         paint: { 'line-color': ['get', 'color'], 'line-width': 1.25 },
       },
       {
-        id: 'selected-area',
+        id: SELECTION_LAYER,
         source: 'areas',
         type: 'line',
-        filter: ['==', ['get', 'id'], selectedAreaId],
+        filter: onlyArea(selectedAreaId),
         layout: { 'line-join': 'round' },
         paint: { 'line-color': colors.selection, 'line-width': 3 },
       },

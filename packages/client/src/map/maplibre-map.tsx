@@ -3,7 +3,15 @@ import { distanceMetres } from '@city/domain';
 import { Map as MapLibre, setWorkerUrl, type MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { MapProps } from './map.ts';
-import { AREAS_LAYER, outlineStyle, PINS_LAYER, useTileStyle, withOverlays } from './map-style.ts';
+import {
+  AREAS_LAYER,
+  onlyArea,
+  outlineStyle,
+  PINS_LAYER,
+  SELECTION_LAYER,
+  useTileStyle,
+  withOverlays,
+} from './map-style.ts';
 
 export { prewarm } from 'maplibre-gl';
 
@@ -68,20 +76,27 @@ export default function MapLibreMap(props: MapProps) {
     return () => created.remove();
   }, []);
 
+  const currentSelection = useEffectEvent(() => selectedAreaId);
+
   // MapLibre compares styles and applies only what differs.
   useEffect(() => {
     map?.setStyle(
       withOverlays(tileStyle ?? outlineStyle(colors), {
         colors,
         areas,
-        selectedAreaId,
+        selectedAreaId: currentSelection(),
         pins,
         selectedPinId,
         userPosition,
       }),
       { validate: false },
     );
-  }, [map, tileStyle, colors, areas, selectedAreaId, pins, selectedPinId, userPosition]);
+  }, [map, tileStyle, colors, areas, pins, selectedPinId, userPosition]);
+
+  // Comparing styles walks every outline, which is too slow for a tap.
+  useEffect(() => {
+    if (map?.getLayer(SELECTION_LAYER)) map.setFilter(SELECTION_LAYER, onlyArea(selectedAreaId));
+  }, [map, selectedAreaId]);
 
   const { top, bottom } = insets;
   useEffect(() => {

@@ -1,10 +1,12 @@
 import type { HistoryEntry } from '@city/contract';
 import { PURCHASE_STANDINGS } from '@city/domain';
+import { memo } from 'react';
 import { useFormat, useLocale } from '../../i18n/index.ts';
 import { Badge, Row, Text, Touchable } from '../../ui/index.ts';
 import { openReceipt } from './entrances.tsx';
 
-export function EntryRow({ entry }: { entry: HistoryEntry }) {
+/** Memoised, or each new page would draw the rows in view again in the middle of a scroll. */
+export const EntryRow = memo(function EntryRow({ entry }: { entry: HistoryEntry }) {
   const locale = useLocale();
   const { dateTime, money } = useFormat();
   const { id, stage, title, detail, amountFils, createdAt } = entry;
@@ -30,4 +32,4 @@ export function EntryRow({ entry }: { entry: HistoryEntry }) {
       </Row>
     </Touchable>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { toQueryResult } from '@city/client';
 import type { HistoryPage, InputOf } from '@city/contract';
 import { statementFileName, type TransactionKind } from '@city/domain';
-import { api, opensFromCopy, route, type Services } from '../../api/index.ts';
+import { api, opensFromCopy, opensFromFirstPages, route, type Services } from '../../api/index.ts';
 
 export interface Filter {
   kind?: TransactionKind;
@@ -23,7 +23,7 @@ export const { useHistoryInfiniteQuery, useReceiptsQuery, useShareMonthMutation 
   .injectEndpoints({
     endpoints: (build) => ({
       history: build.infiniteQuery<HistoryPage, Filter, string>({
-        ...opensFromCopy,
+        ...opensFromFirstPages,
         query: ({ queryArg, pageParam }) =>
           route('GET /v1/history').query({
             query: { ...queryArg, cursor: pageParam || undefined },

@@ -1,0 +1,46 @@
+import { toQueryResult } from '@city/client';
+import type { InputOf, Route } from '@city/contract';
+import { HttpStatusCode, type AxiosRequestConfig } from 'axios';
+import { api } from './api.ts';
+import { etags, opensFromCopy, readCopy } from './saved-copies.ts';
+import type { Services } from './thunks.ts';
+
+const { Ok, NotModified } = HttpStatusCode;
+
+interface QueryContext {
+  endpoint: string;
+  extra: unknown;
+  getState: () => unknown;
+}
+
+type Endpoints = Record<string, { select(): (state: unknown) => { data?: object } }>;
+
+const unlessStill = (held: object | undefined): AxiosRequestConfig => ({
+  headers: { 'if-none-match': held && etags.get(held) },
+  validateStatus: (status: HttpStatusCode) => status === Ok || status === NotModified,
+  transformResponse(body: string, { etag }, status?: HttpStatusCode) {
+    if (status === NotModified) return undefined;
+    const answer = JSON.parse(body) as object;
+    etags.set(answer, etag as string | undefined);
+    return answer;
+  },
+});
+
+/**
+ * A query that opens from its copy, and is downloaded again only when it has changed. The app asks
+ * by ETag itself, because iOS does not cache an answer as large as a city's outlines.
+ */
+export function keptUntilChanged<R extends Route>(route: R) {
+  async function read({ endpoint, extra, getState }: QueryContext) {
+    const { client, storage } = extra as Services;
+    const shown = () => (api.endpoints as Endpoints)[endpoint]?.select()(getState()).data;
+    const held = shown() ?? (await readCopy(storage, endpoint))?.data;
+    const changed = await client.call(route, {} as InputOf<R>, unlessStill(held as object));
+    return changed ?? ((shown() ?? held) as typeof changed);
+  }
+
+  return {
+    ...opensFromCopy,
+    queryFn: (_: void, context: QueryContext) => toQueryResult(read(context)),
+  };
+}
