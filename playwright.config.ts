@@ -1,12 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
-
-const executablePath =
-  process.env.CHROMIUM_PATH ??
-  ['chromium', 'chromium-browser', 'google-chrome']
-    .map((name) => which.sync(name, { nothrow: true }))
-    .find(Boolean);
-if (!executablePath) throw new Error('Install Chromium, or set CHROMIUM_PATH to its program.');
+import { chromiumOptions } from './dev/chromium.ts';
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -26,7 +19,7 @@ export default defineConfig({
     // Each test would otherwise download the whole app. The offline tests allow it.
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath, args: ['--enable-unsafe-swiftshader'] },
+    launchOptions: chromiumOptions(),
   },
   projects: [
     { name: 'en', use: { locale: 'en-GB', colorScheme: 'light' } },
