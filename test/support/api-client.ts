@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { endpoints, type Endpoint, type InputOf, type OutputOf, type Route } from '@city/contract';
-import { Value } from 'typebox/value';
+import { Compile } from 'typebox/compile';
 
 /** Calls an endpoint by its name in the contract. A refusal is thrown, with the problem's fields. */
 export function createApiClient(
@@ -31,9 +31,16 @@ export function createApiClient(
   };
 }
 
+const validators = new Map();
+
+const closeObjects = (_key: string, part) =>
+  part?.type === 'object' ? { ...part, additionalProperties: false } : part;
+
 /** The server does not filter its replies, so every test checks that they hold nothing undeclared. */
 function assertKeepsContract({ response }: Endpoint, answer: unknown) {
   if (!response) return;
-  assert.deepEqual(Value.Errors(response, answer), []);
-  assert.deepEqual(answer, Value.Clean(response, structuredClone(answer)));
+  if (!validators.has(response))
+    validators.set(response, Compile(JSON.parse(JSON.stringify(response), closeObjects)));
+  const validator = validators.get(response);
+  if (!validator.Check(answer)) assert.fail(JSON.stringify(validator.Errors(answer)));
 }
