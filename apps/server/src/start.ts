@@ -40,7 +40,7 @@ export async function start({ settings, clock, services, roles }: Dependencies) 
     running.defer(await metrics.listen(settings.METRICS_HOST, settings.METRICS_PORT));
 
   const worker = createWorker(context, pool, features);
-  if (roles.includes('worker')) running.defer(await worker.keepRunning());
+  if (roles.includes('worker')) running.defer(worker.keepRunning());
 
   if (roles.includes('api')) {
     const routes = Object.fromEntries(

@@ -49,7 +49,11 @@ export function paymentsFeature(context: PaymentsContext): Feature {
     readings: [stuckPayments(context)],
     schedules: [
       { name: 'poll-payments', everyMs: POLL_MS, run: () => pollPayments(context) },
-      { name: 'reconcile-payments', everyMs: DAY_MS, run: () => reconcile(context) },
+      {
+        name: 'reconcile-payments',
+        everyMs: DAY_MS,
+        run: (_, signal) => reconcile(context, signal),
+      },
     ],
   };
 }

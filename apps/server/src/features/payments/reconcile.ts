@@ -20,13 +20,13 @@ export async function lastReconciledDay(db: Database): Promise<string | null> {
 }
 
 /** Holds each finished day against the acquirer's records. An outage leaves the day to the retry. */
-export async function reconcile(context: PaymentsContext): Promise<void> {
+export async function reconcile(context: PaymentsContext, signal: AbortSignal): Promise<void> {
   const { db, clock } = context;
   const today = dubaiDate(clock.now());
   const last = await lastReconciledDay(db);
   for (let day = last ? addDays(last, 1) : addDays(today, -1); day < today; day = addDays(day, 1)) {
-    await compareDay(context, day);
-    await compareDay(context, addDays(day, -SECOND_LOOK_DAYS));
+    await compareDay(context, day, signal);
+    await compareDay(context, addDays(day, -SECOND_LOOK_DAYS), signal);
     await db
       .insertInto('reconciled_days')
       .values({ day })
@@ -35,7 +35,11 @@ export async function reconcile(context: PaymentsContext): Promise<void> {
   }
 }
 
-async function compareDay(context: PaymentsContext, day: string): Promise<void> {
+async function compareDay(
+  context: PaymentsContext,
+  day: string,
+  signal: AbortSignal,
+): Promise<void> {
   const orders = await context.db
     .selectFrom('transactions')
     .select((eb) => eb.ref('gateway_ref').$notNull().as('reference'))
@@ -45,6 +49,7 @@ async function compareDay(context: PaymentsContext, day: string): Promise<void> 
     .execute();
   await pMap(orders, ({ reference }) => compareOrder(context, reference), {
     concurrency: CALLS_AT_ONCE,
+    signal,
   });
 }
 

@@ -1,3 +1,4 @@
+import { addAbortListener } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, run, runOnce, type JobHelpers, type RunnerOptions } from 'graphile-worker';
 import type { Pool } from 'pg';
@@ -27,6 +28,7 @@ function oneRunAtATime(schedule: Schedule): Schedule {
 
 export function createWorker(context: Context, pool: Pool, features: Feature[]) {
   const { log } = context;
+  const logAs = (failure: string) => (err: unknown) => log.error({ err }, failure);
   const schedules = features.flatMap((feature) => feature.schedules ?? []).map(oneRunAtATime);
   const handlers = [...schedules, ...features.flatMap((feature) => feature.jobs ?? [])];
   const options: RunnerOptions = {
@@ -46,6 +48,21 @@ export function createWorker(context: Context, pool: Pool, features: Feature[]) 
     ),
   };
 
+  /** The runner stops itself when a cut connection keeps it from recording a job's end. */
+  async function runUntilStopped(signal: AbortSignal): Promise<void> {
+    const runner = await run({
+      ...options,
+      concurrency: CONCURRENT_JOBS,
+      // Unbatched, that same failure is an unhandled rejection, which ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    });
+    using _listener = addAbortListener(
+      signal,
+      () => void runner.stop().catch(logAs('stopping failed')),
+    );
+    await runner.promise;
+  }
+
   return {
     /** Does all that is due at this moment, then returns. */
     async runDue(): Promise<void> {
@@ -53,21 +70,22 @@ export function createWorker(context: Context, pool: Pool, features: Feature[]) 
       await runOnce(options);
     },
 
-    /** Keeps working until the function that it resolves to is called. */
-    async keepRunning(): Promise<() => Promise<void>> {
-      const runner = await run({ ...options, concurrency: CONCURRENT_JOBS });
+    /** Keeps working until the function that it returns is called. */
+    keepRunning(): () => Promise<void> {
       const stopping = new AbortController();
-      const ticking = (async () => {
+      async function repeat(work: () => Promise<void>, failure: string) {
         while (!stopping.signal.aborted) {
-          await enqueueDueSchedules(context, schedules).catch((err: unknown) =>
-            log.error({ err }, 'scheduling failed'),
-          );
+          await work().catch(logAs(failure));
           await sleep(TICK_MS);
         }
-      })();
+      }
+      const loops = [
+        repeat(() => enqueueDueSchedules(context, schedules), 'scheduling failed'),
+        repeat(() => runUntilStopped(stopping.signal), 'the job runner stopped'),
+      ];
       return async () => {
         stopping.abort();
-        await Promise.all([ticking, runner.stop()]);
+        await Promise.all(loops);
       };
     },
   };
