@@ -64,7 +64,7 @@ export const isPermitOver = (status: PermitStatus) =>
   ['rejected', 'expired', 'cancelled'].includes(status);
 
 export const canCancelPermit = (status: PermitStatus) =>
-  status === 'submitted' || status === 'active';
+  status === 'submitted' || status === 'approved' || status === 'active';
 
 /** A renewal starts on the day that is set for it, and any other permit within the coming year. */
 export function isGrantable(

@@ -99,7 +99,7 @@ export const permitEndpoints = defineEndpoints({
   },
   'POST /v1/permits/:id/cancel': {
     audience: 'user',
-    summary: 'Cancel a submitted permit, refunding its fee, or an active one',
+    summary: 'Cancel a submitted permit, refunding its fee, or an approved or active one',
     params: ById,
     body: Exact({ status: Type.Enum(PERMIT_STATUSES, { description: 'As the user last saw it' }) }),
     response: Permit,

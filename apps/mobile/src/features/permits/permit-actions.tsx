@@ -10,7 +10,8 @@ import { permitLink } from './links.ts';
 import { useCancelPermitMutation } from './queries.ts';
 import { texts } from './texts.ts';
 
-type Cancellable = 'submitted' | 'active';
+const SUBJECTS = { submitted: 'application', approved: 'permit', active: 'permit' } as const;
+type Cancellable = keyof typeof SUBJECTS;
 
 export function PermitActions({ permit }: { permit: Permit }) {
   const t = useTexts(texts);
@@ -30,7 +31,7 @@ export function PermitActions({ permit }: { permit: Permit }) {
       {canCancelPermit(status) && (
         <Button
           kind="quietDanger"
-          label={t.cancelling[status].label}
+          label={t.cancelling[SUBJECTS[status]].label}
           onPress={() => setCancelling(status)}
         />
       )}
@@ -52,7 +53,7 @@ function CancelSheet({ permit: { id, fee }, status, onClose }: CancelProps) {
   const t = useTexts(texts);
   const { money } = useFormat();
   const [cancel, { error, isLoading, isSuccess }] = useCancelPermitMutation();
-  const { question, consequence } = t.cancelling[status];
+  const { question, consequence } = t.cancelling[SUBJECTS[status]];
   const aboutFee =
     fee && (status === 'submitted' ? t.refunded(money(fee.amountFils)) : t.notRefunded);
   return (

@@ -66,7 +66,7 @@ test('a form outlives the app being killed under its camera, and is then paid fo
   expect(await screen.findByText(texts.en.meanings.submitted)).toBeOnTheScreen();
   expect(screen.getByText('photo.pdf')).toBeOnTheScreen();
 
-  await tap(texts.en.cancelling.submitted.label);
+  await tap(texts.en.cancelling.application.label);
   await tap(texts.en.cancelNow);
   expect(await screen.findByText(/AED 300.00 · .*refunded/)).toBeOnTheScreen();
   await tap(commonTexts.en.back);

@@ -35,15 +35,15 @@ export const texts = defineTexts({
     applyAgain: 'Apply again',
     keep: 'Keep it',
     cancelling: {
-      submitted: {
+      application: {
         label: 'Cancel the application',
         question: 'Cancel this application?',
         consequence: 'No officer will review it.',
       },
-      active: {
+      permit: {
         label: 'Cancel the permit',
         question: 'Cancel this permit?',
-        consequence: 'It stops covering the vehicle at once.',
+        consequence: 'From this moment, it will not cover the vehicle.',
       },
     },
     refunded: (amount: string) => `${amount} goes back to your card.`,
@@ -84,15 +84,15 @@ export const texts = defineTexts({
     applyAgain: 'إعادة تقديم الطلب',
     keep: 'الإبقاء عليه',
     cancelling: {
-      submitted: {
+      application: {
         label: 'إلغاء الطلب',
         question: 'هل تريد إلغاء هذا الطلب؟',
         consequence: 'لن تتم مراجعته.',
       },
-      active: {
+      permit: {
         label: 'إلغاء التصريح',
         question: 'هل تريد إلغاء هذا التصريح؟',
-        consequence: 'تتوقف تغطيته للمركبة فورًا.',
+        consequence: 'لن يغطي المركبة اعتبارًا من الآن.',
       },
     },
     refunded: (amount) => `يُعاد مبلغ ${amount} إلى بطاقتك.`,

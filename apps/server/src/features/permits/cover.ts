@@ -27,6 +27,9 @@ export function selectPermitDays(
 
 const coveredUntil = sql<Date>`least(cancelled_at, (valid_to + 1)::timestamp at time zone 'Asia/Dubai')`;
 
+/** False for a permit that was cancelled before its first day. */
+const takesEffect = sql<boolean>`${coveredUntil} > valid_from::timestamp at time zone 'Asia/Dubai'`;
+
 /** The first day is left out, since the length of a term would give away the type. */
 export const permitCover: CoverSource = (db, { anyVehicleId, zoneId, since, now }) =>
   selectForZone(db, anyVehicleId, zoneId)
@@ -36,4 +39,5 @@ export const permitCover: CoverSource = (db, { anyVehicleId, zoneId, since, now 
       isoText(coveredUntil).as('until'),
     ])
     .where('valid_from', '<=', dubaiDay(now))
+    .where(takesEffect)
     .where(coveredUntil, '>=', since);

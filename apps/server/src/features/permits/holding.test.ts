@@ -86,6 +86,15 @@ describe('renewal', () => {
     ]);
   });
 
+  test('can be cancelled once approved, which leaves the running permit to be renewed again', async () => {
+    const { permit, ...holder } = await newHolder('senior', inDays(0), inDays(9));
+    const renewal = await holder.submit(await holder.copy(permit));
+    await (await newOfficer(city)).approve(renewal, renewal.renewalStartsOn);
+    await holder.cancel(await holder.read(renewal));
+    expect(await holder.read(permit)).toMatchObject({ status: 'active', renewalId: null });
+    expect((await holder.copy(permit)).renewalStartsOn).toBe(inDays(10));
+  });
+
   test('that was rejected is sent again as a renewal, or as a new application once it is too late', async () => {
     const { permit, ...holder } = await newHolder('senior', inDays(0), inDays(1));
     const rejected = await holder.submit(await holder.copy(permit));
@@ -168,4 +177,21 @@ test('the plate check answers "permit" without its type, from approval until can
 
   await holder.cancel(await holder.read(permit));
   expect(await check()).toMatchObject({ isCovered: false, recentlyEnded: { kind: 'permit' } });
+});
+
+test('a permit cancelled just before its first day keeps its fee, and never counts as cover', async () => {
+  const holder = await newApplicant(city);
+  const plate = { emirate: 'dubai', code: 'P', number: '910' };
+  const vehicle = await holder.call('POST /v1/vehicles', { body: { plate } });
+  const permit = await holder.apply('resident', { vehicleId: vehicle.id });
+  await (await newOfficer(city)).approve(permit, inDays(2));
+  await city.pass(minutesUntil(startOfDubaiDay(inDays(2))) - 5);
+  await holder.cancel(await holder.read(permit));
+  await city.pass(10);
+
+  expect(await holder.read(permit)).toMatchObject({ status: 'cancelled', fee: { state: 'paid' } });
+  const inspector = await signInAsStaff(city, 'inspector');
+  expect(
+    await inspector.call('POST /v1/staff/plate-checks', { body: { plate, zoneId: 'Z214' } }),
+  ).toMatchObject({ isCovered: false, recentlyEnded: null });
 });
