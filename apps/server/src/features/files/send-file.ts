@@ -4,11 +4,18 @@ import { found } from '../../platform/refusal.ts';
 import { selectStoredFiles } from './attachments.ts';
 import type { FilesContext } from './context.ts';
 
-type Source = Pick<FilesContext, 'db' | 'fileStore'>;
+type Source = Pick<FilesContext, 'db' | 'fileStore' | 'log'>;
 
-async function send({ fileStore }: Source, file: StoredFile | undefined) {
+/** Undefined for a file that the store has lost, as after restoring it from an older backup. */
+export async function readBytes({ fileStore, log }: Source, id: string) {
+  const bytes = await fileStore.get(id);
+  if (!bytes) log.error({ fileId: id }, 'a file is missing from the store');
+  return bytes;
+}
+
+async function send(source: Source, file: StoredFile | undefined) {
   const { id, name, contentType } = found(file);
-  return download({ name, contentType, bytes: await fileStore.get(id) });
+  return download({ name, contentType, bytes: found(await readBytes(source, id)) });
 }
 
 export async function sendOwnFile(source: Source, userId: string, id: string) {

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { download } from '../../platform/http/raw-replies.ts';
 import { found } from '../../platform/refusal.ts';
 import { zipStream } from '../../platform/zip-stream.ts';
+import { readBytes } from '../files/index.ts';
 import { readOwnProfile } from '../profile/index.ts';
 import type { PrivacyContext } from './context.ts';
 import { PERSONAL_TABLES } from './personal-tables.ts';
@@ -25,15 +26,19 @@ function selectRecords(userId: string) {
 const portable = (name: string) => name.replace(/[<>:"/\\|?*]/g, '_');
 
 export async function exportData(context: PrivacyContext, userId: string) {
-  const { db, clock, fileStore } = context;
+  const { db, clock } = context;
   const profile = await readOwnProfile(context, userId);
   const records = found((await selectRecords(userId).execute(db)).rows[0]);
 
   async function* entries() {
-    const data = { exportedAt: clock.now(), profile, records };
+    const missingFiles = [];
+    for (const { id, name } of records.files.filter((file) => file.is_stored)) {
+      const bytes = await readBytes(context, id);
+      if (bytes) yield { name: `files/${id}/${portable(name)}`, bytes };
+      else missingFiles.push({ id, name });
+    }
+    const data = { exportedAt: clock.now(), missingFiles, profile, records };
     yield { name: 'data.json', bytes: Buffer.from(JSON.stringify(data, null, 2)) };
-    for (const { id, name } of records.files.filter((file) => file.is_stored))
-      yield { name: `files/${id}/${portable(name)}`, bytes: await fileStore.get(id) };
   }
   return download({ ...DATA_EXPORT_FILE, bytes: zipStream(entries()) });
 }

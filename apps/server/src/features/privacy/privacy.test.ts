@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { glob, readFile } from 'node:fs/promises';
-import { addMinutes } from '@city/domain';
+import { addDays, addMinutes, dubaiDate } from '@city/domain';
 import { strFromU8, unzipSync } from 'fflate';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { readTables } from '../../../../../test/support/copies.ts';
-import { SAMPLE_PDF } from '../../../../../test/support/files.ts';
+import { fetchFile, SAMPLE_PDF, uploadFile } from '../../../../../test/support/files.ts';
 import {
   cityForFile,
   newDriver,
@@ -15,9 +15,10 @@ import {
   runAdmin,
   signIn,
 } from '../../../../../test/support/index.ts';
-import { newApplicant } from '../../../../../test/support/permits.ts';
+import { newApplicant, newOfficer } from '../../../../../test/support/permits.ts';
 import { regularUser } from '../../../../../test/support/regular.ts';
 import { signInAsStaff } from '../../../../../test/support/staff.ts';
+import { connectFileStore } from '../../integrations/file-store/index.ts';
 import { connectNGenius } from '../../integrations/gateway/index.ts';
 import { listStays } from '../parking/index.ts';
 import { PERSONAL_TABLES } from './personal-tables.ts';
@@ -149,6 +150,18 @@ describe('someone who has used every service', async () => {
   });
 });
 
+test('an export names a file that the store has lost, and holds the others', async () => {
+  const user = await signIn(city);
+  const lost = await uploadFile(city, user, SAMPLE_PDF, { name: 'lost.pdf' });
+  const kept = await uploadFile(city, user, SAMPLE_PDF, { name: 'kept.pdf' });
+  await connectFileStore(city.settings).remove(lost.id);
+
+  const { files, missingFiles } = await exportOf(user);
+  expect(Object.keys(files)).toEqual([`files/${kept.id}/kept.pdf`]);
+  expect(missingFiles).toEqual([{ id: lost.id, name: 'lost.pdf' }]);
+  expect((await fetchFile(city, user, lost.id)).status).toBe(404);
+});
+
 describe('deletion', () => {
   test('waits for a payment, and then for its refund', async () => {
     const driver = await newDriver(city);
@@ -177,6 +190,16 @@ describe('deletion', () => {
     await expectToWaitFor(senior, ['permit']);
     await city.pass(1);
     expect(await obstaclesOf(senior)).toEqual([]);
+  });
+
+  test('need not wait for an approved permit to start', async () => {
+    const applicant = await newApplicant(city);
+    const permit = await applicant.apply('resident');
+    await (await newOfficer(city)).approve(permit, addDays(dubaiDate(city.clock.now()), 200));
+    await expectToWaitFor(applicant, ['permit']);
+    await applicant.cancel(await applicant.read(permit));
+    await city.pass(1);
+    await deleteAccount(applicant);
   });
 
   test('and a purchase at the same moment never both succeed', async () => {

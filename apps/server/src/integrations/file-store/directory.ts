@@ -10,7 +10,11 @@ export function openDirectory(folder: string): FileStore {
       await mkdir(dirname(pathOf(id)), { recursive: true, mode: 0o700 });
       await writeFile(pathOf(id), bytes, { mode: 0o600, flush: true });
     },
-    get: (id) => readFile(pathOf(id)),
+    get: (id) =>
+      readFile(pathOf(id)).catch((error: NodeJS.ErrnoException) => {
+        if (error.code === 'ENOENT') return undefined;
+        throw error;
+      }),
     remove: (id) => rm(pathOf(id), { force: true }),
   };
 }

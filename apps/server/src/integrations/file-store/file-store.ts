@@ -1,7 +1,8 @@
 /** Bytes by a file's id. */
 export interface FileStore {
   put(id: string, bytes: Buffer): Promise<void>;
-  get(id: string): Promise<Buffer>;
+  /** Undefined when there is no such file. A store that cannot be read rejects. */
+  get(id: string): Promise<Buffer | undefined>;
   /** Does nothing when there is no such file. */
   remove(id: string): Promise<void>;
 }

@@ -20,7 +20,7 @@ export function connectS3(settings: Settings): FileStore {
     method: 'GET' | 'PUT' | 'DELETE',
     id: string,
     body?: Buffer,
-  ): Promise<Buffer> => {
+  ): Promise<Buffer | undefined> => {
     const url = `${settings.S3_BUCKET_URL}/${id}`;
     const { headers } = await new AwsV4Signer({
       method,
@@ -31,6 +31,8 @@ export function connectS3(settings: Settings): FileStore {
       service: 's3',
     }).sign();
     const reply = await call(url, { method, headers: Object.fromEntries(headers), body });
+    // A missing bucket is a 404 too, under another code.
+    if (reply.status === 404 && reply.bytes.includes('<Code>NoSuchKey</Code>')) return undefined;
     reply.expectSuccess();
     return reply.bytes;
   };
