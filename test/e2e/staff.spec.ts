@@ -3,6 +3,7 @@ import { texts as audit } from '../../apps/console/src/features/audit/texts.ts';
 import { texts as fees } from '../../apps/console/src/features/fees/texts.ts';
 import { texts } from '../../apps/console/src/features/staff/texts.ts';
 import { commonTexts } from '../../apps/console/src/ui/common-texts.ts';
+import { createDeskDriver } from './support/desk-driver.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test(
@@ -47,3 +48,25 @@ test(
     await expect(desk.role('link', t.signIn)).toBeVisible();
   },
 );
+
+// With a page of its own, since the `desk` fixture fails a test in which an error is logged.
+test('a page that crashes says so, leaves the menu working, and starts again @bilingual', async ({
+  city,
+  page,
+}, { project }) => {
+  const desk = createDeskDriver(page, city, project.name);
+  const common = desk.t(commonTexts);
+  await page.setViewportSize({ width: 1440, height: 800 });
+  await page.route('**/v1/staff/members', (route) => route.fulfill({ json: [null] }));
+  await desk.enter('administrator', '/staff');
+  await expect(desk.role('alert')).toContainText(common.crashed);
+  await desk.inspect('console-crash');
+
+  await desk.role('link', desk.t(fees).fees).click();
+  await expect(desk.button(common.save)).toBeVisible();
+  await page.goBack();
+  await expect(desk.role('alert')).toContainText(common.crashed);
+  await page.unrouteAll({ behavior: 'wait' });
+  await desk.role('link', common.startAgain).click();
+  await expect(desk.role('table')).toBeVisible();
+});

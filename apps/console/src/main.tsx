@@ -4,13 +4,15 @@ import { BrowserRouter } from 'react-router';
 import { store } from './api/index.ts';
 import { StaffGate } from './features/staff/index.ts';
 import { SECTIONS } from './sections.ts';
-import { Appearance } from './ui/index.ts';
+import { Appearance, CrashBoundary } from './ui/index.ts';
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <Provider store={store}>
     <BrowserRouter>
       <Appearance>
-        <StaffGate sections={SECTIONS} />
+        <CrashBoundary restartAt="/">
+          <StaffGate sections={SECTIONS} />
+        </CrashBoundary>
       </Appearance>
     </BrowserRouter>
   </Provider>,

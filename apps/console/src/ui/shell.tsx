@@ -6,6 +6,7 @@ import type { ComponentType } from 'react';
 import { Navigate, NavLink, Route, Routes } from 'react-router';
 import { useLanguageSwitch } from './appearance.tsx';
 import { commonTexts } from './common-texts.ts';
+import { CrashBoundary } from './crash-boundary.tsx';
 import classes from './shell.module.css';
 
 /** An entry of the menu. Its page also answers at `<path>/:id`. */
@@ -64,7 +65,15 @@ export function Shell({ sections, staffName, onSignOut }: Props) {
       <main>
         <Routes>
           {sections.map(({ path, Page }) => (
-            <Route key={path} path={`${path}/:id?`} element={<Page />} />
+            <Route
+              key={path}
+              path={`${path}/:id?`}
+              element={
+                <CrashBoundary key={path} restartAt={path}>
+                  <Page />
+                </CrashBoundary>
+              }
+            />
           ))}
           <Route
             path="*"
