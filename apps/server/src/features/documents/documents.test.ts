@@ -1,3 +1,4 @@
+import { getDocument, OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { expect, test } from 'vitest';
 import { fetchAs, readPdf } from '../../../../../test/support/documents.ts';
 import { cityForFile, newDriver, signIn } from '../../../../../test/support/index.ts';
@@ -87,6 +88,27 @@ test('a booked test has a pass of one page', async () => {
     pageCount: 1,
     text: expect.stringContaining(ALWAYS_OPEN),
   });
+});
+
+test('a receipt draws المبلغ joined and from the right, and then 120.50 from the left', async () => {
+  const { call } = await signInAsStaff(city, 'administrator');
+  await call('PATCH /v1/staff/fees', { body: { vehicleTestFeeFils: 12_050 } });
+  const driver = await newDriver(city);
+  const centre = await findLocation(city, ALWAYS_OPEN);
+  const { id } = await driver.buy(testOrder(driver, centre, slotAfter(city, 72)));
+  const response = await fetchAs(city, driver, `/v1/documents/receipt/${id}/pdf`);
+  const loading = getDocument({ data: await response.bytes(), verbosity: 0 });
+  const page = await (await loading.promise).getPage(1);
+  const { fnArray, argsArray } = await page.getOperatorList();
+  await loading.destroy();
+
+  // Each run's glyphs come as they are drawn, from left to right.
+  const runs = argsArray.filter((_, index) => fnArray[index] === OPS.showText).map(([run]) => run);
+  const drawn = runs.map((run) => run.map(({ unicode }) => unicode).join(''));
+  const label = drawn.indexOf('المبلغ'.split('').reverse().join(''));
+  expect(drawn[label + 1]).toBe('120.50');
+  // Unjoined, its two lams would share a glyph.
+  expect(new Set(runs[label].map(({ fontChar }) => fontChar)).size).toBe(6);
 });
 
 test('a tax invoice keeps its rate when the rate changes', async () => {
