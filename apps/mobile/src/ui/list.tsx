@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Card } from './card.tsx';
 import { useEndRoom } from './floating-action.tsx';
+import { useIsUndisplayed } from './navigation.ts';
 import { metrics } from './theme.ts';
 
 interface Props<Item> {
@@ -21,8 +22,22 @@ export function List<Item extends { id: string }>({
   empty,
   onEndReached,
 }: Props<Item>) {
+  const endRoom = useEndRoom();
+  const isUndisplayed = useIsUndisplayed();
+  const topRow = useRef(0);
+  const [leftAtRow, setLeftAtRow] = useState(0);
+  useEffect(() => {
+    if (isUndisplayed) setLeftAtRow(topRow.current);
+  }, [isUndisplayed]);
+
+  // Rows with no height all fit in view, so FlashList would draw every one.
+  if (isUndisplayed) return null;
   return (
     <FlashList
+      initialScrollIndex={leftAtRow > 0 && leftAtRow < items.length ? leftAtRow : undefined}
+      onViewableItemsChanged={({ viewableItems }) => {
+        topRow.current = viewableItems[0]?.index ?? topRow.current;
+      }}
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
@@ -35,7 +50,7 @@ export function List<Item extends { id: string }>({
       // Otherwise a new search would stay scrolled to the row that was on top before it.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: useEndRoom() }}
+      contentContainerStyle={{ paddingBottom: endRoom }}
     />
   );
 }

@@ -1,4 +1,8 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
+import { Platform } from 'react-native';
+
+/** In a browser, a screen that is behind another is not displayed, and so has no size. */
+export const useIsUndisplayed = () => !useIsFocused() && Platform.OS === 'web';
 
 export function goBack(): void {
   if (router.canGoBack()) router.back();

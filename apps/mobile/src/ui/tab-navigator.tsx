@@ -1,11 +1,12 @@
 import type { Localised } from '@city/domain';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import type { PropsWithChildren } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useLocale } from '../i18n/index.ts';
 import { Icon, type Glyph } from './icon.tsx';
 import { Row } from './layout.tsx';
+import { useIsUndisplayed } from './navigation.ts';
 import { Text } from './text.tsx';
 import { useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
@@ -32,7 +33,7 @@ export function TabNavigator({ tabs }: { tabs: Tab[] }) {
 
 /** A browser would otherwise let the keyboard and screen readers into the tabs behind the open one. */
 function TabScene({ children }: PropsWithChildren) {
-  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  const isHidden = useIsUndisplayed();
   return <View style={{ flex: 1, display: isHidden ? 'none' : 'flex' }}>{children}</View>;
 }
 

@@ -11,6 +11,8 @@ export function Touchable({ style, onPress, ...props }: Props) {
   return (
     <Pressable
       role="button"
+      // A browser otherwise waits before it dims, and a quick tap shows nothing.
+      {...{ delayPressIn: 0 }}
       {...props}
       onPress={() => void onPress?.()}
       style={({ pressed }) => [
