@@ -2,6 +2,7 @@ import type { ParkingSession } from '@city/contract';
 import { formatCountdown, MINUTE_MS, msBetween, SECOND_MS } from '@city/domain';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
+import { memo } from 'react';
 import { useNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Badge, ProgressBar, ProgressRing, Text } from '../../ui/index.ts';
@@ -50,16 +51,20 @@ export function CountdownBar({ session }: Props) {
   );
 }
 
-export function CountdownRing({ session }: Props) {
+const CoverBadge = memo(function CoverBadge({ isEndingSoon }: { isEndingSoon: boolean }) {
   const t = useTexts(texts);
+  return isEndingSoon ? (
+    <Badge tone="warning" icon={Clock} label={t.endingSoon} />
+  ) : (
+    <Badge tone="good" icon={Check} label={t.covered} />
+  );
+});
+
+export function CountdownRing({ session }: Props) {
   const { fraction, isEndingSoon } = useTimeLeft(session);
   return (
     <ProgressRing fraction={fraction} color={isEndingSoon ? 'sign' : 'primary'}>
-      {isEndingSoon ? (
-        <Badge tone="warning" icon={Clock} label={t.endingSoon} />
-      ) : (
-        <Badge tone="good" icon={Check} label={t.covered} />
-      )}
+      <CoverBadge isEndingSoon={isEndingSoon} />
       <Countdown session={session} />
     </ProgressRing>
   );
