@@ -33,7 +33,8 @@ test(
     expect(await city.db.selectFrom('transactions').select('id').execute()).toEqual([]);
 
     await app.button(app.t(commonTexts).back).click();
-    await app.open('/assistant');
+    await app.page.waitForURL('/assistant');
+    await app.page.reload();
     await expect(offer).toBeVisible();
   },
 );
