@@ -24,7 +24,7 @@ test(
 
     await endOther.click();
     await app.button(t.endNow).click();
-    await expect(app.role('dialog')).toBeHidden();
+    await expect(endOther).toBeHidden();
     await expect(driver.call('GET /v1/profile')).rejects.toMatchObject({ code: 'signInRequired' });
 
     const [download] = await Promise.all([

@@ -135,7 +135,7 @@ test(
     await app.inspect('saved-cards');
     await app.button(/4444/).click();
     await app.button(t.removeNow).click();
-    await expect(app.role('dialog')).toBeHidden();
+    await expect(app.button(/4444/)).toBeHidden();
     expect(await driver.call('GET /v1/saved-cards')).toMatchObject([{ lastDigits: '4242' }]);
   },
 );
