@@ -1,7 +1,6 @@
 import { SERVICES } from '@city/domain';
 import { texts } from '../../apps/mobile/src/features/assistant/texts.ts';
 import { texts as payments } from '../../apps/mobile/src/features/payments/texts.ts';
-import { commonTexts } from '../../apps/mobile/src/i18n/common-texts.ts';
 import { linkToll } from '../support/account-holders.ts';
 import { newDriver } from '../support/drivers.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -32,9 +31,7 @@ test(
     await expect(app.button(app.t(payments).payAmount(app.format.money(10_000)))).toBeEnabled();
     expect(await city.db.selectFrom('transactions').select('id').execute()).toEqual([]);
 
-    await app.button(app.t(commonTexts).back).click();
-    await app.page.waitForURL('/assistant');
-    await app.page.reload();
+    await app.open('/assistant');
     await expect(offer).toBeVisible();
   },
 );
