@@ -7,7 +7,7 @@ import type { Database } from '../../apps/server/src/platform/database/connectio
 import { simulateStays } from './simulate-stays.ts';
 import { sampleZones } from './zones.ts';
 
-const SIMULATED_DAYS = 21;
+const SIMULATED_DAYS = 16;
 /** One account and one plate stand for them all. Its sessions are stored as over, so they remind nobody. */
 const CROWD = '00000000-0000-4000-8000-000000000001';
 
@@ -34,7 +34,7 @@ async function addDay(tx: Database, zones: typeof sampleZones, dayStart: Date): 
   `.execute(tx);
 }
 
-/** Fills in the last three weeks and the next two days, so that a small move of the clock finds sessions waiting. */
+/** Fills in the last weeks and the next two days, so that a small move of the clock finds sessions waiting. */
 export function simulateOtherDrivers(db: Database, now: Date, zones = sampleZones): Promise<void> {
   return db.transaction().execute(async (tx) => {
     const latest = await tx
