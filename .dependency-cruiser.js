@@ -1,4 +1,5 @@
 const TESTS = '\\.test\\.tsx?$';
+const ENTRANCE = '/features/[^/]+/(index|deferred)\\.ts$';
 const forbid = (name, from, to) => ({
   name,
   severity: 'error',
@@ -33,12 +34,20 @@ export default {
     forbid(
       'features-meet-through-their-index',
       { path: '^(apps/[^/]+/src/features/[^/]+)/' },
-      { path: '^apps/[^/]+/src/features/', pathNot: ['^$1/', '/features/[^/]+/index\\.ts$'] },
+      { path: '^apps/[^/]+/src/features/', pathNot: ['^$1/', ENTRANCE] },
     ),
     forbid(
       'features-are-entered-by-their-index',
       { path: '^apps/', pathNot: [TESTS, '/src/features/'] },
-      { path: '^apps/[^/]+/src/features/', pathNot: '/features/[^/]+/index\\.ts$' },
+      { path: '^apps/[^/]+/src/features/', pathNot: ENTRANCE },
+    ),
+    forbid(
+      'home-waits-for-nothing-deferred',
+      { path: '^apps/mobile/src/(features/[^/]+|ui|api)/index\\.ts$' },
+      {
+        path: ['/deferred\\.ts$', 'node_modules/(yup|react-hook-form|@shopify/flash-list)/'],
+        reachable: true,
+      },
     ),
     forbid(
       'foundations-know-no-feature',

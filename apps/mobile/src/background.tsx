@@ -2,9 +2,9 @@ import { useDashboardQuery } from './features/dashboard/index.ts';
 import { useDocumentsAhead } from './features/documents/index.ts';
 import { useWholeHistory } from './features/history/index.ts';
 import { useLocationsQuery } from './features/locations/index.ts';
-import { useNotificationTaps } from './features/notifications/index.ts';
-import { useLocalReminders } from './features/parking/index.ts';
-import { useReportSender } from './features/reports/index.ts';
+import { useNotificationTaps } from './features/notifications/deferred.ts';
+import { useLocalReminders } from './features/parking/deferred.ts';
+import { useReportSender } from './features/reports/deferred.ts';
 import { useZonesQuery } from './features/zones/index.ts';
 
 /** What goes on for a signed-in user, whichever screen is open. */

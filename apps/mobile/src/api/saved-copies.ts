@@ -1,6 +1,6 @@
 import { asFailure, serverNow } from '@city/client';
 import type { UnknownAction } from '@reduxjs/toolkit';
-import type { InfiniteData } from '@reduxjs/toolkit/query';
+import type { InfiniteData } from '@reduxjs/toolkit/query/react';
 import { defineCopy, defineRecord, type Storage } from '../storage/index.ts';
 import { api } from './api.ts';
 import { connectionSlice } from './connection-slice.ts';

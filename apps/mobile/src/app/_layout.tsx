@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import { useRefetchOnReturn } from '../api/index.ts';
-import { Background } from '../background.tsx';
+import { AfterHome } from '../defer.tsx';
 import { UpdateGate } from '../features/app-update/index.ts';
 import { useSession, WelcomeScreen } from '../features/auth/index.ts';
 import { ProductViewsContext } from '../features/payments/index.ts';
@@ -27,7 +27,7 @@ export default function RootLayout() {
             <UpdateGate>
               <Stack screenOptions={{ headerShown: false }} />
             </UpdateGate>
-            <Background />
+            <AfterHome />
           </ProductViewsContext>
           <VisitCounter />
         </ProfileGate>

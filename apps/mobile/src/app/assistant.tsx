@@ -1,1 +1,3 @@
-export { ChatScreen as default } from '../features/assistant/index.ts';
+import { deferredScreen } from '../defer.tsx';
+
+export default deferredScreen(({ ChatScreen }) => <ChatScreen />);

@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '../features/history/index.ts';
+import { deferredScreen } from '../defer.tsx';
+
+export default deferredScreen(({ HistoryScreen }) => <HistoryScreen />);

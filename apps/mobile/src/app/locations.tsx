@@ -1,1 +1,3 @@
-export { LocationsScreen as default } from '../features/locations/index.ts';
+import { deferredScreen } from '../defer.tsx';
+
+export default deferredScreen(({ LocationsScreen }) => <LocationsScreen />);

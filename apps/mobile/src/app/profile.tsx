@@ -1,6 +1,6 @@
-import { ProfileScreen } from '../features/profile/index.ts';
+import { deferredScreen } from '../defer.tsx';
 import { SignOutWarning } from '../features/reports/index.ts';
 
-export default function ProfileRoute() {
-  return <ProfileScreen signOutWarning={<SignOutWarning />} />;
-}
+export default deferredScreen(({ ProfileScreen }) => (
+  <ProfileScreen signOutWarning={<SignOutWarning />} />
+));

@@ -1,1 +1,3 @@
-export { RewardsScreen as default } from '../features/rewards/index.ts';
+import { deferredScreen } from '../defer.tsx';
+
+export default deferredScreen(({ RewardsScreen }) => <RewardsScreen />);

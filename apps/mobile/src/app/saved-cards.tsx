@@ -1,1 +1,3 @@
-export { SavedCardsScreen as default } from '../features/payments/index.ts';
+import { deferredScreen } from '../defer.tsx';
+
+export default deferredScreen(({ SavedCardsScreen }) => <SavedCardsScreen />);

@@ -1,12 +1,8 @@
-import { AccountsScreen } from '../../features/accounts/index.ts';
-import { HistoryRow } from '../../features/history/index.ts';
-import { RewardsSummary } from '../../features/rewards/index.ts';
+import { deferredScreen } from '../../defer.tsx';
 
-export default function AccountsTab() {
-  return (
-    <AccountsScreen>
-      <RewardsSummary />
-      <HistoryRow />
-    </AccountsScreen>
-  );
-}
+export default deferredScreen(({ AccountsScreen, HistoryRow, RewardsSummary }) => (
+  <AccountsScreen>
+    <RewardsSummary />
+    <HistoryRow />
+  </AccountsScreen>
+));

@@ -1,1 +1,3 @@
-export { DocumentsScreen as default } from '../../features/documents/index.ts';
+import { deferredScreen } from '../../defer.tsx';
+
+export default deferredScreen(({ DocumentsScreen }) => <DocumentsScreen />);

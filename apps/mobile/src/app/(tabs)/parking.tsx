@@ -1,1 +1,3 @@
-export { ZonesScreen as default } from '../../features/zones/index.ts';
+import { deferredScreen } from '../../defer.tsx';
+
+export default deferredScreen(({ ZonesScreen }) => <ZonesScreen />);

@@ -1,1 +1,3 @@
-export { ServicesScreen as default } from '../../features/services/index.ts';
+import { deferredScreen } from '../../defer.tsx';
+
+export default deferredScreen(({ ServicesScreen }) => <ServicesScreen />);

@@ -1,1 +1,3 @@
-export { LicenceScreen as default } from '../../features/licence/index.ts';
+import { deferredScreen } from '../../defer.tsx';
+
+export default deferredScreen(({ LicenceScreen }) => <LicenceScreen />);

@@ -1,1 +1,3 @@
-export { InboxScreen as default } from '../../features/notifications/index.ts';
+import { deferredScreen } from '../../defer.tsx';
+
+export default deferredScreen(({ InboxScreen }) => <InboxScreen />);

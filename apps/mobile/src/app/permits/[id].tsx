@@ -1,1 +1,3 @@
-export { PermitScreen as default } from '../../features/permits/index.ts';
+import { deferredScreen } from '../../defer.tsx';
+
+export default deferredScreen(({ PermitScreen }) => <PermitScreen />);

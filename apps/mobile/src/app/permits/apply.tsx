@@ -1,1 +1,3 @@
-export { ApplyScreen as default } from '../../features/permits/index.ts';
+import { deferredScreen } from '../../defer.tsx';
+
+export default deferredScreen(({ ApplyScreen }) => <ApplyScreen />);

@@ -1,1 +1,3 @@
-export { PermitsScreen as default } from '../../features/permits/index.ts';
+import { deferredScreen } from '../../defer.tsx';
+
+export default deferredScreen(({ PermitsScreen }) => <PermitsScreen />);

@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from '../../features/privacy/index.ts';
+import { deferredScreen } from '../../defer.tsx';
+
+export default deferredScreen(({ DeleteAccountScreen }) => <DeleteAccountScreen />);

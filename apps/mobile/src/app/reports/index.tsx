@@ -1,1 +1,3 @@
-export { ReportsScreen as default } from '../../features/reports/index.ts';
+import { deferredScreen } from '../../defer.tsx';
+
+export default deferredScreen(({ ReportsScreen }) => <ReportsScreen />);

@@ -1,1 +1,3 @@
-export { PassScreen as default } from '../../features/vehicle-tests/index.ts';
+import { deferredScreen } from '../../defer.tsx';
+
+export default deferredScreen(({ PassScreen }) => <PassScreen />);

@@ -1,1 +1,3 @@
-export { BookingsScreen as default } from '../../features/vehicle-tests/index.ts';
+import { deferredScreen } from '../../defer.tsx';
+
+export default deferredScreen(({ BookingsScreen }) => <BookingsScreen />);

@@ -1,1 +1,3 @@
-export { VehicleScreen as default } from '../../features/vehicles/index.ts';
+import { deferredScreen } from '../../defer.tsx';
+
+export default deferredScreen(({ VehicleScreen }) => <VehicleScreen />);

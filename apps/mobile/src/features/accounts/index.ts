@@ -1,10 +1,5 @@
-export { AccountsScreen } from './accounts-screen.tsx';
 export { BalanceTiles } from './balances.tsx';
-export { LinkFareCardScreen } from './link-fare-card-screen.tsx';
 export { LinkPrompt, LinkRows } from './link-prompts.tsx';
-export { LinkTollScreen } from './link-toll-screen.tsx';
 export { LoadAlert } from './load-alert.tsx';
-export { LoadScreen } from './load-screen.tsx';
 export { rechargeView } from './product-view.tsx';
-export { FareCardRechargeScreen, TollRechargeScreen } from './recharge-screen.tsx';
 export { useFreshAccounts } from './use-fresh-accounts.ts';

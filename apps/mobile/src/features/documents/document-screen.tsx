@@ -1,5 +1,5 @@
 import type { DocumentKey, DocumentSummary } from '@city/contract';
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';

@@ -22,7 +22,7 @@ import {
   Section,
   type Glyph,
 } from '../../ui/index.ts';
-import { HistoryRow } from '../history/index.ts';
+import { HistoryRow } from '../history/deferred.ts';
 import { useDocumentsQuery } from './queries.ts';
 import { texts } from './texts.ts';
 

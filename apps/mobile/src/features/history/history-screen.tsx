@@ -4,17 +4,8 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { FailureNotice, Loaded, useByServerClock } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
-import {
-  Button,
-  Card,
-  Column,
-  EmptyState,
-  List,
-  Notice,
-  Row,
-  Screen,
-  Text,
-} from '../../ui/index.ts';
+import { List } from '../../ui/deferred.ts';
+import { Button, Card, Column, EmptyState, Notice, Row, Screen, Text } from '../../ui/index.ts';
 import { EntryRow } from './entry-row.tsx';
 import { FilterChoice } from './filter-choice.tsx';
 import { useShareMonthMutation, type Filter } from './queries.ts';

@@ -1,3 +1,2 @@
-export { HistoryRow, openReceipt, ReceiptRows } from './entrances.tsx';
-export { HistoryScreen } from './history-screen.tsx';
+export { openReceipt, ReceiptRows } from './entrances.tsx';
 export { useWholeHistory } from './use-history.ts';

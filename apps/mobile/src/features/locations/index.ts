@@ -1,5 +1,4 @@
 export { Directions } from './directions.tsx';
 export { locationsLink } from './links.ts';
-export { LocationsScreen } from './locations-screen.tsx';
 export { Distance, OrderNotice, useNearestFirst } from './nearest-first.tsx';
 export { useLocationsQuery } from './queries.ts';

@@ -4,7 +4,8 @@ import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
 import { FailureNotice } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { Button, Card, LinkButton, Text, TextField } from '../../ui/index.ts';
+import { TextField } from '../../ui/deferred.ts';
+import { Button, Card, LinkButton, Text } from '../../ui/index.ts';
 import { useConfirmEmailMutation, useSendEmailCodeMutation } from './queries.ts';
 import { texts } from './texts.ts';
 

@@ -5,16 +5,8 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useEffect } from 'react';
 import { Loaded, serverNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import {
-  Badge,
-  EmptyState,
-  IconButton,
-  List,
-  Row,
-  Screen,
-  Text,
-  Touchable,
-} from '../../ui/index.ts';
+import { List } from '../../ui/deferred.ts';
+import { Badge, EmptyState, IconButton, Row, Screen, Text, Touchable } from '../../ui/index.ts';
 import { useInboxInfiniteQuery, useMarkReadMutation } from './queries.ts';
 import { texts } from './texts.ts';
 

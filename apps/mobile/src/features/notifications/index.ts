@@ -1,5 +1,1 @@
-export { ChannelsScreen } from './channels-screen.tsx';
 export { InboxButton } from './inbox-button.tsx';
-export { InboxScreen } from './inbox-screen.tsx';
-export { useReachQuery } from './queries.ts';
-export { useAskForPermissionOnce, useNotificationTaps } from './use-notifications.ts';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Loaded, serverNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Fact, RowGroup, Screen } from '../../ui/index.ts';
-import { PayButton, PaymentMethod, useCheckout } from '../payments/index.ts';
+import { PayButton, PaymentMethod, useCheckout } from '../payments/deferred.ts';
 import { DurationPicker } from './duration-picker.tsx';
 import { FeeCard } from './fee-card.tsx';
 import { parkAgainLink } from './links.ts';

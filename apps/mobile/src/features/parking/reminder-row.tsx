@@ -6,7 +6,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { serverNow, useHasPassed } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Icon, ListRow } from '../../ui/index.ts';
-import { useAskForPermissionOnce, useReachQuery } from '../notifications/index.ts';
+import { useAskForPermissionOnce, useReachQuery } from '../notifications/deferred.ts';
 
 const texts = defineTexts({
   en: {

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { serverNow } from '../../api/index.ts';
 import { useDevice } from '../../device/index.ts';
 import { useLocale } from '../../i18n/index.ts';
-import { useReachQuery } from '../notifications/index.ts';
+import { useReachQuery } from '../notifications/deferred.ts';
 
 /** A phone that the server cannot push to reminds its driver itself. Never both. */
 export function useLocalReminders(activeSessions: ParkingSession[] | undefined): void {

@@ -1,6 +1,6 @@
 import type { Order } from '@city/contract';
 import { MINUTE_MS, msBetween, nextDubaiBoundary, SECOND_MS } from '@city/domain';
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';

@@ -3,9 +3,9 @@ import { isConcession, MAX_PERMIT_DOCUMENTS, PERMIT_DOCUMENTS } from '@city/doma
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { Card, Notice, RowGroup, Screen, Section, Text } from '../../ui/index.ts';
 import { Attachments } from '../files/index.ts';
-import { PaymentMethod } from '../payments/index.ts';
-import { VehicleChoiceRow } from '../vehicles/index.ts';
-import { ZoneChoiceRow } from '../zones/index.ts';
+import { PaymentMethod } from '../payments/deferred.ts';
+import { VehicleChoiceRow } from '../vehicles/deferred.ts';
+import { ZoneChoiceRow } from '../zones/deferred.ts';
 import { applyTexts } from './apply-texts.ts';
 import { DiscardButton } from './discard-button.tsx';
 import { SubmitButton } from './submit-button.tsx';

@@ -1,4 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import IdCard from 'lucide-react-native/icons/id-card';
 import { asFailure, Loaded } from '../../api/index.ts';

@@ -1,5 +1,5 @@
 import type { Permit, PermitOffer, StoredFile } from '@city/contract';
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useUploads } from '../files/index.ts';

@@ -8,7 +8,7 @@ import { FailureNotice, useAppDispatch } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { Button, ConfirmSheet, IconTile, ListRow, RowGroup, Screen } from '../../ui/index.ts';
 import { keepProfile, signOut } from '../auth/index.ts';
-import { SavedCardsRow } from '../payments/index.ts';
+import { SavedCardsRow } from '../payments/deferred.ts';
 import { IdentityCard } from './identity-card.tsx';
 import { Preferences } from './preferences.tsx';
 import { useUpdateProfileMutation } from './queries.ts';

@@ -6,7 +6,7 @@ import { FailureNotice, serverNow, useAppDispatch } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { LinkButton, ListRow, RowGroup, Screen } from '../../ui/index.ts';
 import { useProfile } from '../profile/index.ts';
-import { ServiceRows } from '../services/index.ts';
+import { ServiceRows } from '../services/deferred.ts';
 import { formTexts } from './form-texts.ts';
 import { dropReport, useOutbox, useQueue } from './outbox.ts';
 import { EmergencyNotice, ReportForm } from './report-form.tsx';

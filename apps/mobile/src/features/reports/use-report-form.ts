@@ -5,7 +5,7 @@ import { useForm, useWatch, type Resolver } from 'react-hook-form';
 import { mixed, object, string } from 'yup';
 import { useAppDispatch, useFailureText } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { usePlateRules } from '../vehicles/index.ts';
+import { usePlateRules } from '../vehicles/deferred.ts';
 import { formTexts } from './form-texts.ts';
 import { amendReport, keepReport, useOutbox } from './outbox.ts';
 import type { Answers, UnsentReport } from './unsent-report.ts';

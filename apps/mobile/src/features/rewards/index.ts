@@ -1,2 +1,1 @@
 export { PointsFact, PointsRow } from './points.tsx';
-export { RewardsScreen, RewardsSummary } from './rewards-screen.tsx';

@@ -1,14 +1,15 @@
 import type { TestCentre } from '@city/contract';
 import { canCancelTest, cancelDeadline } from '@city/domain';
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useLocalSearchParams } from 'expo-router';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useEffect, useState } from 'react';
 import { Loaded, useByServerClock } from '../../api/index.ts';
 import { commonTexts, useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { IconTile, LinkButton, ListRow, Notice, RowGroup, Screen, Text } from '../../ui/index.ts';
-import { PayButton, PaymentMethod, useCheckout } from '../payments/index.ts';
-import { useVehicleChoice, VehicleChoiceRow } from '../vehicles/index.ts';
+import { PayButton, PaymentMethod, useCheckout } from '../payments/deferred.ts';
+import { VehicleChoiceRow } from '../vehicles/deferred.ts';
+import { useVehicleChoice } from '../vehicles/index.ts';
 import { BookingCard } from './cards.tsx';
 import { CentreList } from './centre-list.tsx';
 import { useBookingsQuery, useFreeDaysQuery } from './queries.ts';

@@ -9,7 +9,8 @@ import {
 import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useLocale, useTexts } from '../../i18n/index.ts';
-import { Chips, PlateView, Row, TextField } from '../../ui/index.ts';
+import { TextField } from '../../ui/deferred.ts';
+import { Chips, PlateView, Row } from '../../ui/index.ts';
 import { plateRules } from './forms.ts';
 import { texts } from './texts.ts';
 

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { FailureNotice, Loaded } from '../../api/index.ts';
 import { commonTexts, useFormat, useTexts } from '../../i18n/index.ts';
+import { TextField } from '../../ui/deferred.ts';
 import {
   Badge,
   Button,
@@ -16,7 +17,6 @@ import {
   PlateView,
   RowGroup,
   Screen,
-  TextField,
 } from '../../ui/index.ts';
 import { nicknameForm } from './forms.ts';
 import { useRemoveVehicleMutation, useUpdateVehicleMutation, useVehiclesQuery } from './queries.ts';

@@ -1,1 +1,3 @@
-export { FareCardRechargeScreen as default } from '../../../features/accounts/index.ts';
+import { deferredScreen } from '../../../defer.tsx';
+
+export default deferredScreen(({ FareCardRechargeScreen }) => <FareCardRechargeScreen />);

@@ -1,1 +1,3 @@
-export { LoadScreen as default } from '../../../features/accounts/index.ts';
+import { deferredScreen } from '../../../defer.tsx';
+
+export default deferredScreen(({ LoadScreen }) => <LoadScreen />);

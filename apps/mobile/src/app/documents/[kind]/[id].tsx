@@ -1,1 +1,3 @@
-export { DocumentScreen as default } from '../../../features/documents/index.ts';
+import { deferredScreen } from '../../../defer.tsx';
+
+export default deferredScreen(({ DocumentScreen }) => <DocumentScreen />);

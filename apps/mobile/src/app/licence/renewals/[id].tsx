@@ -1,1 +1,3 @@
-export { RenewalScreen as default } from '../../../features/licence/index.ts';
+import { deferredScreen } from '../../../defer.tsx';
+
+export default deferredScreen(({ RenewalScreen }) => <RenewalScreen />);

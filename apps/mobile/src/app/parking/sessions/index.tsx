@@ -1,1 +1,3 @@
-export { SessionsScreen as default } from '../../../features/parking/index.ts';
+import { deferredScreen } from '../../../defer.tsx';
+
+export default deferredScreen(({ SessionsScreen }) => <SessionsScreen />);

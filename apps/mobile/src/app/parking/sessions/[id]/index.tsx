@@ -1,1 +1,3 @@
-export { SessionScreen as default } from '../../../../features/parking/index.ts';
+import { deferredScreen } from '../../../../defer.tsx';
+
+export default deferredScreen(({ SessionScreen }) => <SessionScreen />);

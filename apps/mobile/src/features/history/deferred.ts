@@ -1,0 +1,2 @@
+export { HistoryRow } from './entrances.tsx';
+export { HistoryScreen } from './history-screen.tsx';

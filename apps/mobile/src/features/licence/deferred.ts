@@ -1,0 +1,2 @@
+export { LicenceScreen } from './licence-screen.tsx';
+export { RenewalScreen } from './renewal-screen.tsx';

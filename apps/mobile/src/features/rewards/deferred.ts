@@ -1,0 +1,1 @@
+export { RewardsScreen, RewardsSummary } from './rewards-screen.tsx';

@@ -1,0 +1,2 @@
+export { ServiceRows } from './service-rows.tsx';
+export { ServicesScreen } from './services-screen.tsx';

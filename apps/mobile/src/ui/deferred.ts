@@ -1,0 +1,2 @@
+export { List } from './list.tsx';
+export { TextField } from './text-field.tsx';
