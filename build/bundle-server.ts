@@ -1,4 +1,4 @@
-import { cp } from 'node:fs/promises';
+import { chmod, cp } from 'node:fs/promises';
 import { build } from 'esbuild';
 import manifest from '../apps/server/package.json' with { type: 'json' };
 
@@ -19,6 +19,7 @@ export async function bundleServer(folder: string): Promise<void> {
     sourcemap: true,
     external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@city/')),
   });
+  await chmod(`${folder}/main.js`, 0o755);
   await cp('apps/server/src/features/documents/document.typ', `${folder}/document.typ`);
   await cp('apps/server/src/platform/database/migrations', `${folder}/migrations`, {
     recursive: true,

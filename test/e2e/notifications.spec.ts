@@ -31,7 +31,7 @@ test(
     await city.clock.advance(51);
     await expect.poll(() => mail.messages().slice(1)).toMatchObject([{ subject: title }]);
     await app.open();
-    await app.button(t.unread(1)).click();
+    await app.button(t.unread).click();
     await app.inspect('inbox');
     await app.button(new RegExp(title)).click();
     await expect(app.role('heading', app.t(parking).extendTitle)).toBeVisible();

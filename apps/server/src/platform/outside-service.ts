@@ -37,8 +37,11 @@ function parseJson<Schema extends TSchema>(
 /** An HTTP client for one service: every call has a deadline, and every reply is checked. */
 export function outsideService(service: string, deadlineMs: number) {
   return async (url: string, call: Call) => {
+    // Unlike AbortSignal.timeout, this costs nothing more once the reply is in.
+    const deadline = new AbortController();
+    using _timer = setTimeout(() => deadline.abort(new Error('The deadline passed')), deadlineMs);
     try {
-      const reply = await request(url, { ...call, signal: AbortSignal.timeout(deadlineMs) });
+      const reply = await request(url, { ...call, signal: deadline.signal });
       const status = reply.statusCode;
       const bytes = Buffer.from(await reply.body.arrayBuffer());
       const expectSuccess = () => {

@@ -23,7 +23,7 @@ const Dashboard = Type.Object({
   rewardPoints: Type.Integer(),
   /** At most four, the most used first. */
   mostUsedServices: Type.Array(Type.Enum(SERVICES.map(({ key }) => key))),
-  unreadCount: Type.Integer(),
+  hasUnread: Type.Boolean(),
 });
 export type Dashboard = Static<typeof Dashboard>;
 

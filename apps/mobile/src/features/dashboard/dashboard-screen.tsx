@@ -39,7 +39,7 @@ export function DashboardScreen() {
       title={firstName}
       actions={
         <>
-          <InboxButton unreadCount={query.data?.unreadCount ?? 0} />
+          <InboxButton hasUnread={query.data?.hasUnread ?? false} />
           <IconButton icon={User} label={t.profile} onPress={() => router.navigate('/profile')} />
         </>
       }

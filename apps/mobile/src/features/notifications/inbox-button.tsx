@@ -16,17 +16,17 @@ const dot: ViewStyle = {
   pointerEvents: 'none',
 };
 
-export function InboxButton({ unreadCount }: { unreadCount: number }) {
+export function InboxButton({ hasUnread }: { hasUnread: boolean }) {
   const t = useTexts(texts);
   const { bad, surface } = useColors();
   return (
     <View>
       <IconButton
         icon={Bell}
-        label={unreadCount > 0 ? t.unread(unreadCount) : t.inbox}
+        label={hasUnread ? t.unread : t.inbox}
         onPress={() => router.navigate('/notifications')}
       />
-      {unreadCount > 0 && <View style={[dot, { backgroundColor: bad, borderColor: surface }]} />}
+      {hasUnread && <View style={[dot, { backgroundColor: bad, borderColor: surface }]} />}
     </View>
   );
 }

@@ -1,9 +1,9 @@
-import { arabicPlural, defineTexts, EMAIL_CODE_DIGITS, englishPlural } from '@city/domain';
+import { defineTexts, EMAIL_CODE_DIGITS } from '@city/domain';
 
 export const texts = defineTexts({
   en: {
     inbox: 'Notifications',
-    unread: englishPlural({ one: '# new notification', other: '# new notifications' }),
+    unread: 'New notifications',
     isNew: 'New',
     none: 'No notifications yet',
     noneHint: 'Parking reminders and news of your requests arrive here.',
@@ -31,14 +31,7 @@ export const texts = defineTexts({
   },
   ar: {
     inbox: 'الإشعارات',
-    unread: arabicPlural({
-      zero: 'لا إشعارات جديدة',
-      one: 'إشعار جديد',
-      two: 'إشعاران جديدان',
-      few: '# إشعارات جديدة',
-      many: '# إشعارًا جديدًا',
-      other: '# إشعار جديد',
-    }),
+    unread: 'إشعارات جديدة',
     isNew: 'جديد',
     none: 'لا توجد إشعارات بعد',
     noneHint: 'تصلك هنا تذكيرات الوقوف ومستجدات طلباتك.',

@@ -4,11 +4,11 @@ import type { Context, Feature } from '../../platform/feature.ts';
 import { found } from '../../platform/refusal.ts';
 import { selectAccounts, selectOpenLoads } from '../accounts/index.ts';
 import { selectLicenceExpiry, selectOpenRenewal } from '../licence/index.ts';
-import { selectUnreadCount } from '../notifications/index.ts';
+import { hasUnread } from '../notifications/index.ts';
 import { selectActiveSessions } from '../parking/index.ts';
 import { selectOpenPurchases, toPurchase } from '../payments/index.ts';
 import { permitAsOf, selectCurrentPermits } from '../permits/index.ts';
-import { selectPoints } from '../rewards/index.ts';
+import { pointsOf } from '../rewards/index.ts';
 import { mostUsedServices } from '../services/index.ts';
 import { selectComingTests } from '../vehicle-tests/index.ts';
 import { selectVehicles } from '../vehicles/index.ts';
@@ -25,9 +25,9 @@ const selectDashboard = compileOnce((db, params: { userId: string; now: Date }) 
     jsonArrayFrom(selectComingTests(db, params)).as('comingTests'),
     jsonArrayFrom(selectAccounts(db, params)).as('accounts'),
     jsonArrayFrom(selectOpenLoads(db, params)).as('openLoads'),
-    selectPoints(db, params).$asScalar().$notNull().as('rewardPoints'),
+    pointsOf(params).as('rewardPoints'),
     mostUsedServices(params).as('mostUsedServices'),
-    selectUnreadCount(db, params).as('unreadCount'),
+    hasUnread(db, params).as('hasUnread'),
   ]),
 );
 

@@ -1,17 +1,15 @@
 import { extname } from 'node:path';
 import { localise, MINUTE_MS } from '@city/domain';
-import { Piscina } from 'piscina';
+import { createSideThread } from '../../platform/side-thread.ts';
 import type { Paper } from './paper.ts';
 import type { Page } from './pdf-thread.ts';
 import { texts } from './texts.ts';
 
 /** Typst is synchronous. The release bundle has the thread's file beside it too, compiled. */
-const thread = new Piscina<Page, Uint8Array>({
-  filename: new URL(`pdf-thread${extname(import.meta.url)}`, import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 1,
-  idleTimeout: 10 * MINUTE_MS,
-});
+const thread = createSideThread<Page, Uint8Array>(
+  new URL(`pdf-thread${extname(import.meta.url)}`, import.meta.url).href,
+  10 * MINUTE_MS,
+);
 
 export async function renderPdf({ summary, side, qrCode }: Paper): Promise<Buffer> {
   const { title, standing } = summary;

@@ -1,5 +1,6 @@
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import { shareReads } from '../../platform/database/share-reads.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { hashSecret } from '../../platform/secrets.ts';
 
@@ -11,8 +12,9 @@ const selectKey = compileOnce((db, { keyHash }: { keyHash: string }) =>
 );
 
 /** Looked up for every request, so that a revoked key stops working at once. */
-export async function authenticateMachine(db: Database, key: string) {
-  const [caller] = await selectKey(db, { keyHash: hashSecret(key) });
-  if (!caller) throw new Refusal('machineKeyRequired');
-  return caller;
-}
+export const createMachineAuthenticator = (db: Database) =>
+  shareReads(async (key: string) => {
+    const [caller] = await selectKey(db, { keyHash: hashSecret(key) });
+    if (!caller) throw new Refusal('machineKeyRequired');
+    return caller;
+  });

@@ -3,15 +3,18 @@ import { sql } from 'kysely';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 
+const INITIAL_FEES = Object.fromEntries(
+  FEE_KEYS.map((key) => [key, FEE_SETTINGS[key].initial]),
+) as Fees;
+
 const selectChanged = compileOnce((db) => db.selectFrom('fees').selectAll());
 
 /** For use inside another statement. */
 export const valueOfFee = (key: FeeKey) =>
-  sql<number>`coalesce((select value from fees where key = ${key}), ${FEE_SETTINGS[key].initial})`;
+  sql<number>`coalesce((select value from fees where key = ${key}),
+    (${sql.lit(JSON.stringify(INITIAL_FEES))}::jsonb -> ${key})::integer)`;
 
 export async function readFees(db: Database): Promise<Fees> {
-  const changed = new Map((await selectChanged(db, {})).map(({ key, value }) => [key, value]));
-  return Object.fromEntries(
-    FEE_KEYS.map((key) => [key, changed.get(key) ?? FEE_SETTINGS[key].initial]),
-  ) as Fees;
+  const changed = await selectChanged(db, {});
+  return { ...INITIAL_FEES, ...Object.fromEntries(changed.map(({ key, value }) => [key, value])) };
 }

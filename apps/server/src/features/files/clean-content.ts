@@ -1,9 +1,9 @@
-import { MAX_IMAGE_MEGAPIXELS } from '@city/domain';
+import { MAX_IMAGE_MEGAPIXELS, SECOND_MS } from '@city/domain';
 import { fileTypeFromBuffer } from 'file-type';
 import type decodeHeic from 'heic-decode';
-import { Piscina } from 'piscina';
 import sharp, { type Sharp } from 'sharp';
 import { Refusal } from '../../platform/refusal.ts';
+import { createSideThread } from '../../platform/side-thread.ts';
 
 /** Enough to read the small print of a photographed page. */
 const MAX_SIDE_PIXELS = 2560;
@@ -12,14 +12,14 @@ const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp', ...HEIC_TYPES];
 
 // No upload is read twice, so the cache would only hold memory.
 sharp.cache(false);
+// One thread for each photo leaves the other cores, and most of the memory, to other requests.
+sharp.concurrency(1);
 
 /** sharp cannot decode HEIC, and the decoder that can takes a second or more of its thread. */
-const heicThread = new Piscina<{ buffer: Uint8Array }, Awaited<ReturnType<typeof decodeHeic>>>({
-  filename: import.meta.resolve('heic-decode'),
-  minThreads: 0,
-  maxThreads: 1,
-  idleTimeout: 5000,
-});
+const heicThread = createSideThread<{ buffer: Uint8Array }, Awaited<ReturnType<typeof decodeHeic>>>(
+  import.meta.resolve('heic-decode'),
+  5 * SECOND_MS,
+);
 
 /** Recognises a file by its content. A PDF stays as it is, and any image becomes a plain JPEG. */
 export async function cleanContent(bytes: Buffer) {

@@ -6,6 +6,7 @@ import {
   localise,
   purchaseStage,
   startOfDubaiDay,
+  TRANSACTION_KINDS,
   type TransactionKind,
 } from '@city/domain';
 import { sql, type InferResult } from 'kysely';
@@ -20,7 +21,12 @@ import { summariseItem } from './describe-item.ts';
 const PAGE_SIZE = 30;
 
 type Period = { from: string; until: string };
-type Filter = Period & { userId: string; kind: TransactionKind | null };
+type PageQuery = Period & {
+  userId: string;
+  cursor?: string;
+  monthFrom: string;
+  monthUntil: string;
+};
 
 const ALL_TIME: Period = { from: '-infinity', until: 'infinity' };
 
@@ -29,8 +35,9 @@ const periodOf = (month: string): Period => ({
   until: endOfDubaiDay(lastDayOfTerm(`${month}-01`, 1)).toISOString(),
 });
 
-const matches = ({ kind, from, until }: Omit<Filter, 'userId'>) =>
-  sql<boolean>`kind = coalesce(${kind}, kind) and created_at >= ${from} and created_at < ${until}`;
+/** The kind is a literal, because a prepared plan can use a partial index only when it sees the value. */
+const matches = (kind: TransactionKind | undefined, { from, until }: Period) =>
+  sql<boolean>`created_at >= ${from} and created_at < ${until} ${kind ? sql`and kind = ${sql.lit(kind)}` : sql``}`;
 
 const ownedBy = (db: Database, userId: string) =>
   db.selectFrom('transactions').where('user_id', '=', userId);
@@ -70,19 +77,18 @@ function toEntry(payment: Payment, now: Date): HistoryEntry {
   };
 }
 
-const selectPage = compileOnce(
-  (db, params: Filter & { cursor: string | null; monthFrom: string; monthUntil: string }) => {
-    const { userId, kind, cursor, monthFrom, monthUntil } = params;
+const compilePage = (kind: TransactionKind | undefined) =>
+  compileOnce((db, params: PageQuery) => {
+    const { userId, cursor, monthFrom, monthUntil } = params;
+    const isOlder = sql<boolean>`(created_at, id) <
+      (select created_at, id from transactions where id = ${cursor} and user_id = ${userId})`;
     const page = selectPayments(db, params)
-      .where(matches(params))
-      .where(
-        sql<boolean>`(${cursor}::uuid is null or (created_at, id) <
-          (select created_at, id from transactions where id = ${cursor} and user_id = ${userId}))`,
-      )
+      .where(matches(kind, params))
+      .$if(cursor !== undefined, (query) => query.where(isOlder))
       .limit(sql.lit(PAGE_SIZE + 1));
     const total = ownedBy(db, userId)
       .select(sql<number>`sum(amount_fils)`.as('fils'))
-      .where(matches({ kind, from: monthFrom, until: monthUntil }))
+      .where(matches(kind, { from: monthFrom, until: monthUntil }))
       .where(sql<boolean>`status = 'paid' and refund_reason is null`);
     const first = ownedBy(db, userId).select('created_at').orderBy('created_at').limit(sql.lit(1));
     return db.selectNoFrom([
@@ -90,8 +96,10 @@ const selectPage = compileOnce(
       total.as('totalFils'),
       first.as('firstAt'),
     ]);
-  },
-);
+  });
+
+const pagesByKind = new Map(TRANSACTION_KINDS.map((kind) => [kind, compilePage(kind)]));
+const pageOfAll = compilePage(undefined);
 
 /** The cursor is the id of the last entry on the page before. */
 export async function readHistory(
@@ -102,10 +110,10 @@ export async function readHistory(
 ): Promise<HistoryPage> {
   const month = asked.month ?? dubaiMonth(now);
   const period = periodOf(month);
+  const selectPage = (asked.kind && pagesByKind.get(asked.kind)) ?? pageOfAll;
   const [answer] = await selectPage(db, {
     userId,
-    kind: asked.kind ?? null,
-    cursor: asked.cursor ?? null,
+    ...(asked.cursor && { cursor: asked.cursor }),
     ...(asked.month ? period : ALL_TIME),
     monthFrom: period.from,
     monthUntil: period.until,
@@ -130,12 +138,10 @@ export async function listReceipts(db: Database, userId: string, deliveredId: st
   return payments.map((payment) => toEntry(payment, now));
 }
 
-const selectPeriod = compileOnce((db, filter: Filter) =>
-  selectPayments(db, filter).where(matches(filter)),
-);
-
 export const listMonth = (db: Database, userId: string, month: string, kind?: TransactionKind) =>
-  selectPeriod(db, { userId, kind: kind ?? null, ...periodOf(month) });
+  selectPayments(db, { userId })
+    .where(matches(kind, periodOf(month)))
+    .execute();
 
 const selectPayment = compileOnce((db, params: { userId: string; id: string }) =>
   selectPayments(db, params)

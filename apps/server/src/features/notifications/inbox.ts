@@ -11,9 +11,8 @@ const selectOwn = (db: Database, userId: string) =>
 const positionOf = (db: Database, userId: string, id: string) =>
   selectOwn(db, userId).select('position').where('id', '=', id);
 
-export function selectUnreadCount(db: Database, { userId }: { userId: string }) {
-  return sql<number>`${selectOwn(db, userId).select(db.fn.countAll().as('count')).where(isUnread)}`;
-}
+export const hasUnread = (db: Database, { userId }: { userId: string }) =>
+  sql<boolean>`exists ${selectOwn(db, userId).select('id').where(isUnread)}`;
 
 export async function listInbox(db: Database, userId: string, cursor: string | undefined) {
   const newest = selectOwn(db, userId)

@@ -1,3 +1,3 @@
 export { notificationsFeature } from './feature.ts';
-export { selectUnreadCount } from './inbox.ts';
+export { hasUnread } from './inbox.ts';
 export { notify } from './notify.ts';

@@ -1,3 +1,4 @@
+import { randomUUIDv7 } from 'node:crypto';
 import type { ParkingSession, ZoneSummary } from '@city/contract';
 import {
   addMinutes,
@@ -16,9 +17,9 @@ import {
   type Validity,
 } from '@city/domain';
 import type { Insertable } from 'kysely';
-import { compileOnce } from '../../platform/database/compile-once.ts';
+import { compileUnread } from '../../platform/database/compile-once.ts';
 import type { Database, Tables } from '../../platform/database/connection.ts';
-import { found, Refusal } from '../../platform/refusal.ts';
+import { Refusal } from '../../platform/refusal.ts';
 import type { Sale } from '../payments/index.ts';
 import { recordPoints } from '../rewards/index.ts';
 import { readSession } from './read-sessions.ts';
@@ -65,14 +66,16 @@ export function priceStay<Stay extends { zone: ZoneSummary; durationMinutes: num
   return { ...quote, nothingToPay: { reason: 'freeHours' as const, until } };
 }
 
-const insertSession = compileOnce((db, row: Insertable<Tables['parking_sessions']>) =>
-  db.insertInto('parking_sessions').values(row).returning('id'),
+const insertSession = compileUnread((db, row: Insertable<Tables['parking_sessions']>) =>
+  db.insertInto('parking_sessions').values(row),
 );
 
 /** The full time runs from the confirmation, however late that comes. */
 export async function openSession(tx: Database, sale: StaySale, now: Date): Promise<string> {
   const { userId, item, amountFils } = sale;
-  const [session] = await insertSession(tx, {
+  const id = randomUUIDv7();
+  await insertSession(tx, {
+    id,
     user_id: userId,
     vehicle_id: item.vehicleId,
     zone_id: item.zone.id,
@@ -81,7 +84,6 @@ export async function openSession(tx: Database, sale: StaySale, now: Date): Prom
     fee_fils: amountFils,
     points_earned: item.points,
   });
-  const { id } = found(session);
   await recordPoints(tx, sale, item.points, now);
   return id;
 }

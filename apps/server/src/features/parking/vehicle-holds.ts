@@ -1,4 +1,4 @@
-import { compileOnce } from '../../platform/database/compile-once.ts';
+import { compileOnce, compileUnread } from '../../platform/database/compile-once.ts';
 import type { Database, Tables } from '../../platform/database/connection.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import type { VehicleUsageCheck } from '../vehicles/index.ts';
@@ -47,7 +47,7 @@ export const isVehicleParking: VehicleUsageCheck = async (tx, vehicleId, now) =>
 };
 
 /** Pricing has refused a live hold under the same lock, so a row found here is a lapsed one. */
-const saveHold = compileOnce((db, hold: Tables['parking_holds']) =>
+const saveHold = compileUnread((db, hold: Tables['parking_holds']) =>
   db
     .insertInto('parking_holds')
     .values(hold)
@@ -63,7 +63,7 @@ export async function holdVehicle(tx: Database, sale: StaySale): Promise<void> {
   });
 }
 
-const deleteHold = compileOnce((db, { transactionId }: { transactionId: string }) =>
+const deleteHold = compileUnread((db, { transactionId }: { transactionId: string }) =>
   db.deleteFrom('parking_holds').where('transaction_id', '=', transactionId),
 );
 

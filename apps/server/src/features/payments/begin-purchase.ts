@@ -1,24 +1,35 @@
+import { randomUUIDv7 } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { InputOf, Purchase } from '@city/contract';
 import { addMinutes, addMs, PAYMENT_HOLD_MINUTES } from '@city/domain';
 import type { Insertable } from 'kysely';
 import { compileOnce } from '../../platform/database/compile-once.ts';
-import type { Tables } from '../../platform/database/connection.ts';
-import { inUserTransaction } from '../../platform/database/user-transaction.ts';
+import type { Database, Tables } from '../../platform/database/connection.ts';
+import { readInUserTransaction } from '../../platform/database/user-transaction.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { checkReturnUrl } from '../../platform/return-urls.ts';
 import type { PaymentsContext } from './context.ts';
-import { openOrder } from './open-order.ts';
+import { openOrder, payerColumns, type Payable } from './open-order.ts';
 import { POLL_MS } from './poll-payments.ts';
 import { productOf } from './product.ts';
 import { readPurchase } from './read-purchases.ts';
-import { takeSavedCard } from './saved-cards.ts';
-import { findTransaction, isHeld, saleOf, type Transaction } from './transaction.ts';
+import { offerCardFirst } from './saved-cards.ts';
+import {
+  findTransaction,
+  isHeld,
+  saleOf,
+  selectTransactionBy,
+  type Transaction,
+} from './transaction.ts';
 
 type PurchaseRequest = InputOf<'POST /v1/purchases'>['body'];
 
+const selectEarlier = compileOnce((db, key: Pick<Transaction, 'user_id' | 'idempotency_key'>) =>
+  selectTransactionBy(db, key).select(payerColumns(db)),
+);
+
 const insertTransaction = compileOnce((db, row: Insertable<Tables['transactions']>) =>
-  db.insertInto('transactions').values(row).returningAll(),
+  db.insertInto('transactions').values(row).returningAll().returning(payerColumns(db)),
 );
 
 export async function beginPurchase(
@@ -33,7 +44,7 @@ export async function beginPurchase(
   if (fetchTerms && !(await findTransaction(context.db, key))) await fetchTerms(userId);
   const transaction = await recordPending(context, userId, request);
   if (!transaction.gateway_ref && isHeld(transaction, context.clock.now()))
-    await openOrder(context, transaction, await takeSavedCard(context, transaction));
+    await openOrder(context, transaction);
   return readPurchase(context, userId, transaction.id);
 }
 
@@ -41,10 +52,11 @@ function recordPending(
   { db, clock, products }: PaymentsContext,
   userId: string,
   request: PurchaseRequest,
-): Promise<Transaction> {
+): Promise<Payable> {
   const { order, idempotencyKey, card = { save: false } } = request;
-  return inUserTransaction(db, userId, async (tx) => {
-    const earlier = await findTransaction(tx, { user_id: userId, idempotency_key: idempotencyKey });
+  const findEarlier = (tx: Database) =>
+    selectEarlier(tx, { user_id: userId, idempotency_key: idempotencyKey });
+  return readInUserTransaction(db, userId, findEarlier, async (tx, [earlier]) => {
     if (earlier) {
       // The card is not compared: choosing another after a lost reply must not buy a second time.
       const isReplay =
@@ -60,6 +72,8 @@ function recordPending(
     if (amountFils !== request.amountFils) throw new Refusal('priceChanged', { amountFils });
 
     const [inserted] = await insertTransaction(tx, {
+      // Ids in time order keep new rows on the same few pages of each index.
+      id: randomUUIDv7(),
       user_id: userId,
       idempotency_key: idempotencyKey,
       kind: product.kind,
@@ -75,6 +89,7 @@ function recordPending(
     });
     const transaction = found(inserted);
     await product.hold(tx, saleOf(transaction));
+    if ('savedId' in card) await offerCardFirst(tx, { userId, id: card.savedId, now });
     return transaction;
   });
 }

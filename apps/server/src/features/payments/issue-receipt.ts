@@ -1,8 +1,7 @@
-import type { Localised } from '@city/domain';
+import type { FeeKey, Localised, TransactionKind } from '@city/domain';
 import { sql } from 'kysely';
 import type { Settings } from '../../platform/settings.ts';
 import { valueOfFee } from '../fees/index.ts';
-import type { Transaction } from './transaction.ts';
 
 export interface Supplier {
   name: Localised;
@@ -16,9 +15,18 @@ const supplierOf = (settings: Settings): Supplier => ({
   taxNumber: settings.SUPPLIER_TRN,
 });
 
-/** The columns that make a Transaction a receipt. They are written once, so later settings leave it alone. */
-export const newReceipt = ({ kind }: Transaction, settings: Settings) => ({
-  receipt_ref: sql<string>`'R-' || nextval('receipt_numbers')`,
-  vat_percent: valueOfFee(`${kind}VatPercent`),
+export type NewReceipt = { supplier: Supplier; vatKey: FeeKey };
+
+/** The change that makes a Transaction a receipt. It is made once, so later settings leave it alone. */
+export const newReceipt = (
+  { kind }: { kind: TransactionKind },
+  settings: Settings,
+): NewReceipt => ({
   supplier: supplierOf(settings),
+  vatKey: `${kind}VatPercent`,
+});
+
+export const receiptColumns = (vatKey: FeeKey) => ({
+  receipt_ref: sql<string>`'R-' || nextval('receipt_numbers')`,
+  vat_percent: valueOfFee(vatKey),
 });

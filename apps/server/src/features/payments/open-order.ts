@@ -1,11 +1,26 @@
-import type { CardOnFile, OpenedOrder } from '../../integrations/gateway/index.ts';
+import { sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { OpenedOrder } from '../../integrations/gateway/index.ts';
 import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Database } from '../../platform/database/connection.ts';
 import { unlessOutage } from '../../platform/outside-service.ts';
-import { readPayer } from '../profile/index.ts';
+import { selectPayer, type Payer } from '../profile/index.ts';
 import type { PaymentsContext } from './context.ts';
 import { recordFailure } from './outcomes.ts';
+import { cardOfTransaction, decryptCard } from './saved-cards.ts';
 import { recordStatus, settleOrLeaveToPoller } from './settle.ts';
 import { withLock, type Transaction } from './transaction.ts';
+
+/** A Transaction with all that the acquirer needs besides, which `payerColumns` add to a query. */
+export type Payable = Transaction & { payer: Payer; encrypted_card: Buffer | null };
+
+export const payerColumns = (db: Database) =>
+  [
+    jsonObjectFrom(selectPayer(db, sql`transactions.user_id`))
+      .$notNull()
+      .as('payer'),
+    cardOfTransaction.as('encrypted_card'),
+  ] as const;
 
 const storeOrder = compileOnce(
   (db, { id, ...order }: Pick<Transaction, 'id' | 'gateway_ref' | 'pay_url'>) =>
@@ -22,11 +37,7 @@ const storeOrder = compileOnce(
  * Only the order that is stored first is ever revealed or charged, and only by the request that
  * stored it. One that loses a race with a replay, or whose reply never reached us, is never paid.
  */
-export async function openOrder(
-  context: PaymentsContext,
-  transaction: Transaction,
-  card: CardOnFile | undefined,
-): Promise<void> {
+export async function openOrder(context: PaymentsContext, transaction: Payable): Promise<void> {
   const { db, log, settings, gateway } = context;
   const order = await unlessOutage(
     log,
@@ -34,8 +45,8 @@ export async function openOrder(
       transactionId: transaction.id,
       amountFils: transaction.amount_fils,
       returnUrl: `${settings.PUBLIC_URL}/v1/purchases/${transaction.id}/return`,
-      payer: await readPayer(db, transaction.user_id),
-      card,
+      payer: transaction.payer,
+      card: decryptCard(context, transaction),
     }),
   );
 

@@ -1,9 +1,10 @@
+import { sql } from 'kysely';
 import type { CardOnFile } from '../../integrations/gateway/index.ts';
-import { compileOnce } from '../../platform/database/compile-once.ts';
+import { compileOnce, compileUnread } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { found } from '../../platform/refusal.ts';
 import type { PaymentsContext } from './context.ts';
-import type { Locked, Transaction } from './transaction.ts';
+import type { Locked } from './transaction.ts';
 
 export const listSavedCards = compileOnce((db, { userId }: { userId: string }) =>
   db
@@ -35,23 +36,23 @@ export async function saveCardIfAsked(
     .execute();
 }
 
-const markUsed = compileOnce((db, { userId, id, now }: { userId: string; id: string; now: Date }) =>
-  db
-    .updateTable('saved_cards')
-    .set((eb) => ({ last_used_at: eb.val(now) }))
-    .where('id', '=', id)
-    .where('user_id', '=', userId)
-    .returning('encrypted_card'),
+export const offerCardFirst = compileUnread(
+  (db, { userId, id, now }: { userId: string; id: string; now: Date }) =>
+    db
+      .updateTable('saved_cards')
+      .set((eb) => ({ last_used_at: eb.val(now) }))
+      .where('id', '=', id)
+      .where('user_id', '=', userId),
 );
 
-/** The card that a Transaction names, if its buyer has it. It becomes the one offered first. */
-export async function takeSavedCard(
-  { db, encryption }: PaymentsContext,
-  { user_id: userId, saved_card_id: id, created_at: now }: Transaction,
-): Promise<CardOnFile | undefined> {
-  const [row] = id ? await markUsed(db, { userId, id, now }) : [];
-  return row && (JSON.parse(encryption.decrypt(row.encrypted_card, userId)) as CardOnFile);
-}
+/** For a query on `transactions`: the card that the row names, if its buyer has it. */
+export const cardOfTransaction = sql<Buffer | null>`(select encrypted_card from saved_cards
+  where saved_cards.id = saved_card_id and saved_cards.user_id = transactions.user_id)`;
+
+export const decryptCard = (
+  { encryption }: PaymentsContext,
+  { encrypted_card: card, user_id }: { encrypted_card: Buffer | null; user_id: string },
+) => (card ? (JSON.parse(encryption.decrypt(card, user_id)) as CardOnFile) : undefined);
 
 export async function removeSavedCard(db: Database, userId: string, id: string): Promise<void> {
   found(

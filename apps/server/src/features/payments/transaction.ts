@@ -1,10 +1,11 @@
 import { normaliseCode } from '@city/domain';
-import type { Selectable, UpdateObject } from 'kysely';
-import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Selectable } from 'kysely';
+import { compileOnce, compileUnread } from '../../platform/database/compile-once.ts';
 import type { Database, Tables } from '../../platform/database/connection.ts';
-import { inUserTransaction } from '../../platform/database/user-transaction.ts';
+import { readInUserTransaction } from '../../platform/database/user-transaction.ts';
 import { found } from '../../platform/refusal.ts';
 import type { PaymentsContext } from './context.ts';
+import { receiptColumns, type NewReceipt } from './issue-receipt.ts';
 import { productOf, type Product, type Sale } from './product.ts';
 
 export type Transaction = Selectable<Tables['transactions']>;
@@ -13,14 +14,14 @@ type Key = Partial<
   Pick<Transaction, 'id' | 'user_id' | 'idempotency_key' | 'gateway_ref' | 'receipt_ref'>
 >;
 
-const selectBy = (db: Database, key: Key) =>
+export const selectTransactionBy = (db: Database, key: Key) =>
   db
     .selectFrom('transactions')
     .selectAll()
     .where((eb) => eb.and(key));
 
-const selectTransaction = compileOnce(selectBy);
-const lockTransaction = compileOnce((db, key: Key) => selectBy(db, key).forUpdate());
+const selectTransaction = compileOnce(selectTransactionBy);
+const lockTransaction = compileOnce((db, key: Key) => selectTransactionBy(db, key).forUpdate());
 
 export const findTransaction = async (db: Database, key: Key) =>
   (await selectTransaction(db, key))[0];
@@ -42,6 +43,16 @@ export function saleOf(transaction: Transaction): Sale {
 export const isHeld = (transaction: Transaction, now: Date) =>
   !transaction.is_released && now < transaction.held_until;
 
+type Changes = Partial<Omit<Transaction, 'id'> & NewReceipt>;
+
+const updateTransaction = compileUnread(
+  (db, { id, vatKey, ...changes }: Changes & Pick<Transaction, 'id'>) =>
+    db
+      .updateTable('transactions')
+      .set({ ...changes, ...(vatKey && receiptColumns(vatKey)) })
+      .where('id', '=', id),
+);
+
 /** A Transaction under its row lock, with all that a change to it needs. */
 export interface Locked {
   tx: Database;
@@ -49,7 +60,7 @@ export interface Locked {
   transaction: Transaction;
   product: Product;
   sale: Sale;
-  update: (changes: UpdateObject<Tables, 'transactions'>) => Promise<unknown>;
+  update: (changes: Changes) => Promise<void>;
 }
 
 export function withLock<T>(
@@ -57,16 +68,15 @@ export function withLock<T>(
   { id, user_id }: Pick<Transaction, 'id' | 'user_id'>,
   change: (locked: Locked) => Promise<T>,
 ): Promise<T> {
-  return inUserTransaction(db, user_id, async (tx) => {
-    const transaction = found((await lockTransaction(tx, { id, user_id }))[0]);
-    return change({
+  const lock = async (tx: Database) => found((await lockTransaction(tx, { id, user_id }))[0]);
+  return readInUserTransaction(db, user_id, lock, (tx, transaction) =>
+    change({
       tx,
       now: clock.now(),
       transaction,
       product: productOf(products, transaction.order),
       sale: saleOf(transaction),
-      update: (changes) =>
-        tx.updateTable('transactions').set(changes).where('id', '=', id).execute(),
-    });
-  });
+      update: (changes) => updateTransaction(tx, { ...changes, id }),
+    }),
+  );
 }

@@ -1,4 +1,5 @@
 import type { Profile } from '@city/contract';
+import { sql, type Expression, type InferResult } from 'kysely';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import type { Context } from '../../platform/feature.ts';
@@ -41,12 +42,15 @@ export const hasNationalId = async (db: Database, userId: string) =>
   (await readUser(db, userId)).encrypted_national_id !== null;
 
 /** All that the acquirer is told about a user. */
-export async function readPayer(db: Database, userId: string) {
-  const user = await readUser(db, userId);
-  return {
-    firstName: user.first_name.en,
-    lastName: user.last_name_en,
-    email: user.identity_email,
-    locale: user.locale,
-  };
-}
+export const selectPayer = (db: Database, userId: Expression<string>) =>
+  db
+    .selectFrom('users')
+    .select([
+      sql<string>`first_name ->> 'en'`.as('firstName'),
+      'last_name_en as lastName',
+      'identity_email as email',
+      'locale',
+    ])
+    .where('users.id', '=', userId);
+
+export type Payer = InferResult<ReturnType<typeof selectPayer>>[number];

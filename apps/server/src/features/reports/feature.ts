@@ -3,12 +3,14 @@ import type { Context, Feature } from '../../platform/feature.ts';
 import { openAttachment } from '../cases/index.ts';
 import { closeReports, reopenReport, takeReport } from './change-status.ts';
 import { exportReports } from './export-reports.ts';
-import { listOpenPlaces, openReport } from './open-report.ts';
+import { createReportMap } from './map-reports.ts';
+import { openReport } from './open-report.ts';
 import { listReports, readReport } from './read-reports.ts';
 import { submitReport } from './submit-report.ts';
 
 export function reportsFeature(context: Context & { fileStore: FileStore }): Feature {
   const { db } = context;
+  const mapReports = createReportMap(db);
   return {
     routes: {
       'GET /v1/reports': ({ userId, query }) => listReports(db, userId, query.cursor),
@@ -18,8 +20,7 @@ export function reportsFeature(context: Context & { fileStore: FileStore }): Fea
       'POST /v1/reports/:id/reopen': ({ userId, params: { id } }) =>
         reopenReport(context, { userId, id }),
 
-      'GET /v1/staff/reports/map': ({ staffId, query }) =>
-        listOpenPlaces(db, { ...query, staffId }),
+      'GET /v1/staff/reports/map': ({ staffId, query }) => mapReports({ ...query, staffId }),
       'GET /v1/staff/reports/export': ({ staffId, query }) =>
         exportReports(context, { ...query, staffId }, query.locale),
       'GET /v1/staff/reports/:id': ({ staffId, params: { id } }) =>

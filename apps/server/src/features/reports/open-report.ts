@@ -1,23 +1,12 @@
 import type { NearbyReport } from '@city/contract';
-import {
-  distanceMetres,
-  MAX_MAPPED_REPORTS,
-  MAX_NEARBY_REPORTS,
-  NEARBY_REPORT_METRES,
-} from '@city/domain';
+import { distanceMetres, MAX_NEARBY_REPORTS, NEARBY_REPORT_METRES } from '@city/domain';
 import { sql } from 'kysely';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import type { Context } from '../../platform/feature.ts';
 import { found } from '../../platform/refusal.ts';
-import { openCase, type OfficersFilter } from '../cases/index.ts';
-import {
-  categoryColumn,
-  pointColumn,
-  readReport,
-  selectQueuedReports,
-  selectSummaries,
-} from './read-reports.ts';
+import { openCase } from '../cases/index.ts';
+import { readReport, selectSummaries } from './read-reports.ts';
 
 /** Anywhere in the emirate, a degree is longer than 100 km. */
 const NEARBY_DEGREES = NEARBY_REPORT_METRES / 100_000;
@@ -53,11 +42,3 @@ export async function openReport(context: Context, opening: { id: string; staffI
   ]);
   return { case: opened, report, nearby: nearby.slice(0, MAX_NEARBY_REPORTS) };
 }
-
-export const listOpenPlaces = (db: Database, filter: OfficersFilter) =>
-  selectQueuedReports(db, filter)
-    .clearSelect()
-    .select(['cases.id', categoryColumn, pointColumn])
-    .where('closed_at', 'is', null)
-    .limit(sql.lit(MAX_MAPPED_REPORTS))
-    .execute();

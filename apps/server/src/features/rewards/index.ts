@@ -1,2 +1,2 @@
 export { rewardsFeature } from './feature.ts';
-export { recordPoints, selectPoints } from './ledger.ts';
+export { pointsOf, recordPoints } from './ledger.ts';

@@ -1,6 +1,6 @@
 import { sql, type NotNull } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { compileOnce } from '../../platform/database/compile-once.ts';
+import { compileOnce, compileUnread } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
 import { toPage } from '../../platform/database/pages.ts';
@@ -11,11 +11,18 @@ const PAGE_SIZE = 30;
 
 type Payment = Pick<Sale, 'userId' | 'transactionId'>;
 
-const insertEntry = compileOnce(
+export const pointsOf = ({ userId }: { userId: string }) =>
+  sql<number>`coalesce((select total from reward_entries where user_id = ${userId} order by id desc limit 1), 0)`;
+
+const insertEntry = compileUnread(
   (db, { userId, transactionId, points, at }: Payment & { points: number; at: Date }) =>
-    db
-      .insertInto('reward_entries')
-      .values({ user_id: userId, transaction_id: transactionId, points, at }),
+    db.insertInto('reward_entries').values({
+      user_id: userId,
+      transaction_id: transactionId,
+      points,
+      total: sql`${pointsOf({ userId })} + ${points}`,
+      at,
+    }),
 );
 
 /** Points below zero are taken back. */
@@ -27,12 +34,6 @@ export async function recordPoints(
 ): Promise<void> {
   if (points !== 0) await insertEntry(tx, { ...payment, points, at });
 }
-
-export const selectPoints = (db: Database, { userId }: { userId: string }) =>
-  db
-    .selectFrom('reward_entries')
-    .select(sql<number>`coalesce(sum(points), 0)`.as('points'))
-    .where('user_id', '=', userId);
 
 const selectLedger = compileOnce((db, params: { userId: string; before: number }) => {
   const page = db
@@ -50,7 +51,7 @@ const selectLedger = compileOnce((db, params: { userId: string; before: number }
     .orderBy('entry.id', 'desc')
     .limit(sql.lit(PAGE_SIZE + 1))
     .$narrowType<{ sessionId: NotNull }>();
-  return selectPoints(db, params).select(jsonArrayFrom(page).as('rows'));
+  return db.selectNoFrom([pointsOf(params).as('points'), jsonArrayFrom(page).as('rows')]);
 });
 
 /** The cursor is the id of the last entry on the page before. */

@@ -7,6 +7,7 @@ declare module '../../platform/database/connection.ts' {
       user_id: string;
       transaction_id: string;
       points: number;
+      total: number;
       at: Date;
     };
   }

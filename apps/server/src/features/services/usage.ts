@@ -1,11 +1,11 @@
 import { addMs, DAY_MS, nextDubaiBoundary, QUICK_ACCESS_SIZE, type ServiceKey } from '@city/domain';
 import { sql } from 'kysely';
-import { compileOnce } from '../../platform/database/compile-once.ts';
+import { compileUnread } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 
 type Use = { userId: string; service: ServiceKey; now: Date };
 
-const addUse = compileOnce(
+const addUse = compileUnread(
   (db, { userId, service, now, unlessUsedSince }: Use & { unlessUsedSince: Date | null }) =>
     db
       .insertInto('service_usage')

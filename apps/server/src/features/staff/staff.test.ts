@@ -3,6 +3,7 @@ import { endpoints } from '@city/contract';
 import { STAFF_ROLES } from '@city/domain';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
+import { visitStaffProvider } from '../../../../../dev/stand-ins/staff-provider/visit.ts';
 import {
   cityForFile,
   createApiClient,
@@ -10,11 +11,7 @@ import {
   runAdmin,
   signIn,
 } from '../../../../../test/support/index.ts';
-import {
-  auditTrail,
-  signInAsStaff,
-  visitStaffProvider,
-} from '../../../../../test/support/staff.ts';
+import { auditTrail, signInAsStaff } from '../../../../../test/support/staff.ts';
 
 const city = await cityForFile();
 
@@ -24,7 +21,7 @@ const setRole = (by, { id }, role, isGranted) =>
 describe('signing in', () => {
   test('returns to the page that was asked for, with a cookie that scripts and other sites cannot use', async () => {
     const { arrivedAt, setCookie } = await visitStaffProvider(
-      city,
+      city.settings.CONSOLE_URL,
       'officer',
       '/permits?view=mine',
     );
@@ -36,20 +33,22 @@ describe('signing in', () => {
     ['an employee who was never added', 'stranger', 'notStaff'],
     ['someone who cancels', '', 'failed'],
   ])('turns away %s', async (_, employee, reason) => {
-    expect(await visitStaffProvider(city, employee)).toMatchObject({
+    expect(await visitStaffProvider(city.settings.CONSOLE_URL, employee)).toMatchObject({
       arrivedAt: `/?signIn=${reason}`,
       setCookie: undefined,
     });
   });
 
   test('cannot be finished in another browser', async () => {
-    const { callbackUrl } = await visitStaffProvider(city, 'officer');
+    const { callbackUrl } = await visitStaffProvider(city.settings.CONSOLE_URL, 'officer');
     expect(await followRedirect(callbackUrl)).toMatch(/signIn=failed$/);
   });
 
   test('says so when the provider is down', async () => {
     city.standIns.availability.set('staff-provider', 'down');
-    expect((await visitStaffProvider(city, 'officer')).arrivedAt).toBe('/?signIn=failed');
+    expect((await visitStaffProvider(city.settings.CONSOLE_URL, 'officer')).arrivedAt).toBe(
+      '/?signIn=failed',
+    );
   });
 
   test('ends on signing out, and after 12 hours', async () => {

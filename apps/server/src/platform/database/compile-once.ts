@@ -1,5 +1,6 @@
 import type { Compilable, CompiledQuery } from 'kysely';
 import type { Database } from './connection.ts';
+import type { Statement } from './driver.ts';
 
 class Placeholder {
   readonly name: string;
@@ -8,13 +9,9 @@ class Placeholder {
   }
 }
 
-/**
- * For hot queries, where building the SQL costs more than running it. `build` runs once for each
- * set of parameter names, with placeholders for values: it may pass them on, but not read them.
- */
-export function compileOnce<Params extends Record<string, unknown>, Row>(
-  build: (db: Database, params: Params) => Compilable<Row>,
-) {
+type Build<Params, Row> = (db: Database, params: Params) => Compilable<Row>;
+
+function createCompiler<Params extends Record<string, unknown>, Row>(build: Build<Params, Row>) {
   const byNames = new Map<string, CompiledQuery<Row>>();
 
   function compileFor(db: Database, names: string[]) {
@@ -24,12 +21,38 @@ export function compileOnce<Params extends Record<string, unknown>, Row>(
     return compiled;
   }
 
-  return async (db: Database, params: Params): Promise<Row[]> => {
+  return (db: Database, params: Params): CompiledQuery<Row> => {
     const names = Object.keys(params);
     const compiled = byNames.get(names.join()) ?? compileFor(db, names);
     const parameters = compiled.parameters.map((value) =>
       value instanceof Placeholder ? params[value.name] : value,
     );
-    return (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
+    return { ...compiled, parameters };
+  };
+}
+
+/**
+ * For hot queries, where building the SQL costs more than running it. `build` runs once for each
+ * set of parameter names, with placeholders for values: it may pass them on, but not read them.
+ */
+export function compileOnce<Params extends Record<string, unknown>, Row>(
+  build: Build<Params, Row>,
+) {
+  const compile = createCompiler(build);
+  return async (db: Database, params: Params): Promise<Row[]> =>
+    (await db.executeQuery(compile(db, params))).rows;
+}
+
+/**
+ * The same, for a statement whose result is not needed. In a transaction it costs no round trip:
+ * it runs just ahead of the next query or the commit, which is where any error of its shows.
+ */
+export function compileUnread<Params extends Record<string, unknown>>(
+  build: Build<Params, unknown>,
+) {
+  const compile = createCompiler(build);
+  return async (db: Database, params: Params): Promise<void> => {
+    const statement: Statement = { ...compile(db, params), isUnread: true };
+    await db.executeQuery(statement);
   };
 }

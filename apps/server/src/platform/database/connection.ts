@@ -1,7 +1,7 @@
-import { hash } from 'node:crypto';
-import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import { Kysely, PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { createDriver } from './driver.ts';
 
 /** Each feature declares its own tables into this interface, in its `tables.ts`. */
 export interface Tables {}
@@ -14,42 +14,30 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, (day) => day);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
+/** The default costs suit spinning disks, and would read and sort all of a user's rows for one page. */
+const PLANNER_SETTINGS = 'set random_page_cost = 1.1; set jit = off';
+
 export function openDatabase(url: string, log: Logger, poolSize?: number) {
   const pool = new pg.Pool({
     connectionString: url,
     max: poolSize,
     types,
     connectionTimeoutMillis: 10_000,
+    pipeline: true,
+    // oxlint-disable-next-line no-misused-promises -- The pool awaits it, whatever its type says.
+    onConnect: (client) => client.query(PLANNER_SETTINGS),
   });
   // Unheard, a dropped connection would end the process. The query that was using it still fails.
   const onDrop = (err: Error) => log.warn({ reason: err.message }, 'a database connection dropped');
   pool.on('error', onDrop).on('connect', (client) => client.on('error', onDrop));
 
-  const db: Database = new Kysely({ dialect: new PostgresDialect({ pool: preparing(pool) }) });
-  return { db, pool };
-}
-
-/** Names each statement, so that PostgreSQL plans it once for a connection. Kysely does not. */
-function preparing(pool: pg.Pool): PostgresPool {
-  const wrappers = new WeakMap<pg.PoolClient, PostgresPoolClient>();
-  return {
-    options: pool.options,
-    end: () => pool.end(),
-    async connect() {
-      const client = await pool.connect();
-      const wrapper =
-        wrappers.get(client) ??
-        ({
-          release: (destroy) => client.release(destroy),
-          query: (text: string, values: readonly unknown[] = []): unknown =>
-            client.query(
-              values.length > 0
-                ? { name: hash('sha1', text), text, values: [...values] }
-                : { text },
-            ),
-        } as PostgresPoolClient);
-      wrappers.set(client, wrapper);
-      return wrapper;
+  const db: Database = new Kysely({
+    dialect: {
+      createDriver: () => createDriver(pool),
+      createAdapter: () => new PostgresAdapter(),
+      createIntrospector: (of) => new PostgresIntrospector(of),
+      createQueryCompiler: () => new PostgresQueryCompiler(),
     },
-  };
+  });
+  return { db, pool };
 }

@@ -1,5 +1,5 @@
 import type { Database } from './connection.ts';
-import { takeTurn } from './take-turn.ts';
+import { takeTurn, takeTurnToRead } from './take-turn.ts';
 
 /**
  * A transaction that waits for the same user's other ones, so that a rule checked inside it still
@@ -15,4 +15,16 @@ export function inUserTransaction<T>(
     for (const userId of [userIds].flat().sort()) await takeTurn(tx, userId);
     return work(tx);
   });
+}
+
+/** The same, a round trip sooner, for work that begins with a query. */
+export function readInUserTransaction<Read, T>(
+  db: Database,
+  userId: string,
+  read: (tx: Database) => Promise<Read>,
+  work: (tx: Database, read: Read) => Promise<T>,
+): Promise<T> {
+  return db
+    .transaction()
+    .execute(async (tx) => work(tx, await takeTurnToRead(tx, userId, () => read(tx))));
 }

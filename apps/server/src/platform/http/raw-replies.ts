@@ -12,6 +12,14 @@ export class RawReply {
   }
 }
 
+const JSON_TYPE = 'application/json; charset=utf-8';
+
+/** For a large value that PostgreSQL has already serialised. */
+export function jsonText(text: string): RawReply {
+  const bytes = Buffer.from(text);
+  return new RawReply((reply) => reply.type(JSON_TYPE).send(bytes));
+}
+
 export function redirectTo(address: string, query: Record<string, string>): RawReply {
   return new RawReply((reply) =>
     reply.redirect(`${address}?${new URLSearchParams(query).toString()}`, 303),
@@ -56,7 +64,7 @@ async function prepareJson(value: unknown, revision: string): Promise<RawReply> 
     const { headers } = reply.request;
     reply.headers({ etag, 'cache-control': 'no-cache', vary: 'accept-encoding, origin' });
     if (headers['if-none-match']?.includes(revision)) return reply.code(304).send();
-    reply.type('application/json; charset=utf-8');
+    reply.type(JSON_TYPE);
     if (!headers['accept-encoding']?.includes('gzip')) return reply.send(plain);
     return reply.header('content-encoding', 'gzip').send(compressed);
   });

@@ -1,6 +1,6 @@
 import { defineTexts, RECHARGE_FILS, type AccountKind } from '@city/domain';
 import { selectAccounts } from '../../accounts/index.ts';
-import { selectPoints } from '../../rewards/index.ts';
+import { pointsOf } from '../../rewards/index.ts';
 import type { Answers, Asking } from './answer.ts';
 
 const texts = defineTexts({
@@ -76,7 +76,7 @@ export const accountAnswers = {
     const tell = async (subject: AccountKind | 'points') => {
       if (subject !== 'points') return balanceOf(subject, asking);
       const { points } = await db
-        .selectNoFrom(selectPoints(db, { userId }).as('points'))
+        .selectNoFrom(pointsOf({ userId }).as('points'))
         .executeTakeFirstOrThrow();
       return `${texts[locale].points}: ${points}.`;
     };

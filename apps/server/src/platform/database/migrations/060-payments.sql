@@ -17,10 +17,10 @@ create table transactions (
   -- Not a reference, since the card may be removed.
   saved_card_id uuid,
   saves_card boolean not null default false,
-  gateway_ref text unique,
+  gateway_ref text,
   pay_url text,
   delivered_id uuid,
-  receipt_ref text unique,
+  receipt_ref text,
   -- These two are as they stood when the receipt was issued.
   supplier jsonb,
   vat_percent smallint,
@@ -36,7 +36,12 @@ create table transactions (
   check ((status = 'failed') = (failure_reason is not null)),
   check (delivered_id is null or status in ('paid', 'refunded'))
 );
+-- A row is written three times on its way to paid. Partial indexes spare the earlier writes.
+create unique index on transactions (gateway_ref) where gateway_ref is not null;
+create unique index on transactions (receipt_ref) where receipt_ref is not null;
+create index on transactions (delivered_id) where delivered_id is not null;
 create index on transactions (user_id, created_at, id);
+create index on transactions (user_id, kind, created_at, id) where kind <> 'parking';
 create index on transactions using brin (created_at);
 create index on transactions (next_check_at) where next_check_at is not null;
 create index transactions_open on transactions (user_id)

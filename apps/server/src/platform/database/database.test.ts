@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { expect, test, vi } from 'vitest';
+import { cityForFile } from '../../../../../test/support/index.ts';
+import { compileUnread } from './compile-once.ts';
+import { shareReads } from './share-reads.ts';
+
+const { db } = await cityForFile();
+
+const add = compileUnread((into, { key }) =>
+  into.insertInto('attempts').values({ key, count: 1, resets_at: new Date(0) }),
+);
+const has = async (from, key) =>
+  (await from.selectFrom('attempts').selectAll().where('key', '=', key).execute()).length === 1;
+
+test('an unread write is seen by the next query, and kept by the commit', async () => {
+  const [first, last, alone] = [randomUUID(), randomUUID(), randomUUID()];
+  await db.transaction().execute(async (tx) => {
+    await add(tx, { key: first });
+    expect([await has(tx, first), await has(db, first)]).toEqual([true, false]);
+    await add(tx, { key: last });
+  });
+  await add(db, { key: alone });
+  for (const key of [first, last, alone]) expect(await has(db, key)).toBe(true);
+});
+
+test.each([
+  ['an unread write fails', (tx, key) => add(tx, { key }), /duplicate key/],
+  ['the work throws', () => Promise.reject(new Error('refused')), /refused/],
+  ['an error is swallowed', (tx) => sql`select 1 / 0`.execute(tx).catch(() => {}), /rolled back/],
+  [
+    'the connection is cut',
+    (tx) => sql`select pg_terminate_backend(pg_backend_pid())`.execute(tx),
+    /connection/i,
+  ],
+])('when %s, nothing is kept and the caller is told', async (_, fail, message) => {
+  const key = randomUUID();
+  const work = db.transaction().execute(async (tx) => {
+    await add(tx, { key });
+    await fail(tx, key);
+  });
+  await expect(work).rejects.toThrow(message);
+  expect(await has(db, key)).toBe(false);
+});
+
+test('a read is shared only by those who asked the same before it began', async () => {
+  let reads = 0;
+  const slow = Promise.withResolvers();
+  const ask = shareReads(async (name) => `${name}${++reads}${await slow.promise}`);
+
+  const together = [ask('a'), ask('a'), ask('b')];
+  await vi.waitUntil(() => reads === 2);
+  const late = ask('a');
+  slow.resolve('');
+  expect(await Promise.all([...together, late])).toEqual(['a1', 'a1', 'b2', 'a3']);
+});

@@ -1,0 +1,13 @@
+import { Piscina } from 'piscina';
+
+/** For work that would hold up other requests. The thread starts when needed, and ends when idle. */
+export const createSideThread = <Task, Result>(moduleUrl: string, idleMs: number) =>
+  new Piscina<Task, Result>({
+    filename: moduleUrl,
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: idleMs,
+    // By default, a task that finds the thread busy goes to the back of the queue, and may starve.
+    stricterFIFO: true,
+    resourceLimits: { maxYoungGenerationSizeMb: 4 },
+  });
