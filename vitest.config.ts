@@ -4,6 +4,8 @@ export default defineConfig({
   test: {
     include: ['{packages,apps/server,test,build}/**/*.test.ts'],
     setupFiles: ['test/support/seed-properties.ts'],
+    // Loading the server costs more than most files' tests. Each file still has a city of its own.
+    isolate: false,
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },
