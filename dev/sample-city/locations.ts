@@ -8,6 +8,6 @@ import type { Database } from '../../apps/server/src/platform/database/connectio
 export async function addSampleLocations(db: Database): Promise<void> {
   const file = await readFile(new URL('locations.csv', import.meta.url));
   const { records, problems } = await parseLocationFile(file);
-  if (problems.length > 0) throw new Error(problems.join('\n'));
+  if (problems.length > 0) throw new Error(problems.map(({ en }) => en).join('\n'));
   await importLocations(db, records);
 }

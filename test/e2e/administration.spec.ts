@@ -29,7 +29,9 @@ test(
     await desk.enter('administrator', '/zones');
     await desk.button(t.import).click();
     await choose(zoneFeature({ ratePerHour: 'four' }));
-    await expect(desk.role('alert')).toContainText('Feature 1 (900A): ratePerHour');
+    await expect(desk.role('alert')).toContainText(
+      desk.t({ en: 'Feature 1 (900A): ratePerHour must', ar: 'الحقل ratePerHour يجب' }),
+    );
     await choose(zoneFeature(), zoneFeature({ id: 'Z214', ratePerHour: 5 }));
     await expect(desk.text(desk.t(imports).counts(1, 1, 0))).toBeVisible();
     await desk.inspect('console-import');

@@ -26,8 +26,8 @@ const named = { id: Type.String(), name: Localised };
 
 export const ImportOutcome = Type.Object({
   /** The first fifty. With any, nothing is imported. */
-  problems: Type.Array(Type.String()),
-  remarks: Type.Array(Type.String()),
+  problems: Type.Array(Localised),
+  remarks: Type.Array(Localised),
   added: Type.Array(Type.Object(named)),
   changed: Type.Array(Type.Object({ ...named, changes: Localised })),
   unchangedCount: Type.Integer(),

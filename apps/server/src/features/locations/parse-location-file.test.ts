@@ -75,7 +75,7 @@ test.each([
 ])('the row %s is refused with its cause', async (row, cause) => {
   expect(await parse(Buffer.concat([Buffer.from(`${CLEAN}\n`), Buffer.from(row)]))).toEqual({
     records: [],
-    problems: [expect.stringMatching(cause)],
+    problems: [{ en: expect.stringMatching(cause), ar: expect.stringMatching(/^\p{sc=Arabic}/u) }],
   });
 });
 

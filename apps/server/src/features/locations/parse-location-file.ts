@@ -1,10 +1,17 @@
 import { hash } from 'node:crypto';
 import type { Location } from '@city/contract';
-import { searchKey, type Localised, type LocationCategory, type Point } from '@city/domain';
+import {
+  ownDirection,
+  searchKey,
+  type Localised,
+  type LocationCategory,
+  type Point,
+} from '@city/domain';
 import { MAX_NAME_LENGTH, readName, wholeNumber } from '../../platform/imports/fields.ts';
 import {
   readRecords,
   refuseFile,
+  wordsOf,
   type Entry,
   type FieldCheck,
   type FieldReader,
@@ -26,8 +33,10 @@ const MAX_LOCATIONS = 20_000;
 const MAX_HOURS_LENGTH = 500;
 const MAX_LANES = 100;
 
-const EXPECTED =
-  'The file holds no location. It must be CSV or XLSX with a header of name, lat and lng, or GeoJSON or KML with points.';
+const EXPECTED = {
+  en: 'The file holds no location. It must be CSV or XLSX with a header of name, lat and lng, or GeoJSON or KML with points.',
+  ar: 'لا يحتوي الملف على مواقع. يجب أن يكون CSV أو XLSX بأعمدة name و lat و lng، أو GeoJSON أو KML فيه نقاط.',
+};
 
 type Details = Pick<Location, 'hours' | 'schedule' | 'closures' | 'lanes'>;
 
@@ -37,6 +46,7 @@ export type GivenLocation = Omit<Location, keyof Details> & Partial<Details>;
 type Row = Omit<GivenLocation, 'id'> & { id: string | undefined };
 
 export const eitherName = ({ en, ar }: Localised) => en || ar;
+const inArabic = ({ en, ar }: Localised) => ownDirection(ar || en);
 
 function readPoint(field: FieldReader) {
   const drawn = field<Point | null>('geometry', readPointGeometry, null);
@@ -82,18 +92,31 @@ function identify(rows: Row[]): Parsed<GivenLocation> {
       16,
     );
     if (locations.has(id))
-      return refuseFile(`${eitherName(row.name)} is listed twice at one position.`);
+      return refuseFile({
+        en: `${eitherName(row.name)} is listed twice at one position.`,
+        ar: `الموقع ${inArabic(row.name)} مذكور مرتين في الموضع نفسه.`,
+      });
     locations.set(id, { ...row, id });
   }
   return { records: [...locations.values()], problems: [], remarks: rows.flatMap(remarksOn) };
 }
 
-function remarksOn({ name, category, hours, schedule }: Row): string[] {
+function remarksOn({ name, category, hours, schedule }: Row): Localised[] {
   if (schedule) return [];
   if (category === 'testCentre')
-    return [`${eitherName(name)} can be booked only if it has hours such as Mon-Sat 07:00-22:00.`];
+    return [
+      {
+        en: `${eitherName(name)} can be booked only if it has hours such as Mon-Sat 07:00-22:00.`,
+        ar: `لا يمكن الحجز في ${inArabic(name)} دون ساعات عمل مثل Mon-Sat 07:00-22:00.`,
+      },
+    ];
   return hours
-    ? [`The hours of ${eitherName(name)} were not understood, and are shown as written.`]
+    ? [
+        {
+          en: `The hours of ${eitherName(name)} were not understood, and are shown as written.`,
+          ar: `تعذّر فهم ساعات عمل ${inArabic(name)}، وستُعرض كما كُتبت.`,
+        },
+      ]
     : [];
 }
 
@@ -106,11 +129,17 @@ export async function parseLocationFile(
   try {
     entries = await readLocationEntries(bytes);
   } catch (error) {
-    return refuseFile(`The file cannot be read. ${(error as Error).message}.`);
+    return refuseFile({
+      en: `The file cannot be read. ${wordsOf(error).en}.`,
+      ar: `تعذّرت قراءة الملف. ${wordsOf(error).ar}.`,
+    });
   }
   if (entries.length === 0) return refuseFile(EXPECTED);
   if (entries.length > MAX_LOCATIONS)
-    return refuseFile(`The file holds more than ${MAX_LOCATIONS} locations.`);
+    return refuseFile({
+      en: `The file holds more than ${MAX_LOCATIONS} locations.`,
+      ar: `يحتوي الملف على أكثر من ${MAX_LOCATIONS} موقع.`,
+    });
 
   const { records, problems } = readRecords<Row>(entries, (field, has) =>
     readRow(field, has, category),

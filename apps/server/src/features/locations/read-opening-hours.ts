@@ -1,5 +1,5 @@
 import { WEEKDAYS, weeklySchedule, type Weekday, type WeeklySchedule } from '@city/domain';
-import { FieldError } from '../../platform/imports/fields.ts';
+import { ReadError } from '../../platform/imports/fields.ts';
 import { readDays, tidyHours } from '../../platform/imports/weekdays.ts';
 
 interface Period {
@@ -14,7 +14,7 @@ const TIME = /^(\d\d?)(?:[:.]([0-5]\d))? ?(?:([ap])\.?m\.?)?$/;
 const RULE = /^([a-z,-]*?):? ?(closed|off|\d.*(?:\d|[ap]\.?m\.?))(?:[ ,]([a-z,-]+))?$/;
 
 function giveUp(): never {
-  throw new FieldError('cannot be understood');
+  throw new ReadError({ en: 'cannot be understood', ar: 'غير مفهوم' });
 }
 
 /** A bare number is not a time: `9-5` could end in the morning or the evening. */
@@ -65,7 +65,7 @@ export function readOpeningHours(written: string): WeeklySchedule | null {
     const named = readRules(written);
     return named.size > 0 ? weeklySchedule((day) => periodsOn(day, named)) : null;
   } catch (error) {
-    if (error instanceof FieldError) return null;
+    if (error instanceof ReadError) return null;
     throw error;
   }
 }

@@ -1,4 +1,5 @@
 import type { TariffException } from '@city/contract';
+import { formats } from '@city/domain';
 import { asText, readDay, readName, refuse } from '../../platform/imports/fields.ts';
 import { parseRecords, type FieldReader } from '../../platform/imports/parse-records.ts';
 import { readPaidHours } from './read-schedule.ts';
@@ -8,7 +9,9 @@ const readId = (value: unknown) => readName(value).toLowerCase();
 
 const dayFrom = (earliest: string | undefined) => (value: unknown) => {
   const day = readDay(value);
-  return earliest && day < earliest ? refuse(`${earliest} or later`, value) : day;
+  return earliest && day < earliest
+    ? refuse({ en: `${earliest} or later`, ar: `${formats.ar.date(earliest)} أو بعده` }, value)
+    : day;
 };
 
 function readZoneCodes(value: unknown): string[] | null {
@@ -30,8 +33,11 @@ function readException(field: FieldReader) {
 
 export const parseExceptionFile = (bytes: Uint8Array) =>
   parseRecords<TariffException>(bytes, {
-    noun: 'Exception',
-    expected: 'a JSON list with at least one exception',
+    noun: { en: 'Exception', ar: 'الاستثناء' },
+    expected: {
+      en: 'a JSON list with at least one exception',
+      ar: 'قائمة JSON فيها استثناء واحد على الأقل',
+    },
     entriesOf: (json) =>
       Array.isArray(json) ? json.map((entry: object) => ({ ...entry })) : undefined,
     read: readException,

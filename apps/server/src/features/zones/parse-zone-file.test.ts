@@ -37,7 +37,7 @@ test.each(Object.entries(variants))('a file with %s reads as the clean one does'
 
 test.each([
   [zoneFeature({ nameAr: null }), 'nameAr is missing'],
-  [zoneFeature({ type: 'garage' }), 'type must be street or offStreet, not "garage"'],
+  [zoneFeature({ type: 'garage' }), 'type must be one of street, offStreet, not "garage"'],
   [zoneFeature({ ratePerHour: 3.155 }), 'ratePerHour must be dirhams'],
   [zoneFeature({ ratePerHour: true }), 'ratePerHour must be dirhams'],
   [zoneFeature({ capacity: '1,200' }), 'capacity must be a whole number'],
@@ -58,20 +58,22 @@ test.each([
 ])('a problem names its feature and field (%#)', (feature, message) => {
   const { records, problems } = parse(zoneFile(zoneFeature({ id: '1A' }), feature));
   expect(records).toEqual([]);
-  expect(problems).toEqual([expect.stringMatching(/^Feature 2 \(900A\): /)]);
-  expect(problems[0]).toContain(message);
+  expect(problems).toEqual([
+    { en: expect.stringMatching(/^Feature 2 \(900A\): /), ar: expect.stringMatching(/^العنصر 2 /) },
+  ]);
+  expect(problems[0].en).toContain(message);
 });
 
 test('two features with one code are refused', () => {
-  expect(parse(zoneFile(clean, zoneFeature({ id: '900-a' }))).problems).toEqual([
-    'Feature 2 (900A): id is already used by feature 1.',
-  ]);
+  expect(parse(zoneFile(clean, zoneFeature({ id: '900-a' }))).problems.map(({ en }) => en)).toEqual(
+    ['Feature 2 (900A): id is already used by feature 1.'],
+  );
 });
 
 test('text in another encoding is refused, not garbled', () => {
-  expect(parseZoneFile(Buffer.from(`\uFEFF${zoneFile(clean)}`, 'utf16le')).problems[0]).toContain(
-    'UTF-8',
-  );
+  expect(
+    parseZoneFile(Buffer.from(`\uFEFF${zoneFile(clean)}`, 'utf16le')).problems[0].en,
+  ).toContain('UTF-8');
 });
 
 test('any value in any place gives a zone or a problem, never a crash', async () => {

@@ -1,7 +1,7 @@
 import type { Zone } from '@city/contract';
 import { LONGEST_STAY_MINUTES, PARKING_STEP_MINUTES, type WeeklySchedule } from '@city/domain';
 import { readName, wholeNumber } from '../../platform/imports/fields.ts';
-import { featuresOf } from '../../platform/imports/geojson.ts';
+import { FEATURE, featuresOf } from '../../platform/imports/geojson.ts';
 import {
   parseRecords,
   type FieldCheck,
@@ -30,8 +30,11 @@ const readZone = (field: FieldReader, has: FieldCheck) => ({
 
 export const parseZoneFile = (bytes: Uint8Array) =>
   parseRecords<GivenZone>(bytes, {
-    noun: 'Feature',
-    expected: 'a GeoJSON FeatureCollection with at least one feature',
+    noun: FEATURE,
+    expected: {
+      en: 'a GeoJSON FeatureCollection with at least one feature',
+      ar: 'بصيغة GeoJSON FeatureCollection وفيه عنصر واحد على الأقل',
+    },
     entriesOf: featuresOf,
     read: readZone,
   });

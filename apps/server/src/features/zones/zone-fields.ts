@@ -6,7 +6,7 @@ import {
   ZONE_TYPES,
   type ZoneType,
 } from '@city/domain';
-import { asNumber, asText, foldName, refuse } from '../../platform/imports/fields.ts';
+import { asNumber, asText, foldName, oneOf, refuse } from '../../platform/imports/fields.ts';
 
 const MAX_RATE_DIRHAMS = MAX_RATE_FILS / 100;
 
@@ -18,7 +18,7 @@ export function readCode(value: unknown): string {
 export function readType(value: unknown): ZoneType {
   return (
     ZONE_TYPES.find((type) => foldName(type) === foldName(asText(value))) ??
-    refuse(ZONE_TYPES.join(' or '), value)
+    refuse(oneOf(ZONE_TYPES), value)
   );
 }
 
@@ -26,6 +26,13 @@ export function readRate(value: unknown): number {
   const dirhams = asNumber(value);
   const fils = dirhams > 0 && dirhams <= MAX_RATE_DIRHAMS && dirhamsToFils(dirhams);
   return (
-    fils || refuse(`dirhams from 0.01 to ${MAX_RATE_DIRHAMS} with at most two decimals`, value)
+    fils ||
+    refuse(
+      {
+        en: `dirhams from 0.01 to ${MAX_RATE_DIRHAMS} with at most two decimals`,
+        ar: `مبلغًا بالدرهم من 0.01 إلى ${MAX_RATE_DIRHAMS} بخانتين عشريتين على الأكثر`,
+      },
+      value,
+    )
   );
 }

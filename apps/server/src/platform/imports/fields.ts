@@ -1,15 +1,47 @@
 import { Day } from '@city/contract';
-import { normaliseCode, normaliseDigits, normaliseLine, textLength } from '@city/domain';
+import {
+  normaliseCode,
+  normaliseDigits,
+  normaliseLine,
+  ownDirection,
+  textLength,
+  type Localised,
+} from '@city/domain';
 import { Value } from 'typebox/value';
 
 export const MAX_NAME_LENGTH = 100;
 
-/** Its message continues a sentence that starts with the field's name. */
-export class FieldError extends Error {}
-
-export function refuse(expected: string, value: unknown): never {
-  throw new FieldError(`must be ${expected}, not ${JSON.stringify(value).slice(0, 60)}`);
+/** Thrown for a field, its words continue a sentence that starts with the field's name. */
+export class ReadError extends Error {
+  readonly words: Localised;
+  constructor(words: Localised) {
+    super(words.en);
+    this.words = words;
+  }
 }
+
+export function refuse(expected: Localised, value: unknown): never {
+  const given = JSON.stringify(value).slice(0, 60);
+  throw new ReadError({
+    en: `must be ${expected.en}, not ${given}`,
+    ar: `يجب أن يكون ${expected.ar}، وليس ${ownDirection(given)}`,
+  });
+}
+
+export const suchAs = (kind: Localised, example: string): Localised => ({
+  en: `${kind.en} such as ${example}`,
+  ar: `${kind.ar} مثل ${ownDirection(example)}`,
+});
+
+export const oneOf = (words: readonly string[]): Localised => ({
+  en: `one of ${words.join(', ')}`,
+  ar: `إحدى القيم ${ownDirection(words.join(', '))}`,
+});
+
+export const textUpTo = (maxLength: number): Localised => ({
+  en: `text of up to ${maxLength} characters`,
+  ar: `نصًا لا يتجاوز ${maxLength} حرف`,
+});
 
 /** GIS tools rewrite `nameEn` as `NAMEEN` or `name_en`. */
 export const foldName = (name: string) => normaliseCode(name).replaceAll('_', '');
@@ -28,7 +60,7 @@ export function asNumber(value: unknown): number {
 export function readLine(value: unknown, maxLength: number): string {
   const line = normaliseLine(asText(value)).normalize();
   const isLine = line !== '' && line.isWellFormed() && textLength(line) <= maxLength;
-  return isLine ? line : refuse(`text of up to ${maxLength} characters`, value);
+  return isLine ? line : refuse(textUpTo(maxLength), value);
 }
 
 export const readName = (value: unknown) => readLine(value, MAX_NAME_LENGTH);
@@ -37,11 +69,18 @@ export const readName = (value: unknown) => readLine(value, MAX_NAME_LENGTH);
 export function readDay(value: unknown): string {
   const text = value instanceof Date ? value.toISOString().slice(0, 10) : asText(value);
   const day = normaliseDigits(text).trim();
-  return Value.Check(Day, day) && day >= '2000' ? day : refuse('a date such as 2030-12-02', value);
+  return Value.Check(Day, day) && day >= '2000'
+    ? day
+    : refuse(suchAs({ en: 'a date', ar: 'تاريخًا' }, '2030-12-02'), value);
 }
 
 export const wholeNumber = (least: number, most: number) => (value: unknown) => {
   const number = asNumber(value);
   const isInRange = Number.isInteger(number) && number >= least && number <= most;
-  return isInRange ? number : refuse(`a whole number from ${least} to ${most}`, value);
+  return isInRange
+    ? number
+    : refuse(
+        { en: `a whole number from ${least} to ${most}`, ar: `عددًا صحيحًا من ${least} إلى ${most}` },
+        value,
+      );
 };

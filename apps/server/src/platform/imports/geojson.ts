@@ -1,7 +1,7 @@
-import { isInCity, type Coordinate } from '@city/domain';
+import { isInCity, leftToRight, type Coordinate } from '@city/domain';
 import { Type } from 'typebox';
 import { Value } from 'typebox/value';
-import { FieldError } from './fields.ts';
+import { ReadError } from './fields.ts';
 
 const Collection = Type.Object({
   type: Type.Literal('FeatureCollection'),
@@ -13,6 +13,8 @@ interface Feature {
   properties?: object | null;
   geometry?: unknown;
 }
+
+export const FEATURE = { en: 'Feature', ar: 'العنصر' };
 
 const flatten = ({ id, properties, geometry }: Feature) => ({ id, ...properties, geometry });
 
@@ -29,7 +31,11 @@ export function readCoordinate(position: number[]): Coordinate {
 
   const isSwapped = isInCity({ longitude: latitude, latitude: longitude });
   const advice = isSwapped
-    ? 'longitude and latitude are swapped'
-    : 'coordinates must be WGS 84 degrees';
-  throw new FieldError(`has the position [${longitude}, ${latitude}], outside Dubai: ${advice}`);
+    ? { en: 'longitude and latitude are swapped', ar: 'خط الطول وخط العرض معكوسان' }
+    : { en: 'coordinates must be WGS 84 degrees', ar: 'يجب أن تكون الإحداثيات بدرجات WGS 84' };
+  const given = `[${longitude}, ${latitude}]`;
+  throw new ReadError({
+    en: `has the position ${given}, outside Dubai: ${advice.en}`,
+    ar: `فيه الموضع ${leftToRight(given)} وهو خارج دبي: ${advice.ar}`,
+  });
 }

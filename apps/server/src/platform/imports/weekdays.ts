@@ -1,5 +1,5 @@
 import { normaliseDigits, WEEKDAYS, type Weekday } from '@city/domain';
-import { asText, refuse } from './fields.ts';
+import { asText, refuse, suchAs, textUpTo } from './fields.ts';
 
 const MAX_LENGTH = 2000;
 const DAY = '((?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|mo|tu|we|th|fr|sa|su)';
@@ -8,8 +8,7 @@ const DAYS = new RegExp(`^${DAY}(?:-${DAY})?$`);
 /** Evens out the letter case, digits, dashes and spaces in written days and hours. */
 export function tidyHours(value: unknown): string {
   const text = normaliseDigits(asText(value));
-  if (text === '' || text.length > MAX_LENGTH)
-    refuse(`text of up to ${MAX_LENGTH} characters`, value);
+  if (text === '' || text.length > MAX_LENGTH) refuse(textUpTo(MAX_LENGTH), value);
   return text
     .toLowerCase()
     .replace(/\s+/g, ' ')
@@ -21,7 +20,7 @@ export function tidyHours(value: unknown): string {
 /** A range may run over the week's end, as `sat-thu` does. */
 export function readDays(text: string): Weekday[] {
   const [, first = '', last = first] =
-    DAYS.exec(text) ?? refuse('led by days such as Mon-Sat', text);
+    DAYS.exec(text) ?? refuse(suchAs({ en: 'led by days', ar: 'مبدوءًا بأيام' }, 'Mon-Sat'), text);
   const named = (name: string) =>
     WEEKDAYS.find((day) => name.startsWith(day.slice(0, 2))) as Weekday;
   const fortnight = [...WEEKDAYS, ...WEEKDAYS];
