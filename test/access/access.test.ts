@@ -14,6 +14,7 @@ const OPEN_TO_ALL = [
   'GET /v1/forecasts',
   'GET /v1/forecasts/:zoneId',
   'GET /v1/locations',
+  'GET /v1/privacy/deletions/:id',
   'GET /v1/purchases/:id/return',
   'GET /v1/staff/callback',
   'GET /v1/staff/sign-in',

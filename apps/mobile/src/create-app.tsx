@@ -2,12 +2,12 @@ import { ExpoRoot } from 'expo-router';
 import type { ComponentProps } from 'react';
 import { Provider } from 'react-redux';
 import { DeviceContext, type Device } from './device/index.ts';
-import { restoreSession } from './features/auth/index.ts';
+import { dropWorkOfDeletedAccounts, restoreSession } from './features/auth/index.ts';
 import { createStore } from './store.ts';
 
 export function createApp(device: Device, routes: ComponentProps<typeof ExpoRoot>['context']) {
   const store = createStore(device);
-  void store.dispatch(restoreSession());
+  void store.dispatch(restoreSession()).then(() => store.dispatch(dropWorkOfDeletedAccounts()));
 
   return function App() {
     return (

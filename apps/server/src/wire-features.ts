@@ -81,7 +81,7 @@ export function wireFeatures(context: Context, services: Services) {
     documentsFeature({ ...context, registry }),
     servicesFeature(context),
     dashboardFeature(context),
-    privacyFeature({ ...context, fileStore, noteEndedSignIn: auth.noteEndedSignIn }),
+    privacyFeature({ ...context, fileStore, registry, noteEndedSignIn: auth.noteEndedSignIn }),
   ];
   return { features, authenticators };
 }

@@ -20,6 +20,7 @@ const staffRefusals = {
   ),
   invalidException: refusal(422, 'An exception needs both names, and its days in order'),
   zoneNotScheduled: refusal<{ zoneId: string }>(422, 'That is not a zone with a schedule'),
+  loadNotInDoubt: refusal(409, 'The load is not among those in doubt'),
   unknownPass: refusal(404, 'No booking has that code'),
   passSpent: refusal<{ status: Exclude<BookingStatus, 'booked'> }>(
     409,

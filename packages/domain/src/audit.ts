@@ -16,6 +16,7 @@ export const AUDIT_ACTION_NAMES = {
   reportsExported: { en: 'Exported reports', ar: 'تصدير بلاغات' },
   paymentOpened: { en: 'Looked up a payment', ar: 'الاستعلام عن دفعة' },
   paymentRefunded: { en: 'Refunded a payment', ar: 'رد دفعة' },
+  rechargeConfirmed: { en: 'Confirmed a recharge', ar: 'تأكيد وصول تعبئة' },
   zonesImported: { en: 'Imported zones', ar: 'استيراد مناطق' },
   tariffChanged: { en: 'Changed a tariff', ar: 'تغيير تعرفة' },
   zoneRetired: { en: 'Retired a zone', ar: 'إيقاف منطقة' },

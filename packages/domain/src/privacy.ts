@@ -7,6 +7,7 @@ export const DELETION_OBSTACLES = [
   'renewal',
   'parking',
   'permit',
+  'review',
   'test',
 ] as const;
 export type DeletionObstacle = (typeof DELETION_OBSTACLES)[number];

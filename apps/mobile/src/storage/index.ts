@@ -20,7 +20,7 @@ export function defineRecord<T>(owner: 'device' | 'user', name: string): StoredR
 
 /**
  * Work that the server has not got yet. It outlasts an expired sign-in, as does the folder of files
- * that its key names, and goes when its user signs out.
+ * that its key names, and goes when its user signs out or deletes their account.
  */
 export function defineUnsent<T>(userId: string, name = ''): StoredRecord<T> {
   return { key: `${UNSENT}${userId}.${name}` };
@@ -76,6 +76,13 @@ export function createStorage({ localDatabase: database, files }: Device) {
     async readUnsent<T>({ key: prefix }: StoredRecord<T>): Promise<T[]> {
       const values = await Promise.all((await keysUnder(prefix)).map((key) => read<T>({ key })));
       return values.filter((value) => value !== undefined);
+    },
+
+    /** The ids of the users who have unsent work here. */
+    async unsentOwners(): Promise<string[]> {
+      const names = [...(await database.keys()), ...(await files.folders())];
+      const unsent = names.filter((name) => name.startsWith(UNSENT));
+      return [...new Set(unsent.map((name) => name.split('.')[1] ?? ''))];
     },
 
     /** Every record and folder whose name starts as this one's does. */

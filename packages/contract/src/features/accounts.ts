@@ -1,4 +1,4 @@
-import { ACCOUNT_KINDS, LOAD_METHODS, LOAD_STATUSES } from '@city/domain';
+import { ACCOUNT_KINDS, LOAD_METHODS, LOAD_STATUSES, MAX_NOTE_LENGTH } from '@city/domain';
 import { Type, type Static } from 'typebox';
 import { defineEndpoints } from '../define-endpoints.ts';
 import { ById, Exact, Fils, Id, Moment, Text } from '../shapes.ts';
@@ -42,6 +42,15 @@ const Load = Type.Object({
   status: Type.Enum(LOAD_STATUSES),
 });
 export type Load = Static<typeof Load>;
+
+const LoadInDoubt = Type.Object({
+  id: Id,
+  ...recharge,
+  amountFils: Fils,
+  paidAt: Moment,
+  receiptRef: Type.String(),
+});
+export type LoadInDoubt = Static<typeof LoadInDoubt>;
 
 export const Accounts = Type.Object({
   accounts: Type.Array(LinkedAccount),
@@ -104,5 +113,16 @@ export const accountEndpoints = defineEndpoints({
     params: ById,
     body: Exact({ response: CardBytes }),
     response: TapStep,
+  },
+  'GET /v1/staff/loads/in-doubt': {
+    audience: 'administrator',
+    summary: 'List the oldest loads that are still in doubt a day after their payment',
+    response: Type.Array(LoadInDoubt),
+  },
+  'POST /v1/staff/loads/:id/settle': {
+    audience: 'administrator',
+    summary: 'Record that such a load arrived, or else refund it',
+    params: ById,
+    body: Exact({ hasArrived: Type.Boolean(), reason: Text(MAX_NOTE_LENGTH) }),
   },
 });

@@ -1,7 +1,7 @@
 import { DELETION_OBSTACLES } from '@city/domain';
 import { Type } from 'typebox';
 import { defineEndpoints } from '../define-endpoints.ts';
-import { Exact, Id } from '../shapes.ts';
+import { ById, Exact, Id } from '../shapes.ts';
 
 export const privacyEndpoints = defineEndpoints({
   'GET /v1/privacy/export': {
@@ -19,5 +19,11 @@ export const privacyEndpoints = defineEndpoints({
     summary: 'Delete the account for good',
     /** The account on screen, since another tab may have signed in as someone else. */
     body: Exact({ userId: Id }),
+  },
+  'GET /v1/privacy/deletions/:id': {
+    audience: 'public',
+    summary: 'Say whether an account is gone, so that a signed-out phone can drop its unsent work',
+    params: ById,
+    response: Type.Object({ isDeleted: Type.Boolean() }),
   },
 });

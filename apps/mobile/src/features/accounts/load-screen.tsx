@@ -1,9 +1,18 @@
 import type { Load } from '@city/contract';
 import { useLocalSearchParams } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
 import { FailureNotice, Loaded } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { Button, EmptyState, goBack, Notice, RowGroup, Screen } from '../../ui/index.ts';
+import {
+  Button,
+  EmptyState,
+  goBack,
+  LinkButton,
+  Notice,
+  RowGroup,
+  Screen,
+} from '../../ui/index.ts';
 import { ReceiptRows } from '../history/index.ts';
 import { BalanceFact } from './balances.tsx';
 import { useLoadMessage } from './load-alert.tsx';
@@ -55,6 +64,7 @@ function SecondTap({ load }: { load: Load }) {
   const hasNfc = useHasNfc();
   const tap = useTap();
   const [send, { error, isLoading }] = useSendLoadMutation();
+  const [isCardLost, setIsCardLost] = useState(false);
   const isInDoubt = load.status === 'inDoubt';
   const canSend = hasNfc === false && !isInDoubt;
 
@@ -85,6 +95,14 @@ function SecondTap({ load }: { load: Load }) {
         hint={t.loadHints[isInDoubt ? 'toCheck' : 'toWrite']}
       />
       {canSend && <Notice tone="primary" text={t.byNumberHint} />}
+      {isCardLost ? (
+        <>
+          <Notice tone="primary" text={isInDoubt ? t.lostInDoubt : t.lostUnwritten} />
+          <ReceiptRows deliveredId={load.id} />
+        </>
+      ) : (
+        <LinkButton label={t.cardLost} onPress={() => setIsCardLost(true)} />
+      )}
     </Screen>
   );
 }

@@ -66,6 +66,10 @@ export const texts = defineTexts({
       `Your ${amount} is safe. It is added once, and you will not be charged again.`,
     noNfc: 'NFC is off or missing here. Turn it on, or sign in on a phone that has it.',
     sendByNumber: 'Send it by card number instead',
+    cardLost: 'I have lost this card',
+    lostUnwritten: 'Show this receipt at a service centre, and they will refund it.',
+    lostInDoubt:
+      'After a day, our staff ask nol whether the amount reached the card, and refund it if it did not. We will tell you either way.',
     later: 'Do this later',
     done: 'Done',
     loadTitles: {
@@ -143,6 +147,10 @@ export const texts = defineTexts({
     moneyIsSafe: (amount) => `مبلغ ${amount} محفوظ لك. يُضاف مرة واحدة، ولن يُخصم منك مجددًا.`,
     noNfc: 'خاصية NFC متوقفة أو غير متوفرة هنا. شغّلها، أو سجّل الدخول من هاتف يدعمها.',
     sendByNumber: 'إرسال المبلغ برقم البطاقة',
+    cardLost: 'فقدت هذه البطاقة',
+    lostUnwritten: 'أبرز هذا الإيصال في أحد مراكز الخدمة ليُردّ إليك المبلغ.',
+    lostInDoubt:
+      'بعد يوم يتحقق موظفونا لدى نول من وصول المبلغ إلى البطاقة، ويردّونه إن لم يصل. سنبلغك بالنتيجة.',
     later: 'لاحقًا',
     done: 'تم',
     loadTitles: {

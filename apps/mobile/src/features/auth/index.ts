@@ -1,6 +1,7 @@
 export {
   accountDeleted,
   changeLocale,
+  dropWorkOfDeletedAccounts,
   keepProfile,
   restoreSession,
   signInLost,

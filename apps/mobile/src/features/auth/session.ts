@@ -82,12 +82,30 @@ export const accountDeleted =
     dispatch(signInProgressed({ step: 'deleted' }));
   };
 
+/** An account can be deleted from another phone, and after its sign-in here has expired. */
+export const dropWorkOfDeletedAccounts =
+  (): Thunk<void, WithSession> =>
+  async (_, getState, { client, storage }) => {
+    try {
+      for (const id of await storage.unsentOwners()) {
+        if (id === getState().session.profile?.id) continue;
+        const { isDeleted } = await client.callAnonymously('GET /v1/privacy/deletions/:id', {
+          params: { id },
+        });
+        if (isDeleted) await storage.removeUnsent(defineUnsent(id));
+      }
+    } catch {
+      // The next start asks again.
+    }
+  };
+
 export const signInLost = (): Thunk<void, WithSession> => async (dispatch, getState) => {
   if (!getState().session.profile) return;
   await dispatch(forgetUser());
   dispatch(
     signInProgressed({ step: 'failed', failure: { code: 'signInRequired', params: undefined } }),
   );
+  await dispatch(dropWorkOfDeletedAccounts());
 };
 
 /** Works offline too. The tokens are then gone from the phone, and lapse on the server. */

@@ -15,6 +15,7 @@ const PLACES: Record<DeletionObstacle, string> = {
   renewal: '/licence',
   parking: '/parking/sessions',
   permit: '/permits',
+  review: '/permits',
   test: '/vehicle-tests',
 };
 

@@ -10,6 +10,10 @@ export const deletionTexts = defineTexts({
       renewal: { title: 'Your licence renewal', detail: 'The registry is still working on it.' },
       parking: { title: 'Your parking', detail: 'End it, or let it run out.' },
       permit: { title: 'A permit or application', detail: 'Cancel it, or wait until it ends.' },
+      review: {
+        title: 'An application under review',
+        detail: 'An officer has it. We will tell you the decision.',
+      },
       test: { title: 'A vehicle test', detail: 'Attend it, or cancel the booking.' },
     },
     whatHappens: 'What happens',
@@ -43,6 +47,7 @@ export const deletionTexts = defineTexts({
       renewal: { title: 'تجديد رخصتك', detail: 'ما زال الطلب قيد المعالجة.' },
       parking: { title: 'وقوفك الحالي', detail: 'أنهِه أو انتظر انتهاء مدته.' },
       permit: { title: 'تصريح أو طلب تصريح', detail: 'ألغِه أو انتظر انتهاءه.' },
+      review: { title: 'طلب قيد المراجعة', detail: 'الطلب لدى الموظف المختص، وسنبلغك بالقرار.' },
       test: { title: 'فحص مركبة', detail: 'احضر الموعد أو ألغِ الحجز.' },
     },
     whatHappens: 'ماذا سيحدث',

@@ -3,6 +3,7 @@ import type { Feature } from '../../platform/feature.ts';
 import { refreshBalances } from './balances.ts';
 import type { AccountsContext } from './context.ts';
 import { linkFareCard, linkTollAccount, unlinkAccount } from './link-accounts.ts';
+import { listLoadsInDoubt, settleLoad } from './loads-in-doubt.ts';
 import { readAccounts, readLoad } from './read-accounts.ts';
 import { beginTap, relayResponse } from './relay-tap.ts';
 import { CHECK_MS, checkTopUps, sendByNumber, sendTopUp, topUpJob } from './top-ups.ts';
@@ -23,6 +24,9 @@ export function accountsFeature(context: AccountsContext): Feature {
       'POST /v1/taps': ({ userId }) => beginTap(context, userId),
       'POST /v1/taps/:id/responses': ({ userId, params, body }) =>
         relayResponse(context, { userId, id: params.id }, body.response),
+      'GET /v1/staff/loads/in-doubt': () => listLoadsInDoubt(context),
+      'POST /v1/staff/loads/:id/settle': ({ staffId, params, body }) =>
+        settleLoad(context, staffId, params.id, body),
     },
     jobs: [topUpJob.handle((key) => sendTopUp(context, key))],
     schedules: [

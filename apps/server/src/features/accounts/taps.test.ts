@@ -1,3 +1,4 @@
+import { LOAD_DOUBT_HOURS } from '@city/domain';
 import { expect, test } from 'vitest';
 import { COMMANDS } from '../../../../../dev/mobile/fare-card/chip-protocol.ts';
 import {
@@ -5,6 +6,7 @@ import {
   pulledAway,
 } from '../../../../../dev/mobile/fare-card/simulated-card.ts';
 import { chargesFor, cityForFile, newRider, runAdmin } from '../../../../../test/support/index.ts';
+import { signInAsStaff } from '../../../../../test/support/staff.ts';
 
 const city = await cityForFile();
 
@@ -40,6 +42,38 @@ test.each(['beforeCommit', 'afterCommit'])(
     expect(chargesFor(city, purchase)).toHaveLength(1);
   },
 );
+
+test('the staff settle writes that are still in doubt a day later, which frees their lost cards', async () => {
+  const [written, unwritten] = [await withPaidLoad(), await withPaidLoad()];
+  await written.rider.tap(pulledAway(written.rider.card, 'afterCommit')).catch(() => {});
+  await unwritten.rider.tap(pulledAway(unwritten.rider.card, 'beforeCommit')).catch(() => {});
+  let staff = await signInAsStaff(city, 'administrator');
+  const settle = ({ purchase: { id } }, hasArrived: boolean) =>
+    staff.call('POST /v1/staff/loads/:id/settle', {
+      params: { id },
+      body: { hasArrived, reason: 'nol says so' },
+    });
+  await expect(settle(written, false)).rejects.toMatchObject({ code: 'loadNotInDoubt' });
+
+  await city.clock.advance(LOAD_DOUBT_HOURS * 60);
+  staff = await signInAsStaff(city, 'administrator');
+  expect(await staff.call('GET /v1/staff/loads/in-doubt')).toHaveLength(2);
+  await settle(written, true);
+  await settle(unwritten, false);
+  await expect(settle(written, false)).rejects.toMatchObject({ code: 'loadNotInDoubt' });
+  await city.pass(0);
+
+  for (const [{ rider, purchase }, outcome] of [
+    [written, ['loaded', 'paid']],
+    [unwritten, ['withdrawn', 'refunded']],
+  ]) {
+    expect([await rider.loadStatus(purchase), (await rider.reread(purchase)).status]).toEqual(
+      outcome,
+    );
+    await rider.unlink();
+    expect(await rider.call('GET /v1/privacy/deletion')).toEqual({ obstacles: [] });
+  }
+});
 
 test('nothing is written before the payment is confirmed, or after it is declined', async () => {
   const rider = await newRider(city);

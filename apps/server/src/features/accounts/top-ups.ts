@@ -16,7 +16,9 @@ import { readLoad, type OwnedKey } from './read-accounts.ts';
 export const CHECK_MS = 5 * SECOND_MS;
 const LONGEST_CHECK_MINUTES = 10;
 
-const confirmation = ({ kind, amountFils }: Load) => ({
+type Arrival = Pick<Load, 'id' | 'kind' | 'amountFils'>;
+
+const confirmation = ({ kind, amountFils }: Arrival) => ({
   en: {
     title: kind === 'toll' ? 'Salik recharge confirmed' : 'nol top-up confirmed',
     body: `${formats.en.money(amountFils)} was added to your balance.`,
@@ -26,6 +28,14 @@ const confirmation = ({ kind, amountFils }: Load) => ({
     body: `أُضيف مبلغ ${formats.ar.money(amountFils)} إلى رصيدك.`,
   },
 });
+
+/** Tells the buyer too. False, changing nothing, unless the load is still in doubt. */
+export async function confirmLoad(tx: Database, userId: string, load: Arrival, now: Date) {
+  const loaded = { status: 'loaded', next_check_at: null } as const;
+  const isConfirmed = await changeLoad(tx, load.id, { status: 'inDoubt' }, loaded);
+  if (isConfirmed) await notify(tx, { userId, now, link: '/accounts', text: confirmation(load) });
+  return isConfirmed;
+}
 
 export const topUpJob = defineJob<OwnedKey>('top-up');
 
@@ -37,7 +47,7 @@ export async function queueTopUp(tx: Database, key: OwnedKey, now: Date): Promis
   return isQueued;
 }
 
-/** The way out for someone who can no longer tap. A write in doubt can be settled only by the card. */
+/** The way out for someone who can no longer tap. A write in doubt may be on the card already. */
 export function sendByNumber({ db, clock }: AccountsContext, key: OwnedKey): Promise<Load> {
   return inUserTransaction(db, key.userId, async (tx) => {
     const { method, status } = await readLoad(tx, key);
@@ -60,10 +70,9 @@ export async function sendTopUp(context: AccountsContext, key: OwnedKey): Promis
   if (answer?.state !== 'confirmed') return;
 
   await inUserTransaction(db, key.userId, async (tx) => {
-    if (!(await changeLoad(tx, key.id, inDoubt, { status: 'loaded', next_check_at: null }))) return;
     const now = clock.now();
-    await saveBalance(tx, load, answer.balanceFils, now);
-    await notify(tx, { userId: key.userId, now, link: '/accounts', text: confirmation(load) });
+    if (await confirmLoad(tx, key.userId, load, now))
+      await saveBalance(tx, load, answer.balanceFils, now);
   });
 }
 

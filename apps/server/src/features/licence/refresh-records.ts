@@ -27,7 +27,7 @@ async function refreshUser(context: RegistryContext, userId: string) {
   const nationalId = await readNationalId(context, userId);
   const vehicles = nationalId && (await unlessOutage(log, registry.listVehicles(nationalId)));
   if (!vehicles) return;
-  await saveRegistrations(db, userId, vehicles);
+  await saveRegistrations(context, userId, vehicles);
   const { licence, isStale } = await readFreshLicence(context, userId);
   if (isStale) return;
 

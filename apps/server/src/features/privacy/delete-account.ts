@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import type { Database } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { sweepFilesNow } from '../files/index.ts';
@@ -6,6 +7,12 @@ import type { PrivacyContext } from './context.ts';
 import { listObstacles } from './list-obstacles.ts';
 import { ensureNobody } from './nobody.ts';
 import { PERSONAL_TABLES } from './personal-tables.ts';
+
+const selectUser = (db: Database, id: string) =>
+  db.selectFrom('users').select('id').where('id', '=', id);
+
+export const isDeleted = async (db: Database, userId: string) =>
+  !(await selectUser(db, userId).executeTakeFirst());
 
 export async function deleteAccount(
   { db, clock, noteEndedSignIn }: PrivacyContext,
@@ -16,7 +23,7 @@ export async function deleteAccount(
     const now = clock.now();
     if ((await listObstacles(tx, userId, now)).length > 0) throw new Refusal('deletionMustWait');
     // Also holds back the writers that take no turn, such as a sign-in or an upload.
-    await tx.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
+    await selectUser(tx, userId).forUpdate().execute();
 
     for (const [name, { rows, onDeletion }] of PERSONAL_TABLES) {
       if (onDeletion === 'kept') continue;

@@ -1,3 +1,4 @@
+import type { Profile } from '@city/contract';
 import { DATA_EXPORT_FILE } from '@city/domain';
 import { sql } from 'kysely';
 import { download } from '../../platform/http/raw-replies.ts';
@@ -5,6 +6,7 @@ import { found } from '../../platform/refusal.ts';
 import { zipStream } from '../../platform/zip-stream.ts';
 import { readBytes } from '../files/index.ts';
 import { readOwnProfile } from '../profile/index.ts';
+import { saveRegistrations, selectVehicles } from '../vehicles/index.ts';
 import type { PrivacyContext } from './context.ts';
 import { PERSONAL_TABLES } from './personal-tables.ts';
 
@@ -25,9 +27,17 @@ function selectRecords(userId: string) {
 /** Without the signs that Windows refuses to unpack. */
 const portable = (name: string) => name.replace(/[<>:"/\\|?*]/g, '_');
 
+/** Our copy can be a week old, and the plate checks of a car that was sold show where its buyer went. */
+async function confirmOwnership(context: PrivacyContext, { id, nationalId }: Profile) {
+  const vehicles = await selectVehicles(context.db, { userId: id }).execute();
+  if (nationalId && vehicles.some(({ registrationExpiry }) => registrationExpiry))
+    await saveRegistrations(context, id, await context.registry.listVehicles(nationalId));
+}
+
 export async function exportData(context: PrivacyContext, userId: string) {
   const { db, clock } = context;
   const profile = await readOwnProfile(context, userId);
+  await confirmOwnership(context, profile);
   const records = found((await selectRecords(userId).execute(db)).rows[0]);
 
   async function* entries() {

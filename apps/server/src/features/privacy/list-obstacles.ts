@@ -13,6 +13,7 @@ const selectObstacles = compileOnce((db, params: { userId: string; now: Date }) 
     .select('id')
     .where('user_id', '=', params.userId)
     .where('next_check_at', 'is not', null);
+  const permits = selectCurrentPermits(db, params);
   return db.selectNoFrom((eb) => [
     eb.exists(awaitingGateway).as('payment'),
     eb.exists(selectOpenLoads(db, params)).as('recharge'),
@@ -20,9 +21,11 @@ const selectObstacles = compileOnce((db, params: { userId: string; now: Date }) 
     // Without its session or permit, a parked car would be fined.
     eb.exists(selectActiveSessions(db, params)).as('parking'),
     eb
-      .exists(selectCurrentPermits(db, params))
+      .exists(permits.where('permits.status', '<>', 'underReview'))
       .or(eb.exists(selectUnreportedPermits(db, params)))
       .as('permit'),
+    // Told apart, since it cannot be cancelled.
+    eb.exists(permits.where('permits.status', '=', 'underReview')).as('review'),
     eb.exists(selectComingTests(db, params)).as('test'),
   ]);
 });

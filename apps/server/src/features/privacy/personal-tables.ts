@@ -20,9 +20,9 @@ const through = (column: string, parent: keyof Tables) => (userId: string) =>
 
 /** Anyone can add any plate, so only the registry's word shows whose movements these are. */
 const ofRegisteredPlates = (userId: string) => sql`exists (
-  select from vehicles where ${own(userId)} and registration_expiry is not null and removed_at is null
+  select from vehicles where ${own(userId)} and removed_at is null
     and plate_number = plate ->> 'number' and plate_code = plate ->> 'code'
-    and plate_emirate = plate ->> 'emirate' and checked_at >= added_at)`;
+    and plate_emirate = plate ->> 'emirate' and checked_at >= owned_since)`;
 
 /** An exact time would lead back to the payment, whose payer the acquirer knows. */
 const toTheMinute = (...columns: string[]) =>

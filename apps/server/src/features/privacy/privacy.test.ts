@@ -110,7 +110,10 @@ describe('someone who has used every service', async () => {
     const { transactions } = await everything();
     const otherPhone = await signIn(city, 'driver');
 
+    const askAfter = () => neighbour.call('GET /v1/privacy/deletions/:id', { params: { id } });
+    expect(await askAfter()).toEqual({ isDeleted: false });
     await deleteAccount(user);
+    expect(await askAfter()).toEqual({ isDeleted: true });
     await expect(otherPhone.call('GET /v1/profile')).rejects.toMatchObject({ status: 401 });
     await expect(
       otherPhone.call('POST /v1/auth/refresh', {
@@ -148,6 +151,26 @@ describe('someone who has used every service', async () => {
     expect(again.profile.persona).toBeNull();
     expect((await again.call('GET /v1/history')).entries).toEqual([]);
   });
+});
+
+test('an export has a car’s plate checks only for as long as the registry says that it is the user’s', async () => {
+  const driver = await newDriver(city, { vehicles: [] });
+  const { plate } = driver.vehicle;
+  const { vehicles: registered } = city.standIns.people.byKey(driver.key);
+  const check = async () =>
+    (await signInAsStaff(city, 'inspector')).call('POST /v1/staff/plate-checks', {
+      body: { plate, zoneId: 'Z214' },
+    });
+
+  await check();
+  registered.push({ plate, make: 'Bought used' });
+  await city.pass(60);
+  await check();
+  expect((await exportOf(driver)).records.plate_checks).toHaveLength(1);
+
+  registered.pop();
+  await check();
+  expect((await exportOf(driver)).records.plate_checks).toEqual([]);
 });
 
 test('an export names a file that the store has lost, and holds the others', async () => {
@@ -192,10 +215,14 @@ describe('deletion', () => {
     expect(await obstaclesOf(senior)).toEqual([]);
   });
 
-  test('need not wait for an approved permit to start', async () => {
+  test('waits for a review, but not for the approved permit to start', async () => {
     const applicant = await newApplicant(city);
     const permit = await applicant.apply('resident');
-    await (await newOfficer(city)).approve(permit, addDays(dubaiDate(city.clock.now()), 200));
+    const officer = await newOfficer(city);
+    await officer.take(permit);
+    await city.pass(1);
+    await expectToWaitFor(applicant, ['review']);
+    await officer.approve(permit, addDays(dubaiDate(city.clock.now()), 200));
     await expectToWaitFor(applicant, ['permit']);
     await applicant.cancel(await applicant.read(permit));
     await city.pass(1);

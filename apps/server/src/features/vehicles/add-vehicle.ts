@@ -48,12 +48,14 @@ export async function addVehicle(
     if (others.length >= MAX_VEHICLES)
       throw new Refusal('tooManyVehicles', { maxVehicles: MAX_VEHICLES });
 
+    const now = context.clock.now();
     const details = {
       nickname,
       make: registration?.make ?? null,
       registration_expiry: registration?.registrationExpiry ?? null,
+      owned_since: registration ? now : null,
       is_default: others.length === 0,
-      added_at: context.clock.now(),
+      added_at: now,
       removed_at: null,
     };
     const { id } = await tx
@@ -72,7 +74,7 @@ export async function addVehicle(
       )
       .returning('id')
       .executeTakeFirstOrThrow();
-    await countUse(tx, { userId, service: 'vehicles', now: details.added_at });
+    await countUse(tx, { userId, service: 'vehicles', now });
     return readVehicle(tx, userId, id);
   });
 }

@@ -1,11 +1,12 @@
 import type { RegisteredVehicle } from '@city/contract';
 import { isSamePlate } from '@city/domain';
-import type { Database } from '../../platform/database/connection.ts';
+import { sql } from 'kysely';
+import type { Context } from '../../platform/feature.ts';
 import { listVehicles } from './read-vehicles.ts';
 
 /** Brings the user's list into line with the registry. A vehicle that was sold loses its details. */
 export async function saveRegistrations(
-  db: Database,
+  { db, clock }: Context,
   userId: string,
   registered: RegisteredVehicle[],
 ): Promise<void> {
@@ -15,7 +16,11 @@ export async function saveRegistrations(
     if (make === vehicle.make && registrationExpiry === vehicle.registrationExpiry) continue;
     await db
       .updateTable('vehicles')
-      .set({ make, registration_expiry: registrationExpiry })
+      .set({
+        make,
+        registration_expiry: registrationExpiry,
+        owned_since: registrationExpiry ? sql`coalesce(owned_since, ${clock.now()})` : null,
+      })
       .where('id', '=', vehicle.id)
       .execute();
   }

@@ -13,6 +13,7 @@ declare module '../../platform/database/connection.ts' {
       make: string | null;
       registration_expiry: string | null;
       reminded_of_expiry: string | null;
+      owned_since: Date | null;
       is_default: boolean;
       added_at: Date;
       removed_at: Date | null;

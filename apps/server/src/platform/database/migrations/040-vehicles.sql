@@ -10,6 +10,8 @@ create table vehicles (
   make text,
   registration_expiry date,
   reminded_of_expiry date,
+  -- When the registry first listed it as this user's. Null while it does not.
+  owned_since timestamptz,
   is_default boolean not null,
   added_at timestamptz not null,
   removed_at timestamptz,

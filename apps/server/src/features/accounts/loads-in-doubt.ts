@@ -1,0 +1,64 @@
+import type { InputOf, LoadInDoubt } from '@city/contract';
+import { addMs, HOUR_MS, LOAD_DOUBT_HOURS, localise } from '@city/domain';
+import { sql } from 'kysely';
+import type { Database } from '../../platform/database/connection.ts';
+import { isoText } from '../../platform/database/expressions.ts';
+import { inUserTransaction } from '../../platform/database/user-transaction.ts';
+import type { Context } from '../../platform/feature.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
+import { audit } from '../audit/index.ts';
+import { readNote } from '../cases/index.ts';
+import { refundWithdrawn } from '../payments/index.ts';
+import { withdrawLoad } from './change-load.ts';
+import { confirmLoad } from './top-ups.ts';
+
+const ROWS_SHOWN = 100;
+
+/** A younger doubt is left to the next tap, or to the operator's answer. */
+const selectOldDoubts = (db: Database, now: Date) =>
+  db
+    .selectFrom('loads')
+    .select((eb) => [
+      'id',
+      'kind',
+      'number',
+      'method',
+      'amount_fils as amountFils',
+      isoText(eb.ref('paid_at').$notNull()).as('paidAt'),
+      sql<string>`(select receipt_ref from transactions where id = loads.id)`.as('receiptRef'),
+    ])
+    .where(sql<boolean>`status = 'inDoubt'`)
+    .where('paid_at', '<=', addMs(now, -LOAD_DOUBT_HOURS * HOUR_MS));
+
+export const listLoadsInDoubt = ({ db, clock }: Context): Promise<LoadInDoubt[]> =>
+  selectOldDoubts(db, clock.now()).orderBy('paid_at').limit(sql.lit(ROWS_SHOWN)).execute();
+
+/** On the operator's word, for a card that will never be tapped again. */
+export async function settleLoad(
+  { db, clock }: Context,
+  staffId: string,
+  id: string,
+  { hasArrived, reason }: InputOf<'POST /v1/staff/loads/:id/settle'>['body'],
+): Promise<void> {
+  const details = readNote(localise(() => reason));
+  const { userId } = found(
+    await db
+      .selectFrom('loads')
+      .select('user_id as userId')
+      .where('id', '=', id)
+      .executeTakeFirst(),
+  );
+  await inUserTransaction(db, userId, async (tx) => {
+    const now = clock.now();
+    const load = await selectOldDoubts(tx, now).where('id', '=', id).forUpdate().executeTakeFirst();
+    if (!load) throw new Refusal('loadNotInDoubt');
+
+    if (hasArrived) await confirmLoad(tx, userId, load, now);
+    else {
+      await withdrawLoad(tx, id, { status: 'inDoubt' });
+      await refundWithdrawn(tx, id, now);
+    }
+    const action = hasArrived ? 'rechargeConfirmed' : 'paymentRefunded';
+    await audit(tx, { staffId, now, action, subject: load.receiptRef, details });
+  });
+}
