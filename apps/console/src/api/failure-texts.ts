@@ -86,6 +86,10 @@ const explanations: Partial<Explanations> & Pick<Explanations, StaffRefusalCode 
     en: 'What this bought has reached an outside system, or may have, so it cannot be refunded.',
     ar: 'ما اشتُري بهذه الدفعة وصل إلى جهة خارجية أو ربما وصل، فلا يمكن ردّها.',
   },
+  loadNotInDoubt: {
+    en: 'The card, the operator or a colleague has settled this meanwhile. Nothing was changed.',
+    ar: 'حُسمت هذه التعبئة للتو من البطاقة أو المشغّل أو أحد الزملاء، ولم يتغير شيء.',
+  },
   unknownPass: {
     en: 'No booking has this code. Check it against the pass.',
     ar: 'لا يوجد حجز بهذا الرمز. طابقه مع بطاقة الموعد.',

@@ -1,7 +1,6 @@
 .shell {
   display: grid;
   grid-template-columns: 13.75rem minmax(0, 1fr);
-  min-width: 60rem;
   height: 100dvh;
 
   & > main {
@@ -38,5 +37,22 @@
   }
   &:focus-visible {
     outline: 2px solid var(--onHero);
+  }
+}
+
+/* Below Mantine's `md`, the menu folds into its first line, and takes the page's place when opened. */
+@media (width < 62em) {
+  .shell {
+    grid-template: auto minmax(0, 1fr) / minmax(0, 1fr);
+  }
+  .menu {
+    padding-block: 6px;
+  }
+  .menu[data-open='true'] {
+    height: 100dvh;
+  }
+  .menu[data-open='true'] + main,
+  .menu[data-open='false'] > :not(:first-child) {
+    display: none;
   }
 }

@@ -1,8 +1,8 @@
 import { useLocale, useTexts } from '@city/client';
 import type { Localised, StaffRole } from '@city/domain';
-import { Text, UnstyledButton } from '@mantine/core';
+import { Burger, Group, Text, UnstyledButton } from '@mantine/core';
 import { Languages, LogOut, type LucideIcon } from 'lucide-react';
-import type { ComponentType } from 'react';
+import { useState, type ComponentType } from 'react';
 import { Navigate, NavLink, Route, Routes } from 'react-router';
 import { useLanguageSwitch } from './appearance.tsx';
 import { commonTexts } from './common-texts.ts';
@@ -38,14 +38,26 @@ export function Shell({ sections, staffName, onSignOut }: Props) {
   const t = useTexts(commonTexts);
   const locale = useLocale();
   const language = useLanguageSwitch();
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <div className={classes.shell}>
-      <nav className={classes.menu} aria-label={t.sections}>
-        <Text fz="lg" fw={600} px="sm" mb="sm">
-          {t.consoleName}
-        </Text>
+      <nav className={classes.menu} aria-label={t.sections} data-open={isOpen}>
+        <Group gap="xs" px="sm" mb={{ md: 'sm' }}>
+          <Burger
+            hiddenFrom="md"
+            size="sm"
+            color="var(--onHero)"
+            aria-label={t.sections}
+            aria-expanded={isOpen}
+            opened={isOpen}
+            onClick={() => setIsOpen(!isOpen)}
+          />
+          <Text fz="lg" fw={600}>
+            {t.consoleName}
+          </Text>
+        </Group>
         {sections.map(({ path, name, icon: Icon, Count }) => (
-          <NavLink key={path} to={path} className={classes.entry}>
+          <NavLink key={path} to={path} className={classes.entry} onClick={() => setIsOpen(false)}>
             <Icon size={19} />
             {name[locale]} {Count && <Count />}
           </NavLink>

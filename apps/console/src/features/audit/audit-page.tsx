@@ -1,10 +1,18 @@
 import { useFormat, useLocale, useTexts } from '@city/client';
 import type { AuditEntry } from '@city/contract';
 import { AUDIT_ACTION_NAMES, AUDIT_ACTIONS, localise } from '@city/domain';
-import { NativeSelect, SimpleGrid, Table } from '@mantine/core';
+import { NativeSelect, SimpleGrid } from '@mantine/core';
 import { ScrollText } from 'lucide-react';
 import { Loaded, MorePages } from '../../api/index.ts';
-import { Empty, Page, Panel, SearchBox, useAddressState, type Section } from '../../ui/index.ts';
+import {
+  DataTable,
+  Empty,
+  Page,
+  Panel,
+  SearchBox,
+  useAddressState,
+  type Section,
+} from '../../ui/index.ts';
 import { useMembersQuery } from '../staff/index.ts';
 import { useAuditLogInfiniteQuery } from './queries.ts';
 import { texts } from './texts.ts';
@@ -34,7 +42,7 @@ function AuditPage() {
   }));
   return (
     <Page title={t.auditLog} hint={t.hint}>
-      <SimpleGrid cols={3}>
+      <SimpleGrid cols={{ base: 1, xs: 3 }}>
         <SearchBox
           label={t.search}
           value={subject ?? ''}
@@ -67,8 +75,6 @@ function EntryTable({ entries }: { entries: AuditEntry[] }) {
   const t = useTexts(texts);
   const locale = useLocale();
   const format = useFormat();
-  if (entries.length === 0) return <Empty icon={ScrollText} title={t.none} />;
-
   const body = entries.map(({ at, staffName, action, subject, details }) => [
     format.dateTime(at),
     staffName ?? t.commandLine,
@@ -76,5 +82,11 @@ function EntryTable({ entries }: { entries: AuditEntry[] }) {
     format.code(subject),
     details?.[locale],
   ]);
-  return <Table data={{ head: [t.when, t.who, t.action, t.subject, t.details], body }} />;
+  return (
+    <DataTable
+      head={[t.when, t.who, t.action, t.subject, t.details]}
+      body={body}
+      empty={<Empty icon={ScrollText} title={t.none} />}
+    />
+  );
 }

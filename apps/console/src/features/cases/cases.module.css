@@ -51,3 +51,14 @@
     grid-template: 1fr / 21rem minmax(0, 1fr);
   }
 }
+
+/* Below Mantine's `sm`, an open case takes the queue's place. */
+@media (width < 48em) {
+  .desk {
+    display: block;
+    height: auto;
+  }
+  .desk[data-has-case='true'] .queue {
+    display: none;
+  }
+}

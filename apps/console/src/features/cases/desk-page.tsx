@@ -1,6 +1,8 @@
-import { useTexts } from '@city/client';
+import { useIsRightToLeft, useTexts } from '@city/client';
+import { Button } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
-import { Keyboard } from 'lucide-react';
+import { ArrowLeft, ArrowRight, Keyboard } from 'lucide-react';
+import { Link } from 'react-router';
 import { Empty, MenuCount, useKeys, type Section } from '../../ui/index.ts';
 import classes from './cases.module.css';
 import { DeskContext, type Desk } from './desk.ts';
@@ -31,6 +33,23 @@ function KeysHint() {
   return <Empty icon={Keyboard} title={t.choose} hint={t.keys} />;
 }
 
+function BackToQueue({ link }: { link: string }) {
+  const Arrow = useIsRightToLeft() ? ArrowRight : ArrowLeft;
+  return (
+    <Button
+      component={Link}
+      to={link}
+      hiddenFrom="sm"
+      variant="subtle"
+      mt="xs"
+      mx="xs"
+      leftSection={<Arrow size={18} />}
+    >
+      {useTexts(texts).backToQueue}
+    </Button>
+  );
+}
+
 function DeskPage({ desk }: { desk: Desk }) {
   const queue = useQueue(desk);
   const { filter, linkTo, openId, openNext, step } = queue;
@@ -40,9 +59,10 @@ function DeskPage({ desk }: { desk: Desk }) {
 
   return (
     <DeskContext value={{ ...desk, filter, linkTo, openNext }}>
-      <div className={classes.desk}>
+      <div className={classes.desk} data-has-case={Boolean(openId)}>
         <QueuePane queue={queue} />
         <div className={classes.pane}>
+          {openId && <BackToQueue link={linkTo()} />}
           {openId ? <OpenCase key={openId} id={openId} /> : <Overview />}
         </div>
       </div>

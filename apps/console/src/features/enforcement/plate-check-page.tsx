@@ -1,7 +1,7 @@
 import { useFormat, useLocale, useTexts } from '@city/client';
 import type { PlateCheck } from '@city/contract';
 import { EMIRATE_NAMES, EMIRATES, localise, type Plate } from '@city/domain';
-import { Button, Group, NativeSelect, Stack, Text, TextInput } from '@mantine/core';
+import { Button, NativeSelect, SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { ScanLine } from 'lucide-react';
 import { FailureNotice } from '../../api/index.ts';
@@ -46,7 +46,7 @@ function PlateCheckPage() {
               ({ zoneId, ...plate }) => void check({ body: { zoneId, plate } }),
             )}
           >
-            <Group grow align="end">
+            <SimpleGrid cols={{ base: 2, xs: 5 }} style={{ alignItems: 'end' }}>
               <TextInput
                 {...CODE_FIELD}
                 required
@@ -67,7 +67,7 @@ function PlateCheckPage() {
               <Button type="submit" loading={isLoading}>
                 {t.check}
               </Button>
-            </Group>
+            </SimpleGrid>
           </form>
         </Panel>
         <FailureNotice error={error} />

@@ -68,7 +68,7 @@ function FeesForm({ fees }: { fees: Fees }) {
   return (
     <form onSubmit={form.onSubmit(save)}>
       <Stack align="start">
-        <SimpleGrid cols={2} w="100%">
+        <SimpleGrid cols={{ base: 1, sm: 2 }} w="100%">
           {FEE_KEYS.map((key) => (
             <TextInput
               key={key}

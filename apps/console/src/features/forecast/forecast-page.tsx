@@ -1,10 +1,9 @@
 import { useFormat, useTexts } from '@city/client';
 import type { ForecastAccuracy } from '@city/contract';
 import { localise } from '@city/domain';
-import { Table } from '@mantine/core';
 import { ChartColumn } from 'lucide-react';
 import { Loaded } from '../../api/index.ts';
-import { Empty, Fact, Facts, Page, Panel, type Section } from '../../ui/index.ts';
+import { DataTable, Empty, Fact, Facts, Page, Panel, type Section } from '../../ui/index.ts';
 import { useForecastAccuracyQuery } from './queries.ts';
 import { texts } from './texts.ts';
 
@@ -27,11 +26,7 @@ function ForecastPage() {
         {({ trainedAt, madeAt, horizons }) => (
           <>
             <Panel>
-              {horizons.length > 0 ? (
-                <AccuracyTable horizons={horizons} />
-              ) : (
-                <Empty icon={ChartColumn} title={t.none} />
-              )}
+              <AccuracyTable horizons={horizons} />
             </Panel>
             <Panel>
               <Facts>
@@ -58,6 +53,10 @@ function AccuracyTable({ horizons }: { horizons: ForecastAccuracy[] }) {
     row.count.toLocaleString('en'),
   ]);
   return (
-    <Table data={{ head: [t.ahead, t.meanError, t.coloursRight, t.confidence, t.count], body }} />
+    <DataTable
+      head={[t.ahead, t.meanError, t.coloursRight, t.confidence, t.count]}
+      body={body}
+      empty={<Empty icon={ChartColumn} title={t.none} />}
+    />
   );
 }

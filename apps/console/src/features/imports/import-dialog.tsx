@@ -1,10 +1,11 @@
 import { useLocale, useTexts, type Tone } from '@city/client';
 import type { ImportOutcome } from '@city/contract';
-import { FileInput, List, Table } from '@mantine/core';
+import type { Localised } from '@city/domain';
+import { FileInput, List } from '@mantine/core';
 import { UploadIcon } from 'lucide-react';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { FailureNotice } from '../../api/index.ts';
-import { announce, commonTexts, FormDialog, Notice } from '../../ui/index.ts';
+import { announce, commonTexts, DataTable, FormDialog, Notice } from '../../ui/index.ts';
 import { usePreviewImportMutation, useSaveImportMutation, type Upload } from './queries.ts';
 import { texts } from './texts.ts';
 
@@ -69,12 +70,13 @@ export function ImportDialog({
   );
 }
 
-function Findings({ tone, title, lines }: { tone: Tone; title: string; lines: string[] }) {
+function Findings({ tone, title, lines }: { tone: Tone; title: string; lines: Localised[] }) {
+  const locale = useLocale();
   return (
     <Notice tone={tone}>
       {title}
-      <List lang="en" dir="ltr">
-        {[...new Set(lines)].map((line) => (
+      <List>
+        {[...new Set(lines.map((line) => line[locale]))].map((line) => (
           <List.Item key={line}>{line}</List.Item>
         ))}
       </List>
@@ -105,9 +107,7 @@ function Preview({
     <>
       <Notice tone="primary">{t.counts(added.length, changed.length, unchangedCount)}</Notice>
       {remarks.length > 0 && <Findings tone="warning" title={t.remarks} lines={remarks} />}
-      <Table.ScrollContainer type="native" minWidth={0} maxHeight={340} tabIndex={0}>
-        <Table data={{ body }} />
-      </Table.ScrollContainer>
+      <DataTable body={body} maxHeight={340} />
     </>
   );
 }

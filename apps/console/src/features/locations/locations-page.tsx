@@ -7,11 +7,12 @@ import {
   searchLocations,
   sortPlaces,
 } from '@city/domain';
-import { Button, Group, NativeSelect, Table } from '@mantine/core';
+import { Button, Group, NativeSelect } from '@mantine/core';
 import { MapPin, SearchX } from 'lucide-react';
 import { useState } from 'react';
-import { ConfirmDialog, Loaded, MorePages } from '../../api/index.ts';
+import { Loaded, MorePages, RemoveButton, useFirstPages } from '../../api/index.ts';
 import {
+  DataTable,
   Empty,
   Page,
   Panel,
@@ -23,8 +24,6 @@ import {
 import { ImportDialog } from '../imports/index.ts';
 import { useLocationsQuery, useRemoveLocationMutation } from './queries.ts';
 import { texts } from './texts.ts';
-
-const PAGE_SIZE = 100;
 
 export const locationsSection: Section = {
   path: '/locations',
@@ -67,8 +66,7 @@ function LocationTable({ places }: { places: Location[] }) {
   const t = useTexts(texts);
   const locale = useLocale();
   const [remove] = useRemoveLocationMutation();
-  const [removing, setRemoving] = useState<Location>();
-  const [shown, setShown] = useState(PAGE_SIZE);
+  const pages = useFirstPages(places);
 
   const head = [t.name, t.category, t.hours, t.lanes, ''];
   const toCells = (place: Location) => [
@@ -82,33 +80,23 @@ function LocationTable({ places }: { places: Location[] }) {
       {place.hours && !place.schedule && <Pill tone="warning">{t.notUnderstood}</Pill>}
     </Group>,
     place.lanes || '',
-    <Button key="remove" size="xs" variant="subtle" color="bad" onClick={() => setRemoving(place)}>
-      {t.remove}
-    </Button>,
+    <Group key={place.id} justify="end">
+      <RemoveButton
+        title={place.name[locale]}
+        consequence={t.removeConsequence}
+        send={() => remove({ params: { id: place.id } })}
+      />
+    </Group>,
   ];
-  const pages = {
-    hasNextPage: shown < places.length,
-    isFetchingNextPage: false,
-    fetchNextPage: () => setShown(shown + PAGE_SIZE),
-  };
 
   return (
     <>
-      {places.length === 0 ? (
-        <Empty icon={SearchX} title={t.noMatch} />
-      ) : (
-        <Table data={{ head, body: places.slice(0, shown).map(toCells) }} />
-      )}
+      <DataTable
+        head={head}
+        body={pages.shown.map(toCells)}
+        empty={<Empty icon={SearchX} title={t.noMatch} />}
+      />
       <MorePages query={pages} />
-      {removing && (
-        <ConfirmDialog
-          title={removing.name[locale]}
-          consequence={t.removeConsequence}
-          submitLabel={t.remove}
-          send={() => remove({ params: { id: removing.id } })}
-          onClose={() => setRemoving(undefined)}
-        />
-      )}
     </>
   );
 }

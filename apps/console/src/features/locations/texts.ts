@@ -12,7 +12,6 @@ export const texts = defineTexts({
     lanes: 'Lanes',
     sample: 'Sample',
     notUnderstood: 'Not understood',
-    remove: 'Remove',
     removeConsequence:
       'It leaves the app. Any tests that are booked there are cancelled and refunded.',
     import: 'Import locations',
@@ -31,7 +30,6 @@ export const texts = defineTexts({
     lanes: 'المسارات',
     sample: 'تجريبي',
     notUnderstood: 'غير مفهومة',
-    remove: 'حذف',
     removeConsequence: 'يختفي من التطبيق، وتُلغى الفحوص المحجوزة فيه وتُرد رسومها.',
     import: 'استيراد مواقع',
     file: 'ملف CSV أو XLSX أو GeoJSON أو KML',

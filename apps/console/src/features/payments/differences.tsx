@@ -1,9 +1,8 @@
 import { useFormat, useTexts } from '@city/client';
 import type { OutputOf } from '@city/contract';
-import { Anchor, Table, Text } from '@mantine/core';
-import { CircleCheck } from 'lucide-react';
-import { Link } from 'react-router';
-import { Empty } from '../../ui/index.ts';
+import { Text } from '@mantine/core';
+import { DataTable, Notice } from '../../ui/index.ts';
+import { PaymentLink } from './payment-link.tsx';
 import { texts } from './texts.ts';
 
 export function Differences({
@@ -13,21 +12,23 @@ export function Differences({
   const t = useTexts(texts);
   const { date, dateTime, money } = useFormat();
   const body = differences.map(({ id, createdAt, recordedFils, takenFils, stage }) => [
-    <Anchor key={id} component={Link} to={`?reference=${id}`} underline="always">
+    <PaymentLink key={id} id={id}>
       {dateTime(createdAt)}
-    </Anchor>,
+    </PaymentLink>,
     money(recordedFils),
     money(takenFils),
     t.stages[stage],
   ]);
   return (
     <>
-      <Text c="dimmed">{lastDay ? t.comparedUpTo(date(lastDay)) : t.notCompared}</Text>
-      {body.length > 0 ? (
-        <Table data={{ head: [t.begun, t.recorded, t.taken, t.stageNow], body }} />
-      ) : (
-        lastDay && <Empty icon={CircleCheck} title={t.noDifferences} />
-      )}
+      <Text c="dimmed" mb="xs">
+        {lastDay ? t.comparedUpTo(date(lastDay)) : t.notCompared}
+      </Text>
+      <DataTable
+        head={[t.begun, t.recorded, t.taken, t.stageNow]}
+        body={body}
+        empty={lastDay && <Notice tone="good">{t.noDifferences}</Notice>}
+      />
     </>
   );
 }

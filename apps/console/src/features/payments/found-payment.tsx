@@ -1,17 +1,13 @@
 import { useFormat, useTexts, type Tone } from '@city/client';
 import type { Payment } from '@city/contract';
-import {
-  MAX_NOTE_LENGTH,
-  TRANSACTION_KIND_NAMES,
-  type Localised,
-  type PurchaseStage,
-} from '@city/domain';
-import { Button, TextInput } from '@mantine/core';
+import { TRANSACTION_KIND_NAMES, type Localised, type PurchaseStage } from '@city/domain';
+import { Button } from '@mantine/core';
 import { SearchX } from 'lucide-react';
 import { useState } from 'react';
-import { ConfirmDialog, Loaded } from '../../api/index.ts';
+import { Loaded } from '../../api/index.ts';
 import { Empty, Fact, Facts, Panel, Pill } from '../../ui/index.ts';
 import { usePaymentSearchQuery, useRefundMutation } from './queries.ts';
+import { ReasonDialog } from './reason-dialog.tsx';
 import { texts } from './texts.ts';
 
 const TONES: Record<PurchaseStage, Tone> = {
@@ -41,14 +37,15 @@ function PaymentFacts({ payment }: { payment: Payment & { payerName: Localised }
   const t = useTexts(texts);
   const { money, dateTime, code } = useFormat();
   const [isRefunding, setIsRefunding] = useState(false);
-  const { stage, receiptRef, gatewayRef } = payment;
+  const [refund] = useRefundMutation();
+  const { id, stage, amountFils, receiptRef, gatewayRef } = payment;
   return (
     <>
       <Facts>
         <Fact label={t.stage}>
           <Pill tone={TONES[stage]}>{t.stages[stage]}</Pill>
         </Fact>
-        <Fact label={t.amount}>{money(payment.amountFils)}</Fact>
+        <Fact label={t.amount}>{money(amountFils)}</Fact>
         <Fact label={t.kind}>{useTexts(TRANSACTION_KIND_NAMES[payment.kind])}</Fact>
         <Fact label={t.payer}>{useTexts(payment.payerName)}</Fact>
         <Fact label={t.begun}>{dateTime(payment.createdAt)}</Fact>
@@ -60,38 +57,15 @@ function PaymentFacts({ payment }: { payment: Payment & { payerName: Localised }
           {t.refund}
         </Button>
       )}
-      {isRefunding && <RefundDialog payment={payment} onClose={() => setIsRefunding(false)} />}
+      {isRefunding && (
+        <ReasonDialog
+          title={t.refund}
+          consequence={t.refundConsequence}
+          submitLabel={t.refundAmount(money(amountFils))}
+          send={(reason) => refund({ params: { id }, body: { reason } })}
+          onClose={() => setIsRefunding(false)}
+        />
+      )}
     </>
-  );
-}
-
-function RefundDialog({
-  payment: { id, amountFils },
-  onClose,
-}: {
-  payment: Payment;
-  onClose: () => void;
-}) {
-  const t = useTexts(texts);
-  const { money } = useFormat();
-  const [reason, setReason] = useState('');
-  const [refund] = useRefundMutation();
-  return (
-    <ConfirmDialog
-      title={t.refund}
-      consequence={t.refundConsequence}
-      submitLabel={t.refundAmount(money(amountFils))}
-      send={() => refund({ params: { id }, body: { reason } })}
-      onClose={onClose}
-    >
-      <TextInput
-        data-autofocus
-        dir="auto"
-        label={t.reason}
-        maxLength={MAX_NOTE_LENGTH}
-        value={reason}
-        onChange={({ target }) => setReason(target.value)}
-      />
-    </ConfirmDialog>
   );
 }

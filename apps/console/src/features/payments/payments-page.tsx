@@ -1,13 +1,13 @@
 import { useFormat, useLocale, useTexts } from '@city/client';
 import type { Payment } from '@city/contract';
 import { localise, MINUTE_MS, TRANSACTION_KIND_NAMES } from '@city/domain';
-import { Anchor, Stack, Table, Text } from '@mantine/core';
-import { CircleCheck, ReceiptText } from 'lucide-react';
-import { Link } from 'react-router';
+import { Stack, Text } from '@mantine/core';
+import { ReceiptText } from 'lucide-react';
 import { Loaded } from '../../api/index.ts';
 import {
-  Empty,
+  DataTable,
   MenuCount,
+  Notice,
   Page,
   Panel,
   SearchBox,
@@ -16,7 +16,13 @@ import {
 } from '../../ui/index.ts';
 import { Differences } from './differences.tsx';
 import { FoundPayment } from './found-payment.tsx';
-import { useOverduePaymentsQuery, useReconciliationQuery } from './queries.ts';
+import { LoadsInDoubt } from './loads-in-doubt.tsx';
+import { PaymentLink } from './payment-link.tsx';
+import {
+  useLoadsInDoubtQuery,
+  useOverduePaymentsQuery,
+  useReconciliationQuery,
+} from './queries.ts';
 import { texts } from './texts.ts';
 
 export const paymentsSection: Section = {
@@ -28,16 +34,21 @@ export const paymentsSection: Section = {
   Count: OverdueCount,
 };
 
+const POLLED = { pollingInterval: MINUTE_MS };
+const FRESH = { refetchOnMountOrArgChange: true };
+
 function OverdueCount() {
-  const { data } = useOverduePaymentsQuery(undefined, { pollingInterval: MINUTE_MS });
-  return <MenuCount count={String(data?.count || '')} />;
+  const payments = useOverduePaymentsQuery(undefined, POLLED).data?.count ?? 0;
+  const loads = useLoadsInDoubtQuery(undefined, POLLED).data?.length ?? 0;
+  return <MenuCount count={String(payments + loads || '')} />;
 }
 
 function PaymentsPage() {
   const t = useTexts(texts);
   const [{ reference = '' }, setAddress] = useAddressState<'reference'>();
-  const overdue = useOverduePaymentsQuery(undefined, { refetchOnMountOrArgChange: true });
-  const reconciliation = useReconciliationQuery(undefined, { refetchOnMountOrArgChange: true });
+  const overdue = useOverduePaymentsQuery(undefined, FRESH);
+  const inDoubt = useLoadsInDoubtQuery(undefined, FRESH);
+  const reconciliation = useReconciliationQuery();
   return (
     <Page title={t.payments} hint={t.hint}>
       <Stack maw={820}>
@@ -49,6 +60,9 @@ function PaymentsPage() {
         {reference && <FoundPayment key={reference} reference={reference} />}
         <Panel title={t.overdue}>
           <Loaded query={overdue}>{({ payments }) => <OverdueTable payments={payments} />}</Loaded>
+        </Panel>
+        <Panel title={t.inDoubt}>
+          <Loaded query={inDoubt}>{(loads) => <LoadsInDoubt loads={loads} />}</Loaded>
         </Panel>
         <Panel title={t.differences}>
           <Loaded query={reconciliation}>{(found) => <Differences {...found} />}</Loaded>
@@ -62,20 +76,24 @@ function OverdueTable({ payments }: { payments: Payment[] }) {
   const t = useTexts(texts);
   const locale = useLocale();
   const format = useFormat();
-  if (payments.length === 0) return <Empty icon={CircleCheck} title={t.noneOverdue} />;
-
   const body = payments.map(({ id, createdAt, kind, amountFils, gatewayRef }) => [
-    <Anchor key={id} component={Link} to={`?reference=${id}`} underline="always">
+    <PaymentLink key={id} id={id}>
       {format.dateTime(createdAt)}
-    </Anchor>,
+    </PaymentLink>,
     TRANSACTION_KIND_NAMES[kind][locale],
     format.money(amountFils),
     format.code(gatewayRef ?? ''),
   ]);
   return (
     <>
-      <Text c="dimmed">{t.overdueHint}</Text>
-      <Table data={{ head: [t.begun, t.kind, t.amount, t.bankReference], body }} />
+      <Text c="dimmed" mb="xs">
+        {t.overdueHint}
+      </Text>
+      <DataTable
+        head={[t.begun, t.kind, t.amount, t.bankReference]}
+        body={body}
+        empty={<Notice tone="good">{t.noneOverdue}</Notice>}
+      />
     </>
   );
 }

@@ -1,11 +1,11 @@
 import { useFormat, useLocale, useTexts } from '@city/client';
 import type { StaffMember } from '@city/contract';
 import { localise, STAFF_ROLE_NAMES, STAFF_ROLES } from '@city/domain';
-import { Button, Checkbox, Table, Text } from '@mantine/core';
+import { Button, Checkbox, Text } from '@mantine/core';
 import { Users } from 'lucide-react';
 import { useState } from 'react';
 import { FailureNotice, Loaded } from '../../api/index.ts';
-import { Page, Panel, type Section } from '../../ui/index.ts';
+import { DataTable, Page, Panel, type Section } from '../../ui/index.ts';
 import { AddMemberDialog } from './add-member-dialog.tsx';
 import { useChangeRoleMutation, useMembersQuery } from './queries.ts';
 import { texts } from './texts.ts';
@@ -64,7 +64,7 @@ function MemberTable({ members }: { members: StaffMember[] }) {
   return (
     <>
       <FailureNotice error={error} />
-      <Table data={{ head: [t.member, ...roleNames, t.lastSignIn], body }} />
+      <DataTable head={[t.member, ...roleNames, t.lastSignIn]} body={body} />
     </>
   );
 }

@@ -7,12 +7,21 @@ import {
 } from '@city/client';
 import type { BookingSummary } from '@city/contract';
 import { BOOKING_STATUS_NAMES, dubaiDate, localise, MINUTE_MS, sortPlaces } from '@city/domain';
-import { Group, NativeSelect, Stack, Table, TextInput } from '@mantine/core';
+import { Group, NativeSelect, Stack, TextInput } from '@mantine/core';
 import { useLocalStorage } from '@mantine/hooks';
 import { CalendarDays, Wrench } from 'lucide-react';
 import { useState } from 'react';
 import { Loaded } from '../../api/index.ts';
-import { DAY_FIELD, Empty, Page, Panel, Pill, PlateView, type Section } from '../../ui/index.ts';
+import {
+  DataTable,
+  DAY_FIELD,
+  Empty,
+  Page,
+  Panel,
+  Pill,
+  PlateView,
+  type Section,
+} from '../../ui/index.ts';
 import { useLocationsQuery } from '../locations/index.ts';
 import { CheckInPanel } from './check-in-panel.tsx';
 import { useCentreDayQuery } from './queries.ts';
@@ -92,13 +101,13 @@ function Bookings({ centreId, day }: { centreId: string; day: string }) {
   return (
     <Panel>
       <Loaded query={query}>
-        {(bookings) =>
-          bookings.length === 0 ? (
-            <Empty icon={CalendarDays} title={t.noBookings} />
-          ) : (
-            <Table data={{ head: [t.time, t.vehicle, t.status], body: bookings.map(toCells) }} />
-          )
-        }
+        {(bookings) => (
+          <DataTable
+            head={[t.time, t.vehicle, t.status]}
+            body={bookings.map(toCells)}
+            empty={<Empty icon={CalendarDays} title={t.noBookings} />}
+          />
+        )}
       </Loaded>
     </Panel>
   );

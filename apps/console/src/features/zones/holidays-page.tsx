@@ -1,12 +1,12 @@
 import { useFormat, useLocale, useTexts } from '@city/client';
 import type { TariffException } from '@city/contract';
 import { localise } from '@city/domain';
-import { Button, Group, Table } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
 import { randomId } from '@mantine/hooks';
 import { CalendarDays } from 'lucide-react';
 import { useState } from 'react';
-import { ConfirmDialog, Loaded } from '../../api/index.ts';
-import { Empty, Page, Panel, type Section } from '../../ui/index.ts';
+import { Loaded, RemoveButton } from '../../api/index.ts';
+import { DataTable, Empty, Page, Panel, type Section } from '../../ui/index.ts';
 import { HolidayDialog } from './holiday-dialog.tsx';
 import { useHolidaysQuery, useRemoveHolidayMutation } from './queries.ts';
 import { holidayTexts, texts } from './texts.ts';
@@ -36,7 +36,6 @@ function HolidaysPage() {
   const query = useHolidaysQuery();
   const [remove] = useRemoveHolidayMutation();
   const [editing, setEditing] = useState<TariffException>();
-  const [removing, setRemoving] = useState<TariffException>();
 
   const head = [t.name, t.days, general.paidHours, general.zones, ''];
   const toCells = (holiday: TariffException) => [
@@ -44,13 +43,15 @@ function HolidaysPage() {
     dateRange(holiday.firstDay, holiday.lastDay),
     list(holiday.periods.map(({ from, to }) => code(`${from}–${to}`))) || t.free,
     holiday.zoneIds ? list(holiday.zoneIds.map(code)) : t.everyZone,
-    <Group key="actions" gap={4} justify="end">
+    <Group key={holiday.id} gap={4} justify="end">
       <Button size="xs" variant="subtle" onClick={() => setEditing(holiday)}>
         {t.edit}
       </Button>
-      <Button size="xs" variant="subtle" color="bad" onClick={() => setRemoving(holiday)}>
-        {t.remove}
-      </Button>
+      <RemoveButton
+        title={holiday.name[locale]}
+        consequence={t.removeConsequence}
+        send={() => remove({ params: { id: holiday.id } })}
+      />
     </Group>,
   ];
 
@@ -62,25 +63,16 @@ function HolidaysPage() {
     >
       <Panel>
         <Loaded query={query}>
-          {(holidays) =>
-            holidays.length === 0 ? (
-              <Empty icon={CalendarDays} title={t.none} />
-            ) : (
-              <Table data={{ head, body: holidays.map(toCells) }} />
-            )
-          }
+          {(holidays) => (
+            <DataTable
+              head={head}
+              body={holidays.map(toCells)}
+              empty={<Empty icon={CalendarDays} title={t.none} />}
+            />
+          )}
         </Loaded>
       </Panel>
       {editing && <HolidayDialog holiday={editing} onClose={() => setEditing(undefined)} />}
-      {removing && (
-        <ConfirmDialog
-          title={removing.name[locale]}
-          consequence={t.removeConsequence}
-          submitLabel={t.remove}
-          send={() => remove({ params: { id: removing.id } })}
-          onClose={() => setRemoving(undefined)}
-        />
-      )}
     </Page>
   );
 }

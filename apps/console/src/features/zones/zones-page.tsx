@@ -11,7 +11,7 @@ import {
 import { Button, Flex, NavLink, Stack } from '@mantine/core';
 import { MapIcon, SearchX } from 'lucide-react';
 import { useMemo, useState } from 'react';
-import { Loaded } from '../../api/index.ts';
+import { Loaded, MorePages, useFirstPages } from '../../api/index.ts';
 import {
   CityMap,
   Empty,
@@ -27,7 +27,6 @@ import { useZonesQuery } from './queries.ts';
 import { texts } from './texts.ts';
 import { ZonePanel } from './zone-panel.tsx';
 
-const ZONES_LISTED = 100;
 const DISTRICT_DEGREES = 0.015;
 
 export const zonesSection: Section = {
@@ -73,21 +72,21 @@ function ZoneBrowser({ zones }: { zones: Zone[] }) {
   const locale = useLocale();
   const [{ zone: code, search = '' }, setAddress] = useAddressState<'zone' | 'search'>();
   const selected = zones.find(({ id }) => id === code);
-  const matches = useMemo(() => createZoneSearch(zones), [zones])(search).slice(0, ZONES_LISTED);
+  const matches = useFirstPages(useMemo(() => createZoneSearch(zones), [zones])(search));
   const areas = useMemo(() => areasOf(zones, () => palettes.light.sign), [zones]);
   const camera = useMemo(() => cameraFor(zones, selected), [zones, selected]);
 
   return (
-    <Flex gap="md" flex={1}>
-      <Stack w={340}>
+    <Flex gap="md" flex={1} direction={{ base: 'column', xs: 'row' }}>
+      <Stack w={{ xs: 340 }}>
         <SearchBox
           label={t.search}
           value={search}
           onChange={(text) => setAddress({ search: text })}
         />
         {selected && <ZonePanel key={selected.id} zone={selected} />}
-        <Panel p={6} flex="1 1 0px" mih={120} style={{ overflow: 'auto' }}>
-          {matches.map(({ id, name }) => (
+        <Panel p={6} flex="1 1 0px" mih={200} style={{ overflow: 'auto' }}>
+          {matches.shown.map(({ id, name }) => (
             <NavLink
               key={id}
               component="button"
@@ -96,7 +95,8 @@ function ZoneBrowser({ zones }: { zones: Zone[] }) {
               onClick={() => setAddress({ zone: id })}
             />
           ))}
-          {matches.length === 0 && <Empty icon={SearchX} title={t.noMatch} />}
+          <MorePages query={matches} />
+          {matches.shown.length === 0 && <Empty icon={SearchX} title={t.noMatch} />}
         </Panel>
       </Stack>
       <CityMap
