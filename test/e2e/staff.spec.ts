@@ -49,6 +49,23 @@ test(
   },
 );
 
+test('every section of the menu meets WCAG, and needs no sideways scrolling at 400% zoom', async ({
+  desk,
+}) => {
+  await desk.enter('supervisor');
+  await desk.page.setViewportSize({ width: 320, height: 480 });
+  const links = desk.role('navigation').locator('a');
+  await expect(links).not.toHaveCount(0);
+  for (const link of await links.all()) {
+    await desk.button(desk.t(commonTexts).sections).click();
+    await link.click();
+    await expect(link).toHaveAttribute('aria-current');
+    const name = `console-narrow-${(await link.getAttribute('href')).slice(1)}`;
+    await desk.inspect(name);
+    expect(await desk.role('main').evaluate((main) => main.scrollWidth), name).toBe(320);
+  }
+});
+
 // With a page of its own, since the `desk` fixture fails a test in which an error is logged.
 test('a page that crashes says so, leaves the menu working, and starts again @bilingual', async ({
   city,

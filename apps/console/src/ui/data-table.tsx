@@ -1,7 +1,8 @@
-import { Table } from '@mantine/core';
+import { Table, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 
 interface Props {
+  hint?: string;
   head?: ReactNode[];
   body: ReactNode[][];
   /** Shown in place of a table with no rows. */
@@ -10,11 +11,14 @@ interface Props {
 }
 
 /** In a narrow window it scrolls sideways, by keyboard too, so that the page need not. */
-export function DataTable({ head, body, empty, maxHeight }: Props) {
+export function DataTable({ hint, head, body, empty, maxHeight }: Props) {
   if (body.length === 0) return empty;
   return (
-    <Table.ScrollContainer type="native" minWidth={520} maxHeight={maxHeight} tabIndex={0}>
-      <Table data={{ head, body }} />
-    </Table.ScrollContainer>
+    <>
+      {hint && <Text c="dimmed">{hint}</Text>}
+      <Table.ScrollContainer type="native" minWidth={520} maxHeight={maxHeight} tabIndex={0}>
+        <Table data={{ head, body }} />
+      </Table.ScrollContainer>
+    </>
   );
 }

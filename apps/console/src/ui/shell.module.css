@@ -19,6 +19,10 @@
   color: var(--onHero);
 }
 
+.heading {
+  margin-bottom: 12px;
+}
+
 .entry {
   display: flex;
   align-items: center;
@@ -48,11 +52,14 @@
   .menu {
     padding-block: 6px;
   }
+  .heading {
+    margin: 0;
+  }
   .menu[data-open='true'] {
     height: 100dvh;
   }
   .menu[data-open='true'] + main,
-  .menu[data-open='false'] > :not(:first-child) {
+  .menu[data-open='false'] > :not(.heading) {
     display: none;
   }
 }

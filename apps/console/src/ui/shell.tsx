@@ -42,7 +42,7 @@ export function Shell({ sections, staffName, onSignOut }: Props) {
   return (
     <div className={classes.shell}>
       <nav className={classes.menu} aria-label={t.sections} data-open={isOpen}>
-        <Group gap="xs" px="sm" mb={{ md: 'sm' }}>
+        <Group gap="xs" px="sm" className={classes.heading}>
           <Burger
             hiddenFrom="md"
             size="sm"

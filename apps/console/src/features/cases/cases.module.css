@@ -58,6 +58,9 @@
     display: block;
     height: auto;
   }
+  .rows {
+    max-height: 70dvh;
+  }
   .desk[data-has-case='true'] .queue {
     display: none;
   }

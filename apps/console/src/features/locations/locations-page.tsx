@@ -52,9 +52,13 @@ function LocationsPage() {
       />
       <Panel>
         <Loaded query={query}>
-          {(all) => (
-            <LocationTable places={sortPlaces(searchLocations(all, search), undefined, locale)} />
-          )}
+          {(all) =>
+            all.length === 0 ? (
+              <Empty icon={MapPin} title={t.none} />
+            ) : (
+              <LocationTable places={sortPlaces(searchLocations(all, search), undefined, locale)} />
+            )
+          }
         </Loaded>
       </Panel>
       {isImporting && <ImportLocations onClose={() => setIsImporting(false)} />}

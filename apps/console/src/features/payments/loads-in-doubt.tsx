@@ -1,7 +1,7 @@
 import { useFormat, useTexts } from '@city/client';
 import type { LoadInDoubt } from '@city/contract';
 import { formatAccountNumber } from '@city/domain';
-import { Button, Group, Text } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
 import { useState } from 'react';
 import { DataTable, Notice } from '../../ui/index.ts';
 import { PaymentLink } from './payment-link.tsx';
@@ -41,10 +41,8 @@ export function LoadsInDoubt({ loads }: { loads: LoadInDoubt[] }) {
   ]);
   return (
     <>
-      <Text c="dimmed" mb="xs">
-        {t.inDoubtHint}
-      </Text>
       <DataTable
+        hint={t.inDoubtHint}
         head={[t.paid, t.account, t.amount, '']}
         body={body}
         empty={<Notice tone="good">{t.noneInDoubt}</Notice>}

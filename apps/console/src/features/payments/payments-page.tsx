@@ -1,7 +1,7 @@
 import { useFormat, useLocale, useTexts } from '@city/client';
 import type { Payment } from '@city/contract';
 import { localise, MINUTE_MS, TRANSACTION_KIND_NAMES } from '@city/domain';
-import { Stack, Text } from '@mantine/core';
+import { Stack } from '@mantine/core';
 import { ReceiptText } from 'lucide-react';
 import { Loaded } from '../../api/index.ts';
 import {
@@ -85,15 +85,11 @@ function OverdueTable({ payments }: { payments: Payment[] }) {
     format.code(gatewayRef ?? ''),
   ]);
   return (
-    <>
-      <Text c="dimmed" mb="xs">
-        {t.overdueHint}
-      </Text>
-      <DataTable
-        head={[t.begun, t.kind, t.amount, t.bankReference]}
-        body={body}
-        empty={<Notice tone="good">{t.noneOverdue}</Notice>}
-      />
-    </>
+    <DataTable
+      hint={t.overdueHint}
+      head={[t.begun, t.kind, t.amount, t.bankReference]}
+      body={body}
+      empty={<Notice tone="good">{t.noneOverdue}</Notice>}
+    />
   );
 }

@@ -47,7 +47,15 @@ function ZonesPage() {
       hint={t.hint}
       actions={<Button onClick={() => setIsImporting(true)}>{t.import}</Button>}
     >
-      <Loaded query={query}>{(zones) => <ZoneBrowser zones={zones} />}</Loaded>
+      <Loaded query={query}>
+        {(zones) =>
+          zones.length === 0 ? (
+            <Empty icon={MapIcon} title={t.none} />
+          ) : (
+            <ZoneBrowser zones={zones} />
+          )
+        }
+      </Loaded>
       {isImporting && (
         <ImportDialog
           subject="zones"
