@@ -9,6 +9,7 @@ import { TAG_IDS } from '../../dev/mobile/fare-card/simulated-reader.ts';
 import { newRider } from '../support/account-holders.ts';
 import { newDriver } from '../support/drivers.ts';
 import { signIn } from '../support/users.ts';
+import { asDrawn } from './support/as-drawn.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const pay = (app, fils: number) =>
@@ -64,11 +65,14 @@ test('check 9: after a failed write, the next tap writes once for a single charg
 
   await tapCard(app, 'Present another');
   await expect(app.role('alert')).toContainText(/987\s654\s3210.*012\s345\s6789/);
+  expect(await asDrawn(app.role('alert').getByText('6789'))).toContain('0123456789');
   await tapCard(app, 'Pull away before commit');
   await expect(app.text(t.loadHints.toCheck)).toBeVisible();
   await tapCard(app, 'Pull away after commit');
   await expect(app.role('alert')).toBeVisible();
   await app.button('Simulator').click();
+  await app.button(t.cardLost).click();
+  await app.text(t.lostInDoubt).scrollIntoViewIfNeeded();
   await app.inspect('second-tap');
 
   await app.open();

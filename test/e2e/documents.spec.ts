@@ -8,6 +8,7 @@ import { TITLES } from '../../apps/server/src/features/documents/texts.ts';
 import { linkToll } from '../support/account-holders.ts';
 import { newDriver } from '../support/drivers.ts';
 import type { App } from './support/app-driver.ts';
+import { PAST_ACCESS_TOKEN_MINUTES } from '../support/users.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const asOf = (app: App) =>
@@ -63,6 +64,7 @@ test.describe(() => {
     await page.evaluate(() => navigator.serviceWorker.ready);
 
     await context.setOffline(true);
+    await city.clock.advance(PAST_ACCESS_TOKEN_MINUTES);
     await page.reload();
     await expect(asOf(app)).toBeVisible();
     await app.button(app.t(commonTexts).back).click();

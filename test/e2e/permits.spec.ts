@@ -27,6 +27,7 @@ import { drawPicture, SAMPLE_PDF } from '../support/files.ts';
 import { newApplicant, newOfficer } from '../support/permits.ts';
 import { registerPhone } from '../support/phones.ts';
 import { signIn } from '../support/users.ts';
+import { asDrawn } from './support/as-drawn.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const typeRow = (app, type) => app.role('radio', new RegExp(app.t(PERMIT_NAMES[type])));
@@ -222,7 +223,10 @@ test(
     await desk.page.reload();
     await expect(desk.role('link', /P-/)).toHaveText([new RegExp(fourth.reference)]);
 
-    await app.enter(first.applicant.key, `/permits/${first.id}`);
+    await app.enter(first.applicant.key, '/notifications');
+    const news = app.text('D 12345').first();
+    expect(await asDrawn(news)).toContain('D12345');
+    await news.click();
     await expect(app.text(app.t(REJECTION_REASONS[2]))).toBeVisible();
     await app.inspect('permit-rejected');
     await app.button(app.t(texts).applyAgain).click();

@@ -22,6 +22,7 @@ import { commonTexts } from '../../apps/mobile/src/i18n/common-texts.ts';
 import { drawPicture, fetchFile } from '../support/files.ts';
 import { KARAMA, metresNorth, newReporter, SHARJAH } from '../support/reports.ts';
 import type { App } from './support/app-driver.ts';
+import { PAST_ACCESS_TOKEN_MINUTES } from '../support/users.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const ISSUE_FORM = '/reports/new?type=issue';
@@ -69,6 +70,7 @@ test.describe(() => {
     await expect(app.text(t.none)).toBeVisible();
     await page.evaluate(() => navigator.serviceWorker.ready);
     await context.setOffline(true);
+    await city.clock.advance(PAST_ACCESS_TOKEN_MINUTES);
 
     await app.open(ISSUE_FORM);
     await choose(app, 'pothole');

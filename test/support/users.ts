@@ -8,6 +8,7 @@ import { followRedirect, submitForm } from './pages.ts';
 import type { City } from './start-city.ts';
 
 export const RETURN_URL = 'citytransport://return';
+export const PAST_ACCESS_TOKEN_MINUTES = 11;
 
 /** Goes through UAE PASS as far as the app's return address, and gives what arrives there. */
 export async function authorize(city: City, personKey: string, locale: Locale = 'en') {

@@ -22,6 +22,7 @@ test('a clean file gives its locations', () => {
 
 test.each([
   ['semicolons and decimal commas', 'name_en;name_ar;lat;lng;hours\r\nCreek;الخور;25,25;55,3;24/7'],
+  ['exponents', `${HEADER}\nCreek,الخور,2.525E+01,5.53E+01,24/7`],
   ['a byte-order mark', `\uFEFF${CLEAN}`],
   ['UTF-16 with tabs', Buffer.from(`\uFEFF${CLEAN.replaceAll(',', '\t')}`, 'utf16le')],
   [

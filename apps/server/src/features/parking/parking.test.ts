@@ -1,5 +1,6 @@
 import { addMinutes } from '@city/domain';
 import { describe, expect, test } from 'vitest';
+import { readPdf } from '../../../../../test/support/documents.ts';
 import {
   chargesFor,
   extension,
@@ -31,7 +32,7 @@ describe('starting', () => {
     expect(await onDashboard(driver)).toEqual([session]);
   });
 
-  test('90 minutes at AED 3.15 are 4.73 on the quote, the charge and the session', async () => {
+  test('90 minutes at AED 3.15 are 4.73 on the quote, the charge, the session and the receipt', async () => {
     await runAdmin(
       city,
       'import-zones',
@@ -44,6 +45,9 @@ describe('starting', () => {
       { amount: { currencyCode: 'AED', value: 473 } },
     ]);
     expect((await driver.session(purchase.deliveredId)).feeFils).toBe(473);
+    const { text } = await readPdf(city, driver, { kind: 'receipt', id: purchase.id });
+    expect(text).toContain('4.73');
+    expect(text).not.toContain('4.72');
   });
 
   test.each([0, 45, -30, 30.5, '60', null])('a duration of %j is refused', async (minutes) => {

@@ -42,6 +42,8 @@ test('extending 20 minutes before the end moves the one reminder', async () => {
   expect(pushes()).toMatchObject([
     { title: `Parking ends at ${dubaiTime((await driver.session(session.id)).endsAt)}` },
   ]);
+  await pass(10);
+  expect(pushes()).toHaveLength(1);
 });
 
 test('extending after the reminder brings another before the new end', async () => {

@@ -145,6 +145,7 @@ describe('settling', () => {
 
   test('after a handler crashes, webhook and poller together deliver once', async () => {
     const driver = await newDriver(city);
+    await driver.call('POST /v1/accounts/fare-card', { body: { tagId: '0123456789' } });
     const purchase = await driver.order(driver.parking(30));
     await sql`alter sequence receipt_numbers rename to broken`.execute(city.db);
     expect((await driver.pay(purchase)).status).toBe('pending');
@@ -160,6 +161,11 @@ describe('settling', () => {
       stage: 'delivered',
       receiptRef: expect.stringMatching(/^R-\d{8}$/),
     });
+    expect(await driver.call('GET /v1/rewards')).toMatchObject({
+      points: 2,
+      entries: [{ points: 2 }],
+    });
+    expect((await driver.call('GET /v1/history')).entries).toHaveLength(1);
   });
 
   test('a late confirmation stays pending past 60 s, and the full time runs from it', async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays, dubaiDate, formatPassCode, MINUTE_MS, msBetween } from '@city/domain';
 import { expect, test } from 'vitest';
 import {
+  chargesFor,
   cityForFile,
   newDriver,
   runAdmin,
@@ -84,6 +85,7 @@ test('a place whose hold lapsed stays with whoever took it, and the late payer i
   await city.pass(1);
   expect(await prompt.read()).toMatchObject({ status: 'booked' });
   expect(await late.reread(purchase)).toMatchObject({ status: 'refunded' });
+  expect(chargesFor(city, purchase)).toMatchObject([{ state: 'REVERSED' }]);
   expect(await late.call('GET /v1/vehicle-tests')).toEqual([]);
   expect(await titles(late)).toEqual(['Your money was returned']);
 });

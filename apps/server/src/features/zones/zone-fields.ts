@@ -12,7 +12,12 @@ const MAX_RATE_DIRHAMS = MAX_RATE_FILS / 100;
 
 export function readCode(value: unknown): string {
   const code = normaliseCode(asText(value));
-  return isZoneCode(code) ? code : refuse('up to 12 Latin letters and digits', value);
+  return isZoneCode(code)
+    ? code
+    : refuse(
+        { en: 'up to 12 Latin letters and digits', ar: 'أحرفًا لاتينية وأرقامًا لا تتجاوز 12 خانة' },
+        value,
+      );
 }
 
 export function readType(value: unknown): ZoneType {
