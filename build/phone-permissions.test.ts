@@ -20,7 +20,14 @@ test('Android asks only for what the app uses', () => {
     ({ $ }) => $['tools:node'] !== 'remove',
   );
   expect(new Set(asked.map(({ $ }) => $['android:name'].split('.').at(-1)))).toEqual(
-    new Set(['INTERNET', 'VIBRATE', 'ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'NFC']),
+    new Set([
+      'INTERNET',
+      'VIBRATE',
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'NFC',
+      'SCHEDULE_EXACT_ALARM',
+    ]),
   );
 });
 

@@ -61,6 +61,9 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
     android: {
       package: APP_ID,
       allowBackup: false,
+      googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+      // Without it, Android may put off the phone's own parking reminder until the time is up.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       adaptiveIcon: { foregroundImage: asset('icon.png'), backgroundColor: NAVY },
       blockedPermissions: [
         'SYSTEM_ALERT_WINDOW',
@@ -85,7 +88,7 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
           motionUsagePermission: false,
         },
       ],
-      ['expo-notifications', { color: NAVY }],
+      ['expo-notifications', { icon: asset('notification-icon.png'), color: NAVY }],
       [
         'expo-image-picker',
         {

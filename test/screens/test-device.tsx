@@ -87,6 +87,7 @@ export function createTestDevice(
       pick: jest.fn(async () => []),
       recover: jest.fn(async () => []),
       shrink: async (photo) => photo,
+      forgetUser: jest.fn(),
     },
     externalPages: {
       returnUrl: 'citytransport://return',

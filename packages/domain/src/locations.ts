@@ -44,11 +44,12 @@ export function sortPlaces<Place extends { name: Localised; point: Point }>(
   from: Point | undefined,
   locale: Locale,
 ): (Place & { metres?: number })[] {
+  // Hermes would make a collator for each call of localeCompare.
+  const names = new Intl.Collator(locale);
   return places
     .map((place) => ({ ...place, metres: from && distanceMetres(from, place.point) }))
     .sort(
-      (a, b) =>
-        (a.metres ?? 0) - (b.metres ?? 0) || a.name[locale].localeCompare(b.name[locale], locale),
+      (a, b) => (a.metres ?? 0) - (b.metres ?? 0) || names.compare(a.name[locale], b.name[locale]),
     );
 }
 

@@ -11,6 +11,8 @@ export function Input({ style, ...props }: InputProps) {
   return (
     <TextInput
       placeholderTextColor={colors.muted}
+      // iOS lifts a field of several lines above the keyboard only if it grows instead of scrolling.
+      scrollEnabled={props.multiline ? false : undefined}
       {...props}
       style={[
         {

@@ -109,7 +109,7 @@ export function withOverlays(
       areas: source(areas.map(({ id, color, outline }) => feature(outline, { id, color }))),
       // The first label wins a collision, and it must name the area that a tap there would choose.
       labels: source(
-        areas.toReversed().map(({ id, bounds }) => feature(pointAt(centreOf(bounds)), { id })),
+        [...areas].reverse().map(({ id, bounds }) => feature(pointAt(centreOf(bounds)), { id })),
       ),
       pins: source(
         pins.map(({ id, label, point }) =>

@@ -23,6 +23,7 @@ export const pickers: Pickers = {
       input.click();
     }),
   recover: async () => [],
+  forgetUser() {},
   async shrink({ uri }) {
     const shrunk = await fetch(await shrinkPhoto(uri));
     return picked(new File([await shrunk.blob()], 'photo.jpg'));

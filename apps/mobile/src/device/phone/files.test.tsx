@@ -4,6 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import Pdf from 'react-native-pdf';
 import { files } from './files.ts';
 import { NativePdfView } from './native-pdf-view.tsx';
+import { pickers } from './pickers.ts';
 
 // expo-file-system brings its own file system for Jest, in memory.
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -30,7 +31,7 @@ test('a written file is replaced, shown and shared under its name, until its fol
   expect(await files.open(place)).toBeUndefined();
 });
 
-test('a kept photo outlives the cache that it was picked into', async () => {
+test('a kept photo outlives the cache that it was picked into, and a move of the app’s folder', async () => {
   const cache = new Directory(Paths.cache, 'picker');
   cache.create();
   const photo = new File(cache, 'a.jpg');
@@ -38,8 +39,14 @@ test('a kept photo outlives the cache that it was picked into', async () => {
   const place = { folder: 'report', name: 'a.jpg' };
   await files.keep(place, { uri: photo.uri });
 
-  cache.delete();
+  pickers.forgetUser();
+  expect(photo.exists).toBe(false);
   const { uri } = await files.open(place);
   expect(uri).toContain(Paths.document.uri);
-  expect(await new File(uri).text()).toBe('photo');
+
+  const moved = new Directory(Paths.document, 'after-update');
+  moved.create();
+  await new Directory(Paths.document, 'kept').move(moved);
+  jest.spyOn(Paths, 'document', 'get').mockReturnValue(moved);
+  expect(await new File((await files.open(place)).uri).text()).toBe('photo');
 });

@@ -77,7 +77,8 @@ export function NativeMap({
     .filter(({ point }) => boundsOverlap(boundsAround(point, 0), view))
     .slice(0, MAX_SHAPES);
 
-  useEffect(() => map.current?.animateToRegion(regionOf(camera)), [camera]);
+  // On Android a change of padding stops the camera, as when a zone's detail opens beneath it.
+  useEffect(() => map.current?.animateToRegion(regionOf(camera)), [camera, insets.bottom]);
 
   const pressArea = (id: string) => {
     shapePressedAtMs.current = Date.now();
@@ -95,6 +96,8 @@ export function NativeMap({
 
   return (
     <MapView
+      // Android reads the colour scheme only when it creates the map.
+      key={String(isDark)}
       ref={map}
       aria-label={label}
       style={StyleSheet.absoluteFill}
@@ -104,6 +107,8 @@ export function NativeMap({
       showsUserLocation={userPosition !== undefined}
       showsMyLocationButton={false}
       toolbarEnabled={false}
+      // Or a shop's label on Google Maps takes the tap that was meant for the zone or the pin.
+      poiClickEnabled={false}
       moveOnMarkerPress={false}
       rotateEnabled={false}
       pitchEnabled={false}

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import type { PickedFile, Pickers } from '../pickers.ts';
 import { shrinkPhoto } from '../shrink-photo.ts';
@@ -45,4 +46,14 @@ export const pickers: Pickers = {
   },
 
   shrink: async ({ uri }) => picked(await shrinkPhoto(uri), 'photo.jpg'),
+
+  forgetUser() {
+    for (const entry of Paths.cache.list()) {
+      try {
+        entry.delete();
+      } catch {
+        // The system keeps folders of its own there.
+      }
+    }
+  },
 };

@@ -24,9 +24,11 @@ test('a fix comes with its accuracy and its age', async () => {
     accuracyMetres: 12,
     ageMs: 3000,
   });
+  expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('a refused permission is told apart from location being switched off', async () => {
+  jest.mocked(getForegroundPermissionsAsync).mockResolvedValueOnce({ granted: false });
   jest.mocked(requestForegroundPermissionsAsync).mockResolvedValueOnce({ granted: false });
   expect(await position.read()).toEqual({ status: 'denied' });
   jest

@@ -8,11 +8,13 @@ import {
 
 const UNAVAILABLE: PositionReading = { status: 'unavailable' };
 
+/** Asking again would press an Android user who chose "approximate" for their exact position. */
+const isAllowed = async (mayAsk: boolean) =>
+  (await Location.getForegroundPermissionsAsync()).granted ||
+  (mayAsk && (await Location.requestForegroundPermissionsAsync()).granted);
+
 async function read({ mayAsk }: { mayAsk: boolean }): Promise<PositionReading> {
-  const { granted } = await (mayAsk
-    ? Location.requestForegroundPermissionsAsync()
-    : Location.getForegroundPermissionsAsync());
-  if (!granted) return { status: 'denied' };
+  if (!(await isAllowed(mayAsk))) return { status: 'denied' };
   // Indoors a fix may never come.
   return Promise.race([
     Location.getCurrentPositionAsync({

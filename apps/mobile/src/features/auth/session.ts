@@ -72,6 +72,7 @@ const forgetUser =
     dispatch(api.util.resetApiState());
     // Until the reset, an answer that was under way could still be saved.
     await Promise.all([device.secureStorage.remove(PROFILE_KEY), storage.forgetUser()]);
+    device.pickers.forgetUser();
   };
 
 export const accountDeleted =

@@ -14,7 +14,8 @@ export function useNearestFirst<T extends Place>(places: T[] | undefined) {
   const locale = useLocale();
   const [mayAsk, setMayAsk] = useState(true);
   const { data: reading } = usePositionQuery({ mayAsk });
-  if (mayAsk && reading?.status === 'denied') setMayAsk(false);
+  // Closing Android's "turn on location" dialog returns to the app, which would open it again.
+  if (mayAsk && reading && reading.status !== 'found') setMayAsk(false);
 
   const here = reading?.status === 'found' ? reading.point : undefined;
   const sorted = useMemo(() => sortPlaces(places ?? [], here, locale), [places, here, locale]);

@@ -32,6 +32,7 @@ test('the export is shared, and deleting the account leaves nothing of it on any
   await tap(deletionTexts.en.delete);
   await tap(deletionTexts.en.deleteNow);
   expect(await screen.findByText(auth.en.deleted)).toBeVisible();
+  expect(device.pickers.forgetUser).toHaveBeenCalled();
   const { secrets, records, folders } = device.readStores();
   expect({ secrets, folders }).toEqual({ secrets: {}, folders: {} });
   expect(Object.keys(records).filter((key) => !key.startsWith('device/'))).toEqual(['format']);

@@ -1,12 +1,15 @@
 import type { Report } from '@city/contract';
 import { ownDirection, REPORT_STATUS_NAMES } from '@city/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ComponentProps, PropsWithChildren } from 'react';
 import { FailureNotice, Loaded } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import {
   Card,
   Fact,
+  IconTile,
+  ListRow,
   PlateView,
   RowGroup,
   Screen,
@@ -15,6 +18,7 @@ import {
   Timeline,
 } from '../../ui/index.ts';
 import { Photos } from '../files/index.ts';
+import { REPORTS_LINK } from './links.ts';
 import { useOutbox, useQueue } from './outbox.ts';
 import { PlacePreview } from './pin-map.tsx';
 import { useReportQuery } from './queries.ts';
@@ -94,6 +98,13 @@ function ReceivedReport({ report }: { report: Report }) {
           </Text>
         </Card>
       </Summary>
+      <RowGroup>
+        <ListRow
+          leading={<IconTile of={ClipboardList} />}
+          title={t.reports}
+          onPress={() => router.dismissTo(REPORTS_LINK)}
+        />
+      </RowGroup>
       <Section title={t.timeline}>
         <Timeline steps={steps} tone={useStanding(report).tone} />
       </Section>

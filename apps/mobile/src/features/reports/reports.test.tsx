@@ -1,4 +1,4 @@
-import { REPORT_CATEGORY_NAMES } from '@city/domain';
+import { CITY_CENTRE, HOUR_MS, REPORT_CATEGORY_NAMES } from '@city/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { launch, launchSignedIn, tap, type } from '../../../../../test/screens/index.tsx';
 import { texts as files } from '../files/texts.ts';
@@ -20,12 +20,17 @@ test('a report outlives the app being killed under its camera, and is then sent'
   await quit();
 
   device.pickers.recover.mockResolvedValueOnce([{ uri: 'file:///photo.jpg' }]);
+  const oldFix = { status: 'found', point: CITY_CENTRE, accuracyMetres: 2000, ageMs: HOUR_MS };
+  device.position.read = async () => oldFix;
   await launch(device);
   await tap('Services', 'tab');
   await tap(/^My reports/);
   await tap(texts.en.newReport);
   await tap(/^Report a violation/);
   await tap(files.en.remove(files.en.photo(1)));
+  await screen.findByText(form.positions.rough);
+  await tap(form.submit);
+  await screen.findByText(form.missing.point);
   await tap(form.placePin);
   await fireEvent.press(await screen.findByLabelText('Middle of the map'));
   await tap(form.confirmPin);
@@ -37,4 +42,6 @@ test('a report outlives the app being killed under its camera, and is then sent'
   expect(await screen.findByText(texts.en.meanings.received)).toBeOnTheScreen();
   expect(screen.getByText(/White van/)).toBeOnTheScreen();
   expect(screen.getByText(/^RP-/)).toBeOnTheScreen();
+  await tap(texts.en.reports);
+  await screen.findByRole('button', { name: /White van.*RP-/ });
 });

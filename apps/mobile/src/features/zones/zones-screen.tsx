@@ -21,6 +21,7 @@ import {
 } from '../../ui/index.ts';
 import { OccupancyLegend } from '../forecast/index.ts';
 import { texts } from './texts.ts';
+import { useBackButton } from './use-back-button.ts';
 import { useZoneFilter } from './use-zone-filter.ts';
 import { ZoneDetail } from './zone-detail.tsx';
 import { NoZones, ZoneList } from './zone-list.tsx';
@@ -52,6 +53,7 @@ export function ZonesScreen() {
     setPrefersList(false);
     filter.setText('');
   };
+  useBackButton(isList || selected !== undefined, isList ? showMap : select);
   const locate = async () => {
     showMap();
     setReading({ status: 'searching' });

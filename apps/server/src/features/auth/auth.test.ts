@@ -7,6 +7,7 @@ import {
   signIn,
   cityForFile,
 } from '../../../../../test/support/index.ts';
+import { submitForm } from '../../../../../test/support/pages.ts';
 import { hashSecret, randomSecret } from '../../platform/secrets.ts';
 
 const city = await cityForFile();
@@ -91,6 +92,19 @@ describe('signing in', () => {
     await expect(
       call('POST /v1/auth/sign-in', { body: { state, code, codeVerifier } }),
     ).rejects.toMatchObject({ code: 'signInFailed' });
+  });
+
+  test('gives Android’s browser a button too, since it may refuse a redirect to the app', async () => {
+    const { authorizeUrl, state } = await call('POST /v1/auth/attempts', {
+      body: { codeChallenge: hashSecret('a'), returnUrl: RETURN_URL, locale: 'en' },
+    });
+    const page = await fetch(await submitForm(authorizeUrl, { person: 'driver' }), {
+      headers: { 'user-agent': 'Mozilla/5.0 (Linux; Android 10; K) Chrome/140.0.0.0' },
+    });
+    const url = page.headers.get('refresh').replace('0; url=', '');
+    expect(url).toContain(`${RETURN_URL}?`);
+    expect(new URL(url).searchParams.get('state')).toBe(state);
+    expect(await page.text()).toContain(`href="${url.replaceAll('&', '&amp;')}"`);
   });
 
   test('returns only to the app’s own addresses', async () => {

@@ -1,6 +1,6 @@
 import type { InputOf } from '@city/contract';
 import { addMinutes } from '@city/domain';
-import { redirectTo } from '../../platform/http/raw-replies.ts';
+import { returnToApp } from '../../platform/http/return-to-app.ts';
 import { unlessOutage } from '../../platform/outside-service.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { checkReturnUrl } from '../../platform/return-urls.ts';
@@ -51,7 +51,7 @@ export async function forwardCallback(
   if (!attempt) throw new Refusal('signInFailed');
   if (!code) {
     const outcome = error && identity.isCancellation(error) ? 'cancelled' : 'failed';
-    return redirectTo(attempt.return_url, { state, error: outcome });
+    return returnToApp(attempt.return_url, { state, error: outcome });
   }
 
   const codeHash = hashSecret(code);
@@ -66,7 +66,7 @@ export async function forwardCallback(
     .where('code_hash', 'is', null)
     .where((eb) => eb.not(eb.exists(earlierUse)))
     .execute();
-  return redirectTo(attempt.return_url, { state, code });
+  return returnToApp(attempt.return_url, { state, code });
 }
 
 export async function completeSignIn(

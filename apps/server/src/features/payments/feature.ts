@@ -1,6 +1,6 @@
 import { DAY_MS } from '@city/domain';
 import type { Feature } from '../../platform/feature.ts';
-import { redirectTo } from '../../platform/http/raw-replies.ts';
+import { returnToApp } from '../../platform/http/return-to-app.ts';
 import { found } from '../../platform/refusal.ts';
 import { beginPurchase } from './begin-purchase.ts';
 import { cancelPurchase } from './cancel-purchase.ts';
@@ -35,7 +35,7 @@ export function paymentsFeature(context: PaymentsContext): Feature {
       'GET /v1/purchases/:id/return': async ({ params }) => {
         const transaction = found(await findTransaction(db, { id: params.id }));
         await settleOrLeaveToPoller(context, transaction);
-        return redirectTo(transaction.return_url, { purchase: transaction.id });
+        return returnToApp(transaction.return_url, { purchase: transaction.id });
       },
       'GET /v1/saved-cards': ({ userId }) => listSavedCards(db, { userId }),
       'DELETE /v1/saved-cards/:id': ({ userId, params }) => removeSavedCard(db, userId, params.id),
