@@ -6,6 +6,7 @@
   & > main {
     position: relative;
     overflow: auto;
+    outline-offset: -2px;
   }
 }
 

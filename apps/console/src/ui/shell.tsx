@@ -74,7 +74,8 @@ export function Shell({ sections, staffName, onSignOut }: Props) {
           {t.signOut}
         </UnstyledButton>
       </nav>
-      <main>
+      {/* So that a keyboard can scroll a page that has nothing to press. */}
+      <main tabIndex={0}>
         <Routes>
           {sections.map(({ path, Page }) => (
             <Route
