@@ -19,7 +19,7 @@ export function Page({ title, hint, actions, children }: PropsWithChildren<PageP
           <Title>{title}</Title>
           <Text c="dimmed">{hint}</Text>
         </div>
-        <Group gap="sm">{actions}</Group>
+        {actions}
       </Group>
       {children}
     </Stack>

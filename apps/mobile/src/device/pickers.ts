@@ -17,5 +17,5 @@ export interface Pickers {
   /** A JPEG that is small enough for a weak signal. Rejects what the platform cannot decode. */
   shrink(photo: PickedFile): Promise<PickedFile>;
   /** Removes the copies that picking left behind, which may show an Emirates ID. */
-  forgetUser(): void;
+  forgetUser: () => void;
 }

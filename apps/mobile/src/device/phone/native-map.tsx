@@ -78,6 +78,7 @@ export function NativeMap({
     .slice(0, MAX_SHAPES);
 
   // On Android a change of padding stops the camera, as when a zone's detail opens beneath it.
+  // oxlint-disable-next-line react/exhaustive-effect-dependencies
   useEffect(() => map.current?.animateToRegion(regionOf(camera)), [camera, insets.bottom]);
 
   const pressArea = (id: string) => {

@@ -20,12 +20,6 @@ export function jsonText(text: string): RawReply {
   return new RawReply((reply) => reply.type(JSON_TYPE).send(bytes));
 }
 
-export function redirectTo(address: string, query: Record<string, string>): RawReply {
-  return new RawReply((reply) =>
-    reply.redirect(`${address}?${new URLSearchParams(query).toString()}`, 303),
-  );
-}
-
 /** Always an attachment, so that no browser runs what is in it as a page of ours. */
 export function download(file: {
   name: string;
