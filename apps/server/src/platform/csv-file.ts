@@ -1,17 +1,31 @@
+import { Readable } from 'node:stream';
+import { setImmediate as giveWay } from 'node:timers/promises';
 import Papa from 'papaparse';
+
+type Row = (string | number | null | undefined)[];
 
 /** Papa Parse's own pattern misses a formula that has a second line. */
 const FORMULA = /^[=+\-@\t\r]/;
+const ROWS_AT_A_TIME = 200;
+
+/** Where Excel splits at semicolons, one in a text could otherwise start a cell. */
+const quotes = (cell: unknown) => String(cell).includes(';');
+const toLines = (rows: Row[]) => `${Papa.unparse(rows, { escapeFormulae: FORMULA, quotes })}\r\n`;
 
 /** A file that Excel opens as it was meant, with no text taken for a formula. */
-export function csvFile(name: string, rows: (string | number | null | undefined)[][]) {
-  // Where Excel splits at semicolons, one in a text could otherwise start a cell.
-  const quotes = (cell: unknown) => String(cell).includes(';');
-  const csv = Papa.unparse(rows, { escapeFormulae: FORMULA, quotes });
-  return {
-    name,
-    contentType: 'text/csv; charset=utf-8',
+export function csvFile<Item>(
+  name: string,
+  headings: Row,
+  items: Item[],
+  toRow: (item: Item) => Row,
+) {
+  async function* write() {
     // Without the mark, Excel does not read the file as UTF-8.
-    bytes: Buffer.from(`${Papa.BYTE_ORDER_MARK}${csv}\r\n`),
-  };
+    yield Papa.BYTE_ORDER_MARK + toLines([headings]);
+    for (let first = 0; first < items.length; first += ROWS_AT_A_TIME) {
+      yield toLines(items.slice(first, first + ROWS_AT_A_TIME).map(toRow));
+      await giveWay();
+    }
+  }
+  return { name, contentType: 'text/csv; charset=utf-8', bytes: Readable.from(write()) };
 }

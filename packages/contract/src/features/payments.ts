@@ -104,7 +104,10 @@ export const paymentEndpoints = defineEndpoints({
   'POST /v1/payments/webhook': {
     audience: 'public',
     summary: 'The acquirer’s hint that an order changed; nothing in it is believed',
-    body: Type.Object({ order: Type.Object({ reference: Text(100) }) }),
+    body: Type.Object({
+      eventName: Type.Optional(Text(100)),
+      order: Type.Object({ reference: Text(100) }),
+    }),
     response: Type.Object({}),
   },
 });

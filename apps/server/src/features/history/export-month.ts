@@ -24,7 +24,8 @@ export async function exportMonth(
   { month, kind, locale }: InputOf<'GET /v1/history/export'>['query'],
   now: Date,
 ) {
-  const rows = (await listMonth(db, userId, month, kind)).toReversed().map((payment) => {
+  const payments = (await listMonth(db, userId, month, kind)).toReversed();
+  return csvFile(statementFileName(month), texts[locale].columns, payments, (payment) => {
     const { title, detail } = summariseItem(payment.item, locale);
     const stage = purchaseStage(payment, now);
     const paidFils = stage === 'delivered' ? payment.amountFils : 0;
@@ -39,5 +40,4 @@ export async function exportMonth(
       ...[payment.amountFils, paidFils, vatFils].map(filsToDecimal),
     ];
   });
-  return csvFile(statementFileName(month), [texts[locale].columns, ...rows]);
 }

@@ -19,17 +19,18 @@ import {
   isHeld,
   saleOf,
   selectTransactionBy,
-  type Transaction,
+  WORKING_COLUMNS,
+  type TransactionKey,
 } from './transaction.ts';
 
 type PurchaseRequest = InputOf<'POST /v1/purchases'>['body'];
 
-const selectEarlier = compileOnce((db, key: Pick<Transaction, 'user_id' | 'idempotency_key'>) =>
+const selectEarlier = compileOnce((db, key: TransactionKey) =>
   selectTransactionBy(db, key).select(payerColumns(db)),
 );
 
 const insertTransaction = compileOnce((db, row: Insertable<Tables['transactions']>) =>
-  db.insertInto('transactions').values(row).returningAll().returning(payerColumns(db)),
+  db.insertInto('transactions').values(row).returning(WORKING_COLUMNS).returning(payerColumns(db)),
 );
 
 export async function beginPurchase(

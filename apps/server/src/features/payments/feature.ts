@@ -5,6 +5,7 @@ import { found } from '../../platform/refusal.ts';
 import { beginPurchase } from './begin-purchase.ts';
 import { cancelPurchase } from './cancel-purchase.ts';
 import type { PaymentsContext } from './context.ts';
+import { hearWebhook } from './hear-webhook.ts';
 import { POLL_MS, pollPayments } from './poll-payments.ts';
 import { productOf } from './product.ts';
 import { readPurchase } from './read-purchases.ts';
@@ -40,8 +41,7 @@ export function paymentsFeature(context: PaymentsContext): Feature {
       'GET /v1/saved-cards': ({ userId }) => listSavedCards(db, { userId }),
       'DELETE /v1/saved-cards/:id': ({ userId, params }) => removeSavedCard(db, userId, params.id),
       'POST /v1/payments/webhook': async ({ body }) => {
-        const transaction = await findTransaction(db, { gateway_ref: body.order.reference });
-        if (transaction) await settleOrLeaveToPoller(context, transaction);
+        await hearWebhook(context, body);
         return {};
       },
     },

@@ -9,7 +9,7 @@ import type { PaymentsContext } from './context.ts';
 import { recordFailure } from './outcomes.ts';
 import { cardOfTransaction, decryptCard } from './saved-cards.ts';
 import { recordStatus, settleOrLeaveToPoller } from './settle.ts';
-import { withLock, type Transaction } from './transaction.ts';
+import { withLock, type Transaction, type TransactionRow } from './transaction.ts';
 
 /** A Transaction with all that the acquirer needs besides, which `payerColumns` add to a query. */
 export type Payable = Transaction & { payer: Payer; encrypted_card: Buffer | null };
@@ -23,7 +23,7 @@ export const payerColumns = (db: Database) =>
   ] as const;
 
 const storeOrder = compileOnce(
-  (db, { id, ...order }: Pick<Transaction, 'id' | 'gateway_ref' | 'pay_url'>) =>
+  (db, { id, ...order }: Pick<TransactionRow, 'id' | 'gateway_ref' | 'pay_url'>) =>
     db
       .updateTable('transactions')
       .set(order)

@@ -133,7 +133,11 @@ describe('a granted refund', () => {
       ...chargesFor(city, purchase)[0],
       state: 'REVERSED',
     });
-    await createApiClient(city.apiUrl)('POST /v1/payments/webhook', { body: { order } });
+    const announce = (eventName: string) =>
+      createApiClient(city.apiUrl)('POST /v1/payments/webhook', { body: { eventName, order } });
+    await announce('PURCHASED');
+    expect((await driver.reread(purchase)).status).toBe('paid');
+    await announce('PURCHASE_REVERSED');
     expect((await driver.reread(purchase)).status).toBe('refunded');
     expect(await driver.sessions()).toMatchObject([{ status: 'ended' }]);
   });

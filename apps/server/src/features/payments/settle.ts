@@ -45,8 +45,7 @@ export async function recordStatus(
   payment: PaymentStatus,
 ): Promise<void> {
   const { state } = payment;
-  const isOldNews = state === 'paid' && seen.status === 'paid' && !seen.refund_reason;
-  if (state === 'pending' || isOldNews) return;
+  if (state === 'pending') return;
   await withLock(context, seen, async (locked) => {
     if (state === 'returned') return recordReturn(locked, context.settings);
     // The buyer's own cancellation releases the hold first, so this one followed a lost charge.

@@ -9,11 +9,17 @@ import { readProfile } from '../profile/index.ts';
 import type { PaymentsContext } from './context.ts';
 import { lastReconciledDay } from './reconcile.ts';
 import { grantRefund } from './refund.ts';
-import { findTransaction, readReceiptRef, withLock, type Transaction } from './transaction.ts';
+import {
+  findTransaction,
+  readReceiptRef,
+  withLock,
+  type Transaction,
+  type TransactionRow,
+} from './transaction.ts';
 
 const ROWS_SHOWN = 100;
 
-function toPayment(row: Transaction, now: Date) {
+function toPayment(row: TransactionRow, now: Date) {
   const { id, kind, status } = row;
   return {
     id,

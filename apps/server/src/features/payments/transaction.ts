@@ -8,22 +8,46 @@ import type { PaymentsContext } from './context.ts';
 import { receiptColumns, type NewReceipt } from './issue-receipt.ts';
 import { productOf, type Product, type Sale } from './product.ts';
 
-export type Transaction = Selectable<Tables['transactions']>;
+export type TransactionRow = Selectable<Tables['transactions']>;
 
-type Key = Partial<
-  Pick<Transaction, 'id' | 'user_id' | 'idempotency_key' | 'gateway_ref' | 'receipt_ref'>
+/** All that deciding a payment needs. */
+export const WORKING_COLUMNS = [
+  'id',
+  'user_id',
+  'kind',
+  'order',
+  'item',
+  'amount_fils',
+  'currency',
+  'status',
+  'refund_reason',
+  'saves_card',
+  'gateway_ref',
+  'delivered_id',
+  'receipt_ref',
+  'held_until',
+  'is_released',
+] as const;
+export type Transaction = Pick<TransactionRow, (typeof WORKING_COLUMNS)[number]>;
+
+export type TransactionKey = Partial<
+  Pick<TransactionRow, 'id' | 'user_id' | 'idempotency_key' | 'gateway_ref' | 'receipt_ref'>
 >;
 
-export const selectTransactionBy = (db: Database, key: Key) =>
+export const selectTransactionBy = (db: Database, key: TransactionKey) =>
   db
     .selectFrom('transactions')
-    .selectAll()
+    .select(WORKING_COLUMNS)
     .where((eb) => eb.and(key));
 
-const selectTransaction = compileOnce(selectTransactionBy);
-const lockTransaction = compileOnce((db, key: Key) => selectTransactionBy(db, key).forUpdate());
+const selectTransaction = compileOnce((db, key: TransactionKey) =>
+  selectTransactionBy(db, key).clearSelect().selectAll(),
+);
+const lockTransaction = compileOnce((db, key: TransactionKey) =>
+  selectTransactionBy(db, key).forUpdate(),
+);
 
-export const findTransaction = async (db: Database, key: Key) =>
+export const findTransaction = async (db: Database, key: TransactionKey) =>
   (await selectTransaction(db, key))[0];
 
 export const readReceiptRef = (typed: string) => normaliseCode(typed).replace(/^R?/, 'R-');
@@ -43,7 +67,7 @@ export function saleOf(transaction: Transaction): Sale {
 export const isHeld = (transaction: Transaction, now: Date) =>
   !transaction.is_released && now < transaction.held_until;
 
-type Changes = Partial<Omit<Transaction, 'id'> & NewReceipt>;
+type Changes = Partial<Omit<TransactionRow, 'id'> & NewReceipt>;
 
 const updateTransaction = compileUnread(
   (db, { id, vatKey, ...changes }: Changes & Pick<Transaction, 'id'>) =>

@@ -78,9 +78,11 @@ export async function exportReports(
     details: { en: `Rows: ${rows.length}`, ar: `عدد الصفوف: ${rows.length}` },
   });
   return download(
-    csvFile(REPORTS_FILE_NAME, [
+    csvFile(
+      REPORTS_FILE_NAME,
       COLUMNS.map((column) => column[locale]),
-      ...rows.map((row) => COLUMNS.map((column) => column.of(row, locale))),
-    ]),
+      rows,
+      (row) => COLUMNS.map((column) => column.of(row, locale)),
+    ),
   );
 }

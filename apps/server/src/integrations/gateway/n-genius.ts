@@ -58,6 +58,8 @@ export function connectNGenius(settings: Settings): PaymentGateway {
       return statusOf(reply.read(Order));
     },
 
+    announcesPayment: (eventName) => eventName === 'PURCHASED',
+
     async cancel(reference) {
       await call('PUT', `${ordersUrl}/${reference}/cancel`);
     },

@@ -37,6 +37,8 @@ export interface PaymentGateway {
   /** Opens an order that allows one attempt. By itself that moves no money. */
   createPayment(request: PaymentRequest): Promise<OpenedOrder>;
   getStatus(reference: string): Promise<PaymentStatus>;
+  /** Whether a webhook of that name says only that an order was paid. */
+  announcesPayment(eventName: string | undefined): boolean;
   /** Only a request, and too late once a card was entered: `getStatus` has the last word. */
   cancel(reference: string): Promise<void>;
   /** Asks for all that was taken to be returned. It does nothing when nothing is left to return. */

@@ -23,6 +23,8 @@ export function openDatabase(url: string, log: Logger, poolSize?: number) {
     max: poolSize,
     types,
     connectionTimeoutMillis: 10_000,
+    // A new connection has to prepare every statement again.
+    idleTimeoutMillis: 180_000,
     pipeline: true,
     // oxlint-disable-next-line no-misused-promises -- The pool awaits it, whatever its type says.
     onConnect: (client) => client.query(PLANNER_SETTINGS),

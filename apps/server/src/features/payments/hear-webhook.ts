@@ -1,0 +1,32 @@
+import type { InputOf } from '@city/contract';
+import { addMs } from '@city/domain';
+import { sql } from 'kysely';
+import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { PaymentsContext } from './context.ts';
+import { POLL_MS } from './poll-payments.ts';
+import { settleOrLeaveToPoller } from './settle.ts';
+import { selectTransactionBy } from './transaction.ts';
+
+const selectByReference = compileOnce(
+  (db, { reference, justNow }: { reference: string; justNow: Date }) =>
+    selectTransactionBy(db, { gateway_ref: reference }).select(
+      // An order with no page is a saved card's, whose own request is about to record the answer.
+      sql<boolean>`status = 'paid' or (status = 'pending' and pay_url is null and created_at > ${justNow})`.as(
+        'knowsOfPayment',
+      ),
+    ),
+);
+
+/** A webhook proves nothing. At most, one that repeats what we know spares us asking again. */
+export async function hearWebhook(
+  context: PaymentsContext,
+  { eventName, order: { reference } }: InputOf<'POST /v1/payments/webhook'>['body'],
+): Promise<void> {
+  const { db, clock, gateway } = context;
+  const [transaction] = await selectByReference(db, {
+    reference,
+    justNow: addMs(clock.now(), -POLL_MS),
+  });
+  if (!transaction || (transaction.knowsOfPayment && gateway.announcesPayment(eventName))) return;
+  await settleOrLeaveToPoller(context, transaction);
+}
