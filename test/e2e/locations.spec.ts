@@ -56,7 +56,9 @@ test(
     await desk.page
       .locator('input[type=file]')
       .setInputFiles({ name: 'opticians.csv', mimeType: 'text/csv', buffer });
-    await expect(desk.role('alert')).toContainText('Row 3: category is missing');
+    await expect(desk.role('alert')).toContainText(
+      desk.t({ en: 'Row 3: category is missing', ar: 'الصف 3: الحقل category ناقص' }),
+    );
     await desk.field(t.category).selectOption('eyeTest');
     await expect(desk.text(dialog.counts(1, 1, 0))).toBeVisible();
     await desk.inspect('console-import-locations');
