@@ -45,6 +45,21 @@ test('a paid plate is covered in its zone alone, to its extended end, and no own
   expect((await check({ ...plate, emirate: 'ajman' })).isCovered).toBe(false);
 });
 
+test('checks made at the same moment each get their own answer, beside one that is refused', async () => {
+  const { plate } = await parked(60);
+  const sightings = [[plate], [newPlate()], [plate, 'NOWHERE'], [plate, 'Z118'], [plate]];
+  for (let round = 0; round < 3; round++) {
+    const outcomes = await Promise.allSettled(sightings.map((sighting) => check(...sighting)));
+    expect(outcomes.map(({ value, reason }) => value?.isCovered ?? reason.code)).toEqual([
+      true,
+      false,
+      'zoneNotFound',
+      false,
+      true,
+    ]);
+  }
+});
+
 test('cover that ran out is reported for 15 minutes, whether or not a job has run', async () => {
   const { plate } = await parked(30);
   await city.clock.advance(30);

@@ -1,6 +1,6 @@
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { shareReads } from '../../platform/database/share-reads.ts';
+import { askOnce } from '../../platform/database/ask-together.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { hashSecret } from '../../platform/secrets.ts';
 
@@ -12,9 +12,11 @@ const selectKey = compileOnce((db, { keyHash }: { keyHash: string }) =>
 );
 
 /** Looked up for every request, so that a revoked key stops working at once. */
-export const createMachineAuthenticator = (db: Database) =>
-  shareReads(async (key: string) => {
-    const [caller] = await selectKey(db, { keyHash: hashSecret(key) });
+export function createMachineAuthenticator(db: Database) {
+  const lookUp = askOnce((key: string) => selectKey(db, { keyHash: hashSecret(key) }));
+  return async (key: string) => {
+    const [caller] = await lookUp(key);
     if (!caller) throw new Refusal('machineKeyRequired');
     return caller;
-  });
+  };
+}

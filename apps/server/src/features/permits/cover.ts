@@ -4,9 +4,11 @@ import type { Database } from '../../platform/database/connection.ts';
 import { dubaiDay, isoText } from '../../platform/database/expressions.ts';
 import type { CoverSource } from '../enforcement/index.ts';
 
-const CITY_WIDE_TYPES = Object.keys(CONCESSIONS) as PermitType[];
+const CITY_WIDE_TYPES = Object.keys(CONCESSIONS).map((type) => sql.lit(type as PermitType));
 
-const selectForZone = (db: Database, vehicleId: string | Expression<string>, zoneId: string) =>
+type Operand = string | Expression<string>;
+
+const selectForZone = (db: Database, vehicleId: Operand, zoneId: Operand) =>
   db
     .selectFrom('permits')
     .where('vehicle_id', '=', vehicleId)

@@ -2,7 +2,7 @@ import { MAX_MAPPED_REPORTS } from '@city/domain';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection.ts';
-import { shareReads } from '../../platform/database/share-reads.ts';
+import { askOnce } from '../../platform/database/ask-together.ts';
 import { jsonText } from '../../platform/http/raw-replies.ts';
 import { selectQueue, type OfficersFilter } from '../cases/index.ts';
 import { categoryColumn, pointColumn } from './read-reports.ts';
@@ -24,7 +24,7 @@ const selectOpenPlaces = (db: Database, filter: OfficersFilter) =>
     .limit(sql.lit(MAX_MAPPED_REPORTS));
 
 export function createReportMap(db: Database) {
-  const read = shareReads(async (filter: OfficersFilter) => {
+  const read = askOnce(async (filter: OfficersFilter) => {
     const places = sql<string>`${jsonArrayFrom(selectOpenPlaces(db, filter))}::text`;
     return jsonText((await db.selectNoFrom(places.as('text')).executeTakeFirstOrThrow()).text);
   });

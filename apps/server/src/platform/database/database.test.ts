@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { cityForFile } from '../../../../../test/support/index.ts';
 import { compileUnread } from './compile-once.ts';
-import { shareReads } from './share-reads.ts';
+import { askOnce, askTogether } from './ask-together.ts';
 
 const { db } = await cityForFile();
 
@@ -43,10 +43,17 @@ test.each([
   expect(await has(db, key)).toBe(false);
 });
 
+test('each of a crowd gets the answer to their own question, from fewer queries', async () => {
+  const answer = vi.fn(async (numbers) => numbers.map((n) => -n));
+  const numbers = [1, 2, 1, 3, 4, 5, 1, 6, 6, 7, 8];
+  expect(await Promise.all(numbers.map(askTogether(answer)))).toEqual(numbers.map((n) => -n));
+  expect(answer).toHaveBeenCalledTimes(3);
+});
+
 test('a read is shared only by those who asked the same before it began', async () => {
   let reads = 0;
   const slow = Promise.withResolvers();
-  const ask = shareReads(async (name) => `${name}${++reads}${await slow.promise}`);
+  const ask = askOnce(async (name) => `${name}${++reads}${await slow.promise}`);
 
   const together = [ask('a'), ask('a'), ask('b')];
   await vi.waitUntil(() => reads === 2);

@@ -7,5 +7,5 @@ export function isoText<T extends Date | null>(timestamp: Expression<T>) {
   >`to_char(${timestamp} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
-export const dubaiDay = (moment: Date) =>
+export const dubaiDay = (moment: Date | Expression<Date>) =>
   sql<string>`(${moment}::timestamptz at time zone 'Asia/Dubai')::date`;
