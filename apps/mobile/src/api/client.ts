@@ -1,15 +1,21 @@
-import { asFailure, createTransport, DOWNLOAD_OPTIONS } from '@city/client';
+import { asFailure, createTransport, DOWNLOAD_OPTIONS, serverNow } from '@city/client';
 import type { InputOf, OutputOf, Route, Tokens } from '@city/contract';
-import { SECOND_MS } from '@city/domain';
+import { msBetween, SECOND_MS } from '@city/domain';
 import { AxiosHeaders, type AxiosRequestConfig } from 'axios';
 import Constants from 'expo-constants';
 import type { Device } from '../device/index.ts';
 import type { Connection } from './connection.ts';
 
 const TOKENS_KEY = 'tokens';
+/** A token with less life than this could expire on its way to the server. */
+const MIN_TOKEN_LIFE_MS = 10 * SECOND_MS;
+
+type Refreshed = OutputOf<'POST /v1/auth/refresh'>;
 
 const isRead = (route: Route) => route.startsWith('GET ') || route === 'POST /v1/quotes';
 const needsSignIn = (error: unknown) => asFailure(error).code === 'signInRequired';
+const isExpiring = ({ accessExpiresAt }: Tokens) =>
+  msBetween(serverNow(), accessExpiresAt) < MIN_TOKEN_LIFE_MS;
 
 /** A lost reply has spent the token, so every try must fall within the server's minute of grace. */
 const REFRESH_OPTIONS: AxiosRequestConfig = {
@@ -30,35 +36,37 @@ export function createClient(
   const transport = createTransport(apiUrl, Constants.expoConfig?.version);
   const send: typeof transport = (route, input, options) =>
     connection.carry(() => transport(route, input, options), isRead(route));
-  let refreshing: Promise<Tokens> | undefined;
+  let refreshing: Promise<Refreshed> | undefined;
+  let refreshCount = 0;
 
   // Read each time, because another tab may have rotated them.
   const readTokens = async () =>
     JSON.parse((await secureStorage.get(TOKENS_KEY)) ?? 'null') as Tokens | null;
   const saveTokens = (tokens: Tokens) => secureStorage.set(TOKENS_KEY, JSON.stringify(tokens));
 
-  async function refresh(refused: Tokens | null): Promise<Tokens> {
+  async function refresh(refused: Tokens | null): Promise<Refreshed> {
     const stored = await readTokens();
     if (stored && stored.accessToken !== refused?.accessToken) return stored;
 
     const refreshToken = stored?.refreshToken ?? '';
     const isStillCurrent = async () => ((await readTokens())?.refreshToken ?? '') === refreshToken;
     try {
-      const tokens = await send(
+      refreshCount++;
+      const { dashboard, ...tokens } = await send(
         'POST /v1/auth/refresh',
         { body: { refreshToken } },
         REFRESH_OPTIONS,
       );
       // The user may have signed out while this was under way.
       if (await isStillCurrent()) await saveTokens(tokens);
-      return tokens;
+      return { ...tokens, dashboard };
     } catch (error) {
       if (needsSignIn(error) && (await isStillCurrent())) onSignInLost();
       throw error;
     }
   }
 
-  /** Calls as the signed-in user. Requests that are refused together share one refresh. */
+  /** Calls as the signed-in user. Requests that need a refresh together share one. */
   async function call<R extends Route>(
     route: R,
     input: InputOf<R>,
@@ -72,14 +80,19 @@ export function createClient(
         }),
       });
 
+    const countBefore = refreshCount;
     const tokens = await readTokens();
     try {
-      return await sendWith(tokens);
+      if (!tokens || !isExpiring(tokens)) return await sendWith(tokens);
     } catch (error) {
       if (!needsSignIn(error)) throw error;
-      refreshing ??= refresh(tokens).finally(() => (refreshing = undefined));
-      return sendWith(await refreshing);
     }
+    refreshing ??= refresh(tokens).finally(() => (refreshing = undefined));
+    const { dashboard, ...fresh } = await refreshing;
+    // A refresh that left before this call may have read Home before a payment that has finished since.
+    if (route === 'GET /v1/dashboard' && dashboard && refreshCount > countBefore)
+      return dashboard as never;
+    return sendWith(fresh);
   }
 
   return {

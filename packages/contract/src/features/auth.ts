@@ -2,9 +2,14 @@ import { MAX_DEVICE_NAME_LENGTH } from '@city/domain';
 import { Type, type Static } from 'typebox';
 import { defineEndpoints } from '../define-endpoints.ts';
 import { ById, Exact, Id, Locale, Moment, Nullable, ReturnUrl, Text } from '../shapes.ts';
+import { Dashboard } from './dashboard.ts';
 import { Profile } from './profile.ts';
 
-const Tokens = Type.Object({ accessToken: Type.String(), refreshToken: Type.String() });
+const Tokens = Type.Object({
+  accessToken: Type.String(),
+  accessExpiresAt: Moment,
+  refreshToken: Type.String(),
+});
 export type Tokens = Static<typeof Tokens>;
 
 const Device = Exact({
@@ -60,9 +65,9 @@ export const authEndpoints = defineEndpoints({
   },
   'POST /v1/auth/refresh': {
     audience: 'public',
-    summary: 'Exchange a refresh token for the next pair of tokens',
+    summary: 'Exchange a refresh token for the next pair of tokens, and read Home with them',
     body: WithRefreshToken,
-    response: Tokens,
+    response: Type.Object({ ...Tokens.properties, dashboard: Type.Optional(Dashboard) }),
   },
   'POST /v1/auth/sign-out': {
     audience: 'public',

@@ -9,7 +9,7 @@ import { PermitSummary } from './permits.ts';
 import { BookingSummary } from './vehicle-tests.ts';
 import { Vehicle } from './vehicles.ts';
 
-const Dashboard = Type.Object({
+export const Dashboard = Type.Object({
   activeSessions: Type.Array(ParkingSession),
   /** Payments still waiting, and refunds that the user has not acknowledged. */
   openPurchases: Type.Array(Purchase),

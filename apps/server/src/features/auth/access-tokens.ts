@@ -49,8 +49,11 @@ export function createAccessTokens({ db, clock, settings }: Context) {
 
   return {
     issue: (userId: string, signInId: string) => {
-      const expiry = addMinutes(clock.now(), ACCESS_TOKEN_MINUTES);
-      return sign({ sub: userId, sid: signInId, exp: Math.floor(expiry.getTime() / SECOND_MS) });
+      const exp = Math.floor(addMinutes(clock.now(), ACCESS_TOKEN_MINUTES).getTime() / SECOND_MS);
+      return {
+        accessToken: sign({ sub: userId, sid: signInId, exp }),
+        accessExpiresAt: new Date(exp * SECOND_MS).toISOString(),
+      };
     },
     authenticate: async (token: string) => {
       const { sub, sid, exp } = readClaims(token);

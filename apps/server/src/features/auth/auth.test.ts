@@ -1,3 +1,4 @@
+import { addMinutes } from '@city/domain';
 import { describe, expect, test } from 'vitest';
 import {
   authorize,
@@ -120,13 +121,18 @@ describe('signing in', () => {
 });
 
 describe('tokens', () => {
-  test('an access token lasts ten minutes, and a refresh gives a new pair', async () => {
-    const { tokens, profile } = await signIn(city);
+  test('an access token lasts ten minutes, and a refresh gives a new pair and Home', async () => {
+    const { tokens, profile, call: callAsUser } = await signIn(city);
+    const vehicle = await callAsUser('POST /v1/vehicles', {
+      body: { plate: { emirate: 'ajman', code: 'C', number: '77' } },
+    });
     await city.pass(10);
     await expect(profileWith(tokens)).rejects.toMatchObject(signInRequired);
     const next = await refresh(tokens);
     expect(next.refreshToken).not.toBe(tokens.refreshToken);
     expect(await profileWith(next)).toEqual(profile);
+    expect(next.dashboard.vehicles).toEqual([vehicle]);
+    expect(next.accessExpiresAt).toBe(addMinutes(tokens.accessExpiresAt, 10).toISOString());
   });
 
   test('refresh tokens are stored only as hashes', async () => {

@@ -27,22 +27,30 @@ export function openSignIn(
       .insertInto('refresh_tokens')
       .values({ token_hash: hashSecret(refreshToken), sign_in_id: id })
       .execute();
-    return { accessToken: accessTokens.issue(userId, id), refreshToken };
+    return { ...accessTokens.issue(userId, id), refreshToken };
   });
 }
 
-export async function refreshSignIn(context: AuthContext, refreshToken: string): Promise<Tokens> {
-  const tokens = await rotate(context, refreshToken);
-  if (tokens) return tokens;
-  // A spent token that comes back late has been copied, and the thief cannot be told from the owner.
-  await signOut(context, refreshToken);
-  throw new Refusal('signInRequired');
+/** Nearly every opening of the app begins with a refresh, so Home comes in the same reply. */
+export async function refreshSignIn(context: AuthContext, refreshToken: string) {
+  const rotated = await rotate(context, refreshToken);
+  if (!rotated) {
+    // A spent token that comes back late has been copied, and the thief cannot be told from the owner.
+    await signOut(context, refreshToken);
+    throw new Refusal('signInRequired');
+  }
+  // The old token is spent, so a fault in Home must not cost the user the new one.
+  const dashboard = await context.readDashboard(rotated.userId).catch((err: unknown) => {
+    context.log.error({ err }, 'Home could not be read with a refresh');
+    return undefined;
+  });
+  return { ...rotated.tokens, dashboard };
 }
 
 function rotate(
   { db, clock, settings, accessTokens }: AuthContext,
   refreshToken: string,
-): Promise<Tokens | undefined> {
+): Promise<{ userId: string; tokens: Tokens } | undefined> {
   const now = clock.now();
   // Derived, so that a repeat within the grace gets the same successor and the chain never forks.
   const successor = createHmac('sha256', settings.TOKEN_SECRET)
@@ -74,7 +82,8 @@ function rotate(
       .values({ token_hash: hashSecret(successor), sign_in_id: signIn.id })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
-    return { accessToken: accessTokens.issue(signIn.user_id, signIn.id), refreshToken: successor };
+    const access = accessTokens.issue(signIn.user_id, signIn.id);
+    return { userId: signIn.user_id, tokens: { ...access, refreshToken: successor } };
   });
 }
 

@@ -31,18 +31,16 @@ const selectDashboard = compileOnce((db, params: { userId: string; now: Date }) 
   ]),
 );
 
-export function dashboardFeature({ db, clock }: Context): Feature {
+export async function readDashboard({ db, clock }: Context, userId: string) {
+  const now = clock.now();
+  const dashboard = found((await selectDashboard(db, { userId, now }))[0]);
   return {
-    routes: {
-      'GET /v1/dashboard': async ({ userId }) => {
-        const now = clock.now();
-        const dashboard = found((await selectDashboard(db, { userId, now }))[0]);
-        return {
-          ...dashboard,
-          openPurchases: dashboard.openPurchases.map((row) => toPurchase(row, now)),
-          permits: dashboard.permits.map((permit) => permitAsOf(permit, now)),
-        };
-      },
-    },
+    ...dashboard,
+    openPurchases: dashboard.openPurchases.map((row) => toPurchase(row, now)),
+    permits: dashboard.permits.map((permit) => permitAsOf(permit, now)),
   };
+}
+
+export function dashboardFeature(context: Context): Feature {
+  return { routes: { 'GET /v1/dashboard': ({ userId }) => readDashboard(context, userId) } };
 }

@@ -1,1 +1,1 @@
-export { dashboardFeature } from './feature.ts';
+export { dashboardFeature, readDashboard } from './feature.ts';
