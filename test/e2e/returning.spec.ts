@@ -43,3 +43,18 @@ test('a link still opens after its sign-in turns out to have expired', async ({ 
   await app.button('Back').click();
   await expect(app.role('heading', 'Mariam')).toBeVisible();
 });
+
+test('Home needs none of the other screens’ code, which is asked for until it arrives', async ({
+  app,
+  page,
+}) => {
+  await page.route('**/deferred-*.js', (route) => route.abort());
+  await app.enter('driver');
+  await expect(app.role('heading', 'Quick access')).toBeVisible();
+  await app.role('tab', 'Services').click();
+  await expect(app.button('Try again')).toBeVisible();
+  await app.inspect('screen-not-loaded');
+
+  await page.unroute('**/deferred-*.js');
+  await expect(app.role('searchbox')).toBeVisible();
+});

@@ -1,5 +1,4 @@
 import type { PickedFile, Pickers } from '../pickers.ts';
-import { shrinkPhoto } from '../shrink-photo.ts';
 
 const IMAGES = 'image/*,.heic,.heif';
 
@@ -25,6 +24,7 @@ export const pickers: Pickers = {
   recover: async () => [],
   forgetUser() {},
   async shrink({ uri }) {
+    const { shrinkPhoto } = await import('../shrink-photo.ts');
     const shrunk = await fetch(await shrinkPhoto(uri));
     return picked(new File([await shrunk.blob()], 'photo.jpg'));
   },

@@ -1,0 +1,3 @@
+import { metroConfigFor } from '../../apps/mobile/metro.config.ts';
+
+export default metroConfigFor(import.meta.dirname);
