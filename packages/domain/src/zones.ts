@@ -8,13 +8,15 @@ export const isZoneCode = (code: string) => /^[A-Z\d]{1,12}$/.test(code);
 
 /** Prepares a search by code or by either name. Codes rank first, an exact one above all. */
 export function createZoneSearch<Zone extends { id: string; name: Localised }>(zones: Zone[]) {
-  const entries = zones.map((zone) => ({
-    zone,
-    key: searchKey([zone.id, zone.name.en, zone.name.ar].join('|')),
-  }));
+  let entries: { zone: Zone; key: string }[] | undefined;
 
   return (typed: string): Zone[] => {
     const wanted = searchKey(typed);
+    if (!wanted) return zones;
+    entries ??= zones.map((zone) => ({
+      zone,
+      key: searchKey([zone.id, zone.name.en, zone.name.ar].join('|')),
+    }));
     const rank = ({ id }: Zone) => Number(id !== wanted) + Number(!id.startsWith(wanted));
     return entries
       .filter(({ key }) => key.includes(wanted))

@@ -2,7 +2,7 @@ import { toQueryResult } from '@city/client';
 import type { InputOf, Route } from '@city/contract';
 import { HttpStatusCode, type AxiosRequestConfig } from 'axios';
 import { api } from './api.ts';
-import { etags, opensFromCopy, readCopy } from './saved-copies.ts';
+import { etags, opensFromCopy, prepareForStore, readCopy } from './saved-copies.ts';
 import type { Services } from './thunks.ts';
 
 const { Ok, NotModified } = HttpStatusCode;
@@ -20,9 +20,7 @@ const unlessStill = (held: object | undefined): AxiosRequestConfig => ({
   validateStatus: (status: HttpStatusCode) => status === Ok || status === NotModified,
   transformResponse(body: string, { etag }, status?: HttpStatusCode) {
     if (status === NotModified) return undefined;
-    const answer = JSON.parse(body) as object;
-    etags.set(answer, etag as string | undefined);
-    return answer;
+    return prepareForStore(JSON.parse(body) as object, etag as string | undefined);
   },
 });
 
@@ -41,6 +39,7 @@ export function keptUntilChanged<R extends Route>(route: R) {
 
   return {
     ...opensFromCopy,
+    structuralSharing: false,
     queryFn: (_: void, context: QueryContext) => toQueryResult(read(context)),
   };
 }

@@ -1,7 +1,8 @@
 import { asFailure, serverNow } from '@city/client';
+import { DAY_MS } from '@city/domain';
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type { InfiniteData } from '@reduxjs/toolkit/query/react';
-import { defineCopy, defineRecord, type Storage } from '../storage/index.ts';
+import { defineCopy, defineRecord, type Copy, type Storage } from '../storage/index.ts';
 import { api } from './api.ts';
 import { connectionSlice } from './connection-slice.ts';
 import type { Services } from './thunks.ts';
@@ -33,11 +34,28 @@ export const etags = new WeakMap<object, string | undefined>();
 const copyOf = (endpointName?: string, arg?: unknown) =>
   defineCopy(`${endpointName}/${JSON.stringify(arg ?? null)}`);
 
+/** Frozen at the top, or the store would freeze each corner of each zone in turn. */
+export function prepareForStore(answer: object, etag?: string): object {
+  etags.set(answer, etag);
+  return Object.freeze(answer);
+}
+
+const openReads = new Map<string, Promise<Copy | undefined>>();
+
+/** Those who ask together share one reading, since a copy can run to megabytes. */
 export async function readCopy(storage: Storage, endpointName?: string, arg?: unknown) {
-  const saved = await storage.read(copyOf(endpointName, arg)).catch(() => undefined);
-  if (saved) etags.set(saved.data as object, saved.etag);
+  const copy = copyOf(endpointName, arg);
+  const reading = openReads.get(copy.key) ?? storage.read(copy).catch(() => undefined);
+  openReads.set(copy.key, reading);
+  const saved = await reading;
+  openReads.delete(copy.key);
+  if (saved)
+    restoredReadTimes.set(prepareForStore(saved.data as object, saved.etag), saved.readAtMs);
   return saved;
 }
+
+/** An unchanged copy is written again only to renew its date, and once a day is enough for that. */
+const isRecentCopy = (data: unknown) => Date.now() - (readTimeOf({ data }) ?? 0) < DAY_MS;
 
 /** Typed as `object`, or a query would infer its argument and answer from it as unknown. */
 const keepingCopy = (isShownAtOnce: boolean, savedPartOf = (data: unknown) => data): object => ({
@@ -53,13 +71,12 @@ const keepingCopy = (isShownAtOnce: boolean, savedPartOf = (data: unknown) => da
     async function restore() {
       const saved = isEmpty() && (await readCopy(storage, endpointName, arg));
       if (!saved || !isEmpty()) return;
-      restoredReadTimes.set(saved.data as object, saved.readAtMs);
       const entry = { endpointName, arg, value: saved.data };
       dispatch(api.util.upsertQueryEntries([entry] as never, { keepRequestState: true }));
     }
 
     async function save({ data }: { data: unknown }) {
-      if (!isCurrent() || data === previous) return;
+      if (!isCurrent() || data === previous || isRecentCopy(data)) return;
       const etag = etags.get(data as object);
       await Promise.all([
         data

@@ -26,7 +26,7 @@ export function defineUnsent<T>(userId: string, name = ''): StoredRecord<T> {
   return { key: `${UNSENT}${userId}.${name}` };
 }
 
-interface Copy {
+export interface Copy {
   data: unknown;
   etag?: string;
   readAtMs: number;

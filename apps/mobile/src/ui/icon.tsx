@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useIsRightToLeft } from '../i18n/index.ts';
 import { useColors, type ColorName, type Tone } from './theme.ts';
@@ -13,7 +14,12 @@ interface Props {
   directional?: boolean;
 }
 
-export function Icon({ of: Drawing, color = 'text', size = 22, directional }: Props) {
+export const Icon = memo(function Icon({
+  of: Drawing,
+  color = 'text',
+  size = 22,
+  directional,
+}: Props) {
   const colors = useColors();
   const isMirrored = useIsRightToLeft() && directional;
   return (
@@ -21,7 +27,7 @@ export function Icon({ of: Drawing, color = 'text', size = 22, directional }: Pr
       <Drawing color={colors[color]} size={size} />
     </View>
   );
-}
+});
 
 export function IconTile({
   of,

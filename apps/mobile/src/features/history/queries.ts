@@ -18,27 +18,33 @@ async function shareMonth({ client, device }: Services, input: Export, signal: A
   await device.files.share(place, 'text/csv');
 }
 
-export const { useHistoryInfiniteQuery, useReceiptsQuery, useShareMonthMutation } = api
-  .enhanceEndpoints({ addTagTypes: tags })
-  .injectEndpoints({
-    endpoints: (build) => ({
-      history: build.infiniteQuery<HistoryPage, Filter, string>({
-        ...opensFromFirstPages,
-        query: ({ queryArg, pageParam }) =>
-          route('GET /v1/history').query({
-            query: { ...queryArg, cursor: pageParam || undefined },
-          }),
-        infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },
-        providesTags: tags,
-      }),
-      receipts: build.query({
-        ...route('GET /v1/history/receipts'),
-        ...opensFromCopy,
-        providesTags: tags,
-      }),
-      shareMonth: build.mutation<unknown, Export>({
-        queryFn: (input, { extra, signal }) =>
-          toQueryResult(shareMonth(extra as Services, input, signal)),
-      }),
+export const {
+  endpoints: { history },
+  useReceiptsQuery,
+  useShareMonthMutation,
+} = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
+  endpoints: (build) => ({
+    history: build.infiniteQuery<HistoryPage, Filter, string>({
+      ...opensFromFirstPages,
+      query: ({ queryArg, pageParam }) =>
+        route('GET /v1/history').query({
+          query: { ...queryArg, cursor: pageParam || undefined },
+        }),
+      infiniteQueryOptions: {
+        initialPageParam: '',
+        getNextPageParam: (page) => page.nextCursor,
+        refetchCachedPages: false,
+      },
+      providesTags: tags,
     }),
-  });
+    receipts: build.query({
+      ...route('GET /v1/history/receipts'),
+      ...opensFromCopy,
+      providesTags: tags,
+    }),
+    shareMonth: build.mutation<unknown, Export>({
+      queryFn: (input, { extra, signal }) =>
+        toQueryResult(shareMonth(extra as Services, input, signal)),
+    }),
+  }),
+});

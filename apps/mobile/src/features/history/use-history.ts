@@ -1,7 +1,8 @@
 import type { HistoryEntry, HistoryPage } from '@city/contract';
 import { dubaiMonth } from '@city/domain';
+import { useMemo } from 'react';
 import { useIsOffline } from '../../api/index.ts';
-import { useHistoryInfiniteQuery, type Filter } from './queries.ts';
+import { history, type Filter } from './queries.ts';
 
 export interface Statement {
   entries: HistoryEntry[];
@@ -10,7 +11,13 @@ export interface Statement {
   totalFils?: number;
 }
 
-export const useWholeHistory = () => useHistoryInfiniteQuery({});
+/** A refresh goes back to one page, so a reader who has gone further gets none on returning. */
+function usePages(filter: Filter) {
+  const pageCount = history.useInfiniteQueryState(filter).currentData?.pages.length ?? 0;
+  return history.useInfiniteQuery(filter, { refetchOnFocus: pageCount <= 1 });
+}
+
+export const useWholeHistory = () => usePages({});
 
 const join = (pages: HistoryPage[] = []): Statement | undefined =>
   pages[0] && { ...pages[0], entries: pages.flatMap(({ entries }) => entries) };
@@ -31,8 +38,9 @@ function narrow(whole: Statement, isComplete: boolean, filter: Filter): Statemen
 export function useHistory(filter: Filter) {
   const isOffline = useIsOffline();
   const isFiltered = Boolean(filter.kind ?? filter.month);
-  const query = useHistoryInfiniteQuery(isOffline ? {} : filter);
-  const read = join(query.currentData?.pages);
+  const query = usePages(isOffline ? {} : filter);
+  const pages = query.currentData?.pages;
+  const read = useMemo(() => join(pages), [pages]);
   return {
     ...query,
     currentData: read && isOffline && isFiltered ? narrow(read, !query.hasNextPage, filter) : read,

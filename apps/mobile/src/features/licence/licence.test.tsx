@@ -13,7 +13,7 @@ import { texts } from './texts.ts';
 
 test('a licence is renewed for collection, and kiosks are listed by name when no position comes', async () => {
   const device = createTestDevice();
-  device.position.read = async () => ({ status: 'unavailable' });
+  device.position.read = device.position.readIfAllowed = async () => ({ status: 'unavailable' });
   await launchSignedIn(device);
   await tap('Services', 'tab');
   await tap(/^Renew licence/);
