@@ -23,6 +23,8 @@ interface ButtonProps extends Action {
   icon?: Glyph;
   isBusy?: boolean;
   isDisabled?: boolean;
+  /** Takes no taps, for so short a time that its look should not change. */
+  isInert?: boolean;
 }
 
 export function Button({
@@ -32,13 +34,14 @@ export function Button({
   icon,
   isBusy = false,
   isDisabled = false,
+  isInert = false,
 }: ButtonProps) {
   const colors = useColors();
   const { fill, ink } = KINDS[isDisabled ? 'disabled' : kind];
   return (
     <Touchable
       onPress={onPress}
-      disabled={isBusy || isDisabled}
+      disabled={isBusy || isDisabled || isInert}
       aria-busy={isBusy}
       style={{
         minHeight: metrics.buttonHeight,

@@ -1,8 +1,9 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { FailureNotice, useIsOffline, type Failure } from '../../api/index.ts';
 import { commonTexts, useFormat, useTexts } from '../../i18n/index.ts';
 import { Button, Notice } from '../../ui/index.ts';
 import { NothingToPayNotice } from './nothing-to-pay.tsx';
+import { GuardedButton } from './guarded-button.tsx';
 import { texts } from './texts.ts';
 import type { Checkout } from './use-checkout.ts';
 
@@ -30,10 +31,9 @@ export function PayButton({
   const common = useTexts(commonTexts);
   const { money } = useFormat();
   const isOffline = useIsOffline();
+  const isFocused = useIsFocused();
 
-  function action() {
-    if (quote)
-      return { label: (isRetry ? t.payAgain : t.payAmount)(money(quote.amountFils)), onPress: pay };
+  function otherAction() {
     if (failure?.code === 'paymentPending') {
       return {
         label: t.seeOpenPayment,
@@ -42,7 +42,7 @@ export function PayButton({
     }
     if (failure && PASSING_FAILURES.includes(failure.code))
       return { label: common.tryAgain, onPress: priceAgain };
-    return wayOn ?? { label: t.pay, onPress: pay, isDisabled: !isBusy };
+    return wayOn;
   }
 
   if (isOffline) {
@@ -54,10 +54,24 @@ export function PayButton({
     );
   }
   if (quote?.nothingToPay) return <NothingToPayNotice {...quote.nothingToPay} />;
+
+  const instead = quote ? undefined : otherAction();
+  const label = quote ? (isRetry ? t.payAgain : t.payAmount)(money(quote.amountFils)) : t.pay;
   return (
     <>
       <FailureNotice error={failure} />
-      <Button {...action()} isBusy={isBusy} />
+      {instead ? (
+        <Button {...instead} isBusy={isBusy} />
+      ) : (
+        <GuardedButton
+          // Coming back to the screen guards it anew.
+          key={String(isFocused)}
+          label={label}
+          onPress={pay}
+          isBusy={isBusy}
+          isDisabled={!quote && !isBusy}
+        />
+      )}
     </>
   );
 }

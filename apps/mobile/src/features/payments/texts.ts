@@ -78,7 +78,7 @@ export const texts = defineTexts({
         hint: 'لم يُخصم أي مبلغ. حاول مرة أخرى بعد قليل.',
       },
     },
-    refunding: 'جارٍ إعادة المبلغ إليك',
+    refunding: 'تجري إعادة المبلغ إليك',
     refunded: 'أُعيد المبلغ إليك',
     refundReasons: {
       tooLate: 'وصل تأكيد البنك بعد إغلاق عملية الدفع، فلم يتم الشراء.',
