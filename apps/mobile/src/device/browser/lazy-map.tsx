@@ -1,13 +1,10 @@
 import type { MapProps } from '@city/client';
-import { lazy, Suspense } from 'react';
+import { onDemand } from '../on-demand.ts';
 
-const MapLibreMap = lazy(() => import('@city/client/maplibre'));
+const useMapLibre = onDemand(() => import('@city/client/maplibre'));
 
 /** MapLibre weighs as much as the rest of the app, so it loads when a map is first shown. */
 export function LazyMap(props: MapProps) {
-  return (
-    <Suspense>
-      <MapLibreMap {...props} />
-    </Suspense>
-  );
+  const { code } = useMapLibre();
+  return code && <code.default {...props} />;
 }

@@ -1,15 +1,16 @@
-import { lazy, Suspense } from 'react';
 import { ScrollView } from 'react-native';
+import { onDemand } from '../on-demand.ts';
 import type { PdfViewProps } from '../pdf-view.ts';
 
-const PdfPages = lazy(() => import('@city/client/pdf-pages'));
+const usePdfPages = onDemand(() => import('@city/client/pdf-pages'));
 
 export function LazyPdfView({ uri, onError }: PdfViewProps) {
+  const { code } = usePdfPages();
   return (
     <ScrollView tabIndex={0} contentContainerStyle={{ gap: 8 }}>
-      <Suspense>
-        <PdfPages url={uri} onError={onError} style={{ width: '100%', borderRadius: 12 }} />
-      </Suspense>
+      {code && (
+        <code.default url={uri} onError={onError} style={{ width: '100%', borderRadius: 12 }} />
+      )}
     </ScrollView>
   );
 }
