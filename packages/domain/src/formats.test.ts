@@ -43,7 +43,15 @@ test('durations read naturally in both languages', () => {
 
 test('plates and amounts are isolated inside Arabic, so that their order holds', () => {
   expect(formats.ar.code('D 12345')).toBe('\u2066D 12345\u2069');
-  expect(formats.ar.money(12_050)).toBe('\u2066120.50\u2069 د.إ');
+  expect(formats.ar.money(12_050)).toBe('\u2066120.50\u2069\u00A0د.إ');
+});
+
+test('an amount is grouped in thousands, and stays on one line with its currency', () => {
+  expect([99_999, 240_000, -123_456_789].map(formats.en.money)).toEqual([
+    'AED\u00A0999.99',
+    'AED\u00A02,400.00',
+    'AED\u00A0-1,234,567.89',
+  ]);
 });
 
 test('Dubai dates and times agree with the time zone database', async () => {

@@ -11,7 +11,7 @@ import { addMs, DAY_MS, dubaiDate, dubaiTime, SECOND_MS, type Instant } from './
 const vocabulary = defineTexts({
   en: {
     code: (text: string) => text,
-    money: (amount: string) => `AED ${amount}`,
+    money: (amount: string) => `AED\u00A0${amount}`,
     hours: (count: number) => `${count} h`,
     minutes: (count: number) => `${count} min`,
     days: englishPlural({ one: '# day', other: '# days' }),
@@ -26,7 +26,7 @@ const vocabulary = defineTexts({
   },
   ar: {
     code: leftToRight,
-    money: (amount) => `${leftToRight(amount)} د.إ`,
+    money: (amount) => `${leftToRight(amount)}\u00A0د.إ`,
     hours: arabicPlural({
       zero: '# ساعة',
       one: 'ساعة',
@@ -78,6 +78,8 @@ const vocabulary = defineTexts({
   },
 });
 
+const withThousands = (decimal: string) => decimal.replace(/\B(?=(\d{3})+\.)/g, ',');
+
 function createFormat(words: typeof vocabulary.en) {
   const time = (instant: Instant) => words.code(dubaiTime(instant));
   const month = (monthOrDay: string) =>
@@ -96,7 +98,7 @@ function createFormat(words: typeof vocabulary.en) {
     dateTime,
     dateRange: (firstDay: string, lastDay: string) => `${date(firstDay)} – ${date(lastDay)}`,
     list: (items: string[]) => items.join(words.comma),
-    money: (fils: number) => words.money(filsToDecimal(fils)),
+    money: (fils: number) => words.money(withThousands(filsToDecimal(fils))),
     distance: (metres: number) =>
       metres < 995
         ? `${Math.round(metres / 10) * 10} ${words.metres}`

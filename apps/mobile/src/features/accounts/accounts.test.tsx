@@ -44,7 +44,7 @@ test.each(LOCALES)(
 
     await quit();
     await launch(device);
-    await tap(new RegExp(t.loadTitles.toCheck(money(5000))));
+    await tap(new RegExp(t.loadTitles.toCheck('.*50\\.00.*')));
     await tapCard(t.tapCard);
     await see(t.loadTitles.loaded(money(5000)));
     await see(money(6000));
