@@ -65,12 +65,44 @@ export function centreOf({ west, south, east, north }: Bounds): Point {
 
 const METRES_PER_DEGREE = 111_195;
 
+/** How much shorter a degree of longitude is than one of latitude. */
+const shrinkAt = (latitude: number) => Math.cos(latitude * (Math.PI / 180));
+
 /** In a straight line. Across one city, the ground can be taken as flat. */
 export function distanceMetres(a: Point, b: Point): number {
-  const shrink = Math.cos(((a.latitude + b.latitude) / 2) * (Math.PI / 180));
+  const shrink = shrinkAt((a.latitude + b.latitude) / 2);
   return (
     METRES_PER_DEGREE * Math.hypot(a.latitude - b.latitude, (a.longitude - b.longitude) * shrink)
   );
+}
+
+const HEADINGS = [
+  'north',
+  'northEast',
+  'east',
+  'southEast',
+  'south',
+  'southWest',
+  'west',
+  'northWest',
+] as const;
+const RADIANS_PER_HEADING = (2 * Math.PI) / HEADINGS.length;
+
+export type Heading = (typeof HEADINGS)[number];
+
+export function headingTo(from: Point, to: Point): Heading {
+  const east = (to.longitude - from.longitude) * shrinkAt(from.latitude);
+  const bearing = Math.atan2(east, to.latitude - from.latitude);
+  return HEADINGS.at(Math.round(bearing / RADIANS_PER_HEADING)) ?? 'north';
+}
+
+export function movePoint({ latitude, longitude }: Point, heading: Heading, metres: number): Point {
+  const bearing = HEADINGS.indexOf(heading) * RADIANS_PER_HEADING;
+  const degrees = metres / METRES_PER_DEGREE;
+  return {
+    latitude: latitude + degrees * Math.cos(bearing),
+    longitude: longitude + (degrees * Math.sin(bearing)) / shrinkAt(latitude),
+  };
 }
 
 export const spanOf = ({ west, south, east, north }: Bounds) =>

@@ -1,16 +1,15 @@
-import { REPORT_TYPES, SERVICES, type ReportType } from '@city/domain';
+import { REPORT_TYPES, type ReportType } from '@city/domain';
 import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { FailureNotice, serverNow, useAppDispatch } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { LinkButton, ListRow, RowGroup, Screen } from '../../ui/index.ts';
+import { LinkButton, ListRow, RowGroup } from '../../ui/index.ts';
 import { useProfile } from '../profile/index.ts';
-import { ServiceRows } from '../services/deferred.ts';
 import { formTexts } from './form-texts.ts';
 import { dropReport, useOutbox, useQueue } from './outbox.ts';
-import { EmergencyNotice, ReportForm } from './report-form.tsx';
-import { texts } from './texts.ts';
+import { ReportForm } from './report-form.tsx';
+import { ReportsScreen } from './reports-screen.tsx';
 import { isQueued, isRefused, type Draft } from './unsent-report.ts';
 
 const newDraft = (userId: string, type: ReportType): Draft => ({
@@ -33,7 +32,7 @@ export function NewReportScreen() {
   const type = REPORT_TYPES.find((known) => known === params.type);
   if (!useOutbox().isRestored) return null;
   if (type) return <DraftForm key={type} type={type} />;
-  return params.edit ? <Correction key={params.edit} id={params.edit} /> : <TypeChoice />;
+  return params.edit ? <Correction key={params.edit} id={params.edit} /> : <ReportsScreen />;
 }
 
 /** Goes on with the form that was left unfinished, if there is one. */
@@ -65,20 +64,10 @@ function DraftForm({ type }: { type: ReportType }) {
 /** Only a refused report can be edited, since the server may already have any other. */
 function Correction({ id }: { id: string }) {
   const [refused] = useState(useQueue().find((report) => report.id === id && isRefused(report)));
-  if (!refused) return <TypeChoice />;
+  if (!refused) return <ReportsScreen />;
   return (
     <ReportForm report={refused}>
       <FailureNotice error={refused.failure} />
     </ReportForm>
-  );
-}
-
-function TypeChoice() {
-  const t = useTexts(texts);
-  return (
-    <Screen title={t.newReport}>
-      <EmergencyNotice />
-      <ServiceRows services={SERVICES.filter(({ group }) => group === 'reports')} />
-    </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useTexts } from '../../i18n/index.ts';
 import { MapCard } from '../../ui/index.ts';
+import { PlaceInWords } from './landmarks.tsx';
 import { texts } from './texts.ts';
 
 export const streetView = (point: Point) => boundsAround(point, 0.004);
@@ -22,8 +23,11 @@ export function PlacePreview({ point: { latitude, longitude } }: { point: Point 
     return { point, camera: streetView(point) };
   }, [latitude, longitude]);
   return (
-    <View style={{ height: 160, pointerEvents: 'none' }}>
-      <PinMap {...view} />
-    </View>
+    <>
+      <View style={{ height: 160, pointerEvents: 'none' }}>
+        <PinMap {...view} />
+      </View>
+      <PlaceInWords point={view.point} />
+    </>
   );
 }

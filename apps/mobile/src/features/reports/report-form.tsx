@@ -33,10 +33,6 @@ import { TimeSeenRow } from './time-seen-row.tsx';
 import { isQueued, recordOf, type Answers, type UnsentReport } from './unsent-report.ts';
 import { useReportForm } from './use-report-form.ts';
 
-export function EmergencyNotice() {
-  return <Notice tone="primary" icon={Phone} text={useTexts(formTexts).emergency} />;
-}
-
 /** The children are shown above the fields. */
 export function ReportForm({ report, children }: PropsWithChildren<{ report: UnsentReport }>) {
   const t = useTexts(formTexts);
@@ -70,7 +66,7 @@ export function ReportForm({ report, children }: PropsWithChildren<{ report: Uns
     <FormProvider {...form}>
       <Screen title={t.titles[report.type]} footer={footer}>
         {children}
-        <EmergencyNotice />
+        <Notice tone="primary" icon={Phone} text={t.emergency} />
         <Section title={t.category}>
           <Chips<ReportCategory>
             label={t.category}

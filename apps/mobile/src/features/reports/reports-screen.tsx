@@ -1,15 +1,20 @@
-import { ownDirection } from '@city/domain';
+import { ownDirection, SERVICES } from '@city/domain';
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { Loaded } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { List } from '../../ui/deferred.ts';
-import { Button, EmptyState, Screen, Text, Touchable } from '../../ui/index.ts';
-import { NEW_REPORT_LINK, reportLink } from './links.ts';
+import { Column, EmptyState, Screen, Section, Text, Touchable } from '../../ui/index.ts';
+import { ServiceRows } from '../services/deferred.ts';
+import { reportLink } from './links.ts';
 import { useQueue } from './outbox.ts';
 import { useReportsInfiniteQuery } from './queries.ts';
 import { contentOf, ReportHeading, type AnyReport } from './standing.tsx';
 import { texts } from './texts.ts';
+
+const WAYS_TO_REPORT = SERVICES.filter(
+  ({ group, key }) => group === 'reports' && key !== 'reports',
+);
 
 export function ReportsScreen() {
   const t = useTexts(texts);
@@ -18,23 +23,23 @@ export function ReportsScreen() {
   // When a reply was lost, the report is in both for a while.
   const unsent = useQueue().filter((queued) => !received.some(({ id }) => id === queued.id));
   const reports: AnyReport[] = [...unsent.reverse(), ...received];
-  const action = { label: t.newReport, onPress: () => router.navigate(NEW_REPORT_LINK) };
-  const empty = (
-    <EmptyState icon={ClipboardList} title={t.none} hint={t.noneHint} action={action} />
+  const empty = <EmptyState icon={ClipboardList} title={t.none} hint={t.noneHint} />;
+  const header = (
+    <Column>
+      <ServiceRows services={WAYS_TO_REPORT} />
+      <Section title={t.reports}>
+        {/* Here, so that queued reports are listed even when nothing else could be loaded. */}
+        <Loaded query={query}>{() => reports.length === 0 && empty}</Loaded>
+      </Section>
+    </Column>
   );
 
   return (
-    <Screen
-      title={t.reports}
-      fixed
-      onRefresh={query.refetch}
-      footer={reports.length > 0 && <Button {...action} />}
-    >
+    <Screen title={t.title} fixed onRefresh={query.refetch}>
       <List
         items={reports}
         renderRow={(report) => <ReportRow report={report} />}
-        // Here, so that queued reports are listed even when nothing else could be loaded.
-        header={<Loaded query={query}>{() => reports.length === 0 && empty}</Loaded>}
+        header={header}
         onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
       />
     </Screen>

@@ -2,9 +2,9 @@ import { arabicPlural, defineTexts, englishPlural } from '@city/domain';
 
 export const texts = defineTexts({
   en: {
+    title: 'Reports',
     reports: 'My reports',
     report: 'Report',
-    newReport: 'Make a report',
     none: 'No reports yet',
     noneHint: 'Tell us of a violation or a fault on the road, and follow it here.',
     unsent: { sending: 'Sending', queued: 'Queued', refused: 'Not accepted' },
@@ -45,9 +45,9 @@ export const texts = defineTexts({
     signOutWarning: 'Signing out deletes unsent reports and their photos.',
   },
   ar: {
+    title: 'البلاغات',
     reports: 'بلاغاتي',
     report: 'البلاغ',
-    newReport: 'تقديم بلاغ',
     none: 'لا توجد بلاغات بعد',
     noneHint: 'أبلغنا عن مخالفة أو خلل في الطريق، وتابع بلاغك هنا.',
     unsent: { sending: 'جارٍ الإرسال', queued: 'بانتظار الإرسال', refused: 'لم يُقبل' },

@@ -1,0 +1,77 @@
+import { boundsOf, centreOf, distanceMetres, headingTo, searchKey, type Point } from '@city/domain';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useMemo } from 'react';
+import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
+import { List } from '../../ui/deferred.ts';
+import { IconTile, ListRow, Notice, Text } from '../../ui/index.ts';
+import { useLocationsQuery } from '../locations/index.ts';
+import { useZonesQuery } from '../zones/index.ts';
+import { formTexts } from './form-texts.ts';
+
+const SAME_PLACE_METRES = 20;
+const AS_SAVED = { refetchOnMountOrArgChange: false, refetchOnFocus: false };
+
+/** Every place whose name is on the device, so that they work with no connection too. */
+function useLandmarks() {
+  const zones = useZonesQuery(undefined, AS_SAVED).data;
+  const locations = useLocationsQuery(undefined, AS_SAVED).data;
+  return useMemo(
+    () => [
+      ...(zones ?? []).map(({ id, name, polygon }) => ({
+        id,
+        name,
+        point: centreOf(boundsOf(polygon)),
+      })),
+      ...(locations ?? []),
+    ],
+    [zones, locations],
+  );
+}
+
+export function LandmarkList({
+  typed,
+  onChoose,
+}: {
+  typed: string;
+  onChoose: (point: Point) => void;
+}) {
+  const t = useTexts(formTexts);
+  const locale = useLocale();
+  const wanted = searchKey(typed);
+  return (
+    <List
+      items={useLandmarks().filter(({ name }) =>
+        searchKey(`${name.en}|${name.ar}`).includes(wanted),
+      )}
+      renderRow={({ name, point }) => (
+        <ListRow
+          leading={<IconTile of={MapPin} />}
+          title={name[locale]}
+          onPress={() => onChoose(point)}
+        />
+      )}
+      empty={<Notice tone="primary" text={t.noPlace} />}
+    />
+  );
+}
+
+/** Says where a pin is, for those who cannot see it or read a map. */
+export function PlaceInWords({ point }: { point: Point }) {
+  const t = useTexts(formTexts);
+  const locale = useLocale();
+  const { distance } = useFormat();
+  const [nearest] = useLandmarks()
+    .map((landmark) => ({ ...landmark, metres: distanceMetres(landmark.point, point) }))
+    .sort((a, b) => a.metres - b.metres);
+  if (!nearest) return null;
+
+  const name = nearest.name[locale];
+  const heading = t.headings[headingTo(nearest.point, point)];
+  return (
+    <Text variant="caption" aria-live="polite">
+      {nearest.metres < SAME_PLACE_METRES
+        ? t.at(name)
+        : t.near(distance(nearest.metres), heading, name)}
+    </Text>
+  );
+}
