@@ -18,12 +18,19 @@ const WORKER_SCRIPTS = [
   'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
 ];
 
+/** What pdf.js fetches to draw a scan, or a font that a PDF leaves out. */
+const PDF_RESOURCES = ['cmaps', 'standard_fonts', 'wasm'];
+
 /** Expo refuses a linked `public/`, so each of the two Expo projects gets a copy. */
 export async function preparePublicFolder(project: string): Promise<void> {
   const folder = join(project, 'public');
   await cp('apps/mobile/static', folder, { recursive: true });
   for (const script of WORKER_SCRIPTS) {
     await cp(new URL(import.meta.resolve(script)), join(folder, 'workers', basename(script)));
+  }
+  for (const name of PDF_RESOURCES) {
+    const source = new URL(name, import.meta.resolve('pdfjs-dist/package.json'));
+    await cp(source, join(folder, 'pdfjs', name), { recursive: true });
   }
 }
 

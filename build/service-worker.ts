@@ -5,7 +5,7 @@ export async function addServiceWorker(folder: string): Promise<void> {
   const { warnings } = await generateSW({
     globDirectory: folder,
     globPatterns: ['**/*'],
-    globIgnores: ['**/*.map', 'metadata.json', 'return.*'],
+    globIgnores: ['**/*.map', 'metadata.json', 'return.*', 'pdfjs/**'],
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/(v1\/|return\.html|health|metrics|openapi\.json)/],

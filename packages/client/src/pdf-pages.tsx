@@ -20,7 +20,7 @@ const texts = defineTexts({
   ar: { page: (page, count) => `الصفحة ${page} من ${count}` },
 });
 
-/** Only other people's PDFs need these, for scans and missing fonts, so only the console serves them. */
+/** Only uploaded PDFs need these, for scans and missing fonts. */
 const RESOURCES = {
   cMapUrl: '/pdfjs/cmaps/',
   standardFontDataUrl: '/pdfjs/standard_fonts/',

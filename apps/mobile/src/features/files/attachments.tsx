@@ -1,7 +1,5 @@
 import type { StoredFile } from '@city/contract';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import FileText from 'lucide-react-native/icons/file-text';
-import ImageIcon from 'lucide-react-native/icons/image';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import UploadIcon from 'lucide-react-native/icons/upload';
 import X from 'lucide-react-native/icons/x';
@@ -16,6 +14,7 @@ import {
   Row,
   RowGroup,
 } from '../../ui/index.ts';
+import { iconOf } from './file-row.tsx';
 import { SourceButtons } from './source-buttons.tsx';
 import { texts } from './texts.ts';
 import type { Upload, Uploads } from './use-uploads.ts';
@@ -39,15 +38,10 @@ export function Attachments({ files, uploads, maxFiles, onRemove }: Props) {
           {files.map((file) => (
             <ListRow
               key={file.id}
-              leading={
-                <IconTile
-                  of={file.contentType === 'image/jpeg' ? ImageIcon : FileText}
-                  tone="good"
-                />
-              }
+              leading={<IconTile of={iconOf(file)} tone="good" />}
               title={code(file.name)}
               detail={t.uploaded}
-              trailing={
+              mark={
                 <IconButton icon={X} label={t.remove(file.name)} onPress={() => onRemove(file)} />
               }
             />
@@ -84,7 +78,7 @@ function UploadRow({ upload, uploads }: { upload: Upload; uploads: Uploads }) {
         leading={failure ? <IconTile of={CircleAlert} tone="bad" /> : <IconTile of={UploadIcon} />}
         title={code(file.name)}
         detail={failure ? t.notUploaded : t.uploading(code(`${Math.round(fraction * 100)}%`))}
-        trailing={
+        mark={
           <Row gap={0}>
             {failure && !FINAL.includes(failure.code) && (
               <IconButton

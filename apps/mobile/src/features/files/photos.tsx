@@ -1,41 +1,14 @@
-import { toQueryResult } from '@city/client';
 import ImageIcon from 'lucide-react-native/icons/image';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { api, NotLoaded, type Services } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { Icon, IconButton, metrics, Row, Sheet, Touchable, useColors } from '../../ui/index.ts';
+import { Icon, IconButton, metrics, Row, Touchable, useColors } from '../../ui/index.ts';
+import { FileSheet } from './file-sheet.tsx';
+import { useFileUriQuery, type Source } from './local-copies.ts';
 import { texts } from './texts.ts';
 
 const TILE_SIZE = 104;
-const DOWNLOADS = 'photos';
-
-interface Source {
-  id: string;
-  /** Where it is kept on the device, if it has not been uploaded. */
-  folder?: string;
-}
-
-export const photoPlace = ({ id, folder = DOWNLOADS }: Source) => ({ folder, name: `${id}.jpg` });
-
-async function findPhoto(source: Source, { client, device }: Services, signal: AbortSignal) {
-  const place = photoPlace(source);
-  const kept = await device.files.open(place);
-  if (kept || source.folder) return kept?.uri;
-  const params = { id: source.id };
-  await device.files.write(place, await client.download('GET /v1/files/:id', { params }, signal));
-  return (await device.files.open(place))?.uri;
-}
-
-const { usePhotoUriQuery } = api.injectEndpoints({
-  endpoints: (build) => ({
-    photoUri: build.query({
-      queryFn: (source: Source, { extra, signal }) =>
-        toQueryResult(findPhoto(source, extra as Services, signal)),
-    }),
-  }),
-});
 
 interface Props extends Pick<Source, 'folder'> {
   ids: string[];
@@ -59,7 +32,7 @@ function Photo({ id, folder, name, onRemove }: Source & Omit<Props, 'ids'> & { n
   const t = useTexts(texts);
   const backgroundColor = useColors().primaryTint;
   const [isOpen, setIsOpen] = useState(false);
-  const { data: uri, error, refetch } = usePhotoUriQuery({ id, folder });
+  const { data: uri } = useFileUriQuery({ id, folder });
   const source = typeof uri === 'string' && { uri };
   return (
     <View>
@@ -76,15 +49,7 @@ function Photo({ id, folder, name, onRemove }: Source & Omit<Props, 'ids'> & { n
           <IconButton floating icon={X} label={t.remove(name)} onPress={() => onRemove(id)} />
         </View>
       )}
-      {isOpen && (
-        <Sheet tall title={name} onClose={() => setIsOpen(false)}>
-          {source ? (
-            <Image aria-label={name} source={source} resizeMode="contain" style={{ flex: 1 }} />
-          ) : (
-            <NotLoaded error={uri === null ? { code: 'fileMissing' } : error} onRetry={refetch} />
-          )}
-        </Sheet>
-      )}
+      {isOpen && <FileSheet source={{ id, folder }} name={name} onClose={() => setIsOpen(false)} />}
     </View>
   );
 }

@@ -2,14 +2,11 @@ import { PERMIT_STATUS_TONES } from '@city/client';
 import type { Permit } from '@city/contract';
 import { isConcession, isRenewable, PERMIT_STATUS_NAMES, renewalOpensOn } from '@city/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import FileText from 'lucide-react-native/icons/file-text';
 import { Loaded, serverNow } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import {
   Card,
   Fact,
-  IconTile,
-  ListRow,
   Notice,
   PlateView,
   RowGroup,
@@ -18,6 +15,7 @@ import {
   Timeline,
   ZoneSign,
 } from '../../ui/index.ts';
+import { FileRow } from '../files/index.ts';
 import { ReceiptRows } from '../history/index.ts';
 import { draftLink } from './links.ts';
 import { PermitActions } from './permit-actions.tsx';
@@ -45,7 +43,7 @@ export function PermitScreen() {
 function PermitDetail({ permit }: { permit: Permit }) {
   const t = useTexts(texts);
   const locale = useLocale();
-  const { code, date, dateTime } = useFormat();
+  const { date, dateTime } = useFormat();
   const { status, timeline, documents, renewalStartsOn } = permit;
   const tone = PERMIT_STATUS_TONES[status];
 
@@ -79,8 +77,8 @@ function PermitDetail({ permit }: { permit: Permit }) {
       </Section>
       <Section title={t.documents}>
         <RowGroup>
-          {documents.map(({ id, name }) => (
-            <ListRow key={id} leading={<IconTile of={FileText} />} title={code(name)} />
+          {documents.map((file) => (
+            <FileRow key={file.id} file={file} />
           ))}
         </RowGroup>
       </Section>
