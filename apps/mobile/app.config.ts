@@ -74,7 +74,7 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
     },
     web: { output: 'single', favicon: asset('icon.png'), themeColor: NAVY },
     plugins: [
-      ['expo-router', { asyncRoutes: false }],
+      ['expo-router', { asyncRoutes: false, sitemap: false }],
       ['expo-splash-screen', { image: asset('icon.png'), imageWidth: 180, backgroundColor: NAVY }],
       ['expo-localization', { supportsRTL: true, supportedLocales: ['en', 'ar'] }],
       ['expo-secure-store', { faceIDPermission: false }],

@@ -4,7 +4,7 @@ import { lazy, Suspense } from 'react';
 
 const MapLibreMap = lazy(() => import('@city/client/maplibre'));
 
-const INSETS = { top: 24, bottom: 24 };
+const INSETS = { top: 0, bottom: 0 };
 
 /** The app's map. It fills the room that its flex or grid parent gives it. */
 export function CityMap(props: Omit<MapProps, 'insets' | 'colors' | 'isDark'>) {

@@ -3,18 +3,23 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { commonTexts, useFormat, useTexts } from '../i18n/index.ts';
-import { EmptyState, Notice, Skeleton } from '../ui/index.ts';
+import { DeadLink, EmptyState, LinkButton, ListRow, Notice, Skeleton } from '../ui/index.ts';
 import { useIsOffline } from './connection-slice.ts';
 import { useFailureText } from './failure-texts/index.ts';
 import { readTimeOf } from './saved-copies.ts';
 
 interface Props<T> {
   query: { currentData?: T; error?: unknown; fulfilledTimeStamp?: number; refetch(): unknown };
+  /** For one row among a form's others. */
+  asRow?: boolean;
   children: (data: T) => ReactNode;
 }
 
+/** What a read is told when its link names no record, or is not even well formed. */
+const NO_SUCH_RECORD = ['notFound', 'invalidRequest'];
+
 /** The loading, failed and offline states of any read. The caller adds the empty and full ones. */
-export function Loaded<T>({ query, children }: Props<T>) {
+export function Loaded<T>({ query, asRow, children }: Props<T>) {
   const data = query.currentData;
   const error = useIsOffline() ? { code: 'offline' } : query.error;
   const readAtMs = readTimeOf(query);
@@ -22,20 +27,28 @@ export function Loaded<T>({ query, children }: Props<T>) {
   if (data !== undefined) {
     return (
       <>
-        {error && readAtMs ? <AsOf readAtMs={readAtMs} error={error} /> : null}
+        {error && readAtMs && !asRow ? <AsOf readAtMs={readAtMs} error={error} /> : null}
         {children(data)}
       </>
     );
   }
-  return <NotLoaded error={error} onRetry={() => query.refetch()} />;
+  if (error && NO_SUCH_RECORD.includes(asFailure(error).code)) return <DeadLink />;
+  return <NotLoaded error={error} asRow={asRow} onRetry={() => query.refetch()} />;
+}
+
+interface NotLoadedProps {
+  error: unknown;
+  asRow?: boolean;
+  onRetry: () => unknown;
 }
 
 /** Still loading, unless there is an error. */
-export function NotLoaded({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+export function NotLoaded({ error, asRow, onRetry }: NotLoadedProps) {
   const t = useTexts(commonTexts);
   const explain = useFailureText();
   if (!error) return <Skeleton />;
   const retry = { label: t.tryAgain, onPress: () => void onRetry() };
+  if (asRow) return <ListRow detail={explain(error)} trailing={<LinkButton {...retry} />} />;
   return <EmptyState icon={CloudOff} title={t.notLoaded} hint={explain(error)} action={retry} />;
 }
 

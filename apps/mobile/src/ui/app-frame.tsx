@@ -6,10 +6,10 @@ import { DefaultTheme, LocaleProvider, ThemeProvider } from 'expo-router';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type PropsWithChildren } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { useColorScheme, useWindowDimensions, View } from 'react-native';
 import { LocaleContext } from '../i18n/index.ts';
 import { centredColumn, Directed } from './layout.tsx';
-import { fonts, IsDarkContext, useColors } from './theme.ts';
+import { fonts, IsDarkContext, TextScaleContext, useColors } from './theme.ts';
 
 void preventAutoHideAsync();
 
@@ -19,7 +19,9 @@ type Props = PropsWithChildren<{ locale: Locale; isReady: boolean }>;
 export function AppFrame(props: Props) {
   return (
     <IsDarkContext value={useColorScheme() === 'dark'}>
-      <Frame {...props} />
+      <TextScaleContext value={useWindowDimensions().fontScale}>
+        <Frame {...props} />
+      </TextScaleContext>
     </IsDarkContext>
   );
 }

@@ -45,6 +45,7 @@ export function Chips<Value extends string | number>({
             onPress={() => onChange(option)}
             style={{
               flexGrow: compact ? 0 : 1,
+              flexShrink: 1,
               paddingHorizontal: compact ? 14 : 8,
               borderRadius: metrics.controlRadius,
               borderWidth: 1,
@@ -75,7 +76,7 @@ export function ChoiceRow({
   );
   return (
     <Touchable role="radio" aria-checked={isChosen} onPress={onPress}>
-      <ListRow {...content} trailing={mark} />
+      <ListRow {...content} mark={mark} />
     </Touchable>
   );
 }
@@ -101,7 +102,7 @@ export function SwitchRow({
   );
   return (
     <Touchable role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
-      <ListRow {...content} trailing={mark} />
+      <ListRow {...content} mark={mark} />
     </Touchable>
   );
 }

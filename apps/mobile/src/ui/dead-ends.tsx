@@ -7,16 +7,22 @@ import { AppFrame } from './app-frame.tsx';
 import { EmptyState } from './empty-state.tsx';
 import { Screen } from './screen.tsx';
 
-export function NotFoundScreen() {
+export function DeadLink() {
   const t = useTexts(commonTexts);
   return (
-    <Screen title={t.appName}>
-      <EmptyState
-        icon={Signpost}
-        title={t.noSuchScreen}
-        hint={t.noSuchScreenHint}
-        action={{ label: t.goHome, onPress: () => router.dismissTo('/') }}
-      />
+    <EmptyState
+      icon={Signpost}
+      title={t.deadLink}
+      hint={t.deadLinkHint}
+      action={{ label: t.goHome, onPress: () => router.dismissTo('/') }}
+    />
+  );
+}
+
+export function NotFoundScreen() {
+  return (
+    <Screen title={useTexts(commonTexts).appName}>
+      <DeadLink />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useDevice } from '../device/index.ts';
 import { Card } from './card.tsx';
 import { useColors, useIsDark } from './theme.ts';
 
-const INSETS = { top: 24, bottom: 24 };
+const INSETS = { top: 0, bottom: 0 };
 
 /** A map that takes the room that is left. */
 export function MapCard(props: Omit<MapProps, 'insets' | 'colors' | 'isDark'>) {

@@ -1,7 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { useColors, type ColorName } from './theme.ts';
+import { Card } from './card.tsx';
+import { useColors, useIsTextLarge, type ColorName } from './theme.ts';
 
 // Both only illustrate a figure that is written beside them, so screen readers skip them.
 
@@ -40,12 +41,21 @@ const RING = {
 };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 
+/** Large text does not fit in a ring, and gets a bar beneath it instead. */
 export function ProgressRing({
   fraction,
   color,
   children,
 }: PropsWithChildren<{ fraction: number; color: ColorName }>) {
   const colors = useColors();
+  if (useIsTextLarge()) {
+    return (
+      <Card>
+        <View style={{ alignItems: 'center' }}>{children}</View>
+        <ProgressBar fraction={fraction} color={color} track="line" />
+      </Card>
+    );
+  }
   return (
     <View style={styles.ring}>
       <View aria-hidden style={styles.drawing}>

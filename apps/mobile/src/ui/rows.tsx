@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Icon } from './icon.tsx';
 import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
+import { useIsTextLarge } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
 export interface RowContent {
@@ -12,27 +13,33 @@ export interface RowContent {
 }
 
 interface Props extends RowContent {
-  /** A row that can be pressed shows an arrow here unless it is given something else. */
+  /** Words at the row's end, which move beneath it when text is large. */
   trailing?: ReactNode;
+  /** A drawing at the row's end. With neither, a row that can be pressed shows an arrow. */
+  mark?: ReactNode;
   onPress?: () => unknown;
 }
 
 /** Below this width the words move under what leads the row, rather than being squeezed. */
 const MIN_WORDS_WIDTH = 96;
 
-export function ListRow({ leading, title, detail, trailing, onPress }: Props) {
+export function ListRow({ leading, title, detail, trailing, mark, onPress }: Props) {
+  const isStacked = useIsTextLarge();
+  const flexBasis = isStacked ? '100%' : MIN_WORDS_WIDTH;
   const content = (
     <Row style={{ paddingVertical: 12 }}>
       <Row grow wrap style={{ rowGap: 4 }}>
         {leading}
         {title || detail ? (
-          <Column gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_WORDS_WIDTH }}>
+          <Column gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
             {title ? <Text variant="strong">{title}</Text> : null}
             {detail ? <Text variant="caption">{detail}</Text> : null}
           </Column>
         ) : null}
+        {isStacked && trailing}
       </Row>
-      {trailing ?? (onPress && <Icon of={ChevronRight} size={20} directional />)}
+      {!isStacked && trailing}
+      {mark ?? (onPress && !trailing && <Icon of={ChevronRight} size={20} directional />)}
     </Row>
   );
   return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonTexts, useTexts } from '../i18n/index.ts';
 import { IconButton } from './buttons.tsx';
 import { FloatingAction, useEndRoom } from './floating-action.tsx';
+import { Footer } from './footer.tsx';
 import { Column, Row } from './layout.tsx';
 import { goBack } from './navigation.ts';
 import { Text } from './text.tsx';
@@ -26,7 +27,7 @@ interface Props {
   onRefresh?: () => PromiseLike<unknown>;
 }
 
-const { margin, gap } = metrics;
+const { margin, gap, pinnedTextScale } = metrics;
 
 export function Screen({
   kind = 'pushed',
@@ -60,9 +61,17 @@ export function Screen({
             <IconButton icon={ArrowLeft} label={t.back} onPress={goBack} directional />
           )}
           <Column gap={0} grow>
-            {eyebrow ? <Text variant="caption">{eyebrow}</Text> : null}
+            {eyebrow ? (
+              <Text variant="caption" maxFontSizeMultiplier={pinnedTextScale}>
+                {eyebrow}
+              </Text>
+            ) : null}
             {title ? (
-              <Text role="heading" variant={kind === 'pushed' ? 'heading' : 'title'}>
+              <Text
+                role="heading"
+                variant={kind === 'pushed' ? 'heading' : 'title'}
+                maxFontSizeMultiplier={pinnedTextScale}
+              >
                 {title}
               </Text>
             ) : null}
@@ -102,11 +111,7 @@ export function Screen({
           </ScrollView>
         )}
         <FloatingAction />
-        {footer ? (
-          <Column gap={8} style={{ paddingHorizontal: margin, paddingTop: 8, paddingBottom: 16 }}>
-            {footer}
-          </Column>
-        ) : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </Column>
     </KeyboardAvoidingView>
   );

@@ -1,20 +1,23 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
-import { commonTexts, useTexts } from '../i18n/index.ts';
+import { commonTexts, useIsRightToLeft, useTexts } from '../i18n/index.ts';
 import { Icon } from './icon.tsx';
 import { Input } from './input.tsx';
 import { metrics } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
+const ICON_ROOM = 42;
+
 interface Props {
   label: string;
   value: string;
   onChange: (text: string) => void;
+  onSubmit?: () => void;
   floating?: boolean;
 }
 
-export function SearchField({ label, value, onChange, floating }: Props) {
+export function SearchField({ label, value, onChange, onSubmit, floating }: Props) {
   const t = useTexts(commonTexts);
   return (
     <View style={{ justifyContent: 'center' }}>
@@ -24,9 +27,16 @@ export function SearchField({ label, value, onChange, floating }: Props) {
         placeholder={label}
         value={value}
         onChangeText={onChange}
+        onSubmitEditing={onSubmit}
         autoCorrect={false}
         enterKeyHint="search"
-        style={[{ paddingHorizontal: 44 }, floating && { boxShadow: metrics.shadow }]}
+        maxFontSizeMultiplier={metrics.pinnedTextScale}
+        // Left to itself, a browser takes the direction from the first letter.
+        {...{ dir: useIsRightToLeft() ? 'rtl' : 'ltr' }}
+        style={[
+          { paddingStart: ICON_ROOM, paddingEnd: value ? ICON_ROOM : 0 },
+          floating && { boxShadow: metrics.shadow },
+        ]}
       />
       <View style={{ position: 'absolute', insetInlineStart: 14, pointerEvents: 'none' }}>
         <Icon of={Search} color="muted" size={20} />

@@ -43,7 +43,7 @@ export function Sheet({ title, onClose, tall, children }: PropsWithChildren<Shee
           ]}
         >
           <Row spread>
-            <Text role="heading" variant="heading">
+            <Text role="heading" variant="heading" maxFontSizeMultiplier={metrics.pinnedTextScale}>
               {title}
             </Text>
             <IconButton icon={X} label={t.close} onPress={onClose} />

@@ -13,7 +13,8 @@ function Lettering({ size, children }: { size: number; children: string }) {
     fontFamily: fonts.strong,
     fontSize: size,
     lineHeight: size * 1.3,
-  };
+    textAlign: 'center',
+  } as const;
   return (
     <Text maxFontSizeMultiplier={MAX_SCALE} style={style}>
       {children}
@@ -55,7 +56,7 @@ export function PlateView({ plate, large }: { plate: Plate; large?: boolean }) {
       ]}
     >
       {plate.code !== '' && <Lettering size={size}>{plate.code}</Lettering>}
-      <View style={{ alignItems: 'center' }}>
+      <View style={{ alignItems: 'center', flexShrink: 1 }}>
         <Lettering size={size * 0.48}>{emirate.ar}</Lettering>
         <Lettering size={size * (emirate.en.length > 9 ? 0.28 : 0.4)}>
           {emirate.en.toUpperCase()}
@@ -75,6 +76,7 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
   },
   plate: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: 8,

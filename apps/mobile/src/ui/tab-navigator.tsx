@@ -37,6 +37,9 @@ function TabScene({ children }: PropsWithChildren) {
   return <View style={{ flex: 1, display: isHidden ? 'none' : 'flex' }}>{children}</View>;
 }
 
+/** A longer name gets more room. It is not measured, or the tabs would shift as one turns bold. */
+const widthOf = (name: string) => 12 + 7 * name.length;
+
 function TabBar({ tabs, state, insets }: BottomTabBarProps & { tabs: Tab[] }) {
   const locale = useLocale();
   const { surface, line } = useColors();
@@ -60,7 +63,14 @@ function TabBar({ tabs, state, insets }: BottomTabBarProps & { tabs: Tab[] }) {
             role="tab"
             aria-selected={isOpen}
             onPress={() => router.navigate(route === 'index' ? '/' : `/${route}`)}
-            style={{ flex: 1, alignItems: 'center', paddingTop: 10, paddingBottom: 6 }}
+            style={{
+              flexGrow: 1,
+              flexShrink: 1,
+              flexBasis: widthOf(name[locale]),
+              alignItems: 'center',
+              paddingTop: 10,
+              paddingBottom: 6,
+            }}
           >
             <Icon of={icon} color={color} size={24} />
             <Text

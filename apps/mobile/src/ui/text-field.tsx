@@ -9,12 +9,15 @@ interface Props<Form extends FieldValues> extends InputProps {
   control: Control<Form>;
   name: FieldPath<Form>;
   label: string;
+  /** For a form's last field, whose Enter key then does the same as the form's button. */
+  onSubmit?: () => unknown;
 }
 
 export function TextField<Form extends FieldValues>({
   control,
   name,
   label,
+  onSubmit,
   style,
   ...props
 }: Props<Form>) {
@@ -37,6 +40,7 @@ export function TextField<Form extends FieldValues>({
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}
+        onSubmitEditing={() => void onSubmit?.()}
         style={[
           {
             minHeight: metrics.buttonHeight,

@@ -18,7 +18,7 @@ const variants = StyleSheet.create({
 });
 
 /** Text that is large already grows less, as the systems' own headings do. */
-const MAX_SCALE: Partial<Record<keyof typeof variants, number>> = { title: 1.6, display: 1.3 };
+const MAX_SCALE: Partial<Record<keyof typeof variants, number>> = { title: 1.4, display: 1.3 };
 
 interface Props extends TextProps {
   variant?: keyof typeof variants;

@@ -13,6 +13,8 @@ export const metrics = {
   touchTarget: 48,
   columnWidth: 520,
   shadow: '0 2px 10px #101B2B29',
+  /** Text that never scrolls away grows only this far, to leave room for the rest. */
+  pinnedTextScale: 1.4,
 };
 
 export const fonts = {
@@ -23,5 +25,9 @@ export const fonts = {
 /** Asked of the system once: in a browser, each `useColorScheme` subscribes anew at every render. */
 export const IsDarkContext = createContext(false);
 
+export const TextScaleContext = createContext(1);
+
+/** From here up, what stands side by side is stacked instead. */
+export const useIsTextLarge = () => use(TextScaleContext) >= 1.3;
 export const useIsDark = () => use(IsDarkContext);
 export const useColors = () => palettes[useIsDark() ? 'dark' : 'light'];

@@ -26,7 +26,12 @@ const viewOf = ({ camera, insets }: Pick<MapProps, 'camera' | 'insets'>) => ({
     number,
     number,
   ],
-  padding: { top: insets.top, bottom: insets.bottom, left: MARGIN, right: MARGIN },
+  padding: {
+    top: Math.max(insets.top, MARGIN),
+    bottom: Math.max(insets.bottom, MARGIN),
+    left: MARGIN,
+    right: MARGIN,
+  },
 });
 
 export default function MapLibreMap(props: MapProps) {
@@ -103,6 +108,12 @@ export default function MapLibreMap(props: MapProps) {
     const { bounds, padding } = viewOf({ camera, insets: { top, bottom } });
     map?.fitBounds(bounds, { padding, duration: 500 });
   }, [map, camera, top, bottom]);
+
+  // The map's makers must be credited in view, and MapLibre's corners ignore its padding.
+  useEffect(() => {
+    const credits = map?.getContainer().querySelector<HTMLElement>('.maplibregl-ctrl-bottom-right');
+    credits?.style.setProperty('bottom', `${bottom}px`);
+  }, [map, bottom]);
 
   return <div ref={container} dir="ltr" style={{ position: 'absolute', inset: 0 }} />;
 }

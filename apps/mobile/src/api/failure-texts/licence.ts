@@ -13,8 +13,8 @@ export const licence = {
     ar: 'لا توجد رخصة قيادة صادرة من دبي مرتبطة بهويتك الإماراتية.',
   },
   renewalTooEarly: {
-    en: ({ opensOn }, { date }) => `It is too early to renew. You can from ${date(opensOn)}.`,
-    ar: ({ opensOn }, { date }) => `لم يحن وقت التجديد بعد. يمكنك التجديد من ${date(opensOn)}.`,
+    en: ({ opensOn }, { date }) => `Renewal opens on ${date(opensOn)}.`,
+    ar: ({ opensOn }, { date }) => `يُتاح التجديد اعتبارًا من ${date(opensOn)}.`,
   },
   finesUnpaid: {
     en: ({ finesFils }, { money }) =>

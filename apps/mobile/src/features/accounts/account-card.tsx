@@ -4,7 +4,7 @@ import Nfc from 'lucide-react-native/icons/nfc';
 import { useState } from 'react';
 import { FailureNotice } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { Button, Card, Column, ConfirmSheet, LinkButton, Notice, Row } from '../../ui/index.ts';
+import { Button, Card, Column, ConfirmSheet, LinkButton, Notice } from '../../ui/index.ts';
 import { Balance } from './balances.tsx';
 import { rechargeLink } from './kinds.ts';
 import { AccountSummary } from './product-view.tsx';
@@ -20,16 +20,13 @@ export function AccountCard({ account }: { account: LinkedAccount }) {
   const link = rechargeLink(account.kind);
   return (
     <Card style={{ paddingTop: 4, gap: 8 }}>
-      <Row>
-        <Column grow>
-          <AccountSummary item={account} />
-        </Column>
+      <AccountSummary item={account}>
         <LinkButton
           label={t.unlink}
           spokenLabel={words.unlink}
           onPress={() => setIsUnlinking(true)}
         />
-      </Row>
+      </AccountSummary>
       <Balance account={account} large />
       {account.isStale && <Notice tone="warning" text={words.stale} />}
       <Column gap={8} style={{ marginTop: 4 }}>

@@ -15,7 +15,7 @@ import { AccountSummary } from './product-view.tsx';
 import { TapSteps } from './tap-parts.tsx';
 import { texts } from './texts.ts';
 
-const USUAL_AMOUNTS = ['20', '50', '100', '200', '500'];
+const USUAL_AMOUNTS = ['20', '50', '100', '200'];
 
 interface Props {
   account: LinkedAccount;

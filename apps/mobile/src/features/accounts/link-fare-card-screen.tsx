@@ -38,7 +38,13 @@ export function LinkFareCardScreen() {
       }
     >
       <Card>
-        <TextField control={control} name="tagId" label={t.tagId} inputMode="numeric" />
+        <TextField
+          control={control}
+          name="tagId"
+          label={t.tagId}
+          inputMode="numeric"
+          onSubmit={link}
+        />
         <Text variant="caption">{t.tagIdHint}</Text>
         {hasNfc && <TapButton tap={tap} kind="secondary" label={t.readByTap} />}
       </Card>

@@ -40,6 +40,7 @@ export function LinkTollScreen() {
           inputMode="numeric"
           autoComplete="off"
           secureTextEntry
+          onSubmit={link}
         />
       </Card>
       <Notice tone="primary" icon={ShieldCheck} text={t.pinHint} />

@@ -1,15 +1,26 @@
 import type { LinkedAccount } from '@city/contract';
 import { formatAccountNumber } from '@city/domain';
+import type { PropsWithChildren } from 'react';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { IconTile, ListRow } from '../../ui/index.ts';
 import type { ProductView } from '../payments/index.ts';
 import { ICONS, loadLink } from './kinds.ts';
 import { texts } from './texts.ts';
 
-export function AccountSummary({ item }: { item: Pick<LinkedAccount, 'kind' | 'number'> }) {
+export function AccountSummary({
+  item,
+  children,
+}: PropsWithChildren<{ item: Pick<LinkedAccount, 'kind' | 'number'> }>) {
   const { name } = useTexts(texts).kinds[item.kind];
   const number = useFormat().code(formatAccountNumber(item.number));
-  return <ListRow leading={<IconTile of={ICONS[item.kind]} />} title={name} detail={number} />;
+  return (
+    <ListRow
+      leading={<IconTile of={ICONS[item.kind]} />}
+      title={name}
+      detail={number}
+      trailing={children}
+    />
+  );
 }
 
 export const rechargeView = {

@@ -1,6 +1,6 @@
 import { formatAccountNumber } from '@city/domain';
 import Nfc from 'lucide-react-native/icons/nfc';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FailureNotice } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import {
@@ -37,7 +37,9 @@ export function TapSteps({ current }: { current: (typeof STEPS)[number] }) {
             color={index < reached ? 'good' : 'primary'}
             track="line"
           />
-          <Text variant={step === current ? 'label' : 'caption'}>{t.steps[step]}</Text>
+          <Text variant={step === current ? 'label' : 'caption'} maxFontSizeMultiplier={1.2}>
+            {t.steps[step]}
+          </Text>
         </Column>
       ))}
     </Row>
@@ -71,15 +73,19 @@ export function CardPicture({ tagId }: { tagId: string | undefined }) {
 }
 
 export function TapPrompt({ tagId, title, hint }: { tagId: string; title: string; hint: string }) {
+  const { height, fontScale } = useWindowDimensions();
+  // On a short screen the picture would push the words out of sight.
+  const isShort = height / fontScale < 700;
   return (
     <Column gap={4}>
-      <CardPicture tagId={tagId} />
+      {!isShort && <CardPicture tagId={tagId} />}
       <Text variant="title" centred>
         {title}
       </Text>
       <Text color="muted" centred>
         {hint}
       </Text>
+      {isShort && <CardPicture tagId={tagId} />}
     </Column>
   );
 }

@@ -19,7 +19,10 @@ export function ChatScreen() {
   const { draft, setDraft, send, waitingText, failure } = useComposer();
   const runningSessionIds = useDashboardQuery().data?.activeSessions.map(({ id }) => id) ?? [];
   const isOffline = useIsOffline();
-  const showLatest = () => scroller.current?.scrollToEnd({ animated: false });
+  const showLatest = () => {
+    const hasBegun = Boolean(thread.data?.length || waitingText || failure);
+    if (hasBegun) scroller.current?.scrollToEnd({ animated: false });
+  };
 
   const composer = (
     <Row gap={8}>
@@ -29,6 +32,7 @@ export function ChatScreen() {
         value={draft}
         onChangeText={setDraft}
         maxLength={MAX_CHAT_MESSAGE_LENGTH}
+        maxFontSizeMultiplier={metrics.pinnedTextScale}
         enterKeyHint="send"
         // Browsers know only the older of these two names for keeping the keyboard open.
         submitBehavior="submit"

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { FailureNotice, useAppDispatch } from '../../api/index.ts';
 import { useDevice } from '../../device/index.ts';
 import { commonTexts, useTexts } from '../../i18n/index.ts';
-import { Button, Column, Notice, Screen, Text } from '../../ui/index.ts';
+import { Button, Column, Notice, Screen, Text, useIsTextLarge } from '../../ui/index.ts';
 import { changeLocale } from './session.ts';
 import { useSession } from './session-slice.ts';
 import { beginSignIn, finishSignIn } from './sign-in.ts';
@@ -17,6 +17,7 @@ export function WelcomeScreen() {
   const dispatch = useAppDispatch();
   const { externalPages } = useDevice();
   const { locale, signIn } = useSession();
+  const isTextLarge = useIsTextLarge();
   const otherLocale = locale === 'en' ? 'ar' : 'en';
   const isRetry = signIn.step === 'failed' && signIn.failure.code !== 'signInRequired';
 
@@ -57,7 +58,7 @@ export function WelcomeScreen() {
       }
     >
       <Column gap={8} style={{ flexGrow: 1, justifyContent: 'center' }}>
-        <Skyline />
+        {!isTextLarge && <Skyline />}
         <Text role="heading" variant="display" style={{ marginTop: 20 }}>
           {common.appName}
         </Text>

@@ -23,6 +23,8 @@ import {
   type Glyph,
 } from '../../ui/index.ts';
 import { HistoryRow } from '../history/deferred.ts';
+import { LicenceCard } from './licence-card.tsx';
+import { documentLink } from './links.ts';
 import { useDocumentsQuery } from './queries.ts';
 import { texts } from './texts.ts';
 
@@ -69,20 +71,24 @@ function Groups({ documents, only }: { documents: DocumentSummary[]; only?: Docu
 
   if (groups.length === 0)
     return <EmptyState icon={FileText} title={t.none} hint={t.noneHints[only ?? 'any']} />;
-  return groups.map(({ kind, members }) => (
-    <Section key={kind} title={t.groups[kind]}>
-      <RowGroup>
-        {members.map((document) => (
-          <DocumentRow key={document.id} document={document} />
-        ))}
-      </RowGroup>
-    </Section>
-  ));
+  return groups.map(({ kind, members }) =>
+    kind === 'licence' ? (
+      members.map((licence) => <LicenceCard key={licence.id} licence={licence} />)
+    ) : (
+      <Section key={kind} title={t.groups[kind]}>
+        <RowGroup>
+          {members.map((document) => (
+            <DocumentRow key={document.id} document={document} />
+          ))}
+        </RowGroup>
+      </Section>
+    ),
+  );
 }
 
 function DocumentRow({ document }: { document: DocumentSummary }) {
   const locale = useLocale();
-  const { kind, id, title, detail, standing } = document;
+  const { kind, title, detail, standing } = document;
   return (
     <ListRow
       leading={<IconTile of={ICONS[kind]} />}
@@ -93,7 +99,7 @@ function DocumentRow({ document }: { document: DocumentSummary }) {
           <Badge tone={standing.tone} label={standing.name[locale]} />
         )
       }
-      onPress={() => router.navigate(`/documents/${kind}/${id}`)}
+      onPress={() => router.navigate(documentLink(document))}
     />
   );
 }

@@ -2,22 +2,22 @@ import { addMs, comingHour, HOUR_MS } from '@city/domain';
 import { render, screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { createTestDevice } from '../../../../../test/screens/index.tsx';
-import { api, serverNow } from '../../api/index.ts';
+import { serverNow } from '../../api/index.ts';
+import { defineCopy } from '../../storage/index.ts';
 import { createStore } from '../../store.ts';
 import { ZoneForecast } from './index.ts';
 
-test('the chart is spoken as the hours at which the level changes', async () => {
+test('a saved forecast is charted with no server, and spoken as the hours at which its level changes', async () => {
   const store = createStore({ ...createTestDevice(), apiUrl: 'unreachable://server' });
   const forecasts = [59, 60, 85, 86].map((predictedPct, ahead) => ({
     predictedPct,
     hourStart: addMs(comingHour(serverNow()), ahead * HOUR_MS).toISOString(),
   }));
-  await store.dispatch(
-    api.util.upsertQueryData(
-      'zoneForecast',
-      { params: { zoneId: 'Z1' } },
-      { madeAt: serverNow().toISOString(), forecasts },
-    ),
+  await store.dispatch((_dispatch, _getState, { storage }) =>
+    storage.write(defineCopy('zoneForecast/{"params":{"zoneId":"Z1"}}'), {
+      data: { madeAt: serverNow().toISOString(), forecasts },
+      readAtMs: Date.now(),
+    }),
   );
 
   await render(
@@ -25,7 +25,7 @@ test('the chart is spoken as the hours at which the level changes', async () => 
       <ZoneForecast zoneId="Z1" />
     </Provider>,
   );
-  expect(screen.getByRole('img')).toHaveAccessibleName(
+  expect(await screen.findByRole('img')).toHaveAccessibleName(
     /hour\. Quiet from [\d:]+\. Filling up from [\d:]+\. Nearly full from [\d:]+\. Prediction unavailable/,
   );
 });

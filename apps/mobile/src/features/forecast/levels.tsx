@@ -22,10 +22,12 @@ export function OccupancyLegend() {
   const colors = useColors();
   return (
     <Card style={{ gap: 0, paddingVertical: 8, boxShadow: metrics.shadow }}>
-      <Text variant="label">{t.nextHour}</Text>
+      <Text variant="label" maxFontSizeMultiplier={metrics.pinnedTextScale}>
+        {t.nextHour}
+      </Text>
       <Row wrap style={{ rowGap: 0 }}>
         {([...OCCUPANCY_LEVELS, 'unknown'] as const).map((level) => (
-          <Row key={level} gap={5}>
+          <Row key={level} gap={5} style={{ flexShrink: 1 }}>
             <View
               style={{
                 width: 10,
@@ -34,7 +36,9 @@ export function OccupancyLegend() {
                 backgroundColor: colors[`${level}Occupancy`],
               }}
             />
-            <Text variant="caption">{t.levels[level]}</Text>
+            <Text variant="caption" maxFontSizeMultiplier={metrics.pinnedTextScale}>
+              {t.levels[level]}
+            </Text>
           </Row>
         ))}
       </Row>

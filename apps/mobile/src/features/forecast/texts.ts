@@ -14,7 +14,7 @@ export const texts = defineTexts({
   },
   ar: {
     nextHour: 'الإشغال المتوقع خلال ساعة',
-    levels: { green: 'هادئة', amber: 'مزدحمة', red: 'شبه ممتلئة', unknown: 'التوقع غير متاح' },
+    levels: { green: 'هادئة', amber: 'بدأت تمتلئ', red: 'شبه ممتلئة', unknown: 'التوقع غير متاح' },
     byHour: 'الإشغال المتوقع لكل ساعة.',
     from: (level, time) => `${level} من ${time}.`,
   },

@@ -1,12 +1,12 @@
 import type { Forecasts, OccupancyForecast } from '@city/contract';
 import { comingHour, isForecastFresh, MINUTE_MS } from '@city/domain';
 import { useMemo } from 'react';
-import { api, route, useByServerClock } from '../../api/index.ts';
+import { api, opensFromCopy, route, useByServerClock } from '../../api/index.ts';
 
 const { useCityForecastQuery, useZoneForecastQuery } = api.injectEndpoints({
   endpoints: (build) => ({
-    cityForecast: build.query(route('GET /v1/forecasts')),
-    zoneForecast: build.query(route('GET /v1/forecasts/:zoneId')),
+    cityForecast: build.query({ ...route('GET /v1/forecasts'), ...opensFromCopy }),
+    zoneForecast: build.query({ ...route('GET /v1/forecasts/:zoneId'), ...opensFromCopy }),
   }),
 });
 

@@ -16,7 +16,7 @@ export function ZoneForecast({ zoneId }: { zoneId: string }) {
   const { hours, firstHour } = useZoneHours(zoneId);
   return (
     <>
-      <Row spread wrap>
+      <Row spread wrap style={{ rowGap: 4 }}>
         <Text variant="caption">{t.nextHour}</Text>
         <OccupancyBadge percent={useComingOccupancy().get(zoneId)} />
       </Row>

@@ -15,7 +15,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: HistoryEntry 
   const isVoid = stage === 'failed' || stage === 'refunded';
   return (
     <Touchable onPress={() => openReceipt(id)} style={{ paddingVertical: 12, gap: 2 }}>
-      <Row spread wrap>
+      <Row spread wrap style={{ rowGap: 0 }}>
         <Text variant="strong">{title[locale]}</Text>
         <Text
           variant="strong"

@@ -1,6 +1,16 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { Button, ChoiceRow, Column, RowGroup, Sheet } from '../../ui/index.ts';
+import {
+  ChoiceRow,
+  Icon,
+  metrics,
+  Row,
+  RowGroup,
+  Sheet,
+  Text,
+  Touchable,
+  useColors,
+} from '../../ui/index.ts';
 
 interface Props<Value> {
   title: string;
@@ -13,6 +23,7 @@ interface Props<Value> {
 
 export function FilterChoice<Value extends string>(props: Props<Value>) {
   const { title, allLabel, options, nameOf, value, onChange } = props;
+  const backgroundColor = useColors().primaryTint;
   const [isOpen, setIsOpen] = useState(false);
   const labelOf = (option: Value | undefined) => (option ? nameOf(option) : allLabel);
   const choose = (option: Value | undefined) => {
@@ -20,13 +31,15 @@ export function FilterChoice<Value extends string>(props: Props<Value>) {
     onChange(option);
   };
   return (
-    <Column style={{ flexGrow: 1 }} gap={0}>
-      <Button
-        kind="secondary"
-        icon={ChevronDown}
-        label={labelOf(value)}
-        onPress={() => setIsOpen(true)}
-      />
+    <>
+      <Touchable onPress={() => setIsOpen(true)} style={[menuButton, { backgroundColor }]}>
+        <Row gap={4} spread>
+          <Text variant="label" color="primary" maxFontSizeMultiplier={metrics.pinnedTextScale}>
+            {labelOf(value)}
+          </Text>
+          <Icon of={ChevronDown} color="primary" size={18} />
+        </Row>
+      </Touchable>
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)}>
           <RowGroup role="radiogroup" aria-label={title}>
@@ -41,6 +54,8 @@ export function FilterChoice<Value extends string>(props: Props<Value>) {
           </RowGroup>
         </Sheet>
       )}
-    </Column>
+    </>
   );
 }
+
+const menuButton = { flex: 1, paddingHorizontal: 12, borderRadius: metrics.controlRadius };

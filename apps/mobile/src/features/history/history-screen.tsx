@@ -12,6 +12,8 @@ import { useShareMonthMutation, type Filter } from './queries.ts';
 import { texts } from './texts.ts';
 import { useHistory, type Statement } from './use-history.ts';
 
+const isBlank = ({ entries, totalFils }: Statement) => entries.length === 0 && totalFils === 0;
+
 export function HistoryScreen() {
   const t = useTexts(texts);
   const locale = useLocale();
@@ -23,7 +25,7 @@ export function HistoryScreen() {
 
   return (
     <Screen title={t.title} fixed>
-      <Row wrap gap={8}>
+      <Row gap={8} style={{ alignItems: 'stretch' }}>
         <FilterChoice
           title={t.type}
           allLabel={t.allTypes}
@@ -44,7 +46,9 @@ export function HistoryScreen() {
       <Loaded query={query}>
         {(statement) => (
           <List
-            header={<MonthTotal statement={statement} filter={filter} />}
+            header={
+              isBlank(statement) ? undefined : <MonthTotal statement={statement} filter={filter} />
+            }
             items={statement.entries}
             renderRow={(entry) => <EntryRow entry={entry} />}
             empty={<EmptyState icon={ReceiptText} title={t.none} hint={hint} />}
@@ -67,7 +71,7 @@ function MonthTotal({ statement, filter }: { statement: Statement; filter: Filte
   return (
     <Card fill="hero">
       <Row spread wrap>
-        <Column gap={0}>
+        <Column gap={0} style={{ flexShrink: 1 }}>
           <Text variant="caption" color="onHeroMuted">
             {t.paidIn(format.month(month))}
           </Text>

@@ -57,6 +57,7 @@ export function AddressSheet({ isOpen, onSave, onClose }: Props) {
           inputMode="tel"
           autoComplete="tel"
           maxLength={40}
+          onSubmit={save}
         />
       </Card>
       <Button label={common.save} onPress={save} />

@@ -22,7 +22,10 @@ export function RenewalScreen() {
   const t = useTexts(texts);
   const query = useRenewal(useLocalSearchParams<{ id: string }>().id);
   return (
-    <Screen title={t.renewal} footer={<Button label={t.done} onPress={goBack} />}>
+    <Screen
+      title={t.renewal}
+      footer={query.currentData && <Button label={t.done} onPress={goBack} />}
+    >
       <Loaded query={query}>{(renewal) => <Outcome {...renewal} />}</Loaded>
     </Screen>
   );

@@ -78,7 +78,6 @@ export function LocationsScreen() {
           onChange={(chosen) => router.setParams({ category: chosen })}
         />
       </Strip>
-      {!isMap && <OrderNotice status={status} />}
       <Loaded query={query}>
         {() =>
           isMap && places.length > 0 ? (
@@ -91,6 +90,7 @@ export function LocationsScreen() {
           ) : (
             <List
               key={category}
+              header={status === 'found' ? undefined : <OrderNotice status={status} />}
               items={places}
               renderRow={(place) => (
                 <LocationRow

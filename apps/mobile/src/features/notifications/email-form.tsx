@@ -21,6 +21,7 @@ export function EmailForm() {
 
   if (isSuccess && originalArgs)
     return <CodeForm address={normaliseEmail(originalArgs.body.address)} onRestart={reset} />;
+  const submit = handleSubmit((body) => send({ body }));
   return (
     <Card>
       <TextField
@@ -31,13 +32,10 @@ export function EmailForm() {
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
+        onSubmit={submit}
       />
       <FailureNotice error={error} />
-      <Button
-        label={t.sendCode}
-        isBusy={isLoading}
-        onPress={handleSubmit((body) => send({ body }))}
-      />
+      <Button label={t.sendCode} isBusy={isLoading} onPress={submit} />
     </Card>
   );
 }
@@ -52,6 +50,7 @@ function CodeForm({ address, onRestart }: { address: string; onRestart: () => vo
     resolver: yupResolver(object({ code: string().defined().test('code', t.badCode, isCode) })),
     defaultValues: { code: '' },
   });
+  const submit = handleSubmit((body) => confirm({ body }));
   return (
     <Card>
       <Text>{t.codeSent(format.code(address))}</Text>
@@ -61,13 +60,10 @@ function CodeForm({ address, onRestart }: { address: string; onRestart: () => vo
         label={t.code}
         inputMode="numeric"
         autoComplete="one-time-code"
+        onSubmit={submit}
       />
       <FailureNotice error={error} />
-      <Button
-        label={t.confirm}
-        isBusy={isLoading || isSuccess}
-        onPress={handleSubmit((body) => confirm({ body }))}
-      />
+      <Button label={t.confirm} isBusy={isLoading || isSuccess} onPress={submit} />
       <LinkButton label={t.restart} onPress={onRestart} />
     </Card>
   );

@@ -1,5 +1,5 @@
 import type { Channels, OutputOf } from '@city/contract';
-import { api, asFailure, route, type Services } from '../../api/index.ts';
+import { api, asFailure, fallsBackOnCopy, route, type Services } from '../../api/index.ts';
 import type { NotificationPermission } from '../../device/index.ts';
 
 /** How the user can be reached, as this device and the server know it between them. */
@@ -28,6 +28,7 @@ export const {
   endpoints: (build) => ({
     // It provides no tag, so that what was new stays marked for as long as the inbox is open.
     inbox: build.infiniteQuery<OutputOf<'GET /v1/notifications'>, void, string>({
+      ...fallsBackOnCopy,
       query: ({ pageParam }) =>
         route('GET /v1/notifications').query({ query: { cursor: pageParam || undefined } }),
       infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },

@@ -36,7 +36,7 @@ export const texts = defineTexts({
     none: 'لا توجد إشعارات بعد',
     noneHint: 'تصلك هنا تذكيرات الوقوف ومستجدات طلباتك.',
     channels: 'إعدادات الإشعارات',
-    chooseChannels: 'اختر طريقة إشعارك',
+    chooseChannels: 'اختر طريقة تلقي الإشعارات',
     alwaysInInbox: 'تصلك كل الإشعارات داخل التطبيق. اختر أين تريدها أيضًا.',
     phone: 'الهاتف',
     push: 'تنبيهات على هاتفي',

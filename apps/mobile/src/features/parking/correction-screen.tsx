@@ -54,7 +54,7 @@ function CorrectionForm({ session }: { session: ParkingSession }) {
       }
     >
       <RowGroup>
-        <Loaded query={zoneQuery}>
+        <Loaded query={zoneQuery} asRow>
           {(zone) => (
             <ZoneChoiceRow
               zone={zone}

@@ -15,8 +15,8 @@ const texts = defineTexts({
     silent: 'Only inside the app. Turn on alerts or email.',
   },
   ar: {
-    due: (moment) => `التذكير عند ${moment}`,
-    past: (moment) => `كان التذكير عند ${moment}`,
+    due: (moment) => `موعد التذكير ${moment}`,
+    past: (moment) => `كان موعد التذكير ${moment}`,
     silent: 'داخل التطبيق فقط. فعّل التنبيهات أو البريد.',
   },
 });

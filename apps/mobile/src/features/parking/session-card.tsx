@@ -3,7 +3,16 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useTexts } from '../../i18n/index.ts';
-import { Button, Card, IconTile, ListRow, Row, RowGroup, Touchable } from '../../ui/index.ts';
+import {
+  Button,
+  Card,
+  Column,
+  IconTile,
+  ListRow,
+  Row,
+  RowGroup,
+  Touchable,
+} from '../../ui/index.ts';
 import { Countdown, CountdownBar } from './countdown.tsx';
 import { extendLink, sessionLink } from './links.ts';
 import { StaySummary } from './stay-summary.tsx';
@@ -37,12 +46,14 @@ export function SessionCard({ session }: { session: ParkingSession }) {
         <Touchable onPress={open} style={{ flexGrow: 1 }}>
           <Countdown session={session} onHero />
         </Touchable>
-        <Button
-          kind="onHero"
-          icon={Plus}
-          label={t.extend}
-          onPress={() => router.navigate(extendLink(session.id))}
-        />
+        <Column style={{ flexGrow: 1 }}>
+          <Button
+            kind="onHero"
+            icon={Plus}
+            label={t.extend}
+            onPress={() => router.navigate(extendLink(session.id))}
+          />
+        </Column>
       </Row>
       <CountdownBar session={session} />
     </Card>

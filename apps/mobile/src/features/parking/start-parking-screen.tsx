@@ -41,11 +41,15 @@ export function StartParkingScreen() {
       : undefined,
   );
 
-  const { failure } = checkout;
-  const runningId = failure?.code === 'vehicleAlreadyParked' ? failure.params.sessionId : undefined;
-  const wayOn = runningId
-    ? { label: t.seeSession, onPress: () => router.navigate(sessionLink(runningId)) }
-    : undefined;
+  function wayOn() {
+    const { failure } = checkout;
+    if (vehicleChoice.query.data?.length === 0)
+      return { label: t.addVehicleFirst, onPress: vehicleChoice.addAnother };
+    if (failure?.code !== 'vehicleAlreadyParked') return undefined;
+    const link = sessionLink(failure.params.sessionId);
+    return { label: t.seeSession, onPress: () => router.navigate(link) };
+  }
+
   const isUnknownZone =
     zoneQuery.isError &&
     ['zoneNotFound', 'invalidRequest'].includes(asFailure(zoneQuery.error).code);
@@ -64,14 +68,16 @@ export function StartParkingScreen() {
       footer={
         <>
           <PositionWarning {...whereabouts} zone={zone} onChoose={chooseZone} />
-          <PayButton checkout={checkout} wayOn={wayOn} />
+          <PayButton checkout={checkout} wayOn={wayOn()} />
         </>
       }
     >
       {isUnknownZone && <FailureNotice error={zoneQuery.error} />}
       <RowGroup>
         {params.zone && !zone && !isUnknownZone ? (
-          <Loaded query={zoneQuery}>{() => zoneRow}</Loaded>
+          <Loaded query={zoneQuery} asRow>
+            {() => zoneRow}
+          </Loaded>
         ) : (
           zoneRow
         )}

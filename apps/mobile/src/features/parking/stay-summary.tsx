@@ -12,7 +12,7 @@ export function StaySummary({ item: { zone, plate }, onHero }: Props) {
   const locale = useLocale();
   return (
     <Row gap={8} spread wrap style={!onHero && { paddingVertical: 12 }}>
-      <Row gap={8} style={{ flexShrink: 1 }}>
+      <Row gap={8} wrap style={{ flexShrink: 1 }}>
         <ZoneSign code={zone.id} />
         <Text variant="strong" color={onHero ? 'onHero' : 'text'}>
           {zone.name[locale]}

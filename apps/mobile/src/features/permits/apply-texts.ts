@@ -11,9 +11,9 @@ export const applyTexts = defineTexts({
         'The senior citizen permit is not offered, because government records do not list you as a senior Emirati.',
       determination:
         'The people of determination permit is not offered, because government records do not list you as a person of determination.',
+      both: 'Government records do not list you as a senior Emirati or a person of determination, so those two permits are not offered.',
     },
-    ifWrong:
-      'If that is wrong, take your Emirates ID to a service centre to have the record corrected, then open this page again.',
+    ifWrong: 'If that is wrong, take your Emirates ID to a service centre.',
     notChecked:
       'We could not check whether you can have a senior citizen or people of determination permit, because government records are not answering.',
     checkAgain: 'Check again',
@@ -51,9 +51,9 @@ export const applyTexts = defineTexts({
       senior: 'تصريح كبار المواطنين غير متاح لك، لأن السجلات الحكومية لا تدرجك ضمن كبار المواطنين.',
       determination:
         'تصريح أصحاب الهمم غير متاح لك، لأن السجلات الحكومية لا تدرجك ضمن أصحاب الهمم.',
+      both: 'لا تدرجك السجلات الحكومية ضمن كبار المواطنين أو أصحاب الهمم، لذلك لا يُتاح لك هذان التصريحان.',
     },
-    ifWrong:
-      'إن لم يكن ذلك صحيحًا فراجع أحد مراكز الخدمة بهويتك الإماراتية لتصحيح السجل، ثم افتح هذه الصفحة مجددًا.',
+    ifWrong: 'إن لم يكن ذلك صحيحًا فراجع أحد مراكز الخدمة ومعك هويتك الإماراتية.',
     notChecked:
       'تعذّر التحقق من استحقاقك لتصريح كبار المواطنين أو أصحاب الهمم، لأن السجلات الحكومية لا تستجيب.',
     checkAgain: 'التحقق مجددًا',
@@ -74,7 +74,7 @@ export const applyTexts = defineTexts({
     saved: 'حُفظت المسودة',
     notSaved: 'لم تُحفظ المسودة',
     submit: 'تقديم الطلب',
-    refundPromise: 'يُقدَّم الطلب عند الدفع، ويُعاد الرسم إذا رُفض الطلب أو ألغيته قبل مراجعته.',
+    refundPromise: 'يُقدَّم الطلب عند الدفع، وتُعاد الرسوم إذا رُفض الطلب أو ألغيته قبل مراجعته.',
     discard: 'حذف المسودة',
     discardQuestion: 'هل تريد حذف هذه المسودة؟',
     discardConsequence: 'ستُحذف بياناتك وقائمة المستندات.',

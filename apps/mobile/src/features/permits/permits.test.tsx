@@ -39,7 +39,7 @@ test('a form outlives the app being killed under its camera, and is then paid fo
   const { device, quit } = await launchSignedIn(createTestDevice());
   await openApply();
   expect(
-    await screen.findByText(applyTexts.en.notOffered.senior, { exact: false }),
+    await screen.findByText(applyTexts.en.notOffered.both, { exact: false }),
   ).toBeOnTheScreen();
   await tap(new RegExp(PERMIT_NAMES.resident.en), 'radio');
   await tap(vehicles.en.add);

@@ -31,10 +31,10 @@ export function TypeChoice({ offers, value, onChange, onCheckAgain }: Props) {
       months(termMonths),
       isConcession(type) ? general.allZones : t.oneZone,
     ];
-    const lines = [PERMIT_HOLDERS[type][locale], terms.join(' · ')];
-    // Once a type is chosen, the form lists its documents.
-    if (!value) lines.push(t.needs(list(PERMIT_DOCUMENTS[type].map((name) => name[locale]))));
-    return lines.join('\n');
+    // Once a type is chosen, the rest of the form needs the room.
+    if (value) return terms.join(' · ');
+    const documents = list(PERMIT_DOCUMENTS[type].map((name) => name[locale]));
+    return [PERMIT_HOLDERS[type][locale], terms.join(' · '), t.needs(documents)].join('\n');
   }
 
   const available = offers.filter(({ isEligible }) => isEligible);
@@ -57,7 +57,10 @@ export function TypeChoice({ offers, value, onChange, onCheckAgain }: Props) {
         </RowGroup>
       )}
       {reasons.length > 0 && !(value && isConcession(value)) && (
-        <Notice tone="muted" text={[...reasons, t.ifWrong].join('\n\n')} />
+        <Notice
+          tone="muted"
+          text={`${reasons.length > 1 ? t.notOffered.both : reasons[0]} ${t.ifWrong}`}
+        />
       )}
       {offers.some(({ isEligible }) => isEligible === null) && (
         <>

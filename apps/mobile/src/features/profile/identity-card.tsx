@@ -18,7 +18,7 @@ export function IdentityCard() {
           leading={<IconTile of={User} />}
           title={name[locale]}
           detail={t.fromUaePass}
-          trailing={<Icon of={Lock} color="muted" size={18} />}
+          mark={<Icon of={Lock} color="muted" size={18} />}
         />
         {nationalId !== null && (
           <Fact label={t.emiratesId} value={format.code(formatEmiratesId(nationalId))} />

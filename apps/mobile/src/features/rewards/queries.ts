@@ -1,5 +1,5 @@
 import type { OutputOf } from '@city/contract';
-import { api, route } from '../../api/index.ts';
+import { api, fallsBackOnCopy, route } from '../../api/index.ts';
 
 const tags = ['payments', 'accounts'] as const;
 
@@ -8,6 +8,7 @@ export const { useRewardsInfiniteQuery } = api
   .injectEndpoints({
     endpoints: (build) => ({
       rewards: build.infiniteQuery<OutputOf<'GET /v1/rewards'>, void, string>({
+        ...fallsBackOnCopy,
         query: ({ pageParam }) =>
           route('GET /v1/rewards').query({ query: { cursor: pageParam || undefined } }),
         infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },

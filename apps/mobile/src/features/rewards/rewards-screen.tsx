@@ -22,25 +22,30 @@ export function RewardsScreen() {
     <Screen title={t.title} fixed>
       <Loaded query={query}>
         {({ pages }) => (
-          <>
-            <Card fill="hero" style={{ gap: 0 }}>
-              <Text variant="display" color="onHero">
-                {t.points(pages[0]?.points ?? 0)}
-              </Text>
-              <Text variant="caption" color="onHeroMuted">
-                {t.rule}
-              </Text>
-            </Card>
-            <List
-              items={pages.flatMap((page) => page.entries)}
-              renderRow={(entry) => <EntryRow entry={entry} />}
-              empty={<EmptyState icon={Gift} title={t.none} hint={t.noneHint} action={action} />}
-              onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
-            />
-          </>
+          <List
+            header={<Total points={pages[0]?.points ?? 0} />}
+            items={pages.flatMap((page) => page.entries)}
+            renderRow={(entry) => <EntryRow entry={entry} />}
+            empty={<EmptyState icon={Gift} title={t.none} hint={t.noneHint} action={action} />}
+            onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+          />
         )}
       </Loaded>
     </Screen>
+  );
+}
+
+function Total({ points }: { points: number }) {
+  const t = useTexts(texts);
+  return (
+    <Card fill="hero" style={{ gap: 0 }}>
+      <Text variant="display" color="onHero">
+        {t.points(points)}
+      </Text>
+      <Text variant="caption" color="onHeroMuted">
+        {t.rule}
+      </Text>
+    </Card>
   );
 }
 

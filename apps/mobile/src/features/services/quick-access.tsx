@@ -1,15 +1,14 @@
 import type { Service } from '@city/domain';
 import { router } from 'expo-router';
-import { useWindowDimensions } from 'react-native';
 import { useLocale, useTexts } from '../../i18n/index.ts';
-import { Card, Icon, Row, Section, Text, Touchable } from '../../ui/index.ts';
+import { Card, Icon, Row, Section, Text, Touchable, useIsTextLarge } from '../../ui/index.ts';
 import { ENTRANCES } from './entrances.ts';
 import { texts } from './texts.ts';
 
 export function QuickAccess({ services }: { services: readonly Service[] }) {
   const t = useTexts(texts);
   const locale = useLocale();
-  const width = useWindowDimensions().fontScale > 1.3 ? '50%' : '25%';
+  const width = useIsTextLarge() ? '50%' : '25%';
   return (
     <Section title={t.quickAccess}>
       <Row gap={0} wrap style={{ alignItems: 'flex-start', rowGap: 12 }}>

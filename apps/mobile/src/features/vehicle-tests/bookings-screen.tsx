@@ -11,16 +11,19 @@ import { texts } from './texts.ts';
 export function BookingsScreen() {
   const t = useTexts(texts);
   const query = useBookingsQuery();
+  const action = { label: t.book, onPress: () => router.navigate(BOOK_LINK) };
   return (
     <Screen
       title={t.bookings}
       onRefresh={query.refetch}
-      footer={<Button label={t.book} onPress={() => router.navigate(BOOK_LINK)} />}
+      footer={Boolean(query.data?.length) && <Button {...action} />}
     >
       <Loaded query={query}>
         {(bookings) => {
           if (bookings.length === 0)
-            return <EmptyState icon={CalendarPlus} title={t.none} hint={t.noneHint} />;
+            return (
+              <EmptyState icon={CalendarPlus} title={t.none} hint={t.noneHint} action={action} />
+            );
           const soonestFirst = bookings.filter(({ status }) => status === 'booked').reverse();
           return [...new Set([...soonestFirst, ...bookings])].map((booking) => (
             <BookingCard key={booking.id} booking={booking} />

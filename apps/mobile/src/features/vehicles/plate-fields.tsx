@@ -10,7 +10,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useLocale, useTexts } from '../../i18n/index.ts';
 import { TextField } from '../../ui/deferred.ts';
-import { Chips, PlateView, Row } from '../../ui/index.ts';
+import { Chips, PlateView, Row, useIsTextLarge } from '../../ui/index.ts';
 import { plateRules } from './forms.ts';
 import { texts } from './texts.ts';
 
@@ -23,6 +23,7 @@ export function PlateFields() {
   const { control, setValue, clearErrors } = useFormContext<Plate>();
   const [emirate, code, number] = useWatch({ control, name: ['emirate', 'code', 'number'] });
   const typedPlate = { emirate, code, number };
+  const flexBasis = useIsTextLarge() ? '100%' : 0;
   return (
     <>
       <Chips
@@ -35,8 +36,8 @@ export function PlateFields() {
           clearErrors('code');
         }}
       />
-      <Row style={{ alignItems: 'flex-start' }}>
-        <View style={{ flex: 2 }}>
+      <Row wrap style={{ alignItems: 'flex-start' }}>
+        <View style={{ flexGrow: 2, flexBasis }}>
           <TextField
             control={control}
             name="code"
@@ -46,7 +47,7 @@ export function PlateFields() {
             autoCorrect={false}
           />
         </View>
-        <View style={{ flex: 3 }}>
+        <View style={{ flexGrow: 3, flexBasis }}>
           <TextField control={control} name="number" label={t.number} inputMode="numeric" />
         </View>
       </Row>

@@ -32,7 +32,7 @@ export function VehicleChoiceRow({
 
   if (!vehicle) {
     return (
-      <Loaded query={query}>
+      <Loaded query={query} asRow>
         {() => <ListRow leading={<IconTile of={CarFront} />} title={t.add} onPress={addAnother} />}
       </Loaded>
     );

@@ -12,6 +12,7 @@ import {
   Button,
   Card,
   ConfirmSheet,
+  DeadLink,
   Fact,
   goBack,
   PlateView,
@@ -30,7 +31,7 @@ export function VehicleScreen() {
   if (vehicle) return <VehicleEditor vehicle={vehicle} />;
   return (
     <Screen title={t.vehicle}>
-      <Loaded query={query}>{() => <FailureNotice error={{ code: 'notFound' }} />}</Loaded>
+      <Loaded query={query}>{() => <DeadLink />}</Loaded>
     </Screen>
   );
 }
@@ -72,7 +73,7 @@ function VehicleEditor({ vehicle }: { vehicle: Vehicle }) {
         </RowGroup>
       )}
       <Card>
-        <TextField control={control} name="nickname" label={t.nickname} />
+        <TextField control={control} name="nickname" label={t.nickname} onSubmit={save} />
       </Card>
       {!vehicle.isDefault && (
         <Button

@@ -4,7 +4,7 @@ export const texts = defineTexts({
   en: {
     map: 'Map of parking zones',
     detail: 'Zone detail',
-    search: 'Zone code or name',
+    search: 'Zone or area',
     showList: 'Show the list',
     showMap: 'Show the map',
     locate: 'Show where I am',
@@ -40,7 +40,7 @@ export const texts = defineTexts({
   ar: {
     map: 'خريطة مناطق المواقف',
     detail: 'تفاصيل المنطقة',
-    search: 'رمز المنطقة أو اسمها',
+    search: 'الرمز أو المنطقة',
     showList: 'عرض القائمة',
     showMap: 'عرض الخريطة',
     locate: 'عرض موقعي',

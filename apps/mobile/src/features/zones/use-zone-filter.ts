@@ -13,7 +13,8 @@ export function useZoneFilter() {
   );
   const search = useMemo(() => createZoneSearch(ofType), [ofType]);
   const zones = useMemo(() => search(text), [search, text]);
-  return { query, zones, ofType, text, setText, type, setType };
+  const onlyMatch = zones.length === 1 ? zones[0] : undefined;
+  return { query, zones, onlyMatch, ofType, text, setText, type, setType };
 }
 
 export type ZoneFilter = ReturnType<typeof useZoneFilter>;

@@ -50,19 +50,25 @@ function ZoneSheet({
 }: Omit<Props, 'zone'> & { onClose: () => void }) {
   const t = useTexts(texts);
   const filter = useZoneFilter();
+  const choose = ({ id }: ZoneSummary) => {
+    onClose();
+    onChoose(id);
+  };
   return (
     <Sheet title={t.choose} onClose={onClose} tall>
-      <SearchField label={t.search} value={filter.text} onChange={filter.setText} />
+      <SearchField
+        label={t.search}
+        value={filter.text}
+        onChange={filter.setText}
+        onSubmit={() => filter.onlyMatch && choose(filter.onlyMatch)}
+      />
       <ZoneList
         filter={filter}
         suggestions={[
           ...(zoneHere ? [{ id: zoneHere.id, reason: t.here }] : []),
           ...recentZones.map(({ id }) => ({ id, reason: t.recent })),
         ]}
-        onChoose={({ id }) => {
-          onClose();
-          onChoose(id);
-        }}
+        onChoose={choose}
       />
     </Sheet>
   );

@@ -59,7 +59,6 @@ export function ZoneDetail({ zone, zones, onSelect, onHeight }: Props) {
 
 const panel: ViewStyle = {
   flexShrink: 1,
-  marginTop: 'auto',
   paddingHorizontal: metrics.margin,
   borderBottomLeftRadius: 0,
   borderBottomRightRadius: 0,

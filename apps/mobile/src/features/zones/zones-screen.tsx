@@ -6,7 +6,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Loaded } from '../../api/index.ts';
+import { FailureNotice, Loaded } from '../../api/index.ts';
 import { useDevice, type PositionReading } from '../../device/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import {
@@ -18,6 +18,7 @@ import {
   Notice,
   Row,
   SearchField,
+  Strip,
 } from '../../ui/index.ts';
 import { OccupancyLegend } from '../forecast/index.ts';
 import { texts } from './texts.ts';
@@ -28,9 +29,12 @@ import { NoZones, ZoneList } from './zone-list.tsx';
 import { ZoneMap } from './zone-map.tsx';
 
 const { margin } = metrics;
+const SEARCH_HEIGHT = 72;
 const CONTROLS_HEIGHT = 130;
 /** Every map names its makers along its foot, and nothing may cover that. */
 const CREDITS_HEIGHT = 28;
+/** A zone's detail leaves this much of the map, for its credits and the chat button. */
+const LEAST_MAP_HEIGHT = 84;
 
 const select = (zoneId?: string) => router.setParams({ zone: zoneId });
 
@@ -47,6 +51,7 @@ export function ZonesScreen() {
   const isList = prefersList || filter.text !== '';
   const selectedId = normaliseCode(params.zone ?? '');
   const selected = filter.ofType.find(({ id }) => id === selectedId);
+  const isUnknown = selectedId !== '' && filter.query.data?.every(({ id }) => id !== selectedId);
 
   const showMap = () => {
     Keyboard.dismiss();
@@ -54,6 +59,10 @@ export function ZonesScreen() {
     filter.setText('');
   };
   useBackButton(isList || selected !== undefined, isList ? showMap : select);
+  const choose = ({ id }: { id: string }) => {
+    showMap();
+    select(id);
+  };
   const locate = async () => {
     showMap();
     setReading({ status: 'searching' });
@@ -66,14 +75,24 @@ export function ZonesScreen() {
         zones={filter.ofType}
         selected={selected}
         position={reading?.status === 'found' ? reading.point : undefined}
-        insets={{ top: top + CONTROLS_HEIGHT, bottom: detailHeight }}
+        insets={
+          selected
+            ? { top: top + SEARCH_HEIGHT, bottom: detailHeight }
+            : { top: top + CONTROLS_HEIGHT, bottom: 0 }
+        }
         isHidden={isList}
         onSelect={select}
       />
       <Column gap={8} style={{ marginTop: top + 16, marginHorizontal: margin }}>
         <Row gap={8}>
           <Column grow>
-            <SearchField label={t.search} value={filter.text} onChange={filter.setText} floating />
+            <SearchField
+              label={t.search}
+              value={filter.text}
+              onChange={filter.setText}
+              onSubmit={() => filter.onlyMatch && choose(filter.onlyMatch)}
+              floating
+            />
           </Column>
           {isList ? (
             <IconButton icon={MapIcon} label={t.showMap} onPress={showMap} floating />
@@ -87,14 +106,21 @@ export function ZonesScreen() {
           )}
           <IconButton icon={LocateFixed} label={t.locate} onPress={locate} floating />
         </Row>
-        <Chips
-          label={t.kindOfParking}
-          options={['all', ...ZONE_TYPES] as const}
-          nameOf={(type) => t.types[type]}
-          value={filter.type}
-          onChange={filter.setType}
-          compact
-        />
+        {(isList || !selected) && (
+          <Strip>
+            <Chips
+              label={t.kindOfParking}
+              options={['all', ...ZONE_TYPES] as const}
+              nameOf={(type) => t.types[type]}
+              value={filter.type}
+              onChange={filter.setType}
+              compact
+            />
+          </Strip>
+        )}
+        {!isList && isUnknown && (
+          <FailureNotice error={{ code: 'zoneNotFound', params: { zoneId: selectedId } }} />
+        )}
         {!isList && reading && reading.status !== 'found' && !selected && (
           <Notice
             tone={reading.status === 'searching' ? 'primary' : 'warning'}
@@ -107,14 +133,13 @@ export function ZonesScreen() {
       </Column>
       {isList && (
         <Column grow style={{ paddingHorizontal: margin }}>
-          <ZoneList
-            filter={filter}
-            onChoose={({ id }) => {
-              showMap();
-              select(id);
-            }}
-          />
+          <ZoneList filter={filter} onChoose={choose} />
         </Column>
+      )}
+      {!isList && (
+        <Column
+          style={{ flexGrow: 1, minHeight: selected && LEAST_MAP_HEIGHT, pointerEvents: 'none' }}
+        />
       )}
       {!isList && selected && (
         <ZoneDetail
@@ -127,7 +152,6 @@ export function ZonesScreen() {
       {!isList && !selected && (
         <Column
           style={{
-            marginTop: 'auto',
             marginBottom: CREDITS_HEIGHT + 16,
             marginStart: margin,
             width: '68%',

@@ -7,7 +7,7 @@ test('with location denied, the map says so and search finds the zone', async ()
   await tap('Show where I am');
   expect(await screen.findByText(/Location is off/)).toBeVisible();
 
-  await type('Zone code or name', 'garhoud');
+  await type('Zone or area', 'garhoud');
   await tap(/Al Garhoud/);
   expect(await screen.findByText('Prediction unavailable')).toBeVisible();
 });
