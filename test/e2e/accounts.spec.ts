@@ -30,7 +30,6 @@ test('check 4: with a fare card linked, a 6.00 AED session adds 6 points', async
   await app.inspect('accounts-empty');
   await app.button(new RegExp(t.kinds.fareCard.link)).click();
   await app.role('textbox', t.tagId).fill('٠١٢ ٣٤٥ ٦٧٨٩');
-  await app.inspect('link-fare-card');
   await app.button(t.linkCard).click();
   await expect(app.text(t.lowBalance)).toBeVisible();
 
@@ -43,7 +42,6 @@ test('check 4: with a fare card linked, a 6.00 AED session adds 6 points', async
 
   await app.open();
   await expect(app.text(sixPoints)).toBeVisible();
-  await app.inspect('home-with-points');
   await app.button(new RegExp(sixPoints)).click();
   await expect(app.text(app.t(rewards).earned(app.format.money(600)))).toBeVisible();
   await app.inspect('rewards');
@@ -56,11 +54,9 @@ test('check 9: after a failed write, the next tap writes once for a single charg
   const [t, amount] = [app.t(texts), app.format.money(5000)];
   await app.enter((await newRider(city, TAG_IDS.usual)).key, '/accounts');
   await app.button(t.rechargeByTap).click();
-  await app.inspect('first-tap');
   await app.button('Simulator').click();
   await tapCard(app, 'Present card');
   await expect(app.role('textbox', t.amount)).toBeVisible();
-  await app.inspect('recharge-amount');
   await pay(app, 5000);
 
   await tapCard(app, 'Present another');
@@ -77,7 +73,6 @@ test('check 9: after a failed write, the next tap writes once for a single charg
 
   await app.open();
   await expect(app.text(t.loadTitles.toCheck(amount))).toBeVisible();
-  await app.inspect('home-pending-load');
   await app.text(t.loadTitles.toCheck(amount)).click();
   await app.button('Simulator').click();
   await tapCard(app, 'Present card');
@@ -101,7 +96,6 @@ test('check 11: toll recharge, used 5 times, joins the quick-access row', async 
   await app.button(new RegExp(t.kinds.toll.link)).click();
   await app.role('textbox', t.tollNumber).fill('3456 7812');
   await app.page.getByLabel(t.pin).fill('4821');
-  await app.inspect('link-toll');
   await app.button(t.linkAccount).click();
   await app.text(app.format.money(4000)).click();
   await pay(app, 5000);
@@ -114,7 +108,6 @@ test('check 11: toll recharge, used 5 times, joins the quick-access row', async 
   await driver.call('POST /v1/accounts/fare-card', { body: { tagId: TAG_IDS.usual } });
   await app.button(app.t(commonTexts).refresh).click();
   await expect(app.text(app.format.money(17_000))).toBeVisible();
-  await app.inspect('home-quick-access');
   await shortcut.click();
   await expect(app.role('heading', t.kinds.toll.recharge)).toBeVisible();
 });
@@ -172,12 +165,12 @@ test('Home leads with a running session for any persona, then with what needs at
 
   await city.standIns.fareCardIssuer.balances.add(TAG_IDS.usual, 3000);
   await app.button('Refresh').click();
-  await expect(home).toContainText(/Start parking.*AED 40.00/);
+  await expect(home).toContainText(/Start parking.*AED\s40.00/);
 
   await driver.call('PATCH /v1/profile', { body: { persona: 'rider' } });
   await app.open();
-  await expect(home).toContainText(/AED 40.00.*Start parking/);
+  await expect(home).toContainText(/AED\s40.00.*Start parking/);
   await driver.park(60);
   await app.button('Refresh').click();
-  await expect(home).toContainText(/Z214.*AED 40.00/);
+  await expect(home).toContainText(/Z214.*AED\s40.00/);
 });

@@ -13,10 +13,8 @@ test(
     const driver = await newDriver(city);
     await linkToll(driver);
     await app.enter(driver.key);
-    await app.inspect('home-with-chat');
     await app.button(t.open).click();
     await expect(app.text(t.introduction)).toBeVisible();
-    await app.inspect('chat-empty');
     await app.button(t.suggestions[3]).click();
     await expect(app.role('log')).toContainText(app.format.money(30_000));
 

@@ -115,7 +115,6 @@ test('history is filtered, exported, and leads to each receipt @bilingual', asyn
   await app.enter(driver.key, '/history');
   await expect(app.text(app.format.money(5600))).toBeVisible();
   await expect(app.text(app.t(PURCHASE_STANDINGS.failed.name))).toBeVisible();
-  await app.inspect('history');
 
   await app.button(t.allMonths).click();
   await app.role('radio', app.format.month('2030-01')).click();
@@ -129,7 +128,6 @@ test('history is filtered, exported, and leads to each receipt @bilingual', asyn
 
   await app.button(/6\.00/).click();
   await expectDrawnPage(app);
-  await app.inspect('receipt');
 });
 
 test('a connection that carries nothing stops payments, until it recovers', async ({

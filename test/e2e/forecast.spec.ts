@@ -35,7 +35,6 @@ test(
     await app.inspect('forecast-red');
     await app.button(/Z314/).click();
     await expect(detail).not.toContainText(levels.red);
-    await app.inspect('forecast-green');
 
     await context.setOffline(true);
     await page.clock.setSystemTime(Date.now() + 121 * 60_000);

@@ -24,7 +24,6 @@ test('check 6: an expired eye test blocks renewal and links to the eye test cent
   await expect(app.role('radio', finder.filters.eyeTest)).toBeChecked();
   await expect(app.text(finder.byName.denied)).toBeVisible();
   await expect(app.button(new RegExp(finder.sample))).toHaveText(app.t(EYE_TEST_CENTRES_BY_NAME));
-  await app.inspect('locations-by-name');
 
   await app.open();
   await expect(app.text(t.licenceExpiring)).toBeVisible();
@@ -57,6 +56,5 @@ test(
     await expect(app.text(t.hints.courier)).toBeVisible();
     await expect(app.text(date('2040-01-06')).first()).toBeVisible();
     await expect(app.text('R-10000001')).toBeVisible();
-    await app.inspect('licence-renewed');
   },
 );

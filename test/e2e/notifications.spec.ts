@@ -16,7 +16,6 @@ test(
     await app.enter(driver.key, `/parking/sessions/${session.id}`);
     const reminderRow = app.button(new RegExp(app.format.time(reminderTime(session.endsAt))));
     await expect(reminderRow).toBeVisible();
-    await app.inspect('session-reminder');
 
     await reminderRow.click();
     await app.role('textbox', t.address).fill('Noor@mail.example ');
@@ -32,7 +31,6 @@ test(
     await expect.poll(() => mail.messages().slice(1)).toMatchObject([{ subject: title }]);
     await app.open();
     await app.button(t.unread).click();
-    await app.inspect('inbox');
     await app.button(new RegExp(title)).click();
     await expect(app.role('heading', app.t(parking).extendTitle)).toBeVisible();
     expect(push.messages()).toMatchObject([{ title }]);

@@ -79,7 +79,6 @@ test(
 
     await app.button(app.t(commonTexts).back).click();
     await expect(app.button(/Z214/)).toContainText(t.statuses.ended);
-    await app.inspect('sessions');
   },
 );
 

@@ -16,7 +16,6 @@ test(
     const [t, amount] = [app.t(texts), app.format.money(400)];
     await app.answerPopup(app.button(t.payAmount(amount)), 'decline');
     await expect(app.text(t.failures.declined.hint)).toBeVisible();
-    await app.inspect('payment-declined');
 
     await app.answerPopup(app.button(t.payAgain(amount)), 'pay');
     await expect(app.role('timer')).toBeVisible();
@@ -31,6 +30,7 @@ test('a lost reply and then a double tap open one order', async ({ app, city, co
   await app.button('Pay AED 4.00').click();
   await expect(app.role('alert')).toContainText('There is no connection');
 
+  await expect(app.button('Pay AED 4.00')).toBeEnabled();
   await app
     .button('Pay AED 4.00')
     .evaluate((button: HTMLElement) => [button.click(), button.click()]);

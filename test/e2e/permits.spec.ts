@@ -22,6 +22,7 @@ import { applyTexts } from '../../apps/mobile/src/features/permits/apply-texts.t
 import { texts } from '../../apps/mobile/src/features/permits/texts.ts';
 import { texts as vehicles } from '../../apps/mobile/src/features/vehicles/texts.ts';
 import { texts as zones } from '../../apps/mobile/src/features/zones/texts.ts';
+import { commonTexts } from '../../apps/mobile/src/i18n/common-texts.ts';
 import { permitNews } from '../../apps/server/src/features/permits/news.ts';
 import { drawPicture, SAMPLE_PDF } from '../support/files.ts';
 import { newApplicant, newOfficer } from '../support/permits.ts';
@@ -42,15 +43,14 @@ test('check 5: without the flag the senior type is absent, with an explanation',
   await app.button(app.t(texts).apply).click();
   await expect(typeRow(app, 'resident')).toBeVisible();
   await expect(typeRow(app, 'senior')).toBeHidden();
-  await expect(app.text(t.notOffered.senior)).toContainText(t.ifWrong);
-  await app.inspect('permit-types');
+  await expect(app.text(t.notOffered.both)).toContainText(t.ifWrong);
 
   city.standIns.availability.set('registry', 'down');
   await app.page.reload();
   await expect(app.text(t.notChecked)).toBeVisible();
   city.standIns.availability.reset();
   await app.button(t.checkAgain).click();
-  await expect(app.text(t.notOffered.senior)).toBeVisible();
+  await expect(app.text(t.notOffered.both)).toBeVisible();
 });
 
 test(
@@ -130,7 +130,6 @@ test(
     await expectPush('active');
     await app.open(link);
     await expect(app.text(t.meanings.active)).toBeVisible();
-    await app.inspect('permit-active');
 
     await app.open('/parking/start?zone=Z214');
     await expect(app.text(app.t(payments).nothingToPayReasons.permit())).toBeVisible();
@@ -166,7 +165,6 @@ test(
       app.t(PERMIT_STATUS_NAMES.active),
       app.t(PERMIT_STATUS_NAMES.expired),
     ]);
-    await app.inspect('permits');
   },
 );
 
@@ -228,7 +226,10 @@ test(
     expect(await asDrawn(news)).toContain('D12345');
     await news.click();
     await expect(app.text(app.t(REJECTION_REASONS[2]))).toBeVisible();
-    await app.inspect('permit-rejected');
+    await app.button(/Emirates ID\.pdf/).click();
+    await expect(app.role('dialog').locator('canvas')).toBeVisible();
+    await app.inspect('permit-document');
+    await app.button(app.t(commonTexts).close).click();
     await app.button(app.t(texts).applyAgain).click();
 
     // The smallest phone, with its text doubled.

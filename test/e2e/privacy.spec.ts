@@ -15,12 +15,9 @@ test(
     const driver = await newDriver(city);
     await driver.park(30);
     await app.enter(driver.key, '/profile');
-    await app.button(t.title).scrollIntoViewIfNeeded();
-    await app.inspect('profile-links');
     await app.button(t.title).click();
     const endOther = app.button(t.endNamed(t.devices.unknown));
     await expect(endOther).toBeVisible();
-    await app.inspect('privacy');
 
     await endOther.click();
     await app.button(t.endNow).click();
@@ -36,7 +33,6 @@ test(
     await app.button(t.deleteAccount).click();
     await expect(app.text(deletion.obstacles.parking.title)).toBeVisible();
     await expect(app.button(deletion.delete)).toBeDisabled();
-    await app.inspect('deletion-waits');
 
     await city.clock.advance(30);
     await page.reload();

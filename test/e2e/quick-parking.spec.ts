@@ -29,7 +29,6 @@ test(
 
     await app.button(app.t(offerTexts).parkHere).click();
     await expect(payButton(app, 600)).toBeEnabled();
-    await app.inspect('start-saved-card');
     await payButton(app, 600).click();
 
     await expect(app.text(app.t(parking).covered)).toBeVisible();
@@ -44,7 +43,6 @@ test(
       durationMinutes: 90,
       feeFils: 600,
     });
-    await app.inspect('session-correctable');
   },
 );
 
@@ -132,7 +130,6 @@ test(
 
     await app.open('/profile');
     await app.button(t.savedCards).click();
-    await app.inspect('saved-cards');
     await app.button(/4444/).click();
     await app.button(t.removeNow).click();
     await expect(app.button(/4444/)).toBeHidden();

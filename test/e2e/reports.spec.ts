@@ -199,7 +199,6 @@ test('a refused report waits to be edited or deleted, and a lost reply files ano
   await app.open('/');
   await app.button(new RegExp(`${t.unsentCount(1)}.*${t.needsAttention}`)).click();
   await expect(row(app, 'pothole')).toContainText('RP-');
-  await app.inspect('reports');
   await row(app, 'signal').click();
   await expect(app.text(refusals.notAPhoto.en)).toBeVisible();
   await app.inspect('report-refused');

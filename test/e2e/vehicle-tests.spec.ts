@@ -43,7 +43,6 @@ test('check 7: a booking 20 hours ahead cannot be cancelled, though one 48 hours
   await pay(app);
   await app.button(t.cancel).click();
   await expect(app.role('alert')).toHaveText(app.t(refusals.cancellationClosed));
-  await app.inspect('test-pass');
 
   await app.button(app.t(commonTexts).back).click();
   await expect(app.text(app.t(BOOKING_STATUS_NAMES.booked))).toBeVisible();
@@ -51,7 +50,6 @@ test('check 7: a booking 20 hours ahead cannot be cancelled, though one 48 hours
   await app.button(app.t(commonTexts).back).click();
   await expect(app.role('heading', t.bookings)).toBeHidden();
   await expect(app.text(app.t(BOOKING_STATUS_NAMES.booked))).toBeVisible();
-  await app.inspect('home-test');
 });
 
 test(

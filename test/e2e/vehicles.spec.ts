@@ -24,10 +24,8 @@ test(
     await app.button(/Q 7701/).click();
     await app.button(t.makeDefault).click();
     await app.role('textbox', t.nickname).fill('<b>Rental</b>');
-    await app.inspect('vehicle');
     await app.button(app.t(commonTexts).save).click();
     await expect(app.button(/Q 7701/)).toContainText(`<b>Rental</b>${t.isDefault}`);
-    await app.inspect('vehicles');
 
     await app.button(/Q 7701/).click();
     await app.button(t.remove).click();

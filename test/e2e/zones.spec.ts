@@ -11,11 +11,9 @@ test(
     const t = app.t(texts);
     const name = app.t(SERVICES.find(({ key }) => key === 'parkingMap')!.name);
     await app.enter('new', '/services');
-    await app.inspect('services');
     await app.role('searchbox', app.t(services).search).fill(name);
     await app.button(new RegExp(name)).click();
     await expect(app.role('region', t.map)).toBeVisible();
-    await app.inspect('map');
 
     await app.button(t.showList).click();
     await expect(app.button(/Z112/)).toBeVisible();

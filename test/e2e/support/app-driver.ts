@@ -7,6 +7,21 @@ import type { City } from '../../support/start-city.ts';
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
+/** Runs in the page. What is meant to scroll sideways is left out. */
+function wordsPastTheEdge() {
+  const scrollsSideways = (element: Element | null): boolean =>
+    element !== null &&
+    (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+  return [...document.querySelectorAll('[dir]:not(:has(*))')]
+    .filter((words) => {
+      const { left, right } = words.getBoundingClientRect();
+      return (
+        (left < -1 || right > document.documentElement.clientWidth + 1) && !scrollsSideways(words)
+      );
+    })
+    .map(({ textContent }) => textContent);
+}
+
 /** Uses the app as a person would, by the words on screen, in the language under test. */
 export function createAppDriver(page: Page, city: City, locale: Locale) {
   const t = <T>(texts: Localised<T>) => texts[locale];
@@ -52,7 +67,7 @@ export function createAppDriver(page: Page, city: City, locale: Locale) {
       await expect(role('heading', t(profile).setup)).toBeHidden();
     },
 
-    /** Holds the screen to WCAG 2.2 AA. With SCREENSHOTS set to a folder, saves a picture there. */
+    /** Holds the screen to WCAG 2.2 AA and to its width. Saves a picture in SCREENSHOTS, if set. */
     async inspect(name: string) {
       await expect(role('progressbar')).toHaveCount(0);
       await page.evaluate(() =>
@@ -67,6 +82,7 @@ export function createAppDriver(page: Page, city: City, locale: Locale) {
         await page.waitForTimeout(1000);
         await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}.${locale}.png` });
       }
+      expect.soft(await page.evaluate(wordsPastTheEdge), name).toEqual([]);
       const { violations } = await new AxeBuilder({ page })
         .setLegacyMode()
         .withTags(WCAG_AA)

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { globSync } from 'node:fs';
+import { commonTexts } from '../../apps/mobile/src/i18n/common-texts.ts';
+import { newResident } from '../access/residents.ts';
+import { expect, test } from './support/fixtures.ts';
+
+const t = commonTexts.en;
+
+const ROUTES = globSync('**/[!_+]*.tsx', { cwd: 'apps/mobile/src/app' })
+  .map((file) => `/${file.replaceAll(/\(\w+\)\/|\/?index|\.tsx$/g, '')}`)
+  .sort();
+
+const linkTo = (route: string, id: string) =>
+  route.replace('[kind]', 'receipt').replace('[id]', id);
+
+test.use({ viewport: { width: 320, height: 640 } });
+
+test('every screen opens by its link, accessible and within the smallest phone', async ({
+  app,
+  city,
+}) => {
+  test.slow();
+  const { key, ids, buy } = await newResident(city, 'Al Suwaidi');
+  const recharge = {
+    product: 'tollRecharge',
+    accountId: ids['accounts/:id'],
+    amountFils: 5000,
+  } as const;
+  const recordsByFolder = {
+    '/accounts/loads': ids['loads/:id'],
+    '/documents': ids['purchases/:id'],
+    '/licence/renewals': ids['licence/renewals/:id'],
+    '/parking/sessions': ids.sessionId,
+    '/payments': (await buy(recharge, 'decline')).id,
+    '/permits': ids['staff/permits/:id'],
+    '/reports': ids['reports/:id'],
+    '/vehicle-tests': ids['vehicle-tests/:id'],
+    '/vehicles': ids.vehicleId,
+  };
+  expect(ROUTES).toEqual(
+    expect.arrayContaining(['/', '/parking', '/parking/sessions/[id]/extend']),
+  );
+
+  await app.enter(key);
+  for (const route of ROUTES) {
+    await app.open(linkTo(route, recordsByFolder[route.split('/[')[0]]));
+    await expect(app.role('main'), route).toBeVisible();
+    await app.inspect(`link${route.replaceAll(/\W+/g, '-')}`);
+    await expect(app.text(t.deadLink).or(app.text(t.notLoaded)), route).toHaveCount(0);
+  }
+});
+
+test('a link to nothing says so, and leads Home', async ({ app }) => {
+  const toMissingRecords = ROUTES.filter((route) => route.includes('[id]')).map((route) =>
+    linkTo(route, randomUUID()),
+  );
+  await app.enter('new');
+  for (const link of [...toMissingRecords, '/no-such-screen', '/permits/mistyped']) {
+    await app.open(link);
+    await expect(app.text(t.deadLink), link).toBeVisible();
+  }
+  await app.inspect('dead-link');
+  await app.button(t.goHome).click();
+  await expect(app.role('tab', 'Home')).toBeVisible();
+});
