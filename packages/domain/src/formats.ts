@@ -96,7 +96,8 @@ function createFormat(words: typeof vocabulary.en) {
     month,
     date,
     dateTime,
-    dateRange: (firstDay: string, lastDay: string) => `${date(firstDay)} – ${date(lastDay)}`,
+    dateRange: (firstDay: string, lastDay: string) =>
+      firstDay === lastDay ? date(firstDay) : `${date(firstDay)} – ${date(lastDay)}`,
     list: (items: string[]) => items.join(words.comma),
     money: (fils: number) => words.money(withThousands(filsToDecimal(fils))),
     distance: (metres: number) =>

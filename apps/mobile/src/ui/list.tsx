@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { use, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Card } from './card.tsx';
 import { useEndRoom } from './floating-action.tsx';
 import { useIsUndisplayed } from './navigation.ts';
+import { PullContext } from './screen.tsx';
 import { metrics } from './theme.ts';
 
 interface Props<Item> {
@@ -22,6 +23,7 @@ export function List<Item extends { id: string }>({
   empty,
   onEndReached,
 }: Props<Item>) {
+  const pull = use(PullContext);
   const endRoom = useEndRoom();
   const isUndisplayed = useIsUndisplayed();
   const topRow = useRef(0);
@@ -34,6 +36,7 @@ export function List<Item extends { id: string }>({
   if (isUndisplayed) return null;
   return (
     <FlashList
+      {...pull}
       initialScrollIndex={leftAtRow > 0 && leftAtRow < items.length ? leftAtRow : undefined}
       onViewableItemsChanged={({ viewableItems }) => {
         topRow.current = viewableItems[0]?.index ?? topRow.current;

@@ -1,6 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonTexts, useTexts } from '../i18n/index.ts';
@@ -29,6 +29,11 @@ interface Props {
 
 const { margin, gap, pinnedTextScale } = metrics;
 
+/** A fixed screen hands its pull gesture to the List that scrolls in its place. */
+export const PullContext = createContext<
+  { refreshing: boolean; onRefresh: () => void } | undefined
+>(undefined);
+
 export function Screen({
   kind = 'pushed',
   title,
@@ -48,6 +53,7 @@ export function Screen({
     await onRefresh?.();
     setIsRefreshing(false);
   };
+  const pull = onRefresh && { refreshing: isRefreshing, onRefresh: () => void refresh() };
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <Column
@@ -88,18 +94,14 @@ export function Screen({
         </Row>
         {fixed ? (
           <Column grow style={{ paddingHorizontal: margin }}>
-            {children}
+            <PullContext value={pull}>{children}</PullContext>
           </Column>
         ) : (
           <ScrollView
             // So that a keyboard can scroll a screen that has nothing to press.
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            refreshControl={
-              onRefresh && (
-                <RefreshControl refreshing={isRefreshing} onRefresh={() => void refresh()} />
-              )
-            }
+            refreshControl={pull && <RefreshControl {...pull} />}
             contentContainerStyle={{
               flexGrow: 1,
               gap,
