@@ -3,7 +3,7 @@ import { assistantFeature, createRuleAssistant } from './features/assistant/inde
 import { auditFeature } from './features/audit/index.ts';
 import { authFeature } from './features/auth/index.ts';
 import { casesFeature } from './features/cases/index.ts';
-import { dashboardFeature, readDashboard } from './features/dashboard/index.ts';
+import { createDashboardReader, dashboardFeature } from './features/dashboard/index.ts';
 import { documentsFeature } from './features/documents/index.ts';
 import { enforcementFeature } from './features/enforcement/index.ts';
 import { feesFeature } from './features/fees/index.ts';
@@ -35,12 +35,8 @@ import { products } from './products.ts';
 export function wireFeatures(context: Context, services: Services) {
   const { identity, gateway, registry, operators, notifier } = services;
   const fileStore = encrypted(services.fileStore, context.encryption);
-  const auth = authFeature({
-    ...context,
-    identity,
-    registry,
-    readDashboard: (userId) => readDashboard(context, userId),
-  });
+  const readDashboard = createDashboardReader(context);
+  const auth = authFeature({ ...context, identity, registry, readDashboard });
   const enforcement = enforcementFeature({ ...context, coverSources: [sessionCover, permitCover] });
   const staff = staffFeature({ ...context, staffProvider: services.staffProvider });
   const authenticators: Authenticators = {
@@ -85,7 +81,7 @@ export function wireFeatures(context: Context, services: Services) {
     historyFeature(context),
     documentsFeature({ ...context, registry }),
     servicesFeature(context),
-    dashboardFeature(context),
+    dashboardFeature(readDashboard),
     privacyFeature({ ...context, fileStore, registry, noteEndedSignIn: auth.noteEndedSignIn }),
   ];
   return { features, authenticators };

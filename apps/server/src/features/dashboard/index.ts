@@ -1,1 +1,1 @@
-export { dashboardFeature, readDashboard } from './feature.ts';
+export { createDashboardReader, dashboardFeature } from './feature.ts';

@@ -76,7 +76,7 @@ export function createWorker(context: Context, pool: Pool, features: Feature[]) 
       async function repeat(work: () => Promise<void>, failure: string) {
         while (!stopping.signal.aborted) {
           await work().catch(logAs(failure));
-          await sleep(TICK_MS);
+          await sleep(TICK_MS, undefined, { signal: stopping.signal }).catch(() => {});
         }
       }
       const loops = [
