@@ -1,10 +1,12 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './dev/chromium.ts';
+import { WORKERS } from './test/support/workers.ts';
 
 export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/e2e/support/export-app.ts',
   fullyParallel: true,
+  workers: WORKERS,
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -4,9 +4,10 @@ import which from 'which';
 export function chromiumOptions() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    ['chromium', 'chromium-browser', 'google-chrome']
+    ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
       .map((name) => which.sync(name, { nothrow: true }))
       .find(Boolean);
   if (!executablePath) throw new Error('Install Chromium, or set CHROMIUM_PATH to its program.');
-  return { executablePath, args: ['--enable-unsafe-swiftshader'] };
+  // Only the map is left to the emulated graphics card, which is slow at everything else too.
+  return { executablePath, args: ['--disable-gpu', '--enable-unsafe-swiftshader'] };
 }
