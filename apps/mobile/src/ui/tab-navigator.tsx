@@ -8,7 +8,7 @@ import { Icon, type Glyph } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { useIsUndisplayed } from './navigation.ts';
 import { Text } from './text.tsx';
-import { useColors } from './theme.ts';
+import { metrics, useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
 export interface Tab {
@@ -37,8 +37,8 @@ function TabScene({ children }: PropsWithChildren) {
   return <View style={{ flex: 1, display: isHidden ? 'none' : 'flex' }}>{children}</View>;
 }
 
-/** A longer name gets more room. It is not measured, or the tabs would shift as one turns bold. */
-const widthOf = (name: string) => 12 + 7 * name.length;
+/** On a narrow phone, a long name needs more than an equal share. */
+const roomFor = (name: string) => Math.max(metrics.touchTarget, 8 * name.length);
 
 function TabBar({ tabs, state, insets }: BottomTabBarProps & { tabs: Tab[] }) {
   const locale = useLocale();
@@ -64,9 +64,8 @@ function TabBar({ tabs, state, insets }: BottomTabBarProps & { tabs: Tab[] }) {
             aria-selected={isOpen}
             onPress={() => router.navigate(route === 'index' ? '/' : `/${route}`)}
             style={{
-              flexGrow: 1,
-              flexShrink: 1,
-              flexBasis: widthOf(name[locale]),
+              flex: 1,
+              minWidth: roomFor(name[locale]),
               alignItems: 'center',
               paddingTop: 10,
               paddingBottom: 6,
