@@ -103,11 +103,17 @@ export default function MapLibreMap(props: MapProps) {
     if (map?.getLayer(SELECTION_LAYER)) map.setFilter(SELECTION_LAYER, onlyArea(selectedAreaId));
   }, [map, selectedAreaId]);
 
-  const { top, bottom } = insets;
+  const show = useEffectEvent((on: MapLibre | undefined, target = camera) => {
+    const { bounds, padding } = viewOf({ camera: target, insets });
+    on?.fitBounds(bounds, { padding, duration: 500 });
+  });
+  useEffect(() => show(map, camera), [map, camera]);
+
+  // The view makes way for a cover, and stays where it is when that goes.
+  const { bottom } = insets;
   useEffect(() => {
-    const { bounds, padding } = viewOf({ camera, insets: { top, bottom } });
-    map?.fitBounds(bounds, { padding, duration: 500 });
-  }, [map, camera, top, bottom]);
+    if (bottom > 0) show(map);
+  }, [map, bottom]);
 
   // The map's makers must be credited in view, and MapLibre's corners ignore its padding.
   useEffect(() => {
