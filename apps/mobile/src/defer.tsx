@@ -1,5 +1,5 @@
 import { useSegments } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { NotLoaded } from './api/index.ts';
 import type * as deferred from './deferred.ts';
 import { onDemand } from './device/index.ts';
@@ -23,7 +23,8 @@ function WaitingScreen({ hasFailed, retry }: { hasFailed: boolean; retry: () => 
 export const deferredScreen = (draw: (code: Deferred) => ReactElement) =>
   function DeferredScreen() {
     const { code, ...waiting } = useDeferred(true);
-    return code ? draw(code) : <WaitingScreen {...waiting} />;
+    const screen = useMemo(() => code && draw(code), [code]);
+    return screen ?? <WaitingScreen {...waiting} />;
   };
 
 /** Loads the rest of the app as soon as Home has something to show, so that no tap waits for it. */

@@ -38,7 +38,16 @@ export function boundsAround({ latitude, longitude }: Point, marginDegrees: numb
 
 export const isInCity = (point: Point) => boundsOverlap(CITY_BOUNDS, boundsAround(point, 0));
 
+const measured = new WeakMap<Outline, Bounds>();
+
+/** Remembered, since a city's outlines have a hundred thousand corners. */
 export function boundsOf(outline: Outline): Bounds {
+  const bounds = measured.get(outline) ?? measure(outline);
+  measured.set(outline, bounds);
+  return bounds;
+}
+
+function measure(outline: Outline): Bounds {
   const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
   for (const ring of outline.coordinates.flat()) {
     for (const [longitude, latitude] of ring) {

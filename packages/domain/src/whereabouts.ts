@@ -1,4 +1,11 @@
-import { boundsOf, type Coordinate, type Outline, type Point } from './geography.ts';
+import {
+  boundsAround,
+  boundsOf,
+  boundsOverlap,
+  type Coordinate,
+  type Outline,
+  type Point,
+} from './geography.ts';
 
 const METRES_PER_DEGREE = 111_000;
 /** Kerbs lie on a zone's edge, and towers throw a fix further off than it admits. */
@@ -58,7 +65,8 @@ export function zoneAt<Zone extends { polygon: Outline }>(
   fix: Fix,
 ): Zone | undefined {
   if (fix.accuracyMetres > PRECISE_METRES) return undefined;
+  const here = boundsAround(fix.point, 0);
   return zones
-    .filter(({ polygon }) => contains(polygon, fix.point))
+    .filter(({ polygon }) => boundsOverlap(boundsOf(polygon), here) && contains(polygon, fix.point))
     .sort((a, b) => extentOf(a.polygon) - extentOf(b.polygon))[0];
 }
