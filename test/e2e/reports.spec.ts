@@ -15,6 +15,7 @@ import { reports as refusals } from '../../apps/mobile/src/api/failure-texts/rep
 import { texts as auth } from '../../apps/mobile/src/features/auth/texts.ts';
 import { texts as files } from '../../apps/mobile/src/features/files/texts.ts';
 import { texts as profile } from '../../apps/mobile/src/features/profile/texts.ts';
+import { alertTexts } from '../../apps/mobile/src/features/reports/alert-texts.ts';
 import { formTexts } from '../../apps/mobile/src/features/reports/form-texts.ts';
 import { texts } from '../../apps/mobile/src/features/reports/texts.ts';
 import { texts as vehicles } from '../../apps/mobile/src/features/vehicles/texts.ts';
@@ -197,7 +198,9 @@ test('a refused report waits to be edited or deleted, and a lost reply files ano
   await context.unroute(SUBMISSION);
 
   await app.open('/');
-  await app.button(new RegExp(`${t.unsentCount(1)}.*${t.needsAttention}`)).click();
+  await app
+    .button(new RegExp(`${app.t(alertTexts).unsentCount(1)}.*${app.t(alertTexts).needsAttention}`))
+    .click();
   await expect(row(app, 'pothole')).toContainText('RP-');
   await row(app, 'signal').click();
   await expect(app.text(refusals.notAPhoto.en)).toBeVisible();
@@ -227,7 +230,7 @@ test('a refused report waits to be edited or deleted, and a lost reply files ano
   await app.button(t.delete).click();
   await app.button(t.deleteNow).click();
   await expect(app.role('tab').first()).toBeVisible();
-  await expect(app.text(t.unsentCount(1))).toBeHidden();
+  await expect(app.text(app.t(alertTexts).unsentCount(1))).toBeHidden();
 });
 
 test('an expired sign-in keeps the queue for the same user only, and signing out warns', async ({
@@ -268,7 +271,9 @@ test('an expired sign-in keeps the queue for the same user only, and signing out
   await queueIssue(app, 'signal');
   await app.open('/profile');
   await app.button(account.signOut).click();
-  await expect(app.text(t.signOutWarning)).toContainText(t.unsentCount(1));
+  await expect(app.text(app.t(alertTexts).signOutWarning)).toContainText(
+    app.t(alertTexts).unsentCount(1),
+  );
   await app.inspect('report-sign-out');
   await signOut();
   await returnAsDriver('/reports');

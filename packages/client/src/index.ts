@@ -2,7 +2,6 @@ export * from './explanations.ts';
 export * from './failure.ts';
 export * from './locale.ts';
 export * from './map/areas.ts';
-export * from './map/city-outline.ts';
 export * from './map/map.ts';
 export * from './palettes.ts';
 export * from './queries.ts';

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 import { createTestDevice, launch, tap } from '../../../../test/screens/index.tsx';
+import { alertTexts } from '../features/reports/alert-texts.ts';
 import { texts as reports } from '../features/reports/texts.ts';
 
 const RELEASES = 'test/fixtures/releases';
@@ -13,7 +14,7 @@ test.each(readdirSync(RELEASES))(
     await launch({ ...device, apiUrl: 'unreachable://server' });
     expect(await screen.findByText('Noor')).toBeVisible();
 
-    await tap(new RegExp(reports.en.unsentCount(1)));
+    await tap(new RegExp(alertTexts.en.unsentCount(1)));
     await tap(/White van/);
     expect(await screen.findByText(reports.en.meanings.queued)).toBeVisible();
     await tap('Back');

@@ -1,4 +1,5 @@
-import { CREEK, PALM, ROADS, SEA, type MapProps } from '@city/client';
+import type { MapProps } from '@city/client';
+import { CREEK, PALM, ROADS, SEA } from '@city/client/city-outline';
 import { boundsAround, boundsOverlap, centreOf, toPoint, type Bounds } from '@city/domain';
 import { useNetworkState } from 'expo-network';
 import { useEffect, useRef, useState } from 'react';

@@ -3,7 +3,8 @@ import { Image } from 'react-native';
 import { NotLoaded } from '../../api/index.ts';
 import { useDevice } from '../../device/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { Notice, Sheet } from '../../ui/index.ts';
+import { Sheet } from '../../ui/deferred.ts';
+import { Notice } from '../../ui/index.ts';
 import { useFileUriQuery, type Source } from './local-copies.ts';
 import { texts } from './texts.ts';
 

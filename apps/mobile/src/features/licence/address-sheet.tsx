@@ -4,8 +4,8 @@ import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
 import { useFailureText } from '../../api/index.ts';
 import { commonTexts, useTexts } from '../../i18n/index.ts';
-import { TextField } from '../../ui/deferred.ts';
-import { Button, Card, Sheet } from '../../ui/index.ts';
+import { Sheet, TextField } from '../../ui/deferred.ts';
+import { Button, Card } from '../../ui/index.ts';
 import { texts } from './texts.ts';
 
 interface Props {

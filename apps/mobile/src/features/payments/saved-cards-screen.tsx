@@ -4,15 +4,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { FailureNotice, Loaded } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import {
-  ConfirmSheet,
-  EmptyState,
-  LinkButton,
-  ListRow,
-  Notice,
-  RowGroup,
-  Screen,
-} from '../../ui/index.ts';
+import { ConfirmSheet } from '../../ui/deferred.ts';
+import { EmptyState, LinkButton, ListRow, Notice, RowGroup, Screen } from '../../ui/index.ts';
 import { cardTexts } from './card-texts.ts';
 import { useRemoveSavedCardMutation, useSavedCardsQuery } from './queries.ts';
 import { useCardRow } from './use-card-row.tsx';

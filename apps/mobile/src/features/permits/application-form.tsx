@@ -2,7 +2,7 @@ import type { Permit, PermitOffer } from '@city/contract';
 import { isConcession, MAX_PERMIT_DOCUMENTS, PERMIT_DOCUMENTS } from '@city/domain';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { Card, Notice, RowGroup, Screen, Section, Text } from '../../ui/index.ts';
-import { Attachments } from '../files/index.ts';
+import { Attachments } from '../files/deferred.ts';
 import { PaymentMethod } from '../payments/deferred.ts';
 import { VehicleChoiceRow } from '../vehicles/deferred.ts';
 import { ZoneChoiceRow } from '../zones/deferred.ts';

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { FailureNotice } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { Button, ConfirmSheet, goBack } from '../../ui/index.ts';
+import { ConfirmSheet } from '../../ui/deferred.ts';
+import { Button, goBack } from '../../ui/index.ts';
 import { applyTexts } from './apply-texts.ts';
 import { useDiscardDraftMutation } from './queries.ts';
 

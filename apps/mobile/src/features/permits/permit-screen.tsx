@@ -4,6 +4,7 @@ import { isConcession, isRenewable, PERMIT_STATUS_NAMES, renewalOpensOn } from '
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { Loaded, serverNow } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
+import { Timeline } from '../../ui/deferred.ts';
 import {
   Card,
   Fact,
@@ -12,10 +13,9 @@ import {
   RowGroup,
   Screen,
   Section,
-  Timeline,
   ZoneSign,
 } from '../../ui/index.ts';
-import { FileRow } from '../files/index.ts';
+import { FileRow } from '../files/deferred.ts';
 import { ReceiptRows } from '../history/index.ts';
 import { draftLink } from './links.ts';
 import { PermitActions } from './permit-actions.tsx';

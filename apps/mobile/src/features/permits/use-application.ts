@@ -2,7 +2,7 @@ import type { Permit, PermitOffer, StoredFile } from '@city/contract';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useUploads } from '../files/index.ts';
+import { useUploads } from '../files/deferred.ts';
 import { useVehicleChoice } from '../vehicles/index.ts';
 import { useZoneQuery } from '../zones/index.ts';
 import { useAutosave } from './use-autosave.ts';

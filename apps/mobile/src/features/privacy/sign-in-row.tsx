@@ -4,7 +4,8 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
 import { FailureNotice } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { Badge, ConfirmSheet, IconTile, LinkButton, ListRow } from '../../ui/index.ts';
+import { ConfirmSheet } from '../../ui/deferred.ts';
+import { Badge, IconTile, LinkButton, ListRow } from '../../ui/index.ts';
 import { useEndSignInMutation } from './queries.ts';
 import { texts } from './texts.ts';
 

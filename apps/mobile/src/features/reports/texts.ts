@@ -1,4 +1,4 @@
-import { arabicPlural, defineTexts, englishPlural } from '@city/domain';
+import { defineTexts } from '@city/domain';
 
 export const texts = defineTexts({
   en: {
@@ -36,13 +36,6 @@ export const texts = defineTexts({
     reopenConsequence: 'An officer will look at it again. A report can be reopened only once.',
     reopenNow: 'Reopen it',
     keepClosed: 'Leave it closed',
-    unsentCount: englishPlural({
-      one: '# report has not been sent',
-      other: '# reports have not been sent',
-    }),
-    sendsByItself: 'The app keeps trying while it is open.',
-    needsAttention: 'See what needs changing.',
-    signOutWarning: 'Signing out deletes unsent reports and their photos.',
   },
   ar: {
     title: 'البلاغات',
@@ -79,16 +72,5 @@ export const texts = defineTexts({
     reopenConsequence: 'سينظر فيه الموظف من جديد. يُعاد فتح البلاغ مرة واحدة فقط.',
     reopenNow: 'إعادة فتحه',
     keepClosed: 'إبقاؤه مغلقًا',
-    unsentCount: arabicPlural({
-      zero: '# بلاغ لم يُرسل',
-      one: 'بلاغ واحد لم يُرسل',
-      two: 'بلاغان لم يُرسلا',
-      few: '# بلاغات لم تُرسل',
-      many: '# بلاغًا لم يُرسل',
-      other: '# بلاغ لم يُرسل',
-    }),
-    sendsByItself: 'يواصل التطبيق المحاولة ما دام مفتوحًا.',
-    needsAttention: 'اطّلع على ما يلزم تعديله.',
-    signOutWarning: 'يحذف تسجيل الخروج البلاغات غير المرسلة وصورها.',
   },
 });

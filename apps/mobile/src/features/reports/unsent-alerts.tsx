@@ -4,12 +4,12 @@ import { useTexts } from '../../i18n/index.ts';
 import { MessageCard, Notice } from '../../ui/index.ts';
 import { REPORTS_LINK } from './links.ts';
 import { useQueue } from './outbox.ts';
-import { texts } from './texts.ts';
+import { alertTexts } from './alert-texts.ts';
 import { isRefused } from './unsent-report.ts';
 
 /** For Home, since a report can be refused while the user is looking at something else. */
 export function UnsentAlert() {
-  const t = useTexts(texts);
+  const t = useTexts(alertTexts);
   const queue = useQueue();
   if (queue.length === 0) return null;
   const look = queue.some(isRefused)
@@ -19,7 +19,7 @@ export function UnsentAlert() {
 }
 
 export function SignOutWarning() {
-  const t = useTexts(texts);
+  const t = useTexts(alertTexts);
   const { length } = useQueue();
   if (length === 0) return null;
   return <Notice tone="warning" text={`${t.unsentCount(length)}. ${t.signOutWarning}`} />;

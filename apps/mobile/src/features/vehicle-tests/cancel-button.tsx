@@ -3,7 +3,8 @@ import { canCancelTest } from '@city/domain';
 import { useState } from 'react';
 import { FailureNotice, serverNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { Button, ConfirmSheet } from '../../ui/index.ts';
+import { ConfirmSheet } from '../../ui/deferred.ts';
+import { Button } from '../../ui/index.ts';
 import { useCancelBookingMutation } from './queries.ts';
 import { texts } from './texts.ts';
 

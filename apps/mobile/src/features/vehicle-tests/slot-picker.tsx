@@ -10,7 +10,8 @@ import {
 } from '@city/domain';
 import { useState } from 'react';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
-import { Chips, Notice, Section, Strip } from '../../ui/index.ts';
+import { Strip } from '../../ui/deferred.ts';
+import { Chips, Notice, Section } from '../../ui/index.ts';
 import { texts } from './texts.ts';
 
 interface Props {

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Loaded } from '../../api/index.ts';
 import { commonTexts, useTexts } from '../../i18n/index.ts';
+import { Sheet } from '../../ui/deferred.ts';
 import {
   Button,
   ChoiceRow,
@@ -11,7 +12,6 @@ import {
   ListRow,
   PlateView,
   RowGroup,
-  Sheet,
 } from '../../ui/index.ts';
 import { texts } from './texts.ts';
 import type { VehicleChoice } from './use-vehicle-choice.ts';

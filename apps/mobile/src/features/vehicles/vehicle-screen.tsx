@@ -6,12 +6,11 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { FailureNotice, Loaded } from '../../api/index.ts';
 import { commonTexts, useFormat, useTexts } from '../../i18n/index.ts';
-import { TextField } from '../../ui/deferred.ts';
+import { ConfirmSheet, TextField } from '../../ui/deferred.ts';
 import {
   Badge,
   Button,
   Card,
-  ConfirmSheet,
   DeadLink,
   Fact,
   goBack,

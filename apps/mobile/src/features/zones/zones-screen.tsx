@@ -9,17 +9,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FailureNotice, Loaded } from '../../api/index.ts';
 import { useDevice, type PositionReading } from '../../device/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import {
-  Chips,
-  Column,
-  FloatingAction,
-  IconButton,
-  metrics,
-  Notice,
-  Row,
-  SearchField,
-  Strip,
-} from '../../ui/index.ts';
+import { SearchField, Strip } from '../../ui/deferred.ts';
+import { Chips, Column, FloatingAction, IconButton, metrics, Notice, Row } from '../../ui/index.ts';
 import { OccupancyLegend } from '../forecast/index.ts';
 import { texts } from './texts.ts';
 import { useBackButton } from './use-back-button.ts';
