@@ -5,11 +5,11 @@ import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { unlessOutage } from '../../platform/outside-service.ts';
 import { selectPayer, type Payer } from '../profile/index.ts';
+import { abandonOrder } from './abandon-order.ts';
 import type { PaymentsContext } from './context.ts';
-import { recordFailure } from './outcomes.ts';
 import { cardOfTransaction, decryptCard } from './saved-cards.ts';
-import { recordStatus, settleOrLeaveToPoller } from './settle.ts';
-import { withLock, type Transaction, type TransactionRow } from './transaction.ts';
+import { recordStatus } from './settle.ts';
+import type { Transaction, TransactionRow } from './transaction.ts';
 
 /** A Transaction with all that the acquirer needs besides, which `payerColumns` add to a query. */
 export type Payable = Transaction & { payer: Payer; encrypted_card: Buffer | null };
@@ -50,11 +50,8 @@ export async function openOrder(context: PaymentsContext, transaction: Payable):
     }),
   );
 
-  if (!order) {
-    return withLock(context, transaction, async (locked) => {
-      if (!locked.transaction.gateway_ref) await recordFailure(locked, 'bankUnavailable');
-    });
-  }
+  if (!order) return abandonOrder(context, transaction);
+
   const [stored] = await storeOrder(db, {
     id: transaction.id,
     gateway_ref: order.reference,
@@ -67,10 +64,10 @@ export async function openOrder(context: PaymentsContext, transaction: Payable):
 async function chargeSavedCard(
   context: PaymentsContext,
   transaction: Transaction,
-  { reference, payUrl, chargeCard }: OpenedOrder,
+  { payUrl, chargeCard }: OpenedOrder,
 ): Promise<void> {
   if (!chargeCard) return;
-  const { db, log, gateway } = context;
+  const { db, log } = context;
   const answer = await unlessOutage(log, chargeCard());
 
   if (answer === 'needsPayer') {
@@ -82,8 +79,6 @@ async function chargeSavedCard(
   } else if (answer) {
     await recordStatus(context, transaction, answer);
   } else {
-    // A charge in doubt is never sent again. Cancelling closes the order only if it did not arrive.
-    await unlessOutage(log, gateway.cancel(reference));
-    await settleOrLeaveToPoller(context, transaction);
+    await abandonOrder(context, transaction);
   }
 }

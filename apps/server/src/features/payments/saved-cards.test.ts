@@ -91,6 +91,22 @@ test.each([
   expect((await driver.order(driver.parking(60), driver.card)).stage).toBe('delivered');
 });
 
+test.each([
+  ['opening the order', { gateway_ref: null, pay_url: null }],
+  ['charging the card', { pay_url: null }],
+])('a server that died before %s holds the vehicle for only a minute', async (_, asLeft) => {
+  const driver = await returningDriver(city);
+  const purchase = await driver.order(driver.parking(60));
+  await city.db.updateTable('transactions').set(asLeft).where('id', '=', purchase.id).execute();
+  await city.pass(0.5);
+  expect((await driver.reread(purchase)).stage).toBe('waiting');
+
+  await city.pass(0.5);
+  expect(await driver.reread(purchase)).toMatchObject({ failureReason: 'bankUnavailable' });
+  expect(chargesFor(city, purchase)).toEqual([]);
+  expect((await driver.order(driver.parking(60), driver.card)).stage).toBe('delivered');
+});
+
 test('a removed card, or another user’s, is not charged: the page asks for one', async () => {
   const [owner, stranger] = [await returningDriver(city), await newDriver(city)];
   const onThePage = { stage: 'waiting', payUrl: expect.any(String) };
