@@ -18,12 +18,20 @@ const Payment = Type.Object({
 });
 export type Payment = Static<typeof Payment>;
 
+const OpenedPayment = Type.Object({
+  ...Payment.properties,
+  payerName: Localised,
+  /** What it bought, unless the payer's account has been deleted. */
+  detail: Nullable(Localised),
+});
+export type OpenedPayment = Static<typeof OpenedPayment>;
+
 export const paymentStaffEndpoints = defineEndpoints({
   'GET /v1/staff/payments': {
     audience: 'administrator',
     summary: 'Find a payment by its receipt number, its id or the acquirer’s reference',
     query: Type.Object({ reference: Text(100) }),
-    response: Type.Array(Type.Object({ ...Payment.properties, payerName: Localised })),
+    response: Type.Array(OpenedPayment),
   },
   'GET /v1/staff/payments/overdue': {
     audience: 'administrator',

@@ -1,6 +1,6 @@
-import { useFormat, useTexts, type Tone } from '@city/client';
-import type { Payment } from '@city/contract';
-import { TRANSACTION_KIND_NAMES, type Localised, type PurchaseStage } from '@city/domain';
+import { useFormat, useLocale, useTexts, type Tone } from '@city/client';
+import type { OpenedPayment } from '@city/contract';
+import { TRANSACTION_KIND_NAMES, type PurchaseStage } from '@city/domain';
 import { Button } from '@mantine/core';
 import { SearchX } from 'lucide-react';
 import { useState } from 'react';
@@ -33,12 +33,13 @@ export function FoundPayment({ reference }: { reference: string }) {
   );
 }
 
-function PaymentFacts({ payment }: { payment: Payment & { payerName: Localised } }) {
+function PaymentFacts({ payment }: { payment: OpenedPayment }) {
   const t = useTexts(texts);
+  const locale = useLocale();
   const { money, dateTime, code } = useFormat();
   const [isRefunding, setIsRefunding] = useState(false);
   const [refund] = useRefundMutation();
-  const { id, stage, amountFils, receiptRef, gatewayRef } = payment;
+  const { id, stage, amountFils, detail, receiptRef, gatewayRef } = payment;
   return (
     <>
       <Facts>
@@ -46,8 +47,9 @@ function PaymentFacts({ payment }: { payment: Payment & { payerName: Localised }
           <Pill tone={TONES[stage]}>{t.stages[stage]}</Pill>
         </Fact>
         <Fact label={t.amount}>{money(amountFils)}</Fact>
-        <Fact label={t.kind}>{useTexts(TRANSACTION_KIND_NAMES[payment.kind])}</Fact>
-        <Fact label={t.payer}>{useTexts(payment.payerName)}</Fact>
+        <Fact label={t.kind}>{TRANSACTION_KIND_NAMES[payment.kind][locale]}</Fact>
+        {detail && <Fact label={t.detail}>{detail[locale]}</Fact>}
+        <Fact label={t.payer}>{payment.payerName[locale]}</Fact>
         <Fact label={t.begun}>{dateTime(payment.createdAt)}</Fact>
         {receiptRef && <Fact label={t.receipt}>{code(receiptRef)}</Fact>}
         {gatewayRef && <Fact label={t.bankReference}>{code(gatewayRef)}</Fact>}

@@ -17,6 +17,7 @@ test('a payment is found by any of its references, as typed or pasted', async ()
     stage: 'delivered',
     amountFils: 400,
     payerName: driver.profile.name,
+    detail: { en: expect.stringMatching(/^Z214 · Dubai \w+ \d+ · 1 h$/) },
   });
   for (const typed of [
     receiptRef.slice(2),

@@ -5,6 +5,7 @@ import type { Feature } from '../../platform/feature.ts';
 import { found } from '../../platform/refusal.ts';
 import { audit } from '../audit/index.ts';
 import { readNote } from '../cases/index.ts';
+import { summariseItem } from '../history/index.ts';
 import { readProfile } from '../profile/index.ts';
 import type { PaymentsContext } from './context.ts';
 import { lastReconciledDay } from './reconcile.ts';
@@ -37,6 +38,12 @@ function toPayment(row: TransactionRow, now: Date) {
 
 const subjectOf = (transaction: Transaction) => transaction.receipt_ref ?? transaction.id;
 
+function detailOf({ item }: Transaction) {
+  // Deleting an account leaves only the product's name.
+  const isErased = Object.keys(item).length === 1;
+  return isErased ? null : localise((locale) => summariseItem(item, locale).detail);
+}
+
 async function lookUp({ db, clock }: PaymentsContext, staffId: string, reference: string) {
   const transaction =
     (await findTransaction(
@@ -48,7 +55,7 @@ async function lookUp({ db, clock }: PaymentsContext, staffId: string, reference
   const now = clock.now();
   await audit(db, { staffId, now, action: 'paymentOpened', subject: subjectOf(transaction) });
   const { name } = await readProfile(db, transaction.user_id);
-  return [{ ...toPayment(transaction, now), payerName: name }];
+  return [{ ...toPayment(transaction, now), payerName: name, detail: detailOf(transaction) }];
 }
 
 async function listOverdue({ db, clock }: PaymentsContext) {

@@ -143,7 +143,7 @@ describe('someone who has used every service', async () => {
     expect(left.transactions).toHaveLength(transactions.length);
     expect(JSON.stringify(left.transactions)).not.toContain(user.payment.deliveredId);
     expect(await findPayment(user.payment.receiptRef)).toMatchObject([
-      { amountFils: 400, payerName: { en: 'Deleted account' } },
+      { amountFils: 400, payerName: { en: 'Deleted account' }, detail: null },
     ]);
 
     const again = await signIn(city, 'driver');
