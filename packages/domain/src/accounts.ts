@@ -12,7 +12,7 @@ export type LoadMethod = (typeof LOAD_METHODS)[number];
 export const LOAD_STATUSES = ['pending', 'inDoubt', 'loaded', 'withdrawn'] as const;
 export type LoadStatus = (typeof LOAD_STATUSES)[number];
 
-/** A load that is still in doubt this long after its payment goes to the staff. */
+/** A load that has been in doubt for this long goes to the staff. */
 export const LOAD_DOUBT_HOURS = 24;
 
 export const RECHARGE_FILS = { min: 2000, max: 50_000, step: 1000 };

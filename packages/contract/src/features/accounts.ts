@@ -116,7 +116,7 @@ export const accountEndpoints = defineEndpoints({
   },
   'GET /v1/staff/loads/in-doubt': {
     audience: 'administrator',
-    summary: 'List the oldest loads that are still in doubt a day after their payment',
+    summary: 'List the oldest loads that have been in doubt for a day',
     response: Type.Array(LoadInDoubt),
   },
   'POST /v1/staff/loads/:id/settle': {

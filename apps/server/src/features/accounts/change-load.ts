@@ -1,3 +1,4 @@
+import type { LoadMethod } from '@city/domain';
 import type { Selectable, Updateable } from 'kysely';
 import type { Database, Tables } from '../../platform/database/connection.ts';
 import { refundUndeliverable } from '../payments/index.ts';
@@ -20,6 +21,10 @@ export async function changeLoad(
     .executeTakeFirst();
   return numUpdatedRows > 0;
 }
+
+/** Must be committed before the load leaves us. False, changing nothing, unless it is still pending. */
+export const doubtLoad = (db: Database, id: string, method: LoadMethod, now: Date) =>
+  changeLoad(db, id, { status: 'pending', method }, { status: 'inDoubt', doubted_at: now });
 
 export const withdrawLoad = (db: Database, id: string, expected: State) =>
   changeLoad(db, id, expected, { status: 'withdrawn', next_check_at: null });

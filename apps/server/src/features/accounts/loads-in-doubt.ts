@@ -28,7 +28,7 @@ const selectOldDoubts = (db: Database, now: Date) =>
       sql<string>`(select receipt_ref from transactions where id = loads.id)`.as('receiptRef'),
     ])
     .where(sql<boolean>`status = 'inDoubt'`)
-    .where('paid_at', '<=', addMs(now, -LOAD_DOUBT_HOURS * HOUR_MS));
+    .where('doubted_at', '<=', addMs(now, -LOAD_DOUBT_HOURS * HOUR_MS));
 
 export const listLoadsInDoubt = ({ db, clock }: Context): Promise<LoadInDoubt[]> =>
   selectOldDoubts(db, clock.now()).orderBy('paid_at').limit(sql.lit(ROWS_SHOWN)).execute();

@@ -24,6 +24,7 @@ declare module '../../platform/database/connection.ts' {
       status: LoadStatus | 'held';
       held_until: Date;
       paid_at: Date | null;
+      doubted_at: Date | null;
       next_check_at: Date | null;
     };
     taps: { user_id: string; id: string; load_id: string | null };

@@ -7,7 +7,7 @@ import type { Context } from '../../platform/feature.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { readPurchase } from '../payments/index.ts';
 import { saveBalance } from './balances.ts';
-import { changeLoad } from './change-load.ts';
+import { changeLoad, doubtLoad } from './change-load.ts';
 import { readAccounts, type OwnedKey } from './read-accounts.ts';
 
 /**
@@ -34,13 +34,11 @@ export async function readTap(db: Database, { id, userId }: OwnedKey) {
   return tap;
 }
 
-/** Must be committed before the card's commit leaves us. It refuses if the load has gone meanwhile. */
-export function markInDoubt({ db }: Context, tap: OwnedKey): Promise<void> {
+/** Comes before the card's commit, and refuses if the load has gone meanwhile. */
+export function markInDoubt({ db, clock }: Context, tap: OwnedKey): Promise<void> {
   return inUserTransaction(db, tap.userId, async (tx) => {
     const { loadId } = await readTap(tx, tap);
-    const isMarked =
-      loadId &&
-      (await changeLoad(tx, loadId, { status: 'pending', method: 'tap' }, { status: 'inDoubt' }));
+    const isMarked = loadId && (await doubtLoad(tx, loadId, 'tap', clock.now()));
     if (!isMarked) throw new Refusal('tapInterrupted');
   });
 }

@@ -45,6 +45,7 @@ test.each(['beforeCommit', 'afterCommit'])(
 
 test('the staff settle writes that are still in doubt a day later, which frees their lost cards', async () => {
   const [written, unwritten] = [await withPaidLoad(), await withPaidLoad()];
+  const tappedLate = await withPaidLoad();
   await written.rider.tap(pulledAway(written.rider.card, 'afterCommit')).catch(() => {});
   await unwritten.rider.tap(pulledAway(unwritten.rider.card, 'beforeCommit')).catch(() => {});
   let staff = await signInAsStaff(city, 'administrator');
@@ -56,6 +57,9 @@ test('the staff settle writes that are still in doubt a day later, which frees t
   await expect(settle(written, false)).rejects.toMatchObject({ code: 'loadNotInDoubt' });
 
   await city.clock.advance(LOAD_DOUBT_HOURS * 60);
+  await expect(
+    tappedLate.rider.tap(pulledAway(tappedLate.rider.card, 'afterCommit')),
+  ).rejects.toThrow('pulled away');
   staff = await signInAsStaff(city, 'administrator');
   expect(await staff.call('GET /v1/staff/loads/in-doubt')).toHaveLength(2);
   await settle(written, true);

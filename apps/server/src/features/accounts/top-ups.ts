@@ -9,7 +9,7 @@ import { unlessOutage } from '../../platform/outside-service.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { notify } from '../notifications/index.ts';
 import { saveBalance } from './balances.ts';
-import { changeLoad, refundRefusedLoad } from './change-load.ts';
+import { changeLoad, doubtLoad, refundRefusedLoad } from './change-load.ts';
 import type { AccountsContext } from './context.ts';
 import { readLoad, type OwnedKey } from './read-accounts.ts';
 
@@ -60,13 +60,12 @@ export function sendByNumber({ db, clock }: AccountsContext, key: OwnedKey): Pro
 /** Sends the top-up, or asks after it: to the operator these are one call. */
 export async function sendTopUp(context: AccountsContext, key: OwnedKey): Promise<void> {
   const { db, clock, log, operators } = context;
-  const inDoubt = { status: 'inDoubt' } as const;
-  await changeLoad(db, key.id, { status: 'pending' }, inDoubt);
+  await doubtLoad(db, key.id, 'number', clock.now());
   const load = await readLoad(db, key);
   if (load.status !== 'inDoubt') return;
 
   const answer = await unlessOutage(log, operators[load.kind].topUp(load));
-  if (answer?.state === 'refused') await refundRefusedLoad(context, key, inDoubt);
+  if (answer?.state === 'refused') await refundRefusedLoad(context, key, { status: 'inDoubt' });
   if (answer?.state !== 'confirmed') return;
 
   await inUserTransaction(db, key.userId, async (tx) => {

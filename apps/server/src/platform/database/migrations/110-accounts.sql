@@ -25,9 +25,12 @@ create table loads (
   status text not null check (status in ('held', 'pending', 'inDoubt', 'loaded', 'withdrawn')),
   held_until timestamptz not null,
   paid_at timestamptz,
+  -- When it last came into doubt, which for a tap can be long after the payment.
+  doubted_at timestamptz,
   -- Set for as long as the operator still owes us a final answer.
   next_check_at timestamptz,
-  check ((status = 'held') = (paid_at is null))
+  check ((status = 'held') = (paid_at is null)),
+  check (status <> 'inDoubt' or doubted_at is not null)
 );
 create index on loads (user_id) where status in ('held', 'pending', 'inDoubt');
 create index on loads (user_id);
