@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { cityForFile } from '../../../../test/support/index.ts';
 import { openDatabase } from './database/connection.ts';
+import { defineJob } from './jobs/job.ts';
 import { enqueueDueSchedules } from './jobs/scheduler.ts';
 import { createWorker } from './jobs/worker.ts';
 import { createLog } from './log.ts';
@@ -76,15 +77,41 @@ test('a schedule fires once a period, however many workers ask', async () => {
   expect(await askTwice()).toBe(2);
 });
 
-test('a schedule that is held up is not run again beside itself', async () => {
+function workerFor(feature) {
   const log = createLog('silent');
   const { pool } = openDatabase(city.settings.DATABASE_URL, log);
   onTestFinished(() => pool.end());
+  return createWorker({ ...city, log }, pool, [feature]);
+}
+
+test('a job is taken over from a worker that died, and not from one that is only slow', async () => {
+  const job = defineJob('held');
+  for (const holder of ['dead', 'slow']) await job.enqueue(city.db, holder, { holder });
+  await sql`
+    update graphile_worker._private_jobs
+      set locked_by = payload ->> 'holder', locked_at = now() - interval '2 minutes'
+      where key like 'held:%';
+    insert into workers values ('dead', now() - interval '2 minutes'), ('slow', now())
+  `.execute(city.db);
+
+  const finish = Promise.withResolvers();
+  const run = vi.fn(() => finish.promise);
+  onTestFinished(workerFor({ jobs: [job.handle(run)] }).keepRunning());
+  onTestFinished(() => finish.resolve());
+  await vi.waitUntil(() => run.mock.calls.length, 15_000);
+
+  const { rows } = await sql`select key, locked_by from graphile_worker.jobs
+    join workers on workers.id = locked_by order by key`.execute(city.db);
+  expect(rows).toEqual([
+    { key: 'held:dead', locked_by: expect.not.stringMatching(/^(dead|slow)$/) },
+    { key: 'held:slow', locked_by: 'slow' },
+  ]);
+});
+
+test('a schedule that is held up is not run again beside itself', async () => {
   const answer = Promise.withResolvers();
   const run = vi.fn(() => answer.promise);
-  const worker = createWorker({ ...city, log }, pool, [
-    { schedules: [{ name: 'slow', everyMs: HOUR_MS, run }] },
-  ]);
+  const worker = workerFor({ schedules: [{ name: 'slow', everyMs: HOUR_MS, run }] });
   const runNext = async () => {
     await city.clock.advance(60);
     await worker.runDue();

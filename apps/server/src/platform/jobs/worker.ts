@@ -1,9 +1,17 @@
-import { addAbortListener } from 'node:events';
+import { addAbortListener, EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Logger, run, runOnce, type JobHelpers, type RunnerOptions } from 'graphile-worker';
+import {
+  Logger,
+  run,
+  runOnce,
+  type JobHelpers,
+  type RunnerOptions,
+  type WorkerEvents,
+} from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { Context, Feature } from '../feature.ts';
 import type { Schedule } from './job.ts';
+import { ROLL_CALL_MS, takeRollCall } from './roll-call.ts';
 import { enqueueDueSchedules } from './scheduler.ts';
 
 const TICK_MS = 500;
@@ -48,10 +56,15 @@ export function createWorker(context: Context, pool: Pool, features: Feature[]) 
     ),
   };
 
+  let runnerId: string | undefined;
+  const events: WorkerEvents = new EventEmitter();
+  events.on('pool:create', ({ workerPool }) => (runnerId = workerPool.id));
+
   /** The runner stops itself when a cut connection keeps it from recording a job's end. */
   async function runUntilStopped(signal: AbortSignal): Promise<void> {
     const runner = await run({
       ...options,
+      events,
       concurrency: CONCURRENT_JOBS,
       // Unbatched, that same failure is an unhandled rejection, which ends the process.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
@@ -73,15 +86,16 @@ export function createWorker(context: Context, pool: Pool, features: Feature[]) 
     /** Keeps working until the function that it returns is called. */
     keepRunning(): () => Promise<void> {
       const stopping = new AbortController();
-      async function repeat(work: () => Promise<void>, failure: string) {
+      async function repeat(work: () => Promise<void>, failure: string, pauseMs = TICK_MS) {
         while (!stopping.signal.aborted) {
           await work().catch(logAs(failure));
-          await sleep(TICK_MS, undefined, { signal: stopping.signal }).catch(() => {});
+          await sleep(pauseMs, undefined, { signal: stopping.signal }).catch(() => {});
         }
       }
       const loops = [
         repeat(() => enqueueDueSchedules(context, schedules), 'scheduling failed'),
         repeat(() => runUntilStopped(stopping.signal), 'the job runner stopped'),
+        repeat(() => takeRollCall(context.db, runnerId), 'the roll call failed', ROLL_CALL_MS),
       ];
       return async () => {
         stopping.abort();
