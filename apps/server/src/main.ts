@@ -1,4 +1,4 @@
-#!/usr/bin/env -S MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=262144 node --max-semi-space-size=16 --heap-growing-percent=50
+#!/usr/bin/env -S MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=65536 node --max-semi-space-size=16 --heap-growing-percent=50
 // Left to themselves on a large machine, V8 and glibc hold on to twice the memory that we need.
 import { connectServices } from './integrations/index.ts';
 import { systemClock } from './platform/clock.ts';

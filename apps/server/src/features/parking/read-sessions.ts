@@ -65,6 +65,25 @@ export async function readSession(
   return asOf(found(session), now);
 }
 
+const selectPage = compileOnce((db, { userId, cursor }: { userId: string; cursor?: string }) => {
+  const isOlder = sql<boolean>`(starts_at, id) <
+    (select starts_at, id from parking_sessions where id = ${cursor} and user_id = ${userId})`;
+  // Chosen before the joins, which might otherwise be made for the whole of a long history.
+  const ids = db
+    .selectFrom('parking_sessions')
+    .select('id')
+    .where('user_id', '=', userId)
+    .$if(cursor !== undefined, (query) => query.where(isOlder))
+    .orderBy('starts_at', 'desc')
+    .orderBy('id', 'desc')
+    .limit(sql.lit(PAGE_SIZE + 1));
+  return selectSessions(db, userId)
+    .clearWhere()
+    .where('parking_sessions.id', '=', sql<string>`any(array${ids})`)
+    .orderBy('starts_at', 'desc')
+    .orderBy('parking_sessions.id', 'desc');
+});
+
 /** The cursor is the id of the last session on the page before. */
 export async function listSessions(
   db: Database,
@@ -72,14 +91,7 @@ export async function listSessions(
   cursor: string | undefined,
   now: Date,
 ) {
-  const isOlder = sql<boolean>`(starts_at, parking_sessions.id) <
-    (select starts_at, id from parking_sessions where id = ${cursor} and user_id = ${userId})`;
-  const rows = await selectSessions(db, userId)
-    .$if(cursor !== undefined, (query) => query.where(isOlder))
-    .orderBy('starts_at', 'desc')
-    .orderBy('parking_sessions.id', 'desc')
-    .limit(sql.lit(PAGE_SIZE + 1))
-    .execute();
+  const rows = await selectPage(db, { userId, ...(cursor && { cursor }) });
   const { page, nextCursor } = toPage(rows, PAGE_SIZE);
   return { sessions: page.map((session) => asOf(session, now)), nextCursor };
 }

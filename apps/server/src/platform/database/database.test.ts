@@ -52,8 +52,8 @@ test('each of a crowd gets the answer to their own question, from fewer queries'
 
 test('a read is shared only by those who asked the same before it began', async () => {
   let reads = 0;
-  const slow = Promise.withResolvers();
-  const ask = askOnce(async (name) => `${name}${++reads}${await slow.promise}`);
+  const slow = Promise.withResolvers<string>();
+  const ask = askOnce(async (name: string) => `${name}${++reads}${await slow.promise}`);
 
   const together = [ask('a'), ask('a'), ask('b')];
   await vi.waitUntil(() => reads === 2);
