@@ -60,7 +60,7 @@ test(
       run(process.execPath, ['server/main.js', 'api'], { cwd, env: {} }),
     ).rejects.toThrow(/DATABASE_URL is not set[^]*TOKEN_SECRET is not set/);
     await run(process.execPath, ['server/admin.js', 'import-zones', zones], { cwd, env });
-    const server = spawn('server/main.js', ['api', 'worker'], {
+    const server = spawn(`${cwd}/server/main.js`, ['api', 'worker'], {
       cwd,
       env: { ...env, PATH: process.env.PATH },
       stdio: ['ignore', 'pipe', 'inherit'],
