@@ -25,7 +25,11 @@ import {
 
 type PurchaseRequest = InputOf<'POST /v1/purchases'>['body'];
 
-const selectEarlier = compileOnce((db, key: TransactionKey) =>
+const selectId = compileOnce((db, key: TransactionKey) =>
+  selectTransactionBy(db, key).clearSelect().select('id'),
+);
+
+const selectPayable = compileOnce((db, key: TransactionKey) =>
   selectTransactionBy(db, key).select(payerColumns(db)),
 );
 
@@ -56,9 +60,10 @@ function recordPending(
 ): Promise<Payable> {
   const { order, idempotencyKey, card = { save: false } } = request;
   const findEarlier = (tx: Database) =>
-    selectEarlier(tx, { user_id: userId, idempotency_key: idempotencyKey });
-  return readInUserTransaction(db, userId, findEarlier, async (tx, [earlier]) => {
-    if (earlier) {
+    selectId(tx, { user_id: userId, idempotency_key: idempotencyKey });
+  return readInUserTransaction(db, userId, findEarlier, async (tx, [key]) => {
+    if (key) {
+      const earlier = found((await selectPayable(tx, key))[0]);
       // The card is not compared: choosing another after a lost reply must not buy a second time.
       const isReplay =
         isDeepStrictEqual(earlier.order, order) && earlier.amount_fils === request.amountFils;

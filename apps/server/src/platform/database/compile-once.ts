@@ -1,6 +1,6 @@
-import type { Compilable, CompiledQuery } from 'kysely';
+import type { Compilable } from 'kysely';
 import type { Database } from './connection.ts';
-import type { Statement } from './driver.ts';
+import { nameStatement, type Statement } from './driver.ts';
 
 class Placeholder {
   readonly name: string;
@@ -11,23 +11,28 @@ class Placeholder {
 
 type Build<Params, Row> = (db: Database, params: Params) => Compilable<Row>;
 
-function createCompiler<Params extends Record<string, unknown>, Row>(build: Build<Params, Row>) {
-  const byNames = new Map<string, CompiledQuery<Row>>();
+function createCompiler<Params extends Record<string, unknown>, Row>(
+  build: Build<Params, Row>,
+  { isUnread = false } = {},
+) {
+  const byNames = new Map<string, Statement<Row>>();
 
   function compileFor(db: Database, names: string[]) {
     const placeholders = Object.fromEntries(names.map((name) => [name, new Placeholder(name)]));
     const compiled = build(db, placeholders as Params).compile();
-    byNames.set(names.join(), compiled);
-    return compiled;
+    const statement = { ...compiled, name: nameStatement(compiled.sql) };
+    byNames.set(names.join(), statement);
+    return statement;
   }
 
-  return (db: Database, params: Params): CompiledQuery<Row> => {
+  return (db: Database, params: Params): Statement<Row> => {
     const names = Object.keys(params);
-    const compiled = byNames.get(names.join()) ?? compileFor(db, names);
-    const parameters = compiled.parameters.map((value) =>
+    const { sql, name, query, queryId, parameters } =
+      byNames.get(names.join()) ?? compileFor(db, names);
+    const values = parameters.map((value) =>
       value instanceof Placeholder ? params[value.name] : value,
     );
-    return { ...compiled, parameters };
+    return { sql, name, query, queryId, parameters: values, isUnread };
   };
 }
 
@@ -50,9 +55,8 @@ export function compileOnce<Params extends Record<string, unknown>, Row>(
 export function compileUnread<Params extends Record<string, unknown>>(
   build: Build<Params, unknown>,
 ) {
-  const compile = createCompiler(build);
+  const compile = createCompiler(build, { isUnread: true });
   return async (db: Database, params: Params): Promise<void> => {
-    const statement: Statement = { ...compile(db, params), isUnread: true };
-    await db.executeQuery(statement);
+    await db.executeQuery(compile(db, params));
   };
 }

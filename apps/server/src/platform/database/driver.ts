@@ -2,8 +2,10 @@ import { hash } from 'node:crypto';
 import { CompiledQuery, type DatabaseConnection, type Driver, type QueryResult } from 'kysely';
 import type pg from 'pg';
 
-/** With `isUnread`, nobody needs its result. */
-export type Statement = CompiledQuery & { isUnread?: true };
+/** With `isUnread`, nobody needs its result. A `name` saves working that out each time. */
+export type Statement<Row = unknown> = CompiledQuery<Row> & { isUnread?: boolean; name?: string };
+
+export const nameStatement = (text: string) => hash('sha1', text);
 
 const BEGIN = CompiledQuery.raw('begin');
 const COMMIT = CompiledQuery.raw('commit');
@@ -25,10 +27,13 @@ class Connection implements DatabaseConnection {
   async #send(last: Statement): Promise<pg.QueryResult> {
     const { stream } = this.#client.connection;
     stream.cork();
-    const results = [...(this.#unsent?.splice(0) ?? []), last].map(({ sql: text, parameters }) =>
-      this.#client.query(
-        parameters.length > 0 ? { name: hash('sha1', text), text, values: [...parameters] } : text,
-      ),
+    const results = [...(this.#unsent?.splice(0) ?? []), last].map(
+      ({ sql: text, parameters, name }) =>
+        this.#client.query(
+          parameters.length > 0
+            ? { name: name ?? nameStatement(text), text, values: [...parameters] }
+            : text,
+        ),
     );
     stream.uncork();
     return (await Promise.all(results)).at(-1) as pg.QueryResult;
