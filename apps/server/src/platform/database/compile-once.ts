@@ -45,7 +45,7 @@ export function compileOnce<Params extends Record<string, unknown>, Row>(
 ) {
   const compile = createCompiler(build);
   return async (db: Database, params: Params): Promise<Row[]> =>
-    (await db.executeQuery(compile(db, params))).rows;
+    (await db.executeQuery<Row>(compile(db, params))).rows;
 }
 
 /**
