@@ -1,7 +1,10 @@
 import { render } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 import Pdf from 'react-native-pdf';
+import { keepOutOfBackups } from './backups.ts';
 import { files } from './files.ts';
 import { NativePdfView } from './native-pdf-view.tsx';
 import { pickers } from './pickers.ts';
@@ -9,6 +12,13 @@ import { pickers } from './pickers.ts';
 // expo-file-system brings its own file system for Jest, in memory.
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-pdf', () => jest.fn(() => null));
+jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
+
+test('only iOS is asked to leave the documents folder out of its backups', async () => {
+  await keepOutOfBackups();
+  const excluded = BlobUtil.ios.excludeFromBackupKey.mock.calls.map(([path]) => `file://${path}`);
+  expect(excluded).toEqual(Platform.OS === 'ios' ? [Paths.document.uri] : []);
+});
 
 test('a written file is replaced, shown and shared under its name, until its folder is removed', async () => {
   const place = { folder: 'licence', name: 'Licence.pdf' };

@@ -1,6 +1,7 @@
 import type { Device } from '../device.ts';
 import { network } from '../network.ts';
 import { preferredLocale } from '../preferred-locale.ts';
+import { keepOutOfBackups } from './backups.ts';
 import { externalPages } from './external-pages.ts';
 import { files } from './files.ts';
 import { NativeMap } from './native-map.tsx';
@@ -12,6 +13,8 @@ import { position } from './position.ts';
 import { localDatabase, secureStorage } from './stores.ts';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+
+void keepOutOfBackups();
 
 export const phone: Device = {
   get apiUrl() {
