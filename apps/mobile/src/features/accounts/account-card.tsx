@@ -2,9 +2,8 @@ import type { LinkedAccount } from '@city/contract';
 import { router } from 'expo-router';
 import Nfc from 'lucide-react-native/icons/nfc';
 import { useState } from 'react';
-import { FailureNotice } from '../../api/index.ts';
+import { ConfirmRequestSheet } from '../../api/deferred.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { ConfirmSheet } from '../../ui/deferred.ts';
 import { Button, Card, Column, LinkButton, Notice } from '../../ui/index.ts';
 import { Balance } from './balances.tsx';
 import { rechargeLink } from './kinds.ts';
@@ -47,17 +46,15 @@ export function AccountCard({ account }: { account: LinkedAccount }) {
 
 function UnlinkSheet({ account, onClose }: { account: LinkedAccount; onClose: () => void }) {
   const t = useTexts(texts);
-  const [unlink, { error, isLoading }] = useUnlinkAccountMutation();
+  const [unlink, request] = useUnlinkAccountMutation();
   return (
-    <ConfirmSheet
+    <ConfirmRequestSheet
       title={t.kinds[account.kind].unlink}
       consequence={t.kinds[account.kind].unlinkConsequence}
       confirm={{ label: t.unlink, onPress: () => unlink({ params: { id: account.id } }) }}
       keepLabel={t.keepLinked}
-      isBusy={isLoading}
+      request={request}
       onClose={onClose}
-    >
-      <FailureNotice error={error} />
-    </ConfirmSheet>
+    />
   );
 }

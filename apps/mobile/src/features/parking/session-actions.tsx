@@ -2,9 +2,8 @@ import type { ParkingSession } from '@city/contract';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { FailureNotice } from '../../api/index.ts';
+import { ConfirmRequestSheet } from '../../api/deferred.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { ConfirmSheet } from '../../ui/deferred.ts';
 import { Button } from '../../ui/index.ts';
 import { extendLink, parkAgainLink } from './links.ts';
 import { useEndSessionMutation } from './queries.ts';
@@ -14,7 +13,7 @@ import { useSessionStatus } from './use-session-status.ts';
 export function SessionActions({ session }: { session: ParkingSession }) {
   const t = useTexts(texts);
   const [isEnding, setIsEnding] = useState(false);
-  const [end, { error, isLoading, isSuccess }] = useEndSessionMutation();
+  const [end, request] = useEndSessionMutation();
 
   if (useSessionStatus(session) !== 'active') {
     return <Button label={t.parkAgain} onPress={() => router.replace(parkAgainLink(session))} />;
@@ -28,16 +27,14 @@ export function SessionActions({ session }: { session: ParkingSession }) {
       />
       <Button kind="quietDanger" label={t.endEarly} onPress={() => setIsEnding(true)} />
       {isEnding && (
-        <ConfirmSheet
+        <ConfirmRequestSheet
           title={t.endQuestion}
           consequence={t.endConsequence}
           confirm={{ label: t.endNow, onPress: () => end({ params: { id: session.id } }) }}
           keepLabel={t.keepParking}
-          isBusy={isLoading || isSuccess}
+          request={request}
           onClose={() => setIsEnding(false)}
-        >
-          <FailureNotice error={error} />
-        </ConfirmSheet>
+        />
       )}
     </>
   );

@@ -2,9 +2,9 @@ import type { SavedCard } from '@city/contract';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
-import { FailureNotice, Loaded } from '../../api/index.ts';
+import { ConfirmRequestSheet } from '../../api/deferred.ts';
+import { Loaded } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { ConfirmSheet } from '../../ui/deferred.ts';
 import { EmptyState, LinkButton, ListRow, Notice, RowGroup, Screen } from '../../ui/index.ts';
 import { cardTexts } from './card-texts.ts';
 import { useRemoveSavedCardMutation, useSavedCardsQuery } from './queries.ts';
@@ -37,7 +37,7 @@ function RemovableCard({ card }: { card: SavedCard }) {
   const t = useTexts(cardTexts);
   const row = useCardRow()(card);
   const [isRemoving, setIsRemoving] = useState(false);
-  const [remove, { error, isLoading, isSuccess }] = useRemoveSavedCardMutation();
+  const [remove, request] = useRemoveSavedCardMutation();
   return (
     <>
       <ListRow
@@ -51,16 +51,14 @@ function RemovableCard({ card }: { card: SavedCard }) {
         }
       />
       {isRemoving && (
-        <ConfirmSheet
+        <ConfirmRequestSheet
           title={t.removeQuestion(row.title)}
           consequence={t.removeConsequence}
           confirm={{ label: t.removeNow, onPress: () => remove({ params: { id: card.id } }) }}
           keepLabel={t.keep}
-          isBusy={isLoading || isSuccess}
+          request={request}
           onClose={() => setIsRemoving(false)}
-        >
-          <FailureNotice error={error} />
-        </ConfirmSheet>
+        />
       )}
     </>
   );

@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { FailureNotice } from '../../api/index.ts';
+import { ConfirmRequestSheet } from '../../api/deferred.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { ConfirmSheet } from '../../ui/deferred.ts';
 import { Button, goBack } from '../../ui/index.ts';
 import { applyTexts } from './apply-texts.ts';
 import { useDiscardDraftMutation } from './queries.ts';
@@ -9,7 +8,7 @@ import { useDiscardDraftMutation } from './queries.ts';
 export function DiscardButton({ id }: { id: string }) {
   const t = useTexts(applyTexts);
   const [isAsking, setIsAsking] = useState(false);
-  const [discard, { error, isLoading }] = useDiscardDraftMutation();
+  const [discard, request] = useDiscardDraftMutation();
   const confirm = async () => {
     if (!(await discard({ params: { id } })).error) goBack();
   };
@@ -17,16 +16,14 @@ export function DiscardButton({ id }: { id: string }) {
     <>
       <Button kind="quietDanger" label={t.discard} onPress={() => setIsAsking(true)} />
       {isAsking && (
-        <ConfirmSheet
+        <ConfirmRequestSheet
           title={t.discardQuestion}
           consequence={t.discardConsequence}
           confirm={{ label: t.discardNow, onPress: confirm }}
           keepLabel={t.keepDraft}
-          isBusy={isLoading}
+          request={request}
           onClose={() => setIsAsking(false)}
-        >
-          <FailureNotice error={error} />
-        </ConfirmSheet>
+        />
       )}
     </>
   );

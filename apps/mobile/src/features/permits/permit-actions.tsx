@@ -2,9 +2,9 @@ import type { Permit } from '@city/contract';
 import { canCancelPermit, isPermitOver, isRenewable } from '@city/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { FailureNotice, serverNow } from '../../api/index.ts';
+import { ConfirmRequestSheet } from '../../api/deferred.ts';
+import { serverNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { ConfirmSheet } from '../../ui/deferred.ts';
 import { Button } from '../../ui/index.ts';
 import { CopyButton } from './copy-button.tsx';
 import { permitLink } from './links.ts';
@@ -53,20 +53,18 @@ interface CancelProps {
 function CancelSheet({ permit: { id, fee }, status, onClose }: CancelProps) {
   const t = useTexts(texts);
   const { money } = useFormat();
-  const [cancel, { error, isLoading, isSuccess }] = useCancelPermitMutation();
+  const [cancel, request] = useCancelPermitMutation();
   const { question, consequence } = t.cancelling[SUBJECTS[status]];
   const aboutFee =
     fee && (status === 'submitted' ? t.refunded(money(fee.amountFils)) : t.notRefunded);
   return (
-    <ConfirmSheet
+    <ConfirmRequestSheet
       title={question}
       consequence={aboutFee ? `${consequence} ${aboutFee}` : consequence}
       confirm={{ label: t.cancelNow, onPress: () => cancel({ params: { id }, body: { status } }) }}
       keepLabel={t.keep}
-      isBusy={isLoading || isSuccess}
+      request={request}
       onClose={onClose}
-    >
-      <FailureNotice error={error} />
-    </ConfirmSheet>
+    />
   );
 }

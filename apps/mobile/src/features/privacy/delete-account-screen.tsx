@@ -1,9 +1,9 @@
 import { SECOND_MS, type DeletionObstacle } from '@city/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { FailureNotice, Loaded, useAppDispatch } from '../../api/index.ts';
+import { ConfirmRequestSheet } from '../../api/deferred.ts';
+import { Loaded, useAppDispatch } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { ConfirmSheet } from '../../ui/deferred.ts';
 import { Button, ListRow, RowGroup, Screen, Section } from '../../ui/index.ts';
 import { accountDeleted } from '../auth/index.ts';
 import { useProfile } from '../profile/index.ts';
@@ -71,7 +71,7 @@ function LastQuestion({ onClose }: { onClose: () => void }) {
   const t = useTexts(deletionTexts);
   const dispatch = useAppDispatch();
   const userId = useProfile().id;
-  const [deleteAccount, { error, isLoading, isSuccess }] = useDeleteAccountMutation();
+  const [deleteAccount, request] = useDeleteAccountMutation();
 
   const confirm = async () => {
     if ((await deleteAccount({ body: { userId } })).error) return;
@@ -80,15 +80,13 @@ function LastQuestion({ onClose }: { onClose: () => void }) {
   };
 
   return (
-    <ConfirmSheet
+    <ConfirmRequestSheet
       title={t.question}
       consequence={t.consequence}
       confirm={{ label: t.deleteNow, onPress: confirm }}
       keepLabel={t.keep}
-      isBusy={isLoading || isSuccess}
+      request={request}
       onClose={onClose}
-    >
-      <FailureNotice error={error} />
-    </ConfirmSheet>
+    />
   );
 }

@@ -2,9 +2,8 @@ import type { SignIn } from '@city/contract';
 import Globe from 'lucide-react-native/icons/globe';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
-import { FailureNotice } from '../../api/index.ts';
+import { ConfirmRequestSheet } from '../../api/deferred.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { ConfirmSheet } from '../../ui/deferred.ts';
 import { Badge, IconTile, LinkButton, ListRow } from '../../ui/index.ts';
 import { useEndSignInMutation } from './queries.ts';
 import { texts } from './texts.ts';
@@ -13,7 +12,7 @@ export function SignInRow({ id, device, isCurrent, signedInAt, lastUsedAt }: Sig
   const t = useTexts(texts);
   const { dateTime } = useFormat();
   const [isEnding, setIsEnding] = useState(false);
-  const [end, { error, isLoading, isSuccess }] = useEndSignInMutation();
+  const [end, request] = useEndSignInMutation();
   const name = device?.name || t.devices[device?.platform ?? 'unknown'];
   return (
     <>
@@ -34,16 +33,14 @@ export function SignInRow({ id, device, isCurrent, signedInAt, lastUsedAt }: Sig
         }
       />
       {isEnding && (
-        <ConfirmSheet
+        <ConfirmRequestSheet
           title={t.endQuestion(name)}
           consequence={t.endConsequence(dateTime(signedInAt))}
           confirm={{ label: t.endNow, onPress: () => end({ params: { id } }) }}
           keepLabel={t.keepSignIn}
-          isBusy={isLoading || isSuccess}
+          request={request}
           onClose={() => setIsEnding(false)}
-        >
-          <FailureNotice error={error} />
-        </ConfirmSheet>
+        />
       )}
     </>
   );

@@ -2,7 +2,8 @@ import type { Report } from '@city/contract';
 import { hasPassed, reopeningDeadline } from '@city/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { FailureNotice, useAppDispatch, useByServerClock } from '../../api/index.ts';
+import { ConfirmRequestSheet } from '../../api/deferred.ts';
+import { useAppDispatch, useByServerClock } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { ConfirmSheet } from '../../ui/deferred.ts';
 import { Button, goBack, Text } from '../../ui/index.ts';
@@ -43,7 +44,7 @@ export function NotFixedButton({ report: { id, timeline } }: { report: Report })
   const t = useTexts(texts);
   const { dateTime } = useFormat();
   const [isAsking, setIsAsking] = useState(false);
-  const [reopen, { error, isLoading }] = useReopenReportMutation();
+  const [reopen, request] = useReopenReportMutation();
   const deadline = reopeningDeadline(timeline);
   const isOver = useByServerClock((now) => hasPassed(deadline ?? now, now));
   if (!deadline || isOver) return null;
@@ -54,16 +55,14 @@ export function NotFixedButton({ report: { id, timeline } }: { report: Report })
       </Text>
       <Button kind="secondary" label={t.notFixed} onPress={() => setIsAsking(true)} />
       {isAsking && (
-        <ConfirmSheet
+        <ConfirmRequestSheet
           title={t.reopenQuestion}
           consequence={t.reopenConsequence}
           confirm={{ label: t.reopenNow, onPress: () => reopen({ params: { id } }) }}
           keepLabel={t.keepClosed}
-          isBusy={isLoading}
+          request={request}
           onClose={() => setIsAsking(false)}
-        >
-          <FailureNotice error={error} />
-        </ConfirmSheet>
+        />
       )}
     </>
   );

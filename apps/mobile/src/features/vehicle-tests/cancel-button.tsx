@@ -1,9 +1,9 @@
 import type { TestBooking } from '@city/contract';
 import { canCancelTest } from '@city/domain';
 import { useState } from 'react';
+import { ConfirmRequestSheet } from '../../api/deferred.ts';
 import { FailureNotice, serverNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { ConfirmSheet } from '../../ui/deferred.ts';
 import { Button } from '../../ui/index.ts';
 import { useCancelBookingMutation } from './queries.ts';
 import { texts } from './texts.ts';
@@ -11,26 +11,24 @@ import { texts } from './texts.ts';
 export function CancelButton({ booking: { id, slot, amountFils } }: { booking: TestBooking }) {
   const t = useTexts(texts);
   const { money } = useFormat();
-  const [send, { error, isLoading, isSuccess }] = useCancelBookingMutation();
+  const [send, request] = useCancelBookingMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const cancel = () => send({ params: { id } });
   // When it is too late no refund is promised, and the server's refusal states the rule.
   const begin = () => (canCancelTest(slot, serverNow()) ? setIsConfirming(true) : cancel());
   return (
     <>
-      {!isConfirming && <FailureNotice error={error} />}
-      <Button kind="quietDanger" label={t.cancel} isBusy={isLoading} onPress={begin} />
+      {!isConfirming && <FailureNotice error={request.error} />}
+      <Button kind="quietDanger" label={t.cancel} isBusy={request.isLoading} onPress={begin} />
       {isConfirming && (
-        <ConfirmSheet
+        <ConfirmRequestSheet
           title={t.cancelQuestion}
           consequence={t.cancelConsequence(money(amountFils))}
           confirm={{ label: t.cancelNow, onPress: cancel }}
           keepLabel={t.keep}
-          isBusy={isLoading || isSuccess}
+          request={request}
           onClose={() => setIsConfirming(false)}
-        >
-          <FailureNotice error={error} />
-        </ConfirmSheet>
+        />
       )}
     </>
   );

@@ -4,9 +4,10 @@ import { useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { ConfirmRequestSheet } from '../../api/deferred.ts';
 import { FailureNotice, Loaded } from '../../api/index.ts';
 import { commonTexts, useFormat, useTexts } from '../../i18n/index.ts';
-import { ConfirmSheet, TextField } from '../../ui/deferred.ts';
+import { TextField } from '../../ui/deferred.ts';
 import {
   Badge,
   Button,
@@ -89,20 +90,18 @@ function VehicleEditor({ vehicle }: { vehicle: Vehicle }) {
 
 function RemovalSheet({ id, onClose }: { id: string; onClose: () => void }) {
   const t = useTexts(texts);
-  const [removeVehicle, { error, isLoading }] = useRemoveVehicleMutation();
+  const [removeVehicle, request] = useRemoveVehicleMutation();
   const remove = async () => {
     if (!(await removeVehicle({ params: { id } })).error) goBack();
   };
   return (
-    <ConfirmSheet
+    <ConfirmRequestSheet
       title={t.removeQuestion}
       consequence={t.removeConsequence}
       confirm={{ label: t.remove, onPress: remove }}
       keepLabel={t.keep}
-      isBusy={isLoading}
+      request={request}
       onClose={onClose}
-    >
-      <FailureNotice error={error} />
-    </ConfirmSheet>
+    />
   );
 }

@@ -1,0 +1,1 @@
+export { ConfirmRequestSheet } from './confirm-request-sheet.tsx';
