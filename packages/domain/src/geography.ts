@@ -72,10 +72,10 @@ export function centreOf({ west, south, east, north }: Bounds): Point {
   return { latitude: (south + north) / 2, longitude: (west + east) / 2 };
 }
 
-const METRES_PER_DEGREE = 111_195;
+export const METRES_PER_DEGREE = 111_195;
 
 /** How much shorter a degree of longitude is than one of latitude. */
-const shrinkAt = (latitude: number) => Math.cos(latitude * (Math.PI / 180));
+export const shrinkAt = (latitude: number) => Math.cos(latitude * (Math.PI / 180));
 
 /** In a straight line. Across one city, the ground can be taken as flat. */
 export function distanceMetres(a: Point, b: Point): number {

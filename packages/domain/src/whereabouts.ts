@@ -2,12 +2,13 @@ import {
   boundsAround,
   boundsOf,
   boundsOverlap,
+  METRES_PER_DEGREE,
+  shrinkAt,
   type Coordinate,
   type Outline,
   type Point,
 } from './geography.ts';
 
-const METRES_PER_DEGREE = 111_000;
 /** Kerbs lie on a zone's edge, and towers throw a fix further off than it admits. */
 const KERB_METRES = 25;
 /** A rougher fix cannot tell neighbouring zones apart. */
@@ -20,7 +21,7 @@ export interface Fix {
 
 /** Each side of a ring, in metres east and north of a point. A zone is small enough to be flat. */
 function sidesAround({ latitude, longitude }: Point, ring: Coordinate[]) {
-  const eastScale = METRES_PER_DEGREE * Math.cos((latitude * Math.PI) / 180);
+  const eastScale = METRES_PER_DEGREE * shrinkAt(latitude);
   const corners = ring.map(([east, north]) => ({
     x: (east - longitude) * eastScale,
     y: (north - latitude) * METRES_PER_DEGREE,

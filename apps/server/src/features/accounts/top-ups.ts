@@ -1,10 +1,9 @@
 import type { Load } from '@city/contract';
-import { addMinutes, addMs, formats, SECOND_MS } from '@city/domain';
-import { sql } from 'kysely';
+import { addMs, formats, MINUTE_MS, SECOND_MS } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import { defineJob } from '../../platform/jobs/job.ts';
-import { amongFirst, workThrough } from '../../platform/jobs/sweeps.ts';
+import { amongFirst, nextCheckByAge, workThrough } from '../../platform/jobs/sweeps.ts';
 import { unlessOutage } from '../../platform/outside-service.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { notify } from '../notifications/index.ts';
@@ -14,7 +13,7 @@ import type { AccountsContext } from './context.ts';
 import { readLoad, type OwnedKey } from './read-accounts.ts';
 
 export const CHECK_MS = 5 * SECOND_MS;
-const LONGEST_CHECK_MINUTES = 10;
+const LONGEST_CHECK_MS = 10 * MINUTE_MS;
 
 type Arrival = Pick<Load, 'id' | 'kind' | 'amountFils'>;
 
@@ -83,11 +82,9 @@ export function checkTopUps(context: AccountsContext): Promise<void> {
     .select('id')
     .where('next_check_at', '<=', now)
     .orderBy('next_check_at');
-  // Claiming sets the next check, which is further away the longer the top-up has waited.
-  const byAge = sql`${addMs(now, CHECK_MS)}::timestamptz + (${now} - paid_at) / 20`;
   const claim = db
     .updateTable('loads')
-    .set({ next_check_at: sql`least(${byAge}, ${addMinutes(now, LONGEST_CHECK_MINUTES)})` })
+    .set({ next_check_at: nextCheckByAge('paid_at', now, CHECK_MS, LONGEST_CHECK_MS) })
     .where('id', '=', amongFirst(due))
     .returning(['id', 'user_id as userId']);
   return workThrough(claim, (key) => sendTopUp(context, key));

@@ -9,14 +9,14 @@ import {
   TRANSACTION_KINDS,
   type TransactionKind,
 } from '@city/domain';
-import { sql, type InferResult } from 'kysely';
+import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { isoText } from '../../platform/database/expressions.ts';
 import { toPage } from '../../platform/database/pages.ts';
 import { found } from '../../platform/refusal.ts';
 import { summariseItem } from './describe-item.ts';
+import { ownedBy, selectPayments, type Payment } from './read-payments.ts';
 
 const PAGE_SIZE = 30;
 
@@ -38,29 +38,6 @@ const periodOf = (month: string): Period => ({
 /** The kind is a literal, because a prepared plan can use a partial index only when it sees the value. */
 const matches = (kind: TransactionKind | undefined, { from, until }: Period) =>
   sql<boolean>`created_at >= ${from} and created_at < ${until} ${kind ? sql`and kind = ${sql.lit(kind)}` : sql``}`;
-
-const ownedBy = (db: Database, userId: string) =>
-  db.selectFrom('transactions').where('user_id', '=', userId);
-
-export const selectPayments = (db: Database, { userId }: { userId: string }) =>
-  ownedBy(db, userId)
-    .select((eb) => [
-      'id',
-      'kind',
-      'status',
-      'item',
-      'amount_fils as amountFils',
-      'vat_percent as vatPercent',
-      'receipt_ref as receiptRef',
-      'refund_reason as refundReason',
-      isoText(eb.ref('created_at')).as('createdAt'),
-      isoText(eb.ref('held_until')).as('heldUntil'),
-    ])
-    .orderBy('created_at', 'desc')
-    .orderBy('id', 'desc');
-
-/** A Transaction, as far as a list shows it. */
-export type Payment = InferResult<ReturnType<typeof selectPayments>>[number];
 
 function toEntry(payment: Payment, now: Date): HistoryEntry {
   const { id, kind, item, amountFils, createdAt, receiptRef } = payment;
@@ -142,13 +119,3 @@ export const listMonth = (db: Database, userId: string, month: string, kind?: Tr
   selectPayments(db, { userId })
     .where(matches(kind, periodOf(month)))
     .execute();
-
-const selectPayment = compileOnce((db, params: { userId: string; id: string }) =>
-  selectPayments(db, params)
-    .select(['supplier', 'paid_at as paidAt', 'refunded_at as refundedAt'])
-    .where('id', '=', params.id),
-);
-
-export async function readPayment(db: Database, userId: string, id: string) {
-  return found((await selectPayment(db, { userId, id }))[0]);
-}

@@ -1,6 +1,5 @@
-import { addMs, HOUR_MS, MINUTE_MS, msBetween, SECOND_MS } from '@city/domain';
-import { sql } from 'kysely';
-import { amongFirst, workThrough } from '../../platform/jobs/sweeps.ts';
+import { HOUR_MS, MINUTE_MS, msBetween, SECOND_MS } from '@city/domain';
+import { amongFirst, nextCheckByAge, workThrough } from '../../platform/jobs/sweeps.ts';
 import { abandonOrder } from './abandon-order.ts';
 import type { PaymentsContext } from './context.ts';
 import { settleOrLeaveToPoller } from './settle.ts';
@@ -23,13 +22,9 @@ export function pollPayments(context: PaymentsContext): Promise<void> {
     .select('id')
     .where('next_check_at', '<=', now)
     .orderBy('next_check_at');
-  // Claiming sets the next check: a twentieth of the payment's age away, from 3 seconds to an hour.
-  const byAge = sql`${now}::timestamptz + (${now} - created_at) / 20`;
   const claim = db
     .updateTable('transactions')
-    .set({
-      next_check_at: sql`least(greatest(${byAge}, ${addMs(now, POLL_MS)}), ${addMs(now, HOUR_MS)})`,
-    })
+    .set({ next_check_at: nextCheckByAge('created_at', now, POLL_MS, HOUR_MS) })
     .where('id', '=', amongFirst(due))
     .returningAll();
   return workThrough(claim, (transaction) =>

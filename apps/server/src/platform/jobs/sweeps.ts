@@ -1,3 +1,4 @@
+import { addMs } from '@city/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import pMap from 'p-map';
 import type { Database } from '../database/connection.ts';
@@ -9,6 +10,12 @@ const CALLS_AT_ONCE = 8;
 export const amongFirst = <Tables, From extends keyof Tables, Row>(
   due: SelectQueryBuilder<Tables, From, Row>,
 ) => sql<string>`any(array${due.limit(sql.lit(BATCH_SIZE)).forNoKeyUpdate().skipLocked()})`;
+
+/** When to ask again: after a twentieth of the row's age, counted from `column`, within bounds. */
+export function nextCheckByAge(column: string, now: Date, soonestMs: number, latestMs: number) {
+  const byAge = sql`${now}::timestamptz + (${now} - ${sql.ref(column)}) / 20`;
+  return sql<Date>`least(greatest(${byAge}, ${addMs(now, soonestMs)}), ${addMs(now, latestMs)})`;
+}
 
 /** Commits one batch after another, until one that was not full. `work` gives its batch's size. */
 export async function inBatches(
