@@ -54,7 +54,7 @@ test('an expired token is never sent, and Home comes with the refresh', async ()
 });
 
 test('Home is read anew when it is asked for after the refresh has left', async () => {
-  let late;
+  let late: Promise<unknown> | undefined;
   const { client } = await startWithOldToken(PAST, () => {
     late = client.call('GET /v1/dashboard', {});
   });
