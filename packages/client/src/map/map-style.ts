@@ -1,4 +1,4 @@
-import { centreOf, type Coordinate, type Point } from '@city/domain';
+import type { Coordinate } from '@city/domain';
 import type { Feature, Geometry } from 'geojson';
 import type {
   FilterSpecification,
@@ -30,14 +30,10 @@ export function useTileStyle(isDark: boolean): StyleSpecification | undefined {
   return styles[name];
 }
 
-const feature = (geometry: Geometry, properties = {}): Feature => ({
+export const feature = (geometry: Geometry, properties = {}): Feature => ({
   type: 'Feature',
   geometry,
   properties,
-});
-const pointAt = ({ longitude, latitude }: Point): Geometry => ({
-  type: 'Point',
-  coordinates: [longitude, latitude],
 });
 const source = (features: Feature[]): GeoJSONSourceSpecification => ({
   type: 'geojson',
@@ -83,14 +79,19 @@ export function outlineStyle(colors: MapProps['colors']): StyleSpecification {
 
 export const onlyArea = (id = ''): FilterSpecification => ['==', ['get', 'id'], id];
 
-type Overlays = Pick<
-  MapProps,
-  'colors' | 'areas' | 'selectedAreaId' | 'pins' | 'selectedPinId' | 'userPosition'
->;
+export type Overlay = 'areas' | 'labels' | 'pins' | 'user';
 
+const NO_OVERLAYS: Record<Overlay, GeoJSONSourceSpecification> = {
+  areas: { ...source([]), promoteId: 'id', buffer: 16 },
+  labels: source([]),
+  pins: source([]),
+  user: source([]),
+};
+
+/** They start empty, because MapLibre copies and compares all that a style holds. */
 export function withOverlays(
   base: StyleSpecification,
-  { colors, areas = [], selectedAreaId, pins = [], selectedPinId, userPosition }: Overlays,
+  colors: MapProps['colors'],
 ): StyleSpecification {
   const lettering = {
     'text-size': 13,
@@ -104,27 +105,14 @@ export function withOverlays(
   };
   return {
     ...base,
-    sources: {
-      ...base.sources,
-      areas: source(areas.map(({ id, color, outline }) => feature(outline, { id, color }))),
-      // The first label wins a collision, and it must name the area that a tap there would choose.
-      labels: source(
-        [...areas].reverse().map(({ id, bounds }) => feature(pointAt(centreOf(bounds)), { id })),
-      ),
-      pins: source(
-        pins.map(({ id, label, point }) =>
-          feature(pointAt(point), { id, label, isSelected: id === selectedPinId }),
-        ),
-      ),
-      user: source(userPosition ? [feature(pointAt(userPosition))] : []),
-    },
+    sources: { ...base.sources, ...NO_OVERLAYS },
     layers: [
       ...base.layers,
       {
         id: AREAS_LAYER,
         source: 'areas',
         type: 'fill',
-        paint: { 'fill-color': ['get', 'color'], 'fill-opacity': 0.3 },
+        paint: { 'fill-color': ['get', 'color'], 'fill-opacity': 0.3, 'fill-antialias': false },
       },
       {
         id: 'area-edges',
@@ -136,7 +124,7 @@ export function withOverlays(
         id: SELECTION_LAYER,
         source: 'areas',
         type: 'line',
-        filter: onlyArea(selectedAreaId),
+        filter: onlyArea(),
         layout: { 'line-join': 'round' },
         paint: { 'line-color': colors.selection, 'line-width': 3 },
       },

@@ -3,15 +3,8 @@ import { distanceMetres } from '@city/domain';
 import { Map as MapLibre, setWorkerUrl, type MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { MapProps } from './map.ts';
-import {
-  AREAS_LAYER,
-  onlyArea,
-  outlineStyle,
-  PINS_LAYER,
-  SELECTION_LAYER,
-  useTileStyle,
-  withOverlays,
-} from './map-style.ts';
+import { AREAS_LAYER, outlineStyle, PINS_LAYER, useTileStyle, withOverlays } from './map-style.ts';
+import { useOverlays } from './use-overlays.ts';
 
 export { prewarm } from 'maplibre-gl';
 
@@ -35,17 +28,19 @@ const viewOf = ({ camera, insets }: Pick<MapProps, 'camera' | 'insets'>) => ({
 });
 
 export default function MapLibreMap(props: MapProps) {
-  const { camera, insets, colors, isDark, areas, selectedAreaId, userPosition } = props;
-  const { pins, selectedPinId } = props;
+  const { camera, insets, colors, isDark, areas, pins } = props;
   const container = useRef<HTMLDivElement>(null);
-  const [map, setMap] = useState<MapLibre>();
+  const [styled, setStyled] = useState<{ map: MapLibre }>();
+  const map = styled?.map;
   const tileStyle = useTileStyle(isDark);
 
   const create = useEffectEvent((element: HTMLElement) => {
     const { bounds, padding } = viewOf(props);
     return new MapLibre({
       container: element,
-      style: outlineStyle(colors),
+      style: withOverlays(outlineStyle(colors), colors),
+      validateStyle: false,
+      trackResize: false,
       bounds,
       fitBoundsOptions: { padding },
       minZoom: 8,
@@ -67,7 +62,8 @@ export default function MapLibreMap(props: MapProps) {
       .sort((a, b) => distanceMetres(tapped, a.point) - distanceMetres(tapped, b.point));
     if (nearest && props.onPressPin) return props.onPressPin(nearest.id);
 
-    const [areaId] = idsIn(AREAS_LAYER);
+    const areaIds = idsIn(AREAS_LAYER);
+    const areaId = areas?.filter(({ id }) => areaIds.includes(id)).at(-1)?.id;
     props.onPressArea?.(areaId);
     if (areaId === undefined) props.onPressPoint?.(tapped);
   });
@@ -77,31 +73,24 @@ export default function MapLibreMap(props: MapProps) {
     const created = create(container.current);
     created.touchZoomRotate.disableRotation();
     created.on('click', (event) => onClick(event));
-    void created.once('style.load', () => setMap(created));
-    return () => created.remove();
+    created.on('style.load', () => setStyled({ map: created }));
+    // Left to itself, MapLibre would draw anew at a default size whenever a screen hides it.
+    const sizes = new ResizeObserver(() => {
+      const [box, canvas] = [created.getContainer(), created.getCanvas()];
+      if (box.clientWidth !== canvas.clientWidth || box.clientHeight !== canvas.clientHeight)
+        created.resize();
+    });
+    sizes.observe(container.current);
+    return () => {
+      sizes.disconnect();
+      created.remove();
+    };
   }, []);
 
-  const currentSelection = useEffectEvent(() => selectedAreaId);
-
-  // MapLibre compares styles and applies only what differs.
   useEffect(() => {
-    map?.setStyle(
-      withOverlays(tileStyle ?? outlineStyle(colors), {
-        colors,
-        areas,
-        selectedAreaId: currentSelection(),
-        pins,
-        selectedPinId,
-        userPosition,
-      }),
-      { validate: false },
-    );
-  }, [map, tileStyle, colors, areas, pins, selectedPinId, userPosition]);
-
-  // Comparing styles walks every outline, which is too slow for a tap.
-  useEffect(() => {
-    if (map?.getLayer(SELECTION_LAYER)) map.setFilter(SELECTION_LAYER, onlyArea(selectedAreaId));
-  }, [map, selectedAreaId]);
+    map?.setStyle(withOverlays(tileStyle ?? outlineStyle(colors), colors));
+  }, [map, tileStyle, colors]);
+  const isDrawing = useOverlays(styled, props);
 
   const show = useEffectEvent((on: MapLibre | undefined, target = camera) => {
     const { bounds, padding } = viewOf({ camera: target, insets });
@@ -121,5 +110,12 @@ export default function MapLibreMap(props: MapProps) {
     credits?.style.setProperty('bottom', `${bottom}px`);
   }, [map, bottom]);
 
-  return <div ref={container} dir="ltr" style={{ position: 'absolute', inset: 0 }} />;
+  return (
+    <div
+      ref={container}
+      aria-busy={isDrawing}
+      dir="ltr"
+      style={{ position: 'absolute', inset: 0 }}
+    />
+  );
 }
