@@ -15,7 +15,10 @@ type Check = Sighting & { id: string; checkerId: string; now: Date };
 const recentSince = (now: Expression<Date>) =>
   sql<Date>`(${now} - ${sql.lit(RECENT_MINUTES)} * interval '1 minute')`;
 
-/** One statement asks every source and records what they said. An unknown zone gives no row. */
+/**
+ * One statement asks every source and records what they said. An unknown zone gives no row, and
+ * nor does a retired one with no cover, since nobody could have paid there.
+ */
 const compileChecks = (sources: CoverSource[]) =>
   compileOnce((db, { checksJson }: { checksJson: string }) => {
     const now = sql<Date>`asked.now`;
@@ -33,10 +36,12 @@ const compileChecks = (sources: CoverSource[]) =>
       .insertInto('plate_checks')
       .columns(['id', 'zone_id', 'checker_id', 'plate', 'checked_at', 'covers'])
       .expression(
-        sql`select asked.id, zones.id, "checkerId", plate, ${now},
-            to_jsonb(array(${sql.join(answers, sql` union all `)}))
+        sql`select asked.id, zones.id, "checkerId", plate, ${now}, to_jsonb(covers)
           from jsonb_to_recordset(${checksJson}) asked (id uuid, "checkerId" uuid, plate jsonb, "zoneId" text, now timestamptz),
-            lateral (select id from zones where id = ${zoneId} limit 1) zones`,
+            lateral (select id, retired_at, array(${sql.join(answers, sql` union all `)}) as covers
+              from zones where id = ${zoneId} limit 1) zones
+          where retired_at is null
+            or ${now} < any(select (cover ->> 'until')::timestamptz from unnest(covers) cover)`,
       )
       .returning((eb) => [
         'id',

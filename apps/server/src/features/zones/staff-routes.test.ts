@@ -101,18 +101,19 @@ test('a holiday makes parking free until it is removed', async () => {
   expect(await priceOfAnHour('D1')).toBe(400);
 });
 
-test('a retired zone sells nothing, honours what was paid, and comes back with an import', async () => {
+test('a retired zone sells nothing, honours what was paid, calls nobody uncovered, and comes back with an import', async () => {
   await upload(false, { id: 'E1' });
   const driver = await newDriver(city);
-  const { plate } = await driver.park(60, 'E1');
+  const { id: sessionId, plate } = await driver.park(60, 'E1');
   await call('DELETE /v1/staff/zones/:id', { params: { id: 'E1' } });
 
   await refuses(priceOfAnHour('E1'), 'zoneNotFound');
   expect((await call('GET /v1/zones')).map(({ id }) => id)).not.toContain('E1');
   expect((await driver.call('GET /v1/parking/habits')).recentZones).toEqual([]);
-  expect(
-    (await call('POST /v1/staff/plate-checks', { body: { plate, zoneId: 'E1' } })).isCovered,
-  ).toBe(true);
+  const checkPlate = () => call('POST /v1/staff/plate-checks', { body: { plate, zoneId: 'E1' } });
+  expect((await checkPlate()).isCovered).toBe(true);
+  await driver.call('POST /v1/parking/sessions/:id/end', { params: { id: sessionId } });
+  await refuses(checkPlate(), 'zoneNotFound');
 
   await upload(false, { id: 'E1' });
   expect(await priceOfAnHour('E1')).toBe(400);
