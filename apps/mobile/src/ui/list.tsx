@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { use, useEffect, useRef, useState, type ReactElement } from 'react';
+import { use, useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { Card } from './card.tsx';
 import { useEndRoom } from './floating-action.tsx';
 import { useIsUndisplayed } from './navigation.ts';
@@ -13,6 +14,19 @@ interface Props<Item> {
   header?: ReactElement;
   empty?: ReactElement;
   onEndReached?: () => unknown;
+}
+
+/**
+ * A cell's size arrives a moment after it is measured. If a search has shortened the list by then,
+ * FlashList's handler for the old row throws, so the size goes to the cell's present handler.
+ */
+function Cell({ onLayout, ...cell }: ViewProps) {
+  const handler = useRef(onLayout);
+  useLayoutEffect(() => {
+    handler.current = onLayout;
+    return () => (handler.current = undefined);
+  }, [onLayout]);
+  return <View {...cell} onLayout={(event) => handler.current?.(event)} />;
 }
 
 /** A list of any length, which draws only the rows in view. Its screen must not scroll as well. */
@@ -46,6 +60,7 @@ export function List<Item extends { id: string }>({
       renderItem={({ item }) => (
         <Card style={{ paddingVertical: 0, marginBottom: 8 }}>{renderRow(item)}</Card>
       )}
+      CellRendererComponent={Cell}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={{ marginBottom: metrics.gap }}
       ListEmptyComponent={empty}
