@@ -39,7 +39,11 @@ export function Sheet({ title, onClose, tall, children }: PropsWithChildren<Shee
             centredColumn,
             styles.sheet,
             tall && { flexGrow: 1 },
-            { backgroundColor: colors.background, paddingBottom: insets.bottom + metrics.margin },
+            {
+              backgroundColor: colors.background,
+              borderColor: colors.line,
+              paddingBottom: insets.bottom + metrics.margin,
+            },
           ]}
         >
           <Row spread>
@@ -96,6 +100,8 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: metrics.gap,
     padding: metrics.margin,
+    // In the dark, the scrim alone does not show where the sheet begins.
+    borderTopWidth: 1,
     borderTopLeftRadius: 28,
     borderTopRightRadius: 28,
   },

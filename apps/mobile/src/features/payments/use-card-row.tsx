@@ -22,7 +22,7 @@ export function useCardRow() {
     const month = code(`${card.expiryMonth.slice(5)}/${card.expiryMonth.slice(2, 4)}`);
     return {
       leading,
-      title: code(`${schemeName(card.scheme)} •••• ${card.lastDigits}`),
+      title: code(`${schemeName(card.scheme)} ••••\u00A0${card.lastDigits}`),
       detail: isExpired(card) ? t.expired(month) : t.expires(month),
     };
   };

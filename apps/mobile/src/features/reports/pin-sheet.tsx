@@ -4,7 +4,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { FailureNotice } from '../../api/index.ts';
 import { useFormat, useIsRightToLeft, useTexts } from '../../i18n/index.ts';
 import { SearchField, Sheet } from '../../ui/deferred.ts';
@@ -54,13 +54,18 @@ export function PinSheet({ start, onConfirm, onClose }: Props) {
         <LandmarkList typed={typed} onChoose={goTo} />
       ) : (
         <>
-          <PinMap camera={camera} point={pin} onPressPoint={setPin} />
-          {!pin && <Text variant="caption">{t.pinHint}</Text>}
-          {isOutside ? (
-            <FailureNotice error={{ code: 'outsideCity' }} />
-          ) : (
-            pin && <PlaceInWords point={pin} />
-          )}
+          <View style={{ flex: 1, minHeight: 140 }}>
+            <PinMap camera={camera} point={pin} onPressPoint={setPin} />
+          </View>
+          {/* Large text scrolls, or it would leave no map to tap. */}
+          <ScrollView style={{ flexGrow: 0 }} alwaysBounceVertical={false}>
+            {!pin && <Text variant="caption">{t.pinHint}</Text>}
+            {isOutside ? (
+              <FailureNotice error={{ code: 'outsideCity' }} />
+            ) : (
+              pin && <PlaceInWords point={pin} />
+            )}
+          </ScrollView>
           {pin && <Arrows pin={pin} onMove={goTo} />}
           <Button label={t.confirmPin} isDisabled={!pin || isOutside} onPress={confirm} />
         </>
