@@ -5,10 +5,10 @@ export const intents = {
     ادفع, دفع, سداد, سدد, تسديد, حاسب`,
   extend: `extend, extension, extnd, xtend, prolong, longer, increase, running late, stay more
     badhao, dagdag, push, maded, madded, maddid, tamdeed, zeed, zid, zawed, zawwed
-    let my parking expire, keep it going, bump up, top it up
+    let my parking expire, keep it going, bump up, top it up, stay longer, stay a bit longer
     مدد, مد, تمديد, زيد, زود, زيادة, طول, إطالة, تأخر, متأخر, بطول, هتأخر, مدها, مده`,
   more: `more, extra, another, additional, further, second, kaman
-    كمان, إضافي, ثاني, تاني, أخرى, أكثر, أكتر`,
+    كمان, إضافي, إضافيا, ثاني, تاني, أخرى, أكثر, أكتر`,
   add: `add, put, register, enter, include, save, insert, enrol, enroll, 7ot, 7et, adeef, adif
     dayef, list my, upload, idagdag, ilagay, dif, deef, zeed, ad
     أضف, ضيف, إضافة, حط, سجل, تسجيل, دخل, إدخال, احفظ, إدراج, أدرج`,
@@ -23,7 +23,7 @@ export const intents = {
     currently
     حالي, نشط, فعال, شغال, ساري, مدفوع, مغطى, مفعل`,
   time: `time, duration, wa2t, wagt
-    وقت, مدة`,
+    وقت, وقتا, مدة`,
 
   where: `where, wheres, find, locate, location, located, address, directions, search
     looking for, way to, saan, kahan, kidhar, circling, wen, wein, wain, ween, fen, fein, feen

@@ -155,7 +155,12 @@ export const RULES: [actions: ActionName | ActionName[], ...patterns: string[]][
     'toll|tollGate add|extend|more money|balance|currency',
     'toll|tollGate low ~3',
   ],
-  ['account.link', 'fareCard|toll add !parking ~4', 'link account|card !when ~0'],
+  [
+    'account.link',
+    'fareCard|toll add !parking ~4',
+    'fareCard|toll new app',
+    'link account|card !when ~0',
+  ],
   [
     'accounts',
     'fareCard|toll balance|howMuch|remaining|money|show|account !parking !cost ~4',

@@ -126,7 +126,7 @@ export const subjects = {
   points: `points, reward, loyalty, nol plus, noqat, nuqat, no2at
     نقاط, نقط, نقطة, مكافآت, مكافأة, ولاء, بوينتس`,
   payments: `transaction, txn, payment, statement, spending, expenses, purchases, charges
-    recharges, topups, top ups, activity, mo3amalat, my refund
+    recharges, topups, top ups, activity, mo3amalat, my refund, charged twice, double charged
     معاملات, معاملة, مدفوعات, دفعات, دفعة, عمليات, عملية, كشف حساب, مصاريف, مصروفات, حركات, شحنات, كشف مدفوعات, كشف معاملات, كشف عمليات`,
 
   settings: `settings, setting, preferences, profile, persona, my details, personal details
@@ -141,6 +141,7 @@ export const subjects = {
     contact details
     إيميل, بريد, رقم هاتف, رقم جوال, رقم موبايل, رقم تلفون, رقم تليفون, رقمي`,
   notifications: `notification, notif, alerts, emailing, texting me, messaging me, reminders
+    sending me emails, sending emails
     إشعارات, إشعار, تنبيهات, نوتيفيكيشن, رسائل, مسجات`,
   app: `app, this application, here
     تطبيق, برنامج, أبلكيشن, آب`,
