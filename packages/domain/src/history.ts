@@ -16,6 +16,8 @@ export const PURCHASE_STANDINGS: Record<PurchaseStage, Standing> = {
 export const includedVatFils = (amountFils: number, vatPercent: number) =>
   divideRoundingHalfUp(amountFils * vatPercent, 100 + vatPercent);
 
+export const MONTH_PATTERN = /^2\d{3}-(0[1-9]|1[0-2])$/;
+
 /** `YYYY-MM` */
 export const dubaiMonth = (instant: Instant) => dubaiDate(instant).slice(0, 7);
 

@@ -20,3 +20,4 @@ export { TabNavigator, type Tab } from './tab-navigator.tsx';
 export { Text } from './text.tsx';
 export { metrics, useColors, useIsDark, useIsTextLarge, type Tone } from './theme.ts';
 export { Touchable } from './touchable.tsx';
+export { useLinkParam } from './use-link-param.ts';

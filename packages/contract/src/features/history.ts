@@ -1,9 +1,9 @@
-import { PURCHASE_STAGES, TRANSACTION_KINDS } from '@city/domain';
+import { MONTH_PATTERN, PURCHASE_STAGES, TRANSACTION_KINDS } from '@city/domain';
 import { Type, type Static } from 'typebox';
 import { defineEndpoints } from '../define-endpoints.ts';
 import { Fils, Id, Locale, Localised, Moment, Nullable } from '../shapes.ts';
 
-const Month = Type.String({ pattern: '^2\\d{3}-(0[1-9]|1[0-2])$' });
+const Month = Type.String({ pattern: MONTH_PATTERN.source });
 const Kind = Type.Enum(TRANSACTION_KINDS);
 
 const HistoryEntry = Type.Object({

@@ -6,7 +6,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useFailureText } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { TextField } from '../../ui/deferred.ts';
-import { Card, Chips, Notice, RowGroup, Screen } from '../../ui/index.ts';
+import { Card, Chips, Notice, RowGroup, Screen, useLinkParam } from '../../ui/index.ts';
 import { PayButton, PaymentMethod, useCheckout } from '../payments/deferred.ts';
 import { BalanceFact } from './balances.tsx';
 import { amountForm } from './forms.ts';
@@ -21,7 +21,6 @@ interface Props {
   account: LinkedAccount;
   openLoads: Load[];
   method: LoadMethod;
-  suggested: string | undefined;
 }
 
 function orderFor(
@@ -34,17 +33,20 @@ function orderFor(
     : { product: 'fareCardRecharge', accountId, amountFils, method };
 }
 
-export function AmountStep({ account, openLoads, method, suggested = '50' }: Props) {
+export function AmountStep({ account, openLoads, method }: Props) {
   const t = useTexts(texts);
+  const [linkedAmount = '50', setLinkedAmount] = useLinkParam('amount');
   const explain = useFailureText();
   const { control, setValue, trigger } = useForm({
     resolver: yupResolver(amountForm(explain({ code: 'invalidRechargeAmount' }))),
-    defaultValues: { amount: suggested },
+    defaultValues: { amount: linkedAmount },
     mode: 'onChange',
   });
   // A link may suggest an amount that is not allowed.
   useEffect(() => void trigger(), [trigger]);
-  const amountFils = readRechargeAmount(useWatch({ control, name: 'amount' }));
+  const amount = useWatch({ control, name: 'amount' });
+  useEffect(() => setLinkedAmount(amount), [amount, setLinkedAmount]);
+  const amountFils = readRechargeAmount(amount);
   const checkout = useCheckout(amountFils ? orderFor(account, method, amountFils) : undefined);
 
   return (

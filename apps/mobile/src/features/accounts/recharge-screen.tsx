@@ -1,10 +1,10 @@
 import type { LinkedAccount } from '@city/contract';
-import type { AccountKind, LoadMethod } from '@city/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import type { AccountKind } from '@city/domain';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { Loaded } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { Button, Screen } from '../../ui/index.ts';
+import { Button, Screen, useLinkParam } from '../../ui/index.ts';
 import { AmountStep } from './amount-step.tsx';
 import { loadLink } from './kinds.ts';
 import { LinkPrompt } from './link-prompts.tsx';
@@ -21,11 +21,11 @@ export const TollRechargeScreen = () => <RechargeScreen kind="toll" />;
 /** Its link may give an `amount` in dirhams, and `method=number` to skip the tap. */
 function RechargeScreen({ kind }: { kind: AccountKind }) {
   const t = useTexts(texts);
-  const params = useLocalSearchParams<{ amount?: string; method?: string }>();
+  const [linkedMethod, chooseMethod] = useLinkParam('method');
   const query = useAccountsQuery();
   useFreshAccounts(query);
   const hasNfc = useHasNfc();
-  const [chosenMethod, setChosenMethod] = useState<LoadMethod>();
+  const [hasTapped, setHasTapped] = useState(false);
 
   const account = query.data?.accounts.find((linked) => linked.kind === kind);
   if (!query.data || !account || hasNfc === undefined) {
@@ -37,16 +37,10 @@ function RechargeScreen({ kind }: { kind: AccountKind }) {
   }
 
   const openLoads = query.data.openLoads.filter((load) => load.kind === kind);
-  const canTap = hasNfc && kind === 'fareCard' && params.method !== 'number';
-  const method = canTap ? chosenMethod : 'number';
-  if (method)
+  const canTap = hasNfc && kind === 'fareCard' && linkedMethod !== 'number';
+  if (hasTapped || !canTap)
     return (
-      <AmountStep
-        account={account}
-        openLoads={openLoads}
-        method={method}
-        suggested={params.amount}
-      />
+      <AmountStep account={account} openLoads={openLoads} method={canTap ? 'tap' : 'number'} />
     );
 
   // A tap also writes what was paid for earlier. Say so before asking for more money.
@@ -54,8 +48,8 @@ function RechargeScreen({ kind }: { kind: AccountKind }) {
   return (
     <FirstTap
       card={account}
-      onRead={() => (earlier ? router.replace(loadLink(earlier.id)) : setChosenMethod('tap'))}
-      onSkip={() => setChosenMethod('number')}
+      onRead={() => (earlier ? router.replace(loadLink(earlier.id)) : setHasTapped(true))}
+      onSkip={() => chooseMethod('number')}
     />
   );
 }

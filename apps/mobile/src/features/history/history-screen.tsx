@@ -1,11 +1,26 @@
-import { dubaiMonth, monthsBetween, TRANSACTION_KIND_NAMES, TRANSACTION_KINDS } from '@city/domain';
+import {
+  dubaiMonth,
+  MONTH_PATTERN,
+  monthsBetween,
+  TRANSACTION_KIND_NAMES,
+  TRANSACTION_KINDS,
+} from '@city/domain';
 import Download from 'lucide-react-native/icons/download';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useState } from 'react';
 import { FailureNotice, Loaded, useByServerClock } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { List } from '../../ui/deferred.ts';
-import { Button, Card, Column, EmptyState, Notice, Row, Screen, Text } from '../../ui/index.ts';
+import {
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  Notice,
+  Row,
+  Screen,
+  Text,
+  useLinkParam,
+} from '../../ui/index.ts';
 import { EntryRow } from './entry-row.tsx';
 import { FilterChoice } from './filter-choice.tsx';
 import { useShareMonthMutation, type Filter } from './queries.ts';
@@ -19,7 +34,12 @@ export function HistoryScreen() {
   const locale = useLocale();
   const format = useFormat();
   const thisMonth = useByServerClock(dubaiMonth);
-  const [filter, setFilter] = useState<Filter>({});
+  const [linkedKind, chooseKind] = useLinkParam('kind');
+  const [linkedMonth, chooseMonth] = useLinkParam('month');
+  const filter: Filter = {
+    kind: TRANSACTION_KINDS.find((kind) => kind === linkedKind),
+    month: linkedMonth?.match(MONTH_PATTERN)?.[0],
+  };
   const query = useHistory(filter);
   const hint = filter.kind || filter.month ? t.noneFilteredHint : t.noneHint;
 
@@ -32,7 +52,7 @@ export function HistoryScreen() {
           options={TRANSACTION_KINDS}
           nameOf={(kind) => TRANSACTION_KIND_NAMES[kind][locale]}
           value={filter.kind}
-          onChange={(kind) => setFilter({ ...filter, kind })}
+          onChange={chooseKind}
         />
         <FilterChoice
           title={t.month}
@@ -40,7 +60,7 @@ export function HistoryScreen() {
           options={monthsBetween(query.firstMonth ?? thisMonth, thisMonth)}
           nameOf={format.month}
           value={filter.month}
-          onChange={(month) => setFilter({ ...filter, month })}
+          onChange={chooseMonth}
         />
       </Row>
       <Loaded query={query}>

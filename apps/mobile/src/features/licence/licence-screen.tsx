@@ -9,7 +9,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { asFailure, Loaded, serverNow, useFailureText } from '../../api/index.ts';
 import { commonTexts, useFormat, useTexts } from '../../i18n/index.ts';
-import { EmptyState, Fact, Notice, RowGroup, Screen } from '../../ui/index.ts';
+import { EmptyState, Fact, Notice, RowGroup, Screen, useLinkParam } from '../../ui/index.ts';
 import { locationsLink } from '../locations/index.ts';
 import { PayButton, PaymentMethod, useCheckout } from '../payments/deferred.ts';
 import { RenewalAlert } from './alerts.tsx';
@@ -24,7 +24,15 @@ export function LicenceScreen() {
   const { moment } = useFormat();
   const explain = useFailureText();
   const query = useLicenceQuery();
-  const [delivery, setDelivery] = useState<Delivery>({ method: 'digital' });
+  // A courier's address is personal, so it stays out of the link.
+  const [linkedMethod, setLinkedMethod] = useLinkParam('delivery');
+  const [delivery, setDelivery] = useState<Delivery>({
+    method: linkedMethod === 'kiosk' ? 'kiosk' : 'digital',
+  });
+  const chooseDelivery = (chosen: Delivery) => {
+    setDelivery(chosen);
+    setLinkedMethod(chosen.method);
+  };
 
   const { licence, openRenewalId, isStale } = query.data ?? {};
   const obstacle = licence && renewalObstacle(licence, serverNow());
@@ -52,7 +60,7 @@ export function LicenceScreen() {
       {openRenewalId ? <RenewalAlert id={openRenewalId} /> : obstacle && <Blocked by={obstacle} />}
       {canRenew && (
         <>
-          <DeliveryChoice delivery={delivery} onChange={setDelivery} />
+          <DeliveryChoice delivery={delivery} onChange={chooseDelivery} />
           {checkout.quote && <Terms {...checkout.quote} />}
           <PaymentMethod />
         </>

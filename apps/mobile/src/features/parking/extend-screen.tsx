@@ -1,9 +1,8 @@
 import { fitDuration, LONGEST_STAY_MINUTES } from '@city/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { Loaded, serverNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { Fact, RowGroup, Screen } from '../../ui/index.ts';
+import { Fact, RowGroup, Screen, useLinkParam } from '../../ui/index.ts';
 import { PayButton, PaymentMethod, useCheckout } from '../payments/deferred.ts';
 import { DurationPicker } from './duration-picker.tsx';
 import { FeeCard } from './fee-card.tsx';
@@ -15,11 +14,10 @@ import { texts } from './texts.ts';
 export function ExtendScreen() {
   const t = useTexts(texts);
   const format = useFormat();
-  const { id, minutes } = useLocalSearchParams<{ id: string; minutes?: string }>();
+  const { id } = useLocalSearchParams<{ id: string }>();
   const query = useParkingSessionQuery({ params: { id } });
-  const [durationMinutes, setDurationMinutes] = useState(
-    fitDuration(Number(minutes) || 0, LONGEST_STAY_MINUTES),
-  );
+  const [minutes, chooseMinutes] = useLinkParam('minutes');
+  const durationMinutes = fitDuration(Number(minutes) || 0, LONGEST_STAY_MINUTES);
   const checkout = useCheckout({ product: 'parkingExtension', sessionId: id, durationMinutes });
 
   const lapsed = checkout.failure?.code === 'sessionNotActive' ? query.currentData : undefined;
@@ -45,7 +43,7 @@ export function ExtendScreen() {
               minutes={durationMinutes}
               maxMinutes={session.zone.maxMinutes}
               from={session.endsAt}
-              onChange={setDurationMinutes}
+              onChange={chooseMinutes}
             />
             {!checkout.quote?.nothingToPay && <PaymentMethod />}
             {checkout.quote && <FeeCard quote={checkout.quote} />}

@@ -1,13 +1,12 @@
 import { fitDuration, LONGEST_STAY_MINUTES, minutesLeftToBuy, normaliseDigits } from '@city/domain';
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { router } from 'expo-router';
 import { asFailure, FailureNotice, Loaded } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { RowGroup, Screen } from '../../ui/index.ts';
+import { RowGroup, Screen, useLinkParam } from '../../ui/index.ts';
 import { PayButton, PaymentMethod, useCheckout } from '../payments/deferred.ts';
 import { VehicleChoiceRow } from '../vehicles/deferred.ts';
-import { useVehicleChoice } from '../vehicles/index.ts';
+import { useLinkedVehicleChoice } from '../vehicles/index.ts';
 import { PositionWarning, ZoneChoiceRow } from '../zones/deferred.ts';
 import { useWhereabouts, useZoneQuery } from '../zones/index.ts';
 import { DurationPicker } from './duration-picker.tsx';
@@ -16,23 +15,20 @@ import { sessionLink } from './links.ts';
 import { texts } from './texts.ts';
 import { useHabits } from './use-habits.ts';
 
-const chooseZone = (id: string) => router.setParams({ zone: id });
-
 export function StartParkingScreen() {
   const t = useTexts(texts);
-  const params = useLocalSearchParams<{ zone?: string; vehicle?: string; minutes?: string }>();
-  const zoneQuery = useZoneQuery(params.zone ? { params: { id: params.zone } } : skipToken);
-  const vehicleChoice = useVehicleChoice(params.vehicle);
+  const [zoneId, chooseZone] = useLinkParam('zone');
+  const [minutes = '', chooseMinutes] = useLinkParam('minutes');
+  const zoneQuery = useZoneQuery(zoneId ? { params: { id: zoneId } } : skipToken);
+  const vehicleChoice = useLinkedVehicleChoice();
   const habits = useHabits();
   const whereabouts = useWhereabouts();
-  const [chosenMinutes, setChosenMinutes] = useState<number>();
-  const linkedMinutes = Number(normaliseDigits(String(params.minutes)));
 
   const zone = zoneQuery.currentData;
   const { vehicle } = vehicleChoice;
   const maxMinutes = minutesLeftToBuy(zone?.maxMinutes ?? LONGEST_STAY_MINUTES, 0);
   const durationMinutes = fitDuration(
-    chosenMinutes ?? (linkedMinutes || habits.usualMinutes),
+    Number(normaliseDigits(minutes)) || habits.usualMinutes,
     maxMinutes,
   );
   const checkout = useCheckout(
@@ -74,7 +70,7 @@ export function StartParkingScreen() {
     >
       {isUnknownZone && <FailureNotice error={zoneQuery.error} />}
       <RowGroup>
-        {params.zone && !zone && !isUnknownZone ? (
+        {zoneId && !zone && !isUnknownZone ? (
           <Loaded query={zoneQuery} asRow>
             {() => zoneRow}
           </Loaded>
@@ -83,11 +79,7 @@ export function StartParkingScreen() {
         )}
         <VehicleChoiceRow choice={vehicleChoice} />
       </RowGroup>
-      <DurationPicker
-        minutes={durationMinutes}
-        maxMinutes={maxMinutes}
-        onChange={setChosenMinutes}
-      />
+      <DurationPicker minutes={durationMinutes} maxMinutes={maxMinutes} onChange={chooseMinutes} />
       {!checkout.quote?.nothingToPay && <PaymentMethod />}
       {checkout.quote && <FeeCard quote={checkout.quote} />}
     </Screen>

@@ -15,16 +15,15 @@ import { useApplication, type Application } from './use-application.ts';
 
 interface Props {
   draft: Permit | null;
-  askedType?: string;
   offers: PermitOffer[];
   onCheckAgain: () => unknown;
 }
 
-export function ApplicationForm({ draft, askedType, offers, onCheckAgain }: Props) {
+export function ApplicationForm({ draft, offers, onCheckAgain }: Props) {
   const t = useTexts(applyTexts);
   const general = useTexts(texts);
   const { date } = useFormat();
-  const application = useApplication(draft, offers, askedType);
+  const application = useApplication(draft, offers);
   const { offer, autosave } = application;
   const renewalStartsOn = draft?.renewalStartsOn;
   const unsaved = autosave.failure ? t.notSaved : t.saving;

@@ -14,7 +14,7 @@ import { texts } from './texts.ts';
 export function ApplyScreen() {
   const t = useTexts(applyTexts);
   const { apply } = useTexts(texts);
-  const params = useLocalSearchParams<{ draft?: string; type?: string }>();
+  const params = useLocalSearchParams<{ draft?: string }>();
   const offers = usePermitOffersQuery();
   const named = usePermitDraftQuery(params.draft ? { params: { id: params.draft } } : skipToken);
   const draft = params.draft ? named.currentData : offers.data?.draft;
@@ -25,7 +25,6 @@ export function ApplyScreen() {
       <ApplicationForm
         key={params.draft}
         draft={draft}
-        askedType={params.type}
         offers={offers.data.offers}
         onCheckAgain={offers.refetch}
       />

@@ -2,24 +2,25 @@ import type { Permit, PermitOffer, StoredFile } from '@city/contract';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { useLinkParam } from '../../ui/index.ts';
 import { useUploads } from '../files/deferred.ts';
 import { useVehicleChoice } from '../vehicles/index.ts';
 import { useZoneQuery } from '../zones/index.ts';
 import { useAutosave } from './use-autosave.ts';
 
 /** The form's answers, which start from the draft and are saved to it as they change. */
-export function useApplication(draft: Permit | null, offers: PermitOffer[], askedType?: string) {
+export function useApplication(draft: Permit | null, offers: PermitOffer[]) {
   const offerOf = (wanted?: string) =>
     offers.find(({ type, isEligible }) => isEligible && type === wanted);
   const [id] = useState(() => draft?.id ?? randomUUID());
-  const [type, setType] = useState(offerOf(askedType)?.type ?? draft?.type);
+  const [type, setType] = useLinkParam('type');
   const [zoneId, setZoneId] = useState(draft?.zone?.id ?? null);
   const [documents, setDocuments] = useState(draft?.documents ?? []);
   const vehicleChoice = useVehicleChoice(draft?.vehicleId ?? undefined);
   const zone = useZoneQuery(zoneId ? { params: { id: zoneId } } : skipToken).currentData;
   const uploads = useUploads((file) => setDocuments((others) => [...others, file]));
 
-  const offer = offerOf(type);
+  const offer = offerOf(type) ?? offerOf(draft?.type);
   const vehicleId = vehicleChoice.vehicle?.id ?? null;
   const documentIds = documents.map((document) => document.id);
   const autosave = useAutosave(

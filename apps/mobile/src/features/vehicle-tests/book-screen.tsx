@@ -1,18 +1,25 @@
-import type { TestCentre } from '@city/contract';
 import { canCancelTest, cancelDeadline } from '@city/domain';
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { useLocalSearchParams } from 'expo-router';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Loaded, useByServerClock } from '../../api/index.ts';
 import { commonTexts, useFormat, useLocale, useTexts } from '../../i18n/index.ts';
-import { IconTile, LinkButton, ListRow, Notice, RowGroup, Screen, Text } from '../../ui/index.ts';
+import {
+  IconTile,
+  LinkButton,
+  ListRow,
+  Notice,
+  RowGroup,
+  Screen,
+  Text,
+  useLinkParam,
+} from '../../ui/index.ts';
 import { PayButton, PaymentMethod, useCheckout } from '../payments/deferred.ts';
 import { VehicleChoiceRow } from '../vehicles/deferred.ts';
-import { useVehicleChoice } from '../vehicles/index.ts';
+import { useLinkedVehicleChoice } from '../vehicles/index.ts';
 import { BookingCard } from './cards.tsx';
 import { CentreList } from './centre-list.tsx';
-import { useBookingsQuery, useFreeDaysQuery } from './queries.ts';
+import { useBookingsQuery, useFreeDaysQuery, useTestCentresQuery } from './queries.ts';
 import { SlotPicker } from './slot-picker.tsx';
 import { texts } from './texts.ts';
 
@@ -20,8 +27,15 @@ export function BookScreen() {
   const t = useTexts(texts);
   const common = useTexts(commonTexts);
   const locale = useLocale();
-  const vehicleChoice = useVehicleChoice(useLocalSearchParams<{ vehicle?: string }>().vehicle);
-  const [{ centre, slot }, choose] = useState<{ centre?: TestCentre; slot?: string }>({});
+  const vehicleChoice = useLinkedVehicleChoice();
+  const [centreId, setCentreId] = useLinkParam('centre');
+  const [linkedSlot = '', chooseSlot] = useLinkParam('slot');
+  const centre = useTestCentresQuery().data?.find(({ id }) => id === centreId);
+  const slot = new Date(linkedSlot).toJSON() === linkedSlot ? linkedSlot : undefined;
+  const chooseCentre = (id: string | undefined) => {
+    chooseSlot(undefined);
+    setCentreId(id);
+  };
   const freeDays = useFreeDaysQuery(centre ? { params: { id: centre.id } } : skipToken);
 
   const vehicleId = vehicleChoice.vehicle?.id;
@@ -51,18 +65,12 @@ export function BookScreen() {
   const choices = centre ? (
     <>
       <Loaded query={freeDays}>
-        {(days) => (
-          <SlotPicker
-            days={days}
-            slot={slot}
-            onChange={(chosen) => choose({ centre, slot: chosen })}
-          />
-        )}
+        {(days) => <SlotPicker days={days} slot={slot} onChange={chooseSlot} />}
       </Loaded>
       <PaymentMethod />
     </>
   ) : (
-    <CentreList onChoose={(chosen) => choose({ centre: chosen })} />
+    <CentreList onChoose={({ id }) => chooseCentre(id)} />
   );
 
   return (
@@ -77,7 +85,7 @@ export function BookScreen() {
               <LinkButton
                 label={common.change}
                 spokenLabel={t.changeCentre}
-                onPress={() => choose({})}
+                onPress={() => chooseCentre(undefined)}
               />
             }
           />

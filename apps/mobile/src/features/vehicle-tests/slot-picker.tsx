@@ -24,7 +24,7 @@ export function SlotPicker({ days, slot, onChange }: Props) {
   const t = useTexts(texts);
   const locale = useLocale();
   const { code, date } = useFormat();
-  const [chosenDay, setChosenDay] = useState<string>();
+  const [chosenDay, setChosenDay] = useState(slot && dubaiDate(slot));
   const shown = days.find(({ day }) => day === chosenDay) ?? days[0];
   if (!shown) return <Notice tone="warning" text={t.noSlots} />;
 

@@ -1,3 +1,3 @@
 export { NoVehicles } from './no-vehicles.tsx';
-export { useVehicleChoice } from './use-vehicle-choice.ts';
+export { useLinkedVehicleChoice, useVehicleChoice } from './use-vehicle-choice.ts';
 export { VehicleRows } from './vehicle-rows.tsx';

@@ -1,27 +1,35 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useLinkParam } from '../../ui/index.ts';
 import { useVehiclesQuery } from './queries.ts';
 
 /** The vehicle that a form is about: one added from the form, else the chosen one, else the default. */
-export function useVehicleChoice(initialId?: string) {
+function useChoice(chosenId: string | undefined, setChosenId: (id: string) => void) {
   const query = useVehiclesQuery();
   const vehicles = query.data ?? [];
-  const [choice, setChoice] = useState<{ id?: string; idsBeforeAdding?: string[] }>({
-    id: initialId,
-  });
+  const [idsBeforeAdding, setIdsBeforeAdding] = useState<string[]>();
 
-  const added = vehicles.find(({ id }) => choice.idsBeforeAdding?.includes(id) === false);
-  const vehicle = added ?? vehicles.find(({ id }) => id === choice.id) ?? vehicles[0];
+  const addedId = vehicles.find(({ id }) => idsBeforeAdding?.includes(id) === false)?.id;
+  useEffect(() => {
+    if (addedId) setChosenId(addedId);
+  }, [addedId, setChosenId]);
 
   return {
     query,
-    vehicle,
-    choose: (id: string) => setChoice({ id }),
+    vehicle: vehicles.find(({ id }) => id === (addedId ?? chosenId)) ?? vehicles[0],
+    choose: (id: string) => {
+      setIdsBeforeAdding(undefined);
+      setChosenId(id);
+    },
     addAnother: () => {
-      setChoice({ id: vehicle?.id, idsBeforeAdding: vehicles.map(({ id }) => id) });
+      setIdsBeforeAdding(vehicles.map(({ id }) => id));
       router.navigate('/vehicles/add');
     },
   };
 }
 
-export type VehicleChoice = ReturnType<typeof useVehicleChoice>;
+export const useVehicleChoice = (initialId?: string) => useChoice(...useState(initialId));
+
+export const useLinkedVehicleChoice = () => useChoice(...useLinkParam('vehicle'));
+
+export type VehicleChoice = ReturnType<typeof useChoice>;
