@@ -90,8 +90,8 @@ export function registerRoutes(
       async onRequest(request) {
         const caller =
           audience === 'public' ? {} : await identify(request, audience, authenticators);
-        await admit(request, caller);
         request.setDecorator('caller', caller);
+        await admit(request);
       },
       async handler(request, reply) {
         const { params, query, body, headers } = request;

@@ -82,7 +82,7 @@ export async function createHttpServer(
   });
   await serveWebApps(http, settings);
 
-  registerRoutes(http, routes, authenticators, createAdmission(settings));
+  registerRoutes(http, routes, authenticators, await createAdmission(http, settings));
   registerProbes(http, context);
   http.get('/openapi.json', { schema: { hide: true } }, () => http.swagger());
   return http;
