@@ -9,5 +9,7 @@ export const createSideThread = <Task, Result>(moduleUrl: string, idleMs: number
     idleTimeout: idleMs,
     // By default, a task that finds the thread busy goes to the back of the queue, and may starve.
     stricterFIFO: true,
+    // Otherwise the thread's event loop never turns, and a native library's buffers are never freed.
+    atomics: 'disabled',
     resourceLimits: { maxYoungGenerationSizeMb: 4 },
   });
