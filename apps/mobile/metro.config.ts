@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { getDefaultConfig, type MetroConfig } from 'expo/metro-config';
 
@@ -9,7 +11,9 @@ export function metroConfigFor(projectRoot: string): MetroConfig {
     // Metro's one optimisation for small files takes the commonest letters away from the minifier.
     optimizationSizeLimit: 0,
   };
-  return { ...config, transformer };
+  // The web build has the app's config inlined, version and all, but Metro does not see it change.
+  const cacheVersion = hash('sha1', readFileSync(join(import.meta.dirname, 'app.config.ts')));
+  return { ...config, transformer, cacheVersion };
 }
 
 export default metroConfigFor(import.meta.dirname);
