@@ -40,6 +40,7 @@ function termsOn(
 export function createLicences({ clock, shelf }: StandInContext) {
   const records = shelf.book<LicenceRecord>('licences');
   const renewals = shelf.book<RenewalRequest & { isGranted: boolean }>('licence-renewals');
+  const voided = shelf.book<true>('voided-licence-renewals');
   const today = () => dubaiDate(clock.now());
 
   /** Its dates count from the day on which it is first asked for, and then stay. */
@@ -72,7 +73,7 @@ export function createLicences({ clock, shelf }: StandInContext) {
 
   async function renew(id: string, person: Person, request: RenewalRequest) {
     const record = await recordOf(person);
-    if (!renewals.get(id)) {
+    if (!renewals.get(id) && !voided.get(id)) {
       const terms = termsOn(request.appliedOn, person, record);
       const isGranted =
         terms.state === 'open' &&
@@ -88,5 +89,5 @@ export function createLicences({ clock, shelf }: StandInContext) {
       : { state: 'refused' };
   }
 
-  return { records, renewals, read, change, renew };
+  return { records, renewals, voided, read, change, renew };
 }

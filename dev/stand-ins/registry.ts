@@ -28,6 +28,10 @@ export function createRegistry(context: StandInContext, people: People) {
     const person = people.byEmiratesId(emiratesId);
     return person?.licence === null ? undefined : person;
   };
+  const decide = async (id: string, request: RenewalRequest | undefined) => {
+    const holder = request && holderOf(request.emiratesId);
+    return holder ? licences.renew(id, holder, request) : { state: 'refused' };
+  };
   const nextYear = () => Number(dubaiDate(clock.now()).slice(0, 4)) + 1;
 
   const licencePanels = () =>
@@ -77,9 +81,14 @@ export function createRegistry(context: StandInContext, people: People) {
 
       http.put<{ Params: { id: string }; Body: RenewalRequest }>(
         '/licence-renewals/:id',
-        async ({ params, body }) => {
-          const holder = holderOf(body.emiratesId);
-          return holder ? licences.renew(params.id, holder, body) : { state: 'refused' };
+        ({ params, body }) => decide(params.id, body),
+      );
+
+      http.put<{ Params: { id: string } }>(
+        '/licence-renewals/:id/void',
+        async ({ params: { id } }) => {
+          await licences.voided.set(id, true);
+          return decide(id, licences.renewals.get(id));
         },
       );
     },

@@ -91,6 +91,13 @@ export function createOperator(
           return { state, balanceFils: balances.of(body.number) };
         },
       );
+      http.put<{ Params: { id: string } }>('/top-ups/:id/void', async ({ params: { id } }) => {
+        const topUp = topUps.get(id) ?? { number: '', amountFils: 0, dueAt: '', state: 'waiting' };
+        if (topUp.state === 'confirmed')
+          return { state: 'confirmed', balanceFils: balances.of(topUp.number) };
+        await topUps.set(id, { ...topUp, state: 'refused' });
+        return { state: 'refused' };
+      });
       options.routes(http, balances);
     },
 

@@ -1,3 +1,4 @@
+import { LOAD_DOUBT_HOURS } from '@city/domain';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import {
@@ -6,9 +7,12 @@ import {
   newNumber,
   newRider,
   raceAtUserLock,
+  returnInPortal,
   runAdmin,
   signIn,
 } from '../../../../../test/support/index.ts';
+import { signInAsStaff } from '../../../../../test/support/staff.ts';
+import { connectTollOperator } from '../../integrations/operators/index.ts';
 
 const city = await cityForFile();
 const { availability, fareCardIssuer, tollOperator } = city.standIns;
@@ -200,5 +204,68 @@ describe('a top-up by number', () => {
       accounts: [{ balanceFils: 4000 }],
       openLoads: [],
     });
+  });
+});
+
+describe('a top-up that has gone unanswered for a day', () => {
+  async function unansweredTopUp() {
+    const [user, number] = [await signIn(city), newNumber(8)];
+    const order = await linkToll(user, number);
+    availability.set('toll', 'down');
+    const purchase = await user.buy(order);
+    await city.pass(0);
+    await city.clock.advance(LOAD_DOUBT_HOURS * 60);
+    availability.reset();
+    const staff = await signInAsStaff(city, 'administrator');
+    return {
+      userId: user.profile.id,
+      purchase,
+      arrive: () => connectTollOperator(city.settings).topUp({ ...purchase, number }),
+      refund: () =>
+        codeOf(
+          staff.call('POST /v1/staff/loads/:id/settle', {
+            params: { id: purchase.id },
+            body: { hasArrived: false, reason: 'Salik has no record of it' },
+          }),
+        ),
+      async outcome() {
+        await city.pass(10);
+        expect((await user.call('GET /v1/accounts')).openLoads).toEqual([]);
+        return [(await user.reread(purchase)).status, tollOperator.balances.of(number)];
+      },
+    };
+  }
+  const [REFUNDED, LOADED] = [
+    ['refunded', 4000],
+    ['paid', 9000],
+  ];
+
+  test('is refunded or loaded, never both, when the staff and the retry meet', async () => {
+    const { userId, refund, outcome } = await unansweredTopUp();
+    await raceAtUserLock(city, userId, [refund, () => city.pass(0)]);
+    expect([REFUNDED, LOADED]).toContainEqual(await outcome());
+  });
+
+  test('is refunded only once the operator has voided it, and then cannot arrive', async () => {
+    const { refund, arrive, outcome } = await unansweredTopUp();
+    availability.set('toll', 'down');
+    expect(await refund()).toBe('serviceUnavailable');
+    availability.reset();
+    expect(await refund()).toBe('ok');
+    await arrive();
+    expect(await outcome()).toEqual(REFUNDED);
+  });
+
+  test('is not refunded if it arrived and only the answer was lost', async () => {
+    const { refund, arrive, outcome } = await unansweredTopUp();
+    await arrive();
+    expect(await refund()).toBe('notRefundable');
+    expect(await outcome()).toEqual(LOADED);
+  });
+
+  test('is not sent again after a refund in the acquirer’s portal', async () => {
+    const { purchase, outcome } = await unansweredTopUp();
+    await returnInPortal(city, purchase);
+    expect(await outcome()).toEqual(REFUNDED);
   });
 });

@@ -10,6 +10,7 @@ import { audit } from '../audit/index.ts';
 import { readNote } from '../cases/index.ts';
 import { refundWithdrawn } from '../payments/index.ts';
 import { withdrawLoad } from './change-load.ts';
+import type { AccountsContext } from './context.ts';
 import { confirmLoad } from './top-ups.ts';
 
 const ROWS_SHOWN = 100;
@@ -33,13 +34,26 @@ const selectOldDoubts = (db: Database, now: Date) =>
 export const listLoadsInDoubt = ({ db, clock }: Context): Promise<LoadInDoubt[]> =>
   selectOldDoubts(db, clock.now()).orderBy('paid_at').limit(sql.lit(ROWS_SHOWN)).execute();
 
-/** On the operator's word, for a card that will never be tapped again. */
+/** A write needs another tap, but a top-up may be reaching its operator now. False if it is too late. */
+async function stopDelivery(
+  { db, clock, operators }: AccountsContext,
+  id: string,
+): Promise<boolean> {
+  const load = await selectOldDoubts(db, clock.now()).where('id', '=', id).executeTakeFirst();
+  if (!load) return false;
+  return (
+    load.method === 'tap' || (await operators[load.kind].voidTopUp(load.id)).state === 'refused'
+  );
+}
+
+/** On the operator's word, for a card that will never be tapped again or a top-up that is stuck. */
 export async function settleLoad(
-  { db, clock }: Context,
+  context: AccountsContext,
   staffId: string,
   id: string,
   { hasArrived, reason }: InputOf<'POST /v1/staff/loads/:id/settle'>['body'],
 ): Promise<void> {
+  const { db, clock } = context;
   const details = readNote(localise(() => reason));
   const { userId } = found(
     await db
@@ -48,6 +62,7 @@ export async function settleLoad(
       .where('id', '=', id)
       .executeTakeFirst(),
   );
+  const isStopped = !hasArrived && (await stopDelivery(context, id));
   await inUserTransaction(db, userId, async (tx) => {
     const now = clock.now();
     const load = await selectOldDoubts(tx, now).where('id', '=', id).forUpdate().executeTakeFirst();
@@ -55,6 +70,7 @@ export async function settleLoad(
 
     if (hasArrived) await confirmLoad(tx, userId, load, now);
     else {
+      if (!isStopped) throw new Refusal('notRefundable');
       await withdrawLoad(tx, id, { status: 'inDoubt' });
       await refundWithdrawn(tx, id, now);
     }

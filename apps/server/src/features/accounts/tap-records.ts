@@ -5,7 +5,7 @@ import type { Database } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import type { Context } from '../../platform/feature.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
-import { readPurchase } from '../payments/index.ts';
+import { isRefunded } from '../payments/index.ts';
 import { saveBalance } from './balances.ts';
 import { changeLoad, doubtLoad } from './change-load.ts';
 import { readAccounts, type OwnedKey } from './read-accounts.ts';
@@ -79,8 +79,6 @@ export function settleByReading(
   });
 }
 
-/** While a load was in doubt, its payment may have been returned from the acquirer's portal. */
 async function statusWhenAbsent(context: Context, userId: string, { id, status }: Load) {
-  const isRefunded = status === 'inDoubt' && (await readPurchase(context, userId, id)).refundReason;
-  return isRefunded ? 'withdrawn' : 'pending';
+  return status === 'inDoubt' && (await isRefunded(context, userId, id)) ? 'withdrawn' : 'pending';
 }

@@ -5,7 +5,13 @@ import {
   createSimulatedCard,
   pulledAway,
 } from '../../../../../dev/mobile/fare-card/simulated-card.ts';
-import { chargesFor, cityForFile, newRider, runAdmin } from '../../../../../test/support/index.ts';
+import {
+  chargesFor,
+  cityForFile,
+  newRider,
+  returnInPortal,
+  runAdmin,
+} from '../../../../../test/support/index.ts';
 import { signInAsStaff } from '../../../../../test/support/staff.ts';
 
 const city = await cityForFile();
@@ -170,11 +176,7 @@ test('a load that the issuer refuses is refunded', async () => {
 test('a load in doubt whose payment was returned from the acquirer’s portal is not written again', async () => {
   const { rider, purchase } = await withPaidLoad();
   await expect(rider.tap(pulledAway(rider.card, 'beforeCommit'))).rejects.toThrow('pulled away');
-  const order = await city.standIns.acquirer.orders.save({
-    ...chargesFor(city, purchase)[0],
-    state: 'REVERSED',
-  });
-  await rider.call('POST /v1/payments/webhook', { body: { order } });
+  await returnInPortal(city, purchase);
   await rider.tap();
   expect([rider.card.memory().creditedFils, await rider.loadStatus(purchase)]).toEqual([
     0,

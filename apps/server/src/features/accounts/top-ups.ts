@@ -7,6 +7,7 @@ import { amongFirst, nextCheckByAge, workThrough } from '../../platform/jobs/swe
 import { unlessOutage } from '../../platform/outside-service.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { notify } from '../notifications/index.ts';
+import { isRefunded } from '../payments/index.ts';
 import { saveBalance } from './balances.ts';
 import { changeLoad, doubtLoad, refundRefusedLoad } from './change-load.ts';
 import type { AccountsContext } from './context.ts';
@@ -63,7 +64,12 @@ export async function sendTopUp(context: AccountsContext, key: OwnedKey): Promis
   const load = await readLoad(db, key);
   if (load.status !== 'inDoubt') return;
 
-  const answer = await unlessOutage(log, operators[load.kind].topUp(load));
+  const operator = operators[load.kind];
+  const isUnpaid = await isRefunded(context, key.userId, key.id);
+  const answer = await unlessOutage(
+    log,
+    isUnpaid ? operator.voidTopUp(key.id) : operator.topUp(load),
+  );
   if (answer?.state === 'refused') await refundRefusedLoad(context, key, { status: 'inDoubt' });
   if (answer?.state !== 'confirmed') return;
 

@@ -5,6 +5,7 @@ import {
   cityForFile,
   newDriver,
   RETURN_URL,
+  returnInPortal,
   runAdmin,
   signIn,
 } from '../../../../../test/support/index.ts';
@@ -135,6 +136,18 @@ test('an outage stops a new renewal, but not a replay, and one that is paid for 
   await expect(quote(user)).rejects.toMatchObject({ code: 'renewalInProgress' });
   await city.pass(1);
   expect(await follow(user, purchase)).toMatchObject({ status: 'renewed' });
+});
+
+test('a renewal that is refunded in the acquirer’s portal on its way is called off', async () => {
+  const user = await signIn(city);
+  const { licence } = await user.call('GET /v1/licence');
+  const purchase = await user.buy(renewal());
+  await returnInPortal(city, purchase);
+  await city.pass(1);
+  expect(await user.call('GET /v1/licence')).toMatchObject({
+    licence: { expiry: licence.expiry },
+    openRenewalId: null,
+  });
 });
 
 test('a renewal that the registry finally refuses is refunded', async () => {

@@ -51,7 +51,7 @@ export async function sendRenewal(context: LicenceContext, key: RenewalKey): Pro
   const { status, delivery } = await readRenewal(db, key);
   if (status !== 'inProgress') return;
 
-  const { item, createdAt } = await readPurchase(context, userId, id);
+  const { item, createdAt, refundReason } = await readPurchase(context, userId, id);
   const { feeFils, lateFeeFils } = item as ItemOf<'licenceRenewal'>;
   const request = {
     emiratesId: await requireNationalId(context, userId),
@@ -59,7 +59,11 @@ export async function sendRenewal(context: LicenceContext, key: RenewalKey): Pro
     paidFils: feeFils + lateFeeFils,
     delivery: tidy(delivery),
   };
-  const answer = await unlessOutage(log, registry.renewLicence(id, request));
+  // The payment may have been returned in the acquirer's portal meanwhile.
+  const answer = await unlessOutage(
+    log,
+    refundReason ? registry.voidRenewal(id) : registry.renewLicence(id, request),
+  );
   if (answer?.state === 'refused')
     await refundUndeliverable(context, { transactionId: id, userId }, (tx) =>
       conclude(tx, id, null),

@@ -53,3 +53,7 @@ export async function readPurchase(
   const [row] = await selectPurchase(db, { userId, id });
   return toPurchase(found(row), clock.now());
 }
+
+/** The acquirer's portal can return a payment at any time, even while its delivery is in doubt. */
+export const isRefunded = async (context: Context, userId: string, id: string) =>
+  (await readPurchase(context, userId, id)).refundReason !== null;

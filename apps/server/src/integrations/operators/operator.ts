@@ -15,13 +15,16 @@ const TopUp = Type.Union([
   Type.Object({ state: Type.Literal('confirmed'), balanceFils: Balance }),
   Type.Object({ state: Type.Enum(['waiting', 'refused']) }),
 ]);
+type TopUp = Static<typeof TopUp>;
 
 /** What the fare card's issuer and the toll operator have in common. */
 export interface Operator {
   /** Undefined for a number that is unknown, or that can no longer be recharged. */
   findAccount(number: string): Promise<OperatorAccount | undefined>;
   /** Sending the same id again adds nothing, and says how the top-up stands. */
-  topUp(load: { id: string; number: string; amountFils: number }): Promise<Static<typeof TopUp>>;
+  topUp(load: { id: string; number: string; amountFils: number }): Promise<TopUp>;
+  /** Has the id refused for good, even one not seen yet, unless that is too late. It says which. */
+  voidTopUp(id: string): Promise<TopUp>;
 }
 
 export function connectOperator(service: string, url: string, apiKey: string) {
@@ -41,6 +44,7 @@ export function connectOperator(service: string, url: string, apiKey: string) {
     },
     topUp: async ({ id, number, amountFils }) =>
       (await send('PUT', `/top-ups/${id}`, { number, amountFils })).read(TopUp),
+    voidTopUp: async (id) => (await send('PUT', `/top-ups/${id}/void`, {})).read(TopUp),
   };
   return { operator, send };
 }

@@ -41,6 +41,13 @@ export function connectRegistry(settings: Settings): Registry {
   const lookUp = (subject: string, emiratesId: string) =>
     send('POST', `${subject}/lookup`, { emiratesId });
 
+  async function putRenewal(path: string, body: object) {
+    const answer = (await send('PUT', `licence-renewals/${path}`, body)).read(RenewalReply);
+    return answer.state === 'renewed'
+      ? { ...answer, licence: agreedFieldsOf(answer.licence) }
+      : answer;
+  }
+
   return {
     async findPerson(emiratesId) {
       const reply = await lookUp('people', emiratesId);
@@ -58,11 +65,7 @@ export function connectRegistry(settings: Settings): Registry {
       const reply = await lookUp('licences', emiratesId);
       return reply.status === 404 ? null : agreedFieldsOf(reply.read(RegisteredLicence));
     },
-    async renewLicence(id, request) {
-      const answer = (await send('PUT', `licence-renewals/${id}`, request)).read(RenewalReply);
-      return answer.state === 'renewed'
-        ? { ...answer, licence: agreedFieldsOf(answer.licence) }
-        : answer;
-    },
+    renewLicence: putRenewal,
+    voidRenewal: (id) => putRenewal(`${id}/void`, {}),
   };
 }

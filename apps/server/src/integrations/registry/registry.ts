@@ -15,14 +15,16 @@ export interface RenewalRequest {
   delivery: Delivery;
 }
 
+type RenewalAnswer =
+  { state: 'renewed'; licence: RegisteredLicence } | { state: 'waiting' | 'refused' };
+
 /** The government's records of people, their licences and their vehicles, by Emirates ID. */
 export interface Registry {
   findPerson(emiratesId: string): Promise<Person | undefined>;
   listVehicles(emiratesId: string): Promise<RegisteredVehicle[]>;
   findLicence(emiratesId: string): Promise<RegisteredLicence | null>;
   /** Sending the same id again renews nothing more, and gives the same decision. */
-  renewLicence(
-    id: string,
-    request: RenewalRequest,
-  ): Promise<{ state: 'renewed'; licence: RegisteredLicence } | { state: 'waiting' | 'refused' }>;
+  renewLicence(id: string, request: RenewalRequest): Promise<RenewalAnswer>;
+  /** Has the id refused for good, even one not seen yet, unless that is too late. It says which. */
+  voidRenewal(id: string): Promise<RenewalAnswer>;
 }
