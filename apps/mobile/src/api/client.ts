@@ -17,7 +17,7 @@ const needsSignIn = (error: unknown) => asFailure(error).code === 'signInRequire
 const isExpiring = ({ accessExpiresAt }: Tokens) =>
   msBetween(serverNow(), accessExpiresAt) < MIN_TOKEN_LIFE_MS;
 
-/** A lost reply has spent the token, so every try must fall within the server's minute of grace. */
+/** Every other request waits for this one, so it gives up on a lost reply sooner and asks again. */
 const REFRESH_OPTIONS: AxiosRequestConfig = {
   timeout: 8 * SECOND_MS,
   'axios-retry': {

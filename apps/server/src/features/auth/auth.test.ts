@@ -142,7 +142,7 @@ describe('tokens', () => {
     expect(stored).not.toContain(tokens.refreshToken);
   });
 
-  test('a refresh whose reply was lost can be repeated within the grace', async () => {
+  test('refreshes that come close together get the same token', async () => {
     const { tokens } = await signIn(city);
     const [lost, rival] = await Promise.all([refresh(tokens), refresh(tokens)]);
     await city.pass(0.5);
@@ -153,11 +153,29 @@ describe('tokens', () => {
     ]);
   });
 
-  test('reuse after the grace ends that sign-in and no other', async () => {
+  test('a refresh whose reply was lost can be repeated after any time offline', async () => {
+    const { tokens, profile } = await signIn(city);
+    for (const minutesOffline of [3, 3 * 1440]) {
+      await refresh(tokens);
+      await city.clock.advance(minutesOffline);
+    }
+    expect(await profileWith(await refresh(await refresh(tokens)))).toEqual(profile);
+  });
+
+  test('a thief who passes for an app that lost the reply is out when the owner returns', async () => {
+    const { tokens: stolen } = await signIn(city);
+    const owners = await refresh(stolen);
+    await city.clock.advance(3);
+    const thiefs = await refresh(stolen);
+    await expect(refresh(owners)).rejects.toMatchObject(signInRequired);
+    await expect(profileWith(thiefs)).rejects.toMatchObject(signInRequired);
+  });
+
+  test('a token whose successor has been used ends that sign-in and no other', async () => {
     const phone = await signIn(city);
     const tablet = await signIn(city, phone.key);
-    const next = await refresh(phone.tokens);
-    await city.pass(2);
+    const next = await refresh(await refresh(phone.tokens));
+    await city.clock.advance(3);
     await expect(refresh(phone.tokens)).rejects.toMatchObject(signInRequired);
     await expect(refresh(next)).rejects.toMatchObject(signInRequired);
     await expect(profileWith(next)).rejects.toMatchObject(signInRequired);

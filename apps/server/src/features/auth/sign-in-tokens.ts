@@ -1,14 +1,12 @@
-import { createHmac } from 'node:crypto';
 import type { SignIn, Tokens } from '@city/contract';
-import { addMs, DAY_MS, MINUTE_MS, msBetween } from '@city/domain';
+import { addMs, DAY_MS } from '@city/domain';
 import { Refusal } from '../../platform/refusal.ts';
 import { hashSecret, randomSecret } from '../../platform/secrets.ts';
 import type { AuthContext } from './context.ts';
+import { spendRefreshToken } from './spend-refresh-token.ts';
 
 /** A sign-in lapses after this long without use. */
 export const SIGN_IN_IDLE_MS = 90 * DAY_MS;
-/** Time for an app that lost the reply to ask again with the same token. */
-const REUSE_GRACE_MS = MINUTE_MS;
 
 export function openSignIn(
   { db, clock, accessTokens }: AuthContext,
@@ -35,7 +33,7 @@ export function openSignIn(
 export async function refreshSignIn(context: AuthContext, refreshToken: string) {
   const rotated = await rotate(context, refreshToken);
   if (!rotated) {
-    // A spent token that comes back late has been copied, and the thief cannot be told from the owner.
+    // A token that was replaced and comes back has been copied, and the thief cannot be told from the owner.
     await signOut(context, refreshToken);
     throw new Refusal('signInRequired');
   }
@@ -52,38 +50,22 @@ function rotate(
   refreshToken: string,
 ): Promise<{ userId: string; tokens: Tokens } | undefined> {
   const now = clock.now();
-  // Derived, so that a repeat within the grace gets the same successor and the chain never forks.
-  const successor = createHmac('sha256', settings.TOKEN_SECRET)
-    .update(`refresh ${refreshToken}`)
-    .digest('base64url');
-
   return db.transaction().execute(async (tx) => {
-    const spent = await tx
-      .updateTable('refresh_tokens')
-      .set((eb) => ({ used_at: eb.fn.coalesce('used_at', eb.val(now)) }))
-      .where('token_hash', '=', hashSecret(refreshToken))
-      .returning(['sign_in_id', 'used_at'])
-      .$narrowType<{ used_at: Date }>()
-      .executeTakeFirst();
-    if (!spent || msBetween(spent.used_at, now) > REUSE_GRACE_MS) return undefined;
+    const spent = await spendRefreshToken(tx, settings.TOKEN_SECRET, refreshToken, now);
+    if (!spent) return undefined;
 
     const signIn = await tx
       .updateTable('sign_ins')
       .set({ expires_at: addMs(now, SIGN_IN_IDLE_MS) })
-      .where('id', '=', spent.sign_in_id)
+      .where('id', '=', spent.signInId)
       .where('ended_at', 'is', null)
       .where('expires_at', '>', now)
       .returning(['id', 'user_id'])
       .executeTakeFirst();
     if (!signIn) return undefined;
 
-    await tx
-      .insertInto('refresh_tokens')
-      .values({ token_hash: hashSecret(successor), sign_in_id: signIn.id })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
     const access = accessTokens.issue(signIn.user_id, signIn.id);
-    return { userId: signIn.user_id, tokens: { ...access, refreshToken: successor } };
+    return { userId: signIn.user_id, tokens: { ...access, refreshToken: spent.successor } };
   });
 }
 
