@@ -2,6 +2,7 @@ import type { Profile } from '@city/contract';
 import { DATA_EXPORT_FILE } from '@city/domain';
 import { sql } from 'kysely';
 import { download } from '../../platform/http/raw-replies.ts';
+import { unlessOutage } from '../../platform/outside-service.ts';
 import { found } from '../../platform/refusal.ts';
 import { zipStream } from '../../platform/zip-stream.ts';
 import { readBytes } from '../files/index.ts';
@@ -27,11 +28,13 @@ function selectRecords(userId: string) {
 /** Without the signs that Windows refuses to unpack. */
 const portable = (name: string) => name.replace(/[<>:"/\\|?*]/g, '_');
 
-/** Our copy can be a week old, and the plate checks of a car that was sold show where its buyer went. */
+/** Plate checks are given only up to the registry's last word on a car, which can be a week old. */
 async function confirmOwnership(context: PrivacyContext, { id, nationalId }: Profile) {
-  const vehicles = await selectVehicles(context.db, { userId: id }).execute();
-  if (nationalId && vehicles.some(({ registrationExpiry }) => registrationExpiry))
-    await saveRegistrations(context, id, await context.registry.listVehicles(nationalId));
+  const { db, log, registry } = context;
+  const vehicles = await selectVehicles(db, { userId: id }).execute();
+  if (!nationalId || !vehicles.some(({ registrationExpiry }) => registrationExpiry)) return;
+  const registered = await unlessOutage(log, registry.listVehicles(nationalId));
+  if (registered) await saveRegistrations(context, id, registered);
 }
 
 export async function exportData(context: PrivacyContext, userId: string) {

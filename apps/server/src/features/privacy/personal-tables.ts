@@ -18,11 +18,11 @@ const own = (userId: string) => sql`user_id = ${userId}`;
 const through = (column: string, parent: keyof Tables) => (userId: string) =>
   sql`${sql.ref(column)} in (select id from ${sql.table(parent)} where ${own(userId)})`;
 
-/** Anyone can add any plate, so only the registry's word shows whose movements these are. */
+/** Anyone can add any plate, and cars are sold, so only the registry's word shows whose movements these are. */
 const ofRegisteredPlates = (userId: string) => sql`exists (
   select from vehicles where ${own(userId)} and removed_at is null
     and plate_number = plate ->> 'number' and plate_code = plate ->> 'code'
-    and plate_emirate = plate ->> 'emirate' and checked_at >= owned_since)`;
+    and plate_emirate = plate ->> 'emirate' and checked_at between owned_since and owned_as_of)`;
 
 /** An exact time would lead back to the payment, whose payer the acquirer knows. */
 const toTheMinute = (...columns: string[]) =>

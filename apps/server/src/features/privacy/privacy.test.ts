@@ -169,7 +169,11 @@ test('an export has a car’s plate checks only for as long as the registry says
   expect((await exportOf(driver)).records.plate_checks).toHaveLength(1);
 
   registered.pop();
+  await city.clock.advance(1);
   await check();
+  city.standIns.availability.set('registry', 'down');
+  expect((await exportOf(driver)).records.plate_checks).toHaveLength(1);
+  city.standIns.availability.reset();
   expect((await exportOf(driver)).records.plate_checks).toEqual([]);
 });
 

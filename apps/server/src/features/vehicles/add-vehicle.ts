@@ -54,6 +54,7 @@ export async function addVehicle(
       make: registration?.make ?? null,
       registration_expiry: registration?.registrationExpiry ?? null,
       owned_since: registration ? now : null,
+      owned_as_of: registration ? now : null,
       is_default: others.length === 0,
       added_at: now,
       removed_at: null,

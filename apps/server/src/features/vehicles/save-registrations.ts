@@ -10,16 +10,18 @@ export async function saveRegistrations(
   userId: string,
   registered: RegisteredVehicle[],
 ): Promise<void> {
+  const now = clock.now();
   for (const vehicle of await listVehicles(db, { userId })) {
     const { make = null, registrationExpiry = null } =
       registered.find(({ plate }) => isSamePlate(plate, vehicle.plate)) ?? {};
-    if (make === vehicle.make && registrationExpiry === vehicle.registrationExpiry) continue;
+    if (!registrationExpiry && !vehicle.registrationExpiry) continue;
     await db
       .updateTable('vehicles')
       .set({
         make,
         registration_expiry: registrationExpiry,
-        owned_since: registrationExpiry ? sql`coalesce(owned_since, ${clock.now()})` : null,
+        owned_since: registrationExpiry ? sql`coalesce(owned_since, ${now})` : null,
+        owned_as_of: registrationExpiry ? now : null,
       })
       .where('id', '=', vehicle.id)
       .execute();

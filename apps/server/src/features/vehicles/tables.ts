@@ -14,6 +14,7 @@ declare module '../../platform/database/connection.ts' {
       registration_expiry: string | null;
       reminded_of_expiry: string | null;
       owned_since: Date | null;
+      owned_as_of: Date | null;
       is_default: boolean;
       added_at: Date;
       removed_at: Date | null;

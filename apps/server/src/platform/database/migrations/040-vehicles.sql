@@ -10,8 +10,9 @@ create table vehicles (
   make text,
   registration_expiry date,
   reminded_of_expiry date,
-  -- When the registry first listed it as this user's. Null while it does not.
+  -- When the registry first, and last, listed it as this user's. Null while it does not.
   owned_since timestamptz,
+  owned_as_of timestamptz,
   is_default boolean not null,
   added_at timestamptz not null,
   removed_at timestamptz,
