@@ -1,4 +1,4 @@
-import type { InferResult } from 'kysely';
+import type { InferResult, NotNull } from 'kysely';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
@@ -21,6 +21,7 @@ export const selectPayments = (db: Database, { userId }: { userId: string }) =>
       isoText(eb.ref('created_at')).as('createdAt'),
       isoText(eb.ref('held_until')).as('heldUntil'),
     ])
+    .$narrowType<{ item: NotNull }>()
     .orderBy('created_at', 'desc')
     .orderBy('id', 'desc');
 

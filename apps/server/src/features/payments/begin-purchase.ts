@@ -26,11 +26,11 @@ import {
 type PurchaseRequest = InputOf<'POST /v1/purchases'>['body'];
 
 const selectId = compileOnce((db, key: TransactionKey) =>
-  selectTransactionBy(db, key).clearSelect().select('id'),
+  selectTransactionBy(db, key).select('id'),
 );
 
 const selectPayable = compileOnce((db, key: TransactionKey) =>
-  selectTransactionBy(db, key).select(payerColumns(db)),
+  selectTransactionBy(db, key).select(WORKING_COLUMNS).select(payerColumns(db)),
 );
 
 const insertTransaction = compileOnce((db, row: Insertable<Tables['transactions']>) =>
@@ -94,7 +94,7 @@ function recordPending(
       next_check_at: addMs(now, POLL_MS),
     });
     const transaction = found(inserted);
-    await product.hold(tx, saleOf(transaction));
+    await product.hold(tx, saleOf({ ...transaction, order, item }));
     if ('savedId' in card) await offerCardFirst(tx, { userId, id: card.savedId, now });
     return transaction;
   });

@@ -5,16 +5,18 @@ import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { PaymentsContext } from './context.ts';
 import { POLL_MS } from './poll-payments.ts';
 import { settleOrLeaveToPoller } from './settle.ts';
-import { selectTransactionBy } from './transaction.ts';
+import { selectTransactionBy, WORKING_COLUMNS } from './transaction.ts';
 
 const selectByReference = compileOnce(
   (db, { reference, justNow }: { reference: string; justNow: Date }) =>
-    selectTransactionBy(db, { gateway_ref: reference }).select(
-      // An order with no page is a saved card's, whose own request is about to record the answer.
-      sql<boolean>`status = 'paid' or (status = 'pending' and pay_url is null and created_at > ${justNow})`.as(
-        'knowsOfPayment',
+    selectTransactionBy(db, { gateway_ref: reference })
+      .select(WORKING_COLUMNS)
+      .select(
+        // An order with no page is a saved card's, whose own request is about to record the answer.
+        sql<boolean>`status = 'paid' or (status = 'pending' and pay_url is null and created_at > ${justNow})`.as(
+          'knowsOfPayment',
+        ),
       ),
-    ),
 );
 
 /** A webhook proves nothing. At most, one that repeats what we know spares us asking again. */

@@ -23,8 +23,8 @@ export async function releaseHold(
   locked: Locked,
   changes: Parameters<Locked['update']>[0] = {},
 ): Promise<void> {
-  const { tx, now, transaction, product, sale, update } = locked;
-  if (!transaction.is_released) await product.release(tx, sale);
+  const { tx, now, transaction, sold, update } = locked;
+  if (!transaction.is_released) await sold?.product.release(tx, sold.sale);
   await update({
     ...changes,
     is_released: true,
@@ -61,13 +61,14 @@ export async function recordPayment(
 }
 
 async function deliver(
-  { tx, now, transaction, product, sale }: Locked,
+  { tx, now, transaction, sold }: Locked,
   payment: PaymentStatus,
 ): Promise<{ deliveredId?: string; refundReason?: RefundReason }> {
   if (payment.amountFils !== transaction.amount_fils || payment.currency !== transaction.currency) {
     return { refundReason: 'wrongAmount' };
   }
-  if (!isHeld(transaction, now)) return { refundReason: 'tooLate' };
+  if (!sold || !isHeld(transaction, now)) return { refundReason: 'tooLate' };
+  const { product, sale } = sold;
   const deliveredId = await product.deliver(tx, sale, now);
   if (!deliveredId) return { refundReason: 'undeliverable' };
   await countUse(tx, { userId: sale.userId, service: product.service, now });
@@ -86,12 +87,18 @@ export async function orderRefund(
   await refundJob.enqueue(tx, transaction.id, { transactionId: transaction.id });
 }
 
+/** False, changing nothing, unless it was delivered and can still be taken back. */
+export async function withdrawProduct({ tx, now, transaction, sold }: Locked): Promise<boolean> {
+  if (!sold || !transaction.delivered_id) return false;
+  return sold.product.withdraw(tx, sold.sale, transaction.delivered_id, now);
+}
+
 /** The gateway says that the money is back: at our request, or by hand in the acquirer's portal. */
 export async function recordReturn(locked: Locked, settings: Settings): Promise<void> {
-  const { tx, now, transaction, product, sale } = locked;
+  const { tx, now, transaction } = locked;
   if (transaction.status === 'refunded') return;
-  const stillOwned = transaction.refund_reason ? null : transaction.delivered_id;
-  if (stillOwned && !(await product.withdraw(tx, sale, stillOwned, now))) {
+  const isStillOwned = transaction.delivered_id && !transaction.refund_reason;
+  if (isStillOwned && !(await withdrawProduct(locked))) {
     await noteDifference(tx, {
       transaction_id: transaction.id,
       recorded_fils: transaction.amount_fils,
@@ -108,7 +115,7 @@ export async function recordReturn(locked: Locked, settings: Settings): Promise<
     next_check_at: null,
   });
   await notify(tx, {
-    userId: sale.userId,
+    userId: transaction.user_id,
     now,
     text: REFUNDED,
     link: `/payments/${transaction.id}`,

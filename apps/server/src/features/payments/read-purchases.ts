@@ -1,6 +1,6 @@
 import type { Purchase } from '@city/contract';
 import { purchaseStage } from '@city/domain';
-import { sql } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
@@ -24,7 +24,8 @@ function selectPurchases(db: Database, userId: string) {
       'failure_reason as failureReason',
       'refund_reason as refundReason',
     ])
-    .where('user_id', '=', userId);
+    .where('user_id', '=', userId)
+    .$narrowType<{ order: NotNull; item: NotNull }>();
 }
 
 export function selectOpenPurchases(db: Database, { userId, now }: { userId: string; now: Date }) {

@@ -1,15 +1,12 @@
 import { Refusal } from '../../platform/refusal.ts';
 import type { PaymentsContext } from './context.ts';
-import { orderRefund, recordReturn } from './outcomes.ts';
+import { orderRefund, recordReturn, withdrawProduct } from './outcomes.ts';
 import { findTransaction, withLock, type Locked } from './transaction.ts';
 
 /** The product goes back in the same commit that orders the refund, so nobody ends up with both. */
 export async function grantRefund(locked: Locked): Promise<void> {
-  const { tx, now, transaction, product, sale } = locked;
-  if (transaction.refund_reason) return;
-  const deliveredId = transaction.delivered_id;
-  if (!deliveredId || !(await product.withdraw(tx, sale, deliveredId, now)))
-    throw new Refusal('notRefundable');
+  if (locked.transaction.refund_reason) return;
+  if (!(await withdrawProduct(locked))) throw new Refusal('notRefundable');
   await orderRefund(locked, 'granted');
 }
 

@@ -38,11 +38,8 @@ function toPayment(row: TransactionRow, now: Date) {
 
 const subjectOf = (transaction: Transaction) => transaction.receipt_ref ?? transaction.id;
 
-function detailOf({ item }: Transaction) {
-  // Deleting an account leaves only the product's name.
-  const isErased = Object.keys(item).length === 1;
-  return isErased ? null : localise((locale) => summariseItem(item, locale).detail);
-}
+const detailOf = ({ item }: Transaction) =>
+  item && localise((locale) => summariseItem(item, locale).detail);
 
 async function lookUp({ db, clock }: PaymentsContext, staffId: string, reference: string) {
   const transaction =

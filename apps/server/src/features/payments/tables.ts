@@ -10,8 +10,8 @@ declare module '../../platform/database/connection.ts' {
       user_id: string;
       idempotency_key: string;
       kind: TransactionKind;
-      order: Order;
-      item: Item;
+      order: Order | null;
+      item: Item | null;
       amount_fils: number;
       currency: Generated<string>;
       status: Generated<TransactionStatus>;

@@ -6,7 +6,7 @@ import { readInUserTransaction } from '../../platform/database/user-transaction.
 import { found } from '../../platform/refusal.ts';
 import type { PaymentsContext } from './context.ts';
 import { receiptColumns, type NewReceipt } from './issue-receipt.ts';
-import { productOf, type Product, type Sale } from './product.ts';
+import { productOf, type Product, type Products, type Sale } from './product.ts';
 
 export type TransactionRow = Selectable<Tables['transactions']>;
 
@@ -35,16 +35,13 @@ export type TransactionKey = Partial<
 >;
 
 export const selectTransactionBy = (db: Database, key: TransactionKey) =>
-  db
-    .selectFrom('transactions')
-    .select(WORKING_COLUMNS)
-    .where((eb) => eb.and(key));
+  db.selectFrom('transactions').where((eb) => eb.and(key));
 
 const selectTransaction = compileOnce((db, key: TransactionKey) =>
-  selectTransactionBy(db, key).clearSelect().selectAll(),
+  selectTransactionBy(db, key).selectAll(),
 );
 const lockTransaction = compileOnce((db, key: TransactionKey) =>
-  selectTransactionBy(db, key).forUpdate(),
+  selectTransactionBy(db, key).select(WORKING_COLUMNS).forUpdate(),
 );
 
 export const findTransaction = async (db: Database, key: TransactionKey) =>
@@ -52,7 +49,7 @@ export const findTransaction = async (db: Database, key: TransactionKey) =>
 
 export const readReceiptRef = (typed: string) => normaliseCode(typed).replace(/^R?/, 'R-');
 
-export function saleOf(transaction: Transaction): Sale {
+export function saleOf(transaction: Transaction & Pick<Sale, 'order' | 'item'>): Sale {
   return {
     transactionId: transaction.id,
     userId: transaction.user_id,
@@ -61,6 +58,12 @@ export function saleOf(transaction: Transaction): Sale {
     amountFils: transaction.amount_fils,
     heldUntil: transaction.held_until,
   };
+}
+
+function whatWasSold(transaction: Transaction, products: Products): Locked['sold'] {
+  const { order, item } = transaction;
+  if (!order || !item) return undefined;
+  return { product: productOf(products, order), sale: saleOf({ ...transaction, order, item }) };
 }
 
 /** Whether money that arrived now would still buy the product. */
@@ -82,8 +85,8 @@ export interface Locked {
   tx: Database;
   now: Date;
   transaction: Transaction;
-  product: Product;
-  sale: Sale;
+  /** Undefined once the payer's account is deleted. Nothing is held or owned by then. */
+  sold: { product: Product; sale: Sale } | undefined;
   update: (changes: Changes) => Promise<void>;
 }
 
@@ -98,8 +101,7 @@ export function withLock<T>(
       tx,
       now: clock.now(),
       transaction,
-      product: productOf(products, transaction.order),
-      sale: saleOf(transaction),
+      sold: whatWasSold(transaction, products),
       update: (changes) => updateTransaction(tx, { ...changes, id }),
     }),
   );

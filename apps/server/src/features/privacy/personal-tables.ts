@@ -72,8 +72,7 @@ const tables: { [Name in keyof Tables]?: PersonalTable<keyof Tables[Name]> } = {
     rows: own,
     withheld: ['pay_url'],
     onDeletion: () => sql`user_id = ${NOBODY}, idempotency_key = id, delivered_id = null,
-      "order" = jsonb_build_object('product', "order" -> 'product'),
-      item = jsonb_build_object('product', item -> 'product'),
+      "order" = null, item = null,
       saved_card_id = null, saves_card = false, pay_url = null, is_refund_acknowledged = true`,
   },
 

@@ -5,8 +5,9 @@ create table transactions (
   user_id uuid not null references users,
   idempotency_key uuid not null,
   kind text not null check (kind in ('parking', 'permit', 'licence', 'test', 'recharge', 'toll')),
-  "order" jsonb not null,
-  item jsonb not null,
+  -- These two go when the payer's account is deleted.
+  "order" jsonb,
+  item jsonb,
   amount_fils integer not null check (amount_fils > 0),
   currency text not null default 'AED' check (currency = 'AED'),
   status text not null default 'pending' check (status in ('pending', 'paid', 'failed', 'refunded')),
