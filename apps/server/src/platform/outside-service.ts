@@ -60,6 +60,22 @@ export function outsideService(service: string, deadlineMs: number) {
   };
 }
 
+/** The same, for a service that takes JSON, and its key as a bearer token. */
+export function jsonService(
+  service: string,
+  deadlineMs: number,
+  url: string,
+  key: string | undefined,
+) {
+  const call = outsideService(service, deadlineMs);
+  const headers = {
+    'content-type': 'application/json',
+    ...(key && { authorization: `Bearer ${key}` }),
+  };
+  return (method: 'POST' | 'PUT', path: string, body: object) =>
+    call(url + path, { method, headers, body: JSON.stringify(body) });
+}
+
 /** For a call that the work can do without: an outage is logged and gives undefined. */
 export async function unlessOutage<T>(
   log: { warn(fields: object, message: string): void },

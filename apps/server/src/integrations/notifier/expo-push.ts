@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@city/domain';
 import { Type, type Static } from 'typebox';
-import { outsideService } from '../../platform/outside-service.ts';
+import { jsonService } from '../../platform/outside-service.ts';
 import type { Settings } from '../../platform/settings.ts';
 import type { Notifier, PushOutcome } from './notifier.ts';
 
@@ -24,20 +24,13 @@ function outcomeOf({ status, id, details }: Static<typeof Verdict>): PushOutcome
   return { result: isFinal ? 'refused' : 'tryAgain', reason };
 }
 
-const call = outsideService('push', 10 * SECOND_MS);
+const DEADLINE_MS = 10 * SECOND_MS;
 
 /** Expo's HTTP API. Its SDK takes an address only from the environment, and has no deadline. */
 export function connectExpoPush(settings: Settings): Omit<Notifier, 'sendMail'> {
-  const token = settings.EXPO_PUSH_ACCESS_TOKEN;
-  const post = (action: string, body: object) =>
-    call(`${settings.EXPO_PUSH_URL}/--/api/v2/push/${action}`, {
-      method: 'POST',
-      headers: {
-        'content-type': 'application/json',
-        ...(token && { authorization: `Bearer ${token}` }),
-      },
-      body: JSON.stringify(body),
-    });
+  const { EXPO_PUSH_URL, EXPO_PUSH_ACCESS_TOKEN } = settings;
+  const send = jsonService('push', DEADLINE_MS, EXPO_PUSH_URL, EXPO_PUSH_ACCESS_TOKEN);
+  const post = (action: string, body: object) => send('POST', `/--/api/v2/push/${action}`, body);
 
   return {
     async sendPushes(pushes) {

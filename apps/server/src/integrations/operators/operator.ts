@@ -1,5 +1,5 @@
 import { Type, type Static } from 'typebox';
-import { outsideService } from '../../platform/outside-service.ts';
+import { jsonService } from '../../platform/outside-service.ts';
 
 const DEADLINE_MS = 3000;
 
@@ -28,14 +28,8 @@ export interface Operator {
 }
 
 export function connectOperator(service: string, url: string, apiKey: string) {
-  const call = outsideService(service, DEADLINE_MS);
   // Numbers travel in bodies, which keeps them out of access logs.
-  const send = (method: 'POST' | 'PUT', path: string, body: object) =>
-    call(url + path, {
-      method,
-      headers: { authorization: `Bearer ${apiKey}`, 'content-type': 'application/json' },
-      body: JSON.stringify(body),
-    });
+  const send = jsonService(service, DEADLINE_MS, url, apiKey);
 
   const operator: Operator = {
     async findAccount(number) {

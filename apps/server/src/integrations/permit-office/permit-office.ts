@@ -1,5 +1,5 @@
 import type { PermitSummary } from '@city/contract';
-import { outsideService } from '../../platform/outside-service.ts';
+import { jsonService } from '../../platform/outside-service.ts';
 import type { Settings } from '../../platform/settings.ts';
 
 export interface PermitRecord extends Pick<
@@ -19,20 +19,13 @@ export interface PermitOffice {
   report(record: PermitRecord): Promise<void>;
 }
 
-const call = outsideService('permitOffice', 10_000);
+const DEADLINE_MS = 10_000;
 
 export function connectPermitOffice(settings: Settings): PermitOffice {
+  const { PERMIT_OFFICE_URL, PERMIT_OFFICE_API_KEY } = settings;
+  const send = jsonService('permitOffice', DEADLINE_MS, PERMIT_OFFICE_URL, PERMIT_OFFICE_API_KEY);
   return {
-    async report(record) {
-      const reply = await call(`${settings.PERMIT_OFFICE_URL}/permits/${record.reference}`, {
-        method: 'PUT',
-        headers: {
-          authorization: `Bearer ${settings.PERMIT_OFFICE_API_KEY}`,
-          'content-type': 'application/json',
-        },
-        body: JSON.stringify(record),
-      });
-      reply.expectSuccess();
-    },
+    report: async (record) =>
+      (await send('PUT', `/permits/${record.reference}`, record)).expectSuccess(),
   };
 }

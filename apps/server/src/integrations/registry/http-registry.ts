@@ -2,7 +2,7 @@ import { Day, Plate, RegisteredLicence } from '@city/contract';
 import { normalisePlate } from '@city/domain';
 import { Type } from 'typebox';
 import { Value } from 'typebox/value';
-import { outsideService } from '../../platform/outside-service.ts';
+import { jsonService } from '../../platform/outside-service.ts';
 import type { Settings } from '../../platform/settings.ts';
 import type { Registry } from './registry.ts';
 
@@ -25,24 +25,16 @@ const RenewalReply = Type.Union([
 const agreedFieldsOf = (licence: RegisteredLicence) =>
   Value.Clean(RegisteredLicence, licence) as RegisteredLicence;
 
-const call = outsideService('registry', 3000);
+const DEADLINE_MS = 3000;
 
-export function connectRegistry(settings: Settings): Registry {
-  const send = (method: 'POST' | 'PUT', path: string, body: object) =>
-    call(`${settings.REGISTRY_URL}/${path}`, {
-      method,
-      headers: {
-        authorization: `Bearer ${settings.REGISTRY_API_KEY}`,
-        'content-type': 'application/json',
-      },
-      body: JSON.stringify(body),
-    });
+export function connectRegistry({ REGISTRY_URL, REGISTRY_API_KEY }: Settings): Registry {
+  const send = jsonService('registry', DEADLINE_MS, REGISTRY_URL, REGISTRY_API_KEY);
   // A POST keeps the Emirates ID out of addresses, and so out of access logs.
   const lookUp = (subject: string, emiratesId: string) =>
-    send('POST', `${subject}/lookup`, { emiratesId });
+    send('POST', `/${subject}/lookup`, { emiratesId });
 
   async function putRenewal(path: string, body: object) {
-    const answer = (await send('PUT', `licence-renewals/${path}`, body)).read(RenewalReply);
+    const answer = (await send('PUT', `/licence-renewals/${path}`, body)).read(RenewalReply);
     return answer.state === 'renewed'
       ? { ...answer, licence: agreedFieldsOf(answer.licence) }
       : answer;
