@@ -1,9 +1,9 @@
 import type { LoadMethod } from '@city/domain';
 import type { Selectable, Updateable } from 'kysely';
 import type { Database, Tables } from '../../platform/database/connection.ts';
+import type { OwnedKey } from '../../platform/database/owners.ts';
 import { refundUndeliverable } from '../payments/index.ts';
 import type { AccountsContext } from './context.ts';
-import type { OwnedKey } from './read-accounts.ts';
 
 type State = Partial<Pick<Selectable<Tables['loads']>, 'status' | 'method'>>;
 

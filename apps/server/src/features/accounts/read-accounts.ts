@@ -3,13 +3,11 @@ import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { isoText } from '../../platform/database/expressions.ts';
+import { isoText, type Operand } from '../../platform/database/expressions.ts';
+import type { OwnedKey, Owner } from '../../platform/database/owners.ts';
 import { found } from '../../platform/refusal.ts';
 
-/** A record's id, with the user who must own it. */
-export type OwnedKey = { id: string; userId: string };
-
-export function selectAccounts(db: Database, { userId }: { userId: string }) {
+export function selectAccounts(db: Database, { userId }: Owner) {
   return db
     .selectFrom('linked_accounts')
     .select((eb) => [
@@ -24,14 +22,14 @@ export function selectAccounts(db: Database, { userId }: { userId: string }) {
     .orderBy('kind');
 }
 
-export const selectFareCard = (db: Database, { userId }: { userId: string }) =>
+export const selectFareCard = (db: Database, { userId }: Owner) =>
   db
     .selectFrom('linked_accounts')
     .select('id')
     .where('user_id', '=', userId)
     .where('kind', '=', 'fareCard');
 
-function selectLoads(db: Database, userId: string) {
+function selectLoads(db: Database, userId: Operand<string>) {
   return db
     .selectFrom('loads')
     .select(['id', 'kind', 'number', 'method', 'amount_fils as amountFils', 'status'])
@@ -40,7 +38,7 @@ function selectLoads(db: Database, userId: string) {
     .$narrowType<Pick<Load, 'status'>>();
 }
 
-export function selectOpenLoads(db: Database, { userId }: { userId: string }) {
+export function selectOpenLoads(db: Database, { userId }: Owner) {
   return selectLoads(db, userId)
     .where(sql<boolean>`status in ('pending', 'inDoubt')`)
     .orderBy('paid_at');
@@ -50,7 +48,7 @@ export function selectOpenLoads(db: Database, { userId }: { userId: string }) {
 export const isUnderWay = (now: Date) => sql<boolean>`loads.status in ('held', 'pending', 'inDoubt')
   and (loads.status <> 'held' or loads.held_until > ${now})`;
 
-const selectOverview = compileOnce((db, params: { userId: string }) =>
+const selectOverview = compileOnce((db, params: Owner) =>
   db.selectNoFrom([
     jsonArrayFrom(selectAccounts(db, params)).as('accounts'),
     jsonArrayFrom(selectOpenLoads(db, params)).as('openLoads'),

@@ -3,11 +3,12 @@ import { isRechargeAmount, RECHARGE_FILS, type AccountKind } from '@city/domain'
 import { sql } from 'kysely';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import type { OwnedKey } from '../../platform/database/owners.ts';
 import { takeTurn } from '../../platform/database/take-turn.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import type { Product, Sale } from '../payments/index.ts';
 import { changeLoad, withdrawLoad } from './change-load.ts';
-import { isUnderWay, selectAccounts, type OwnedKey } from './read-accounts.ts';
+import { isUnderWay, selectAccounts } from './read-accounts.ts';
 import { queueTopUp } from './top-ups.ts';
 
 type RechargeOrder = OrderOf<'fareCardRecharge' | 'tollRecharge'>;

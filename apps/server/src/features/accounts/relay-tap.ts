@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { TapStep } from '@city/contract';
 import type { CardReading, IssuerStep } from '../../integrations/operators/index.ts';
+import type { OwnedKey } from '../../platform/database/owners.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { refundRefusedLoad } from './change-load.ts';
 import type { AccountsContext } from './context.ts';
-import type { OwnedKey } from './read-accounts.ts';
 import { markInDoubt, openTap, readTap, settleByReading } from './tap-records.ts';
 
 /** Every tap does the same: it reads the card, settles what was in doubt, and writes what is paid for. */

@@ -2,13 +2,14 @@ import type { Load } from '@city/contract';
 import type { CardReading } from '../../integrations/operators/index.ts';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import type { OwnedKey, Owner } from '../../platform/database/owners.ts';
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import type { Context } from '../../platform/feature.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { isRefunded } from '../payments/index.ts';
 import { saveBalance } from './balances.ts';
 import { changeLoad, doubtLoad } from './change-load.ts';
-import { readAccounts, type OwnedKey } from './read-accounts.ts';
+import { readAccounts } from './read-accounts.ts';
 
 /**
  * Ends the user's earlier tap. Whatever this one reads is therefore newer than any commit that was
@@ -24,7 +25,7 @@ export async function openTap(db: Database, { id, userId }: OwnedKey): Promise<v
   );
 }
 
-const selectTap = compileOnce((db, { userId }: { userId: string }) =>
+const selectTap = compileOnce((db, { userId }: Owner) =>
   db.selectFrom('taps').select(['id', 'load_id as loadId']).where('user_id', '=', userId),
 );
 

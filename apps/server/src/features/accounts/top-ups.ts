@@ -1,6 +1,7 @@
 import type { Load } from '@city/contract';
 import { addMs, formats, MINUTE_MS, SECOND_MS } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
+import type { OwnedKey } from '../../platform/database/owners.ts';
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import { defineJob } from '../../platform/jobs/job.ts';
 import { amongFirst, nextCheckByAge, workThrough } from '../../platform/jobs/sweeps.ts';
@@ -11,7 +12,7 @@ import { isRefunded } from '../payments/index.ts';
 import { saveBalance } from './balances.ts';
 import { changeLoad, doubtLoad, refundRefusedLoad } from './change-load.ts';
 import type { AccountsContext } from './context.ts';
-import { readLoad, type OwnedKey } from './read-accounts.ts';
+import { readLoad } from './read-accounts.ts';
 
 export const CHECK_MS = 5 * SECOND_MS;
 const LONGEST_CHECK_MS = 10 * MINUTE_MS;

@@ -6,6 +6,7 @@ import {
   type Localised,
 } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
+import type { OwnedKey } from '../../platform/database/owners.ts';
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import type { Context } from '../../platform/feature.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
@@ -21,7 +22,7 @@ export interface Decision {
 
 type Work = (
   tx: Database,
-  facts: { id: string; userId: string; now: Date },
+  facts: OwnedKey & { now: Date },
 ) => Promise<{ action: AuditAction; details?: Localised }>;
 
 /**

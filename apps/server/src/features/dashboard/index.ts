@@ -1,1 +1,2 @@
-export { createDashboardReader, dashboardFeature } from './feature.ts';
+export { dashboardFeature } from './feature.ts';
+export { createDashboardReader } from './read-dashboard.ts';

@@ -1,13 +1,14 @@
 import type { InferResult, NotNull } from 'kysely';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { isoText } from '../../platform/database/expressions.ts';
+import { isoText, type Operand } from '../../platform/database/expressions.ts';
+import type { OwnedKey, Owner } from '../../platform/database/owners.ts';
 import { found } from '../../platform/refusal.ts';
 
-export const ownedBy = (db: Database, userId: string) =>
+export const ownedBy = (db: Database, userId: Operand<string>) =>
   db.selectFrom('transactions').where('user_id', '=', userId);
 
-export const selectPayments = (db: Database, { userId }: { userId: string }) =>
+export const selectPayments = (db: Database, { userId }: Owner) =>
   ownedBy(db, userId)
     .select((eb) => [
       'id',
@@ -28,7 +29,7 @@ export const selectPayments = (db: Database, { userId }: { userId: string }) =>
 /** A Transaction, as far as a list shows it. */
 export type Payment = InferResult<ReturnType<typeof selectPayments>>[number];
 
-const selectPayment = compileOnce((db, params: { userId: string; id: string }) =>
+const selectPayment = compileOnce((db, params: OwnedKey) =>
   selectPayments(db, params)
     .select(['supplier', 'paid_at as paidAt', 'refunded_at as refundedAt'])
     .where('id', '=', params.id),

@@ -9,5 +9,3 @@ export interface RegistryContext extends Context {
 export interface LicenceContext extends RegistryContext {
   products: Products;
 }
-
-export type RenewalKey = { userId: string; id: string };

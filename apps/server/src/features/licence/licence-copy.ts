@@ -2,14 +2,15 @@ import type { Licence, RegisteredLicence } from '@city/contract';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
+import type { Owner } from '../../platform/database/owners.ts';
 import { unlessOutage } from '../../platform/outside-service.ts';
 import { requireNationalId } from '../profile/index.ts';
 import type { RegistryContext } from './context.ts';
 
-export const selectLicenceExpiry = (db: Database, { userId }: { userId: string }) =>
+export const selectLicenceExpiry = (db: Database, { userId }: Owner) =>
   db.selectFrom('licences').select('expiry').where('user_id', '=', userId);
 
-const selectLicence = compileOnce((db, params: { userId: string }) =>
+const selectLicence = compileOnce((db, params: Owner) =>
   selectLicenceExpiry(db, params).select((eb) => [
     'number',
     'class',

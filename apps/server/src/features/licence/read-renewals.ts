@@ -2,10 +2,10 @@ import type { Delivery, LicenceRenewal } from '@city/contract';
 import { sql } from 'kysely';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import type { OwnedKey, Owner } from '../../platform/database/owners.ts';
 import { found } from '../../platform/refusal.ts';
-import type { RenewalKey } from './context.ts';
 
-export const selectOpenRenewal = (db: Database, { userId }: { userId: string }) =>
+export const selectOpenRenewal = (db: Database, { userId }: Owner) =>
   db
     .selectFrom('licence_renewals')
     .select('id')
@@ -18,7 +18,7 @@ export async function findOpenRenewalId(db: Database, userId: string): Promise<s
   return (await listOpenRenewals(db, { userId }))[0]?.id ?? null;
 }
 
-const selectRenewal = compileOnce((db, { userId, id }: RenewalKey) =>
+const selectRenewal = compileOnce((db, { userId, id }: OwnedKey) =>
   db
     .selectFrom('licence_renewals as renewal')
     .innerJoin('transactions', 'transactions.id', 'renewal.id')
@@ -33,6 +33,6 @@ const selectRenewal = compileOnce((db, { userId, id }: RenewalKey) =>
     .where('renewal.user_id', '=', userId),
 );
 
-export async function readRenewal(db: Database, key: RenewalKey): Promise<LicenceRenewal> {
+export async function readRenewal(db: Database, key: OwnedKey): Promise<LicenceRenewal> {
   return found((await selectRenewal(db, key))[0]);
 }

@@ -8,6 +8,7 @@ import {
   readMobileNumber,
 } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
+import type { OwnedKey } from '../../platform/database/owners.ts';
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import { defineJob } from '../../platform/jobs/job.ts';
 import { amongFirst, workThrough } from '../../platform/jobs/sweeps.ts';
@@ -15,13 +16,13 @@ import { unlessOutage } from '../../platform/outside-service.ts';
 import { notify } from '../notifications/index.ts';
 import { readPurchase, refundUndeliverable } from '../payments/index.ts';
 import { requireNationalId } from '../profile/index.ts';
-import type { LicenceContext, RenewalKey } from './context.ts';
+import type { LicenceContext } from './context.ts';
 import { saveLicence } from './licence-copy.ts';
 import { readRenewal } from './read-renewals.ts';
 
 export const RETRY_MS = MINUTE_MS;
 
-export const renewalJob = defineJob<RenewalKey>('renew-licence');
+export const renewalJob = defineJob<OwnedKey>('renew-licence');
 
 const renewed = (expiry: string) => ({
   en: { title: 'Your licence is renewed', body: `It is valid until ${formats.en.date(expiry)}.` },
@@ -45,7 +46,7 @@ async function conclude(tx: Database, id: string, newExpiry: string | null): Pro
 }
 
 /** Sends the renewal, or asks after it: to the registry these are one call. */
-export async function sendRenewal(context: LicenceContext, key: RenewalKey): Promise<void> {
+export async function sendRenewal(context: LicenceContext, key: OwnedKey): Promise<void> {
   const { db, clock, log, registry } = context;
   const { id, userId } = key;
   const { status, delivery } = await readRenewal(db, key);

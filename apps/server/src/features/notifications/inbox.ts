@@ -1,17 +1,18 @@
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
-import { isoText } from '../../platform/database/expressions.ts';
+import { isoText, type Operand } from '../../platform/database/expressions.ts';
+import type { Owner } from '../../platform/database/owners.ts';
 import { toPage } from '../../platform/database/pages.ts';
 
 const PAGE_SIZE = 30;
 
 const isUnread = sql<boolean>`not is_read`;
-const selectOwn = (db: Database, userId: string) =>
+const selectOwn = (db: Database, userId: Operand<string>) =>
   db.selectFrom('notifications').where('user_id', '=', userId);
 const positionOf = (db: Database, userId: string, id: string) =>
   selectOwn(db, userId).select('position').where('id', '=', id);
 
-export const hasUnread = (db: Database, { userId }: { userId: string }) =>
+export const hasUnread = (db: Database, { userId }: Owner) =>
   sql<boolean>`exists ${selectOwn(db, userId).select('id').where(isUnread)}`;
 
 export async function listInbox(db: Database, userId: string, cursor: string | undefined) {

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import type { Owner } from '../../platform/database/owners.ts';
 import { found } from '../../platform/refusal.ts';
 import { summaryOfZone } from '../zones/index.ts';
 import { minutesOfSession } from './read-sessions.ts';
@@ -10,7 +11,7 @@ import { minutesOfSession } from './read-sessions.ts';
 const SESSIONS_CONSIDERED = 20;
 const RECENT_ZONES = 4;
 
-const selectHabits = compileOnce((db, { userId }: { userId: string }) =>
+const selectHabits = compileOnce((db, { userId }: Owner) =>
   db
     .with('latest', (query) =>
       query

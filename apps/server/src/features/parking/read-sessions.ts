@@ -3,7 +3,8 @@ import { sessionStatus } from '@city/domain';
 import { sql } from 'kysely';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { isoText } from '../../platform/database/expressions.ts';
+import { isoText, type Operand } from '../../platform/database/expressions.ts';
+import type { OwnedKey, OwnerAsOf } from '../../platform/database/owners.ts';
 import { toPage } from '../../platform/database/pages.ts';
 import { found } from '../../platform/refusal.ts';
 import { plateOfVehicle } from '../vehicles/index.ts';
@@ -16,7 +17,7 @@ export const isRecordedActive = sql<boolean>`parking_sessions.status = 'active'`
 
 export const minutesOfSession = sql<number>`(extract(epoch from ends_at - starts_at) / 60)::integer`;
 
-function selectSessions(db: Database, userId: string) {
+function selectSessions(db: Database) {
   return db
     .selectFrom('parking_sessions')
     .innerJoin('zones', 'zones.id', 'zone_id')
@@ -35,12 +36,14 @@ function selectSessions(db: Database, userId: string) {
       isoText(eb.ref('corrected_at')).as('correctedAt'),
       'fee_fils as feeFils',
       'points_earned as pointsEarned',
-    ])
-    .where('parking_sessions.user_id', '=', userId);
+    ]);
 }
 
-export function selectActiveSessions(db: Database, { userId, now }: { userId: string; now: Date }) {
-  return selectSessions(db, userId)
+const selectOwn = (db: Database, userId: Operand<string>) =>
+  selectSessions(db).where('parking_sessions.user_id', '=', userId);
+
+export function selectActiveSessions(db: Database, { userId, now }: OwnerAsOf) {
+  return selectOwn(db, userId)
     .where(isRecordedActive)
     .where('ends_at', '>', now)
     .orderBy('ends_at');
@@ -51,8 +54,8 @@ const asOf = (session: ParkingSession, now: Date) => ({
   status: sessionStatus(session, now),
 });
 
-const selectSession = compileOnce((db, { userId, id }: { userId: string; id: string }) =>
-  selectSessions(db, userId).where('parking_sessions.id', '=', id),
+const selectSession = compileOnce((db, { userId, id }: OwnedKey) =>
+  selectOwn(db, userId).where('parking_sessions.id', '=', id),
 );
 
 export async function readSession(
@@ -77,8 +80,7 @@ const selectPage = compileOnce((db, { userId, cursor }: { userId: string; cursor
     .orderBy('starts_at', 'desc')
     .orderBy('id', 'desc')
     .limit(sql.lit(PAGE_SIZE + 1));
-  return selectSessions(db, userId)
-    .clearWhere()
+  return selectSessions(db)
     .where('parking_sessions.id', '=', sql<string>`any(array${ids})`)
     .orderBy('starts_at', 'desc')
     .orderBy('parking_sessions.id', 'desc');

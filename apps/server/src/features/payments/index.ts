@@ -2,5 +2,4 @@ export { paymentsFeature } from './feature.ts';
 export type { Product, Products, Sale } from './product.ts';
 export { isRefunded, readPurchase, selectOpenPurchases, toPurchase } from './read-purchases.ts';
 export { refundCommand } from './refund-command.ts';
-export { refundUndeliverable } from './refund-undeliverable.ts';
-export { refundWithdrawn } from './refund-withdrawn.ts';
+export { refundUndeliverable, refundWithdrawn } from './refund-for-feature.ts';

@@ -3,11 +3,12 @@ import { purchaseStage } from '@city/domain';
 import { sql, type NotNull } from 'kysely';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { isoText } from '../../platform/database/expressions.ts';
+import { isoText, type Operand } from '../../platform/database/expressions.ts';
+import type { OwnedKey, OwnerAsOf } from '../../platform/database/owners.ts';
 import type { Context } from '../../platform/feature.ts';
 import { found } from '../../platform/refusal.ts';
 
-function selectPurchases(db: Database, userId: string) {
+function selectPurchases(db: Database, userId: Operand<string>) {
   return db
     .selectFrom('transactions')
     .select((eb) => [
@@ -28,7 +29,7 @@ function selectPurchases(db: Database, userId: string) {
     .$narrowType<{ order: NotNull; item: NotNull }>();
 }
 
-export function selectOpenPurchases(db: Database, { userId, now }: { userId: string; now: Date }) {
+export function selectOpenPurchases(db: Database, { userId, now }: OwnerAsOf) {
   return selectPurchases(db, userId)
     .where(
       sql<boolean>`((status = 'pending' and held_until > ${now})
@@ -42,7 +43,7 @@ export function toPurchase(row: Omit<Purchase, 'stage'>, now: Date): Purchase {
   return { ...row, stage, payUrl: stage === 'waiting' ? row.payUrl : null };
 }
 
-const selectPurchase = compileOnce((db, { userId, id }: { userId: string; id: string }) =>
+const selectPurchase = compileOnce((db, { userId, id }: OwnedKey) =>
   selectPurchases(db, userId).where('id', '=', id),
 );
 

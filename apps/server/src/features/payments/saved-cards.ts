@@ -2,11 +2,12 @@ import { sql } from 'kysely';
 import type { CardOnFile } from '../../integrations/gateway/index.ts';
 import { compileOnce, compileUnread } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import type { OwnedKey, Owner } from '../../platform/database/owners.ts';
 import { found } from '../../platform/refusal.ts';
 import type { PaymentsContext } from './context.ts';
 import type { Locked } from './transaction.ts';
 
-export const listSavedCards = compileOnce((db, { userId }: { userId: string }) =>
+export const listSavedCards = compileOnce((db, { userId }: Owner) =>
   db
     .selectFrom('saved_cards')
     .select(['id', 'scheme', 'last_digits as lastDigits', 'expiry_month as expiryMonth'])
@@ -36,13 +37,12 @@ export async function saveCardIfAsked(
     .execute();
 }
 
-export const offerCardFirst = compileUnread(
-  (db, { userId, id, now }: { userId: string; id: string; now: Date }) =>
-    db
-      .updateTable('saved_cards')
-      .set((eb) => ({ last_used_at: eb.val(now) }))
-      .where('id', '=', id)
-      .where('user_id', '=', userId),
+export const offerCardFirst = compileUnread((db, { userId, id, now }: OwnedKey & { now: Date }) =>
+  db
+    .updateTable('saved_cards')
+    .set((eb) => ({ last_used_at: eb.val(now) }))
+    .where('id', '=', id)
+    .where('user_id', '=', userId),
 );
 
 /** For a query on `transactions`: the card that the row names, if its buyer has it. */

@@ -1,10 +1,10 @@
 import { addDays, dubaiDate, isRenewable, renewalOpensOn, type Validity } from '@city/domain';
 import pMap from 'p-map';
 import type { Database } from '../../platform/database/connection.ts';
+import type { OwnedKey } from '../../platform/database/owners.ts';
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import type { Context } from '../../platform/feature.ts';
 import { announce, changeStatus } from './change-status.ts';
-import type { PermitKey } from './context.ts';
 import { readPermit } from './read-permits.ts';
 
 const PERMITS_AT_ONCE = 4;
@@ -18,9 +18,10 @@ export function nextDueDay({ validFrom, validTo }: Validity, now: Date): string 
 const selectDue = (db: Database, now: Date) =>
   db.selectFrom('permits').where('due_on', '<=', dubaiDate(now));
 
-async function advancePermit(tx: Database, key: PermitKey, now: Date): Promise<void> {
+async function advancePermit(tx: Database, key: OwnedKey, now: Date): Promise<void> {
   const recorded = await selectDue(tx, now)
-    .select('status')
+    .select(['status', 'valid_from as validFrom', 'valid_to as validTo'])
+    .$narrowType<Validity>()
     .where('id', '=', key.id)
     .executeTakeFirst();
   if (!recorded) return;
@@ -28,12 +29,12 @@ async function advancePermit(tx: Database, key: PermitKey, now: Date): Promise<v
   const permit = await readPermit(tx, key, now);
   await tx
     .updateTable('permits')
-    .set({ due_on: nextDueDay(permit as Validity, now) })
+    .set({ due_on: nextDueDay(recorded, now) })
     .where('id', '=', key.id)
     .execute();
   if (permit.status !== recorded.status) {
     await changeStatus(tx, key.id, { status: permit.status, now });
-    await announce(tx, key, now);
+    await announce(tx, key, now, permit.status === 'active' ? 'active' : 'expired');
   }
   if (isRenewable(permit, now)) await announce(tx, key, now, 'renewalOpen');
 }

@@ -1,16 +1,16 @@
 import type { Permit } from '@city/contract';
 import { canCancelPermit, type PermitStatus } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
+import type { OwnedKey } from '../../platform/database/owners.ts';
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import type { Context } from '../../platform/feature.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { announce, changeStatus, refundFee } from './change-status.ts';
-import type { PermitKey } from './context.ts';
 import { readPermit } from './read-permits.ts';
 
 export async function endPermit(
   tx: Database,
-  key: PermitKey,
+  key: OwnedKey,
   from: PermitStatus,
   now: Date,
 ): Promise<void> {
@@ -21,7 +21,7 @@ export async function endPermit(
     { status: 'cancelled', now, queue },
     { cancelled_at: now, due_on: null },
   );
-  await announce(tx, key, now);
+  await announce(tx, key, now, 'cancelled');
 }
 
 /**
@@ -30,7 +30,7 @@ export async function endPermit(
  */
 export function cancelPermit(
   { db, clock }: Context,
-  key: PermitKey,
+  key: OwnedKey,
   seen: PermitStatus,
 ): Promise<Permit> {
   return inUserTransaction(db, key.userId, async (tx) => {

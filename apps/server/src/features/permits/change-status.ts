@@ -1,10 +1,10 @@
 import type { PermitStatus } from '@city/domain';
 import type { Updateable } from 'kysely';
 import type { Database, Tables } from '../../platform/database/connection.ts';
+import type { OwnedKey } from '../../platform/database/owners.ts';
 import { recordStep } from '../cases/index.ts';
 import { notify } from '../notifications/index.ts';
 import { refundWithdrawn } from '../payments/index.ts';
-import type { PermitKey } from './context.ts';
 import { permitNews, type News } from './news.ts';
 import { readPermit } from './read-permits.ts';
 import { reportJob } from './report-permit.ts';
@@ -26,14 +26,9 @@ export async function changeStatus(
 }
 
 /** Tells the holder and the back office how the permit now stands: once, however many steps it took. */
-export async function announce(
-  tx: Database,
-  key: PermitKey,
-  now: Date,
-  news?: News,
-): Promise<void> {
+export async function announce(tx: Database, key: OwnedKey, now: Date, news: News): Promise<void> {
   const permit = await readPermit(tx, key, now);
-  const text = permitNews(permit, news ?? (permit.status as News));
+  const text = permitNews(permit, news);
   await notify(tx, { userId: key.userId, now, link: `/permits/${key.id}`, text });
   await reportJob.enqueue(tx, key.id, key);
 }

@@ -8,5 +8,3 @@ export interface PermitsContext extends Context {
   permitOffice: PermitOffice;
   fileStore: FileStore;
 }
-
-export type PermitKey = { userId: string; id: string };

@@ -1,14 +1,12 @@
-import { CONCESSIONS, type PermitType, type Validity } from '@city/domain';
-import { sql, type Expression } from 'kysely';
+import { isConcession, PERMIT_TYPES, type Validity } from '@city/domain';
+import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
-import { dubaiDay, isoText } from '../../platform/database/expressions.ts';
+import { dubaiDay, isoText, type Operand } from '../../platform/database/expressions.ts';
 import type { CoverSource } from '../enforcement/index.ts';
 
-const CITY_WIDE_TYPES = Object.keys(CONCESSIONS).map((type) => sql.lit(type as PermitType));
+const CITY_WIDE_TYPES = PERMIT_TYPES.filter(isConcession).map((type) => sql.lit(type));
 
-type Operand = string | Expression<string>;
-
-const selectForZone = (db: Database, vehicleId: Operand, zoneId: Operand) =>
+const selectForZone = (db: Database, vehicleId: Operand<string>, zoneId: Operand<string>) =>
   db
     .selectFrom('permits')
     .where('vehicle_id', '=', vehicleId)

@@ -27,7 +27,7 @@ export function takePermit(context: Context, decision: Decision): Promise<void> 
   return decideCase(context, 'permit', decision, async (tx, { userId, now }) => {
     const { status } = await readPermit(tx, { userId, id }, now);
     await changeStatus(tx, id, { status: 'underReview', now, staffId });
-    if (status === 'submitted') await announce(tx, { userId, id }, now);
+    if (status === 'submitted') await announce(tx, { userId, id }, now, 'underReview');
     return { action: 'caseTaken' };
   });
 }
@@ -64,7 +64,7 @@ export function rejectPermit(
     await review(tx, decision, userId, now);
     await changeStatus(tx, id, { status: 'rejected', now, staffId, note, queue: 'leave' });
     await refundFee(tx, id, now);
-    await announce(tx, { userId, id }, now);
+    await announce(tx, { userId, id }, now, 'rejected');
     return { action: 'permitRejected' };
   });
 }

@@ -3,6 +3,7 @@ import type { InputOf, Permit } from '@city/contract';
 import { isPermitOver, isRenewable, MAX_PERMIT_DRAFTS } from '@city/domain';
 import type { Insertable } from 'kysely';
 import type { Database, Tables } from '../../platform/database/connection.ts';
+import type { OwnedKey } from '../../platform/database/owners.ts';
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import type { Context } from '../../platform/feature.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
@@ -11,7 +12,6 @@ import { attachFiles } from '../files/index.ts';
 import { hasNationalId } from '../profile/index.ts';
 import { readVehicle } from '../vehicles/index.ts';
 import { readZoneTariff } from '../zones/index.ts';
-import type { PermitKey } from './context.ts';
 import { readPermit } from './read-permits.ts';
 
 const selectOwn = (db: Database, userId: string) =>
@@ -21,7 +21,7 @@ const listDrafts = (db: Database, userId: string) =>
   selectOwn(db, userId).where('status', '=', 'draft').execute();
 
 /** Refuses a permit that has been submitted, or is being paid for. */
-export async function findOpenDraft(db: Database, { userId, id }: PermitKey, now: Date) {
+export async function findOpenDraft(db: Database, { userId, id }: OwnedKey, now: Date) {
   const draft = await selectOwn(db, userId).where('id', '=', id).executeTakeFirst();
   if (draft && draft.status !== 'draft') throw new Refusal('permitAlreadySubmitted');
   if (draft?.transaction_id && draft.held_until && now < draft.held_until)
@@ -44,7 +44,7 @@ async function addDraft(tx: Database, draft: Insertable<Tables['permits']>): Pro
 
 export function saveDraft(
   { db, clock }: Context,
-  { userId, id }: PermitKey,
+  { userId, id }: OwnedKey,
   { type, vehicleId, zoneId, documentIds }: InputOf<'PUT /v1/permits/:id'>['body'],
 ): Promise<void> {
   return inUserTransaction(db, userId, async (tx) => {
@@ -64,7 +64,7 @@ export function saveDraft(
   });
 }
 
-export function discardDraft({ db, clock }: Context, { userId, id }: PermitKey): Promise<void> {
+export function discardDraft({ db, clock }: Context, { userId, id }: OwnedKey): Promise<void> {
   return inUserTransaction(db, userId, async (tx) => {
     const now = clock.now();
     found(await findOpenDraft(tx, { userId, id }, now));
@@ -84,7 +84,7 @@ async function findRenewed(tx: Database, userId: string, source: Permit, now: Da
 }
 
 /** Asking again gives the same draft. */
-export function copyPermit({ db, clock }: Context, key: PermitKey): Promise<Permit> {
+export function copyPermit({ db, clock }: Context, key: OwnedKey): Promise<Permit> {
   const { userId } = key;
   return inUserTransaction(db, userId, async (tx) => {
     const now = clock.now();

@@ -4,22 +4,24 @@ import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { dubaiDay } from '../../platform/database/expressions.ts';
+import { dubaiDay, type Operand } from '../../platform/database/expressions.ts';
+import type { OwnedKey, Owner, OwnerAsOf } from '../../platform/database/owners.ts';
 import { found } from '../../platform/refusal.ts';
 import { selectTimeline } from '../cases/index.ts';
 import { attachmentsOf } from '../files/index.ts';
 import { plateOfVehicle, type VehicleUsageCheck } from '../vehicles/index.ts';
 import { summaryOfZone } from '../zones/index.ts';
-import type { PermitKey } from './context.ts';
 
 /** Applied for or granted, and not over. */
-const isCurrent = (now: Date) => sql<boolean>`(permits.status in ('submitted', 'underReview')
+const isCurrent = (
+  now: Operand<Date>,
+) => sql<boolean>`(permits.status in ('submitted', 'underReview')
   or (permits.status in ('approved', 'active') and permits.valid_to >= ${dubaiDay(now)}))`;
 
 export const isCurrentOrBeingPaid = (now: Date) =>
   sql<boolean>`(held_until > ${now} or ${isCurrent(now)})`;
 
-function selectSummaries(db: Database, { userId }: { userId: string }) {
+function selectSummaries(db: Database, { userId }: Owner) {
   return db
     .selectFrom('permits')
     .select([
@@ -38,7 +40,7 @@ function selectSummaries(db: Database, { userId }: { userId: string }) {
     .orderBy('permits.position', 'desc');
 }
 
-export const selectCurrentPermits = (db: Database, params: { userId: string; now: Date }) =>
+export const selectCurrentPermits = (db: Database, params: OwnerAsOf) =>
   selectSummaries(db, params).where(isCurrent(params.now));
 
 export const permitAsOf = <T extends PermitSummary>(permit: T, now: Date): T => ({
@@ -52,7 +54,7 @@ export async function listPermits(db: Database, userId: string, now: Date) {
   return (await selectAll(db, { userId })).map((permit) => permitAsOf(permit, now));
 }
 
-const selectPermit = compileOnce((db, { userId, id, now }: PermitKey & { now: Date }) =>
+const selectPermit = compileOnce((db, { userId, id, now }: OwnedKey & { now: Date }) =>
   selectSummaries(db, { userId })
     .select((eb) => [
       'vehicle_id as vehicleId',
@@ -70,7 +72,7 @@ const selectPermit = compileOnce((db, { userId, id, now }: PermitKey & { now: Da
     .where('permits.id', '=', id),
 );
 
-export async function readPermit(db: Database, key: PermitKey, now: Date): Promise<Permit> {
+export async function readPermit(db: Database, key: OwnedKey, now: Date): Promise<Permit> {
   return permitAsOf(found((await selectPermit(db, { ...key, now }))[0]), now);
 }
 

@@ -1,13 +1,14 @@
 import { isConcession } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
+import type { OwnedKey, Owner } from '../../platform/database/owners.ts';
 import { defineJob } from '../../platform/jobs/job.ts';
 import { readNationalId } from '../profile/index.ts';
 import { plateOfVehicle } from '../vehicles/index.ts';
-import type { PermitKey, PermitsContext } from './context.ts';
+import type { PermitsContext } from './context.ts';
 
-export const reportJob = defineJob<PermitKey>('report-permit');
+export const reportJob = defineJob<OwnedKey>('report-permit');
 
-export const selectUnreportedPermits = (db: Database, { userId }: { userId: string }) =>
+export const selectUnreportedPermits = (db: Database, { userId }: Owner) =>
   db
     .selectFrom('permits')
     .select('id')
@@ -17,7 +18,7 @@ export const selectUnreportedPermits = (db: Database, { userId }: { userId: stri
 /** Sends the permit as it is by now, so a late retry never reports an old status. */
 export async function reportPermit(
   context: PermitsContext,
-  { userId, id }: PermitKey,
+  { userId, id }: OwnedKey,
 ): Promise<void> {
   const { db, permitOffice } = context;
   const permit = await db

@@ -1,6 +1,7 @@
 import type { ItemOf, Permit } from '@city/contract';
 import { isConcession, permitTerms, plateText } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
+import type { OwnedKey } from '../../platform/database/owners.ts';
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { fileCase } from '../cases/index.ts';
@@ -10,7 +11,7 @@ import { countUse } from '../services/index.ts';
 import { readVehicle } from '../vehicles/index.ts';
 import { readZoneTariff } from '../zones/index.ts';
 import { announce } from './change-status.ts';
-import type { PermitKey, PermitsContext } from './context.ts';
+import type { PermitsContext } from './context.ts';
 import { findOpenDraft } from './drafts.ts';
 import { checkEligibility } from './eligibility.ts';
 import { isCurrentOrBeingPaid, readPermit } from './read-permits.ts';
@@ -34,7 +35,7 @@ async function refuseDuplicate(db: Database, draft: Draft, now: Date): Promise<v
 }
 
 /** Checks that a draft can be submitted, and prices it. */
-export async function priceDraft(db: Database, key: PermitKey, now: Date) {
+export async function priceDraft(db: Database, key: OwnedKey, now: Date) {
   const draft = found(await findOpenDraft(db, key, now));
   const { documents } = await readPermit(db, key, now);
   if (!draft.vehicle_id || !draft.zone_id || documents.length === 0)
@@ -50,7 +51,7 @@ export async function priceDraft(db: Database, key: PermitKey, now: Date) {
 
 export async function submitDraft(
   tx: Database,
-  key: PermitKey,
+  key: OwnedKey,
   item: ItemOf<'permit'>,
   now: Date,
 ): Promise<void> {
@@ -73,10 +74,10 @@ export async function submitDraft(
     now,
     searchTerms: [plateText(item.plate), name.en, name.ar],
   });
-  await announce(tx, key, now);
+  await announce(tx, key, now, 'submitted');
 }
 
-export async function submitFreePermit(context: PermitsContext, key: PermitKey): Promise<Permit> {
+export async function submitFreePermit(context: PermitsContext, key: OwnedKey): Promise<Permit> {
   const { db, clock } = context;
   const checked = await readPermit(db, key, clock.now());
   if (checked.status === 'draft') await checkEligibility(context, key.userId, checked.type);

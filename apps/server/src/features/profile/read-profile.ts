@@ -2,10 +2,11 @@ import type { Profile } from '@city/contract';
 import { sql, type Expression, type InferResult } from 'kysely';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import type { Owner } from '../../platform/database/owners.ts';
 import type { Context } from '../../platform/feature.ts';
 import { found } from '../../platform/refusal.ts';
 
-const selectUser = compileOnce((db, { userId }: { userId: string }) =>
+const selectUser = compileOnce((db, { userId }: Owner) =>
   db.selectFrom('users').selectAll().where('id', '=', userId),
 );
 

@@ -7,8 +7,9 @@ import {
   type ReportStatus,
 } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
+import type { OwnedKey } from '../../platform/database/owners.ts';
 import { notify } from '../notifications/index.ts';
-import { readReport, type ReportKey } from './read-reports.ts';
+import { readReport } from './read-reports.ts';
 
 type News = ReportStatus | 'reopened';
 
@@ -32,7 +33,7 @@ const titles = defineTexts<Record<News, string>>({
 /** Tells the reporter how the report now stands, and resolves to it. */
 export async function announce(
   tx: Database,
-  key: ReportKey,
+  key: OwnedKey,
   now: Date,
   news: News,
 ): Promise<Report> {

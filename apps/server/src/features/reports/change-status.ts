@@ -1,12 +1,13 @@
 import type { InputOf, Report } from '@city/contract';
 import { hasPassed, reopeningDeadline, type Localised } from '@city/domain';
+import type { OwnedKey } from '../../platform/database/owners.ts';
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import type { Context } from '../../platform/feature.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { decideCase, readNote, recordStep, type Decision } from '../cases/index.ts';
 import { announce } from './announce.ts';
 import { listNearby } from './open-report.ts';
-import { readReport, type ReportKey } from './read-reports.ts';
+import { readReport } from './read-reports.ts';
 
 type Closing = Decision & InputOf<'POST /v1/staff/reports/:id/close'>['body'];
 
@@ -40,7 +41,7 @@ export async function closeReports(context: Context, closing: Closing): Promise<
   });
 }
 
-export function reopenReport({ db, clock }: Context, key: ReportKey): Promise<Report> {
+export function reopenReport({ db, clock }: Context, key: OwnedKey): Promise<Report> {
   return inUserTransaction(db, key.userId, async (tx) => {
     const now = clock.now();
     const deadline = reopeningDeadline((await readReport(tx, key)).timeline);

@@ -5,14 +5,13 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database, Tables } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
+import type { OwnedKey } from '../../platform/database/owners.ts';
 import { toPage } from '../../platform/database/pages.ts';
 import { found } from '../../platform/refusal.ts';
 import { selectQueue, selectTimeline, type OfficersFilter } from '../cases/index.ts';
 import { attachmentsOf } from '../files/index.ts';
 
 const PAGE_SIZE = 30;
-
-export type ReportKey = { userId: string; id: string };
 
 export const categoryColumn = sql<ReportCategory>`cases.category`.as('category');
 export const pointColumn =
@@ -62,7 +61,7 @@ export async function listReports(db: Database, userId: string, cursor: string |
   return { reports: page, nextCursor };
 }
 
-const selectReport = compileOnce((db, { userId, id }: ReportKey) =>
+const selectReport = compileOnce((db, { userId, id }: OwnedKey) =>
   selectSummaries(db)
     .select((eb) => [
       attachmentsOf(db, eb.ref('cases.id')).as('photos'),
@@ -72,6 +71,6 @@ const selectReport = compileOnce((db, { userId, id }: ReportKey) =>
     .where('user_id', '=', userId),
 );
 
-export async function readReport(db: Database, key: ReportKey): Promise<Report> {
+export async function readReport(db: Database, key: OwnedKey): Promise<Report> {
   return found((await selectReport(db, key))[0]);
 }

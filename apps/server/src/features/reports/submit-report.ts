@@ -16,6 +16,7 @@ import {
   typeOfReport,
 } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
+import type { OwnedKey } from '../../platform/database/owners.ts';
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import type { Context } from '../../platform/feature.ts';
 import { Refusal } from '../../platform/refusal.ts';
@@ -25,7 +26,7 @@ import { hasPermit } from '../permits/index.ts';
 import { maskNationalIds, readProfile } from '../profile/index.ts';
 import { countUse } from '../services/index.ts';
 import { announce } from './announce.ts';
-import { readReport, type ReportKey } from './read-reports.ts';
+import { readReport } from './read-reports.ts';
 
 type Submission = InputOf<'PUT /v1/reports/:id'>['body'];
 
@@ -67,7 +68,7 @@ async function refuseFlood(tx: Database, userId: string, now: Date): Promise<voi
 
 export function submitReport(
   { db, clock }: Context,
-  key: ReportKey,
+  key: OwnedKey,
   submission: Submission,
 ): Promise<Report> {
   const { userId, id } = key;

@@ -3,6 +3,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { compileOnce, compileUnread } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
+import type { Owner } from '../../platform/database/owners.ts';
 import { toPage } from '../../platform/database/pages.ts';
 import { found } from '../../platform/refusal.ts';
 import type { Sale } from '../payments/index.ts';
@@ -11,7 +12,7 @@ const PAGE_SIZE = 30;
 
 type Payment = Pick<Sale, 'userId' | 'transactionId'>;
 
-export const pointsOf = ({ userId }: { userId: string }) =>
+export const pointsOf = ({ userId }: Owner) =>
   sql<number>`coalesce((select total from reward_entries where user_id = ${userId} order by id desc limit 1), 0)`;
 
 const insertEntry = compileUnread(

@@ -1,7 +1,8 @@
-import { addMs, DAY_MS, nextDubaiBoundary, QUICK_ACCESS_SIZE, type ServiceKey } from '@city/domain';
+import { dubaiDate, QUICK_ACCESS_SIZE, startOfDubaiDay, type ServiceKey } from '@city/domain';
 import { sql } from 'kysely';
 import { compileUnread } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import type { Owner } from '../../platform/database/owners.ts';
 
 type Use = { userId: string; service: ServiceKey; now: Date };
 
@@ -24,10 +25,10 @@ export async function countUse(tx: Database, use: Use): Promise<void> {
 }
 
 export async function countVisit(db: Database, visit: Use): Promise<void> {
-  const midnight = addMs(nextDubaiBoundary(visit.now, DAY_MS), -DAY_MS);
+  const midnight = startOfDubaiDay(dubaiDate(visit.now));
   await addUse(db, { ...visit, unlessUsedSince: midnight });
 }
 
-export const mostUsedServices = ({ userId }: { userId: string }) => sql<ServiceKey[]>`array(
+export const mostUsedServices = ({ userId }: Owner) => sql<ServiceKey[]>`array(
   select service from service_usage where user_id = ${userId}
   order by count desc, last_used_at desc, service limit ${sql.lit(QUICK_ACCESS_SIZE)})`;

@@ -1,17 +1,13 @@
 import type { BookingSummary, TestBooking } from '@city/contract';
 import { canCancelTest, formats, isSlotOf } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
+import type { OwnedKey } from '../../platform/database/owners.ts';
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import type { Context } from '../../platform/feature.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { notify } from '../notifications/index.ts';
 import { refundWithdrawn } from '../payments/index.ts';
-import {
-  isRecordedBooked,
-  readBooking,
-  selectSummaries,
-  type BookingKey,
-} from './read-bookings.ts';
+import { isRecordedBooked, readBooking, selectSummaries } from './read-bookings.ts';
 
 const apology = ({ centre: { name }, slot }: BookingSummary) => ({
   en: {
@@ -39,7 +35,7 @@ export async function endBooking(
   return numUpdatedRows > 0;
 }
 
-export function cancelBooking({ db, clock }: Context, key: BookingKey): Promise<TestBooking> {
+export function cancelBooking({ db, clock }: Context, key: OwnedKey): Promise<TestBooking> {
   return inUserTransaction(db, key.userId, async (tx) => {
     const now = clock.now();
     const booking = await readBooking(tx, key, now);

@@ -3,17 +3,16 @@ import { addMinutes, bookingAsOf, LATE_ARRIVAL_MINUTES, type BookingStatus } fro
 import { sql } from 'kysely';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { isoText } from '../../platform/database/expressions.ts';
+import { isoText, type Operand } from '../../platform/database/expressions.ts';
+import type { OwnedKey, Owner, OwnerAsOf } from '../../platform/database/owners.ts';
 import { found } from '../../platform/refusal.ts';
 import { placeOfLocation } from '../locations/index.ts';
 import { plateOfVehicle } from '../vehicles/index.ts';
 
-export type BookingKey = { userId: string; id: string };
-
 /** A literal, so that the partial indexes serve a prepared statement. */
 export const isRecordedBooked = sql<boolean>`test_bookings.status = 'booked'`;
 
-export const isComing = (now: Date) => sql<boolean>`(${isRecordedBooked}
+export const isComing = (now: Operand<Date>) => sql<boolean>`(${isRecordedBooked}
   and slot > ${now}::timestamptz - make_interval(mins => ${sql.lit(LATE_ARRIVAL_MINUTES)}))`;
 
 export const markMissed = (db: Database, now: Date) =>
@@ -38,13 +37,13 @@ export const selectSummaries = (db: Database) =>
     ])
     .where('test_bookings.status', '<>', 'held');
 
-export const selectComingTests = (db: Database, { userId, now }: { userId: string; now: Date }) =>
+export const selectComingTests = (db: Database, { userId, now }: OwnerAsOf) =>
   selectSummaries(db)
     .where('test_bookings.user_id', '=', userId)
     .where(isComing(now))
     .orderBy('test_bookings.slot');
 
-const selectBookings = (db: Database, { userId }: { userId: string }) =>
+const selectBookings = (db: Database, { userId }: Owner) =>
   selectSummaries(db)
     .innerJoin('transactions', 'transactions.id', 'test_bookings.id')
     .select(['qr_code as qrCode', 'amount_fils as amountFils'])
@@ -52,7 +51,7 @@ const selectBookings = (db: Database, { userId }: { userId: string }) =>
     .orderBy('test_bookings.slot', 'desc');
 
 const selectAll = compileOnce(selectBookings);
-const selectOne = compileOnce((db, key: BookingKey) =>
+const selectOne = compileOnce((db, key: OwnedKey) =>
   selectBookings(db, key).where('test_bookings.id', '=', key.id),
 );
 
@@ -64,6 +63,6 @@ export async function listBookings(
   return (await selectAll(db, { userId })).map((booking) => bookingAsOf(booking, now));
 }
 
-export async function readBooking(db: Database, key: BookingKey, now: Date): Promise<TestBooking> {
+export async function readBooking(db: Database, key: OwnedKey, now: Date): Promise<TestBooking> {
   return bookingAsOf(found((await selectOne(db, key))[0]), now);
 }

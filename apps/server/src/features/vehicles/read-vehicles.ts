@@ -3,13 +3,14 @@ import type { Plate } from '@city/domain';
 import { sql } from 'kysely';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import type { OwnedKey, Owner } from '../../platform/database/owners.ts';
 import { found } from '../../platform/refusal.ts';
 
 /** For any query that joins `vehicles`. */
 export const plateOfVehicle = sql<Plate>`json_build_object(
   'emirate', vehicles.plate_emirate, 'code', vehicles.plate_code, 'number', vehicles.plate_number)`;
 
-export function selectVehicles(db: Database, { userId }: { userId: string }) {
+export function selectVehicles(db: Database, { userId }: Owner) {
   return db
     .selectFrom('vehicles')
     .select([
@@ -28,7 +29,7 @@ export function selectVehicles(db: Database, { userId }: { userId: string }) {
 
 export const listVehicles = compileOnce(selectVehicles);
 
-const selectVehicle = compileOnce((db, params: { userId: string; id: string }) =>
+const selectVehicle = compileOnce((db, params: OwnedKey) =>
   selectVehicles(db, params).where('id', '=', params.id),
 );
 

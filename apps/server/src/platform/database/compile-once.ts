@@ -1,4 +1,4 @@
-import type { Compilable } from 'kysely';
+import type { Compilable, Expression } from 'kysely';
 import type { Database } from './connection.ts';
 import { nameStatement, type Statement } from './driver.ts';
 
@@ -10,6 +10,9 @@ class Placeholder {
 }
 
 type Build<Params, Row> = (db: Database, params: Params) => Compilable<Row>;
+
+/** A builder that is shared may take SQL for a parameter, but a compiled statement cannot. */
+type Values<Params> = { [Name in keyof Params]: Exclude<Params[Name], Expression<unknown>> };
 
 function createCompiler<Params extends Record<string, unknown>, Row>(
   build: Build<Params, Row>,
@@ -25,7 +28,7 @@ function createCompiler<Params extends Record<string, unknown>, Row>(
     return statement;
   }
 
-  return (db: Database, params: Params): Statement<Row> => {
+  return (db: Database, params: Values<Params>): Statement<Row> => {
     const names = Object.keys(params);
     const { sql, name, query, queryId, parameters } =
       byNames.get(names.join()) ?? compileFor(db, names);
@@ -44,7 +47,7 @@ export function compileOnce<Params extends Record<string, unknown>, Row>(
   build: Build<Params, Row>,
 ) {
   const compile = createCompiler(build);
-  return async (db: Database, params: Params): Promise<Row[]> =>
+  return async (db: Database, params: Values<Params>): Promise<Row[]> =>
     (await db.executeQuery<Row>(compile(db, params))).rows;
 }
 
@@ -56,7 +59,7 @@ export function compileUnread<Params extends Record<string, unknown>>(
   build: Build<Params, unknown>,
 ) {
   const compile = createCompiler(build, { isUnread: true });
-  return async (db: Database, params: Params): Promise<void> => {
+  return async (db: Database, params: Values<Params>): Promise<void> => {
     await db.executeQuery(compile(db, params));
   };
 }

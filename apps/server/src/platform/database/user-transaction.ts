@@ -1,5 +1,5 @@
 import type { Database } from './connection.ts';
-import { takeTurn, takeTurnToRead } from './take-turn.ts';
+import { queueForTurn, takeTurn } from './take-turn.ts';
 
 /**
  * A transaction that waits for the same user's other ones, so that a rule checked inside it still
@@ -24,7 +24,8 @@ export function readInUserTransaction<Read, T>(
   read: (tx: Database) => Promise<Read>,
   work: (tx: Database, read: Read) => Promise<T>,
 ): Promise<T> {
-  return db
-    .transaction()
-    .execute(async (tx) => work(tx, await takeTurnToRead(tx, userId, () => read(tx))));
+  return db.transaction().execute(async (tx) => {
+    await queueForTurn(tx, { name: userId });
+    return work(tx, await read(tx));
+  });
 }

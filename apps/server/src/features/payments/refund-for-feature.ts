@@ -1,7 +1,7 @@
 import type { Database } from '../../platform/database/connection.ts';
 import { orderRefund } from './outcomes.ts';
 import type { Sale } from './product.ts';
-import { withLock } from './transaction.ts';
+import { findTransaction, withLock } from './transaction.ts';
 
 /**
  * For a delivery that an outside system has refused for good. `takeBack` runs in the commit that
@@ -16,4 +16,18 @@ export function refundUndeliverable(
     if ((await takeBack(locked.tx)) && !locked.transaction.refund_reason)
       await orderRefund(locked, 'undeliverable');
   });
+}
+
+/**
+ * For a feature that is itself taking back what it sold, inside the user's transaction. A payment
+ * that took no money, or is already going back, is left alone.
+ */
+export async function refundWithdrawn(
+  tx: Database,
+  transactionId: string,
+  now: Date,
+): Promise<void> {
+  const transaction = await findTransaction(tx, { id: transactionId });
+  if (transaction?.status === 'paid' && !transaction.refund_reason)
+    await orderRefund({ tx, now, transaction }, 'granted');
 }
