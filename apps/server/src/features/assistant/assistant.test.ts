@@ -78,6 +78,17 @@ test('fees and documents are the product’s own', async () => {
   expect((await say(user, 'park z214 90 minutes')).text).toMatch(/costs AED\s6\.00/);
 });
 
+test('a duration between two steps is rounded up, and the reply says so only then', async () => {
+  const driver = await newDriver(city);
+  await driver.park(60);
+  for (const request of ['park', 'park z214', 'extend']) {
+    const { text, action } = await say(driver, `${request} 45 minutes`);
+    expect(action.params.minutes).toBe(60);
+    expect(text).toContain('steps of 30 min, so I have filled in 1 h.');
+    expect((await say(driver, `${request} 60 minutes`)).text).not.toContain('steps');
+  }
+});
+
 test('a request that is not ours says so, and a second miss gives the helpline', async () => {
   const user = await signIn(city);
   const first = await say(user, 'renew my passport');

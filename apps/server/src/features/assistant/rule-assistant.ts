@@ -33,7 +33,7 @@ export function createRuleAssistant(sources: Sources): ChatAssistant {
     async reply({ userId, message, locale: appLocale, previous }) {
       const locale = isArabic(message) ? 'ar' : appLocale;
       const [t, format] = [texts[locale], formats[locale]];
-      const { actions, mentions } = understand(message, previous?.message);
+      const { actions, mentions, isRoundedUp } = understand(message, previous?.message);
       const [action] = actions;
 
       if (actions.length > 1) return { text: t.unsure, choices: actions };
@@ -44,6 +44,7 @@ export function createRuleAssistant(sources: Sources): ChatAssistant {
           locale,
           format,
           mentions,
+          isRoundedUp,
           params: action.params,
         });
         return { text: sentences.join('\n'), action };

@@ -5,12 +5,11 @@ import type { Understanding } from '../matcher/understand.ts';
 
 export type Sources = Context & { registry: Registry };
 
-export interface Asking extends Sources {
+export interface Asking extends Sources, Omit<Understanding, 'actions'> {
   userId: string;
   locale: Locale;
   format: Format;
   params: Action['params'];
-  mentions: Understanding['mentions'];
 }
 
 /** The lines said above an action's button. Figures come from the features that own them. */

@@ -3,6 +3,7 @@ import {
   MINUTE_MS,
   minutesLeftToBuy,
   msBetween,
+  PARKING_STEP_MINUTES,
   parkingFeeFils,
   plateText,
   stretchesOf,
@@ -14,6 +15,8 @@ import { orElse, saying, type Answers, type Asking } from './answer.ts';
 const texts = defineTexts({
   en: {
     check: 'Check the zone, the plate and the time, then pay.',
+    roundedUp: (step: string, duration: string) =>
+      `Parking is sold in steps of ${step}, so I have filled in ${duration}.`,
     noZone: (code: string) => `There is no zone ${code}. Check the code on the sign.`,
     price: (duration: string, zone: string, fee: string) =>
       `${duration} in ${zone}, from now, costs ${fee}.`,
@@ -26,6 +29,7 @@ const texts = defineTexts({
   },
   ar: {
     check: 'تحقق من المنطقة واللوحة والمدة ثم ادفع.',
+    roundedUp: (step, duration) => `يُحسب الوقوف بمضاعفات ${step}، لذا فالمدة المختارة ${duration}.`,
     noZone: (code) => `لا توجد منطقة بالرمز ${code}. تحقق من الرمز على اللافتة.`,
     price: (duration, zone, fee) => `${duration} في ${zone} ابتداءً من الآن: ${fee}`,
     maximum: (duration) => `الحد الأقصى للوقوف فيها ${duration}.`,
@@ -37,39 +41,53 @@ const texts = defineTexts({
   },
 });
 
-const describeSessions =
-  (isExtending: boolean) =>
-  async ({ db, clock, userId, locale, format: { code, duration, moment } }: Asking) => {
-    const [t, now] = [texts[locale], clock.now()];
-    const sessions = await selectActiveSessions(db, { userId, now }).execute();
-    const lines = sessions.map(({ plate, zone, endsAt, durationMinutes }) => {
-      const left = duration(Math.floor(msBetween(now, endsAt) / MINUTE_MS));
-      const running = t.running(code(plateText(plate)), code(zone.id), left, moment(endsAt, now));
-      const room = minutesLeftToBuy(zone.maxMinutes, durationMinutes);
-      return isExtending
-        ? `${running} ${room > 0 ? t.canAdd(duration(room)) : t.atMaximum}`
-        : running;
-    });
-    return orElse(lines, t.none);
-  };
+const explainRounding = ({
+  isRoundedUp,
+  locale,
+  params: { minutes },
+  format: { duration },
+}: Asking) =>
+  isRoundedUp && minutes
+    ? [texts[locale].roundedUp(duration(PARKING_STEP_MINUTES), duration(minutes))]
+    : [];
+
+async function describeSessions(asking: Asking, { isExtending = false } = {}) {
+  const { db, clock, userId, locale } = asking;
+  const { code, duration, moment } = asking.format;
+  const [t, now] = [texts[locale], clock.now()];
+  const sessions = await selectActiveSessions(db, { userId, now }).execute();
+  const lines = sessions.map(({ plate, zone, endsAt, durationMinutes }) => {
+    const left = duration(Math.floor(msBetween(now, endsAt) / MINUTE_MS));
+    const running = t.running(code(plateText(plate)), code(zone.id), left, moment(endsAt, now));
+    const room = minutesLeftToBuy(zone.maxMinutes, durationMinutes);
+    return isExtending
+      ? `${running} ${room > 0 ? t.canAdd(duration(room)) : t.atMaximum}`
+      : running;
+  });
+  if (isExtending && lines.length > 0) lines.push(...explainRounding(asking));
+  return orElse(lines, t.none);
+}
 
 export const parkingAnswers = {
   'parking.map': saying({
     en: 'The map shows each zone’s tariff, and how full it is expected to be.',
     ar: 'تعرض الخريطة تعرفة كل منطقة والإشغال المتوقع فيها.',
   }),
-  'parking.session': describeSessions(false),
-  'parking.extend': describeSessions(true),
+  'parking.session': describeSessions,
+  'parking.extend': (asking) => describeSessions(asking, { isExtending: true }),
 
-  async 'parking.start'({ db, clock, locale, format, params: { zone: zoneId, minutes = 60 } }) {
+  async 'parking.start'(asking) {
+    const { db, clock, locale, format } = asking;
+    const { zone: zoneId, minutes = 60 } = asking.params;
     const [t, from] = [texts[locale], clock.now()];
-    if (!zoneId) return [t.check];
+    if (!zoneId) return [...explainRounding(asking), t.check];
     const place = await selectZoneTariff(db, { zoneId, from }).executeTakeFirst();
     if (!place) return [t.noZone(format.code(zoneId))];
 
     const maximum = t.maximum(format.duration(place.zone.maxMinutes));
     if (minutes > place.zone.maxMinutes) return [maximum];
     const fee = format.money(parkingFeeFils(stretchesOf(place.tariff, from, minutes)));
-    return [t.price(format.duration(minutes), place.zone.name[locale], fee), maximum];
+    const price = t.price(format.duration(minutes), place.zone.name[locale], fee);
+    return [...explainRounding(asking), price, maximum];
   },
 } satisfies Partial<Answers>;

@@ -1,18 +1,25 @@
-import { isAction, type Action, type ActionName } from '@city/domain';
+import {
+  fitDuration,
+  isAction,
+  LONGEST_STAY_MINUTES,
+  type Action,
+  type ActionName,
+} from '@city/domain';
 import type { Concept } from '../vocabulary/index.ts';
 import { quantitiesOf } from './quantities.ts';
 import { means, type Term } from './terms.ts';
 
 /** Each parameter's candidates, the weakest first. */
 function candidatesFor(name: ActionName, terms: Term[]): Record<string, unknown[]> {
-  const { durations, numbers } = quantitiesOf(terms);
+  const { minutes: wanted, numbers } = quantitiesOf(terms);
+  const minutes = wanted ? [fitDuration(wanted, LONGEST_STAY_MINUTES)] : [];
   const named = (...concepts: Concept[]) =>
     terms.flatMap((term) => concepts.filter((concept) => means(term, concept)));
   const implied = (value: string, ...concepts: Concept[]) => named(...concepts).map(() => value);
 
   const byAction: Partial<Record<ActionName, Record<string, unknown[]>>> = {
-    'parking.start': { zone: terms.map(({ zoneCode }) => zoneCode), minutes: durations },
-    'parking.extend': { minutes: durations },
+    'parking.start': { zone: terms.map(({ zoneCode }) => zoneCode), minutes },
+    'parking.extend': { minutes },
     'permit.apply': {
       type: [...named('resident', 'commercial'), ...named('senior', 'determination')],
     },

@@ -1,13 +1,18 @@
+import { isArabic, PARKING_STEP_MINUTES } from '@city/domain';
 import { means, type Term } from './terms.ts';
 
-/** "Two hundred", "one fifty" and "مية وخمسين" each make one number. Undefined when the next is another. */
-function joinNumbers(first: number, next: number): number | undefined {
+/**
+ * "Two hundred", "one fifty", "forty five", "خمسة وأربعين" and "مية وخمسين" each make one number.
+ * Undefined when the next is another.
+ */
+function joinNumbers(first: number, next: number, isInArabic: boolean): number | undefined {
   if (first < 10 && next >= 100) return first * next;
-  if (first < 10 && next >= 20) return first * 100 + next;
+  if (first < 10 && next >= 20) return (isInArabic ? first : first * 100) + next;
+  if (first >= 20 && first % 10 === 0 && next === 5) return first + next;
   return first % 100 === 0 && next < 100 ? first + next : undefined;
 }
 
-/** The durations, in minutes, and the other numbers of a message, each in the order given. */
+/** The duration that a message asks for, and its other numbers in the order given. */
 export function quantitiesOf(terms: Term[]) {
   const durations: number[] = [];
   const numbers: number[] = [];
@@ -20,7 +25,7 @@ export function quantitiesOf(terms: Term[]) {
   };
   const closeNumber = () => {
     // "An hour thirty". In "ساعة واحدة" the number only repeats the hour.
-    if (isAfterHours && count === 30) addDuration(30, true);
+    if (isAfterHours && count && count < 60 && count % 5 === 0) addDuration(count, true);
     else if (count !== undefined && !isAfterHours) numbers.push(count);
     count = undefined;
     isAfterHours = false;
@@ -29,20 +34,26 @@ export function quantitiesOf(terms: Term[]) {
   for (const term of terms.filter((each) => !means(each, 'article', 'more'))) {
     if (term.value !== undefined) {
       const joined =
-        count !== undefined && !/\d/.test(term.text) ? joinNumbers(count, term.value) : undefined;
+        count !== undefined && !/\d/.test(term.text)
+          ? joinNumbers(count, term.value, isArabic(term.text))
+          : undefined;
       if (count !== undefined && joined === undefined) closeNumber();
       count = joined ?? term.value;
-    } else if (means(term, 'half')) {
-      if (isAfterHours) addDuration(30, true);
-      else count = (count ?? 0) + 0.5;
+    } else if (means(term, 'half', 'quarter')) {
+      const part = means(term, 'half') ? 0.5 : 0.25;
+      if (isAfterHours) addDuration(part * 60, true);
+      else count = term.text === 'quarters' ? (count ?? 1) * part : (count ?? 0) + part;
     } else if (means(term, 'hour', 'twoHours')) {
       addDuration(means(term, 'twoHours') ? 120 : (count ?? 1) * 60, false);
       isAfterHours = true;
     } else {
       if (means(term, 'minute') && count !== undefined) addDuration(count, isAfterHours);
+      if (means(term, 'currency')) isAfterHours = false;
       closeNumber();
     }
   }
   closeNumber();
-  return { durations, numbers };
+  // In "an hour more, I have 10 minutes left", the short one is no correction.
+  const minutes = durations.findLast((each) => each >= PARKING_STEP_MINUTES) ?? durations.at(-1);
+  return { minutes, numbers };
 }

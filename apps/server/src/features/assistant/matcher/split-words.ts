@@ -17,7 +17,7 @@ export function splitWords(text: string): string[] {
     .replace(/\b(\d{1,2}) ?(?:h|hrs?) ?(\d\d) ?(?:m|mins?)?\b/g, '$1 h $2 min')
     .replace(/\b(\d):([03]0) ?(?:h|hrs?|hours?)\b/g, '$1 h $2 min')
     .replace(/\b(\d{1,2})h\b/g, '$1 h')
-    .replace(/\b([369]0|1[258]0|2[14]0)m\b/g, '$1 min')
+    .replace(/\b([14]5|[369]0|1[258]0|2[14]0)m\b/g, '$1 min')
     .replace(/1[/⁄]2/g, ' half ')
     .replace(/(?<=\d),(?=\d{3}\b)/g, '')
     .replace(GLUED_UNIT, ' ');

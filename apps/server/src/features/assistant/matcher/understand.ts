@@ -1,4 +1,4 @@
-import { isRechargeAmount, type Action } from '@city/domain';
+import { isRechargeAmount, PARKING_STEP_MINUTES, type Action } from '@city/domain';
 import { VOCABULARY, type Concept } from '../vocabulary/index.ts';
 import { FRAGMENT_RULES, RULES } from '../vocabulary/rules.ts';
 import { withoutNegated } from './negation.ts';
@@ -10,6 +10,8 @@ export interface Understanding {
   /** One when it is sure, two or three when it is not, and none when the request is not ours. */
   actions: Action[];
   mentions: (...concepts: Concept[]) => boolean;
+  /** The duration that was asked for is not one that is sold. */
+  isRoundedUp: boolean;
 }
 
 const FOUND_VALUES = ['duration', 'amount', 'zoneCode'];
@@ -39,8 +41,8 @@ const [rules, fragmentRules] = [compileAll(RULES), compileAll(FRAGMENT_RULES)];
 
 function factsOf(terms: Term[]): Set<string> {
   const facts = new Set<string>(terms.flatMap(({ concepts }) => concepts));
-  const { durations, numbers } = quantitiesOf(terms);
-  if (durations.length > 0) facts.add('duration');
+  const { minutes, numbers } = quantitiesOf(terms);
+  if (minutes !== undefined) facts.add('duration');
   if (numbers.some((dirhams) => isRechargeAmount(dirhams * 100))) facts.add('amount');
   if (terms.some(({ zoneCode }) => zoneCode)) facts.add('zoneCode');
 
@@ -64,7 +66,8 @@ function read(message: string) {
   const mentions = (...concepts: Concept[]) => concepts.some((concept) => facts.has(concept));
   const isFragment =
     !whole && unknown === 0 && !mentions('greeting', 'thanks', 'refusal', 'help', 'human');
-  return { actions, mentions, isFragment };
+  const isRoundedUp = (quantitiesOf(terms).minutes ?? 0) % PARKING_STEP_MINUTES > 0;
+  return { actions, mentions, isRoundedUp, isFragment };
 }
 
 /** A fragment such as "100" or "Salik" is read as the end of the message before it. */

@@ -32,6 +32,8 @@ export const grammar = {
     دقيقة, دقائق, دقايق, د`,
   half: `half, kalahating, aadha, adha, nos, noss, nus, nuss
     نص, نصف`,
+  quarter: `quarter, rob3, rub3
+    ربع`,
   currency: `aed, dirham, dhs, dh, derham, bucks
     درهم, دراهم`,
   /** Passed over between a negation and its object, and within a number. */

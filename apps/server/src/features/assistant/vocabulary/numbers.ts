@@ -10,6 +10,7 @@ export const NUMBER_WORDS: Record<number, string> = {
   9: 'nine, تسع, تسعة',
   10: 'ten, عشر, عشرة',
   12: 'twelve',
+  15: 'fifteen',
   20: 'twenty, bente, عشرين, عشرون, 3eshreen, 3ishreen, 3eshrin',
   30: 'thirty, ثلاثين, تلاتين, ثلاثون, talateen, thalatheen, tlatin',
   40: 'forty, fourty, أربعين, أربعون, arba3een',
