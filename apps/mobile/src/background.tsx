@@ -1,5 +1,5 @@
 import { useDashboardQuery } from './features/dashboard/index.ts';
-import { useDocumentsAhead } from './features/documents/index.ts';
+import { useDocumentsAhead } from './features/documents/deferred.ts';
 import { useWholeHistory } from './features/history/index.ts';
 import { useLocationsQuery } from './features/locations/index.ts';
 import { useNotificationTaps } from './features/notifications/deferred.ts';

@@ -12,6 +12,10 @@ const hasCode = (value: unknown): value is Failure =>
 
 export const isUnanswered = ({ code }: Failure) => code === 'offline' || code === 'timedOut';
 
+/** Says nothing against the request, which is worth sending again. */
+export const isPassing = (failure: Failure) =>
+  isUnanswered(failure) || failure.code === 'serverFault' || failure.code === 'serviceUnavailable';
+
 export function asFailure(error: unknown): Failure {
   if (isAxiosError(error) && !error.response) {
     return {

@@ -16,6 +16,31 @@ export function route<R extends Route>(name: R) {
   };
 }
 
+type Cursor = string | number;
+type Page = { nextCursor: Cursor | null };
+type PagedRoute = { [R in Route]: OutputOf<R> extends Page ? R : never }[Route];
+
+/** The same for an infinite query, which follows each page's cursor. */
+export function pagedRoute<R extends PagedRoute, Argument = void>(
+  name: R,
+  inputOf?: (argument: Argument) => InputOf<R> & { query?: object },
+) {
+  return {
+    ...route(name),
+    query({ queryArg, pageParam }: { queryArg: NoInfer<Argument>; pageParam: Cursor }): Call {
+      const input = inputOf?.(queryArg);
+      return {
+        route: name,
+        input: { ...input, query: { ...input?.query, cursor: pageParam || undefined } },
+      };
+    },
+    infiniteQueryOptions: {
+      initialPageParam: '',
+      getNextPageParam: (page: Page) => page.nextCursor,
+    },
+  };
+}
+
 /** A request's outcome as RTK Query wants it, which does not take undefined for data. */
 export const toQueryResult = <T>(request: Promise<T>) =>
   request.then(

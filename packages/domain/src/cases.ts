@@ -9,3 +9,7 @@ export type QueueView = (typeof QUEUE_VIEWS)[number];
 export const MAX_QUEUE_COUNT = 5000;
 
 export const MAX_NOTE_LENGTH = 500;
+
+/** Passing from one officer to another is no news to the resident. */
+export const statusChanges = <Step extends { status: string }>(timeline: Step[]) =>
+  timeline.filter(({ status }, index) => status !== timeline[index - 1]?.status);

@@ -85,6 +85,14 @@ export function distanceMetres(a: Point, b: Point): number {
   );
 }
 
+export function nearestTo<Place extends { point: Point }>(
+  from: Point,
+  places: Place[],
+): Place | undefined {
+  const distances = places.map(({ point }) => distanceMetres(from, point));
+  return places[distances.indexOf(Math.min(...distances))];
+}
+
 const HEADINGS = [
   'north',
   'northEast',

@@ -1,5 +1,5 @@
 import { toQueryResult, type Call, type Failure } from '@city/client';
-import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import { createApi, type BaseQueryApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { Services } from './thunks.ts';
 
 const baseQuery: BaseQueryFn<Call, unknown, Failure> = ({ route, input }, { extra }) =>
@@ -15,4 +15,12 @@ export const api = createApi({
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
+});
+
+/** An endpoint definition for work that is more than one request, or that asks the device. */
+export const task = <Result, Argument = void>(
+  work: (services: Services, argument: Argument, signal: AbortSignal) => Promise<Result>,
+) => ({
+  queryFn: (argument: NoInfer<Argument>, { extra, signal }: BaseQueryApi) =>
+    toQueryResult(work(extra as Services, argument, signal)),
 });

@@ -1,6 +1,8 @@
 export {
   asFailure,
+  isPassing,
   isUnanswered,
+  pagedRoute,
   route,
   serverNow,
   useByServerClock,
@@ -8,7 +10,7 @@ export {
   useNow,
   type Failure,
 } from '@city/client';
-export { api } from './api.ts';
+export { api, task } from './api.ts';
 export { createClient } from './client.ts';
 export { createConnection } from './connection.ts';
 export { connectionSlice, useIsOffline } from './connection-slice.ts';

@@ -1,4 +1,5 @@
 export { DeviceContext, useDevice, type Device } from './device.ts';
+export type { FilePlace } from './files.ts';
 export type { Nfc } from './nfc.ts';
 export type { NotificationPermission } from './notifications.ts';
 export { onDemand } from './on-demand.ts';

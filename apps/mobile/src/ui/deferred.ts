@@ -6,4 +6,5 @@ export { ConfirmSheet, Sheet } from './sheet.tsx';
 export { Stepper } from './stepper.tsx';
 export { Strip } from './strip.tsx';
 export { TextField } from './text-field.tsx';
+export { textRule } from './text-rule.ts';
 export { Timeline } from './timeline.tsx';

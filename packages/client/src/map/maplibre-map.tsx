@@ -1,5 +1,5 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
-import { distanceMetres } from '@city/domain';
+import { nearestTo } from '@city/domain';
 import { Map as MapLibre, setWorkerUrl, type MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { MapProps } from './map.ts';
@@ -57,9 +57,8 @@ export default function MapLibreMap(props: MapProps) {
         .queryRenderedFeatures(point, { layers: [layer] })
         .map(({ properties }) => properties.id as string);
     const pinIds = idsIn(PINS_LAYER);
-    const [nearest] = (pins ?? [])
-      .filter(({ id }) => pinIds.includes(id))
-      .sort((a, b) => distanceMetres(tapped, a.point) - distanceMetres(tapped, b.point));
+    const touched = (pins ?? []).filter(({ id }) => pinIds.includes(id));
+    const nearest = nearestTo(tapped, touched);
     if (nearest && props.onPressPin) return props.onPressPin(nearest.id);
 
     const areaIds = idsIn(AREAS_LAYER);

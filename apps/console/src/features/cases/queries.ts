@@ -1,5 +1,5 @@
-import { route, type Failure } from '@city/client';
-import type { InputOf, OutputOf } from '@city/contract';
+import { pagedRoute, route, type Failure } from '@city/client';
+import type { InputOf } from '@city/contract';
 import { SECOND_MS } from '@city/domain';
 import { api } from '../../api/index.ts';
 
@@ -20,10 +20,8 @@ export const casesApi = api
   .enhanceEndpoints({ addTagTypes: ['cases', 'openCase'] })
   .injectEndpoints({
     endpoints: (build) => ({
-      queue: build.infiniteQuery<OutputOf<typeof QUEUE>, InputOf<typeof QUEUE>, string>({
-        query: ({ queryArg: { params, query }, pageParam }) =>
-          route(QUEUE).query({ params, query: { ...query, cursor: pageParam || undefined } }),
-        infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },
+      queue: build.infiniteQuery({
+        ...pagedRoute(QUEUE, (input: InputOf<typeof QUEUE>) => input),
         providesTags: ['cases'],
       }),
       queueCounts: build.query({

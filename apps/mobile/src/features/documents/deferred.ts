@@ -1,2 +1,3 @@
 export { DocumentScreen } from './document-screen.tsx';
 export { DocumentsScreen } from './documents-screen.tsx';
+export { useDocumentsAhead } from './use-documents-ahead.ts';

@@ -1,8 +1,17 @@
 import type { DocumentSummary } from '@city/contract';
-import { api, asFailure, opensFromCopy, route, type Services } from '../../api/index.ts';
+import { downloadOnce } from '../../api/deferred.ts';
+import { api, opensFromCopy, route, task, type Services } from '../../api/index.ts';
 import { placeOf } from './stored-files.ts';
 
 const tags = ['payments', 'permits', 'licence', 'vehicleTests'] as const;
+
+/** Each revision has a place of its own. */
+function findPdf({ client, device }: Services, document: DocumentSummary, signal: AbortSignal) {
+  const params = { kind: document.kind, id: document.id };
+  return downloadOnce(device, placeOf(document), () =>
+    client.download('GET /v1/documents/:kind/:id/pdf', { params }, signal),
+  );
+}
 
 const documentsApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
@@ -12,27 +21,7 @@ const documentsApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints
       ...opensFromCopy,
       providesTags: tags,
     }),
-    /** The address of the PDF on this device. Each revision is downloaded once. */
-    documentFile: build.query<string, DocumentSummary>({
-      async queryFn(document, { extra, signal }) {
-        const { client, device } = extra as Services;
-        const { kind, id } = document;
-        const place = placeOf(document);
-        try {
-          let file = await device.files.open(place);
-          if (!file) {
-            const input = { params: { kind, id } };
-            const bytes = await client.download('GET /v1/documents/:kind/:id/pdf', input, signal);
-            await device.files.write(place, bytes);
-            file = await device.files.open(place);
-          }
-          if (!file) throw new Error(`${place.name} was not stored`);
-          return { data: file.uri };
-        } catch (error) {
-          return { error: asFailure(error) };
-        }
-      },
-    }),
+    documentFile: build.query(task(findPdf)),
   }),
 });
 

@@ -1,5 +1,5 @@
-import { toQueryResult } from '@city/client';
-import { api, type Services } from '../../api/index.ts';
+import { downloadOnce } from '../../api/deferred.ts';
+import { api, task, type Services } from '../../api/index.ts';
 
 const DOWNLOADS = 'photos';
 
@@ -13,20 +13,15 @@ export interface Source {
 export const photoPlace = ({ id, folder = DOWNLOADS }: Source) => ({ folder, name: `${id}.jpg` });
 const pdfPlace = ({ id }: Source) => ({ folder: DOWNLOADS, name: `${id}.pdf` });
 
-async function findFile(source: Source, { client, device }: Services, signal: AbortSignal) {
+async function findFile({ client, device }: Services, source: Source, signal: AbortSignal) {
   const place = source.isPdf ? pdfPlace(source) : photoPlace(source);
-  const kept = await device.files.open(place);
-  if (kept || source.folder) return kept?.uri;
+  if (source.folder) return (await device.files.open(place))?.uri;
   const params = { id: source.id };
-  await device.files.write(place, await client.download('GET /v1/files/:id', { params }, signal));
-  return (await device.files.open(place))?.uri;
+  return downloadOnce(device, place, () =>
+    client.download('GET /v1/files/:id', { params }, signal),
+  );
 }
 
 export const { useFileUriQuery } = api.injectEndpoints({
-  endpoints: (build) => ({
-    fileUri: build.query({
-      queryFn: (source: Source, { extra, signal }) =>
-        toQueryResult(findFile(source, extra as Services, signal)),
-    }),
-  }),
+  endpoints: (build) => ({ fileUri: build.query(task(findFile)) }),
 });

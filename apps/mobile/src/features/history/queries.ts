@@ -1,7 +1,14 @@
-import { toQueryResult } from '@city/client';
-import type { HistoryPage, InputOf } from '@city/contract';
+import type { InputOf } from '@city/contract';
 import { statementFileName, type TransactionKind } from '@city/domain';
-import { api, opensFromCopy, opensFromFirstPages, route, type Services } from '../../api/index.ts';
+import {
+  api,
+  opensFromCopy,
+  opensFromFirstPages,
+  pagedRoute,
+  route,
+  task,
+  type Services,
+} from '../../api/index.ts';
 
 export interface Filter {
   kind?: TransactionKind;
@@ -11,6 +18,7 @@ export interface Filter {
 type Export = InputOf<'GET /v1/history/export'>;
 
 const tags = ['payments'] as const;
+const pages = pagedRoute('GET /v1/history', (query: Filter) => ({ query }));
 
 async function shareMonth({ client, device }: Services, input: Export, signal: AbortSignal) {
   const place = { folder: 'statements', name: statementFileName(input.query.month) };
@@ -24,17 +32,10 @@ export const {
   useShareMonthMutation,
 } = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
-    history: build.infiniteQuery<HistoryPage, Filter, string>({
+    history: build.infiniteQuery({
+      ...pages,
       ...opensFromFirstPages,
-      query: ({ queryArg, pageParam }) =>
-        route('GET /v1/history').query({
-          query: { ...queryArg, cursor: pageParam || undefined },
-        }),
-      infiniteQueryOptions: {
-        initialPageParam: '',
-        getNextPageParam: (page) => page.nextCursor,
-        refetchCachedPages: false,
-      },
+      infiniteQueryOptions: { ...pages.infiniteQueryOptions, refetchCachedPages: false },
       providesTags: tags,
     }),
     receipts: build.query({
@@ -42,9 +43,6 @@ export const {
       ...opensFromCopy,
       providesTags: tags,
     }),
-    shareMonth: build.mutation<unknown, Export>({
-      queryFn: (input, { extra, signal }) =>
-        toQueryResult(shareMonth(extra as Services, input, signal)),
-    }),
+    shareMonth: build.mutation(task(shareMonth)),
   }),
 });

@@ -1,10 +1,10 @@
 import { isAddress, readMobileNumber } from '@city/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { useFailureText } from '../../api/index.ts';
 import { commonTexts, useTexts } from '../../i18n/index.ts';
-import { Sheet, TextField } from '../../ui/deferred.ts';
+import { Sheet, TextField, textRule } from '../../ui/deferred.ts';
 import { Button, Card } from '../../ui/index.ts';
 import { texts } from './texts.ts';
 
@@ -20,16 +20,11 @@ export function AddressSheet({ isOpen, onSave, onClose }: Props) {
   const common = useTexts(commonTexts);
   const explain = useFailureText();
   const form = object({
-    address: string()
-      .defined()
-      .test('length', explain({ code: 'invalidAddress' }), isAddress),
-    mobile: string()
-      .defined()
-      .test(
-        'format',
-        explain({ code: 'invalidMobile' }),
-        (typed) => readMobileNumber(typed) !== undefined,
-      ),
+    address: textRule(explain({ code: 'invalidAddress' }), isAddress),
+    mobile: textRule(
+      explain({ code: 'invalidMobile' }),
+      (typed) => readMobileNumber(typed) !== undefined,
+    ),
   });
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(form),

@@ -1,5 +1,5 @@
 import type { Location } from '@city/contract';
-import { dayRuns, dubaiDate, LOCATION_CATEGORY_NAMES } from '@city/domain';
+import { dayRuns, dubaiDate, LOCATION_CATEGORY_NAMES, ownDirection } from '@city/domain';
 import { serverNow } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { Sheet } from '../../ui/deferred.ts';
@@ -41,12 +41,9 @@ function Hours({ hours, schedule, closures }: Location) {
           <Fact key={days.en} label={days[locale]} value={list(periods.map(span)) || t.closed} />
         ))
       ) : (
-        <Fact label={t.hours} value={hours ? inOwnDirection(hours) : t.noHours} />
+        <Fact label={t.hours} value={hours ? ownDirection(hours) : t.noHours} />
       )}
       {coming.length > 0 && <Fact label={t.closures} value={list(coming.map(date))} />}
     </RowGroup>
   );
 }
-
-/** Hours as written may be in either language. */
-const inOwnDirection = (text: string) => `\u2068${text}\u2069`;

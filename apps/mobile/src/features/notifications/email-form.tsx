@@ -1,10 +1,10 @@
 import { EMAIL_CODE_DIGITS, isEmail, normaliseCode, normaliseEmail } from '@city/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { FailureNotice } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { TextField } from '../../ui/deferred.ts';
+import { TextField, textRule } from '../../ui/deferred.ts';
 import { Button, Card, LinkButton, Text } from '../../ui/index.ts';
 import { useConfirmEmailMutation, useSendEmailCodeMutation } from './queries.ts';
 import { texts } from './texts.ts';
@@ -13,9 +13,7 @@ export function EmailForm() {
   const t = useTexts(texts);
   const [send, { error, isLoading, isSuccess, originalArgs, reset }] = useSendEmailCodeMutation();
   const { control, handleSubmit } = useForm({
-    resolver: yupResolver(
-      object({ address: string().defined().test('address', t.badAddress, isEmail) }),
-    ),
+    resolver: yupResolver(object({ address: textRule(t.badAddress, isEmail) })),
     defaultValues: { address: '' },
   });
 
@@ -47,7 +45,7 @@ function CodeForm({ address, onRestart }: { address: string; onRestart: () => vo
   const format = useFormat();
   const [confirm, { error, isLoading, isSuccess }] = useConfirmEmailMutation();
   const { control, handleSubmit } = useForm({
-    resolver: yupResolver(object({ code: string().defined().test('code', t.badCode, isCode) })),
+    resolver: yupResolver(object({ code: textRule(t.badCode, isCode) })),
     defaultValues: { code: '' },
   });
   const submit = handleSubmit((body) => confirm({ body }));

@@ -1,5 +1,5 @@
-import type { Channels, OutputOf } from '@city/contract';
-import { api, asFailure, fallsBackOnCopy, route, type Services } from '../../api/index.ts';
+import type { Channels } from '@city/contract';
+import { api, fallsBackOnCopy, pagedRoute, route, task, type Services } from '../../api/index.ts';
 import type { NotificationPermission } from '../../device/index.ts';
 
 /** How the user can be reached, as this device and the server know it between them. */
@@ -27,27 +27,14 @@ export const {
 } = api.enhanceEndpoints({ addTagTypes: ['notifications', 'reach'] }).injectEndpoints({
   endpoints: (build) => ({
     // It provides no tag, so that what was new stays marked for as long as the inbox is open.
-    inbox: build.infiniteQuery<OutputOf<'GET /v1/notifications'>, void, string>({
-      ...fallsBackOnCopy,
-      query: ({ pageParam }) =>
-        route('GET /v1/notifications').query({ query: { cursor: pageParam || undefined } }),
-      infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },
-    }),
+    inbox: build.infiniteQuery({ ...pagedRoute('GET /v1/notifications'), ...fallsBackOnCopy }),
     markRead: build.mutation({
       ...route('POST /v1/notifications/read'),
       invalidatesTags: ['notifications'],
     }),
-    reach: build.query<Reach, void>({
-      queryFn: (_, { extra }) =>
-        readReach(extra as Services).then(
-          (data) => ({ data }),
-          (error: unknown) => ({ error: asFailure(error) }),
-        ),
-      providesTags: ['reach'],
-    }),
-    requestPermission: build.mutation<null, void>({
-      queryFn: (_, { extra }) =>
-        (extra as Services).device.notifications.requestPermission().then(() => ({ data: null })),
+    reach: build.query({ ...task(readReach), providesTags: ['reach'] }),
+    requestPermission: build.mutation({
+      ...task(({ device }) => device.notifications.requestPermission()),
       ...changesReach,
     }),
     chooseChannels: build.mutation({

@@ -1,5 +1,4 @@
-import type { OutputOf } from '@city/contract';
-import { api, fallsBackOnCopy, opensFromCopy, route } from '../../api/index.ts';
+import { api, fallsBackOnCopy, opensFromCopy, pagedRoute, route } from '../../api/index.ts';
 
 const tags = ['parking', 'payments'] as const;
 
@@ -16,11 +15,9 @@ export const {
       ...opensFromCopy,
       providesTags: tags,
     }),
-    parkingSessions: build.infiniteQuery<OutputOf<'GET /v1/parking/sessions'>, void, string>({
+    parkingSessions: build.infiniteQuery({
+      ...pagedRoute('GET /v1/parking/sessions'),
       ...fallsBackOnCopy,
-      query: ({ pageParam }) =>
-        route('GET /v1/parking/sessions').query({ query: { cursor: pageParam || undefined } }),
-      infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },
       providesTags: tags,
     }),
     parkingHabits: build.query({ ...route('GET /v1/parking/habits'), providesTags: tags }),

@@ -1,18 +1,11 @@
 import { router, useIsFocused } from 'expo-router';
-import { FailureNotice, useIsOffline, type Failure } from '../../api/index.ts';
+import { FailureNotice, isPassing, useIsOffline } from '../../api/index.ts';
 import { commonTexts, useFormat, useTexts } from '../../i18n/index.ts';
 import { Button, Notice } from '../../ui/index.ts';
 import { NothingToPayNotice } from './nothing-to-pay.tsx';
 import { GuardedButton } from './guarded-button.tsx';
 import { texts } from './texts.ts';
 import type { Checkout } from './use-checkout.ts';
-
-const PASSING_FAILURES: Failure['code'][] = [
-  'offline',
-  'timedOut',
-  'serverFault',
-  'serviceUnavailable',
-];
 
 interface Props {
   checkout: Checkout;
@@ -40,8 +33,7 @@ export function PayButton({
         onPress: () => router.navigate(`/payments/${failure.params.purchaseId}`),
       };
     }
-    if (failure && PASSING_FAILURES.includes(failure.code))
-      return { label: common.tryAgain, onPress: priceAgain };
+    if (failure && isPassing(failure)) return { label: common.tryAgain, onPress: priceAgain };
     return wayOn;
   }
 

@@ -1,12 +1,11 @@
 import type { CardChoice, SavedCard } from '@city/contract';
-import { dubaiDate } from '@city/domain';
+import { dubaiMonth } from '@city/domain';
 import { useSelector } from 'react-redux';
 import { serverNow } from '../../api/index.ts';
 import type { WithCart } from './cart.ts';
 import { useSavedCardsQuery } from './queries.ts';
 
-export const isExpired = ({ expiryMonth }: SavedCard) =>
-  expiryMonth < dubaiDate(serverNow()).slice(0, 7);
+export const isExpired = ({ expiryMonth }: SavedCard) => expiryMonth < dubaiMonth(serverNow());
 
 /** The card that would pay: the chosen one, else the last one used, else a new one. */
 export function useCardChoice() {

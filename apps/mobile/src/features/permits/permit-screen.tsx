@@ -1,6 +1,12 @@
 import { PERMIT_STATUS_TONES } from '@city/client';
 import type { Permit } from '@city/contract';
-import { isConcession, isRenewable, PERMIT_STATUS_NAMES, renewalOpensOn } from '@city/domain';
+import {
+  isConcession,
+  isRenewable,
+  PERMIT_STATUS_NAMES,
+  renewalOpensOn,
+  statusChanges,
+} from '@city/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { Loaded, serverNow } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
@@ -56,13 +62,10 @@ function PermitDetail({ permit }: { permit: Permit }) {
       : t.meanings[status];
   }
 
-  // Passing from one officer to another is no news to the applicant.
-  const steps = timeline
-    .filter((step, index) => step.status !== timeline[index - 1]?.status)
-    .map((step) => ({
-      title: PERMIT_STATUS_NAMES[step.status][locale],
-      moment: dateTime(step.at),
-    }));
+  const steps = statusChanges(timeline).map((step) => ({
+    title: PERMIT_STATUS_NAMES[step.status][locale],
+    moment: dateTime(step.at),
+  }));
 
   return (
     <>

@@ -1,13 +1,12 @@
-import { toQueryResult } from '@city/client';
 import { DATA_EXPORT_FILE, MINUTE_MS } from '@city/domain';
-import { api, route, type Services } from '../../api/index.ts';
+import { api, route, task, type Services } from '../../api/index.ts';
 
 export const EXPORT_PLACE = { folder: 'data-export', name: DATA_EXPORT_FILE.name };
 
 /** The export holds every photo and document that the user has sent. */
 const EXPORT_TIMEOUT_MS = 10 * MINUTE_MS;
 
-async function shareData({ client, device }: Services, signal: AbortSignal) {
+async function shareData({ client, device }: Services, _: void, signal: AbortSignal) {
   const bytes = await client.download('GET /v1/privacy/export', {}, signal, EXPORT_TIMEOUT_MS);
   await device.files.write(EXPORT_PLACE, bytes);
   await device.files.share(EXPORT_PLACE, DATA_EXPORT_FILE.contentType);
@@ -28,9 +27,7 @@ export const {
       ...route('DELETE /v1/sign-ins/:id'),
       invalidatesTags: ['privacy'],
     }),
-    shareData: build.mutation<unknown, void>({
-      queryFn: (_, { extra, signal }) => toQueryResult(shareData(extra as Services, signal)),
-    }),
+    shareData: build.mutation(task(shareData)),
     deletion: build.query({
       ...route('GET /v1/privacy/deletion'),
       providesTags: ['privacy', ...OBSTACLE_TAGS],

@@ -1,4 +1,12 @@
-import { boundsOf, centreOf, distanceMetres, headingTo, searchKey, type Point } from '@city/domain';
+import {
+  boundsOf,
+  centreOf,
+  distanceMetres,
+  headingTo,
+  nearestTo,
+  searchKey,
+  type Point,
+} from '@city/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo } from 'react';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
@@ -60,18 +68,16 @@ export function PlaceInWords({ point }: { point: Point }) {
   const t = useTexts(formTexts);
   const locale = useLocale();
   const { distance } = useFormat();
-  const [nearest] = useLandmarks()
-    .map((landmark) => ({ ...landmark, metres: distanceMetres(landmark.point, point) }))
-    .sort((a, b) => a.metres - b.metres);
+  const landmarks = useLandmarks();
+  const nearest = useMemo(() => nearestTo(point, landmarks), [point, landmarks]);
   if (!nearest) return null;
 
+  const metres = distanceMetres(nearest.point, point);
   const name = nearest.name[locale];
   const heading = t.headings[headingTo(nearest.point, point)];
   return (
     <Text variant="caption" aria-live="polite">
-      {nearest.metres < SAME_PLACE_METRES
-        ? t.at(name)
-        : t.near(distance(nearest.metres), heading, name)}
+      {metres < SAME_PLACE_METRES ? t.at(name) : t.near(distance(metres), heading, name)}
     </Text>
   );
 }

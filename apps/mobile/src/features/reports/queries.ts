@@ -1,5 +1,4 @@
-import type { OutputOf } from '@city/contract';
-import { api, fallsBackOnCopy, route } from '../../api/index.ts';
+import { api, fallsBackOnCopy, pagedRoute, route } from '../../api/index.ts';
 
 const tags = ['reports'] as const;
 
@@ -8,11 +7,9 @@ export const CHANGED_TAGS = ['reports', 'notifications'] as const;
 
 export const reportsApi = api.enhanceEndpoints({ addTagTypes: CHANGED_TAGS }).injectEndpoints({
   endpoints: (build) => ({
-    reports: build.infiniteQuery<OutputOf<'GET /v1/reports'>, void, string>({
+    reports: build.infiniteQuery({
+      ...pagedRoute('GET /v1/reports'),
       ...fallsBackOnCopy,
-      query: ({ pageParam }) =>
-        route('GET /v1/reports').query({ query: { cursor: pageParam || undefined } }),
-      infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },
       providesTags: tags,
     }),
     report: build.query({

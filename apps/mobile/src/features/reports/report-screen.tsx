@@ -1,5 +1,5 @@
 import type { Report } from '@city/contract';
-import { ownDirection, REPORT_STATUS_NAMES } from '@city/domain';
+import { ownDirection, REPORT_STATUS_NAMES, statusChanges } from '@city/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ComponentProps, PropsWithChildren } from 'react';
@@ -77,14 +77,11 @@ function ReceivedReport({ report }: { report: Report }) {
   const { code, dateTime } = useFormat();
   const { timeline, reference, photos } = report;
 
-  // Passing from one officer to another is no news to the reporter.
-  const steps = timeline
-    .filter(({ status }, index) => status !== timeline[index - 1]?.status)
-    .map(({ status, at, note }) => ({
-      title: REPORT_STATUS_NAMES[status][locale],
-      moment: dateTime(at),
-      note: ownDirection(note?.[locale] ?? ''),
-    }));
+  const steps = statusChanges(timeline).map(({ status, at, note }) => ({
+    title: REPORT_STATUS_NAMES[status][locale],
+    moment: dateTime(at),
+    note: ownDirection(note?.[locale] ?? ''),
+  }));
 
   return (
     <>

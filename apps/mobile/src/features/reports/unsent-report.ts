@@ -6,7 +6,7 @@ import {
   type ReportCategory,
   type ReportType,
 } from '@city/domain';
-import type { Failure } from '../../api/index.ts';
+import { isPassing, type Failure } from '../../api/index.ts';
 import { defineUnsent } from '../../storage/index.ts';
 
 /** The form's fields. The plate's count only with `hasPlate`. */
@@ -48,17 +48,8 @@ export const recordOf = ({ userId, id }: Pick<Draft, 'userId' | 'id'>) =>
 
 export const isQueued = (report: UnsentReport) => 'content' in report;
 
-/** These say nothing against the report, so it is sent again. */
-const PASSING: Failure['code'][] = [
-  'offline',
-  'timedOut',
-  'serverFault',
-  'serviceUnavailable',
-  'signInRequired',
-];
-
 export const isRefused = ({ failure }: QueuedReport) =>
-  failure !== undefined && !PASSING.includes(failure.code);
+  failure !== undefined && !isPassing(failure) && failure.code !== 'signInRequired';
 
 export function toQueued(report: UnsentReport, now: Date): QueuedReport {
   const { id, userId, type, answers } = report;

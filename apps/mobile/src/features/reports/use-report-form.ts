@@ -5,6 +5,7 @@ import { useForm, useWatch, type Resolver } from 'react-hook-form';
 import { mixed, object, string } from 'yup';
 import { useAppDispatch, useFailureText } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
+import { textRule } from '../../ui/deferred.ts';
 import { usePlateRules } from '../vehicles/deferred.ts';
 import { formTexts } from './form-texts.ts';
 import { amendReport, keepReport, useOutbox } from './outbox.ts';
@@ -24,10 +25,11 @@ function useResolver(): Resolver<Answers> {
     const schema = object({
       category: string().required(t.missing.category),
       point: mixed().required(t.missing.point),
-      description: string()
-        .defined()
-        .test('given', required, (typed) => !lacksDescription(answers.category, typed))
-        .test('length', tooLong, fitsDescription),
+      description: textRule(required, (typed) => !lacksDescription(answers.category, typed)).test(
+        'length',
+        tooLong,
+        fitsDescription,
+      ),
     }).shape(answers.hasPlate ? plateRules : {});
     return (yupResolver(schema) as unknown as Resolver<Answers>)(answers, ...rest);
   };

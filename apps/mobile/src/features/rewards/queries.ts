@@ -1,5 +1,4 @@
-import type { OutputOf } from '@city/contract';
-import { api, fallsBackOnCopy, route } from '../../api/index.ts';
+import { api, fallsBackOnCopy, pagedRoute } from '../../api/index.ts';
 
 const tags = ['payments', 'accounts'] as const;
 
@@ -7,11 +6,9 @@ export const { useRewardsInfiniteQuery } = api
   .enhanceEndpoints({ addTagTypes: tags })
   .injectEndpoints({
     endpoints: (build) => ({
-      rewards: build.infiniteQuery<OutputOf<'GET /v1/rewards'>, void, string>({
+      rewards: build.infiniteQuery({
+        ...pagedRoute('GET /v1/rewards'),
         ...fallsBackOnCopy,
-        query: ({ pageParam }) =>
-          route('GET /v1/rewards').query({ query: { cursor: pageParam || undefined } }),
-        infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },
         providesTags: tags,
       }),
     }),

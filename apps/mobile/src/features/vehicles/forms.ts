@@ -7,12 +7,13 @@ import {
   type Emirate,
 } from '@city/domain';
 import { object, string } from 'yup';
+import { textRule } from '../../ui/deferred.ts';
 import type { texts } from './texts.ts';
 
 type Texts = typeof texts.en;
 
 export const nicknameForm = (t: Texts) =>
-  object({ nickname: string().defined().test('length', t.nicknameTooLong, isNickname) });
+  object({ nickname: textRule(t.nicknameTooLong, isNickname) });
 
 export const plateRules = (t: Texts) => ({
   emirate: string().oneOf(EMIRATES).defined(),
@@ -25,7 +26,7 @@ export const plateRules = (t: Texts) => ({
         context.createError({ message: t.badCode[plateCodeKind(emirate)] })
       );
     }),
-  number: string().defined().test('number', t.badNumber, isPlateNumber),
+  number: textRule(t.badNumber, isPlateNumber),
 });
 
 export const vehicleForm = (t: Texts) => nicknameForm(t).shape(plateRules(t));

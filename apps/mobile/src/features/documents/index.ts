@@ -1,1 +1,0 @@
-export { useDocumentsAhead } from './use-documents-ahead.ts';
