@@ -40,7 +40,7 @@ function metresTo({ a, b }: Side): number {
   return Math.hypot(a.x + along * dx, a.y + along * dy);
 }
 
-const contains = ({ coordinates }: Outline, point: Point) =>
+export const encloses = ({ coordinates }: Outline, point: Point) =>
   coordinates.some(
     (rings) =>
       rings.flatMap((ring) => sidesAround(point, ring)).filter(passesToTheEast).length % 2 === 1,
@@ -50,7 +50,7 @@ const contains = ({ coordinates }: Outline, point: Point) =>
 export function isClearlyOutside(outline: Outline, { point, accuracyMetres }: Fix): boolean {
   const sides = outline.coordinates.flat().flatMap((ring) => sidesAround(point, ring));
   return (
-    !contains(outline, point) &&
+    !encloses(outline, point) &&
     sides.every((side) => metresTo(side) > accuracyMetres + KERB_METRES)
   );
 }
@@ -68,6 +68,6 @@ export function zoneAt<Zone extends { polygon: Outline }>(
   if (fix.accuracyMetres > PRECISE_METRES) return undefined;
   const here = boundsAround(fix.point, 0);
   return zones
-    .filter(({ polygon }) => boundsOverlap(boundsOf(polygon), here) && contains(polygon, fix.point))
+    .filter(({ polygon }) => boundsOverlap(boundsOf(polygon), here) && encloses(polygon, fix.point))
     .sort((a, b) => extentOf(a.polygon) - extentOf(b.polygon))[0];
 }

@@ -4,12 +4,16 @@ import { useNetworkState } from 'expo-network';
 import { drawBlock } from '../../../../../dev/sample-city/zones.ts';
 import { NativeMap } from './native-map.tsx';
 
+const mockMap = { animateToRegion: jest.fn() };
+
 jest.mock('react-native-maps', () => {
   const { createElement } = jest.requireActual('react');
   const native =
     (name: string) =>
-    ({ ref: _ref, ...props }) =>
-      createElement(name, { testID: name, ...props });
+    ({ ref, ...props }) => {
+      if (ref) ref.current = mockMap;
+      return createElement(name, { testID: name, ...props });
+    };
   return {
     __esModule: true,
     default: native('MapView'),
@@ -31,13 +35,26 @@ const props = {
   onPressArea: jest.fn(),
 };
 
-test('a tapped polygon opens its zone on Google Maps, and the map’s echo of the tap does not close it', async () => {
+test('a tap opens the topmost zone under it, and none through a hole', async () => {
+  const square = (metres: number, longitude = 55.3) =>
+    drawBlock(longitude, 25.2, metres, metres, 0).coordinates[0][0];
+  const outline = { type: 'MultiPolygon', coordinates: [[square(4000), square(200, 55.31)]] };
+  const district = { ...area('DISTRICT', 55.3), outline, bounds: boundsOf(outline) };
+  await render(<NativeMap {...props} areas={[district, ...props.areas]} />);
+  for (const longitude of [55.3, 55.29, 55.31])
+    screen
+      .getByTestId('MapView')
+      .props.onPress({ nativeEvent: { coordinate: { latitude: 25.2, longitude } } });
+  expect(props.onPressArea.mock.calls).toEqual([['NEAR'], ['DISTRICT'], [undefined]]);
+});
+
+test('the camera is sent on when a detail opens, and left alone when it closes', async () => {
   await render(<NativeMap {...props} />);
-  expect(screen.getByTestId('Polygon')).toHaveProp('tappable', true);
-  const [polygon, map] = [screen.getByTestId('Polygon'), screen.getByTestId('MapView')];
-  polygon.props.onPress();
-  map.props.onPress();
-  expect(props.onPressArea.mock.calls).toEqual([['NEAR']]);
+  mockMap.animateToRegion.mockClear();
+  await screen.rerender(<NativeMap {...props} insets={{ top: 0, bottom: 300 }} />);
+  expect(mockMap.animateToRegion).toHaveBeenCalledTimes(1);
+  await screen.rerender(<NativeMap {...props} />);
+  expect(mockMap.animateToRegion).toHaveBeenCalledTimes(1);
 });
 
 test('only the areas in view are drawn', async () => {

@@ -1,8 +1,15 @@
 import type { MapProps } from '@city/client';
 import { CREEK, PALM, ROADS, SEA } from '@city/client/city-outline';
-import { boundsAround, boundsOverlap, centreOf, toPoint, type Bounds } from '@city/domain';
+import {
+  boundsAround,
+  boundsOverlap,
+  centreOf,
+  encloses,
+  toPoint,
+  type Bounds,
+} from '@city/domain';
 import { useNetworkState } from 'expo-network';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import MapView, {
   Marker,
@@ -16,7 +23,7 @@ import MapView, {
 const MAX_SHAPES = 300;
 const MAX_LABELS = 30;
 const FILL_ALPHA = '4D';
-/** On iOS a tap on a polygon or marker can reach the map too, just before or after. */
+/** A tap on a marker can reach the map too, just before or after. */
 const SAME_TAP_MS = 300;
 
 const regionOf = (bounds: Bounds): Region => ({
@@ -70,7 +77,7 @@ export function NativeMap({
   onPressPoint,
 }: MapProps) {
   const map = useRef<MapView>(null);
-  const shapePressedAtMs = useRef(0);
+  const markerPressedAtMs = useRef(0);
   const [view, setView] = useState(camera);
   const { isInternetReachable } = useNetworkState();
   const visible = areas.filter(({ bounds }) => boundsOverlap(bounds, view)).slice(0, MAX_SHAPES);
@@ -78,22 +85,28 @@ export function NativeMap({
     .filter(({ point }) => boundsOverlap(boundsAround(point, 0), view))
     .slice(0, MAX_SHAPES);
 
+  const show = useEffectEvent((target = camera) => map.current?.animateToRegion(regionOf(target)));
+  useEffect(() => show(camera), [camera]);
   // On Android a change of padding stops the camera, as when a zone's detail opens beneath it.
-  // oxlint-disable-next-line react/exhaustive-effect-dependencies
-  useEffect(() => map.current?.animateToRegion(regionOf(camera)), [camera, insets.bottom]);
+  useEffect(() => {
+    if (insets.bottom > 0) show();
+  }, [insets.bottom]);
 
   const pressArea = (id: string) => {
-    shapePressedAtMs.current = Date.now();
+    markerPressedAtMs.current = Date.now();
     onPressArea?.(id);
   };
   const pressPin = (id: string) => {
-    shapePressedAtMs.current = Date.now();
+    markerPressedAtMs.current = Date.now();
     onPressPin?.(id);
   };
+  // The polygons take no taps: iOS ignores their holes, and Android picks any of those that overlap.
   const pressMap = (event: MapPressEvent) => {
-    if (Date.now() - shapePressedAtMs.current <= SAME_TAP_MS) return;
-    onPressArea?.();
-    onPressPoint?.(event.nativeEvent.coordinate);
+    if (Date.now() - markerPressedAtMs.current <= SAME_TAP_MS) return;
+    const { coordinate } = event.nativeEvent;
+    const area = visible.filter(({ outline }) => encloses(outline, coordinate)).at(-1);
+    onPressArea?.(area?.id);
+    if (!area) onPressPoint?.(coordinate);
   };
 
   return (
@@ -127,9 +140,6 @@ export function NativeMap({
             fillColor={color + FILL_ALPHA}
             strokeColor={id === selectedAreaId ? colors.selection : color}
             strokeWidth={id === selectedAreaId ? 3 : 1}
-            // Google Maps ignores taps on a polygon without this.
-            tappable
-            onPress={() => pressArea(id)}
           />
         )),
       )}
