@@ -7,10 +7,13 @@ export interface LocalNotification {
   inMs: number;
 }
 
-export type NotificationPermission = 'granted' | 'denied' | 'undetermined' | 'unsupported';
+/** With `inexact` notifications are shown, but Android may put off those that the app schedules. */
+export type NotificationPermission =
+  'granted' | 'inexact' | 'denied' | 'undetermined' | 'unsupported';
 
 export interface Notifications {
   permission: () => Promise<NotificationPermission>;
+  /** Asks for whichever is missing first. */
   requestPermission: () => Promise<void>;
   /** Undefined where none can be had, as on a phone without Google's services. */
   pushToken: () => Promise<string | undefined>;

@@ -3,7 +3,7 @@ import { notifications } from './notifications.ts';
 
 jest.mock('expo-notifications', () => {
   const calls =
-    'setNotificationHandler setNotificationChannelAsync getPermissionsAsync requestPermissionsAsync getExpoPushTokenAsync scheduleNotificationAsync cancelAllScheduledNotificationsAsync getLastNotificationResponse clearLastNotificationResponse addNotificationResponseReceivedListener';
+    'setNotificationHandler setNotificationChannelAsync getPermissionsAsync requestPermissionsAsync getExactAlarmPermissionsAsync requestExactAlarmPermissionsAsync getExpoPushTokenAsync scheduleNotificationAsync cancelAllScheduledNotificationsAsync getLastNotificationResponse clearLastNotificationResponse addNotificationResponseReceivedListener';
   return {
     AndroidImportance: { HIGH: 6 },
     SchedulableTriggerInputTypes: { DATE: 'date' },
@@ -19,6 +19,7 @@ test.each([
   [{ granted: false, canAskAgain: false }, 'denied'],
 ])('%j is %s', async (reply, expected) => {
   library.getPermissionsAsync.mockResolvedValue(reply);
+  library.getExactAlarmPermissionsAsync.mockResolvedValue({ granted: true });
   expect(await notifications.permission()).toBe(expected);
 });
 
@@ -27,6 +28,14 @@ test('the channel exists before Android is asked', async () => {
   expect(library.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(
     library.requestPermissionsAsync.mock.invocationCallOrder[0],
   );
+});
+
+test('exact alarms are asked for once notifications are allowed', async () => {
+  library.getPermissionsAsync.mockResolvedValue({ granted: true });
+  library.getExactAlarmPermissionsAsync.mockResolvedValue({ granted: false });
+  expect(await notifications.permission()).toBe('inexact');
+  await notifications.requestPermission();
+  expect(library.requestExactAlarmPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 
 test('a token that fails, or never comes, is none', async () => {

@@ -25,6 +25,13 @@ const createChannel = () =>
     importance: Expo.AndroidImportance.HIGH,
   });
 
+const permission: Notifications['permission'] = async () => {
+  const { granted, canAskAgain } = await Expo.getPermissionsAsync();
+  if (!granted) return canAskAgain ? 'undetermined' : 'denied';
+  // From Android 14, a new app is refused exact alarms until the user allows them.
+  return (await Expo.getExactAlarmPermissionsAsync()).granted ? 'granted' : 'inexact';
+};
+
 async function replaceScheduled(wanted: LocalNotification[]): Promise<void> {
   await Expo.cancelAllScheduledNotificationsAsync();
   for (const { id, title, body, link, inMs } of wanted) {
@@ -44,15 +51,12 @@ async function replaceScheduled(wanted: LocalNotification[]): Promise<void> {
 let scheduling = Promise.resolve();
 
 export const notifications: Notifications = {
-  async permission() {
-    const { granted, canAskAgain } = await Expo.getPermissionsAsync();
-    if (granted) return 'granted';
-    return canAskAgain ? 'undetermined' : 'denied';
-  },
+  permission,
 
   async requestPermission() {
     await createChannel();
-    await Expo.requestPermissionsAsync();
+    if ((await permission()) === 'inexact') await Expo.requestExactAlarmPermissionsAsync();
+    else await Expo.requestPermissionsAsync();
   },
 
   async pushToken() {

@@ -59,7 +59,7 @@ function useChannel(channel: 'wantsPush' | 'wantsEmail', saved: boolean) {
   };
 }
 
-function PushChannel({ permission, wantsPush }: Reach) {
+function PushChannel({ permission, wantsPush, mayBeLate }: Reach) {
   const t = useTexts(texts);
   const { error, control } = useChannel('wantsPush', wantsPush);
   const [requestPermission] = useRequestPermissionMutation();
@@ -75,7 +75,8 @@ function PushChannel({ permission, wantsPush }: Reach) {
       </RowGroup>
       <FailureNotice error={error} />
       {permission === 'unsupported' && <Notice tone="primary" text={t.unsupported} />}
-      {control.isOn && permission === 'undetermined' && (
+      {mayBeLate && <Notice tone="warning" text={t.mayBeLate} />}
+      {(mayBeLate || (control.isOn && permission === 'undetermined')) && (
         <Button kind="secondary" label={t.allow} onPress={() => requestPermission()} />
       )}
       {control.isOn && permission === 'denied' && (

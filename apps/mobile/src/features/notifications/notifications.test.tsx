@@ -27,8 +27,11 @@ const minutesToReminders = (device) =>
 
 test('a phone with no push token keeps its own reminder, through an extension and an early end', async () => {
   const device = createTestDevice();
+  const { permission } = device.notifications;
+  device.notifications.permission = async () => (await permission()).replace('granted', 'inexact');
   await parkForAnHour(device);
   await waitFor(() => expect(minutesToReminders(device)).toEqual([50]));
+  expect(screen.getByText(/It can come late/)).toBeVisible();
 
   const [[{ link }]] = device.notifications.schedule.mock.lastCall;
   await act(async () => device.notifications.onOpen.mock.lastCall[0](link));

@@ -3,14 +3,21 @@ import { api, fallsBackOnCopy, pagedRoute, route, task, type Services } from '..
 import type { NotificationPermission } from '../../device/index.ts';
 
 /** How the user can be reached, as this device and the server know it between them. */
-export type Reach = Channels & { permission: NotificationPermission };
+export type Reach = Channels & {
+  permission: Exclude<NotificationPermission, 'inexact'>;
+  /** The phone must raise the parking reminder itself, and may not do so on time. */
+  mayBeLate: boolean;
+};
 
 /** Registering on each reading follows a token that changed, and a permission given in Settings. */
 async function readReach({ client, device: { notifications } }: Services): Promise<Reach> {
-  const permission = await notifications.permission();
+  const answer = await notifications.permission();
+  const permission = answer === 'inexact' ? 'granted' : answer;
   const token = permission === 'granted' ? await notifications.pushToken() : undefined;
   if (token) await client.call('PUT /v1/notifications/push-token', { body: { token } });
-  return { ...(await client.call('GET /v1/notifications/channels', {})), permission };
+  const channels = await client.call('GET /v1/notifications/channels', {});
+  const mayBeLate = answer === 'inexact' && channels.wantsPush && !channels.hasPushToken;
+  return { ...channels, permission, mayBeLate };
 }
 
 const changesReach = { invalidatesTags: ['reach'] as const };

@@ -13,11 +13,13 @@ const texts = defineTexts({
     due: (moment: string) => `Reminder at ${moment}`,
     past: (moment: string) => `Reminder was at ${moment}`,
     silent: 'Only inside the app. Turn on alerts or email.',
+    late: 'It can come late. Allow alarms for this app.',
   },
   ar: {
     due: (moment) => `موعد التذكير ${moment}`,
     past: (moment) => `كان موعد التذكير ${moment}`,
     silent: 'داخل التطبيق فقط. فعّل التنبيهات أو البريد.',
+    late: 'قد يتأخر. اسمح لهذا التطبيق بضبط المنبّهات.',
   },
 });
 
@@ -33,11 +35,12 @@ export function ReminderRow({ session }: { session: ParkingSession }) {
     !reach ||
     (reach.wantsPush && reach.permission === 'granted') ||
     (reach.wantsEmail && reach.email !== null);
+  const lateness = reach?.mayBeLate ? t.late : undefined;
   return (
     <ListRow
       leading={isHeard ? <Icon of={Bell} /> : <Icon of={BellOff} color="warning" />}
       title={title}
-      detail={isHeard ? undefined : t.silent}
+      detail={isHeard ? lateness : t.silent}
       onPress={() => router.navigate('/notifications/channels')}
     />
   );
