@@ -108,6 +108,13 @@ describe('signing in', () => {
     expect(await page.text()).toContain(`href="${url.replaceAll('&', '&amp;')}"`);
   });
 
+  test('has UAE PASS ask who is there, whoever signed in on that browser before', async () => {
+    const { authorizeUrl } = await call('POST /v1/auth/attempts', {
+      body: { codeChallenge: hashSecret('a'), returnUrl: RETURN_URL, locale: 'en' },
+    });
+    expect(new URL(authorizeUrl).searchParams.get('prompt')).toBe('login');
+  });
+
   test('returns only to the app’s own addresses', async () => {
     const body = {
       codeChallenge: hashSecret('a'),
