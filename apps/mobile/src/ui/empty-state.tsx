@@ -4,6 +4,7 @@ import { IconTile, type Glyph } from './icon.tsx';
 import { Column } from './layout.tsx';
 import { Text } from './text.tsx';
 import type { Tone } from './theme.ts';
+import { useSpokenChange } from './use-spoken-change.ts';
 
 interface Props {
   icon: Glyph;
@@ -15,6 +16,7 @@ interface Props {
 
 /** Says how things stand and what to do next. */
 export function EmptyState({ icon, tone, title, hint, action }: Props) {
+  useSpokenChange(`${title}. ${hint}`);
   return (
     <Card>
       <Column

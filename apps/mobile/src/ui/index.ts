@@ -21,3 +21,4 @@ export { Text } from './text.tsx';
 export { metrics, useColors, useIsDark, useIsTextLarge, type Tone } from './theme.ts';
 export { Touchable } from './touchable.tsx';
 export { useLinkParam } from './use-link-param.ts';
+export { useSpokenChange } from './use-spoken-change.ts';

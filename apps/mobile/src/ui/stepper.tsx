@@ -5,16 +5,26 @@ import { IconTile, type Glyph } from './icon.tsx';
 import { Column, Row } from './layout.tsx';
 import { metrics } from './theme.ts';
 import { Touchable } from './touchable.tsx';
+import { useSpokenChange } from './use-spoken-change.ts';
 
 interface Props {
   value: number;
+  spokenValue: string;
   range: { min: number; max: number; step: number };
   labels: { less: string; more: string };
   onChange: (value: number) => void;
 }
 
 /** The children show the value. */
-export function Stepper({ value, range, labels, onChange, children }: PropsWithChildren<Props>) {
+export function Stepper({
+  value,
+  spokenValue,
+  range,
+  labels,
+  onChange,
+  children,
+}: PropsWithChildren<Props>) {
+  useSpokenChange(spokenValue);
   const stepTo = (next: number, icon: Glyph, label: string) => {
     const isOutOfRange = next < range.min || next > range.max;
     return (

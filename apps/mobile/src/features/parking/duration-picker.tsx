@@ -23,6 +23,7 @@ export function DurationPicker({ minutes, maxMinutes, from, onChange }: Props) {
     <Card>
       <Stepper
         value={minutes}
+        spokenValue={format.duration(minutes)}
         range={{ min: PARKING_STEP_MINUTES, max: maxMinutes, step: PARKING_STEP_MINUTES }}
         labels={t.steps}
         onChange={onChange}

@@ -1,5 +1,6 @@
 import { formats, LOCALES } from '@city/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import {
   answerInBrowser,
   createTestDevice,
@@ -27,6 +28,11 @@ test.each(LOCALES)(
     await type(vehicles[locale].number, '١٢٣٤٥');
     await tap(vehicles[locale].addTyped);
     await tap(t.steps.more);
+    if (Platform.OS === 'ios')
+      expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+        formats[locale].duration(90),
+        { queue: true },
+      );
     await tap(payments[locale].payAmount(money(600)));
     await answerInBrowser(device, { choice: 'decline' });
     await tap(payments[locale].payAgain(money(600)));

@@ -11,7 +11,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo } from 'react';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { List } from '../../ui/deferred.ts';
-import { IconTile, ListRow, Notice, Text } from '../../ui/index.ts';
+import { IconTile, ListRow, Notice, Text, useSpokenChange } from '../../ui/index.ts';
 import { useLocationsQuery } from '../locations/index.ts';
 import { useZonesQuery } from '../zones/index.ts';
 import { formTexts } from './form-texts.ts';
@@ -70,14 +70,20 @@ export function PlaceInWords({ point }: { point: Point }) {
   const { distance } = useFormat();
   const landmarks = useLandmarks();
   const nearest = useMemo(() => nearestTo(point, landmarks), [point, landmarks]);
-  if (!nearest) return null;
 
-  const metres = distanceMetres(nearest.point, point);
-  const name = nearest.name[locale];
-  const heading = t.headings[headingTo(nearest.point, point)];
+  function describe() {
+    if (!nearest) return '';
+    const metres = distanceMetres(nearest.point, point);
+    const name = nearest.name[locale];
+    const heading = t.headings[headingTo(nearest.point, point)];
+    return metres < SAME_PLACE_METRES ? t.at(name) : t.near(distance(metres), heading, name);
+  }
+  const words = describe();
+  useSpokenChange(words);
+  if (!words) return null;
   return (
     <Text variant="caption" aria-live="polite">
-      {metres < SAME_PLACE_METRES ? t.at(name) : t.near(distance(metres), heading, name)}
+      {words}
     </Text>
   );
 }

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useDevice, type PositionReading } from '../../device/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { Button, Text } from '../../ui/index.ts';
+import { Button, Text, useSpokenChange } from '../../ui/index.ts';
 import { formTexts } from './form-texts.ts';
 import { PlacePreview } from './pin-map.tsx';
 import { PinSheet } from './pin-sheet.tsx';
@@ -24,6 +24,7 @@ export function PlaceField() {
   const [reading, setReading] = useState<PositionReading>();
   const [isPinning, setIsPinning] = useState(false);
   const { verdict, here } = judge(reading);
+  useSpokenChange(point ? '' : t.positions[verdict]);
 
   const onReading = useEffectEvent((read: PositionReading) => {
     const judged = judge(read);

@@ -16,6 +16,7 @@ import {
   Screen,
   Section,
   Text,
+  useSpokenChange,
 } from '../../ui/index.ts';
 import { Photos } from '../files/deferred.ts';
 import { REPORTS_LINK } from './links.ts';
@@ -62,10 +63,12 @@ export function ReportScreen() {
 }
 
 function Summary({ report, children }: PropsWithChildren<{ report: AnyReport }>) {
+  const { meaning } = useStanding(report);
+  useSpokenChange(meaning);
   return (
     <Card aria-live="polite">
       <ReportHeading report={report} />
-      <Text color="muted">{useStanding(report).meaning}</Text>
+      <Text color="muted">{meaning}</Text>
       {children}
     </Card>
   );

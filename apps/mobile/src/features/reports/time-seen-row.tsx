@@ -48,6 +48,7 @@ export function TimeSeenRow({ latest }: { latest: Date }) {
               <Stepper
                 key={step}
                 value={Date.parse(value)}
+                spokenValue={dateTime(value)}
                 range={{ min: latest.getTime() - RANGE_MS, max: latest.getTime(), step }}
                 labels={labels}
                 onChange={(epochMs) => onChange(new Date(epochMs).toISOString())}

@@ -4,7 +4,7 @@ import ListIcon from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FailureNotice, Loaded } from '../../api/index.ts';
 import { useDevice, type PositionReading } from '../../device/index.ts';
@@ -123,9 +123,9 @@ export function ZonesScreen() {
         )}
       </Column>
       {isList && (
-        <Column grow style={{ paddingHorizontal: margin }}>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingHorizontal: margin }}>
           <ZoneList filter={filter} onChoose={choose} />
-        </Column>
+        </KeyboardAvoidingView>
       )}
       {!isList && (
         <Column
