@@ -1,5 +1,5 @@
 import { isTagId, isTollNumber, isTollPin, readRechargeAmount } from '@city/domain';
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { textRule } from '../../ui/deferred.ts';
 import type { texts } from './texts.ts';
 

@@ -27,12 +27,10 @@ test.each(LOCALES)(
     await type(vehicles[locale].code, 'd');
     await type(vehicles[locale].number, '١٢٣٤٥');
     await tap(vehicles[locale].addTyped);
+    const speak = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
     await tap(t.steps.more);
     if (Platform.OS === 'ios')
-      expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
-        formats[locale].duration(90),
-        { queue: true },
-      );
+      expect(speak).toHaveBeenLastCalledWith(formats[locale].duration(90), { queue: true });
     await tap(payments[locale].payAmount(money(600)));
     await answerInBrowser(device, { choice: 'decline' });
     await tap(payments[locale].payAgain(money(600)));

@@ -228,7 +228,7 @@ describe('a top-up that has gone unanswered for a day', () => {
             body: { hasArrived: false, reason: 'Salik has no record of it' },
           }),
         ),
-      async outcome() {
+      outcome: async () => {
         await city.pass(10);
         expect((await user.call('GET /v1/accounts')).openLoads).toEqual([]);
         return [(await user.reread(purchase)).status, tollOperator.balances.of(number)];
