@@ -137,3 +137,7 @@ export function withFreeDays(tariff: Tariff, days: Omit<DatedHours, 'periods'>[]
     exceptions: [...days.map((range) => ({ ...range, periods: [] })), ...tariff.exceptions],
   };
 }
+
+/** Of one day's periods in order, the first that begins before the one before it has ended. */
+export const firstOverlap = (periods: PaidPeriod[]) =>
+  periods.find(({ from }, index) => from < (periods[index - 1]?.to ?? ''));

@@ -1,4 +1,10 @@
-import { WEEKDAYS, weeklySchedule, type Weekday, type WeeklySchedule } from '@city/domain';
+import {
+  firstOverlap,
+  WEEKDAYS,
+  weeklySchedule,
+  type Weekday,
+  type WeeklySchedule,
+} from '@city/domain';
 import { ReadError } from '../../platform/imports/fields.ts';
 import { readDays, tidyHours } from '../../platform/imports/weekdays.ts';
 
@@ -56,7 +62,7 @@ function periodsOn(day: Weekday, named: Map<Weekday, Period[]>): Period[] {
     ...yesterday.filter(isOvernight).map(({ to }) => ({ from: '00:00', to })),
     ...(named.get(day) ?? []).map((one) => (isOvernight(one) ? { ...one, to: '24:00' } : one)),
   ].sort((a, b) => a.from.localeCompare(b.from));
-  return periods.some(({ from }, n) => from < (periods[n - 1]?.to ?? '')) ? giveUp() : periods;
+  return firstOverlap(periods) ? giveUp() : periods;
 }
 
 /** Null unless every word is understood, since a wrong "open now" is worse than none. */

@@ -12,9 +12,9 @@ import { readPurchase } from './read-purchases.ts';
 import { reconcile } from './reconcile.ts';
 import { acknowledgeRefund, returnMoney } from './refund.ts';
 import { refundJob } from './refund-job.ts';
+import { listOverdue, lookUp, readReconciliation, refundAsStaff } from './review-payments.ts';
 import { listSavedCards, removeSavedCard } from './saved-cards.ts';
 import { settleOrLeaveToPoller } from './settle.ts';
-import { staffRoutes } from './staff-routes.ts';
 import { stuckPayments } from './stuck-payments.ts';
 import { findTransaction } from './transaction.ts';
 
@@ -22,7 +22,6 @@ export function paymentsFeature(context: PaymentsContext): Feature {
   const { db, clock, products } = context;
   return {
     routes: {
-      ...staffRoutes(context),
       'POST /v1/quotes': async ({ userId, body: { order } }) => {
         await context.beforePricing[order.product]?.(userId);
         return productOf(products, order).price(db, userId, order, clock.now());
@@ -44,6 +43,12 @@ export function paymentsFeature(context: PaymentsContext): Feature {
         await hearWebhook(context, body);
         return {};
       },
+
+      'GET /v1/staff/payments': ({ staffId, query }) => lookUp(context, staffId, query.reference),
+      'GET /v1/staff/payments/overdue': () => listOverdue(context),
+      'GET /v1/staff/payments/reconciliation': () => readReconciliation(context),
+      'POST /v1/staff/payments/:id/refund': ({ staffId, params, body }) =>
+        refundAsStaff(context, staffId, params.id, body.reason),
     },
     jobs: [refundJob.handle(({ transactionId }) => returnMoney(context, transactionId))],
     readings: [stuckPayments(context)],

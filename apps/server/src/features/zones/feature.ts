@@ -1,16 +1,29 @@
 import type { Context, Feature } from '../../platform/feature.ts';
 import { revisedJson } from '../../platform/http/raw-replies.ts';
+import { removeException, saveException } from './edit-exceptions.ts';
+import { changeTariff, importUpload, retireZone } from './edit-zones.ts';
+import { listExceptions } from './import-exceptions.ts';
 import { listZones, readZone, readZonesRevision } from './read-zones.ts';
-import { staffRoutes } from './staff-routes.ts';
 
 export function zonesFeature(context: Context): Feature {
   const { db } = context;
   const zonesAt = revisedJson(() => listZones(db));
   return {
     routes: {
-      ...staffRoutes(context),
       'GET /v1/zones': async () => zonesAt(await readZonesRevision(db)),
       'GET /v1/zones/:id': ({ params }) => readZone(db, params.id),
+
+      'POST /v1/staff/zones/import': ({ staffId, upload, query }) =>
+        importUpload(context, staffId, upload.bytes, query.isDryRun),
+      'PUT /v1/staff/zones/:id/tariff': ({ staffId, params, body }) =>
+        changeTariff(context, staffId, params.id, body),
+      'DELETE /v1/staff/zones/:id': ({ staffId, params }) =>
+        retireZone(context, staffId, params.id),
+      'GET /v1/staff/tariff-exceptions': () => listExceptions(context.db),
+      'PUT /v1/staff/tariff-exceptions/:id': ({ staffId, params, body }) =>
+        saveException(context, staffId, { ...body, id: params.id }),
+      'DELETE /v1/staff/tariff-exceptions/:id': ({ staffId, params }) =>
+        removeException(context, staffId, params.id),
     },
   };
 }

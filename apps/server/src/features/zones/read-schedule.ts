@@ -1,4 +1,5 @@
 import {
+  firstOverlap,
   WEEKDAY_NAMES,
   weeklySchedule,
   type PaidPeriod,
@@ -36,7 +37,7 @@ export function readPaidHours(value: unknown): PaidPeriod[] {
     .split(/,(?=\d+:)/)
     .map(readPeriod)
     .sort((a, b) => a.from.localeCompare(b.from));
-  const clash = periods.find(({ from }, index) => from < (periods[index - 1]?.to ?? ''));
+  const clash = firstOverlap(periods);
   if (clash)
     throw new ReadError({
       en: `has hours that overlap at ${clash.from}`,

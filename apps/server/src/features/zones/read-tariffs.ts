@@ -1,8 +1,8 @@
 import { normaliseCode, type Tariff } from '@city/domain';
-import { sql, type Expression } from 'kysely';
+import { sql } from 'kysely';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { dubaiDay } from '../../platform/database/expressions.ts';
+import { dubaiDay, type Operand } from '../../platform/database/expressions.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { summaryOfZone } from './read-zones.ts';
 
@@ -10,7 +10,7 @@ import { summaryOfZone } from './read-zones.ts';
  * For any query that joins `zones`: the tariff from a moment on. The shortest exception comes
  * first, so that a holiday within Ramadan is free, and then the one that names the zone.
  */
-export const tariffOfZone = (from: Date | Expression<Date>) => sql<Tariff>`json_build_object(
+export const tariffOfZone = (from: Operand<Date>) => sql<Tariff>`json_build_object(
   'rateFilsPerHour', zones.rate_fils_per_hour, 'schedule', zones.schedule,
   'exceptions', array(
     select json_build_object('firstDay', first_day, 'lastDay', last_day, 'periods', periods)

@@ -1,7 +1,6 @@
 import { addMinutes, localise, PAYMENT_HOLD_MINUTES, purchaseStage } from '@city/domain';
 import { sql } from 'kysely';
 import { IsUuid } from 'typebox/format';
-import type { Feature } from '../../platform/feature.ts';
 import { found } from '../../platform/refusal.ts';
 import { audit } from '../audit/index.ts';
 import { readNote } from '../cases/index.ts';
@@ -41,7 +40,8 @@ const subjectOf = (transaction: Transaction) => transaction.receipt_ref ?? trans
 const detailOf = ({ item }: Transaction) =>
   item && localise((locale) => summariseItem(item, locale).detail);
 
-async function lookUp({ db, clock }: PaymentsContext, staffId: string, reference: string) {
+export async function lookUp({ db, clock }: PaymentsContext, staffId: string, typed: string) {
+  const reference = typed.replace(/[\s\p{Cf}]/gu, '');
   const transaction =
     (await findTransaction(
       db,
@@ -55,7 +55,7 @@ async function lookUp({ db, clock }: PaymentsContext, staffId: string, reference
   return [{ ...toPayment(transaction, now), payerName: name, detail: detailOf(transaction) }];
 }
 
-async function listOverdue({ db, clock }: PaymentsContext) {
+export async function listOverdue({ db, clock }: PaymentsContext) {
   const now = clock.now();
   const rows = await db
     .selectFrom('transactions')
@@ -69,7 +69,7 @@ async function listOverdue({ db, clock }: PaymentsContext) {
   return { payments: rows.map((row) => toPayment(row, now)), count: rows[0]?.count ?? 0 };
 }
 
-async function readReconciliation({ db, clock }: PaymentsContext) {
+export async function readReconciliation({ db, clock }: PaymentsContext) {
   const rows = await db
     .selectFrom('payment_differences')
     .innerJoin('transactions', 'id', 'transaction_id')
@@ -87,7 +87,12 @@ async function readReconciliation({ db, clock }: PaymentsContext) {
   };
 }
 
-async function refund(context: PaymentsContext, staffId: string, id: string, reason: string) {
+export async function refundAsStaff(
+  context: PaymentsContext,
+  staffId: string,
+  id: string,
+  reason: string,
+) {
   const details = readNote(localise(() => reason));
   await withLock(context, found(await findTransaction(context.db, { id })), async (locked) => {
     const { tx, now, transaction } = locked;
@@ -101,15 +106,4 @@ async function refund(context: PaymentsContext, staffId: string, id: string, rea
       details,
     });
   });
-}
-
-export function staffRoutes(context: PaymentsContext): Feature['routes'] {
-  return {
-    'GET /v1/staff/payments': ({ staffId, query }) =>
-      lookUp(context, staffId, query.reference.replace(/[\s\p{Cf}]/gu, '')),
-    'GET /v1/staff/payments/overdue': () => listOverdue(context),
-    'GET /v1/staff/payments/reconciliation': () => readReconciliation(context),
-    'POST /v1/staff/payments/:id/refund': ({ staffId, params, body }) =>
-      refund(context, staffId, params.id, body.reason),
-  };
 }
