@@ -218,11 +218,13 @@ test('a refused report waits to be edited or deleted, and a lost reply files ano
   await choose(app, 'sign');
   await app.button(form.placePin).click();
   const map = app.role('dialog').locator('canvas');
+  const sizeWithoutPin = await map.boundingBox();
   await expect(async () => {
     await map.click({ position: { x: 15, y: 15 } });
     await expect(app.text(refusals.outsideCity.en)).toBeVisible({ timeout: 1000 });
   }).toPass();
   await expect(app.button(form.confirmPin)).toBeDisabled();
+  expect(await map.boundingBox()).toEqual(sizeWithoutPin);
   await map.click();
   await app.button(form.confirmPin).click();
   await app.button(form.submit).click();

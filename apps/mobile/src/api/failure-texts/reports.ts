@@ -3,8 +3,8 @@ import type { Explanations } from './explanations.ts';
 
 export const reports = {
   outsideCity: {
-    en: 'That place is outside Dubai. We can take reports only within the emirate.',
-    ar: 'هذا الموقع خارج دبي. نستقبل البلاغات داخل الإمارة فقط.',
+    en: 'That place is outside Dubai. Choose one inside the emirate.',
+    ar: 'هذا الموقع خارج دبي. اختر موقعًا داخل الإمارة.',
   },
   descriptionRequired: { en: 'Say in a few words what it is.', ar: 'صِف ما رأيته بكلمات قليلة.' },
   descriptionTooLong: {

@@ -4,7 +4,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { FailureNotice } from '../../api/index.ts';
 import { useFormat, useIsRightToLeft, useTexts } from '../../i18n/index.ts';
 import { SearchField, Sheet } from '../../ui/deferred.ts';
@@ -15,6 +15,8 @@ import { PinMap, streetView } from './pin-map.tsx';
 
 const CITY_VIEW = boundsAround(CITY_CENTRE, 0.06);
 const NUDGE_METRES = 50;
+/** Room for a notice of two lines. */
+const CAPTION_HEIGHT = 68;
 const ARROWS = [
   ['west', ArrowLeft],
   ['north', ArrowUp],
@@ -31,6 +33,7 @@ interface Props {
 /** A tap places the pin. So do a search and the arrows, which a keyboard or a screen reader can use. */
 export function PinSheet({ start, onConfirm, onClose }: Props) {
   const t = useTexts(formTexts);
+  const { fontScale } = useWindowDimensions();
   const [camera, setCamera] = useState(start ? streetView(start) : CITY_VIEW);
   const [pin, setPin] = useState(start);
   const [typed, setTyped] = useState('');
@@ -57,8 +60,12 @@ export function PinSheet({ start, onConfirm, onClose }: Props) {
           <View style={{ flex: 1, minHeight: 140 }}>
             <PinMap camera={camera} point={pin} onPressPoint={setPin} />
           </View>
-          {/* Large text scrolls, or it would leave no map to tap. */}
-          <ScrollView style={{ flexGrow: 0 }} alwaysBounceVertical={false}>
+          {/* Its height ignores its words: a map that shrank could lose the pin over its edge. */}
+          <ScrollView
+            style={{ flexGrow: 0, height: CAPTION_HEIGHT * fontScale }}
+            contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}
+            alwaysBounceVertical={false}
+          >
             {!pin && <Text variant="caption">{t.pinHint}</Text>}
             {isOutside ? (
               <FailureNotice error={{ code: 'outsideCity' }} />
@@ -66,7 +73,7 @@ export function PinSheet({ start, onConfirm, onClose }: Props) {
               pin && <PlaceInWords point={pin} />
             )}
           </ScrollView>
-          {pin && <Arrows pin={pin} onMove={goTo} />}
+          <Arrows pin={pin ?? CITY_CENTRE} onMove={goTo} />
           <Button label={t.confirmPin} isDisabled={!pin || isOutside} onPress={confirm} />
         </>
       )}
