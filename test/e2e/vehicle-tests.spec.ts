@@ -57,7 +57,8 @@ test(
   { tag: '@bilingual' },
   async ({ app, desk, city, page }) => {
     const [t, staff] = [app.t(texts), desk.t(centreDay)];
-    await app.enter((await newDriver(city)).key, '/vehicle-tests/book');
+    await app.enter((await newDriver(city)).key, '/vehicle-tests');
+    await app.button(t.book).click();
     await chooseSlot(app, city, 1);
     await pay(app);
     await expect(app.role('img', t.qrCode)).toBeVisible();
@@ -79,5 +80,7 @@ test(
 
     await app.button(app.t(commonTexts).refresh).click();
     await expect(app.text(t.meanings.done)).toBeVisible();
+    await app.button(app.t(commonTexts).back).click();
+    await expect(app.button(new RegExp(app.t(BOOKING_STATUS_NAMES.done)))).toBeVisible();
   },
 );

@@ -26,3 +26,4 @@ export {
   savedClockOffsetMs,
 } from './saved-copies.ts';
 export { useAppDispatch, type Services, type Thunk } from './thunks.ts';
+export { useRefetchOnRevisit } from './use-refetch-on-revisit.ts';

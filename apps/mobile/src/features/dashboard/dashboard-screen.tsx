@@ -1,7 +1,7 @@
 import { dubaiHour, quickAccess } from '@city/domain';
 import { router } from 'expo-router';
 import User from 'lucide-react-native/icons/user';
-import { Loaded, useByServerClock } from '../../api/index.ts';
+import { Loaded, useByServerClock, useRefetchOnRevisit } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { IconButton, Screen, Section } from '../../ui/index.ts';
 import { useFreshAccounts } from '../accounts/index.ts';
@@ -30,6 +30,7 @@ export function DashboardScreen() {
   const query = useDashboardQuery();
   const vehicles = query.data?.vehicles ?? [];
   useRefetchWhileUndecided(query.data?.openPurchases ?? [], query.refetch);
+  useRefetchOnRevisit(query);
   const refresh = useFreshAccounts(query);
 
   return (

@@ -1,14 +1,13 @@
 import type { DocumentSummary } from '@city/contract';
 import { DOCUMENT_KINDS, type DocumentKind } from '@city/domain';
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CarFront from 'lucide-react-native/icons/car-front';
 import FileText from 'lucide-react-native/icons/file-text';
 import IdCard from 'lucide-react-native/icons/id-card';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useCallback } from 'react';
-import { Loaded } from '../../api/index.ts';
+import { Loaded, useRefetchOnRevisit } from '../../api/index.ts';
 import { useLocale, useTexts } from '../../i18n/index.ts';
 import {
   Badge,
@@ -42,11 +41,9 @@ export function DocumentsScreen() {
   const params = useLocalSearchParams<{ kind?: string }>();
   const only = DOCUMENT_KINDS.find((kind) => kind === params.kind);
   const query = useDocumentsQuery();
-  const { refetch } = query;
-  // A tab stays mounted, and an officer or the registry can add a document meanwhile.
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  useRefetchOnRevisit(query);
   return (
-    <Screen kind="tab" title={t.title} onRefresh={refetch}>
+    <Screen kind="tab" title={t.title} onRefresh={query.refetch}>
       <Loaded query={query}>
         {({ documents, isStale }) => (
           <>

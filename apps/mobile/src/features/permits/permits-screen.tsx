@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { Loaded } from '../../api/index.ts';
+import { Loaded, useRefetchOnRevisit } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { Button, Screen } from '../../ui/index.ts';
 import { APPLY_LINK } from './links.ts';
@@ -11,6 +11,7 @@ import { texts } from './texts.ts';
 export function PermitsScreen() {
   const t = useTexts(texts);
   const query = usePermitsQuery();
+  useRefetchOnRevisit(query);
   const apply = <Button label={t.apply} onPress={() => router.navigate(APPLY_LINK)} />;
   return (
     <Screen title={t.permits} onRefresh={query.refetch} footer={query.data?.length ? apply : null}>

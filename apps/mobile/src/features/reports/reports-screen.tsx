@@ -1,7 +1,7 @@
 import { ownDirection, SERVICES } from '@city/domain';
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { Loaded } from '../../api/index.ts';
+import { Loaded, useRefetchOnRevisit } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { List } from '../../ui/deferred.ts';
 import { Column, EmptyState, Screen, Section, Text, Touchable } from '../../ui/index.ts';
@@ -19,6 +19,7 @@ const WAYS_TO_REPORT = SERVICES.filter(
 export function ReportsScreen() {
   const t = useTexts(texts);
   const query = useReportsInfiniteQuery();
+  useRefetchOnRevisit(query);
   const received = query.data?.pages.flatMap((page) => page.reports) ?? [];
   // When a reply was lost, the report is in both for a while.
   const unsent = useQueue().filter((queued) => !received.some(({ id }) => id === queued.id));

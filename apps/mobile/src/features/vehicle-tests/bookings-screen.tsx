@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { Loaded } from '../../api/index.ts';
+import { Loaded, useRefetchOnRevisit } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { Button, EmptyState, Screen } from '../../ui/index.ts';
 import { BookingCard } from './cards.tsx';
@@ -11,6 +11,7 @@ import { texts } from './texts.ts';
 export function BookingsScreen() {
   const t = useTexts(texts);
   const query = useBookingsQuery();
+  useRefetchOnRevisit(query);
   const action = { label: t.book, onPress: () => router.navigate(BOOK_LINK) };
   return (
     <Screen
