@@ -118,6 +118,8 @@ test(
     await app.button(t.change).click();
     await app.inspect('card-choice');
     await app.role('radio', new RegExp(t.anotherCard)).click();
+    await expect(app.page).toHaveURL(/card=/);
+    await app.page.reload();
     await app.role('switch').click();
     await app.inspect('retry-another-card');
     await app.answerPopup(app.button(app.t(payments).payAgain(app.format.money(200))), 'otherCard');

@@ -1,4 +1,4 @@
-import type { CardChoice } from '@city/contract';
+import type { SavedCard } from '@city/contract';
 import { useTexts } from '../../i18n/index.ts';
 import { Sheet } from '../../ui/deferred.ts';
 import { ChoiceRow, RowGroup } from '../../ui/index.ts';
@@ -6,18 +6,13 @@ import { cardTexts } from './card-texts.ts';
 import { useCardChoice } from './use-card-choice.ts';
 import { useCardRow } from './use-card-row.tsx';
 
-interface Props {
-  onChoose: (choice: CardChoice) => void;
-  onClose: () => void;
-}
-
-export function CardSheet({ onChoose, onClose }: Props) {
+export function CardSheet({ onClose }: { onClose: () => void }) {
   const t = useTexts(cardTexts);
   const rowOf = useCardRow();
-  const { cards, savedCard } = useCardChoice();
-  const choose = (choice: CardChoice) => () => {
+  const { cards, savedCard, choose } = useCardChoice();
+  const pick = (card?: SavedCard) => () => {
     onClose();
-    onChoose(choice);
+    choose(card);
   };
   return (
     <Sheet title={t.choose} onClose={onClose}>
@@ -27,15 +22,10 @@ export function CardSheet({ onChoose, onClose }: Props) {
             key={card.id}
             {...rowOf(card)}
             isChosen={card === savedCard}
-            onPress={choose({ savedId: card.id })}
+            onPress={pick(card)}
           />
         ))}
-        <ChoiceRow
-          {...rowOf()}
-          title={t.anotherCard}
-          isChosen={!savedCard}
-          onPress={choose({ save: false })}
-        />
+        <ChoiceRow {...rowOf()} title={t.anotherCard} isChosen={!savedCard} onPress={pick()} />
       </RowGroup>
     </Sheet>
   );

@@ -12,19 +12,20 @@ interface Cart {
 }
 
 export interface WithCart {
-  cart: { checkingOut: Cart | null; card: CardChoice | null };
+  cart: {
+    checkingOut: Cart | null;
+    /** Not in the link, since only the payer may ask for it. */
+    savesCard: boolean;
+  };
 }
 
-const initialState: WithCart['cart'] = { checkingOut: null, card: null };
+const initialState: WithCart['cart'] = { checkingOut: null, savesCard: false };
 
 export const cartSlice = createSlice({
   name: 'cart',
   initialState,
   reducers: {
-    cardChosen: (state, { payload }: { payload: CardChoice | null }) => ({
-      ...state,
-      card: payload,
-    }),
+    savingChosen: (state, { payload }: { payload: boolean }) => ({ ...state, savesCard: payload }),
     checkoutBegan: (state, { payload }: { payload: Cart }) => ({ ...state, checkingOut: payload }),
     checkoutEnded: (state) => ({ ...state, checkingOut: null }),
   },

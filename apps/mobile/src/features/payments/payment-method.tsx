@@ -1,4 +1,3 @@
-import type { CardChoice } from '@city/contract';
 import { useEffect, useState } from 'react';
 import { useAppDispatch } from '../../api/index.ts';
 import { commonTexts, useTexts } from '../../i18n/index.ts';
@@ -9,9 +8,9 @@ import { cartSlice } from './cart.ts';
 import { useCardChoice } from './use-card-choice.ts';
 import { useCardRow } from './use-card-row.tsx';
 
-const { cardChosen } = cartSlice.actions;
+const { savingChosen } = cartSlice.actions;
 
-/** Shows and changes the card with which `useCheckout` pays. A choice lasts while this is shown. */
+/** Shows and changes the card with which `useCheckout` pays. */
 export function PaymentMethod() {
   const t = useTexts(cardTexts);
   const common = useTexts(commonTexts);
@@ -19,8 +18,7 @@ export function PaymentMethod() {
   const rowOf = useCardRow();
   const { cards, savedCard, choice, isLoading } = useCardChoice();
   const [isChoosing, setIsChoosing] = useState(false);
-  const choose = (card: CardChoice) => dispatch(cardChosen(card));
-  useEffect(() => () => void dispatch(cardChosen(null)), [dispatch]);
+  useEffect(() => () => void dispatch(savingChosen(false)), [dispatch]);
 
   if (isLoading) return null;
   return (
@@ -43,11 +41,11 @@ export function PaymentMethod() {
             title={t.save}
             detail={t.saveHint}
             isOn={choice.save}
-            onChange={(save) => choose({ save })}
+            onChange={(save) => dispatch(savingChosen(save))}
           />
         )}
       </RowGroup>
-      {isChoosing && <CardSheet onChoose={choose} onClose={() => setIsChoosing(false)} />}
+      {isChoosing && <CardSheet onClose={() => setIsChoosing(false)} />}
     </>
   );
 }
