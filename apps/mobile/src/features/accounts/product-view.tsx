@@ -1,10 +1,10 @@
-import type { LinkedAccount } from '@city/contract';
+import type { LinkedAccount, OrderOf } from '@city/contract';
 import { formatAccountNumber } from '@city/domain';
 import type { PropsWithChildren } from 'react';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { IconTile, ListRow } from '../../ui/index.ts';
 import type { ProductView } from '../payments/index.ts';
-import { ICONS, loadLink } from './kinds.ts';
+import { ICONS, loadLink, rechargeLink } from './kinds.ts';
 import { texts } from './texts.ts';
 
 export function AccountSummary({
@@ -23,8 +23,16 @@ export function AccountSummary({
   );
 }
 
+function form(order: OrderOf<'fareCardRecharge' | 'tollRecharge'>) {
+  const amount = `amount=${order.amountFils / 100}`;
+  return order.product === 'tollRecharge'
+    ? `${rechargeLink('toll')}?${amount}`
+    : `${rechargeLink('fareCard')}?${amount}&method=${order.method}`;
+}
+
 export const rechargeView = {
   Summary: AccountSummary,
   waitingTitle: { en: 'Not recharged yet', ar: 'لم تتم التعبئة بعد' },
+  form,
   destination: loadLink,
 } satisfies ProductView<'fareCardRecharge' | 'tollRecharge'>;

@@ -8,14 +8,20 @@ import { Sheet, TextField, textRule } from '../../ui/deferred.ts';
 import { Button, Card } from '../../ui/index.ts';
 import { texts } from './texts.ts';
 
+interface Destination {
+  address: string;
+  mobile: string;
+}
+
 interface Props {
+  saved: Destination | undefined;
   /** It stays mounted while closed, so that what was typed is kept. */
   isOpen: boolean;
-  onSave: (destination: { address: string; mobile: string }) => void;
+  onSave: (destination: Destination) => void;
   onClose: () => void;
 }
 
-export function AddressSheet({ isOpen, onSave, onClose }: Props) {
+export function AddressSheet({ saved, isOpen, onSave, onClose }: Props) {
   const t = useTexts(texts);
   const common = useTexts(commonTexts);
   const explain = useFailureText();
@@ -28,7 +34,7 @@ export function AddressSheet({ isOpen, onSave, onClose }: Props) {
   });
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(form),
-    defaultValues: { address: '', mobile: '' },
+    defaultValues: saved ?? { address: '', mobile: '' },
   });
   const save = handleSubmit((destination) => {
     onSave(destination);

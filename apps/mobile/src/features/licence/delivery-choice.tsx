@@ -54,6 +54,7 @@ export function DeliveryChoice({ delivery, onChange }: Props) {
         </RowGroup>
       )}
       <AddressSheet
+        saved={delivery.method === 'courier' ? delivery : undefined}
         isOpen={isAddressing}
         onSave={(destination) => onChange({ method: 'courier', ...destination })}
         onClose={() => setIsAddressing(false)}

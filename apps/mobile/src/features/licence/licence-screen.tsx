@@ -1,4 +1,4 @@
-import type { Delivery, Quote } from '@city/contract';
+import type { Quote } from '@city/contract';
 import { renewalObstacle, type RenewalObstacle } from '@city/domain';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -6,10 +6,9 @@ import Eye from 'lucide-react-native/icons/eye';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import IdCard from 'lucide-react-native/icons/id-card';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useState } from 'react';
 import { asFailure, Loaded, serverNow, useFailureText } from '../../api/index.ts';
 import { commonTexts, useFormat, useTexts } from '../../i18n/index.ts';
-import { EmptyState, Fact, Notice, RowGroup, Screen, useLinkParam } from '../../ui/index.ts';
+import { EmptyState, Fact, Notice, RowGroup, Screen } from '../../ui/index.ts';
 import { locationsLink } from '../locations/index.ts';
 import { PayButton, PaymentMethod, useCheckout } from '../payments/deferred.ts';
 import { RenewalAlert } from './alerts.tsx';
@@ -17,6 +16,7 @@ import { DeliveryChoice } from './delivery-choice.tsx';
 import { LicenceCard } from './licence-card.tsx';
 import { useLicenceQuery } from './queries.ts';
 import { texts } from './texts.ts';
+import { useDelivery } from './use-delivery.ts';
 
 export function LicenceScreen() {
   const t = useTexts(texts);
@@ -24,19 +24,11 @@ export function LicenceScreen() {
   const { moment } = useFormat();
   const explain = useFailureText();
   const query = useLicenceQuery();
-  // A courier's address is personal, so it stays out of the link.
-  const [linkedMethod, setLinkedMethod] = useLinkParam('delivery');
-  const [delivery, setDelivery] = useState<Delivery>({
-    method: linkedMethod === 'kiosk' ? 'kiosk' : 'digital',
-  });
-  const chooseDelivery = (chosen: Delivery) => {
-    setDelivery(chosen);
-    setLinkedMethod(chosen.method);
-  };
+  const [delivery, chooseDelivery] = useDelivery();
 
   const { licence, openRenewalId, isStale } = query.data ?? {};
   const obstacle = licence && renewalObstacle(licence, serverNow());
-  const canRenew = licence && !obstacle && !openRenewalId;
+  const canRenew = licence && delivery && !obstacle && !openRenewalId;
   const checkout = useCheckout(canRenew ? { product: 'licenceRenewal', delivery } : undefined);
   const tryAgain = {
     label: common.tryAgain,

@@ -5,19 +5,29 @@ import {
   createTestDevice,
   launchSignedIn,
   tap,
+  type,
 } from '../../../../../test/screens/index.tsx';
 import { commonTexts } from '../../i18n/index.ts';
 import { texts as locations } from '../locations/texts.ts';
 import { texts as payments } from '../payments/texts.ts';
 import { texts } from './texts.ts';
 
-test('a licence is renewed for collection, and kiosks are listed by name when no position comes', async () => {
+test('a courier’s address outlasts a decline, a licence is renewed for collection, and with no position kiosks are listed by name', async () => {
   const device = createTestDevice();
   device.position.read = device.position.readIfAllowed = async () => ({ status: 'unavailable' });
   await launchSignedIn(device);
   await tap('Services', 'tab');
   await tap(/^Renew licence/);
   await tap(new RegExp(DELIVERY_NAMES.courier.en), 'radio');
+  await type(texts.en.address, 'Villa 4, Al Wasl Road');
+  await type(texts.en.mobile, '0501234567');
+  await tap(commonTexts.en.save);
+  await tap(payments.en.payAmount(formats.en.money(34_000)));
+  await answerInBrowser(device, { choice: 'decline' });
+  await tap(payments.en.changeOrder);
+  await tap(texts.en.changeAddress);
+  expect(await screen.findByDisplayValue('Villa 4, Al Wasl Road')).toBeOnTheScreen();
+
   await tap(commonTexts.en.close);
   await tap(new RegExp(DELIVERY_NAMES.kiosk.en), 'radio');
   await tap(payments.en.payAmount(formats.en.money(32_000)));

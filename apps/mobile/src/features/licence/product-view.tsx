@@ -4,7 +4,7 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { IconTile, ListRow } from '../../ui/index.ts';
 import type { ProductView } from '../payments/index.ts';
-import { renewalLink } from './links.ts';
+import { LICENCE_LINK, renewalLink } from './links.ts';
 import { texts } from './texts.ts';
 
 function RenewalSummary({ item }: { item: ItemOf<'licenceRenewal'> }) {
@@ -16,5 +16,6 @@ function RenewalSummary({ item }: { item: ItemOf<'licenceRenewal'> }) {
 export const renewalView: ProductView<'licenceRenewal'> = {
   Summary: RenewalSummary,
   waitingTitle: { en: 'Not renewed yet', ar: 'لم يتم التجديد بعد' },
+  form: () => LICENCE_LINK,
   destination: renewalLink,
 };

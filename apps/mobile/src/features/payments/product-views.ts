@@ -1,4 +1,4 @@
-import type { Item, ItemOf, ProductName } from '@city/contract';
+import type { Item, ItemOf, OrderOf, ProductName } from '@city/contract';
 import type { Localised } from '@city/domain';
 import { createContext, use, type ComponentType } from 'react';
 
@@ -7,6 +7,8 @@ export interface ProductView<Name extends ProductName = ProductName> {
   Summary: ComponentType<{ item: ItemOf<Name> }>;
   /** What the user does not have yet, such as "Not covered yet". */
   waitingTitle: Localised;
+  /** The form on which the order was made, filled in as it was. */
+  form: (order: OrderOf<Name>) => string;
   /** The screen that shows what was bought. */
   destination: (deliveredId: string) => string;
 }

@@ -1,10 +1,12 @@
 import type { Purchase } from '@city/contract';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { FailureNotice } from '../../api/index.ts';
 import { useDevice } from '../../device/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { Button, goBack, Notice } from '../../ui/index.ts';
 import { PayButton } from './pay-button.tsx';
+import { useProductView } from './product-views.ts';
 import { useAcknowledgeRefundMutation, useCancelPurchaseMutation } from './queries.ts';
 import { texts } from './texts.ts';
 import { useCheckout } from './use-checkout.ts';
@@ -50,8 +52,15 @@ function ResumeOrCancel({ purchase: { id, payUrl }, onChange }: Props) {
   );
 }
 
-function Retry({ purchase }: Props) {
-  return <PayButton checkout={useCheckout(purchase.order)} isRetry />;
+function Retry({ purchase: { order, item } }: Props) {
+  const t = useTexts(texts);
+  const { form } = useProductView(item);
+  return (
+    <>
+      <PayButton checkout={useCheckout(order)} isRetry />
+      <Button kind="secondary" label={t.changeOrder} onPress={() => router.replace(form(order))} />
+    </>
+  );
 }
 
 function Acknowledge({ purchase: { id } }: Props) {

@@ -3,7 +3,7 @@ import { PERMIT_NAMES } from '@city/domain';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { ListRow, PlateView } from '../../ui/index.ts';
 import type { ProductView } from '../payments/index.ts';
-import { permitLink } from './links.ts';
+import { draftLink, permitLink } from './links.ts';
 
 function Summary({ item: { type, plate, zone, termMonths } }: { item: ItemOf<'permit'> }) {
   const { months } = useFormat();
@@ -19,5 +19,6 @@ function Summary({ item: { type, plate, zone, termMonths } }: { item: ItemOf<'pe
 export const permitView: ProductView<'permit'> = {
   Summary,
   waitingTitle: { en: 'Not submitted yet', ar: 'لم يُقدَّم الطلب بعد' },
+  form: ({ permitId }) => draftLink(permitId),
   destination: permitLink,
 };

@@ -2,7 +2,7 @@ import type { ItemOf } from '@city/contract';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { ListRow, PlateView } from '../../ui/index.ts';
 import type { ProductView } from '../payments/index.ts';
-import { passLink } from './links.ts';
+import { bookVehicleLink, passLink } from './links.ts';
 
 function TestSummary({ item: { plate, centre, slot } }: { item: ItemOf<'vehicleTest'> }) {
   const { dateTime } = useFormat();
@@ -13,5 +13,7 @@ function TestSummary({ item: { plate, centre, slot } }: { item: ItemOf<'vehicleT
 export const testView: ProductView<'vehicleTest'> = {
   Summary: TestSummary,
   waitingTitle: { en: 'Not booked yet', ar: 'لم يتم الحجز بعد' },
+  form: ({ vehicleId, centreId, slot }) =>
+    `${bookVehicleLink(vehicleId)}&centre=${centreId}&slot=${slot}`,
   destination: passLink,
 };
