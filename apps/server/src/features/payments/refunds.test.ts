@@ -65,6 +65,22 @@ describe('giving up', () => {
     });
   });
 
+  test('a buyer is told once of a payment that lapsed, and not of one that they cancelled', async () => {
+    const driver = await newDriver(city);
+    await cancel(driver, await driver.order(driver.parking(30)));
+    const abandoned = await driver.order(driver.parking(30));
+    availability.set('acquirer', 'down');
+    await city.pass(15);
+    availability.reset();
+    await city.pass(2);
+    expect((await driver.call('GET /v1/notifications')).notifications).toMatchObject([
+      {
+        text: { en: { title: 'Parking: payment not completed' } },
+        link: `/payments/${abandoned.id}`,
+      },
+    ]);
+  });
+
   test('money that arrives after a cancellation goes back unasked, and the user is told', async () => {
     const driver = await newDriver(city);
     const purchase = await driver.buy(driver.parking(30), 'late');

@@ -87,7 +87,10 @@ test('a place whose hold lapsed stays with whoever took it, and the late payer i
   expect(await late.reread(purchase)).toMatchObject({ status: 'refunded' });
   expect(chargesFor(city, purchase)).toMatchObject([{ state: 'REVERSED' }]);
   expect(await late.call('GET /v1/vehicle-tests')).toEqual([]);
-  expect(await titles(late)).toEqual(['Your money was returned']);
+  expect(await titles(late)).toEqual([
+    'Your money was returned',
+    'Vehicle test: payment not completed',
+  ]);
 });
 
 test('a vehicle has one coming booking, which only its owner can see', async () => {
