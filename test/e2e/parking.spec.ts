@@ -67,7 +67,7 @@ test(
   async ({ app, city }) => {
     const t = app.t(texts);
     const driver = await newDriver(city);
-    await driver.park(60);
+    const session = await driver.park(60);
     await app.enter(driver.key, '/parking/sessions');
     await app.button(/Z214/).click();
     await app.button(t.endEarly).click();
@@ -79,6 +79,10 @@ test(
 
     await app.button(app.t(commonTexts).back).click();
     await expect(app.button(/Z214/)).toContainText(t.statuses.ended);
+
+    await app.open(`/parking/sessions/${session.id}/extend`);
+    await expect(app.button(t.parkAgain)).toBeVisible();
+    await expect(app.button(t.steps.more)).toBeHidden();
   },
 );
 

@@ -39,13 +39,15 @@ export function ExtendScreen() {
               <Fact label={t.nowPaidUntil} value={format.moment(session.endsAt, serverNow())} />
             </RowGroup>
             {/* It goes past what is left, so that the refusal can say why. */}
-            <DurationPicker
-              minutes={durationMinutes}
-              maxMinutes={session.zone.maxMinutes}
-              from={session.endsAt}
-              onChange={chooseMinutes}
-            />
-            {!checkout.quote?.nothingToPay && <PaymentMethod />}
+            {!lapsed && (
+              <DurationPicker
+                minutes={durationMinutes}
+                maxMinutes={session.zone.maxMinutes}
+                from={session.endsAt}
+                onChange={chooseMinutes}
+              />
+            )}
+            {!lapsed && !checkout.quote?.nothingToPay && <PaymentMethod />}
             {checkout.quote && <FeeCard quote={checkout.quote} />}
           </>
         )}
