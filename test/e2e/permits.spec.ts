@@ -141,6 +141,7 @@ test(
     await desk.field(inspector.number).fill('٨٨٢٠');
     await desk.press('Enter');
     await expect(desk.role('definition').nth(2)).toHaveText(inspector.kinds.permit);
+    await desk.button(inspector.check).hover();
     await desk.inspect('console-plate-check');
 
     await passTo(startOfDubaiDay(renewalOpensOn(permit.validTo)));

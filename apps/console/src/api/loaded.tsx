@@ -1,7 +1,8 @@
 import { useTexts } from '@city/client';
-import { Button, Skeleton, Stack } from '@mantine/core';
+import { Button, Group, Paper, Skeleton } from '@mantine/core';
+import { CloudOff } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { commonTexts, Notice } from '../ui/index.ts';
+import { commonTexts, Empty, Notice } from '../ui/index.ts';
 import { useFailureText } from './failure-texts.ts';
 
 export function FailureNotice({ error }: { error: unknown }) {
@@ -17,26 +18,35 @@ interface Props<T> {
 /** The loading and failed states of any read. What was read before a failure stays beneath it. */
 export function Loaded<T>({ query: { currentData, error, refetch }, children }: Props<T>) {
   const t = useTexts(commonTexts);
-  if (currentData === undefined && !error) {
+  const explain = useFailureText();
+  const retry = (
+    <Button variant="light" onClick={() => void refetch()}>
+      {t.tryAgain}
+    </Button>
+  );
+
+  if (currentData !== undefined) {
     return (
-      <Stack role="progressbar" aria-label={t.loading} p="md">
-        <Skeleton height={28} width="45%" />
-        <Skeleton height={120} />
-      </Stack>
+      <>
+        {error ? (
+          <Group p="md">
+            <FailureNotice error={error} />
+            {retry}
+          </Group>
+        ) : null}
+        {children(currentData)}
+      </>
     );
   }
-  return (
-    <>
-      {error ? (
-        <Stack p="md" align="start">
-          <FailureNotice error={error} />
-          <Button variant="light" onClick={() => void refetch()}>
-            {t.tryAgain}
-          </Button>
-        </Stack>
-      ) : null}
-      {currentData !== undefined && children(currentData)}
-    </>
+  return error ? (
+    <Paper role="alert" radius="lg">
+      <Empty icon={CloudOff} title={t.notLoaded} hint={explain(error)} action={retry} />
+    </Paper>
+  ) : (
+    <Paper role="progressbar" aria-label={t.loading} radius="lg" p="md">
+      <Skeleton height={28} width="45%" mb="md" />
+      <Skeleton height={120} />
+    </Paper>
   );
 }
 

@@ -25,12 +25,14 @@ export class CrashBoundary extends Component<PropsWithChildren<Props>> {
 
 function CrashScreen({ restartAt }: Props) {
   const t = useTexts(commonTexts);
+  const restart = (
+    <Button component="a" href={restartAt}>
+      {t.startAgain}
+    </Button>
+  );
   return (
-    <Stack role="alert" align="center" gap={0} pt="15vh">
-      <Empty icon={TriangleAlert} title={t.crashed} hint={t.crashedHint} />
-      <Button component="a" href={restartAt}>
-        {t.startAgain}
-      </Button>
+    <Stack role="alert" pt="15vh">
+      <Empty icon={TriangleAlert} title={t.crashed} hint={t.crashedHint} action={restart} />
     </Stack>
   );
 }

@@ -1,13 +1,13 @@
 .facts {
-  margin: -12px 0;
+  margin: -0.75rem 0;
 }
 
 .fact {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 2px 12px;
-  padding: 11px 0;
+  gap: 0.125rem 0.75rem;
+  padding: 0.6875rem 0;
 
   & + & {
     border-top: 1px solid var(--line);

@@ -60,18 +60,21 @@ export function Empty({
   icon: Icon,
   title,
   hint,
+  action,
 }: {
   icon: LucideIcon;
   title: string;
   hint?: string;
+  action?: ReactNode;
 }) {
   return (
     <Stack align="center" gap={4} px="md" py={48} ta="center">
-      <Icon size={36} color="var(--muted)" />
+      <Icon size="2.25rem" color="var(--muted)" />
       <Text fw={600} mt="xs">
         {title}
       </Text>
       {hint && <Text c="dimmed">{hint}</Text>}
+      {action && <Group mt="sm">{action}</Group>}
     </Stack>
   );
 }

@@ -30,7 +30,7 @@ export function SearchBox({ label, value, onChange }: Props) {
       maxLength={100}
       aria-label={label}
       placeholder={label}
-      leftSection={<Search size={18} />}
+      leftSection={<Search size="1.125rem" />}
       onChange={({ target }) => report(target.value)}
       onKeyDown={({ key, currentTarget }) => {
         if (key === 'Enter' || key === 'Escape') currentTarget.blur();

@@ -13,22 +13,22 @@
 .menu {
   display: flex;
   flex-direction: column;
-  gap: 4px;
-  padding: 20px 12px 12px;
+  gap: 0.25rem;
+  padding: 1.25rem 0.75rem 0.75rem;
   overflow: auto;
   background: var(--hero);
   color: var(--onHero);
 }
 
 .heading {
-  margin-bottom: 12px;
+  margin-bottom: 0.75rem;
 }
 
 .entry {
   display: flex;
   align-items: center;
-  gap: 12px;
-  padding: 9px 12px;
+  gap: 0.75rem;
+  padding: 0.5625rem 0.75rem;
   border-radius: var(--mantine-radius-md);
   color: inherit;
   text-decoration: none;
@@ -51,7 +51,7 @@
     grid-template: auto minmax(0, 1fr) / minmax(0, 1fr);
   }
   .menu {
-    padding-block: 6px;
+    padding-block: 0.375rem;
   }
   .heading {
     margin: 0;

@@ -58,7 +58,7 @@ export function Shell({ sections, staffName, onSignOut }: Props) {
         </Group>
         {sections.map(({ path, name, icon: Icon, Count }) => (
           <NavLink key={path} to={path} className={classes.entry} onClick={() => setIsOpen(false)}>
-            <Icon size={19} />
+            <Icon size="1.25rem" />
             {name[locale]} {Count && <Count />}
           </NavLink>
         ))}
@@ -66,11 +66,11 @@ export function Shell({ sections, staffName, onSignOut }: Props) {
           {staffName}
         </Text>
         <UnstyledButton {...language} className={classes.entry}>
-          <Languages size={19} />
+          <Languages size="1.25rem" />
           {language.children}
         </UnstyledButton>
         <UnstyledButton className={classes.entry} onClick={() => void onSignOut()}>
-          <LogOut size={19} />
+          <LogOut size="1.25rem" />
           {t.signOut}
         </UnstyledButton>
       </nav>

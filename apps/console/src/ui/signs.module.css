@@ -2,9 +2,9 @@
 .plate {
   display: inline-flex;
   align-items: center;
-  gap: 10px;
-  padding: 2px 10px;
-  border-radius: 7px;
+  gap: 0.625rem;
+  padding: 0.125rem 0.625rem;
+  border-radius: 0.4375rem;
   color: var(--ink);
   font-weight: 600;
   direction: ltr;

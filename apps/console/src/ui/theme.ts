@@ -3,6 +3,8 @@ import { createTheme, type CSSVariablesResolver } from '@mantine/core';
 
 const fontFamily = '"IBM Plex Sans Arabic", sans-serif';
 
+const hovered = (color: string) => `color-mix(in srgb, ${color} 94%, var(--text))`;
+
 export const theme = createTheme({
   fontFamily,
   headings: {
@@ -21,7 +23,7 @@ export const theme = createTheme({
     const background = variant === 'filled' ? `var(--${tone})` : `var(--${tone}Tint)`;
     return {
       background: variant === 'subtle' ? 'transparent' : background,
-      hover: `color-mix(in srgb, ${background} 94%, var(--text))`,
+      hover: hovered(background),
       color: variant === 'filled' ? 'var(--onPrimary)' : `var(--${tone})`,
       border: 'none',
     };
@@ -40,6 +42,9 @@ function variablesOf({ map: _map, ...colors }: typeof palettes.light) {
     '--mantine-color-anchor': colors.primary,
     '--mantine-color-default-border': colors.line,
     '--mantine-color-blue-filled': colors.primary,
+    '--mantine-color-blue-filled-hover': hovered(colors.primary),
+    '--mantine-color-disabled': colors.line,
+    '--mantine-color-disabled-color': colors.muted,
     '--mantine-color-gray-3': colors.line,
     '--mantine-color-dark-4': colors.line,
     '--mantine-color-dark-6': colors.surface,

@@ -42,7 +42,7 @@ function AuditPage() {
   }));
   return (
     <Page title={t.auditLog} hint={t.hint}>
-      <SimpleGrid cols={{ base: 1, xs: 3 }}>
+      <SimpleGrid cols={{ base: 1, sm: 3 }}>
         <SearchBox
           label={t.search}
           value={subject ?? ''}

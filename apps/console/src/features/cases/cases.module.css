@@ -21,8 +21,8 @@
   display: flex;
   align-items: center;
   justify-content: space-between;
-  gap: 8px;
-  padding: 10px 20px;
+  gap: 0.5rem;
+  padding: 0.625rem 1.25rem;
   border-bottom: 1px solid var(--line);
   color: inherit;
   text-decoration: none;
@@ -39,12 +39,17 @@
 .pane {
   overflow: auto;
   container-type: inline-size;
+
+  /* A case brings its own margins, which what stands in for it lacks. */
+  & > :is([role='alert'], [role='progressbar']) {
+    margin: var(--mantine-spacing-lg);
+  }
 }
 
 .columns {
   display: grid;
   flex: 1;
-  gap: 16px;
+  gap: 1rem;
   grid-template: auto 80dvh / minmax(0, 1fr);
 
   @container (width > 42rem) {

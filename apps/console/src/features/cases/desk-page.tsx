@@ -43,7 +43,7 @@ function BackToQueue({ link }: { link: string }) {
       variant="subtle"
       mt="xs"
       mx="xs"
-      leftSection={<Arrow size={18} />}
+      leftSection={<Arrow size="1.125rem" />}
     >
       {useTexts(texts).backToQueue}
     </Button>

@@ -57,17 +57,17 @@ export function FileViewer({ files, urlOf }: Props) {
         <Group gap={0} ms="auto">
           {files.length > 1 && (
             <ActionIcon {...tool(t.next)} onClick={next}>
-              <Files size={18} />
+              <Files size="1.125rem" />
             </ActionIcon>
           )}
           <ActionIcon {...tool(t.rotate)} onClick={rotate}>
-            <RotateCw size={18} />
+            <RotateCw size="1.125rem" />
           </ActionIcon>
           <ActionIcon {...tool(t.zoom)} aria-pressed={isEnlarged} onClick={zoom}>
-            <ZoomIn size={18} />
+            <ZoomIn size="1.125rem" />
           </ActionIcon>
           <ActionIcon {...tool(t.download)} component="a" href={url}>
-            <Download size={18} />
+            <Download size="1.125rem" />
           </ActionIcon>
         </Group>
       </Group>

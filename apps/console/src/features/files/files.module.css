@@ -1,7 +1,7 @@
 .viewer {
   display: flex;
   flex-direction: column;
-  gap: 12px;
+  gap: 0.75rem;
   min-height: 24rem;
 }
 
@@ -16,7 +16,7 @@
 .page {
   display: block;
   width: calc(100% * var(--zoom));
-  margin-bottom: 8px;
+  margin-bottom: 0.5rem;
 }
 
 .frame {

@@ -1,6 +1,7 @@
 import { useFormat, useTexts } from '@city/client';
 import type { ForecastAccuracy } from '@city/contract';
 import { localise } from '@city/domain';
+import { Stack } from '@mantine/core';
 import { ChartColumn } from 'lucide-react';
 import { Loaded } from '../../api/index.ts';
 import { DataTable, Empty, Fact, Facts, Page, Panel, type Section } from '../../ui/index.ts';
@@ -24,7 +25,7 @@ function ForecastPage() {
     <Page title={t.title} hint={t.hint}>
       <Loaded query={query}>
         {({ trainedAt, madeAt, horizons }) => (
-          <>
+          <Stack maw={820}>
             <Panel>
               <AccuracyTable horizons={horizons} />
             </Panel>
@@ -34,7 +35,7 @@ function ForecastPage() {
                 <Fact label={t.trainedAt}>{when(trainedAt)}</Fact>
               </Facts>
             </Panel>
-          </>
+          </Stack>
         )}
       </Loaded>
     </Page>
@@ -54,6 +55,7 @@ function AccuracyTable({ horizons }: { horizons: ForecastAccuracy[] }) {
   ]);
   return (
     <DataTable
+      hint={t.howToRead}
       head={[t.ahead, t.meanError, t.coloursRight, t.confidence, t.count]}
       body={body}
       empty={<Empty icon={ChartColumn} title={t.none} />}

@@ -5,6 +5,8 @@ export const texts = defineTexts({
     title: 'Forecasts',
     hint: 'The last seven days of occupancy forecasts, against the parking that followed.',
     none: 'No forecast hour has ended yet',
+    howToRead:
+      'A point is 1% of a zone’s spaces. The colour is the one that drivers see on the map.',
     ahead: 'Made ahead by',
     meanError: 'Mean error, in points',
     coloursRight: 'Colour right',
@@ -18,6 +20,7 @@ export const texts = defineTexts({
     title: 'التوقعات',
     hint: 'توقعات الإشغال في الأيام السبعة الأخيرة مقارنةً بالوقوف الفعلي.',
     none: 'لم تنقضِ أي ساعة متوقَّعة بعد',
+    howToRead: 'النقطة واحد بالمئة من مواقف المنطقة، واللون هو ما يراه السائقون على الخريطة.',
     ahead: 'مدى التوقع',
     meanError: 'متوسط الخطأ بالنقاط',
     coloursRight: 'صحة اللون',

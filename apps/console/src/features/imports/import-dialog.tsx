@@ -59,7 +59,8 @@ export function ImportDialog({
         key={preview.requestId}
         label={fileLabel}
         description={t.fileHint}
-        leftSection={<UploadIcon size={18} />}
+        placeholder={t.chooseFile}
+        leftSection={<UploadIcon size="1.125rem" />}
         value={file}
         onChange={(chosen) => setFile(chosen ?? file)}
       />

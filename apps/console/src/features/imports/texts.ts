@@ -2,6 +2,7 @@ import { defineTexts, MAX_FILE_MEGABYTES } from '@city/domain';
 
 export const texts = defineTexts({
   en: {
+    chooseFile: 'Choose a file',
     fileHint: `Up to ${MAX_FILE_MEGABYTES} MB. You will see what changes before anything is saved. What it leaves out stays as it is.`,
     cannotImport: 'Nothing can be imported until these are corrected:',
     remarks: 'It can be imported, but note:',
@@ -11,6 +12,7 @@ export const texts = defineTexts({
     apply: 'Save these changes',
   },
   ar: {
+    chooseFile: 'اختر ملفًا',
     fileHint: `بحد أقصى ${MAX_FILE_MEGABYTES} ميغابايت. سترى التغييرات قبل حفظها، وما لم يُذكر يبقى كما هو.`,
     cannotImport: 'لا يمكن الاستيراد قبل تصحيح ما يلي:',
     remarks: 'يمكن الاستيراد، مع ملاحظة ما يلي:',

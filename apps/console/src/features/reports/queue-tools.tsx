@@ -17,12 +17,12 @@ export function QueueTools() {
   return (
     <>
       <Group gap="xs" grow>
-        <Button {...LOOK} component={Link} to={linkTo()} leftSection={<MapIcon size={16} />}>
+        <Button {...LOOK} component={Link} to={linkTo()} leftSection={<MapIcon size="1rem" />}>
           {t.map}
         </Button>
         <Button
           {...LOOK}
-          leftSection={<Download size={16} />}
+          leftSection={<Download size="1rem" />}
           loading={isLoading}
           onClick={() => void exportReports({ query: { ...filter, locale } })}
         >

@@ -89,7 +89,7 @@ function NearbySummary({ report }: { report: NearbyReport }) {
         </Anchor>
         <Text c="dimmed">{facts.join(' · ')}</Text>
       </Group>
-      <Text truncate>
+      <Text lineClamp={2}>
         <bdi>{report.description}</bdi>
       </Text>
     </Stack>

@@ -20,7 +20,7 @@ export function SignInPage() {
     <Center component="main" mih="100dvh" bg="var(--hero)" p="md">
       <Panel w={420} p="xl">
         <Stack>
-          <BadgeCheck size={44} color="var(--primary)" />
+          <BadgeCheck size="2.75rem" color="var(--primary)" />
           <div>
             <Title>{common.consoleName}</Title>
             <Text c="dimmed">{t.welcome}</Text>

@@ -49,7 +49,7 @@ export function HoursEditor({ rows, onChange, isWeekly }: Props) {
             aria-label={t.removeHours}
             onClick={() => onChange(rows.toSpliced(index, 1))}
           >
-            <Trash2 size={18} />
+            <Trash2 size="1.125rem" />
           </ActionIcon>
         </Group>
         {isWeekly && (
