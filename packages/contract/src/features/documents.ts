@@ -15,7 +15,11 @@ const DocumentSummary = Type.Object({
   revision: Type.String(),
   fileName: Type.String(),
   title: Localised,
+  /** What a receipt is for, since all receipts have much the same title. */
+  subject: Type.Optional(Localised),
   detail: Localised,
+  /** What a licence shows on its face. */
+  facts: Type.Optional(Type.Array(Type.Object({ label: Localised, value: Localised }))),
   standing: Type.Object({ name: Localised, tone: Type.Enum(STANDING_TONES) }),
 });
 export type DocumentSummary = Static<typeof DocumentSummary>;

@@ -85,11 +85,11 @@ function Groups({ documents, only }: { documents: DocumentSummary[]; only?: Docu
 
 function DocumentRow({ document }: { document: DocumentSummary }) {
   const locale = useLocale();
-  const { kind, title, detail, standing } = document;
+  const { kind, title, subject = title, detail, standing } = document;
   return (
     <ListRow
       leading={<IconTile of={ICONS[kind]} />}
-      title={title[locale]}
+      title={subject[locale]}
       detail={detail[locale]}
       trailing={
         standing.tone === 'good' ? undefined : (

@@ -10,10 +10,10 @@ import { documentLink } from './links.ts';
 export function LicenceCard({ licence }: { licence: DocumentSummary }) {
   const locale = useLocale();
   const { name } = useProfile();
-  const { title, detail, standing } = licence;
+  const { title, facts, standing } = licence;
   return (
     <Touchable onPress={() => router.navigate(documentLink(licence))}>
-      <Card fill="hero" style={{ gap: 24 }}>
+      <Card fill="hero" style={{ gap: 16 }}>
         <Row spread wrap>
           <Row gap={8} style={{ flexShrink: 1 }}>
             <Icon of={IdCard} color="onHero" />
@@ -23,14 +23,21 @@ export function LicenceCard({ licence }: { licence: DocumentSummary }) {
           </Row>
           {standing.tone !== 'good' && <Badge tone={standing.tone} label={standing.name[locale]} />}
         </Row>
-        <Column gap={0}>
-          <Text variant="heading" color="onHero">
-            {name[locale]}
-          </Text>
-          <Text variant="caption" color="onHeroMuted">
-            {detail[locale]}
-          </Text>
-        </Column>
+        <Text variant="heading" color="onHero">
+          {name[locale]}
+        </Text>
+        <Row spread wrap style={{ rowGap: 8 }}>
+          {facts?.map(({ label, value }) => (
+            <Column key={label.en} gap={0} style={{ flexShrink: 1 }}>
+              <Text variant="caption" color="onHeroMuted">
+                {label[locale]}
+              </Text>
+              <Text variant="strong" color="onHero">
+                {value[locale]}
+              </Text>
+            </Column>
+          ))}
+        </Row>
       </Card>
     </Touchable>
   );

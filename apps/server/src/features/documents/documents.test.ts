@@ -47,7 +47,7 @@ test('an account with no Emirates ID has its receipts and nothing else', async (
   const visitor = await newDriver(city, { account: 'visitor', emiratesId: undefined });
   await visitor.park(30);
   expect(await visitor.call('GET /v1/documents')).toMatchObject({
-    documents: [{ kind: 'receipt' }],
+    documents: [{ kind: 'receipt', subject: { en: 'Parking' } }],
     isStale: false,
   });
 });
@@ -58,7 +58,12 @@ test('a renewal gives the licence a new revision, and a receipt of one page', as
   const delivery = { method: 'courier', address: 'Villa 12, Al Wasl Road', mobile: '0501234567' };
   const { id } = await user.buy({ product: 'licenceRenewal', delivery });
   await city.pass(1);
-  expect((await documentsOf(user, 'licence'))[0].revision).not.toBe(before.revision);
+  const [after] = await documentsOf(user, 'licence');
+  expect(after.revision).not.toBe(before.revision);
+  expect(after.facts.at(-1)).toMatchObject({
+    label: { en: 'Expiry date' },
+    value: { en: '6 Jan 2040' },
+  });
   expect(await readPdf(city, user, { kind: 'receipt', id })).toEqual({
     pageCount: 1,
     text: expect.stringContaining('Delivery fee AED 20.00'),

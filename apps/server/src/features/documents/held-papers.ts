@@ -32,6 +32,8 @@ interface Holder {
 const revisionOf = (...said: unknown[]) => hash('sha1', JSON.stringify(said)).slice(0, 12);
 const plateKey = ({ emirate, code, number }: Plate) =>
   [emirate, code, number].filter(Boolean).join('-');
+const labelOf = (key: 'licenceNumber' | 'licenceClass' | 'expiryDate') =>
+  localise((locale) => texts[locale][key]);
 const until = (subject: string, lastDay: string, locale: Locale) =>
   `${subject} · ${texts[locale].until(formats[locale].date(lastDay)).replaceAll(' ', '\u00A0')}`;
 
@@ -56,6 +58,14 @@ export function licencePaper(
       fileName: 'Driving-licence.pdf',
       title: TITLES.licence,
       detail: localise((locale) => until(formats[locale].code(number), expiry, locale)),
+      facts: [
+        {
+          label: labelOf('licenceNumber'),
+          value: localise((locale) => formats[locale].code(number)),
+        },
+        { label: labelOf('licenceClass'), value: licence.class },
+        { label: labelOf('expiryDate'), value: localise((locale) => formats[locale].date(expiry)) },
+      ],
       standing,
     },
     side(locale) {

@@ -23,9 +23,10 @@ export function receiptSummary(payment: Payment, now: Date): DocumentSummary {
     revision: stage,
     fileName: receiptRef ? `Receipt-${receiptRef}.pdf` : `Payment-attempt-${day}.pdf`,
     title: receiptRef ? issuedTitle : TITLES.attempt,
+    subject: localise((locale) => describeItem(item, locale).title),
     detail: localise((locale) => {
       const { date, money } = formats[locale];
-      return `${describeItem(item, locale).title} · ${money(amountFils)} · ${date(day)}`;
+      return `${money(amountFils)} · ${date(day)}`;
     }),
     standing: PURCHASE_STANDINGS[stage],
   };
