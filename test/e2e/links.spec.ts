@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { globSync } from 'node:fs';
 import { commonTexts } from '../../apps/mobile/src/i18n/common-texts.ts';
 import { newResident } from '../access/residents.ts';
+import { createAppDriver } from './support/app-driver.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const t = commonTexts.en;
@@ -41,7 +42,13 @@ test('every screen opens by its link, accessible and within the smallest phone',
     expect.arrayContaining(['/', '/parking', '/parking/sessions/[id]/extend']),
   );
 
-  await app.enter(key);
+  // Unsent reports are restored only once Home has been read, which must not leave a blank screen.
+  await app.page.route('**/v1/dashboard', () => {});
+  await app.enter(key, '/reports/new?type=issue');
+  await expect(app.role('heading', /^Report/)).toBeVisible();
+  await expect(app.role('progressbar')).toBeVisible();
+  await app.page.unroute('**/v1/dashboard');
+
   for (const route of ROUTES) {
     await app.open(linkTo(route, recordsByFolder[route.split('/[')[0]]));
     await expect(app.role('main'), route).toBeVisible();
@@ -62,4 +69,18 @@ test('a link to nothing says so, and leads Home', async ({ app }) => {
   await app.inspect('dead-link');
   await app.button(t.goHome).click();
   await expect(app.role('tab', 'Home')).toBeVisible();
+});
+
+// With a driver of its own, since the `app` fixture fails a test in which an error is logged.
+test('a screen that crashes says so in both languages, and recovers', async ({ city, page }) => {
+  const app = createAppDriver(page, city, 'en');
+  await page.route('**/v1/permits', (route) => route.fulfill({ json: [null] }));
+  await app.enter('new', '/permits');
+  await expect(app.text(commonTexts.ar.crashed)).toBeVisible();
+  await app.inspect('crash');
+
+  await page.unroute('**/v1/permits');
+  await app.button(t.tryAgain).click();
+  await expect(app.button(t.refresh)).toBeVisible();
+  await expect(app.text(t.crashed)).toBeHidden();
 });

@@ -2,8 +2,17 @@ import { asFailure, isUnanswered, serverNow } from '@city/client';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { commonTexts, useFormat, useTexts } from '../i18n/index.ts';
-import { DeadLink, EmptyState, LinkButton, ListRow, Notice, Skeleton } from '../ui/index.ts';
+import {
+  DeadLink,
+  EmptyState,
+  LinkButton,
+  ListRow,
+  Notice,
+  Pinned,
+  Skeleton,
+} from '../ui/index.ts';
 import { useIsOffline } from './connection-slice.ts';
 import { useFailureText } from './failure-texts/index.ts';
 import { readTimeOf } from './saved-copies.ts';
@@ -49,7 +58,22 @@ export function NotLoaded({ error, asRow, onRetry }: NotLoadedProps) {
   if (!error) return <Skeleton />;
   const retry = { label: t.tryAgain, onPress: () => void onRetry() };
   if (asRow) return <ListRow detail={explain(error)} trailing={<LinkButton {...retry} />} />;
-  return <EmptyState icon={CloudOff} title={t.notLoaded} hint={explain(error)} action={retry} />;
+  return (
+    // It may stand in place of a list or a map, where nothing else scrolls.
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ flexGrow: 0 }}
+    >
+      <EmptyState
+        icon={CloudOff}
+        tone="warning"
+        title={t.notLoaded}
+        hint={explain(error)}
+        action={retry}
+      />
+    </ScrollView>
+  );
 }
 
 function AsOf({ readAtMs, error }: { readAtMs: number; error: unknown }) {
@@ -57,10 +81,12 @@ function AsOf({ readAtMs, error }: { readAtMs: number; error: unknown }) {
   const moment = useFormat().moment(serverNow(readAtMs), serverNow());
   const isOffline = isUnanswered(asFailure(error));
   return (
-    <Notice
-      tone="warning"
-      icon={WifiOff}
-      text={isOffline ? t.offlineAsOf(moment) : t.staleAsOf(moment)}
-    />
+    <Pinned>
+      <Notice
+        tone="warning"
+        icon={WifiOff}
+        text={isOffline ? t.offlineAsOf(moment) : t.staleAsOf(moment)}
+      />
+    </Pinned>
   );
 }

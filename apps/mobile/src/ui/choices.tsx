@@ -5,7 +5,7 @@ import { Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { ListRow, type RowContent } from './rows.tsx';
 import { Text } from './text.tsx';
-import { metrics, useColors } from './theme.ts';
+import { metrics, useColors, useIsTextLarge } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
 interface ChipsProps<Value> {
@@ -14,9 +14,13 @@ interface ChipsProps<Value> {
   nameOf: (option: Value) => string;
   value: Value | undefined;
   onChange: (option: Value) => unknown;
-  /** Keeps each chip to its own width instead of filling the row. */
+  /** Keeps each chip to its own width, and all on one line, for a Strip. */
   compact?: boolean;
+  /** Sets short figures, such as times and amounts, in equal columns. */
+  grid?: boolean;
 }
+
+const HALF_GAP = 4;
 
 export function Chips<Value extends string | number>({
   label,
@@ -25,38 +29,43 @@ export function Chips<Value extends string | number>({
   value,
   onChange,
   compact,
+  grid,
 }: ChipsProps<Value>) {
   const colors = useColors();
+  const column = useIsTextLarge() ? '50%' : '25%';
+  const cell: ViewStyle = grid ? { width: column } : { flexGrow: compact ? 0 : 1, flexShrink: 1 };
+  const sidePadding = compact ? 14 : 8;
   return (
     <Row
       role="radiogroup"
       aria-label={label}
-      gap={8}
-      wrap
-      style={compact && { alignSelf: 'flex-start' }}
+      gap={0}
+      wrap={!compact}
+      style={{ alignItems: 'stretch', margin: -HALF_GAP }}
     >
       {options.map((option) => {
         const isChosen = option === value;
         return (
-          <Touchable
-            key={option}
-            role="radio"
-            aria-checked={isChosen}
-            onPress={() => onChange(option)}
-            style={{
-              flexGrow: compact ? 0 : 1,
-              flexShrink: 1,
-              paddingHorizontal: compact ? 14 : 8,
-              borderRadius: metrics.controlRadius,
-              borderWidth: 1,
-              borderColor: isChosen ? colors.primary : colors.line,
-              backgroundColor: isChosen ? colors.primary : colors.surface,
-            }}
-          >
-            <Text variant="label" color={isChosen ? 'onPrimary' : 'text'} centred>
-              {nameOf(option)}
-            </Text>
-          </Touchable>
+          <View key={option} style={[cell, { padding: HALF_GAP }]}>
+            <Touchable
+              role="radio"
+              aria-checked={isChosen}
+              onPress={() => onChange(option)}
+              style={{
+                flexGrow: 1,
+                paddingHorizontal: grid ? 0 : sidePadding,
+                paddingVertical: 6,
+                borderRadius: metrics.controlRadius,
+                borderWidth: 1,
+                borderColor: isChosen ? colors.primary : colors.line,
+                backgroundColor: isChosen ? colors.primary : colors.surface,
+              }}
+            >
+              <Text variant="label" color={isChosen ? 'onPrimary' : 'text'} centred>
+                {nameOf(option)}
+              </Text>
+            </Touchable>
+          </View>
         );
       })}
     </Row>

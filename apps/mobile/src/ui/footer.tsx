@@ -1,5 +1,6 @@
 import { useRef, type ComponentRef, type PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { Pinned } from './pinned.tsx';
 import { metrics, useColors } from './theme.ts';
 
 /** A long message in large text scrolls, so that both the screen and its main action stay in view. */
@@ -16,7 +17,7 @@ export function Footer({ children }: PropsWithChildren) {
       style={[styles.frame, { borderTopColor: useColors().line }]}
       contentContainerStyle={styles.content}
     >
-      {children}
+      <Pinned>{children}</Pinned>
     </ScrollView>
   );
 }

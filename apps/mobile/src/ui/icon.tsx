@@ -2,9 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useIsRightToLeft } from '../i18n/index.ts';
-import { useColors, type ColorName, type Tone } from './theme.ts';
+import { useColors, useTextScale, type ColorName, type Tone } from './theme.ts';
 
 export type Glyph = LucideIcon;
+
+/** Icons grow with the text, but only this far, to leave the words their room. */
+const MAX_SCALE = 1.3;
 
 interface Props {
   of: Glyph;
@@ -21,10 +24,11 @@ export const Icon = memo(function Icon({
   directional,
 }: Props) {
   const colors = useColors();
+  const scale = useTextScale(MAX_SCALE);
   const isMirrored = useIsRightToLeft() && directional;
   return (
     <View aria-hidden style={isMirrored && { transform: [{ scaleX: -1 }] }}>
-      <Drawing color={colors[color]} size={size} />
+      <Drawing color={colors[color]} size={size * scale} />
     </View>
   );
 });

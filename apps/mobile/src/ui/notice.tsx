@@ -1,14 +1,15 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { Icon, type Glyph } from './icon.tsx';
-import { Row } from './layout.tsx';
+import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
-import { metrics, useColors, type Tone } from './theme.ts';
+import { metrics, useColors, useTextScale, type Tone } from './theme.ts';
 import { useSpokenAlert } from './use-spoken-alert.ts';
 
 /** A warning or an error is also spoken when it appears. */
 export function Notice({ text, tone, icon }: { text: string; tone: Tone; icon?: Glyph }) {
   const backgroundColor = useColors()[`${tone}Tint`];
+  const firstLineHeight = 21 * useTextScale();
   const isUrgent = tone === 'bad' || tone === 'warning';
   useSpokenAlert(isUrgent ? text : undefined);
 
@@ -23,7 +24,9 @@ export function Notice({ text, tone, icon }: { text: string; tone: Tone; icon?: 
         padding: 12,
       }}
     >
-      <Icon of={icon ?? (isUrgent ? CircleAlert : Info)} color={tone} size={20} />
+      <Column style={{ minHeight: firstLineHeight, justifyContent: 'center' }}>
+        <Icon of={icon ?? (isUrgent ? CircleAlert : Info)} color={tone} size={20} />
+      </Column>
       <Text variant="caption" color={tone}>
         {text}
       </Text>

@@ -22,13 +22,18 @@ interface Props extends RowContent {
 
 /** Below this width the words move under what leads the row, rather than being squeezed. */
 const MIN_WORDS_WIDTH = 96;
+/** Those words beside an icon. What trails the row moves beneath it rather than take this room. */
+const MIN_BODY_WIDTH = 56 + MIN_WORDS_WIDTH;
 
 export function ListRow({ leading, title, detail, trailing, mark, onPress }: Props) {
   const isStacked = useIsTextLarge();
   const flexBasis = isStacked ? '100%' : MIN_WORDS_WIDTH;
   const content = (
-    <Row style={{ paddingVertical: 12 }}>
-      <Row grow wrap style={{ rowGap: 4 }}>
+    <Row
+      wrap={Boolean(trailing)}
+      style={{ paddingVertical: 12, rowGap: 4, justifyContent: 'flex-end' }}
+    >
+      <Row wrap style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_BODY_WIDTH, rowGap: 4 }}>
         {leading}
         {title || detail ? (
           <Column gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
@@ -47,7 +52,7 @@ export function ListRow({ leading, title, detail, trailing, mark, onPress }: Pro
 
 export function Fact({ label, value }: { label: string; value: ReactNode }) {
   return (
-    <Row spread wrap style={{ paddingVertical: 12, rowGap: 0 }}>
+    <Row spread wrap style={{ paddingVertical: 12, rowGap: 2 }}>
       <Text color="muted">{label}</Text>
       {typeof value === 'string' ? <Text variant="strong">{value}</Text> : value}
     </Row>

@@ -1,7 +1,13 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { createContext, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  RefreshControl,
+  ScrollView,
+  useWindowDimensions,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonTexts, useTexts } from '../i18n/index.ts';
 import { IconButton } from './buttons.tsx';
@@ -28,6 +34,9 @@ interface Props {
 }
 
 const { margin, gap, pinnedTextScale } = metrics;
+/** Room for a focus ring, which the top of what scrolls would cut off. */
+const RING = 2;
+const NARROW_WIDTH = 370;
 
 /** A fixed screen hands its pull gesture to the List that scrolls in its place. */
 export const PullContext = createContext<
@@ -47,6 +56,7 @@ export function Screen({
   const t = useTexts(commonTexts);
   const insets = useSafeAreaInsets();
   const endRoom = useEndRoom();
+  const isCrowded = useWindowDimensions().width < NARROW_WIDTH && actions !== undefined;
   const [isRefreshing, setIsRefreshing] = useState(false);
   const refresh = async () => {
     setIsRefreshing(true);
@@ -54,6 +64,11 @@ export function Screen({
     setIsRefreshing(false);
   };
   const pull = onRefresh && { refreshing: isRefreshing, onRefresh: () => void refresh() };
+  const fitting = {
+    maxFontSizeMultiplier: pinnedTextScale,
+    // A tab's title may be someone's name, which must shrink rather than break.
+    ...(kind === 'tab' && { numberOfLines: 1, adjustsFontSizeToFit: true }),
+  };
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <Column
@@ -62,38 +77,40 @@ export function Screen({
         grow
         style={{ paddingTop: insets.top, paddingBottom: kind === 'tab' ? 0 : insets.bottom }}
       >
-        <Row style={{ paddingHorizontal: margin, paddingTop: 16, paddingBottom: gap }}>
+        <Row style={{ paddingHorizontal: margin, paddingTop: 16, paddingBottom: gap - RING }}>
           {kind === 'pushed' && (
             <IconButton icon={ArrowLeft} label={t.back} onPress={goBack} directional />
           )}
           <Column gap={0} grow>
             {eyebrow ? (
-              <Text variant="caption" maxFontSizeMultiplier={pinnedTextScale}>
+              <Text variant="caption" {...fitting}>
                 {eyebrow}
               </Text>
             ) : null}
             {title ? (
               <Text
                 role="heading"
-                variant={kind === 'pushed' ? 'heading' : 'title'}
-                maxFontSizeMultiplier={pinnedTextScale}
+                variant={kind === 'pushed' || isCrowded ? 'heading' : 'title'}
+                {...fitting}
               >
                 {title}
               </Text>
             ) : null}
           </Column>
-          {onRefresh && Platform.OS === 'web' && (
-            <IconButton
-              icon={RefreshCw}
-              label={t.refresh}
-              onPress={refresh}
-              isBusy={isRefreshing}
-            />
-          )}
-          {actions}
+          <Row gap={4}>
+            {onRefresh && Platform.OS === 'web' && (
+              <IconButton
+                icon={RefreshCw}
+                label={t.refresh}
+                onPress={refresh}
+                isBusy={isRefreshing}
+              />
+            )}
+            {actions}
+          </Row>
         </Row>
         {fixed ? (
-          <Column grow style={{ paddingHorizontal: margin }}>
+          <Column grow style={{ paddingHorizontal: margin, paddingTop: RING }}>
             <PullContext value={pull}>{children}</PullContext>
           </Column>
         ) : (
@@ -106,6 +123,7 @@ export function Screen({
               flexGrow: 1,
               gap,
               paddingHorizontal: margin,
+              paddingTop: RING,
               paddingBottom: endRoom,
             }}
           >

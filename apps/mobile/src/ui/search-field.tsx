@@ -38,7 +38,15 @@ export function SearchField({ label, value, onChange, onSubmit, floating }: Prop
           floating && { boxShadow: metrics.shadow },
         ]}
       />
-      <View style={{ position: 'absolute', insetInlineStart: 14, pointerEvents: 'none' }}>
+      <View
+        style={{
+          position: 'absolute',
+          insetInlineStart: 2,
+          width: ICON_ROOM,
+          alignItems: 'center',
+          pointerEvents: 'none',
+        }}
+      >
         <Icon of={Search} color="muted" size={20} />
       </View>
       {value !== '' && (

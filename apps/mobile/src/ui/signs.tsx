@@ -1,22 +1,22 @@
 import { EMIRATE_NAMES, plateText, type Plate } from '@city/domain';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { commonTexts, useLocale, useTexts } from '../i18n/index.ts';
 import { Directed } from './layout.tsx';
-import { fonts, useColors } from './theme.ts';
+import { Text } from './text.tsx';
+import { useColors } from './theme.ts';
 
 /** A plate cannot wrap, so it grows only as far as a small phone has room. */
 const MAX_SCALE = 1.4;
 
 function Lettering({ size, children }: { size: number; children: string }) {
-  const style = {
-    color: useColors().ink,
-    fontFamily: fonts.strong,
-    fontSize: size,
-    lineHeight: size * 1.3,
-    textAlign: 'center',
-  } as const;
   return (
-    <Text maxFontSizeMultiplier={MAX_SCALE} style={style}>
+    <Text
+      variant="strong"
+      color="ink"
+      centred
+      maxFontSizeMultiplier={MAX_SCALE}
+      style={{ fontSize: size, lineHeight: size * 1.3, flexShrink: 0 }}
+    >
       {children}
     </Text>
   );

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { PropsWithChildren } from 'react';
 import { IconTile, type Glyph } from './icon.tsx';
 import { Column, Row } from './layout.tsx';
-import { metrics } from './theme.ts';
+import { metrics, useIsTextLarge } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 import { useSpokenChange } from './use-spoken-change.ts';
 
@@ -24,6 +24,7 @@ export function Stepper({
   onChange,
   children,
 }: PropsWithChildren<Props>) {
+  const isStacked = useIsTextLarge();
   useSpokenChange(spokenValue);
   const stepTo = (next: number, icon: Glyph, label: string) => {
     const isOutOfRange = next < range.min || next > range.max;
@@ -38,13 +39,19 @@ export function Stepper({
       </Touchable>
     );
   };
+  const shown = (
+    <Column aria-live="polite" gap={0} grow={!isStacked}>
+      {children}
+    </Column>
+  );
   return (
-    <Row gap={8}>
-      {stepTo(value - range.step, Minus, labels.less)}
-      <Column aria-live="polite" gap={0} grow>
-        {children}
-      </Column>
-      {stepTo(value + range.step, Plus, labels.more)}
-    </Row>
+    <Column gap={8}>
+      {isStacked && shown}
+      <Row gap={isStacked ? 32 : 8} style={{ justifyContent: 'center' }}>
+        {stepTo(value - range.step, Minus, labels.less)}
+        {!isStacked && shown}
+        {stepTo(value + range.step, Plus, labels.more)}
+      </Row>
+    </Column>
   );
 }

@@ -67,6 +67,7 @@ function TabBar({ tabs, state, insets }: BottomTabBarProps & { tabs: Tab[] }) {
               flex: 1,
               minWidth: roomFor(name[locale]),
               alignItems: 'center',
+              paddingHorizontal: 3,
               paddingTop: 10,
               paddingBottom: 6,
             }}

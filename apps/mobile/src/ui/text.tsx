@@ -1,6 +1,7 @@
+import { use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { useIsRightToLeft } from '../i18n/index.ts';
-import { fonts, useColors, type ColorName } from './theme.ts';
+import { fonts, TextScaleContext, useColors, useTextScale, type ColorName } from './theme.ts';
 
 const variants = StyleSheet.create({
   caption: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 21 },
@@ -26,12 +27,22 @@ interface Props extends TextProps {
   centred?: boolean;
 }
 
-export function Text({ variant = 'body', color, centred, style, ...props }: Props) {
+export function Text({
+  variant = 'body',
+  color,
+  centred,
+  maxFontSizeMultiplier,
+  style,
+  ...props
+}: Props) {
   const colors = useColors();
   const writingDirection = useIsRightToLeft() ? 'rtl' : 'ltr';
+  const scale = useTextScale(maxFontSizeMultiplier ?? MAX_SCALE[variant]);
+  // Android would hold the letters to their limit, and let the line's height grow on.
+  const isAtLimit = scale < use(TextScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_SCALE[variant]}
+      allowFontScaling={!isAtLimit}
       {...props}
       // Left to itself, a browser takes the direction from the first letter.
       {...{ dir: writingDirection }}
@@ -44,7 +55,13 @@ export function Text({ variant = 'body', color, centred, style, ...props }: Prop
           flexShrink: 1,
         },
         style,
+        isAtLimit && enlarge([variants[variant], style], scale),
       ]}
     />
   );
+}
+
+function enlarge(style: TextProps['style'], scale: number) {
+  const { fontSize = 0, lineHeight = 0 } = StyleSheet.flatten(style) ?? {};
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
 }

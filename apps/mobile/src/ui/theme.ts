@@ -26,6 +26,11 @@ export const fonts = {
 export const IsDarkContext = createContext(false);
 
 export const TextScaleContext = createContext(1);
+export const TextLimitContext = createContext(Infinity);
+
+/** How much larger than usual text is drawn here. */
+export const useTextScale = (limit = Infinity) =>
+  Math.min(use(TextScaleContext), use(TextLimitContext), limit);
 
 /** From here up, what stands side by side is stacked instead. */
 export const useIsTextLarge = () => use(TextScaleContext) >= 1.3;

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Card } from './card.tsx';
 import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
-import { useColors, type Tone } from './theme.ts';
+import { useColors, useTextScale, type Tone } from './theme.ts';
 
 interface Step {
   title: string;
@@ -13,6 +13,7 @@ interface Step {
 /** What has happened so far, given oldest first and drawn newest first. */
 export function Timeline({ steps, tone }: { steps: Step[]; tone: Tone }) {
   const colors = useColors();
+  const firstLineHeight = 24 * useTextScale();
   return (
     <Card role="list" style={{ gap: 0 }}>
       {[...steps].reverse().map(({ title, moment, note }, index) => {
@@ -20,7 +21,10 @@ export function Timeline({ steps, tone }: { steps: Step[]; tone: Tone }) {
         const backgroundColor = colors[index === 0 ? tone : 'fieldLine'];
         return (
           <Row key={index} role="listitem" style={{ alignItems: 'stretch' }}>
-            <Column gap={6} style={{ alignItems: 'center', paddingTop: 6 }}>
+            <Column
+              gap={6}
+              style={{ alignItems: 'center', paddingTop: (firstLineHeight - 12) / 2 }}
+            >
               <View style={{ width: 12, height: 12, borderRadius: 6, backgroundColor }} />
               {!isOldest && <View style={{ flex: 1, width: 2, backgroundColor: colors.line }} />}
             </Column>

@@ -68,6 +68,7 @@ export function AmountStep({ account, openLoads, method }: Props) {
           selectTextOnFocus
         />
         <Chips
+          grid
           label={t.usualAmounts}
           options={USUAL_AMOUNTS}
           nameOf={String}

@@ -1,14 +1,23 @@
 import type { LinkedAccount } from '@city/contract';
 import { isLowBalance, MINUTE_MS } from '@city/domain';
 import { router } from 'expo-router';
-import { useWindowDimensions } from 'react-native';
 import { useNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { Badge, Card, Column, Fact, Icon, Row, Text, Touchable } from '../../ui/index.ts';
+import {
+  Badge,
+  Card,
+  Column,
+  Fact,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+  useTextScale,
+} from '../../ui/index.ts';
 import { ICONS, rechargeLink } from './kinds.ts';
 import { texts } from './texts.ts';
 
-const MIN_TILE_WIDTH = 130;
+const MIN_TILE_WIDTH = 150;
 
 const useReadAt = ({ balanceReadAt }: LinkedAccount) =>
   useFormat().moment(balanceReadAt, useNow(MINUTE_MS));
@@ -39,7 +48,7 @@ export function BalanceFact({ account }: { account: LinkedAccount }) {
 /** For Home. Each tile opens its account's recharge. */
 export function BalanceTiles({ accounts }: { accounts: LinkedAccount[] }) {
   const t = useTexts(texts);
-  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_TILE_WIDTH * useTextScale();
   return (
     <Row wrap style={{ alignItems: 'stretch' }}>
       {accounts.map((account) => (

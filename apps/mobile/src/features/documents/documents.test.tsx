@@ -14,7 +14,11 @@ test('from a cold start with no connection, the licence opens and is shared, and
 
   await launch({ ...device, apiUrl: 'unreachable://server' });
   await tap(texts.en.title, 'tab');
-  await tap(/Driving licence/);
+  // Jest's phones have text at 200%, and a title stops at 140%.
+  const title = await screen.findByRole('heading', { name: texts.en.title });
+  expect(title).toHaveStyle({ fontSize: 26 * 1.4, lineHeight: 38 * 1.4 });
+  expect(title).toHaveProp('allowFontScaling', false);
+  await tap(/Driving licence.*Light vehicle/);
   expect(await screen.findByLabelText('file:///Driving-licence.pdf')).toBeVisible();
   expect(await screen.findByText(/You are offline. Shown as of/)).toBeVisible();
   await tap(texts.en.share);

@@ -8,7 +8,8 @@ import { FileSheet } from './file-sheet.tsx';
 import { useFileUriQuery, type Source } from './local-copies.ts';
 import { texts } from './texts.ts';
 
-const TILE_SIZE = 104;
+/** On a narrow phone the tiles shrink, to stay in one row. */
+const TILE_SIZE = 112;
 
 interface Props extends Pick<Source, 'folder'> {
   ids: string[];
@@ -20,7 +21,7 @@ export function Photos({ ids, ...rest }: Props) {
   const t = useTexts(texts);
   if (ids.length === 0) return null;
   return (
-    <Row gap={8} wrap>
+    <Row gap={8}>
       {ids.map((id, index) => (
         <Photo key={id} id={id} name={t.photo(index + 1)} {...rest} />
       ))}
@@ -35,7 +36,7 @@ function Photo({ id, folder, name, onRemove }: Source & Omit<Props, 'ids'> & { n
   const { data: uri } = useFileUriQuery({ id, folder });
   const source = typeof uri === 'string' && { uri };
   return (
-    <View>
+    <View style={styles.frame}>
       <Touchable
         aria-label={name}
         onPress={() => setIsOpen(true)}
@@ -55,9 +56,10 @@ function Photo({ id, folder, name, onRemove }: Source & Omit<Props, 'ids'> & { n
 }
 
 const styles = StyleSheet.create({
+  frame: { width: TILE_SIZE, flexShrink: 1 },
   tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
+    width: '100%',
+    aspectRatio: 1,
     alignItems: 'center',
     overflow: 'hidden',
     borderRadius: metrics.controlRadius,

@@ -3,7 +3,7 @@ import { sortPlaces } from '@city/domain';
 import { useMemo, useState } from 'react';
 import type { PositionReading } from '../../device/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
-import { Badge, Column, Notice, Text } from '../../ui/index.ts';
+import { Badge, Column, Notice, Text, useIsTextLarge } from '../../ui/index.ts';
 import { usePositionQuery } from './queries.ts';
 import { texts } from './texts.ts';
 
@@ -30,8 +30,9 @@ export function OrderNotice({ status }: { status: PositionStatus }) {
 
 export function Distance({ metres, isNearest }: { metres: number; isNearest: boolean }) {
   const t = useTexts(texts);
+  const alignItems = useIsTextLarge() ? 'flex-start' : 'flex-end';
   return (
-    <Column gap={4} style={{ alignItems: 'flex-end' }}>
+    <Column gap={4} style={{ alignItems }}>
       {isNearest && <Badge tone="good" label={t.nearest} />}
       <Text variant="label">{useFormat().distance(metres)}</Text>
     </Column>

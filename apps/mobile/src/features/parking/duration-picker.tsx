@@ -36,6 +36,7 @@ export function DurationPicker({ minutes, maxMinutes, from, onChange }: Props) {
         </Text>
       </Stepper>
       <Chips
+        grid
         label={t.duration}
         options={PRESET_MINUTES.filter((preset) => preset <= maxMinutes)}
         nameOf={format.duration}

@@ -1,4 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { FailureNotice, isPassing, useIsOffline } from '../../api/index.ts';
 import { commonTexts, useFormat, useTexts } from '../../i18n/index.ts';
 import { Button, Notice } from '../../ui/index.ts';
@@ -40,7 +41,7 @@ export function PayButton({
   if (isOffline) {
     return (
       <>
-        <Notice tone="warning" text={t.needsConnection} />
+        <Notice tone="warning" icon={WifiOff} text={t.needsConnection} />
         <Button label={t.pay} onPress={pay} isDisabled />
       </>
     );

@@ -4,7 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { FailureNotice, serverNow, useAppDispatch } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { LinkButton, ListRow, RowGroup } from '../../ui/index.ts';
+import { LinkButton, ListRow, RowGroup, Screen, Skeleton } from '../../ui/index.ts';
 import { useProfile } from '../profile/index.ts';
 import { formTexts } from './form-texts.ts';
 import { dropReport, useOutbox, useQueue } from './outbox.ts';
@@ -28,9 +28,16 @@ const newDraft = (userId: string, type: ReportType): Draft => ({
 });
 
 export function NewReportScreen() {
+  const t = useTexts(formTexts);
   const params = useLocalSearchParams<{ type?: string; edit?: string }>();
   const type = REPORT_TYPES.find((known) => known === params.type);
-  if (!useOutbox().isRestored) return null;
+  if (!useOutbox().isRestored) {
+    return (
+      <Screen title={type && t.titles[type]}>
+        <Skeleton />
+      </Screen>
+    );
+  }
   if (type) return <DraftForm key={type} type={type} />;
   return params.edit ? <Correction key={params.edit} id={params.edit} /> : <ReportsScreen />;
 }

@@ -37,7 +37,6 @@ export function ReportScreen() {
   const query = useReportQuery({ params: { id } }, { skip: !isRestored || unsent !== undefined });
   const report = query.currentData;
 
-  if (!isRestored) return null;
   if (unsent) {
     return (
       <Screen title={t.report} footer={<UnsentActions report={unsent} />}>
@@ -54,7 +53,7 @@ export function ReportScreen() {
   return (
     <Screen
       title={t.report}
-      onRefresh={query.refetch}
+      onRefresh={isRestored ? query.refetch : undefined}
       footer={report?.status === 'resolved' && <NotFixedButton report={report} />}
     >
       <Loaded query={query}>{(loaded) => <ReceivedReport report={loaded} />}</Loaded>

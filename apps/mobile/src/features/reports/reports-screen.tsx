@@ -57,7 +57,7 @@ function ReportRow({ report }: { report: AnyReport }) {
       style={{ paddingVertical: 14, gap: 2 }}
     >
       <ReportHeading report={report} />
-      {description ? <Text numberOfLines={1}>{ownDirection(description)}</Text> : null}
+      {description ? <Text numberOfLines={2}>{ownDirection(description)}</Text> : null}
       <Text variant="caption">{facts.join(' · ')}</Text>
     </Touchable>
   );

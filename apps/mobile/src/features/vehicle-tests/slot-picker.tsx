@@ -52,6 +52,7 @@ export function SlotPicker({ days, slot, onChange }: Props) {
       </Section>
       <Section title={t.time}>
         <Chips
+          grid
           label={t.time}
           options={shown.times}
           nameOf={code}

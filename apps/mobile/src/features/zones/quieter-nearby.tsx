@@ -2,7 +2,7 @@ import type { Zone } from '@city/contract';
 import { boundsOf, centreOf, distanceMetres, occupancyLevel } from '@city/domain';
 import { useMemo } from 'react';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
-import { Column, Row, Text, Touchable, ZoneSign } from '../../ui/index.ts';
+import { Column, Row, Text, Touchable, useTextScale, ZoneSign } from '../../ui/index.ts';
 import { OccupancyBadge, useComingOccupancy } from '../forecast/index.ts';
 import { texts } from './texts.ts';
 
@@ -22,6 +22,7 @@ export function QuieterNearby({ zone, among, onChoose }: Props) {
   const t = useTexts(texts);
   const locale = useLocale();
   const format = useFormat();
+  const nameWidth = 80 * useTextScale();
   const occupancy = useComingOccupancy();
 
   const nearest = useMemo(() => {
@@ -40,13 +41,15 @@ export function QuieterNearby({ zone, among, onChoose }: Props) {
     <Column gap={0}>
       <Text variant="label">{t.quieterNearby}</Text>
       {nearest.map(({ id, name, metres }) => (
-        <Touchable key={id} onPress={() => onChoose(id)}>
-          <Row gap={8} wrap>
+        <Touchable key={id} onPress={() => onChoose(id)} style={{ paddingVertical: 4 }}>
+          <Row gap={8} wrap style={{ rowGap: 2 }}>
             <ZoneSign code={id} />
-            <Text
-              variant="caption"
-              style={{ flexGrow: 1, flexBasis: 80 }}
-            >{`${name[locale]} · ${format.distance(metres)}`}</Text>
+            <Column gap={0} style={{ flexGrow: 1, flexBasis: nameWidth }}>
+              <Text variant="caption" color="text">
+                {name[locale]}
+              </Text>
+              <Text variant="caption">{format.distance(metres)}</Text>
+            </Column>
             <OccupancyBadge percent={occupancy.get(id)} />
           </Row>
         </Touchable>

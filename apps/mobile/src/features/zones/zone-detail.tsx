@@ -3,7 +3,17 @@ import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { ScrollView, type ViewStyle } from 'react-native';
 import { commonTexts, useFormat, useLocale, useTexts } from '../../i18n/index.ts';
-import { Button, Card, Column, IconButton, metrics, Row, Text, ZoneSign } from '../../ui/index.ts';
+import {
+  Button,
+  Card,
+  Column,
+  IconButton,
+  metrics,
+  Pinned,
+  Row,
+  Text,
+  ZoneSign,
+} from '../../ui/index.ts';
 import { ZoneForecast } from '../forecast/index.ts';
 import { QuieterNearby } from './quieter-nearby.tsx';
 import { PaidHours } from './paid-hours.tsx';
@@ -32,8 +42,8 @@ export function ZoneDetail({ zone, zones, onSelect, onHeight }: Props) {
       onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
     >
       <ScrollView contentContainerStyle={{ gap: 8 }}>
-        <Row>
-          <Row grow wrap>
+        <Row style={{ alignItems: 'flex-start' }}>
+          <Row grow wrap style={{ paddingVertical: 4, rowGap: 4 }}>
             <ZoneSign code={zone.id} large />
             <Text role="heading" variant="heading">
               {zone.name[locale]}
@@ -49,10 +59,12 @@ export function ZoneDetail({ zone, zones, onSelect, onHeight }: Props) {
         <ZoneForecast zoneId={zone.id} />
         <QuieterNearby zone={zone} among={zones} onChoose={onSelect} />
       </ScrollView>
-      <Button
-        label={t.startParking}
-        onPress={() => router.navigate(`/parking/start?zone=${zone.id}`)}
-      />
+      <Pinned>
+        <Button
+          label={t.startParking}
+          onPress={() => router.navigate(`/parking/start?zone=${zone.id}`)}
+        />
+      </Pinned>
     </Card>
   );
 }

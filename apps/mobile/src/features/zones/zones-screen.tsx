@@ -10,7 +10,16 @@ import { FailureNotice, Loaded } from '../../api/index.ts';
 import { useDevice, type PositionReading } from '../../device/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { SearchField, Strip } from '../../ui/deferred.ts';
-import { Chips, Column, FloatingAction, IconButton, metrics, Notice, Row } from '../../ui/index.ts';
+import {
+  Chips,
+  Column,
+  FloatingAction,
+  IconButton,
+  metrics,
+  Notice,
+  Pinned,
+  Row,
+} from '../../ui/index.ts';
 import { OccupancyLegend } from '../forecast/index.ts';
 import { texts } from './texts.ts';
 import { useBackButton } from './use-back-button.ts';
@@ -24,7 +33,7 @@ const SEARCH_HEIGHT = 72;
 const CONTROLS_HEIGHT = 130;
 /** Every map names its makers along its foot, and nothing may cover that. */
 const CREDITS_HEIGHT = 28;
-/** A zone's detail leaves this much of the map, for its credits and the chat button. */
+/** A zone's detail or a message leaves this much of the map, for its credits and the chat button. */
 const LEAST_MAP_HEIGHT = 84;
 
 const select = (zoneId?: string) => router.setParams({ zone: zoneId });
@@ -40,8 +49,10 @@ export function ZonesScreen() {
   const [detailHeight, setDetailHeight] = useState(0);
 
   const isList = prefersList || filter.text !== '';
+  const hasZones = Boolean(filter.query.data?.length);
   const selectedId = normaliseCode(params.zone ?? '');
   const selected = filter.ofType.find(({ id }) => id === selectedId);
+  const hasLegend = !isList && !selected && hasZones;
   const isUnknown = selectedId !== '' && filter.query.data?.every(({ id }) => id !== selectedId);
 
   const showMap = () => {
@@ -74,54 +85,59 @@ export function ZonesScreen() {
         isHidden={isList}
         onSelect={select}
       />
-      <Column gap={8} style={{ marginTop: top + 16, marginHorizontal: margin }}>
-        <Row gap={8}>
-          <Column grow>
-            <SearchField
-              label={t.search}
-              value={filter.text}
-              onChange={filter.setText}
-              onSubmit={() => filter.onlyMatch && choose(filter.onlyMatch)}
-              floating
-            />
-          </Column>
-          {isList ? (
-            <IconButton icon={MapIcon} label={t.showMap} onPress={showMap} floating />
-          ) : (
-            <IconButton
-              icon={ListIcon}
-              label={t.showList}
-              onPress={() => setPrefersList(true)}
-              floating
+      <Pinned>
+        <Column
+          gap={8}
+          style={{ flexShrink: hasZones ? 0 : 1, marginTop: top + 16, marginHorizontal: margin }}
+        >
+          <Row gap={8}>
+            <Column grow>
+              <SearchField
+                label={t.search}
+                value={filter.text}
+                onChange={filter.setText}
+                onSubmit={() => filter.onlyMatch && choose(filter.onlyMatch)}
+                floating
+              />
+            </Column>
+            {isList ? (
+              <IconButton icon={MapIcon} label={t.showMap} onPress={showMap} floating />
+            ) : (
+              <IconButton
+                icon={ListIcon}
+                label={t.showList}
+                onPress={() => setPrefersList(true)}
+                floating
+              />
+            )}
+            <IconButton icon={LocateFixed} label={t.locate} onPress={locate} floating />
+          </Row>
+          {hasZones && (isList || !selected) && (
+            <Strip>
+              <Chips
+                label={t.kindOfParking}
+                options={['all', ...ZONE_TYPES] as const}
+                nameOf={(type) => t.types[type]}
+                value={filter.type}
+                onChange={filter.setType}
+                compact
+              />
+            </Strip>
+          )}
+          {!isList && isUnknown && (
+            <FailureNotice error={{ code: 'zoneNotFound', params: { zoneId: selectedId } }} />
+          )}
+          {!isList && reading && reading.status !== 'found' && !selected && (
+            <Notice
+              tone={reading.status === 'searching' ? 'primary' : 'warning'}
+              text={t.position[reading.status]}
             />
           )}
-          <IconButton icon={LocateFixed} label={t.locate} onPress={locate} floating />
-        </Row>
-        {(isList || !selected) && (
-          <Strip>
-            <Chips
-              label={t.kindOfParking}
-              options={['all', ...ZONE_TYPES] as const}
-              nameOf={(type) => t.types[type]}
-              value={filter.type}
-              onChange={filter.setType}
-              compact
-            />
-          </Strip>
-        )}
-        {!isList && isUnknown && (
-          <FailureNotice error={{ code: 'zoneNotFound', params: { zoneId: selectedId } }} />
-        )}
-        {!isList && reading && reading.status !== 'found' && !selected && (
-          <Notice
-            tone={reading.status === 'searching' ? 'primary' : 'warning'}
-            text={t.position[reading.status]}
-          />
-        )}
-        {!isList && (
-          <Loaded query={filter.query}>{(zones) => zones.length === 0 && <NoZones />}</Loaded>
-        )}
-      </Column>
+          {!isList && (
+            <Loaded query={filter.query}>{(zones) => zones.length === 0 && <NoZones />}</Loaded>
+          )}
+        </Column>
+      </Pinned>
       {isList && (
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingHorizontal: margin }}>
           <ZoneList filter={filter} onChoose={choose} />
@@ -129,7 +145,11 @@ export function ZonesScreen() {
       )}
       {!isList && (
         <Column
-          style={{ flexGrow: 1, minHeight: selected && LEAST_MAP_HEIGHT, pointerEvents: 'none' }}
+          style={{
+            flexGrow: 1,
+            minHeight: hasLegend ? 0 : LEAST_MAP_HEIGHT,
+            pointerEvents: 'none',
+          }}
         />
       )}
       {!isList && selected && (
@@ -140,7 +160,7 @@ export function ZonesScreen() {
           onHeight={setDetailHeight}
         />
       )}
-      {!isList && !selected && (
+      {hasLegend && (
         <Column
           style={{
             marginBottom: CREDITS_HEIGHT + 16,
