@@ -33,7 +33,9 @@ export function Chips<Value extends string | number>({
 }: ChipsProps<Value>) {
   const colors = useColors();
   const column = useIsTextLarge() ? '50%' : '25%';
-  const cell: ViewStyle = grid ? { width: column } : { flexGrow: compact ? 0 : 1, flexShrink: 1 };
+  const cell: ViewStyle = grid
+    ? { width: column, flexDirection: 'row' }
+    : { flexGrow: compact ? 0 : 1, flexShrink: 1 };
   const sidePadding = compact ? 14 : 8;
   return (
     <Row
@@ -52,7 +54,7 @@ export function Chips<Value extends string | number>({
               aria-checked={isChosen}
               onPress={() => onChange(option)}
               style={{
-                flexGrow: 1,
+                flex: grid ? 1 : undefined,
                 paddingHorizontal: grid ? 0 : sidePadding,
                 paddingVertical: 6,
                 borderRadius: metrics.controlRadius,

@@ -77,11 +77,14 @@ export function Screen({
         grow
         style={{ paddingTop: insets.top, paddingBottom: kind === 'tab' ? 0 : insets.bottom }}
       >
-        <Row style={{ paddingHorizontal: margin, paddingTop: 16, paddingBottom: gap - RING }}>
+        <Row
+          gap={4}
+          style={{ paddingHorizontal: margin, paddingTop: 16, paddingBottom: gap - RING }}
+        >
           {kind === 'pushed' && (
             <IconButton icon={ArrowLeft} label={t.back} onPress={goBack} directional />
           )}
-          <Column gap={0} grow>
+          <Column gap={0} grow style={kind === 'pushed' && { marginStart: 8 }}>
             {eyebrow ? (
               <Text variant="caption" {...fitting}>
                 {eyebrow}
@@ -97,17 +100,15 @@ export function Screen({
               </Text>
             ) : null}
           </Column>
-          <Row gap={4}>
-            {onRefresh && Platform.OS === 'web' && (
-              <IconButton
-                icon={RefreshCw}
-                label={t.refresh}
-                onPress={refresh}
-                isBusy={isRefreshing}
-              />
-            )}
-            {actions}
-          </Row>
+          {onRefresh && Platform.OS === 'web' && (
+            <IconButton
+              icon={RefreshCw}
+              label={t.refresh}
+              onPress={refresh}
+              isBusy={isRefreshing}
+            />
+          )}
+          {actions}
         </Row>
         {fixed ? (
           <Column grow style={{ paddingHorizontal: margin, paddingTop: RING }}>

@@ -6,7 +6,7 @@ import { commonTexts, useTexts } from '../i18n/index.ts';
 import { Button, IconButton, type Action } from './buttons.tsx';
 import { centredColumn, Directed, Row } from './layout.tsx';
 import { Text } from './text.tsx';
-import { metrics, useColors } from './theme.ts';
+import { metrics, TextLimitContext, useColors } from './theme.ts';
 
 interface SheetProps {
   title: string;
@@ -52,16 +52,19 @@ export function Sheet({ title, onClose, tall, children }: PropsWithChildren<Shee
             </Text>
             <IconButton icon={X} label={t.close} onPress={onClose} />
           </Row>
-          {tall ? (
-            children
-          ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ gap: metrics.gap }}
-            >
-              {children}
-            </ScrollView>
-          )}
+          {/* A sheet that opens from a footer is not pinned with it. */}
+          <TextLimitContext value={Infinity}>
+            {tall ? (
+              children
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={{ gap: metrics.gap }}
+              >
+                {children}
+              </ScrollView>
+            )}
+          </TextLimitContext>
         </Directed>
       </KeyboardAvoidingView>
     </Modal>

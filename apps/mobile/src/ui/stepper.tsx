@@ -45,7 +45,7 @@ export function Stepper({
     </Column>
   );
   return (
-    <Column gap={8}>
+    <Column gap={8} style={isStacked && { marginBottom: 8 }}>
       {isStacked && shown}
       <Row gap={isStacked ? 32 : 8} style={{ justifyContent: 'center' }}>
         {stepTo(value - range.step, Minus, labels.less)}

@@ -35,7 +35,7 @@ const plateKey = ({ emirate, code, number }: Plate) =>
 const labelOf = (key: 'licenceNumber' | 'licenceClass' | 'expiryDate') =>
   localise((locale) => texts[locale][key]);
 const until = (subject: string, lastDay: string, locale: Locale) =>
-  `${subject} · ${texts[locale].until(formats[locale].date(lastDay)).replaceAll(' ', '\u00A0')}`;
+  `${subject} · ${texts[locale].until(formats[locale].date(lastDay).replaceAll(' ', '\u00A0'))}`;
 
 /** Never a bare "Valid", since a saved or shared copy outlives that. */
 function standingUntil(lastDay: string, now: Date): Standing {
