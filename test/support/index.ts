@@ -1,5 +1,5 @@
 export { linkToll, newNumber, newRider } from './account-holders.ts';
-export { returnInPortal } from './acquirer-portal.ts';
+export { isListedAsDifference, returnInPortal } from './acquirer-portal.ts';
 export { createApiClient } from './api-client.ts';
 export { chargesFor, extension, newDriver, returningDriver } from './drivers.ts';
 export { followRedirect, submitForm } from './pages.ts';

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import {
   cityForFile,
+  isListedAsDifference,
   linkToll,
   newNumber,
   newRider,
@@ -266,6 +267,8 @@ describe('a top-up that has gone unanswered for a day', () => {
   test('is not sent again after a refund in the acquirer’s portal', async () => {
     const { purchase, outcome } = await unansweredTopUp();
     await returnInPortal(city, purchase);
+    expect(await isListedAsDifference(city, purchase)).toBe(true);
     expect(await outcome()).toEqual(REFUNDED);
+    expect(await isListedAsDifference(city, purchase)).toBe(false);
   });
 });

@@ -6,7 +6,7 @@ import type { OwnedKey, Owner } from '../../platform/database/owners.ts';
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import type { Context } from '../../platform/feature.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
-import { isRefunded } from '../payments/index.ts';
+import { isRefunded, refundWithdrawn } from '../payments/index.ts';
 import { saveBalance } from './balances.ts';
 import { changeLoad, doubtLoad } from './change-load.ts';
 import { readAccounts } from './read-accounts.ts';
@@ -68,6 +68,7 @@ export function settleByReading(
         ? 'loaded'
         : await statusWhenAbsent({ ...context, db: tx }, userId, load);
       if (status !== load.status) await changeLoad(tx, load.id, {}, { status });
+      if (status === 'withdrawn') await refundWithdrawn(tx, load.id, context.clock.now());
       if (status === 'pending') next ??= load;
     }
     if (next)

@@ -8,6 +8,7 @@ import {
 import {
   chargesFor,
   cityForFile,
+  isListedAsDifference,
   newRider,
   returnInPortal,
   runAdmin,
@@ -178,6 +179,7 @@ test('a load in doubt whose payment was returned from the acquirer’s portal is
   await expect(rider.tap(pulledAway(rider.card, 'beforeCommit'))).rejects.toThrow('pulled away');
   await returnInPortal(city, purchase);
   await rider.tap();
+  expect(await isListedAsDifference(city, purchase)).toBe(false);
   expect([rider.card.memory().creditedFils, await rider.loadStatus(purchase)]).toEqual([
     0,
     'withdrawn',

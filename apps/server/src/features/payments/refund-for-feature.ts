@@ -1,7 +1,19 @@
+import type { RefundReason } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
 import { orderRefund } from './outcomes.ts';
 import type { Sale } from './product.ts';
-import { findTransaction, withLock } from './transaction.ts';
+import { findTransaction, withLock, type Locked } from './transaction.ts';
+
+/** Money that had gone back from the acquirer's portal was a difference only until the product followed. */
+async function followWithMoney(
+  taken: Pick<Locked, 'tx' | 'now' | 'transaction'>,
+  reason: RefundReason,
+): Promise<void> {
+  const { id, status, refund_reason: earlierReason } = taken.transaction;
+  if (status === 'paid' && !earlierReason) await orderRefund(taken, reason);
+  if (status === 'refunded')
+    await taken.tx.deleteFrom('payment_differences').where('transaction_id', '=', id).execute();
+}
 
 /**
  * For a delivery that an outside system has refused for good. `takeBack` runs in the commit that
@@ -13,8 +25,7 @@ export function refundUndeliverable(
   takeBack: (tx: Database) => Promise<boolean>,
 ): Promise<void> {
   return withLock(context, { id: transactionId, user_id: userId }, async (locked) => {
-    if ((await takeBack(locked.tx)) && !locked.transaction.refund_reason)
-      await orderRefund(locked, 'undeliverable');
+    if (await takeBack(locked.tx)) await followWithMoney(locked, 'undeliverable');
   });
 }
 
@@ -28,6 +39,5 @@ export async function refundWithdrawn(
   now: Date,
 ): Promise<void> {
   const transaction = await findTransaction(tx, { id: transactionId });
-  if (transaction?.status === 'paid' && !transaction.refund_reason)
-    await orderRefund({ tx, now, transaction }, 'granted');
+  if (transaction) await followWithMoney({ tx, now, transaction }, 'granted');
 }
