@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import type { Delivery, Licence } from '@city/contract';
 import { addMs, deliveryFeeFils, isAddress, readMobileNumber, renewalObstacle } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
@@ -24,11 +25,11 @@ async function checkNoneUnderWay(db: Database, userId: string, now: Date): Promi
 
 function offerFor(licence: Licence, now: Date) {
   const obstacle = renewalObstacle(licence, now);
-  if (obstacle)
-    throw new Refusal(
-      ...([obstacle.code, obstacle.params] as ConstructorParameters<typeof Refusal>),
-    );
-  return licence.renewal as Extract<Licence['renewal'], { state: 'open' }>;
+  if (obstacle?.code === 'renewalTooEarly') throw new Refusal(obstacle.code, obstacle.params);
+  if (obstacle?.code === 'finesUnpaid') throw new Refusal(obstacle.code, obstacle.params);
+  if (obstacle) throw new Refusal(obstacle.code);
+  assert(licence.renewal.state === 'open');
+  return licence.renewal;
 }
 
 function checkDelivery(delivery: Delivery): void {

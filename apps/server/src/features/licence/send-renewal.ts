@@ -1,4 +1,5 @@
-import type { Delivery, ItemOf } from '@city/contract';
+import assert from 'node:assert';
+import type { Delivery } from '@city/contract';
 import {
   addMs,
   dubaiDate,
@@ -53,11 +54,11 @@ export async function sendRenewal(context: LicenceContext, key: OwnedKey): Promi
   if (status !== 'inProgress') return;
 
   const { item, createdAt, refundReason } = await readPurchase(context, userId, id);
-  const { feeFils, lateFeeFils } = item as ItemOf<'licenceRenewal'>;
+  assert(item.product === 'licenceRenewal');
   const request = {
     emiratesId: await requireNationalId(context, userId),
     appliedOn: dubaiDate(createdAt),
-    paidFils: feeFils + lateFeeFils,
+    paidFils: item.feeFils + item.lateFeeFils,
     delivery: tidy(delivery),
   };
   // The payment may have been returned in the acquirer's portal meanwhile.
