@@ -23,7 +23,7 @@ export function createMail({ clock, shelf }: StandInContext, availability: Avail
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
-    onConnect(_session, accept) {
+    onMailFrom(_sender, _session, accept) {
       const mode = availability.of('mail');
       if (mode !== 'silent') accept(mode === 'down' ? smtpError(421, 'Switched off') : null);
     },
@@ -66,5 +66,9 @@ export function createMail({ clock, shelf }: StandInContext, availability: Avail
           .map(({ at, to, subject, text }) => [formats.en.dateTime(at), to, subject, text]),
       ),
   };
-  return { ...standIn, messages: () => book.values() };
+  return {
+    ...standIn,
+    messages: () => book.values(),
+    openConnections: () => smtp.connections.size,
+  };
 }

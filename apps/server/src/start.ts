@@ -26,6 +26,7 @@ export async function start({ settings, clock, services, roles }: Dependencies) 
   const { db, pool } = openDatabase(settings.DATABASE_URL, log, settings.DATABASE_POOL_SIZE);
   const running = new AsyncDisposableStack();
   running.defer(() => pool.end());
+  running.defer(services.notifier.close);
   await migrate({ db, pool });
 
   const encryption = createEncryption(settings.ENCRYPTION_SECRET);

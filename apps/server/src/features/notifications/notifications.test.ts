@@ -165,10 +165,11 @@ describe('mail', () => {
     await expect(confirm(user, leftTooLong)).rejects.toMatchObject({ code: 'codeExpired' });
   });
 
-  test('a user can ask for five codes an hour', async () => {
+  test('a user can ask for five codes an hour, which go over a connection that is kept', async () => {
     const user = await signIn(city);
     for (let count = 0; count < 5; count++) await requestCode(user, 'b@mail.example');
     await expect(requestCode(user, 'b@mail.example')).rejects.toMatchObject({ status: 429 });
+    expect(city.standIns.mail.openConnections()).toBe(1);
   });
 
   test.each([

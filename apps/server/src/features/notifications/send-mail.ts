@@ -4,7 +4,7 @@ import type { NotificationsContext } from './context.ts';
 import { drainOutbox } from './outbox.ts';
 
 const BATCH_SIZE = 40;
-const CONNECTIONS = 8;
+const CALLS_AT_ONCE = 8;
 
 export function sendMail(context: NotificationsContext): Promise<void> {
   const { log, notifier } = context;
@@ -12,9 +12,7 @@ export function sendMail(context: NotificationsContext): Promise<void> {
     const results = await pMap(
       deliveries,
       ({ address, wording }) => unlessOutage(log, notifier.sendMail({ to: address, ...wording })),
-      {
-        concurrency: CONNECTIONS,
-      },
+      { concurrency: CALLS_AT_ONCE },
     );
     if (results.includes(false)) log.warn('the mail server refused an address');
     return deliveries.filter((_, index) => results[index] === undefined);

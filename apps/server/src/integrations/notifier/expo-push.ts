@@ -27,7 +27,9 @@ function outcomeOf({ status, id, details }: Static<typeof Verdict>): PushOutcome
 const DEADLINE_MS = 10 * SECOND_MS;
 
 /** Expo's HTTP API. Its SDK takes an address only from the environment, and has no deadline. */
-export function connectExpoPush(settings: Settings): Omit<Notifier, 'sendMail'> {
+export function connectExpoPush(
+  settings: Settings,
+): Pick<Notifier, 'sendPushes' | 'readPushReceipts'> {
   const { EXPO_PUSH_URL, EXPO_PUSH_ACCESS_TOKEN } = settings;
   const send = jsonService('push', DEADLINE_MS, EXPO_PUSH_URL, EXPO_PUSH_ACCESS_TOKEN);
   const post = (action: string, body: object) => send('POST', `/--/api/v2/push/${action}`, body);

@@ -7,5 +7,5 @@ export { PUSH_LIMITS, type Notifier, type PushOutcome } from './notifier.ts';
 
 export const connectNotifier = (settings: Settings): Notifier => ({
   ...connectExpoPush(settings),
-  sendMail: connectSmtp(settings),
+  ...connectSmtp(settings),
 });

@@ -20,4 +20,6 @@ export interface Notifier {
   readPushReceipts(ticketIds: string[]): Promise<Map<string, PushOutcome>>;
   /** False when the mail server refuses the address for good. */
   sendMail: (mail: { to: string; title: string; body: string }) => Promise<boolean>;
+  /** Ends the connections that are kept open between messages. */
+  close: () => void;
 }

@@ -6,19 +6,18 @@ import type { Notifier } from './notifier.ts';
 
 const DEADLINE_MS = 8 * SECOND_MS;
 
-export function connectSmtp({ SMTP_URL: url, MAIL_FROM: from }: Settings): Notifier['sendMail'] {
-  const transport = createTransport({
-    url,
-    dnsTimeout: DEADLINE_MS,
-    connectionTimeout: DEADLINE_MS,
-    greetingTimeout: DEADLINE_MS,
-    socketTimeout: DEADLINE_MS,
-  });
+export function connectSmtp({
+  SMTP_URL: url,
+  MAIL_FROM: from,
+}: Settings): Pick<Notifier, 'sendMail' | 'close'> {
+  // A server with a limit of its own hangs up, and the pool then sends the message on a new connection.
+  const transport = createTransport({ url, pool: true, maxMessages: Infinity });
 
-  return async ({ to, title, body }) => {
+  const sendMail: Notifier['sendMail'] = async ({ to, title, body }) => {
+    const signal = AbortSignal.timeout(DEADLINE_MS);
     try {
       // Plain text only, so that nothing a user typed can become markup.
-      await transport.sendMail({ from, to, subject: title, text: body });
+      await transport.sendMail({ from, to, subject: title, text: body, signal });
       return true;
     } catch (error) {
       const {
@@ -31,4 +30,5 @@ export function connectSmtp({ SMTP_URL: url, MAIL_FROM: from }: Settings): Notif
       throw new Outage('mail', `failed with ${code} ${responseCode}`);
     }
   };
+  return { sendMail, close: () => transport.close() };
 }
