@@ -24,7 +24,7 @@ const CHOICES: Concept[] = [
 ];
 
 const isQuantity = (term: Term) =>
-  term.value !== undefined || means(term, 'hour', 'twoHours', 'minute', 'half');
+  term.value !== undefined || means(term, 'hour', 'twoHours', 'minute', 'half', 'quarter');
 
 /** Leaves out what the user takes back: "not nol, Salik", "I don't want to renew". */
 export function withoutNegated(terms: Term[]): Term[] {

@@ -24,8 +24,9 @@ export function quantitiesOf(terms: Term[]) {
     count = undefined;
   };
   const closeNumber = () => {
-    // "An hour thirty". In "ساعة واحدة" the number only repeats the hour.
-    if (isAfterHours && count && count < 60 && count % 5 === 0) addDuration(count, true);
+    // "An hour thirty". In "ساعة واحدة" the number only repeats the hour, and in "2 hours 5 pm" it is a time.
+    if (isAfterHours && count && count > 12 && count < 60 && count % 5 === 0)
+      addDuration(count, true);
     else if (count !== undefined && !isAfterHours) numbers.push(count);
     count = undefined;
     isAfterHours = false;

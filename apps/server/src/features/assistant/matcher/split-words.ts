@@ -14,7 +14,10 @@ export function splitWords(text: string): string[] {
   const plain = foldArabic(normaliseDigits(text).toLowerCase())
     .replace(/['’`\p{Cf}]/gu, '')
     .replace(/(\p{L})\1{2,}/gu, '$1')
-    .replace(/\b(\d{1,2}) ?(?:h|hrs?) ?(\d\d) ?(?:m|mins?)?\b/g, '$1 h $2 min')
+    .replace(
+      /\b(\d{1,2}) ?(?:h|hrs?) ?(\d\d)(?! ?(?:aed|dh|dirham|[ap]m)) ?(?:m|mins?)?\b/g,
+      '$1 h $2 min',
+    )
     .replace(/\b(\d):([03]0) ?(?:h|hrs?|hours?)\b/g, '$1 h $2 min')
     .replace(/\b(\d{1,2})h\b/g, '$1 h')
     .replace(/\b([14]5|[369]0|1[258]0|2[14]0)m\b/g, '$1 min')
