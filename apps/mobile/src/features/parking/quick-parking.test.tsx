@@ -35,7 +35,7 @@ async function launchInZ318(locale, ageMs: number) {
 }
 
 test.each(LOCALES)(
-  'a card is saved, a wrong zone corrected, and two taps park again (%s)',
+  'a card is saved, a wrong zone corrected, two taps park again, and another card stays chosen (%s)',
   async (locale) => {
     const [t, cards, correction] = [texts[locale], cardTexts[locale], correctionTexts[locale]];
     const { code, money } = formats[locale];
@@ -61,6 +61,16 @@ test.each(LOCALES)(
     await tap(payments[locale].payAmount(money(400)));
     expect(await screen.findByText(t.covered)).toBeVisible();
     expect(device.browser.url).toBeUndefined();
+
+    await tap(t.extend);
+    await tap(cards.change);
+    await tap(new RegExp(cards.anotherCard), 'radio');
+    await tap(payments[locale].payAmount(money(200)));
+    await answerInBrowser(device, { choice: 'decline' });
+    await tap(payments[locale].changeOrder);
+    await screen.findByText(payments[locale].payAmount(money(200)));
+    expect(screen.queryByText(/4242/)).toBeNull();
+    await tap(commonTexts[locale].back);
 
     await tap(commonTexts[locale].back);
     await tap(dashboard[locale].profile);

@@ -9,6 +9,7 @@ import { PayButton } from './pay-button.tsx';
 import { useProductView } from './product-views.ts';
 import { useAcknowledgeRefundMutation, useCancelPurchaseMutation } from './queries.ts';
 import { texts } from './texts.ts';
+import { useCardChoice } from './use-card-choice.ts';
 import { useCheckout } from './use-checkout.ts';
 
 interface Props {
@@ -55,10 +56,11 @@ function ResumeOrCancel({ purchase: { id, payUrl }, onChange }: Props) {
 function Retry({ purchase: { order, item } }: Props) {
   const t = useTexts(texts);
   const { form } = useProductView(item);
+  const formLink = useCardChoice().withChoice(form(order));
   return (
     <>
       <PayButton checkout={useCheckout(order)} isRetry />
-      <Button kind="secondary" label={t.changeOrder} onPress={() => router.replace(form(order))} />
+      <Button kind="secondary" label={t.changeOrder} onPress={() => router.replace(formLink)} />
     </>
   );
 }

@@ -21,5 +21,8 @@ export function useCardChoice() {
     chosenId === NEW_CARD ? undefined : (cards.find(({ id }) => id === chosenId) ?? cards[0]);
   const choice: CardChoice = savedCard ? { savedId: savedCard.id } : { save };
   const choose = (card?: SavedCard) => setChosenId(card?.id ?? NEW_CARD);
-  return { cards, savedCard, choice, choose, isLoading };
+  /** Takes the choice along to another screen that can pay, lest one tap there charge the usual card. */
+  const withChoice = (link: string) =>
+    chosenId ? `${link}${link.includes('?') ? '&' : '?'}card=${savedCard?.id ?? NEW_CARD}` : link;
+  return { cards, savedCard, choice, choose, withChoice, isLoading };
 }

@@ -46,7 +46,7 @@ export function useCheckout(order: Order | undefined) {
       const purchase = await dispatch(
         checkOut({ order, amountFils: quote.amountFils }, card.choice),
       );
-      if (purchase) router.replace(`/payments/${purchase.id}`);
+      if (purchase) router.replace(card.withChoice(`/payments/${purchase.id}`));
     } catch (error) {
       const failure = asFailure(error);
       setAttempt({ orderText, failure });
