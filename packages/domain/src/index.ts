@@ -34,5 +34,6 @@ export * from './time.ts';
 export * from './typed-input.ts';
 export * from './vehicle-tests.ts';
 export * from './vehicles.ts';
+export * from './weekly-schedules.ts';
 export * from './whereabouts.ts';
 export * from './zones.ts';

@@ -1,8 +1,8 @@
 import { distanceMetres, type Point } from './geography.ts';
 import type { Locale, Localised } from './language.ts';
-import { weekdayOf, type WeeklySchedule } from './tariffs.ts';
 import { dubaiDate, dubaiTime, type Instant } from './time.ts';
-import { searchKey } from './typed-input.ts';
+import { searchFor } from './typed-input.ts';
+import { weekdayOf, type WeeklySchedule } from './weekly-schedules.ts';
 
 export const LOCATION_CATEGORIES = [
   'serviceCentre',
@@ -57,12 +57,6 @@ export function searchLocations<Place extends { name: Localised; category: Locat
   places: Place[],
   typed: string,
 ): Place[] {
-  const words = typed.split(/\s+/).map(searchKey).filter(Boolean);
-  return places.filter(({ name, category }) =>
-    words.every((word) =>
-      [name, LOCATION_CATEGORY_NAMES[category]].some(({ en, ar }) =>
-        searchKey(`${en}|${ar}`).includes(word),
-      ),
-    ),
-  );
+  const isFoundIn = searchFor(typed);
+  return places.filter(({ name, category }) => isFoundIn(name, LOCATION_CATEGORY_NAMES[category]));
 }

@@ -1,5 +1,5 @@
 import type { Localised } from './language.ts';
-import { searchKey } from './typed-input.ts';
+import { searchFor } from './typed-input.ts';
 
 export const SERVICE_GROUPS = [
   { key: 'parking', name: { en: 'Parking', ar: 'المواقف' } },
@@ -159,9 +159,6 @@ export type Service = (typeof SERVICES)[number];
 export type ServiceKey = Service['key'];
 
 export function searchServices(typed: string): Service[] {
-  const words = typed.split(/\s+/).map(searchKey);
-  return SERVICES.filter(({ name, summary }) => {
-    const text = searchKey([name.en, name.ar, summary.en, summary.ar].join('|'));
-    return words.every((word) => text.includes(word));
-  });
+  const isFoundIn = searchFor(typed);
+  return SERVICES.filter(({ name, summary }) => isFoundIn(name, summary));
 }

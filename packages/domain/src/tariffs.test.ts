@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { nextPaidMinute, parkingFeeFils, stretchesOf, WEEKDAYS } from './tariffs.ts';
+import { nextPaidMinute, parkingFeeFils, stretchesOf } from './tariffs.ts';
+import { WEEKDAYS } from './weekly-schedules.ts';
 
 const DAY = 1440;
 /** Minutes are counted from midnight in Dubai on Monday 7 January 2030. */

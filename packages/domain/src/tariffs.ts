@@ -1,31 +1,14 @@
-import { localise, type Localised } from './language.ts';
 import { divideRoundingHalfUp } from './money.ts';
 import { addMinutes, dubaiDate, dubaiTime, MINUTE_MS, type Instant } from './time.ts';
-
-export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
-export type Weekday = (typeof WEEKDAYS)[number];
-
-export const WEEKDAY_NAMES: Record<Weekday, Localised> = {
-  mon: { en: 'Mon', ar: 'الاثنين' },
-  tue: { en: 'Tue', ar: 'الثلاثاء' },
-  wed: { en: 'Wed', ar: 'الأربعاء' },
-  thu: { en: 'Thu', ar: 'الخميس' },
-  fri: { en: 'Fri', ar: 'الجمعة' },
-  sat: { en: 'Sat', ar: 'السبت' },
-  sun: { en: 'Sun', ar: 'الأحد' },
-};
+import {
+  minuteOfDay,
+  weekdayOf,
+  weeklySchedule,
+  type PaidPeriod,
+  type WeeklySchedule,
+} from './weekly-schedules.ts';
 
 export const MAX_RATE_FILS = 100_000;
-
-/** Part of one day, as `HH:mm` up to `24:00`. Without a rate of its own, the zone's applies. */
-export interface PaidPeriod {
-  from: string;
-  to: string;
-  rateFilsPerHour?: number;
-}
-
-/** Each day's periods are in order and do not overlap. The time between them is free. */
-export type WeeklySchedule = Record<Weekday, PaidPeriod[]>;
 
 /** Takes the schedule's place from its first day to its last. */
 export interface DatedHours {
@@ -52,9 +35,6 @@ export interface Stretch {
 const END_OF_DAY = '24:00';
 const ALL_DAY = [{ from: '00:00', to: END_OF_DAY }];
 const FREE_TIME_HORIZON_MINUTES = 60 * 24 * 60;
-
-export const minuteOfDay = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-export const weekdayOf = (day: string) => WEEKDAYS[(new Date(day).getUTCDay() + 6) % 7] as Weekday;
 
 function periodsOn({ schedule, exceptions }: Tariff, day: string): PaidPeriod[] {
   if (!schedule) return ALL_DAY;
@@ -109,25 +89,6 @@ export function nextPaidMinute(tariff: Tariff, from: Instant): string | null {
   return null;
 }
 
-export const weeklySchedule = (periodsOf: (day: Weekday) => PaidPeriod[]) =>
-  Object.fromEntries(WEEKDAYS.map((day) => [day, periodsOf(day)])) as WeeklySchedule;
-
-/** Neighbouring days with the same hours, under a name such as `Mon–Fri`. */
-export function dayRuns(schedule: WeeklySchedule) {
-  const runs: { first: Weekday; last: Weekday; periods: PaidPeriod[] }[] = [];
-  for (const day of WEEKDAYS) {
-    const run = runs.at(-1);
-    if (run && JSON.stringify(run.periods) === JSON.stringify(schedule[day])) run.last = day;
-    else runs.push({ first: day, last: day, periods: schedule[day] });
-  }
-  return runs.map(({ first, last, periods }) => ({
-    days: localise((locale) =>
-      [...new Set([first, last])].map((day) => WEEKDAY_NAMES[day][locale]).join('–'),
-    ),
-    periods,
-  }));
-}
-
 /** The tariff as it is for someone who pays nothing on certain days. */
 export function withFreeDays(tariff: Tariff, days: Omit<DatedHours, 'periods'>[]): Tariff {
   if (days.length === 0) return tariff;
@@ -137,7 +98,3 @@ export function withFreeDays(tariff: Tariff, days: Omit<DatedHours, 'periods'>[]
     exceptions: [...days.map((range) => ({ ...range, periods: [] })), ...tariff.exceptions],
   };
 }
-
-/** Of one day's periods in order, the first that begins before the one before it has ended. */
-export const firstOverlap = (periods: PaidPeriod[]) =>
-  periods.find(({ from }, index) => from < (periods[index - 1]?.to ?? ''));

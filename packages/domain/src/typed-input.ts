@@ -1,3 +1,5 @@
+import type { Localised } from './language.ts';
+
 /** Turns Arabic-Indic and Persian digits, and the Arabic decimal mark, into their ASCII forms. */
 export function normaliseDigits(text: string): string {
   return (
@@ -23,6 +25,13 @@ export function normaliseLine(text: string): string {
 }
 
 export const searchKey = (text: string) => foldArabic(normaliseCode(text)).replace(/['’.]/g, '');
+
+/** Gives a test that every typed word is somewhere in some texts, in either language. */
+export function searchFor(typed: string) {
+  const words = typed.split(/\s+/).map(searchKey).filter(Boolean);
+  return (...texts: Localised[]) =>
+    words.every((word) => texts.some(({ en, ar }) => searchKey(`${en}|${ar}`).includes(word)));
+}
 
 /** Folds the Arabic spellings that people do not tell apart when they type. */
 export function foldArabic(text: string): string {

@@ -1,8 +1,8 @@
 import { addDays, startOfDubaiDay } from './calendar.ts';
 import type { Localised } from './language.ts';
 import { openingPeriods, type OpeningHours } from './locations.ts';
-import { minuteOfDay } from './tariffs.ts';
 import { addMinutes, dubaiDate, hasPassed, MINUTE_MS, msBetween, type Instant } from './time.ts';
+import { minuteOfDay } from './weekly-schedules.ts';
 
 export const SLOT_MINUTES = 30;
 export const BOOKING_DAYS_AHEAD = 30;
