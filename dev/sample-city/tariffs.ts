@@ -1,15 +1,7 @@
 import type { TariffException } from '@city/contract';
-import type { PaidPeriod, WeeklySchedule } from '@city/domain';
+import { weeklySchedule, type PaidPeriod, type WeeklySchedule } from '@city/domain';
 
-const exceptSunday = (paid: PaidPeriod[]): WeeklySchedule => ({
-  mon: paid,
-  tue: paid,
-  wed: paid,
-  thu: paid,
-  fri: paid,
-  sat: paid,
-  sun: [],
-});
+const exceptSunday = (paid: PaidPeriod[]) => weeklySchedule((day) => (day === 'sun' ? [] : paid));
 
 const daytime = exceptSunday([{ from: '08:00', to: '22:00' }]);
 const withPeaks = (rateFilsPerHour: number) =>

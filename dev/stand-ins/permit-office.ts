@@ -1,5 +1,6 @@
 import type { PermitRecord } from '../../apps/server/src/integrations/permit-office/index.ts';
 import { table } from './page.ts';
+import { requireApiKey } from './require-api-key.ts';
 import type { StandIn, StandInContext } from './stand-in.ts';
 
 const API_KEY = 'permit-office-development-key';
@@ -12,8 +13,8 @@ export function createPermitOffice({ shelf }: StandInContext) {
     environment: (url) => ({ PERMIT_OFFICE_URL: url, PERMIT_OFFICE_API_KEY: API_KEY }),
 
     routes(http) {
-      http.put<{ Body: PermitRecord }>('/permits/:reference', async ({ headers, body }, reply) => {
-        if (headers.authorization !== `Bearer ${API_KEY}`) return reply.code(401).send();
+      http.addHook('onRequest', requireApiKey(API_KEY));
+      http.put<{ Body: PermitRecord }>('/permits/:reference', async ({ body }, reply) => {
         if (body.version > (permits.get(body.reference)?.version ?? 0))
           await permits.set(body.reference, body);
         return reply.code(204).send();

@@ -4,6 +4,7 @@ import type { RenewalRequest } from '../../apps/server/src/integrations/registry
 import { createLicences } from './licences.ts';
 import { accepting, choices, table } from './page.ts';
 import type { LicenceRecord, People } from './people.ts';
+import { requireApiKey } from './require-api-key.ts';
 import type { StandIn, StandInContext } from './stand-in.ts';
 
 const API_KEY = 'registry-development-key';
@@ -50,9 +51,7 @@ export function createRegistry(context: StandInContext, people: People) {
     environment: (url) => ({ REGISTRY_URL: url, REGISTRY_API_KEY: API_KEY }),
 
     routes(http) {
-      http.addHook('onRequest', async ({ headers }, reply) => {
-        if (headers.authorization !== `Bearer ${API_KEY}`) await reply.code(401).send();
-      });
+      http.addHook('onRequest', requireApiKey(API_KEY));
 
       http.post<Lookup>('/people/lookup', ({ body }, reply) => {
         const person = people.byEmiratesId(body.emiratesId);

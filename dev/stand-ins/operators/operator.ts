@@ -2,6 +2,7 @@ import { addMinutes, formats, hasPassed } from '@city/domain';
 import type { FastifyInstance } from 'fastify';
 import { html } from 'ghtml';
 import { choices, table } from '../page.ts';
+import { requireApiKey } from '../require-api-key.ts';
 import type { StandIn, StandInContext } from '../stand-in.ts';
 
 interface Options {
@@ -76,9 +77,7 @@ export function createOperator(
     environment: (url) => ({ [`${settingPrefix}_URL`]: url, [`${settingPrefix}_API_KEY`]: apiKey }),
 
     routes(http) {
-      http.addHook('onRequest', async ({ headers }, reply) => {
-        if (headers.authorization !== `Bearer ${apiKey}`) await reply.code(401).send();
-      });
+      http.addHook('onRequest', requireApiKey(apiKey));
       http.post<{ Body: { number: string } }>(
         '/accounts/lookup',
         async ({ body }, reply) => (await balances.find(body.number)) ?? reply.code(404).send(),
