@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   answerInBrowser,
   createTestDevice,
@@ -7,6 +7,7 @@ import {
   tap,
   waitForBrowser,
 } from '../../../../../test/screens/index.tsx';
+import { createStorage, defineUnsent } from '../../storage/index.ts';
 
 test('a callback that arrives after the browser was reported dismissed still signs in', async () => {
   const device = createTestDevice();
@@ -44,11 +45,31 @@ test('tokens that outlived an uninstall are wiped, and Welcome shows', async () 
 
 test('a cold start with no connection stays signed in, and shows Home as it was saved', async () => {
   const { device, quit } = await launchSignedIn();
+  await screen.findByText('Add a vehicle to start parking');
   await quit();
 
   await launch({ ...device, apiUrl: 'unreachable://server' });
   expect(await screen.findByText('Noor')).toBeVisible();
   expect(await screen.findByText(/You are offline. Shown as of/)).toBeVisible();
+});
+
+test('signing out shows Welcome only once unsent work is wiped', async () => {
+  const { device } = await launchSignedIn();
+  const draft = defineUnsent(JSON.parse(device.readStores().secrets.profile).id, 'draft');
+  await createStorage(device).write(draft, 'A pothole');
+  const remove = device.localDatabase.remove.bind(null);
+  const wipedBeforeWelcome = [];
+  device.localDatabase.remove = async (key) => {
+    await new Promise((resolve) => setTimeout(resolve, 20));
+    if (!screen.queryByText('Sign in with UAE PASS')) wipedBeforeWelcome.push(key);
+    await remove(key);
+  };
+
+  await tap('Profile');
+  await tap('Sign out');
+  await fireEvent.press((await screen.findAllByRole('button', { name: 'Sign out' })).at(-1));
+  expect(await screen.findByText('Sign in with UAE PASS')).toBeVisible();
+  expect(wipedBeforeWelcome).toContain(draft.key);
 });
 
 test('a sign-in that the server has ended leads to Welcome, with the reason and nothing kept', async () => {

@@ -62,24 +62,30 @@ export const keepProfile =
     ]);
   };
 
+/** Wipes before Welcome shows, since that is when people close the app. */
 const forgetUser =
-  (): Thunk =>
+  ({ withUnsentOf }: { withUnsentOf?: string } = {}): Thunk =>
   async (dispatch, _, { client, device, storage }) => {
+    const wipe = () =>
+      Promise.all([
+        device.secureStorage.remove(PROFILE_KEY),
+        storage.forgetUser(),
+        withUnsentOf && storage.removeUnsent(defineUnsent(withUnsentOf)),
+      ]);
     // Not awaited, since giving up the push token can wait for a connection.
     void device.notifications.forgetUser();
-    await Promise.all([client.forgetTokens(), storage.forgetUser()]);
+    await Promise.all([client.forgetTokens(), wipe()]);
     dispatch(signedOut());
     dispatch(api.util.resetApiState());
     // Until the reset, an answer that was under way could still be saved.
-    await Promise.all([device.secureStorage.remove(PROFILE_KEY), storage.forgetUser()]);
+    await wipe();
     device.pickers.forgetUser();
   };
 
 export const accountDeleted =
   (userId: string): Thunk =>
-  async (dispatch, _, { storage }) => {
-    await dispatch(forgetUser());
-    await storage.removeUnsent(defineUnsent(userId));
+  async (dispatch) => {
+    await dispatch(forgetUser({ withUnsentOf: userId }));
     dispatch(signInProgressed({ step: 'deleted' }));
   };
 
@@ -112,11 +118,9 @@ export const signInLost = (): Thunk<void, WithSession> => async (dispatch, getSt
 /** Works offline too. The tokens are then gone from the phone, and lapse on the server. */
 export const signOut =
   (): Thunk<void, WithSession> =>
-  async (dispatch, getState, { client, storage }) => {
-    const { profile } = getState().session;
+  async (dispatch, getState, { client }) => {
     const tokens = await client.readTokens();
-    await dispatch(forgetUser());
-    if (profile) await storage.removeUnsent(defineUnsent(profile.id));
+    await dispatch(forgetUser({ withUnsentOf: getState().session.profile?.id }));
     if (tokens)
       await client
         .callAnonymously('POST /v1/auth/sign-out', { body: { refreshToken: tokens.refreshToken } })
