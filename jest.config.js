@@ -1,3 +1,5 @@
+import { WORKERS } from './test/support/workers.ts';
+
 /** Libraries that publish only modules, or React Native's own syntax. */
 const UNCOMPILED = [
   '(jest-)?react-native',
@@ -31,7 +33,10 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
   // The presets stub the phone's network, so requests go through Node's instead.
   moduleNameMapper: { '^axios$': 'axios/dist/node/axios.cjs' },
-  setupFilesAfterEnv: ['<rootDir>/../../test/screens/native-modules.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/../../test/screens/native-modules.ts',
+    '<rootDir>/../../test/screens/leave-nothing-running.ts',
+  ],
 });
 
 export default {
@@ -39,6 +44,5 @@ export default {
   globalSetup: './test/screens/global-setup.js',
   globalTeardown: './test/screens/global-teardown.js',
   testTimeout: 180_000,
-  // An app that has quit leaves its cache's timers behind.
-  forceExit: true,
+  maxWorkers: WORKERS,
 };

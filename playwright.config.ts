@@ -4,9 +4,10 @@ import { WORKERS } from './test/support/workers.ts';
 
 export default defineConfig({
   testDir: 'test/e2e',
-  globalSetup: './test/e2e/support/export-app.ts',
+  globalSetup: ['./test/support/migrate-once.ts', './test/e2e/support/export-app.ts'],
   fullyParallel: true,
-  workers: WORKERS,
+  // One more, since a journey also waits for the app's own timeouts.
+  workers: WORKERS + 1,
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 20_000 },
@@ -21,7 +22,12 @@ export default defineConfig({
     // Each test would otherwise download the whole app. The offline tests allow it.
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',
-    launchOptions: chromiumOptions(),
+    launchOptions: chromiumOptions([
+      // A page lives for seconds here, so optimising its scripts costs more than it saves.
+      '--js-flags=--no-turbofan --no-maglev',
+      // A stand-in's window then shares the app's process.
+      '--disable-site-isolation-trials',
+    ]),
   },
   projects: [
     { name: 'en', use: { locale: 'en-GB', colorScheme: 'light' } },

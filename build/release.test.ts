@@ -6,11 +6,12 @@ import { text } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import getPort from 'get-port';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { databaseUrl, dropDatabase, ensureDatabase, withClient } from '../dev/database.ts';
+import { withClient } from '../dev/database.ts';
 import { serverEnvironment } from '../dev/server/environment.ts';
 import { createMovableClock } from '../dev/stand-ins/movable-clock.ts';
 import { createMemoryShelf } from '../dev/stand-ins/shelf.ts';
 import { startStandIns } from '../dev/stand-ins/start.ts';
+import { throwawayDatabase } from '../test/support/databases.ts';
 import { newDriver, writeTemporaryFile, zoneFeature, zoneFile } from '../test/support/index.ts';
 import { bundleServer } from './bundle-server.ts';
 import { finishRelease } from './release.ts';
@@ -36,11 +37,9 @@ test(
     const cwd = dirname(zones);
     await installRelease(cwd);
 
-    const [url, apiUrl, shelf] = [
-      databaseUrl(`city_test_release_${process.pid}`),
-      `http://127.0.0.1:${await getPort()}`,
-      createMemoryShelf(),
-    ];
+    const { url, drop } = await throwawayDatabase();
+    const apiUrl = `http://127.0.0.1:${await getPort()}`;
+    const shelf = createMemoryShelf();
     const place = {
       apiUrl,
       consoleUrl: 'http://console.example',
@@ -48,8 +47,7 @@ test(
       clock: createMovableClock(shelf),
     };
     const standIns = await startStandIns({ ...place, shelf, hostname: '127.0.0.1', port: 0 });
-    await ensureDatabase(url);
-    onTestFinished(() => standIns.stop().then(() => dropDatabase(url)));
+    onTestFinished(() => standIns.stop().then(drop));
     const env = {
       ...serverEnvironment({ ...place, databaseUrl: url, appOrigins: [] }),
       ...standIns.environment,

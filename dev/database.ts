@@ -32,11 +32,13 @@ const onServer = (statement: string) =>
 
 const UNKNOWN_DATABASE = '3D000';
 
-export async function ensureDatabase(url: string): Promise<void> {
+export async function ensureDatabase(url: string, template = 'template1'): Promise<void> {
   try {
     await withClient(url, (client) => client.query('select')).catch((error: pg.DatabaseError) => {
       if (error.code !== UNKNOWN_DATABASE) throw error;
-      return onServer(`create database ${quotedName(url)}`);
+      return onServer(
+        `create database ${quotedName(url)} template ${pg.escapeIdentifier(template)}`,
+      );
     });
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;

@@ -1,9 +1,8 @@
-import { randomBytes } from 'node:crypto';
 import { mkdtempDisposable } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import getPort from 'get-port';
-import { databaseUrl, dropDatabase, ensureDatabase, withClient } from '../../dev/database.ts';
+import { withClient } from '../../dev/database.ts';
 import { serverEnvironment } from '../../dev/server/environment.ts';
 import { openDatabase } from '../../apps/server/src/platform/database/connection.ts';
 import { createLog } from '../../apps/server/src/platform/log.ts';
@@ -11,6 +10,7 @@ import { loadSampleCity } from '../../dev/sample-city/load.ts';
 import { createMovableClock } from '../../dev/stand-ins/movable-clock.ts';
 import { createMemoryShelf } from '../../dev/stand-ins/shelf.ts';
 import { startStandIns } from '../../dev/stand-ins/start.ts';
+import { throwawayDatabase } from '../support/databases.ts';
 import { clockFromOpening } from '../support/start-city.ts';
 import { createDice } from './dice.ts';
 import { createMachine } from './machines.ts';
@@ -26,9 +26,7 @@ export async function startCluster(seed: number) {
   const tally = (fault: string) => void (faults[fault] = (faults[fault] ?? 0) + 1);
   const storm = new AbortController();
 
-  const url = databaseUrl(`city_drill_${randomBytes(6).toString('hex')}`);
-  await ensureDatabase(url);
-  running.defer(() => dropDatabase(url));
+  const { url } = running.use(await throwawayDatabase());
   const files = running.use(await mkdtempDisposable(join(tmpdir(), 'city-files-')));
 
   const ports = [await getPort({ host: LOOPBACK }), await getPort({ host: LOOPBACK })];

@@ -3,7 +3,8 @@ import { readdirSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { withClient } from '../../dev/database.ts';
-import { emptyDatabase, readAnswers, readTables, runTool, serveCopy } from '../support/copies.ts';
+import { readAnswers, readTables, runTool, serveCopy } from '../support/copies.ts';
+import { throwawayDatabase } from '../support/databases.ts';
 import { cityForFile, createApiClient, RETURN_URL, writeTemporaryFile } from '../support/index.ts';
 import { regularUser } from '../support/regular.ts';
 
@@ -23,7 +24,7 @@ test.each(readdirSync(RELEASES))('the database and files of %s open whole', asyn
   const { savedAt, encryptionSecret, refreshToken, answers } = JSON.parse(
     await read('expected.json'),
   );
-  await using database = await emptyDatabase();
+  await using database = await throwawayDatabase();
   await withClient(database.url, async (client) => client.query(await read('database.sql')));
   const saved = await readTables(database.url);
 
@@ -68,7 +69,7 @@ test('a backup that is made and restored as the manual says has every row, and s
   const backup = await writeTemporaryFile('', 'city.dump');
   await runTool('pg_dump', '--format=custom', `--file=${backup}`, DATABASE_URL);
 
-  await using database = await emptyDatabase();
+  await using database = await throwawayDatabase();
   await runTool(
     'pg_restore',
     '--single-transaction',

@@ -1,5 +1,5 @@
+import { globSync } from 'node:fs';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { getMockContext } from 'expo-router/testing-library';
 import { createApp } from '../../apps/mobile/src/create-app.tsx';
 import { texts as auth } from '../../apps/mobile/src/features/auth/texts.ts';
 import { texts as profile } from '../../apps/mobile/src/features/profile/texts.ts';
@@ -7,9 +7,16 @@ import { createTestDevice, type TestDevice } from './test-device.tsx';
 
 export { createTestDevice };
 
+const ROUTES_FOLDER = 'apps/mobile/src/app';
+
+/** What Metro's `require.context` gives. The router's own stand-in would load Reanimated for nothing. */
+const routes = Object.assign((file: string) => require(`../../${ROUTES_FOLDER}/${file}`), {
+  keys: () => globSync('**/*.tsx', { cwd: ROUTES_FOLDER }).map((file) => `./${file}`),
+});
+
 /** Starts the whole app from cold, as after the system has killed it. */
 export async function launch(device: TestDevice) {
-  const App = createApp(device, getMockContext('apps/mobile/src/app'));
+  const App = createApp(device, routes);
   return render(<App />);
 }
 

@@ -2,6 +2,9 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// React notes a stack for each element, and Jest asks for a hundred frames.
+Error.stackTraceLimit = 10;
+
 // Replies come from a real server in their own time, so tests wait for the screen, not for act().
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;

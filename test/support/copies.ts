@@ -1,21 +1,14 @@
 import { execFile } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
 import { promisify } from 'node:util';
 import getPort from 'get-port';
 import { connectServices } from '../../apps/server/src/integrations/index.ts';
 import type { Settings } from '../../apps/server/src/platform/settings.ts';
 import { start } from '../../apps/server/src/start.ts';
-import { databaseUrl, dropDatabase, ensureDatabase, withClient } from '../../dev/database.ts';
+import { withClient } from '../../dev/database.ts';
 import type { City } from './start-city.ts';
 
 export const runTool = async (name: string, ...args: string[]) =>
   (await promisify(execFile)(name, args, { maxBuffer: 1e8 })).stdout;
-
-export async function emptyDatabase() {
-  const url = databaseUrl(`city_test_${randomBytes(6).toString('hex')}`);
-  await ensureDatabase(url);
-  return { url, [Symbol.asyncDispose]: () => dropDatabase(url) };
-}
 
 /** Every row of ours, by table. */
 export const readTables = (url: string) =>

@@ -1,12 +1,11 @@
-import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { addMs } from '@city/domain';
 import getPort from 'get-port';
-import { databaseUrl, dropDatabase, ensureDatabase } from '../../dev/database.ts';
 import { startSystem } from '../../dev/server/start-system.ts';
 import { createMemoryShelf } from '../../dev/stand-ins/shelf.ts';
+import { throwawayDatabase } from './databases.ts';
 
 /** A Monday, 09:00 in Dubai. Far from the machine's own time, so that any use of that shows. */
 const OPENING_TIME = new Date('2030-01-07T05:00:00Z');
@@ -21,13 +20,12 @@ export function clockFromOpening(isLive: boolean) {
  * by itself: the clock stands still, and jobs and webhooks wait for the test.
  */
 export async function startCity({ isLive = false, settings = {} } = {}) {
-  const url = databaseUrl(`city_test_${randomBytes(6).toString('hex')}`);
-  await ensureDatabase(url);
+  const database = await throwawayDatabase(process.env.TEST_TEMPLATE_DATABASE);
   const apiPort = await getPort({ host: '127.0.0.1' });
   const filesFolder = await mkdtemp(join(tmpdir(), 'city-files-'));
 
   const system = await startSystem({
-    databaseUrl: url,
+    databaseUrl: database.url,
     shelf: createMemoryShelf(),
     listenHost: '127.0.0.1',
     hostname: '127.0.0.1',
@@ -58,7 +56,7 @@ export async function startCity({ isLive = false, settings = {} } = {}) {
     },
     async stop() {
       await system.stop();
-      await Promise.all([dropDatabase(url), rm(filesFolder, { recursive: true })]);
+      await Promise.all([database.drop(), rm(filesFolder, { recursive: true })]);
     },
   };
 }

@@ -8,15 +8,13 @@ import { CONSOLE_DIR, WEB_APP_DIR } from './export-app.ts';
 const BROWSER_NOISE = /Failed to load resource|GL Driver Message|blocked by Playwright/;
 
 /** Gives a list that fills with whatever the pages complain of. */
-async function watch(context: BrowserContext) {
+function watch(context: BrowserContext) {
   const complaints: string[] = [];
   context.on('weberror', (error) => complaints.push(String(error.error())));
   context.on('console', (message) => {
     if (['error', 'warning'].includes(message.type()) && !BROWSER_NOISE.test(message.text()))
       complaints.push(message.text());
   });
-  // No test reaches beyond this machine, so the map shows its bundled outline.
-  await context.route(/^https:/, (route) => route.abort());
   return complaints;
 }
 
@@ -31,7 +29,7 @@ export const test = base.extend<{ city: City; app: App; desk: Desk }>({
   },
 
   app: async ({ city, context, page }, provide, testInfo) => {
-    const complaints = await watch(context);
+    const complaints = watch(context);
     await provide(createAppDriver(page, city, testInfo.project.name));
     await context.close();
     expect(complaints).toEqual([]);
@@ -39,7 +37,7 @@ export const test = base.extend<{ city: City; app: App; desk: Desk }>({
 
   desk: async ({ city, browser }, provide, testInfo) => {
     const context = await browser.newContext(DESKTOP);
-    const complaints = await watch(context);
+    const complaints = watch(context);
     await provide(createDeskDriver(await context.newPage(), city, testInfo.project.name));
     await context.close();
     expect(complaints).toEqual([]);

@@ -1,7 +1,6 @@
-import { randomBytes } from 'node:crypto';
 import getPort from 'get-port';
 import { expect, onTestFinished, test } from 'vitest';
-import { databaseUrl, dropDatabase, ensureDatabase } from '../../../../dev/database.ts';
+import { throwawayDatabase } from '../../../../test/support/databases.ts';
 import { cityForFile, createApiClient, newDriver, signIn } from '../../../../test/support/index.ts';
 import { connectServices } from '../integrations/index.ts';
 import { start } from '../start.ts';
@@ -45,14 +44,13 @@ test('a user who floods is refused, and their neighbour at the same address is n
 });
 
 test('servers that start together migrate once, and stay alive but not ready without the database', async () => {
-  const DATABASE_URL = databaseUrl(`city_test_${randomBytes(6).toString('hex')}`);
-  await ensureDatabase(DATABASE_URL);
-  onTestFinished(() => dropDatabase(DATABASE_URL));
+  const database = await throwawayDatabase();
+  onTestFinished(database.drop);
   const urls = await Promise.all(
     [1, 2, 3].map(async () => {
       const settings = {
         ...city.settings,
-        DATABASE_URL,
+        DATABASE_URL: database.url,
         PORT: await getPort(),
         METRICS_PORT: undefined,
       };
@@ -68,7 +66,7 @@ test('servers that start together migrate once, and stay alive but not ready wit
   );
   expect(await Promise.all(urls.map((url) => statusOf(`${url}/ready`)))).toEqual([200, 200, 200]);
 
-  await dropDatabase(DATABASE_URL);
+  await database.drop();
   expect([await statusOf(`${urls[0]}/health`), await statusOf(`${urls[0]}/ready`)]).toEqual([
     200, 503,
   ]);

@@ -1,0 +1,51 @@
+import { readFileSync } from 'node:fs';
+import { expect, type Page } from '@playwright/test';
+
+const AXE = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
+
+/** Runs in the page. Only the violations cross back, since axe's whole report is slow to carry. */
+async function wcagViolations() {
+  const { violations } = await window.axe.run({
+    runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+    resultTypes: ['violations'],
+    reporter: 'no-passes',
+    selectors: false,
+  });
+  return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
+
+/** Runs in the page. What is meant to scroll sideways is left out. */
+function wordsPastTheEdge() {
+  const scrollsSideways = (element: Element | null): boolean =>
+    element !== null &&
+    (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+  return [...document.querySelectorAll('[dir]:not(:has(*))')]
+    .filter((words) => {
+      const { left, right } = words.getBoundingClientRect();
+      return (
+        (left < -1 || right > document.documentElement.clientWidth + 1) && !scrollsSideways(words)
+      );
+    })
+    .map(({ textContent }) => textContent);
+}
+
+/** Runs in the page. */
+async function transitionsEnded() {
+  const finite = document
+    .getAnimations()
+    .filter(({ effect }) => effect?.getTiming().iterations === 1);
+  await Promise.allSettled(finite.map(({ finished }) => finished));
+}
+
+/** Holds the screen to WCAG 2.2 AA and to its width. Saves a picture in SCREENSHOTS, if set. */
+export async function inspect(page: Page, name: string) {
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await page.evaluate(transitionsEnded);
+  if (process.env.SCREENSHOTS) {
+    await page.waitForTimeout(1000);
+    await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}.png` });
+  }
+  expect.soft(await page.evaluate(wordsPastTheEdge), name).toEqual([]);
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE);
+  expect.soft(await page.evaluate(wcagViolations), name).toEqual([]);
+}
