@@ -1,4 +1,4 @@
-import { useSegments } from 'expo-router';
+import { usePathname, useSegments } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { NotLoaded } from './api/index.ts';
 import type * as deferred from './deferred.ts';
@@ -27,9 +27,10 @@ export const deferredScreen = (draw: (code: Deferred) => ReactElement) =>
     return screen ?? <WaitingScreen {...waiting} />;
   };
 
-/** Loads the rest of the app as soon as Home has something to show, so that no tap waits for it. */
+/** Loads the rest of the app once Home has something to show or is out of sight, so that no tap waits. */
 export function AfterHome() {
   const { data, error } = useDashboardQuery();
-  const { code } = useDeferred(Boolean(data ?? error));
-  return code && <code.Background />;
+  const isElsewhere = usePathname() !== '/';
+  const { code } = useDeferred(isElsewhere || Boolean(data ?? error));
+  return useMemo(() => code && <code.Background />, [code]);
 }
