@@ -10,6 +10,7 @@ import { fieldsOf, ROUTES, validInputsFor, withField } from './valid-inputs.ts';
 /** Stated here as well as in the contract, so that no endpoint is opened to everyone by a slip. */
 const OPEN_TO_ALL = [
   'GET /v1/auth/callback',
+  'GET /v1/auth/login',
   'GET /v1/fees',
   'GET /v1/forecasts',
   'GET /v1/forecasts/:zoneId',

@@ -90,18 +90,36 @@ test('a change that the server does not get is rolled back, with the reason', as
   await expect(app.role('radio', /Driver/)).toBeChecked();
 });
 
-test('after signing out, the next person sees nothing of the last', async ({ app, city }) => {
+test('after signing out, the next person sees nothing of the last', async ({
+  app,
+  city,
+  context,
+}) => {
   const driver = await newDriver(city);
   await driver.park(60);
   await app.enter(driver.key);
   await expect(app.role('timer')).toBeVisible();
-  await app.button('Profile').click();
-  await app.button('Sign out').click();
-  await app.role('dialog').getByRole('button', { name: 'Sign out' }).click();
+  const signOut = async () => {
+    await app.button('Profile').click();
+    await app.button('Sign out').click();
+    const logout = await app.openPopup(
+      app.role('dialog').getByRole('button', { name: 'Sign out' }),
+    );
+    await expect.poll(() => logout.isClosed()).toBe(true);
+  };
+  const knownToUaePass = async () =>
+    (await context.cookies()).find(({ name }) => name === 'uae-pass')?.value;
+  await context.setOffline(true);
+  await signOut();
+  expect(await knownToUaePass()).toBe(driver.key);
+  await context.setOffline(false);
 
   await app.answerPopup(app.button('Sign in with UAE PASS'), 'senior');
   await app.button('Save and continue').click();
   await expect(app.role('heading', 'Obaid')).toBeVisible();
   await expect(app.text('Add a vehicle to start parking')).toBeVisible();
   await expect(app.role('timer')).toBeHidden();
+
+  await signOut();
+  expect(await knownToUaePass()).toBe('');
 });

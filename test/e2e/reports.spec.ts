@@ -242,7 +242,7 @@ test('an expired sign-in keeps the queue for the same user only, and signing out
 }) => {
   const [t, account] = [texts.en, profile.en];
   const signOut = async () => {
-    await app.role('dialog').getByRole('button', { name: account.signOut }).click();
+    await app.openPopup(app.role('dialog').getByRole('button', { name: account.signOut }));
     await expect(app.button(auth.en.signIn)).toBeVisible();
   };
   const returnAsDriver = async (path: string) => {

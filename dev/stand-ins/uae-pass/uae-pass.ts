@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { FastifyReply } from 'fastify';
 import { table } from '../page.ts';
 import type { People, Person } from '../people.ts';
 import type { StandIn, StandInContext } from '../stand-in.ts';
@@ -7,6 +8,9 @@ import { sendSignInPage } from './sign-in-page.ts';
 
 const CLIENT = { id: 'city-transport-development', secret: 'uae-pass-development-secret' };
 const CLIENT_AUTHORIZATION = `Basic ${btoa(`${CLIENT.id}:${CLIENT.secret}`)}`;
+
+const SESSION = /\buae-pass=([^;]+)/;
+const sessionCookie = (personKey = '') => `uae-pass=${personKey}; Path=/uae-pass/; HttpOnly`;
 
 type Fields = Record<string, string | undefined>;
 
@@ -23,6 +27,17 @@ export function createUaePass({ apiUrl }: StandInContext, people: People): Stand
     query.scope &&
     query.acr_values;
 
+  function sendBack(reply: FastifyReply, { scope = '', state = '' }: Fields, person?: Person) {
+    const code = randomUUID();
+    if (person) codes.set(code, { person, scope });
+    const answer = new URLSearchParams(
+      person ? { code, state } : { error: 'access_denied', state },
+    );
+    return reply
+      .header('set-cookie', sessionCookie(person?.key))
+      .redirect(`${redirectUri}?${answer.toString()}`, 303);
+  }
+
   return {
     title: 'UAE PASS',
     path: 'uae-pass',
@@ -33,8 +48,10 @@ export function createUaePass({ apiUrl }: StandInContext, people: People): Stand
     }),
 
     routes(http) {
-      http.get<{ Querystring: Fields }>('/authorize', ({ query }, reply) => {
+      http.get<{ Querystring: Fields }>('/authorize', ({ headers, query }, reply) => {
         if (!isRegistered(query)) return reply.code(400).send({ error: 'invalid_request' });
+        const known = people.byKey(SESSION.exec(headers.cookie ?? '')?.[1] ?? '');
+        if (known) return sendBack(reply, query, known);
         return sendSignInPage(reply, people.all(), query.ui_locales === 'ar' ? 'ar' : 'en');
       });
 
@@ -43,12 +60,12 @@ export function createUaePass({ apiUrl }: StandInContext, people: People): Stand
         async ({ query, body }, reply) => {
           const person =
             body.person === 'new' ? await people.invent() : people.byKey(body.person ?? '');
-          const code = randomUUID();
-          if (person) codes.set(code, { person, scope: query.scope ?? '' });
-          const answer = new URLSearchParams(person ? { code } : { error: 'access_denied' });
-          answer.set('state', query.state ?? '');
-          return reply.redirect(`${redirectUri}?${answer.toString()}`, 303);
+          return sendBack(reply, query, person);
         },
+      );
+
+      http.get<{ Querystring: Fields }>('/logout', ({ query }, reply) =>
+        reply.header('set-cookie', sessionCookie()).redirect(query.redirect_uri ?? '/'),
       );
 
       http.post<{ Body: Fields }>('/token', ({ headers, body: { code = '', ...body } }, reply) => {

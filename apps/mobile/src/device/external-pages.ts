@@ -2,6 +2,8 @@
 export interface ExternalPages {
   /** Where the server sends such a page when it is finished. */
   returnUrl: string;
+  /** Whether such a page can still know whoever used it last. */
+  keepsCookies: boolean;
   /** Call it during the tap, before any `await`. A browser blocks a window opened later. */
   reserve(): {
     /** Resolves when the page is gone, after any return has been announced. Rejects if it cannot open. */

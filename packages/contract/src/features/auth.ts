@@ -29,18 +29,26 @@ export type SignIn = Static<typeof SignIn>;
 
 const State = Text(100);
 const AuthorizationCode = Text(2000);
-const WithRefreshToken = Exact({ refreshToken: Text(100) });
+const CodeChallenge = Type.String({ pattern: '^[\\w-]{43}$' });
+const RefreshToken = Text(100);
 
 export const authEndpoints = defineEndpoints({
   'POST /v1/auth/attempts': {
     audience: 'public',
     summary: 'Begin a UAE PASS sign-in with an S256 PKCE challenge',
     body: Exact({
-      codeChallenge: Type.String({ pattern: '^[\\w-]{43}$' }),
+      codeChallenge: CodeChallenge,
       returnUrl: ReturnUrl,
       locale: Locale,
+      keepsCookies: Type.Optional(Type.Boolean()),
     }),
     response: Type.Object({ state: Type.String(), authorizeUrl: Type.String() }),
+  },
+  'GET /v1/auth/login': {
+    audience: 'public',
+    summary: 'Where UAE PASS’s logout returns before a sign-in; forwards to its login',
+    query: Type.Object({ state: State, codeChallenge: CodeChallenge, locale: Locale }),
+    redirects: true,
   },
   'GET /v1/auth/callback': {
     audience: 'public',
@@ -66,13 +74,14 @@ export const authEndpoints = defineEndpoints({
   'POST /v1/auth/refresh': {
     audience: 'public',
     summary: 'Exchange a refresh token for the next pair of tokens, and read Home with them',
-    body: WithRefreshToken,
+    body: Exact({ refreshToken: RefreshToken }),
     response: Type.Object({ ...Tokens.properties, dashboard: Type.Optional(Dashboard) }),
   },
   'POST /v1/auth/sign-out': {
     audience: 'public',
-    summary: 'End the sign-in to which a refresh token belongs',
-    body: WithRefreshToken,
+    summary: 'End the sign-in to which a refresh token belongs, and say where to end UAE PASS’s',
+    body: Exact({ refreshToken: RefreshToken, returnUrl: ReturnUrl }),
+    response: Type.Object({ logoutUrl: Type.String() }),
   },
   'GET /v1/sign-ins': {
     audience: 'user',

@@ -6,6 +6,7 @@ const pause = () => new Promise((resolve) => setTimeout(resolve, CLOSED_CHECK_MS
 
 export const externalPages: ExternalPages = {
   returnUrl: `${location.origin}/return.html`,
+  keepsCookies: true,
 
   reserve() {
     const popup = window.open('', '_blank', 'popup,width=480,height=760');

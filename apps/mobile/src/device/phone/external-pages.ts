@@ -1,5 +1,6 @@
 import * as Linking from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
 import type { ExternalPages } from '../external-pages.ts';
 
 const returnUrl = 'citytransport://return';
@@ -7,6 +8,8 @@ const listeners = new Set<(url: string) => void>();
 
 export const externalPages: ExternalPages = {
   returnUrl,
+  // Only iOS has the ephemeral session. Android's shares its cookies with the browser.
+  keepsCookies: Platform.OS === 'android',
 
   reserve: () => ({
     async show(url) {

@@ -1,6 +1,7 @@
 import { setServerTime } from '@city/client';
 import type { Profile } from '@city/contract';
 import type { Locale } from '@city/domain';
+import { Platform } from 'react-native';
 import { api, savedClockOffsetMs, type Thunk } from '../../api/index.ts';
 import { defineRecord, defineUnsent } from '../../storage/index.ts';
 import {
@@ -118,11 +119,13 @@ export const signInLost = (): Thunk<void, WithSession> => async (dispatch, getSt
 /** Works offline too. The tokens are then gone from the phone, and lapse on the server. */
 export const signOut =
   (): Thunk<void, WithSession> =>
-  async (dispatch, getState, { client }) => {
+  async (dispatch, getState, { client, device: { externalPages } }) => {
+    // UAE PASS asks this of websites, since its own session would let the next person into others.
+    const logoutPage = Platform.OS === 'web' ? externalPages.reserve() : undefined;
     const tokens = await client.readTokens();
     await dispatch(forgetUser({ withUnsentOf: getState().session.profile?.id }));
-    if (tokens)
-      await client
-        .callAnonymously('POST /v1/auth/sign-out', { body: { refreshToken: tokens.refreshToken } })
-        .catch(() => {});
+    const body = { refreshToken: tokens?.refreshToken ?? '', returnUrl: externalPages.returnUrl };
+    const reply = await client.callAnonymously('POST /v1/auth/sign-out', { body }).catch(() => {});
+    if (reply) logoutPage?.show(reply.logoutUrl).catch(() => {});
+    else logoutPage?.discard();
   };

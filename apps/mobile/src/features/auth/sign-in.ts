@@ -48,6 +48,7 @@ export const beginSignIn =
       const body = {
         codeChallenge: await challengeFor(codeVerifier),
         returnUrl: device.externalPages.returnUrl,
+        keepsCookies: device.externalPages.keepsCookies,
         locale: getState().session.locale,
       };
       const { state, authorizeUrl } = await client.callAnonymously(

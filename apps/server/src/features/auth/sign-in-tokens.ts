@@ -1,6 +1,7 @@
-import type { SignIn, Tokens } from '@city/contract';
+import type { InputOf, SignIn, Tokens } from '@city/contract';
 import { addMs, DAY_MS } from '@city/domain';
 import { Refusal } from '../../platform/refusal.ts';
+import { checkReturnUrl } from '../../platform/return-urls.ts';
 import { hashSecret, randomSecret } from '../../platform/secrets.ts';
 import type { AuthContext } from './context.ts';
 import { spendRefreshToken } from './spend-refresh-token.ts';
@@ -34,7 +35,7 @@ export async function refreshSignIn(context: AuthContext, refreshToken: string) 
   const rotated = await rotate(context, refreshToken);
   if (!rotated) {
     // A token that was replaced and comes back has been copied, and the thief cannot be told from the owner.
-    await signOut(context, refreshToken);
+    await revoke(context, refreshToken);
     throw new Refusal('signInRequired');
   }
   // The old token is spent, so a fault in Home must not cost the user the new one.
@@ -70,6 +71,15 @@ function rotate(
 }
 
 export async function signOut(
+  context: AuthContext,
+  { refreshToken, returnUrl }: InputOf<'POST /v1/auth/sign-out'>['body'],
+) {
+  await revoke(context, refreshToken);
+  checkReturnUrl(context.settings, returnUrl);
+  return { logoutUrl: context.identity.logoutUrl(returnUrl) };
+}
+
+async function revoke(
   { db, clock, accessTokens }: AuthContext,
   refreshToken: string,
 ): Promise<void> {

@@ -1,5 +1,6 @@
 import type { InputOf } from '@city/contract';
 import { addMinutes } from '@city/domain';
+import { RawReply } from '../../platform/http/raw-replies.ts';
 import { returnToApp } from '../../platform/http/return-to-app.ts';
 import { unlessOutage } from '../../platform/outside-service.ts';
 import { Refusal } from '../../platform/refusal.ts';
@@ -14,11 +15,25 @@ const ATTEMPT_MINUTES = 30;
 
 const callbackUrl = ({ settings }: AuthContext) => `${settings.PUBLIC_URL}/v1/auth/callback`;
 
+type Login = InputOf<'GET /v1/auth/login'>['query'];
+
+const loginUrl = (context: AuthContext, login: Login) =>
+  context.identity.authorizeUrl({ ...login, redirectUri: callbackUrl(context) });
+
+/** UAE PASS's session can outlive ours in the browser, and would let the next person in as the last. */
+const loginUrlByWayOfLogout = ({ identity, settings }: AuthContext, login: Login) =>
+  identity.logoutUrl(
+    `${settings.PUBLIC_URL}/v1/auth/login?${new URLSearchParams(login).toString()}`,
+  );
+
+export const forwardToLogin = (context: AuthContext, login: Login) =>
+  new RawReply((reply) => reply.redirect(loginUrl(context, login), 303));
+
 export async function beginSignIn(
   context: AuthContext,
-  { codeChallenge, returnUrl, locale }: InputOf<'POST /v1/auth/attempts'>['body'],
+  { codeChallenge, returnUrl, locale, keepsCookies }: InputOf<'POST /v1/auth/attempts'>['body'],
 ) {
-  const { db, clock, settings, identity } = context;
+  const { db, clock, settings } = context;
   checkReturnUrl(settings, returnUrl);
   const state = randomSecret();
   await db
@@ -31,11 +46,8 @@ export async function beginSignIn(
       expires_at: addMinutes(clock.now(), ATTEMPT_MINUTES),
     })
     .execute();
-  const redirectUri = callbackUrl(context);
-  return {
-    state,
-    authorizeUrl: identity.authorizeUrl({ state, codeChallenge, locale, redirectUri }),
-  };
+  const addressOf = keepsCookies ? loginUrlByWayOfLogout : loginUrl;
+  return { state, authorizeUrl: addressOf(context, { state, codeChallenge, locale }) };
 }
 
 /** Ties the code to its attempt, which makes PKCE hold whether or not UAE PASS enforces it. */

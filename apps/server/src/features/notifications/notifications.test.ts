@@ -1,6 +1,12 @@
 import { addMinutes } from '@city/domain';
 import { describe, expect, test } from 'vitest';
-import { cityForFile, newDriver, runAdmin, signIn } from '../../../../../test/support/index.ts';
+import {
+  cityForFile,
+  newDriver,
+  runAdmin,
+  RETURN_URL,
+  signIn,
+} from '../../../../../test/support/index.ts';
 import { registerPhone } from '../../../../../test/support/phones.ts';
 import { notify } from './notify.ts';
 
@@ -105,7 +111,9 @@ describe('push', () => {
       await registerPhone(city, await signIn(city, user.key)),
     ];
     await notify(city.db, message(user));
-    await user.call('POST /v1/auth/sign-out', { body: { refreshToken: user.tokens.refreshToken } });
+    await user.call('POST /v1/auth/sign-out', {
+      body: { refreshToken: user.tokens.refreshToken, returnUrl: RETURN_URL },
+    });
     await tell(user);
     expect([onPhone().length, onTablet().length]).toEqual([0, 2]);
   });

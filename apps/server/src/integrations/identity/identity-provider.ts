@@ -18,6 +18,8 @@ export interface IdentityProvider {
     redirectUri: string;
     locale: Locale;
   }): string;
+  /** A page that ends the provider's own session in the browser, and goes on to `redirectUri`. */
+  logoutUrl(redirectUri: string): string;
   /** Whether the `error` of a callback means that the user backed out. */
   isCancellation(error: string): boolean;
   /** Undefined when the provider rejects the code. */

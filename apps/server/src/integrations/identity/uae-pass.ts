@@ -36,14 +36,14 @@ export function connectUaePass(settings: Settings): IdentityProvider {
         state,
         scope: SCOPES.join(' '),
         acr_values: BROWSER_FLOW,
-        // Its own session outlives ours in the browser, and would let the next person in as the last.
-        prompt: 'login',
         ui_locales: locale,
         code_challenge: codeChallenge,
         code_challenge_method: 'S256',
       });
       return `${base}/authorize?${query.toString()}`;
     },
+
+    logoutUrl: (redirectUri) => `${base}/logout?redirect_uri=${encodeURIComponent(redirectUri)}`,
 
     isCancellation: (error) => CANCELLATIONS.has(error),
 
