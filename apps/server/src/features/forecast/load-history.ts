@@ -4,6 +4,7 @@ import {
   dubaiDate,
   HOUR_MS,
   msBetween,
+  startOfDubaiDay,
   stretchesOf,
   type Tariff,
 } from '@city/domain';
@@ -43,6 +44,17 @@ function paidHoursOf(tariff: Tariff, start: Date): Uint8Array {
   return isPaid;
 }
 
+/** The first counted day, which in a young city is later than twelve weeks ago. */
+async function readStart({ db, now }: Run): Promise<Date> {
+  const first = await db
+    .selectFrom('occupancy_days')
+    .select('day')
+    .orderBy('day')
+    .limit(1)
+    .executeTakeFirst();
+  return first ? startOfDubaiDay(first.day) : historyStart(now);
+}
+
 /** Each zone's counts as whole series: the cars present, then those paid ahead. */
 async function readCounts(db: Database, start: Date) {
   const counts = new Map<string, { days: number; series: Float32Array[] }>();
@@ -73,7 +85,7 @@ async function readCounts(db: Database, start: Date) {
 export async function loadHistory(run: Run) {
   const { db, now, cityShare } = run;
   await rollUp(run);
-  const start = historyStart(now);
+  const start = await readStart(run);
   const hourNow = Math.floor(msBetween(start, now) / HOUR_MS);
   const counts = await readCounts(db, start);
   const places = await db
@@ -90,12 +102,15 @@ export async function loadHistory(run: Run) {
     if (!percent || days < MIN_DAYS) return [];
 
     const isPaid = paidHoursOf(tariff, start);
+    // Before its first session a zone was not empty: nobody paid for it through us.
+    const firstHour = percent.findIndex((cars) => cars > 0);
+    const isCounted = (hour: number) => hour >= firstHour && hour < hourNow;
     const pointsPerCar = 100 / (capacity * (share ?? cityShare));
     series.forEach((values, lead) =>
       values.forEach(
         (cars, hour) =>
           (values[hour] =
-            hour < hourNow && isPaid[hour + lead] ? clampPercent(cars * pointsPerCar) : NaN),
+            isCounted(hour) && isPaid[hour + lead] ? clampPercent(cars * pointsPerCar) : NaN),
       ),
     );
     return { id, percent, paidAhead, isPaid };
