@@ -1,5 +1,12 @@
 import type { Dashboard } from '@city/contract';
-import { isLowBalance, isRenewable, needsRenewing, type Persona } from '@city/domain';
+import {
+  isConcession,
+  isLowBalance,
+  isRenewable,
+  isSamePlate,
+  needsRenewing,
+  type Persona,
+} from '@city/domain';
 import { Fragment } from 'react';
 import { serverNow } from '../../api/index.ts';
 import { BalanceTiles, LinkPrompt, LinkRows, LoadAlert } from '../accounts/index.ts';
@@ -30,12 +37,24 @@ function paymentCards({ openPurchases }: Dashboard): HomeCard[] {
   return [{ key: 'purchases', place: 'payment', content }];
 }
 
+/** Someone whose every vehicle parks free in every zone is not prompted to pay. */
+const neverPays = ({ vehicles, permits }: Dashboard) =>
+  vehicles.every((vehicle) =>
+    permits.some(
+      ({ type, status, plate }) =>
+        status === 'active' && isConcession(type) && plate && isSamePlate(plate, vehicle.plate),
+    ),
+  );
+
 function parkingCards(dashboard: Dashboard, persona: Persona): HomeCard[] {
   const { activeSessions, openPurchases, vehicles } = dashboard;
   const isPaying = openPurchases.some(
     ({ stage, item }) => stage === 'waiting' && item.product === 'parking',
   );
-  const prompt = vehicles.length > 0 ? <ParkPrompt /> : persona !== 'rider' && <NoVehicles />;
+  const prompt =
+    vehicles.length > 0
+      ? !neverPays(dashboard) && <ParkPrompt />
+      : persona !== 'rider' && <NoVehicles />;
   const sessions = activeSessions.map((session) => (
     <SessionCard key={session.id} session={session} />
   ));

@@ -1,6 +1,7 @@
 import { PERMIT_STATUS_TONES } from '@city/client';
 import type { Permit } from '@city/contract';
 import {
+  dubaiDate,
   isConcession,
   isRenewable,
   PERMIT_STATUS_NAMES,
@@ -57,7 +58,8 @@ function PermitDetail({ permit }: { permit: Permit }) {
     if (status === 'draft') return '';
     if (status === 'rejected') return t.reason(timeline.at(-1)?.note?.[locale] ?? '');
     const isUndecided = status === 'submitted' || status === 'underReview';
-    return isUndecided && renewalStartsOn
+    // Once its day has come, an undecided renewal leaves the vehicle uncovered.
+    return isUndecided && renewalStartsOn && renewalStartsOn > dubaiDate(serverNow())
       ? t.renewalFrom(date(renewalStartsOn))
       : t.meanings[status];
   }

@@ -3,6 +3,7 @@ import { ACTION_NAMES, formats, type Locale } from '@city/domain';
 import { expect, test } from 'vitest';
 import { fixedAssistant } from '../../../../../dev/stand-ins/fixed-assistant.ts';
 import { cityForFile, newDriver, signIn } from '../../../../../test/support/index.ts';
+import { newApplicant, newOfficer } from '../../../../../test/support/permits.ts';
 import { assistantFeature } from './feature.ts';
 
 const city = await cityForFile();
@@ -76,6 +77,19 @@ test('fees and documents are the product’s own', async () => {
     /AED\s123\.45[^]*Tenancy contract/,
   );
   expect((await say(user, 'park z214 90 minutes')).text).toMatch(/costs AED\s6\.00/);
+});
+
+test('a holder hears of their latest permit, and is told not to pay only where it is valid', async () => {
+  const holder = await newApplicant(city);
+  const officer = await newOfficer(city);
+  await officer.reject(await holder.apply('resident'));
+  expect((await say(holder, 'my permits')).text).toContain('Rejected');
+  const permit = await holder.apply('resident');
+  expect((await say(holder, 'park z214')).text).not.toContain('permit');
+  await officer.approve(permit);
+  expect((await say(holder, 'my permits')).text).toMatch(/^Resident permit \(D 12345\): Active.*$/);
+  expect((await say(holder, 'park z214')).text).toMatch(/^Your permit covers/);
+  expect((await say(holder, 'park z118')).text).not.toContain('permit');
 });
 
 test('a duration between two steps is rounded up, and the reply says so only then', async () => {

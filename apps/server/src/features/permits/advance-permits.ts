@@ -1,3 +1,4 @@
+import type { Permit } from '@city/contract';
 import { addDays, dubaiDate, isRenewable, renewalOpensOn, type Validity } from '@city/domain';
 import pMap from 'p-map';
 import type { Database } from '../../platform/database/connection.ts';
@@ -6,6 +7,7 @@ import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import type { Context } from '../../platform/feature.ts';
 import { announce, changeStatus } from './change-status.ts';
 import { readPermit } from './read-permits.ts';
+import { reportJob } from './report-permit.ts';
 
 const PERMITS_AT_ONCE = 4;
 
@@ -17,6 +19,9 @@ export function nextDueDay({ validFrom, validTo }: Validity, now: Date): string 
 
 const selectDue = (db: Database, now: Date) =>
   db.selectFrom('permits').where('due_on', '<=', dubaiDate(now));
+
+const hasActiveRenewal = async (tx: Database, userId: string, { renewalId }: Permit, now: Date) =>
+  renewalId !== null && (await readPermit(tx, { id: renewalId, userId }, now)).status === 'active';
 
 async function advancePermit(tx: Database, key: OwnedKey, now: Date): Promise<void> {
   const recorded = await selectDue(tx, now)
@@ -34,7 +39,11 @@ async function advancePermit(tx: Database, key: OwnedKey, now: Date): Promise<vo
     .execute();
   if (permit.status !== recorded.status) {
     await changeStatus(tx, key.id, { status: permit.status, now });
-    await announce(tx, key, now, permit.status === 'active' ? 'active' : 'expired');
+    if (permit.status === 'active') await announce(tx, key, now, 'active');
+    // Its renewal announces itself, and word of an expiry would only alarm.
+    else if (await hasActiveRenewal(tx, key.userId, permit, now))
+      await reportJob.enqueue(tx, key.id, key);
+    else await announce(tx, key, now, 'expired');
   }
   if (isRenewable(permit, now)) await announce(tx, key, now, 'renewalOpen');
 }

@@ -21,7 +21,7 @@ export async function endPermit(
     { status: 'cancelled', now, queue },
     { cancelled_at: now, due_on: null },
   );
-  await announce(tx, key, now, 'cancelled');
+  await announce(tx, key, now, from === 'active' ? 'cancelled' : 'withdrawn');
 }
 
 /**

@@ -18,6 +18,11 @@ const minutesUntil = (moment: Date) => msBetween(city.clock.now(), moment) / MIN
 const refuses = (request, code) => expect(request).rejects.toMatchObject({ code });
 const quote = ({ call }, order) => call('POST /v1/quotes', { body: { order } });
 
+const titlesOf = async ({ call }) =>
+  (await call('GET /v1/notifications', { query: {} })).notifications.map(
+    ({ text }) => text.en.title,
+  );
+
 /** The second step sends what the first has queued. */
 async function passTo(moment: Date) {
   await city.pass(minutesUntil(moment));
@@ -86,12 +91,25 @@ describe('renewal', () => {
     ]);
   });
 
+  test('takes over with no word of an expiry, though the back office hears of it', async () => {
+    const { permit, ...holder } = await newHolder('senior', inDays(0), inDays(0));
+    const renewal = await holder.submit(await holder.copy(permit));
+    await (await newOfficer(city)).approve(renewal, renewal.renewalStartsOn);
+    await passTo(startOfDubaiDay(inDays(1)));
+    expect((await titlesOf(holder)).slice(0, 2)).toEqual([
+      'Your permit is active',
+      'Permit approved',
+    ]);
+    expect(city.standIns.permitOffice.permits.get(permit.reference).status).toBe('expired');
+  });
+
   test('can be cancelled once approved, which leaves the running permit to be renewed again', async () => {
     const { permit, ...holder } = await newHolder('senior', inDays(0), inDays(9));
     const renewal = await holder.submit(await holder.copy(permit));
     await (await newOfficer(city)).approve(renewal, renewal.renewalStartsOn);
     await holder.cancel(await holder.read(renewal));
     expect(await holder.read(permit)).toMatchObject({ status: 'active', renewalId: null });
+    expect((await titlesOf(holder))[0]).toBe('Application cancelled');
     expect((await holder.copy(permit)).renewalStartsOn).toBe(inDays(10));
   });
 

@@ -8,7 +8,7 @@ import {
   type PermitStatus,
 } from '@city/domain';
 
-export type News = Exclude<PermitStatus, 'draft'> | 'renewalOpen';
+export type News = Exclude<PermitStatus, 'draft'> | 'renewalOpen' | 'withdrawn';
 
 type Wording = (days: { from: string; to: string }) => [title: string, detail: string];
 
@@ -20,8 +20,9 @@ const texts = defineTexts<Record<News, Wording>>({
     rejected: () => ['Application rejected', 'Open it to see why, and to send it again.'],
     active: ({ to }) => ['Your permit is active', `Its last day is ${to}.`],
     renewalOpen: ({ to }) => ['You can renew your permit', `Its last day is ${to}.`],
-    expired: ({ to }) => ['Permit expired', `Its last day was ${to}.`],
-    cancelled: () => ['Permit cancelled', 'It does not cover any parking.'],
+    expired: ({ to }) => ['Permit expired', `Its last day was ${to}. Pay for parking from now on.`],
+    cancelled: () => ['Permit cancelled', 'It no longer covers any parking.'],
+    withdrawn: () => ['Application cancelled', 'Any permit that you already have is not affected.'],
   },
   ar: {
     submitted: () => ['استلمنا طلبك', 'سنخبرك فور صدور القرار.'],
@@ -30,8 +31,12 @@ const texts = defineTexts<Record<News, Wording>>({
     rejected: () => ['رُفض الطلب', 'افتحه لمعرفة السبب وإعادة تقديمه.'],
     active: ({ to }) => ['بدأ سريان تصريحك', `آخر يوم لسريانه ${to}.`],
     renewalOpen: ({ to }) => ['يمكنك تجديد تصريحك', `آخر يوم لسريانه ${to}.`],
-    expired: ({ to }) => ['انتهت صلاحية التصريح', `كان آخر يوم لسريانه ${to}.`],
-    cancelled: () => ['أُلغي التصريح', 'لا يغطي هذا التصريح أي وقوف.'],
+    expired: ({ to }) => [
+      'انتهت صلاحية التصريح',
+      `كان آخر يوم لسريانه ${to}. ادفع رسوم المواقف من الآن.`,
+    ],
+    cancelled: () => ['أُلغي التصريح', 'لم يعد يعفيك من رسوم المواقف.'],
+    withdrawn: () => ['أُلغي الطلب', 'لا يؤثر ذلك في أي تصريح سارٍ لديك.'],
   },
 });
 

@@ -35,7 +35,7 @@ const texts = defineTexts({
     fee: (amount) => `رسوم التجديد ${amount} دون التوصيل.`,
     opens: (day) => `يُتاح التجديد في ${day}.`,
     testFee: (amount) => `رسوم الفحص الفني ${amount}`,
-    cancelling: `يمكن إلغاء الحجز واسترداد رسومه حتى ${CANCEL_NOTICE_HOURS} ساعة قبل موعده.`,
+    cancelling: `يمكن إلغاء الحجز واسترداد رسومه قبل موعده بـ ${CANCEL_NOTICE_HOURS} ساعة على الأقل.`,
     noTest: 'ليس لديك موعد فحص قادم.',
   },
 });

@@ -1,5 +1,6 @@
 import {
   defineTexts,
+  isConcession,
   MINUTE_MS,
   minutesLeftToBuy,
   msBetween,
@@ -9,12 +10,15 @@ import {
   stretchesOf,
 } from '@city/domain';
 import { selectActiveSessions } from '../../parking/index.ts';
+import { listPermits } from '../../permits/index.ts';
 import { selectZoneTariff } from '../../zones/index.ts';
 import { orElse, saying, type Answers, type Asking } from './answer.ts';
 
 const texts = defineTexts({
   en: {
     check: 'Check the zone, the plate and the time, then pay.',
+    hasPermit: (plate: string) => `Your permit covers ${plate}, so you need not pay for it.`,
+    otherwise: 'For any other vehicle:',
     roundedUp: (step: string, duration: string) =>
       `Parking is sold in steps of ${step}, so I have filled in ${duration}.`,
     noZone: (code: string) => `There is no zone ${code}. Check the code on the sign.`,
@@ -29,6 +33,8 @@ const texts = defineTexts({
   },
   ar: {
     check: 'تحقق من المنطقة واللوحة والمدة ثم ادفع.',
+    hasPermit: (plate) => `تصريحك يعفي المركبة ${plate} من رسوم المواقف.`,
+    otherwise: 'لأي مركبة أخرى:',
     roundedUp: (step, duration) => `يُحسب الوقوف بمضاعفات ${step}، لذا فالمدة المختارة ${duration}.`,
     noZone: (code) => `لا توجد منطقة بالرمز ${code}. تحقق من الرمز على اللافتة.`,
     price: (duration, zone, fee) => `${duration} في ${zone} ابتداءً من الآن: ${fee}`,
@@ -68,6 +74,31 @@ async function describeSessions(asking: Asking, { isExtending = false } = {}) {
   return orElse(lines, t.none);
 }
 
+async function describePermitCover({ db, clock, userId, locale, format, params }: Asking) {
+  const lines = (await listPermits(db, userId, clock.now())).flatMap(
+    ({ status, type, zone, plate }) =>
+      plate && status === 'active' && (isConcession(type) || zone?.id === params.zone)
+        ? texts[locale].hasPermit(format.code(plateText(plate)))
+        : [],
+  );
+  return lines.length > 0 ? [...new Set(lines), texts[locale].otherwise] : [];
+}
+
+async function describePrice(asking: Asking) {
+  const { db, clock, locale, format } = asking;
+  const { zone: zoneId, minutes = 60 } = asking.params;
+  const [t, from] = [texts[locale], clock.now()];
+  if (!zoneId) return [...explainRounding(asking), t.check];
+  const place = await selectZoneTariff(db, { zoneId, from }).executeTakeFirst();
+  if (!place) return [t.noZone(format.code(zoneId))];
+
+  const maximum = t.maximum(format.duration(place.zone.maxMinutes));
+  if (minutes > place.zone.maxMinutes) return [maximum];
+  const fee = format.money(parkingFeeFils(stretchesOf(place.tariff, from, minutes)));
+  const price = t.price(format.duration(minutes), place.zone.name[locale], fee);
+  return [...explainRounding(asking), price, maximum];
+}
+
 export const parkingAnswers = {
   'parking.map': saying({
     en: 'The map shows each zone’s tariff, and how full it is expected to be.',
@@ -75,19 +106,8 @@ export const parkingAnswers = {
   }),
   'parking.session': describeSessions,
   'parking.extend': (asking) => describeSessions(asking, { isExtending: true }),
-
-  async 'parking.start'(asking) {
-    const { db, clock, locale, format } = asking;
-    const { zone: zoneId, minutes = 60 } = asking.params;
-    const [t, from] = [texts[locale], clock.now()];
-    if (!zoneId) return [...explainRounding(asking), t.check];
-    const place = await selectZoneTariff(db, { zoneId, from }).executeTakeFirst();
-    if (!place) return [t.noZone(format.code(zoneId))];
-
-    const maximum = t.maximum(format.duration(place.zone.maxMinutes));
-    if (minutes > place.zone.maxMinutes) return [maximum];
-    const fee = format.money(parkingFeeFils(stretchesOf(place.tariff, from, minutes)));
-    const price = t.price(format.duration(minutes), place.zone.name[locale], fee);
-    return [...explainRounding(asking), price, maximum];
-  },
+  'parking.start': async (asking) => [
+    ...(await describePermitCover(asking)),
+    ...(await describePrice(asking)),
+  ],
 } satisfies Partial<Answers>;
