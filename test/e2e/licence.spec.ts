@@ -1,4 +1,4 @@
-import { DELIVERY_NAMES } from '@city/domain';
+import { DELIVERY_NAMES, SERVICES } from '@city/domain';
 import { licence as refusals } from '../../apps/mobile/src/api/failure-texts/licence.ts';
 import { texts } from '../../apps/mobile/src/features/licence/texts.ts';
 import { texts as locations } from '../../apps/mobile/src/features/locations/texts.ts';
@@ -34,9 +34,15 @@ test(
   { tag: '@bilingual' },
   async ({ app, city, page }) => {
     const [t, { money, date }] = [app.t(texts), app.format];
-    await app.enter('driver', '/licence');
+    await app.enter('driver', '/services');
+    await app
+      .button(new RegExp(app.t(SERVICES.find(({ key }) => key === 'renewLicence').name)))
+      .click();
     await app.role('radio', new RegExp(app.t(DELIVERY_NAMES.courier))).click();
     await page.getByLabel(t.address).fill('Villa 4, Al Wasl Road');
+    await page.evaluate(() => history.back());
+    await expect(app.role('dialog')).toBeHidden();
+    await app.role('radio', new RegExp(app.t(DELIVERY_NAMES.courier))).click();
     await app.button(app.t(commonTexts).save).click();
     await expect(app.role('alert')).toHaveText(app.t(refusals.invalidMobile));
     await page.getByLabel(t.mobile).fill('050 123 4567');

@@ -1,5 +1,6 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ComponentRef, Ref } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
@@ -8,14 +9,15 @@ import { Text } from './text.tsx';
 import { metrics, useColors, useIsTextLarge } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
-interface ChipsProps<Value> {
+export interface ChipsProps<Value> {
   label: string;
   options: readonly Value[];
   nameOf: (option: Value) => string;
   value: Value | undefined;
   onChange: (option: Value) => unknown;
-  /** Keeps each chip to its own width, and all on one line, for a Strip. */
+  /** Keeps each chip to its own width, and all on one line, for a ChipStrip. */
   compact?: boolean;
+  chosenRef?: Ref<ComponentRef<typeof View>>;
   /** Sets short figures, such as times and amounts, in equal columns. */
   grid?: boolean;
 }
@@ -29,6 +31,7 @@ export function Chips<Value extends string | number>({
   value,
   onChange,
   compact,
+  chosenRef,
   grid,
 }: ChipsProps<Value>) {
   const colors = useColors();
@@ -48,7 +51,11 @@ export function Chips<Value extends string | number>({
       {options.map((option) => {
         const isChosen = option === value;
         return (
-          <View key={option} style={[cell, { padding: HALF_GAP }]}>
+          <View
+            key={option}
+            ref={isChosen ? chosenRef : undefined}
+            style={[cell, { padding: HALF_GAP }]}
+          >
             <Touchable
               role="radio"
               aria-checked={isChosen}

@@ -7,19 +7,23 @@ import { Button, IconButton, type Action } from './buttons.tsx';
 import { centredColumn, Directed, Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { metrics, TextLimitContext, useColors } from './theme.ts';
+import { useBrowserBack } from './use-browser-back.ts';
 
 interface SheetProps {
   title: string;
   onClose: () => void;
   /** Fills the screen and leaves the scrolling to its content. */
   tall?: boolean;
+  /** Its action is under way, and may end by leaving the screen. */
+  isBusy?: boolean;
 }
 
 /** It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, tall, children }: PropsWithChildren<SheetProps>) {
+export function Sheet({ title, onClose, tall, isBusy, children }: PropsWithChildren<SheetProps>) {
   const t = useTexts(commonTexts);
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  useBrowserBack(!isBusy, onClose);
   return (
     <Modal
       transparent
@@ -75,7 +79,6 @@ interface ConfirmProps extends Omit<SheetProps, 'tall'> {
   consequence: string;
   confirm: Action;
   keepLabel: string;
-  isBusy?: boolean;
 }
 
 /** Asks before something that cannot be undone. */
@@ -83,7 +86,6 @@ export function ConfirmSheet({
   consequence,
   confirm,
   keepLabel,
-  isBusy,
   children,
   ...sheet
 }: PropsWithChildren<ConfirmProps>) {
@@ -91,7 +93,7 @@ export function ConfirmSheet({
     <Sheet {...sheet}>
       <Text>{consequence}</Text>
       {children}
-      <Button kind="danger" {...confirm} isBusy={isBusy} />
+      <Button kind="danger" {...confirm} isBusy={sheet.isBusy} />
       <Button kind="secondary" label={keepLabel} onPress={sheet.onClose} />
     </Sheet>
   );

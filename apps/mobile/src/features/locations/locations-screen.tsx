@@ -6,8 +6,8 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useMemo, useState } from 'react';
 import { Loaded } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { List, SearchField, Strip } from '../../ui/deferred.ts';
-import { Chips, EmptyState, IconButton, Screen } from '../../ui/index.ts';
+import { ChipStrip, List, SearchField } from '../../ui/deferred.ts';
+import { EmptyState, IconButton, Screen } from '../../ui/index.ts';
 import { LocationMap } from './location-map.tsx';
 import { LocationRow } from './location-row.tsx';
 import { LocationSheet } from './location-sheet.tsx';
@@ -68,16 +68,13 @@ export function LocationsScreen() {
       }
     >
       <SearchField label={t.search} value={text} onChange={setText} />
-      <Strip>
-        <Chips
-          compact
-          label={t.category}
-          options={filters}
-          nameOf={(filter) => t.filters[filter]}
-          value={category}
-          onChange={(chosen) => router.setParams({ category: chosen })}
-        />
-      </Strip>
+      <ChipStrip
+        label={t.category}
+        options={filters}
+        nameOf={(filter) => t.filters[filter]}
+        value={category}
+        onChange={(chosen) => router.setParams({ category: chosen })}
+      />
       <Loaded query={query}>
         {() =>
           isMap && places.length > 0 ? (

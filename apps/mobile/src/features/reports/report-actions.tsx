@@ -18,6 +18,7 @@ export function UnsentActions({ report }: { report: QueuedReport }) {
   const dispatch = useAppDispatch();
   const [isAsking, setIsAsking] = useState(false);
   const remove = () => {
+    setIsAsking(false);
     goBack();
     return dispatch(dropReport(report));
   };

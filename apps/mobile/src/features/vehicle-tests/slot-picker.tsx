@@ -10,7 +10,7 @@ import {
 } from '@city/domain';
 import { useState } from 'react';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
-import { Strip } from '../../ui/deferred.ts';
+import { ChipStrip } from '../../ui/deferred.ts';
 import { Chips, Notice, Section } from '../../ui/index.ts';
 import { texts } from './texts.ts';
 
@@ -39,16 +39,13 @@ export function SlotPicker({ days, slot, onChange }: Props) {
   return (
     <>
       <Section title={t.date}>
-        <Strip>
-          <Chips
-            compact
-            label={t.date}
-            options={days.map(({ day }) => day)}
-            nameOf={dayName}
-            value={shown.day}
-            onChange={chooseDay}
-          />
-        </Strip>
+        <ChipStrip
+          label={t.date}
+          options={days.map(({ day }) => day)}
+          nameOf={dayName}
+          value={shown.day}
+          onChange={chooseDay}
+        />
       </Section>
       <Section title={t.time}>
         <Chips

@@ -9,9 +9,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FailureNotice, Loaded } from '../../api/index.ts';
 import { useDevice, type PositionReading } from '../../device/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { SearchField, Strip } from '../../ui/deferred.ts';
+import { ChipStrip, SearchField } from '../../ui/deferred.ts';
 import {
-  Chips,
   Column,
   FloatingAction,
   IconButton,
@@ -113,16 +112,13 @@ export function ZonesScreen() {
             <IconButton icon={LocateFixed} label={t.locate} onPress={locate} floating />
           </Row>
           {hasZones && (isList || !selected) && (
-            <Strip>
-              <Chips
-                label={t.kindOfParking}
-                options={['all', ...ZONE_TYPES] as const}
-                nameOf={(type) => t.types[type]}
-                value={filter.type}
-                onChange={filter.setType}
-                compact
-              />
-            </Strip>
+            <ChipStrip
+              label={t.kindOfParking}
+              options={['all', ...ZONE_TYPES] as const}
+              nameOf={(type) => t.types[type]}
+              value={filter.type}
+              onChange={filter.setType}
+            />
           )}
           {!isList && isUnknown && (
             <FailureNotice error={{ code: 'zoneNotFound', params: { zoneId: selectedId } }} />
