@@ -126,8 +126,17 @@ test('history is filtered, exported, and leads to each receipt @bilingual', asyn
     content: expect.stringContaining(receiptRef),
   });
 
+  const viewer = Promise.withResolvers<void>();
+  await app.page.route('**/pdf-pages*', (route) => viewer.promise.then(() => route.fallback()));
   await app.button(/6\.00/).click();
+  await expect(app.button(app.t(texts).share)).toBeVisible();
+  await expect(app.role('progressbar')).toBeVisible();
+  viewer.resolve();
   await expectDrawnPage(app);
+
+  await app.page.goBack();
+  await app.text(app.t(PURCHASE_STANDINGS.failed.name)).click();
+  await expect(app.button(app.t(payments).changeOrder)).toBeVisible();
 });
 
 test('a connection that carries nothing stops payments, until it recovers', async ({

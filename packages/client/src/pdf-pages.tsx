@@ -4,7 +4,14 @@ import {
   GlobalWorkerOptions,
   type PDFDocumentProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { useEffect, useEffectEvent, useRef, useState, type CSSProperties } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type CSSProperties,
+  type ReactNode,
+} from 'react';
 import { useTexts } from './locale.ts';
 
 GlobalWorkerOptions.workerSrc = '/workers/pdf.worker.min.mjs';
@@ -35,7 +42,12 @@ interface Drawing {
   onError: () => void;
 }
 
-export default function PdfPages({ url, ...drawing }: Drawing & { url: string }) {
+interface Props extends Drawing {
+  url: string;
+  placeholder: ReactNode;
+}
+
+export default function PdfPages({ url, placeholder, ...drawing }: Props) {
   const [pdf, setPdf] = useState<PDFDocumentProxy>();
   const fail = useEffectEvent(drawing.onError);
   useEffect(() => {
@@ -44,12 +56,10 @@ export default function PdfPages({ url, ...drawing }: Drawing & { url: string })
     return () => void loading.destroy();
   }, [url]);
 
-  return (
-    pdf &&
-    Array.from({ length: pdf.numPages }, (_, index) => (
-      <PdfPage key={index} pdf={pdf} number={index + 1} {...drawing} />
-    ))
-  );
+  if (!pdf) return placeholder;
+  return Array.from({ length: pdf.numPages }, (_, index) => (
+    <PdfPage key={index} pdf={pdf} number={index + 1} {...drawing} />
+  ));
 }
 
 /** Drawn when it comes into view. */

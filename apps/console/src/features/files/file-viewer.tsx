@@ -1,9 +1,9 @@
 import { useTexts } from '@city/client';
 import type { StoredFile } from '@city/contract';
-import { ActionIcon, Box, Group } from '@mantine/core';
+import { ActionIcon, Box, Button, Group, Loader, Stack } from '@mantine/core';
 import { Download, Files, RotateCw, ZoomIn } from 'lucide-react';
 import { lazy, Suspense, useState } from 'react';
-import { Notice, Panel, Toggle, useKeys } from '../../ui/index.ts';
+import { commonTexts, Notice, Panel, Toggle, useKeys } from '../../ui/index.ts';
 import classes from './files.module.css';
 import { texts } from './texts.ts';
 
@@ -20,6 +20,7 @@ interface Props {
 /** Shows a case's photos and PDFs in place. Each is fetched, and so audited, only when it is shown. */
 export function FileViewer({ files, urlOf }: Props) {
   const t = useTexts(texts);
+  const common = useTexts(commonTexts);
   const [view, setView] = useState(viewOf(0));
   const { index, degrees, isEnlarged, hasFailed } = view;
   const next = () => setView(viewOf((index + 1) % files.length));
@@ -31,9 +32,22 @@ export function FileViewer({ files, urlOf }: Props) {
   const file = files[index];
   if (!file) return null;
   const url = urlOf(file);
+  const loader = <Loader role="progressbar" aria-label={common.loading} m="auto" />;
+  const failure = (
+    <Stack align="center" m="auto">
+      <Notice tone="bad">{t.notShown}</Notice>
+      <Button onClick={() => setView(viewOf(index))}>{common.tryAgain}</Button>
+    </Stack>
+  );
   const content =
     file.contentType === 'application/pdf' ? (
-      <PdfPages url={url} degrees={degrees} className={classes.page} onError={fail} />
+      <PdfPages
+        url={url}
+        placeholder={loader}
+        degrees={degrees}
+        className={classes.page}
+        onError={fail}
+      />
     ) : (
       <div className={classes.frame}>
         <img
@@ -79,7 +93,7 @@ export function FileViewer({ files, urlOf }: Props) {
         className={classes.stage}
         style={{ '--zoom': isEnlarged ? 2 : 1 }}
       >
-        <Suspense>{hasFailed ? <Notice tone="bad">{t.notShown}</Notice> : content}</Suspense>
+        <Suspense fallback={loader}>{hasFailed ? failure : content}</Suspense>
       </Box>
     </Panel>
   );

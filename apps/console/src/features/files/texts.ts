@@ -6,13 +6,15 @@ export const texts = defineTexts({
     rotate: 'Rotate (O)',
     zoom: 'Enlarge (Z)',
     download: 'Download',
-    notShown: 'This file could not be shown. It may be damaged or locked with a password.',
+    notShown:
+      'This file could not be shown. Check the connection. If it fails again, it may be damaged or locked with a password.',
   },
   ar: {
     next: 'المستند التالي (D)',
     rotate: 'تدوير (O)',
     zoom: 'تكبير (Z)',
     download: 'تنزيل',
-    notShown: 'تعذّر عرض هذا الملف. قد يكون تالفًا أو محميًا بكلمة مرور.',
+    notShown:
+      'تعذّر عرض هذا الملف. تحقق من الاتصال، فإن تكرر ذلك فقد يكون الملف تالفًا أو محميًا بكلمة مرور.',
   },
 });

@@ -3,12 +3,14 @@ import type { PdfViewProps } from '../pdf-view.ts';
 
 const FIT_WIDTH = 0;
 
-export function NativePdfView({ uri, onError }: PdfViewProps) {
+export function NativePdfView({ uri, placeholder, onError }: PdfViewProps) {
   return (
     <Pdf
       source={{ uri }}
       fitPolicy={FIT_WIDTH}
       trustAllCerts={false}
+      renderActivityIndicator={() => placeholder}
+      progressContainerStyle={{ alignItems: 'stretch', justifyContent: 'flex-start' }}
       onError={onError}
       style={{ flex: 1, backgroundColor: 'transparent' }}
     />

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { FailureNotice, Loaded, NotLoaded } from '../../api/index.ts';
 import { useDevice } from '../../device/index.ts';
 import { useLocale, useTexts } from '../../i18n/index.ts';
-import { Button, Column, metrics, Notice, Screen } from '../../ui/index.ts';
+import { Button, Column, metrics, Notice, Screen, Skeleton } from '../../ui/index.ts';
 import { useDocumentFileQuery, useDocumentQuery, useDocumentsQuery } from './queries.ts';
 import { placeOf } from './stored-files.ts';
 import { texts } from './texts.ts';
@@ -55,7 +55,7 @@ function Viewer({ uri, document }: { uri: string; document: DocumentSummary }) {
         {isUnreadable ? (
           <Notice tone="bad" text={t.notShown} />
         ) : (
-          <PdfView uri={uri} onError={() => setIsUnreadable(true)} />
+          <PdfView uri={uri} placeholder={<Skeleton />} onError={() => setIsUnreadable(true)} />
         )}
       </Column>
       <FailureNotice error={shareError} />

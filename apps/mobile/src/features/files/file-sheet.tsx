@@ -4,7 +4,7 @@ import { NotLoaded } from '../../api/index.ts';
 import { useDevice } from '../../device/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { Sheet } from '../../ui/deferred.ts';
-import { Notice } from '../../ui/index.ts';
+import { Notice, Skeleton } from '../../ui/index.ts';
 import { useFileUriQuery, type Source } from './local-copies.ts';
 import { texts } from './texts.ts';
 
@@ -30,6 +30,7 @@ function FileView({ source, name }: Props) {
   if (!uri)
     return <NotLoaded error={uri === null ? { code: 'fileMissing' } : error} onRetry={refetch} />;
   if (isUnreadable) return <Notice tone="bad" text={t.notShown} />;
-  if (source.isPdf) return <PdfView uri={uri} onError={() => setIsUnreadable(true)} />;
+  if (source.isPdf)
+    return <PdfView uri={uri} placeholder={<Skeleton />} onError={() => setIsUnreadable(true)} />;
   return <Image aria-label={name} source={{ uri }} resizeMode="contain" style={{ flex: 1 }} />;
 }

@@ -1,5 +1,6 @@
 import type { HistoryEntry } from '@city/contract';
 import { PURCHASE_STANDINGS } from '@city/domain';
+import { router } from 'expo-router';
 import { memo } from 'react';
 import { useFormat, useLocale } from '../../i18n/index.ts';
 import { Badge, Row, Text, Touchable } from '../../ui/index.ts';
@@ -9,12 +10,14 @@ import { openReceipt } from './entrances.tsx';
 export const EntryRow = memo(function EntryRow({ entry }: { entry: HistoryEntry }) {
   const locale = useLocale();
   const { dateTime, money } = useFormat();
-  const { id, stage, title, detail, amountFils, createdAt } = entry;
+  const { id, stage, title, detail, amountFils, createdAt, receiptRef } = entry;
   const { name, tone } = PURCHASE_STANDINGS[stage];
   const isPaid = stage === 'delivered';
   const isVoid = stage === 'failed' || stage === 'refunded';
+  // What was never paid can be resumed or tried again.
+  const open = () => (receiptRef ? openReceipt(id) : router.navigate(`/payments/${id}`));
   return (
-    <Touchable onPress={() => openReceipt(id)} style={{ paddingVertical: 12, gap: 2 }}>
+    <Touchable onPress={open} style={{ paddingVertical: 12, gap: 2 }}>
       <Row spread wrap style={{ rowGap: 0 }}>
         <Text variant="strong">{title[locale]}</Text>
         <Text

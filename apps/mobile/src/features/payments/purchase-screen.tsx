@@ -55,17 +55,15 @@ function PurchaseProgress({ purchase }: { purchase: Purchase }) {
       <RowGroup>
         <Summary item={purchase.item} />
         <Fact label={t.amount} value={format.money(purchase.amountFils)} />
-        {receiptRef !== null && (
-          <Fact
-            label={t.receipt}
-            value={
-              <LinkButton
-                label={format.code(receiptRef)}
-                onPress={() => openReceipt(purchase.id)}
-              />
-            }
-          />
-        )}
+        <Fact
+          label={receiptRef ? t.receipt : t.attempt}
+          value={
+            <LinkButton
+              label={receiptRef ? format.code(receiptRef) : format.dateTime(purchase.createdAt)}
+              onPress={() => openReceipt(purchase.id)}
+            />
+          }
+        />
       </RowGroup>
       {canBeRetried(purchase) && <PaymentMethod />}
     </>

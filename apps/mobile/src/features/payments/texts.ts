@@ -5,6 +5,7 @@ export const texts = defineTexts({
     payment: 'Payment',
     amount: 'Amount',
     receipt: 'Receipt number',
+    attempt: 'Payment attempt',
     nothingToPay: 'There is nothing to pay.',
     nothingToPayReasons: {
       freeHours: (until: string | null) => (until ? `Free until ${until}` : 'Free for now'),
@@ -50,10 +51,11 @@ export const texts = defineTexts({
     payment: 'الدفع',
     amount: 'المبلغ',
     receipt: 'رقم الإيصال',
+    attempt: 'محاولة الدفع',
     nothingToPay: 'لا يلزمك دفع أي مبلغ.',
     nothingToPayReasons: {
       freeHours: (until) => (until ? `مجاني حتى ${until}` : 'مجاني حاليًا'),
-      permit: () => 'تصريحك يغطي هذه المركبة هنا',
+      permit: () => 'تصريحك يسري على هذه المركبة هنا',
     },
     needsConnection: 'لا يوجد اتصال. يمكنك الدفع فور عودته.',
     pay: 'ادفع',
