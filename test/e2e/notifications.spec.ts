@@ -21,6 +21,7 @@ test(
     await app.role('textbox', t.address).fill('Noor@mail.example ');
     await app.button(t.sendCode).click();
     await expect(app.role('textbox', t.code)).toBeVisible();
+    await app.page.reload();
     await app.role('textbox', t.code).fill(/\d{6}/.exec(mail.messages()[0].text)![0]);
     await app.inspect('channels-code');
     await app.button(t.confirm).click();

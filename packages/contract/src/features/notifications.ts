@@ -19,6 +19,8 @@ const Channels = Type.Object({
   wantsEmail: Type.Boolean(),
   /** Null until an address is confirmed. */
   email: Nullable(Type.String()),
+  /** The address whose code can still be entered. */
+  pendingEmail: Nullable(Type.String()),
   /** Whether the sign-in that asks has a working push token. */
   hasPushToken: Type.Boolean(),
 });

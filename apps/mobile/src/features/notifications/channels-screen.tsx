@@ -37,7 +37,7 @@ export function ChannelsScreen() {
             </Section>
             <Section title={t.email}>
               {reach.email === null ? (
-                <EmailForm />
+                <EmailForm pendingEmail={reach.pendingEmail} />
               ) : (
                 <EmailChannel address={reach.email} isWanted={reach.wantsEmail} />
               )}

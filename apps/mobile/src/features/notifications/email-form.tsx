@@ -1,5 +1,6 @@
 import { EMAIL_CODE_DIGITS, isEmail, normaliseCode, normaliseEmail } from '@city/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 import { FailureNotice } from '../../api/index.ts';
@@ -9,16 +10,22 @@ import { Button, Card, LinkButton, Text } from '../../ui/index.ts';
 import { useConfirmEmailMutation, useSendEmailCodeMutation } from './queries.ts';
 import { texts } from './texts.ts';
 
-export function EmailForm() {
+/** With a `pendingEmail` it opens at the code, since the app may have closed while the mail was read. */
+export function EmailForm({ pendingEmail }: { pendingEmail: string | null }) {
   const t = useTexts(texts);
   const [send, { error, isLoading, isSuccess, originalArgs, reset }] = useSendEmailCodeMutation();
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(object({ address: textRule(t.badAddress, isEmail) })),
-    defaultValues: { address: '' },
+    defaultValues: { address: pendingEmail ?? '' },
   });
+  const [hasRestarted, setHasRestarted] = useState(false);
+  const restart = () => {
+    setHasRestarted(true);
+    reset();
+  };
 
-  if (isSuccess && originalArgs)
-    return <CodeForm address={normaliseEmail(originalArgs.body.address)} onRestart={reset} />;
+  const sentTo = isSuccess ? originalArgs?.body.address : !hasRestarted && pendingEmail;
+  if (sentTo) return <CodeForm address={normaliseEmail(sentTo)} onRestart={restart} />;
   const submit = handleSubmit((body) => send({ body }));
   return (
     <Card>

@@ -55,8 +55,8 @@ export const texts = defineTexts({
     codeSent: (address) => `أرسلنا رمزًا إلى ${address}.`,
     code: 'الرمز',
     badCode: `أدخل الرمز المكوّن من ${EMAIL_CODE_DIGITS} أرقام`,
-    confirm: 'تأكيد العنوان',
+    confirm: 'تأكيد البريد الإلكتروني',
     restart: 'طلب رمز جديد',
-    forgetAddress: 'إزالة هذا العنوان',
+    forgetAddress: 'إزالة هذا البريد',
   },
 });

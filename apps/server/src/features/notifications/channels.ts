@@ -6,12 +6,14 @@ import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import { found } from '../../platform/refusal.ts';
 
 const selectChannels = compileOnce(
-  (db, { userId, signInId }: { userId: string; signInId: string }) =>
+  (db, { userId, signInId, now }: { userId: string; signInId: string; now: Date }) =>
     db
       .selectFrom('users')
       .leftJoin('notification_channels', 'user_id', 'id')
       .select([
         'email',
+        sql<string | null>`(select address from email_confirmations
+          where user_id = ${userId} and expires_at > ${now})`.as('pendingEmail'),
         sql<boolean>`wants_push is not false`.as('wantsPush'),
         sql<boolean>`wants_email is not false`.as('wantsEmail'),
         sql<boolean>`exists (select from push_tokens where sign_in_id = ${signInId})`.as(
@@ -25,8 +27,9 @@ export async function readChannels(
   db: Database,
   userId: string,
   signInId: string,
+  now: Date,
 ): Promise<Channels> {
-  return found((await selectChannels(db, { userId, signInId }))[0]);
+  return found((await selectChannels(db, { userId, signInId, now }))[0]);
 }
 
 export async function saveChannels(

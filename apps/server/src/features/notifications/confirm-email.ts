@@ -50,11 +50,6 @@ export async function sendEmailCode(
     tries: 0,
     expires_at: addMinutes(clock.now(), EMAIL_CODE_MINUTES),
   };
-  await db
-    .insertInto('email_confirmations')
-    .values(pending)
-    .onConflict((conflict) => conflict.column('user_id').doUpdateSet(pending))
-    .execute();
 
   // Sent now and not queued: the user is waiting for it, and the code is stored nowhere.
   const { locale } = await db
@@ -64,6 +59,11 @@ export async function sendEmailCode(
     .executeTakeFirstOrThrow();
   if (!(await notifier.sendMail({ to: pending.address, ...codeMail[locale](code) })))
     throw new Refusal('invalidEmail');
+  await db
+    .insertInto('email_confirmations')
+    .values(pending)
+    .onConflict((conflict) => conflict.column('user_id').doUpdateSet(pending))
+    .execute();
 }
 
 export async function confirmEmail(

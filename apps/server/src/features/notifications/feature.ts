@@ -9,13 +9,13 @@ import { sendMail } from './send-mail.ts';
 import { sendPushes } from './send-pushes.ts';
 
 export function notificationsFeature(context: NotificationsContext): Feature {
-  const { db } = context;
+  const { db, clock } = context;
   return {
     routes: {
       'GET /v1/notifications': ({ userId, query }) => listInbox(db, userId, query.cursor),
       'POST /v1/notifications/read': ({ userId, body }) => markRead(db, userId, body.throughId),
       'GET /v1/notifications/channels': ({ userId, signInId }) =>
-        readChannels(db, userId, signInId),
+        readChannels(db, userId, signInId, clock.now()),
       'PATCH /v1/notifications/channels': ({ userId, body }) =>
         saveChannels(db, userId, { wants_push: body.wantsPush, wants_email: body.wantsEmail }),
       'PUT /v1/notifications/push-token': ({ userId, signInId, body }) =>
