@@ -15,8 +15,10 @@ import {
   texts as office,
   REJECTION_REASONS,
 } from '../../apps/console/src/features/permits/texts.ts';
+import { texts as staff } from '../../apps/console/src/features/staff/texts.ts';
 import { texts as auth } from '../../apps/mobile/src/features/auth/texts.ts';
 import { texts as files } from '../../apps/mobile/src/features/files/texts.ts';
+import { texts as parking } from '../../apps/mobile/src/features/parking/texts.ts';
 import { texts as payments } from '../../apps/mobile/src/features/payments/texts.ts';
 import { applyTexts } from '../../apps/mobile/src/features/permits/apply-texts.ts';
 import { texts } from '../../apps/mobile/src/features/permits/texts.ts';
@@ -149,10 +151,14 @@ test(
     await app.answerPopup(app.button(app.t(auth).signIn), 'senior');
     await expect(app.button(t.renew)).toBeVisible();
     await app.inspect('permit-expiring');
+    await expect(app.text(app.t(parking).noneHint)).toBeHidden();
     await app.button(t.renew).click();
     await expect(app.text(form.saved)).toBeVisible();
     await app.button(form.submit).click();
     await expect(app.role('heading', t.timeline)).toBeVisible();
+    await passTo(endOfDubaiDay(permit.validTo));
+    await app.page.reload();
+    await expect(app.text(t.meanings.submitted)).toBeVisible();
     await desk.enter('officer');
     await desk.role('link', new RegExp(app.t(PERMIT_NAMES.senior))).click();
     await desk.button(officer.approve).click();
@@ -160,7 +166,6 @@ test(
     await desk.press('Enter');
     await expect(desk.text(app.t(cases).none)).toBeVisible();
 
-    await passTo(endOfDubaiDay(permit.validTo));
     await app.open('/permits');
     await expect(app.button(new RegExp(app.t(PERMIT_NAMES.senior)))).toContainText([
       app.t(PERMIT_STATUS_NAMES.active),
@@ -204,7 +209,13 @@ test(
     await desk.press('Enter');
 
     await expectOpen(second);
-    await desk.page.keyboard.type('r7<b>No 2 licence</b>\n', { delay: 30 });
+    await desk.page.keyboard.type('r7<b>No 2 licence</b>', { delay: 30 });
+    await city.clock.advance(12 * 60);
+    await desk.press('Enter');
+    await expect(desk.text(desk.t(staff).expired)).toBeVisible();
+    await desk.enter('supervisor', `/permits/${second.id}`);
+    await expectOpen(second);
+    await desk.page.keyboard.type('r7\n', { delay: 30 });
     await expectOpen(third);
     expect((await second.applicant.read(second)).timeline.at(-1).note.en).toBe(
       '<b>No 2 licence</b>',

@@ -27,7 +27,14 @@ test('check 7: a booking 20 hours ahead cannot be cancelled, though one 48 hours
   city,
 }) => {
   const t = app.t(texts);
-  await app.enter((await newDriver(city)).key, '/vehicle-tests');
+  const { id } = await findLocation(city, ALWAYS_OPEN);
+  const farDay = `/vehicle-tests/book?centre=${id}&slot=${slotAfter(city, 240)}`;
+  await app.enter((await newDriver(city)).key, farDay);
+  await expect(
+    app.role('radiogroup', t.date).getByRole('radio', { checked: true }),
+  ).toBeInViewport();
+
+  await app.open('/vehicle-tests');
   await app.button(t.book).click();
   await chooseSlot(app, city, 48);
   await pay(app);
@@ -74,6 +81,7 @@ test(
     await expect(desk.role('cell', desk.t(BOOKING_STATUS_NAMES.booked))).toBeVisible();
     await desk.page.keyboard.type(`${scanned}\n`);
     await expect(desk.role('cell', desk.t(BOOKING_STATUS_NAMES.done))).toBeVisible();
+    await expect(desk.button(staff.checkIn)).toBeDisabled();
     await desk.inspect('console-check-in');
     await desk.page.keyboard.type(`${scanned}\n`);
     await expect(desk.role('alert')).toContainText(desk.t(BOOKING_STATUS_NAMES.done));

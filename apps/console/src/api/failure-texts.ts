@@ -35,7 +35,7 @@ const explanations: Partial<Explanations> & Pick<Explanations, StaffRefusalCode 
     en: 'Changes can be made only at the console’s own address.',
     ar: 'لا يمكن إجراء التغييرات إلا من عنوان المنصة نفسه.',
   },
-  invalidWorkEmail: { en: 'That is not a mail address.', ar: 'هذا ليس عنوان بريد إلكتروني.' },
+  invalidWorkEmail: { en: 'That is not an email address.', ar: 'هذا ليس عنوان بريد إلكتروني.' },
   staffAlreadyAdded: {
     en: 'This address is already on the list. Change its roles there.',
     ar: 'هذا العنوان موجود في القائمة. غيّر أدواره منها.',
@@ -50,7 +50,7 @@ const explanations: Partial<Explanations> & Pick<Explanations, StaffRefusalCode 
   },
   exportTooLarge: {
     en: ({ maxRows }) => `An export holds up to ${maxRows} rows. Filter the queue first.`,
-    ar: ({ maxRows }) => `الحد الأقصى للتصدير ${maxRows} صف. صفِّ القائمة أولًا.`,
+    ar: ({ maxRows }) => `الحد الأقصى للتصدير ${maxRows} صف. ضيّق نطاق البحث أولًا.`,
   },
   invalidValidity: {
     en: 'A permit starts today or within a year, and runs from one day to ten years.',

@@ -6,6 +6,7 @@ export { DataTable } from './data-table.tsx';
 export { FormDialog } from './form-dialog.tsx';
 export { Empty, Fact, Facts, Page, Panel } from './layout.tsx';
 export { announce, Notice, Pill } from './messages.tsx';
+export { NoteField } from './note-field.tsx';
 export { DAY_FIELD, moneyField, wholeNumberField } from './number-fields.ts';
 export { SearchBox } from './search-box.tsx';
 export { MenuCount, Shell, type Section } from './shell.tsx';

@@ -4,7 +4,7 @@ export const texts = defineTexts({
   en: {
     auditLog: 'Audit log',
     hint: 'Every change, and every opening of a case or document. Nobody can edit it.',
-    search: 'Reference, zone or address',
+    search: 'Reference, zone or email',
     when: 'When',
     who: 'Who',
     action: 'Action',

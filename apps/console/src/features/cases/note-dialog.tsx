@@ -1,18 +1,14 @@
 import { useLocale, useTexts } from '@city/client';
-import {
-  LANGUAGE_NAMES,
-  localise,
-  MAX_NOTE_LENGTH,
-  type Locale,
-  type Localised,
-} from '@city/domain';
-import { Radio, TextInput } from '@mantine/core';
+import { LANGUAGE_NAMES, localise, type Locale, type Localised } from '@city/domain';
+import { Radio } from '@mantine/core';
 import { useState, type KeyboardEvent, type PropsWithChildren } from 'react';
 import { FailureNotice } from '../../api/index.ts';
-import { FormDialog } from '../../ui/index.ts';
+import { FormDialog, NoteField } from '../../ui/index.ts';
+import { useDraft } from '../staff/index.ts';
 import { texts } from './texts.ts';
 
 interface Props {
+  caseId: string;
   title: string;
   submitLabel: string;
   /** Up to eight, so that each has a digit. */
@@ -27,6 +23,7 @@ interface Props {
 
 /** Asks for the officer's words to the resident: a ready note in both languages, or a typed one. */
 export function NoteDialog({
+  caseId,
   readyNotes,
   residentLocale,
   error,
@@ -37,7 +34,7 @@ export function NoteDialog({
   const t = useTexts(texts);
   const locale = useLocale();
   const [choice, setChoice] = useState(-1);
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useDraft(caseId);
   const isTyping = choice === readyNotes.length;
   const note = isTyping ? localise(() => typed) : readyNotes[choice];
 
@@ -58,33 +55,30 @@ export function NoteDialog({
       onSubmit={() => note && onSubmit(note)}
     >
       <Radio.Group
-        label={t.reason}
-        description={t.reasonHint}
+        label={t.note}
+        description={t.noteHint}
         value={String(choice)}
         onChange={(value) => setChoice(Number(value))}
         onKeyDown={chooseByDigit}
       >
-        {[...readyNotes.map((ready) => ready[locale]), t.otherReason].map((label, index) => (
+        {[...readyNotes.map((ready) => ready[locale]), t.ownNote].map((label, index) => (
           <Radio
             key={label}
             mt="sm"
             autoFocus={index === 0}
             value={String(index)}
             label={`${index + 1}. ${label}`}
+            // An earlier draft is offered and not chosen, or a digit meant for a ready note would join it.
+            description={index === readyNotes.length && !isTyping && typed}
           />
         ))}
       </Radio.Group>
       {isTyping && (
-        <TextInput
-          autoFocus
-          // The dialog places the focus a moment after opening, when a quick typist is already here.
-          data-autofocus
-          dir="auto"
-          label={t.otherReason}
-          description={t.typedReason(LANGUAGE_NAMES[residentLocale])}
-          maxLength={MAX_NOTE_LENGTH}
+        <NoteField
+          label={t.ownNote}
+          description={t.untranslated(LANGUAGE_NAMES[residentLocale])}
           value={typed}
-          onChange={({ target }) => setTyped(target.value)}
+          onChange={setTyped}
         />
       )}
       {children}

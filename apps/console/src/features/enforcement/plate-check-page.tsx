@@ -12,6 +12,7 @@ import {
   Page,
   Panel,
   PlateView,
+  useAddressState,
   ZoneSign,
   type Section,
 } from '../../ui/index.ts';
@@ -32,20 +33,22 @@ function PlateCheckPage() {
   const t = useTexts(texts);
   const locale = useLocale();
   const [check, { data, error, isLoading }] = useCheckPlateMutation();
+  // An inspector walks a zone, and a phone may reload the page on the way.
+  const [{ zone = '' }, setAddress] = useAddressState<'zone'>();
   const form = useForm<Plate & { zoneId: string }>({
-    initialValues: { zoneId: '', emirate: 'dubai', code: '', number: '' },
+    initialValues: { zoneId: zone, emirate: 'dubai', code: '', number: '' },
   });
+  const submit = ({ zoneId, ...plate }: typeof form.values) => {
+    setAddress({ zone: zoneId });
+    void check({ body: { zoneId, plate } });
+  };
   const emirates = EMIRATES.map((value) => ({ value, label: EMIRATE_NAMES[value][locale] }));
 
   return (
     <Page title={t.plateCheck} hint={t.hint}>
       <Stack maw={820}>
         <Panel>
-          <form
-            onSubmit={form.onSubmit(
-              ({ zoneId, ...plate }) => void check({ body: { zoneId, plate } }),
-            )}
-          >
+          <form onSubmit={form.onSubmit(submit)}>
             <SimpleGrid cols={{ base: 2, xs: 5 }} style={{ alignItems: 'end' }}>
               <TextInput
                 {...CODE_FIELD}
@@ -61,6 +64,7 @@ function PlateCheckPage() {
                 {...CODE_FIELD}
                 required
                 withAsterisk={false}
+                inputMode="numeric"
                 label={t.number}
                 {...form.getInputProps('number')}
               />

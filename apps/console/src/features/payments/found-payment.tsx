@@ -61,6 +61,7 @@ function PaymentFacts({ payment }: { payment: OpenedPayment }) {
       )}
       {isRefunding && (
         <ReasonDialog
+          paymentId={id}
           title={t.refund}
           consequence={t.refundConsequence}
           submitLabel={t.refundAmount(money(amountFils))}

@@ -58,6 +58,7 @@ function VerdictDialog({ load, hasArrived, onClose }: Verdict & { onClose: () =>
   const [settle] = useSettleLoadMutation();
   return (
     <ReasonDialog
+      paymentId={load.id}
       title={`${t.receipt} ${code(load.receiptRef)}`}
       consequence={hasArrived ? t.arrivedConsequence : t.refundConsequence}
       submitLabel={hasArrived ? t.markArrived : t.refundAmount(money(load.amountFils))}

@@ -72,6 +72,7 @@ function Review({ application }: { application: Application }) {
       {decision.dialog === 'reject' && (
         <NoteDialog
           {...decision.dialogProps}
+          caseId={id}
           isDangerous
           title={t.rejectTitle}
           submitLabel={t.rejectAndNext}

@@ -86,6 +86,7 @@ function Review({ case: opened, report, nearby }: OpenedReport) {
       {status && (
         <NoteDialog
           {...decision.dialogProps}
+          caseId={id}
           isDangerous={status === 'rejected'}
           title={t[status].title}
           submitLabel={t[status].submit}

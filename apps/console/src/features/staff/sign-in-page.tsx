@@ -5,7 +5,7 @@ import { useLocation } from 'react-router';
 import { commonTexts, Notice, Panel, useAddressState, useLanguageSwitch } from '../../ui/index.ts';
 import { texts } from './texts.ts';
 
-export function SignInPage() {
+export function SignInPage({ hasExpired }: { hasExpired: boolean }) {
   const t = useTexts(texts);
   const common = useTexts(commonTexts);
   const language = useLanguageSwitch();
@@ -25,6 +25,7 @@ export function SignInPage() {
             <Title>{common.consoleName}</Title>
             <Text c="dimmed">{t.welcome}</Text>
           </div>
+          {hasExpired && <Notice tone="warning">{t.expired}</Notice>}
           {refusal && (
             <Notice tone="bad">{refusal === 'notStaff' ? t.notStaff : t.signInFailed}</Notice>
           )}

@@ -3,19 +3,21 @@ import { Loaded } from '../../api/index.ts';
 import { Shell, type Section } from '../../ui/index.ts';
 import { useMeQuery, useSignOutMutation } from './queries.ts';
 import { SignInPage } from './sign-in-page.tsx';
+import { forgetDrafts } from './use-draft.ts';
 
 /** The sign-in page has no address, so a link to a case survives it. */
 export function StaffGate({ sections }: { sections: Section[] }) {
   const me = useMeQuery(undefined, { refetchOnFocus: true });
-  const [signOut] = useSignOutMutation();
-  if (me.error && asFailure(me.error).code === 'signInRequired') return <SignInPage />;
+  const [signOut, { isSuccess: hasSignedOut }] = useSignOutMutation();
+  if (me.error && asFailure(me.error).code === 'signInRequired')
+    return <SignInPage hasExpired={me.data !== undefined && !hasSignedOut} />;
   return (
     <Loaded query={me}>
       {({ name, roles }) => (
         <Shell
           sections={sections.filter(({ role }) => roles.includes(role))}
           staffName={name}
-          onSignOut={signOut}
+          onSignOut={() => signOut().then(forgetDrafts)}
         />
       )}
     </Loaded>

@@ -10,7 +10,7 @@ export function CheckInPanel({ centreId }: { centreId: string }) {
   const t = useTexts(texts);
   const { time } = useFormat();
   const field = useRef<HTMLInputElement>(null);
-  const [checkIn, { data, error, isLoading }] = useCheckInMutation();
+  const [checkIn, { data, error, isLoading, isSuccess, reset }] = useCheckInMutation();
 
   const submit = (event: SubmitEvent) => {
     event.preventDefault();
@@ -35,8 +35,10 @@ export function CheckInPanel({ centreId }: { centreId: string }) {
               flex={1}
               label={t.code}
               description={t.codeHint}
+              // Until the next code is entered, a second press must not turn the success into a refusal.
+              onChange={() => isSuccess && reset()}
             />
-            <Button type="submit" loading={isLoading}>
+            <Button type="submit" loading={isLoading} disabled={isSuccess}>
               {t.checkIn}
             </Button>
           </Group>

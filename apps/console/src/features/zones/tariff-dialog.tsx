@@ -4,7 +4,7 @@ import { LONGEST_STAY_MINUTES, PARKING_STEP_MINUTES } from '@city/domain';
 import { Checkbox, Group, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { FailureNotice } from '../../api/index.ts';
-import { commonTexts, FormDialog, moneyField, wholeNumberField } from '../../ui/index.ts';
+import { announce, commonTexts, FormDialog, moneyField, wholeNumberField } from '../../ui/index.ts';
 import { HoursEditor, useRateError, USUAL_HOURS } from './hours-editor.tsx';
 import { isComplete, isRate, rowsToSchedule, scheduleToRows } from './hours-rows.ts';
 import { useChangeTariffMutation } from './queries.ts';
@@ -40,7 +40,9 @@ export function TariffDialog({ zone, onClose }: { zone: Zone; onClose: () => voi
       maxMinutes: wholeNumberField.read(stay),
       schedule: isAlwaysPaid ? null : rowsToSchedule(rows),
     };
-    if (!(await change({ params: { id: zone.id }, body })).error) onClose();
+    if ((await change({ params: { id: zone.id }, body })).error) return;
+    announce(common.saved);
+    onClose();
   };
 
   return (
