@@ -35,6 +35,7 @@ test('a column that a later file lacks keeps its value, and an empty cell clears
   await importCentre('name,name_ar,hours,closures,lanes', 'Creek,الخور,24/7,2030-12-02,3');
   const whole = await findLocation(city, 'Creek');
   expect(await importCentre('name', 'Creek')).toContain('1 unchanged');
+  expect(await importCentre('name,closures', 'Creek,2030/12/02')).toContain('1 unchanged');
   expect(await importCentre('name_ar', 'الخور')).toContain('1 unchanged');
 
   await importCentre('name,closures', 'The Creek,');

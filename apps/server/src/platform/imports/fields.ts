@@ -68,7 +68,7 @@ export const readName = (value: unknown) => readLine(value, MAX_NAME_LENGTH);
 /** A spreadsheet's date cell arrives as midnight in UTC. */
 export function readDay(value: unknown): string {
   const text = value instanceof Date ? value.toISOString().slice(0, 10) : asText(value);
-  const day = normaliseDigits(text).trim();
+  const day = normaliseDigits(text).trim().replaceAll('/', '-');
   return Value.Check(Day, day) && day >= '2000'
     ? day
     : refuse(suchAs({ en: 'a date', ar: 'تاريخًا' }, '2030-12-02'), value);
