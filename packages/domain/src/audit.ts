@@ -5,7 +5,7 @@ export const AUDIT_ACTION_NAMES = {
   commandRun: { en: 'Ran a command', ar: 'تنفيذ أمر' },
   staffAdded: { en: 'Added a member of staff', ar: 'إضافة موظف' },
   rolesChanged: { en: 'Changed roles', ar: 'تغيير الأدوار' },
-  feeChanged: { en: 'Changed a fee or term', ar: 'تغيير رسم أو مدة' },
+  feeChanged: { en: 'Changed a fee or term', ar: 'تغيير رسوم أو مدة' },
   caseOpened: { en: 'Opened a case', ar: 'فتح معاملة' },
   documentOpened: { en: 'Opened a document', ar: 'فتح مستند' },
   caseTaken: { en: 'Took a case', ar: 'استلام معاملة' },

@@ -31,12 +31,12 @@ export const FEE_SETTINGS = {
   residentPermitFeeFils: {
     unit: 'fils',
     initial: 30_000,
-    name: { en: 'Resident permit fee', ar: 'رسم تصريح السكان' },
+    name: { en: 'Resident permit fee', ar: 'رسوم تصريح السكان' },
   },
   commercialPermitFeeFils: {
     unit: 'fils',
     initial: 240_000,
-    name: { en: 'Commercial permit fee', ar: 'رسم التصريح التجاري' },
+    name: { en: 'Commercial permit fee', ar: 'رسوم التصريح التجاري' },
   },
   residentPermitTermMonths: {
     unit: 'months',
@@ -61,23 +61,23 @@ export const FEE_SETTINGS = {
   digitalLicenceFeeFils: {
     unit: 'fils',
     initial: 0,
-    name: { en: 'Digital licence fee', ar: 'رسم الرخصة الرقمية' },
+    name: { en: 'Digital licence fee', ar: 'رسوم الرخصة الرقمية' },
   },
   kioskLicenceFeeFils: {
     unit: 'fils',
     initial: 0,
-    name: { en: 'Licence collection fee', ar: 'رسم استلام الرخصة من الكشك' },
+    name: { en: 'Licence collection fee', ar: 'رسوم استلام الرخصة من الكشك' },
   },
   courierLicenceFeeFils: {
     unit: 'fils',
     initial: 2000,
-    name: { en: 'Licence courier fee', ar: 'رسم توصيل الرخصة' },
+    name: { en: 'Licence courier fee', ar: 'رسوم توصيل الرخصة' },
   },
   vehicleTestFeeFils: {
     unit: 'fils',
     initial: 17_000,
     min: 100,
-    name: { en: 'Vehicle test fee', ar: 'رسم الفحص الفني' },
+    name: { en: 'Vehicle test fee', ar: 'رسوم الفحص الفني' },
   },
   parkingVatPercent: vatOn('parking', 5),
   permitVatPercent: vatOn('permit', 5),

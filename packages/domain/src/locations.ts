@@ -15,11 +15,11 @@ export const LOCATION_CATEGORIES = [
 export type LocationCategory = (typeof LOCATION_CATEGORIES)[number];
 
 export const LOCATION_CATEGORY_NAMES: Record<LocationCategory, Localised> = {
-  serviceCentre: { en: 'Service centre', ar: 'مركز خدمة' },
+  serviceCentre: { en: 'Service centre', ar: 'مركز إسعاد المتعاملين' },
   tollGate: { en: 'Toll gate', ar: 'بوابة سالك' },
   kiosk: { en: 'Smart kiosk', ar: 'كشك ذكي' },
   eyeTest: { en: 'Eye test centre', ar: 'مركز فحص نظر' },
-  drivingSchool: { en: 'Driving school', ar: 'معهد قيادة' },
+  drivingSchool: { en: 'Driving school', ar: 'معهد تعليم القيادة' },
   testCentre: { en: 'Vehicle test centre', ar: 'مركز فحص فني' },
 };
 

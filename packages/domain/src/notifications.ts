@@ -42,7 +42,7 @@ export function parkingReminder(session: {
       body: `${plate} in zone ${zoneId}. Extend it to stay covered.`,
     },
     ar: {
-      title: `ينتهي الوقوف عند ${ar.time(endsAt)}`,
+      title: `ينتهي الوقوف الساعة ${ar.time(endsAt)}`,
       body: `المركبة ${ar.code(plate)} في المنطقة ${ar.code(zoneId)}. مدّد الجلسة ليبقى وقوفك مدفوعًا.`,
     },
   };

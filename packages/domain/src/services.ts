@@ -37,7 +37,7 @@ export const SERVICES = [
     key: 'parkingSessions',
     group: 'parking',
     onlyShows: true,
-    name: { en: 'My parking', ar: 'سجل الوقوف' },
+    name: { en: 'My parking', ar: 'جلسات الوقوف' },
     summary: { en: 'Running and past sessions', ar: 'جلسات الوقوف الحالية والسابقة' },
   },
   {

@@ -24,7 +24,7 @@ export const licence = {
   },
   roadTestRequired: {
     en: 'This licence expired too long ago to be renewed here. Ask a driving school for a new road test.',
-    ar: 'انتهت هذه الرخصة منذ مدة طويلة ولا يمكن تجديدها هنا. راجع معهد قيادة لإجراء اختبار طريق جديد.',
+    ar: 'انتهت هذه الرخصة منذ مدة طويلة ولا يمكن تجديدها هنا. راجع معهدًا لتعليم القيادة لإجراء اختبار طريق جديد.',
   },
   renewalInProgress: {
     en: 'You have already paid for a renewal, and it is in progress.',
@@ -36,7 +36,7 @@ export const licence = {
   },
   invalidAddress: {
     en: `Give the building, street and area, in ${min} to ${max} characters.`,
-    ar: `اكتب المبنى والشارع والمنطقة، فيما بين ${min} أحرف و${max} حرف.`,
+    ar: `اكتب المبنى والشارع والمنطقة، بما لا يقل عن ${min} أحرف ولا يزيد على ${max} حرف.`,
   },
   invalidMobile: {
     en: 'Give a UAE mobile number: ten digits, starting with 05.',

@@ -117,7 +117,7 @@ export const texts = defineTexts({
       },
     },
     asOf: (moment) => `آخر تحديث ${moment}`,
-    balanceAsOf: (moment) => `الرصيد حتى ${moment}`,
+    balanceAsOf: (moment) => `آخر تحديث للرصيد ${moment}`,
     lowBalance: 'الرصيد منخفض',
     unlink: 'إلغاء الربط',
     keepLinked: 'إبقاء الربط',
@@ -148,7 +148,7 @@ export const texts = defineTexts({
     noNfc: 'خاصية NFC متوقفة أو غير متوفرة هنا. شغّلها، أو سجّل الدخول من هاتف يدعمها.',
     sendByNumber: 'إرسال المبلغ برقم البطاقة',
     cardLost: 'فقدت هذه البطاقة',
-    lostUnwritten: 'أبرز هذا الإيصال في أحد مراكز الخدمة ليُردّ إليك المبلغ.',
+    lostUnwritten: 'أبرز هذا الإيصال في أحد مراكز إسعاد المتعاملين ليُردّ إليك المبلغ.',
     lostInDoubt:
       'بعد يوم يتحقق موظفونا لدى نول من وصول المبلغ إلى البطاقة، ويردّونه إن لم يصل. سنبلغك بالنتيجة.',
     later: 'لاحقًا',

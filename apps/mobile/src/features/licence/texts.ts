@@ -59,7 +59,7 @@ export const texts = defineTexts({
     none: 'لم نعثر على رخصة',
     blocked: 'لا يمكنك التجديد الآن',
     eyeTestCentres: 'البحث عن مركز فحص نظر',
-    drivingSchools: 'البحث عن معهد قيادة',
+    drivingSchools: 'البحث عن معهد لتعليم القيادة',
     kiosks: 'البحث عن كشك',
     delivery: 'الاستلام',
     deliveryHints: {

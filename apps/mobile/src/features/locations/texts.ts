@@ -49,11 +49,11 @@ export const texts = defineTexts({
     category: 'نوع الموقع',
     filters: {
       all: 'الكل',
-      serviceCentre: 'مراكز الخدمة',
+      serviceCentre: 'مراكز إسعاد المتعاملين',
       tollGate: 'بوابات سالك',
       kiosk: 'الأكشاك الذكية',
       eyeTest: 'مراكز فحص النظر',
-      drivingSchool: 'معاهد القيادة',
+      drivingSchool: 'معاهد تعليم القيادة',
       testCentre: 'مراكز الفحص الفني',
     },
     byName: {

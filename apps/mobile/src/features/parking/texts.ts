@@ -37,7 +37,7 @@ export const texts = defineTexts({
   ar: {
     start: 'بدء الوقوف',
     session: 'الوقوف',
-    sessions: 'سجل الوقوف',
+    sessions: 'جلسات الوقوف',
     none: 'لا توجد جلسة وقوف سارية',
     noneHint: 'ادفع باستخدام رمز المنطقة المكتوب على اللافتة.',
     duration: 'المدة',
@@ -57,7 +57,7 @@ export const texts = defineTexts({
     paidFor: (duration) => `المدة المدفوعة ${duration}`,
     statuses: { active: 'سارية', ended: 'أُنهيت', expired: 'انتهت' },
     over: { ended: 'تم إنهاء الوقوف', expired: 'انتهى وقت الوقوف' },
-    noLongerCovered: 'لم تعد هذه الجلسة تغطي وقوف المركبة.',
+    noLongerCovered: 'لم يعد وقوف المركبة مدفوعًا بهذه الجلسة.',
     parkAgain: 'الوقوف هنا مجددًا',
     extend: 'تمديد',
     extendTitle: 'تمديد الوقوف',

@@ -49,7 +49,11 @@ export const texts = defineTexts({
     licenceNumber: 'رقم الرخصة',
     delivery: 'طريقة الاستلام',
     newExpiry: 'تاريخ الانتهاء الجديد',
-    fees: { feeFils: 'رسم التجديد', lateFeeFils: 'غرامة التأخير', deliveryFeeFils: 'رسم التوصيل' },
+    fees: {
+      feeFils: 'رسوم التجديد',
+      lateFeeFils: 'غرامة التأخير',
+      deliveryFeeFils: 'رسوم التوصيل',
+    },
     accountNumbers: { fareCard: 'رقم البطاقة', toll: 'رقم الحساب' },
     columns: [
       'التاريخ',

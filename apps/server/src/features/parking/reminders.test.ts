@@ -21,7 +21,7 @@ test('exactly one reminder comes, ten minutes before the end, in the user’s la
   for (const minutes of [0.2, 1, 5, 30]) await pass(minutes);
   expect(pushes()).toMatchObject([
     {
-      title: `ينتهي الوقوف عند \u2066${dubaiTime(session.endsAt)}\u2069`,
+      title: `ينتهي الوقوف الساعة \u2066${dubaiTime(session.endsAt)}\u2069`,
       data: { link: `/parking/sessions/${session.id}/extend` },
     },
   ]);
