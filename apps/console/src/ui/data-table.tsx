@@ -15,7 +15,11 @@ export function DataTable({ hint, head, body, empty, maxHeight }: Props) {
   if (body.length === 0) return empty;
   return (
     <>
-      {hint && <Text c="dimmed">{hint}</Text>}
+      {hint && (
+        <Text c="dimmed" mb="xs">
+          {hint}
+        </Text>
+      )}
       <Table.ScrollContainer type="native" minWidth={520} maxHeight={maxHeight} tabIndex={0}>
         <Table data={{ head, body }} />
       </Table.ScrollContainer>

@@ -5,6 +5,12 @@ body {
   background: var(--background);
 }
 
+/* Until the first read answers, there is no page around its state. */
+#root > :is([role='alert'], [role='progressbar']) {
+  max-width: 32rem;
+  margin: 15vh auto 0;
+}
+
 .mantine-Input-input:not(:focus, [data-error]),
 .mantine-Checkbox-input:not(:checked),
 .mantine-Radio-radio:not(:checked) {

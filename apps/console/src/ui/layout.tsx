@@ -1,4 +1,4 @@
-import { Group, Paper, Stack, Text, Title, type PaperProps } from '@mantine/core';
+import { Box, Group, Paper, Stack, Text, Title, type PaperProps } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import type { LucideIcon } from 'lucide-react';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -15,10 +15,10 @@ export function Page({ title, hint, actions, children }: PropsWithChildren<PageP
   return (
     <Stack p="lg" mih="100%">
       <Group justify="space-between">
-        <div>
+        <Box flex="1 1 20rem">
           <Title>{title}</Title>
           <Text c="dimmed">{hint}</Text>
-        </div>
+        </Box>
         {actions}
       </Group>
       {children}

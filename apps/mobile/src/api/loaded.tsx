@@ -1,7 +1,7 @@
 import { asFailure, isUnanswered, serverNow } from '@city/client';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { commonTexts, useFormat, useTexts } from '../i18n/index.ts';
 import {
@@ -27,17 +27,23 @@ interface Props<T> {
 /** What a read is told when its link names no record, or is not even well formed. */
 const NO_SUCH_RECORD = ['notFound', 'invalidRequest'];
 
+/** A read inside another does not say again that the screen is out of date. */
+const IsDatedContext = createContext(false);
+
 /** The loading, failed and offline states of any read. The caller adds the empty and full ones. */
 export function Loaded<T>({ query, asRow, children }: Props<T>) {
   const data = query.currentData;
   const error = useIsOffline() ? { code: 'offline' } : query.error;
   const readAtMs = readTimeOf(query);
+  const isDated = use(IsDatedContext);
 
   if (data !== undefined) {
     return (
       <>
-        {error && readAtMs && !asRow ? <AsOf readAtMs={readAtMs} error={error} /> : null}
-        {children(data)}
+        {error && readAtMs && !asRow && !isDated ? (
+          <AsOf readAtMs={readAtMs} error={error} />
+        ) : null}
+        <IsDatedContext value={isDated || Boolean(error)}>{children(data)}</IsDatedContext>
       </>
     );
   }
@@ -55,7 +61,7 @@ interface NotLoadedProps {
 export function NotLoaded({ error, asRow, onRetry }: NotLoadedProps) {
   const t = useTexts(commonTexts);
   const explain = useFailureText();
-  if (!error) return <Skeleton />;
+  if (!error) return <Skeleton asRow={asRow} />;
   const retry = { label: t.tryAgain, onPress: () => void onRetry() };
   if (asRow) return <ListRow detail={explain(error)} trailing={<LinkButton {...retry} />} />;
   return (

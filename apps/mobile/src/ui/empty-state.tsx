@@ -3,7 +3,7 @@ import { Card } from './card.tsx';
 import { IconTile, type Glyph } from './icon.tsx';
 import { Column } from './layout.tsx';
 import { Text } from './text.tsx';
-import type { Tone } from './theme.ts';
+import { useIsTextLarge, type Tone } from './theme.ts';
 import { useSpokenChange } from './use-spoken-change.ts';
 
 interface Props {
@@ -24,7 +24,7 @@ export function EmptyState({ icon, tone, title, hint, action }: Props) {
         gap={4}
         style={{ alignItems: 'center', paddingTop: 10, paddingBottom: 4 }}
       >
-        <IconTile of={icon} tone={tone} size={72} />
+        <IconTile of={icon} tone={tone} size={useIsTextLarge() ? 48 : 72} />
         <Text variant="heading" centred style={{ marginTop: 10 }}>
           {title}
         </Text>

@@ -17,7 +17,7 @@ export const useEndRoom = () => (use(FloatingActionContext) ? SIZE + 2 * LIFT : 
 
 export function FloatingAction({ above = 0 }: { above?: number }) {
   const action = use(FloatingActionContext);
-  const { primary } = useColors();
+  const { primary, background } = useColors();
   if (!action) return null;
   return (
     <Touchable
@@ -32,6 +32,9 @@ export function FloatingAction({ above = 0 }: { above?: number }) {
         borderRadius: SIZE / 2,
         alignItems: 'center',
         backgroundColor: primary,
+        // Or it would vanish over a card of its own colour.
+        borderWidth: 1,
+        borderColor: background,
         boxShadow: metrics.shadow,
       }}
     >

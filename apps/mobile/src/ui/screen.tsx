@@ -84,7 +84,15 @@ export function Screen({
           {kind === 'pushed' && (
             <IconButton icon={ArrowLeft} label={t.back} onPress={goBack} directional />
           )}
-          <Column gap={0} grow style={kind === 'pushed' && { marginStart: 8 }}>
+          <Column
+            gap={0}
+            grow
+            style={{
+              minHeight: metrics.touchTarget,
+              justifyContent: 'center',
+              marginStart: kind === 'pushed' ? 8 : 0,
+            }}
+          >
             {eyebrow ? (
               <Text variant="caption" {...fitting}>
                 {eyebrow}

@@ -10,19 +10,30 @@ function Bone({ width, height }: { width: DimensionValue; height: number }) {
   );
 }
 
-export function Skeleton() {
+function BoneRow({ width }: { width: DimensionValue }) {
+  return (
+    <Row style={{ paddingVertical: 12 }}>
+      <Bone width={44} height={44} />
+      <Column gap={8} grow>
+        <Bone width={width} height={14} />
+        <Bone width="40%" height={12} />
+      </Column>
+    </Row>
+  );
+}
+
+export function Skeleton({ asRow }: { asRow?: boolean }) {
   const t = useTexts(commonTexts);
   return (
-    <Card accessible role="progressbar" aria-label={t.loading} style={{ gap: 20 }}>
-      {(['70%', '55%'] as const).map((width) => (
-        <Row key={width}>
-          <Bone width={44} height={44} />
-          <Column gap={8} grow>
-            <Bone width={width} height={14} />
-            <Bone width="40%" height={12} />
-          </Column>
-        </Row>
-      ))}
-    </Card>
+    <View accessible role="progressbar" aria-label={t.loading}>
+      {asRow ? (
+        <BoneRow width="70%" />
+      ) : (
+        <Card style={{ gap: 0, paddingVertical: 4 }}>
+          <BoneRow width="70%" />
+          <BoneRow width="55%" />
+        </Card>
+      )}
+    </View>
   );
 }

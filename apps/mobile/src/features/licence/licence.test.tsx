@@ -1,5 +1,6 @@
 import { DELIVERY_NAMES, formats } from '@city/domain';
 import { screen } from '@testing-library/react-native';
+import { createSwitchedNetwork } from '../../../../../dev/mobile/offline-switch.tsx';
 import {
   answerInBrowser,
   createTestDevice,
@@ -15,6 +16,7 @@ import { texts } from './texts.ts';
 test('a courier’s address outlasts a decline, a licence is renewed for collection, and with no position kiosks are listed by name', async () => {
   const device = createTestDevice();
   device.position.read = device.position.readIfAllowed = async () => ({ status: 'unavailable' });
+  device.network = createSwitchedNetwork(device.network);
   await launchSignedIn(device);
   await tap('Services', 'tab');
   await tap(/^Renew licence/);
@@ -22,6 +24,10 @@ test('a courier’s address outlasts a decline, a licence is renewed for collect
   await type(texts.en.address, 'Villa 4, Al Wasl Road');
   await type(texts.en.mobile, '0501234567');
   await tap(commonTexts.en.save);
+  await screen.findByText(payments.en.payAmount(formats.en.money(34_000)));
+  device.network.setCut(true);
+  expect(await screen.findAllByText(/You are offline/)).toHaveLength(1);
+  device.network.setCut(false);
   await tap(payments.en.payAmount(formats.en.money(34_000)));
   await answerInBrowser(device, { choice: 'decline' });
   await tap(payments.en.changeOrder);
