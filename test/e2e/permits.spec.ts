@@ -129,6 +129,7 @@ test(
     });
     await expectPush('approved');
     await passTo(startOfDubaiDay(tomorrow));
+    await city.pass(8 * 60);
     await expectPush('active');
     await app.open(link);
     await expect(app.text(t.meanings.active)).toBeVisible();

@@ -1,7 +1,6 @@
 import {
   addDays,
   dubaiDate,
-  dubaiHour,
   EXPIRY_NOTICE_DAYS,
   formats,
   plateText,
@@ -10,10 +9,9 @@ import {
 import type { Database } from '../../platform/database/connection.ts';
 import type { Context } from '../../platform/feature.ts';
 import { amongFirst, inBatches } from '../../platform/jobs/sweeps.ts';
-import { notify } from '../notifications/index.ts';
+import { morningOf, notify } from '../notifications/index.ts';
 import { plateOfVehicle } from '../vehicles/index.ts';
 
-const WAKING_HOUR = 8;
 const { en, ar } = formats;
 
 const licenceReminder = (expiry: string) => ({
@@ -79,7 +77,7 @@ async function claimRegistrations(tx: Database, today: string) {
 /** A record remembers which expiry it announced, so a renewal brings a new reminder by itself. */
 export async function remindOfExpiries({ db, clock }: Context): Promise<void> {
   const now = clock.now();
-  if (dubaiHour(now) < WAKING_HOUR) return;
+  if (now < morningOf(now)) return;
   for (const claim of [claimLicences, claimRegistrations]) {
     await inBatches(db, async (tx) => {
       const reminders = (await claim(tx, dubaiDate(now))).map((one) => ({ ...one, now }));

@@ -1,3 +1,3 @@
 export { notificationsFeature } from './feature.ts';
 export { hasUnread } from './inbox.ts';
-export { notify } from './notify.ts';
+export { dropWaitingNews, morningOf, notify } from './notify.ts';

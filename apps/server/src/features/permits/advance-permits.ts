@@ -13,15 +13,18 @@ const PERMITS_AT_ONCE = 4;
 
 /** The next day on which the calendar does something to a granted permit. */
 export function nextDueDay({ validFrom, validTo }: Validity, now: Date): string | null {
-  const days = [validFrom, renewalOpensOn(validTo), addDays(validTo, 1)];
+  const days = [validFrom, renewalOpensOn(validTo), validTo, addDays(validTo, 1)];
   return days.find((day) => day > dubaiDate(now)) ?? null;
 }
 
 const selectDue = (db: Database, now: Date) =>
   db.selectFrom('permits').where('due_on', '<=', dubaiDate(now));
 
-const hasActiveRenewal = async (tx: Database, userId: string, { renewalId }: Permit, now: Date) =>
-  renewalId !== null && (await readPermit(tx, { id: renewalId, userId }, now)).status === 'active';
+async function hasGrantedRenewal(tx: Database, userId: string, { renewalId }: Permit, now: Date) {
+  if (!renewalId) return false;
+  const { status } = await readPermit(tx, { id: renewalId, userId }, now);
+  return status === 'approved' || status === 'active';
+}
 
 async function advancePermit(tx: Database, key: OwnedKey, now: Date): Promise<void> {
   const recorded = await selectDue(tx, now)
@@ -32,6 +35,7 @@ async function advancePermit(tx: Database, key: OwnedKey, now: Date): Promise<vo
   if (!recorded) return;
 
   const permit = await readPermit(tx, key, now);
+  const isRenewed = await hasGrantedRenewal(tx, key.userId, permit, now);
   await tx
     .updateTable('permits')
     .set({ due_on: nextDueDay(recorded, now) })
@@ -41,11 +45,11 @@ async function advancePermit(tx: Database, key: OwnedKey, now: Date): Promise<vo
     await changeStatus(tx, key.id, { status: permit.status, now });
     if (permit.status === 'active') await announce(tx, key, now, 'active');
     // Its renewal announces itself, and word of an expiry would only alarm.
-    else if (await hasActiveRenewal(tx, key.userId, permit, now))
-      await reportJob.enqueue(tx, key.id, key);
+    else if (isRenewed) await reportJob.enqueue(tx, key.id, key);
     else await announce(tx, key, now, 'expired');
   }
-  if (isRenewable(permit, now)) await announce(tx, key, now, 'renewalOpen');
+  if (permit.validTo === dubaiDate(now) && !isRenewed) await announce(tx, key, now, 'lastDay');
+  else if (isRenewable(permit, now)) await announce(tx, key, now, 'renewalOpen');
 }
 
 /** No reader waits for this. It writes the timeline, and tells the holder and the back office. */

@@ -3,9 +3,9 @@ import type { Updateable } from 'kysely';
 import type { Database, Tables } from '../../platform/database/connection.ts';
 import type { OwnedKey } from '../../platform/database/owners.ts';
 import { recordStep } from '../cases/index.ts';
-import { notify } from '../notifications/index.ts';
+import { dropWaitingNews, morningOf, notify } from '../notifications/index.ts';
 import { refundWithdrawn } from '../payments/index.ts';
-import { permitNews, type News } from './news.ts';
+import { CALENDAR_NEWS, permitNews, type News } from './news.ts';
 import { readPermit } from './read-permits.ts';
 import { reportJob } from './report-permit.ts';
 
@@ -28,8 +28,10 @@ export async function changeStatus(
 /** Tells the holder and the back office how the permit now stands: once, however many steps it took. */
 export async function announce(tx: Database, key: OwnedKey, now: Date, news: News): Promise<void> {
   const permit = await readPermit(tx, key, now);
-  const text = permitNews(permit, news);
-  await notify(tx, { userId: key.userId, now, link: `/permits/${key.id}`, text });
+  const about = { userId: key.userId, now, link: `/permits/${key.id}` };
+  if (news === 'cancelled') await dropWaitingNews(tx, about);
+  const notBefore = CALENDAR_NEWS.includes(news) ? morningOf(now) : now;
+  await notify(tx, { ...about, text: permitNews(permit, news), notBefore });
   await reportJob.enqueue(tx, key.id, key);
 }
 

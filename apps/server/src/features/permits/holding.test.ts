@@ -36,7 +36,7 @@ async function newHolder(type, validFrom = inDays(0), validTo = inDays(40)) {
   return { ...holder, permit: await holder.read(permit) };
 }
 
-test('each status and the opening of renewal notify the holder once', async () => {
+test('each status, the opening of renewal and the last day notify the holder once, and never at night', async () => {
   const [holder, officer] = [await newApplicant(city, { isSenior: true }), await newOfficer(city)];
   const pushes = await registerPhone(city, holder);
   const permit = await holder.apply('senior');
@@ -44,7 +44,13 @@ test('each status and the opening of renewal notify the holder once', async () =
   await officer.take(permit);
   await city.pass(1);
   await officer.approve(permit, inDays(2), inDays(35));
-  for (const day of [1, 2, 4, 5, 6, 20, 35, 36, 37].map(inDays)) await passTo(startOfDubaiDay(day));
+  await city.pass(1);
+  for (const day of [1, 2, 4, 5, 6, 20, 35, 36, 37].map(inDays)) {
+    const sentByEvening = pushes().length;
+    await passTo(startOfDubaiDay(day));
+    expect(pushes()).toHaveLength(sentByEvening);
+    await city.pass(8 * 60);
+  }
 
   expect(pushes().map(({ title }) => title)).toEqual([
     'Application received',
@@ -52,6 +58,7 @@ test('each status and the opening of renewal notify the holder once', async () =
     'Permit approved',
     'Your permit is active',
     'You can renew your permit',
+    'Your permit ends tonight',
     'Permit expired',
   ]);
   expect((await holder.read(permit)).timeline.map(({ status }) => status)).toEqual([
@@ -62,6 +69,15 @@ test('each status and the opening of renewal notify the holder once', async () =
     'expired',
   ]);
   expect(city.standIns.permitOffice.permits.get(permit.reference).status).toBe('expired');
+});
+
+test('a permit cancelled in its first night is not called active in the morning', async () => {
+  const { permit, ...holder } = await newHolder('senior', inDays(1));
+  const pushes = await registerPhone(city, holder);
+  await passTo(startOfDubaiDay(inDays(1)));
+  await holder.cancel(await holder.read(permit));
+  await city.pass(8 * 60);
+  expect(pushes().map(({ title }) => title)).toEqual(['Permit cancelled']);
 });
 
 test('the last day is included, and expiry shows before any job has run', async () => {
@@ -92,10 +108,10 @@ describe('renewal', () => {
   });
 
   test('takes over with no word of an expiry, though the back office hears of it', async () => {
-    const { permit, ...holder } = await newHolder('senior', inDays(0), inDays(0));
+    const { permit, ...holder } = await newHolder('senior', inDays(0), inDays(1));
     const renewal = await holder.submit(await holder.copy(permit));
     await (await newOfficer(city)).approve(renewal, renewal.renewalStartsOn);
-    await passTo(startOfDubaiDay(inDays(1)));
+    for (const day of [1, 2].map(inDays)) await passTo(startOfDubaiDay(day));
     expect((await titlesOf(holder)).slice(0, 2)).toEqual([
       'Your permit is active',
       'Permit approved',

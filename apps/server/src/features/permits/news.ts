@@ -8,7 +8,10 @@ import {
   type PermitStatus,
 } from '@city/domain';
 
-export type News = Exclude<PermitStatus, 'draft'> | 'renewalOpen' | 'withdrawn';
+export type News = Exclude<PermitStatus, 'draft'> | 'renewalOpen' | 'lastDay' | 'withdrawn';
+
+/** What a new day brings at midnight, with nobody acting. */
+export const CALENDAR_NEWS: News[] = ['active', 'renewalOpen', 'lastDay', 'expired'];
 
 type Wording = (days: { from: string; to: string }) => [title: string, detail: string];
 
@@ -17,9 +20,13 @@ const texts = defineTexts<Record<News, Wording>>({
     submitted: () => ['Application received', 'We will tell you when an officer has decided.'],
     underReview: () => ['Application under review', 'An officer is checking your documents.'],
     approved: ({ from, to }) => ['Permit approved', `It is valid from ${from} to ${to}.`],
-    rejected: () => ['Application rejected', 'Open it to see why, and to send it again.'],
+    rejected: () => ['Application rejected', 'You can read why in the app, and apply again.'],
     active: ({ to }) => ['Your permit is active', `Its last day is ${to}.`],
     renewalOpen: ({ to }) => ['You can renew your permit', `Its last day is ${to}.`],
+    lastDay: ({ to }) => [
+      'Your permit ends tonight',
+      `Its last day is ${to}. Pay for parking after that.`,
+    ],
     expired: ({ to }) => ['Permit expired', `Its last day was ${to}. Pay for parking from now on.`],
     cancelled: () => ['Permit cancelled', 'It no longer covers any parking.'],
     withdrawn: () => ['Application cancelled', 'Any permit that you already have is not affected.'],
@@ -28,9 +35,13 @@ const texts = defineTexts<Record<News, Wording>>({
     submitted: () => ['استلمنا طلبك', 'سنخبرك فور صدور القرار.'],
     underReview: () => ['طلبك قيد المراجعة', 'يراجع الموظف المختص مستنداتك.'],
     approved: ({ from, to }) => ['تمت الموافقة على التصريح', `يسري من ${from} إلى ${to}.`],
-    rejected: () => ['رُفض الطلب', 'افتحه لمعرفة السبب وإعادة تقديمه.'],
+    rejected: () => ['رُفض الطلب', 'يمكنك معرفة السبب وإعادة تقديم الطلب في التطبيق.'],
     active: ({ to }) => ['بدأ سريان تصريحك', `آخر يوم لسريانه ${to}.`],
     renewalOpen: ({ to }) => ['يمكنك تجديد تصريحك', `آخر يوم لسريانه ${to}.`],
+    lastDay: ({ to }) => [
+      'ينتهي تصريحك الليلة',
+      `آخر يوم لسريانه ${to}. ادفع رسوم المواقف بعد ذلك.`,
+    ],
     expired: ({ to }) => [
       'انتهت صلاحية التصريح',
       `كان آخر يوم لسريانه ${to}. ادفع رسوم المواقف من الآن.`,
