@@ -1,5 +1,6 @@
 import { texts as imports } from '../../apps/console/src/features/imports/texts.ts';
 import { texts as payments } from '../../apps/console/src/features/payments/texts.ts';
+import { texts as staff } from '../../apps/console/src/features/staff/texts.ts';
 import { holidayTexts, texts as zones } from '../../apps/console/src/features/zones/texts.ts';
 import { commonTexts } from '../../apps/console/src/ui/common-texts.ts';
 import { newDriver } from '../support/drivers.ts';
@@ -41,6 +42,12 @@ test(
     await desk.button(t.editTariff).click();
     await desk.field(t.always).uncheck();
     await desk.field(t.ownRate).fill('٧');
+    await city.clock.advance(12 * 60);
+    await desk.button(save).click();
+    await expect(desk.text(desk.t(staff).expired)).toBeVisible();
+    await city.clock.advance(12 * 60);
+    await desk.enter('administrator', '/zones?zone=900A');
+    await expect(desk.field(t.ownRate)).toHaveValue('٧');
     await desk.inspect('console-tariff');
     await submit(save);
     expect(await price()).toBe(700);
@@ -50,7 +57,9 @@ test(
     await desk.field(holidays.nameEn).fill('Rain');
     await desk.field(holidays.nameAr).fill('مطر');
     for (const day of [holidays.firstDay, holidays.lastDay])
-      await desk.field(day).fill('2030-01-07');
+      await desk.field(day).fill('2030-01-08');
+    await desk.page.reload();
+    await expect(desk.field(holidays.nameEn)).toHaveValue('Rain');
     await desk.inspect('console-holiday');
     await submit(save);
     expect(await price()).toBe(0);

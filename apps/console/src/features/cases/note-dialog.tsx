@@ -34,7 +34,7 @@ export function NoteDialog({
   const t = useTexts(texts);
   const locale = useLocale();
   const [choice, setChoice] = useState(-1);
-  const [typed, setTyped] = useDraft(caseId);
+  const [typed, setTyped] = useDraft(caseId, '');
   const isTyping = choice === readyNotes.length;
   const note = isTyping ? localise(() => typed) : readyNotes[choice];
 

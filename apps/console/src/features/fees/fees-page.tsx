@@ -1,7 +1,6 @@
 import { useLocale, useTexts } from '@city/client';
 import { FEE_KEYS, FEE_SETTINGS, feeLimits, localise, type FeeKey, type Fees } from '@city/domain';
 import { Button, SimpleGrid, Stack, TextInput } from '@mantine/core';
-import { useForm } from '@mantine/form';
 import { Coins } from 'lucide-react';
 import { FailureNotice, Loaded } from '../../api/index.ts';
 import {
@@ -13,6 +12,7 @@ import {
   wholeNumberField,
   type Section,
 } from '../../ui/index.ts';
+import { useDraftForm } from '../staff/index.ts';
 import { useChangeFeesMutation, useFeesQuery } from './queries.ts';
 import { texts } from './texts.ts';
 
@@ -49,20 +49,24 @@ function FeesForm({ fees }: { fees: Fees }) {
   const common = useTexts(commonTexts);
   const locale = useLocale();
   const [change, { error, isLoading }] = useChangeFeesMutation();
-  const form = useForm({
-    initialValues: byKey((key) => fieldOf(key).write(fees[key])),
-    validate: byKey((key) => (typed: string) => {
+  const saved = byKey((key) => fieldOf(key).write(fees[key]));
+  const { form, edits, discard } = useDraftForm(
+    'fees',
+    saved,
+    byKey((key) => (typed: string) => {
       const [{ read, write }, { min, max }] = [fieldOf(key), feeLimits(key)];
       return read(typed) >= min && read(typed) <= max
         ? null
         : common.between(write(min), write(max));
     }),
-  });
+  );
 
   // Only what was edited is sent, so that a colleague's change to another field stands.
   const save = async (typed: Record<FeeKey, string>) => {
-    const body = byKey((key) => (form.isDirty(key) ? fieldOf(key).read(typed[key]) : undefined));
-    if ((await change({ body })).data) announce(common.saved);
+    const body = byKey((key) => (key in edits ? fieldOf(key).read(typed[key]) : undefined));
+    if ((await change({ body })).error) return;
+    discard();
+    announce(common.saved);
   };
 
   return (
@@ -74,6 +78,8 @@ function FeesForm({ fees }: { fees: Fees }) {
               key={key}
               inputMode="decimal"
               label={`${FEE_SETTINGS[key].name[locale]} (${t.units[FEE_SETTINGS[key].unit]})`}
+              description={key in edits && t.unsaved(saved[key])}
+              inputWrapperOrder={['label', 'input', 'error', 'description']}
               {...form.getInputProps(key)}
             />
           ))}

@@ -13,7 +13,7 @@ interface Props extends Omit<ComponentProps<typeof ConfirmDialog>, 'send'> {
 /** Asks why, before a decision about someone's money. */
 export function ReasonDialog({ paymentId, send, ...dialog }: Props) {
   const t = useTexts(texts);
-  const [reason, setReason] = useDraft(paymentId);
+  const [reason, setReason] = useDraft(paymentId, '');
   return (
     <ConfirmDialog {...dialog} send={() => send(reason)}>
       <NoteField label={t.reason} value={reason} onChange={setReason} />

@@ -1,9 +1,10 @@
 import { useTexts } from '@city/client';
 import type { TariffException } from '@city/contract';
 import { SimpleGrid, TextInput } from '@mantine/core';
-import { isNotEmpty, useForm } from '@mantine/form';
+import { isNotEmpty } from '@mantine/form';
 import { FailureNotice } from '../../api/index.ts';
 import { commonTexts, DAY_FIELD, FormDialog } from '../../ui/index.ts';
+import { useDraftForm } from '../staff/index.ts';
 import { HoursEditor } from './hours-editor.tsx';
 import { isComplete, toPeriod, toRow } from './hours-rows.ts';
 import { useSaveHolidayMutation } from './queries.ts';
@@ -23,10 +24,15 @@ export function HolidayDialog({
   const [send, { error, isLoading }] = useSaveHolidayMutation();
   const { id, periods, zoneIds, ...fields } = holiday;
   const required = isNotEmpty(t.required);
-  const form = useForm({
-    initialValues: { ...fields, rows: periods.map(toRow), zones: zoneIds?.join(', ') ?? '' },
-    validate: { name: { en: required, ar: required }, firstDay: required, lastDay: required },
-  });
+  const { form, discard } = useDraftForm(
+    id,
+    { ...fields, rows: periods.map(toRow), zones: zoneIds?.join(', ') ?? '' },
+    { name: { en: required, ar: required }, firstDay: required, lastDay: required },
+  );
+  const close = () => {
+    discard();
+    onClose();
+  };
 
   const save = async ({ rows, zones, ...typed }: typeof form.values) => {
     const codes = zones.split(/[,;،]/).filter((code) => code.trim());
@@ -35,7 +41,7 @@ export function HolidayDialog({
       periods: rows.map(toPeriod),
       zoneIds: codes.length > 0 ? codes : null,
     };
-    if (!(await send({ params: { id }, body })).error) onClose();
+    if (!(await send({ params: { id }, body })).error) close();
   };
 
   return (
@@ -46,7 +52,7 @@ export function HolidayDialog({
       isBusy={isLoading}
       isDisabled={!form.values.rows.every(isComplete)}
       onSubmit={form.onSubmit(save)}
-      onClose={onClose}
+      onClose={close}
     >
       <SimpleGrid cols={2}>
         <TextInput

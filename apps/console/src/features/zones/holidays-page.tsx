@@ -4,9 +4,9 @@ import { localise } from '@city/domain';
 import { Button, Group } from '@mantine/core';
 import { randomId } from '@mantine/hooks';
 import { CalendarDays } from 'lucide-react';
-import { useState } from 'react';
 import { Loaded, RemoveButton } from '../../api/index.ts';
 import { DataTable, Empty, Page, Panel, type Section } from '../../ui/index.ts';
+import { useDraft } from '../staff/index.ts';
 import { HolidayDialog } from './holiday-dialog.tsx';
 import { useHolidaysQuery, useRemoveHolidayMutation } from './queries.ts';
 import { holidayTexts, texts } from './texts.ts';
@@ -35,7 +35,7 @@ function HolidaysPage() {
   const { dateRange, list, code } = useFormat();
   const query = useHolidaysQuery();
   const [remove] = useRemoveHolidayMutation();
-  const [editing, setEditing] = useState<TariffException>();
+  const [editing, setEditing] = useDraft<TariffException | null>('holiday', null);
 
   const head = [t.name, t.days, general.paidHours, general.zones, ''];
   const toCells = (holiday: TariffException) => [
@@ -72,7 +72,7 @@ function HolidaysPage() {
           )}
         </Loaded>
       </Panel>
-      {editing && <HolidayDialog holiday={editing} onClose={() => setEditing(undefined)} />}
+      {editing && <HolidayDialog holiday={editing} onClose={() => setEditing(null)} />}
     </Page>
   );
 }

@@ -2,9 +2,9 @@ import { useFormat, useTexts } from '@city/client';
 import type { Zone } from '@city/contract';
 import { LONGEST_STAY_MINUTES, PARKING_STEP_MINUTES } from '@city/domain';
 import { Checkbox, Group, Text, TextInput } from '@mantine/core';
-import { useForm } from '@mantine/form';
 import { FailureNotice } from '../../api/index.ts';
 import { announce, commonTexts, FormDialog, moneyField, wholeNumberField } from '../../ui/index.ts';
+import { useDraftForm } from '../staff/index.ts';
 import { HoursEditor, useRateError, USUAL_HOURS } from './hours-editor.tsx';
 import { isComplete, isRate, rowsToSchedule, scheduleToRows } from './hours-rows.ts';
 import { useChangeTariffMutation } from './queries.ts';
@@ -20,19 +20,24 @@ export function TariffDialog({ zone, onClose }: { zone: Zone; onClose: () => voi
   const rateError = useRateError();
   const stayError = common.between(String(PARKING_STEP_MINUTES), String(LONGEST_STAY_MINUTES));
   const [change, { error, isLoading }] = useChangeTariffMutation();
-  const form = useForm({
-    initialValues: {
+  const { form, discard } = useDraftForm(
+    zone.id,
+    {
       rate: moneyField.write(zone.rateFilsPerHour),
       stay: String(zone.maxMinutes),
       isAlwaysPaid: !zone.schedule,
       rows: zone.schedule ? scheduleToRows(zone.schedule) : [USUAL_HOURS],
     },
-    validate: {
+    {
       rate: (typed) => (isRate(typed) ? null : rateError),
       stay: (typed) => (isStay(wholeNumberField.read(typed)) ? null : stayError),
     },
-  });
+  );
   const { rate, stay, isAlwaysPaid, rows } = form.values;
+  const close = () => {
+    discard();
+    onClose();
+  };
 
   const save = async () => {
     const body = {
@@ -42,7 +47,7 @@ export function TariffDialog({ zone, onClose }: { zone: Zone; onClose: () => voi
     };
     if ((await change({ params: { id: zone.id }, body })).error) return;
     announce(common.saved);
-    onClose();
+    close();
   };
 
   return (
@@ -53,7 +58,7 @@ export function TariffDialog({ zone, onClose }: { zone: Zone; onClose: () => voi
       isBusy={isLoading}
       isDisabled={!isAlwaysPaid && !rows.every(isComplete)}
       onSubmit={form.onSubmit(save)}
-      onClose={onClose}
+      onClose={close}
     >
       <Text c="dimmed">{t.tariffHint}</Text>
       <Group grow align="start">

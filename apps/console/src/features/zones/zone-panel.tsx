@@ -1,9 +1,9 @@
 import { useFormat, useTexts } from '@city/client';
 import type { Zone } from '@city/contract';
 import { Button, Group } from '@mantine/core';
-import { useState } from 'react';
 import { ConfirmDialog } from '../../api/index.ts';
 import { Fact, Facts, Panel, ZoneSign } from '../../ui/index.ts';
+import { useDraft } from '../staff/index.ts';
 import { useRetireZoneMutation } from './queries.ts';
 import { TariffDialog } from './tariff-dialog.tsx';
 import { texts } from './texts.ts';
@@ -11,9 +11,9 @@ import { texts } from './texts.ts';
 export function ZonePanel({ zone }: { zone: Zone }) {
   const t = useTexts(texts);
   const { money, duration, code } = useFormat();
-  const [dialog, setDialog] = useState<'tariff' | 'retire'>();
+  const [dialog, setDialog] = useDraft<'tariff' | 'retire' | null>(zone.id, null);
   const [retire] = useRetireZoneMutation();
-  const close = () => setDialog(undefined);
+  const close = () => setDialog(null);
   return (
     <Panel>
       <Facts>
