@@ -15,3 +15,9 @@ export async function auditTrail(city: City, subject: string) {
   const { call } = await signInAsStaff(city, 'administrator');
   return (await call('GET /v1/staff/audit', { query: { subject } })).entries.reverse();
 }
+
+export async function isRefundOffered(city: City, reference: string) {
+  const { call } = await signInAsStaff(city, 'administrator');
+  const [payment] = await call('GET /v1/staff/payments', { query: { reference } });
+  return payment.isRefundable;
+}

@@ -83,8 +83,8 @@ const explanations: Partial<Explanations> & Pick<Explanations, StaffRefusalCode 
     ar: ({ maxMegabytes }) => `حجم الملف يتجاوز ${maxMegabytes} ميغابايت.`,
   },
   notRefundable: {
-    en: 'What this bought has reached an outside system, or may have, so it cannot be refunded.',
-    ar: 'ما اشتُري بهذه الدفعة وصل إلى جهة خارجية أو ربما وصل، فلا يمكن ردّها.',
+    en: 'What this bought has been used, or sent to an outside system, so it cannot be refunded.',
+    ar: 'ما اشتُري بهذه الدفعة استُخدم أو أُرسل إلى جهة خارجية، فلا يمكن ردّها.',
   },
   loadNotInDoubt: {
     en: 'The card, the operator or a colleague has settled this meanwhile. Nothing was changed.',

@@ -11,7 +11,7 @@ import { Vehicle } from './vehicles.ts';
 
 export const Dashboard = Type.Object({
   activeSessions: Type.Array(ParkingSession),
-  /** Payments still waiting, and refunds that the user has not acknowledged. */
+  /** Payments still waiting, and recent refunds that the user has not acknowledged. */
   openPurchases: Type.Array(Purchase),
   vehicles: Type.Array(Vehicle),
   /** Those applied for or granted, and not over. */

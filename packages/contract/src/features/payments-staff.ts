@@ -23,6 +23,7 @@ const OpenedPayment = Type.Object({
   payerName: Localised,
   /** What it bought, unless the payer's account has been deleted. */
   detail: Nullable(Localised),
+  isRefundable: Type.Boolean(),
 });
 export type OpenedPayment = Static<typeof OpenedPayment>;
 

@@ -1,7 +1,7 @@
 import { useFormat, useLocale, useTexts, type Tone } from '@city/client';
 import type { OpenedPayment } from '@city/contract';
 import { TRANSACTION_KIND_NAMES, type PurchaseStage } from '@city/domain';
-import { Button } from '@mantine/core';
+import { Button, Text } from '@mantine/core';
 import { SearchX } from 'lucide-react';
 import { useState } from 'react';
 import { Loaded } from '../../api/index.ts';
@@ -39,7 +39,7 @@ function PaymentFacts({ payment }: { payment: OpenedPayment }) {
   const { money, dateTime, code } = useFormat();
   const [isRefunding, setIsRefunding] = useState(false);
   const [refund] = useRefundMutation();
-  const { id, stage, amountFils, detail, receiptRef, gatewayRef } = payment;
+  const { id, stage, amountFils, detail, receiptRef, gatewayRef, isRefundable } = payment;
   return (
     <>
       <Facts>
@@ -54,7 +54,12 @@ function PaymentFacts({ payment }: { payment: OpenedPayment }) {
         {receiptRef && <Fact label={t.receipt}>{code(receiptRef)}</Fact>}
         {gatewayRef && <Fact label={t.bankReference}>{code(gatewayRef)}</Fact>}
       </Facts>
-      {stage === 'delivered' && (
+      {stage === 'delivered' && !isRefundable && (
+        <Text mt="lg" c="dimmed">
+          {detail ? t.final : t.payerGone}
+        </Text>
+      )}
+      {isRefundable && (
         <Button mt="lg" variant="light" color="bad" onClick={() => setIsRefunding(true)}>
           {t.refund}
         </Button>

@@ -43,6 +43,8 @@ export const texts = defineTexts({
     recorded: 'We recorded',
     taken: 'The bank kept',
     stageNow: 'Status now',
+    final: 'It cannot be refunded: what it bought has been used, or sent to an outside system.',
+    payerGone: 'The payer’s account is deleted, so it can be refunded only in the bank’s portal.',
     refund: 'Refund',
     refundAmount: (amount: string) => `Refund ${amount}`,
     refundConsequence:
@@ -90,6 +92,8 @@ export const texts = defineTexts({
     recorded: 'المسجَّل لدينا',
     taken: 'المخصوم لدى البنك',
     stageNow: 'الحالة الآن',
+    final: 'لا يمكن ردّ هذه الدفعة، فما اشتُري بها استُخدم أو أُرسل إلى جهة خارجية.',
+    payerGone: 'حُذف حساب المتعامل، فلا يمكن ردّ هذه الدفعة إلا من بوابة البنك.',
     refund: 'رد المبلغ',
     refundAmount: (amount) => `رد ${amount}`,
     refundConsequence: 'يُعاد المبلغ كاملًا إلى البطاقة ويُسحب ما اشتُري به، ولا يمكن التراجع عن ذلك.',

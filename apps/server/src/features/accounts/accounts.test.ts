@@ -12,7 +12,7 @@ import {
   runAdmin,
   signIn,
 } from '../../../../../test/support/index.ts';
-import { signInAsStaff } from '../../../../../test/support/staff.ts';
+import { isRefundOffered, signInAsStaff } from '../../../../../test/support/staff.ts';
 import { connectTollOperator } from '../../integrations/operators/index.ts';
 
 const city = await cityForFile();
@@ -165,6 +165,7 @@ describe('a top-up by number', () => {
     expect((await rider.call('GET /v1/accounts')).openLoads).toMatchObject([{ id: purchase.id }]);
     expect(await rider.balanceFils()).toBe(1000);
     expect(await codeOf(rider.unlink())).toBe('loadPending');
+    expect(await isRefundOffered(city, purchase.receiptRef)).toBe(false);
     await expect(runAdmin(city, 'refund', purchase.receiptRef)).rejects.toThrow(
       'cannot be refunded',
     );

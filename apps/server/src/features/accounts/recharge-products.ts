@@ -8,7 +8,7 @@ import { takeTurn } from '../../platform/database/take-turn.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import type { Product, Sale } from '../payments/index.ts';
 import { changeLoad, withdrawLoad } from './change-load.ts';
-import { isUnderWay, selectAccounts } from './read-accounts.ts';
+import { isUnderWay, readLoad, selectAccounts } from './read-accounts.ts';
 import { queueTopUp } from './top-ups.ts';
 
 type RechargeOrder = OrderOf<'fareCardRecharge' | 'tollRecharge'>;
@@ -79,6 +79,9 @@ const loadSteps = {
     if (item.method === 'number') await queueTopUp(tx, { id, userId }, now);
     return id;
   },
+
+  isFinal: async (db: Database, { transactionId: id, userId }: RechargeSale) =>
+    (await readLoad(db, { id, userId })).status !== 'pending',
 
   withdraw: (tx: Database, { transactionId }: RechargeSale) =>
     withdrawLoad(tx, transactionId, { status: 'pending' }),

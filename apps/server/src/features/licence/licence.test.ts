@@ -9,6 +9,7 @@ import {
   runAdmin,
   signIn,
 } from '../../../../../test/support/index.ts';
+import { isRefundOffered } from '../../../../../test/support/staff.ts';
 
 const city = await cityForFile();
 const { availability, people, registry } = city.standIns;
@@ -130,6 +131,7 @@ test('an outage stops a new renewal, but not a replay, and one that is paid for 
     openRenewalId: purchase.id,
   });
   const { receiptRef } = await user.reread(purchase);
+  expect(await isRefundOffered(city, receiptRef)).toBe(false);
   await expect(runAdmin(city, 'refund', receiptRef)).rejects.toThrow('cannot be refunded');
 
   availability.reset();

@@ -75,5 +75,6 @@ export const renewalProduct: Product<'licenceRenewal'> = {
   },
 
   // It is on its way to the registry from the moment that it is paid for.
+  isFinal: async () => true,
   withdraw: async () => false,
 };

@@ -2,6 +2,7 @@ import {
   addMinutes,
   TRANSACTION_KIND_NAMES,
   type FailureReason,
+  type Localised,
   type RefundReason,
 } from '@city/domain';
 import type { PaymentStatus } from '../../integrations/gateway/index.ts';
@@ -15,13 +16,13 @@ import { isHeld, type Locked } from './transaction.ts';
 
 const REFUND_RECHECK_MINUTES = 5;
 
-const REFUNDED = {
+const refunded = ({ en, ar }: Localised) => ({
   en: {
     title: 'Your money was returned',
-    body: 'A payment has gone back to your card. Open it to see why.',
+    body: `${en}: the payment has gone back to the card that you paid with.`,
   },
-  ar: { title: 'أُعيد المبلغ إليك', body: 'أُعيدت دفعة إلى بطاقتك. افتحها لمعرفة السبب.' },
-};
+  ar: { title: 'أُعيد المبلغ إليك', body: `${ar}: أُعيدت الدفعة إلى البطاقة التي دفعت بها.` },
+});
 
 /** Ends the hold, if it has not ended, and saves `changes` in the same statement. */
 export async function releaseHold(
@@ -48,11 +49,11 @@ export function announceLapse({ tx, now, transaction }: Locked): Promise<void> {
   const text = {
     en: {
       title: `${en}: payment not completed`,
-      body: 'The bank did not confirm it in time, so nothing was bought. Open it to try again.',
+      body: 'The bank did not confirm it in time, so nothing was bought. You can try again in the app.',
     },
     ar: {
       title: `${ar}: لم يكتمل الدفع`,
-      body: 'لم يؤكد البنك الدفعة في الوقت المحدد، فلم يتم الشراء. افتحها للمحاولة مرة أخرى.',
+      body: 'لم يؤكد البنك الدفعة في الوقت المحدد، فلم يتم الشراء. يمكنك المحاولة مرة أخرى في التطبيق.',
     },
   };
   return notify(tx, {
@@ -116,6 +117,7 @@ export async function orderRefund(
 /** False, changing nothing, unless it was delivered and can still be taken back. */
 export async function withdrawProduct({ tx, now, transaction, sold }: Locked): Promise<boolean> {
   if (!sold || !transaction.delivered_id) return false;
+  if (await sold.product.isFinal?.(tx, sold.sale, now)) return false;
   return sold.product.withdraw(tx, sold.sale, transaction.delivered_id, now);
 }
 
@@ -143,7 +145,7 @@ export async function recordReturn(locked: Locked, settings: Settings): Promise<
   await notify(tx, {
     userId: transaction.user_id,
     now,
-    text: REFUNDED,
+    text: refunded(TRANSACTION_KIND_NAMES[transaction.kind]),
     link: `/payments/${transaction.id}`,
   });
 }

@@ -34,7 +34,9 @@ export interface Product<Name extends ProductName = ProductName> {
   release(tx: Database, sale: Sale<Name>): Promise<void>;
   /** Resolves to the id of what was bought, or to undefined when it can no longer be had. */
   deliver(tx: Database, sale: Sale<Name>, now: Date): Promise<string | undefined>;
-  /** Takes a delivery back for a refund. False, changing nothing, if an outside one is done or in doubt. */
+  /** Whether a delivery is past taking back: used up, or done or in doubt at an outside system. */
+  isFinal?(db: Database, sale: Sale<Name>, now: Date): Promise<boolean>;
+  /** Takes a delivery back for a refund. False, changing nothing, if it has just become final. */
   withdraw(tx: Database, sale: Sale<Name>, deliveredId: string, now: Date): Promise<boolean>;
 }
 

@@ -8,6 +8,8 @@ import type { OwnedKey, OwnerAsOf } from '../../platform/database/owners.ts';
 import type { Context } from '../../platform/feature.ts';
 import { found } from '../../platform/refusal.ts';
 
+const REFUND_SHOWN_FOR = sql`interval '30 days'`;
+
 function selectPurchases(db: Database, userId: Operand<string>) {
   return db
     .selectFrom('transactions')
@@ -33,7 +35,8 @@ export function selectOpenPurchases(db: Database, { userId, now }: OwnerAsOf) {
   return selectPurchases(db, userId)
     .where(
       sql<boolean>`((status = 'pending' and held_until > ${now})
-      or (refund_reason is not null and not is_refund_acknowledged))`,
+      or (refund_reason is not null and not is_refund_acknowledged
+        and (refunded_at is null or refunded_at + ${REFUND_SHOWN_FOR} > ${now})))`,
     )
     .orderBy('created_at', 'desc');
 }

@@ -100,6 +100,19 @@ describe('giving up', () => {
 });
 
 describe('a granted refund', () => {
+  test('says what it was for, and leaves Home by itself after 30 days', async () => {
+    const driver = await newDriver(city);
+    await runAdmin(city, 'refund', (await driver.buy(driver.parking(30))).receiptRef);
+    await city.pass(0);
+    const [{ text }] = (await driver.call('GET /v1/notifications')).notifications;
+    expect(text.en.body).toMatch(/^Parking: the payment has gone back/);
+
+    await city.clock.advance(30 * 24 * 60 - 1);
+    expect(await openPurchases(driver)).toMatchObject([{ stage: 'refunded' }]);
+    await city.clock.advance(1);
+    expect(await openPurchases(driver)).toEqual([]);
+  });
+
   test('withdraws the session, and is "refunded" only on the bank’s word', async () => {
     const driver = await newDriver(city);
     const purchase = await driver.buy(driver.parking(90));

@@ -12,6 +12,7 @@ import { grantRefund } from './refund.ts';
 import {
   findTransaction,
   readReceiptRef,
+  whatWasSold,
   withLock,
   type Transaction,
   type TransactionRow,
@@ -40,7 +41,14 @@ const subjectOf = (transaction: Transaction) => transaction.receipt_ref ?? trans
 const detailOf = ({ item }: Transaction) =>
   item && localise((locale) => summariseItem(item, locale).detail);
 
-export async function lookUp({ db, clock }: PaymentsContext, staffId: string, typed: string) {
+async function isRefundable({ db, clock, products }: PaymentsContext, transaction: Transaction) {
+  const sold = whatWasSold(transaction, products);
+  if (!sold || !transaction.delivered_id || transaction.refund_reason) return false;
+  return !(await sold.product.isFinal?.(db, sold.sale, clock.now()));
+}
+
+export async function lookUp(context: PaymentsContext, staffId: string, typed: string) {
+  const { db, clock } = context;
   const reference = typed.replace(/[\s\p{Cf}]/gu, '');
   const transaction =
     (await findTransaction(
@@ -52,7 +60,14 @@ export async function lookUp({ db, clock }: PaymentsContext, staffId: string, ty
   const now = clock.now();
   await audit(db, { staffId, now, action: 'paymentOpened', subject: subjectOf(transaction) });
   const { name } = await readProfile(db, transaction.user_id);
-  return [{ ...toPayment(transaction, now), payerName: name, detail: detailOf(transaction) }];
+  return [
+    {
+      ...toPayment(transaction, now),
+      payerName: name,
+      detail: detailOf(transaction),
+      isRefundable: await isRefundable(context, transaction),
+    },
+  ];
 }
 
 export async function listOverdue({ db, clock }: PaymentsContext) {

@@ -15,6 +15,7 @@ test('a payment is found by any of its references, as typed or pasted', async ()
   expect(payment).toMatchObject({
     id,
     stage: 'delivered',
+    isRefundable: true,
     amountFils: 400,
     payerName: driver.profile.name,
     detail: { en: expect.stringMatching(/^Z214 · Dubai \w+ \d+ · 1 h$/) },

@@ -60,7 +60,7 @@ export function saleOf(transaction: Transaction & Pick<Sale, 'order' | 'item'>):
   };
 }
 
-function whatWasSold(transaction: Transaction, products: Products): Locked['sold'] {
+export function whatWasSold(transaction: Transaction, products: Products): Locked['sold'] {
   const { order, item } = transaction;
   if (!order || !item) return undefined;
   return { product: productOf(products, order), sale: saleOf({ ...transaction, order, item }) };

@@ -11,7 +11,7 @@ import { readVehicle, type VehicleUsageCheck } from '../vehicles/index.ts';
 import { reminderTimeOf } from './advance-bookings.ts';
 import { endBooking } from './cancel-booking.ts';
 import { findCentre } from './free-slots.ts';
-import { isComing, markMissed } from './read-bookings.ts';
+import { isComing, markMissed, readBooking } from './read-bookings.ts';
 
 const findComingTest = (db: Database, vehicleId: string, now: Date) =>
   db
@@ -116,6 +116,9 @@ export const testProduct: Product<'vehicleTest'> = {
       .executeTakeFirst();
     return booked?.id;
   },
+
+  isFinal: async (db, { transactionId: id, userId }, now) =>
+    (await readBooking(db, { id, userId }, now)).status === 'done',
 
   async withdraw(tx, _sale, id) {
     await endBooking(tx, id, 'cancelled');

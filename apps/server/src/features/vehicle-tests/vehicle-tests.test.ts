@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, dubaiDate, formatPassCode, MINUTE_MS, msBetween } from '@city/domain';
+import { addDays, dubaiDate, dubaiTime, formatPassCode, MINUTE_MS, msBetween } from '@city/domain';
 import { expect, test } from 'vitest';
 import {
   chargesFor,
@@ -8,8 +8,9 @@ import {
   runAdmin,
   writeTemporaryFile,
 } from '../../../../../test/support/index.ts';
-import { signInAsStaff } from '../../../../../test/support/staff.ts';
+import { isRefundOffered, signInAsStaff } from '../../../../../test/support/staff.ts';
 import { findLocation, slotAfter, testOrder } from '../../../../../test/support/vehicle-tests.ts';
+import { reminderTimeOf } from './advance-bookings.ts';
 
 const city = await cityForFile();
 
@@ -155,6 +156,17 @@ test('a pass is checked in once, at its centre and on its day, and an unused one
       .where('id', '=', staysAway.purchase.id)
       .execute(),
   ).toEqual([{ status: 'noShow' }]);
+
+  expect(await isRefundOffered(city, staysAway.purchase.id)).toBe(true);
+  expect(await isRefundOffered(city, comes.purchase.id)).toBe(false);
+  await expect(runAdmin(city, 'refund', comes.purchase.receiptRef)).rejects.toThrow(
+    'cannot be refunded',
+  );
+});
+
+test('the reminder of an early test waits for the morning before it', () => {
+  const time = reminderTimeOf('2031-01-09T02:00:00+04:00', city.clock.now());
+  expect([dubaiDate(time), dubaiTime(time)]).toEqual(['2031-01-08', '08:00']);
 });
 
 test('a missed test can be booked again before any job has run', async () => {
