@@ -1,4 +1,5 @@
 import { parkingReminder, reminderTime } from '@city/domain';
+import { channelTexts } from '../../apps/mobile/src/features/notifications/channel-texts.ts';
 import { texts } from '../../apps/mobile/src/features/notifications/texts.ts';
 import { texts as parking } from '../../apps/mobile/src/features/parking/texts.ts';
 import { newDriver } from '../support/drivers.ts';
@@ -8,7 +9,7 @@ test(
   'one reminder reaches push, a confirmed address and the inbox, and opens Extend',
   { tag: '@bilingual' },
   async ({ app, city }) => {
-    const t = app.t(texts);
+    const t = app.t(channelTexts);
     const { mail, push } = city.standIns;
     const driver = await newDriver(city);
     const session = await driver.park(60);
@@ -31,7 +32,7 @@ test(
     await city.clock.advance(51);
     await expect.poll(() => mail.messages().slice(1)).toMatchObject([{ subject: title }]);
     await app.open();
-    await app.button(t.unread).click();
+    await app.button(app.t(texts).unread).click();
     await app.button(new RegExp(title)).click();
     await expect(app.role('heading', app.t(parking).extendTitle)).toBeVisible();
     expect(push.messages()).toMatchObject([{ title }]);

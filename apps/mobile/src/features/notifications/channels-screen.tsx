@@ -13,6 +13,7 @@ import {
   SwitchRow,
   Text,
 } from '../../ui/index.ts';
+import { channelTexts } from './channel-texts.ts';
 import { EmailForm } from './email-form.tsx';
 import {
   useChooseChannelsMutation,
@@ -24,10 +25,10 @@ import {
 import { texts } from './texts.ts';
 
 export function ChannelsScreen() {
-  const t = useTexts(texts);
+  const t = useTexts(channelTexts);
   const query = useReachQuery();
   return (
-    <Screen title={t.channels}>
+    <Screen title={useTexts(texts).channels}>
       <Text color="muted">{t.alwaysInInbox}</Text>
       <Loaded query={query}>
         {(reach) => (
@@ -60,7 +61,7 @@ function useChannel(channel: 'wantsPush' | 'wantsEmail', saved: boolean) {
 }
 
 function PushChannel({ permission, wantsPush, mayBeLate }: Reach) {
-  const t = useTexts(texts);
+  const t = useTexts(channelTexts);
   const { error, control } = useChannel('wantsPush', wantsPush);
   const [requestPermission] = useRequestPermissionMutation();
   return (
@@ -90,7 +91,7 @@ function PushChannel({ permission, wantsPush, mayBeLate }: Reach) {
 }
 
 function EmailChannel({ address, isWanted }: { address: string; isWanted: boolean }) {
-  const t = useTexts(texts);
+  const t = useTexts(channelTexts);
   const format = useFormat();
   const { error, control } = useChannel('wantsEmail', isWanted);
   const [forget, forgetting] = useForgetEmailMutation();

@@ -7,12 +7,12 @@ import { FailureNotice } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { TextField, textRule } from '../../ui/deferred.ts';
 import { Button, Card, LinkButton, Text } from '../../ui/index.ts';
+import { channelTexts } from './channel-texts.ts';
 import { useConfirmEmailMutation, useSendEmailCodeMutation } from './queries.ts';
-import { texts } from './texts.ts';
 
 /** With a `pendingEmail` it opens at the code, since the app may have closed while the mail was read. */
 export function EmailForm({ pendingEmail }: { pendingEmail: string | null }) {
-  const t = useTexts(texts);
+  const t = useTexts(channelTexts);
   const [send, { error, isLoading, isSuccess, originalArgs, reset }] = useSendEmailCodeMutation();
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(object({ address: textRule(t.badAddress, isEmail) })),
@@ -48,7 +48,7 @@ export function EmailForm({ pendingEmail }: { pendingEmail: string | null }) {
 const isCode = (typed: string) => normaliseCode(typed).length === EMAIL_CODE_DIGITS;
 
 function CodeForm({ address, onRestart }: { address: string; onRestart: () => void }) {
-  const t = useTexts(texts);
+  const t = useTexts(channelTexts);
   const format = useFormat();
   const [confirm, { error, isLoading, isSuccess }] = useConfirmEmailMutation();
   const { control, handleSubmit } = useForm({

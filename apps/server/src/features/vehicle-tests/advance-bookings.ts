@@ -1,11 +1,12 @@
 import type { BookingSummary } from '@city/contract';
 import {
+  addDays,
   addMinutes,
-  addMs,
   cancelDeadline,
-  DAY_MS,
+  dubaiDate,
   formats,
   plateText,
+  startOfDubaiDay,
   type Instant,
 } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
@@ -13,7 +14,7 @@ import { isoText } from '../../platform/database/expressions.ts';
 import type { Context } from '../../platform/feature.ts';
 import { amongFirst, inBatches } from '../../platform/jobs/sweeps.ts';
 import { placeOfLocation } from '../locations/index.ts';
-import { morningOf, notify } from '../notifications/index.ts';
+import { notify } from '../notifications/index.ts';
 import { plateOfVehicle } from '../vehicles/index.ts';
 import { isRecordedBooked, markMissed } from './read-bookings.ts';
 
@@ -31,14 +32,11 @@ const reminder = ({ plate, centre, slot }: Pick<BookingSummary, 'plate' | 'centr
   },
 });
 
-/**
- * On the day before, while cancelling is still open, unless that would wake someone. Null for a
- * booking made later than that.
- */
+/** On the day before, while cancelling is still open. Null for a booking made later than that. */
 export function reminderTimeOf(slot: Instant, now: Date): Date | null {
-  const earliest = morningOf(addMs(slot, -DAY_MS));
+  const dayBefore = startOfDubaiDay(addDays(dubaiDate(slot), -1));
   const inGoodTime = addMinutes(cancelDeadline(slot), -MINUTES_LEFT_TO_CANCEL);
-  const time = inGoodTime > earliest ? inGoodTime : earliest;
+  const time = inGoodTime > dayBefore ? inGoodTime : dayBefore;
   return time > now ? time : null;
 }
 
