@@ -25,14 +25,31 @@ export async function changeStatus(
   await recordStep(tx, id, step);
 }
 
+const linkTo = (id: string) => `/permits/${id}`;
+
 /** Tells the holder and the back office how the permit now stands: once, however many steps it took. */
 export async function announce(tx: Database, key: OwnedKey, now: Date, news: News): Promise<void> {
   const permit = await readPermit(tx, key, now);
-  const about = { userId: key.userId, now, link: `/permits/${key.id}` };
+  const about = { userId: key.userId, now, link: linkTo(key.id) };
   if (news === 'cancelled') await dropWaitingNews(tx, about);
   const notBefore = CALENDAR_NEWS.includes(news) ? morningOf(now) : now;
   await notify(tx, { ...about, text: permitNews(permit, news), notBefore });
   await reportJob.enqueue(tx, key.id, key);
+}
+
+/** A renewal that is approved at night makes the morning's word of an expiry untrue. */
+export async function dropNewsOfRenewed(
+  tx: Database,
+  { id, userId }: OwnedKey,
+  now: Date,
+): Promise<void> {
+  const renewal = await tx
+    .selectFrom('permits')
+    .select('renews_id')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (renewal?.renews_id)
+    await dropWaitingNews(tx, { userId, now, link: linkTo(renewal.renews_id) });
 }
 
 export async function refundFee(tx: Database, id: string, now: Date): Promise<void> {

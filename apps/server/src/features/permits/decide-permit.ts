@@ -11,7 +11,7 @@ import type { Context } from '../../platform/feature.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { decideCase, readNote, type Decision } from '../cases/index.ts';
 import { nextDueDay } from './advance-permits.ts';
-import { announce, changeStatus, refundFee } from './change-status.ts';
+import { announce, changeStatus, dropNewsOfRenewed, refundFee } from './change-status.ts';
 import { readPermit } from './read-permits.ts';
 
 /** Deciding a case takes it too, so every decided permit has been under review. */
@@ -46,6 +46,7 @@ export function approvePermit(context: Context, decision: Decision & Validity): 
     );
     const status = permitStatus({ status: 'approved', validFrom, validTo }, now);
     if (status === 'active') await changeStatus(tx, id, { status, now });
+    await dropNewsOfRenewed(tx, { userId, id }, now);
     await announce(tx, { userId, id }, now, 'approved');
     return {
       action: 'permitApproved',

@@ -119,6 +119,16 @@ describe('renewal', () => {
     expect(city.standIns.permitOffice.permits.get(permit.reference).status).toBe('expired');
   });
 
+  test('that is approved in the night of the expiry spares its holder the morning’s alarm', async () => {
+    const { permit, ...holder } = await newHolder('senior', inDays(0), inDays(0));
+    const renewal = await holder.submit(await holder.copy(permit));
+    const pushes = await registerPhone(city, holder);
+    await passTo(startOfDubaiDay(inDays(1)));
+    await (await newOfficer(city)).approve(renewal, inDays(0));
+    await city.pass(8 * 60);
+    expect(pushes().map(({ title }) => title)).toEqual(['Permit approved']);
+  });
+
   test('can be cancelled once approved, which leaves the running permit to be renewed again', async () => {
     const { permit, ...holder } = await newHolder('senior', inDays(0), inDays(9));
     const renewal = await holder.submit(await holder.copy(permit));
