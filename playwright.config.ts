@@ -2,6 +2,9 @@ import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './dev/chromium.ts';
 import { WORKERS } from './test/support/workers.ts';
 
+/** A second language doubles a journey's cost, so by default it runs in the one that is likelier to break. */
+const ONLY_IN_ARABIC = process.env.BOTH_LANGUAGES ? undefined : /@bilingual/;
+
 export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: ['./test/support/migrate-once.ts', './test/e2e/support/export-app.ts'],
@@ -30,7 +33,7 @@ export default defineConfig({
     ]),
   },
   projects: [
-    { name: 'en', use: { locale: 'en-GB', colorScheme: 'light' } },
+    { name: 'en', use: { locale: 'en-GB', colorScheme: 'light' }, grepInvert: ONLY_IN_ARABIC },
     { name: 'ar', use: { locale: 'ar-AE', colorScheme: 'dark' }, grep: /check \d+:|@bilingual/ },
   ],
 });
