@@ -4,7 +4,6 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { promisify } from 'node:util';
-import getPort from 'get-port';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { withClient } from '../dev/database.ts';
 import { serverEnvironment } from '../dev/server/environment.ts';
@@ -12,6 +11,7 @@ import { createMovableClock } from '../dev/stand-ins/movable-clock.ts';
 import { createMemoryShelf } from '../dev/stand-ins/shelf.ts';
 import { startStandIns } from '../dev/stand-ins/start.ts';
 import { throwawayDatabase } from '../test/support/databases.ts';
+import { freePort } from '../test/support/free-port.ts';
 import { newDriver, writeTemporaryFile, zoneFeature, zoneFile } from '../test/support/index.ts';
 import { bundleServer } from './bundle-server.ts';
 import { finishRelease } from './release.ts';
@@ -38,7 +38,7 @@ test(
     await installRelease(cwd);
 
     const { url, drop } = await throwawayDatabase();
-    const apiUrl = `http://127.0.0.1:${await getPort()}`;
+    const apiUrl = `http://127.0.0.1:${await freePort()}`;
     const shelf = createMemoryShelf();
     const place = {
       apiUrl,

@@ -1,7 +1,6 @@
 import { mkdtempDisposable } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import getPort from 'get-port';
 import { withClient } from '../../dev/database.ts';
 import { serverEnvironment } from '../../dev/server/environment.ts';
 import { openDatabase } from '../../apps/server/src/platform/database/connection.ts';
@@ -11,6 +10,7 @@ import { createMovableClock } from '../../dev/stand-ins/movable-clock.ts';
 import { createMemoryShelf } from '../../dev/stand-ins/shelf.ts';
 import { startStandIns } from '../../dev/stand-ins/start.ts';
 import { throwawayDatabase } from '../support/databases.ts';
+import { freePort } from '../support/free-port.ts';
 import { clockFromOpening } from '../support/start-city.ts';
 import { createDice } from './dice.ts';
 import { createMachine } from './machines.ts';
@@ -29,7 +29,7 @@ export async function startCluster(seed: number) {
   const { url } = running.use(await throwawayDatabase());
   const files = running.use(await mkdtempDisposable(join(tmpdir(), 'city-files-')));
 
-  const ports = [await getPort({ host: LOOPBACK }), await getPort({ host: LOOPBACK })];
+  const ports = [await freePort(), await freePort()];
   const proxy = async (route) => running.use(await startProxy(route)).url;
   const balancer = inTurn(ports.map((port) => `http://${LOOPBACK}:${port}`));
   const apiUrl = await proxy(withFaultyWebhooks(balancer, createDice(seed, 'webhooks'), tally));

@@ -31,7 +31,8 @@ test('check 10: kiosks are listed by ascending distance', async ({ app, context,
   await app.role('searchbox').fill('الكرامه');
   // The map centres on the one match.
   await expect(async () => {
-    await app.role('region', t.map).click({ timeout: 1000 });
+    if (await app.role('dialog').isHidden())
+      await app.role('region', t.map).click({ timeout: 1000 });
     await expect(app.text(t.allDay)).toBeVisible({ timeout: 3000 });
   }).toPass();
   await app.inspect('location');

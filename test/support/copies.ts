@@ -1,10 +1,10 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import getPort from 'get-port';
 import { connectServices } from '../../apps/server/src/integrations/index.ts';
 import type { Settings } from '../../apps/server/src/platform/settings.ts';
 import { start } from '../../apps/server/src/start.ts';
 import { withClient } from '../../dev/database.ts';
+import { freePort } from './free-port.ts';
 import type { City } from './start-city.ts';
 
 export const runTool = async (name: string, ...args: string[]) =>
@@ -26,7 +26,7 @@ export const readTables = (url: string) =>
 
 /** A second API on other data, with the city's clock and stand-ins. */
 export async function serveCopy(city: City, changes: Partial<Settings>) {
-  const settings = { ...city.settings, ...changes, PORT: await getPort({ host: '127.0.0.1' }) };
+  const settings = { ...city.settings, ...changes, PORT: await freePort() };
   const services = connectServices(settings);
   const { stop } = await start({ settings, clock: city.clock, services, roles: ['api'] });
   return { apiUrl: `http://127.0.0.1:${settings.PORT}`, [Symbol.asyncDispose]: stop };

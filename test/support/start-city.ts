@@ -2,10 +2,10 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { addMs } from '@city/domain';
-import getPort from 'get-port';
 import { startSystem } from '../../dev/server/start-system.ts';
 import { createMemoryShelf } from '../../dev/stand-ins/shelf.ts';
 import { throwawayDatabase } from './databases.ts';
+import { freePort } from './free-port.ts';
 
 /** A Monday, 09:00 in Dubai. Far from the machine's own time, so that any use of that shows. */
 const OPENING_TIME = new Date('2030-01-07T05:00:00Z');
@@ -21,7 +21,7 @@ export function clockFromOpening(isLive: boolean) {
  */
 export async function startCity({ isLive = false, settings = {} } = {}) {
   const database = await throwawayDatabase(process.env.TEST_TEMPLATE_DATABASE);
-  const apiPort = await getPort({ host: '127.0.0.1' });
+  const apiPort = await freePort();
   const filesFolder = await mkdtemp(join(tmpdir(), 'city-files-'));
 
   const system = await startSystem({

@@ -1,11 +1,11 @@
-import getPort from 'get-port';
 import { expect, onTestFinished, test } from 'vitest';
 import { throwawayDatabase } from '../../../../test/support/databases.ts';
+import { freePort } from '../../../../test/support/free-port.ts';
 import { cityForFile, createApiClient, newDriver, signIn } from '../../../../test/support/index.ts';
 import { connectServices } from '../integrations/index.ts';
 import { start } from '../start.ts';
 
-const METRICS_PORT = String(await getPort());
+const METRICS_PORT = String(await freePort());
 const city = await cityForFile({
   settings: { METRICS_PORT, MIN_APP_VERSION: '1.9.0', PERSON_REQUESTS_PER_MINUTE: '20' },
 });
@@ -51,7 +51,7 @@ test('servers that start together migrate once, and stay alive but not ready wit
       const settings = {
         ...city.settings,
         DATABASE_URL: database.url,
-        PORT: await getPort(),
+        PORT: await freePort(),
         METRICS_PORT: undefined,
       };
       const server = await start({
