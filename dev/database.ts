@@ -32,20 +32,21 @@ const onServer = (statement: string) =>
 
 const UNKNOWN_DATABASE = '3D000';
 
-export async function ensureDatabase(url: string, template = 'template1'): Promise<void> {
-  try {
-    await withClient(url, (client) => client.query('select')).catch((error: pg.DatabaseError) => {
-      if (error.code !== UNKNOWN_DATABASE) throw error;
-      return onServer(
-        `create database ${quotedName(url)} template ${pg.escapeIdentifier(template)}`,
-      );
-    });
-  } catch (error) {
-    const { message, code } = error as NodeJS.ErrnoException;
-    throw new OperatorError(
-      `Cannot use PostgreSQL at ${new URL(url).host} (${message || code}). Start it, or set DATABASE_URL to a server where you may create databases.`,
-    );
-  }
+function explain(url: string, { message, code }: NodeJS.ErrnoException): never {
+  throw new OperatorError(
+    `Cannot use PostgreSQL at ${new URL(url).host} (${message || code}). Start it, or set DATABASE_URL to a server where you may create databases.`,
+  );
+}
+
+export async function createDatabase(url: string, template = 'template1'): Promise<void> {
+  const statement = `create database ${quotedName(url)} template ${pg.escapeIdentifier(template)}`;
+  await onServer(statement).catch((error: Error) => explain(url, error));
+}
+
+export async function ensureDatabase(url: string): Promise<void> {
+  await withClient(url, (client) => client.query('select')).catch((error: pg.DatabaseError) =>
+    error.code === UNKNOWN_DATABASE ? createDatabase(url) : explain(url, error),
+  );
 }
 
 export async function dropDatabase(url: string): Promise<void> {
