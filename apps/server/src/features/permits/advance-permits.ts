@@ -7,7 +7,7 @@ import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import type { Context } from '../../platform/feature.ts';
 import { announce, changeStatus } from './change-status.ts';
 import { readPermit } from './read-permits.ts';
-import { reportJob } from './report-permit.ts';
+import { tellBackOffice } from './report-permit.ts';
 
 const PERMITS_AT_ONCE = 4;
 
@@ -45,7 +45,7 @@ async function advancePermit(tx: Database, key: OwnedKey, now: Date): Promise<vo
     await changeStatus(tx, key.id, { status: permit.status, now });
     if (permit.status === 'active') await announce(tx, key, now, 'active');
     // Its renewal announces itself, and word of an expiry would only alarm.
-    else if (isRenewed) await reportJob.enqueue(tx, key.id, key);
+    else if (isRenewed) await tellBackOffice(tx, key);
     else await announce(tx, key, now, 'expired');
   }
   if (permit.validTo === dubaiDate(now) && !isRenewed) await announce(tx, key, now, 'lastDay');

@@ -7,7 +7,7 @@ import { dropWaitingNews, morningOf, notify } from '../notifications/index.ts';
 import { refundWithdrawn } from '../payments/index.ts';
 import { CALENDAR_NEWS, permitNews, type News } from './news.ts';
 import { readPermit } from './read-permits.ts';
-import { reportJob } from './report-permit.ts';
+import { tellBackOffice } from './report-permit.ts';
 
 type Step = Parameters<typeof recordStep>[2] & { status: PermitStatus };
 
@@ -34,7 +34,7 @@ export async function announce(tx: Database, key: OwnedKey, now: Date, news: New
   if (news === 'cancelled') await dropWaitingNews(tx, about);
   const notBefore = CALENDAR_NEWS.includes(news) ? morningOf(now) : now;
   await notify(tx, { ...about, text: permitNews(permit, news), notBefore });
-  await reportJob.enqueue(tx, key.id, key);
+  await tellBackOffice(tx, key);
 }
 
 /** A renewal that is approved at night makes the morning's word of an expiry untrue. */

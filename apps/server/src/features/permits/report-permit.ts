@@ -8,6 +8,8 @@ import type { PermitsContext } from './context.ts';
 
 export const reportJob = defineJob<OwnedKey>('report-permit');
 
+export const tellBackOffice = (tx: Database, key: OwnedKey) => reportJob.enqueue(tx, key.id, key);
+
 export const selectUnreportedPermits = (db: Database, { userId }: Owner) =>
   db
     .selectFrom('permits')
