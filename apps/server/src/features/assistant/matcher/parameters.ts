@@ -6,12 +6,15 @@ import {
   type ActionName,
 } from '@city/domain';
 import type { Concept } from '../vocabulary/index.ts';
-import { quantitiesOf } from './quantities.ts';
+import type { Quantities } from './quantities.ts';
 import { means, type Term } from './terms.ts';
 
 /** Each parameter's candidates, the weakest first. */
-function candidatesFor(name: ActionName, terms: Term[]): Record<string, unknown[]> {
-  const { minutes: wanted, numbers } = quantitiesOf(terms);
+function candidatesFor(
+  name: ActionName,
+  terms: Term[],
+  { minutes: wanted, numbers }: Quantities,
+): Record<string, unknown[]> {
   const minutes = wanted ? [fitDuration(wanted, LONGEST_STAY_MINUTES)] : [];
   const named = (...concepts: Concept[]) =>
     terms.flatMap((term) => concepts.filter((concept) => means(term, concept)));
@@ -50,8 +53,9 @@ function candidatesFor(name: ActionName, terms: Term[]): Record<string, unknown[
 }
 
 /** The last valid value wins, which is what a correction asks for. An invalid one is left for the screen to ask. */
-export function withParameters(name: ActionName, terms: Term[]): Action {
-  const entries = Object.entries(candidatesFor(name, terms)).flatMap(([key, values]) => {
+export function withParameters(name: ActionName, terms: Term[], quantities: Quantities): Action {
+  const candidates = candidatesFor(name, terms, quantities);
+  const entries = Object.entries(candidates).flatMap(([key, values]) => {
     const value = values.findLast(
       (each) => each !== undefined && isAction({ name, params: { [key]: each } }),
     );

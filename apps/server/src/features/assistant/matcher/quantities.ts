@@ -12,8 +12,17 @@ function joinNumbers(first: number, next: number, isInArabic: boolean): number |
   return first % 100 === 0 && next < 100 ? first + next : undefined;
 }
 
-/** The duration that a message asks for, and its other numbers in the order given. */
-export function quantitiesOf(terms: Term[]) {
+export interface Quantities {
+  /** The duration that a message asks for. */
+  minutes: number | undefined;
+  /** Its other numbers, in the order given. */
+  numbers: number[];
+}
+
+/** In "2 hours for 20", the word keeps a price apart from the duration. */
+const isPassedOver = (term: Term) => means(term, 'article', 'more') && term.text !== 'for';
+
+export function quantitiesOf(terms: Term[]): Quantities {
   const durations: number[] = [];
   const numbers: number[] = [];
   let count: number | undefined;
@@ -23,22 +32,23 @@ export function quantitiesOf(terms: Term[]) {
     durations.push(minutes + ((joinsLast && durations.pop()) || 0));
     count = undefined;
   };
-  const closeNumber = () => {
-    // "An hour thirty". In "ساعة واحدة" the number only repeats the hour, and in "2 hours 5 pm" it is a time.
-    if (isAfterHours && count && count > 12 && count < 60 && count % 5 === 0)
+  const closeNumber = (next?: Term) => {
+    // "An hour ten". In "ساعة واحدة" the number only repeats the hour, and in "2 hours 5 pm" it is a time.
+    const endsClause = !next || means(next, 'but');
+    if (isAfterHours && count && (count > 12 || endsClause) && count < 60 && count % 5 === 0)
       addDuration(count, true);
     else if (count !== undefined && !isAfterHours) numbers.push(count);
     count = undefined;
     isAfterHours = false;
   };
 
-  for (const term of terms.filter((each) => !means(each, 'article', 'more'))) {
+  for (const term of terms.filter((each) => !isPassedOver(each))) {
     if (term.value !== undefined) {
       const joined =
         count !== undefined && !/\d/.test(term.text)
           ? joinNumbers(count, term.value, isArabic(term.text))
           : undefined;
-      if (count !== undefined && joined === undefined) closeNumber();
+      if (count !== undefined && joined === undefined) closeNumber(term);
       count = joined ?? term.value;
     } else if (means(term, 'half', 'quarter')) {
       const part = means(term, 'half') ? 0.5 : 0.25;
@@ -50,7 +60,7 @@ export function quantitiesOf(terms: Term[]) {
     } else {
       if (means(term, 'minute') && count !== undefined) addDuration(count, isAfterHours);
       if (means(term, 'currency')) isAfterHours = false;
-      closeNumber();
+      closeNumber(term);
     }
   }
   closeNumber();

@@ -3,7 +3,7 @@ import { VOCABULARY, type Concept } from '../vocabulary/index.ts';
 import { FRAGMENT_RULES, RULES } from '../vocabulary/rules.ts';
 import { withoutNegated } from './negation.ts';
 import { withParameters } from './parameters.ts';
-import { quantitiesOf } from './quantities.ts';
+import { quantitiesOf, type Quantities } from './quantities.ts';
 import { isUnknown, means, termsOf, type Term } from './terms.ts';
 
 export interface Understanding {
@@ -39,9 +39,8 @@ const compileAll = (rules: typeof RULES) =>
   }));
 const [rules, fragmentRules] = [compileAll(RULES), compileAll(FRAGMENT_RULES)];
 
-function factsOf(terms: Term[]): Set<string> {
+function factsOf(terms: Term[], { minutes, numbers }: Quantities): Set<string> {
   const facts = new Set<string>(terms.flatMap(({ concepts }) => concepts));
-  const { minutes, numbers } = quantitiesOf(terms);
   if (minutes !== undefined) facts.add('duration');
   if (numbers.some((dirhams) => isRechargeAmount(dirhams * 100))) facts.add('amount');
   if (terms.some(({ zoneCode }) => zoneCode)) facts.add('zoneCode');
@@ -54,19 +53,20 @@ function factsOf(terms: Term[]): Set<string> {
 
 function read(message: string) {
   const terms = withoutNegated(termsOf(message));
-  const facts = factsOf(terms);
+  const quantities = quantitiesOf(terms);
+  const facts = factsOf(terms, quantities);
   const unknown = terms.filter(isUnknown).length;
   const firstFit = (among: typeof rules) =>
     among.find(({ patterns }) => patterns.some((fits) => fits(facts, unknown)));
 
   const whole = firstFit(rules);
   const actions = ((whole ?? firstFit(fragmentRules))?.names ?? []).map((name) =>
-    withParameters(name, terms),
+    withParameters(name, terms, quantities),
   );
   const mentions = (...concepts: Concept[]) => concepts.some((concept) => facts.has(concept));
   const isFragment =
     !whole && unknown === 0 && !mentions('greeting', 'thanks', 'refusal', 'help', 'human');
-  const isRoundedUp = (quantitiesOf(terms).minutes ?? 0) % PARKING_STEP_MINUTES > 0;
+  const isRoundedUp = (quantities.minutes ?? 0) % PARKING_STEP_MINUTES > 0;
   return { actions, mentions, isRoundedUp, isFragment };
 }
 
