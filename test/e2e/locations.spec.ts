@@ -15,6 +15,7 @@ const KIOSKS_FROM_DOWNTOWN = {
   ],
   ar: [/الخليج.*الأقرب1\.1/s, /الكرامة.*6\.2/s, /بور سعيد.*8\.4/s, /مردف.*13\.7/s, /مرسى.*18\.7/s],
 };
+const ALL_DAY = { en: '24 hours', ar: 'على مدار الساعة' };
 
 test('check 10: kiosks are listed by ascending distance', async ({ app, context, page }) => {
   const t = app.t(texts);
@@ -33,7 +34,7 @@ test('check 10: kiosks are listed by ascending distance', async ({ app, context,
   await expect(async () => {
     if (await app.role('dialog').isHidden())
       await app.role('region', t.map).click({ timeout: 1000 });
-    await expect(app.text(t.allDay)).toBeVisible({ timeout: 3000 });
+    await expect(app.text(app.t(ALL_DAY))).toBeVisible({ timeout: 3000 });
   }).toPass();
   await app.inspect('location');
 
@@ -67,6 +68,8 @@ test(
 
     await desk.button(dialog.apply).click();
     await expect(desk.role('row', /Lens/)).toContainText(t.notUnderstood);
+    const { name } = await findLocation(city, 'Creek Opticians');
+    await expect(desk.role('row', new RegExp(desk.t(name)))).toContainText(desk.t(ALL_DAY));
     await desk.inspect('console-locations');
   },
 );

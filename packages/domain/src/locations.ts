@@ -1,8 +1,9 @@
+import { formats } from './formats.ts';
 import { distanceMetres, type Point } from './geography.ts';
 import type { Locale, Localised } from './language.ts';
 import { dubaiDate, dubaiTime, type Instant } from './time.ts';
 import { searchFor } from './typed-input.ts';
-import { weekdayOf, type WeeklySchedule } from './weekly-schedules.ts';
+import { dayRuns, weekdayOf, type PaidPeriod, type WeeklySchedule } from './weekly-schedules.ts';
 
 export const LOCATION_CATEGORIES = [
   'serviceCentre',
@@ -36,6 +37,19 @@ export const openingPeriods = ({ schedule, closures }: OpeningHours, day: string
 export function isOpenAt(hours: OpeningHours, moment: Instant): boolean {
   const time = dubaiTime(moment);
   return openingPeriods(hours, dubaiDate(moment)).some(({ from, to }) => from <= time && time < to);
+}
+
+const ALL_DAY: Localised = { en: '24 hours', ar: 'على مدار الساعة' };
+const CLOSED: Localised = { en: 'Closed', ar: 'مغلق' };
+
+export function openingHoursInWords(schedule: WeeklySchedule, locale: Locale) {
+  const { code, list } = formats[locale];
+  const span = ({ from, to }: PaidPeriod) =>
+    from === '00:00' && to === '24:00' ? ALL_DAY[locale] : `${code(from)}–${code(to)}`;
+  return dayRuns(schedule).map(({ days, periods }) => ({
+    days: days[locale],
+    times: list(periods.map(span)) || CLOSED[locale],
+  }));
 }
 
 /** Nearest first, or by name when it is not known where the user is. */

@@ -4,6 +4,7 @@ import {
   localise,
   LOCATION_CATEGORIES,
   LOCATION_CATEGORY_NAMES,
+  openingHoursInWords,
   searchLocations,
   sortPlaces,
 } from '@city/domain';
@@ -79,10 +80,7 @@ function LocationTable({ places }: { places: Location[] }) {
       {place.isSample && <Pill tone="muted">{t.sample}</Pill>}
     </Group>,
     LOCATION_CATEGORY_NAMES[place.category][locale],
-    <Group key="hours" gap="xs">
-      <bdi>{place.hours}</bdi>
-      {place.hours && !place.schedule && <Pill tone="warning">{t.notUnderstood}</Pill>}
-    </Group>,
+    <Hours key="hours" {...place} />,
     place.lanes || '',
     <Group key={place.id} justify="end">
       <RemoveButton
@@ -102,6 +100,25 @@ function LocationTable({ places }: { places: Location[] }) {
       />
       <MorePages query={pages} />
     </>
+  );
+}
+
+/** As the app shows them, so that an administrator sees how the file was read. */
+function Hours({ hours, schedule }: Location) {
+  const t = useTexts(texts);
+  const locale = useLocale();
+  if (schedule) {
+    return openingHoursInWords(schedule, locale).map(({ days, times }) => (
+      <div key={days}>{`${days}: ${times}`}</div>
+    ));
+  }
+  return (
+    hours && (
+      <Group gap="xs">
+        <bdi>{hours}</bdi>
+        <Pill tone="warning">{t.notUnderstood}</Pill>
+      </Group>
+    )
   );
 }
 

@@ -1,5 +1,10 @@
 import type { Location } from '@city/contract';
-import { dayRuns, dubaiDate, LOCATION_CATEGORY_NAMES, ownDirection } from '@city/domain';
+import {
+  dubaiDate,
+  LOCATION_CATEGORY_NAMES,
+  openingHoursInWords,
+  ownDirection,
+} from '@city/domain';
 import { serverNow } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { Sheet } from '../../ui/deferred.ts';
@@ -30,15 +35,13 @@ export function LocationSheet({ place, onClose }: { place: Location; onClose: ()
 function Hours({ hours, schedule, closures }: Location) {
   const t = useTexts(texts);
   const locale = useLocale();
-  const { code, date, list } = useFormat();
+  const { date, list } = useFormat();
   const coming = closures.filter((day) => day >= dubaiDate(serverNow())).slice(0, CLOSURES_SHOWN);
-  const span = ({ from, to }: { from: string; to: string }) =>
-    from === '00:00' && to === '24:00' ? t.allDay : `${code(from)}–${code(to)}`;
   return (
     <RowGroup>
       {schedule ? (
-        dayRuns(schedule).map(({ days, periods }) => (
-          <Fact key={days.en} label={days[locale]} value={list(periods.map(span)) || t.closed} />
+        openingHoursInWords(schedule, locale).map(({ days, times }) => (
+          <Fact key={days} label={days} value={times} />
         ))
       ) : (
         <Fact label={t.hours} value={hours ? ownDirection(hours) : t.noHours} />
