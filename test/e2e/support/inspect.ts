@@ -15,16 +15,18 @@ async function wcagViolations() {
 }
 
 /** Runs in the page. What is meant to scroll sideways is left out. */
-function wordsPastTheEdge() {
+function wordsCutOff() {
   const scrollsSideways = (element: Element | null): boolean =>
     element !== null &&
     (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
   return [...document.querySelectorAll('[dir]:not(:has(*))')]
     .filter((words) => {
       const { left, right } = words.getBoundingClientRect();
-      return (
-        (left < -1 || right > document.documentElement.clientWidth + 1) && !scrollsSideways(words)
-      );
+      const isPastTheEdge = left < -1 || right > document.documentElement.clientWidth + 1;
+      const endsInDots =
+        getComputedStyle(words).textOverflow === 'ellipsis' &&
+        words.scrollWidth > words.clientWidth;
+      return endsInDots || (isPastTheEdge && !scrollsSideways(words));
     })
     .map(({ textContent }) => textContent);
 }
@@ -45,7 +47,7 @@ export async function inspect(page: Page, name: string) {
     await page.waitForTimeout(1000);
     await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}.png` });
   }
-  expect.soft(await page.evaluate(wordsPastTheEdge), name).toEqual([]);
+  expect.soft(await page.evaluate(wordsCutOff), name).toEqual([]);
   if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE);
   expect.soft(await page.evaluate(wcagViolations), name).toEqual([]);
 }

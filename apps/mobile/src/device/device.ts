@@ -15,6 +15,8 @@ import type { LocalDatabase, SecureStorage } from './stores.ts';
 export interface Device {
   apiUrl: string;
   preferredLocale: Locale;
+  /** The user's text size, where React Native neither reports nor applies it. */
+  textScale?: number;
   secureStorage: SecureStorage;
   localDatabase: LocalDatabase;
   files: Files;

@@ -7,6 +7,7 @@ import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type PropsWithChildren } from 'react';
 import { useColorScheme, useWindowDimensions, View } from 'react-native';
+import { useDevice } from '../device/index.ts';
 import { LocaleContext } from '../i18n/index.ts';
 import { centredColumn, Directed } from './layout.tsx';
 import { fonts, IsDarkContext, TextScaleContext, useColors } from './theme.ts';
@@ -17,9 +18,11 @@ type Props = PropsWithChildren<{ locale: Locale; isReady: boolean }>;
 
 /** Language, direction, fonts and colours. The splash screen stays until there is something to show. */
 export function AppFrame(props: Props) {
+  const { fontScale } = useWindowDimensions();
+  const { textScale = fontScale } = useDevice();
   return (
     <IsDarkContext value={useColorScheme() === 'dark'}>
-      <TextScaleContext value={useWindowDimensions().fontScale}>
+      <TextScaleContext value={textScale}>
         <Frame {...props} />
       </TextScaleContext>
     </IsDarkContext>

@@ -1,13 +1,14 @@
 import type { ComponentProps } from 'react';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { useIsRightToLeft } from '../i18n/index.ts';
-import { fonts, metrics, useColors } from './theme.ts';
+import { fonts, metrics, useColors, useTextScale } from './theme.ts';
 
 export type InputProps = ComponentProps<typeof TextInput>;
 
 export function Input({ style, ...props }: InputProps) {
   const colors = useColors();
   const isRightToLeft = useIsRightToLeft();
+  const scale = useTextScale(props.maxFontSizeMultiplier ?? undefined);
   return (
     <TextInput
       placeholderTextColor={colors.muted}
@@ -23,7 +24,8 @@ export function Input({ style, ...props }: InputProps) {
           backgroundColor: colors.surface,
           color: colors.text,
           fontFamily: fonts.regular,
-          fontSize: 16,
+          // A phone enlarges it by itself.
+          fontSize: Platform.OS === 'web' ? 16 * scale : 16,
           textAlign: isRightToLeft ? 'right' : 'left',
         },
         style,

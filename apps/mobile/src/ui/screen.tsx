@@ -94,7 +94,7 @@ export function Screen({
             }}
           >
             {eyebrow ? (
-              <Text variant="caption" {...fitting}>
+              <Text variant="caption" maxFontSizeMultiplier={pinnedTextScale}>
                 {eyebrow}
               </Text>
             ) : null}

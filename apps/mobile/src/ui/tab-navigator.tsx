@@ -2,13 +2,13 @@ import type { Localised } from '@city/domain';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { router } from 'expo-router';
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useLocale } from '../i18n/index.ts';
 import { Icon, type Glyph } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { useIsUndisplayed } from './navigation.ts';
 import { Text } from './text.tsx';
-import { metrics, useColors } from './theme.ts';
+import { metrics, useColors, useTextScale } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
 export interface Tab {
@@ -40,9 +40,14 @@ function TabScene({ children }: PropsWithChildren) {
 /** On a narrow phone, a long name needs more than an equal share. */
 const roomFor = (name: string) => Math.max(metrics.touchTarget, 8 * name.length);
 
+/** The names fill it, so they grow only on a wider one. */
+const NARROWEST_PHONE = 320;
+const MAX_SCALE = 1.2;
+
 function TabBar({ tabs, state, insets }: BottomTabBarProps & { tabs: Tab[] }) {
   const locale = useLocale();
   const { surface, line } = useColors();
+  const scale = useTextScale(Math.min(MAX_SCALE, useWindowDimensions().width / NARROWEST_PHONE));
   return (
     <Row
       role="tablist"
@@ -65,7 +70,7 @@ function TabBar({ tabs, state, insets }: BottomTabBarProps & { tabs: Tab[] }) {
             onPress={() => router.navigate(route === 'index' ? '/' : `/${route}`)}
             style={{
               flex: 1,
-              minWidth: roomFor(name[locale]),
+              minWidth: roomFor(name[locale]) * scale,
               alignItems: 'center',
               paddingHorizontal: 3,
               paddingTop: 10,
@@ -78,7 +83,7 @@ function TabBar({ tabs, state, insets }: BottomTabBarProps & { tabs: Tab[] }) {
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={scale}
               style={{ fontSize: 12 }}
             >
               {name[locale]}

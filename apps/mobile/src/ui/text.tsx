@@ -1,5 +1,5 @@
 import { use } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
 import { useIsRightToLeft } from '../i18n/index.ts';
 import { fonts, TextScaleContext, useColors, useTextScale, type ColorName } from './theme.ts';
 
@@ -55,7 +55,8 @@ export function Text({
           flexShrink: 1,
         },
         style,
-        isAtLimit && enlarge([variants[variant], style], scale),
+        (isAtLimit || (Platform.OS === 'web' && scale > 1)) &&
+          enlarge([variants[variant], style], scale),
       ]}
     />
   );

@@ -11,9 +11,13 @@ import { pickers } from './pickers.ts';
 import { position } from './position.ts';
 import { localDatabase, secureStorage } from './stores.ts';
 
+const USUAL_FONT_SIZE = 16;
+const chosenFontSize = parseFloat(getComputedStyle(document.documentElement).fontSize);
+
 export const browser: Device = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? location.origin,
   preferredLocale: preferredLocale(),
+  textScale: Math.max(1, chosenFontSize / USUAL_FONT_SIZE),
   secureStorage,
   localDatabase,
   files,

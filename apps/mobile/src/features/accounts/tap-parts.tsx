@@ -13,6 +13,7 @@ import {
   Row,
   Text,
   useColors,
+  useTextScale,
 } from '../../ui/index.ts';
 import { texts } from './texts.ts';
 import type { Tap } from './use-tap.ts';
@@ -73,9 +74,8 @@ export function CardPicture({ tagId }: { tagId: string | undefined }) {
 }
 
 export function TapPrompt({ tagId, title, hint }: { tagId: string; title: string; hint: string }) {
-  const { height, fontScale } = useWindowDimensions();
   // On a short screen the picture would push the words out of sight.
-  const isShort = height / fontScale < 700;
+  const isShort = useWindowDimensions().height / useTextScale() < 700;
   return (
     <Column gap={4}>
       {!isShort && <CardPicture tagId={tagId} />}

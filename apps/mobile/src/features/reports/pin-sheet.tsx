@@ -4,11 +4,11 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState } from 'react';
-import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { FailureNotice } from '../../api/index.ts';
 import { useFormat, useIsRightToLeft, useTexts } from '../../i18n/index.ts';
 import { SearchField, Sheet } from '../../ui/deferred.ts';
-import { Button, IconButton, Row, Text } from '../../ui/index.ts';
+import { Button, IconButton, Row, Text, useTextScale } from '../../ui/index.ts';
 import { formTexts } from './form-texts.ts';
 import { LandmarkList, PlaceInWords } from './landmarks.tsx';
 import { PinMap, streetView } from './pin-map.tsx';
@@ -33,7 +33,7 @@ interface Props {
 /** A tap places the pin. So do a search and the arrows, which a keyboard or a screen reader can use. */
 export function PinSheet({ start, onConfirm, onClose }: Props) {
   const t = useTexts(formTexts);
-  const { fontScale } = useWindowDimensions();
+  const captionHeight = CAPTION_HEIGHT * useTextScale();
   const [camera, setCamera] = useState(start ? streetView(start) : CITY_VIEW);
   const [pin, setPin] = useState(start);
   const [typed, setTyped] = useState('');
@@ -62,7 +62,7 @@ export function PinSheet({ start, onConfirm, onClose }: Props) {
           </View>
           {/* Its height ignores its words: a map that shrank could lose the pin over its edge. */}
           <ScrollView
-            style={{ flexGrow: 0, height: CAPTION_HEIGHT * fontScale }}
+            style={{ flexGrow: 0, height: captionHeight }}
             contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}
             alwaysBounceVertical={false}
           >

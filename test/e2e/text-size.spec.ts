@@ -1,0 +1,20 @@
+import { texts } from '../../apps/mobile/src/features/parking/texts.ts';
+import { newDriver } from '../support/drivers.ts';
+import { expect, test } from './support/fixtures.ts';
+
+test.use({ viewport: { width: 320, height: 640 } });
+
+test('text follows the browser’s font size, and the smallest phone still has room', async ({
+  app,
+  city,
+  context,
+}) => {
+  const settings = await context.newCDPSession(app.page);
+  await settings.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await app.enter((await newDriver(city)).key);
+  await expect(app.text(texts.en.start)).toHaveCSS('font-size', '32px');
+  await app.inspect('home-large-text');
+
+  await app.role('tab', 'Services').click();
+  await expect(app.role('searchbox')).toHaveCSS('font-size', '22.4px');
+});
