@@ -7,15 +7,15 @@ import { defineCopy } from '../../storage/index.ts';
 import { createStore } from '../../store.ts';
 import { ZoneForecast } from './index.ts';
 
-test('a saved forecast is charted with no server, and spoken as the hours at which its level changes', async () => {
+async function chartOfSaved(percents: number[], madeAt = serverNow()) {
   const store = createStore({ ...createTestDevice(), apiUrl: 'unreachable://server' });
-  const forecasts = [59, 60, 85, 86].map((predictedPct, ahead) => ({
+  const forecasts = percents.map((predictedPct, ahead) => ({
     predictedPct,
     hourStart: addMs(comingHour(serverNow()), ahead * HOUR_MS).toISOString(),
   }));
   await store.dispatch((_dispatch, _getState, { storage }) =>
     storage.write(defineCopy('zoneForecast/{"params":{"zoneId":"Z1"}}'), {
-      data: { madeAt: serverNow().toISOString(), forecasts },
+      data: { madeAt: madeAt.toISOString(), forecasts },
       readAtMs: Date.now(),
     }),
   );
@@ -25,7 +25,18 @@ test('a saved forecast is charted with no server, and spoken as the hours at whi
       <ZoneForecast zoneId="Z1" />
     </Provider>,
   );
-  expect(await screen.findByRole('img')).toHaveAccessibleName(
+  return screen.findByRole('img');
+}
+
+test('a saved forecast is charted with no server, and spoken as the hours at which its level changes', async () => {
+  expect(await chartOfSaved([59, 60, 85, 86])).toHaveAccessibleName(
     /hour\. Quiet from [\d:]+\. Filling up from [\d:]+\. Nearly full from [\d:]+\. Prediction unavailable/,
+  );
+});
+
+test('the chart of a forecast from the hour before ends where that forecast does', async () => {
+  const madeAt = addMs(comingHour(serverNow()), -HOUR_MS);
+  expect(await chartOfSaved(Array(23).fill(90), madeAt)).toHaveAccessibleName(
+    /hour\. Nearly full from [\d:]+\.$/,
   );
 });

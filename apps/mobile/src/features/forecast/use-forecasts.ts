@@ -35,6 +35,7 @@ export function useZoneHours(zoneId: string) {
   const { currentData } = useZoneForecastQuery({ params: { zoneId } }, POLLING);
   return {
     hours: useWhileFresh(currentData),
+    madeAt: currentData?.madeAt,
     firstHour: useByServerClock((now) => comingHour(now).toISOString()),
   };
 }

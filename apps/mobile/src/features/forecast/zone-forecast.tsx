@@ -1,5 +1,12 @@
 import type { OccupancyForecast } from '@city/contract';
-import { addMs, FORECAST_HOURS, HOUR_MS, occupancyLevel } from '@city/domain';
+import {
+  addMs,
+  FORECAST_HOURS,
+  HOUR_MS,
+  msBetween,
+  occupancyLevel,
+  startOfHour,
+} from '@city/domain';
 import { View } from 'react-native';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Column, Row, Text, useColors } from '../../ui/index.ts';
@@ -13,23 +20,32 @@ const HOURS_PER_LABEL = 6;
 
 export function ZoneForecast({ zoneId }: { zoneId: string }) {
   const t = useTexts(texts);
-  const { hours, firstHour } = useZoneHours(zoneId);
+  const { hours, madeAt, firstHour } = useZoneHours(zoneId);
   return (
     <>
       <Row spread wrap style={{ rowGap: 4 }}>
         <Text variant="caption">{t.nextHour}</Text>
         <OccupancyBadge percent={useComingOccupancy().get(zoneId)} />
       </Row>
-      {hours.length > 0 && <HourlyChart hours={hours} firstHour={firstHour} />}
+      {madeAt && hours.length > 0 && (
+        <HourlyChart hours={hours} madeAt={madeAt} firstHour={firstHour} />
+      )}
     </>
   );
 }
 
-function HourlyChart({ hours, firstHour }: { hours: OccupancyForecast[]; firstHour: string }) {
+interface ChartProps {
+  hours: OccupancyForecast[];
+  madeAt: string;
+  firstHour: string;
+}
+
+function HourlyChart({ hours, madeAt, firstHour }: ChartProps) {
   const t = useTexts(texts);
   const { time } = useFormat();
   const colors = useColors();
-  const bars = Array.from({ length: FORECAST_HOURS }, (_, ahead) => {
+  const hoursGone = msBetween(startOfHour(madeAt), firstHour) / HOUR_MS;
+  const bars = Array.from({ length: FORECAST_HOURS - hoursGone }, (_, ahead) => {
     const start = addMs(firstHour, ahead * HOUR_MS).toISOString();
     const percent = hours.find(({ hourStart }) => hourStart === start)?.predictedPct;
     return {
@@ -58,6 +74,8 @@ function HourlyChart({ hours, firstHour }: { hours: OccupancyForecast[]; firstHo
             }}
           />
         ))}
+        {/* Keeps each bar above its label. */}
+        {hoursGone > 0 && <View style={{ flex: hoursGone }} />}
       </Row>
       <Row gap={3}>
         {bars
