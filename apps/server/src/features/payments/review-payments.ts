@@ -20,7 +20,19 @@ import {
 
 const ROWS_SHOWN = 100;
 
-function toPayment(row: TransactionRow, now: Date) {
+const LISTED_COLUMNS = [
+  'id',
+  'kind',
+  'status',
+  'held_until',
+  'refund_reason',
+  'amount_fils',
+  'created_at',
+  'receipt_ref',
+  'gateway_ref',
+] as const;
+
+function toPayment(row: Pick<TransactionRow, (typeof LISTED_COLUMNS)[number]>, now: Date) {
   const { id, kind, status } = row;
   return {
     id,
@@ -74,7 +86,7 @@ export async function listOverdue({ db, clock }: PaymentsContext) {
   const now = clock.now();
   const rows = await db
     .selectFrom('transactions')
-    .selectAll()
+    .select(LISTED_COLUMNS)
     .select(sql<number>`count(*) over ()`.as('count'))
     .where(sql<boolean>`status = 'pending'`)
     .where('created_at', '<', addMinutes(now, -PAYMENT_HOLD_MINUTES))
@@ -88,7 +100,7 @@ export async function readReconciliation({ db, clock }: PaymentsContext) {
   const rows = await db
     .selectFrom('payment_differences')
     .innerJoin('transactions', 'id', 'transaction_id')
-    .selectAll()
+    .select([...LISTED_COLUMNS, 'recorded_fils', 'taken_fils'])
     .orderBy('found_at', 'desc')
     .limit(sql.lit(ROWS_SHOWN))
     .execute();

@@ -7,3 +7,4 @@ create table payment_differences (
   taken_fils integer not null,
   found_at timestamptz not null
 );
+create index on payment_differences (found_at);
