@@ -19,8 +19,9 @@ export interface Quantities {
   numbers: number[];
 }
 
-/** In "2 hours for 20", the word keeps a price apart from the duration. */
-const isPassedOver = (term: Term) => means(term, 'article', 'more') && term.text !== 'for';
+/** As in "2 hours for 20" and "ساعتين بعشرين". */
+const beginsPrice = ({ text, value }: Term) =>
+  text === 'for' || text === 'ب' || (value !== undefined && text.startsWith('ب'));
 
 export function quantitiesOf(terms: Term[]): Quantities {
   const durations: number[] = [];
@@ -42,7 +43,9 @@ export function quantitiesOf(terms: Term[]): Quantities {
     isAfterHours = false;
   };
 
-  for (const term of terms.filter((each) => !isPassedOver(each))) {
+  for (const term of terms) {
+    if (beginsPrice(term)) closeNumber();
+    if (means(term, 'article', 'more')) continue;
     if (term.value !== undefined) {
       const joined =
         count !== undefined && !/\d/.test(term.text)

@@ -21,6 +21,7 @@ test.each([
   ['park 2h 10 aed', 'parking.start 120'],
   ['park 2 hours 5 pm', 'parking.start 120'],
   ['park 2 hours for 20', 'parking.start 120'],
+  ['ادفع الموقف ساعتين بعشرة', 'parking.start 120'],
   ['park for an hour ten', 'parking.start 90'],
   ['extend two hours and five, please', 'parking.extend 150'],
   ['ادفع الموقف ساعة وعشرة', 'parking.start 90'],
