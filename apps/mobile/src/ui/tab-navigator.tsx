@@ -40,14 +40,13 @@ function TabScene({ children }: PropsWithChildren) {
 /** On a narrow phone, a long name needs more than an equal share. */
 const roomFor = (name: string) => Math.max(metrics.touchTarget, 8 * name.length);
 
-/** The names fill it, so they grow only on a wider one. */
-const NARROWEST_PHONE = 320;
-const MAX_SCALE = 1.2;
+/** The names already fill a narrow phone. */
+const maxScaleAt = (width: number) => (width < 375 ? 1 : 1.2);
 
 function TabBar({ tabs, state, insets }: BottomTabBarProps & { tabs: Tab[] }) {
   const locale = useLocale();
   const { surface, line } = useColors();
-  const scale = useTextScale(Math.min(MAX_SCALE, useWindowDimensions().width / NARROWEST_PHONE));
+  const scale = useTextScale(maxScaleAt(useWindowDimensions().width));
   return (
     <Row
       role="tablist"

@@ -40,6 +40,7 @@ export function Text({
   const scale = useTextScale(maxFontSizeMultiplier ?? MAX_SCALE[variant]);
   // Android would hold the letters to their limit, and let the line's height grow on.
   const isAtLimit = scale < use(TextScaleContext);
+  const isEnlargedHere = isAtLimit || (Platform.OS === 'web' && scale > 1);
   return (
     <NativeText
       allowFontScaling={!isAtLimit}
@@ -55,8 +56,7 @@ export function Text({
           flexShrink: 1,
         },
         style,
-        (isAtLimit || (Platform.OS === 'web' && scale > 1)) &&
-          enlarge([variants[variant], style], scale),
+        isEnlargedHere && enlarge([variants[variant], style], scale),
       ]}
     />
   );
