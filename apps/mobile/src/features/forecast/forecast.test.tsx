@@ -7,6 +7,8 @@ import { defineCopy } from '../../storage/index.ts';
 import { createStore } from '../../store.ts';
 import { ZoneForecast } from './index.ts';
 
+const FULL_THROUGHOUT = /hour\. Nearly full from [\d:]+\.$/;
+
 async function chartOfSaved(percents: number[], madeAt = serverNow()) {
   const store = createStore({ ...createTestDevice(), apiUrl: 'unreachable://server' });
   const forecasts = percents.map((predictedPct, ahead) => ({
@@ -36,7 +38,10 @@ test('a saved forecast is charted with no server, and spoken as the hours at whi
 
 test('the chart of a forecast from the hour before ends where that forecast does', async () => {
   const madeAt = addMs(comingHour(serverNow()), -HOUR_MS);
-  expect(await chartOfSaved(Array(23).fill(90), madeAt)).toHaveAccessibleName(
-    /hour\. Nearly full from [\d:]+\.$/,
-  );
+  expect(await chartOfSaved(Array(23).fill(90), madeAt)).toHaveAccessibleName(FULL_THROUGHOUT);
+});
+
+test('a clock that is set back does not lengthen the chart', async () => {
+  const madeAt = addMs(serverNow(), 100 * HOUR_MS);
+  expect(await chartOfSaved(Array(24).fill(90), madeAt)).toHaveAccessibleName(FULL_THROUGHOUT);
 });

@@ -44,7 +44,7 @@ function HourlyChart({ hours, madeAt, firstHour }: ChartProps) {
   const t = useTexts(texts);
   const { time } = useFormat();
   const colors = useColors();
-  const hoursGone = msBetween(startOfHour(madeAt), firstHour) / HOUR_MS;
+  const hoursGone = Math.max(0, msBetween(startOfHour(madeAt), firstHour) / HOUR_MS);
   const bars = Array.from({ length: FORECAST_HOURS - hoursGone }, (_, ahead) => {
     const start = addMs(firstHour, ahead * HOUR_MS).toISOString();
     const percent = hours.find(({ hourStart }) => hourStart === start)?.predictedPct;
