@@ -43,5 +43,5 @@ test('a courier’s address outlasts a decline, a licence is renewed for collect
   expect(await screen.findByText(locations.en.byName.unavailable)).toBeOnTheScreen();
   expect((await screen.findAllByText(/ kiosk$/))[0]).toHaveTextContent('Al Karama kiosk');
   await tap(/Al Karama kiosk/);
-  expect(await screen.findByText(locations.en.allDay)).toBeOnTheScreen();
+  expect(await screen.findByText('24 hours')).toBeOnTheScreen();
 });
