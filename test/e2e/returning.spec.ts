@@ -6,7 +6,6 @@ test('zones and locations are downloaded again only after a change', async ({
   page,
 }) => {
   const statusesAtNextStart = async () => {
-    await page.waitForLoadState('networkidle');
     const replies = ['zones', 'locations'].map((name) => page.waitForResponse(`**/v1/${name}`));
     await app.open();
     return (await Promise.all(replies)).map((reply) => reply.status());
@@ -17,7 +16,10 @@ test('zones and locations are downloaded again only after a change', async ({
     await expect(app.button(new RegExp(name))).toBeVisible();
   };
   await app.enter('new');
-  await expect.poll(statusesAtNextStart).toEqual([304, 304]);
+  // Only before the map has opened: closing it can leave a request that never ends.
+  await expect
+    .poll(() => page.waitForLoadState('networkidle').then(statusesAtNextStart))
+    .toEqual([304, 304]);
   await expectZoneNamed('Al Garhoud');
 
   await city.db
