@@ -38,7 +38,7 @@ export default {
     ),
     forbid(
       'features-are-entered-by-their-index',
-      { path: '^apps/', pathNot: [TESTS, '/src/features/'] },
+      { path: '^apps/', pathNot: [TESTS, '/src/features/', '^apps/mobile/src/app/'] },
       { path: '^apps/[^/]+/src/features/', pathNot: ENTRANCE },
     ),
     forbid(

@@ -1,20 +1,20 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Pressable, StyleSheet, Text, TextInput, View } from 'react-native';
-import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 /** A strip beneath the app that opens to show `controls`. It takes room, and so covers nothing. */
 export function DevPanel({ controls, children }: PropsWithChildren<{ controls: ReactNode }>) {
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <View style={{ flex: 1 }}>
+    <SafeAreaProvider>
       <View style={{ flex: 1 }}>{children}</View>
-      <View style={styles.panel}>
+      <SafeAreaView edges={['left', 'bottom', 'right']} style={styles.panel}>
         <Pressable role="button" aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)}>
           <Text style={[styles.words, styles.handle]}>Simulator</Text>
         </Pressable>
         <View style={[styles.controls, !isOpen && { display: 'none' }]}>{controls}</View>
-      </View>
-    </View>
+      </SafeAreaView>
+    </SafeAreaProvider>
   );
 }
 
@@ -49,7 +49,7 @@ export function ControlField({ label, value, onChange }: FieldProps) {
 }
 
 const styles = StyleSheet.create({
-  panel: { backgroundColor: '#22262C', paddingBottom: initialWindowMetrics?.insets.bottom },
+  panel: { backgroundColor: '#22262C' },
   words: { color: '#E4E7EB', fontSize: 12 },
   handle: { lineHeight: 24, textAlign: 'center' },
   controls: {

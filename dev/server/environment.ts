@@ -3,6 +3,12 @@ import { SIMULATED_APP_SHARE } from '../sample-city/simulate-stays.ts';
 export const FILES_DIR = '.cache/files';
 export const ENCRYPTION_SECRET = 'also-for-development-only-and-no-secret';
 
+/** For tests and benchmarks that crowd a city's traffic into one user or address. It is still counted. */
+export const LIFTED_LIMITS = {
+  PERSON_REQUESTS_PER_MINUTE: '10000000',
+  SHARED_REQUESTS_PER_MINUTE: '10000000',
+};
+
 interface Options {
   databaseUrl: string;
   listenHost: string;
@@ -36,9 +42,6 @@ export function serverEnvironment({
     SUPPLIER_ADDRESS_AR: 'ص.ب 12345، دبي، الإمارات',
     SUPPLIER_TRN: '100000000000003',
     HELPLINE_NUMBER: '800 0000',
-    // Counted as ever, but out of reach of tests and benchmarks, which crowd into one user or address.
-    PERSON_REQUESTS_PER_MINUTE: '10000000',
-    SHARED_REQUESTS_PER_MINUTE: '10000000',
     FILES_DIR,
     APP_RETURN_URLS: returnUrls.join(','),
     TOKEN_SECRET: 'for-development-only-and-known-to-everyone',

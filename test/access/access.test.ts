@@ -19,6 +19,7 @@ const OPEN_TO_ALL = [
   'GET /v1/purchases/:id/return',
   'GET /v1/staff/callback',
   'GET /v1/staff/sign-in',
+  'GET /v1/tariff-exceptions',
   'GET /v1/zones',
   'GET /v1/zones/:id',
   'POST /v1/auth/attempts',

@@ -1,11 +1,11 @@
 import { mkdtempDisposable } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { withClient } from '../../dev/database.ts';
-import { serverEnvironment } from '../../dev/server/environment.ts';
 import { openDatabase } from '../../apps/server/src/platform/database/connection.ts';
 import { createLog } from '../../apps/server/src/platform/log.ts';
+import { withClient } from '../../dev/database.ts';
 import { loadSampleCity } from '../../dev/sample-city/load.ts';
+import { LIFTED_LIMITS, serverEnvironment } from '../../dev/server/environment.ts';
 import { createMovableClock } from '../../dev/stand-ins/movable-clock.ts';
 import { createMemoryShelf } from '../../dev/stand-ins/shelf.ts';
 import { startStandIns } from '../../dev/stand-ins/start.ts';
@@ -44,6 +44,7 @@ export async function startCluster(seed: number) {
     withFaultyCalls(standIns.url, createDice(seed, 'calls'), tally, storm.signal),
   );
   const env = {
+    ...LIFTED_LIMITS,
     ...serverEnvironment({ ...addresses, databaseUrl: url, apiUrl, appOrigins: [] }),
     ...standIns.environment,
     FILES_DIR: files.path,

@@ -16,20 +16,9 @@ const asOf = (app: App) =>
     .role('alert')
     .filter({ hasText: new RegExp(app.t(commonTexts).offlineAsOf('.?09:\\d\\d.?')) });
 
-const payButton = (app: App) => app.button(app.t(payments).payAmount(app.format.money(400)));
+const payButton = (app: App) => app.payButton(400);
 
-const storedKeys = (app: App, database: string, store: string) =>
-  app.page.evaluate(
-    ([databaseName, storeName]) =>
-      new Promise<string>((resolve) => {
-        indexedDB.open(databaseName).addEventListener('success', ({ target }) => {
-          const keys = target.result.transaction(storeName).objectStore(storeName).getAllKeys();
-          keys.addEventListener('success', () => resolve(keys.result.join(' ')));
-        });
-      }),
-    [database, store],
-  );
-const storedFiles = (app: App) => storedKeys(app, 'city-transport-files', 'files');
+const storedFiles = (app: App) => app.storedKeys('city-transport-files', 'files');
 
 /** Every document has a navy band across its top. */
 async function expectDrawnPage(app: App) {
@@ -68,7 +57,7 @@ test.describe(() => {
     await page.reload();
     await expect(asOf(app)).toBeVisible();
     await app.button(app.t(commonTexts).back).click();
-    await expect(app.role('timer')).toHaveText(/^0:5\d:\d\d$/);
+    await expect(app.text(app.format.time('2030-01-07T10:00+04:00'))).toBeVisible();
     await app.inspect('offline-home');
 
     await app.role('tab').nth(1).click();
@@ -173,5 +162,38 @@ test('signing out removes every saved answer and PDF', async ({ app }) => {
   await app.button('Sign out').click();
   await app.role('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect.poll(() => storedFiles(app)).toBe('');
-  await expect.poll(() => storedKeys(app, 'city-transport', 'records')).not.toContain('user/');
+  await expect.poll(() => app.storedKeys()).not.toContain('user/');
+});
+
+test('a hotel’s sign-in page is never kept as a PDF, and a copy that cannot be read is replaced', async ({
+  app,
+  page,
+}) => {
+  const portal = { contentType: 'application/pdf', body: '<html>Welcome to our Wi-Fi</html>' };
+  await page.route('**/pdf', (route) => route.fulfill(portal));
+  await app.enter('driver', '/documents/licence/current');
+  await expect(app.text(commonTexts.en.notLoaded)).toBeVisible();
+  expect(await storedFiles(app)).toBe('');
+
+  await page.unroute('**/pdf');
+  await app.button('Try again').click();
+  await expectDrawnPage(app);
+
+  const place = (await storedFiles(app))
+    .split(' ')
+    .find((key) => key.includes('licence'))
+    .split(',');
+  await page.evaluate(
+    (key) =>
+      new Promise((resolve) => {
+        indexedDB.open('city-transport-files').addEventListener('success', ({ target }) => {
+          const writing = target.result.transaction('files', 'readwrite');
+          writing.objectStore('files').put('<html>', key);
+          writing.addEventListener('complete', () => resolve(null));
+        });
+      }),
+    place,
+  );
+  await page.reload();
+  await expectDrawnPage(app);
 });

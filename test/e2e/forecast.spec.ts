@@ -36,9 +36,19 @@ test(
     await app.button(/Z314/).click();
     await expect(detail).not.toContainText(levels.red);
 
+    await expect(app.role('img', new RegExp(byHour))).toBeVisible();
     await context.setOffline(true);
     await page.clock.setSystemTime(Date.now() + 121 * 60_000);
     await expect(detail).toContainText(levels.unknown);
+    const bars = app
+      .role('img', new RegExp(byHour))
+      .locator('> :first-child > [style*=background]');
+    await expect
+      .poll(() =>
+        bars.evaluateAll((all) => new Set(all.map(({ style }) => style.backgroundColor)).size),
+      )
+      .toBe(1);
+    await app.inspect('forecast-stale-chart');
     await app.button(app.t(commonTexts).close).click();
     await app.inspect('forecast-stale');
 

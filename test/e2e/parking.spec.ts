@@ -5,9 +5,6 @@ import { commonTexts } from '../../apps/mobile/src/i18n/common-texts.ts';
 import { newDriver } from '../support/drivers.ts';
 import { expect, test } from './support/fixtures.ts';
 
-const payButton = (app, fils: number) =>
-  app.button(app.t(payments).payAmount(app.format.money(fils)));
-
 test('check 2: 90 minutes at AED 4 an hour cost 6.00, and the session counts down', async ({
   app,
   city,
@@ -23,9 +20,9 @@ test('check 2: 90 minutes at AED 4 an hour cost 6.00, and the session counts dow
   await app.inspect('zone-choice');
   await app.button(/Z214/).click();
   await app.button(t.steps.more).click();
-  await expect(payButton(app, 600)).toBeEnabled();
+  await expect(app.payButton(600)).toBeEnabled();
   await app.inspect('start-parking');
-  await app.answerPopup(payButton(app, 600), 'pay');
+  await app.answerPopup(app.payButton(600), 'pay');
 
   await expect(app.text(t.covered)).toBeVisible();
   await expect(app.role('timer')).toHaveText(/^1:29:\d\d$/);
@@ -57,7 +54,7 @@ test('check 3: extending 180 minutes by 90 is refused, stating the maximum', asy
   await app.inspect('extend-refused');
 
   await app.button(t.steps.less).click();
-  await app.answerPopup(payButton(app, 400), 'pay');
+  await app.answerPopup(app.payButton(400), 'pay');
   await expect(app.role('timer')).toHaveText(/^3:5\d:\d\d$/);
 });
 
@@ -81,7 +78,7 @@ test(
     await expect(app.button(/Z214/)).toContainText(t.statuses.ended);
 
     await app.open(`/parking/sessions/${session.id}/extend`);
-    await expect(app.button(t.parkAgain)).toBeVisible();
+    await expect(app.button(t.parkAgain(app.format.code('Z214')))).toBeVisible();
     await expect(app.button(t.steps.more)).toBeHidden();
   },
 );
@@ -95,11 +92,12 @@ test('the countdown follows the server’s clock, and runs out with no connectio
   const driver = await newDriver(city);
   const session = await driver.park(30);
   await city.clock.advance(25);
+  await page.clock.install();
   await app.enter(driver.key, `/parking/sessions/${session.id}`);
   await expect(app.text('Ending soon')).toBeVisible();
 
   await context.setOffline(true);
-  await page.clock.setSystemTime(Date.now() + 5 * 60_000);
+  await page.clock.fastForward('05:00');
   await expect(app.text('Parking expired')).toBeVisible();
   await expect(app.button('Extend')).toBeHidden();
 });

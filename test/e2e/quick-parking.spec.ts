@@ -8,8 +8,6 @@ import { newDriver, returningDriver } from '../support/drivers.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const IN_Z318 = { latitude: 25.2438, longitude: 55.3045, accuracy: 10 };
-const payButton = (app, fils: number) =>
-  app.button(app.t(payments).payAmount(app.format.money(fils)));
 
 test(
   'two taps: a returning driver goes from Home to a paid session',
@@ -27,9 +25,9 @@ test(
     await expect(app.text('Visa •••• 4242')).toBeVisible();
     await app.inspect('home-offer');
 
-    await app.button(app.t(offerTexts).parkHere).click();
-    await expect(payButton(app, 600)).toBeEnabled();
-    await payButton(app, 600).click();
+    await app.button(app.t(offerTexts).parkInZone(app.format.code('Z214'))).click();
+    await expect(app.payButton(600)).toBeEnabled();
+    await app.payButton(600).click();
 
     await expect(app.text(app.t(parking).covered)).toBeVisible();
     expect(await page.evaluate(() => window.counts)).toEqual({
@@ -56,12 +54,13 @@ test(
     const driver = await returningDriver(city, 60);
     await app.enter(driver.key);
     await expect(app.text(app.t(offerTexts).here)).toBeVisible();
+    await expect(app.button(app.t(offerTexts).parkHere)).toBeVisible();
     await app.inspect('home-here');
 
     await app.button(/Z214/).click();
     await expect(app.role('alert')).toHaveText(app.t(zones).outside(code('Z214')));
     await app.inspect('start-outside');
-    await payButton(app, 400).click();
+    await app.payButton(400).click();
 
     await app.text(t.offer).click();
     await app.button(app.t(zones).change).click();
@@ -88,7 +87,7 @@ test(
     await app.enter((await newDriver(city)).key, '/parking/start?zone=z-317&minutes=240');
     await expect(app.text(app.t(parking).free)).toBeVisible();
     await app.text(app.t(parking).total).scrollIntoViewIfNeeded();
-    await expect(payButton(app, 1400)).toBeEnabled();
+    await expect(app.payButton(1400)).toBeEnabled();
     await app.inspect('start-breakdown');
 
     await app.role('radio', app.format.duration(30)).click();
@@ -112,7 +111,7 @@ test(
     const driver = await returningDriver(city);
     await app.enter(driver.key, '/parking/start?zone=Z214');
     savedCards.nextAnswer = 'decline';
-    await payButton(app, 200).click();
+    await app.payButton(200).click();
     await expect(app.text(app.t(payments).failures.declined.hint)).toBeVisible();
 
     await app.button(t.change).click();
@@ -127,7 +126,7 @@ test(
     await app.button(app.t(parking).extend).click();
     await expect(app.text('Mastercard •••• 4444')).toBeVisible();
     savedCards.nextAnswer = 'challenge';
-    await app.answerPopup(payButton(app, 200), 'pay');
+    await app.answerPopup(app.payButton(200), 'pay');
     await expect(app.role('timer')).toHaveText(/^0:59:\d\d$/);
 
     await app.open('/profile');

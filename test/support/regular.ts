@@ -30,6 +30,7 @@ export async function regularUser(city: City) {
   });
   await user.buy(extension(session, 30));
 
+  await call('POST /v1/purchases/outcome', { body: { idempotencyKey: randomUUID() } });
   await call('POST /v1/taps');
   await user.buy(await linkToll(user, '31415926'));
   await user.buy({

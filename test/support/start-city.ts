@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { addMs } from '@city/domain';
+import { LIFTED_LIMITS } from '../../dev/server/environment.ts';
 import { startSystem } from '../../dev/server/start-system.ts';
 import { createMemoryShelf } from '../../dev/stand-ins/shelf.ts';
 import { throwawayDatabase } from './databases.ts';
@@ -17,7 +18,8 @@ export function clockFromOpening(isLive: boolean) {
 
 /**
  * The whole system on a throwaway database and ports of its own. Unless `isLive`, nothing happens
- * by itself: the clock stands still, and jobs and webhooks wait for the test.
+ * by itself: the clock stands still, and jobs and webhooks wait for the test. A live city
+ * has production's request limits.
  */
 export async function startCity({ isLive = false, settings = {} } = {}) {
   const database = await throwawayDatabase(process.env.TEST_TEMPLATE_DATABASE);
@@ -40,6 +42,7 @@ export async function startCity({ isLive = false, settings = {} } = {}) {
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
       DATABASE_POOL_SIZE: '5',
       FILES_DIR: filesFolder,
+      ...(!isLive && LIFTED_LIMITS),
       ...settings,
     },
   });

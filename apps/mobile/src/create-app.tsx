@@ -1,7 +1,9 @@
 import { ExpoRoot } from 'expo-router';
 import type { ComponentProps } from 'react';
 import { Provider } from 'react-redux';
+import { PartsContext } from './api/index.ts';
 import { DeviceContext, type Device } from './device/index.ts';
+import { parts } from './features.ts';
 import { dropWorkOfDeletedAccounts, restoreSession } from './features/auth/index.ts';
 import { createStore } from './store.ts';
 
@@ -13,7 +15,9 @@ export function createApp(device: Device, routes: ComponentProps<typeof ExpoRoot
     return (
       <DeviceContext value={device}>
         <Provider store={store}>
-          <ExpoRoot context={routes} />
+          <PartsContext value={parts}>
+            <ExpoRoot context={routes} />
+          </PartsContext>
         </Provider>
       </DeviceContext>
     );

@@ -7,6 +7,7 @@ import {
   type Services,
 } from './api/index.ts';
 import type { Device } from './device/index.ts';
+import { parts } from './features.ts';
 import { updateSlice } from './features/app-update/index.ts';
 import { sessionSlice, signInLost } from './features/auth/index.ts';
 import { cartSlice } from './features/payments/index.ts';
@@ -21,6 +22,7 @@ export function createStore(device: Device) {
   const services: Services = {
     device,
     connection,
+    parts,
     storage: createStorage(device),
     client: createClient(device, connection, () => void store.dispatch(signInLost())),
   };

@@ -1,11 +1,12 @@
 import type { Problem } from '@city/contract';
 import { AxiosError, isAxiosError } from 'axios';
 
-/** A refusal from the server, or the lack of any answer. */
+/** A refusal from the server, the lack of any answer, or a record that this release cannot show. */
 export type Failure =
   | { [Code in Problem['code']]: Pick<Problem<Code>, 'code' | 'params'> }[Problem['code']]
   | { code: 'offline'; params: undefined }
-  | { code: 'timedOut'; params: undefined };
+  | { code: 'timedOut'; params: undefined }
+  | { code: 'tooNew'; params: undefined };
 
 const hasCode = (value: unknown): value is Failure =>
   typeof value === 'object' && value !== null && 'code' in value && !('message' in value);

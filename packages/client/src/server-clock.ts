@@ -6,10 +6,30 @@ const TICK_MS = 250;
 /** A phone's clock can be wrong by hours, and an inspector goes by the server's. */
 let offsetMs = 0;
 
-export function setServerTime(time: string): void {
-  const measuredMs = Date.parse(time) - Date.now();
-  // Smaller differences are the network's jitter, and would make the countdown stutter.
-  if (Math.abs(measuredMs - offsetMs) > SECOND_MS) offsetMs = measuredMs;
+/** It jumps when the device's clock is set, and also when the device sleeps, which stops the steady one. */
+const clockGapMs = () => Date.now() - performance.now();
+const isSteadySince = (gapMs: number) => Math.abs(clockGapMs() - gapMs) < 2 * SECOND_MS;
+let gapAtLastAnswerMs = Infinity;
+
+/** False from a start, a sleep or a changed clock until the server next answers. `serverNow` is then a guess. */
+export const isServerTimeKnown = () => isSteadySince(gapAtLastAnswerMs);
+
+export function guessClockOffset(savedMs: number): void {
+  if (!isServerTimeKnown()) offsetMs = savedMs;
+}
+
+/**
+ * Call it as a request leaves, and what it returns with the reply's time. The server read its clock
+ * somewhere between the two, so a slow reply moves ours only as far as it proves ours wrong.
+ */
+export function expectServerTime() {
+  const [sentAtMs, gapMs] = [Date.now(), clockGapMs()];
+  return (time: string): void => {
+    if (!isSteadySince(gapMs)) return;
+    const serverMs = Date.parse(time);
+    offsetMs = Math.min(Math.max(offsetMs, serverMs - Date.now()), serverMs - sentAtMs);
+    gapAtLastAnswerMs = gapMs;
+  };
 }
 
 export const serverNow = (deviceTimeMs = Date.now()) => new Date(deviceTimeMs + offsetMs);
@@ -32,5 +52,7 @@ export function useNow(periodMs: number): Date {
 }
 
 export function useHasPassed(deadline: Instant): boolean {
-  return useByServerClock((now) => hasPassed(deadline, now));
+  return useByServerClock((now) => isServerTimeKnown() && hasPassed(deadline, now));
 }
+
+export const useIsServerTimeKnown = () => useByServerClock(isServerTimeKnown);

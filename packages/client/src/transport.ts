@@ -1,8 +1,8 @@
 import type { InputOf, OutputOf, Route } from '@city/contract';
 import { SECOND_MS } from '@city/domain';
-import axios, { type AxiosRequestConfig } from 'axios';
+import axios, { AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import axiosRetry from 'axios-retry';
-import { setServerTime } from './server-clock.ts';
+import { expectServerTime } from './server-clock.ts';
 
 const TIMEOUT_MS = 20 * SECOND_MS;
 
@@ -12,6 +12,9 @@ export const DOWNLOAD_OPTIONS: AxiosRequestConfig = {
   transformResponse: (body: ArrayBuffer, _headers, status = 0): unknown =>
     status < 400 ? body : JSON.parse(new TextDecoder().decode(body)),
 };
+
+export const notOurAnswer = () =>
+  new AxiosError('Something else answered in the server’s place', AxiosError.ERR_NETWORK);
 
 interface Parts {
   params?: Record<string, string>;
@@ -41,16 +44,18 @@ export function createTransport(apiUrl: string, appVersion?: string) {
     );
     // With no body, a phone would label a POST as a form, which the server does not read.
     const data = method === 'POST' ? (body ?? {}) : body;
-    const response = await http.request<OutputOf<R>>({
-      method,
-      url,
-      params: query,
-      data,
-      ...options,
-    });
+    const noteServerTime = expectServerTime();
+    const noteReply = (reply?: AxiosResponse) => {
+      const serverTime: unknown = reply?.headers['server-time'];
+      if (typeof serverTime === 'string') noteServerTime(serverTime);
+    };
+    const request = http.request<OutputOf<R>>({ method, url, params: query, data, ...options });
+    // A refusal tells the time too.
+    await request.then(noteReply, (error: AxiosError) => noteReply(error.response));
 
-    const serverTime: unknown = response.headers['server-time'];
-    if (typeof serverTime === 'string') setServerTime(serverTime);
-    return response.data;
+    const answer = (await request).data;
+    // The API answers in JSON or bytes. Text is somebody else's page, such as a hotel's sign-in.
+    if (typeof answer === 'string' && answer !== '') throw notOurAnswer();
+    return answer;
   };
 }

@@ -66,7 +66,7 @@ export const refusals = {
   sessionNotActive: refusal(409, 'The session is over'),
   correctionClosed: refusal(409, 'The session can no longer be corrected'),
   correctionTooLong: refusal<{ maxMinutes: number }>(422, 'The stay does not fit in that zone'),
-  correctionPriceDiffers: refusal<{ amountFils: number }>(422, 'That zone has another price'),
+  correctionPriceDiffers: refusal<{ amountFils: number }>(422, 'The stay would have another price'),
 
   invalidTagId: refusal(422, 'A tag ID has ten digits'),
   invalidTollDetails: refusal(422, 'A toll account’s number has eight digits, and its PIN four'),
@@ -89,6 +89,7 @@ export const refusals = {
   nothingToPay: refusal(409, 'The order costs nothing'),
   paymentPending: refusal<{ purchaseId: string }>(409, 'An earlier payment is still pending'),
   idempotencyKeyReused: refusal(422, 'The idempotency key belongs to a different order'),
+  idempotencyKeyClosed: refusal(409, 'The key was closed before this request arrived'),
   notRefundable: refusal(409, 'The purchase cannot be refunded'),
 
   invalidEmail: refusal(422, 'Mail cannot be sent to that address'),

@@ -22,6 +22,7 @@ const vocabulary = defineTexts({
     and: ' ',
     comma: ', ',
     tomorrow: (time: string) => `${time} tomorrow`,
+    weekdayNames: 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' '),
     monthNames: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' '),
   },
   ar: {
@@ -72,6 +73,7 @@ const vocabulary = defineTexts({
     and: ' و',
     comma: '، ',
     tomorrow: (time) => `${time} غدًا`,
+    weekdayNames: 'الأحد الاثنين الثلاثاء الأربعاء الخميس الجمعة السبت'.split(' '),
     monthNames: 'يناير فبراير مارس أبريل مايو يونيو يوليو أغسطس سبتمبر أكتوبر نوفمبر ديسمبر'.split(
       ' ',
     ),
@@ -114,6 +116,13 @@ function createFormat(words: typeof vocabulary.en) {
       if (dubaiDate(instant) === dubaiDate(now)) return time(instant);
       const isTomorrow = dubaiDate(instant) === dubaiDate(addMs(now, DAY_MS));
       return isTomorrow ? words.tomorrow(time(instant)) : dateTime(instant);
+    },
+    /** A time to come, by its weekday within the week, which still reads right tomorrow. */
+    coming: (instant: Instant, now: Instant) => {
+      const day = dubaiDate(instant);
+      if (day === dubaiDate(now)) return time(instant);
+      if (day > dubaiDate(addMs(now, 6 * DAY_MS))) return dateTime(instant);
+      return `${words.weekdayNames[new Date(day).getUTCDay()]} ${time(instant)}`;
     },
   };
 }

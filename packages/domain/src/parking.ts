@@ -40,3 +40,9 @@ export function sessionStatus(
 ): SessionStatus {
   return session.status === 'active' && hasPassed(session.endsAt, now) ? 'expired' : session.status;
 }
+
+/** What a parking payment that failed means at the kerb, in the app and in its notification. */
+export const PARKING_FAILURE_TITLES = {
+  parking: { en: 'You are not covered', ar: 'وقوفك غير مدفوع' },
+  parkingExtension: { en: 'Your parking was not extended', ar: 'لم يتم تمديد وقوفك' },
+};

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { nextPaidMinute, parkingFeeFils, stretchesOf } from './tariffs.ts';
+import { currentRate, nextPaidMinute, parkingFeeFils, stretchesOf } from './tariffs.ts';
 import { WEEKDAYS } from './weekly-schedules.ts';
 
 const DAY = 1440;
@@ -95,6 +95,18 @@ test('a zone without a schedule is paid at its flat rate, holidays included', as
       expect(stretchesOf({ ...tariffOf(plan), schedule: null }, momentAt(first), minutes)).toEqual([
         { startsAt: momentAt(first).toISOString(), minutes, rateFilsPerHour: plan.flat },
       ]);
+    }),
+  );
+});
+
+test('the current rate holds for every minute up to its change', async () => {
+  await fc.assert(
+    fc.property(plans, fc.nat(7 * DAY), (plan, minute) => {
+      const { rateFilsPerHour, until } = currentRate(tariffOf(plan), momentAt(minute, 30));
+      let change = minute;
+      while (change < 21 * DAY && rateOfMinute(plan, change) === rateFilsPerHour) change++;
+      expect(change).toBeGreaterThan(minute);
+      expect(until).toBe(change < 21 * DAY ? momentAt(change).toISOString() : null);
     }),
   );
 });

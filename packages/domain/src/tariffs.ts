@@ -34,7 +34,7 @@ export interface Stretch {
 
 const END_OF_DAY = '24:00';
 const ALL_DAY = [{ from: '00:00', to: END_OF_DAY }];
-const FREE_TIME_HORIZON_MINUTES = 60 * 24 * 60;
+const HORIZON_MINUTES = 60 * 24 * 60;
 
 function periodsOn({ schedule, exceptions }: Tariff, day: string): PaidPeriod[] {
   if (!schedule) return ALL_DAY;
@@ -54,9 +54,9 @@ function rateAt(tariff: Tariff, moment: Date) {
 }
 
 function* piecesOf(tariff: Tariff, start: Instant, durationMinutes: number): Generator<Stretch> {
-  const firstMinute = new Date(Math.floor(new Date(start).getTime() / MINUTE_MS) * MINUTE_MS);
+  const wholeMinute = new Date(Math.floor(new Date(start).getTime() / MINUTE_MS) * MINUTE_MS);
   for (let done = 0; done < durationMinutes;) {
-    const moment = addMinutes(firstMinute, done);
+    const moment = addMinutes(wholeMinute, done);
     const { rateFilsPerHour, holdsMinutes } = rateAt(tariff, moment);
     const minutes = Math.min(holdsMinutes, durationMinutes - done);
     yield { startsAt: moment.toISOString(), minutes, rateFilsPerHour };
@@ -81,13 +81,29 @@ export function parkingFeeFils(stretches: Omit<Stretch, 'startsAt'>[]): number {
   return divideRoundingHalfUp(sixtieths, 60);
 }
 
-/** The first paid minute from a moment on, or null when none comes within sixty days. */
-export function nextPaidMinute(tariff: Tariff, from: Instant): string | null {
-  for (const { startsAt, rateFilsPerHour } of piecesOf(tariff, from, FREE_TIME_HORIZON_MINUTES)) {
-    if (rateFilsPerHour > 0) return startsAt;
+function firstMinute(
+  tariff: Tariff,
+  from: Instant,
+  isWanted: (rateFilsPerHour: number) => boolean,
+) {
+  for (const { startsAt, rateFilsPerHour } of piecesOf(tariff, from, HORIZON_MINUTES)) {
+    if (isWanted(rateFilsPerHour)) return startsAt;
   }
   return null;
 }
+
+/** The first paid minute from a moment on, or null when none comes within sixty days. */
+export const nextPaidMinute = (tariff: Tariff, from: Instant) =>
+  firstMinute(tariff, from, (rate) => rate > 0);
+
+/** The rate at a moment, and when it next changes: null if not within sixty days. */
+export function currentRate(tariff: Tariff, now: Instant) {
+  const { rateFilsPerHour } = rateAt(tariff, new Date(now));
+  return { rateFilsPerHour, until: firstMinute(tariff, now, (rate) => rate !== rateFilsPerHour) };
+}
+
+export const isFreeAt = (tariff: Tariff, moment: Instant) =>
+  rateAt(tariff, new Date(moment)).rateFilsPerHour === 0;
 
 /** The tariff as it is for someone who pays nothing on certain days. */
 export function withFreeDays(tariff: Tariff, days: Omit<DatedHours, 'periods'>[]): Tariff {

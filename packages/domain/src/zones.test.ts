@@ -5,7 +5,7 @@ const search = createZoneSearch([
   { id: 'Z318', name: { en: 'Karama Market', ar: 'سوق الكرامة' } },
   { id: '318AP', name: { en: 'Al Karama', ar: 'الكرامة' } },
   { id: '318A', name: { en: 'Al Karama', ar: 'الكرامة' } },
-  { id: '337A', name: { en: "Zaa'beel Second", ar: 'أم زعبيل' } },
+  { id: '337A', type: 'offStreet', name: { en: "Zaa'beel Second", ar: 'أم زعبيل' } },
 ]);
 
 test.each([
@@ -15,7 +15,19 @@ test.each([
   ['سوق الكرامه', ['Z318']],
   ['ام زعبيل', ['337A']],
   ['zaabeel', ['337A']],
+  ['zone 337', ['337A']],
+  ['المنطقة ٣٣٧', ['337A']],
+  ['Z318, Karama', ['Z318']],
+  ['market karama', ['Z318']],
   ['nowhere', []],
 ])('searching for %s finds %j', (typed, ids) => {
   expect(search(typed).map(({ id }) => id)).toEqual(ids);
+});
+
+test.each([
+  ['', ['337A']],
+  ['3', ['337A']],
+  ['Z318', ['Z318']],
+])('among car parks, searching for "%s" finds %j', (typed, ids) => {
+  expect(search(typed, 'offStreet').map(({ id }) => id)).toEqual(ids);
 });

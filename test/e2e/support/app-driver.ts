@@ -5,6 +5,8 @@ import { texts as profile } from '../../../apps/mobile/src/features/profile/text
 import type { City } from '../../support/start-city.ts';
 import { inspect } from './inspect.ts';
 
+import { texts as payments } from '../../../apps/mobile/src/features/payments/texts.ts';
+
 /** Uses the app as a person would, by the words on screen, in the language under test. */
 export function createAppDriver(page: Page, city: City, locale: Locale) {
   const t = <T>(texts: Localised<T>) => texts[locale];
@@ -43,13 +45,30 @@ export function createAppDriver(page: Page, city: City, locale: Locale) {
     answerPopup,
 
     /** Opens a link, signs in as the person with that key, saves Profile setup, and lets the screen load. */
-    async enter(personKey: string, path?: string) {
+    async enter(personKey: string, path?: string, { isNew = true } = {}) {
       await open(path);
       await answerPopup(button(t(auth).signIn), personKey);
-      await button(t(profile).saveAndContinue).click();
+      if (isNew) await button(t(profile).saveAndContinue).click();
       await expect(role('heading', t(profile).setup).or(role('progressbar'))).toHaveCount(0);
     },
 
+    async setInsets(insets: object) {
+      const devTools = await page.context().newCDPSession(page);
+      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    },
+    payButton: (fils: number) => button(t(payments).payAmount(formats[locale].money(fils))),
+    /** The names of what the browser has stored in one of its databases. */
+    storedKeys: (database = 'city-transport', store = 'records') =>
+      page.evaluate(
+        ([databaseName, storeName]) =>
+          new Promise<string>((resolve) => {
+            indexedDB.open(databaseName).addEventListener('success', ({ target }) => {
+              const keys = target.result.transaction(storeName).objectStore(storeName).getAllKeys();
+              keys.addEventListener('success', () => resolve(keys.result.join(' ')));
+            });
+          }),
+        [database, store],
+      ),
     inspect: (name: string) => inspect(page, `${name}.${locale}`),
   };
 }

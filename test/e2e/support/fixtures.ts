@@ -1,23 +1,30 @@
-import { test as base, expect, type BrowserContext } from '@playwright/test';
+import { expect, test as base, type BrowserContext } from '@playwright/test';
 import { startCity, type City } from '../../support/start-city.ts';
 import { createAppDriver, type App } from './app-driver.ts';
 import { createDeskDriver, type Desk } from './desk-driver.ts';
 import { CONSOLE_DIR, WEB_APP_DIR } from './export-app.ts';
+import { watchRequests } from './watch-requests.ts';
 
 /** Chromium's own remarks, on refused requests and on drawing WebGL without a graphics card. */
 const BROWSER_NOISE = /Failed to load resource|GL Driver Message|blocked by Playwright/;
 
-/** Gives a list that fills with whatever the pages complain of. */
-function watch(context: BrowserContext) {
+/** Gives a function that closes the pages, and fails if they complained or kept requesting. */
+async function watch(context: BrowserContext) {
+  const runaways = await watchRequests(context);
   const complaints: string[] = [];
   context.on('weberror', (error) => complaints.push(String(error.error())));
   context.on('console', (message) => {
     if (['error', 'warning'].includes(message.type()) && !BROWSER_NOISE.test(message.text()))
       complaints.push(message.text());
   });
-  return complaints;
+  return async () => {
+    await context.close();
+    expect(complaints).toEqual([]);
+    expect([...runaways], 'Requested again and again, unasked').toEqual([]);
+  };
 }
 
+const NOTCH_AND_HOME_BAR = { top: 59, bottom: 34 };
 const DESKTOP = { viewport: { width: 1440, height: 800 }, isMobile: false, hasTouch: false };
 
 export const test = base.extend<{ city: City; app: App; desk: Desk }>({
@@ -29,18 +36,18 @@ export const test = base.extend<{ city: City; app: App; desk: Desk }>({
   },
 
   app: async ({ city, context, page }, provide, testInfo) => {
-    const complaints = watch(context);
-    await provide(createAppDriver(page, city, testInfo.project.name));
-    await context.close();
-    expect(complaints).toEqual([]);
+    const close = await watch(context);
+    const app = createAppDriver(page, city, testInfo.project.name);
+    await app.setInsets(NOTCH_AND_HOME_BAR);
+    await provide(app);
+    await close();
   },
 
   desk: async ({ city, browser }, provide, testInfo) => {
     const context = await browser.newContext(DESKTOP);
-    const complaints = watch(context);
+    const close = await watch(context);
     await provide(createDeskDriver(await context.newPage(), city, testInfo.project.name));
-    await context.close();
-    expect(complaints).toEqual([]);
+    await close();
   },
 });
 

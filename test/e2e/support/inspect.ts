@@ -31,6 +31,25 @@ function wordsCutOff() {
     .map(({ textContent }) => textContent);
 }
 
+/** Runs in the page. Gives the words and buttons that lie under a notch, a status bar or a home bar. */
+function outsideSafeArea() {
+  const probe = document.body.appendChild(document.createElement('div'));
+  probe.style.position = 'fixed';
+  for (const side of ['top', 'right', 'bottom', 'left'])
+    probe.style[side] = `env(safe-area-inset-${side})`;
+  const safe = probe.getBoundingClientRect();
+  probe.remove();
+
+  return [...document.querySelectorAll('[role=button], [role=tab], h1')]
+    .filter((element) => {
+      const { left, right, top, bottom } = element.getBoundingClientRect();
+      const [x, y] = [(left + right) / 2, (top + bottom) / 2];
+      const isUnsafe = x < safe.left || x > safe.right || y < safe.top || y > safe.bottom;
+      return isUnsafe && element.contains(document.elementFromPoint(x, y));
+    })
+    .map(({ textContent, ariaLabel }) => ariaLabel ?? textContent);
+}
+
 /** Runs in the page. */
 async function transitionsEnded() {
   const finite = document
@@ -39,7 +58,7 @@ async function transitionsEnded() {
   await Promise.allSettled(finite.map(({ finished }) => finished));
 }
 
-/** Holds the screen to WCAG 2.2 AA and to its width. Saves a picture in SCREENSHOTS, if set. */
+/** Holds the screen to WCAG 2.2 AA and to its safe area. Saves a picture in SCREENSHOTS, if set. */
 export async function inspect(page: Page, name: string) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await page.evaluate(transitionsEnded);
@@ -48,6 +67,7 @@ export async function inspect(page: Page, name: string) {
     await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}.png` });
   }
   expect.soft(await page.evaluate(wordsCutOff), name).toEqual([]);
+  expect.soft(await page.evaluate(outsideSafeArea), name).toEqual([]);
   if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE);
   expect.soft(await page.evaluate(wcagViolations), name).toEqual([]);
 }

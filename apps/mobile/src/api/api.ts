@@ -1,16 +1,22 @@
 import { toQueryResult, type Call, type Failure } from '@city/client';
 import { createApi, type BaseQueryApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import { passOverUnknown } from './known-values.ts';
 import type { Services } from './thunks.ts';
 
-const baseQuery: BaseQueryFn<Call, unknown, Failure> = ({ route, input }, { extra }) =>
-  toQueryResult((extra as Services).client.call(route, input ?? {}));
+const baseQuery: BaseQueryFn<Call, unknown, Failure> = ({ route, input }, { extra }) => {
+  const { client, parts } = extra as Services;
+  return toQueryResult(
+    client.call(route, input ?? {}).then((answer) => passOverUnknown(parts, route, answer)),
+  );
+};
 
 /**
- * Features inject their endpoints. A tag is a feature's name: a write invalidates its own
- * feature's, and a read provides those of all features whose writes can change its answer.
+ * Features inject their endpoints, and tag them with their own name. A write also invalidates
+ * `home` and `documents` where it changes those, and a read that a payment outdates provides `payments`.
  */
 export const api = createApi({
   baseQuery,
+  tagTypes: ['home', 'documents', 'payments'],
   endpoints: () => ({}),
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,

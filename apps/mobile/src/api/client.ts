@@ -1,10 +1,17 @@
-import { asFailure, createTransport, DOWNLOAD_OPTIONS, serverNow } from '@city/client';
+import {
+  asFailure,
+  createTransport,
+  DOWNLOAD_OPTIONS,
+  notOurAnswer,
+  serverNow,
+} from '@city/client';
 import type { InputOf, OutputOf, Route, Tokens } from '@city/contract';
 import { msBetween, SECOND_MS } from '@city/domain';
 import { AxiosHeaders, type AxiosRequestConfig } from 'axios';
 import Constants from 'expo-constants';
 import type { Device } from '../device/index.ts';
 import type { Connection } from './connection.ts';
+import { isOfType, type FileType } from './file-types.ts';
 
 const TOKENS_KEY = 'tokens';
 /** A token with less life than this could expire on its way to the server. */
@@ -12,7 +19,8 @@ const MIN_TOKEN_LIFE_MS = 10 * SECOND_MS;
 
 type Refreshed = OutputOf<'POST /v1/auth/refresh'>;
 
-const isRead = (route: Route) => route.startsWith('GET ') || route === 'POST /v1/quotes';
+const isRead = (route: Route) =>
+  route.startsWith('GET ') || route === 'POST /v1/quotes' || route === 'POST /v1/purchases/outcome';
 const needsSignIn = (error: unknown) => asFailure(error).code === 'signInRequired';
 const isExpiring = ({ accessExpiresAt }: Tokens) =>
   msBetween(serverNow(), accessExpiresAt) < MIN_TOKEN_LIFE_MS;
@@ -104,15 +112,16 @@ export function createClient(
     async download<R extends Route>(
       route: R,
       input: InputOf<R>,
-      signal: AbortSignal,
-      timeoutMs?: number,
+      { type, signal, timeoutMs }: { type: FileType; signal: AbortSignal; timeoutMs?: number },
     ) {
       const body: unknown = await call(route, input, {
         ...DOWNLOAD_OPTIONS,
         signal,
         timeout: timeoutMs,
       });
-      return new Uint8Array(body as ArrayBuffer);
+      const bytes = new Uint8Array(body as ArrayBuffer);
+      if (!isOfType(bytes, type)) throw notOurAnswer();
+      return bytes;
     },
   };
 }

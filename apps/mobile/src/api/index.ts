@@ -1,12 +1,13 @@
 export {
   asFailure,
   isPassing,
-  isUnanswered,
+  isServerTimeKnown,
   pagedRoute,
   route,
   serverNow,
   useByServerClock,
   useHasPassed,
+  useIsServerTimeKnown,
   useNow,
   type Failure,
 } from '@city/client';
@@ -14,16 +15,17 @@ export { api, task } from './api.ts';
 export { createClient } from './client.ts';
 export { createConnection } from './connection.ts';
 export { connectionSlice, useIsOffline } from './connection-slice.ts';
+export { useUnreadableCopy } from './download-once.ts';
 export { FailureNotice } from './failure-notice.tsx';
 export { useFailureText } from './failure-texts/index.ts';
 export { keptUntilChanged } from './kept-until-changed.ts';
+export type { KnownValueParts } from './known-values.ts';
 export { Loaded, NotLoaded } from './loaded.tsx';
+export { PartsContext, useParts } from './parts.ts';
+export { useReadAhead, type ReadAhead } from './read-ahead.ts';
 export { useRefetchOnReturn } from './refetch-on-return.ts';
-export {
-  fallsBackOnCopy,
-  opensFromCopy,
-  opensFromFirstPages,
-  savedClockOffsetMs,
-} from './saved-copies.ts';
-export { useAppDispatch, type Services, type Thunk } from './thunks.ts';
+export { fallsBackOnCopy, opensFromCopy, rowOf, savedClockOffsetMs } from './saved-copies.ts';
+export { useAppDispatch, type AppDispatch, type Services, type Thunk } from './thunks.ts';
+export { useOnChange } from './use-on-change.ts';
 export { useRefetchOnRevisit } from './use-refetch-on-revisit.ts';
+export { useRetryWhile } from './use-retry.ts';

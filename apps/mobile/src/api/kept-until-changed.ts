@@ -2,6 +2,7 @@ import { toQueryResult } from '@city/client';
 import type { InputOf, Route } from '@city/contract';
 import { HttpStatusCode, type AxiosRequestConfig } from 'axios';
 import { api } from './api.ts';
+import { passOverUnknown } from './known-values.ts';
 import { etags, opensFromCopy, prepareForStore, readCopy } from './saved-copies.ts';
 import type { Services } from './thunks.ts';
 
@@ -15,12 +16,15 @@ interface QueryContext {
 
 type Endpoints = Record<string, { select(): (state: unknown) => { data?: object } }>;
 
-const unlessStill = (held: object | undefined): AxiosRequestConfig => ({
+const unlessStill = (
+  held: object | undefined,
+  read: (answer: object) => object,
+): AxiosRequestConfig => ({
   headers: { 'if-none-match': held && etags.get(held) },
   validateStatus: (status: HttpStatusCode) => status === Ok || status === NotModified,
   transformResponse(body: string, { etag }, status?: HttpStatusCode) {
     if (status === NotModified) return undefined;
-    return prepareForStore(JSON.parse(body) as object, etag as string | undefined);
+    return prepareForStore(read(JSON.parse(body) as object), etag as string | undefined);
   },
 });
 
@@ -30,15 +34,16 @@ const unlessStill = (held: object | undefined): AxiosRequestConfig => ({
  */
 export function keptUntilChanged<R extends Route>(route: R) {
   async function read({ endpoint, extra, getState }: QueryContext) {
-    const { client, storage } = extra as Services;
+    const { client, parts, storage } = extra as Services;
     const shown = () => (api.endpoints as Endpoints)[endpoint]?.select()(getState()).data;
     const held = shown() ?? (await readCopy(storage, endpoint))?.data;
-    const changed = await client.call(route, {} as InputOf<R>, unlessStill(held as object));
+    const options = unlessStill(held as object, (answer) => passOverUnknown(parts, route, answer));
+    const changed = await client.call(route, {} as InputOf<R>, options);
     return changed ?? ((shown() ?? held) as typeof changed);
   }
 
   return {
-    ...opensFromCopy,
+    ...opensFromCopy(),
     structuralSharing: false,
     queryFn: (_: void, context: QueryContext) => toQueryResult(read(context)),
   };

@@ -18,7 +18,15 @@ import { useFailureText } from './failure-texts/index.ts';
 import { readTimeOf } from './saved-copies.ts';
 
 interface Props<T> {
-  query: { currentData?: T; error?: unknown; fulfilledTimeStamp?: number; refetch(): unknown };
+  query: {
+    currentData?: T;
+    error?: unknown;
+    fulfilledTimeStamp?: number;
+    hasNextPage?: boolean;
+    refetch(): unknown;
+  };
+  /** What is known of the record from elsewhere, for when it cannot be read. */
+  fallback?: ReactNode;
   /** For one row among a form's others. */
   asRow?: boolean;
   children: (data: T) => ReactNode;
@@ -31,7 +39,7 @@ const NO_SUCH_RECORD = ['notFound', 'invalidRequest'];
 const IsDatedContext = createContext(false);
 
 /** The loading, failed and offline states of any read. The caller adds the empty and full ones. */
-export function Loaded<T>({ query, asRow, children }: Props<T>) {
+export function Loaded<T>({ query, asRow, fallback, children }: Props<T>) {
   const data = query.currentData;
   const error = useIsOffline() ? { code: 'offline' } : query.error;
   const readAtMs = readTimeOf(query);
@@ -41,13 +49,14 @@ export function Loaded<T>({ query, asRow, children }: Props<T>) {
     return (
       <>
         {error && readAtMs && !asRow && !isDated ? (
-          <AsOf readAtMs={readAtMs} error={error} />
+          <AsOf readAtMs={readAtMs} error={error} isPartial={query.hasNextPage} />
         ) : null}
         <IsDatedContext value={isDated || Boolean(error)}>{children(data)}</IsDatedContext>
       </>
     );
   }
   if (error && NO_SUCH_RECORD.includes(asFailure(error).code)) return <DeadLink />;
+  if (error && fallback) return fallback;
   return <NotLoaded error={error} asRow={asRow} onRetry={() => query.refetch()} />;
 }
 
@@ -82,17 +91,21 @@ export function NotLoaded({ error, asRow, onRetry }: NotLoadedProps) {
   );
 }
 
-function AsOf({ readAtMs, error }: { readAtMs: number; error: unknown }) {
+function AsOf({
+  readAtMs,
+  error,
+  isPartial,
+}: {
+  readAtMs: number;
+  error: unknown;
+  isPartial?: boolean;
+}) {
   const t = useTexts(commonTexts);
   const moment = useFormat().moment(serverNow(readAtMs), serverNow());
-  const isOffline = isUnanswered(asFailure(error));
+  const asOf = isUnanswered(asFailure(error)) ? t.offlineAsOf(moment) : t.staleAsOf(moment);
   return (
     <Pinned>
-      <Notice
-        tone="warning"
-        icon={WifiOff}
-        text={isOffline ? t.offlineAsOf(moment) : t.staleAsOf(moment)}
-      />
+      <Notice tone="warning" icon={WifiOff} text={isPartial ? `${asOf} ${t.partialList}` : asOf} />
     </Pinned>
   );
 }

@@ -57,8 +57,36 @@ export async function readCopy(storage: Storage, endpointName?: string, arg?: un
 /** An unchanged copy is written again only to renew its date, and once a day is enough for that. */
 const isRecentCopy = (data: unknown) => Date.now() - (readTimeOf({ data }) ?? 0) < DAY_MS;
 
+/** A list's copy is written again with each page, and so must stay small. */
+function savedPartOf(data: object) {
+  if (!('pages' in data)) return data;
+  const { pages, pageParams } = data as InfiniteData<unknown, unknown>;
+  return { pages: pages.slice(0, SAVED_PAGES), pageParams: pageParams.slice(0, SAVED_PAGES) };
+}
+
+/** Finds this query's answer inside the saved answers of others, which are given by name. */
+type PartOf = Record<string, (whole: never, arg: never) => object | undefined>;
+
+/** For a query of one record by its id, where a list's rows are whole records. */
+export const rowOf =
+  <Whole>(rowsOf: (whole: Whole) => { id: string }[]) =>
+  (whole: Whole, { params }: { params: { id: string } }) =>
+    rowsOf(whole).find(({ id }) => id === params.id);
+
+async function readLatestCopy(storage: Storage, partOf: PartOf, name?: string, arg?: unknown) {
+  let latest = await readCopy(storage, name, arg);
+  for (const [other, pick] of Object.entries(partOf)) {
+    const whole = await readCopy(storage, other);
+    const part = whole && pick(whole.data as never, arg as never);
+    if (!part || whole.readAtMs <= (latest?.readAtMs ?? 0)) continue;
+    latest = { data: part, readAtMs: whole.readAtMs };
+    restoredReadTimes.set(prepareForStore(part), whole.readAtMs);
+  }
+  return latest;
+}
+
 /** Typed as `object`, or a query would infer its argument and answer from it as unknown. */
-const keepingCopy = (isShownAtOnce: boolean, savedPartOf = (data: unknown) => data): object => ({
+const keepingCopy = (isShownAtOnce: boolean, partOf: PartOf = {}): object => ({
   async onQueryStarted(arg: unknown, lifecycle: Lifecycle): Promise<void> {
     const { dispatch, getState, getCacheEntry, queryFulfilled, requestId } = lifecycle;
     const { storage } = lifecycle.extra as Services;
@@ -69,7 +97,7 @@ const keepingCopy = (isShownAtOnce: boolean, savedPartOf = (data: unknown) => da
     const isEmpty = () => isCurrent() && getCacheEntry().data === undefined;
 
     async function restore() {
-      const saved = isEmpty() && (await readCopy(storage, endpointName, arg));
+      const saved = isEmpty() && (await readLatestCopy(storage, partOf, endpointName, arg));
       if (!saved || !isEmpty()) return;
       const entry = { endpointName, arg, value: saved.data };
       dispatch(api.util.upsertQueryEntries([entry] as never, { keepRequestState: true }));
@@ -99,13 +127,7 @@ const keepingCopy = (isShownAtOnce: boolean, savedPartOf = (data: unknown) => da
 });
 
 /** Spread into a query: it shows its last answer at once, from a cold start too, and then refreshes. */
-export const opensFromCopy = keepingCopy(true);
-
-/** The same for an infinite query, whose copy is written again with each page and so must stay small. */
-export const opensFromFirstPages = keepingCopy(true, (data) => {
-  const { pages, pageParams } = data as InfiniteData<unknown, unknown>;
-  return { pages: pages.slice(0, SAVED_PAGES), pageParams: pageParams.slice(0, SAVED_PAGES) };
-});
+export const opensFromCopy = (partOf?: PartOf) => keepingCopy(true, partOf);
 
 /** Spread into a query: it shows its last answer only when no new one can be had. */
-export const fallsBackOnCopy = keepingCopy(false);
+export const fallsBackOnCopy = (partOf?: PartOf) => keepingCopy(false, partOf);

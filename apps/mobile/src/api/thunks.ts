@@ -4,11 +4,13 @@ import type { Device } from '../device/index.ts';
 import type { Storage } from '../storage/index.ts';
 import type { Client } from './client.ts';
 import type { Connection } from './connection.ts';
+import type { KnownValueParts } from './known-values.ts';
 
 export interface Services {
   client: Client;
   connection: Connection;
   device: Device;
+  parts: KnownValueParts;
   storage: Storage;
 }
 
@@ -20,5 +22,6 @@ export type Thunk<Result = void, State = unknown> = ThunkAction<
   UnknownAction
 >;
 
-export const useAppDispatch =
-  useDispatch.withTypes<ThunkDispatch<never, Services, UnknownAction>>();
+export type AppDispatch = ThunkDispatch<never, Services, UnknownAction>;
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();

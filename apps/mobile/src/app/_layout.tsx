@@ -2,12 +2,10 @@ import { Stack } from 'expo-router';
 import { useRefetchOnReturn } from '../api/index.ts';
 import { AfterHome } from '../defer.tsx';
 import { UpdateGate } from '../features/app-update/index.ts';
-import { useSession, WelcomeScreen } from '../features/auth/index.ts';
-import { ProductViewsContext } from '../features/payments/index.ts';
+import { useFinishSignOuts, useSession, WelcomeScreen } from '../features/auth/index.ts';
 import { ProfileGate } from '../features/profile/index.ts';
 import { VisitCounter } from '../features/services/index.ts';
 import { LinkKeeper } from '../link-keeper.tsx';
-import { productViews } from '../products.ts';
 import { AppFrame } from '../ui/index.ts';
 
 export { CrashScreen as ErrorBoundary } from '../ui/index.ts';
@@ -19,16 +17,15 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout() {
   const { isRestored, profile, locale } = useSession();
   useRefetchOnReturn();
+  useFinishSignOuts();
   return (
     <AppFrame locale={locale} isReady={isRestored}>
       {profile ? (
         <ProfileGate>
-          <ProductViewsContext value={productViews}>
-            <UpdateGate>
-              <Stack screenOptions={{ headerShown: false }} />
-            </UpdateGate>
-            <AfterHome />
-          </ProductViewsContext>
+          <UpdateGate>
+            <Stack screenOptions={{ headerShown: false }} />
+          </UpdateGate>
+          <AfterHome />
           <VisitCounter />
         </ProfileGate>
       ) : (

@@ -1,8 +1,10 @@
 import type { Device } from '../device/index.ts';
+import { readJson } from './read-json.ts';
+import { upgradeFrom1 } from './upgrade.ts';
 
 const FORMAT_KEY = 'format';
-/** Raise it when a saved answer changes shape. Copies in any other format are dropped. */
-const FORMAT_VERSION = '1';
+/** Raise it, and add an upgrade, when something saved changes shape. */
+const FORMAT_VERSION = '2';
 const COPIES = 'user/copies/';
 const MAX_COPIES = 400;
 const UNSENT = 'unsent.';
@@ -35,7 +37,8 @@ export interface Copy {
 /** An answer of the server's, which can be dropped because it can be read again. */
 export const defineCopy = (name: string): StoredRecord<Copy> => ({ key: COPIES + name });
 
-export function createStorage({ localDatabase: database, files }: Device) {
+export function createStorage(device: Device) {
+  const { localDatabase: database, files } = device;
   const keysUnder = async (prefix: string) =>
     (await database.keys()).filter((key) => key.startsWith(prefix));
   const removeAll = (keys: string[]) => Promise.all(keys.map((key) => database.remove(key)));
@@ -43,10 +46,7 @@ export function createStorage({ localDatabase: database, files }: Device) {
   const removeFolders = async (isRemoved: (folder: string) => boolean) =>
     Promise.all((await files.folders()).filter(isRemoved).map((folder) => files.remove(folder)));
 
-  async function read<T>({ key }: StoredRecord<T>): Promise<T | undefined> {
-    const text = await database.get(key);
-    return text === null ? undefined : (JSON.parse(text) as T);
-  }
+  const read = <T>({ key }: StoredRecord<T>) => readJson<T>(database, key);
 
   async function dropOlderHalf(keys: string[]): Promise<void> {
     const copies = await Promise.all(
@@ -63,7 +63,8 @@ export function createStorage({ localDatabase: database, files }: Device) {
     async prepare(): Promise<void> {
       const [format, copies] = await Promise.all([database.get(FORMAT_KEY), keysUnder(COPIES)]);
       if (format !== FORMAT_VERSION) {
-        await removeAll(copies);
+        // Any other format is a later release's, whose copies this one may not understand.
+        await (format === '1' ? upgradeFrom1(device) : removeAll(copies));
         await database.set(FORMAT_KEY, FORMAT_VERSION);
       } else if (copies.length > MAX_COPIES) await dropOlderHalf(copies);
     },

@@ -30,3 +30,14 @@ test.each(readdirSync(RELEASES))(
     expect(device.readStores()).toMatchObject({ secrets: saved.secrets, folders: saved.folders });
   },
 );
+
+test('a purchase that 1.0.0 left unanswered is still being checked', async () => {
+  const saved = JSON.parse(readFileSync(`${RELEASES}/1.0.0/phone.json`, 'utf8'));
+  saved.records['user/cart'] = JSON.stringify({
+    contents: JSON.stringify({ order: { product: 'tollRecharge' }, amountFils: 10_000 }),
+    idempotencyKey: '7f0c0d0e-5a0b-4a56-9c53-0d1f2f6f3a11',
+    expiresAt: '2030-01-07T05:15:00.000Z',
+  });
+  await launch({ ...createTestDevice('en', saved), apiUrl: 'unreachable://server' });
+  expect(await screen.findByText(/no answer yet about AED.100\.00/)).toBeVisible();
+});

@@ -7,6 +7,7 @@ import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type PropsWithChildren } from 'react';
 import { useColorScheme, useWindowDimensions, View } from 'react-native';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../device/index.ts';
 import { LocaleContext } from '../i18n/index.ts';
 import { centredColumn, Directed } from './layout.tsx';
@@ -23,7 +24,10 @@ export function AppFrame(props: Props) {
   return (
     <IsDarkContext value={useColorScheme() === 'dark'}>
       <TextScaleContext value={textScale}>
-        <Frame {...props} />
+        {/* The router's own provider gives a browser no insets. */}
+        <SafeAreaProvider>
+          <Frame {...props} />
+        </SafeAreaProvider>
       </TextScaleContext>
     </IsDarkContext>
   );
@@ -31,6 +35,7 @@ export function AppFrame(props: Props) {
 
 function Frame({ locale, isReady, children }: Props) {
   const { background } = useColors();
+  const { left, right } = useSafeAreaInsets();
   const [hasFonts, fontError] = useFonts({
     [fonts.regular]: IBMPlexSansArabic_400Regular,
     [fonts.strong]: IBMPlexSansArabic_600SemiBold,
@@ -46,7 +51,13 @@ function Frame({ locale, isReady, children }: Props) {
       <LocaleProvider direction={locale === 'ar' ? 'rtl' : 'ltr'}>
         <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
           <StatusBar style="auto" />
-          <Directed style={{ flex: 1, backgroundColor: background }}>
+          <Directed
+            style={{
+              flex: 1,
+              backgroundColor: background,
+              paddingHorizontal: Math.max(left, right),
+            }}
+          >
             <View style={[centredColumn, { flex: 1 }]}>{isShown && children}</View>
           </Directed>
         </ThemeProvider>

@@ -10,7 +10,7 @@ interface Props {
   tone: Tone;
   title: string;
   hint: string;
-  link: string;
+  link?: string;
 }
 
 /** Says how something stands, and opens the screen that deals with it. */
@@ -21,7 +21,7 @@ export function MessageCard({ icon, tone, title, hint, link, children }: PropsWi
         leading={<IconTile of={icon} tone={tone} />}
         title={title}
         detail={hint}
-        onPress={() => router.navigate(link)}
+        onPress={link ? () => router.navigate(link) : undefined}
       />
       {children}
     </RowGroup>

@@ -35,7 +35,14 @@ export function Sheet({ title, onClose, tall, isBusy, children }: PropsWithChild
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.backdrop, { backgroundColor: colors.scrim, paddingTop: insets.top + 32 }]}
+        style={[
+          styles.backdrop,
+          {
+            backgroundColor: colors.scrim,
+            paddingTop: insets.top + 32,
+            paddingHorizontal: Math.max(insets.left, insets.right),
+          },
+        ]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Directed

@@ -13,6 +13,10 @@ export const Dashboard = Type.Object({
   activeSessions: Type.Array(ParkingSession),
   /** Payments still waiting, and recent refunds that the user has not acknowledged. */
   openPurchases: Type.Array(Purchase),
+  /** The last day's payments that were declined or lapsed, unless acknowledged or superseded. */
+  failedPurchases: Type.Array(Purchase),
+  /** It changes when a payment begins, is decided or is refunded. */
+  paymentsRevision: Type.String(),
   vehicles: Type.Array(Vehicle),
   /** Those applied for or granted, and not over. */
   permits: Type.Array(PermitSummary),

@@ -38,7 +38,11 @@ export const forecastEndpoints = defineEndpoints({
     audience: 'public',
     summary: 'One zone’s expected occupancy in each hour, from the coming one',
     params: Type.Object({ zoneId: TypedZoneCode }),
-    response: Forecasts,
+    response: Type.Object({
+      ...Forecasts.properties,
+      /** The hours that were left out for their age. */
+      staleForecasts: Type.Optional(Type.Array(OccupancyForecast)),
+    }),
   },
   'GET /v1/staff/forecast-accuracy': {
     audience: 'administrator',

@@ -56,7 +56,10 @@ export type ParkingSession = Static<typeof ParkingSession>;
 const ParkingHabits = Type.Object({
   /** The latest first. */
   recentZones: Type.Array(ZoneSummary),
+  /** What they most often buy at first, before any extension. */
   usualMinutes: Nullable(Type.Integer()),
+  /** The listed vehicle that was last parked, unless a default has been chosen since. */
+  lastVehicleId: Nullable(Id),
 });
 export type ParkingHabits = Static<typeof ParkingHabits>;
 

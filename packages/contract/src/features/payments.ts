@@ -50,6 +50,9 @@ export const Purchase = Type.Object({
   receiptRef: Nullable(Type.String()),
   failureReason: Nullable(Type.Enum(FAILURE_REASONS)),
   refundReason: Nullable(Type.Enum(REFUND_REASONS)),
+  refundedAt: Nullable(Moment),
+  /** It bought nothing, and the buyer has since tried for the same thing again. */
+  isSuperseded: Type.Boolean(),
 });
 export type Purchase = Static<typeof Purchase>;
 
@@ -72,6 +75,12 @@ export const paymentEndpoints = defineEndpoints({
     }),
     response: Purchase,
   },
+  'POST /v1/purchases/outcome': {
+    audience: 'user',
+    summary: 'Find the purchase that a key began; a key that began none is closed for good',
+    body: Exact({ idempotencyKey: Id }),
+    response: Type.Object({ purchase: Nullable(Purchase) }),
+  },
   'GET /v1/purchases/:id': {
     audience: 'user',
     summary: 'Read a purchase',
@@ -86,7 +95,7 @@ export const paymentEndpoints = defineEndpoints({
   },
   'POST /v1/purchases/:id/acknowledge': {
     audience: 'user',
-    summary: 'Take a refund’s notice off the dashboard',
+    summary: 'Take the notice of a refund or a failure off the dashboard',
     params: ById,
   },
   'GET /v1/purchases/:id/return': {
@@ -100,7 +109,11 @@ export const paymentEndpoints = defineEndpoints({
     summary: 'List the user’s saved cards, the last used first',
     response: Type.Array(SavedCard),
   },
-  'DELETE /v1/saved-cards/:id': { audience: 'user', summary: 'Forget a saved card', params: ById },
+  'DELETE /v1/saved-cards/:id': {
+    audience: 'user',
+    summary: 'Forget a saved card, and cancel the payments still open on it',
+    params: ById,
+  },
   'POST /v1/payments/webhook': {
     audience: 'public',
     summary: 'The acquirer’s hint that an order changed; nothing in it is believed',

@@ -56,4 +56,10 @@ export const zoneEndpoints = defineEndpoints({
     params: Type.Object({ id: TypedZoneCode }),
     response: Zone,
   },
+  'GET /v1/tariff-exceptions': {
+    audience: 'public',
+    summary:
+      'List the holidays and special hours still to end; of two that share a day, the first applies',
+    response: Type.Array(TariffException),
+  },
 });

@@ -29,6 +29,10 @@ export const general = {
     en: 'This version of the app is too old to work with our services. Update it to continue.',
     ar: 'هذا الإصدار من التطبيق قديم ولم يعد يعمل مع خدماتنا. حدّثه للمتابعة.',
   },
+  tooNew: {
+    en: 'This is newer than your app. Update the app to see it.',
+    ar: 'هذا أحدث من إصدار تطبيقك. حدّث التطبيق لعرضه.',
+  },
   tooManyRequests: {
     en: 'That was too many requests. Wait a minute and try again.',
     ar: 'الطلبات كثيرة. انتظر دقيقة وحاول مرة أخرى.',

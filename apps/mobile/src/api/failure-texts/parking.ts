@@ -38,8 +38,8 @@ export const parking = {
   },
   correctionPriceDiffers: {
     en: ({ amountFils }, { money }) =>
-      `This stay has another price in that zone: ${money(amountFils)}. End this session and start a new one there.`,
+      `For that vehicle and zone this stay costs ${money(amountFils)}. End this session and start a new one.`,
     ar: ({ amountFils }, { money }) =>
-      `سعر هذه المدة في تلك المنطقة مختلف (${money(amountFils)}). أنهِ هذه الجلسة وابدأ جلسة جديدة هناك.`,
+      `سعر هذه المدة لتلك المركبة والمنطقة مختلف (${money(amountFils)}). أنهِ هذه الجلسة وابدأ جلسة جديدة.`,
   },
 } satisfies Partial<Explanations>;

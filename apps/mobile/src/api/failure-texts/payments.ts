@@ -16,5 +16,9 @@ export const payments = {
     ar: 'هناك عملية دفع سابقة لم تكتمل. أكملها أو ألغِها أولًا حتى لا تدفع مرتين.',
   },
   idempotencyKeyReused: unexpected,
+  idempotencyKeyClosed: {
+    en: 'The request reached us too late. Nothing was charged.',
+    ar: 'وصلنا الطلب متأخرًا، ولم يُخصم أي مبلغ.',
+  },
   notRefundable: { en: 'This payment cannot be refunded.', ar: 'لا يمكن استرداد هذه الدفعة.' },
 } satisfies Partial<Explanations>;

@@ -1,12 +1,14 @@
 import { ACCOUNT_KINDS } from '@city/domain';
-import type { PropsWithChildren } from 'react';
-import { Loaded } from '../../api/index.ts';
+import { Fragment, type PropsWithChildren } from 'react';
+import { Loaded, useAppDispatch, useRefetchOnRevisit } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { Screen } from '../../ui/index.ts';
+import { OpenPayments } from '../payments/index.ts';
 import { AccountCard } from './account-card.tsx';
 import { LinkRows } from './link-prompts.tsx';
 import { LoadAlert } from './load-alert.tsx';
-import { useAccountsQuery } from './queries.ts';
+import { isRechargeOf } from './product-view.tsx';
+import { refreshBalances, useAccountsQuery } from './queries.ts';
 import { texts } from './texts.ts';
 import { useFreshAccounts } from './use-fresh-accounts.ts';
 
@@ -14,7 +16,14 @@ import { useFreshAccounts } from './use-fresh-accounts.ts';
 export function AccountsScreen({ children }: PropsWithChildren) {
   const t = useTexts(texts);
   const query = useAccountsQuery();
-  const refresh = useFreshAccounts(query);
+  const dispatch = useAppDispatch();
+  useFreshAccounts(query.data);
+  useRefetchOnRevisit(query);
+
+  const refresh = () => {
+    if (query.data) void dispatch(refreshBalances(query.data));
+    return query.refetch();
+  };
 
   return (
     <Screen kind="tab" title={t.title} onRefresh={refresh}>
@@ -25,7 +34,10 @@ export function AccountsScreen({ children }: PropsWithChildren) {
               <LoadAlert key={load.id} load={load} />
             ))}
             {accounts.map((account) => (
-              <AccountCard key={account.id} account={account} />
+              <Fragment key={account.id}>
+                <OpenPayments isFor={(item) => isRechargeOf(account, item)} />
+                <AccountCard account={account} />
+              </Fragment>
             ))}
             <LinkRows
               kinds={ACCOUNT_KINDS.filter(

@@ -7,11 +7,13 @@ import { useFailureText } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { TextField } from '../../ui/deferred.ts';
 import { Card, Chips, Notice, RowGroup, Screen, useLinkParam } from '../../ui/index.ts';
+import { useHome } from '../dashboard/index.ts';
 import { PayButton, PaymentMethod, useCheckout } from '../payments/deferred.ts';
+import { PurchaseAlert } from '../payments/index.ts';
 import { BalanceFact } from './balances.tsx';
 import { amountForm } from './forms.ts';
 import { LoadAlert } from './load-alert.tsx';
-import { AccountSummary } from './product-view.tsx';
+import { AccountSummary, isRechargeOf } from './product-view.tsx';
 import { TapSteps } from './tap-parts.tsx';
 import { texts } from './texts.ts';
 
@@ -48,10 +50,16 @@ export function AmountStep({ account, openLoads, method }: Props) {
   useEffect(() => setLinkedAmount(amount), [amount, setLinkedAmount]);
   const amountFils = readRechargeAmount(amount);
   const checkout = useCheckout(amountFils ? orderFor(account, method, amountFils) : undefined);
+  const waiting = (useHome()?.openPurchases ?? []).filter(
+    ({ stage, item }) => stage === 'waiting' && isRechargeOf(account, item),
+  );
 
   return (
     <Screen title={t.kinds[account.kind].recharge} footer={<PayButton checkout={checkout} />}>
       {method === 'tap' && <TapSteps current="amount" />}
+      {waiting.map((purchase) => (
+        <PurchaseAlert key={purchase.id} purchase={purchase} />
+      ))}
       {openLoads.map((load) => (
         <LoadAlert key={load.id} load={load} />
       ))}

@@ -1,4 +1,4 @@
-import type { LinkedAccount } from '@city/contract';
+import type { Accounts, LinkedAccount } from '@city/contract';
 import { isLowBalance, MINUTE_MS } from '@city/domain';
 import { router } from 'expo-router';
 import { useNow } from '../../api/index.ts';
@@ -16,6 +16,7 @@ import {
 } from '../../ui/index.ts';
 import { ICONS, rechargeLink } from './kinds.ts';
 import { texts } from './texts.ts';
+import { useFreshAccounts } from './use-fresh-accounts.ts';
 
 const MIN_TILE_WIDTH = 150;
 
@@ -46,12 +47,13 @@ export function BalanceFact({ account }: { account: LinkedAccount }) {
 }
 
 /** For Home. Each tile opens its account's recharge. */
-export function BalanceTiles({ accounts }: { accounts: LinkedAccount[] }) {
+export function BalanceTiles({ shown }: { shown: Accounts }) {
+  useFreshAccounts(shown);
   const t = useTexts(texts);
   const flexBasis = MIN_TILE_WIDTH * useTextScale();
   return (
     <Row wrap style={{ alignItems: 'stretch' }}>
-      {accounts.map((account) => (
+      {shown.accounts.map((account) => (
         <Touchable
           key={account.id}
           onPress={() => router.navigate(rechargeLink(account.kind))}

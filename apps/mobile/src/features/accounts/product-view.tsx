@@ -1,4 +1,4 @@
-import type { LinkedAccount, OrderOf } from '@city/contract';
+import type { Item, LinkedAccount, OrderOf } from '@city/contract';
 import { formatAccountNumber } from '@city/domain';
 import type { PropsWithChildren } from 'react';
 import { useFormat, useTexts } from '../../i18n/index.ts';
@@ -36,3 +36,6 @@ export const rechargeView = {
   form,
   destination: loadLink,
 } satisfies ProductView<'fareCardRecharge' | 'tollRecharge'>;
+
+export const isRechargeOf = (account: LinkedAccount, item: Item) =>
+  'number' in item && item.number === account.number;

@@ -1,12 +1,25 @@
-import { api, fallsBackOnCopy, route } from '../../api/index.ts';
+import type { Accounts, Dashboard } from '@city/contract';
+import { api, fallsBackOnCopy, route, rowOf, type Thunk } from '../../api/index.ts';
 
 const tags = ['accounts', 'payments'] as const;
-const invalidatesTags = ['accounts'] as const;
+const invalidatesTags = ['accounts', 'home'] as const;
+
+const openLoad = rowOf(({ openLoads }: Accounts) => openLoads);
 
 const accountsApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
-    accounts: build.query({ ...route('GET /v1/accounts'), ...fallsBackOnCopy, providesTags: tags }),
-    load: build.query({ ...route('GET /v1/loads/:id'), providesTags: tags }),
+    accounts: build.query({
+      ...route('GET /v1/accounts'),
+      ...fallsBackOnCopy({
+        dashboard: ({ accounts, openLoads }: Dashboard) => ({ accounts, openLoads }),
+      }),
+      providesTags: tags,
+    }),
+    load: build.query({
+      ...route('GET /v1/loads/:id'),
+      ...fallsBackOnCopy({ dashboard: openLoad, accounts: openLoad }),
+      providesTags: tags,
+    }),
     refreshBalances: build.mutation({ ...route('POST /v1/accounts/refresh'), invalidatesTags }),
     linkFareCard: build.mutation({ ...route('POST /v1/accounts/fare-card'), invalidatesTags }),
     linkToll: build.mutation({ ...route('POST /v1/accounts/toll'), invalidatesTags }),
@@ -18,7 +31,6 @@ const accountsApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints(
 export const {
   useAccountsQuery,
   useLoadQuery,
-  useRefreshBalancesMutation,
   useLinkFareCardMutation,
   useLinkTollMutation,
   useUnlinkAccountMutation,
@@ -26,3 +38,10 @@ export const {
 } = accountsApi;
 
 export const accountsChanged = () => accountsApi.util.invalidateTags([...invalidatesTags]);
+
+export const refreshBalances =
+  ({ accounts }: Accounts): Thunk =>
+  async (dispatch) => {
+    if (accounts.length > 0)
+      await dispatch(accountsApi.endpoints.refreshBalances.initiate(undefined, { track: false }));
+  };

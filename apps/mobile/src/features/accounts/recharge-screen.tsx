@@ -23,7 +23,7 @@ function RechargeScreen({ kind }: { kind: AccountKind }) {
   const t = useTexts(texts);
   const [linkedMethod, chooseMethod] = useLinkParam('method');
   const query = useAccountsQuery();
-  useFreshAccounts(query);
+  useFreshAccounts(query.data);
   const hasNfc = useHasNfc();
   const [hasTapped, setHasTapped] = useState(false);
 

@@ -1,10 +1,10 @@
 import type { Accounts, Load } from '@city/contract';
 import { addMinutes, hasPassed, SECOND_MS } from '@city/domain';
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useAppDispatch, useByServerClock } from '../../api/index.ts';
 import { loadStage } from './load-stage.ts';
-import { accountsChanged, useRefreshBalancesMutation } from './queries.ts';
+import { accountsChanged, refreshBalances } from './queries.ts';
 
 const FRESH_MINUTES = 5;
 /** The toll operator answers in seconds, and the fare card's issuer may take hours. */
@@ -23,33 +23,20 @@ export function useFollowTopUps(loads: Load[]): void {
   }, [isFocused, pollMs, dispatch]);
 }
 
-/**
- * Screens show the last known balances at once. This asks the operators behind them when those
- * have aged, and gives the screen's refresh, which asks them too without waiting for them.
- */
-export function useFreshAccounts({
-  data: shown,
-  refetch,
-}: {
-  data?: Accounts;
-  refetch: () => PromiseLike<unknown>;
-}) {
-  const [refresh] = useRefreshBalancesMutation();
+/** Screens show the last known balances at once. This asks the operators behind them when those have aged. */
+export function useFreshAccounts(shown: Accounts | undefined): void {
+  const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
-  const accounts = shown?.accounts ?? [];
   const agedCount = useByServerClock(
     (now) =>
-      accounts.filter(({ balanceReadAt }) =>
+      shown?.accounts.filter(({ balanceReadAt }) =>
         hasPassed(addMinutes(balanceReadAt, FRESH_MINUTES), now),
-      ).length,
+      ).length ?? 0,
   );
+  const refresh = useEffectEvent(() => shown && dispatch(refreshBalances(shown)));
+
   useEffect(() => {
     if (isFocused && agedCount > 0) void refresh();
-  }, [isFocused, agedCount, refresh]);
+  }, [isFocused, agedCount]);
   useFollowTopUps(shown?.openLoads ?? []);
-
-  return () => {
-    if (accounts.length > 0) void refresh();
-    return refetch();
-  };
 }

@@ -7,7 +7,7 @@ const PATIENCE_MS = 15 * SECOND_MS;
 
 const assistantApi = api.injectEndpoints({
   endpoints: (build) => ({
-    thread: build.query({ ...route('GET /v1/assistant/messages'), ...opensFromCopy }),
+    thread: build.query({ ...route('GET /v1/assistant/messages'), ...opensFromCopy() }),
   }),
 });
 

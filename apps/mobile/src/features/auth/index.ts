@@ -5,7 +5,7 @@ export {
   keepProfile,
   restoreSession,
   signInLost,
-  signOut,
 } from './session.ts';
 export { sessionSlice, useSession } from './session-slice.ts';
+export { signOut, useFinishSignOuts } from './sign-out.ts';
 export { WelcomeScreen } from './welcome-screen.tsx';

@@ -13,6 +13,8 @@ interface Session {
   locale: Locale;
   profile?: Profile;
   signIn: SignInProgress;
+  /** The server may not have heard of a sign-out that was made here. */
+  mayOweSignOut?: boolean;
 }
 
 export interface WithSession {
@@ -29,6 +31,7 @@ export const sessionSlice = createSlice({
       ...session,
       ...payload,
       isRestored: true,
+      mayOweSignOut: true,
     }),
     localeChanged: (session, { payload }: PayloadAction<Locale>) => ({
       ...session,
@@ -42,11 +45,21 @@ export const sessionSlice = createSlice({
       ...session,
       profile: payload,
     }),
+    signOutOwed: (session, { payload }: PayloadAction<boolean>) => ({
+      ...session,
+      mayOweSignOut: payload,
+    }),
     signedOut: ({ locale }) => ({ ...initialState, isRestored: true, locale }),
   },
 });
 
-export const { restored, localeChanged, signInProgressed, profileReceived, signedOut } =
-  sessionSlice.actions;
+export const {
+  restored,
+  localeChanged,
+  signInProgressed,
+  profileReceived,
+  signOutOwed,
+  signedOut,
+} = sessionSlice.actions;
 
 export const useSession = () => useSelector(({ session }: WithSession) => session);

@@ -1,7 +1,6 @@
-import { setServerTime } from '@city/client';
+import { guessClockOffset } from '@city/client';
 import type { Profile } from '@city/contract';
 import type { Locale } from '@city/domain';
-import { Platform } from 'react-native';
 import { api, savedClockOffsetMs, type Thunk } from '../../api/index.ts';
 import { defineRecord, defineUnsent } from '../../storage/index.ts';
 import {
@@ -32,7 +31,7 @@ export const restoreSession =
         storage.read(savedClockOffsetMs),
       ]);
       if (profile && !tokens) await device.secureStorage.remove(PROFILE_KEY);
-      setServerTime(new Date(Date.now() + clockOffsetMs).toISOString());
+      guessClockOffset(clockOffsetMs);
       dispatch(
         restored({
           locale: locale ?? device.preferredLocale,
@@ -64,7 +63,7 @@ export const keepProfile =
   };
 
 /** Wipes before Welcome shows, since that is when people close the app. */
-const forgetUser =
+export const forgetUser =
   ({ withUnsentOf }: { withUnsentOf?: string } = {}): Thunk =>
   async (dispatch, _, { client, device, storage }) => {
     const wipe = () =>
@@ -115,17 +114,3 @@ export const signInLost = (): Thunk<void, WithSession> => async (dispatch, getSt
   );
   await dispatch(dropWorkOfDeletedAccounts());
 };
-
-/** Works offline too. The tokens are then gone from the phone, and lapse on the server. */
-export const signOut =
-  (): Thunk<void, WithSession> =>
-  async (dispatch, getState, { client, device: { externalPages } }) => {
-    // UAE PASS asks this of websites, since its own session would let the next person into others.
-    const logoutPage = Platform.OS === 'web' ? externalPages.reserve() : undefined;
-    const tokens = await client.readTokens();
-    await dispatch(forgetUser({ withUnsentOf: getState().session.profile?.id }));
-    const body = { refreshToken: tokens?.refreshToken ?? '', returnUrl: externalPages.returnUrl };
-    const reply = await client.callAnonymously('POST /v1/auth/sign-out', { body }).catch(() => {});
-    if (reply) logoutPage?.show(reply.logoutUrl).catch(() => {});
-    else logoutPage?.discard();
-  };

@@ -1,2 +1,3 @@
-export { DashboardScreen } from './dashboard-screen.tsx';
-export { useDashboardQuery } from './queries.ts';
+export type { DashboardParts, HomeCards } from './parts.ts';
+export { useDashboardQuery, useHome } from './queries.ts';
+export { useFollowHome } from './use-follow-home.ts';

@@ -4,11 +4,9 @@ export const texts = defineTexts({
   en: {
     greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
     profile: 'Profile',
-    vehicles: 'Vehicles',
   },
   ar: {
     greetings: { morning: 'صباح الخير', afternoon: 'مساء الخير', evening: 'مساء الخير' },
     profile: 'الملف الشخصي',
-    vehicles: 'المركبات',
   },
 });

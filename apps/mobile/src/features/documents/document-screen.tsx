@@ -2,11 +2,12 @@ import type { DocumentKey, DocumentSummary } from '@city/contract';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
-import { FailureNotice, Loaded, NotLoaded } from '../../api/index.ts';
+import { useState, type ReactNode } from 'react';
+import { FailureNotice, Loaded, NotLoaded, useUnreadableCopy } from '../../api/index.ts';
 import { useDevice } from '../../device/index.ts';
 import { useLocale, useTexts } from '../../i18n/index.ts';
 import { Button, Column, metrics, Notice, Screen, Skeleton } from '../../ui/index.ts';
+import { SavedEntry, useSavedEntry } from '../history/index.ts';
 import { useDocumentFileQuery, useDocumentQuery, useDocumentsQuery } from './queries.ts';
 import { placeOf } from './stored-files.ts';
 import { texts } from './texts.ts';
@@ -22,29 +23,37 @@ function useDocument({ kind, id }: DocumentKey) {
 export function DocumentScreen() {
   const t = useTexts(texts);
   const locale = useLocale();
-  const query = useDocument(useLocalSearchParams<DocumentKey>());
+  const key = useLocalSearchParams<DocumentKey>();
+  const query = useDocument(key);
+  const entry = useSavedEntry(key.id);
+  const fallback = key.kind === 'receipt' && entry && <SavedEntry entry={entry} />;
+
   return (
     <Screen title={query.currentData?.title[locale] ?? t.document} fixed>
-      <Loaded query={query}>{(document) => <StoredPdf document={document} />}</Loaded>
+      <Loaded query={query} fallback={fallback}>
+        {(document) => (
+          <StoredPdf key={document.revision} document={document} fallback={fallback} />
+        )}
+      </Loaded>
     </Screen>
   );
 }
 
-function StoredPdf({ document }: { document: DocumentSummary }) {
+function StoredPdf({ document, fallback }: { document: DocumentSummary; fallback: ReactNode }) {
+  const t = useTexts(texts);
+  const { PdfView, files } = useDevice();
   const file = useDocumentFileQuery(document, {
     refetchOnMountOrArgChange: false,
     refetchOnFocus: false,
   });
-  const uri = file.currentData;
-  if (!uri) return <NotLoaded error={file.error} onRetry={file.refetch} />;
-  return <Viewer key={uri} uri={uri} document={document} />;
-}
-
-function Viewer({ uri, document }: { uri: string; document: DocumentSummary }) {
-  const t = useTexts(texts);
-  const { PdfView, files } = useDevice();
-  const [isUnreadable, setIsUnreadable] = useState(false);
+  const { isUnreadable, onError } = useUnreadableCopy(placeOf(document), file.refetch);
   const [shareError, setShareError] = useState<unknown>();
+
+  const uri = file.currentData;
+  if (file.error && fallback) return fallback;
+  if (!uri || file.isFetching || file.error)
+    return <NotLoaded error={file.error} onRetry={file.refetch} />;
+
   const share = () => {
     setShareError(undefined);
     return files.share(placeOf(document), 'application/pdf').catch(setShareError);
@@ -55,7 +64,7 @@ function Viewer({ uri, document }: { uri: string; document: DocumentSummary }) {
         {isUnreadable ? (
           <Notice tone="bad" text={t.notShown} />
         ) : (
-          <PdfView uri={uri} placeholder={<Skeleton />} onError={() => setIsUnreadable(true)} />
+          <PdfView uri={uri} placeholder={<Skeleton />} onError={onError} />
         )}
       </Column>
       <FailureNotice error={shareError} />

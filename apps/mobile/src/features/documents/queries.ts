@@ -3,22 +3,26 @@ import { downloadOnce } from '../../api/deferred.ts';
 import { api, opensFromCopy, route, task, type Services } from '../../api/index.ts';
 import { placeOf } from './stored-files.ts';
 
-const tags = ['payments', 'permits', 'licence', 'vehicleTests'] as const;
+const tags = ['documents', 'payments'] as const;
 
 /** Each revision has a place of its own. */
 function findPdf({ client, device }: Services, document: DocumentSummary, signal: AbortSignal) {
   const params = { kind: document.kind, id: document.id };
   return downloadOnce(device, placeOf(document), () =>
-    client.download('GET /v1/documents/:kind/:id/pdf', { params }, signal),
+    client.download('GET /v1/documents/:kind/:id/pdf', { params }, { type: 'pdf', signal }),
   );
 }
 
-const documentsApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
+const documentsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    documents: build.query({ ...route('GET /v1/documents'), ...opensFromCopy, providesTags: tags }),
+    documents: build.query({
+      ...route('GET /v1/documents'),
+      ...opensFromCopy(),
+      providesTags: tags,
+    }),
     document: build.query({
       ...route('GET /v1/documents/:kind/:id'),
-      ...opensFromCopy,
+      ...opensFromCopy(),
       providesTags: tags,
     }),
     documentFile: build.query(task(findPdf)),

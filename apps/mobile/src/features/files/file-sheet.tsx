@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { Image } from 'react-native';
-import { NotLoaded } from '../../api/index.ts';
+import { NotLoaded, useUnreadableCopy } from '../../api/index.ts';
 import { useDevice } from '../../device/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { Sheet } from '../../ui/deferred.ts';
 import { Notice, Skeleton } from '../../ui/index.ts';
-import { useFileUriQuery, type Source } from './local-copies.ts';
+import { pdfPlace, useFileUriQuery, type Source } from './local-copies.ts';
 import { texts } from './texts.ts';
 
 interface Props {
@@ -24,13 +23,26 @@ export function FileSheet({ onClose, ...file }: Props & { onClose: () => void })
 function FileView({ source, name }: Props) {
   const t = useTexts(texts);
   const { PdfView } = useDevice();
-  const [isUnreadable, setIsUnreadable] = useState(false);
-  const { data: uri, error, refetch } = useFileUriQuery(source);
+  const {
+    data: uri,
+    error,
+    isFetching,
+    refetch,
+  } = useFileUriQuery(source, { refetchOnFocus: false });
+  const { isUnreadable, onError } = useUnreadableCopy(pdfPlace(source), refetch);
 
-  if (!uri)
+  if (!uri || isFetching || error)
     return <NotLoaded error={uri === null ? { code: 'fileMissing' } : error} onRetry={refetch} />;
   if (isUnreadable) return <Notice tone="bad" text={t.notShown} />;
-  if (source.isPdf)
-    return <PdfView uri={uri} placeholder={<Skeleton />} onError={() => setIsUnreadable(true)} />;
-  return <Image aria-label={name} source={{ uri }} resizeMode="contain" style={{ flex: 1 }} />;
+  if (source.isPdf) return <PdfView uri={uri} placeholder={<Skeleton />} onError={onError} />;
+  // A photo that is not uploaded yet is no copy.
+  return (
+    <Image
+      onError={source.folder ? undefined : onError}
+      aria-label={name}
+      source={{ uri }}
+      resizeMode="contain"
+      style={{ flex: 1 }}
+    />
+  );
 }

@@ -11,14 +11,18 @@ export interface Source {
 }
 
 export const photoPlace = ({ id, folder = DOWNLOADS }: Source) => ({ folder, name: `${id}.jpg` });
-const pdfPlace = ({ id }: Source) => ({ folder: DOWNLOADS, name: `${id}.pdf` });
+export const pdfPlace = ({ id }: Source) => ({ folder: DOWNLOADS, name: `${id}.pdf` });
 
 async function findFile({ client, device }: Services, source: Source, signal: AbortSignal) {
   const place = source.isPdf ? pdfPlace(source) : photoPlace(source);
   if (source.folder) return (await device.files.open(place))?.uri;
   const params = { id: source.id };
   return downloadOnce(device, place, () =>
-    client.download('GET /v1/files/:id', { params }, signal),
+    client.download(
+      'GET /v1/files/:id',
+      { params },
+      { type: source.isPdf ? 'pdf' : 'jpeg', signal },
+    ),
   );
 }
 

@@ -10,7 +10,7 @@ export const texts = defineTexts({
     },
     uploading: (percent: string) => `Uploading, ${percent}`,
     photo: (place: number) => `Photo ${place}`,
-    notShown: 'This PDF could not be shown here.',
+    notShown: 'This file could not be shown here.',
     uploaded: 'Uploaded',
     notUploaded: 'Not uploaded',
     retry: (name: string) => `Upload ${name} again`,

@@ -9,6 +9,8 @@ export const texts = defineTexts({
       red: 'Nearly full',
       unknown: 'Prediction unavailable',
     },
+    free: 'Free',
+    outOfDate: (moment: string) => `Out of date: last predicted at ${moment}.`,
     byHour: 'Expected occupancy by hour.',
     from: (level: string, time: string) => `${level} from ${time}.`,
   },
@@ -16,6 +18,8 @@ export const texts = defineTexts({
     nextHour: 'الإشغال المتوقع خلال ساعة',
     levels: { green: 'هادئة', amber: 'بدأت تمتلئ', red: 'شبه ممتلئة', unknown: 'التوقع غير متاح' },
     byHour: 'الإشغال المتوقع لكل ساعة.',
+    free: 'مجاني',
+    outOfDate: (moment) => `توقع قديم، آخر تحديث له ${moment}.`,
     from: (level, time) => `${level} من ${time}.`,
   },
 });

@@ -5,8 +5,8 @@ import { api, opensFromCopy, route, useByServerClock } from '../../api/index.ts'
 
 const { useCityForecastQuery, useZoneForecastQuery } = api.injectEndpoints({
   endpoints: (build) => ({
-    cityForecast: build.query({ ...route('GET /v1/forecasts'), ...opensFromCopy }),
-    zoneForecast: build.query({ ...route('GET /v1/forecasts/:zoneId'), ...opensFromCopy }),
+    cityForecast: build.query({ ...route('GET /v1/forecasts'), ...opensFromCopy() }),
+    zoneForecast: build.query({ ...route('GET /v1/forecasts/:zoneId'), ...opensFromCopy() }),
   }),
 });
 
@@ -33,8 +33,10 @@ export function useComingOccupancy(): Map<string, number> {
 
 export function useZoneHours(zoneId: string) {
   const { currentData } = useZoneForecastQuery({ params: { zoneId } }, POLLING);
+  const fresh = useWhileFresh(currentData);
   return {
-    hours: useWhileFresh(currentData),
+    hours: currentData?.staleForecasts ?? currentData?.forecasts ?? NONE,
+    isStale: fresh.length === 0,
     madeAt: currentData?.madeAt,
     firstHour: useByServerClock((now) => comingHour(now).toISOString()),
   };

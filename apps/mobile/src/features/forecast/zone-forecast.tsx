@@ -3,14 +3,18 @@ import {
   addMs,
   FORECAST_HOURS,
   HOUR_MS,
+  isFreeAt,
   msBetween,
   occupancyLevel,
   startOfHour,
+  type Instant,
+  type Tariff,
 } from '@city/domain';
 import { View } from 'react-native';
+import { serverNow, useByServerClock } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Column, Row, Text, useColors } from '../../ui/index.ts';
-import { OccupancyBadge } from './levels.tsx';
+import { OccupancyBadge, occupancyColor } from './levels.tsx';
 import { texts } from './texts.ts';
 import { useComingOccupancy, useZoneHours } from './use-forecasts.ts';
 
@@ -18,17 +22,24 @@ const CHART_HEIGHT = 64;
 const STUB_HEIGHT = 3;
 const HOURS_PER_LABEL = 6;
 
-export function ZoneForecast({ zoneId }: { zoneId: string }) {
+export function ZoneForecast({ zoneId, tariff }: { zoneId: string; tariff: Tariff | undefined }) {
   const t = useTexts(texts);
-  const { hours, madeAt, firstHour } = useZoneHours(zoneId);
+  const { madeAt, ...chart } = useZoneHours(zoneId);
+  const percent = useComingOccupancy().get(zoneId);
+  // Nobody pays in free hours, so nothing counts the cars. That is no fault of the forecast.
+  const isFree = (moment: Instant) => tariff !== undefined && isFreeAt(tariff, moment);
+  const isFreeNow = useByServerClock(isFree);
+
   return (
     <>
-      <Row spread wrap style={{ rowGap: 4 }}>
-        <Text variant="caption">{t.nextHour}</Text>
-        <OccupancyBadge percent={useComingOccupancy().get(zoneId)} />
-      </Row>
-      {madeAt && hours.length > 0 && (
-        <HourlyChart hours={hours} madeAt={madeAt} firstHour={firstHour} />
+      {(percent !== undefined || !(isFreeNow || isFree(chart.firstHour))) && (
+        <Row spread wrap style={{ rowGap: 4 }}>
+          <Text variant="caption">{t.nextHour}</Text>
+          <OccupancyBadge percent={percent} />
+        </Row>
+      )}
+      {madeAt && chart.hours.length > 0 && (
+        <HourlyChart {...chart} madeAt={madeAt} isFree={isFree} />
       )}
     </>
   );
@@ -38,39 +49,43 @@ interface ChartProps {
   hours: OccupancyForecast[];
   madeAt: string;
   firstHour: string;
+  isStale: boolean;
+  isFree: (moment: Instant) => boolean;
 }
 
-function HourlyChart({ hours, madeAt, firstHour }: ChartProps) {
+function HourlyChart({ hours, madeAt, firstHour, isStale, isFree }: ChartProps) {
   const t = useTexts(texts);
-  const { time } = useFormat();
+  const { time, moment } = useFormat();
   const colors = useColors();
   const hoursGone = Math.max(0, msBetween(startOfHour(madeAt), firstHour) / HOUR_MS);
   const bars = Array.from({ length: FORECAST_HOURS - hoursGone }, (_, ahead) => {
     const start = addMs(firstHour, ahead * HOUR_MS).toISOString();
     const percent = hours.find(({ hourStart }) => hourStart === start)?.predictedPct;
+    const level = percent === undefined ? 'unknown' : occupancyLevel(percent);
     return {
       start,
       percent: percent ?? 0,
-      level: percent === undefined ? ('unknown' as const) : occupancyLevel(percent),
+      name: percent === undefined && isFree(start) ? t.free : t.levels[level],
+      color: colors[occupancyColor(isStale ? undefined : percent)],
     };
   });
-  const changes = bars.filter(({ level }, index) => level !== bars[index - 1]?.level);
-  const summary = [
-    t.byHour,
-    ...changes.map(({ level, start }) => t.from(t.levels[level], time(start))),
-  ].join(' ');
+  const changes = bars.filter(({ name }, index) => name !== bars[index - 1]?.name);
+  const age = isStale ? t.outOfDate(moment(madeAt, serverNow())) : '';
+  const summary = [t.byHour, ...changes.map(({ name, start }) => t.from(name, time(start))), age]
+    .join(' ')
+    .trim();
 
   return (
     <Column accessible role="img" aria-label={summary} gap={2}>
       <Row gap={3} style={{ height: CHART_HEIGHT, alignItems: 'flex-end' }}>
-        {bars.map(({ start, percent, level }) => (
+        {bars.map(({ start, percent, color }) => (
           <View
             key={start}
             style={{
               flex: 1,
               height: Math.max(STUB_HEIGHT, (percent / 100) * CHART_HEIGHT),
               borderRadius: 3,
-              backgroundColor: colors[`${level}Occupancy`],
+              backgroundColor: color,
             }}
           />
         ))}
@@ -86,6 +101,7 @@ function HourlyChart({ hours, madeAt, firstHour }: ChartProps) {
             </Text>
           ))}
       </Row>
+      {isStale && <Text variant="caption">{age}</Text>}
     </Column>
   );
 }

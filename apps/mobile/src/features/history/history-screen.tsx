@@ -44,7 +44,7 @@ export function HistoryScreen() {
   const hint = filter.kind || filter.month ? t.noneFilteredHint : t.noneHint;
 
   return (
-    <Screen title={t.title} fixed>
+    <Screen title={t.title} fixed onRefresh={() => query.refetch()}>
       <Row gap={8} style={{ alignItems: 'stretch' }}>
         <FilterChoice
           title={t.type}
@@ -71,7 +71,11 @@ export function HistoryScreen() {
             }
             items={statement.entries}
             renderRow={(entry) => <EntryRow entry={entry} />}
-            empty={<EmptyState icon={ReceiptText} title={t.none} hint={hint} />}
+            empty={
+              query.hasNextPage ? undefined : (
+                <EmptyState icon={ReceiptText} title={t.none} hint={hint} />
+              )
+            }
             onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
           />
         )}

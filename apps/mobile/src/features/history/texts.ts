@@ -14,6 +14,8 @@ export const texts = defineTexts({
     noneHint: 'Whatever you pay for appears here, with its receipt.',
     noneFilteredHint: 'Try another type or month.',
     partlySaved: 'Only your latest transactions are saved. Connect to see the rest and the total.',
+    onlySummary: 'This is what your history has saved. Connect to see the rest.',
+    receiptNumber: 'Receipt number',
     receipt: (number: string) => `Receipt ${number}`,
   },
   ar: {
@@ -29,6 +31,8 @@ export const texts = defineTexts({
     noneHint: 'يظهر هنا كل ما تدفعه مع إيصاله.',
     noneFilteredHint: 'جرّب نوعًا أو شهرًا آخر.',
     partlySaved: 'المحفوظ هو أحدث معاملاتك فقط. اتصل بالإنترنت لعرض الباقي والإجمالي.',
+    onlySummary: 'هذا هو المحفوظ في سجلك. اتصل بالإنترنت لعرض الباقي.',
+    receiptNumber: 'رقم الإيصال',
     receipt: (number) => `الإيصال ${number}`,
   },
 });

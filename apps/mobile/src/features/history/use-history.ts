@@ -2,7 +2,7 @@ import type { HistoryEntry, HistoryPage } from '@city/contract';
 import { dubaiMonth } from '@city/domain';
 import { useMemo } from 'react';
 import { useIsOffline } from '../../api/index.ts';
-import { history, type Filter } from './queries.ts';
+import { historyPages, type Filter } from './queries.ts';
 
 export interface Statement {
   entries: HistoryEntry[];
@@ -11,11 +11,12 @@ export interface Statement {
   totalFils?: number;
 }
 
-/** A refresh goes back to one page, so a reader who has gone further gets none on returning. */
-function usePages(filter: Filter) {
-  const pageCount = history.useInfiniteQueryState(filter).currentData?.pages.length ?? 0;
-  return history.useInfiniteQuery(filter, { refetchOnFocus: pageCount <= 1 });
-}
+/**
+ * A refresh goes back to one page, so only a payment or the user brings one. These options must
+ * never change: RTK Query would take that, after a next page, for a new argument and start again.
+ */
+const usePages = (filter: Filter) =>
+  historyPages.useInfiniteQuery(filter, { refetchOnFocus: false });
 
 export const useWholeHistory = () => usePages({});
 

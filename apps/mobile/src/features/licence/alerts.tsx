@@ -1,14 +1,23 @@
-import { hasExpired } from '@city/domain';
+import { hasExpired, needsRenewing } from '@city/domain';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import IdCard from 'lucide-react-native/icons/id-card';
 import { serverNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { MessageCard } from '../../ui/index.ts';
+import type { HomeCards } from '../dashboard/index.ts';
 import { LICENCE_LINK, renewalLink } from './links.ts';
 import { texts } from './texts.ts';
 import { useRenewal } from './use-renewal.ts';
 
-export function ExpiryAlert({ expiry }: { expiry: string }) {
+export const licenceCards: HomeCards = ({ licenceExpiry, openRenewalId }) => {
+  const expiry = licenceExpiry && needsRenewing(licenceExpiry, serverNow()) && (
+    <ExpiryAlert expiry={licenceExpiry} />
+  );
+  const content = openRenewalId ? <RenewalAlert id={openRenewalId} /> : expiry;
+  return [{ key: 'licence', place: 'attention', content }];
+};
+
+function ExpiryAlert({ expiry }: { expiry: string }) {
   const t = useTexts(texts);
   const day = useFormat().date(expiry);
   const message = hasExpired(expiry, serverNow())

@@ -2,10 +2,10 @@ import { api, fallsBackOnCopy, route } from '../../api/index.ts';
 
 const tags = ['licence', 'payments'] as const;
 
-const licenceApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
+export const licenceApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
-    licence: build.query({ ...route('GET /v1/licence'), ...fallsBackOnCopy, providesTags: tags }),
-    renewal: build.query(route('GET /v1/licence/renewals/:id')),
+    licence: build.query({ ...route('GET /v1/licence'), ...fallsBackOnCopy(), providesTags: tags }),
+    renewal: build.query({ ...route('GET /v1/licence/renewals/:id'), ...fallsBackOnCopy() }),
   }),
 });
 

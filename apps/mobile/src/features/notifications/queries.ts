@@ -23,6 +23,7 @@ async function readReach({ client, device: { notifications } }: Services): Promi
 const changesReach = { invalidatesTags: ['reach'] as const };
 
 export const {
+  endpoints: { inbox: inboxPages },
   useInboxInfiniteQuery,
   useMarkReadMutation,
   useReachQuery,
@@ -31,13 +32,13 @@ export const {
   useSendEmailCodeMutation,
   useConfirmEmailMutation,
   useForgetEmailMutation,
-} = api.enhanceEndpoints({ addTagTypes: ['notifications', 'reach'] }).injectEndpoints({
+} = api.enhanceEndpoints({ addTagTypes: ['reach'] }).injectEndpoints({
   endpoints: (build) => ({
     // It provides no tag, so that what was new stays marked for as long as the inbox is open.
-    inbox: build.infiniteQuery({ ...pagedRoute('GET /v1/notifications'), ...fallsBackOnCopy }),
+    inbox: build.infiniteQuery({ ...pagedRoute('GET /v1/notifications'), ...fallsBackOnCopy() }),
     markRead: build.mutation({
       ...route('POST /v1/notifications/read'),
-      invalidatesTags: ['notifications'],
+      invalidatesTags: ['home'],
     }),
     reach: build.query({ ...task(readReach), providesTags: ['reach'] }),
     requestPermission: build.mutation({

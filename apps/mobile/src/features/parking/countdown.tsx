@@ -3,9 +3,9 @@ import { formatCountdown, MINUTE_MS, msBetween, SECOND_MS } from '@city/domain';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo } from 'react';
-import { useNow } from '../../api/index.ts';
+import { useIsServerTimeKnown, useNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { Badge, ProgressBar, ProgressRing, Text } from '../../ui/index.ts';
+import { Badge, Card, ProgressBar, ProgressRing, Text } from '../../ui/index.ts';
 import { texts } from './texts.ts';
 
 // Only the parts in this file render each second.
@@ -20,32 +20,46 @@ function useTimeLeft({ startsAt, endsAt }: ParkingSession) {
   const now = useNow(SECOND_MS);
   const paidMs = msBetween(startsAt, endsAt);
   const leftMs = Math.min(paidMs, Math.max(0, msBetween(now, endsAt)));
-  return { now, leftMs, fraction: leftMs / paidMs, isEndingSoon: leftMs <= ENDING_SOON_MS };
+  return {
+    isKnown: useIsServerTimeKnown(),
+    now,
+    leftMs,
+    fraction: leftMs / paidMs,
+    isEndingSoon: leftMs <= ENDING_SOON_MS,
+  };
 }
 
 export function Countdown({ session, onHero }: Props & { onHero?: boolean }) {
   const t = useTexts(texts);
   const format = useFormat();
-  const { now, leftMs } = useTimeLeft(session);
+  const { now, leftMs, isKnown } = useTimeLeft(session);
+  const paidUntil = t.paidUntil(format.moment(session.endsAt, now));
   return (
     <>
-      <Text
-        role="timer"
-        aria-label={t.timeLeft(format.duration(Math.floor(leftMs / MINUTE_MS)))}
-        variant="display"
-        color={onHero ? 'onHero' : 'text'}
-      >
-        {formatCountdown(leftMs)}
-      </Text>
+      {isKnown ? (
+        <Text
+          role="timer"
+          aria-label={t.timeLeft(format.duration(Math.floor(leftMs / MINUTE_MS)))}
+          variant="display"
+          color={onHero ? 'onHero' : 'text'}
+        >
+          {formatCountdown(leftMs)}
+        </Text>
+      ) : (
+        <Text variant="title" color={onHero ? 'onHero' : 'text'} centred={!onHero}>
+          {paidUntil}
+        </Text>
+      )}
       <Text variant="caption" color={onHero ? 'onHeroMuted' : 'muted'} centred={!onHero}>
-        {t.paidUntil(format.moment(session.endsAt, now))}
+        {isKnown ? paidUntil : t.timeUnknown}
       </Text>
     </>
   );
 }
 
 export function CountdownBar({ session }: Props) {
-  const { fraction, isEndingSoon } = useTimeLeft(session);
+  const { fraction, isEndingSoon, isKnown } = useTimeLeft(session);
+  if (!isKnown) return null;
   return (
     <ProgressBar fraction={fraction} color={isEndingSoon ? 'sign' : 'onHero'} track="heroTrack" />
   );
@@ -61,7 +75,14 @@ const CoverBadge = memo(function CoverBadge({ isEndingSoon }: { isEndingSoon: bo
 });
 
 export function CountdownRing({ session }: Props) {
-  const { fraction, isEndingSoon } = useTimeLeft(session);
+  const { fraction, isEndingSoon, isKnown } = useTimeLeft(session);
+  if (!isKnown) {
+    return (
+      <Card style={{ gap: 4, paddingVertical: 28 }}>
+        <Countdown session={session} />
+      </Card>
+    );
+  }
   return (
     <ProgressRing fraction={fraction} color={isEndingSoon ? 'sign' : 'primary'}>
       <CoverBadge isEndingSoon={isEndingSoon} />

@@ -22,7 +22,7 @@ export function ExtendScreen() {
 
   const lapsed = checkout.failure?.code === 'sessionNotActive' ? query.currentData : undefined;
   const wayOn = lapsed && {
-    label: t.parkAgain,
+    label: t.parkAgain(format.code(lapsed.zone.id)),
     onPress: () => router.replace(parkAgainLink(lapsed)),
   };
 

@@ -1,3 +1,4 @@
+import type { Vehicle } from '@city/contract';
 import { fitDuration } from '@city/domain';
 import { router } from 'expo-router';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
@@ -12,28 +13,29 @@ import {
   Touchable,
   ZoneSign,
 } from '../../ui/index.ts';
-import { useCardChoice, useCardRow } from '../payments/index.ts';
-import { useVehicleChoice } from '../vehicles/index.ts';
+import { useAttempt, useCardChoice, useCardRow } from '../payments/index.ts';
 import { useWhereabouts } from '../zones/index.ts';
 import { parkingLink } from './links.ts';
-import { offerTexts } from './offer-texts.ts';
 import { NoParking } from './no-parking.tsx';
+import { offerTexts } from './offer-texts.ts';
 import { StaySummary } from './stay-summary.tsx';
 import { useHabits } from './use-habits.ts';
 
 /** The first of two taps, for Home: the zone that the driver stands in, else their last one. */
-export function ParkPrompt() {
+export function ParkPrompt({ vehicles }: { vehicles: Vehicle[] }) {
   const t = useTexts(offerTexts);
   const locale = useLocale();
   const format = useFormat();
-  const { recentZones, usualMinutes, isLoading } = useHabits();
+  const { recentZones, usualMinutes, lastVehicleId, isLoading } = useHabits();
   const { zoneHere } = useWhereabouts();
-  const { vehicle, query: vehicles } = useVehicleChoice();
+  const vehicle = vehicles.find(({ id }) => id === lastVehicleId) ?? vehicles[0];
+  const attempt = useAttempt();
   const { savedCard } = useCardChoice();
   const cardName = useCardRow()(savedCard).title;
 
   const zone = zoneHere ?? recentZones[0];
-  if (isLoading || vehicles.isLoading) return <Skeleton />;
+  if (attempt?.item?.product === 'parking' && attempt.step !== 'answered') return null;
+  if (isLoading) return <Skeleton />;
   if (!zone || !vehicle) return <NoParking />;
 
   const duration = format.duration(fitDuration(usualMinutes, zone.maxMinutes));
@@ -50,7 +52,10 @@ export function ParkPrompt() {
         </Row>
         <StaySummary item={{ zone, plate: vehicle.plate }} />
       </Column>
-      <Button label={t.parkHere} onPress={parkIn(zone.id)} />
+      <Button
+        label={zoneHere ? t.parkHere : t.parkInZone(format.code(zone.id))}
+        onPress={parkIn(zone.id)}
+      />
       <Row gap={8} wrap style={{ rowGap: 0 }}>
         {otherZones.length > 0 && <Text variant="caption">{t.recent}</Text>}
         {otherZones.map(({ id, name }) => (

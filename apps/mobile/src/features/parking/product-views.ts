@@ -1,3 +1,4 @@
+import { PARKING_FAILURE_TITLES } from '@city/domain';
 import type { ProductView } from '../payments/index.ts';
 import { extendLink, parkingLink, sessionLink } from './links.ts';
 import { StaySummary } from './stay-summary.tsx';
@@ -5,6 +6,7 @@ import { StaySummary } from './stay-summary.tsx';
 export const parkingView: ProductView<'parking'> = {
   Summary: StaySummary,
   waitingTitle: { en: 'Not covered yet', ar: 'وقوفك غير مدفوع بعد' },
+  failureTitle: PARKING_FAILURE_TITLES.parking,
   form: ({ zoneId, vehicleId, durationMinutes }) =>
     `${parkingLink(zoneId, vehicleId)}&minutes=${durationMinutes}`,
   destination: sessionLink,
@@ -13,6 +15,7 @@ export const parkingView: ProductView<'parking'> = {
 export const extensionView: ProductView<'parkingExtension'> = {
   Summary: StaySummary,
   waitingTitle: { en: 'Not extended yet', ar: 'لم يتم التمديد بعد' },
+  failureTitle: PARKING_FAILURE_TITLES.parkingExtension,
   form: ({ sessionId, durationMinutes }) => `${extendLink(sessionId)}?minutes=${durationMinutes}`,
   destination: sessionLink,
 };

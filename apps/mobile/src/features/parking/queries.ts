@@ -1,33 +1,43 @@
-import { api, fallsBackOnCopy, opensFromCopy, pagedRoute, route } from '../../api/index.ts';
+import type { Dashboard, OutputOf } from '@city/contract';
+import { api, fallsBackOnCopy, opensFromCopy, pagedRoute, route, rowOf } from '../../api/index.ts';
 
 const tags = ['parking', 'payments'] as const;
 
+type SessionList = { pages: OutputOf<'GET /v1/parking/sessions'>[] };
+
 export const {
+  endpoints: { parkingSessions: sessionPages },
   useParkingSessionQuery,
   useParkingSessionsInfiniteQuery,
   useParkingHabitsQuery,
   useCorrectSessionMutation,
   useEndSessionMutation,
-} = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
+} = api.enhanceEndpoints({ addTagTypes: ['parking', 'vehicles'] }).injectEndpoints({
   endpoints: (build) => ({
     parkingSession: build.query({
       ...route('GET /v1/parking/sessions/:id'),
-      ...opensFromCopy,
+      ...opensFromCopy({
+        dashboard: rowOf((home: Dashboard) => home.activeSessions),
+        parkingSessions: rowOf(({ pages }: SessionList) => pages.flatMap((page) => page.sessions)),
+      }),
       providesTags: tags,
     }),
     parkingSessions: build.infiniteQuery({
       ...pagedRoute('GET /v1/parking/sessions'),
-      ...fallsBackOnCopy,
+      ...fallsBackOnCopy(),
       providesTags: tags,
     }),
-    parkingHabits: build.query({ ...route('GET /v1/parking/habits'), providesTags: tags }),
+    parkingHabits: build.query({
+      ...route('GET /v1/parking/habits'),
+      providesTags: [...tags, 'vehicles'],
+    }),
     correctSession: build.mutation({
       ...route('POST /v1/parking/sessions/:id/correct'),
-      invalidatesTags: ['parking'],
+      invalidatesTags: ['parking', 'home'],
     }),
     endSession: build.mutation({
       ...route('POST /v1/parking/sessions/:id/end'),
-      invalidatesTags: ['parking'],
+      invalidatesTags: ['parking', 'home'],
     }),
   }),
 });

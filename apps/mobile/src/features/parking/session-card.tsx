@@ -11,17 +11,20 @@ import {
   ListRow,
   Row,
   RowGroup,
+  Text,
   Touchable,
 } from '../../ui/index.ts';
 import { Countdown, CountdownBar } from './countdown.tsx';
 import { extendLink, sessionLink } from './links.ts';
 import { StaySummary } from './stay-summary.tsx';
 import { texts } from './texts.ts';
+import { useSequel } from './use-sequel.ts';
 import { useSessionStatus } from './use-session-status.ts';
 
 /** A running session, for Home. */
 export function SessionCard({ session }: { session: ParkingSession }) {
   const t = useTexts(texts);
+  const sequel = useSequel(session);
   const open = () => router.navigate(sessionLink(session.id));
 
   if (useSessionStatus(session) !== 'active') {
@@ -43,17 +46,23 @@ export function SessionCard({ session }: { session: ParkingSession }) {
         <StaySummary item={session} onHero />
       </Touchable>
       <Row wrap style={{ marginBottom: 12 }}>
-        <Touchable onPress={open} style={{ flexGrow: 1 }}>
+        <Touchable onPress={open} style={{ flexGrow: 1, flexShrink: 1 }}>
           <Countdown session={session} onHero />
         </Touchable>
-        <Column style={{ flexGrow: 1 }}>
-          <Button
-            kind="onHero"
-            icon={Plus}
-            label={t.extend}
-            onPress={() => router.navigate(extendLink(session.id))}
-          />
-        </Column>
+        {sequel.step === 'extend' ? (
+          <Column style={{ flexGrow: 1 }}>
+            <Button
+              kind="onHero"
+              icon={Plus}
+              label={t.extend}
+              onPress={() => router.navigate(extendLink(session.id))}
+            />
+          </Column>
+        ) : (
+          <Text variant="caption" color="onHero">
+            {sequel.text}
+          </Text>
+        )}
       </Row>
       <CountdownBar session={session} />
     </Card>

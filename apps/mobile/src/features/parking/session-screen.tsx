@@ -5,6 +5,7 @@ import { Loaded } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { EmptyState, Fact, RowGroup, Screen } from '../../ui/index.ts';
 import { ReceiptRows } from '../history/index.ts';
+import { OpenPayments } from '../payments/index.ts';
 import { PointsFact } from '../rewards/index.ts';
 import { CorrectionOffer } from './correction-offer.tsx';
 import { CountdownRing } from './countdown.tsx';
@@ -36,6 +37,13 @@ function SessionFacts({ session }: { session: ParkingSession }) {
   const status = useSessionStatus(session);
   return (
     <>
+      {status === 'active' && (
+        <OpenPayments
+          isFor={(item) =>
+            item.product === 'parkingExtension' && item.vehicleId === session.vehicleId
+          }
+        />
+      )}
       {status === 'active' ? (
         <CountdownRing session={session} />
       ) : (

@@ -1,6 +1,6 @@
 import type { ParkingSession } from '@city/contract';
 import { router } from 'expo-router';
-import { Loaded } from '../../api/index.ts';
+import { Loaded, serverNow, useIsServerTimeKnown } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { List } from '../../ui/deferred.ts';
 import { Badge, Row, Screen, Text, Touchable } from '../../ui/index.ts';
@@ -34,6 +34,7 @@ function SessionRow({ session }: { session: ParkingSession }) {
   const t = useTexts(texts);
   const format = useFormat();
   const status = useSessionStatus(session);
+  const isInDoubt = !useIsServerTimeKnown() && status === 'active';
   return (
     <Touchable
       onPress={() => router.navigate(sessionLink(session.id))}
@@ -42,7 +43,11 @@ function SessionRow({ session }: { session: ParkingSession }) {
       <StaySummary item={session} />
       <Row spread wrap>
         <Text variant="caption">{`${format.dateTime(session.startsAt)} · ${format.money(session.feeFils)}`}</Text>
-        <Badge tone={status === 'active' ? 'good' : 'muted'} label={t.statuses[status]} />
+        {isInDoubt ? (
+          <Badge tone="primary" label={t.paidUntil(format.moment(session.endsAt, serverNow()))} />
+        ) : (
+          <Badge tone={status === 'active' ? 'good' : 'muted'} label={t.statuses[status]} />
+        )}
       </Row>
     </Touchable>
   );

@@ -3,7 +3,7 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { router } from 'expo-router';
 import { asFailure, FailureNotice, Loaded } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { RowGroup, Screen, useLinkParam } from '../../ui/index.ts';
+import { RowGroup, Screen, Skeleton, useLinkParam } from '../../ui/index.ts';
 import { PayButton, PaymentMethod, useCheckout } from '../payments/deferred.ts';
 import { VehicleChoiceRow } from '../vehicles/deferred.ts';
 import { useLinkedVehicleChoice } from '../vehicles/index.ts';
@@ -20,8 +20,8 @@ export function StartParkingScreen() {
   const [zoneId, chooseZone] = useLinkParam('zone');
   const [minutes = '', chooseMinutes] = useLinkParam('minutes');
   const zoneQuery = useZoneQuery(zoneId ? { params: { id: zoneId } } : skipToken);
-  const vehicleChoice = useLinkedVehicleChoice();
   const habits = useHabits();
+  const vehicleChoice = useLinkedVehicleChoice(habits.lastVehicleId);
   const whereabouts = useWhereabouts();
 
   const zone = zoneQuery.currentData;
@@ -77,7 +77,7 @@ export function StartParkingScreen() {
         ) : (
           zoneRow
         )}
-        <VehicleChoiceRow choice={vehicleChoice} />
+        {habits.isLoading ? <Skeleton asRow /> : <VehicleChoiceRow choice={vehicleChoice} />}
       </RowGroup>
       <DurationPicker minutes={durationMinutes} maxMinutes={maxMinutes} onChange={chooseMinutes} />
       {!checkout.quote?.nothingToPay && <PaymentMethod />}

@@ -1,13 +1,16 @@
-import type { ParkingSession } from '@city/contract';
 import { msBetween, parkingReminder, reminderTime } from '@city/domain';
 import { useEffect } from 'react';
 import { serverNow } from '../../api/index.ts';
 import { useDevice } from '../../device/index.ts';
 import { useLocale } from '../../i18n/index.ts';
+import { useHome } from '../dashboard/index.ts';
 import { useReachQuery } from '../notifications/deferred.ts';
+import { useTariffs } from '../zones/index.ts';
 
 /** A phone that the server cannot push to reminds its driver itself. Never both. */
-export function useLocalReminders(activeSessions: ParkingSession[] | undefined): void {
+export function useLocalReminders(): void {
+  const activeSessions = useHome()?.activeSessions;
+  const tariffOf = useTariffs();
   const { notifications } = useDevice();
   const locale = useLocale();
   const { data: reach } = useReachQuery();
@@ -17,7 +20,7 @@ export function useLocalReminders(activeSessions: ParkingSession[] | undefined):
     if (!reach || !activeSessions) return;
     const isNeeded = reach.permission === 'granted' && reach.wantsPush && !reach.hasPushToken;
     const reminders = activeSessions.map((session) => {
-      const { text, link } = parkingReminder({ ...session, zoneId: session.zone.id });
+      const { text, link } = parkingReminder(session, tariffOf(session.zone.id));
       return {
         id: session.id,
         ...text[locale],
@@ -26,5 +29,5 @@ export function useLocalReminders(activeSessions: ParkingSession[] | undefined):
       };
     });
     void notifications.schedule(reminders.filter(({ inMs }) => isNeeded && inMs > 0));
-  }, [notifications, locale, reach, activeSessions]);
+  }, [notifications, locale, reach, activeSessions, tariffOf]);
 }

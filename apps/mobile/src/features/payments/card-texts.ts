@@ -19,7 +19,7 @@ export const cardTexts = defineTexts({
     removeNamed: (card: string) => `Remove ${card}`,
     removeQuestion: (card: string) => `Remove ${card}?`,
     removeConsequence:
-      'To pay with it again, you will enter it on the bank’s page. Refunds still reach it.',
+      'Any payment still open on it is cancelled. To pay with it again, you will enter it on the bank’s page. Refunds still reach it.',
     removeNow: 'Remove card',
     keep: 'Keep card',
   },
@@ -41,7 +41,7 @@ export const cardTexts = defineTexts({
     removeNamed: (card) => `إزالة ${card}`,
     removeQuestion: (card) => `هل تريد إزالة ${card}؟`,
     removeConsequence:
-      'للدفع بها مجددًا ستُدخل بياناتها في صفحة البنك. وتظل المبالغ المستردة تصل إليها.',
+      'تُلغى أي عملية دفع مفتوحة بها. وللدفع بها مجددًا ستُدخل بياناتها في صفحة البنك. وتظل المبالغ المستردة تصل إليها.',
     removeNow: 'إزالة البطاقة',
     keep: 'الاحتفاظ بالبطاقة',
   },

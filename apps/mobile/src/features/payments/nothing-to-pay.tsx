@@ -7,13 +7,13 @@ import { texts } from './texts.ts';
 
 export function NothingToPayNotice({ reason, until }: NothingToPay) {
   const t = useTexts(texts);
-  const { moment } = useFormat();
+  const { coming } = useFormat();
   return (
     <>
       <RowGroup aria-live="polite">
         <ListRow
           leading={<IconTile of={CircleCheck} tone="good" />}
-          title={t.nothingToPayReasons[reason](until && moment(until, serverNow()))}
+          title={t.nothingToPayReasons[reason]?.(until && coming(until, serverNow()))}
           detail={t.nothingToPay}
         />
       </RowGroup>

@@ -1,11 +1,13 @@
-import { router, useIsFocused } from 'expo-router';
+import { router, useIsFocused, usePathname } from 'expo-router';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { FailureNotice, isPassing, useIsOffline } from '../../api/index.ts';
 import { commonTexts, useFormat, useTexts } from '../../i18n/index.ts';
 import { Button, Notice } from '../../ui/index.ts';
-import { NothingToPayNotice } from './nothing-to-pay.tsx';
+import { AttemptNotice } from './attempt-messages.tsx';
 import { GuardedButton } from './guarded-button.tsx';
+import { NothingToPayNotice } from './nothing-to-pay.tsx';
 import { texts } from './texts.ts';
+import { useShownAttempt } from './use-attempt.ts';
 import type { Checkout } from './use-checkout.ts';
 
 interface Props {
@@ -15,12 +17,29 @@ interface Props {
   isRetry?: boolean;
 }
 
-/** A screen's main action when that costs money, with the reason above it when it cannot be done. */
-export function PayButton({
-  checkout: { quote, failure, isBusy, pay, priceAgain },
-  wayOn,
-  isRetry,
-}: Props) {
+/** A screen's main action when that costs money. It never follows an earlier Pay without telling its outcome. */
+export function PayButton(props: Props) {
+  const t = useTexts(texts);
+  const pathname = usePathname();
+  const { isPaying } = props.checkout;
+  const attempt = useShownAttempt(
+    ({ purchase }) => !isPaying && pathname !== `/payments/${purchase?.id}`,
+  );
+
+  return (
+    <>
+      {attempt && <AttemptNotice attempt={attempt} />}
+      {isPaying || (attempt && attempt.step !== 'answered') ? (
+        <Button label={t.checking} onPress={props.checkout.pay} isBusy />
+      ) : (
+        <Offer {...props} />
+      )}
+    </>
+  );
+}
+
+/** The price, or the reason why it cannot be paid. */
+function Offer({ checkout: { quote, failure, isBusy, pay, priceAgain }, wayOn, isRetry }: Props) {
   const t = useTexts(texts);
   const common = useTexts(commonTexts);
   const { money } = useFormat();

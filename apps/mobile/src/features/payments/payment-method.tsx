@@ -4,11 +4,9 @@ import { commonTexts, useTexts } from '../../i18n/index.ts';
 import { LinkButton, ListRow, RowGroup, SwitchRow } from '../../ui/index.ts';
 import { CardSheet } from './card-sheet.tsx';
 import { cardTexts } from './card-texts.ts';
-import { cartSlice } from './cart.ts';
+import { savingChosen } from './cart-slice.ts';
 import { useCardChoice } from './use-card-choice.ts';
 import { useCardRow } from './use-card-row.tsx';
-
-const { savingChosen } = cartSlice.actions;
 
 /** Shows and changes the card with which `useCheckout` pays. */
 export function PaymentMethod() {

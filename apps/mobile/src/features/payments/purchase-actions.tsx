@@ -1,20 +1,19 @@
 import type { Purchase } from '@city/contract';
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { FailureNotice } from '../../api/index.ts';
 import { useDevice } from '../../device/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { Button, goBack, Notice } from '../../ui/index.ts';
 import { PayButton } from './pay-button.tsx';
 import { useProductView } from './product-views.ts';
-import { useAcknowledgeRefundMutation, useCancelPurchaseMutation } from './queries.ts';
+import { useAcknowledgeMutation, useCancelPurchaseMutation } from './queries.ts';
 import { texts } from './texts.ts';
 import { useCardChoice } from './use-card-choice.ts';
 import { useCheckout } from './use-checkout.ts';
 
 interface Props {
   purchase: Purchase;
-  onChange: () => unknown;
 }
 
 export const canBeRetried = ({ stage }: Purchase) => stage === 'failed' || stage === 'cancelling';
@@ -26,7 +25,7 @@ export function PurchaseActions(props: Props) {
   return canBeRetried(props.purchase) ? <Retry {...props} /> : <Acknowledge {...props} />;
 }
 
-function ResumeOrCancel({ purchase: { id, payUrl }, onChange }: Props) {
+function ResumeOrCancel({ purchase: { id, payUrl } }: Props) {
   const t = useTexts(texts);
   const { externalPages } = useDevice();
   const [cancel, { error, isLoading }] = useCancelPurchaseMutation();
@@ -47,14 +46,17 @@ function ResumeOrCancel({ purchase: { id, payUrl }, onChange }: Props) {
         kind="quietDanger"
         label={t.cancel}
         isBusy={isLoading}
-        onPress={() => cancel({ params: { id } }).then(onChange)}
+        onPress={() => cancel({ params: { id } })}
       />
     </>
   );
 }
 
-function Retry({ purchase: { order, item } }: Props) {
+function Retry({ purchase: { id, order, item } }: Props) {
   const t = useTexts(texts);
+  const [acknowledge] = useAcknowledgeMutation();
+  // Home tells of a failure only until it has been seen here.
+  useFocusEffect(useCallback(() => void acknowledge({ params: { id } }), [acknowledge, id]));
   const { form } = useProductView(item);
   const formLink = useCardChoice().withChoice(form(order));
   return (
@@ -67,7 +69,7 @@ function Retry({ purchase: { order, item } }: Props) {
 
 function Acknowledge({ purchase: { id } }: Props) {
   const t = useTexts(texts);
-  const [acknowledge, { error, isLoading }] = useAcknowledgeRefundMutation();
+  const [acknowledge, { error, isLoading }] = useAcknowledgeMutation();
   const dismiss = async () => {
     if (!(await acknowledge({ params: { id } })).error) goBack();
   };

@@ -1,15 +1,28 @@
-import type { Purchase } from '@city/contract';
-import { MessageCard } from '../../ui/index.ts';
+import type { Item, Purchase } from '@city/contract';
+import { useFormat, useTexts } from '../../i18n/index.ts';
+import { Fact, MessageCard } from '../../ui/index.ts';
 import { useProductView } from './product-views.ts';
+import { texts } from './texts.ts';
 import { usePurchaseMessage } from './use-purchase-message.ts';
 
-/** A purchase that needs the user's attention, for Home. */
+export function ItemSummary({ item }: { item: Item }) {
+  const { Summary } = useProductView(item);
+  return <Summary item={item} />;
+}
+
+/** Always with its date and amount, so that an old one is not taken for today's. */
 export function PurchaseAlert({ purchase }: { purchase: Purchase }) {
-  const message = usePurchaseMessage(purchase);
-  const { Summary } = useProductView(purchase.item);
+  const t = useTexts(texts);
+  const { dateTime, money } = useFormat();
+  const { id, item, amountFils, createdAt, refundedAt } = purchase;
+
   return (
-    <MessageCard {...message} link={`/payments/${purchase.id}`}>
-      <Summary item={purchase.item} />
+    <MessageCard {...usePurchaseMessage(purchase)} link={`/payments/${id}`}>
+      <ItemSummary item={item} />
+      <Fact
+        label={refundedAt ? t.returnedOn(dateTime(refundedAt)) : dateTime(createdAt)}
+        value={money(amountFils)}
+      />
     </MessageCard>
   );
 }

@@ -1,12 +1,22 @@
-import { api, route } from '../../api/index.ts';
+import type { Dashboard } from '@city/contract';
+import { api, fallsBackOnCopy, route, rowOf } from '../../api/index.ts';
 
 const tags = ['payments'] as const;
 
-const paymentsApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
+export const purchasesOnHome = ({ openPurchases, failedPurchases }: Dashboard) => [
+  ...failedPurchases,
+  ...openPurchases,
+];
+
+const paymentsApi = api.injectEndpoints({
   endpoints: (build) => ({
     // A price is never shown from memory.
-    quote: build.query({ ...route('POST /v1/quotes'), keepUnusedDataFor: 0 }),
-    purchase: build.query(route('GET /v1/purchases/:id')),
+    quote: build.query({ ...route('POST /v1/quotes'), keepUnusedDataFor: 0, providesTags: tags }),
+    purchase: build.query({
+      ...route('GET /v1/purchases/:id'),
+      ...fallsBackOnCopy({ dashboard: rowOf(purchasesOnHome) }),
+      providesTags: tags,
+    }),
     savedCards: build.query({ ...route('GET /v1/saved-cards'), providesTags: tags }),
     removeSavedCard: build.mutation({
       ...route('DELETE /v1/saved-cards/:id'),
@@ -16,9 +26,9 @@ const paymentsApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints(
       ...route('POST /v1/purchases/:id/cancel'),
       invalidatesTags: tags,
     }),
-    acknowledgeRefund: build.mutation({
+    acknowledge: build.mutation({
       ...route('POST /v1/purchases/:id/acknowledge'),
-      invalidatesTags: tags,
+      invalidatesTags: ['home'],
     }),
   }),
 });
@@ -29,7 +39,7 @@ export const {
   useSavedCardsQuery,
   useRemoveSavedCardMutation,
   useCancelPurchaseMutation,
-  useAcknowledgeRefundMutation,
+  useAcknowledgeMutation,
 } = paymentsApi;
 
 export const paymentsChanged = () => paymentsApi.util.invalidateTags([...tags]);

@@ -23,7 +23,22 @@ export const texts = defineTexts({
     waitingHint: (amount: string) => `We are waiting for the bank to confirm ${amount}.`,
     slowHint: (amount: string) =>
       `The bank has not confirmed ${amount} yet. If you have paid, do not pay again: we keep checking.`,
-    cancellingHint: 'If the bank still takes the money, we return it without your asking.',
+    cancelling: {
+      title: 'Payment cancelled',
+      hint: 'If the bank still takes the money, we return it without your asking.',
+    },
+    checking: 'Checking your payment',
+    checkingHint: (amount: string) =>
+      `We have no answer yet about ${amount}. Do not pay again: we keep asking.`,
+    checkingOfflineHint: (amount: string) =>
+      `We have no answer yet about ${amount}. Do not pay again: we will ask as soon as you are back online.`,
+    notCharged: 'Nothing was charged',
+    notChargedHint: (amount: string) =>
+      `Your payment of ${amount} did not reach us, so nothing was bought.`,
+    lastPayment: (amount: string, moment: string) => `Your last payment: ${amount} · ${moment}`,
+    returnedOn: (moment: string) => `Returned ${moment}`,
+    paidHint: (amount: string) => `Your payment of ${amount} went through.`,
+    otherFailure: { title: 'Payment not completed', hint: 'Nothing was charged.' },
     paid: 'Paid',
     failures: {
       declined: {
@@ -69,7 +84,21 @@ export const texts = defineTexts({
     waitingHint: (amount) => `ننتظر تأكيد البنك لمبلغ ${amount}`,
     slowHint: (amount) =>
       `لم يؤكد البنك مبلغ ${amount} بعد. إن كنت قد دفعت فلا تدفع مرة أخرى، فنحن نتابع التحقق.`,
-    cancellingHint: 'إذا خصم البنك المبلغ رغم ذلك فسنعيده إليك تلقائيًا.',
+    cancelling: {
+      title: 'أُلغيت عملية الدفع',
+      hint: 'إذا خصم البنك المبلغ رغم ذلك فسنعيده إليك تلقائيًا.',
+    },
+    checking: 'نتحقق من دفعتك',
+    checkingHint: (amount) =>
+      `لم يصلنا رد بشأن مبلغ ${amount} بعد. لا تدفع مرة أخرى، فنحن نواصل السؤال.`,
+    checkingOfflineHint: (amount) =>
+      `لم يصلنا رد بشأن مبلغ ${amount} بعد. لا تدفع مرة أخرى، فسنسأل عنه فور عودة الاتصال.`,
+    notCharged: 'لم يُخصم أي مبلغ',
+    notChargedHint: (amount) => `لم تصلنا دفعتك بمبلغ ${amount}، فلم يتم الشراء.`,
+    lastPayment: (amount, moment) => `دفعتك الأخيرة: ${amount} · ${moment}`,
+    returnedOn: (moment) => `أُعيد في ${moment}`,
+    paidHint: (amount) => `تم دفع ${amount} بنجاح.`,
+    otherFailure: { title: 'لم يكتمل الدفع', hint: 'لم يُخصم أي مبلغ.' },
     paid: 'تم الدفع',
     failures: {
       declined: {

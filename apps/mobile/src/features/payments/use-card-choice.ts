@@ -3,7 +3,7 @@ import { dubaiMonth } from '@city/domain';
 import { useSelector } from 'react-redux';
 import { serverNow } from '../../api/index.ts';
 import { useLinkParam } from '../../ui/index.ts';
-import type { WithCart } from './cart.ts';
+import type { WithCart } from './cart-slice.ts';
 import { useSavedCardsQuery } from './queries.ts';
 
 const NEW_CARD = 'new';

@@ -1,30 +1,29 @@
 import type { Order } from '@city/contract';
 import { MINUTE_MS, msBetween, nextDubaiBoundary, SECOND_MS } from '@city/domain';
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { router, useIsFocused } from 'expo-router';
+import { randomUUID } from 'expo-crypto';
+import { router, useIsFocused, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useSelector } from 'react-redux';
-import {
-  asFailure,
-  isUnanswered,
-  serverNow,
-  useAppDispatch,
-  type Failure,
-} from '../../api/index.ts';
-import { checkOut, type WithCart } from './cart.ts';
+import { asFailure, serverNow, useAppDispatch, type Failure } from '../../api/index.ts';
+import { useSession } from '../auth/index.ts';
+import { useAttempt } from './cart-slice.ts';
+import { checkOut } from './check-out.ts';
 import { useQuoteQuery } from './queries.ts';
 import { useCardChoice } from './use-card-choice.ts';
 
 /** Prices an order on the server and pays for it. Give no order while the form is incomplete. */
 export function useCheckout(order: Order | undefined) {
   const dispatch = useAppDispatch();
-  const isPaying = useSelector(({ cart }: WithCart) => cart.checkingOut !== null);
+  const navigation = useNavigation();
+  const [formId] = useState(randomUUID);
+  const attempt = useAttempt();
+  const userId = useSession().profile?.id;
   // Priced afresh whenever the screen comes back, since another may have changed what is allowed.
   const isFocused = useIsFocused();
   const pricing = useQuoteQuery(order && isFocused ? { body: { order } } : skipToken);
   const card = useCardChoice();
   const orderText = JSON.stringify(order);
-  const [attempt, setAttempt] = useState<{ orderText: string; failure: Failure }>();
+  const [refused, setRefused] = useState<{ orderText: string; failure: Failure }>();
 
   const pricingFailure =
     pricing.error && !pricing.isFetching ? asFailure(pricing.error) : undefined;
@@ -39,25 +38,29 @@ export function useCheckout(order: Order | undefined) {
     return () => clearTimeout(timer);
   }, [quote, fulfilledTimeStamp, refetch]);
 
+  // A user who has gone elsewhere stays there.
+  const own = attempt?.formId === formId ? attempt : undefined;
+  const nextScreen = isFocused && own?.purchase && card.withChoice(`/payments/${own.purchase.id}`);
+  useEffect(() => {
+    if (nextScreen) router.replace(nextScreen);
+  }, [nextScreen]);
+
   const pay = async () => {
-    if (!order || !quote) return;
-    setAttempt(undefined);
+    if (!order || !quote || !userId) return;
+    setRefused(undefined);
+    const shown = { userId, formId, amountFils: quote.amountFils, item: quote.item };
     try {
-      const purchase = await dispatch(
-        checkOut({ order, amountFils: quote.amountFils }, card.choice),
-      );
-      if (purchase) router.replace(card.withChoice(`/payments/${purchase.id}`));
+      await dispatch(checkOut(shown, { order, card: card.choice }, () => navigation.isFocused()));
     } catch (error) {
-      const failure = asFailure(error);
-      setAttempt({ orderText, failure });
-      if (!isUnanswered(failure)) void pricing.refetch();
+      setRefused({ orderText, failure: asFailure(error) });
     }
   };
 
   return {
     quote,
-    failure: pricingFailure ?? (attempt?.orderText === orderText ? attempt?.failure : undefined),
-    isBusy: isPaying || card.isLoading || (order !== undefined && !quote && !pricingFailure),
+    failure: pricingFailure ?? (refused?.orderText === orderText ? refused?.failure : undefined),
+    isBusy: card.isLoading || (order !== undefined && !quote && !pricingFailure),
+    isPaying: own?.step === 'sending' || Boolean(own?.purchase),
     pay,
     priceAgain: pricing.refetch,
   };

@@ -5,52 +5,46 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useHasPassed } from '../../api/index.ts';
-import { useFormat, useTexts } from '../../i18n/index.ts';
+import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import type { Glyph, Tone } from '../../ui/index.ts';
 import { useProductView } from './product-views.ts';
 import { texts } from './texts.ts';
 
 /** What happened, whether money moved, and what to do next. */
-export function usePurchaseMessage(purchase: Purchase): {
+export interface PaymentMessage {
   icon: Glyph;
   tone: Tone;
   title: string;
   hint: string;
-} {
-  const t = useTexts(texts);
-  const amount = useFormat().money(purchase.amountFils);
-  const waitingTitle = useTexts(useProductView(purchase.item).waitingTitle);
-  const isSlow = useHasPassed(addMinutes(purchase.createdAt, 1));
-  const { stage, failureReason, refundReason } = purchase;
+}
 
-  if (failureReason)
-    return {
-      icon: CircleX,
-      tone: failureReason === 'cancelled' ? 'muted' : 'bad',
-      ...t.failures[failureReason],
-    };
+export function usePurchaseMessage(purchase: Purchase): PaymentMessage {
+  const t = useTexts(texts);
+  const locale = useLocale();
+  const amount = useFormat().money(purchase.amountFils);
+  const { waitingTitle, failureTitle } = useProductView(purchase.item);
+  const isSlow = useHasPassed(addMinutes(purchase.createdAt, 1));
+  const { stage, failureReason, refundReason, isSuperseded } = purchase;
+
+  if (stage === 'delivered')
+    return { icon: CircleCheck, tone: 'good', title: t.paid, hint: t.paidHint(amount) };
+
+  // A newer server may give a reason that has no text here.
+  if (stage === 'failed' || stage === 'cancelling') {
+    const { title, hint } = failureReason
+      ? (t.failures[failureReason] ?? t.otherFailure)
+      : t.cancelling;
+    if (failureTitle && !isSuperseded)
+      return { icon: CircleX, tone: 'bad', title: failureTitle[locale], hint: `${title}. ${hint}` };
+    const isCancelled = stage === 'cancelling' || failureReason === 'cancelled';
+    return { icon: CircleX, tone: isCancelled ? 'muted' : 'bad', title, hint };
+  }
   if (refundReason) {
     const title = stage === 'refunded' ? t.refunded : t.refunding;
-    return {
-      icon: Undo,
-      tone: 'warning',
-      title,
-      hint: `${t.refundReasons[refundReason]} ${t.refundArrival}`,
-    };
+    const hint = `${t.refundReasons[refundReason] ?? ''} ${t.refundArrival}`.trim();
+    return { icon: Undo, tone: 'warning', title, hint };
   }
-  if (stage === 'cancelling')
-    return {
-      icon: CircleX,
-      tone: 'muted',
-      title: t.failures.cancelled.title,
-      hint: t.cancellingHint,
-    };
-  if (stage === 'waiting')
-    return {
-      icon: Hourglass,
-      tone: 'warning',
-      title: waitingTitle,
-      hint: isSlow ? t.slowHint(amount) : t.waitingHint(amount),
-    };
-  return { icon: CircleCheck, tone: 'good', title: t.paid, hint: amount };
+
+  const hint = isSlow ? t.slowHint(amount) : t.waitingHint(amount);
+  return { icon: Hourglass, tone: 'warning', title: waitingTitle[locale], hint };
 }

@@ -25,7 +25,7 @@ export const applyTexts = defineTexts({
     limits: `Up to ${MAX_PERMIT_DOCUMENTS} photos or PDFs, of ${MAX_FILE_MEGABYTES} MB each.`,
     missing: {
       type: 'Choose a type of permit.',
-      vehicle: 'Add the vehicle.',
+      vehicle: 'Choose the vehicle.',
       zone: 'Choose the zone.',
       uploads: 'Wait for each document to upload, or remove it.',
       documents: 'Add your documents.',
@@ -65,7 +65,7 @@ export const applyTexts = defineTexts({
     limits: `حتى ${MAX_PERMIT_DOCUMENTS} صور أو ملفات PDF، بحد أقصى ${MAX_FILE_MEGABYTES} ميغابايت لكل منها.`,
     missing: {
       type: 'اختر نوع التصريح.',
-      vehicle: 'أضف المركبة.',
+      vehicle: 'اختر المركبة.',
       zone: 'اختر المنطقة.',
       uploads: 'انتظر اكتمال رفع كل مستند أو أزله.',
       documents: 'أضف مستنداتك.',

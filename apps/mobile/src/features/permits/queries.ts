@@ -1,11 +1,12 @@
 import { api, fallsBackOnCopy, route } from '../../api/index.ts';
 
 const tags = ['permits', 'payments'] as const;
-const changes = { invalidatesTags: ['permits'] } as const;
+const changes = { invalidatesTags: ['permits', 'home', 'documents'] } as const;
 /** A form is filled in once, from an answer that is fresh. */
 const forForm = { keepUnusedDataFor: 0 };
 
 export const {
+  endpoints: { permits: permitList, permit: permitRecord },
   usePermitsQuery,
   usePermitQuery,
   usePermitOffersQuery,
@@ -17,10 +18,10 @@ export const {
   useCopyPermitMutation,
 } = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
-    permits: build.query({ ...route('GET /v1/permits'), ...fallsBackOnCopy, providesTags: tags }),
+    permits: build.query({ ...route('GET /v1/permits'), ...fallsBackOnCopy(), providesTags: tags }),
     permit: build.query({
       ...route('GET /v1/permits/:id'),
-      ...fallsBackOnCopy,
+      ...fallsBackOnCopy(),
       providesTags: tags,
     }),
     permitOffers: build.query({ ...route('GET /v1/permits/offers'), ...forForm }),

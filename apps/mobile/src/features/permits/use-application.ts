@@ -16,7 +16,7 @@ export function useApplication(draft: Permit | null, offers: PermitOffer[]) {
   const [type, setType] = useLinkParam('type');
   const [zoneId, setZoneId] = useState(draft?.zone?.id ?? null);
   const [documents, setDocuments] = useState(draft?.documents ?? []);
-  const vehicleChoice = useVehicleChoice(draft?.vehicleId ?? undefined);
+  const vehicleChoice = useVehicleChoice(draft?.vehicleId);
   const zone = useZoneQuery(zoneId ? { params: { id: zoneId } } : skipToken).currentData;
   const uploads = useUploads((file) => setDocuments((others) => [...others, file]));
 

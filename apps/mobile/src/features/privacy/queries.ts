@@ -7,12 +7,14 @@ export const EXPORT_PLACE = { folder: 'data-export', name: DATA_EXPORT_FILE.name
 const EXPORT_TIMEOUT_MS = 10 * MINUTE_MS;
 
 async function shareData({ client, device }: Services, _: void, signal: AbortSignal) {
-  const bytes = await client.download('GET /v1/privacy/export', {}, signal, EXPORT_TIMEOUT_MS);
+  const bytes = await client.download(
+    'GET /v1/privacy/export',
+    {},
+    { type: 'zip', signal, timeoutMs: EXPORT_TIMEOUT_MS },
+  );
   await device.files.write(EXPORT_PLACE, bytes);
   await device.files.share(EXPORT_PLACE, DATA_EXPORT_FILE.contentType);
 }
-
-const OBSTACLE_TAGS = ['payments', 'accounts', 'parking', 'permits', 'vehicleTests'] as const;
 
 export const {
   useSignInsQuery,
@@ -20,7 +22,7 @@ export const {
   useShareDataMutation,
   useDeletionQuery,
   useDeleteAccountMutation,
-} = api.enhanceEndpoints({ addTagTypes: ['privacy', ...OBSTACLE_TAGS] }).injectEndpoints({
+} = api.enhanceEndpoints({ addTagTypes: ['privacy'] }).injectEndpoints({
   endpoints: (build) => ({
     signIns: build.query({ ...route('GET /v1/sign-ins'), providesTags: ['privacy'] }),
     endSignIn: build.mutation({
@@ -30,7 +32,7 @@ export const {
     shareData: build.mutation(task(shareData)),
     deletion: build.query({
       ...route('GET /v1/privacy/deletion'),
-      providesTags: ['privacy', ...OBSTACLE_TAGS],
+      providesTags: ['privacy', 'home', 'payments'],
     }),
     deleteAccount: build.mutation({
       ...route('POST /v1/privacy/deletion'),

@@ -1,14 +1,14 @@
 import { ownDirection, SERVICES } from '@city/domain';
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { Loaded, useRefetchOnRevisit } from '../../api/index.ts';
+import { Loaded, useReadAhead, useRefetchOnRevisit } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { List } from '../../ui/deferred.ts';
 import { Column, EmptyState, Screen, Section, Text, Touchable } from '../../ui/index.ts';
 import { ServiceRows } from '../services/deferred.ts';
 import { reportLink } from './links.ts';
 import { useQueue } from './outbox.ts';
-import { useReportsInfiniteQuery } from './queries.ts';
+import { readReportsAhead, useReportsInfiniteQuery } from './queries.ts';
 import { contentOf, ReportHeading, type AnyReport } from './standing.tsx';
 import { texts } from './texts.ts';
 
@@ -20,6 +20,7 @@ export function ReportsScreen() {
   const t = useTexts(texts);
   const query = useReportsInfiniteQuery();
   useRefetchOnRevisit(query);
+  useReadAhead(query, readReportsAhead);
   const received = query.data?.pages.flatMap((page) => page.reports) ?? [];
   // When a reply was lost, the report is in both for a while.
   const unsent = useQueue().filter((queued) => !received.some(({ id }) => id === queued.id));

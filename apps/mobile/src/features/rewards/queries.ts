@@ -1,15 +1,14 @@
 import { api, fallsBackOnCopy, pagedRoute } from '../../api/index.ts';
 
-const tags = ['payments', 'accounts'] as const;
-
-export const { useRewardsInfiniteQuery } = api
-  .enhanceEndpoints({ addTagTypes: tags })
-  .injectEndpoints({
-    endpoints: (build) => ({
-      rewards: build.infiniteQuery({
-        ...pagedRoute('GET /v1/rewards'),
-        ...fallsBackOnCopy,
-        providesTags: tags,
-      }),
+export const {
+  useRewardsInfiniteQuery,
+  endpoints: { rewards: rewardPages },
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    rewards: build.infiniteQuery({
+      ...pagedRoute('GET /v1/rewards'),
+      ...fallsBackOnCopy(),
+      providesTags: ['payments'],
     }),
-  });
+  }),
+});

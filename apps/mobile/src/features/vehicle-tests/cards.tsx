@@ -15,6 +15,7 @@ import {
   Text,
   Touchable,
 } from '../../ui/index.ts';
+import type { HomeCards } from '../dashboard/index.ts';
 import { bookVehicleLink, passLink } from './links.ts';
 import { texts } from './texts.ts';
 
@@ -49,7 +50,7 @@ export function BookingCard({ booking }: { booking: BookingSummary }) {
 }
 
 /** Draws nothing while the registration has long to run. */
-export function RegistrationAlert({
+function RegistrationAlert({
   vehicle: { id, plate, registrationExpiry: expiry },
 }: {
   vehicle: Vehicle;
@@ -68,3 +69,14 @@ export function RegistrationAlert({
     />
   );
 }
+
+export const testCards: HomeCards = ({ comingTests, vehicles }) => {
+  const tests = comingTests.map((booking) => <BookingCard key={booking.id} booking={booking} />);
+  const registrations = vehicles
+    .filter(({ id }) => !comingTests.some(({ vehicleId }) => vehicleId === id))
+    .map((vehicle) => <RegistrationAlert key={vehicle.id} vehicle={vehicle} />);
+  return [
+    { key: 'tests', place: 'attention', content: tests },
+    { key: 'registrations', place: 'attention', content: registrations },
+  ];
+};

@@ -1,8 +1,10 @@
-import { api, fallsBackOnCopy, route } from '../../api/index.ts';
+import type { TestBooking } from '@city/contract';
+import { api, fallsBackOnCopy, route, rowOf } from '../../api/index.ts';
 
 const tags = ['vehicleTests', 'payments'] as const;
 
 export const {
+  endpoints: { bookings: bookingList },
   useTestCentresQuery,
   useFreeDaysQuery,
   useBookingsQuery,
@@ -14,12 +16,12 @@ export const {
     freeDays: build.query(route('GET /v1/test-centres/:id/slots')),
     bookings: build.query({
       ...route('GET /v1/vehicle-tests'),
-      ...fallsBackOnCopy,
+      ...fallsBackOnCopy(),
       providesTags: tags,
     }),
     booking: build.query({
       ...route('GET /v1/vehicle-tests/:id'),
-      ...fallsBackOnCopy,
+      ...fallsBackOnCopy({ bookings: rowOf((bookings: TestBooking[]) => bookings) }),
       providesTags: tags,
     }),
     cancelBooking: build.mutation({

@@ -30,7 +30,7 @@ export function VehicleChoiceRow({
     next?.();
   };
 
-  if (!vehicle) {
+  if (!query.data?.length) {
     return (
       <Loaded query={query} asRow>
         {() => <ListRow leading={<IconTile of={CarFront} />} title={t.add} onPress={addAnother} />}
@@ -39,26 +39,35 @@ export function VehicleChoiceRow({
   }
   return (
     <>
-      <ListRow
-        leading={<PlateView plate={vehicle.plate} large />}
-        detail={vehicleName(vehicle)}
-        trailing={
-          <LinkButton
-            label={common.change}
-            spokenLabel={t.change}
-            onPress={() => setIsChoosing(true)}
-          />
-        }
-      />
+      {vehicle ? (
+        <ListRow
+          leading={<PlateView plate={vehicle.plate} large />}
+          detail={vehicleName(vehicle)}
+          trailing={
+            <LinkButton
+              label={common.change}
+              spokenLabel={t.change}
+              onPress={() => setIsChoosing(true)}
+            />
+          }
+        />
+      ) : (
+        <ListRow
+          leading={<IconTile of={CarFront} tone="warning" />}
+          title={t.choose}
+          detail={t.noLongerListed}
+          onPress={() => setIsChoosing(true)}
+        />
+      )}
       {isChoosing && (
         <Sheet title={t.choose} onClose={closeAnd()}>
           <RowGroup role="radiogroup" aria-label={t.choose}>
-            {query.data?.map((option) => (
+            {query.data.map((option) => (
               <ChoiceRow
                 key={option.id}
                 leading={<PlateView plate={option.plate} />}
                 title={vehicleName(option)}
-                isChosen={option.id === vehicle.id}
+                isChosen={option.id === vehicle?.id}
                 onPress={closeAnd(() => choose(option.id))}
               />
             ))}

@@ -2,6 +2,7 @@ import {
   api,
   fallsBackOnCopy,
   keptUntilChanged,
+  opensFromCopy,
   route,
   task,
   type Services,
@@ -12,11 +13,13 @@ async function readFix({ device }: Services) {
   return reading.status === 'found' ? { ...reading, takenAtMs: Date.now() - reading.ageMs } : null;
 }
 
-export const { useZonesQuery, useZoneQuery, useFixQuery } = api.injectEndpoints({
-  endpoints: (build) => ({
-    zones: build.query(keptUntilChanged('GET /v1/zones')),
-    zone: build.query({ ...route('GET /v1/zones/:id'), ...fallsBackOnCopy }),
-    // A query, so that the next screen has Home's fix at once.
-    fix: build.query(task(readFix)),
-  }),
-});
+export const { useZonesQuery, useZoneQuery, useTariffExceptionsQuery, useFixQuery } =
+  api.injectEndpoints({
+    endpoints: (build) => ({
+      zones: build.query(keptUntilChanged('GET /v1/zones')),
+      zone: build.query({ ...route('GET /v1/zones/:id'), ...fallsBackOnCopy() }),
+      tariffExceptions: build.query({ ...route('GET /v1/tariff-exceptions'), ...opensFromCopy() }),
+      // A query, so that the next screen has Home's fix at once.
+      fix: build.query(task(readFix)),
+    }),
+  });

@@ -16,6 +16,8 @@ export const texts = defineTexts({
     kindOfParking: 'Kind of parking',
     types: { all: 'All', street: 'On-street', offStreet: 'Off-street' },
     perHour: (rate: string) => `${rate} an hour`,
+    free: 'Free',
+    until: (price: string, moment: string) => `${price} until ${moment}`,
     maxStay: (duration: string) => `Up to ${duration}`,
     spaces: englishPlural({ one: '# space', other: '# spaces' }),
     alwaysPaid: 'Paid at all hours',
@@ -52,6 +54,8 @@ export const texts = defineTexts({
     kindOfParking: 'نوع المواقف',
     types: { all: 'الكل', street: 'مواقف جانبية', offStreet: 'ساحات ومبانٍ' },
     perHour: (rate) => `${rate} للساعة`,
+    free: 'مجاني',
+    until: (price, moment) => `${price} حتى ${moment}`,
     maxStay: (duration) => `الحد الأقصى ${duration}`,
     spaces: arabicPlural({
       zero: 'لا مواقف',

@@ -1,9 +1,25 @@
-import type { ZoneSummary } from '@city/contract';
+import type { Zone } from '@city/contract';
+import { currentRate, MINUTE_MS } from '@city/domain';
+import { useNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { texts } from './texts.ts';
+import { useTariffs } from './use-tariffs.ts';
 
+/** What a zone costs at this minute, and until when. */
 export function useTariffText() {
   const t = useTexts(texts);
-  const { money } = useFormat();
-  return (zone: ZoneSummary) => `${t.types[zone.type]} · ${t.perHour(money(zone.rateFilsPerHour))}`;
+  const { coming, money } = useFormat();
+  const now = useNow(MINUTE_MS);
+  const tariffOf = useTariffs();
+
+  function priceOf({ id, schedule, rateFilsPerHour: flatRate }: Zone) {
+    if (!schedule) return t.perHour(money(flatRate));
+    const tariff = tariffOf(id);
+    if (!tariff) return undefined;
+    const { rateFilsPerHour, until } = currentRate(tariff, now);
+    const price = rateFilsPerHour > 0 ? t.perHour(money(rateFilsPerHour)) : t.free;
+    return until ? t.until(price, coming(until, now)) : price;
+  }
+
+  return (zone: Zone) => [t.types[zone.type], priceOf(zone)].filter(Boolean).join(' · ');
 }

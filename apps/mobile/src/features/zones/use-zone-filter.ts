@@ -7,12 +7,10 @@ export function useZoneFilter() {
   const [text, setText] = useState('');
   const [type, setType] = useState<ZoneType | 'all'>('all');
 
-  const ofType = useMemo(
-    () => (query.data ?? []).filter((zone) => type === 'all' || zone.type === type),
-    [query.data, type],
-  );
-  const search = useMemo(() => createZoneSearch(ofType), [ofType]);
-  const zones = useMemo(() => search(text), [search, text]);
+  const onlyType = type === 'all' ? undefined : type;
+  const search = useMemo(() => createZoneSearch(query.data ?? []), [query.data]);
+  const ofType = useMemo(() => search('', onlyType), [search, onlyType]);
+  const zones = useMemo(() => search(text, onlyType), [search, text, onlyType]);
   const onlyMatch = zones.length === 1 ? zones[0] : undefined;
   return { query, zones, onlyMatch, ofType, text, setText, type, setType };
 }

@@ -15,10 +15,11 @@ import {
   ZoneSign,
 } from '../../ui/index.ts';
 import { ZoneForecast } from '../forecast/index.ts';
-import { QuieterNearby } from './quieter-nearby.tsx';
 import { PaidHours } from './paid-hours.tsx';
+import { QuieterNearby } from './quieter-nearby.tsx';
 import { texts } from './texts.ts';
 import { useTariffText } from './use-tariff-text.ts';
+import { useTariffs } from './use-tariffs.ts';
 
 interface Props {
   zone: Zone;
@@ -34,6 +35,7 @@ export function ZoneDetail({ zone, zones, onSelect, onHeight }: Props) {
   const locale = useLocale();
   const format = useFormat();
   const tariffText = useTariffText();
+  const tariff = useTariffs()(zone.id);
   return (
     <Card
       role="region"
@@ -56,7 +58,7 @@ export function ZoneDetail({ zone, zones, onSelect, onHeight }: Props) {
           <Text variant="caption">{`${t.maxStay(format.duration(zone.maxMinutes))} · ${t.spaces(zone.capacity)}`}</Text>
           <PaidHours schedule={zone.schedule} />
         </Column>
-        <ZoneForecast zoneId={zone.id} />
+        <ZoneForecast zoneId={zone.id} tariff={tariff} />
         <QuieterNearby zone={zone} among={zones} onChoose={onSelect} />
       </ScrollView>
       <Pinned>

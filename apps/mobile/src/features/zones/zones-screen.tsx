@@ -50,7 +50,9 @@ export function ZonesScreen() {
   const isList = prefersList || filter.text !== '';
   const hasZones = Boolean(filter.query.data?.length);
   const selectedId = normaliseCode(params.zone ?? '');
-  const selected = filter.ofType.find(({ id }) => id === selectedId);
+  const selected = filter.query.data?.find(({ id }) => id === selectedId);
+  // A search or a link can name a zone that the chip would keep off the map.
+  if (!isList && selected && !filter.ofType.includes(selected)) filter.setType('all');
   const hasLegend = !isList && !selected && hasZones;
   const isUnknown = selectedId !== '' && filter.query.data?.every(({ id }) => id !== selectedId);
 

@@ -8,7 +8,12 @@ import { selectAccounts, selectOpenLoads } from '../accounts/index.ts';
 import { selectLicenceExpiry, selectOpenRenewal } from '../licence/index.ts';
 import { hasUnread } from '../notifications/index.ts';
 import { selectActiveSessions } from '../parking/index.ts';
-import { selectOpenPurchases, toPurchase } from '../payments/index.ts';
+import {
+  selectFailedPurchases,
+  selectLatestStatus,
+  selectOpenPurchases,
+  toPurchase,
+} from '../payments/index.ts';
 import { permitAsOf, selectCurrentPermits } from '../permits/index.ts';
 import { pointsOf } from '../rewards/index.ts';
 import { mostUsedServices } from '../services/index.ts';
@@ -28,6 +33,8 @@ const selectDashboards = compileOnce((db, { askedJson }: { askedJson: string }) 
     .select([
       jsonArrayFrom(selectActiveSessions(db, params)).as('activeSessions'),
       jsonArrayFrom(selectOpenPurchases(db, params)).as('openPurchases'),
+      jsonArrayFrom(selectFailedPurchases(db, params)).as('failedPurchases'),
+      selectLatestStatus(db, params).as('latestStatus'),
       jsonArrayFrom(selectVehicles(db, params)).as('vehicles'),
       jsonArrayFrom(selectCurrentPermits(db, params)).as('permits'),
       selectLicenceExpiry(db, params).as('licenceExpiry'),
@@ -47,10 +54,15 @@ export function createDashboardReader({ db, clock }: Context) {
   );
   return async (userId: string): Promise<Dashboard> => {
     const now = clock.now();
-    const dashboard = await read({ userId, now });
+    const { latestStatus, ...dashboard } = await read({ userId, now });
     return {
       ...dashboard,
       openPurchases: dashboard.openPurchases.map((row) => toPurchase(row, now)),
+      failedPurchases: dashboard.failedPurchases.map((row) => toPurchase(row, now)),
+      paymentsRevision: [
+        latestStatus,
+        ...dashboard.openPurchases.map(({ id, status }) => `${id} ${status}`),
+      ].join(),
       permits: dashboard.permits.map((permit) => permitAsOf(permit, now)),
     };
   };

@@ -31,35 +31,27 @@ function hoursOf({ zone_id: zoneId, first_hour, percents, confidences }: Row): O
   });
 }
 
-function present(
-  rows: Row[],
-  now: Date,
-  isWanted: (hourStart: string, coming: string) => boolean,
-): Forecasts {
+function present(rows: Row[], now: Date, isWanted: (hourStart: string, coming: string) => boolean) {
   const coming = comingHour(now).toISOString();
-  const fresh = rows.filter((row) => isForecastFresh(row.made_at, now));
+  const { fresh = [], stale } = Object.groupBy(rows, (row) =>
+    isForecastFresh(row.made_at, now) ? 'fresh' : 'stale',
+  );
+  const wantedOf = (some: Row[]) =>
+    some.flatMap(hoursOf).filter(({ hourStart }) => isWanted(hourStart, coming));
   return {
     madeAt: rows[0]?.made_at.toISOString() ?? null,
-    forecasts: fresh.flatMap(hoursOf).filter(({ hourStart }) => isWanted(hourStart, coming)),
+    forecasts: wantedOf(fresh),
+    staleForecasts: stale && wantedOf(stale),
   };
 }
 
 export async function readComingHour(db: Database, now: Date): Promise<Forecasts> {
-  return present(
-    await selectLatest(db).selectAll().execute(),
-    now,
-    (hour, coming) => hour === coming,
-  );
+  const rows = await selectLatest(db).selectAll().execute();
+  const { madeAt, forecasts } = present(rows, now, (hour, coming) => hour === coming);
+  return { madeAt, forecasts };
 }
 
-export async function readZoneForecast(
-  db: Database,
-  typedCode: string,
-  now: Date,
-): Promise<Forecasts> {
-  return present(
-    await selectZone(db, { zoneId: normaliseCode(typedCode) }),
-    now,
-    (hour, coming) => hour >= coming,
-  );
+export async function readZoneForecast(db: Database, typedCode: string, now: Date) {
+  const rows = await selectZone(db, { zoneId: normaliseCode(typedCode) });
+  return present(rows, now, (hour, coming) => hour >= coming);
 }

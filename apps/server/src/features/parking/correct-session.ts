@@ -1,19 +1,23 @@
 import type { InputOf, ParkingSession } from '@city/contract';
 import {
+  addMinutes,
   isCorrectable,
   normaliseCode,
   parkingFeeFils,
+  PAYMENT_HOLD_MINUTES,
   stretchesOf,
-  type Tariff,
 } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import type { Context } from '../../platform/feature.ts';
 import { Refusal } from '../../platform/refusal.ts';
+import { selectPurchases } from '../payments/index.ts';
+import { selectPermitDays } from '../permits/index.ts';
 import { readVehicle } from '../vehicles/index.ts';
 import { readZoneTariff } from '../zones/index.ts';
 import { markExpired } from './end-sessions.ts';
 import { readSession } from './read-sessions.ts';
+import { withPermits, type StaySale } from './stays.ts';
 import { readVehicleUse, refuseIfInUse } from './vehicle-holds.ts';
 
 /** Asking for what the session already has changes nothing, so a repeated request does no harm. */
@@ -33,8 +37,8 @@ export function correctSession(
     if (!isCorrectable(session, now)) throw new Refusal('correctionClosed');
     // An extension under way was priced for the plate and zone as they are.
     refuseIfInUse({ ...(await readVehicleUse(tx, session.vehicleId, now)), sessionId: null });
-    if (zoneId !== session.zone.id) await checkZone(tx, session, zoneId);
     if (vehicleId !== session.vehicleId) await takeVehicle(tx, userId, vehicleId, now);
+    await checkPrice(tx, session, { userId, vehicleId, zoneId });
 
     await tx
       .insertInto('parking_corrections')
@@ -54,17 +58,32 @@ export function correctSession(
   });
 }
 
-async function checkZone(tx: Database, session: ParkingSession, zoneId: string): Promise<void> {
-  const start = new Date(session.startsAt);
-  const former = await readZoneTariff(tx, session.zone.id, start);
-  const { zone, tariff } = await readZoneTariff(tx, zoneId, start);
+/** Prices the very minutes that were bought for the new vehicle and zone, permits included. */
+async function checkPrice(
+  tx: Database,
+  session: ParkingSession,
+  { userId, vehicleId, zoneId }: Record<'userId' | 'vehicleId' | 'zoneId', string>,
+): Promise<void> {
+  const quotedFrom = addMinutes(session.startsAt, -PAYMENT_HOLD_MINUTES);
+  const { zone, tariff } = await readZoneTariff(tx, zoneId, quotedFrom);
   if (session.durationMinutes > zone.maxMinutes)
     throw new Refusal('correctionTooLong', { maxMinutes: zone.maxMinutes });
 
-  // Tariff against tariff, since the fee that was paid may be an earlier minute's quote.
-  const feeBy = (each: Tariff) => parkingFeeFils(stretchesOf(each, start, session.durationMinutes));
-  if (feeBy(tariff) !== feeBy(former.tariff))
-    throw new Refusal('correctionPriceDiffers', { amountFils: feeBy(tariff) });
+  const permits = await selectPermitDays(tx, { vehicleId, zoneId, now: quotedFrom }).execute();
+  const purchases = await selectPurchases(tx, userId)
+    .where('delivered_id', '=', session.id)
+    .where('refund_reason', 'is', null)
+    .$narrowType<Pick<StaySale, 'item'>>()
+    .execute();
+  const amountFils = purchases.reduce(
+    (sum, { createdAt, item }) =>
+      sum +
+      parkingFeeFils(stretchesOf(withPermits(tariff, permits), createdAt, item.durationMinutes)),
+    0,
+  );
+  const isOtherZone = zoneId !== session.zone.id;
+  if (amountFils > session.feeFils || (isOtherZone && amountFils < session.feeFils))
+    throw new Refusal('correctionPriceDiffers', { amountFils });
 }
 
 async function takeVehicle(tx: Database, userId: string, id: string, now: Date): Promise<void> {

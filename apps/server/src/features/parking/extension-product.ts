@@ -1,4 +1,4 @@
-import { addMinutes } from '@city/domain';
+import { addMinutes, PARKING_FAILURE_TITLES } from '@city/domain';
 import { Refusal } from '../../platform/refusal.ts';
 import { selectFareCard } from '../accounts/index.ts';
 import type { Product } from '../payments/index.ts';
@@ -12,6 +12,7 @@ import { holdVehicle, readVehicleUse, releaseVehicle } from './vehicle-holds.ts'
 export const extensionProduct: Product<'parkingExtension'> = {
   kind: 'parking',
   service: 'payForParking',
+  failureTitle: PARKING_FAILURE_TITLES.parkingExtension,
 
   async price(db, userId, { product, sessionId, durationMinutes }, now) {
     const session = await readSession(db, userId, sessionId, now);

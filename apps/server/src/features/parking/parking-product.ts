@@ -1,4 +1,4 @@
-import { normaliseCode } from '@city/domain';
+import { normaliseCode, PARKING_FAILURE_TITLES } from '@city/domain';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
@@ -32,6 +32,7 @@ const selectFacts = compileOnce(
 export const parkingProduct: Product<'parking'> = {
   kind: 'parking',
   service: 'payForParking',
+  failureTitle: PARKING_FAILURE_TITLES.parking,
 
   async price(db, userId, order, now) {
     const { product, vehicleId, durationMinutes } = order;

@@ -6,17 +6,20 @@ import type { Database } from '../../platform/database/connection.ts';
 import type { Owner } from '../../platform/database/owners.ts';
 import { found } from '../../platform/refusal.ts';
 import { summaryOfZone } from '../zones/index.ts';
-import { minutesOfSession } from './read-sessions.ts';
 
 const SESSIONS_CONSIDERED = 20;
 const RECENT_ZONES = 4;
+
+const firstMinutes = sql<number>`(extract(epoch from
+  least(ends_at, (select min(former_ends_at) from parking_extensions where session_id = id))
+  - starts_at) / 60)::integer`;
 
 const selectHabits = compileOnce((db, { userId }: Owner) =>
   db
     .with('latest', (query) =>
       query
         .selectFrom('parking_sessions')
-        .select(['zone_id', 'starts_at', minutesOfSession.as('minutes')])
+        .select(['zone_id', 'vehicle_id', 'starts_at', firstMinutes.as('minutes')])
         .where('user_id', '=', userId)
         .orderBy('starts_at', 'desc')
         .limit(sql.lit(SESSIONS_CONSIDERED)),
@@ -40,10 +43,22 @@ const selectHabits = compileOnce((db, { userId }: Owner) =>
         .orderBy(sql`max(starts_at)`, 'desc')
         .limit(sql.lit(1))
         .as('usualMinutes'),
+      eb
+        .selectFrom('latest')
+        .innerJoin('vehicles', 'vehicles.id', 'vehicle_id')
+        .select('vehicles.id')
+        .where('removed_at', 'is', null)
+        .where(
+          sql<boolean>`not exists (
+            select from vehicles where user_id = ${userId} and made_default_at > starts_at)`,
+        )
+        .orderBy('starts_at', 'desc')
+        .limit(sql.lit(1))
+        .as('lastVehicleId'),
     ]),
 );
 
 export async function readHabits(db: Database, userId: string): Promise<ParkingHabits> {
-  const { recent, usualMinutes } = found((await selectHabits(db, { userId }))[0]);
-  return { recentZones: recent.map(({ zone }) => zone), usualMinutes };
+  const { recent, ...usual } = found((await selectHabits(db, { userId }))[0]);
+  return { recentZones: recent.map(({ zone }) => zone), ...usual };
 }

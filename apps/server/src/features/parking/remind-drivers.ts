@@ -1,10 +1,15 @@
 import { addMinutes, parkingReminder, REMINDER_MINUTES } from '@city/domain';
+import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection.ts';
 import type { Context } from '../../platform/feature.ts';
 import { amongFirst, inBatches } from '../../platform/jobs/sweeps.ts';
 import { notify } from '../notifications/index.ts';
+import { selectPermitDays } from '../permits/index.ts';
 import { plateOfVehicle } from '../vehicles/index.ts';
-import { isRecordedActive } from './read-sessions.ts';
+import { summaryOfZone, tariffOfZone } from '../zones/index.ts';
+import { isRecordedActive, minutesOfSession } from './read-sessions.ts';
+import { withPermits } from './stays.ts';
 
 /** A session remembers which end it announced, so an extension brings a new reminder by itself. */
 export async function remindDrivers({ db, clock }: Context): Promise<void> {
@@ -22,16 +27,22 @@ async function remindBatch(tx: Database, now: Date): Promise<number> {
     .orderBy('ends_at');
   const sessions = await tx
     .updateTable('parking_sessions')
-    .from('vehicles')
+    .from(['vehicles', 'zones'])
     .set((eb) => ({ reminded_of_end: eb.ref('ends_at') }))
     .whereRef('vehicles.id', '=', 'vehicle_id')
+    .whereRef('zones.id', '=', 'zone_id')
     .where('parking_sessions.id', '=', amongFirst(due))
     .returning([
       'parking_sessions.id',
       'parking_sessions.user_id as userId',
-      'zone_id as zoneId',
+      summaryOfZone.as('zone'),
+      minutesOfSession.as('durationMinutes'),
       'ends_at as endsAt',
       plateOfVehicle.as('plate'),
+      tariffOfZone(now).as('tariff'),
+      jsonArrayFrom(
+        selectPermitDays(tx, { vehicleId: sql`vehicles.id`, zoneId: sql`zones.id`, now }),
+      ).as('permits'),
     ])
     .execute();
 
@@ -41,7 +52,7 @@ async function remindBatch(tx: Database, now: Date): Promise<number> {
       userId: session.userId,
       now,
       expiresAt: session.endsAt,
-      ...parkingReminder(session),
+      ...parkingReminder(session, withPermits(session.tariff, session.permits)),
     })),
   );
   return sessions.length;

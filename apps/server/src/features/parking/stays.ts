@@ -35,6 +35,12 @@ interface Circumstances {
   session?: ParkingSession;
 }
 
+export const withPermits = (tariff: Tariff, permits: Validity[]) =>
+  withFreeDays(
+    tariff,
+    permits.map(({ validFrom, validTo }) => ({ firstDay: validFrom, lastDay: validTo })),
+  );
+
 /** Quotes a stay that opens a session, or extends `session`. */
 export function priceStay<Stay extends { zone: ZoneSummary; durationMinutes: number }>(
   stay: Stay,
@@ -46,10 +52,7 @@ export function priceStay<Stay extends { zone: ZoneSummary; durationMinutes: num
   if (durationMinutes > availableMinutes)
     throw new Refusal('stayTooLong', { maxMinutes: zone.maxMinutes, availableMinutes });
 
-  const tariff = withFreeDays(
-    zoneTariff,
-    permits.map(({ validFrom, validTo }) => ({ firstDay: validFrom, lastDay: validTo })),
-  );
+  const tariff = withPermits(zoneTariff, permits);
   const stretches = stretchesOf(tariff, start, durationMinutes);
   const amountFils = parkingFeeFils(stretches);
   const points = earnsPoints && amountFils > 0 ? pointsToEarn(amountFils, session) : 0;

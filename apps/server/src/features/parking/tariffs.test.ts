@@ -101,6 +101,7 @@ test('habits are the latest zones and the commonest duration', async () => {
   expect(await driver.call('GET /v1/parking/habits')).toEqual({
     recentZones: [],
     usualMinutes: null,
+    lastVehicleId: null,
   });
   for (const [minutes, zoneId] of [
     [90, 'Z118'],

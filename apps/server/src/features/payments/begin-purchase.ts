@@ -25,8 +25,20 @@ import {
 
 type PurchaseRequest = InputOf<'POST /v1/purchases'>['body'];
 
-const selectId = compileOnce((db, key: TransactionKey) =>
-  selectTransactionBy(db, key).select('id'),
+type PurchaseKey = { user_id: string; idempotency_key: string };
+
+const selectKeyUse = compileOnce((db, key: PurchaseKey) =>
+  db.selectNoFrom((eb) => [
+    selectTransactionBy(db, key).select('id').as('earlierId'),
+    eb
+      .exists(
+        db
+          .selectFrom('closed_purchase_keys')
+          .select('user_id')
+          .where((closed) => closed.and(key)),
+      )
+      .as('isClosed'),
+  ]),
 );
 
 const selectPayable = compileOnce((db, key: TransactionKey) =>
@@ -60,10 +72,11 @@ function recordPending(
 ): Promise<Payable> {
   const { order, idempotencyKey, card = { save: false } } = request;
   const findEarlier = (tx: Database) =>
-    selectId(tx, { user_id: userId, idempotency_key: idempotencyKey });
-  return readInUserTransaction(db, userId, findEarlier, async (tx, [key]) => {
-    if (key) {
-      const earlier = found((await selectPayable(tx, key))[0]);
+    selectKeyUse(tx, { user_id: userId, idempotency_key: idempotencyKey });
+  return readInUserTransaction(db, userId, findEarlier, async (tx, [use]) => {
+    if (use?.isClosed) throw new Refusal('idempotencyKeyClosed');
+    if (use?.earlierId) {
+      const earlier = found((await selectPayable(tx, { id: use.earlierId }))[0]);
       // The card is not compared: choosing another after a lost reply must not buy a second time.
       const isReplay =
         isDeepStrictEqual(earlier.order, order) && earlier.amount_fils === request.amountFils;

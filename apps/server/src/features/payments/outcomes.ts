@@ -9,6 +9,7 @@ import type { PaymentStatus } from '../../integrations/gateway/index.ts';
 import type { Settings } from '../../platform/settings.ts';
 import { notify } from '../notifications/index.ts';
 import { countUse } from '../services/index.ts';
+import { announceFailure } from './announce-failure.ts';
 import { newReceipt } from './issue-receipt.ts';
 import { noteDifference } from './note-difference.ts';
 import { refundJob } from './refund-job.ts';
@@ -40,28 +41,8 @@ export async function releaseHold(
 
 export async function recordFailure(locked: Locked, reason: FailureReason): Promise<void> {
   if (locked.transaction.status !== 'pending') return;
+  await announceFailure(locked, reason);
   await releaseHold(locked, { status: 'failed', failure_reason: reason, next_check_at: null });
-}
-
-/** The buyer may have walked away in the belief that they paid. */
-export function announceLapse({ tx, now, transaction }: Locked): Promise<void> {
-  const { en, ar } = TRANSACTION_KIND_NAMES[transaction.kind];
-  const text = {
-    en: {
-      title: `${en}: payment not completed`,
-      body: 'The bank did not confirm it in time, so nothing was bought. You can try again in the app.',
-    },
-    ar: {
-      title: `${ar}: لم يكتمل الدفع`,
-      body: 'لم يؤكد البنك الدفعة في الوقت المحدد، فلم يتم الشراء. يمكنك المحاولة مرة أخرى في التطبيق.',
-    },
-  };
-  return notify(tx, {
-    userId: transaction.user_id,
-    now,
-    text,
-    link: `/payments/${transaction.id}`,
-  });
 }
 
 /** Money was taken. In this one commit it either buys the product or is set to go back. */

@@ -1,5 +1,5 @@
 import type { ItemOf, OrderOf, ProductName, Quote } from '@city/contract';
-import type { ServiceKey, TransactionKind } from '@city/domain';
+import type { Localised, ServiceKey, TransactionKind } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
 
 /** A Transaction as the feature that sells the product sees it. */
@@ -21,6 +21,8 @@ export interface Product<Name extends ProductName = ProductName> {
   kind: TransactionKind;
   /** Each delivery counts as one use of it. */
   service: ServiceKey;
+  /** What a failed payment means for the buyer, where that matters more than the failure. */
+  failureTitle?: Localised;
   /** Checks the rules, refusing by throwing, and prices the order or says why it costs nothing. */
   price(
     db: Database,

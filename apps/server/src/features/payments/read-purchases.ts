@@ -4,13 +4,24 @@ import { sql, type NotNull } from 'kysely';
 import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText, type Operand } from '../../platform/database/expressions.ts';
-import type { OwnedKey, OwnerAsOf } from '../../platform/database/owners.ts';
+import type { OwnedKey, Owner, OwnerAsOf } from '../../platform/database/owners.ts';
 import type { Context } from '../../platform/feature.ts';
 import { found } from '../../platform/refusal.ts';
 
 const REFUND_SHOWN_FOR = sql`interval '30 days'`;
 
-function selectPurchases(db: Database, userId: Operand<string>) {
+const FAILURE_SHOWN_FOR = sql`interval '1 day'`;
+
+const isUnpaid = sql<boolean>`transactions.status in ('pending', 'failed')`;
+
+const isSuperseded = sql<boolean>`(${isUnpaid} and exists (
+  select from transactions later
+  where later.user_id = transactions.user_id
+    and (later.created_at, later.id) > (transactions.created_at, transactions.id)
+    and later.kind = transactions.kind
+    and later.item -> 'plate' is not distinct from transactions.item -> 'plate'))`;
+
+export function selectPurchases(db: Database, userId: Operand<string>) {
   return db
     .selectFrom('transactions')
     .select((eb) => [
@@ -26,6 +37,8 @@ function selectPurchases(db: Database, userId: Operand<string>) {
       'receipt_ref as receiptRef',
       'failure_reason as failureReason',
       'refund_reason as refundReason',
+      isoText(eb.ref('refunded_at')).as('refundedAt'),
+      isSuperseded.as('isSuperseded'),
     ])
     .where('user_id', '=', userId)
     .$narrowType<{ order: NotNull; item: NotNull }>();
@@ -40,6 +53,23 @@ export function selectOpenPurchases(db: Database, { userId, now }: OwnerAsOf) {
     )
     .orderBy('created_at', 'desc');
 }
+
+export const selectFailedPurchases = (db: Database, { userId, now }: OwnerAsOf) =>
+  selectPurchases(db, userId)
+    .where(
+      sql<boolean>`is_failure_unseen and created_at + ${FAILURE_SHOWN_FOR} > ${now}
+        and ${isUnpaid} and not ${isSuperseded}`,
+    )
+    .orderBy('created_at', 'desc');
+
+export const selectLatestStatus = (db: Database, { userId }: Owner) =>
+  db
+    .selectFrom('transactions')
+    .select(sql<string>`id || ' ' || status`.as('status'))
+    .where('user_id', '=', userId)
+    .orderBy('created_at', 'desc')
+    .orderBy('id', 'desc')
+    .limit(sql.lit(1));
 
 export function toPurchase(row: Omit<Purchase, 'stage'>, now: Date): Purchase {
   const stage = purchaseStage(row, now);

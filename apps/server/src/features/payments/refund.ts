@@ -19,13 +19,3 @@ export async function returnMoney(context: PaymentsContext, transactionId: strin
   if (state === 'returned')
     await withLock(context, transaction, (locked) => recordReturn(locked, context.settings));
 }
-
-export function acknowledgeRefund(
-  context: PaymentsContext,
-  userId: string,
-  id: string,
-): Promise<void> {
-  return withLock(context, { id, user_id: userId }, async ({ transaction, update }) => {
-    if (transaction.refund_reason) await update({ is_refund_acknowledged: true });
-  });
-}

@@ -75,7 +75,7 @@ describe('giving up', () => {
     await city.pass(2);
     expect((await driver.call('GET /v1/notifications')).notifications).toMatchObject([
       {
-        text: { en: { title: 'Parking: payment not completed' } },
+        text: { en: { title: 'You are not covered' } },
         link: `/payments/${abandoned.id}`,
       },
     ]);

@@ -1,9 +1,7 @@
 import { sql } from 'kysely';
 import type { CardOnFile } from '../../integrations/gateway/index.ts';
 import { compileOnce, compileUnread } from '../../platform/database/compile-once.ts';
-import type { Database } from '../../platform/database/connection.ts';
 import type { OwnedKey, Owner } from '../../platform/database/owners.ts';
-import { found } from '../../platform/refusal.ts';
 import type { PaymentsContext } from './context.ts';
 import type { Locked } from './transaction.ts';
 
@@ -53,14 +51,3 @@ export const decryptCard = (
   { encryption }: PaymentsContext,
   { encrypted_card: card, user_id }: { encrypted_card: Buffer | null; user_id: string },
 ) => (card ? (JSON.parse(encryption.decrypt(card, user_id)) as CardOnFile) : undefined);
-
-export async function removeSavedCard(db: Database, userId: string, id: string): Promise<void> {
-  found(
-    await db
-      .deleteFrom('saved_cards')
-      .where('id', '=', id)
-      .where('user_id', '=', userId)
-      .returning('id')
-      .executeTakeFirst(),
-  );
-}

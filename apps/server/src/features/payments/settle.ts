@@ -1,12 +1,7 @@
 import type { PaymentStatus } from '../../integrations/gateway/index.ts';
+import { announceFailure } from './announce-failure.ts';
 import type { PaymentsContext } from './context.ts';
-import {
-  announceLapse,
-  recordFailure,
-  recordPayment,
-  recordReturn,
-  releaseHold,
-} from './outcomes.ts';
+import { recordFailure, recordPayment, recordReturn, releaseHold } from './outcomes.ts';
 import { saveCardIfAsked } from './saved-cards.ts';
 import { isHeld, withLock, type Transaction } from './transaction.ts';
 
@@ -40,7 +35,7 @@ export async function settleOrLeaveToPoller(
 function giveUp(context: PaymentsContext, seen: Transaction): Promise<string | null> {
   return withLock(context, seen, async (locked) => {
     const reference = locked.transaction.gateway_ref;
-    if (!locked.transaction.is_released) await announceLapse(locked);
+    await announceFailure(locked, 'cancelled');
     await (reference ? releaseHold(locked) : recordFailure(locked, 'cancelled'));
     return reference;
   });

@@ -18,6 +18,7 @@ declare module '../../platform/database/connection.ts' {
       failure_reason: FailureReason | null;
       refund_reason: RefundReason | null;
       is_refund_acknowledged: Generated<boolean>;
+      is_failure_unseen: Generated<boolean>;
       return_url: string;
       saved_card_id: string | null;
       saves_card: Generated<boolean>;
@@ -34,6 +35,7 @@ declare module '../../platform/database/connection.ts' {
       refunded_at: Date | null;
       next_check_at: Date | null;
     };
+    closed_purchase_keys: { user_id: string; idempotency_key: string; closed_at: Date };
     reconciled_days: { day: string };
     payment_differences: {
       transaction_id: string;

@@ -25,6 +25,7 @@ export const WORKING_COLUMNS = [
   'gateway_ref',
   'delivered_id',
   'receipt_ref',
+  'created_at',
   'held_until',
   'is_released',
 ] as const;
@@ -90,19 +91,28 @@ export interface Locked {
   update: (changes: Changes) => Promise<void>;
 }
 
+type LockContext = Pick<PaymentsContext, 'db' | 'clock' | 'products'>;
+
+/** For a row that `tx` has locked, after its user. */
+export const asLocked = (
+  { clock, products }: LockContext,
+  tx: Database,
+  transaction: Transaction,
+): Locked => ({
+  tx,
+  now: clock.now(),
+  transaction,
+  sold: whatWasSold(transaction, products),
+  update: (changes) => updateTransaction(tx, { ...changes, id: transaction.id }),
+});
+
 export function withLock<T>(
-  { db, clock, products }: Pick<PaymentsContext, 'db' | 'clock' | 'products'>,
+  context: LockContext,
   { id, user_id }: Pick<Transaction, 'id' | 'user_id'>,
   change: (locked: Locked) => Promise<T>,
 ): Promise<T> {
   const lock = async (tx: Database) => found((await lockTransaction(tx, { id, user_id }))[0]);
-  return readInUserTransaction(db, user_id, lock, (tx, transaction) =>
-    change({
-      tx,
-      now: clock.now(),
-      transaction,
-      sold: whatWasSold(transaction, products),
-      update: (changes) => updateTransaction(tx, { ...changes, id }),
-    }),
+  return readInUserTransaction(context.db, user_id, lock, (tx, transaction) =>
+    change(asLocked(context, tx, transaction)),
   );
 }

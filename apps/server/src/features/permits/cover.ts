@@ -15,7 +15,11 @@ const selectForZone = (db: Database, vehicleId: Operand<string>, zoneId: Operand
 /** A vehicle's id is one user's own, so nobody learns of a permit by typing its plate. */
 export function selectPermitDays(
   db: Database,
-  { vehicleId, zoneId, now }: { vehicleId: string; zoneId: string; now: Date },
+  {
+    vehicleId,
+    zoneId,
+    now,
+  }: { vehicleId: Operand<string>; zoneId: Operand<string>; now: Operand<Date> },
 ) {
   return selectForZone(db, vehicleId, zoneId)
     .select(['valid_from as validFrom', 'valid_to as validTo'])

@@ -67,13 +67,14 @@ const tables: { [Name in keyof Tables]?: PersonalTable<keyof Tables[Name]> } = {
   loads: { rows: own },
   linked_accounts: { rows: own },
   reward_entries: { rows: own },
+  closed_purchase_keys: { rows: own },
   saved_cards: { rows: own, withheld: ['encrypted_card', 'fingerprint'] },
   transactions: {
     rows: own,
     withheld: ['pay_url'],
     onDeletion: () => sql`user_id = ${NOBODY}, idempotency_key = id, delivered_id = null,
       "order" = null, item = null,
-      saved_card_id = null, saves_card = false, pay_url = null, is_refund_acknowledged = true`,
+      saved_card_id = null, saves_card = false, pay_url = null, is_refund_acknowledged = true, is_failure_unseen = false`,
   },
 
   parking_holds: { rows: own },

@@ -9,20 +9,29 @@ import { listVehicles, readVehicle } from './read-vehicles.ts';
 const updateOwn = (tx: Database, userId: string) =>
   tx.updateTable('vehicles').where('user_id', '=', userId);
 
-async function makeDefault(tx: Database, userId: string, id: string): Promise<void> {
+/** `chosenAt` is given when the user chose it. */
+async function makeDefault(
+  tx: Database,
+  userId: string,
+  id: string,
+  chosenAt?: Date,
+): Promise<void> {
   await updateOwn(tx, userId).set({ is_default: false }).where('is_default', '=', true).execute();
-  await updateOwn(tx, userId).set({ is_default: true }).where('id', '=', id).execute();
+  await updateOwn(tx, userId)
+    .set({ is_default: true, made_default_at: chosenAt })
+    .where('id', '=', id)
+    .execute();
 }
 
 export function updateVehicle(
-  { db }: VehiclesContext,
+  { db, clock }: VehiclesContext,
   userId: string,
   id: string,
   { nickname, isDefault }: InputOf<'PATCH /v1/vehicles/:id'>['body'],
 ): Promise<Vehicle> {
   return inUserTransaction(db, userId, async (tx) => {
     const vehicle = await readVehicle(tx, userId, id);
-    if (isDefault && !vehicle.isDefault) await makeDefault(tx, userId, id);
+    if (isDefault && !vehicle.isDefault) await makeDefault(tx, userId, id, clock.now());
     if (nickname !== undefined) {
       await updateOwn(tx, userId)
         .set({ nickname: readNickname(nickname) })

@@ -16,6 +16,7 @@ declare module '../../platform/database/connection.ts' {
       owned_since: Date | null;
       owned_as_of: Date | null;
       is_default: boolean;
+      made_default_at: Date | null;
       added_at: Date;
       removed_at: Date | null;
     };

@@ -3,6 +3,7 @@ import { revisedJson } from '../../platform/http/raw-replies.ts';
 import { removeException, saveException } from './edit-exceptions.ts';
 import { changeTariff, importUpload, retireZone } from './edit-zones.ts';
 import { listExceptions } from './import-exceptions.ts';
+import { listComingExceptions } from './read-tariffs.ts';
 import { listZones, readZone, readZonesRevision } from './read-zones.ts';
 
 export function zonesFeature(context: Context): Feature {
@@ -13,6 +14,7 @@ export function zonesFeature(context: Context): Feature {
       'GET /v1/zones': async () => zonesAt(await readZonesRevision(db)),
       'GET /v1/zones/:id': ({ params }) => readZone(db, params.id),
 
+      'GET /v1/tariff-exceptions': () => listComingExceptions(db, context.clock.now()),
       'POST /v1/staff/zones/import': ({ staffId, upload, query }) =>
         importUpload(context, staffId, upload.bytes, query.isDryRun),
       'PUT /v1/staff/zones/:id/tariff': ({ staffId, params, body }) =>

@@ -5,7 +5,7 @@ import { defineImport } from '../../platform/imports/define-import.ts';
 import { OperatorError } from '../../platform/operator-error.ts';
 import { inZonesTransaction } from './zones-transaction.ts';
 
-export const listExceptions = (db: Database): Promise<TariffException[]> =>
+export const selectExceptions = (db: Database) =>
   db
     .selectFrom('tariff_exceptions')
     .select([
@@ -15,9 +15,10 @@ export const listExceptions = (db: Database): Promise<TariffException[]> =>
       'last_day as lastDay',
       'periods',
       'zone_ids as zoneIds',
-    ])
-    .orderBy('first_day')
-    .execute();
+    ]);
+
+export const listExceptions = (db: Database): Promise<TariffException[]> =>
+  selectExceptions(db).orderBy('first_day').execute();
 
 export async function saveExceptions(tx: Database, exceptions: TariffException[]): Promise<void> {
   await sql`

@@ -9,11 +9,14 @@ import type { Database } from './connection.ts';
 
 const folder = new URL('migrations/', import.meta.url);
 
+/** Migrations run in the order of their names, and a year would sort among the numbered ones. */
+const nameOf = (file: string) => basename(file, '.sql').replace(/^(?=\d{4})/, 'dated-');
+
 async function getMigrations(): Promise<Record<string, Migration>> {
   const files = await readdir(folder);
   return Object.fromEntries(
     files.map((file): [string, Migration] => [
-      basename(file, '.sql'),
+      nameOf(file),
       {
         async up(db) {
           await sql.raw(await readFile(new URL(file, folder), 'utf8')).execute(db);
@@ -34,7 +37,13 @@ export async function migrate({ db, pool }: { db: Database; pool: Pool }): Promi
   try {
     // Processes that start together take turns. The lock goes with its connection.
     await turn.query(`select pg_advisory_lock(hashtextextended('migrate', 0))`);
-    const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+    // Of two written side by side, the one with the earlier date may be merged last.
+    const migrator = new Migrator({
+      db,
+      provider: { getMigrations },
+      allowUnorderedMigrations: true,
+    });
+    const { error } = await migrator.migrateToLatest();
     if (error) throw new Error('A migration failed', { cause: error });
     await runMigrations({ pgPool: pool });
   } finally {

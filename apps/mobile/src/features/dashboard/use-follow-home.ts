@@ -1,0 +1,24 @@
+import { SECOND_MS } from '@city/domain';
+import { usePathname } from 'expo-router';
+import {
+  useIsServerTimeKnown,
+  useOnChange,
+  useParts,
+  useReadAhead,
+  useRetryWhile,
+} from '../../api/index.ts';
+import type { DashboardParts } from './parts.ts';
+import { useDashboardQuery } from './queries.ts';
+
+const ASK_TIME_MS = 3 * SECOND_MS;
+
+/** One cheap read says whether anything has changed, and what time it is. */
+export function useFollowHome(): void {
+  const { readAhead } = useParts<DashboardParts>();
+  const query = useDashboardQuery(undefined, { refetchOnMountOrArgChange: false });
+  useOnChange(usePathname(), query.refetch);
+  useRetryWhile(!useIsServerTimeKnown(), ASK_TIME_MS, query.refetch);
+  useReadAhead(query, async (read, home) => {
+    for (const work of readAhead) await work(read, home);
+  });
+}

@@ -1,0 +1,71 @@
+import type { Purchase } from '@city/contract';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { serverNow, useIsOffline } from '../../api/index.ts';
+import { useFormat, useTexts } from '../../i18n/index.ts';
+import { MessageCard, Notice } from '../../ui/index.ts';
+import type { Attempt, Progress } from './cart-slice.ts';
+import { ItemSummary, PurchaseAlert } from './purchase-alert.tsx';
+import { usePurchaseQuery } from './queries.ts';
+import { texts } from './texts.ts';
+import { usePurchaseMessage, type PaymentMessage } from './use-purchase-message.ts';
+
+interface Props {
+  attempt: Attempt & Progress;
+}
+
+/** For an attempt that has no purchase: not yet, or not at all. */
+function useAttemptMessage({ step, amountFils }: Attempt & Progress): PaymentMessage {
+  const t = useTexts(texts);
+  const amount = useFormat().money(amountFils);
+  const hint = useIsOffline() ? t.checkingOfflineHint : t.checkingHint;
+  return step === 'answered'
+    ? { icon: CircleX, tone: 'bad', title: t.notCharged, hint: t.notChargedHint(amount) }
+    : { icon: Hourglass, tone: 'warning', title: t.checking, hint: hint(amount) };
+}
+
+/** The answer was a moment's, and the payment may have moved on. */
+const useLatest = (purchase: Purchase) =>
+  usePurchaseQuery({ params: { id: purchase.id } }).currentData ?? purchase;
+
+export function AttemptNotice({ attempt }: Props) {
+  const { icon, tone, title, hint } = useAttemptMessage(attempt);
+  if (attempt.purchase) return <OutcomeNotice answer={attempt.purchase} />;
+  // While it is being checked, the button beneath says so.
+  return (
+    <Notice
+      icon={icon}
+      tone={tone}
+      text={attempt.step === 'answered' ? `${title}. ${hint}` : hint}
+    />
+  );
+}
+
+function OutcomeNotice({ answer }: { answer: Purchase }) {
+  const t = useTexts(texts);
+  const { money, moment } = useFormat();
+  const purchase = useLatest(answer);
+  const { icon, tone, title } = usePurchaseMessage(purchase);
+  const hint = t.lastPayment(money(purchase.amountFils), moment(purchase.createdAt, serverNow()));
+  return (
+    <MessageCard
+      icon={icon}
+      tone={tone}
+      title={title}
+      hint={hint}
+      link={`/payments/${purchase.id}`}
+    />
+  );
+}
+
+export function AttemptCard({ attempt }: Props) {
+  const message = useAttemptMessage(attempt);
+  if (attempt.purchase) return <OutcomeCard answer={attempt.purchase} />;
+  return (
+    <MessageCard {...message}>{attempt.item && <ItemSummary item={attempt.item} />}</MessageCard>
+  );
+}
+
+const OutcomeCard = ({ answer }: { answer: Purchase }) => (
+  <PurchaseAlert purchase={useLatest(answer)} />
+);

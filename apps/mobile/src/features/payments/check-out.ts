@@ -1,0 +1,112 @@
+import type { CardChoice, Order, Purchase } from '@city/contract';
+import { randomUUID } from 'expo-crypto';
+import { asFailure, isPassing, type Thunk } from '../../api/index.ts';
+import { defineUnsent, type Storage } from '../../storage/index.ts';
+import {
+  attemptBegan,
+  attemptEnded,
+  attemptProgressed,
+  type Attempt,
+  type WithCart,
+} from './cart-slice.ts';
+import { paymentsChanged } from './queries.ts';
+
+const recordOf = ({ userId, idempotencyKey }: Pick<Attempt, 'userId' | 'idempotencyKey'>) =>
+  defineUnsent<Attempt>(userId, `purchase.${idempotencyKey}`);
+
+/** One that was left by the last run of the app, or by another tab. */
+const findLeftAttempt = async (storage: Storage, userId: string) =>
+  (await storage.readUnsent(recordOf({ userId, idempotencyKey: '' })))[0];
+
+const noteAnswer =
+  ({ idempotencyKey }: Attempt, purchase: Purchase | null): Thunk =>
+  async (dispatch) => {
+    dispatch(attemptProgressed({ idempotencyKey, step: 'answered', purchase }));
+    dispatch(paymentsChanged());
+  };
+
+export const restoreAttempt =
+  (userId: string): Thunk<void, WithCart> =>
+  async (dispatch, getState, { storage }) => {
+    const left = await findLeftAttempt(storage, userId);
+    if (left && !getState().cart.attempt) dispatch(attemptBegan({ ...left, step: 'asking' }));
+  };
+
+/** Asking never buys. */
+export const askForOutcome: Thunk<void, WithCart> = async (dispatch, getState, { client }) => {
+  const { attempt } = getState().cart;
+  if (!attempt) return;
+  const body = { idempotencyKey: attempt.idempotencyKey };
+  const { purchase } = await client.call('POST /v1/purchases/outcome', { body });
+  await dispatch(noteAnswer(attempt, purchase));
+};
+
+export const spendKey =
+  (attempt: Attempt): Thunk =>
+  (_dispatch, _getState, { storage }) =>
+    storage.remove(recordOf(attempt));
+
+interface Request {
+  order: Order;
+  card: CardChoice;
+}
+
+/** Rejects only when nothing can have been bought. */
+const send =
+  (attempt: Attempt, request: Request): Thunk<Purchase | undefined> =>
+  async (dispatch, _getState, { client, device, storage }) => {
+    const { userId, idempotencyKey, amountFils } = attempt;
+    const left = await findLeftAttempt(storage, userId);
+    if (left) {
+      dispatch(attemptBegan({ ...left, step: 'asking' }));
+      return undefined;
+    }
+
+    await storage.write(recordOf(attempt), attempt);
+    const body = {
+      ...request,
+      idempotencyKey,
+      amountFils,
+      returnUrl: device.externalPages.returnUrl,
+    };
+    try {
+      const purchase = await client.call('POST /v1/purchases', { body });
+      await dispatch(noteAnswer(attempt, purchase));
+      return purchase;
+    } catch (error) {
+      if (!isPassing(asFailure(error))) throw error;
+      dispatch(attemptProgressed({ idempotencyKey, step: 'asking' }));
+      return undefined;
+    }
+  };
+
+/** Begins a purchase, and opens the bank's page if it needs one and the payer has not gone elsewhere. */
+export const checkOut =
+  (
+    shown: Omit<Attempt, 'idempotencyKey'>,
+    request: Request,
+    isPayerWaiting: () => boolean,
+  ): Thunk<void, WithCart> =>
+  async (dispatch, getState, { device: { externalPages } }) => {
+    const earlier = getState().cart.attempt;
+    if (earlier && earlier.step !== 'answered') return;
+    const attempt = { ...shown, idempotencyKey: randomUUID() };
+    dispatch(attemptBegan({ ...attempt, step: 'sending' }));
+
+    // A saved card seldom needs the page, so no window flashes open for it.
+    const page = 'savedId' in request.card ? undefined : externalPages.reserve();
+    let payUrl: string | null | undefined;
+    try {
+      payUrl = (await dispatch(send(attempt, request)))?.payUrl;
+    } catch (refusal) {
+      dispatch(attemptEnded(attempt));
+      dispatch(paymentsChanged());
+      await dispatch(spendKey(attempt));
+      throw refusal;
+    } finally {
+      // Where the page cannot open, the payment screen offers to open it again.
+      if (payUrl && isPayerWaiting())
+        (page ?? externalPages.reserve()).show(payUrl).catch(() => {});
+      else page?.discard();
+    }
+  };

@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+import { commonTexts } from '../../apps/mobile/src/i18n/common-texts.ts';
+import { newNumber } from '../support/account-holders.ts';
+import { newDriver } from '../support/drivers.ts';
+import { regularUser } from '../support/regular.ts';
+import { KARAMA } from '../support/reports.ts';
+import type { City } from '../support/start-city.ts';
+import type { App } from './support/app-driver.ts';
+import { expect, test } from './support/fixtures.ts';
+
+/** Scrolls as a thumb would, until the words are on screen. */
+async function scrollTo(app: App, words: string | RegExp) {
+  await app.page.mouse.move(195, 600);
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 5000);
+    await expect(app.text(words)).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [50], timeout: 30_000 });
+}
+
+/** Parks so many times: first for 2 hours in Z318, and then for 30 minutes in Z214. */
+async function frequentDriver(city: City, times: number) {
+  const driver = await newDriver(city);
+  await driver.call('POST /v1/accounts/fare-card', { body: { tagId: newNumber(10) } });
+  let purchase = await driver.pay(await driver.order(driver.parking(120, 'Z318'), { save: true }));
+  const [{ id: savedId }] = await driver.call('GET /v1/saved-cards');
+  for (let count = 1; count < times; count++) {
+    await driver.call('POST /v1/parking/sessions/:id/end', {
+      params: { id: purchase.deliveredId },
+    });
+    purchase = await driver.order(driver.parking(30), { savedId });
+  }
+  return driver;
+}
+
+test('long history: it pages to its end under each filter, and says offline when it is partial', async ({
+  app,
+  city,
+  context,
+  page,
+}) => {
+  await app.enter((await frequentDriver(city, 65)).key, '/history');
+  await expect(app.text('AED 136.00')).toBeVisible();
+  await context.setOffline(true);
+  await expect(app.role('alert')).toContainText(commonTexts.en.partialList);
+  await context.setOffline(false);
+  await expect(app.role('alert')).toBeHidden();
+
+  await scrollTo(app, /Z318/);
+  for (const [menu, choice] of [
+    ['All months', 'Jan 2030'],
+    ['All types', 'Parking'],
+  ]) {
+    await app.button(menu).click();
+    await app.role('radio', choice).click();
+    await expect(app.text('AED 136.00')).toBeInViewport();
+    await scrollTo(app, /Z318/);
+  }
+  await expect(page.waitForRequest('**/v1/history*', { timeout: 1500 })).rejects.toThrow();
+
+  await context.setOffline(true);
+  await expect(app.role('alert')).toBeVisible();
+  await scrollTo(app, /Z318/);
+  await app.text(/Z318/).click();
+  await expect(app.text(/^R-\d+$/)).toBeVisible();
+  await app.inspect('offline-old-receipt');
+});
+
+test('sessions, points, reports and the inbox each reach their third page', async ({
+  app,
+  city,
+}) => {
+  const driver = await frequentDriver(city, 61);
+  for (let count = 0; count < 61; count++) {
+    if (count % 10 === 0) await city.clock.advance(25 * 60);
+    await driver.call('PUT /v1/reports/:id', {
+      params: { id: randomUUID() },
+      body: {
+        category: count === 0 ? 'pothole' : 'signal',
+        point: KARAMA,
+        description: '',
+        photoIds: [],
+        madeAt: city.clock.now().toISOString(),
+      },
+    });
+  }
+  await app.enter(driver.key);
+  const oldestRows = {
+    '/parking/sessions': 'Z318',
+    '/rewards': /AED.8.00/,
+    '/reports': /^Pothole$/,
+    '/notifications': /^Pothole/,
+  };
+  for (const [link, oldest] of Object.entries(oldestRows)) {
+    await app.open(link);
+    await scrollTo(app, oldest);
+  }
+});
+
+test('whatever Home and the saved lists show opens with no connection, though never opened before', async ({
+  app,
+  city,
+  page,
+}) => {
+  const { key, booking, permit, report, payment } = await regularUser(city);
+  await app.enter(key, '/', { isNew: false });
+  await expect.poll(app.storedKeys).toContain('copies/inbox');
+  await page.route(/\/(v1|health)/, (route) => route.abort());
+
+  const screens = {
+    '/accounts': 'Salik account',
+    '/rewards': /^\d points$/,
+    '/vehicles': 'Old Faithful',
+    '/notifications': 'Report received',
+    [`/vehicle-tests/${booking.id}`]: 'Show this code when you arrive.',
+    [`/permits/${permit.id}`]: permit.reference,
+    [`/reports/${report.id}`]: report.reference,
+    [`/parking/sessions/${payment.deliveredId}`]: /^Paid until/,
+  };
+  for (const [link, words] of Object.entries(screens)) {
+    await app.open(link);
+    await expect(app.text(words).first(), link).toBeVisible();
+  }
+});

@@ -1,0 +1,115 @@
+import { texts } from '../../apps/mobile/src/features/payments/texts.ts';
+import { Order } from '../../packages/contract/src/products.ts';
+import { returningDriver } from '../support/drivers.ts';
+import { newApplicant } from '../support/permits.ts';
+import { OFFERS } from '../support/products.ts';
+import type { City } from '../support/start-city.ts';
+import type { App } from './support/app-driver.ts';
+import { expect, test } from './support/fixtures.ts';
+
+const PRODUCTS = Order.anyOf.map(({ properties }) => properties.product.const);
+
+const charges = (city: City) =>
+  city.standIns.acquirer.orders.all().filter(({ purchasedAt }) => purchasedAt).length;
+
+/** The connection dies with the next purchase on its way. Gives a way to deliver that request after all. */
+async function cutNextPurchase({ page }: App, { arrives }: { arrives: boolean }) {
+  const sent = Promise.withResolvers();
+  await page.route(
+    '**/v1/purchases',
+    async (route) => {
+      if (arrives) await route.fetch();
+      await page.route(/\/(v1|health)/, (later) => later.abort());
+      sent.resolve(route.request());
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  return async () => (await page.request.fetch(await sent.promise)).json();
+}
+
+for (const product of PRODUCTS) {
+  test(`lost reply: ${product} is charged once, and its outcome is shown unasked`, async ({
+    app,
+    city,
+    page,
+  }) => {
+    const pay = app.button(/^Pay AED/);
+    const checking = app.button(texts.en.checking);
+    const buyer = await newApplicant(city, 'driver');
+    await buyer.pay(await buyer.order(buyer.parking(30), { save: true }));
+    const form = await OFFERS[product](city, buyer);
+    const before = charges(city);
+    await app.enter(buyer.key, form);
+
+    await test.step('the request is lost, and arrives late', async () => {
+      const arrive = await cutNextPurchase(app, { arrives: false });
+      await pay.click();
+      await expect(app.text(/Do not pay again/)).toBeVisible();
+      await page.unrouteAll();
+      await expect(app.text(texts.en.notCharged)).toBeVisible();
+      expect(await arrive()).toMatchObject({ code: 'idempotencyKeyClosed' });
+      expect(charges(city)).toBe(before);
+    });
+
+    await test.step('the reply is lost, and the connection returns 16 minutes later', async () => {
+      await cutNextPurchase(app, { arrives: true });
+      await pay.click();
+      await expect(app.text(/Do not pay again/)).toBeVisible();
+      await expect(checking).toBeDisabled();
+      await expect(pay).toBeHidden();
+      await city.clock.advance(16);
+      await page.unrouteAll();
+      await expect(app.button(/Receipt R-/).first()).toBeVisible();
+      expect(charges(city)).toBe(before + 1);
+    });
+
+    const again = await OFFERS[product](city, buyer);
+    if (!again) return;
+    await test.step('the next Pay is a new purchase', async () => {
+      await app.open(again);
+      await pay.click();
+      await expect(app.button(/Receipt R-/).first()).toBeVisible();
+      expect(charges(city)).toBe(before + 2);
+    });
+  });
+}
+
+test('lost reply: checking outlasts another duration, Home and a restart @bilingual', async ({
+  app,
+  city,
+  page,
+}) => {
+  const t = app.t(texts);
+  const driver = await returningDriver(city);
+  await app.enter(driver.key, '/parking/start?zone=Z214&minutes=60');
+  await cutNextPurchase(app, { arrives: true });
+  await app.payButton(400).click();
+  await expect(app.text(t.checkingOfflineHint(app.format.money(400)))).toBeVisible();
+  await app.role('radio', app.format.duration(120)).click();
+  await expect(app.button(t.checking)).toBeDisabled();
+  await app.inspect('checking-form');
+
+  await app.open();
+  await expect(app.text(t.checking)).toBeVisible();
+  await app.inspect('checking-home');
+  await page.unrouteAll();
+  await expect(app.text(t.paidHint(app.format.money(400)))).toBeVisible();
+  await expect(app.role('timer')).toHaveText(/^0:5\d/);
+  await app.inspect('checked-home');
+  expect(charges(city)).toBe(2);
+
+  await app.open();
+  await expect(app.role('timer')).toBeVisible();
+  await expect(app.text(t.paidHint(app.format.money(400)))).toBeHidden();
+});
+
+test('lost reply: a proxy’s error page is no answer either', async ({ app, city, page }) => {
+  await app.enter((await returningDriver(city)).key, '/parking/start?zone=Z214&minutes=60');
+  await page.route('**/v1/purchases', (route) =>
+    route.fetch().then(() => route.fulfill({ status: 504, body: '<h1>Gateway Time-out</h1>' })),
+  );
+  await app.payButton(400).click();
+  await expect(app.text('You are covered')).toBeVisible();
+  expect(charges(city)).toBe(2);
+});
