@@ -1,5 +1,12 @@
 const TESTS = '\\.test\\.tsx?$';
-const ENTRANCE = '/features/[^/]+/(index|deferred)\\.ts$';
+const ENTRANCE = '/features/[^/]+/index\\.ts$';
+const ROUTES = '^apps/mobile/src/app/';
+const DEFINE_FEATURE = '/src/define-feature\\.ts$';
+const HUBS =
+  'assistant|cases|dashboard|documents|enforcement|history|payments|privacy|registry|services';
+/** Neither hubs nor services: anyone may build on them. */
+const COMMON = 'audit|auth|fees|files|notifications|profile|staff|vehicles|zones';
+
 const forbid = (name, from, to) => ({
   name,
   severity: 'error',
@@ -9,7 +16,7 @@ const forbid = (name, from, to) => ({
 
 export default {
   forbidden: [
-    forbid('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
+    forbid('no-cycles', {}, { circular: true }),
     forbid(
       'production-knows-no-tooling',
       { path: '^(apps|packages)/' },
@@ -38,16 +45,23 @@ export default {
     ),
     forbid(
       'features-are-entered-by-their-index',
-      { path: '^apps/', pathNot: [TESTS, '/src/features/', '^apps/mobile/src/app/'] },
+      { path: '^apps/', pathNot: [TESTS, '/src/features/', ROUTES, DEFINE_FEATURE] },
       { path: '^apps/[^/]+/src/features/', pathNot: ENTRANCE },
     ),
     forbid(
-      'home-waits-for-nothing-deferred',
-      { path: '^apps/mobile/src/(features/[^/]+|ui|api)/index\\.ts$' },
-      {
-        path: ['/deferred\\.ts$', 'node_modules/(yup|react-hook-form|@shopify/flash-list)/'],
-        reachable: true,
-      },
+      'routes-import-their-screens',
+      { path: ROUTES },
+      { path: '/src/features/', pathNot: [ENTRANCE, '-screen\\.tsx$'] },
+    ),
+    forbid(
+      'hubs-say-what-they-need-in-parts',
+      { path: DEFINE_FEATURE },
+      { path: '/src/features/', pathNot: '/parts\\.ts$' },
+    ),
+    forbid(
+      'hubs-name-no-service',
+      { path: `/src/features/(${HUBS})/` },
+      { path: '/src/features/', pathNot: `/src/features/(${HUBS}|${COMMON})/` },
     ),
     forbid(
       'foundations-know-no-feature',

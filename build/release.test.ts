@@ -8,7 +8,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { withClient } from '../dev/database.ts';
 import { serverEnvironment } from '../dev/server/environment.ts';
 import { createMovableClock } from '../dev/stand-ins/movable-clock.ts';
-import { createMemoryShelf } from '../dev/stand-ins/shelf.ts';
+import { createMemoryStore } from '../dev/stand-ins/store.ts';
 import { startStandIns } from '../dev/stand-ins/start.ts';
 import { throwawayDatabase } from '../test/support/databases.ts';
 import { freePort } from '../test/support/free-port.ts';
@@ -39,14 +39,14 @@ test(
 
     const { url, drop } = await throwawayDatabase();
     const apiUrl = `http://127.0.0.1:${await freePort()}`;
-    const shelf = createMemoryShelf();
+    const store = createMemoryStore();
     const place = {
       apiUrl,
       consoleUrl: 'http://console.example',
       listenHost: '127.0.0.1',
-      clock: createMovableClock(shelf),
+      clock: createMovableClock(store),
     };
-    const standIns = await startStandIns({ ...place, shelf, hostname: '127.0.0.1', port: 0 });
+    const standIns = await startStandIns({ ...place, store, hostname: '127.0.0.1', port: 0 });
     onTestFinished(() => standIns.stop().then(drop));
     const env = {
       ...serverEnvironment({ ...place, databaseUrl: url, appOrigins: [] }),

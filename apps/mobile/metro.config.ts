@@ -5,15 +5,9 @@ import { getDefaultConfig, type MetroConfig } from 'expo/metro-config';
 
 export function metroConfigFor(projectRoot: string): MetroConfig {
   const config: MetroConfig = getDefaultConfig(projectRoot);
-  const transformer = {
-    ...config.transformer,
-    minifierPath: join(import.meta.dirname, 'minify.ts'),
-    // Metro's one optimisation for small files takes the commonest letters away from the minifier.
-    optimizationSizeLimit: 0,
-  };
   // The web build has the app's config inlined, version and all, but Metro does not see it change.
   const cacheVersion = hash('sha1', readFileSync(join(import.meta.dirname, 'app.config.ts')));
-  return { ...config, transformer, cacheVersion };
+  return { ...config, cacheVersion };
 }
 
 export default metroConfigFor(import.meta.dirname);

@@ -2,14 +2,14 @@ import { runProgram } from '../../apps/server/src/platform/operator-error.ts';
 import { developmentAddresses } from '../addresses.ts';
 import { databaseUrl } from '../database.ts';
 import { keepSimulatingOtherDrivers } from '../sample-city/other-drivers.ts';
-import { openDatabaseShelf } from '../stand-ins/shelf.ts';
+import { openDatabaseStore } from '../stand-ins/store.ts';
 import { startSystem } from './start-system.ts';
 
 await runProgram(async () => {
   const { listenHost, hostname, ports } = developmentAddresses();
   const system = await startSystem({
     databaseUrl: databaseUrl(),
-    shelf: await openDatabaseShelf(databaseUrl()),
+    store: await openDatabaseStore(databaseUrl()),
     listenHost,
     hostname,
     apiPort: ports.API_PORT,

@@ -4,13 +4,13 @@ import { readSettings } from '../../apps/server/src/platform/settings.ts';
 import { ROLES, start, type Role } from '../../apps/server/src/start.ts';
 import { loadSampleCity } from '../sample-city/load.ts';
 import { createMovableClock } from '../stand-ins/movable-clock.ts';
-import type { Shelf } from '../stand-ins/shelf.ts';
+import type { Store } from '../stand-ins/store.ts';
 import { startStandIns } from '../stand-ins/start.ts';
 import { serverEnvironment } from './environment.ts';
 
 interface SystemOptions {
   databaseUrl: string;
-  shelf: Shelf;
+  store: Store;
   listenHost: string;
   hostname: string;
   apiPort: number;
@@ -24,15 +24,15 @@ interface SystemOptions {
 
 /** The production server and adapters, with the stand-ins behind them and one clock for all. */
 export async function startSystem(options: SystemOptions) {
-  const { shelf, listenHost, hostname, roles = ROLES } = options;
+  const { store, listenHost, hostname, roles = ROLES } = options;
   const running = new AsyncDisposableStack();
-  running.defer(() => shelf.close());
+  running.defer(() => store.close());
 
-  const clock = createMovableClock(shelf, options.baseClock);
+  const clock = createMovableClock(store, options.baseClock);
   const apiUrl = `http://${hostname}:${options.apiPort}`;
   const standIns = await startStandIns({
     clock,
-    shelf,
+    store,
     apiUrl,
     consoleUrl: options.consoleUrl,
     listenHost,
@@ -49,6 +49,6 @@ export async function startSystem(options: SystemOptions) {
   const server = await start({ settings, clock, services: connectServices(settings), roles });
   running.defer(() => server.stop());
 
-  await loadSampleCity(server.db, clock, shelf);
+  await loadSampleCity(server.db, clock, store);
   return { apiUrl, clock, settings, server, standIns, stop: () => running.disposeAsync() };
 }

@@ -37,10 +37,10 @@ function termsOn(
 }
 
 /** The registry's licences, under Dubai's published rules for renewal. */
-export function createLicences({ clock, shelf }: StandInContext) {
-  const records = shelf.book<LicenceRecord>('licences');
-  const renewals = shelf.book<RenewalRequest & { isGranted: boolean }>('licence-renewals');
-  const voided = shelf.book<true>('voided-licence-renewals');
+export function createLicences({ clock, store }: StandInContext) {
+  const records = store.collection<LicenceRecord>('licences');
+  const renewals = store.collection<RenewalRequest & { isGranted: boolean }>('licence-renewals');
+  const voided = store.collection<true>('voided-licence-renewals');
   const today = () => dubaiDate(clock.now());
 
   /** Its dates count from the day on which it is first asked for, and then stay. */

@@ -16,8 +16,8 @@ const smtpError = (responseCode: number, message: string) =>
   Object.assign(new Error(message), { responseCode });
 
 /** An SMTP server that keeps what it is sent. It knows no mailbox called "nobody". */
-export function createMail({ clock, shelf }: StandInContext, availability: Availability) {
-  const book = shelf.book<{ at: string; to: string; subject: string; text: string }>('mail');
+export function createMail({ clock, store }: StandInContext, availability: Availability) {
+  const book = store.collection<{ at: string; to: string; subject: string; text: string }>('mail');
 
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],

@@ -1,14 +1,14 @@
 import { addMs, MINUTE_MS } from '@city/domain';
 import { systemClock, type Clock } from '../../apps/server/src/platform/clock.ts';
-import type { Shelf } from './shelf.ts';
+import type { Store } from './store.ts';
 
 export interface MovableClock extends Clock {
   advance(minutes: number): Promise<void>;
 }
 
 /** It never goes back, since records would then lie in the future. */
-export function createMovableClock(shelf: Shelf, base = systemClock): MovableClock {
-  const book = shelf.book<number>('clock');
+export function createMovableClock(store: Store, base = systemClock): MovableClock {
+  const book = store.collection<number>('clock');
   const offsetMs = () => book.get('offsetMs') ?? 0;
   return {
     now: () => addMs(base.now(), offsetMs()),

@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import type { AccountLevel, Localised, Plate } from '@city/domain';
-import type { Shelf } from './shelf.ts';
+import type { Store } from './store.ts';
 
 export interface LicenceRecord {
   expiry: string;
@@ -101,8 +101,8 @@ const CAST: Person[] = [
   },
 ];
 
-export function createPeople(shelf: Shelf) {
-  const newcomers = shelf.book<Person>('people');
+export function createPeople(store: Store) {
+  const newcomers = store.collection<Person>('people');
   const all = () => [...CAST, ...newcomers.values()];
 
   return {

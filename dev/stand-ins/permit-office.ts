@@ -5,8 +5,8 @@ import type { StandIn, StandInContext } from './stand-in.ts';
 
 const API_KEY = 'permit-office-development-key';
 
-export function createPermitOffice({ shelf }: StandInContext) {
-  const permits = shelf.book<PermitRecord>('permit-office');
+export function createPermitOffice({ store }: StandInContext) {
+  const permits = store.collection<PermitRecord>('permit-office');
   const standIn: StandIn = {
     title: 'Permit back office',
     path: 'permit-office',

@@ -18,8 +18,8 @@ const MAX_PAYLOAD_BYTES = 4096;
 const failure = (error: string) => ({ status: 'error', message: error, details: { error } });
 
 /** Speaks Expo's push API. A token with "dead" in it fails at the ticket, and "uninstalled" at the receipt. */
-export function createPush({ clock, shelf }: StandInContext) {
-  const book = shelf.book<Message & { at: string }>('pushes');
+export function createPush({ clock, store }: StandInContext) {
+  const book = store.collection<Message & { at: string }>('pushes');
 
   async function ticketFor(message: Message) {
     if (message.to.includes('[dead')) return failure('DeviceNotRegistered');

@@ -1,10 +1,10 @@
 import type { FastifyInstance } from 'fastify';
 import type { MovableClock } from './movable-clock.ts';
-import type { Shelf } from './shelf.ts';
+import type { Store } from './store.ts';
 
 export interface StandInContext {
   clock: MovableClock;
-  shelf: Shelf;
+  store: Store;
   apiUrl: string;
   consoleUrl: string;
 }

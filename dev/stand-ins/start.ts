@@ -22,7 +22,7 @@ interface Options extends StandInContext {
 
 export async function startStandIns({ listenHost, hostname, port, ...context }: Options) {
   const availability = createAvailability();
-  const people = createPeople(context.shelf);
+  const people = createPeople(context.store);
   const services = {
     uaePass: createUaePass(context, people),
     staffProvider: createStaffProvider(context),

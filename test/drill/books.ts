@@ -1,14 +1,14 @@
 import type { Cluster } from './cluster.ts';
 
 /** Our records and the stand-ins' own, side by side and as plain data. */
-export async function readBooks({ select, shelf, standIns }: Cluster, chips) {
+export async function readBooks({ select, store, standIns }: Cluster, chips) {
   const transactions = await select(
     `select id, "order" ->> 'product' as product, amount_fils, status, delivered_id from transactions`,
   );
   const ids = transactions.map(({ id }) => id);
   const idsOf = async (query: string) => (await select(query)).map(({ id }) => id);
-  const confirmedIn = (book: string) =>
-    ids.filter((id) => shelf.book(book).get(id)?.state === 'confirmed');
+  const confirmedIn = (name: string) =>
+    ids.filter((id) => store.collection(name).get(id)?.state === 'confirmed');
 
   return {
     transactions,
@@ -18,7 +18,7 @@ export async function readBooks({ select, shelf, standIns }: Cluster, chips) {
     deliveries: [
       ...confirmedIn('toll-top-ups'),
       ...confirmedIn('fare-card-top-ups'),
-      ...shelf.book('fare-card-landed-loads').values().flat(),
+      ...store.book('fare-card-landed-loads').values().flat(),
       ...ids.filter((id) => standIns.registry.licences.renewals.get(id)?.isGranted),
       ...(await idsOf(`select id from loads where method = 'tap' and status = 'pending'`)),
       ...(await idsOf(`select id from test_bookings where status = 'booked'`)),

@@ -7,7 +7,7 @@ import { withClient } from '../../dev/database.ts';
 import { loadSampleCity } from '../../dev/sample-city/load.ts';
 import { LIFTED_LIMITS, serverEnvironment } from '../../dev/server/environment.ts';
 import { createMovableClock } from '../../dev/stand-ins/movable-clock.ts';
-import { createMemoryShelf } from '../../dev/stand-ins/shelf.ts';
+import { createMemoryStore } from '../../dev/stand-ins/store.ts';
 import { startStandIns } from '../../dev/stand-ins/start.ts';
 import { throwawayDatabase } from '../support/databases.ts';
 import { freePort } from '../support/free-port.ts';
@@ -34,10 +34,10 @@ export async function startCluster(seed: number) {
   const balancer = inTurn(ports.map((port) => `http://${LOOPBACK}:${port}`));
   const apiUrl = await proxy(withFaultyWebhooks(balancer, createDice(seed, 'webhooks'), tally));
 
-  const shelf = createMemoryShelf();
-  const clock = createMovableClock(shelf, clockFromOpening(true));
+  const store = createMemoryStore();
+  const clock = createMovableClock(store, clockFromOpening(true));
   const addresses = { consoleUrl: apiUrl, listenHost: LOOPBACK, hostname: LOOPBACK };
-  const standIns = await startStandIns({ ...addresses, shelf, clock, apiUrl, port: 0 });
+  const standIns = await startStandIns({ ...addresses, store, clock, apiUrl, port: 0 });
   running.defer(standIns.stop);
 
   const faultyUrl = await proxy(
@@ -62,13 +62,13 @@ export async function startCluster(seed: number) {
   // All four migrate the empty database at once.
   await Promise.all(machines.map((machine) => machine.start()));
   const { db, pool } = openDatabase(url, createLog('warn'));
-  await loadSampleCity(db, clock, shelf).finally(() => pool.end());
+  await loadSampleCity(db, clock, store).finally(() => pool.end());
 
   const started = running.move();
   return {
     apiUrl,
     clock,
-    shelf,
+    store,
     standIns,
     machines,
     faults,

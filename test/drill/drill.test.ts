@@ -1,5 +1,4 @@
 import { beforeAll, expect, test } from 'vitest';
-import { products } from '../../apps/server/src/products.ts';
 import { findDifferences } from './audit.ts';
 import { runDrill } from './run-drill.ts';
 

@@ -5,25 +5,24 @@ import { createDice, type Dice } from './dice.ts';
 import { runErrands } from './errands.ts';
 
 const PEOPLE_AT_ONCE = 24;
-const PURCHASES_BETWEEN_BLOWS = 200;
-const FEWEST_BLOWS = 3;
+const PURCHASES_BETWEEN_FAULTS = 200;
+const FEWEST_FAULTS = 3;
 const MOST_SETTLING_ROUNDS = 120;
 
 const UNSETTLED = `
   select from transactions where next_check_at is not null
-  union all select from loads where next_check_at is not null
-  union all select from licence_renewals where next_check_at is not null`;
+  union all select from outbox`;
 
 /** Buys through a storm of faults, lets the system settle, and gives both sides' books. */
 export async function runDrill(purchases: number, seed: number) {
   await using cluster = await startCluster(seed);
-  const blows = createBlows(cluster, createDice(seed, 'blows'));
-  const gap = Math.min(PURCHASES_BETWEEN_BLOWS, Math.ceil(purchases / (FEWEST_BLOWS + 1)));
+  const faults = createFaults(cluster, createDice(seed, 'faults'));
+  const gap = Math.min(PURCHASES_BETWEEN_FAULTS, Math.ceil(purchases / (FEWEST_FAULTS + 1)));
 
   let made = 0;
   const wantsMore = () => made < purchases;
   const onPurchase = () => {
-    if (++made % gap === 0 && wantsMore()) blows.dealNext();
+    if (++made % gap === 0 && wantsMore()) faults.dealNext();
   };
   const chips = [];
   let people = 0;
@@ -38,13 +37,13 @@ export async function runDrill(purchases: number, seed: number) {
     Array.from({ length: Math.min(PEOPLE_AT_ONCE, Math.ceil(purchases / 10)) }, keepBuying),
   );
 
-  await blows.recovered();
+  await faults.recovered();
   cluster.endStorm();
   await settle(cluster);
   return { faults: cluster.faults, books: await readBooks(cluster, chips) };
 }
 
-function createBlows({ machines, select, tally }: Cluster, dice: Dice) {
+function createFaults({ machines, select, tally }: Cluster, dice: Dice) {
   async function restart(role: string) {
     const machine = dice.pick(machines.filter((candidate) => candidate.role === role));
     await machine.kill();

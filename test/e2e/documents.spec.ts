@@ -4,11 +4,10 @@ import { texts } from '../../apps/mobile/src/features/documents/texts.ts';
 import { texts as history } from '../../apps/mobile/src/features/history/texts.ts';
 import { texts as payments } from '../../apps/mobile/src/features/payments/texts.ts';
 import { commonTexts } from '../../apps/mobile/src/i18n/common-texts.ts';
-import { TITLES } from '../../apps/server/src/features/documents/texts.ts';
 import { linkToll } from '../support/account-holders.ts';
 import { newDriver } from '../support/drivers.ts';
-import type { App } from './support/app-driver.ts';
 import { PAST_ACCESS_TOKEN_MINUTES } from '../support/users.ts';
+import type { App } from './support/app-driver.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const asOf = (app: App) =>
@@ -69,7 +68,7 @@ test.describe(() => {
     await app.role('tab', t.title).click();
     await expect(asOf(app)).toBeVisible();
     await app.inspect('offline-documents');
-    await app.button(new RegExp(app.t(TITLES.licence))).click();
+    await app.button(new RegExp(app.t({ en: 'Driving licence', ar: 'رخصة القيادة' }))).click();
     await expectDrawnPage(app);
     await expect(asOf(app)).toBeVisible();
     await app.inspect('offline-licence');

@@ -1,5 +1,5 @@
 import { DELIVERY_NAMES, SERVICES } from '@city/domain';
-import { licence as refusals } from '../../apps/mobile/src/api/failure-texts/licence.ts';
+import { refusals } from '../../apps/mobile/src/features/licence/refusals.ts';
 import { texts } from '../../apps/mobile/src/features/licence/texts.ts';
 import { texts as locations } from '../../apps/mobile/src/features/locations/texts.ts';
 import { texts as payments } from '../../apps/mobile/src/features/payments/texts.ts';

@@ -31,7 +31,7 @@ test(
     expect(await readFile(await download.path(), 'utf8')).toContain(driver.vehicle.id);
 
     await app.button(t.deleteAccount).click();
-    await expect(app.text(deletion.obstacles.parking.title)).toBeVisible();
+    await expect(app.text(app.t({ en: 'Your parking', ar: 'وقوفك الحالي' }))).toBeVisible();
     await expect(app.button(deletion.delete)).toBeDisabled();
 
     await city.clock.advance(30);

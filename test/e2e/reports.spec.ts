@@ -9,9 +9,9 @@ import {
   REPORT_STATUS_NAMES,
 } from '@city/domain';
 import sharp from 'sharp';
+import { refusals } from '../../apps/mobile/src/features/reports/refusals.ts';
 import { READY_NOTES } from '../../apps/console/src/features/reports/ready-notes.ts';
 import { texts as office } from '../../apps/console/src/features/reports/texts.ts';
-import { reports as refusals } from '../../apps/mobile/src/api/failure-texts/reports.ts';
 import { texts as auth } from '../../apps/mobile/src/features/auth/texts.ts';
 import { texts as files } from '../../apps/mobile/src/features/files/texts.ts';
 import { texts as profile } from '../../apps/mobile/src/features/profile/texts.ts';
@@ -22,8 +22,8 @@ import { texts as vehicles } from '../../apps/mobile/src/features/vehicles/texts
 import { commonTexts } from '../../apps/mobile/src/i18n/common-texts.ts';
 import { drawPicture, fetchFile } from '../support/files.ts';
 import { KARAMA, metresNorth, newReporter, SHARJAH } from '../support/reports.ts';
-import type { App } from './support/app-driver.ts';
 import { PAST_ACCESS_TOKEN_MINUTES } from '../support/users.ts';
+import type { App } from './support/app-driver.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const ISSUE_FORM = '/reports/new?type=issue';
@@ -254,6 +254,7 @@ test('an expired sign-in keeps the queue for the same user only, and signing out
   await context.route(SUBMISSION, (route) => route.abort());
   await queueIssue(app, 'pothole', await drawPicture().jpeg().toBuffer());
 
+  await app.page.goto('about:blank');
   // The photo was uploaded, and has been swept by the time that its owner is back.
   await city.pass(2 * 24 * 60);
   await city.db.deleteFrom('sign_ins').execute();

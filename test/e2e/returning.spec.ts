@@ -50,13 +50,13 @@ test('Home needs none of the other screens’ code, which is asked for until it 
   app,
   page,
 }) => {
-  await page.route('**/deferred-*.js', (route) => route.abort());
+  await page.route('**/services-*.js', (route) => route.abort());
   await app.enter('driver');
   await expect(app.role('heading', 'Quick access')).toBeVisible();
   await app.role('tab', 'Services').click();
   await expect(app.button('Try again')).toBeVisible();
   await app.inspect('screen-not-loaded');
 
-  await page.unroute('**/deferred-*.js');
+  await page.unroute('**/services-*.js');
   await expect(app.role('searchbox')).toBeVisible();
 });

@@ -1,8 +1,8 @@
 import { BOOKING_STATUS_NAMES, dubaiDate } from '@city/domain';
 import readQrCode from 'jsqr';
 import sharp from 'sharp';
+import { refusals } from '../../apps/mobile/src/features/vehicle-tests/refusals.ts';
 import { texts as centreDay } from '../../apps/console/src/features/vehicle-tests/texts.ts';
-import { vehicleTests as refusals } from '../../apps/mobile/src/api/failure-texts/vehicle-tests.ts';
 import { texts as payments } from '../../apps/mobile/src/features/payments/texts.ts';
 import { texts } from '../../apps/mobile/src/features/vehicle-tests/texts.ts';
 import { commonTexts } from '../../apps/mobile/src/i18n/common-texts.ts';

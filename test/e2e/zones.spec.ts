@@ -22,7 +22,7 @@ test(
     await expect(app.button(/Z112/)).toBeHidden();
     await app.inspect('zone-list');
 
-    await app.role('searchbox', t.search).fill('z ٢١٤');
+    await app.role('searchbox', t.search).fill('nowhere');
     await app.button(t.showAll).click();
     await app.role('searchbox', t.search).fill('z ٢١٤');
     await app.button(/Z214/).click();

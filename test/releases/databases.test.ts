@@ -63,6 +63,32 @@ test.each(readdirSync(RELEASES))('the database and files of %s open whole', asyn
   expect(purchase.stage).toBe('delivered');
 });
 
+test('what 1.0.0 still owed to outside systems moves to the outbox', async () => {
+  await using database = await throwawayDatabase();
+  await withClient(database.url, async (client) =>
+    client.query(await readFile(`${RELEASES}/1.0.0/database.sql`, 'utf8')),
+  );
+  await withClient(database.url, (client) =>
+    client.query(`
+      update loads set status = 'inDoubt', doubted_at = paid_at, next_check_at = paid_at;
+      update licence_renewals set status = 'inProgress', new_expiry = null, next_check_at = now();
+      update transactions set refund_reason = 'granted', next_check_at = now() where kind = 'test';
+      select graphile_worker.add_job('report-permit', json_build_object('id', id)) from permits;
+      select graphile_worker.permanently_fail_jobs(array(select id from graphile_worker.jobs))`),
+  );
+
+  await using _server = await serveCopy(city, { DATABASE_URL: database.url });
+  const { rows } = await withClient(database.url, (client) =>
+    client.query('select distinct kind from outbox order by kind'),
+  );
+  expect(rows.map(({ kind }) => kind)).toEqual([
+    'licence-renewals',
+    'permit-reports',
+    'refunds',
+    'toll-top-ups',
+  ]);
+});
+
 test('a backup that is made and restored as the manual says has every row, and serves its users', async () => {
   const { accessToken, photo } = await regularUser(city);
   const { DATABASE_URL } = city.settings;

@@ -1,8 +1,8 @@
 export { linkToll, newNumber, newRider } from './account-holders.ts';
 export { isListedAsDifference, returnInPortal } from './acquirer-portal.ts';
 export { createApiClient } from './api-client.ts';
-export { chargesFor, extension, newDriver, returningDriver } from './drivers.ts';
-export { followRedirect, submitForm } from './pages.ts';
+export { chargesFor, extension, newDriver } from './drivers.ts';
+export { followRedirect } from './pages.ts';
 export { runAdmin, writeTemporaryFile } from './admin.ts';
 export { raceAtUserLock } from './race.ts';
 export { cityForFile } from './city-for-file.ts';

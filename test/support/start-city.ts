@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { addMs } from '@city/domain';
 import { LIFTED_LIMITS } from '../../dev/server/environment.ts';
 import { startSystem } from '../../dev/server/start-system.ts';
-import { createMemoryShelf } from '../../dev/stand-ins/shelf.ts';
+import { createMemoryStore } from '../../dev/stand-ins/store.ts';
 import { throwawayDatabase } from './databases.ts';
 import { freePort } from './free-port.ts';
 
@@ -28,7 +28,7 @@ export async function startCity({ isLive = false, settings = {} } = {}) {
 
   const system = await startSystem({
     databaseUrl: database.url,
-    shelf: createMemoryShelf(),
+    store: createMemoryStore(),
     listenHost: '127.0.0.1',
     hostname: '127.0.0.1',
     apiPort,

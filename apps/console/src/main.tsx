@@ -1,9 +1,10 @@
+import { PartsContext } from '@city/client';
 import { createRoot } from 'react-dom/client';
 import { Provider } from 'react-redux';
 import { BrowserRouter } from 'react-router';
 import { store } from './api/index.ts';
+import { parts } from './features.ts';
 import { StaffGate } from './features/staff/index.ts';
-import { SECTIONS } from './sections.ts';
 import { Appearance, CrashBoundary } from './ui/index.ts';
 
 createRoot(document.getElementById('root') as HTMLElement).render(
@@ -11,7 +12,9 @@ createRoot(document.getElementById('root') as HTMLElement).render(
     <BrowserRouter>
       <Appearance>
         <CrashBoundary restartAt="/">
-          <StaffGate sections={SECTIONS} />
+          <PartsContext value={parts}>
+            <StaffGate sections={parts.sections} />
+          </PartsContext>
         </CrashBoundary>
       </Appearance>
     </BrowserRouter>

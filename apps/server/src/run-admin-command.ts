@@ -1,28 +1,14 @@
 import { localise } from '@city/domain';
+import { parts } from './features.ts';
 import { audit } from './features/audit/index.ts';
-import { machineKeyCommands } from './features/enforcement/index.ts';
-import { setAppShareCommand } from './features/forecast/index.ts';
-import { importLocationsCommand } from './features/locations/index.ts';
-import { refundCommand } from './features/payments/index.ts';
-import { addStaffCommand } from './features/staff/index.ts';
-import { importExceptionsCommand, importZonesCommand } from './features/zones/index.ts';
 import type { Clock } from './platform/clock.ts';
 import { openDatabase } from './platform/database/connection.ts';
 import { migrate } from './platform/database/migrate.ts';
 import { createLog } from './platform/log.ts';
 import { OperatorError } from './platform/operator-error.ts';
 import { Refusal } from './platform/refusal.ts';
-import { products } from './products.ts';
 
-const commands = [
-  addStaffCommand,
-  importZonesCommand,
-  importExceptionsCommand,
-  importLocationsCommand,
-  setAppShareCommand,
-  refundCommand(products),
-  ...machineKeyCommands,
-];
+const { commands, products } = parts;
 
 export async function runAdminCommand(
   databaseUrl: string,
@@ -38,7 +24,7 @@ export async function runAdminCommand(
   const { db, pool } = openDatabase(databaseUrl, createLog('warn'));
   try {
     await migrate({ db, pool });
-    const report = await command.run({ db, clock }, args);
+    const report = await command.run({ db, clock, products }, args);
     await audit(db, {
       staffId: null,
       now: clock.now(),

@@ -1,15 +1,19 @@
-import type { Services } from './integrations/index.ts';
+import { parts } from './features.ts';
+import { createAccessTokens } from './features/auth/index.ts';
+import { createDashboardReader } from './features/dashboard/index.ts';
+import { encrypted } from './integrations/file-store/index.ts';
+import type { OutsideServices } from './integrations/index.ts';
 import type { Clock } from './platform/clock.ts';
 import { openDatabase } from './platform/database/connection.ts';
 import { migrate } from './platform/database/migrate.ts';
 import { createEncryption } from './platform/encryption.ts';
 import { createHttpServer } from './platform/http/server.ts';
+import { outboxGauges } from './platform/jobs/outbox.ts';
 import { queueLag } from './platform/jobs/queue-lag.ts';
 import { createWorker } from './platform/jobs/worker.ts';
 import { createLog } from './platform/log.ts';
 import { createMetrics } from './platform/metrics.ts';
 import type { Settings } from './platform/settings.ts';
-import { wireFeatures } from './wire-features.ts';
 
 export const ROLES = ['api', 'worker'] as const;
 export type Role = (typeof ROLES)[number];
@@ -17,7 +21,7 @@ export type Role = (typeof ROLES)[number];
 interface Dependencies {
   settings: Settings;
   clock: Clock;
-  services: Services;
+  services: OutsideServices;
   roles: readonly Role[];
 }
 
@@ -30,23 +34,38 @@ export async function start({ settings, clock, services, roles }: Dependencies) 
   await migrate({ db, pool });
 
   const encryption = createEncryption(settings.ENCRYPTION_SECRET);
-  const context = { db, clock, log, settings, encryption };
-  const { features, authenticators } = wireFeatures(context, services);
+  const fileStore = encrypted(services.fileStore, encryption);
+  const base = { ...parts, ...services, fileStore, db, clock, log, settings, encryption };
+  const context = {
+    ...base,
+    accessTokens: createAccessTokens(base),
+    readDashboard: createDashboardReader(base),
+  };
 
   const metrics = createMetrics(context, [
-    queueLag(context),
-    ...features.flatMap((feature) => feature.readings ?? []),
+    queueLag,
+    ...outboxGauges(parts.deliveries),
+    ...parts.gauges,
   ]);
   if (settings.METRICS_PORT)
     running.defer(await metrics.listen(settings.METRICS_HOST, settings.METRICS_PORT));
 
-  const worker = createWorker(context, pool, features);
+  const worker = createWorker(context, pool, {
+    jobs: parts.jobs,
+    schedules: [...parts.schedules, ...parts.deliveries],
+  });
   if (roles.includes('worker')) running.defer(worker.keepRunning());
 
   if (roles.includes('api')) {
     const routes = Object.fromEntries(
-      features.flatMap((feature) => Object.entries(feature.routes)),
+      parts.routes.flatMap((routesOf) => Object.entries(routesOf(context))),
     );
+    const { user, machine, staff } = parts.authenticators;
+    const authenticators = {
+      user: user(context),
+      machine: machine(context),
+      staff: staff(context),
+    };
     const http = await createHttpServer(context, routes, authenticators, metrics);
     await http.listen({ host: settings.HOST, port: settings.PORT });
     running.defer(() => http.close());

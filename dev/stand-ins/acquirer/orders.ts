@@ -42,8 +42,8 @@ const EVENTS: Partial<Record<Order['state'], string>> = {
 };
 
 /** The acquirer's own books. */
-export function createOrders({ clock, shelf, apiUrl }: StandInContext) {
-  const book = shelf.book<Order>('acquirer-orders');
+export function createOrders({ clock, store, apiUrl }: StandInContext) {
+  const book = store.collection<Order>('acquirer-orders');
   const webhooks = { areSent: true };
   const savedCards = { nextAnswer: 'approve' as SavedCardAnswer };
 

@@ -28,10 +28,10 @@ const BROKEN: IssuerStep = { step: 'broken' };
 const randomNumber = () => randomInt(1, 2 ** 40);
 
 /** It writes a load as often as it is asked to, so that only the server keeps that to once. */
-function registerTaps(http: FastifyInstance, { shelf }: StandInContext, balances: Balances) {
+function registerTaps(http: FastifyInstance, { store }: StandInContext, balances: Balances) {
   const taps = new Map<string, Tap>();
-  const writes = shelf.book<Write & { hasLanded: boolean }>('fare-card-writes');
-  const landedLoads = shelf.book<string[]>('fare-card-landed-loads');
+  const writes = store.collection<Write & { hasLanded: boolean }>('fare-card-writes');
+  const landedLoads = store.collection<string[]>('fare-card-landed-loads');
 
   /** The number of a card's last write is the only evidence that the write landed. */
   async function reading(tagId: string, lastWriteNumber: number): Promise<IssuerStep> {

@@ -25,8 +25,8 @@ interface TopUp {
 const TRIP_FILS = 600;
 const ACCOUNTS_SHOWN = 15;
 
-function createBalances({ shelf }: StandInContext, { path, openingFils, capFils }: Options) {
-  const book = shelf.book<{ number: string; balanceFils: number }>(`${path}-balances`);
+function createBalances({ store }: StandInContext, { path, openingFils, capFils }: Options) {
+  const book = store.collection<{ number: string; balanceFils: number }>(`${path}-balances`);
   const of = (number: string) => book.get(number)?.balanceFils ?? openingFils;
   const add = (number: string, fils: number) =>
     book.set(number, { number, balanceFils: of(number) + fils });
@@ -51,11 +51,11 @@ export function createOperator(
   context: StandInContext,
   options: Options,
 ): StandIn & { balances: Balances } {
-  const { clock, shelf } = context;
+  const { clock, store } = context;
   const { title, path, settingPrefix } = options;
   const apiKey = `${path}-development-key`;
   const balances = createBalances(context, options);
-  const topUps = shelf.book<TopUp>(`${path}-top-ups`);
+  const topUps = store.collection<TopUp>(`${path}-top-ups`);
   const { money } = formats.en;
 
   async function advance(id: string, topUp: TopUp): Promise<TopUp['state']> {

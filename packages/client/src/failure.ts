@@ -14,7 +14,7 @@ const hasCode = (value: unknown): value is Failure =>
 export const isUnanswered = ({ code }: Failure) => code === 'offline' || code === 'timedOut';
 
 /** Says nothing against the request, which is worth sending again. */
-export const isPassing = (failure: Failure) =>
+export const isTransient = (failure: Failure) =>
   isUnanswered(failure) || failure.code === 'serverFault' || failure.code === 'serviceUnavailable';
 
 export function asFailure(error: unknown): Failure {

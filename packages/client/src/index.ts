@@ -4,7 +4,7 @@ export * from './locale.ts';
 export * from './map/areas.ts';
 export * from './map/map.ts';
 export * from './palettes.ts';
+export * from './parts.ts';
 export * from './queries.ts';
 export * from './server-clock.ts';
-export * from './status-tones.ts';
 export * from './transport.ts';

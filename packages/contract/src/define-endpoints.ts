@@ -29,3 +29,8 @@ export function defineEndpoints<const T extends Record<`${Method} /${string}`, E
 ): T {
   return endpoints;
 }
+
+export const refusal = <Params extends object | undefined = undefined>(
+  status: number,
+  title: string,
+) => ({ status, title }) as { status: number; title: string; params: Params };

@@ -1,5 +1,4 @@
 import type { Static, TSchema } from 'typebox';
-import { accountEndpoints } from './features/accounts.ts';
 import { assistantEndpoints } from './features/assistant.ts';
 import { auditEndpoints } from './features/audit.ts';
 import { authEndpoints } from './features/auth.ts';
@@ -11,48 +10,31 @@ import { feeEndpoints } from './features/fees.ts';
 import { fileEndpoints } from './features/files.ts';
 import { forecastEndpoints } from './features/forecast.ts';
 import { historyEndpoints } from './features/history.ts';
-import { licenceEndpoints } from './features/licence.ts';
-import { locationEndpoints } from './features/locations.ts';
 import { notificationEndpoints } from './features/notifications.ts';
-import { parkingEndpoints } from './features/parking.ts';
-import { paymentStaffEndpoints } from './features/payments-staff.ts';
 import { paymentEndpoints } from './features/payments.ts';
-import { permitEndpoints } from './features/permits.ts';
+import { paymentStaffEndpoints } from './features/payments-staff.ts';
 import { privacyEndpoints } from './features/privacy.ts';
 import { profileEndpoints } from './features/profile.ts';
-import { reportEndpoints } from './features/reports.ts';
-import { rewardEndpoints } from './features/rewards.ts';
 import { serviceEndpoints } from './features/services.ts';
 import { staffEndpoints } from './features/staff.ts';
-import { vehicleTestEndpoints } from './features/vehicle-tests.ts';
-import { vehicleEndpoints } from './features/vehicles.ts';
 import { zoneStaffEndpoints } from './features/zones-staff.ts';
-import { zoneEndpoints } from './features/zones.ts';
+import { services } from './services.ts';
 
 export const endpoints = {
   ...authEndpoints,
   ...profileEndpoints,
   ...privacyEndpoints,
   ...dashboardEndpoints,
-  ...vehicleEndpoints,
-  ...zoneEndpoints,
-  ...parkingEndpoints,
+  ...services.endpoints,
   ...paymentEndpoints,
-  ...accountEndpoints,
-  ...rewardEndpoints,
   ...serviceEndpoints,
   ...notificationEndpoints,
   ...fileEndpoints,
   ...forecastEndpoints,
   ...assistantEndpoints,
   ...enforcementEndpoints,
-  ...permitEndpoints,
-  ...reportEndpoints,
   ...documentEndpoints,
   ...historyEndpoints,
-  ...licenceEndpoints,
-  ...locationEndpoints,
-  ...vehicleTestEndpoints,
   ...staffEndpoints,
   ...zoneStaffEndpoints,
   ...paymentStaffEndpoints,

@@ -1,32 +1,16 @@
-import { Type, type Static } from 'typebox';
-import { FareCardItem, FareCardOrder, TollItem, TollOrder } from './features/accounts.ts';
-import { RenewalItem, RenewalOrder } from './features/licence.ts';
-import { ExtensionItem, ExtensionOrder, ParkingItem, ParkingOrder } from './features/parking.ts';
-import { PermitItem, PermitOrder } from './features/permits.ts';
-import { TestItem, TestOrder } from './features/vehicle-tests.ts';
+import { Type, type Static, type TSchema } from 'typebox';
+import { services } from './services.ts';
+
+/** TypeBox infers a union only from a tuple. */
+const AnyOf = <Schema extends TSchema>(schemas: Schema[]) =>
+  Type.Unsafe<Schema extends unknown ? Static<Schema> : never>(Type.Union(schemas));
 
 /** What the buyer asks for. */
-export const Order = Type.Union([
-  ParkingOrder,
-  ExtensionOrder,
-  PermitOrder,
-  FareCardOrder,
-  TollOrder,
-  RenewalOrder,
-  TestOrder,
-]);
+export const Order = AnyOf(services.products.map(({ order }) => order));
 export type Order = Static<typeof Order>;
 
 /** What an order buys, in words fit for a receipt. It is kept as it was when priced. */
-export const Item = Type.Union([
-  ParkingItem,
-  ExtensionItem,
-  PermitItem,
-  FareCardItem,
-  TollItem,
-  RenewalItem,
-  TestItem,
-]);
+export const Item = AnyOf(services.products.map(({ item }) => item));
 export type Item = Static<typeof Item>;
 
 export type ProductName = Order['product'];

@@ -50,6 +50,8 @@ export function createAppDriver(page: Page, city: City, locale: Locale) {
       await answerPopup(button(t(auth).signIn), personKey);
       if (isNew) await button(t(profile).saveAndContinue).click();
       await expect(role('heading', t(profile).setup).or(role('progressbar'))).toHaveCount(0);
+      // The other screens' scripts follow Home, and each one's element goes when it has loaded.
+      await expect(page.locator('head script[src]')).toHaveCount(0);
     },
 
     async setInsets(insets: object) {

@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { ConfirmSheet } from '../ui/deferred.ts';
+import { ConfirmSheet } from '../ui/index.ts';
 import { FailureNotice } from './failure-notice.tsx';
 
 interface Props extends Omit<ComponentProps<typeof ConfirmSheet>, 'isBusy' | 'children'> {

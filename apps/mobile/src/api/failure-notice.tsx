@@ -1,5 +1,5 @@
 import { Notice } from '../ui/index.ts';
-import { useFailureText } from './failure-texts/index.ts';
+import { useFailureText } from './failure-texts.ts';
 
 /** Says why a request failed, or nothing when it did not. */
 export function FailureNotice({ error }: { error: unknown }) {

@@ -1,7 +1,7 @@
 export {
   asFailure,
-  isPassing,
   isServerTimeKnown,
+  isTransient,
   pagedRoute,
   route,
   serverNow,
@@ -13,15 +13,15 @@ export {
 } from '@city/client';
 export { api, task } from './api.ts';
 export { createClient } from './client.ts';
+export { ConfirmRequestSheet } from './confirm-request-sheet.tsx';
 export { createConnection } from './connection.ts';
 export { connectionSlice, useIsOffline } from './connection-slice.ts';
-export { useUnreadableCopy } from './download-once.ts';
+export { downloadOnce, useUnreadableCopy } from './download-once.ts';
 export { FailureNotice } from './failure-notice.tsx';
-export { useFailureText } from './failure-texts/index.ts';
+export { unexpected, useFailureText, type RefusalParts } from './failure-texts.ts';
 export { keptUntilChanged } from './kept-until-changed.ts';
 export type { KnownValueParts } from './known-values.ts';
 export { Loaded, NotLoaded } from './loaded.tsx';
-export { PartsContext, useParts } from './parts.ts';
 export { useReadAhead, type ReadAhead } from './read-ahead.ts';
 export { useRefetchOnReturn } from './refetch-on-return.ts';
 export { fallsBackOnCopy, opensFromCopy, rowOf, savedClockOffsetMs } from './saved-copies.ts';

@@ -14,7 +14,7 @@ import {
   Skeleton,
 } from '../ui/index.ts';
 import { useIsOffline } from './connection-slice.ts';
-import { useFailureText } from './failure-texts/index.ts';
+import { useFailureText } from './failure-texts.ts';
 import { readTimeOf } from './saved-copies.ts';
 
 interface Props<T> {

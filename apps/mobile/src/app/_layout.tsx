@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import { useRefetchOnReturn } from '../api/index.ts';
-import { AfterHome } from '../defer.tsx';
+import { Background } from '../background.tsx';
 import { UpdateGate } from '../features/app-update/index.ts';
 import { useFinishSignOuts, useSession, WelcomeScreen } from '../features/auth/index.ts';
 import { ProfileGate } from '../features/profile/index.ts';
@@ -25,7 +25,7 @@ export default function RootLayout() {
           <UpdateGate>
             <Stack screenOptions={{ headerShown: false }} />
           </UpdateGate>
-          <AfterHome />
+          <Background />
           <VisitCounter />
         </ProfileGate>
       ) : (

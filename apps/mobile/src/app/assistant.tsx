@@ -1,3 +1,1 @@
-import { deferredScreen } from '../defer.tsx';
-
-export default deferredScreen(({ ChatScreen }) => <ChatScreen />);
+export { ChatScreen as default } from '../features/assistant/chat-screen.tsx';

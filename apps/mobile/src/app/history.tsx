@@ -1,3 +1,1 @@
-import { deferredScreen } from '../defer.tsx';
-
-export default deferredScreen(({ HistoryScreen }) => <HistoryScreen />);
+export { HistoryScreen as default } from '../features/history/history-screen.tsx';

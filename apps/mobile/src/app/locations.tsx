@@ -1,3 +1,1 @@
-import { deferredScreen } from '../defer.tsx';
-
-export default deferredScreen(({ LocationsScreen }) => <LocationsScreen />);
+export { LocationsScreen as default } from '../features/locations/locations-screen.tsx';

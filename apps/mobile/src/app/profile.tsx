@@ -1,6 +1,6 @@
-import { deferredScreen } from '../defer.tsx';
+import { ProfileScreen } from '../features/profile/profile-screen.tsx';
 import { SignOutWarning } from '../features/reports/index.ts';
 
-export default deferredScreen(({ ProfileScreen }) => (
-  <ProfileScreen signOutWarning={<SignOutWarning />} />
-));
+export default function ProfileRoute() {
+  return <ProfileScreen signOutWarning={<SignOutWarning />} />;
+}

@@ -1,3 +1,1 @@
-import { deferredScreen } from '../defer.tsx';
-
-export default deferredScreen(({ RewardsScreen }) => <RewardsScreen />);
+export { RewardsScreen as default } from '../features/rewards/rewards-screen.tsx';

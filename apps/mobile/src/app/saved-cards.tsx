@@ -1,3 +1,1 @@
-import { deferredScreen } from '../defer.tsx';
-
-export default deferredScreen(({ SavedCardsScreen }) => <SavedCardsScreen />);
+export { SavedCardsScreen as default } from '../features/payments/saved-cards-screen.tsx';

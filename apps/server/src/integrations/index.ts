@@ -22,4 +22,4 @@ export function connectServices(settings: Settings) {
   };
 }
 
-export type Services = ReturnType<typeof connectServices>;
+export type OutsideServices = ReturnType<typeof connectServices>;

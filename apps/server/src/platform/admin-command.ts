@@ -1,17 +1,17 @@
 import { parseArgs, type ParseArgsOptionsConfig } from 'node:util';
-import type { Context } from './feature.ts';
+import type { Context } from './context.ts';
 import { OperatorError } from './operator-error.ts';
 
-export interface AdminCommand {
+export interface AdminCommand<Needs = object> {
   name: string;
   usage: string;
   /** Resolves to the text to print. */
-  run(context: Pick<Context, 'db' | 'clock'>, args: string[]): Promise<string>;
+  run(context: Pick<Context, 'db' | 'clock'> & Needs, args: string[]): Promise<string>;
 }
 
 /** Reads a command line of one operand and some options. */
 export function readArguments<const Options extends ParseArgsOptionsConfig>(
-  { name, usage }: AdminCommand,
+  { name, usage }: Pick<AdminCommand, 'name' | 'usage'>,
   args: string[],
   options: Options,
 ) {

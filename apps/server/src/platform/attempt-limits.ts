@@ -1,6 +1,6 @@
 import { addMinutes, HOUR_MS, MINUTE_MS, msBetween } from '@city/domain';
 import { sql } from 'kysely';
-import type { Context } from './feature.ts';
+import type { Context } from './context.ts';
 import type { Schedule } from './jobs/job.ts';
 import { Refusal } from './refusal.ts';
 
@@ -55,10 +55,10 @@ export async function spendAttempt({ db, clock }: Context, limits: AttemptLimit[
   };
 }
 
-export const purgeAttempts = ({ db, clock }: Context): Schedule => ({
+export const purgeAttempts: Schedule = {
   name: 'purge-attempts',
   everyMs: HOUR_MS,
-  run: async () => {
+  async run({ db, clock }) {
     await db.deleteFrom('attempts').where('resets_at', '<=', clock.now()).execute();
   },
-});
+};

@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { setImmediate as giveWay } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import Papa from 'papaparse';
 
 type Row = (string | number | null | undefined)[];
@@ -24,7 +24,7 @@ export function csvFile<Item>(
     yield Papa.BYTE_ORDER_MARK + toLines([headings]);
     for (let first = 0; first < items.length; first += ROWS_AT_A_TIME) {
       yield toLines(items.slice(first, first + ROWS_AT_A_TIME).map(toRow));
-      await giveWay();
+      await yieldToEventLoop();
     }
   }
   return { name, contentType: 'text/csv; charset=utf-8', bytes: Readable.from(write()) };

@@ -1,29 +1,41 @@
 import fastify from 'fastify';
-import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
-import type { Context } from './feature.ts';
+import * as prometheus from 'prom-client';
+import type { Context } from './context.ts';
 import { registerProbes } from './http/probes.ts';
 
 /** A figure that is read from the database each time the metrics are asked for. */
-export interface Reading {
+export interface Gauge {
   name: string;
   help: string;
-  read: () => Promise<number>;
+  /** One figure, or one for each kind. */
+  read: (context: Context) => Promise<number | Record<string, number>>;
 }
 
-export function createMetrics(context: Context, readings: Reading[]) {
-  const registry = new Registry();
-  const latency = new Histogram({
+export function createMetrics(context: Context, gauges: Gauge[]) {
+  const registry = new prometheus.Registry();
+  const latency = new prometheus.Histogram({
     name: 'city_request_seconds',
     help: 'Time to answer a request',
     labelNames: ['route', 'status'],
     registers: [registry],
   });
-  for (const { name, help, read } of readings) {
-    const collect = async function (this: Gauge) {
+  for (const { name, help, read } of gauges) {
+    const collect = async function (this: prometheus.Gauge) {
       // With the database down, the other metrics matter all the more.
-      this.set(await read().catch(() => NaN));
+      const value = await read(context).catch(() => NaN);
+      this.reset();
+      if (typeof value === 'number') this.set(value);
+      else for (const [kind, figure] of Object.entries(value)) this.set({ kind }, figure);
     };
-    registry.registerMetric(new Gauge({ name: `city_${name}`, help, collect, registers: [] }));
+    registry.registerMetric(
+      new prometheus.Gauge({
+        name: `city_${name}`,
+        help,
+        labelNames: ['kind'],
+        collect,
+        registers: [],
+      }),
+    );
   }
 
   return {
@@ -32,7 +44,7 @@ export function createMetrics(context: Context, readings: Reading[]) {
 
     /** On a port of its own, so that whatever exposes the API does not expose this. */
     async listen(host: string, port: number): Promise<() => Promise<void>> {
-      collectDefaultMetrics({ register: registry });
+      prometheus.collectDefaultMetrics({ register: registry });
       const http = fastify();
       http.get('/metrics', async (_request, reply) =>
         reply.type(registry.contentType).send(await registry.metrics()),

@@ -20,6 +20,7 @@ test('metrics show latency, queue lag and stuck payments, and not on the public 
   const text = await (await fetch(`http://127.0.0.1:${METRICS_PORT}/metrics`)).text();
   expect(text).toContain('city_request_seconds_count{route="POST /v1/purchases",status="200"} 1');
   expect(text).toMatch(/^city_stuck_payments 1$/m);
+  expect(text).toMatch(/^city_deliveries_waiting\{kind="refunds"\} 0$/m);
   expect(text).toMatch(/^city_queue_lag_seconds \d/m);
   expect(await statusOf(`${city.apiUrl}/metrics`)).toBe(404);
 });

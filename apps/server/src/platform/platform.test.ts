@@ -81,7 +81,7 @@ function workerFor(feature) {
   const log = createLog('silent');
   const { pool } = openDatabase(city.settings.DATABASE_URL, log);
   onTestFinished(() => pool.end());
-  return createWorker({ ...city, log }, pool, [feature]);
+  return createWorker({ ...city, log }, pool, { jobs: [], schedules: [], ...feature });
 }
 
 test('a job is taken over from a worker that died, and not from one that is only slow', async () => {

@@ -1,27 +1,27 @@
 import { ACCOUNT_KINDS, LOAD_METHODS, LOAD_STATUSES, MAX_NOTE_LENGTH } from '@city/domain';
 import { Type, type Static } from 'typebox';
-import { defineEndpoints } from '../define-endpoints.ts';
+import { defineEndpoints, refusal } from '../define-endpoints.ts';
 import { ById, Exact, Fils, Id, Moment, Text } from '../shapes.ts';
 
 /** A fare card's tag ID, or a toll account's number. */
 const identity = { kind: Type.Enum(ACCOUNT_KINDS), number: Type.String() };
 const method = Type.Enum(LOAD_METHODS);
 
-export const FareCardOrder = Exact({
+const FareCardOrder = Exact({
   product: Type.Literal('fareCardRecharge'),
   accountId: Id,
   amountFils: Fils,
   method,
 });
-export const TollOrder = Exact({
+const TollOrder = Exact({
   product: Type.Literal('tollRecharge'),
   accountId: Id,
   amountFils: Fils,
 });
 
 const recharge = { ...identity, method };
-export const FareCardItem = Type.Object({ product: Type.Literal('fareCardRecharge'), ...recharge });
-export const TollItem = Type.Object({ product: Type.Literal('tollRecharge'), ...recharge });
+const FareCardItem = Type.Object({ product: Type.Literal('fareCardRecharge'), ...recharge });
+const TollItem = Type.Object({ product: Type.Literal('tollRecharge'), ...recharge });
 
 const LinkedAccount = Type.Object({
   id: Id,
@@ -68,7 +68,7 @@ const TapStep = Type.Union([
 ]);
 export type TapStep = Static<typeof TapStep>;
 
-export const accountEndpoints = defineEndpoints({
+const endpoints = defineEndpoints({
   'GET /v1/accounts': {
     audience: 'user',
     summary: 'List linked accounts with their last known balances, and open loads',
@@ -126,3 +126,31 @@ export const accountEndpoints = defineEndpoints({
     body: Exact({ hasArrived: Type.Boolean(), reason: Text(MAX_NOTE_LENGTH) }),
   },
 });
+
+export const accounts = {
+  endpoints,
+  products: [
+    { order: FareCardOrder, item: FareCardItem },
+    { order: TollOrder, item: TollItem },
+  ],
+  home: Accounts.properties,
+  refusals: {
+    invalidTagId: refusal(422, 'A tag ID has ten digits'),
+    invalidTollDetails: refusal(422, 'A toll account’s number has eight digits, and its PIN four'),
+    fareCardRefused: refusal(422, 'The issuer does not accept the card'),
+    wrongTollDetails: refusal(422, 'The operator does not recognise the number and PIN'),
+    accountAlreadyLinked: refusal(409, 'Another account of that kind is linked'),
+    invalidRechargeAmount: refusal(422, 'Recharges run from AED 20 to 500 in steps of 10'),
+    balanceCapReached: refusal<{ capFils: number; availableFils: number }>(
+      422,
+      'The card’s balance would pass its cap',
+    ),
+    loadPending: refusal(409, 'A recharge is still under way'),
+    loadInDoubt: refusal(409, 'Only a tap can tell whether the load was written'),
+    loadRefused: refusal(409, 'The issuer refused the load, and it is being refunded'),
+    wrongCard: refusal<{ linked: string; tapped: string }>(409, 'That is not the linked card'),
+    tapInterrupted: refusal(409, 'The exchange with the card broke off'),
+    tapTakenOver: refusal(409, 'A later tap has taken over'),
+  },
+  staffRefusals: { loadNotInDoubt: refusal(409, 'The load is not among those in doubt') },
+};

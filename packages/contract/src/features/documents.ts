@@ -27,7 +27,7 @@ export type DocumentSummary = Static<typeof DocumentSummary>;
 export const documentEndpoints = defineEndpoints({
   'GET /v1/documents': {
     audience: 'user',
-    summary: 'List the user’s licence, registrations, permits, test passes and recent receipts',
+    summary: 'List the user’s documents and recent receipts',
     response: Type.Object({
       documents: Type.Array(DocumentSummary),
       /** The registry is not answering, so its documents are as it last gave them. */

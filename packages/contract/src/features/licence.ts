@@ -1,6 +1,6 @@
 import { DELIVERY_METHODS, RENEWAL_STATUSES } from '@city/domain';
 import { Type, type Static } from 'typebox';
-import { defineEndpoints } from '../define-endpoints.ts';
+import { defineEndpoints, refusal } from '../define-endpoints.ts';
 import { ById, Day, Exact, Fils, Id, Localised, Moment, Nullable, Text } from '../shapes.ts';
 
 const Delivery = Type.Union([
@@ -29,9 +29,9 @@ export type RegisteredLicence = Static<typeof RegisteredLicence>;
 const Licence = Type.Object({ ...RegisteredLicence.properties, readAt: Moment });
 export type Licence = Static<typeof Licence>;
 
-export const RenewalOrder = Exact({ product: Type.Literal('licenceRenewal'), delivery: Delivery });
+const RenewalOrder = Exact({ product: Type.Literal('licenceRenewal'), delivery: Delivery });
 
-export const RenewalItem = Type.Object({
+const RenewalItem = Type.Object({
   product: Type.Literal('licenceRenewal'),
   licenceNumber: Type.String(),
   ...offer,
@@ -50,7 +50,7 @@ const LicenceRenewal = Type.Object({
 });
 export type LicenceRenewal = Static<typeof LicenceRenewal>;
 
-export const licenceEndpoints = defineEndpoints({
+const endpoints = defineEndpoints({
   'GET /v1/licence': {
     audience: 'user',
     summary: 'Read the user’s licence from the registry, or our copy while that is not answering',
@@ -67,3 +67,20 @@ export const licenceEndpoints = defineEndpoints({
     response: LicenceRenewal,
   },
 });
+
+export const licence = {
+  endpoints,
+  products: [{ order: RenewalOrder, item: RenewalItem }],
+  home: { licenceExpiry: Nullable(Day), openRenewalId: Nullable(Id) },
+  refusals: {
+    eyeTestRequired: refusal(409, 'The eye test is missing or has expired'),
+    noLicence: refusal(404, 'The registry has no licence for the user'),
+    renewalTooEarly: refusal<{ opensOn: string }>(409, 'The licence is not yet open for renewal'),
+    finesUnpaid: refusal<{ finesFils: number }>(409, 'There are unpaid fines'),
+    roadTestRequired: refusal(409, 'The licence expired too long ago'),
+    renewalInProgress: refusal(409, 'A renewal is already in progress'),
+    registryUnavailable: refusal(503, 'The licence registry is not answering'),
+    invalidAddress: refusal(422, 'The address is too short or too long'),
+    invalidMobile: refusal(422, 'That is not a UAE mobile number'),
+  },
+};

@@ -31,7 +31,7 @@ const Location = Type.Object({
 });
 export type Location = Static<typeof Location>;
 
-export const locationEndpoints = defineEndpoints({
+const endpoints = defineEndpoints({
   'GET /v1/locations': {
     audience: 'public',
     summary: 'List every location; answers 304 to a current If-None-Match',
@@ -50,3 +50,5 @@ export const locationEndpoints = defineEndpoints({
     params: ByLocation,
   },
 });
+
+export const locations = { endpoints };

@@ -1,6 +1,6 @@
 import { LONGEST_STAY_MINUTES, PARKING_STEP_MINUTES, SESSION_STATUSES } from '@city/domain';
 import { Type, type Static } from 'typebox';
-import { defineEndpoints } from '../define-endpoints.ts';
+import { defineEndpoints, refusal } from '../define-endpoints.ts';
 import { ById, Exact, Fils, Id, Moment, Nullable, Plate } from '../shapes.ts';
 import { TypedZoneCode, ZoneSummary } from './zones.ts';
 
@@ -10,14 +10,14 @@ const Duration = Type.Integer({
   multipleOf: PARKING_STEP_MINUTES,
 });
 
-export const ParkingOrder = Exact({
+const ParkingOrder = Exact({
   product: Type.Literal('parking'),
   zoneId: TypedZoneCode,
   vehicleId: Id,
   durationMinutes: Duration,
 });
 
-export const ExtensionOrder = Exact({
+const ExtensionOrder = Exact({
   product: Type.Literal('parkingExtension'),
   sessionId: Id,
   durationMinutes: Duration,
@@ -33,8 +33,8 @@ const pricedStay = {
     Type.Object({ startsAt: Moment, minutes: Type.Integer(), rateFilsPerHour: Fils }),
   ),
 };
-export const ParkingItem = Type.Object({ product: Type.Literal('parking'), ...pricedStay });
-export const ExtensionItem = Type.Object({
+const ParkingItem = Type.Object({ product: Type.Literal('parking'), ...pricedStay });
+const ExtensionItem = Type.Object({
   product: Type.Literal('parkingExtension'),
   ...pricedStay,
 });
@@ -63,7 +63,7 @@ const ParkingHabits = Type.Object({
 });
 export type ParkingHabits = Static<typeof ParkingHabits>;
 
-export const parkingEndpoints = defineEndpoints({
+const endpoints = defineEndpoints({
   'GET /v1/parking/habits': {
     audience: 'user',
     summary: 'Read where and for how long the user tends to park',
@@ -95,3 +95,26 @@ export const parkingEndpoints = defineEndpoints({
     response: ParkingSession,
   },
 });
+
+export const parking = {
+  endpoints,
+  products: [
+    { order: ParkingOrder, item: ParkingItem },
+    { order: ExtensionOrder, item: ExtensionItem },
+  ],
+  home: { activeSessions: Type.Array(ParkingSession) },
+  refusals: {
+    stayTooLong: refusal<{ maxMinutes: number; availableMinutes: number }>(
+      422,
+      'The stay would pass the zone’s maximum',
+    ),
+    vehicleAlreadyParked: refusal<{ sessionId: string }>(409, 'The vehicle has an active session'),
+    sessionNotActive: refusal(409, 'The session is over'),
+    correctionClosed: refusal(409, 'The session can no longer be corrected'),
+    correctionTooLong: refusal<{ maxMinutes: number }>(422, 'The stay does not fit in that zone'),
+    correctionPriceDiffers: refusal<{ amountFils: number }>(
+      422,
+      'The stay would have another price',
+    ),
+  },
+};

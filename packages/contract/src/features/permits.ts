@@ -1,6 +1,6 @@
 import { MAX_PERMIT_DOCUMENTS, PERMIT_STATUSES, PERMIT_TYPES } from '@city/domain';
 import { Type, type Static } from 'typebox';
-import { defineEndpoints } from '../define-endpoints.ts';
+import { defineEndpoints, refusal } from '../define-endpoints.ts';
 import { ById, Day, Exact, Fils, Id, Nullable, Plate } from '../shapes.ts';
 import { Case, CaseStep, CaseVersion, Note } from './cases.ts';
 import { StoredFile } from './files.ts';
@@ -9,9 +9,9 @@ import { TypedZoneCode, ZoneSummary } from './zones.ts';
 const PermitType = Type.Enum(PERMIT_TYPES);
 const PermitStatus = Type.Enum(PERMIT_STATUSES);
 
-export const PermitOrder = Exact({ product: Type.Literal('permit'), permitId: Id });
+const PermitOrder = Exact({ product: Type.Literal('permit'), permitId: Id });
 
-export const PermitItem = Type.Object({
+const PermitItem = Type.Object({
   product: Type.Literal('permit'),
   type: PermitType,
   plate: Plate,
@@ -58,7 +58,7 @@ const PermitOffer = Type.Object({
 });
 export type PermitOffer = Static<typeof PermitOffer>;
 
-export const permitEndpoints = defineEndpoints({
+const endpoints = defineEndpoints({
   'GET /v1/permits': {
     audience: 'user',
     summary: 'List the user’s permits and drafts, newest first',
@@ -149,3 +149,22 @@ export const permitEndpoints = defineEndpoints({
     body: Exact({ version: CaseVersion, reason: Note }),
   },
 });
+
+export const permits = {
+  endpoints,
+  products: [{ order: PermitOrder, item: PermitItem }],
+  home: {
+    /** Those applied for or granted, and not over. */
+    permits: Type.Array(PermitSummary),
+  },
+  refusals: {
+    notEligible: refusal(403, 'The registry does not list the user as eligible'),
+    permitIncomplete: refusal(422, 'The application lacks a vehicle, a zone or documents'),
+    permitAlreadySubmitted: refusal(409, 'The permit is no longer a draft'),
+    permitAlreadyHeld: refusal(409, 'The vehicle has this permit, or an application for it'),
+    permitNotCancellable: refusal(409, 'The permit cannot be cancelled as it now stands'),
+    permitRenewalNotOpen: refusal(409, 'The permit is not open for renewal'),
+    tooManyDrafts: refusal<{ maxDrafts: number }>(409, 'There are too many drafts'),
+  },
+  staffRefusals: { invalidValidity: refusal(422, 'The permit cannot run for those days') },
+};

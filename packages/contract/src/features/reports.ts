@@ -7,7 +7,7 @@ import {
   REPORT_STATUSES,
 } from '@city/domain';
 import { Type, type Static } from 'typebox';
-import { defineEndpoints } from '../define-endpoints.ts';
+import { defineEndpoints, refusal } from '../define-endpoints.ts';
 import { ById, Exact, Id, Locale, Localised, Moment, Nullable, Plate, Text } from '../shapes.ts';
 import { Case, CaseStep, CaseVersion, Note, QueueFilter } from './cases.ts';
 import { StoredFile } from './files.ts';
@@ -50,7 +50,7 @@ const NearbyReport = Type.Object({
 });
 export type NearbyReport = Static<typeof NearbyReport>;
 
-export const reportEndpoints = defineEndpoints({
+const endpoints = defineEndpoints({
   'GET /v1/reports': {
     audience: 'user',
     summary: 'List the user’s reports a page at a time, newest first',
@@ -127,3 +127,16 @@ export const reportEndpoints = defineEndpoints({
     }),
   },
 });
+
+export const reports = {
+  endpoints,
+  refusals: {
+    outsideCity: refusal(422, 'The place is outside the emirate'),
+    descriptionRequired: refusal(422, 'This category needs a description'),
+    descriptionTooLong: refusal<{ maxLength: number }>(422, 'The description is too long'),
+    seenTooLongAgo: refusal<{ maxDays: number }>(422, 'The violation was seen too long ago'),
+    notAPhoto: refusal(422, 'A report takes only photos'),
+    tooManyReports: refusal<{ maxReports: number }>(429, 'There were too many reports in a day'),
+    reportNotReopenable: refusal(409, 'The report cannot be reopened'),
+  },
+};

@@ -14,7 +14,7 @@ const RewardEntry = Type.Object({
 });
 export type RewardEntry = Static<typeof RewardEntry>;
 
-export const rewardEndpoints = defineEndpoints({
+const endpoints = defineEndpoints({
   'GET /v1/rewards': {
     audience: 'user',
     summary: 'Read the user’s points and their ledger, newest first, a page at a time',
@@ -26,3 +26,5 @@ export const rewardEndpoints = defineEndpoints({
     }),
   },
 });
+
+export const rewards = { endpoints, home: { rewardPoints: Type.Integer() } };

@@ -1,11 +1,11 @@
-import { BOOKING_STATUSES } from '@city/domain';
+import { BOOKING_STATUSES, type BookingStatus, type Localised } from '@city/domain';
 import { Type, type Static } from 'typebox';
-import { defineEndpoints } from '../define-endpoints.ts';
+import { defineEndpoints, refusal } from '../define-endpoints.ts';
 import { ById, Day, Exact, Fils, Id, Moment, Nullable, Plate, Text } from '../shapes.ts';
 import { ByLocation, LocationId, Place } from './locations.ts';
 import { TimeOfDay } from './zones.ts';
 
-export const TestOrder = Exact({
+const TestOrder = Exact({
   product: Type.Literal('vehicleTest'),
   vehicleId: Id,
   centreId: LocationId,
@@ -14,7 +14,7 @@ export const TestOrder = Exact({
 
 const appointment = { plate: Plate, centre: Place, slot: Moment };
 
-export const TestItem = Type.Object({ product: Type.Literal('vehicleTest'), ...appointment });
+const TestItem = Type.Object({ product: Type.Literal('vehicleTest'), ...appointment });
 
 /** Its id is that of the purchase which paid for it. */
 export const BookingSummary = Type.Object({
@@ -39,7 +39,7 @@ export type TestCentre = Static<typeof TestCentre>;
 const FreeDay = Type.Object({ day: Day, times: Type.Array(TimeOfDay) });
 export type FreeDay = Static<typeof FreeDay>;
 
-export const vehicleTestEndpoints = defineEndpoints({
+const endpoints = defineEndpoints({
   'GET /v1/test-centres': {
     audience: 'user',
     summary: 'List the test centres, each with its earliest free slot',
@@ -83,3 +83,26 @@ export const vehicleTestEndpoints = defineEndpoints({
     response: BookingSummary,
   },
 });
+
+export const vehicleTests = {
+  endpoints,
+  products: [{ order: TestOrder, item: TestItem }],
+  home: { comingTests: Type.Array(BookingSummary) },
+  refusals: {
+    slotNotOffered: refusal(422, 'The centre has no such slot in the next 30 days'),
+    slotTaken: refusal(409, 'The slot is full'),
+    testAlreadyBooked: refusal<{ bookingId: string }>(409, 'The vehicle has a coming booking'),
+    cancellationClosed: refusal(409, 'A booking can be cancelled only up to 24 hours before it'),
+  },
+  staffRefusals: {
+    unknownPass: refusal(404, 'No booking has that code'),
+    passSpent: refusal<{ status: Exclude<BookingStatus, 'booked'> }>(
+      409,
+      'The pass is no longer valid',
+    ),
+    passNotDueHere: refusal<{ centre: Localised; slot: string }>(
+      409,
+      'The pass is for another centre or day',
+    ),
+  },
+};

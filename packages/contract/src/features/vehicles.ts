@@ -1,5 +1,5 @@
 import { Type, type Static } from 'typebox';
-import { defineEndpoints } from '../define-endpoints.ts';
+import { defineEndpoints, refusal } from '../define-endpoints.ts';
 import { ById, Day, Exact, Id, Nullable, Plate, Text } from '../shapes.ts';
 
 export const Vehicle = Type.Object({
@@ -22,7 +22,7 @@ export type RegisteredVehicle = Static<typeof RegisteredVehicle>;
 
 const Nickname = Type.Optional(Text(500));
 
-export const vehicleEndpoints = defineEndpoints({
+const endpoints = defineEndpoints({
   'GET /v1/vehicles': {
     audience: 'user',
     summary: 'List the user’s vehicles, the default one first',
@@ -52,3 +52,15 @@ export const vehicleEndpoints = defineEndpoints({
     params: ById,
   },
 });
+
+export const vehicles = {
+  endpoints,
+  home: { vehicles: Type.Array(Vehicle) },
+  refusals: {
+    invalidPlate: refusal(422, 'That emirate issues no such plate'),
+    nicknameTooLong: refusal<{ maxLength: number }>(422, 'The nickname is too long'),
+    vehicleAlreadyAdded: refusal(409, 'The vehicle is already on the list'),
+    tooManyVehicles: refusal<{ maxVehicles: number }>(409, 'The list of vehicles is full'),
+    vehicleInUse: refusal(409, 'The vehicle is in use'),
+  },
+};

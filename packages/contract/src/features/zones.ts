@@ -1,6 +1,6 @@
 import { WEEKDAYS, ZONE_TYPES, type Coordinate } from '@city/domain';
 import { Type, type Static } from 'typebox';
-import { defineEndpoints } from '../define-endpoints.ts';
+import { defineEndpoints, refusal } from '../define-endpoints.ts';
 import { Day, Fils, Localised, Nullable, Text } from '../shapes.ts';
 
 export const TypedZoneCode = Text(40);
@@ -44,7 +44,7 @@ const Zone = Type.Object({
 });
 export type Zone = Static<typeof Zone>;
 
-export const zoneEndpoints = defineEndpoints({
+const endpoints = defineEndpoints({
   'GET /v1/zones': {
     audience: 'public',
     summary: 'List every zone with its outline; answers 304 to a current If-None-Match',
@@ -63,3 +63,16 @@ export const zoneEndpoints = defineEndpoints({
     response: Type.Array(TariffException),
   },
 });
+
+export const zones = {
+  endpoints,
+  refusals: { zoneNotFound: refusal<{ zoneId: string }>(404, 'There is no such zone') },
+  staffRefusals: {
+    invalidPaidHours: refusal<{ from: string; to: string }>(
+      422,
+      'The hours overlap or run backwards',
+    ),
+    invalidException: refusal(422, 'An exception needs both names, and its days in order'),
+    zoneNotScheduled: refusal<{ zoneId: string }>(422, 'That is not a zone with a schedule'),
+  },
+};

@@ -1,1 +1,4 @@
-export { auditSection } from './audit-page.tsx';
+import { defineFeature } from '../../define-feature.ts';
+import { auditSection } from './audit-page.tsx';
+
+export const audit = defineFeature({ sections: [auditSection] });

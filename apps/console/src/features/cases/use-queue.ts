@@ -1,12 +1,11 @@
-import { QUEUE_VIEWS } from '@city/domain';
+import { QUEUE_VIEWS, type CaseKind } from '@city/domain';
 import { useLocation, useNavigate, useParams } from 'react-router';
 import { useAddressState } from '../../ui/index.ts';
 import { useMeQuery } from '../staff/index.ts';
-import type { Desk } from './desk.ts';
 import { KEEP_FRESH, useQueueInfiniteQuery } from './queries.ts';
 
 /** The queue that the address describes, and the ways to move through it. */
-export function useQueue({ kind, path }: Desk) {
+export function useQueue({ kind, path }: { kind: CaseKind; path: string }) {
   const { id: openId } = useParams();
   const location = useLocation();
   const navigate = useNavigate();

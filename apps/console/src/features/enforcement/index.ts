@@ -1,1 +1,5 @@
-export { plateCheckSection } from './plate-check-page.tsx';
+import { defineFeature } from '../../define-feature.ts';
+import { plateCheckSection } from './plate-check-page.tsx';
+import { refusals } from './refusals.ts';
+
+export const enforcement = defineFeature({ sections: [plateCheckSection], refusals });

@@ -1,1 +1,4 @@
-export { forecastSection } from './forecast-page.tsx';
+import { defineFeature } from '../../define-feature.ts';
+import { forecastSection } from './forecast-page.tsx';
+
+export const forecast = defineFeature({ sections: [forecastSection] });

@@ -1,2 +1,6 @@
-export { locationsSection } from './locations-page.tsx';
+import { defineFeature } from '../../define-feature.ts';
+import { locationsSection } from './locations-page.tsx';
+
 export { useLocationsQuery } from './queries.ts';
+
+export const locations = defineFeature({ sections: [locationsSection] });

@@ -1,1 +1,10 @@
-export { paymentsSection } from './payments-page.tsx';
+import { defineFeature } from '../../define-feature.ts';
+import { paymentsSection } from './payments-page.tsx';
+import { refusals } from './refusals.ts';
+
+export { PaymentLink } from './payment-link.tsx';
+export { ReasonDialog } from './reason-dialog.tsx';
+
+export const payments = defineFeature({ sections: [paymentsSection], refusals });
+
+export { texts as paymentTexts } from './texts.ts';

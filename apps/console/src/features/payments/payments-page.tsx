@@ -1,4 +1,4 @@
-import { useFormat, useLocale, useTexts } from '@city/client';
+import { useFormat, useLocale, useParts, useTexts } from '@city/client';
 import type { Payment } from '@city/contract';
 import { localise, MINUTE_MS, TRANSACTION_KIND_NAMES } from '@city/domain';
 import { Stack } from '@mantine/core';
@@ -16,13 +16,9 @@ import {
 } from '../../ui/index.ts';
 import { Differences } from './differences.tsx';
 import { FoundPayment } from './found-payment.tsx';
-import { LoadsInDoubt } from './loads-in-doubt.tsx';
+import type { PaymentParts } from './parts.ts';
 import { PaymentLink } from './payment-link.tsx';
-import {
-  useLoadsInDoubtQuery,
-  useOverduePaymentsQuery,
-  useReconciliationQuery,
-} from './queries.ts';
+import { useOverduePaymentsQuery, useReconciliationQuery } from './queries.ts';
 import { texts } from './texts.ts';
 
 export const paymentsSection: Section = {
@@ -39,15 +35,17 @@ const FRESH = { refetchOnMountOrArgChange: true };
 
 function OverdueCount() {
   const payments = useOverduePaymentsQuery(undefined, POLLED).data?.count ?? 0;
-  const loads = useLoadsInDoubtQuery(undefined, POLLED).data?.length ?? 0;
-  return <MenuCount count={String(payments + loads || '')} />;
+  const { paymentPanels } = useParts<PaymentParts>();
+  // oxlint-disable-next-line react/hooks -- The list never changes, so its hooks always run in the same order.
+  const count = paymentPanels.reduce((sum, panel) => sum + panel.useCount(), payments);
+  return <MenuCount count={String(count || '')} />;
 }
 
 function PaymentsPage() {
   const t = useTexts(texts);
   const [{ reference = '' }, setAddress] = useAddressState<'reference'>();
   const overdue = useOverduePaymentsQuery(undefined, FRESH);
-  const inDoubt = useLoadsInDoubtQuery(undefined, FRESH);
+  const { paymentPanels } = useParts<PaymentParts>();
   const reconciliation = useReconciliationQuery();
   return (
     <Page title={t.payments} hint={t.hint}>
@@ -61,9 +59,9 @@ function PaymentsPage() {
         <Panel title={t.overdue}>
           <Loaded query={overdue}>{({ payments }) => <OverdueTable payments={payments} />}</Loaded>
         </Panel>
-        <Panel title={t.inDoubt}>
-          <Loaded query={inDoubt}>{(loads) => <LoadsInDoubt loads={loads} />}</Loaded>
-        </Panel>
+        {paymentPanels.map((panel, index) => (
+          <panel.Panel key={index} />
+        ))}
         <Panel title={t.differences}>
           <Loaded query={reconciliation}>{(found) => <Differences {...found} />}</Loaded>
         </Panel>

@@ -8,18 +8,11 @@ export const {
   useOverduePaymentsQuery,
   useReconciliationQuery,
   useRefundMutation,
-  useLoadsInDoubtQuery,
-  useSettleLoadMutation,
 } = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
     paymentSearch: build.query({ ...route('GET /v1/staff/payments'), providesTags: tags }),
     overduePayments: build.query(route('GET /v1/staff/payments/overdue')),
     reconciliation: build.query(route('GET /v1/staff/payments/reconciliation')),
-    loadsInDoubt: build.query({ ...route('GET /v1/staff/loads/in-doubt'), providesTags: tags }),
-    settleLoad: build.mutation({
-      ...route('POST /v1/staff/loads/:id/settle'),
-      invalidatesTags: tags,
-    }),
     refund: build.mutation({
       ...route('POST /v1/staff/payments/:id/refund'),
       invalidatesTags: tags,

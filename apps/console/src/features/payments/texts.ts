@@ -1,4 +1,4 @@
-import { defineTexts, LOAD_DOUBT_HOURS, PAYMENT_HOLD_MINUTES } from '@city/domain';
+import { defineTexts, PAYMENT_HOLD_MINUTES } from '@city/domain';
 
 export const texts = defineTexts({
   en: {
@@ -25,17 +25,6 @@ export const texts = defineTexts({
     overdue: `Pending for over ${PAYMENT_HOLD_MINUTES} minutes`,
     overdueHint: 'The server keeps asking the bank, and refunds any money that still arrives.',
     noneOverdue: 'No payment is overdue',
-    inDoubt: `Recharges in doubt for over ${LOAD_DOUBT_HOURS} hours`,
-    inDoubtHint:
-      'The card may be lost. Ask the operator whether the amount arrived, and record its answer.',
-    noneInDoubt: 'No recharge is in doubt',
-    paid: 'Paid',
-    account: 'Card or account',
-    accountKinds: { fareCard: 'nol', toll: 'Salik' },
-    arrived: 'It arrived',
-    neverArrived: 'It never will',
-    markArrived: 'Record as arrived',
-    arrivedConsequence: 'The payer is told, and the amount can no longer be refunded.',
     differences: 'Differences from the bank’s records',
     comparedUpTo: (day: string) => `Every payment up to ${day} has been compared.`,
     notCompared: 'No day has been compared yet.',
@@ -75,16 +64,6 @@ export const texts = defineTexts({
     overdue: `معلّقة منذ أكثر من ${PAYMENT_HOLD_MINUTES} دقيقة`,
     overdueHint: 'يواصل الخادم الاستعلام من البنك، ويردّ أي مبلغ يصل لاحقًا.',
     noneOverdue: 'لا توجد دفعات متأخرة',
-    inDoubt: `تعبئات غير مؤكدة منذ أكثر من ${LOAD_DOUBT_HOURS} ساعة`,
-    inDoubtHint: 'ربما فُقدت البطاقة. اسأل المشغّل عن وصول المبلغ، ثم سجّل ردّه.',
-    noneInDoubt: 'لا توجد تعبئات غير مؤكدة',
-    paid: 'وقت الدفع',
-    account: 'البطاقة أو الحساب',
-    accountKinds: { fareCard: 'نول', toll: 'سالك' },
-    arrived: 'وصل المبلغ',
-    neverArrived: 'لن يصل',
-    markArrived: 'تسجيل وصوله',
-    arrivedConsequence: 'يُبلَّغ المتعامل بذلك، ولا يمكن ردّ المبلغ بعدها.',
     differences: 'الفروق عن سجلات البنك',
     comparedUpTo: (day) => `تمت مطابقة كل الدفعات حتى ${day}.`,
     notCompared: 'لم تتم مطابقة أي يوم بعد.',

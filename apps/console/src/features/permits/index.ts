@@ -1,1 +1,5 @@
-export { permitsSection } from './section.ts';
+import { defineFeature } from '../../define-feature.ts';
+import { refusals } from './refusals.ts';
+import { permitsSection } from './section.ts';
+
+export const permits = defineFeature({ sections: [permitsSection], refusals });

@@ -1,5 +1,4 @@
-import { PERMIT_STATUS_TONES } from '@city/client';
-import { PERMIT_NAMES, PERMIT_STATUS_NAMES } from '@city/domain';
+import { PERMIT_NAMES, PERMIT_STATUS_NAMES, PERMIT_STATUS_TONES } from '@city/domain';
 import { BadgeCheck } from 'lucide-react';
 import { deskSection } from '../cases/index.ts';
 import { PermitCase } from './permit-case.tsx';

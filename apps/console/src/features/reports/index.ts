@@ -1,1 +1,4 @@
-export { reportsSection } from './section.ts';
+import { defineFeature } from '../../define-feature.ts';
+import { reportsSection } from './section.ts';
+
+export const reports = defineFeature({ sections: [reportsSection] });

@@ -1,5 +1,4 @@
-import { REPORT_STATUS_TONES } from '@city/client';
-import { REPORT_CATEGORY_NAMES, REPORT_STATUS_NAMES } from '@city/domain';
+import { REPORT_CATEGORY_NAMES, REPORT_STATUS_NAMES, REPORT_STATUS_TONES } from '@city/domain';
 import { Megaphone } from 'lucide-react';
 import { deskSection } from '../cases/index.ts';
 import { OpenReportsMap } from './open-reports-map.tsx';

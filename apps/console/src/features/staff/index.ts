@@ -1,4 +1,9 @@
+import { defineFeature } from '../../define-feature.ts';
+import { refusals } from './refusals.ts';
+import { staffSection } from './staff-page.tsx';
+
 export { useMembersQuery, useMeQuery } from './queries.ts';
 export { StaffGate } from './staff-gate.tsx';
-export { staffSection } from './staff-page.tsx';
 export { useDraft, useDraftForm } from './use-draft.ts';
+
+export const staff = defineFeature({ sections: [staffSection], refusals });

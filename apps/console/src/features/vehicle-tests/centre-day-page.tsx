@@ -1,12 +1,13 @@
-import {
-  BOOKING_STATUS_TONES,
-  useByServerClock,
-  useFormat,
-  useLocale,
-  useTexts,
-} from '@city/client';
+import { useByServerClock, useFormat, useLocale, useTexts } from '@city/client';
 import type { BookingSummary } from '@city/contract';
-import { BOOKING_STATUS_NAMES, dubaiDate, localise, MINUTE_MS, sortPlaces } from '@city/domain';
+import {
+  BOOKING_STATUS_NAMES,
+  BOOKING_STATUS_TONES,
+  dubaiDate,
+  localise,
+  MINUTE_MS,
+  sortPlaces,
+} from '@city/domain';
 import { Group, NativeSelect, Stack, TextInput } from '@mantine/core';
 import { useLocalStorage } from '@mantine/hooks';
 import { CalendarDays, Wrench } from 'lucide-react';

@@ -1,8 +1,12 @@
-import { deferredScreen } from '../../defer.tsx';
+import { AccountsScreen } from '../../features/accounts/accounts-screen.tsx';
+import { HistoryRow } from '../../features/history/index.ts';
+import { RewardsSummary } from '../../features/rewards/rewards-screen.tsx';
 
-export default deferredScreen(({ AccountsScreen, HistoryRow, RewardsSummary }) => (
-  <AccountsScreen>
-    <RewardsSummary />
-    <HistoryRow />
-  </AccountsScreen>
-));
+export default function AccountsTab() {
+  return (
+    <AccountsScreen>
+      <RewardsSummary />
+      <HistoryRow />
+    </AccountsScreen>
+  );
+}

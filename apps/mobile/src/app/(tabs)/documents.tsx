@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../defer.tsx';
-
-export default deferredScreen(({ DocumentsScreen }) => <DocumentsScreen />);
+export { DocumentsScreen as default } from '../../features/documents/documents-screen.tsx';

@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../defer.tsx';
-
-export default deferredScreen(({ ZonesScreen }) => <ZonesScreen />);
+export { ZonesScreen as default } from '../../features/zones/zones-screen.tsx';

@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../defer.tsx';
-
-export default deferredScreen(({ ServicesScreen }) => <ServicesScreen />);
+export { ServicesScreen as default } from '../../features/services/services-screen.tsx';

@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../defer.tsx';
-
-export default deferredScreen(({ LicenceScreen }) => <LicenceScreen />);
+export { LicenceScreen as default } from '../../features/licence/licence-screen.tsx';

@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../defer.tsx';
-
-export default deferredScreen(({ ChannelsScreen }) => <ChannelsScreen />);
+export { ChannelsScreen as default } from '../../features/notifications/channels-screen.tsx';

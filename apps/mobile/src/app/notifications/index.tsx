@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../defer.tsx';
-
-export default deferredScreen(({ InboxScreen }) => <InboxScreen />);
+export { InboxScreen as default } from '../../features/notifications/inbox-screen.tsx';

@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../defer.tsx';
-
-export default deferredScreen(({ StartParkingScreen }) => <StartParkingScreen />);
+export { StartParkingScreen as default } from '../../features/parking/start-parking-screen.tsx';

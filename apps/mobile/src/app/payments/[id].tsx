@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../defer.tsx';
-
-export default deferredScreen(({ PurchaseScreen }) => <PurchaseScreen />);
+export { PurchaseScreen as default } from '../../features/payments/purchase-screen.tsx';

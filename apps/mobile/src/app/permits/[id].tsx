@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../defer.tsx';
-
-export default deferredScreen(({ PermitScreen }) => <PermitScreen />);
+export { PermitScreen as default } from '../../features/permits/permit-screen.tsx';

@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../defer.tsx';
-
-export default deferredScreen(({ ApplyScreen }) => <ApplyScreen />);
+export { ApplyScreen as default } from '../../features/permits/apply-screen.tsx';

@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../defer.tsx';
-
-export default deferredScreen(({ PermitsScreen }) => <PermitsScreen />);
+export { PermitsScreen as default } from '../../features/permits/permits-screen.tsx';

@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../defer.tsx';
-
-export default deferredScreen(({ DeleteAccountScreen }) => <DeleteAccountScreen />);
+export { DeleteAccountScreen as default } from '../../features/privacy/delete-account-screen.tsx';

@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../defer.tsx';
-
-export default deferredScreen(({ PrivacyScreen }) => <PrivacyScreen />);
+export { PrivacyScreen as default } from '../../features/privacy/privacy-screen.tsx';

@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../defer.tsx';
-
-export default deferredScreen(({ ReportScreen }) => <ReportScreen />);
+export { ReportScreen as default } from '../../features/reports/report-screen.tsx';

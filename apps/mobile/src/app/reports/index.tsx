@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../defer.tsx';
-
-export default deferredScreen(({ ReportsScreen }) => <ReportsScreen />);
+export { ReportsScreen as default } from '../../features/reports/reports-screen.tsx';

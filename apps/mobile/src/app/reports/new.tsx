@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../defer.tsx';
-
-export default deferredScreen(({ NewReportScreen }) => <NewReportScreen />);
+export { NewReportScreen as default } from '../../features/reports/new-report-screen.tsx';

@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../defer.tsx';
-
-export default deferredScreen(({ PassScreen }) => <PassScreen />);
+export { PassScreen as default } from '../../features/vehicle-tests/pass-screen.tsx';

@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../defer.tsx';
-
-export default deferredScreen(({ BookScreen }) => <BookScreen />);
+export { BookScreen as default } from '../../features/vehicle-tests/book-screen.tsx';

@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../defer.tsx';
-
-export default deferredScreen(({ BookingsScreen }) => <BookingsScreen />);
+export { BookingsScreen as default } from '../../features/vehicle-tests/bookings-screen.tsx';

@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../defer.tsx';
-
-export default deferredScreen(({ VehicleScreen }) => <VehicleScreen />);
+export { VehicleScreen as default } from '../../features/vehicles/vehicle-screen.tsx';

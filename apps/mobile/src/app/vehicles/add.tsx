@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../defer.tsx';
-
-export default deferredScreen(({ AddVehicleScreen }) => <AddVehicleScreen />);
+export { AddVehicleScreen as default } from '../../features/vehicles/add-vehicle-screen.tsx';

@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../defer.tsx';
-
-export default deferredScreen(({ VehiclesScreen }) => <VehiclesScreen />);
+export { VehiclesScreen as default } from '../../features/vehicles/vehicles-screen.tsx';

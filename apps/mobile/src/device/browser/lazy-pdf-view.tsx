@@ -2,7 +2,7 @@ import { ScrollView } from 'react-native';
 import { onDemand } from '../on-demand.ts';
 import type { PdfViewProps } from '../pdf-view.ts';
 
-const usePdfPages = onDemand(() => import('@city/client/pdf-pages'));
+const { useCode: usePdfPages } = onDemand(() => import('@city/client/pdf-pages'));
 
 export function LazyPdfView({ uri, ...states }: PdfViewProps) {
   const { code } = usePdfPages();

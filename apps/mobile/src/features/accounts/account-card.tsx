@@ -1,8 +1,9 @@
 import type { LinkedAccount } from '@city/contract';
+import type { LoadMethod } from '@city/domain';
 import { router } from 'expo-router';
 import Nfc from 'lucide-react-native/icons/nfc';
 import { useState } from 'react';
-import { ConfirmRequestSheet } from '../../api/deferred.ts';
+import { ConfirmRequestSheet } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { Button, Card, Column, LinkButton, Notice } from '../../ui/index.ts';
 import { Balance } from './balances.tsx';
@@ -17,7 +18,7 @@ export function AccountCard({ account }: { account: LinkedAccount }) {
   const words = t.kinds[account.kind];
   const canTap = useHasNfc() && account.kind === 'fareCard';
   const [isUnlinking, setIsUnlinking] = useState(false);
-  const link = rechargeLink(account.kind);
+  const recharge = (method?: LoadMethod) => router.navigate(rechargeLink(account.kind, { method }));
   return (
     <Card style={{ paddingTop: 4, gap: 8 }}>
       <AccountSummary item={account}>
@@ -30,14 +31,8 @@ export function AccountCard({ account }: { account: LinkedAccount }) {
       <Balance account={account} large />
       {account.isStale && <Notice tone="warning" text={words.stale} />}
       <Column gap={8} style={{ marginTop: 4 }}>
-        {canTap && (
-          <Button icon={Nfc} label={t.rechargeByTap} onPress={() => router.navigate(link)} />
-        )}
-        <Button
-          kind="secondary"
-          label={words.topUp}
-          onPress={() => router.navigate(`${link}?method=number`)}
-        />
+        {canTap && <Button icon={Nfc} label={t.rechargeByTap} onPress={() => recharge()} />}
+        <Button kind="secondary" label={words.topUp} onPress={() => recharge('number')} />
       </Column>
       {isUnlinking && <UnlinkSheet account={account} onClose={() => setIsUnlinking(false)} />}
     </Card>

@@ -24,10 +24,10 @@ export function AccountSummary({
 }
 
 function form(order: OrderOf<'fareCardRecharge' | 'tollRecharge'>) {
-  const amount = `amount=${order.amountFils / 100}`;
+  const amount = order.amountFils / 100;
   return order.product === 'tollRecharge'
-    ? `${rechargeLink('toll')}?${amount}`
-    : `${rechargeLink('fareCard')}?${amount}&method=${order.method}`;
+    ? rechargeLink('toll', { amount })
+    : rechargeLink('fareCard', { amount, method: order.method });
 }
 
 export const rechargeView = {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { launchSignedIn, tap, type } from '../../../../../test/screens/index.tsx';
+import { parts } from '../../features.ts';
 import { offerOf } from './offers.ts';
 
 test('a reply’s button opens its screen, filled in', async () => {
@@ -20,11 +21,15 @@ test.each([
   { name: 'parking.start', params: { zone: '../profile' } },
   { name: 'history', params: { redirect: 'elsewhere' } },
 ])('%j gets no button', (action) => {
-  expect(offerOf(action, [])).toBeUndefined();
+  expect(offerOf(parts, action, undefined)).toBeUndefined();
 });
 
 test('extending goes straight to the session only when there is just one', () => {
   const extend = { name: 'parking.extend', params: { minutes: 60 } };
-  expect(offerOf(extend, ['a'])?.link).toBe('/parking/sessions/a/extend?minutes=60');
-  expect(offerOf(extend, ['a', 'b'])?.link).toMatch(/^\/parking\/sessions\?/);
+  expect(offerOf(parts, extend, { activeSessions: [{ id: 'a' }] })?.link).toBe(
+    '/parking/sessions/a/extend?minutes=60',
+  );
+  expect(offerOf(parts, extend, { activeSessions: [{ id: 'a' }, { id: 'b' }] })?.link).toMatch(
+    /^\/parking\/sessions\?/,
+  );
 });

@@ -1,10 +1,14 @@
+import { useParts } from '@city/client';
 import type { ChatMessage } from '@city/contract';
 import { isArabic } from '@city/domain';
 import { router } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import { LocaleContext, useLocale } from '../../i18n/index.ts';
 import { Button, Card, Text } from '../../ui/index.ts';
+import { useHome } from '../dashboard/index.ts';
+import type { EntranceParts } from '../services/index.ts';
 import { offerOf } from './offers.ts';
+import type { AssistantParts } from './parts.ts';
 
 export function Bubble({
   role,
@@ -33,18 +37,12 @@ export function Bubble({
   );
 }
 
-export function MessageBubble({
-  message,
-  runningSessionIds,
-}: {
-  message: ChatMessage;
-  runningSessionIds: string[];
-}) {
+export function MessageBubble({ message }: { message: ChatMessage }) {
+  const parts = useParts<AssistantParts & EntranceParts>();
+  const home = useHome();
   const locale = useLocale();
   const { role, text, action, choices } = message;
-  const offers = (action ? [action] : choices).flatMap(
-    (each) => offerOf(each, runningSessionIds) ?? [],
-  );
+  const offers = (action ? [action] : choices).flatMap((each) => offerOf(parts, each, home) ?? []);
   return (
     <Bubble role={role} text={text}>
       {offers.map(({ name, link }) => (

@@ -1,3 +1,4 @@
+import { linkTo } from '@city/domain';
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useMemo, type PropsWithChildren } from 'react';
@@ -8,7 +9,7 @@ import { texts } from './texts.ts';
 export function ChatButtonProvider({ children }: PropsWithChildren) {
   const label = useTexts(texts).open;
   const action = useMemo(
-    () => ({ icon: MessageCircle, label, onPress: () => router.navigate('/assistant') }),
+    () => ({ icon: MessageCircle, label, onPress: () => router.navigate(linkTo('/assistant')) }),
     [label],
   );
   return <FloatingActionContext value={action}>{children}</FloatingActionContext>;

@@ -1,13 +1,11 @@
-import { MAX_CHAT_MESSAGE_LENGTH } from '@city/domain';
+import { linkTo, MAX_CHAT_MESSAGE_LENGTH } from '@city/domain';
 import { router } from 'expo-router';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useRef, type ComponentRef } from 'react';
 import { ScrollView } from 'react-native';
 import { Loaded, useIsOffline } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { Input } from '../../ui/deferred.ts';
-import { Button, IconButton, metrics, Row, Screen } from '../../ui/index.ts';
-import { useDashboardQuery } from '../dashboard/index.ts';
+import { Button, IconButton, Input, metrics, Row, Screen } from '../../ui/index.ts';
 import { Bubble, MessageBubble } from './bubble.tsx';
 import { useThreadQuery } from './queries.ts';
 import { texts } from './texts.ts';
@@ -18,7 +16,6 @@ export function ChatScreen() {
   const thread = useThreadQuery();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const { draft, setDraft, send, waitingText, failure } = useComposer();
-  const runningSessionIds = useDashboardQuery().data?.activeSessions.map(({ id }) => id) ?? [];
   const isOffline = useIsOffline();
   const showLatest = () => {
     const hasBegun = Boolean(thread.data?.length || waitingText || failure);
@@ -64,13 +61,7 @@ export function ChatScreen() {
         {(thread.data || !isOffline) && (
           <Loaded query={thread}>
             {(messages) =>
-              messages.map((message) => (
-                <MessageBubble
-                  key={message.id}
-                  message={message}
-                  runningSessionIds={runningSessionIds}
-                />
-              ))
+              messages.map((message) => <MessageBubble key={message.id} message={message} />)
             }
           </Loaded>
         )}
@@ -90,7 +81,7 @@ export function ChatScreen() {
         {failure && !isOffline && <Bubble role="bot" text={t.busy} />}
         {isOffline && (
           <Bubble role="bot" text={t.offline}>
-            <Button label={t.allServices} onPress={() => router.dismissTo('/services')} />
+            <Button label={t.allServices} onPress={() => router.dismissTo(linkTo('/services'))} />
           </Bubble>
         )}
       </ScrollView>

@@ -49,7 +49,9 @@ export const sessionSlice = createSlice({
       ...session,
       mayOweSignOut: payload,
     }),
-    signedOut: ({ locale }) => ({ ...initialState, isRestored: true, locale }),
+    // The first reason stands, since the requests that were under way then find the sign-in gone.
+    signedOut: (session, { payload: signIn }: PayloadAction<SignInProgress>) =>
+      session.profile ? { ...session, profile: undefined, signIn } : session,
   },
 });
 

@@ -8,7 +8,7 @@ import {
   profileReceived,
   restored,
   signedOut,
-  signInProgressed,
+  type SignInProgress,
   type WithSession,
 } from './session-slice.ts';
 
@@ -64,7 +64,7 @@ export const keepProfile =
 
 /** Wipes before Welcome shows, since that is when people close the app. */
 export const forgetUser =
-  ({ withUnsentOf }: { withUnsentOf?: string } = {}): Thunk =>
+  (reason: SignInProgress, withUnsentOf?: string): Thunk =>
   async (dispatch, _, { client, device, storage }) => {
     const wipe = () =>
       Promise.all([
@@ -75,19 +75,14 @@ export const forgetUser =
     // Not awaited, since giving up the push token can wait for a connection.
     void device.notifications.forgetUser();
     await Promise.all([client.forgetTokens(), wipe()]);
-    dispatch(signedOut());
+    dispatch(signedOut(reason));
     dispatch(api.util.resetApiState());
     // Until the reset, an answer that was under way could still be saved.
     await wipe();
     device.pickers.forgetUser();
   };
 
-export const accountDeleted =
-  (userId: string): Thunk =>
-  async (dispatch) => {
-    await dispatch(forgetUser({ withUnsentOf: userId }));
-    dispatch(signInProgressed({ step: 'deleted' }));
-  };
+export const accountDeleted = (userId: string) => forgetUser({ step: 'deleted' }, userId);
 
 /** An account can be deleted from another phone, and after its sign-in here has expired. */
 export const dropWorkOfDeletedAccounts =
@@ -108,9 +103,8 @@ export const dropWorkOfDeletedAccounts =
 
 export const signInLost = (): Thunk<void, WithSession> => async (dispatch, getState) => {
   if (!getState().session.profile) return;
-  await dispatch(forgetUser());
-  dispatch(
-    signInProgressed({ step: 'failed', failure: { code: 'signInRequired', params: undefined } }),
+  await dispatch(
+    forgetUser({ step: 'failed', failure: { code: 'signInRequired', params: undefined } }),
   );
   await dispatch(dropWorkOfDeletedAccounts());
 };

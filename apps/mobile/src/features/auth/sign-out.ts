@@ -53,7 +53,7 @@ export const signOut =
       await saveUnfinished(device, [...(await readUnfinished(device)), tokens.refreshToken]).catch(
         () => {},
       );
-    await dispatch(forgetUser({ withUnsentOf: getState().session.profile?.id }));
+    await dispatch(forgetUser({ step: 'idle' }, getState().session.profile?.id));
 
     const logoutUrl = await dispatch(finishSignOuts).catch(() => undefined);
     if (logoutUrl) logoutPage?.show(logoutUrl).catch(() => {});

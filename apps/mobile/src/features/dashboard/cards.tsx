@@ -1,7 +1,7 @@
+import { useParts } from '@city/client';
 import type { Dashboard } from '@city/contract';
 import type { Persona } from '@city/domain';
 import { Fragment } from 'react';
-import { useParts } from '../../api/index.ts';
 import type { DashboardParts } from './parts.ts';
 
 /** These lead for everyone: money in the air, then time running, then whatever else needs doing. */

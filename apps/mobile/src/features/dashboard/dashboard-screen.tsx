@@ -1,12 +1,13 @@
-import { dubaiHour, PERSONAS, quickAccess } from '@city/domain';
+import { useParts } from '@city/client';
+import { dubaiHour, linkTo, PERSONAS, quickAccess } from '@city/domain';
 import { router } from 'expo-router';
 import User from 'lucide-react-native/icons/user';
 import type { PropsWithChildren } from 'react';
-import { Loaded, useAppDispatch, useByServerClock, useParts } from '../../api/index.ts';
+import { Loaded, useAppDispatch, useByServerClock } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { IconButton, Screen } from '../../ui/index.ts';
+import { useProfile } from '../auth/index.ts';
 import { InboxButton } from '../notifications/index.ts';
-import { useProfile } from '../profile/index.ts';
 import { QuickAccess } from '../services/index.ts';
 import { Cards } from './cards.tsx';
 import type { DashboardParts } from './parts.ts';
@@ -43,7 +44,11 @@ export function DashboardScreen({ children }: PropsWithChildren) {
       actions={
         <>
           <InboxButton hasUnread={query.data?.hasUnread ?? false} />
-          <IconButton icon={User} label={t.profile} onPress={() => router.navigate('/profile')} />
+          <IconButton
+            icon={User}
+            label={t.profile}
+            onPress={() => router.navigate(linkTo('/profile'))}
+          />
         </>
       }
       onRefresh={refresh}

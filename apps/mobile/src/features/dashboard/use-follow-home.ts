@@ -1,12 +1,7 @@
+import { useParts } from '@city/client';
 import { SECOND_MS } from '@city/domain';
 import { usePathname } from 'expo-router';
-import {
-  useIsServerTimeKnown,
-  useOnChange,
-  useParts,
-  useReadAhead,
-  useRetryWhile,
-} from '../../api/index.ts';
+import { useIsServerTimeKnown, useOnChange, useReadAhead, useRetryWhile } from '../../api/index.ts';
 import type { DashboardParts } from './parts.ts';
 import { useDashboardQuery } from './queries.ts';
 

@@ -1,12 +1,8 @@
+import { useParts } from '@city/client';
 import type { DocumentSummary } from '@city/contract';
 import { DOCUMENT_KINDS, type DocumentKind } from '@city/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import CarFront from 'lucide-react-native/icons/car-front';
 import FileText from 'lucide-react-native/icons/file-text';
-import IdCard from 'lucide-react-native/icons/id-card';
-import QrCode from 'lucide-react-native/icons/qr-code';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { Loaded, useRefetchOnRevisit } from '../../api/index.ts';
 import { useLocale, useTexts } from '../../i18n/index.ts';
 import {
@@ -21,19 +17,12 @@ import {
   Section,
   type Glyph,
 } from '../../ui/index.ts';
-import { HistoryRow } from '../history/deferred.ts';
-import { LicenceCard } from './licence-card.tsx';
+import { HistoryRow } from '../history/index.ts';
+import { DocumentCard } from './document-card.tsx';
 import { documentLink } from './links.ts';
+import type { DocumentParts } from './parts.ts';
 import { useDocumentsQuery } from './queries.ts';
 import { texts } from './texts.ts';
-
-const ICONS: Record<DocumentKind, Glyph> = {
-  licence: IdCard,
-  registration: CarFront,
-  permit: BadgeCheck,
-  testPass: QrCode,
-  receipt: ReceiptText,
-};
 
 /** A link's `kind` narrows it to those documents. */
 export function DocumentsScreen() {
@@ -62,20 +51,33 @@ export function DocumentsScreen() {
 
 function Groups({ documents, only }: { documents: DocumentSummary[]; only?: DocumentKind }) {
   const t = useTexts(texts);
-  const groups = (only ? [only] : DOCUMENT_KINDS)
-    .map((kind) => ({ kind, members: documents.filter((document) => document.kind === kind) }))
-    .filter(({ members }) => members.length > 0);
+  const locale = useLocale();
+  const kinds = useParts<DocumentParts>().documents;
+  const groups = [...new Set(documents.map(({ kind }) => kind))]
+    .filter((kind) => kind === (only ?? kind))
+    .map((kind) => ({
+      kind,
+      ...kinds[kind],
+      members: documents.filter((document) => document.kind === kind),
+    }));
 
   if (groups.length === 0)
-    return <EmptyState icon={FileText} title={t.none} hint={t.noneHints[only ?? 'any']} />;
-  return groups.map(({ kind, members }) =>
-    kind === 'licence' ? (
-      members.map((licence) => <LicenceCard key={licence.id} licence={licence} />)
+    return (
+      <EmptyState
+        icon={FileText}
+        title={t.none}
+        hint={only ? kinds[only].noneHint[locale] : t.noneHint}
+      />
+    );
+
+  return groups.map(({ kind, icon, heading, members }) =>
+    members.every(({ facts }) => facts) ? (
+      members.map((document) => <DocumentCard key={document.id} document={document} icon={icon} />)
     ) : (
-      <Section key={kind} title={t.groups[kind]}>
+      <Section key={kind} title={heading[locale]}>
         <RowGroup>
           {members.map((document) => (
-            <DocumentRow key={document.id} document={document} />
+            <DocumentRow key={document.id} document={document} icon={icon} />
           ))}
         </RowGroup>
       </Section>
@@ -83,12 +85,12 @@ function Groups({ documents, only }: { documents: DocumentSummary[]; only?: Docu
   );
 }
 
-function DocumentRow({ document }: { document: DocumentSummary }) {
+function DocumentRow({ document, icon }: { document: DocumentSummary; icon: Glyph }) {
   const locale = useLocale();
-  const { kind, title, subject = title, detail, standing } = document;
+  const { title, subject = title, detail, standing } = document;
   return (
     <ListRow
-      leading={<IconTile of={ICONS[kind]} />}
+      leading={<IconTile of={icon} />}
       title={subject[locale]}
       detail={detail[locale]}
       trailing={

@@ -1,6 +1,5 @@
 import type { DocumentSummary } from '@city/contract';
-import { downloadOnce } from '../../api/deferred.ts';
-import { api, opensFromCopy, route, task, type Services } from '../../api/index.ts';
+import { api, downloadOnce, opensFromCopy, route, task, type Services } from '../../api/index.ts';
 import { placeOf } from './stored-files.ts';
 
 const tags = ['documents', 'payments'] as const;

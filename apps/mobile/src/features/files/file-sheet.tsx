@@ -2,8 +2,7 @@ import { Image } from 'react-native';
 import { NotLoaded, useUnreadableCopy } from '../../api/index.ts';
 import { useDevice } from '../../device/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { Sheet } from '../../ui/deferred.ts';
-import { Notice, Skeleton } from '../../ui/index.ts';
+import { Notice, Sheet, Skeleton } from '../../ui/index.ts';
 import { pdfPlace, useFileUriQuery, type Source } from './local-copies.ts';
 import { texts } from './texts.ts';
 

@@ -1,5 +1,4 @@
-import { downloadOnce } from '../../api/deferred.ts';
-import { api, task, type Services } from '../../api/index.ts';
+import { api, downloadOnce, task, type Services } from '../../api/index.ts';
 
 const DOWNLOADS = 'photos';
 

@@ -1,3 +1,4 @@
+import { linkTo } from '@city/domain';
 import { router } from 'expo-router';
 import ListIcon from 'lucide-react-native/icons/list';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -6,7 +7,8 @@ import { IconTile, ListRow, RowGroup } from '../../ui/index.ts';
 import { useReceiptsQuery } from './queries.ts';
 import { texts } from './texts.ts';
 
-export const openReceipt = (id: string) => router.navigate(`/documents/receipt/${id}`);
+export const openReceipt = (id: string) =>
+  router.navigate(linkTo('/documents/:kind/:id', { kind: 'receipt', id }));
 
 export function HistoryRow() {
   const t = useTexts(texts);
@@ -16,7 +18,7 @@ export function HistoryRow() {
         leading={<IconTile of={ListIcon} />}
         title={t.title}
         detail={t.summary}
-        onPress={() => router.navigate('/history')}
+        onPress={() => router.navigate(linkTo('/history'))}
       />
     </RowGroup>
   );

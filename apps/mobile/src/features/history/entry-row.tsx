@@ -1,5 +1,5 @@
 import type { HistoryEntry } from '@city/contract';
-import { PURCHASE_STANDINGS } from '@city/domain';
+import { linkTo, PURCHASE_STANDINGS } from '@city/domain';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useFormat, useLocale } from '../../i18n/index.ts';
@@ -15,7 +15,8 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: HistoryEntry 
   const isPaid = stage === 'delivered';
   const isVoid = stage === 'failed' || stage === 'refunded';
   // What was never paid can be resumed or tried again.
-  const open = () => (receiptRef ? openReceipt(id) : router.navigate(`/payments/${id}`));
+  const open = () =>
+    receiptRef ? openReceipt(id) : router.navigate(linkTo('/payments/:id', { id }));
   return (
     <Touchable onPress={open} style={{ paddingVertical: 12, gap: 2 }}>
       <Row spread wrap style={{ rowGap: 0 }}>

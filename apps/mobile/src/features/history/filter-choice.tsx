@@ -1,12 +1,12 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { Sheet } from '../../ui/deferred.ts';
 import {
   ChoiceRow,
   Icon,
   metrics,
   Row,
   RowGroup,
+  Sheet,
   Text,
   Touchable,
   useColors,

@@ -9,12 +9,12 @@ import Download from 'lucide-react-native/icons/download';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { FailureNotice, Loaded, useByServerClock } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
-import { List } from '../../ui/deferred.ts';
 import {
   Button,
   Card,
   Column,
   EmptyState,
+  List,
   Notice,
   Row,
   Screen,

@@ -4,8 +4,7 @@ import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 import { useFailureText } from '../../api/index.ts';
 import { commonTexts, useTexts } from '../../i18n/index.ts';
-import { Sheet, TextField, textRule } from '../../ui/deferred.ts';
-import { Button, Card } from '../../ui/index.ts';
+import { Button, Card, Sheet, TextField, textRule } from '../../ui/index.ts';
 import { texts } from './texts.ts';
 
 interface Destination {

@@ -1,11 +1,13 @@
-import { DELIVERY_METHODS, needsRenewing, RENEWAL_STATUSES } from '@city/domain';
+import { DELIVERY_METHODS, linkTo, needsRenewing, RENEWAL_STATUSES } from '@city/domain';
+import IdCard from 'lucide-react-native/icons/id-card';
 import { serverNow } from '../../api/index.ts';
-import { defineService } from '../../define-service.ts';
+import { defineFeature } from '../../define-feature.ts';
 import { licenceCards } from './alerts.tsx';
 import { renewalView } from './product-view.tsx';
 import { licenceApi } from './queries.ts';
+import { refusals } from './refusals.ts';
 
-export const licence = defineService({
+export const licence = defineFeature({
   products: { licenceRenewal: renewalView },
   homeCards: [licenceCards],
   readAhead: [
@@ -27,4 +29,24 @@ export const licence = defineService({
       },
     },
   ],
+  refusals,
+  entrances: { renewLicence: { icon: IdCard, link: linkTo('/licence') } },
+  offers: { 'licence.renew': 'renewLicence' },
+  documents: {
+    licence: {
+      icon: IdCard,
+      heading: { en: 'Licence', ar: 'الرخصة' },
+      noneHint: {
+        en: 'A licence appears here when the registry lists one under your Emirates ID.',
+        ar: 'تظهر الرخصة هنا إذا كانت مسجلة بهويتك الإماراتية.',
+      },
+    },
+  },
+  deletionObstacles: {
+    renewal: {
+      link: linkTo('/licence'),
+      en: { title: 'Your licence renewal', detail: 'The registry is still working on it.' },
+      ar: { title: 'تجديد رخصتك', detail: 'ما زال الطلب قيد المعالجة.' },
+    },
+  },
 });

@@ -10,7 +10,7 @@ import { asFailure, Loaded, serverNow, useFailureText } from '../../api/index.ts
 import { commonTexts, useFormat, useTexts } from '../../i18n/index.ts';
 import { EmptyState, Fact, Notice, RowGroup, Screen } from '../../ui/index.ts';
 import { locationsLink } from '../locations/index.ts';
-import { PayButton, PaymentMethod, useCheckout } from '../payments/deferred.ts';
+import { PayButton, PaymentMethod, useCheckout } from '../payments/index.ts';
 import { RenewalAlert } from './alerts.tsx';
 import { DeliveryChoice } from './delivery-choice.tsx';
 import { LicenceCard } from './licence-card.tsx';

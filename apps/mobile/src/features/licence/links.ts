@@ -1,2 +1,4 @@
-export const LICENCE_LINK = '/licence';
-export const renewalLink = (id: string) => `${LICENCE_LINK}/renewals/${id}`;
+import { linkTo } from '@city/domain';
+
+export const LICENCE_LINK = linkTo('/licence');
+export const renewalLink = (id: string) => linkTo('/licence/renewals/:id', { id });

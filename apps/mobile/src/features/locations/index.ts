@@ -1,11 +1,16 @@
-import { LOCATION_CATEGORIES } from '@city/domain';
-import { defineService } from '../../define-service.ts';
+import { linkTo, LOCATION_CATEGORIES } from '@city/domain';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { defineFeature, running } from '../../define-feature.ts';
+import { useLocationsAhead } from './queries.ts';
 
 export { Directions } from './directions.tsx';
 export { locationsLink } from './links.ts';
 export { Distance, OrderNotice, useNearestFirst } from './nearest-first.tsx';
 export { useLocationsQuery } from './queries.ts';
 
-export const locations = defineService({
+export const locations = defineFeature({
   knownValues: [{ 'GET /v1/locations': { category: LOCATION_CATEGORIES } }],
+  entrances: { locations: { icon: MapPin, link: linkTo('/locations') } },
+  offers: { locations: 'locations' },
+  background: running(useLocationsAhead),
 });

@@ -1,3 +1,3 @@
-import type { LocationCategory } from '@city/domain';
+import { linkTo, type LocationCategory } from '@city/domain';
 
-export const locationsLink = (category: LocationCategory) => `/locations?category=${category}`;
+export const locationsLink = (category: LocationCategory) => linkTo('/locations', { category });

@@ -2,8 +2,7 @@ import type { Place } from '@city/contract';
 import { boundsOfPoints, type Point } from '@city/domain';
 import { useMemo } from 'react';
 import { useLocale, useTexts } from '../../i18n/index.ts';
-import { MapCard } from '../../ui/deferred.ts';
-import { Column, metrics } from '../../ui/index.ts';
+import { Column, MapCard, metrics } from '../../ui/index.ts';
 import { texts } from './texts.ts';
 
 const NEAREST_IN_VIEW = 4;

@@ -7,8 +7,7 @@ import {
 } from '@city/domain';
 import { serverNow } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
-import { Sheet } from '../../ui/deferred.ts';
-import { Badge, Fact, Notice, Row, RowGroup, Text } from '../../ui/index.ts';
+import { Badge, Fact, Notice, Row, RowGroup, Sheet, Text } from '../../ui/index.ts';
 import { Directions } from './directions.tsx';
 import { useOpenness } from './location-row.tsx';
 import { texts } from './texts.ts';

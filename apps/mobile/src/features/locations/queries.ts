@@ -10,3 +10,5 @@ export const { useLocationsQuery, usePositionQuery } = api.injectEndpoints({
     position: build.query({ ...task(readPosition), keepUnusedDataFor: 0 }),
   }),
 });
+
+export const useLocationsAhead = () => useLocationsQuery(undefined, { refetchOnFocus: false });

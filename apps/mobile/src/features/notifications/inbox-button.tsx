@@ -1,3 +1,4 @@
+import { linkTo } from '@city/domain';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import { View, type ViewStyle } from 'react-native';
@@ -24,7 +25,7 @@ export function InboxButton({ hasUnread }: { hasUnread: boolean }) {
       <IconButton
         icon={Bell}
         label={hasUnread ? t.unread : t.inbox}
-        onPress={() => router.navigate('/notifications')}
+        onPress={() => router.navigate(linkTo('/notifications'))}
       />
       {hasUnread && <View style={[dot, { backgroundColor: bad, borderColor: surface }]} />}
     </View>

@@ -1,12 +1,21 @@
 import type { Notification } from '@city/contract';
+import { linkTo } from '@city/domain';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Settings from 'lucide-react-native/icons/settings';
 import { useEffect } from 'react';
 import { Loaded, serverNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { List } from '../../ui/deferred.ts';
-import { Badge, EmptyState, IconButton, Row, Screen, Text, Touchable } from '../../ui/index.ts';
+import {
+  Badge,
+  EmptyState,
+  IconButton,
+  List,
+  Row,
+  Screen,
+  Text,
+  Touchable,
+} from '../../ui/index.ts';
 import { useInboxInfiniteQuery, useMarkReadMutation } from './queries.ts';
 import { texts } from './texts.ts';
 
@@ -19,7 +28,7 @@ export function InboxScreen() {
   )?.id;
   const openChannels = {
     label: t.channels,
-    onPress: () => router.navigate('/notifications/channels'),
+    onPress: () => router.navigate(linkTo('/notifications/channels')),
   };
 
   useEffect(() => {

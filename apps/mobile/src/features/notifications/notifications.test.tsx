@@ -1,3 +1,4 @@
+import { linkTo } from '@city/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import {
@@ -12,7 +13,7 @@ async function parkForAnHour(device) {
   await tap('Add a vehicle');
   await tap(/^Add N \d+$/);
   await screen.findByText('Vehicles');
-  await act(async () => router.navigate('/parking/start?zone=Z214'));
+  await act(async () => router.navigate(linkTo('/parking/start?zone=Z214')));
   await tap('Pay AED 4.00');
   expect(device.notifications.requestPermission).not.toHaveBeenCalled();
   await answerInBrowser(device, { choice: 'pay' });
@@ -56,7 +57,7 @@ test('a phone with a push token leaves the reminder to the server, and is cleare
   await tap('Choose how you are told');
   expect(await screen.findByRole('switch', { checked: true })).toBeVisible();
 
-  await act(async () => router.navigate('/profile'));
+  await act(async () => router.navigate(linkTo('/profile')));
   await tap('Sign out');
   await screen.findByText('Sign out?');
   await fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));

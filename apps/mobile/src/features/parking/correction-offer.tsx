@@ -1,12 +1,11 @@
 import type { ParkingSession } from '@city/contract';
-import { correctionDeadline, isCorrectable } from '@city/domain';
+import { correctionDeadline, isCorrectable, linkTo } from '@city/domain';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useByServerClock } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Fact, IconTile, ListRow, RowGroup } from '../../ui/index.ts';
 import { correctionTexts } from './correction-texts.ts';
-import { sessionLink } from './links.ts';
 
 /** Offers the correction while it is open, and afterwards says when it was made. */
 export function CorrectionOffer({ session }: { session: ParkingSession }) {
@@ -23,7 +22,9 @@ export function CorrectionOffer({ session }: { session: ParkingSession }) {
           leading={<IconTile of={Pencil} />}
           title={t.offer}
           detail={t.offerHint(format.time(correctionDeadline(session)))}
-          onPress={() => router.navigate(`${sessionLink(session.id)}/correct`)}
+          onPress={() =>
+            router.navigate(linkTo('/parking/sessions/:id/correct', { id: session.id }))
+          }
         />
       )}
     </RowGroup>

@@ -1,8 +1,7 @@
 import { addMinutes, MINUTE_MS, PARKING_STEP_MINUTES } from '@city/domain';
 import { useNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { Stepper } from '../../ui/deferred.ts';
-import { Card, Chips, Text } from '../../ui/index.ts';
+import { Card, Chips, Stepper, Text } from '../../ui/index.ts';
 import { texts } from './texts.ts';
 
 const PRESET_MINUTES = [30, 60, 120, 240];

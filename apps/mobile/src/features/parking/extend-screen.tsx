@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { Loaded, serverNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Fact, RowGroup, Screen, useLinkParam } from '../../ui/index.ts';
-import { PayButton, PaymentMethod, useCheckout } from '../payments/deferred.ts';
+import { PayButton, PaymentMethod, useCheckout } from '../payments/index.ts';
 import { DurationPicker } from './duration-picker.tsx';
 import { FeeCard } from './fee-card.tsx';
 import { parkAgainLink } from './links.ts';

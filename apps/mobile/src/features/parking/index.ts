@@ -1,12 +1,18 @@
-import { SESSION_STATUSES } from '@city/domain';
-import { defineService } from '../../define-service.ts';
+import { linkTo, SESSION_STATUSES } from '@city/domain';
+import CircleParking from 'lucide-react-native/icons/circle-parking';
+import MapIcon from 'lucide-react-native/icons/map';
+import Timer from 'lucide-react-native/icons/timer';
+import { defineFeature, running } from '../../define-feature.ts';
 import { parkingCards } from './home-cards.tsx';
+import { offers } from './offers.ts';
 import { extensionView, parkingView } from './product-views.ts';
 import { sessionPages } from './queries.ts';
+import { refusals } from './refusals.ts';
+import { useLocalReminders } from './use-local-reminders.ts';
 
 const session = { status: SESSION_STATUSES };
 
-export const parking = defineService({
+export const parking = defineFeature({
   products: { parking: parkingView, parkingExtension: extensionView },
   homeCards: [parkingCards],
   readAhead: [(read) => read.list(sessionPages)],
@@ -17,4 +23,19 @@ export const parking = defineService({
       'GET /v1/parking/sessions/:id': session,
     },
   ],
+  refusals,
+  entrances: {
+    payForParking: { icon: CircleParking, link: linkTo('/parking/start') },
+    parkingMap: { icon: MapIcon, link: linkTo('/parking') },
+    parkingSessions: { icon: Timer, link: linkTo('/parking/sessions') },
+  },
+  offers,
+  deletionObstacles: {
+    parking: {
+      link: linkTo('/parking/sessions'),
+      en: { title: 'Your parking', detail: 'End it, or let it run out.' },
+      ar: { title: 'وقوفك الحالي', detail: 'أنهِه أو انتظر انتهاء مدته.' },
+    },
+  },
+  background: running(useLocalReminders),
 });

@@ -1,8 +1,9 @@
 import type { ParkingSession } from '@city/contract';
+import { linkTo } from '@city/domain';
 
-export const sessionLink = (id: string) => `/parking/sessions/${id}`;
-export const extendLink = (id: string) => `${sessionLink(id)}/extend`;
+export const sessionLink = (id: string) => linkTo('/parking/sessions/:id', { id });
+export const extendLink = (id: string) => linkTo('/parking/sessions/:id/extend', { id });
 export const parkingLink = (zoneId: string, vehicleId: string) =>
-  `/parking/start?zone=${zoneId}&vehicle=${vehicleId}`;
+  linkTo('/parking/start', { zone: zoneId, vehicle: vehicleId });
 export const parkAgainLink = ({ zone, vehicleId }: ParkingSession) =>
   parkingLink(zone.id, vehicleId);

@@ -1,3 +1,4 @@
+import { linkTo } from '@city/domain';
 import { router } from 'expo-router';
 import CircleParking from 'lucide-react-native/icons/circle-parking';
 import { useTexts } from '../../i18n/index.ts';
@@ -11,7 +12,7 @@ export function NoParking() {
       icon={CircleParking}
       title={t.none}
       hint={t.noneHint}
-      action={{ label: t.start, onPress: () => router.navigate('/parking/start') }}
+      action={{ label: t.start, onPress: () => router.navigate(linkTo('/parking/start')) }}
     />
   );
 }

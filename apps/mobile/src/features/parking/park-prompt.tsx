@@ -1,5 +1,5 @@
 import type { Vehicle } from '@city/contract';
-import { fitDuration } from '@city/domain';
+import { fitDuration, linkTo } from '@city/domain';
 import { router } from 'expo-router';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import {
@@ -64,7 +64,10 @@ export function ParkPrompt({ vehicles }: { vehicles: Vehicle[] }) {
           </Touchable>
         ))}
         <Column style={{ flexGrow: 1, alignItems: otherZones.length > 0 ? 'flex-end' : 'center' }}>
-          <LinkButton label={t.anotherZone} onPress={() => router.navigate('/parking/start')} />
+          <LinkButton
+            label={t.anotherZone}
+            onPress={() => router.navigate(linkTo('/parking/start'))}
+          />
         </Column>
       </Row>
     </Card>

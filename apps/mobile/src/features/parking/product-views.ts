@@ -1,6 +1,6 @@
-import { PARKING_FAILURE_TITLES } from '@city/domain';
+import { linkTo, PARKING_FAILURE_TITLES } from '@city/domain';
 import type { ProductView } from '../payments/index.ts';
-import { extendLink, parkingLink, sessionLink } from './links.ts';
+import { sessionLink } from './links.ts';
 import { StaySummary } from './stay-summary.tsx';
 
 export const parkingView: ProductView<'parking'> = {
@@ -8,7 +8,7 @@ export const parkingView: ProductView<'parking'> = {
   waitingTitle: { en: 'Not covered yet', ar: 'وقوفك غير مدفوع بعد' },
   failureTitle: PARKING_FAILURE_TITLES.parking,
   form: ({ zoneId, vehicleId, durationMinutes }) =>
-    `${parkingLink(zoneId, vehicleId)}&minutes=${durationMinutes}`,
+    linkTo('/parking/start', { zone: zoneId, vehicle: vehicleId, minutes: durationMinutes }),
   destination: sessionLink,
 };
 
@@ -16,6 +16,7 @@ export const extensionView: ProductView<'parkingExtension'> = {
   Summary: StaySummary,
   waitingTitle: { en: 'Not extended yet', ar: 'لم يتم التمديد بعد' },
   failureTitle: PARKING_FAILURE_TITLES.parkingExtension,
-  form: ({ sessionId, durationMinutes }) => `${extendLink(sessionId)}?minutes=${durationMinutes}`,
+  form: ({ sessionId, durationMinutes }) =>
+    linkTo('/parking/sessions/:id/extend', { id: sessionId, minutes: durationMinutes }),
   destination: sessionLink,
 };

@@ -1,12 +1,12 @@
 import type { ParkingSession } from '@city/contract';
-import { defineTexts, reminderTime } from '@city/domain';
+import { defineTexts, linkTo, reminderTime } from '@city/domain';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { serverNow, useHasPassed } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Icon, ListRow } from '../../ui/index.ts';
-import { useAskForPermissionOnce, useReachQuery } from '../notifications/deferred.ts';
+import { useAskForPermissionOnce, useReachQuery } from '../notifications/index.ts';
 
 const texts = defineTexts({
   en: {
@@ -41,7 +41,7 @@ export function ReminderRow({ session }: { session: ParkingSession }) {
       leading={isHeard ? <Icon of={Bell} /> : <Icon of={BellOff} color="warning" />}
       title={title}
       detail={isHeard ? lateness : t.silent}
-      onPress={() => router.navigate('/notifications/channels')}
+      onPress={() => router.navigate(linkTo('/notifications/channels'))}
     />
   );
 }

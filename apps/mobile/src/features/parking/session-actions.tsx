@@ -2,7 +2,7 @@ import type { ParkingSession } from '@city/contract';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { ConfirmRequestSheet } from '../../api/deferred.ts';
+import { ConfirmRequestSheet } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Button, Notice } from '../../ui/index.ts';
 import { extendLink, parkAgainLink } from './links.ts';

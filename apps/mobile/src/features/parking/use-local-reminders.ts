@@ -4,7 +4,7 @@ import { serverNow } from '../../api/index.ts';
 import { useDevice } from '../../device/index.ts';
 import { useLocale } from '../../i18n/index.ts';
 import { useHome } from '../dashboard/index.ts';
-import { useReachQuery } from '../notifications/deferred.ts';
+import { useReachQuery } from '../notifications/index.ts';
 import { useTariffs } from '../zones/index.ts';
 
 /** A phone that the server cannot push to reminds its driver itself. Never both. */

@@ -1,4 +1,5 @@
 import type { Purchase } from '@city/contract';
+import { linkTo } from '@city/domain';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { serverNow, useIsOffline } from '../../api/index.ts';
@@ -53,7 +54,7 @@ function OutcomeNotice({ answer }: { answer: Purchase }) {
       tone={tone}
       title={title}
       hint={hint}
-      link={`/payments/${purchase.id}`}
+      link={linkTo('/payments/:id', { id: purchase.id })}
     />
   );
 }

@@ -1,7 +1,6 @@
 import type { SavedCard } from '@city/contract';
 import { useTexts } from '../../i18n/index.ts';
-import { Sheet } from '../../ui/deferred.ts';
-import { ChoiceRow, RowGroup } from '../../ui/index.ts';
+import { ChoiceRow, RowGroup, Sheet } from '../../ui/index.ts';
 import { cardTexts } from './card-texts.ts';
 import { useCardChoice } from './use-card-choice.ts';
 import { useCardRow } from './use-card-row.tsx';

@@ -1,6 +1,6 @@
 import type { CardChoice, Order, Purchase } from '@city/contract';
 import { randomUUID } from 'expo-crypto';
-import { asFailure, isPassing, type Thunk } from '../../api/index.ts';
+import { asFailure, isTransient, type Thunk } from '../../api/index.ts';
 import { defineUnsent, type Storage } from '../../storage/index.ts';
 import {
   attemptBegan,
@@ -74,7 +74,7 @@ const send =
       await dispatch(noteAnswer(attempt, purchase));
       return purchase;
     } catch (error) {
-      if (!isPassing(asFailure(error))) throw error;
+      if (!isTransient(asFailure(error))) throw error;
       dispatch(attemptProgressed({ idempotencyKey, step: 'asking' }));
       return undefined;
     }

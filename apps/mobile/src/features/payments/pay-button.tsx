@@ -1,6 +1,7 @@
+import { linkTo } from '@city/domain';
 import { router, useIsFocused, usePathname } from 'expo-router';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { FailureNotice, isPassing, useIsOffline } from '../../api/index.ts';
+import { FailureNotice, isTransient, useIsOffline } from '../../api/index.ts';
 import { commonTexts, useFormat, useTexts } from '../../i18n/index.ts';
 import { Button, Notice } from '../../ui/index.ts';
 import { AttemptNotice } from './attempt-messages.tsx';
@@ -23,7 +24,8 @@ export function PayButton(props: Props) {
   const pathname = usePathname();
   const { isPaying } = props.checkout;
   const attempt = useShownAttempt(
-    ({ purchase }) => !isPaying && pathname !== `/payments/${purchase?.id}`,
+    ({ purchase }) =>
+      !isPaying && pathname !== (purchase && linkTo('/payments/:id', { id: purchase.id })),
   );
 
   return (
@@ -50,10 +52,10 @@ function Offer({ checkout: { quote, failure, isBusy, pay, priceAgain }, wayOn, i
     if (failure?.code === 'paymentPending') {
       return {
         label: t.seeOpenPayment,
-        onPress: () => router.navigate(`/payments/${failure.params.purchaseId}`),
+        onPress: () => router.navigate(linkTo('/payments/:id', { id: failure.params.purchaseId })),
       };
     }
-    if (failure && isPassing(failure)) return { label: common.tryAgain, onPress: priceAgain };
+    if (failure && isTransient(failure)) return { label: common.tryAgain, onPress: priceAgain };
     return wayOn;
   }
 

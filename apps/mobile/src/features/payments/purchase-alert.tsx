@@ -1,7 +1,8 @@
 import type { Item, Purchase } from '@city/contract';
+import { linkTo } from '@city/domain';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Fact, MessageCard } from '../../ui/index.ts';
-import { useProductView } from './product-views.ts';
+import { useProductView } from './parts.ts';
 import { texts } from './texts.ts';
 import { usePurchaseMessage } from './use-purchase-message.ts';
 
@@ -17,7 +18,7 @@ export function PurchaseAlert({ purchase }: { purchase: Purchase }) {
   const { id, item, amountFils, createdAt, refundedAt } = purchase;
 
   return (
-    <MessageCard {...usePurchaseMessage(purchase)} link={`/payments/${id}`}>
+    <MessageCard {...usePurchaseMessage(purchase)} link={linkTo('/payments/:id', { id })}>
       <ItemSummary item={item} />
       <Fact
         label={refundedAt ? t.returnedOn(dateTime(refundedAt)) : dateTime(createdAt)}

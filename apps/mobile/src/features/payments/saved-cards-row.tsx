@@ -1,3 +1,4 @@
+import { linkTo } from '@city/domain';
 import { router } from 'expo-router';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useTexts } from '../../i18n/index.ts';
@@ -10,7 +11,7 @@ export function SavedCardsRow() {
     <ListRow
       leading={<IconTile of={CreditCard} />}
       title={t.savedCards}
-      onPress={() => router.navigate('/saved-cards')}
+      onPress={() => router.navigate(linkTo('/saved-cards'))}
     />
   );
 }

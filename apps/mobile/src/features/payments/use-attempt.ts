@@ -1,11 +1,12 @@
+import { useParts } from '@city/client';
 import { SECOND_MS } from '@city/domain';
 import { useFocusEffect, usePathname } from 'expo-router';
 import { useCallback, useEffect } from 'react';
-import { useAppDispatch, useParts, useRetryWhile, type AppDispatch } from '../../api/index.ts';
+import { useAppDispatch, useRetryWhile, type AppDispatch } from '../../api/index.ts';
 import { useSession } from '../auth/index.ts';
 import { attemptEnded, useAttempt, type Attempt, type Progress } from './cart-slice.ts';
 import { askForOutcome, restoreAttempt, spendKey } from './check-out.ts';
-import type { PaymentParts } from './product-views.ts';
+import type { PaymentParts } from './parts.ts';
 
 const ASK_AGAIN_MS = 3 * SECOND_MS;
 

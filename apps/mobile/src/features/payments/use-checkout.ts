@@ -1,5 +1,5 @@
 import type { Order } from '@city/contract';
-import { MINUTE_MS, msBetween, nextDubaiBoundary, SECOND_MS } from '@city/domain';
+import { linkTo, MINUTE_MS, msBetween, nextDubaiBoundary, SECOND_MS } from '@city/domain';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { randomUUID } from 'expo-crypto';
 import { router, useIsFocused, useNavigation } from 'expo-router';
@@ -40,7 +40,8 @@ export function useCheckout(order: Order | undefined) {
 
   // A user who has gone elsewhere stays there.
   const own = attempt?.formId === formId ? attempt : undefined;
-  const nextScreen = isFocused && own?.purchase && card.withChoice(`/payments/${own.purchase.id}`);
+  const nextScreen =
+    isFocused && own?.purchase && card.withChoice(linkTo('/payments/:id', { id: own.purchase.id }));
   useEffect(() => {
     if (nextScreen) router.replace(nextScreen);
   }, [nextScreen]);

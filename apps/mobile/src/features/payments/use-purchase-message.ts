@@ -7,7 +7,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { useHasPassed } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import type { Glyph, Tone } from '../../ui/index.ts';
-import { useProductView } from './product-views.ts';
+import { useProductView } from './parts.ts';
 import { texts } from './texts.ts';
 
 /** What happened, whether money moved, and what to do next. */

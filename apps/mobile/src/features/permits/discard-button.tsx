@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ConfirmRequestSheet } from '../../api/deferred.ts';
+import { ConfirmRequestSheet } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { Button, goBack } from '../../ui/index.ts';
 import { applyTexts } from './apply-texts.ts';

@@ -1,3 +1,5 @@
-export const APPLY_LINK = '/permits/apply';
-export const draftLink = (id: string) => `${APPLY_LINK}?draft=${id}`;
-export const permitLink = (id: string) => `/permits/${id}`;
+import { linkTo } from '@city/domain';
+
+export const APPLY_LINK = linkTo('/permits/apply');
+export const draftLink = (id: string) => linkTo('/permits/apply', { draft: id });
+export const permitLink = (id: string) => linkTo('/permits/:id', { id });

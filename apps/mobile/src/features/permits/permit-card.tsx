@@ -1,6 +1,5 @@
-import { PERMIT_STATUS_TONES } from '@city/client';
 import type { PermitSummary } from '@city/contract';
-import { isRenewable, PERMIT_NAMES, PERMIT_STATUS_NAMES } from '@city/domain';
+import { isRenewable, PERMIT_NAMES, PERMIT_STATUS_NAMES, PERMIT_STATUS_TONES } from '@city/domain';
 import { router } from 'expo-router';
 import { serverNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';

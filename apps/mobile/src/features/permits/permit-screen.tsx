@@ -1,17 +1,16 @@
-import { PERMIT_STATUS_TONES } from '@city/client';
 import type { Permit } from '@city/contract';
 import {
   dubaiDate,
   isConcession,
   isRenewable,
   PERMIT_STATUS_NAMES,
+  PERMIT_STATUS_TONES,
   renewalOpensOn,
   statusChanges,
 } from '@city/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { Loaded, serverNow } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
-import { Timeline } from '../../ui/deferred.ts';
 import {
   Card,
   Fact,
@@ -20,9 +19,10 @@ import {
   RowGroup,
   Screen,
   Section,
+  Timeline,
   ZoneSign,
 } from '../../ui/index.ts';
-import { FileRow } from '../files/deferred.ts';
+import { FileRow } from '../files/index.ts';
 import { ReceiptRows } from '../history/index.ts';
 import { draftLink } from './links.ts';
 import { PermitActions } from './permit-actions.tsx';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { asFailure, FailureNotice, type Failure } from '../../api/index.ts';
 import { commonTexts, useTexts } from '../../i18n/index.ts';
 import { Button, Notice } from '../../ui/index.ts';
-import { PayButton, useCheckout } from '../payments/deferred.ts';
+import { PayButton, useCheckout } from '../payments/index.ts';
 import { applyTexts } from './apply-texts.ts';
 import { permitLink } from './links.ts';
 import { useSubmitPermitMutation } from './queries.ts';

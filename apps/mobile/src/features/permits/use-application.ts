@@ -3,7 +3,7 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useLinkParam } from '../../ui/index.ts';
-import { useUploads } from '../files/deferred.ts';
+import { useUploads } from '../files/index.ts';
 import { useVehicleChoice } from '../vehicles/index.ts';
 import { useZoneQuery } from '../zones/index.ts';
 import { useAutosave } from './use-autosave.ts';

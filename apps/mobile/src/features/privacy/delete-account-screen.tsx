@@ -1,29 +1,21 @@
-import { SECOND_MS, type DeletionObstacle } from '@city/domain';
+import { useParts } from '@city/client';
+import { linkTo, SECOND_MS } from '@city/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { ConfirmRequestSheet } from '../../api/deferred.ts';
-import { Loaded, useAppDispatch } from '../../api/index.ts';
-import { useTexts } from '../../i18n/index.ts';
+import { ConfirmRequestSheet, Loaded, useAppDispatch } from '../../api/index.ts';
+import { useLocale, useTexts } from '../../i18n/index.ts';
 import { Button, ListRow, RowGroup, Screen, Section } from '../../ui/index.ts';
-import { accountDeleted } from '../auth/index.ts';
-import { useProfile } from '../profile/index.ts';
+import { accountDeleted, useProfile } from '../auth/index.ts';
 import { deletionTexts } from './deletion-texts.ts';
+import type { PrivacyParts } from './parts.ts';
 import { useDeleteAccountMutation, useDeletionQuery } from './queries.ts';
-
-const PLACES: Record<DeletionObstacle, string> = {
-  payment: '/history',
-  recharge: '/accounts',
-  renewal: '/licence',
-  parking: '/parking/sessions',
-  permit: '/permits',
-  review: '/permits',
-  test: '/vehicle-tests',
-};
 
 export function DeleteAccountScreen() {
   const t = useTexts(deletionTexts);
   // Most of what it waits for ends by itself.
   const query = useDeletionQuery(undefined, { pollingInterval: 10 * SECOND_MS });
+  const locale = useLocale();
+  const { deletionObstacles } = useParts<PrivacyParts>();
   const [isAsking, setIsAsking] = useState(false);
   return (
     <Screen
@@ -46,8 +38,8 @@ export function DeleteAccountScreen() {
                 {obstacles.map((obstacle) => (
                   <ListRow
                     key={obstacle}
-                    {...t.obstacles[obstacle]}
-                    onPress={() => router.navigate(PLACES[obstacle])}
+                    {...deletionObstacles[obstacle][locale]}
+                    onPress={() => router.navigate(deletionObstacles[obstacle].link)}
                   />
                 ))}
               </RowGroup>
@@ -75,7 +67,7 @@ function LastQuestion({ onClose }: { onClose: () => void }) {
 
   const confirm = async () => {
     if ((await deleteAccount({ body: { userId } })).error) return;
-    router.dismissTo('/');
+    router.dismissTo(linkTo('/'));
     await dispatch(accountDeleted(userId));
   };
 

@@ -4,18 +4,6 @@ export const deletionTexts = defineTexts({
   en: {
     title: 'Delete account',
     waitsFor: 'These must finish first',
-    obstacles: {
-      payment: { title: 'A payment or refund', detail: 'We are waiting for the bank’s answer.' },
-      recharge: { title: 'A recharge', detail: 'It has not reached your card or account yet.' },
-      renewal: { title: 'Your licence renewal', detail: 'The registry is still working on it.' },
-      parking: { title: 'Your parking', detail: 'End it, or let it run out.' },
-      permit: { title: 'A permit or application', detail: 'Cancel it, or wait until it ends.' },
-      review: {
-        title: 'An application under review',
-        detail: 'An officer has it. We will tell you the decision.',
-      },
-      test: { title: 'A vehicle test', detail: 'Attend it, or cancel the booking.' },
-    },
     whatHappens: 'What happens',
     deleted: {
       title: 'Deleted for good',
@@ -41,15 +29,6 @@ export const deletionTexts = defineTexts({
   ar: {
     title: 'حذف الحساب',
     waitsFor: 'يجب أن ينتهي ما يلي أولًا',
-    obstacles: {
-      payment: { title: 'دفعة أو مبلغ مسترد', detail: 'ننتظر رد البنك.' },
-      recharge: { title: 'تعبئة رصيد', detail: 'لم تصل إلى بطاقتك أو حسابك بعد.' },
-      renewal: { title: 'تجديد رخصتك', detail: 'ما زال الطلب قيد المعالجة.' },
-      parking: { title: 'وقوفك الحالي', detail: 'أنهِه أو انتظر انتهاء مدته.' },
-      permit: { title: 'تصريح أو طلب تصريح', detail: 'ألغِه أو انتظر انتهاءه.' },
-      review: { title: 'طلب قيد المراجعة', detail: 'الطلب لدى الموظف المختص، وسنبلغك بالقرار.' },
-      test: { title: 'فحص مركبة', detail: 'احضر الموعد أو ألغِ الحجز.' },
-    },
     whatHappens: 'ماذا سيحدث',
     deleted: {
       title: 'يُحذف نهائيًا',

@@ -1,3 +1,4 @@
+import { linkTo } from '@city/domain';
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
@@ -33,7 +34,7 @@ export function PrivacyScreen() {
         kind="quietDanger"
         icon={UserRoundX}
         label={t.deleteAccount}
-        onPress={() => router.navigate('/privacy/delete')}
+        onPress={() => router.navigate(linkTo('/privacy/delete'))}
       />
     </Screen>
   );

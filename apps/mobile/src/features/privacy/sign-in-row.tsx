@@ -2,7 +2,7 @@ import type { SignIn } from '@city/contract';
 import Globe from 'lucide-react-native/icons/globe';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
-import { ConfirmRequestSheet } from '../../api/deferred.ts';
+import { ConfirmRequestSheet } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Badge, IconTile, LinkButton, ListRow } from '../../ui/index.ts';
 import { useEndSignInMutation } from './queries.ts';

@@ -3,8 +3,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import User from 'lucide-react-native/icons/user';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { Fact, Icon, IconTile, ListRow, Notice, RowGroup } from '../../ui/index.ts';
+import { useProfile } from '../auth/index.ts';
 import { texts } from './texts.ts';
-import { useProfile } from './use-profile.ts';
 
 export function IdentityCard() {
   const t = useTexts(texts);

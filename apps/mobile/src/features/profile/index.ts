@@ -1,2 +1,10 @@
+import { linkTo } from '@city/domain';
+import { defineFeature } from '../../define-feature.ts';
+
 export { ProfileGate } from './profile-gate.tsx';
-export { useProfile } from './use-profile.ts';
+
+export const profile = defineFeature({
+  offers: {
+    settings: () => ({ name: { en: 'Profile', ar: 'الملف الشخصي' }, link: linkTo('/profile') }),
+  },
+});

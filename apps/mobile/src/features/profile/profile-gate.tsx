@@ -1,9 +1,8 @@
 import { useEffect, type PropsWithChildren } from 'react';
 import { useAppDispatch } from '../../api/index.ts';
-import { keepProfile, useSession } from '../auth/index.ts';
+import { keepProfile, ProfileContext, useSession } from '../auth/index.ts';
 import { ProfileSetupScreen } from './profile-setup-screen.tsx';
 import { useProfileQuery } from './queries.ts';
-import { ProfileContext } from './use-profile.ts';
 
 /** Keeps the saved profile fresh, and shows Profile setup until that is done. */
 export function ProfileGate({ children }: PropsWithChildren) {

@@ -1,4 +1,5 @@
 import type { InputOf } from '@city/contract';
+import { linkTo } from '@city/domain';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -6,15 +7,13 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 import { FailureNotice, useAppDispatch } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { ConfirmSheet } from '../../ui/deferred.ts';
-import { Button, IconTile, ListRow, RowGroup, Screen } from '../../ui/index.ts';
-import { keepProfile, signOut } from '../auth/index.ts';
-import { SavedCardsRow } from '../payments/deferred.ts';
+import { Button, ConfirmSheet, IconTile, ListRow, RowGroup, Screen } from '../../ui/index.ts';
+import { keepProfile, signOut, useProfile } from '../auth/index.ts';
+import { SavedCardsRow } from '../payments/index.ts';
 import { IdentityCard } from './identity-card.tsx';
 import { Preferences } from './preferences.tsx';
 import { useUpdateProfileMutation } from './queries.ts';
 import { texts } from './texts.ts';
-import { useProfile } from './use-profile.ts';
 
 export function ProfileScreen({ signOutWarning }: { signOutWarning: ReactNode }) {
   const t = useTexts(texts);
@@ -30,7 +29,7 @@ export function ProfileScreen({ signOutWarning }: { signOutWarning: ReactNode })
   };
 
   const leave = () => {
-    router.dismissTo('/');
+    router.dismissTo(linkTo('/'));
     return dispatch(signOut());
   };
 
@@ -47,12 +46,12 @@ export function ProfileScreen({ signOutWarning }: { signOutWarning: ReactNode })
         <ListRow
           leading={<IconTile of={Bell} />}
           title={t.notifications}
-          onPress={() => router.navigate('/notifications/channels')}
+          onPress={() => router.navigate(linkTo('/notifications/channels'))}
         />
         <ListRow
           leading={<IconTile of={ShieldCheck} />}
           title={t.privacy}
-          onPress={() => router.navigate('/privacy')}
+          onPress={() => router.navigate(linkTo('/privacy'))}
         />
       </RowGroup>
       <Button

@@ -10,8 +10,7 @@ import {
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo } from 'react';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
-import { List } from '../../ui/deferred.ts';
-import { IconTile, ListRow, Notice, Text, useSpokenChange } from '../../ui/index.ts';
+import { IconTile, List, ListRow, Notice, Text, useSpokenChange } from '../../ui/index.ts';
 import { useLocationsQuery } from '../locations/index.ts';
 import { useZonesQuery } from '../zones/index.ts';
 import { formTexts } from './form-texts.ts';

@@ -1,3 +1,5 @@
-export const REPORTS_LINK = '/reports';
-export const editLink = (id: string) => `/reports/new?edit=${id}`;
-export const reportLink = (id: string) => `/reports/${id}`;
+import { linkTo } from '@city/domain';
+
+export const REPORTS_LINK = linkTo('/reports');
+export const editLink = (id: string) => linkTo('/reports/new', { edit: id });
+export const reportLink = (id: string) => linkTo('/reports/:id', { id });

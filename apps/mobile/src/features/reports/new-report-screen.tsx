@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { FailureNotice, serverNow, useAppDispatch } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { LinkButton, ListRow, RowGroup, Screen, Skeleton } from '../../ui/index.ts';
-import { useProfile } from '../profile/index.ts';
+import { useProfile } from '../auth/index.ts';
 import { formTexts } from './form-texts.ts';
 import { dropReport, useOutbox, useQueue } from './outbox.ts';
 import { ReportForm } from './report-form.tsx';

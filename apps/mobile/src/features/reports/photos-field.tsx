@@ -5,7 +5,7 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useDevice, type PickedFile } from '../../device/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { Notice } from '../../ui/index.ts';
-import { photoPlace, Photos, SourceButtons } from '../files/deferred.ts';
+import { photoPlace, Photos, SourceButtons } from '../files/index.ts';
 import { formTexts } from './form-texts.ts';
 import type { Answers } from './unsent-report.ts';
 

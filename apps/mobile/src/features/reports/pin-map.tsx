@@ -3,7 +3,7 @@ import { boundsAround, type Point } from '@city/domain';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useTexts } from '../../i18n/index.ts';
-import { MapCard } from '../../ui/deferred.ts';
+import { MapCard } from '../../ui/index.ts';
 import { PlaceInWords } from './landmarks.tsx';
 import { texts } from './texts.ts';
 

@@ -11,7 +11,6 @@ import { useState, type PropsWithChildren } from 'react';
 import { FormProvider, useController, useWatch } from 'react-hook-form';
 import { serverNow, useAppDispatch, useIsOffline } from '../../api/index.ts';
 import { useLocale, useTexts } from '../../i18n/index.ts';
-import { TextField } from '../../ui/deferred.ts';
 import {
   Button,
   Chips,
@@ -22,8 +21,9 @@ import {
   Section,
   SwitchRow,
   Text,
+  TextField,
 } from '../../ui/index.ts';
-import { PlateFields } from '../vehicles/deferred.ts';
+import { PlateFields } from '../vehicles/index.ts';
 import { formTexts } from './form-texts.ts';
 import { reportLink } from './links.ts';
 import { queueReport } from './outbox.ts';

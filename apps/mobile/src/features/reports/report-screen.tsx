@@ -5,7 +5,6 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ComponentProps, PropsWithChildren } from 'react';
 import { FailureNotice, Loaded } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
-import { Timeline } from '../../ui/deferred.ts';
 import {
   Card,
   Fact,
@@ -16,9 +15,10 @@ import {
   Screen,
   Section,
   Text,
+  Timeline,
   useSpokenChange,
 } from '../../ui/index.ts';
-import { Photos } from '../files/deferred.ts';
+import { Photos } from '../files/index.ts';
 import { REPORTS_LINK } from './links.ts';
 import { useOutbox, useQueue } from './outbox.ts';
 import { PlacePreview } from './pin-map.tsx';

@@ -1,5 +1,5 @@
 import { asFailure, type Failure, type Thunk } from '../../api/index.ts';
-import { photoPlace, uploadFile } from '../files/deferred.ts';
+import { photoPlace, uploadFile } from '../files/index.ts';
 import { amendReport, dropReport, selectQueue, type WithOutbox } from './outbox.ts';
 import { CHANGED_TAGS, reportsApi } from './queries.ts';
 import { isRefused, recordOf, type QueuedReport } from './unsent-report.ts';

@@ -1,6 +1,5 @@
-import { REPORT_STATUS_TONES } from '@city/client';
 import type { ReportSummary } from '@city/contract';
-import { REPORT_CATEGORY_NAMES, REPORT_STATUS_NAMES } from '@city/domain';
+import { REPORT_CATEGORY_NAMES, REPORT_STATUS_NAMES, REPORT_STATUS_TONES } from '@city/domain';
 import { useIsOffline } from '../../api/index.ts';
 import { useLocale, useTexts } from '../../i18n/index.ts';
 import { Badge, Row, Text } from '../../ui/index.ts';

@@ -9,8 +9,7 @@ import {
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { commonTexts, useFormat, useTexts } from '../../i18n/index.ts';
-import { Sheet, Stepper } from '../../ui/deferred.ts';
-import { Button, Card, LinkButton, ListRow, Text } from '../../ui/index.ts';
+import { Button, Card, LinkButton, ListRow, Sheet, Stepper, Text } from '../../ui/index.ts';
 import { formTexts } from './form-texts.ts';
 import { texts } from './texts.ts';
 import type { Answers } from './unsent-report.ts';

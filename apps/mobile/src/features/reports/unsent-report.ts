@@ -6,7 +6,7 @@ import {
   type ReportCategory,
   type ReportType,
 } from '@city/domain';
-import { isPassing, type Failure } from '../../api/index.ts';
+import { isTransient, type Failure } from '../../api/index.ts';
 import { defineUnsent } from '../../storage/index.ts';
 
 /** The form's fields. The plate's count only with `hasPlate`. */
@@ -49,7 +49,7 @@ export const recordOf = ({ userId, id }: Pick<Draft, 'userId' | 'id'>) =>
 export const isQueued = (report: UnsentReport) => 'content' in report;
 
 export const isRefused = ({ failure }: QueuedReport) =>
-  failure !== undefined && !isPassing(failure) && failure.code !== 'signInRequired';
+  failure !== undefined && !isTransient(failure) && failure.code !== 'signInRequired';
 
 export function toQueued(report: UnsentReport, now: Date): QueuedReport {
   const { id, userId, type, answers } = report;

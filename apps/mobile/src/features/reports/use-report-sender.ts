@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@city/domain';
 import { useEffect } from 'react';
 import { useAppDispatch, useIsOffline } from '../../api/index.ts';
-import { useProfile } from '../profile/index.ts';
+import { useProfile } from '../auth/index.ts';
 import { restoreOutbox, useQueue } from './outbox.ts';
 import { sendNext } from './send-report.ts';
 import { isRefused } from './unsent-report.ts';

@@ -1,8 +1,11 @@
-import { defineService } from '../../define-service.ts';
+import { linkTo } from '@city/domain';
+import Gift from 'lucide-react-native/icons/gift';
+import { defineFeature } from '../../define-feature.ts';
 import { rewardPages } from './queries.ts';
 
 export { PointsFact, PointsRow } from './points.tsx';
 
-export const rewards = defineService({
+export const rewards = defineFeature({
   readAhead: [(read) => read.list(rewardPages)],
+  entrances: { rewards: { icon: Gift, link: linkTo('/rewards') } },
 });

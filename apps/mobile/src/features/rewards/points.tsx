@@ -1,3 +1,4 @@
+import { linkTo } from '@city/domain';
 import Gift from 'lucide-react-native/icons/gift';
 import { useTexts } from '../../i18n/index.ts';
 import { Badge, Fact, MessageCard } from '../../ui/index.ts';
@@ -14,6 +15,12 @@ export function PointsFact({ points }: { points: number }) {
 export function PointsRow({ points }: { points: number }) {
   const t = useTexts(texts);
   return (
-    <MessageCard icon={Gift} tone="good" title={t.points(points)} hint={t.title} link="/rewards" />
+    <MessageCard
+      icon={Gift}
+      tone="good"
+      title={t.points(points)}
+      hint={t.title}
+      link={linkTo('/rewards')}
+    />
   );
 }

@@ -1,10 +1,10 @@
 import type { RewardEntry } from '@city/contract';
+import { linkTo } from '@city/domain';
 import { router } from 'expo-router';
 import Gift from 'lucide-react-native/icons/gift';
 import { Loaded } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { List } from '../../ui/deferred.ts';
-import { Badge, Card, EmptyState, ListRow, Screen, Text } from '../../ui/index.ts';
+import { Badge, Card, EmptyState, List, ListRow, Screen, Text } from '../../ui/index.ts';
 import { PointsRow } from './points.tsx';
 import { useRewardsInfiniteQuery } from './queries.ts';
 import { texts } from './texts.ts';
@@ -17,7 +17,7 @@ export function RewardsSummary() {
 export function RewardsScreen() {
   const t = useTexts(texts);
   const query = useRewardsInfiniteQuery();
-  const action = { label: t.seeAccounts, onPress: () => router.dismissTo('/accounts') };
+  const action = { label: t.seeAccounts, onPress: () => router.dismissTo(linkTo('/accounts')) };
   return (
     <Screen title={t.title} fixed>
       <Loaded query={query}>
@@ -63,7 +63,7 @@ function EntryRow({ entry: { points, amountFils, at, sessionId } }: { entry: Rew
           label={code(isEarned ? `+${points}` : `−${-points}`)}
         />
       }
-      onPress={() => router.navigate(`/parking/sessions/${sessionId}`)}
+      onPress={() => router.navigate(linkTo('/parking/sessions/:id', { id: sessionId }))}
     />
   );
 }

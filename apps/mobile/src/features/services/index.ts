@@ -1,3 +1,4 @@
-export { ENTRANCES } from './entrances.ts';
+export type { EntranceParts } from './parts.ts';
 export { QuickAccess } from './quick-access.tsx';
+export { ServiceRows } from './service-rows.tsx';
 export { VisitCounter } from './visit-counter.tsx';

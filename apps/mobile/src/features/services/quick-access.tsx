@@ -2,12 +2,13 @@ import type { Service } from '@city/domain';
 import { router } from 'expo-router';
 import { useLocale, useTexts } from '../../i18n/index.ts';
 import { Card, Icon, Row, Section, Text, Touchable, useIsTextLarge } from '../../ui/index.ts';
-import { ENTRANCES } from './entrances.ts';
+import { useEntrances } from './parts.ts';
 import { texts } from './texts.ts';
 
 export function QuickAccess({ services }: { services: readonly Service[] }) {
   const t = useTexts(texts);
   const locale = useLocale();
+  const entrances = useEntrances();
   const width = useIsTextLarge() ? '50%' : '25%';
   return (
     <Section title={t.quickAccess}>
@@ -15,11 +16,11 @@ export function QuickAccess({ services }: { services: readonly Service[] }) {
         {services.map(({ key, name }) => (
           <Touchable
             key={key}
-            onPress={() => router.navigate(ENTRANCES[key].link)}
+            onPress={() => router.navigate(entrances[key].link)}
             style={{ width, alignItems: 'center', gap: 6, paddingHorizontal: 2 }}
           >
             <Card style={{ padding: 18 }}>
-              <Icon of={ENTRANCES[key].icon} color="primary" size={26} />
+              <Icon of={entrances[key].icon} color="primary" size={26} />
             </Card>
             <Text variant="caption" color="text" centred>
               {name[locale]}

@@ -2,8 +2,7 @@ import { searchServices, SERVICE_GROUPS } from '@city/domain';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useLocale, useTexts } from '../../i18n/index.ts';
-import { SearchField } from '../../ui/deferred.ts';
-import { EmptyState, Screen, Section } from '../../ui/index.ts';
+import { EmptyState, Screen, SearchField, Section } from '../../ui/index.ts';
 import { ServiceRows } from './service-rows.tsx';
 import { texts } from './texts.ts';
 

@@ -14,9 +14,8 @@ import {
   Text,
   useLinkParam,
 } from '../../ui/index.ts';
-import { PayButton, PaymentMethod, useCheckout } from '../payments/deferred.ts';
-import { VehicleChoiceRow } from '../vehicles/deferred.ts';
-import { useLinkedVehicleChoice } from '../vehicles/index.ts';
+import { PayButton, PaymentMethod, useCheckout } from '../payments/index.ts';
+import { useLinkedVehicleChoice, VehicleChoiceRow } from '../vehicles/index.ts';
 import { BookingCard } from './cards.tsx';
 import { CentreList } from './centre-list.tsx';
 import { useBookingsQuery, useFreeDaysQuery, useTestCentresQuery } from './queries.ts';

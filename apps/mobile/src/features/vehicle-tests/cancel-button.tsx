@@ -1,8 +1,7 @@
 import type { TestBooking } from '@city/contract';
 import { canCancelTest } from '@city/domain';
 import { useState } from 'react';
-import { ConfirmRequestSheet } from '../../api/deferred.ts';
-import { FailureNotice, serverNow } from '../../api/index.ts';
+import { ConfirmRequestSheet, FailureNotice, serverNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Button } from '../../ui/index.ts';
 import { useCancelBookingMutation } from './queries.ts';

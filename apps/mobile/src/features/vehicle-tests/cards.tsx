@@ -1,6 +1,11 @@
-import { BOOKING_STATUS_TONES } from '@city/client';
 import type { BookingSummary, Vehicle } from '@city/contract';
-import { BOOKING_STATUS_NAMES, hasExpired, needsRenewing, plateText } from '@city/domain';
+import {
+  BOOKING_STATUS_NAMES,
+  BOOKING_STATUS_TONES,
+  hasExpired,
+  needsRenewing,
+  plateText,
+} from '@city/domain';
 import { router } from 'expo-router';
 import CarFront from 'lucide-react-native/icons/car-front';
 import { serverNow } from '../../api/index.ts';

@@ -1,8 +1,9 @@
 import type { ItemOf } from '@city/contract';
+import { linkTo } from '@city/domain';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { ListRow, PlateView } from '../../ui/index.ts';
 import type { ProductView } from '../payments/index.ts';
-import { bookVehicleLink, passLink } from './links.ts';
+import { passLink } from './links.ts';
 
 function TestSummary({ item: { plate, centre, slot } }: { item: ItemOf<'vehicleTest'> }) {
   const { dateTime } = useFormat();
@@ -14,6 +15,6 @@ export const testView: ProductView<'vehicleTest'> = {
   Summary: TestSummary,
   waitingTitle: { en: 'Not booked yet', ar: 'لم يتم الحجز بعد' },
   form: ({ vehicleId, centreId, slot }) =>
-    `${bookVehicleLink(vehicleId)}&centre=${centreId}&slot=${slot}`,
+    linkTo('/vehicle-tests/book', { vehicle: vehicleId, centre: centreId, slot }),
   destination: passLink,
 };

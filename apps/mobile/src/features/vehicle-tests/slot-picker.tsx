@@ -10,8 +10,7 @@ import {
 } from '@city/domain';
 import { useState } from 'react';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
-import { ChipStrip } from '../../ui/deferred.ts';
-import { Chips, Notice, Section } from '../../ui/index.ts';
+import { Chips, ChipStrip, Notice, Section } from '../../ui/index.ts';
 import { texts } from './texts.ts';
 
 interface Props {

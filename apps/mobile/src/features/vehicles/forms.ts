@@ -7,7 +7,7 @@ import {
   type Emirate,
 } from '@city/domain';
 import { object, string } from 'yup';
-import { textRule } from '../../ui/deferred.ts';
+import { textRule } from '../../ui/index.ts';
 import type { texts } from './texts.ts';
 
 type Texts = typeof texts.en;

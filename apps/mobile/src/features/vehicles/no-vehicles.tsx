@@ -1,3 +1,4 @@
+import { linkTo } from '@city/domain';
 import { router } from 'expo-router';
 import CarFront from 'lucide-react-native/icons/car-front';
 import { useTexts } from '../../i18n/index.ts';
@@ -11,7 +12,7 @@ export function NoVehicles() {
       icon={CarFront}
       title={t.none}
       hint={t.noneHint}
-      action={{ label: t.add, onPress: () => router.navigate('/vehicles/add') }}
+      action={{ label: t.add, onPress: () => router.navigate(linkTo('/vehicles/add')) }}
     />
   );
 }

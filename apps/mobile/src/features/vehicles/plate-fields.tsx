@@ -9,8 +9,7 @@ import {
 import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useLocale, useTexts } from '../../i18n/index.ts';
-import { TextField } from '../../ui/deferred.ts';
-import { Chips, PlateView, Row, useIsTextLarge } from '../../ui/index.ts';
+import { Chips, PlateView, Row, TextField, useIsTextLarge } from '../../ui/index.ts';
 import { plateRules } from './forms.ts';
 import { texts } from './texts.ts';
 

@@ -1,3 +1,4 @@
+import { linkTo } from '@city/domain';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useLinkParam } from '../../ui/index.ts';
@@ -27,7 +28,7 @@ function useChoice(chosenId: string | null | undefined, setChosenId: (id: string
     },
     addAnother: () => {
       setIdsBeforeAdding(vehicles.map(({ id }) => id));
-      router.navigate('/vehicles/add');
+      router.navigate(linkTo('/vehicles/add'));
     },
   };
 }

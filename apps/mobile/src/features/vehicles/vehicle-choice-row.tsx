@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Loaded } from '../../api/index.ts';
 import { commonTexts, useTexts } from '../../i18n/index.ts';
-import { Sheet } from '../../ui/deferred.ts';
 import {
   Button,
   ChoiceRow,
@@ -12,6 +11,7 @@ import {
   ListRow,
   PlateView,
   RowGroup,
+  Sheet,
 } from '../../ui/index.ts';
 import { texts } from './texts.ts';
 import type { VehicleChoice } from './use-vehicle-choice.ts';

@@ -9,7 +9,7 @@ import {
   Section,
   Skeleton,
 } from '../../ui/index.ts';
-import { useProfile } from '../profile/index.ts';
+import { useProfile } from '../auth/index.ts';
 import { useVehicleOffersQuery } from './queries.ts';
 import { texts } from './texts.ts';
 

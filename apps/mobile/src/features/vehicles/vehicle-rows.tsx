@@ -1,4 +1,5 @@
 import type { Vehicle } from '@city/contract';
+import { linkTo } from '@city/domain';
 import { router } from 'expo-router';
 import { useTexts } from '../../i18n/index.ts';
 import { ListRow, PlateView, RowGroup } from '../../ui/index.ts';
@@ -16,7 +17,7 @@ export function VehicleRows({ vehicles }: { vehicles: Vehicle[] }) {
           leading={<PlateView plate={vehicle.plate} />}
           title={vehicleName(vehicle)}
           detail={vehicle.isDefault && vehicles.length > 1 ? t.isDefault : undefined}
-          onPress={() => router.navigate(`/vehicles/${vehicle.id}`)}
+          onPress={() => router.navigate(linkTo('/vehicles/:id', { id: vehicle.id }))}
         />
       ))}
     </RowGroup>

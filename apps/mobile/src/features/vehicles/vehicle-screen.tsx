@@ -4,10 +4,8 @@ import { useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { ConfirmRequestSheet } from '../../api/deferred.ts';
-import { FailureNotice, Loaded } from '../../api/index.ts';
+import { ConfirmRequestSheet, FailureNotice, Loaded } from '../../api/index.ts';
 import { commonTexts, useFormat, useTexts } from '../../i18n/index.ts';
-import { TextField } from '../../ui/deferred.ts';
 import {
   Badge,
   Button,
@@ -18,6 +16,7 @@ import {
   PlateView,
   RowGroup,
   Screen,
+  TextField,
 } from '../../ui/index.ts';
 import { nicknameForm } from './forms.ts';
 import { useRemoveVehicleMutation, useUpdateVehicleMutation, useVehiclesQuery } from './queries.ts';

@@ -1,3 +1,4 @@
+import { linkTo } from '@city/domain';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { Loaded } from '../../api/index.ts';
@@ -18,7 +19,11 @@ export function VehiclesScreen() {
       onRefresh={query.refetch}
       footer={
         hasVehicles && (
-          <Button icon={Plus} label={t.add} onPress={() => router.navigate('/vehicles/add')} />
+          <Button
+            icon={Plus}
+            label={t.add}
+            onPress={() => router.navigate(linkTo('/vehicles/add'))}
+          />
         )
       }
     >

@@ -1,10 +1,15 @@
 import { ZONE_TYPES } from '@city/domain';
-import { defineService } from '../../define-service.ts';
+import { defineFeature, running } from '../../define-feature.ts';
+import { useZonesAhead } from './use-tariffs.ts';
 
 export { useZoneQuery, useZonesQuery } from './queries.ts';
 export { useTariffs } from './use-tariffs.ts';
 export { useWhereabouts } from './use-whereabouts.ts';
 
-export const zones = defineService({
+export const zones = defineFeature({
   knownValues: [{ 'GET /v1/zones': { type: ZONE_TYPES } }],
+  background: running(useZonesAhead),
 });
+
+export { PositionWarning } from './position-warning.tsx';
+export { ZoneChoiceRow } from './zone-choice-row.tsx';

@@ -19,3 +19,9 @@ export function useTariffs(): (zoneId: string) => Tariff | undefined {
     };
   }, [zones, exceptions]);
 }
+
+/** Read at each start, to be there with no signal even if the map was never opened. */
+export function useZonesAhead(): void {
+  useZonesQuery(undefined, { refetchOnFocus: false });
+  useTariffExceptionsQuery();
+}

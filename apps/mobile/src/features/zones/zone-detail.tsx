@@ -1,4 +1,5 @@
 import type { Zone } from '@city/contract';
+import { linkTo } from '@city/domain';
 import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { ScrollView, type ViewStyle } from 'react-native';
@@ -64,7 +65,7 @@ export function ZoneDetail({ zone, zones, onSelect, onHeight }: Props) {
       <Pinned>
         <Button
           label={t.startParking}
-          onPress={() => router.navigate(`/parking/start?zone=${zone.id}`)}
+          onPress={() => router.navigate(linkTo('/parking/start', { zone: zone.id }))}
         />
       </Pinned>
     </Card>

@@ -9,8 +9,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FailureNotice, Loaded } from '../../api/index.ts';
 import { useDevice, type PositionReading } from '../../device/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { ChipStrip, SearchField } from '../../ui/deferred.ts';
 import {
+  ChipStrip,
   Column,
   FloatingAction,
   IconButton,
@@ -18,6 +18,7 @@ import {
   Notice,
   Pinned,
   Row,
+  SearchField,
 } from '../../ui/index.ts';
 import { OccupancyLegend } from '../forecast/index.ts';
 import { texts } from './texts.ts';

@@ -1,9 +1,6 @@
 import type { LoadMethod } from '@city/domain';
 import type { Selectable, Updateable } from 'kysely';
 import type { Database, Tables } from '../../platform/database/connection.ts';
-import type { OwnedKey } from '../../platform/database/owners.ts';
-import { refundUndeliverable } from '../payments/index.ts';
-import type { AccountsContext } from './context.ts';
 
 type State = Partial<Pick<Selectable<Tables['loads']>, 'status' | 'method'>>;
 
@@ -27,13 +24,4 @@ export const doubtLoad = (db: Database, id: string, method: LoadMethod, now: Dat
   changeLoad(db, id, { status: 'pending', method }, { status: 'inDoubt', doubted_at: now });
 
 export const withdrawLoad = (db: Database, id: string, expected: State) =>
-  changeLoad(db, id, expected, { status: 'withdrawn', next_check_at: null });
-
-export const refundRefusedLoad = (
-  context: AccountsContext,
-  { id, userId }: OwnedKey,
-  expected: State,
-) =>
-  refundUndeliverable(context, { transactionId: id, userId }, (tx) =>
-    withdrawLoad(tx, id, expected),
-  );
+  changeLoad(db, id, expected, { status: 'withdrawn' });

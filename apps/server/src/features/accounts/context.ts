@@ -1,8 +1,7 @@
 import type { FareCardIssuer, TollOperator } from '../../integrations/operators/index.ts';
-import type { Context } from '../../platform/feature.ts';
-import type { Products } from '../payments/index.ts';
+import type { Context } from '../../platform/context.ts';
+import type { PaymentParts } from '../payments/index.ts';
 
-export interface AccountsContext extends Context {
+export interface AccountsContext extends Context, PaymentParts {
   operators: { fareCard: FareCardIssuer; toll: TollOperator };
-  products: Products;
 }

@@ -1,3 +1,26 @@
-export { accountsFeature } from './feature.ts';
-export { selectAccounts, selectFareCard, selectOpenLoads } from './read-accounts.ts';
-export { fareCardProduct, tollProduct } from './recharge-products.ts';
+import { defineFeature } from '../../define-feature.ts';
+import { purgeAttempts } from '../../platform/attempt-limits.ts';
+import { ownRows } from '../../platform/database/owners.ts';
+import { homeList } from '../dashboard/index.ts';
+import { accountAnswers } from './answers.ts';
+import { selectAccounts, selectOpenLoads } from './read-accounts.ts';
+import { fareCardProduct, tollProduct } from './recharge-products.ts';
+import { routes } from './routes.ts';
+import { topUps } from './top-ups.ts';
+
+export { selectFareCard } from './read-accounts.ts';
+
+export const accounts = defineFeature({
+  routes: [routes],
+  deliveries: topUps,
+  schedules: [purgeAttempts],
+  products: { fareCardRecharge: fareCardProduct, tollRecharge: tollProduct },
+  home: { accounts: homeList(selectAccounts), openLoads: homeList(selectOpenLoads) },
+  answers: accountAnswers,
+  blocksDeletion: { recharge: selectOpenLoads },
+  personalData: {
+    taps: { rows: ownRows },
+    loads: { rows: ownRows },
+    linked_accounts: { rows: ownRows },
+  },
+});

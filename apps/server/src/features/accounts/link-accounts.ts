@@ -2,7 +2,7 @@ import type { InputOf, LinkedAccount } from '@city/contract';
 import { isTagId, isTollNumber, isTollPin, normaliseCode } from '@city/domain';
 import type { OperatorAccount } from '../../integrations/operators/index.ts';
 import { spendAttempt } from '../../platform/attempt-limits.ts';
-import { inUserTransaction } from '../../platform/database/user-transaction.ts';
+import { inUserTransaction } from '../../platform/database/locks.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import type { AccountsContext } from './context.ts';
 import { isUnderWay, selectAccounts } from './read-accounts.ts';

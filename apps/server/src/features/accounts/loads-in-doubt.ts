@@ -1,14 +1,14 @@
 import type { InputOf, LoadInDoubt } from '@city/contract';
 import { addMs, HOUR_MS, LOAD_DOUBT_HOURS, localise } from '@city/domain';
 import { sql } from 'kysely';
+import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
-import { inUserTransaction } from '../../platform/database/user-transaction.ts';
-import type { Context } from '../../platform/feature.ts';
+import { inUserTransaction } from '../../platform/database/locks.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { audit } from '../audit/index.ts';
 import { readNote } from '../cases/index.ts';
-import { refundWithdrawn } from '../payments/index.ts';
+import { paymentFacts, refundWithdrawn } from '../payments/index.ts';
 import { withdrawLoad } from './change-load.ts';
 import type { AccountsContext } from './context.ts';
 import { confirmLoad } from './top-ups.ts';
@@ -26,7 +26,13 @@ const selectOldDoubts = (db: Database, now: Date) =>
       'method',
       'amount_fils as amountFils',
       isoText(eb.ref('paid_at').$notNull()).as('paidAt'),
-      sql<string>`(select receipt_ref from transactions where id = loads.id)`.as('receiptRef'),
+      eb
+        .selectFrom(paymentFacts(db))
+        .select('receiptRef')
+        .whereRef('payment.id', '=', 'loads.id')
+        .$asScalar()
+        .$notNull()
+        .as('receiptRef'),
     ])
     .where(sql<boolean>`status = 'inDoubt'`)
     .where('doubted_at', '<=', addMs(now, -LOAD_DOUBT_HOURS * HOUR_MS));

@@ -1,7 +1,6 @@
 import type { Accounts, Load } from '@city/contract';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText, type Operand } from '../../platform/database/expressions.ts';
 import type { OwnedKey, Owner } from '../../platform/database/owners.ts';
@@ -48,21 +47,19 @@ export function selectOpenLoads(db: Database, { userId }: Owner) {
 export const isUnderWay = (now: Date) => sql<boolean>`loads.status in ('held', 'pending', 'inDoubt')
   and (loads.status <> 'held' or loads.held_until > ${now})`;
 
-const selectOverview = compileOnce((db, params: Owner) =>
+const selectOverview = (db: Database, params: Owner) =>
   db.selectNoFrom([
     jsonArrayFrom(selectAccounts(db, params)).as('accounts'),
     jsonArrayFrom(selectOpenLoads(db, params)).as('openLoads'),
-  ]),
-);
+  ]);
 
 export async function readAccounts(db: Database, userId: string): Promise<Accounts> {
-  return found((await selectOverview(db, { userId }))[0]);
+  return found(await selectOverview(db, { userId }).executeTakeFirst());
 }
 
-const selectLoad = compileOnce((db, { userId, id }: OwnedKey) =>
-  selectLoads(db, userId).where('id', '=', id),
-);
+const selectLoad = (db: Database, { userId, id }: OwnedKey) =>
+  selectLoads(db, userId).where('id', '=', id);
 
 export async function readLoad(db: Database, key: OwnedKey): Promise<Load> {
-  return found((await selectLoad(db, key))[0]);
+  return found(await selectLoad(db, key).executeTakeFirst());
 }

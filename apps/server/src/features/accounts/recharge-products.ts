@@ -1,30 +1,50 @@
 import type { OrderOf } from '@city/contract';
-import { isRechargeAmount, RECHARGE_FILS, type AccountKind } from '@city/domain';
+import {
+  defineTexts,
+  formatAccountNumber,
+  formats,
+  isRechargeAmount,
+  RECHARGE_FILS,
+  type AccountKind,
+  type Locale,
+} from '@city/domain';
 import { sql } from 'kysely';
-import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import type { OwnedKey } from '../../platform/database/owners.ts';
-import { takeTurn } from '../../platform/database/take-turn.ts';
+import { takeLock } from '../../platform/database/locks.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
-import type { Product, Sale } from '../payments/index.ts';
+import type { ItemDescription, Product, Sale } from '../payments/index.ts';
 import { changeLoad, withdrawLoad } from './change-load.ts';
 import { isUnderWay, readLoad, selectAccounts } from './read-accounts.ts';
 import { queueTopUp } from './top-ups.ts';
 
+const texts = defineTexts({
+  en: {
+    fareCardRecharge: 'nol recharge',
+    tollRecharge: 'Salik recharge',
+    accountNumbers: { fareCard: 'Card number', toll: 'Account number' },
+  },
+  ar: {
+    fareCardRecharge: 'تعبئة نول',
+    tollRecharge: 'تعبئة سالك',
+    accountNumbers: { fareCard: 'رقم البطاقة', toll: 'رقم الحساب' },
+  },
+});
+
 type RechargeOrder = OrderOf<'fareCardRecharge' | 'tollRecharge'>;
 type RechargeSale = Sale<'fareCardRecharge'> | Sale<'tollRecharge'>;
 
-const selectAccount = compileOnce((db, params: OwnedKey & { kind: AccountKind }) =>
-  selectAccounts(db, params).where('id', '=', params.id).where('kind', '=', params.kind),
-);
-
 async function checkOrder(db: Database, userId: string, kind: AccountKind, order: RechargeOrder) {
-  const { number } = found((await selectAccount(db, { userId, kind, id: order.accountId }))[0]);
+  const { number } = found(
+    await selectAccounts(db, { userId })
+      .where('id', '=', order.accountId)
+      .where('kind', '=', kind)
+      .executeTakeFirst(),
+  );
   if (!isRechargeAmount(order.amountFils)) throw new Refusal('invalidRechargeAmount');
   return { kind, number };
 }
 
-const selectRoom = compileOnce((db, { id, now }: { id: string; now: Date }) =>
+const selectRoom = (db: Database, { id, now }: { id: string; now: Date }) =>
   db
     .selectFrom('linked_accounts as card')
     .select([
@@ -35,13 +55,12 @@ const selectRoom = compileOnce((db, { id, now }: { id: string; now: Date }) =>
       ),
     ])
     .where('id', '=', id)
-    .where('cap_fils', 'is not', null),
-);
+    .where('cap_fils', 'is not', null);
 
 /** Counts everyone's loads for the card. Their buyers take turns under a lock on its number. */
 async function checkCap(db: Database, tagId: string, order: RechargeOrder, now: Date) {
-  await takeTurn(db, tagId);
-  const [room] = await selectRoom(db, { id: order.accountId, now });
+  await takeLock(db, tagId);
+  const room = await selectRoom(db, { id: order.accountId, now }).executeTakeFirst();
   if (!room || order.amountFils <= room.roomFils) return;
   const wholeSteps = room.roomFils - (room.roomFils % RECHARGE_FILS.step);
   const availableFils = isRechargeAmount(wholeSteps) ? wholeSteps : 0;
@@ -49,6 +68,12 @@ async function checkCap(db: Database, tagId: string, order: RechargeOrder, now: 
 }
 
 const loadSteps = {
+  describe: ({ product, kind, number }: RechargeSale['item'], locale: Locale): ItemDescription => ({
+    title: texts[locale][product],
+    facts: [
+      [texts[locale].accountNumbers[kind], formats[locale].code(formatAccountNumber(number))],
+    ],
+  }),
   async hold(tx: Database, { item, ...sale }: RechargeSale) {
     await tx
       .insertInto('loads')
@@ -76,7 +101,7 @@ const loadSteps = {
   async deliver(tx: Database, { transactionId: id, userId, item }: RechargeSale, now: Date) {
     if (!(await changeLoad(tx, id, { status: 'held' }, { status: 'pending', paid_at: now })))
       return undefined;
-    if (item.method === 'number') await queueTopUp(tx, { id, userId }, now);
+    if (item.method === 'number') await queueTopUp(tx, item.kind, { id, userId }, now);
     return id;
   },
 

@@ -3,7 +3,8 @@ import type { TapStep } from '@city/contract';
 import type { CardReading, IssuerStep } from '../../integrations/operators/index.ts';
 import type { OwnedKey } from '../../platform/database/owners.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { refundRefusedLoad } from './change-load.ts';
+import { refundUndeliverable } from '../payments/index.ts';
+import { withdrawLoad } from './change-load.ts';
 import type { AccountsContext } from './context.ts';
 import { markInDoubt, openTap, readTap, settleByReading } from './tap-records.ts';
 
@@ -47,6 +48,8 @@ async function writeNextLoad(
 
   const next = await context.operators.fareCard.beginWrite(tap.id, load);
   if (next.step !== 'refused') return follow(context, tap, next);
-  await refundRefusedLoad(context, { ...tap, id: load.id }, { status: 'pending', method: 'tap' });
+  await refundUndeliverable(context, { ...tap, id: load.id }, (tx) =>
+    withdrawLoad(tx, load.id, { status: 'pending', method: 'tap' }),
+  );
   throw new Refusal('loadRefused');
 }

@@ -25,7 +25,6 @@ declare module '../../platform/database/connection.ts' {
       held_until: Date;
       paid_at: Date | null;
       doubted_at: Date | null;
-      next_check_at: Date | null;
     };
     taps: { user_id: string; id: string; load_id: string | null };
   }

@@ -1,10 +1,9 @@
 import type { Load } from '@city/contract';
 import type { CardReading } from '../../integrations/operators/index.ts';
-import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import { inUserTransaction } from '../../platform/database/locks.ts';
 import type { OwnedKey, Owner } from '../../platform/database/owners.ts';
-import { inUserTransaction } from '../../platform/database/user-transaction.ts';
-import type { Context } from '../../platform/feature.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { isRefunded, refundWithdrawn } from '../payments/index.ts';
 import { saveBalance } from './balances.ts';
@@ -25,12 +24,11 @@ export async function openTap(db: Database, { id, userId }: OwnedKey): Promise<v
   );
 }
 
-const selectTap = compileOnce((db, { userId }: Owner) =>
-  db.selectFrom('taps').select(['id', 'load_id as loadId']).where('user_id', '=', userId),
-);
+const selectTap = (db: Database, { userId }: Owner) =>
+  db.selectFrom('taps').select(['id', 'load_id as loadId']).where('user_id', '=', userId);
 
 export async function readTap(db: Database, { id, userId }: OwnedKey) {
-  const tap = found((await selectTap(db, { userId }))[0]);
+  const tap = found(await selectTap(db, { userId }).executeTakeFirst());
   if (tap.id !== id) throw new Refusal('tapTakenOver');
   return tap;
 }

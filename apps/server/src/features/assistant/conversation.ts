@@ -1,8 +1,8 @@
 import type { ChatMessage, InputOf } from '@city/contract';
 import { addMinutes, isChatMessage, MAX_CHAT_MESSAGE_LENGTH } from '@city/domain';
 import { sql, type Selectable } from 'kysely';
+import type { Context } from '../../platform/context.ts';
 import type { Database, Tables } from '../../platform/database/connection.ts';
-import type { Context } from '../../platform/feature.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { maskNationalIds } from '../profile/index.ts';
 import type { ChatAssistant } from './chat-assistant.ts';

@@ -1,7 +1,9 @@
 import { defineTexts, formats, isArabic } from '@city/domain';
-import { ANSWERS, type Sources } from './answers/index.ts';
+import type { Registry } from '../../integrations/registry/index.ts';
+import type { Context } from '../../platform/context.ts';
 import type { ChatAssistant } from './chat-assistant.ts';
 import { understand } from './matcher/understand.ts';
+import type { AssistantParts } from './parts.ts';
 
 const texts = defineTexts({
   en: {
@@ -28,7 +30,9 @@ const texts = defineTexts({
   },
 });
 
-export function createRuleAssistant(sources: Sources): ChatAssistant {
+export function createRuleAssistant(
+  sources: Context & AssistantParts & { registry: Registry },
+): ChatAssistant {
   return {
     async reply({ userId, message, locale: appLocale, previous }) {
       const locale = isArabic(message) ? 'ar' : appLocale;
@@ -38,7 +42,9 @@ export function createRuleAssistant(sources: Sources): ChatAssistant {
 
       if (actions.length > 1) return { text: t.unsure, choices: actions };
       if (action) {
-        const sentences = await ANSWERS[action.name]({
+        const answer = sources.answers[action.name];
+        if (typeof answer !== 'function') return { text: answer[locale], action };
+        const sentences = await answer({
           ...sources,
           userId,
           locale,

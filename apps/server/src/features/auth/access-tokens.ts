@@ -1,6 +1,6 @@
 import { addMinutes, SECOND_MS } from '@city/domain';
 import { createSigner, createVerifier } from 'fast-jwt';
-import type { Context } from '../../platform/feature.ts';
+import type { Context } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
 
 const ACCESS_TOKEN_MINUTES = 10;
@@ -66,5 +66,3 @@ export function createAccessTokens({ db, clock, settings }: Context) {
     },
   };
 }
-
-export type AccessTokens = ReturnType<typeof createAccessTokens>;

@@ -1,12 +1,9 @@
-import type { Dashboard } from '@city/contract';
 import type { IdentityProvider } from '../../integrations/identity/index.ts';
 import type { Registry } from '../../integrations/registry/index.ts';
-import type { Context } from '../../platform/feature.ts';
-import type { AccessTokens } from './access-tokens.ts';
+import type { Context } from '../../platform/context.ts';
+import type { AuthTools } from './parts.ts';
 
-export interface AuthContext extends Context {
+export interface AuthContext extends Context, AuthTools {
   identity: IdentityProvider;
   registry: Registry;
-  accessTokens: AccessTokens;
-  readDashboard: (userId: string) => Promise<Dashboard>;
 }

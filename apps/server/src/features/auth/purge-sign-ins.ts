@@ -1,5 +1,5 @@
 import { addMs, DAY_MS } from '@city/domain';
-import type { Context } from '../../platform/feature.ts';
+import type { Context } from '../../platform/context.ts';
 import { SIGN_IN_IDLE_MS } from './sign-in-tokens.ts';
 
 export async function purgeSignIns({ db, clock }: Context): Promise<void> {

@@ -1,5 +1,16 @@
+import { defineFeature } from '../../define-feature.ts';
+import { ownRows, rowsThrough } from '../../platform/database/owners.ts';
+import { routes } from './routes.ts';
+
 export { decideCase, readNote, type Decision } from './decide-case.ts';
-export { casesFeature } from './feature.ts';
-export { fileCase, recordStep } from './record-steps.ts';
 export { hasCase, openAttachment, openCase, selectTimeline } from './read-case.ts';
 export { selectQueue, type OfficersFilter } from './read-queue.ts';
+export { fileCase, recordStep } from './record-steps.ts';
+
+export const cases = defineFeature({
+  routes: [routes],
+  personalData: {
+    case_steps: { rows: rowsThrough('case_id', 'cases'), withheld: ['staff_id'] },
+    cases: { rows: ownRows, withheld: ['assignee_id'] },
+  },
+});

@@ -2,10 +2,9 @@ import type { Case } from '@city/contract';
 import type { CaseKind } from '@city/domain';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { FileStore } from '../../integrations/file-store/index.ts';
-import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
-import type { Context } from '../../platform/feature.ts';
 import { found } from '../../platform/refusal.ts';
 import { audit } from '../audit/index.ts';
 import { sendAttachment } from '../files/index.ts';
@@ -24,7 +23,7 @@ export function selectTimeline<Status extends string>(db: Database, caseId: stri
     .orderBy('case_steps.id');
 }
 
-const selectCase = compileOnce((db, { kind, id }: { kind: CaseKind; id: string }) =>
+const selectCase = (db: Database, { kind, id }: { kind: CaseKind; id: string }) =>
   selectCases(db, kind)
     .select((eb) => [
       'version',
@@ -40,8 +39,7 @@ const selectCase = compileOnce((db, { kind, id }: { kind: CaseKind; id: string }
           .select('staff.name as staffName'),
       ).as('timeline'),
     ])
-    .where('id', '=', id),
-);
+    .where('id', '=', id);
 
 /** The only way to read a case for an officer, so that no opening goes unaudited. */
 export async function openCase(
@@ -50,7 +48,7 @@ export async function openCase(
   { id, staffId }: { id: string; staffId: string },
   action: 'caseOpened' | 'documentOpened' = 'caseOpened',
 ): Promise<{ userId: string; case: Case }> {
-  const { userId, ...opened } = found((await selectCase(db, { kind, id }))[0]);
+  const { userId, ...opened } = found(await selectCase(db, { kind, id }).executeTakeFirst());
   await audit(db, { staffId, now: clock.now(), action, subject: opened.reference });
   return { userId, case: opened };
 }

@@ -2,7 +2,6 @@ import type { QueueFilter } from '@city/contract';
 import { MAX_QUEUE_COUNT, searchKey, type CaseKind, type QueueView } from '@city/domain';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
 import { toPage } from '../../platform/database/pages.ts';
@@ -91,12 +90,12 @@ export async function listQueue(db: Database, filter: Filter) {
   return { cases: page, nextCursor };
 }
 
-const selectCounts = compileOnce((db, { kind, staffId }: Queue) => {
+const selectCounts = (db: Database, { kind, staffId }: Queue) => {
   const count = (view: QueueView) => sql<number>`(select count(*) from (
     select from cases where kind = ${kind} and ${isInView(view, staffId)}
     limit ${sql.lit(MAX_QUEUE_COUNT)}) counted)`;
   return db.selectNoFrom([count('waiting').as('waiting'), count('mine').as('mine')]);
-});
+};
 
 export const countQueue = async (db: Database, queue: Queue) =>
-  found((await selectCounts(db, queue))[0]);
+  found(await selectCounts(db, queue).executeTakeFirst());

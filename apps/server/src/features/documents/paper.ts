@@ -1,19 +1,16 @@
-import type { DocumentSummary } from '@city/contract';
-import type { Locale } from '@city/domain';
+import { hash } from 'node:crypto';
+import { formats, hasExpired, localise, type Locale, type Standing } from '@city/domain';
+import { paperTexts } from './texts.ts';
 
-export type Fact = [label: string, value: string];
+const EXPIRED: Standing = { tone: 'bad', name: { en: 'Expired', ar: 'انتهت الصلاحية' } };
 
-/** One language's half of the page. */
-export interface Side {
-  /** What a reader looks for first, set large. */
-  headline: Fact;
-  facts: Fact[];
-  notes: string[];
-}
+export const revisionOf = (...said: unknown[]) => hash('sha1', JSON.stringify(said)).slice(0, 12);
+export const untilText = (subject: string, lastDay: string, locale: Locale) =>
+  `${subject} · ${paperTexts[locale].until(formats[locale].date(lastDay).replaceAll(' ', '\u00A0'))}`;
 
-/** A document, with all that its PDF says. */
-export interface Paper {
-  summary: DocumentSummary;
-  side: (locale: Locale) => Side;
-  qrCode?: string;
+/** Never a bare "Valid", since a saved or shared copy outlives that. */
+export function standingUntil(lastDay: string, now: Date): Standing {
+  if (hasExpired(lastDay, now)) return EXPIRED;
+  const name = localise((locale) => paperTexts[locale].validUntil(formats[locale].date(lastDay)));
+  return { tone: 'good', name };
 }

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Localised, Standing } from '@city/domain';
 import { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
 import { toString as drawQrCode } from 'qrcode';
-import type { Side } from './paper.ts';
+import type { Side } from './parts.ts';
 
 export interface Page {
   sides: Localised<Side & { issuer: string; title: string; standing: string }>;

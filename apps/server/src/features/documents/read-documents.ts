@@ -1,30 +1,36 @@
 import { Id, type DocumentKey } from '@city/contract';
 import { Value } from 'typebox/value';
+import type { Context } from '../../platform/context.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
-import { readPayment } from '../history/index.ts';
-import { licencePaper, passPaper, permitPapers, registrationPaper } from './held-papers.ts';
-import type { Paper } from './paper.ts';
-import { readRecords, type DocumentsContext, type Records } from './read-records.ts';
+import { listRecentReceipts, readPayment, type PaymentParts } from '../payments/index.ts';
+import { readProfile } from '../profile/index.ts';
+import { refreshIfAged, type RegistryContext, type RegistryParts } from '../registry/index.ts';
+import type { DocumentParts, Holder, Paper } from './parts.ts';
 import { receiptPaper, receiptSummary } from './receipt-paper.ts';
 
-function heldPapers({ name, licence, vehicles, permits, passes }: Records, now: Date): Paper[] {
-  const holder = { name, now };
-  return [
-    ...(licence ? [licencePaper(licence, holder)] : []),
-    ...(vehicles ?? []).map((vehicle) => registrationPaper(vehicle, holder)),
-    ...permits.flatMap((permit) => permitPapers(permit, holder)),
-    ...passes.map(passPaper),
-  ];
+export type DocumentsContext = RegistryContext & RegistryParts & DocumentParts & PaymentParts;
+
+const RECENT_RECEIPTS = 10;
+
+async function holderOf({ db, clock }: Context, userId: string): Promise<Holder> {
+  return { userId, name: (await readProfile(db, userId)).name, now: clock.now() };
 }
 
 export async function listDocuments(context: DocumentsContext, userId: string) {
-  const records = await readRecords(context, userId);
-  const now = context.clock.now();
+  const { db, products } = context;
+  const [isFresh, holder] = await Promise.all([
+    refreshIfAged(context, userId),
+    holderOf(context, userId),
+  ]);
+  const [receipts, ...papers] = await Promise.all([
+    listRecentReceipts(db, userId, RECENT_RECEIPTS),
+    ...Object.values(context.documents).map((list) => list(db, holder)),
+  ]);
   const documents = [
-    ...heldPapers(records, now).map(({ summary }) => summary),
-    ...records.receipts.map((payment) => receiptSummary(payment, now)),
+    ...papers.flat().map(({ summary }) => summary),
+    ...receipts.map((payment) => receiptSummary(products, payment, holder.now)),
   ];
-  return { documents, isStale: records.isStale };
+  return { documents, isStale: !isFresh };
 }
 
 export async function findPaper(
@@ -32,11 +38,12 @@ export async function findPaper(
   userId: string,
   { kind, id }: DocumentKey,
 ): Promise<Paper> {
-  const now = context.clock.now();
+  const { db, clock, products } = context;
   if (kind === 'receipt') {
     if (!Value.Check(Id, id)) throw new Refusal('notFound');
-    return receiptPaper(await readPayment(context.db, userId, id), now);
+    return receiptPaper(products, await readPayment(db, userId, id), clock.now());
   }
-  const papers = heldPapers(await readRecords(context, userId), now);
-  return found(papers.find(({ summary }) => summary.kind === kind && summary.id === id));
+  await refreshIfAged(context, userId);
+  const papers = await context.documents[kind](db, await holderOf(context, userId));
+  return found(papers.find(({ summary }) => summary.id === id));
 }

@@ -6,13 +6,23 @@ import {
   localise,
   PURCHASE_STANDINGS,
   purchaseStage,
+  type Fact,
 } from '@city/domain';
-import { describeItem, type Payment, type readPayment } from '../history/index.ts';
-import type { Fact, Paper } from './paper.ts';
-import { texts, TITLES } from './texts.ts';
+import {
+  describeItem,
+  type ListedPayment,
+  type Products,
+  type readPayment,
+} from '../payments/index.ts';
+import type { Paper } from './parts.ts';
+import { paperTexts, TITLES } from './texts.ts';
 
 /** A payment that was never made has no number, and is not called a receipt. */
-export function receiptSummary(payment: Payment, now: Date): DocumentSummary {
+export function receiptSummary(
+  products: Products,
+  payment: ListedPayment,
+  now: Date,
+): DocumentSummary {
   const { id, item, amountFils, receiptRef, vatPercent, createdAt } = payment;
   const stage = purchaseStage(payment, now);
   const day = dubaiDate(createdAt);
@@ -23,7 +33,7 @@ export function receiptSummary(payment: Payment, now: Date): DocumentSummary {
     revision: stage,
     fileName: receiptRef ? `Receipt-${receiptRef}.pdf` : `Payment-attempt-${day}.pdf`,
     title: receiptRef ? issuedTitle : TITLES.attempt,
-    subject: localise((locale) => describeItem(item, locale).title),
+    subject: localise((locale) => describeItem(products, item, locale).title),
     detail: localise((locale) => {
       const { date, money } = formats[locale];
       return `${money(amountFils)} · ${date(day)}`;
@@ -33,13 +43,17 @@ export function receiptSummary(payment: Payment, now: Date): DocumentSummary {
 }
 
 /** A refund is added to what the receipt said, and changes none of it. */
-export function receiptPaper(payment: Awaited<ReturnType<typeof readPayment>>, now: Date): Paper {
+export function receiptPaper(
+  products: Products,
+  payment: Awaited<ReturnType<typeof readPayment>>,
+  now: Date,
+): Paper {
   const { item, amountFils, receiptRef, vatPercent, supplier, paidAt, refundedAt } = payment;
   return {
-    summary: receiptSummary(payment, now),
+    summary: receiptSummary(products, payment, now),
     side(locale) {
-      const [t, { code, dateTime, money }] = [texts[locale], formats[locale]];
-      const { title, facts: itemFacts, particulars = [] } = describeItem(item, locale);
+      const [t, { code, dateTime, money }] = [paperTexts[locale], formats[locale]];
+      const { title, facts: itemFacts, particulars = [] } = describeItem(products, item, locale);
       const facts: Fact[] = [
         [t.date, dateTime(paidAt ?? payment.createdAt)],
         [t.description, title],

@@ -1,42 +1,21 @@
-import { defineTexts, type Standing } from '@city/domain';
+import { defineTexts } from '@city/domain';
 
 export const TITLES = {
-  licence: { en: 'Driving licence', ar: 'رخصة القيادة' },
-  registration: { en: 'Vehicle registration', ar: 'ملكية المركبة' },
-  testPass: { en: 'Vehicle test pass', ar: 'بطاقة موعد الفحص' },
   receipt: { en: 'Receipt', ar: 'إيصال' },
   // The law prescribes these words.
   taxInvoice: { en: 'Tax Invoice', ar: 'فاتورة ضريبية' },
   attempt: { en: 'Payment attempt', ar: 'محاولة دفع' },
 };
 
-export const STANDINGS = {
-  notStarted: { tone: 'warning', name: { en: 'Not valid yet', ar: 'لم يبدأ سريانه' } },
-  expired: { tone: 'bad', name: { en: 'Expired', ar: 'انتهت الصلاحية' } },
-} satisfies Record<string, Standing>;
-
-export const texts = defineTexts({
+export const paperTexts = defineTexts({
   en: {
     issuer: 'City Transport',
     until: (day: string) => `until ${day}`,
     validUntil: (day: string) => `Valid until ${day}`,
     holder: 'Name',
-    owner: 'Owner',
-    licenceNumber: 'Licence number',
-    licenceClass: 'Class',
     plate: 'Plate',
-    make: 'Make and model',
-    reference: 'Reference',
-    validIn: 'Valid in',
-    allZones: 'All zones',
-    startDate: 'Start date',
     expiryDate: 'Expiry date',
-    appointment: 'Appointment',
-    centre: 'Test centre',
-    passCode: 'Pass code',
     registryCopy: 'A copy of the registry’s record. Where the two differ, the registry’s holds.',
-    permitNote: 'Inspectors check permits by plate. This copy is void if the permit is cancelled.',
-    passNote: 'Show this code when you arrive at the test centre.',
     receiptNumber: 'Number',
     date: 'Date (Dubai time)',
     description: 'Description',
@@ -53,22 +32,9 @@ export const texts = defineTexts({
     until: (day) => `حتى ${day}`,
     validUntil: (day) => `الصلاحية حتى ${day}`,
     holder: 'الاسم',
-    owner: 'المالك',
-    licenceNumber: 'رقم الرخصة',
-    licenceClass: 'الفئة',
     plate: 'اللوحة',
-    make: 'النوع والطراز',
-    reference: 'الرقم المرجعي',
-    validIn: 'نطاق السريان',
-    allZones: 'جميع المناطق',
-    startDate: 'تاريخ البدء',
     expiryDate: 'تاريخ الانتهاء',
-    appointment: 'الموعد',
-    centre: 'مركز الفحص',
-    passCode: 'رمز الموعد',
     registryCopy: 'نسخة من السجل الرسمي، ويُعتمد السجل عند الاختلاف.',
-    permitNote: 'يتحقق المفتشون من التصريح برقم اللوحة. تبطل هذه النسخة إذا أُلغي التصريح.',
-    passNote: 'أبرز هذا الرمز عند وصولك إلى مركز الفحص.',
     receiptNumber: 'الرقم',
     date: 'التاريخ (بتوقيت دبي)',
     description: 'البيان',

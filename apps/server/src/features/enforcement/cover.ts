@@ -1,23 +1,7 @@
 import type { Cover, PlateCheck } from '@city/contract';
 import { nextPaidMinute, stretchesOf, type Tariff } from '@city/domain';
-import type { Expression } from 'kysely';
-import type { Database } from '../../platform/database/connection.ts';
 
 export const RECENT_MINUTES = 15;
-
-interface CoverQuestion {
-  /** Equals the id of each vehicle that bears the plate, whoever added or has since removed it. */
-  anyVehicleId: Expression<string>;
-  zoneId: Expression<string>;
-  since: Expression<Date>;
-  now: Expression<Date>;
-}
-
-/**
- * How a feature says what it covers: a query for all that has begun by `now` and had not ended
- * before `since`. It becomes part of the check's one statement.
- */
-export type CoverSource = (db: Database, question: CoverQuestion) => Expression<Cover>;
 
 /** Free hours cover every vehicle. */
 export function freeHoursSince(tariff: Tariff, since: Date): Cover[] {

@@ -1,3 +1,23 @@
-export type { CoverSource } from './cover.ts';
-export { enforcementFeature } from './feature.ts';
-export { machineKeyCommands } from './key-commands.ts';
+import { sql } from 'kysely';
+import { defineFeature } from '../../define-feature.ts';
+import { wasOwnedBy } from '../vehicles/index.ts';
+import { machineKeyCommands } from './key-commands.ts';
+import { createMachineAuthenticator } from './machine-keys.ts';
+import { routes } from './routes.ts';
+
+export type { CoverSource } from './parts.ts';
+
+export const enforcement = defineFeature({
+  routes: [routes],
+  authenticators: { machine: createMachineAuthenticator },
+  commands: machineKeyCommands,
+  personalData: {
+    // A check is evidence for or against a fine. It is made of any plate, and names no account.
+    plate_checks: {
+      rows: (userId) => wasOwnedBy(userId, sql`plate_checks.plate`, sql`checked_at`),
+      withheld: ['checker_id'],
+      onDeletion: 'kept',
+      retention: { from: 'checked_at', days: 'PLATE_CHECK_RETENTION_DAYS' },
+    },
+  },
+});

@@ -1,21 +1,20 @@
-import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Context } from '../../platform/context.ts';
+import { compileOnce, type Params } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { askOnce } from '../../platform/database/ask-together.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { hashSecret } from '../../platform/secrets.ts';
 
 export const selectLiveKeys = (db: Database) =>
   db.selectFrom('machine_keys').where('revoked_at', 'is', null);
 
-const selectKey = compileOnce((db, { keyHash }: { keyHash: string }) =>
+const selectKey = compileOnce((db, { keyHash }: Params<{ keyHash: string }>) =>
   selectLiveKeys(db).select('id as machineKeyId').where('key_hash', '=', keyHash),
 );
 
 /** Looked up for every request, so that a revoked key stops working at once. */
-export function createMachineAuthenticator(db: Database) {
-  const lookUp = askOnce((key: string) => selectKey(db, { keyHash: hashSecret(key) }));
+export function createMachineAuthenticator({ db }: Context) {
   return async (key: string) => {
-    const [caller] = await lookUp(key);
+    const [caller] = await selectKey(db, { keyHash: hashSecret(key) });
     if (!caller) throw new Refusal('machineKeyRequired');
     return caller;
   };

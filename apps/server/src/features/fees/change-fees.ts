@@ -6,7 +6,7 @@ import {
   localise,
   type Fees,
 } from '@city/domain';
-import type { Context } from '../../platform/feature.ts';
+import type { Context } from '../../platform/context.ts';
 import { audit } from '../audit/index.ts';
 import { readFees } from './read-fees.ts';
 

@@ -1,2 +1,6 @@
-export { feesFeature } from './feature.ts';
+import { defineFeature } from '../../define-feature.ts';
+import { routes } from './routes.ts';
+
 export { readFees, valueOfFee } from './read-fees.ts';
+
+export const fees = defineFeature({ routes: [routes] });

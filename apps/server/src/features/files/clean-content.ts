@@ -3,7 +3,7 @@ import { fileTypeFromBuffer } from 'file-type';
 import type decodeHeic from 'heic-decode';
 import sharp, { type Sharp } from 'sharp';
 import { Refusal } from '../../platform/refusal.ts';
-import { createSideThread } from '../../platform/side-thread.ts';
+import { createThreadPool } from '../../platform/worker-thread-pool.ts';
 
 /** Enough to read the small print of a photographed page. */
 const MAX_SIDE_PIXELS = 2560;
@@ -16,7 +16,7 @@ sharp.cache(false);
 sharp.concurrency(1);
 
 /** sharp cannot decode HEIC, and the decoder that can takes a second or more of its thread. */
-const heicThread = createSideThread<{ buffer: Uint8Array }, Awaited<ReturnType<typeof decodeHeic>>>(
+const heicThread = createThreadPool<{ buffer: Uint8Array }, Awaited<ReturnType<typeof decodeHeic>>>(
   import.meta.resolve('heic-decode'),
   5 * SECOND_MS,
 );

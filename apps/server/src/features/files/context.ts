@@ -1,5 +1,5 @@
 import type { FileStore } from '../../integrations/file-store/index.ts';
-import type { Context } from '../../platform/feature.ts';
+import type { Context } from '../../platform/context.ts';
 
 export interface FilesContext extends Context {
   fileStore: FileStore;

@@ -1,6 +1,6 @@
 import { extname } from 'node:path';
 import { Piscina } from 'piscina';
-import type { Context } from '../../platform/feature.ts';
+import type { Context } from '../../platform/context.ts';
 import type { ThreadRequest } from './forecast-thread.ts';
 import { hasEnoughHistory } from './load-history.ts';
 
@@ -9,8 +9,8 @@ const THREAD = new URL(`forecast-thread${extname(import.meta.url)}`, import.meta
 
 /** Minutes of arithmetic must not hold up payments. The thread ends with its work, and frees its memory. */
 export const inThread =
-  ({ db, clock, log, settings }: Context, work: ThreadRequest['work']) =>
-  async (_payload: unknown, signal: AbortSignal) => {
+  (work: ThreadRequest['work']) =>
+  async ({ db, clock, log, settings, signal }: Context & { signal: AbortSignal }) => {
     const now = clock.now();
     if (!(await hasEnoughHistory(db, now))) return;
     const thread = new Piscina<ThreadRequest, object>({

@@ -1,7 +1,6 @@
 import type { Forecasts, OccupancyForecast } from '@city/contract';
 import { addMs, comingHour, HOUR_MS, isForecastFresh, normaliseCode } from '@city/domain';
 import { sql } from 'kysely';
-import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database, Tables } from '../../platform/database/connection.ts';
 
 type Row = Tables['occupancy_forecasts'];
@@ -11,15 +10,13 @@ const selectLatest = (db: Database) =>
     .selectFrom('occupancy_forecasts')
     .where('first_hour', '=', sql<Date>`(select max(first_hour) from occupancy_forecasts)`);
 
-const selectRun = compileOnce((db) =>
-  selectLatest(db).select('made_at').orderBy('zone_id').limit(sql.lit(1)),
-);
-const selectZone = compileOnce((db, { zoneId }: { zoneId: string }) =>
-  selectLatest(db).selectAll().where('zone_id', '=', zoneId),
-);
+const selectRun = (db: Database) =>
+  selectLatest(db).select('made_at').orderBy('zone_id').limit(sql.lit(1));
+const selectZone = (db: Database, { zoneId }: { zoneId: string }) =>
+  selectLatest(db).selectAll().where('zone_id', '=', zoneId);
 
 export async function readLatestRun(db: Database, now: Date) {
-  return (await selectRun(db, {})).find((run) => isForecastFresh(run.made_at, now));
+  return (await selectRun(db).execute()).find((run) => isForecastFresh(run.made_at, now));
 }
 
 function hoursOf({ zone_id: zoneId, first_hour, percents, confidences }: Row): OccupancyForecast[] {
@@ -52,6 +49,6 @@ export async function readComingHour(db: Database, now: Date): Promise<Forecasts
 }
 
 export async function readZoneForecast(db: Database, typedCode: string, now: Date) {
-  const rows = await selectZone(db, { zoneId: normaliseCode(typedCode) });
+  const rows = await selectZone(db, { zoneId: normaliseCode(typedCode) }).execute();
   return present(rows, now, (hour, coming) => hour >= coming);
 }

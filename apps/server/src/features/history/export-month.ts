@@ -9,9 +9,8 @@ import {
   statementFileName,
 } from '@city/domain';
 import { csvFile } from '../../platform/csv-file.ts';
-import type { Database } from '../../platform/database/connection.ts';
-import { summariseItem } from './describe-item.ts';
-import { listMonth } from './read-history.ts';
+import { selectMatching, summariseItem } from '../payments/index.ts';
+import type { HistoryContext } from './read-history.ts';
 import { texts } from './texts.ts';
 
 /** Excel draws them as boxes. */
@@ -19,14 +18,14 @@ const DIRECTION_MARKS = /[\u2066\u2069]/g;
 
 /** The Paid column adds up to the month's total. */
 export async function exportMonth(
-  db: Database,
+  { db, clock, products }: HistoryContext,
   userId: string,
   { month, kind, locale }: InputOf<'GET /v1/history/export'>['query'],
-  now: Date,
 ) {
-  const payments = (await listMonth(db, userId, month, kind)).toReversed();
+  const now = clock.now();
+  const payments = (await selectMatching(db, userId, { month, kind }).execute()).toReversed();
   return csvFile(statementFileName(month), texts[locale].columns, payments, (payment) => {
-    const { title, detail } = summariseItem(payment.item, locale);
+    const { title, detail } = summariseItem(products, payment.item, locale);
     const stage = purchaseStage(payment, now);
     const paidFils = stage === 'delivered' ? payment.amountFils : 0;
     const vatFils = includedVatFils(paidFils, payment.vatPercent ?? 0);

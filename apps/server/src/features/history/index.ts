@@ -1,3 +1,12 @@
-export { describeItem, plateName, summariseItem } from './describe-item.ts';
-export { historyFeature } from './feature.ts';
-export { readPayment, selectPayments, type Payment } from './read-payments.ts';
+import { defineFeature } from '../../define-feature.ts';
+import { routes } from './routes.ts';
+
+export const history = defineFeature({
+  routes: [routes],
+  answers: {
+    history: {
+      en: 'History has every payment, with its receipt and each month’s total.',
+      ar: 'في السجل كل مدفوعاتك مع إيصالاتها ومجموع كل شهر.',
+    },
+  },
+});

@@ -2,24 +2,6 @@ import { defineTexts } from '@city/domain';
 
 export const texts = defineTexts({
   en: {
-    products: {
-      parking: 'Parking',
-      parkingExtension: 'Parking extension',
-      licenceRenewal: 'Licence renewal',
-      vehicleTest: 'Vehicle test',
-      fareCardRecharge: 'nol recharge',
-      tollRecharge: 'Salik recharge',
-    },
-    zone: 'Zone',
-    vehicle: 'Vehicle',
-    duration: 'Duration',
-    place: 'Place',
-    appointment: 'Appointment',
-    licenceNumber: 'Licence number',
-    delivery: 'Delivery',
-    newExpiry: 'New expiry',
-    fees: { feeFils: 'Renewal fee', lateFeeFils: 'Late fee', deliveryFeeFils: 'Delivery fee' },
-    accountNumbers: { fareCard: 'Card number', toll: 'Account number' },
     columns: [
       'Date',
       'Time',
@@ -33,28 +15,6 @@ export const texts = defineTexts({
     ],
   },
   ar: {
-    products: {
-      parking: 'رسوم وقوف',
-      parkingExtension: 'تمديد الوقوف',
-      licenceRenewal: 'تجديد رخصة القيادة',
-      vehicleTest: 'الفحص الفني',
-      fareCardRecharge: 'تعبئة نول',
-      tollRecharge: 'تعبئة سالك',
-    },
-    zone: 'المنطقة',
-    vehicle: 'المركبة',
-    duration: 'المدة',
-    place: 'المكان',
-    appointment: 'الموعد',
-    licenceNumber: 'رقم الرخصة',
-    delivery: 'طريقة الاستلام',
-    newExpiry: 'تاريخ الانتهاء الجديد',
-    fees: {
-      feeFils: 'رسوم التجديد',
-      lateFeeFils: 'غرامة التأخير',
-      deliveryFeeFils: 'رسوم التوصيل',
-    },
-    accountNumbers: { fareCard: 'رقم البطاقة', toll: 'رقم الحساب' },
     columns: [
       'التاريخ',
       'الوقت',

@@ -1,27 +1,25 @@
 import type { Licence, RegisteredLicence } from '@city/contract';
-import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
 import type { Owner } from '../../platform/database/owners.ts';
 import { unlessOutage } from '../../platform/outside-service.ts';
 import { requireNationalId } from '../profile/index.ts';
-import type { RegistryContext } from './context.ts';
+import type { RefreshCopy, RegistryContext } from '../registry/index.ts';
 
 export const selectLicenceExpiry = (db: Database, { userId }: Owner) =>
   db.selectFrom('licences').select('expiry').where('user_id', '=', userId);
 
-const selectLicence = compileOnce((db, params: Owner) =>
+const selectLicence = (db: Database, params: Owner) =>
   selectLicenceExpiry(db, params).select((eb) => [
     'number',
     'class',
     'eye_test_valid_until as eyeTestValidUntil',
     'renewal',
     isoText(eb.ref('read_at')).as('readAt'),
-  ]),
-);
+  ]);
 
 export async function readLicence(db: Database, userId: string): Promise<Licence | null> {
-  return (await selectLicence(db, { userId }))[0] ?? null;
+  return (await selectLicence(db, { userId }).executeTakeFirst()) ?? null;
 }
 
 /** `askedAt` keeps a slow reply from replacing a later one. */
@@ -53,3 +51,9 @@ export async function readFreshLicence(context: RegistryContext, userId: string)
   if (answer === null) await db.deleteFrom('licences').where('user_id', '=', userId).execute();
   return { licence: await readLicence(db, userId), isStale: answer === undefined };
 }
+
+export const refreshLicence: RefreshCopy = async (context, userId) => {
+  const { licence, isStale } = await readFreshLicence(context, userId);
+  if (isStale) return undefined;
+  return licence ? [licence.expiry] : [];
+};

@@ -1,17 +1,18 @@
 import assert from 'node:assert';
 import type { Delivery, Licence } from '@city/contract';
-import { addMs, deliveryFeeFils, isAddress, readMobileNumber, renewalObstacle } from '@city/domain';
+import { deliveryFeeFils, isAddress, readMobileNumber, renewalObstacle } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { readFees } from '../fees/index.ts';
 import { selectOpenPurchases, type Product } from '../payments/index.ts';
-import type { RegistryContext } from './context.ts';
+import type { RegistryContext } from '../registry/index.ts';
+import { describeRenewal } from './describe-renewal.ts';
 import { readFreshLicence, readLicence } from './licence-copy.ts';
 import { findOpenRenewalId } from './read-renewals.ts';
-import { renewalJob, RETRY_MS } from './send-renewal.ts';
+import { renewalOutbox } from './send-renewal.ts';
 
-/** Runs before each pricing, so that nothing is sold on an old copy's word. */
-export async function requireFreshLicence(context: RegistryContext, userId: string): Promise<void> {
+/** Nothing is sold on an old copy's word. */
+async function requireFreshLicence(context: RegistryContext, userId: string): Promise<void> {
   if ((await readFreshLicence(context, userId)).isStale) throw new Refusal('registryUnavailable');
 }
 
@@ -41,6 +42,8 @@ function checkDelivery(delivery: Delivery): void {
 export const renewalProduct: Product<'licenceRenewal'> = {
   kind: 'licence',
   service: 'renewLicence',
+  describe: describeRenewal,
+  beforePricing: requireFreshLicence,
 
   async price(db, userId, { product, delivery }, now) {
     const licence = await readLicence(db, userId);
@@ -68,9 +71,9 @@ export const renewalProduct: Product<'licenceRenewal'> = {
   async deliver(tx, { transactionId: id, userId }, now) {
     await tx
       .insertInto('licence_renewals')
-      .values({ id, user_id: userId, status: 'inProgress', next_check_at: addMs(now, RETRY_MS) })
+      .values({ id, user_id: userId, status: 'inProgress' })
       .execute();
-    await renewalJob.enqueue(tx, id, { id, userId });
+    await renewalOutbox.enqueue(tx, { id, userId }, now);
     return id;
   },
 

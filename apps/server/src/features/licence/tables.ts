@@ -18,7 +18,6 @@ declare module '../../platform/database/connection.ts' {
       user_id: string;
       status: RenewalStatus;
       new_expiry: string | null;
-      next_check_at: Date | null;
     };
   }
 }

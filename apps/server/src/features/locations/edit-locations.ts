@@ -1,6 +1,6 @@
 import type { ImportOutcome, InputOf, Location } from '@city/contract';
 import { defineTexts, describeChange, formats, localise, type Locale } from '@city/domain';
-import type { Context } from '../../platform/feature.ts';
+import type { Context } from '../../platform/context.ts';
 import { toOutcome } from '../../platform/imports/define-import.ts';
 import { found } from '../../platform/refusal.ts';
 import { audit } from '../audit/index.ts';

@@ -2,7 +2,7 @@ import type { Location } from '@city/contract';
 import { localise } from '@city/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
-import { defineImport, takingTurns } from '../../platform/imports/define-import.ts';
+import { defineImport, underLock } from '../../platform/imports/define-import.ts';
 import { defineJob } from '../../platform/jobs/job.ts';
 import { eitherName, type GivenLocation } from './parse-location-file.ts';
 import { listLocations, selectRevision } from './read-locations.ts';
@@ -10,7 +10,7 @@ import { listLocations, selectRevision } from './read-locations.ts';
 /** For the feature that sells a location's time to handle. */
 export const locationsChangedJob = defineJob('locations-changed');
 
-export const inLocationsTransaction = takingTurns((tx) => selectRevision(tx).forUpdate().execute());
+export const inLocationsTransaction = underLock((tx) => selectRevision(tx).forUpdate().execute());
 
 function complete(given: GivenLocation, stored: Location | undefined): Location {
   const blank = {
@@ -42,7 +42,7 @@ async function saveLocations(tx: Database, locations: Location[]): Promise<void>
 }
 
 export const importLocations = defineImport({
-  inTurn: inLocationsTransaction,
+  locked: inLocationsTransaction,
   list: listLocations,
   complete,
   save: saveLocations,

@@ -1,5 +1,18 @@
-export { locationsFeature } from './feature.ts';
-export { importLocationsCommand } from './import-command.ts';
+import { defineFeature } from '../../define-feature.ts';
+import { importLocationsCommand } from './import-command.ts';
+import { routes } from './routes.ts';
+
 export { importLocations, locationsChangedJob } from './import-locations.ts';
 export { parseLocationFile } from './parse-location-file.ts';
 export { placeOfLocation } from './read-locations.ts';
+
+export const locations = defineFeature({
+  routes: [routes],
+  commands: [importLocationsCommand],
+  answers: {
+    locations: {
+      en: 'You can see them on the map, with their hours and directions.',
+      ar: 'تجدها على الخريطة مع أوقات العمل والاتجاهات.',
+    },
+  },
+});

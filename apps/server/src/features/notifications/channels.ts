@@ -1,27 +1,27 @@
 import type { Channels } from '@city/contract';
 import { sql, type Updateable } from 'kysely';
-import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database, Tables } from '../../platform/database/connection.ts';
-import { inUserTransaction } from '../../platform/database/user-transaction.ts';
+import { inUserTransaction } from '../../platform/database/locks.ts';
 import { found } from '../../platform/refusal.ts';
 
-const selectChannels = compileOnce(
-  (db, { userId, signInId, now }: { userId: string; signInId: string; now: Date }) =>
-    db
-      .selectFrom('users')
-      .leftJoin('notification_channels', 'user_id', 'id')
-      .select([
-        'email',
-        sql<string | null>`(select address from email_confirmations
+const selectChannels = (
+  db: Database,
+  { userId, signInId, now }: { userId: string; signInId: string; now: Date },
+) =>
+  db
+    .selectFrom('users')
+    .leftJoin('notification_channels', 'user_id', 'id')
+    .select([
+      'email',
+      sql<string | null>`(select address from email_confirmations
           where user_id = ${userId} and expires_at > ${now})`.as('pendingEmail'),
-        sql<boolean>`wants_push is not false`.as('wantsPush'),
-        sql<boolean>`wants_email is not false`.as('wantsEmail'),
-        sql<boolean>`exists (select from push_tokens where sign_in_id = ${signInId})`.as(
-          'hasPushToken',
-        ),
-      ])
-      .where('id', '=', userId),
-);
+      sql<boolean>`wants_push is not false`.as('wantsPush'),
+      sql<boolean>`wants_email is not false`.as('wantsEmail'),
+      sql<boolean>`exists (select from push_tokens where sign_in_id = ${signInId})`.as(
+        'hasPushToken',
+      ),
+    ])
+    .where('id', '=', userId);
 
 export async function readChannels(
   db: Database,
@@ -29,7 +29,7 @@ export async function readChannels(
   signInId: string,
   now: Date,
 ): Promise<Channels> {
-  return found((await selectChannels(db, { userId, signInId, now }))[0]);
+  return found(await selectChannels(db, { userId, signInId, now }).executeTakeFirst());
 }
 
 export async function saveChannels(

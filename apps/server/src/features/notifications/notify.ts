@@ -8,7 +8,9 @@ import {
   type NotificationText,
 } from '@city/domain';
 import { sql } from 'kysely';
+import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import { inBatches } from '../../platform/jobs/sweeps.ts';
 
 const USUAL_LIFE_MS = 3 * DAY_MS;
 const WAKING_HOUR = 8;
@@ -74,4 +76,18 @@ export async function dropWaitingNews(
     .where((eb) => eb.and({ user_id: userId, link, failures: 0 }))
     .where('due_at', '>', now)
     .execute();
+}
+
+/** For reminders that a date brings. `claim` marks and gives one batch. */
+export async function remindFromMorning(
+  { db, clock }: Context,
+  claim: (tx: Database, today: string) => Promise<Omit<Message, 'now'>[]>,
+): Promise<void> {
+  const now = clock.now();
+  if (now < morningOf(now)) return;
+  await inBatches(db, async (tx) => {
+    const reminders = (await claim(tx, dubaiDate(now))).map((one) => ({ ...one, now }));
+    await notify(tx, reminders);
+    return reminders.length;
+  });
 }

@@ -9,7 +9,7 @@ import type { NotificationsContext } from './context.ts';
 export const RECEIPT_MINUTES = 15;
 
 /** For tickets and receipts alike: logs failures, forgets dead tokens, and gives what to send again. */
-export async function heedPushOutcomes<Push extends { token: string; outcome: PushOutcome }>(
+export async function handlePushOutcomes<Push extends { token: string; outcome: PushOutcome }>(
   { log }: NotificationsContext,
   tx: Database,
   pushes: Push[],
@@ -59,7 +59,7 @@ async function readBatch(context: NotificationsContext, tx: Database, now: Date)
     const outcome = receipts.get(ticket.id);
     return outcome ? { ...ticket, outcome } : [];
   });
-  const toResend = (await heedPushOutcomes(context, tx, answered)).map(({ id }) => id);
+  const toResend = (await handlePushOutcomes(context, tx, answered)).map(({ id }) => id);
 
   await sql`
     with answered as (delete from push_tickets where id = any(${[...receipts.keys()]}) returning *)

@@ -1,14 +1,14 @@
 import pMap from 'p-map';
 import { unlessOutage } from '../../platform/outside-service.ts';
 import type { NotificationsContext } from './context.ts';
-import { drainOutbox } from './outbox.ts';
+import { drainChannel } from './drain-channel.ts';
 
 const BATCH_SIZE = 40;
 const CALLS_AT_ONCE = 8;
 
 export function sendMail(context: NotificationsContext): Promise<void> {
   const { log, notifier } = context;
-  return drainOutbox(context, 'email', BATCH_SIZE, async (_tx, deliveries) => {
+  return drainChannel(context, 'email', BATCH_SIZE, async (_tx, deliveries) => {
     const results = await pMap(
       deliveries,
       ({ address, wording }) => unlessOutage(log, notifier.sendMail({ to: address, ...wording })),

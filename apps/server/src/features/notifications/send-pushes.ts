@@ -4,14 +4,14 @@ import { sql } from 'kysely';
 import { PUSH_LIMITS } from '../../integrations/notifier/index.ts';
 import { unlessOutage } from '../../platform/outside-service.ts';
 import type { NotificationsContext } from './context.ts';
-import { drainOutbox, type Delivery } from './outbox.ts';
-import { heedPushOutcomes, RECEIPT_MINUTES } from './read-push-receipts.ts';
+import { drainChannel, type Delivery } from './drain-channel.ts';
+import { handlePushOutcomes, RECEIPT_MINUTES } from './read-push-receipts.ts';
 
 const { messagesPerCall, messagesPerSecond } = PUSH_LIMITS;
 const BATCH_SIZE = 10 * messagesPerSecond;
 
 export function sendPushes(context: NotificationsContext): Promise<void> {
-  return drainOutbox(context, 'push', BATCH_SIZE, async (tx, deliveries) => {
+  return drainChannel(context, 'push', BATCH_SIZE, async (tx, deliveries) => {
     // Calls start at the allowed pace, without waiting for earlier ones to answer.
     const calls = [];
     for (let start = 0; start < deliveries.length; start += messagesPerCall) {
@@ -34,7 +34,7 @@ export function sendPushes(context: NotificationsContext): Promise<void> {
       select * from json_populate_recordset(null::push_tickets, ${JSON.stringify(tickets)}::json) as ticket
       where id is not null and exists (select from notifications where id = ticket.notification_id)
     `.execute(tx);
-    return (await heedPushOutcomes(context, tx, sent)).map(({ delivery }) => delivery);
+    return (await handlePushOutcomes(context, tx, sent)).map(({ delivery }) => delivery);
   });
 }
 

@@ -7,11 +7,11 @@ import {
   PAYMENT_HOLD_MINUTES,
   stretchesOf,
 } from '@city/domain';
+import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { inUserTransaction } from '../../platform/database/user-transaction.ts';
-import type { Context } from '../../platform/feature.ts';
+import { inUserTransaction } from '../../platform/database/locks.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { selectPurchases } from '../payments/index.ts';
+import { listPaymentsFor } from '../payments/index.ts';
 import { selectPermitDays } from '../permits/index.ts';
 import { readVehicle } from '../vehicles/index.ts';
 import { readZoneTariff } from '../zones/index.ts';
@@ -70,17 +70,15 @@ async function checkPrice(
     throw new Refusal('correctionTooLong', { maxMinutes: zone.maxMinutes });
 
   const permits = await selectPermitDays(tx, { vehicleId, zoneId, now: quotedFrom }).execute();
-  const purchases = await selectPurchases(tx, userId)
-    .where('delivered_id', '=', session.id)
-    .where('refund_reason', 'is', null)
-    .$narrowType<Pick<StaySale, 'item'>>()
-    .execute();
-  const amountFils = purchases.reduce(
-    (sum, { createdAt, item }) =>
-      sum +
-      parkingFeeFils(stretchesOf(withPermits(tariff, permits), createdAt, item.durationMinutes)),
-    0,
+  const payments = (await listPaymentsFor(tx, userId, session.id)).filter(
+    ({ refundReason }) => !refundReason,
   );
+  const amountFils = payments.reduce((sum, { createdAt, item }) => {
+    const { durationMinutes } = item as StaySale['item'];
+    return (
+      sum + parkingFeeFils(stretchesOf(withPermits(tariff, permits), createdAt, durationMinutes))
+    );
+  }, 0);
   const isOtherZone = zoneId !== session.zone.id;
   if (amountFils > session.feeFils || (isOtherZone && amountFils < session.feeFils))
     throw new Refusal('correctionPriceDiffers', { amountFils });

@@ -1,7 +1,7 @@
 import type { ParkingSession } from '@city/contract';
+import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { inUserTransaction } from '../../platform/database/user-transaction.ts';
-import type { Context } from '../../platform/feature.ts';
+import { inUserTransaction } from '../../platform/database/locks.ts';
 import { isRecordedActive, readSession } from './read-sessions.ts';
 
 /** A session that is already over stays as it is, so a repeated request does no harm. */

@@ -5,13 +5,16 @@ import type { Product } from '../payments/index.ts';
 import { selectPermitDays } from '../permits/index.ts';
 import { recordPoints } from '../rewards/index.ts';
 import { readZoneTariff } from '../zones/index.ts';
+import { describeStay } from './describe-stay.ts';
+import { holdVehicle, releaseVehicle } from './purchase-statements.ts';
 import { readSession } from './read-sessions.ts';
 import { openSession, priceStay, withdrawStay } from './stays.ts';
-import { holdVehicle, readVehicleUse, releaseVehicle } from './vehicle-holds.ts';
+import { readVehicleUse } from './vehicle-holds.ts';
 
 export const extensionProduct: Product<'parkingExtension'> = {
   kind: 'parking',
   service: 'payForParking',
+  describe: describeStay,
   failureTitle: PARKING_FAILURE_TITLES.parkingExtension,
 
   async price(db, userId, { product, sessionId, durationMinutes }, now) {

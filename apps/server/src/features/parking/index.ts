@@ -1,7 +1,51 @@
-export { sessionCover } from './cover.ts';
-export { extensionProduct } from './extension-product.ts';
-export { parkingFeature } from './feature.ts';
+import { MINUTE_MS, SECOND_MS } from '@city/domain';
+import { sql } from 'kysely';
+import { defineFeature } from '../../define-feature.ts';
+import { NOBODY, ownRows, rowsThrough } from '../../platform/database/owners.ts';
+import { homeList } from '../dashboard/index.ts';
+import { parkingAnswers } from './answers.ts';
+import { sessionCover } from './cover.ts';
+import { expireSessions } from './end-sessions.ts';
+import { extensionProduct } from './extension-product.ts';
+import { parkingProduct } from './parking-product.ts';
+import { selectActiveSessions } from './read-sessions.ts';
+import { remindDrivers } from './remind-drivers.ts';
+import { routes } from './routes.ts';
+import { isVehicleParking } from './vehicle-holds.ts';
+
 export { listStays } from './list-stays.ts';
-export { parkingProduct } from './parking-product.ts';
-export { selectActiveSessions } from './read-sessions.ts';
-export { isVehicleParking } from './vehicle-holds.ts';
+
+/** An exact time would lead back to the payment, whose payer the acquirer knows. */
+const toTheMinute = (...columns: string[]) =>
+  sql.join(columns.map((name) => sql`${sql.ref(name)} = date_trunc('minute', ${sql.ref(name)})`));
+
+export const parking = defineFeature({
+  routes: [routes],
+  schedules: [
+    { name: 'remind-drivers', everyMs: 5 * SECOND_MS, run: remindDrivers },
+    { name: 'expire-sessions', everyMs: MINUTE_MS, run: expireSessions },
+  ],
+  products: { parking: parkingProduct, parkingExtension: extensionProduct },
+  home: { activeSessions: homeList(selectActiveSessions) },
+  covers: [sessionCover],
+  usesVehicle: [isVehicleParking],
+  answers: parkingAnswers,
+  // Without its session, a parked car would be fined.
+  blocksDeletion: { parking: selectActiveSessions },
+  personalData: {
+    parking_holds: { rows: ownRows },
+    parking_corrections: { rows: rowsThrough('session_id', 'parking_sessions') },
+    // The forecast counts the cars that stood in each zone.
+    parking_extensions: {
+      rows: rowsThrough('session_id', 'parking_sessions'),
+      onDeletion: () => toTheMinute('extended_at', 'former_ends_at'),
+    },
+    parking_sessions: {
+      rows: ownRows,
+      onDeletion:
+        () => sql`user_id = ${NOBODY}, vehicle_id = ${NOBODY}, fee_fils = 0, points_earned = 0,
+      status = case status when 'active' then 'expired' else status end, reminded_of_end = null,
+      ${toTheMinute('starts_at', 'ends_at', 'ended_at')}`,
+    },
+  },
+});

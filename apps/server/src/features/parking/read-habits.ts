@@ -1,7 +1,6 @@
 import type { ParkingHabits } from '@city/contract';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import type { Owner } from '../../platform/database/owners.ts';
 import { found } from '../../platform/refusal.ts';
@@ -14,7 +13,7 @@ const firstMinutes = sql<number>`(extract(epoch from
   least(ends_at, (select min(former_ends_at) from parking_extensions where session_id = id))
   - starts_at) / 60)::integer`;
 
-const selectHabits = compileOnce((db, { userId }: Owner) =>
+const selectHabits = (db: Database, { userId }: Owner) =>
   db
     .with('latest', (query) =>
       query
@@ -55,10 +54,9 @@ const selectHabits = compileOnce((db, { userId }: Owner) =>
         .orderBy('starts_at', 'desc')
         .limit(sql.lit(1))
         .as('lastVehicleId'),
-    ]),
-);
+    ]);
 
 export async function readHabits(db: Database, userId: string): Promise<ParkingHabits> {
-  const { recent, ...usual } = found((await selectHabits(db, { userId }))[0]);
+  const { recent, ...usual } = found(await selectHabits(db, { userId }).executeTakeFirst());
   return { recentZones: recent.map(({ zone }) => zone), ...usual };
 }

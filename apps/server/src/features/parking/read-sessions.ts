@@ -1,10 +1,9 @@
 import type { ParkingSession } from '@city/contract';
 import { sessionStatus } from '@city/domain';
 import { sql } from 'kysely';
-import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText, type Operand } from '../../platform/database/expressions.ts';
-import type { OwnedKey, OwnerAsOf } from '../../platform/database/owners.ts';
+import type { OwnerAsOf } from '../../platform/database/owners.ts';
 import { toPage } from '../../platform/database/pages.ts';
 import { found } from '../../platform/refusal.ts';
 import { plateOfVehicle } from '../vehicles/index.ts';
@@ -54,21 +53,19 @@ const asOf = (session: ParkingSession, now: Date) => ({
   status: sessionStatus(session, now),
 });
 
-const selectSession = compileOnce((db, { userId, id }: OwnedKey) =>
-  selectOwn(db, userId).where('parking_sessions.id', '=', id),
-);
-
 export async function readSession(
   db: Database,
   userId: string,
   id: string,
   now: Date,
 ): Promise<ParkingSession> {
-  const [session] = await selectSession(db, { userId, id });
+  const session = await selectOwn(db, userId)
+    .where('parking_sessions.id', '=', id)
+    .executeTakeFirst();
   return asOf(found(session), now);
 }
 
-const selectPage = compileOnce((db, { userId, cursor }: { userId: string; cursor?: string }) => {
+const selectPage = (db: Database, { userId, cursor }: { userId: string; cursor?: string }) => {
   const isOlder = sql<boolean>`(starts_at, id) <
     (select starts_at, id from parking_sessions where id = ${cursor} and user_id = ${userId})`;
   // Chosen before the joins, which might otherwise be made for the whole of a long history.
@@ -84,7 +81,7 @@ const selectPage = compileOnce((db, { userId, cursor }: { userId: string; cursor
     .where('parking_sessions.id', '=', sql<string>`any(array${ids})`)
     .orderBy('starts_at', 'desc')
     .orderBy('parking_sessions.id', 'desc');
-});
+};
 
 /** The cursor is the id of the last session on the page before. */
 export async function listSessions(
@@ -93,7 +90,7 @@ export async function listSessions(
   cursor: string | undefined,
   now: Date,
 ) {
-  const rows = await selectPage(db, { userId, ...(cursor && { cursor }) });
+  const rows = await selectPage(db, { userId, cursor }).execute();
   const { page, nextCursor } = toPage(rows, PAGE_SIZE);
   return { sessions: page.map((session) => asOf(session, now)), nextCursor };
 }

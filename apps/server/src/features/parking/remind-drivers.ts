@@ -1,9 +1,9 @@
 import { addMinutes, parkingReminder, REMINDER_MINUTES } from '@city/domain';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import type { Context } from '../../platform/feature.ts';
-import { amongFirst, inBatches } from '../../platform/jobs/sweeps.ts';
+import { claimBatch, inBatches } from '../../platform/jobs/sweeps.ts';
 import { notify } from '../notifications/index.ts';
 import { selectPermitDays } from '../permits/index.ts';
 import { plateOfVehicle } from '../vehicles/index.ts';
@@ -31,7 +31,7 @@ async function remindBatch(tx: Database, now: Date): Promise<number> {
     .set((eb) => ({ reminded_of_end: eb.ref('ends_at') }))
     .whereRef('vehicles.id', '=', 'vehicle_id')
     .whereRef('zones.id', '=', 'zone_id')
-    .where('parking_sessions.id', '=', amongFirst(due))
+    .where('parking_sessions.id', '=', claimBatch(due))
     .returning([
       'parking_sessions.id',
       'parking_sessions.user_id as userId',

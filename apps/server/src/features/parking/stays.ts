@@ -16,12 +16,11 @@ import {
   type Tariff,
   type Validity,
 } from '@city/domain';
-import type { Insertable } from 'kysely';
-import { compileUnread } from '../../platform/database/compile-once.ts';
-import type { Database, Tables } from '../../platform/database/connection.ts';
+import type { Database } from '../../platform/database/connection.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import type { Sale } from '../payments/index.ts';
 import { recordPoints } from '../rewards/index.ts';
+import { insertSession } from './purchase-statements.ts';
 import { readSession } from './read-sessions.ts';
 
 /** A stay is the time that one payment buys: a session's start, or an extension of it. */
@@ -68,10 +67,6 @@ export function priceStay<Stay extends { zone: ZoneSummary; durationMinutes: num
   const until = nextPaidMinute(tariff, addMinutes(start, durationMinutes));
   return { ...quote, nothingToPay: { reason: 'freeHours' as const, until } };
 }
-
-const insertSession = compileUnread((db, row: Insertable<Tables['parking_sessions']>) =>
-  db.insertInto('parking_sessions').values(row),
-);
 
 /** The full time runs from the confirmation, however late that comes. */
 export async function openSession(tx: Database, sale: StaySale, now: Date): Promise<string> {

@@ -1,13 +1,12 @@
-import { compileOnce, compileUnread } from '../../platform/database/compile-once.ts';
-import type { Database, Tables } from '../../platform/database/connection.ts';
+import type { Database } from '../../platform/database/connection.ts';
+import type { Operand } from '../../platform/database/expressions.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import type { VehicleUsageCheck } from '../vehicles/index.ts';
 import { isRecordedActive } from './read-sessions.ts';
-import type { StaySale } from './stays.ts';
 
 export const selectVehicleUse = (
   db: Database,
-  { vehicleId, now }: { vehicleId: string; now: Date },
+  { vehicleId, now }: { vehicleId: Operand<string>; now: Operand<Date> },
 ) =>
   db.selectNoFrom((eb) => [
     eb
@@ -26,11 +25,9 @@ export const selectVehicleUse = (
       .as('purchaseId'),
   ]);
 
-const findVehicleUse = compileOnce(selectVehicleUse);
-
 /** The vehicle's active session and its payment under way, where it has them. */
 export async function readVehicleUse(db: Database, vehicleId: string, now: Date) {
-  return found((await findVehicleUse(db, { vehicleId, now }))[0]);
+  return found(await selectVehicleUse(db, { vehicleId, now }).executeTakeFirst());
 }
 
 export function refuseIfInUse({
@@ -45,28 +42,3 @@ export const isVehicleParking: VehicleUsageCheck = async (tx, vehicleId, now) =>
   const { sessionId, purchaseId } = await readVehicleUse(tx, vehicleId, now);
   return sessionId !== null || purchaseId !== null;
 };
-
-/** Pricing has refused a live hold under the same lock, so a row found here is a lapsed one. */
-const saveHold = compileUnread((db, hold: Tables['parking_holds']) =>
-  db
-    .insertInto('parking_holds')
-    .values(hold)
-    .onConflict((conflict) => conflict.column('vehicle_id').doUpdateSet(hold)),
-);
-
-export async function holdVehicle(tx: Database, sale: StaySale): Promise<void> {
-  await saveHold(tx, {
-    vehicle_id: sale.item.vehicleId,
-    user_id: sale.userId,
-    transaction_id: sale.transactionId,
-    held_until: sale.heldUntil,
-  });
-}
-
-const deleteHold = compileUnread((db, { transactionId }: { transactionId: string }) =>
-  db.deleteFrom('parking_holds').where('transaction_id', '=', transactionId),
-);
-
-export async function releaseVehicle(tx: Database, { transactionId }: StaySale): Promise<void> {
-  await deleteHold(tx, { transactionId });
-}

@@ -1,11 +1,9 @@
-import type { ProductName } from '@city/contract';
 import type { PaymentGateway } from '../../integrations/gateway/index.ts';
-import type { Context } from '../../platform/feature.ts';
-import type { Products } from './product.ts';
+import type { Registry } from '../../integrations/registry/index.ts';
+import type { Context } from '../../platform/context.ts';
+import type { PaymentParts } from './parts.ts';
 
-export interface PaymentsContext extends Context {
+export interface PaymentsContext extends Context, PaymentParts {
   gateway: PaymentGateway;
-  products: Products;
-  /** Fetches what an outside system says of a product's terms, which `price` itself may not do. */
-  beforePricing: Partial<Record<ProductName, (userId: string) => Promise<void>>>;
+  registry: Registry;
 }

@@ -1,7 +1,7 @@
 import type { Item, Order } from '@city/contract';
 import type { FailureReason, RefundReason, TransactionKind, TransactionStatus } from '@city/domain';
 import type { Generated } from 'kysely';
-import type { Supplier } from './issue-receipt.ts';
+import type { Supplier } from './settlement/issue-receipt.ts';
 
 declare module '../../platform/database/connection.ts' {
   interface Tables {

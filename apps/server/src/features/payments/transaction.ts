@@ -1,12 +1,13 @@
 import { normaliseCode } from '@city/domain';
 import type { Selectable } from 'kysely';
-import { compileOnce, compileUnread } from '../../platform/database/compile-once.ts';
+import { compileOnce, type Params } from '../../platform/database/compile-once.ts';
 import type { Database, Tables } from '../../platform/database/connection.ts';
-import { readInUserTransaction } from '../../platform/database/user-transaction.ts';
+import type { Operand } from '../../platform/database/expressions.ts';
+import { inUserTransaction } from '../../platform/database/locks.ts';
 import { found } from '../../platform/refusal.ts';
 import type { PaymentsContext } from './context.ts';
-import { receiptColumns, type NewReceipt } from './issue-receipt.ts';
-import { productOf, type Product, type Products, type Sale } from './product.ts';
+import { productOf, type Product, type Products, type Sale } from './parts.ts';
+import { receiptColumns, type NewReceipt } from './settlement/issue-receipt.ts';
 
 export type TransactionRow = Selectable<Tables['transactions']>;
 
@@ -31,22 +32,30 @@ export const WORKING_COLUMNS = [
 ] as const;
 export type Transaction = Pick<TransactionRow, (typeof WORKING_COLUMNS)[number]>;
 
-export type TransactionKey = Partial<
-  Pick<TransactionRow, 'id' | 'user_id' | 'idempotency_key' | 'gateway_ref' | 'receipt_ref'>
->;
+type KeyColumn = 'id' | 'user_id' | 'idempotency_key' | 'gateway_ref' | 'receipt_ref';
+type TransactionKey = Partial<Record<KeyColumn, Operand<string>>>;
 
 export const selectTransactionBy = (db: Database, key: TransactionKey) =>
   db.selectFrom('transactions').where((eb) => eb.and(key));
 
-const selectTransaction = compileOnce((db, key: TransactionKey) =>
-  selectTransactionBy(db, key).selectAll(),
-);
-const lockTransaction = compileOnce((db, key: TransactionKey) =>
+export const findTransaction = (db: Database, key: TransactionKey) =>
+  selectTransactionBy(db, key).selectAll().executeTakeFirst();
+
+const lockTransaction = compileOnce((db, key: Params<{ id: string; user_id: string }>) =>
   selectTransactionBy(db, key).select(WORKING_COLUMNS).forUpdate(),
 );
 
-export const findTransaction = async (db: Database, key: TransactionKey) =>
-  (await selectTransaction(db, key))[0];
+/** Gives no row if another order was stored first, or the hold has been released. */
+export const storeOrder = compileOnce(
+  (db, { id, ...order }: Params<Pick<TransactionRow, 'id' | 'gateway_ref' | 'pay_url'>>) =>
+    db
+      .updateTable('transactions')
+      .set(order)
+      .where('id', '=', id)
+      .where('gateway_ref', 'is', null)
+      .where('is_released', '=', false)
+      .returning('id'),
+);
 
 export const readReceiptRef = (typed: string) => normaliseCode(typed).replace(/^R?/, 'R-');
 
@@ -61,7 +70,7 @@ export function saleOf(transaction: Transaction & Pick<Sale, 'order' | 'item'>):
   };
 }
 
-export function whatWasSold(transaction: Transaction, products: Products): Locked['sold'] {
+export function soldIn(transaction: Transaction, products: Products): Locked['sold'] {
   const { order, item } = transaction;
   if (!order || !item) return undefined;
   return { product: productOf(products, order), sale: saleOf({ ...transaction, order, item }) };
@@ -73,8 +82,8 @@ export const isHeld = (transaction: Transaction, now: Date) =>
 
 type Changes = Partial<Omit<TransactionRow, 'id'> & NewReceipt>;
 
-const updateTransaction = compileUnread(
-  (db, { id, vatKey, ...changes }: Changes & Pick<Transaction, 'id'>) =>
+const updateTransaction = compileOnce(
+  (db, { id, vatKey, ...changes }: Params<Changes & Pick<Transaction, 'id'>>) =>
     db
       .updateTable('transactions')
       .set({ ...changes, ...(vatKey && receiptColumns(vatKey)) })
@@ -102,8 +111,10 @@ export const asLocked = (
   tx,
   now: clock.now(),
   transaction,
-  sold: whatWasSold(transaction, products),
-  update: (changes) => updateTransaction(tx, { ...changes, id: transaction.id }),
+  sold: soldIn(transaction, products),
+  async update(changes) {
+    await updateTransaction(tx, { ...changes, id: transaction.id });
+  },
 });
 
 export function withLock<T>(
@@ -111,8 +122,8 @@ export function withLock<T>(
   { id, user_id }: Pick<Transaction, 'id' | 'user_id'>,
   change: (locked: Locked) => Promise<T>,
 ): Promise<T> {
-  const lock = async (tx: Database) => found((await lockTransaction(tx, { id, user_id }))[0]);
-  return readInUserTransaction(context.db, user_id, lock, (tx, transaction) =>
-    change(asLocked(context, tx, transaction)),
-  );
+  return inUserTransaction(context.db, user_id, async (tx) => {
+    const [transaction] = await lockTransaction(tx, { id, user_id });
+    return change(asLocked(context, tx, found(transaction)));
+  });
 }

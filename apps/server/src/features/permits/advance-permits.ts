@@ -1,13 +1,13 @@
 import type { Permit } from '@city/contract';
 import { addDays, dubaiDate, isRenewable, renewalOpensOn, type Validity } from '@city/domain';
 import pMap from 'p-map';
+import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import { inUserTransaction } from '../../platform/database/locks.ts';
 import type { OwnedKey } from '../../platform/database/owners.ts';
-import { inUserTransaction } from '../../platform/database/user-transaction.ts';
-import type { Context } from '../../platform/feature.ts';
 import { announce, changeStatus } from './change-status.ts';
 import { readPermit } from './read-permits.ts';
-import { tellBackOffice } from './report-permit.ts';
+import { permitOutbox } from './report-permit.ts';
 
 const PERMITS_AT_ONCE = 4;
 
@@ -45,7 +45,7 @@ async function advancePermit(tx: Database, key: OwnedKey, now: Date): Promise<vo
     await changeStatus(tx, key.id, { status: permit.status, now });
     if (permit.status === 'active') await announce(tx, key, now, 'active');
     // Its renewal announces itself, and word of an expiry would only alarm.
-    else if (isRenewed) await tellBackOffice(tx, key);
+    else if (isRenewed) await permitOutbox.enqueue(tx, key, now);
     else await announce(tx, key, now, 'expired');
   }
   if (permit.validTo === dubaiDate(now) && !isRenewed) await announce(tx, key, now, 'lastDay');

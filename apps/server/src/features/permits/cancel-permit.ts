@@ -1,9 +1,9 @@
 import type { Permit } from '@city/contract';
 import { canCancelPermit, type PermitStatus } from '@city/domain';
+import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import { inUserTransaction } from '../../platform/database/locks.ts';
 import type { OwnedKey } from '../../platform/database/owners.ts';
-import { inUserTransaction } from '../../platform/database/user-transaction.ts';
-import type { Context } from '../../platform/feature.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { announce, changeStatus, refundFee } from './change-status.ts';
 import { readPermit } from './read-permits.ts';

@@ -1,4 +1,4 @@
-import type { PermitStatus } from '@city/domain';
+import { linkTo, type PermitStatus } from '@city/domain';
 import type { Updateable } from 'kysely';
 import type { Database, Tables } from '../../platform/database/connection.ts';
 import type { OwnedKey } from '../../platform/database/owners.ts';
@@ -7,7 +7,7 @@ import { dropWaitingNews, morningOf, notify } from '../notifications/index.ts';
 import { refundWithdrawn } from '../payments/index.ts';
 import { CALENDAR_NEWS, permitNews, type News } from './news.ts';
 import { readPermit } from './read-permits.ts';
-import { tellBackOffice } from './report-permit.ts';
+import { permitOutbox } from './report-permit.ts';
 
 type Step = Parameters<typeof recordStep>[2] & { status: PermitStatus };
 
@@ -25,16 +25,14 @@ export async function changeStatus(
   await recordStep(tx, id, step);
 }
 
-const linkTo = (id: string) => `/permits/${id}`;
-
 /** Tells the holder and the back office how the permit now stands: once, however many steps it took. */
 export async function announce(tx: Database, key: OwnedKey, now: Date, news: News): Promise<void> {
   const permit = await readPermit(tx, key, now);
-  const about = { userId: key.userId, now, link: linkTo(key.id) };
+  const about = { userId: key.userId, now, link: linkTo('/permits/:id', { id: key.id }) };
   if (news === 'cancelled') await dropWaitingNews(tx, about);
   const notBefore = CALENDAR_NEWS.includes(news) ? morningOf(now) : now;
   await notify(tx, { ...about, text: permitNews(permit, news), notBefore });
-  await tellBackOffice(tx, key);
+  await permitOutbox.enqueue(tx, key, now);
 }
 
 /** A renewal that is approved at night makes the morning's word of an expiry untrue. */
@@ -49,7 +47,11 @@ export async function dropNewsOfRenewed(
     .where('id', '=', id)
     .executeTakeFirst();
   if (renewal?.renews_id)
-    await dropWaitingNews(tx, { userId, now, link: linkTo(renewal.renews_id) });
+    await dropWaitingNews(tx, {
+      userId,
+      now,
+      link: linkTo('/permits/:id', { id: renewal.renews_id }),
+    });
 }
 
 export async function refundFee(tx: Database, id: string, now: Date): Promise<void> {

@@ -6,8 +6,8 @@ import {
   type Localised,
   type Validity,
 } from '@city/domain';
+import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import type { Context } from '../../platform/feature.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { decideCase, readNote, type Decision } from '../cases/index.ts';
 import { nextDueDay } from './advance-permits.ts';

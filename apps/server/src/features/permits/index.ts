@@ -1,11 +1,44 @@
-export { permitCover, selectPermitDays } from './cover.ts';
-export { permitsFeature } from './feature.ts';
-export { permitProduct } from './permit-product.ts';
-export {
-  hasPermit,
+import { MINUTE_MS } from '@city/domain';
+import { defineFeature } from '../../define-feature.ts';
+import { ownRows } from '../../platform/database/owners.ts';
+import { homeList } from '../dashboard/index.ts';
+import { advanceDuePermits } from './advance-permits.ts';
+import { permitAnswers } from './answers.ts';
+import { permitCover } from './cover.ts';
+import { listPermitPapers } from './paper.ts';
+import { permitProduct } from './permit-product.ts';
+import {
   hasVehiclePermit,
-  listPermits,
   permitAsOf,
+  selectCurrentIds,
   selectCurrentPermits,
+  selectGrantedIds,
 } from './read-permits.ts';
-export { selectUnreportedPermits } from './report-permit.ts';
+import { permitOutbox, permitReports } from './report-permit.ts';
+import { routes } from './routes.ts';
+
+export { selectPermitDays } from './cover.ts';
+export { hasPermit, listPermits } from './read-permits.ts';
+
+export const permits = defineFeature({
+  routes: [routes],
+  schedules: [{ name: 'advance-permits', everyMs: MINUTE_MS, run: advanceDuePermits }],
+  deliveries: [permitReports],
+  products: { permit: permitProduct },
+  home: { permits: homeList(selectCurrentPermits, permitAsOf) },
+  documents: { permit: listPermitPapers },
+  covers: [permitCover],
+  usesVehicle: [hasVehiclePermit],
+  answers: permitAnswers,
+  blocksDeletion: {
+    permit: (db, owner) =>
+      selectCurrentIds(db, owner)
+        .where('status', '<>', 'underReview')
+        .unionAll(permitOutbox.selectWaiting(db).where('user_id', '=', owner.userId)),
+    // Told apart, since it cannot be cancelled.
+    review: (db, owner) => selectCurrentIds(db, owner).where('status', '=', 'underReview'),
+  },
+  // For its renewal.
+  keepsCaseFiles: [selectGrantedIds],
+  personalData: { permits: { rows: ownRows } },
+});

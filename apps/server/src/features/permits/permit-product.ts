@@ -1,5 +1,5 @@
-import { isPermitOver } from '@city/domain';
-import type { Product } from '../payments/index.ts';
+import { formats, isPermitOver, PERMIT_NAMES, plateName } from '@city/domain';
+import { itemTexts, type Product } from '../payments/index.ts';
 import { endPermit } from './cancel-permit.ts';
 import { readPermit } from './read-permits.ts';
 import { priceDraft, submitDraft } from './submit-permit.ts';
@@ -8,6 +8,18 @@ import { priceDraft, submitDraft } from './submit-permit.ts';
 export const permitProduct: Product<'permit'> = {
   kind: 'permit',
   service: 'applyForPermit',
+
+  describe({ type, zone, plate, termMonths }, locale) {
+    const [t, { code, months }] = [itemTexts[locale], formats[locale]];
+    return {
+      title: PERMIT_NAMES[type][locale],
+      facts: [
+        [t.zone, code(zone.id)],
+        [t.vehicle, plateName(plate, locale)],
+        [t.duration, months(termMonths)],
+      ],
+    };
+  },
 
   price: (db, userId, { permitId }, now) => priceDraft(db, { userId, id: permitId }, now),
 

@@ -1,14 +1,14 @@
 import type { Permit, PermitSummary, ZoneSummary } from '@city/contract';
 import { permitStatus, type PermitStatus, type Plate } from '@city/domain';
 import { sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { compileOnce } from '../../platform/database/compile-once.ts';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection.ts';
 import { dubaiDay, type Operand } from '../../platform/database/expressions.ts';
 import type { OwnedKey, Owner, OwnerAsOf } from '../../platform/database/owners.ts';
 import { found } from '../../platform/refusal.ts';
 import { selectTimeline } from '../cases/index.ts';
 import { attachmentsOf } from '../files/index.ts';
+import { paymentFacts } from '../payments/index.ts';
 import { plateOfVehicle, type VehicleUsageCheck } from '../vehicles/index.ts';
 import { summaryOfZone } from '../zones/index.ts';
 
@@ -43,18 +43,22 @@ function selectSummaries(db: Database, { userId }: Owner) {
 export const selectCurrentPermits = (db: Database, params: OwnerAsOf) =>
   selectSummaries(db, params).where(isCurrent(params.now));
 
+export const selectCurrentIds = (db: Database, { userId, now }: OwnerAsOf) =>
+  db.selectFrom('permits').select('id').where('user_id', '=', userId).where(isCurrent(now));
+
+export const selectGrantedIds = (db: Database) =>
+  db.selectFrom('permits').select('id').where('status', 'in', ['approved', 'active']);
+
 export const permitAsOf = <T extends PermitSummary>(permit: T, now: Date): T => ({
   ...permit,
   status: permitStatus(permit, now),
 });
 
-const selectAll = compileOnce(selectSummaries);
-
 export async function listPermits(db: Database, userId: string, now: Date) {
-  return (await selectAll(db, { userId })).map((permit) => permitAsOf(permit, now));
+  return (await selectSummaries(db, { userId }).execute()).map((permit) => permitAsOf(permit, now));
 }
 
-const selectPermit = compileOnce((db, { userId, id, now }: OwnedKey & { now: Date }) =>
+const selectPermit = (db: Database, { userId, id, now }: OwnedKey & { now: Date }) =>
   selectSummaries(db, { userId })
     .select((eb) => [
       'vehicle_id as vehicleId',
@@ -63,17 +67,20 @@ const selectPermit = compileOnce((db, { userId, id, now }: OwnedKey & { now: Dat
       sql<string | null>`(select valid_to + 1 from permits earlier
         where id = permits.renews_id and status <> 'cancelled'
           and (permits.status <> 'draft' or valid_to >= ${dubaiDay(now)}))`.as('renewalStartsOn'),
-      sql<Permit['fee']>`(select json_build_object('amountFils', amount_fils, 'state',
-          case when status = 'paid' and refund_reason is not null then 'refunding' else status end)
-        from transactions where id = transaction_id and delivered_id is not null)`.as('fee'),
+      jsonObjectFrom(
+        eb
+          .selectFrom(paymentFacts(db))
+          .select(['amountFils', 'state'])
+          .whereRef('payment.id', '=', 'transaction_id')
+          .where('deliveredId', 'is not', null),
+      ).as('fee'),
       attachmentsOf(db, eb.ref('permits.id')).as('documents'),
       jsonArrayFrom(selectTimeline<PermitStatus>(db, id)).as('timeline'),
     ])
-    .where('permits.id', '=', id),
-);
+    .where('permits.id', '=', id);
 
 export async function readPermit(db: Database, key: OwnedKey, now: Date): Promise<Permit> {
-  return permitAsOf(found((await selectPermit(db, { ...key, now }))[0]), now);
+  return permitAsOf(found(await selectPermit(db, { ...key, now }).executeTakeFirst()), now);
 }
 
 /** A draft has no case yet, but will need its id for one. */

@@ -1,8 +1,8 @@
 import type { ItemOf, Permit } from '@city/contract';
 import { isConcession, permitTerms, plateText } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
+import { inUserTransaction } from '../../platform/database/locks.ts';
 import type { OwnedKey } from '../../platform/database/owners.ts';
-import { inUserTransaction } from '../../platform/database/user-transaction.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { fileCase } from '../cases/index.ts';
 import { readFees } from '../fees/index.ts';

@@ -1,51 +1,52 @@
 import { addMs, DAY_MS } from '@city/domain';
 import { sql } from 'kysely';
-import type { Database } from '../../platform/database/connection.ts';
-import type { Context } from '../../platform/feature.ts';
-import { amongFirst, inBatches } from '../../platform/jobs/sweeps.ts';
+import { claimBatch, inBatches } from '../../platform/jobs/sweeps.ts';
 import { sweepFilesNow } from '../files/index.ts';
+import { personalTables, type PrivacyContext } from './context.ts';
 
 /** A row's place in its table, which serves as one key for tables whose own keys differ. */
 const place = sql<string>`ctid`.as('place');
 
-export async function enforceRetention({ db, clock, settings }: Context): Promise<void> {
-  const now = clock.now();
-  const daysAgo = (days: number) => addMs(now, -days * DAY_MS);
-  const outdated = {
-    chat_turns: amongFirst(
-      db
-        .selectFrom('chat_turns')
-        .select(place)
-        .where('created_at', '<', daysAgo(settings.CHAT_RETENTION_DAYS)),
-    ),
-    plate_checks: amongFirst(
-      db
-        .selectFrom('plate_checks')
-        .select(place)
-        .where('checked_at', '<', daysAgo(settings.PLATE_CHECK_RETENTION_DAYS)),
-    ),
-  };
-  for (const [table, batch] of Object.entries(outdated)) {
-    const deletion = sql`delete from ${sql.table(table)} where ctid = ${batch}`;
+export async function enforceRetention(context: PrivacyContext): Promise<void> {
+  const { db, clock, settings } = context;
+  const daysAgo = (days: number) => addMs(clock.now(), -days * DAY_MS);
+
+  for (const [table, { retention }] of personalTables(context)) {
+    if (!retention) continue;
+    const due = db
+      .selectFrom(sql.table(table).as('due'))
+      .select(place)
+      .where(sql.ref(retention.from), '<', daysAgo(settings[retention.days]));
+    const deletion = sql`delete from ${sql.table(table)} where ctid = ${claimBatch(due)}`;
     await inBatches(db, async (tx) => Number((await deletion.execute(tx)).numAffectedRows));
   }
-
   await inBatches(db, (tx) =>
-    releaseCaseFiles(tx, daysAgo(settings.CASE_FILE_RETENTION_DAYS), now),
+    releaseCaseFiles({ ...context, db: tx }, daysAgo(settings.CASE_FILE_RETENTION_DAYS)),
   );
 }
 
-/** A permit keeps its documents while it runs, for its renewal. The sweep spares a file that another record uses. */
-async function releaseCaseFiles(tx: Database, closedBefore: Date, now: Date): Promise<number> {
+/** The sweep spares a file that another record uses. */
+async function releaseCaseFiles(
+  { db: tx, clock, keepsCaseFiles }: PrivacyContext,
+  closedBefore: Date,
+): Promise<number> {
+  const now = clock.now();
   const due = tx
     .selectFrom('attachments')
     .select(place)
     .where(
-      sql<boolean>`exists (select from cases where id = record_id and closed_at < ${closedBefore})
-        and not exists (select from permits where id = record_id and status in ('approved', 'active'))`,
+      sql<boolean>`exists (select from cases where id = record_id and closed_at < ${closedBefore})`,
+    )
+    .where((eb) =>
+      eb.and(
+        keepsCaseFiles.map(
+          (kept) =>
+            sql<boolean>`not exists (select from ${kept(tx)} kept where kept.id = record_id)`,
+        ),
+      ),
     );
   const { rows } = await sql`
-    with released as (delete from attachments where ctid = ${amongFirst(due)} returning file_id),
+    with released as (delete from attachments where ctid = ${claimBatch(due)} returning file_id),
       marked as (update files set sweep_at = ${now} where id in (select file_id from released))
     select from released
   `.execute(tx);

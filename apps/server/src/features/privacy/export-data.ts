@@ -1,23 +1,20 @@
-import type { Profile } from '@city/contract';
 import { DATA_EXPORT_FILE } from '@city/domain';
 import { sql } from 'kysely';
 import { download } from '../../platform/http/raw-replies.ts';
-import { unlessOutage } from '../../platform/outside-service.ts';
 import { found } from '../../platform/refusal.ts';
 import { zipStream } from '../../platform/zip-stream.ts';
 import { readBytes } from '../files/index.ts';
 import { readOwnProfile } from '../profile/index.ts';
-import { saveRegistrations, selectVehicles } from '../vehicles/index.ts';
-import type { PrivacyContext } from './context.ts';
-import { PERSONAL_TABLES } from './personal-tables.ts';
+import { refreshRegistrations } from '../vehicles/index.ts';
+import { personalTables, type PrivacyContext } from './context.ts';
 
 interface Records {
   files: { id: string; name: string; is_stored: boolean }[];
 }
 
 /** One statement, so that the tables agree with each other. */
-function selectRecords(userId: string) {
-  const lists = PERSONAL_TABLES.map(
+function selectRecords(context: PrivacyContext, userId: string) {
+  const lists = personalTables(context).map(
     ([name, { rows, withheld = [] }]) => sql`to_jsonb(array(
       select to_jsonb(${sql.table(name)}.*) - ${withheld}::text[]
       from ${sql.table(name)} where ${rows(userId)})) as ${sql.id(name)}`,
@@ -28,20 +25,12 @@ function selectRecords(userId: string) {
 /** Without the signs that Windows refuses to unpack. */
 const portable = (name: string) => name.replace(/[<>:"/\\|?*]/g, '_');
 
-/** Plate checks are given only up to the registry's last word on a car, which can be a week old. */
-async function confirmOwnership(context: PrivacyContext, { id, nationalId }: Profile) {
-  const { db, log, registry } = context;
-  const vehicles = await selectVehicles(db, { userId: id }).execute();
-  if (!nationalId || !vehicles.some(({ registrationExpiry }) => registrationExpiry)) return;
-  const registered = await unlessOutage(log, registry.listVehicles(nationalId));
-  if (registered) await saveRegistrations(context, id, registered);
-}
-
 export async function exportData(context: PrivacyContext, userId: string) {
   const { db, clock } = context;
   const profile = await readOwnProfile(context, userId);
-  await confirmOwnership(context, profile);
-  const records = found((await selectRecords(userId).execute(db)).rows[0]);
+  // Plate checks are given only up to the registry's last word on a car, which can be a week old.
+  if (profile.nationalId) await refreshRegistrations(context, userId);
+  const records = found((await selectRecords(context, userId).execute(db)).rows[0]);
 
   async function* entries() {
     const missingFiles = [];

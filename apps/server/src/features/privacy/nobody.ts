@@ -1,7 +1,5 @@
 import type { Database } from '../../platform/database/connection.ts';
-
-/** One user and vehicle take over what every deleted account leaves, so nothing ties one person's rows together. */
-export const NOBODY = '00000000-0000-0000-0000-000000000000';
+import { NOBODY } from '../../platform/database/owners.ts';
 
 const NAME = { en: 'Deleted account', ar: 'حساب محذوف' };
 

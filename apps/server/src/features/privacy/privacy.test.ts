@@ -18,10 +18,10 @@ import {
 import { newApplicant, newOfficer } from '../../../../../test/support/permits.ts';
 import { regularUser } from '../../../../../test/support/regular.ts';
 import { signInAsStaff } from '../../../../../test/support/staff.ts';
+import { parts } from '../../features.ts';
 import { connectFileStore } from '../../integrations/file-store/index.ts';
 import { connectNGenius } from '../../integrations/gateway/index.ts';
 import { listStays } from '../parking/index.ts';
-import { PERSONAL_TABLES } from './personal-tables.ts';
 
 const city = await cityForFile();
 
@@ -56,7 +56,7 @@ test('every table that leads to a user is listed for export and deletion', async
     select relname as name from pg_class join personal on oid = personal.id where relkind in ('r', 'p')
   `.execute(city.db);
   const holdOnlyAmounts = ['payment_differences'];
-  const covered = [...PERSONAL_TABLES.map(([name]) => name), ...holdOnlyAmounts];
+  const covered = [...Object.keys(parts.personalData), ...holdOnlyAmounts];
   expect(rows).toContainEqual({ name: 'push_tickets' });
   expect(rows.filter(({ name }) => !covered.includes(name))).toEqual([]);
 });
@@ -82,7 +82,7 @@ describe('someone who has used every service', async () => {
 
     expect(profile).toMatchObject({ id, nationalId });
     const empty = Object.keys(records).filter((table) => records[table].length === 0);
-    expect(empty).toEqual(['deliveries', 'parking_holds']);
+    expect(empty).toEqual(['deliveries', 'outbox', 'parking_holds']);
     expect(JSON.stringify(records)).toContain('Jasmine Lane');
     expect(JSON.stringify(records)).not.toMatch(/_hash|encrypted_|PushToken|staff_id/);
     expect(JSON.stringify(records)).not.toContain(stranger.profile.id);

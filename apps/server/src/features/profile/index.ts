@@ -1,4 +1,7 @@
-export { profileFeature } from './feature.ts';
+import { sql } from 'kysely';
+import { defineFeature } from '../../define-feature.ts';
+import { routes } from './routes.ts';
+
 export { maskNationalIds, readNationalId, requireNationalId } from './national-ids.ts';
 export {
   hasNationalId,
@@ -8,3 +11,16 @@ export {
   type Payer,
 } from './read-profile.ts';
 export { saveEligibility, saveIdentity } from './save-identity.ts';
+
+export const profile = defineFeature({
+  routes: [routes],
+  answers: {
+    settings: {
+      en: 'Your language, email, notifications and account are managed from your profile.',
+      ar: 'يمكنك إدارة اللغة والبريد الإلكتروني والإشعارات وحسابك من ملفك الشخصي.',
+    },
+  },
+  personalData: {
+    users: { rows: (userId) => sql`id = ${userId}`, withheld: ['encrypted_national_id'] },
+  },
+});

@@ -1,4 +1,4 @@
-import type { Context } from '../../platform/feature.ts';
+import type { Context } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { readOwnProfile } from './read-profile.ts';
 

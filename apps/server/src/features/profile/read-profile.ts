@@ -1,17 +1,15 @@
 import type { Profile } from '@city/contract';
 import { sql, type Expression, type InferResult } from 'kysely';
-import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import type { Owner } from '../../platform/database/owners.ts';
-import type { Context } from '../../platform/feature.ts';
 import { found } from '../../platform/refusal.ts';
 
-const selectUser = compileOnce((db, { userId }: Owner) =>
-  db.selectFrom('users').selectAll().where('id', '=', userId),
-);
+const selectUser = (db: Database, { userId }: Owner) =>
+  db.selectFrom('users').selectAll().where('id', '=', userId);
 
 const readUser = async (db: Database, userId: string) =>
-  found((await selectUser(db, { userId }))[0]);
+  found(await selectUser(db, { userId }).executeTakeFirst());
 
 function toProfile(user: Awaited<ReturnType<typeof readUser>>): Omit<Profile, 'nationalId'> {
   return {

@@ -2,8 +2,8 @@ import type { Profile } from '@city/contract';
 import type { Locale } from '@city/domain';
 import type { Identity } from '../../integrations/identity/index.ts';
 import type { Person } from '../../integrations/registry/index.ts';
+import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import type { Context } from '../../platform/feature.ts';
 import { readOwnProfile } from './read-profile.ts';
 
 /** Creates the user, or refreshes what is known of them. Without `person`, the registry's last word stands. */

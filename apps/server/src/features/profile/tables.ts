@@ -19,6 +19,7 @@ declare module '../../platform/database/connection.ts' {
       locale: Locale;
       created_at: Date;
       records_due_at: Date | null;
+      records_read_at: Date | null;
     };
   }
 }

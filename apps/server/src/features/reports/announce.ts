@@ -2,6 +2,7 @@ import type { Report } from '@city/contract';
 import {
   defineTexts,
   formats,
+  linkTo,
   localise,
   REPORT_CATEGORY_NAMES,
   type ReportStatus,
@@ -47,6 +48,6 @@ export async function announce(
       body: lastNote ? `${subject}: ${lastNote[locale]}` : subject,
     };
   });
-  await notify(tx, { userId: key.userId, now, link: `/reports/${id}`, text });
+  await notify(tx, { userId: key.userId, now, link: linkTo('/reports/:id', { id }), text });
   return report;
 }

@@ -1,8 +1,8 @@
 import type { InputOf, Report } from '@city/contract';
 import { hasPassed, reopeningDeadline, type Localised } from '@city/domain';
+import type { Context } from '../../platform/context.ts';
+import { inUserTransaction } from '../../platform/database/locks.ts';
 import type { OwnedKey } from '../../platform/database/owners.ts';
-import { inUserTransaction } from '../../platform/database/user-transaction.ts';
-import type { Context } from '../../platform/feature.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { decideCase, readNote, recordStep, type Decision } from '../cases/index.ts';
 import { announce } from './announce.ts';

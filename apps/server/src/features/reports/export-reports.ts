@@ -13,9 +13,9 @@ import {
   type ReportCategory,
   type ReportStatus,
 } from '@city/domain';
+import type { Context } from '../../platform/context.ts';
 import { csvFile } from '../../platform/csv-file.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import type { Context } from '../../platform/feature.ts';
 import { download } from '../../platform/http/raw-replies.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { audit } from '../audit/index.ts';

@@ -2,7 +2,6 @@ import { MAX_MAPPED_REPORTS } from '@city/domain';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection.ts';
-import { askOnce } from '../../platform/database/ask-together.ts';
 import { jsonText } from '../../platform/http/raw-replies.ts';
 import { selectQueue, type OfficersFilter } from '../cases/index.ts';
 import { categoryColumn, pointColumn } from './read-reports.ts';
@@ -23,12 +22,7 @@ const selectOpenPlaces = (db: Database, filter: OfficersFilter) =>
     .where('closed_at', 'is', null)
     .limit(sql.lit(MAX_MAPPED_REPORTS));
 
-export function createReportMap(db: Database) {
-  const read = askOnce(async (filter: OfficersFilter) => {
-    const places = sql<string>`${jsonArrayFrom(selectOpenPlaces(db, filter))}::text`;
-    return jsonText((await db.selectNoFrom(places.as('text')).executeTakeFirstOrThrow()).text);
-  });
-  // Every view but one's own is the same for all officers.
-  return (filter: OfficersFilter) =>
-    read(filter.view === 'mine' ? filter : { ...filter, staffId: '' });
+export async function mapReports(db: Database, filter: OfficersFilter) {
+  const places = sql<string>`${jsonArrayFrom(selectOpenPlaces(db, filter))}::text`;
+  return jsonText((await db.selectNoFrom(places.as('text')).executeTakeFirstOrThrow()).text);
 }

@@ -1,9 +1,8 @@
 import type { NearbyReport } from '@city/contract';
 import { distanceMetres, MAX_NEARBY_REPORTS, NEARBY_REPORT_METRES } from '@city/domain';
 import { sql } from 'kysely';
-import { compileOnce } from '../../platform/database/compile-once.ts';
+import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import type { Context } from '../../platform/feature.ts';
 import { found } from '../../platform/refusal.ts';
 import { openCase } from '../cases/index.ts';
 import { readReport, selectSummaries } from './read-reports.ts';
@@ -12,7 +11,7 @@ import { readReport, selectSummaries } from './read-reports.ts';
 const NEARBY_DEGREES = NEARBY_REPORT_METRES / 100_000;
 
 /** The report itself, and the open ones of its category that may be near it. */
-const selectAround = compileOnce((db, { id }: { id: string }) =>
+const selectAround = (db: Database, { id }: { id: string }) =>
   selectSummaries(db)
     .select('version')
     .where(
@@ -21,11 +20,10 @@ const selectAround = compileOnce((db, { id }: { id: string }) =>
         and category = (select category from cases where id = ${id})
         and (closed_at is null or cases.id = ${id})`,
     )
-    .orderBy('position'),
-);
+    .orderBy('position');
 
 export async function listNearby(db: Database, id: string): Promise<NearbyReport[]> {
-  const around = await selectAround(db, { id });
+  const around = await selectAround(db, { id }).execute();
   const centre = found(around.find((report) => report.id === id.toLowerCase()));
   return around
     .filter((report) => report !== centre)

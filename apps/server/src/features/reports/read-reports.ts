@@ -2,7 +2,6 @@ import type { Report } from '@city/contract';
 import type { Localised, Point, ReportCategory, ReportStatus } from '@city/domain';
 import { sql, type ExpressionBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database, Tables } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
 import type { OwnedKey } from '../../platform/database/owners.ts';
@@ -43,34 +42,34 @@ export const selectQueuedReports = (db: Database, filter: OfficersFilter) =>
     'cases.id',
   );
 
-const selectPage = compileOnce(
-  (db, { userId, cursor }: { userId: string; cursor: string | null }) =>
-    selectSummaries(db)
-      .where('user_id', '=', userId)
-      .where(
-        sql<boolean>`(position >= (select position from cases
+const selectPage = (db: Database, { userId, cursor }: { userId: string; cursor: string | null }) =>
+  selectSummaries(db)
+    .where('user_id', '=', userId)
+    .where(
+      sql<boolean>`(position >= (select position from cases
           where id = ${cursor} and user_id = ${userId})) is not true`,
-      )
-      .orderBy('position', 'desc')
-      .limit(sql.lit(PAGE_SIZE + 1)),
-);
+    )
+    .orderBy('position', 'desc')
+    .limit(sql.lit(PAGE_SIZE + 1));
 
 /** Newest first. */
 export async function listReports(db: Database, userId: string, cursor: string | null = null) {
-  const { page, nextCursor } = toPage(await selectPage(db, { userId, cursor }), PAGE_SIZE);
+  const { page, nextCursor } = toPage(
+    await selectPage(db, { userId, cursor }).execute(),
+    PAGE_SIZE,
+  );
   return { reports: page, nextCursor };
 }
 
-const selectReport = compileOnce((db, { userId, id }: OwnedKey) =>
+const selectReport = (db: Database, { userId, id }: OwnedKey) =>
   selectSummaries(db)
     .select((eb) => [
       attachmentsOf(db, eb.ref('cases.id')).as('photos'),
       jsonArrayFrom(selectTimeline<ReportStatus>(db, id)).as('timeline'),
     ])
     .where('cases.id', '=', id)
-    .where('user_id', '=', userId),
-);
+    .where('user_id', '=', userId);
 
 export async function readReport(db: Database, key: OwnedKey): Promise<Report> {
-  return found((await selectReport(db, key))[0]);
+  return found(await selectReport(db, key).executeTakeFirst());
 }

@@ -15,10 +15,10 @@ import {
   plateText,
   typeOfReport,
 } from '@city/domain';
+import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import { inUserTransaction } from '../../platform/database/locks.ts';
 import type { OwnedKey } from '../../platform/database/owners.ts';
-import { inUserTransaction } from '../../platform/database/user-transaction.ts';
-import type { Context } from '../../platform/feature.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { fileCase, hasCase } from '../cases/index.ts';
 import { attachFiles } from '../files/index.ts';

@@ -1,12 +1,11 @@
 import { sql, type NotNull } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { compileOnce, compileUnread } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
 import type { Owner } from '../../platform/database/owners.ts';
 import { toPage } from '../../platform/database/pages.ts';
 import { found } from '../../platform/refusal.ts';
-import type { Sale } from '../payments/index.ts';
+import { paymentFacts, type Sale } from '../payments/index.ts';
 
 const PAGE_SIZE = 30;
 
@@ -15,37 +14,31 @@ type Payment = Pick<Sale, 'userId' | 'transactionId'>;
 export const pointsOf = ({ userId }: Owner) =>
   sql<number>`coalesce((select total from reward_entries where user_id = ${userId} order by id desc limit 1), 0)`;
 
-const insertEntry = compileUnread(
-  (db, { userId, transactionId, points, at }: Payment & { points: number; at: Date }) =>
-    db.insertInto('reward_entries').values({
-      user_id: userId,
-      transaction_id: transactionId,
-      points,
-      total: sql`${pointsOf({ userId })} + ${points}`,
-      at,
-    }),
-);
-
 /** Points below zero are taken back. */
 export async function recordPoints(
   tx: Database,
-  payment: Payment,
+  { userId, transactionId }: Payment,
   points: number,
   at: Date,
 ): Promise<void> {
-  if (points !== 0) await insertEntry(tx, { ...payment, points, at });
+  if (points === 0) return;
+  const total = sql<number>`${pointsOf({ userId })} + ${points}`;
+  await tx
+    .insertInto('reward_entries')
+    .values({ user_id: userId, transaction_id: transactionId, points, total, at })
+    .execute();
 }
 
-const selectLedger = compileOnce((db, params: { userId: string; before: number }) => {
+const selectLedger = (db: Database, params: { userId: string; before: number }) => {
   const page = db
     .selectFrom('reward_entries as entry')
-    .innerJoin('transactions', 'transactions.id', 'transaction_id')
+    .innerJoin(paymentFacts(db), 'payment.id', 'transaction_id')
     .select((eb) => [
       sql<string>`entry.id::text`.as('id'),
       'points',
       isoText(eb.ref('at')).as('at'),
-      'delivered_id as sessionId',
-      'amount_fils as amountFils',
+      'payment.deliveredId as sessionId',
+      'payment.amountFils',
     ])
     .where('entry.user_id', '=', params.userId)
     .where('entry.id', '<', params.before)
@@ -53,12 +46,12 @@ const selectLedger = compileOnce((db, params: { userId: string; before: number }
     .limit(sql.lit(PAGE_SIZE + 1))
     .$narrowType<{ sessionId: NotNull }>();
   return db.selectNoFrom([pointsOf(params).as('points'), jsonArrayFrom(page).as('rows')]);
-});
+};
 
 /** The cursor is the id of the last entry on the page before. */
 export async function readLedger(db: Database, userId: string, cursor: string | undefined) {
   const before = Number(cursor ?? Number.MAX_SAFE_INTEGER);
-  const { points, rows } = found((await selectLedger(db, { userId, before }))[0]);
+  const { points, rows } = found(await selectLedger(db, { userId, before }).executeTakeFirst());
   const { page, nextCursor } = toPage(rows, PAGE_SIZE);
   return { points, entries: page, nextCursor };
 }

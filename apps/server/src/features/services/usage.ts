@@ -1,13 +1,13 @@
 import { dubaiDate, QUICK_ACCESS_SIZE, startOfDubaiDay, type ServiceKey } from '@city/domain';
 import { sql } from 'kysely';
-import { compileUnread } from '../../platform/database/compile-once.ts';
+import { compileOnce, type Params } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import type { Owner } from '../../platform/database/owners.ts';
 
 type Use = { userId: string; service: ServiceKey; now: Date };
 
-const addUse = compileUnread(
-  (db, { userId, service, now, unlessUsedSince }: Use & { unlessUsedSince: Date | null }) =>
+const addUse = compileOnce(
+  (db, { userId, service, now, unlessUsedSince }: Params<Use & { unlessUsedSince: Date | null }>) =>
     db
       .insertInto('service_usage')
       .values({ user_id: userId, service, last_used_at: now })

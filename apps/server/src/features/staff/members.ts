@@ -7,10 +7,10 @@ import {
   STAFF_ROLES,
   type StaffRole,
 } from '@city/domain';
+import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
-import { takeTurn } from '../../platform/database/take-turn.ts';
-import type { Context } from '../../platform/feature.ts';
+import { takeLock } from '../../platform/database/locks.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { audit } from '../audit/index.ts';
 
@@ -64,7 +64,7 @@ export function changeRole(
 ): Promise<StaffMember> {
   return db.transaction().execute(async (tx) => {
     // Changes take turns, or two administrators could each remove the other.
-    await takeTurn(tx, 'staff');
+    await takeLock(tx, 'staff');
     const member = await readMember(tx, id);
     if (member.roles.includes(role) === isGranted) return member;
 

@@ -5,14 +5,15 @@ import {
   cancelDeadline,
   dubaiDate,
   formats,
+  linkTo,
   plateText,
   startOfDubaiDay,
   type Instant,
 } from '@city/domain';
+import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
-import type { Context } from '../../platform/feature.ts';
-import { amongFirst, inBatches } from '../../platform/jobs/sweeps.ts';
+import { claimBatch, inBatches } from '../../platform/jobs/sweeps.ts';
 import { placeOfLocation } from '../locations/index.ts';
 import { notify } from '../notifications/index.ts';
 import { plateOfVehicle } from '../vehicles/index.ts';
@@ -52,7 +53,7 @@ async function remindBatch(tx: Database, now: Date): Promise<number> {
     .set({ remind_at: null })
     .whereRef('vehicles.id', '=', 'vehicle_id')
     .whereRef('locations.id', '=', 'centre_id')
-    .where('test_bookings.id', '=', amongFirst(due))
+    .where('test_bookings.id', '=', claimBatch(due))
     .returning((eb) => [
       'test_bookings.id',
       'test_bookings.user_id as userId',
@@ -66,7 +67,7 @@ async function remindBatch(tx: Database, now: Date): Promise<number> {
     userId,
     now,
     text: reminder(booking),
-    link: `/vehicle-tests/${id}`,
+    link: linkTo('/vehicle-tests/:id', { id }),
     expiresAt: new Date(booking.slot),
   }));
   await notify(tx, reminders);

@@ -1,9 +1,9 @@
 import type { BookingSummary, TestBooking } from '@city/contract';
-import { canCancelTest, formats, isSlotOf } from '@city/domain';
+import { canCancelTest, formats, isSlotOf, linkTo } from '@city/domain';
+import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import { inUserTransaction } from '../../platform/database/locks.ts';
 import type { OwnedKey } from '../../platform/database/owners.ts';
-import { inUserTransaction } from '../../platform/database/user-transaction.ts';
-import type { Context } from '../../platform/feature.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { notify } from '../notifications/index.ts';
 import { refundWithdrawn } from '../payments/index.ts';
@@ -61,7 +61,7 @@ export async function cancelStrandedBookings({ db, clock }: Context): Promise<vo
     await inUserTransaction(db, userId, async (tx) => {
       if (!(await endBooking(tx, id, 'cancelled'))) return;
       await refundWithdrawn(tx, id, now);
-      const link = `/vehicle-tests/book?vehicle=${vehicleId}`;
+      const link = linkTo('/vehicle-tests/book', { vehicle: vehicleId });
       await notify(tx, { userId, now, link, text: apology(booking) });
     });
   }

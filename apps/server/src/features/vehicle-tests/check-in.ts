@@ -7,9 +7,10 @@ import {
   startOfDubaiDay,
 } from '@city/domain';
 import { sql } from 'kysely';
-import type { Context } from '../../platform/feature.ts';
+import type { Context } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { audit } from '../audit/index.ts';
+import { paymentFacts } from '../payments/index.ts';
 import { endBooking } from './cancel-booking.ts';
 import { selectSummaries } from './read-bookings.ts';
 
@@ -37,8 +38,8 @@ export function checkIn(
   return db.transaction().execute(async (tx) => {
     const now = clock.now();
     const { subject, ...booking } = await selectSummaries(tx)
-      .innerJoin('transactions', 'transactions.id', 'test_bookings.id')
-      .select((eb) => eb.ref('receipt_ref').$notNull().as('subject'))
+      .innerJoin(paymentFacts(tx), 'payment.id', 'test_bookings.id')
+      .select('payment.receiptRef as subject')
       .where('qr_code', '=', normaliseCode(code))
       .forUpdate('test_bookings')
       .executeTakeFirstOrThrow(() => new Refusal('unknownPass'));

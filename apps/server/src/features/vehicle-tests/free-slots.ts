@@ -8,7 +8,6 @@ import {
   type OpeningHours,
 } from '@city/domain';
 import { sql } from 'kysely';
-import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { found } from '../../platform/refusal.ts';
 import { placeOfLocation } from '../locations/index.ts';
@@ -40,14 +39,12 @@ const selectCentres = (db: Database, { now, from, until }: Span) =>
     .where('category', '=', 'testCentre')
     .where('removed_at', 'is', null);
 
-const selectEveryCentre = compileOnce(selectCentres);
-const selectCentre = compileOnce((db, params: Span & { id: string }) =>
-  selectCentres(db, params).where('id', '=', params.id),
-);
+const selectCentre = (db: Database, params: Span & { id: string }) =>
+  selectCentres(db, params).where('id', '=', params.id);
 
 /** A centre, with those of its slots in the span that have no lane left. */
 export const findCentre = async (db: Database, id: string, span: Span) =>
-  (await selectCentre(db, { id, ...span }))[0];
+  await selectCentre(db, { id, ...span }).executeTakeFirst();
 
 function* freeDays(centre: OpeningHours & { fullSlotsMs: number[] }, days: string[], now: Date) {
   const full = new Set(centre.fullSlotsMs);
@@ -76,7 +73,7 @@ export async function listCentres(db: Database, now: Date): Promise<TestCentre[]
     return first && new Date(first.startsAtMs).toISOString();
   };
 
-  const centres = await selectEveryCentre(db, spanOfDays(now, NEAR_DAYS));
+  const centres = await selectCentres(db, spanOfDays(now, NEAR_DAYS)).execute();
   const wholeSpan = spanOfDays(now, BOOKING_DAYS_AHEAD + 1);
   return Promise.all(
     centres.map(async (centre) => ({

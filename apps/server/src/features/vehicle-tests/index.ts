@@ -1,3 +1,29 @@
-export { vehicleTestsFeature } from './feature.ts';
-export { selectComingTests } from './read-bookings.ts';
-export { hasComingTest, testProduct } from './test-product.ts';
+import { HOUR_MS, MINUTE_MS } from '@city/domain';
+import { defineFeature } from '../../define-feature.ts';
+import { ownRows } from '../../platform/database/owners.ts';
+import { homeList } from '../dashboard/index.ts';
+import { locationsChangedJob } from '../locations/index.ts';
+import { advanceBookings } from './advance-bookings.ts';
+import { testAnswers } from './answers.ts';
+import { cancelStrandedBookings } from './cancel-booking.ts';
+import { listPasses } from './paper.ts';
+import { selectComingTests } from './read-bookings.ts';
+import { remindOfRegistrations } from './remind-of-registrations.ts';
+import { routes } from './routes.ts';
+import { hasComingTest, testProduct } from './test-product.ts';
+
+export const vehicleTests = defineFeature({
+  routes: [routes],
+  jobs: [locationsChangedJob.handle(cancelStrandedBookings)],
+  schedules: [
+    { name: 'advance-bookings', everyMs: MINUTE_MS, run: advanceBookings },
+    { name: 'remind-of-registrations', everyMs: HOUR_MS, run: remindOfRegistrations },
+  ],
+  products: { vehicleTest: testProduct },
+  home: { comingTests: homeList(selectComingTests) },
+  documents: { testPass: listPasses },
+  usesVehicle: [hasComingTest],
+  answers: testAnswers,
+  blocksDeletion: { test: selectComingTests },
+  personalData: { test_bookings: { rows: ownRows } },
+});

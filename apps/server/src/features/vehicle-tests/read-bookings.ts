@@ -1,12 +1,12 @@
 import type { TestBooking } from '@city/contract';
 import { addMinutes, bookingAsOf, LATE_ARRIVAL_MINUTES, type BookingStatus } from '@city/domain';
 import { sql } from 'kysely';
-import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText, type Operand } from '../../platform/database/expressions.ts';
 import type { OwnedKey, Owner, OwnerAsOf } from '../../platform/database/owners.ts';
 import { found } from '../../platform/refusal.ts';
 import { placeOfLocation } from '../locations/index.ts';
+import { paymentFacts } from '../payments/index.ts';
 import { plateOfVehicle } from '../vehicles/index.ts';
 
 /** A literal, so that the partial indexes serve a prepared statement. */
@@ -45,24 +45,24 @@ export const selectComingTests = (db: Database, { userId, now }: OwnerAsOf) =>
 
 const selectBookings = (db: Database, { userId }: Owner) =>
   selectSummaries(db)
-    .innerJoin('transactions', 'transactions.id', 'test_bookings.id')
-    .select(['qr_code as qrCode', 'amount_fils as amountFils'])
+    .innerJoin(paymentFacts(db), 'payment.id', 'test_bookings.id')
+    .select(['qr_code as qrCode', 'payment.amountFils'])
     .where('test_bookings.user_id', '=', userId)
     .orderBy('test_bookings.slot', 'desc');
-
-const selectAll = compileOnce(selectBookings);
-const selectOne = compileOnce((db, key: OwnedKey) =>
-  selectBookings(db, key).where('test_bookings.id', '=', key.id),
-);
 
 export async function listBookings(
   db: Database,
   userId: string,
   now: Date,
 ): Promise<TestBooking[]> {
-  return (await selectAll(db, { userId })).map((booking) => bookingAsOf(booking, now));
+  return (await selectBookings(db, { userId }).execute()).map((booking) =>
+    bookingAsOf(booking, now),
+  );
 }
 
 export async function readBooking(db: Database, key: OwnedKey, now: Date): Promise<TestBooking> {
-  return bookingAsOf(found((await selectOne(db, key))[0]), now);
+  const booking = await selectBookings(db, key)
+    .where('test_bookings.id', '=', key.id)
+    .executeTakeFirst();
+  return bookingAsOf(found(booking), now);
 }

@@ -1,16 +1,25 @@
 import { randomInt } from 'node:crypto';
 import type { OrderOf } from '@city/contract';
-import { bookableDays, dubaiDate, isSlotOf, PASS_CODE_DIGITS } from '@city/domain';
+import {
+  bookableDays,
+  dubaiDate,
+  formats,
+  isSlotOf,
+  PASS_CODE_DIGITS,
+  plateName,
+  TRANSACTION_KIND_NAMES,
+} from '@city/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
-import { takeTurn } from '../../platform/database/take-turn.ts';
+import { takeLock } from '../../platform/database/locks.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { readFees } from '../fees/index.ts';
-import type { Product, Sale } from '../payments/index.ts';
+import { itemTexts, type Product, type Sale } from '../payments/index.ts';
 import { readVehicle, type VehicleUsageCheck } from '../vehicles/index.ts';
 import { reminderTimeOf } from './advance-bookings.ts';
 import { endBooking } from './cancel-booking.ts';
 import { findCentre } from './free-slots.ts';
+import { texts } from './paper.ts';
 import { isComing, markMissed, readBooking } from './read-bookings.ts';
 
 const findComingTest = (db: Database, vehicleId: string, now: Date) =>
@@ -33,10 +42,9 @@ async function findHost(db: Database, order: OrderOf<'vehicleTest'>, now: Date) 
 }
 
 /** Those who want one slot take turns here, and each first clears the holds that have lapsed. */
-async function takeLane(tx: Database, { transactionId, item }: Sale<'vehicleTest'>) {
+async function takeLane(tx: Database, { item }: Sale<'vehicleTest'>, now: Date) {
   const place = { centre_id: item.centre.id, slot: new Date(item.slot) };
-  await takeTurn(tx, item.centre.id + item.slot);
-  const now = tx.selectFrom('transactions').select('created_at').where('id', '=', transactionId);
+  await takeLock(tx, item.centre.id + item.slot);
   await tx
     .deleteFrom('test_bookings')
     .where((eb) => eb.and({ ...place, status: 'held' }))
@@ -66,6 +74,15 @@ export const testProduct: Product<'vehicleTest'> = {
   kind: 'test',
   service: 'bookVehicleTest',
 
+  describe: ({ plate, centre, slot }, locale) => ({
+    title: TRANSACTION_KIND_NAMES.test[locale],
+    facts: [
+      [itemTexts[locale].vehicle, plateName(plate, locale)],
+      [itemTexts[locale].place, centre.name[locale]],
+    ],
+    particulars: [[texts[locale].appointment, formats[locale].dateTime(slot)]],
+  }),
+
   async price(db, userId, order, now) {
     const { plate } = await readVehicle(db, userId, order.vehicleId);
     const other = await findComingTest(db, order.vehicleId, now);
@@ -83,11 +100,11 @@ export const testProduct: Product<'vehicleTest'> = {
     };
   },
 
-  async hold(tx, sale) {
+  async hold(tx, sale, now) {
     await tx
       .insertInto('test_bookings')
       .values({
-        ...(await takeLane(tx, sale)),
+        ...(await takeLane(tx, sale, now)),
         id: sale.transactionId,
         user_id: sale.userId,
         vehicle_id: sale.order.vehicleId,

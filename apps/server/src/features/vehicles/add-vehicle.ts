@@ -1,18 +1,18 @@
 import type { InputOf, RegisteredVehicle, Vehicle } from '@city/contract';
 import { isPlate, isSamePlate, MAX_VEHICLES, normalisePlate, type Plate } from '@city/domain';
-import { inUserTransaction } from '../../platform/database/user-transaction.ts';
-import { unlessOutage } from '../../platform/outside-service.ts';
+import { inUserTransaction } from '../../platform/database/locks.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { readNationalId, requireNationalId } from '../profile/index.ts';
+import { hasNationalId, requireNationalId } from '../profile/index.ts';
+import type { RegistryContext } from '../registry/index.ts';
 import { countUse } from '../services/index.ts';
-import type { VehiclesContext } from './context.ts';
 import { readNickname } from './read-nickname.ts';
 import { listVehicles, readVehicle } from './read-vehicles.ts';
+import { refreshRegistrations } from './registrations.ts';
 
 const hasPlate = (plate: Plate) => (vehicle: { plate: Plate }) => isSamePlate(vehicle.plate, plate);
 
 export async function listOffers(
-  context: VehiclesContext,
+  context: RegistryContext,
   userId: string,
 ): Promise<RegisteredVehicle[]> {
   const { db, registry } = context;
@@ -24,23 +24,16 @@ export async function listOffers(
   return registered.filter(({ plate }) => !added.some(hasPlate(plate)));
 }
 
-/** Looks only among the user's own vehicles, so that a typed plate reveals nothing of a stranger's. */
-async function findRegistration(context: VehiclesContext, userId: string, plate: Plate) {
-  const { log, registry } = context;
-  const nationalId = await readNationalId(context, userId);
-  if (!nationalId) return undefined;
-  return (await unlessOutage(log, registry.listVehicles(nationalId)))?.find(hasPlate(plate));
-}
-
 export async function addVehicle(
-  context: VehiclesContext,
+  context: RegistryContext,
   userId: string,
   typed: InputOf<'POST /v1/vehicles'>['body'],
 ): Promise<Vehicle> {
   if (!isPlate(typed.plate)) throw new Refusal('invalidPlate');
   const plate = normalisePlate(typed.plate);
   const nickname = readNickname(typed.nickname ?? '');
-  const registration = await findRegistration(context, userId, plate);
+  // Only the user's own vehicles are asked for, so a typed plate reveals nothing of a stranger's.
+  if (await hasNationalId(context.db, userId)) await refreshRegistrations(context, userId);
 
   return inUserTransaction(context.db, userId, async (tx) => {
     const others = await listVehicles(tx, { userId });
@@ -51,10 +44,6 @@ export async function addVehicle(
     const now = context.clock.now();
     const details = {
       nickname,
-      make: registration?.make ?? null,
-      registration_expiry: registration?.registrationExpiry ?? null,
-      owned_since: registration ? now : null,
-      owned_as_of: registration ? now : null,
       is_default: others.length === 0,
       added_at: now,
       removed_at: null,

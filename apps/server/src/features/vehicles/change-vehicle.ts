@@ -1,8 +1,9 @@
 import type { InputOf, Vehicle } from '@city/contract';
+import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { inUserTransaction } from '../../platform/database/user-transaction.ts';
+import { inUserTransaction } from '../../platform/database/locks.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import type { VehiclesContext } from './context.ts';
+import type { VehicleParts } from './parts.ts';
 import { readNickname } from './read-nickname.ts';
 import { listVehicles, readVehicle } from './read-vehicles.ts';
 
@@ -24,7 +25,7 @@ async function makeDefault(
 }
 
 export function updateVehicle(
-  { db, clock }: VehiclesContext,
+  { db, clock }: Context,
   userId: string,
   id: string,
   { nickname, isDefault }: InputOf<'PATCH /v1/vehicles/:id'>['body'],
@@ -43,14 +44,14 @@ export function updateVehicle(
 }
 
 export function removeVehicle(
-  { db, clock, usageChecks }: VehiclesContext,
+  { db, clock, usesVehicle }: Context & VehicleParts,
   userId: string,
   id: string,
 ): Promise<void> {
   return inUserTransaction(db, userId, async (tx) => {
     const now = clock.now();
     const vehicle = await readVehicle(tx, userId, id);
-    for (const isInUse of usageChecks) {
+    for (const isInUse of usesVehicle) {
       if (await isInUse(tx, id, now)) throw new Refusal('vehicleInUse');
     }
     await updateOwn(tx, userId)

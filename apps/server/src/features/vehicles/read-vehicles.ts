@@ -1,10 +1,10 @@
 import type { Vehicle } from '@city/contract';
 import type { Plate } from '@city/domain';
 import { sql } from 'kysely';
-import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import type { OwnedKey, Owner } from '../../platform/database/owners.ts';
+import type { Owner } from '../../platform/database/owners.ts';
 import { found } from '../../platform/refusal.ts';
+import { isRegistrationOfVehicle } from './registrations.ts';
 
 /** For any query that joins `vehicles`. */
 export const plateOfVehicle = sql<Plate>`json_build_object(
@@ -13,26 +13,23 @@ export const plateOfVehicle = sql<Plate>`json_build_object(
 export function selectVehicles(db: Database, { userId }: Owner) {
   return db
     .selectFrom('vehicles')
+    .leftJoin('registrations', (join) => join.on(isRegistrationOfVehicle))
     .select([
       'id',
       plateOfVehicle.as('plate'),
       'nickname',
       'is_default as isDefault',
       'make',
-      'registration_expiry as registrationExpiry',
+      'expiry as registrationExpiry',
     ])
-    .where('user_id', '=', userId)
+    .where('vehicles.user_id', '=', userId)
     .where('removed_at', 'is', null)
     .orderBy('is_default', 'desc')
     .orderBy('added_at');
 }
 
-export const listVehicles = compileOnce(selectVehicles);
-
-const selectVehicle = compileOnce((db, params: OwnedKey) =>
-  selectVehicles(db, params).where('id', '=', params.id),
-);
+export const listVehicles = (db: Database, owner: Owner) => selectVehicles(db, owner).execute();
 
 export async function readVehicle(db: Database, userId: string, id: string): Promise<Vehicle> {
-  return found((await selectVehicle(db, { userId, id }))[0]);
+  return found(await selectVehicles(db, { userId }).where('id', '=', id).executeTakeFirst());
 }

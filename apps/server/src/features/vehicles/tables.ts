@@ -1,4 +1,4 @@
-import type { Emirate } from '@city/domain';
+import type { Emirate, Plate } from '@city/domain';
 import type { Generated } from 'kysely';
 
 declare module '../../platform/database/connection.ts' {
@@ -10,15 +10,20 @@ declare module '../../platform/database/connection.ts' {
       plate_code: string;
       plate_number: string;
       nickname: string | null;
-      make: string | null;
-      registration_expiry: string | null;
-      reminded_of_expiry: string | null;
-      owned_since: Date | null;
-      owned_as_of: Date | null;
       is_default: boolean;
       made_default_at: Date | null;
       added_at: Date;
       removed_at: Date | null;
+    };
+    registrations: {
+      user_id: string;
+      plate: Plate;
+      position: number;
+      make: string;
+      expiry: string;
+      reminded_of_expiry: string | null;
+      owned_since: Date;
+      owned_as_of: Date;
     };
   }
 }

@@ -1,6 +1,6 @@
 import type { TariffException } from '@city/contract';
 import { localise, normaliseCode, normaliseLine } from '@city/domain';
-import type { Context } from '../../platform/feature.ts';
+import type { Context } from '../../platform/context.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { audit } from '../audit/index.ts';
 import { checkPeriods } from './check-periods.ts';

@@ -1,6 +1,6 @@
 import type { InputOf } from '@city/contract';
 import { weeklySchedule } from '@city/domain';
-import type { Context } from '../../platform/feature.ts';
+import type { Context } from '../../platform/context.ts';
 import { toOutcome } from '../../platform/imports/define-import.ts';
 import { audit } from '../audit/index.ts';
 import { checkPeriods } from './check-periods.ts';

@@ -53,7 +53,7 @@ async function checkZones(tx: Database, exceptions: TariffException[]): Promise<
 }
 
 export const importExceptions = defineImport({
-  inTurn: inZonesTransaction,
+  locked: inZonesTransaction,
   list: listExceptions,
   complete: (given: TariffException) => given,
   save: saveExceptions,

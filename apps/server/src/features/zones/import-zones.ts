@@ -21,7 +21,7 @@ async function saveZones(tx: Database, zones: Zone[]): Promise<void> {
 }
 
 export const importZones = defineImport({
-  inTurn: inZonesTransaction,
+  locked: inZonesTransaction,
   list: listZones,
   complete: (given: GivenZone, stored): Zone => ({ schedule: stored?.schedule ?? null, ...given }),
   save: saveZones,

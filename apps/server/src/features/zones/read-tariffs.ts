@@ -1,6 +1,5 @@
 import { dubaiDate, normaliseCode, type Tariff } from '@city/domain';
 import { sql } from 'kysely';
-import { compileOnce } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { dubaiDay, type Operand } from '../../platform/database/expressions.ts';
 import { Refusal } from '../../platform/refusal.ts';
@@ -23,18 +22,19 @@ export const tariffOfZone = (from: Operand<Date>) => sql<Tariff>`json_build_obje
       and last_day >= ${dubaiDay(from)}
     order by ${precedence}))`;
 
-export const selectZoneTariff = (db: Database, { zoneId, from }: { zoneId: string; from: Date }) =>
+export const selectZoneTariff = (
+  db: Database,
+  { zoneId, from }: { zoneId: Operand<string>; from: Operand<Date> },
+) =>
   db
     .selectFrom('zones')
     .select([summaryOfZone.as('zone'), tariffOfZone(from).as('tariff')])
     .where('id', '=', zoneId)
     .where('retired_at', 'is', null);
 
-const findZoneTariff = compileOnce(selectZoneTariff);
-
 export async function readZoneTariff(db: Database, typedCode: string, from: Date) {
   const zoneId = normaliseCode(typedCode);
-  const [priced] = await findZoneTariff(db, { zoneId, from });
+  const priced = await selectZoneTariff(db, { zoneId, from }).executeTakeFirst();
   if (!priced) throw new Refusal('zoneNotFound', { zoneId });
   return priced;
 }

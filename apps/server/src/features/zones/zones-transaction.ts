@@ -1,5 +1,5 @@
-import { takingTurns } from '../../platform/imports/define-import.ts';
+import { underLock } from '../../platform/imports/define-import.ts';
 
-export const inZonesTransaction = takingTurns((tx) =>
+export const inZonesTransaction = underLock((tx) =>
   tx.selectFrom('zones_revision').select('revision').forUpdate().execute(),
 );

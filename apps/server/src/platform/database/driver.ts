@@ -1,50 +1,41 @@
 import { hash } from 'node:crypto';
-import { CompiledQuery, type DatabaseConnection, type Driver, type QueryResult } from 'kysely';
+import type { CompiledQuery, DatabaseConnection, Driver, QueryResult } from 'kysely';
 import type pg from 'pg';
 
-/** With `isUnread`, nobody needs its result. A `name` saves working that out each time. */
-export type Statement<Row = unknown> = CompiledQuery<Row> & { isUnread?: boolean; name?: string };
+/** A `name` saves working that out each time. */
+export type Statement<Row = unknown> = CompiledQuery<Row> & { name?: string };
 
 export const nameStatement = (text: string) => hash('sha1', text);
 
-const BEGIN = CompiledQuery.raw('begin');
-const COMMIT = CompiledQuery.raw('commit');
-const ROLLBACK = CompiledQuery.raw('rollback');
-
 /**
  * Does two things that Kysely's own does not. It names each statement, so that PostgreSQL plans it
- * once. And in a transaction, it sends the unread ones in the round trip of the next that is read.
+ * once. And it sends `begin` in the round trip of the transaction's first statement.
  */
 class Connection implements DatabaseConnection {
   readonly #client: pg.PoolClient;
-  /** Defined for as long as a transaction is open. */
-  #unsent: Statement[] | undefined;
+  #transaction: 'none' | 'beginning' | 'open' = 'none';
 
   constructor(client: pg.PoolClient) {
     this.#client = client;
   }
 
-  async #send(last: Statement): Promise<pg.QueryResult> {
+  async #send(query: string | pg.QueryConfig): Promise<pg.QueryResult> {
+    if (this.#transaction !== 'beginning') return this.#client.query(query);
+
+    this.#transaction = 'open';
     const { stream } = this.#client.connection;
     stream.cork();
-    const results = [...(this.#unsent?.splice(0) ?? []), last].map(
-      ({ sql: text, parameters, name }) =>
-        this.#client.query(
-          parameters.length > 0
-            ? { name: name ?? nameStatement(text), text, values: [...parameters] }
-            : text,
-        ),
-    );
+    const both = Promise.all([this.#client.query('begin'), this.#client.query(query)]);
     stream.uncork();
-    return (await Promise.all(results)).at(-1) as pg.QueryResult;
+    return (await both)[1];
   }
 
-  async executeQuery<Row>(statement: Statement): Promise<QueryResult<Row>> {
-    if (statement.isUnread && this.#unsent) {
-      this.#unsent.push(statement);
-      return { rows: [] };
-    }
-    const { rows, rowCount } = await this.#send(statement);
+  async executeQuery<Row>({ sql: text, parameters, name }: Statement): Promise<QueryResult<Row>> {
+    const { rows, rowCount } = await this.#send(
+      parameters.length > 0
+        ? { name: name ?? nameStatement(text), text, values: [...parameters] }
+        : text,
+    );
     return { rows: rows as Row[], numAffectedRows: BigInt(rowCount ?? 0) };
   }
 
@@ -53,29 +44,27 @@ class Connection implements DatabaseConnection {
   }
 
   begin(): void {
-    this.#unsent = [BEGIN];
+    this.#transaction = 'beginning';
   }
 
   async commit(): Promise<void> {
-    const { command } = await this.#send(COMMIT);
+    const { command } = await this.#send('commit');
     // This is PostgreSQL's only sign that an error was caught, and the work carried on regardless.
     if (command !== 'COMMIT') throw new Error('The transaction had failed, and was rolled back');
-    this.#unsent = undefined;
+    this.#transaction = 'none';
   }
 
   async rollBack(): Promise<void> {
-    this.#unsent = [];
     try {
-      await this.#send(ROLLBACK);
-      this.#unsent = undefined;
+      await this.#send('rollback');
+      this.#transaction = 'none';
     } catch {
       // The error that led here says more, and `release` discards the connection.
     }
   }
 
   release(): void {
-    const mayBeInTransaction = this.#unsent !== undefined;
-    this.#client.release(mayBeInTransaction);
+    this.#client.release(this.#transaction !== 'none');
   }
 }
 

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
-import type { Context } from '../feature.ts';
+import type { Context } from '../context.ts';
 
 /** Liveness leaves the database out, since restarting a process does not bring that back. */
 export function registerProbes(http: FastifyInstance, { db }: Context): void {

@@ -5,7 +5,7 @@ import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import { TypeBoxValidatorCompiler } from '@fastify/type-provider-typebox';
 import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import type { Context } from '../feature.ts';
+import type { Context } from '../context.ts';
 import { routeOf } from '../log.ts';
 import type { Metrics } from '../metrics.ts';
 import { appReturnUrls } from '../return-urls.ts';

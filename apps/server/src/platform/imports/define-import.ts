@@ -12,18 +12,18 @@ export interface Named {
 }
 
 /** Imports and edits take turns at a lock, so that each reports what it really changed. */
-export function takingTurns(lock: (tx: Database) => Promise<unknown>) {
+export function underLock(lock: (tx: Database) => Promise<unknown>) {
   return <T>(db: Database, work: (tx: Database) => Promise<T>): Promise<T> => {
-    const inTurn = async (tx: Database) => {
+    const locked = async (tx: Database) => {
       await lock(tx);
       return work(tx);
     };
-    return db.isTransaction ? inTurn(db) : db.transaction().execute(inTurn);
+    return db.isTransaction ? locked(db) : db.transaction().execute(locked);
   };
 }
 
 interface Store<T, Given> {
-  inTurn: ReturnType<typeof takingTurns>;
+  locked: ReturnType<typeof underLock>;
   list(tx: Database): Promise<T[]>;
   /** Fills in what the file does not speak of, so that a shorter file erases nothing. */
   complete: (given: Given, stored: T | undefined) => T;
@@ -37,7 +37,7 @@ export function defineImport<T extends Named, Given extends { id: string }>(
   store: Store<T, Given>,
 ) {
   return (db: Database, given: Given[], { isDryRun = false } = {}) =>
-    store.inTurn(db, async (tx) => {
+    store.locked(db, async (tx) => {
       const stored = new Map((await store.list(tx)).map((record) => [record.id, record]));
       const records = given.map((one) => store.complete(one, stored.get(one.id)));
       await store.check?.(tx, records);

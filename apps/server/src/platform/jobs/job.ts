@@ -1,18 +1,19 @@
-import { sql, type Expression } from 'kysely';
+import { sql } from 'kysely';
+import type { Context } from '../context.ts';
 import type { Database } from '../database/connection.ts';
 
-export interface JobHandler {
+export interface JobHandler<Needs = Context> {
   name: string;
   /** The signal fires a few seconds into a shutdown, for work that cannot be waited for. */
-  run: (payload: never, signal: AbortSignal) => Promise<void>;
+  run: (context: Needs & { signal: AbortSignal }, payload: never) => Promise<void>;
 }
 
 /** Work that time brings due. It fires once across all workers, at each multiple of `everyMs` on Dubai's clock. */
-export interface Schedule extends JobHandler {
+export interface Schedule<Needs = Context> extends JobHandler<Needs> {
   everyMs: number;
 }
 
-/** Work to do as soon as possible, retried until it succeeds. A handler must bear running twice. */
+/** Work to do as soon as possible, with up to 25 tries. A handler must bear running twice. */
 export function defineJob<Payload extends object>(name: string) {
   return {
     /** Commits or rolls back with `tx`. A job that still waits under the same key is replaced. */
@@ -21,9 +22,8 @@ export function defineJob<Payload extends object>(name: string) {
         tx,
       );
     },
-    /** Whether the job with that key has yet to succeed, and will be tried. */
-    isOwed: (key: Expression<string>) => sql<boolean>`exists (select from graphile_worker.jobs
-      where key = ${sql.lit(`${name}:`)} || ${key} and attempts < max_attempts)`,
-    handle: (run: (payload: Payload) => Promise<void>): JobHandler => ({ name, run }),
+    handle: <Needs>(
+      run: (context: Needs, payload: Payload) => Promise<void>,
+    ): JobHandler<Needs> => ({ name, run }),
   };
 }

@@ -1,5 +1,5 @@
 import { nextDubaiBoundary } from '@city/domain';
-import type { Context } from '../feature.ts';
+import type { Context } from '../context.ts';
 import { defineJob, type Schedule } from './job.ts';
 
 declare module '../database/connection.ts' {
@@ -11,7 +11,7 @@ declare module '../database/connection.ts' {
 /** The queue's own cron follows the machine's time in UTC. Ours must follow the Clock, in Dubai. */
 export async function enqueueDueSchedules(
   { db, clock }: Context,
-  schedules: Schedule[],
+  schedules: Pick<Schedule, 'name' | 'everyMs'>[],
 ): Promise<void> {
   const now = clock.now();
   await db.transaction().execute(async (tx) => {

@@ -7,9 +7,10 @@ const BATCH_SIZE = 500;
 const CALLS_AT_ONCE = 8;
 
 /** The keys of one batch of due rows, for an update to claim. Rows that others hold are passed over. */
-export const amongFirst = <Tables, From extends keyof Tables, Row>(
+export const claimBatch = <Tables, From extends keyof Tables, Row>(
   due: SelectQueryBuilder<Tables, From, Row>,
-) => sql<string>`any(array${due.limit(sql.lit(BATCH_SIZE)).forNoKeyUpdate().skipLocked()})`;
+  size = BATCH_SIZE,
+) => sql<string>`any(array${due.limit(sql.lit(size)).forNoKeyUpdate().skipLocked()})`;
 
 /** When to ask again: after a twentieth of the row's age, counted from `column`, within bounds. */
 export function nextCheckByAge(column: string, now: Date, soonestMs: number, latestMs: number) {
@@ -26,7 +27,7 @@ export async function inBatches(
 }
 
 /** For work that calls an outside service: each batch is claimed first, and no lock is kept. */
-export async function workThrough<Row>(
+export async function processBatches<Row>(
   claim: { execute(): Promise<Row[]> },
   work: (row: Row) => Promise<void>,
 ): Promise<void> {

@@ -9,24 +9,24 @@ import {
   type WorkerEvents,
 } from 'graphile-worker';
 import type { Pool } from 'pg';
-import type { Context, Feature } from '../feature.ts';
-import type { Schedule } from './job.ts';
-import { ROLL_CALL_MS, takeRollCall } from './roll-call.ts';
+import type { Context } from '../context.ts';
+import { HEARTBEAT_MS, sendHeartbeat } from './heartbeat.ts';
+import type { JobHandler, Schedule } from './job.ts';
 import { enqueueDueSchedules } from './scheduler.ts';
 
 const TICK_MS = 500;
 const CONCURRENT_JOBS = 8;
 
 /** Or a schedule that waits on a silent service would soon fill every slot, and hold up reminders. */
-function oneRunAtATime(schedule: Schedule): Schedule {
+function oneRunAtATime<Needs>(schedule: Schedule<Needs>): Schedule<Needs> {
   let isRunning = false;
   return {
     ...schedule,
-    async run(payload, signal) {
+    async run(context, payload) {
       if (isRunning) return;
       isRunning = true;
       try {
-        await schedule.run(payload, signal);
+        await schedule.run(context, payload);
       } finally {
         isRunning = false;
       }
@@ -34,11 +34,14 @@ function oneRunAtATime(schedule: Schedule): Schedule {
   };
 }
 
-export function createWorker(context: Context, pool: Pool, features: Feature[]) {
+export function createWorker<Needs extends Context>(
+  context: Needs,
+  pool: Pool,
+  { jobs, schedules }: { jobs: JobHandler<Needs>[]; schedules: Schedule<Needs>[] },
+) {
   const { log } = context;
   const logAs = (failure: string) => (err: unknown) => log.error({ err }, failure);
-  const schedules = features.flatMap((feature) => feature.schedules ?? []).map(oneRunAtATime);
-  const handlers = [...schedules, ...features.flatMap((feature) => feature.jobs ?? [])];
+  const handlers = [...schedules.map(oneRunAtATime), ...jobs];
   const options: RunnerOptions = {
     pgPool: pool,
     noHandleSignals: true,
@@ -47,7 +50,7 @@ export function createWorker(context: Context, pool: Pool, features: Feature[]) 
       handlers.map((handler) => [
         handler.name,
         (payload: unknown, { abortSignal }: JobHelpers) =>
-          handler.run(payload as never, abortSignal),
+          handler.run({ ...context, signal: abortSignal }, payload as never),
       ]),
     ),
     logger: new Logger(
@@ -95,7 +98,7 @@ export function createWorker(context: Context, pool: Pool, features: Feature[]) 
       const loops = [
         repeat(() => enqueueDueSchedules(context, schedules), 'scheduling failed'),
         repeat(() => runUntilStopped(stopping.signal), 'the job runner stopped'),
-        repeat(() => takeRollCall(context.db, runnerId), 'the roll call failed', ROLL_CALL_MS),
+        repeat(() => sendHeartbeat(context.db, runnerId), 'the heartbeat failed', HEARTBEAT_MS),
       ];
       return async () => {
         stopping.abort();

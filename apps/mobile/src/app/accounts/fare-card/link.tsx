@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../../defer.tsx';
-
-export default deferredScreen(({ LinkFareCardScreen }) => <LinkFareCardScreen />);
+export { LinkFareCardScreen as default } from '../../../features/accounts/link-fare-card-screen.tsx';

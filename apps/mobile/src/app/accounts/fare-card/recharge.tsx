@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../../defer.tsx';
-
-export default deferredScreen(({ FareCardRechargeScreen }) => <FareCardRechargeScreen />);
+export { FareCardRechargeScreen as default } from '../../../features/accounts/recharge-screen.tsx';

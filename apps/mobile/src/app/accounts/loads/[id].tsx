@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../../defer.tsx';
-
-export default deferredScreen(({ LoadScreen }) => <LoadScreen />);
+export { LoadScreen as default } from '../../../features/accounts/load-screen.tsx';

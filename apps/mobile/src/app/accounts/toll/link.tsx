@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../../defer.tsx';
-
-export default deferredScreen(({ LinkTollScreen }) => <LinkTollScreen />);
+export { LinkTollScreen as default } from '../../../features/accounts/link-toll-screen.tsx';

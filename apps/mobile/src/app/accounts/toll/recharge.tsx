@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../../defer.tsx';
-
-export default deferredScreen(({ TollRechargeScreen }) => <TollRechargeScreen />);
+export { TollRechargeScreen as default } from '../../../features/accounts/recharge-screen.tsx';

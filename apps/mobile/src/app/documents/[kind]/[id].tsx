@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../../defer.tsx';
-
-export default deferredScreen(({ DocumentScreen }) => <DocumentScreen />);
+export { DocumentScreen as default } from '../../../features/documents/document-screen.tsx';

@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../../defer.tsx';
-
-export default deferredScreen(({ RenewalScreen }) => <RenewalScreen />);
+export { RenewalScreen as default } from '../../../features/licence/renewal-screen.tsx';

@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../../defer.tsx';
-
-export default deferredScreen(({ SessionsScreen }) => <SessionsScreen />);
+export { SessionsScreen as default } from '../../../features/parking/sessions-screen.tsx';

@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../../../defer.tsx';
-
-export default deferredScreen(({ CorrectionScreen }) => <CorrectionScreen />);
+export { CorrectionScreen as default } from '../../../../features/parking/correction-screen.tsx';

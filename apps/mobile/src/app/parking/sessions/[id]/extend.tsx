@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../../../defer.tsx';
-
-export default deferredScreen(({ ExtendScreen }) => <ExtendScreen />);
+export { ExtendScreen as default } from '../../../../features/parking/extend-screen.tsx';

@@ -1,3 +1,1 @@
-import { deferredScreen } from '../../../../defer.tsx';
-
-export default deferredScreen(({ SessionScreen }) => <SessionScreen />);
+export { SessionScreen as default } from '../../../../features/parking/session-screen.tsx';

@@ -1,0 +1,30 @@
+import { gather } from '@city/domain';
+import type { Parts } from './define-feature.ts';
+import { accounts } from './features/accounts/index.ts';
+import { audit } from './features/audit/index.ts';
+import { enforcement } from './features/enforcement/index.ts';
+import { fees } from './features/fees/index.ts';
+import { forecast } from './features/forecast/index.ts';
+import { locations } from './features/locations/index.ts';
+import { payments } from './features/payments/index.ts';
+import { permits } from './features/permits/index.ts';
+import { reports } from './features/reports/index.ts';
+import { staff } from './features/staff/index.ts';
+import { vehicleTests } from './features/vehicle-tests/index.ts';
+import { zones } from './features/zones/index.ts';
+
+/** In the order of the menu. Each member of staff starts on the first section that their roles allow. */
+export const parts: Parts = gather([
+  permits,
+  reports,
+  enforcement,
+  vehicleTests,
+  payments,
+  accounts,
+  zones,
+  locations,
+  fees,
+  forecast,
+  staff,
+  audit,
+]);

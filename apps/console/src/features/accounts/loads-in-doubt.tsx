@@ -1,0 +1,79 @@
+import { useFormat, useTexts } from '@city/client';
+import type { LoadInDoubt } from '@city/contract';
+import { formatAccountNumber } from '@city/domain';
+import { Button, Group } from '@mantine/core';
+import { useState } from 'react';
+import { Loaded } from '../../api/index.ts';
+import { DataTable, Notice, Panel } from '../../ui/index.ts';
+import { PaymentLink, paymentTexts, ReasonDialog } from '../payments/index.ts';
+import { useLoadsInDoubtQuery, useSettleLoadMutation } from './queries.ts';
+import { texts } from './texts.ts';
+
+interface Verdict {
+  load: LoadInDoubt;
+  hasArrived: boolean;
+}
+
+export function LoadsInDoubt() {
+  const t = useTexts(texts);
+  const query = useLoadsInDoubtQuery(undefined, { refetchOnMountOrArgChange: true });
+  return (
+    <Panel title={t.inDoubt}>
+      <Loaded query={query}>{(loads) => <LoadTable loads={loads} />}</Loaded>
+    </Panel>
+  );
+}
+
+function LoadTable({ loads }: { loads: LoadInDoubt[] }) {
+  const t = { ...useTexts(paymentTexts), ...useTexts(texts) };
+  const { code, dateTime, money } = useFormat();
+  const [verdict, setVerdict] = useState<Verdict>();
+
+  const body = loads.map((load) => [
+    <PaymentLink key="paid" id={load.id}>
+      {dateTime(load.paidAt)}
+    </PaymentLink>,
+    `${t.accountKinds[load.kind]} ${code(formatAccountNumber(load.number))}`,
+    money(load.amountFils),
+    <Group key="verdicts" gap={4} justify="end">
+      <Button size="xs" variant="subtle" onClick={() => setVerdict({ load, hasArrived: true })}>
+        {t.arrived}
+      </Button>
+      <Button
+        size="xs"
+        variant="subtle"
+        color="bad"
+        onClick={() => setVerdict({ load, hasArrived: false })}
+      >
+        {t.neverArrived}
+      </Button>
+    </Group>,
+  ]);
+  return (
+    <>
+      <DataTable
+        hint={t.inDoubtHint}
+        head={[t.paid, t.account, t.amount, '']}
+        body={body}
+        empty={<Notice tone="good">{t.noneInDoubt}</Notice>}
+      />
+      {verdict && <VerdictDialog {...verdict} onClose={() => setVerdict(undefined)} />}
+    </>
+  );
+}
+
+function VerdictDialog({ load, hasArrived, onClose }: Verdict & { onClose: () => void }) {
+  const t = { ...useTexts(paymentTexts), ...useTexts(texts) };
+  const { code, money } = useFormat();
+  const [settle] = useSettleLoadMutation();
+  return (
+    <ReasonDialog
+      paymentId={load.id}
+      title={`${t.receipt} ${code(load.receiptRef)}`}
+      consequence={hasArrived ? t.arrivedConsequence : t.refundConsequence}
+      submitLabel={hasArrived ? t.markArrived : t.refundAmount(money(load.amountFils))}
+      send={(reason) => settle({ params: { id: load.id }, body: { hasArrived, reason } })}
+      onClose={onClose}
+    />
+  );
+}

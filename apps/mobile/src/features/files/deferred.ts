@@ -1,7 +1,0 @@
-export { Attachments } from './attachments.tsx';
-export { FileRow } from './file-row.tsx';
-export { photoPlace } from './local-copies.ts';
-export { Photos } from './photos.tsx';
-export { SourceButtons } from './source-buttons.tsx';
-export { uploadFile } from './upload-file.ts';
-export { useUploads } from './use-uploads.ts';

@@ -1,2 +1,0 @@
-export { HistoryRow } from './entrances.tsx';
-export { HistoryScreen } from './history-screen.tsx';

@@ -1,2 +1,0 @@
-export { LicenceScreen } from './licence-screen.tsx';
-export { RenewalScreen } from './renewal-screen.tsx';

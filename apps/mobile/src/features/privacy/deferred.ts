@@ -1,2 +1,0 @@
-export { DeleteAccountScreen } from './delete-account-screen.tsx';
-export { PrivacyScreen } from './privacy-screen.tsx';

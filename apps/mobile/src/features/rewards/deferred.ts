@@ -1,1 +1,0 @@
-export { RewardsScreen, RewardsSummary } from './rewards-screen.tsx';

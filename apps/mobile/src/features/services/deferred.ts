@@ -1,2 +1,0 @@
-export { ServiceRows } from './service-rows.tsx';
-export { ServicesScreen } from './services-screen.tsx';

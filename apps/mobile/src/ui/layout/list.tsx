@@ -1,0 +1,74 @@
+import { FlashList } from '@shopify/flash-list';
+import { use, useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { useEndRoom } from '../controls/floating-action.tsx';
+import { useIsUndisplayed } from '../navigation/navigation.ts';
+import { metrics } from '../theme.ts';
+import { Card } from './card.tsx';
+import { PullContext } from './screen.tsx';
+
+interface Props<Item> {
+  items: Item[];
+  renderRow: (item: Item) => ReactElement;
+  /** It scrolls with the rows. */
+  header?: ReactElement;
+  empty?: ReactElement;
+  onEndReached?: () => unknown;
+}
+
+/**
+ * A cell's size arrives a moment after it is measured. If a search has shortened the list by then,
+ * FlashList's handler for the old row throws, so the size goes to the cell's present handler.
+ */
+function Cell({ onLayout, ...cell }: ViewProps) {
+  const handler = useRef(onLayout);
+  useLayoutEffect(() => {
+    handler.current = onLayout;
+    return () => (handler.current = undefined);
+  }, [onLayout]);
+  return <View {...cell} onLayout={(event) => handler.current?.(event)} />;
+}
+
+/** A list of any length, which draws only the rows in view. Its screen must not scroll as well. */
+export function List<Item extends { id: string }>({
+  items,
+  renderRow,
+  header,
+  empty,
+  onEndReached,
+}: Props<Item>) {
+  const pull = use(PullContext);
+  const endRoom = useEndRoom();
+  const isUndisplayed = useIsUndisplayed();
+  const topRow = useRef(0);
+  const [leftAtRow, setLeftAtRow] = useState(0);
+  useEffect(() => {
+    if (isUndisplayed) setLeftAtRow(topRow.current);
+  }, [isUndisplayed]);
+
+  // Rows with no height all fit in view, so FlashList would draw every one.
+  if (isUndisplayed) return null;
+  return (
+    <FlashList
+      {...pull}
+      initialScrollIndex={leftAtRow > 0 && leftAtRow < items.length ? leftAtRow : undefined}
+      onViewableItemsChanged={({ viewableItems }) => {
+        topRow.current = viewableItems[0]?.index ?? topRow.current;
+      }}
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <Card style={{ paddingVertical: 0, marginBottom: 8 }}>{renderRow(item)}</Card>
+      )}
+      CellRendererComponent={Cell}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={{ marginBottom: metrics.gap }}
+      ListEmptyComponent={empty}
+      onEndReached={onEndReached}
+      // Otherwise a new search would stay scrolled to the row that was on top before it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: endRoom }}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import { linkTo } from '@city/domain';
+import { router, useIsFocused } from 'expo-router';
+import { Platform } from 'react-native';
+
+/** In a browser, a screen that is behind another is not displayed, and so has no size. */
+export const useIsUndisplayed = () => !useIsFocused() && Platform.OS === 'web';
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(linkTo('/'));
+}

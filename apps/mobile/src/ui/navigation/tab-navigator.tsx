@@ -1,0 +1,95 @@
+import type { Localised } from '@city/domain';
+import { router } from 'expo-router';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import type { PropsWithChildren } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useLocale } from '../../i18n/index.ts';
+import { Touchable } from '../controls/touchable.tsx';
+import { Icon, type Glyph } from '../display/icon.tsx';
+import { Text } from '../display/text.tsx';
+import { Row } from '../layout/layout.tsx';
+import { metrics, useColors, useTextScale } from '../theme.ts';
+import { useIsUndisplayed } from './navigation.ts';
+
+export interface Tab {
+  route: string;
+  name: Localised;
+  icon: Glyph;
+}
+
+export function TabNavigator({ tabs }: { tabs: Tab[] }) {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+    >
+      {tabs.map(({ route }) => (
+        <Tabs.Screen key={route} name={route} />
+      ))}
+    </Tabs>
+  );
+}
+
+/** A browser would otherwise let the keyboard and screen readers into the tabs behind the open one. */
+function TabScene({ children }: PropsWithChildren) {
+  const isHidden = useIsUndisplayed();
+  return <View style={{ flex: 1, display: isHidden ? 'none' : 'flex' }}>{children}</View>;
+}
+
+/** On a narrow phone, a long name needs more than an equal share. */
+const roomFor = (name: string) => Math.max(metrics.touchTarget, 8 * name.length);
+
+/** The names already fill a narrow phone. */
+const maxScaleAt = (width: number) => (width < 375 ? 1 : 1.2);
+
+function TabBar({ tabs, state, insets }: BottomTabBarProps & { tabs: Tab[] }) {
+  const locale = useLocale();
+  const { surface, line } = useColors();
+  const scale = useTextScale(maxScaleAt(useWindowDimensions().width));
+  return (
+    <Row
+      role="tablist"
+      gap={0}
+      style={{
+        backgroundColor: surface,
+        borderTopWidth: 1,
+        borderTopColor: line,
+        paddingBottom: insets.bottom,
+      }}
+    >
+      {tabs.map(({ route, name, icon }) => {
+        const isOpen = state.routes[state.index]?.name === route;
+        const color = isOpen ? 'primary' : 'muted';
+        return (
+          <Touchable
+            key={route}
+            role="tab"
+            aria-selected={isOpen}
+            onPress={() => router.navigate(route === 'index' ? '/' : `/${route}`)}
+            style={{
+              flex: 1,
+              minWidth: roomFor(name[locale]) * scale,
+              alignItems: 'center',
+              paddingHorizontal: 3,
+              paddingTop: 10,
+              paddingBottom: 6,
+            }}
+          >
+            <Icon of={icon} color={color} size={24} />
+            <Text
+              variant={isOpen ? 'label' : 'caption'}
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={scale}
+              style={{ fontSize: 12 }}
+            >
+              {name[locale]}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}

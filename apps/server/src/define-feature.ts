@@ -1,0 +1,43 @@
+import type { Share } from '@city/domain';
+import type { AssistantParts } from './features/assistant/parts.ts';
+import type { AuthTools } from './features/auth/parts.ts';
+import type { DashboardParts } from './features/dashboard/parts.ts';
+import type { DocumentParts } from './features/documents/parts.ts';
+import type { EnforcementParts } from './features/enforcement/parts.ts';
+import type { PaymentParts } from './features/payments/parts.ts';
+import type { PrivacyParts } from './features/privacy/parts.ts';
+import type { RegistryParts } from './features/registry/parts.ts';
+import type { VehicleParts } from './features/vehicles/parts.ts';
+import type { OutsideServices } from './integrations/index.ts';
+import type { AdminCommand } from './platform/admin-command.ts';
+import type { Context } from './platform/context.ts';
+import type { Authenticators, Routes } from './platform/http/routes.ts';
+import type { JobHandler, Schedule } from './platform/jobs/job.ts';
+import type { Gauge } from './platform/metrics.ts';
+
+type HubParts = AssistantParts &
+  DashboardParts &
+  DocumentParts &
+  EnforcementParts &
+  PaymentParts &
+  PrivacyParts &
+  RegistryParts &
+  VehicleParts;
+
+/** A feature's own functions ask only for as much of this as they use. */
+export type ServerContext = Context & OutsideServices & HubParts & AuthTools;
+
+/** All that a feature can declare. */
+export interface Parts extends HubParts {
+  routes: ((context: ServerContext) => Partial<Routes>)[];
+  authenticators: {
+    [Name in keyof Authenticators]: (context: ServerContext) => Authenticators[Name];
+  };
+  jobs: JobHandler<ServerContext>[];
+  schedules: Schedule<ServerContext>[];
+  deliveries: Schedule<ServerContext>[];
+  gauges: Gauge[];
+  commands: AdminCommand<PaymentParts>[];
+}
+
+export const defineFeature = <const Feature extends Share<Parts>>(feature: Feature) => feature;

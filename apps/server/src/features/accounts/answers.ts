@@ -1,0 +1,85 @@
+import { defineTexts, RECHARGE_FILS, type AccountKind } from '@city/domain';
+import type { Answers, Asking } from '../assistant/index.ts';
+import { pointsOf } from '../rewards/index.ts';
+import { selectAccounts } from './read-accounts.ts';
+
+const texts = defineTexts({
+  en: {
+    balance: { fareCard: 'Your nol balance', toll: 'Your Salik balance' },
+    asOf: (amount: string, moment: string) => `${amount}, as of ${moment}.`,
+    notLinked: {
+      fareCard: 'You have not linked a nol card yet.',
+      toll: 'You have not linked a Salik account yet.',
+    },
+    points: 'Your reward points',
+    limits: (least: string, most: string, step: string) =>
+      `You can recharge from ${least} to ${most}, in steps of ${step}.`,
+    ready: (amount: string) => `I have filled in ${amount}. Nothing is charged until you pay.`,
+    needs: {
+      fareCard: 'For a nol card you need its tag ID.',
+      toll: 'For Salik you need the account number and its PIN.',
+    },
+  },
+  ar: {
+    balance: { fareCard: 'رصيد بطاقة نول', toll: 'رصيد حساب سالك' },
+    asOf: (amount, moment) => `${amount}، وآخر تحديث ${moment}.`,
+    notLinked: { fareCard: 'لم تربط بطاقة نول بعد.', toll: 'لم تربط حساب سالك بعد.' },
+    points: 'نقاط مكافآتك',
+    limits: (least, most, step) => `يمكنك التعبئة من ${least} إلى ${most}، بمضاعفات ${step}`,
+    ready: (amount) => `جهّزت لك مبلغ ${amount}، ولن يُخصم شيء حتى تدفع.`,
+    needs: {
+      fareCard: 'لربط بطاقة نول تحتاج إلى رقمها.',
+      toll: 'لربط سالك تحتاج إلى رقم الحساب ورقمه السري.',
+    },
+  },
+});
+
+async function balanceOf(
+  kind: AccountKind,
+  { db, clock, userId, locale, format }: Asking,
+): Promise<string> {
+  const t = texts[locale];
+  const account = await selectAccounts(db, { userId }).where('kind', '=', kind).executeTakeFirst();
+  if (!account) return t.notLinked[kind];
+  return `${t.balance[kind]}: ${t.asOf(format.money(account.balanceFils), format.moment(account.balanceReadAt, clock.now()))}`;
+}
+
+const recharge = (kind: AccountKind) => async (asking: Asking) => {
+  const {
+    locale,
+    params,
+    format: { money },
+  } = asking;
+  const { min, max, step } = RECHARGE_FILS;
+  const next = params.amount
+    ? texts[locale].ready(money(params.amount * 100))
+    : texts[locale].limits(money(min), money(max), money(step));
+  return [await balanceOf(kind, asking), next];
+};
+
+/** Those of the subjects that the message names, or all of them. */
+function askedAbout<Subject extends AccountKind | 'points'>(
+  { mentions }: Asking,
+  ...subjects: Subject[]
+) {
+  return subjects.filter((subject) => mentions(subject) || !mentions(...subjects));
+}
+
+export const accountAnswers = {
+  'fareCard.recharge': recharge('fareCard'),
+  'toll.recharge': recharge('toll'),
+  'account.link': (asking) =>
+    askedAbout(asking, 'fareCard', 'toll').map((kind) => texts[asking.locale].needs[kind]),
+
+  accounts(asking) {
+    const { db, userId, locale } = asking;
+    const tell = async (subject: AccountKind | 'points') => {
+      if (subject !== 'points') return balanceOf(subject, asking);
+      const { points } = await db
+        .selectNoFrom(pointsOf({ userId }).as('points'))
+        .executeTakeFirstOrThrow();
+      return `${texts[locale].points}: ${points}.`;
+    };
+    return Promise.all(askedAbout(asking, 'fareCard', 'toll', 'points').map(tell));
+  },
+} satisfies Partial<Answers>;

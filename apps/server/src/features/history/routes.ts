@@ -1,0 +1,12 @@
+import { download } from '../../platform/http/raw-replies.ts';
+import type { Routes } from '../../platform/http/routes.ts';
+import { exportMonth } from './export-month.ts';
+import { listReceipts, readHistory, type HistoryContext } from './read-history.ts';
+
+export const routes = (context: HistoryContext): Partial<Routes> => ({
+  'GET /v1/history': ({ userId, query }) => readHistory(context, userId, query),
+  'GET /v1/history/receipts': ({ userId, query }) =>
+    listReceipts(context, userId, query.deliveredId),
+  'GET /v1/history/export': async ({ userId, query }) =>
+    download(await exportMonth(context, userId, query)),
+});

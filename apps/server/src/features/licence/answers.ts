@@ -1,0 +1,46 @@
+import { defineTexts, hasExpired, renewalObstacle } from '@city/domain';
+import type { Answers } from '../assistant/index.ts';
+import { hasNationalId } from '../profile/index.ts';
+import { readFreshLicence } from './licence-copy.ts';
+
+const texts = defineTexts({
+  en: {
+    needsEmiratesId: 'A licence is found by Emirates ID, and your account has none.',
+    registryDown: 'I could not reach the licence records just now.',
+    noLicence: 'The records show no driving licence in your name.',
+    expires: (day: string) => `Your licence expires on ${day}.`,
+    expired: (day: string) => `Your licence expired on ${day}.`,
+    eyeTest: 'You need a new eye test before you can renew.',
+    fee: (amount: string) => `Renewing costs ${amount}, before delivery.`,
+    opens: (day: string) => `Renewal opens on ${day}.`,
+  },
+  ar: {
+    needsEmiratesId: 'يُستدل على الرخصة بالهوية الإماراتية، وحسابك غير مرتبط بها.',
+    registryDown: 'تعذّر الوصول إلى سجلات الرخص الآن.',
+    noLicence: 'لا تظهر في السجلات رخصة قيادة باسمك.',
+    expires: (day) => `تنتهي رخصتك في ${day}.`,
+    expired: (day) => `انتهت رخصتك في ${day}.`,
+    eyeTest: 'تحتاج إلى فحص نظر جديد قبل التجديد.',
+    fee: (amount) => `رسوم التجديد ${amount} دون التوصيل.`,
+    opens: (day) => `يُتاح التجديد في ${day}.`,
+  },
+});
+
+export const licenceAnswers = {
+  async 'licence.renew'(asking) {
+    const { db, clock, userId, locale, format } = asking;
+    const t = texts[locale];
+    if (!(await hasNationalId(db, userId))) return [t.needsEmiratesId];
+    const reading = await readFreshLicence(asking, userId);
+    if (!reading.licence) return [reading.isStale ? t.registryDown : t.noLicence];
+
+    const { expiry, renewal } = reading.licence;
+    const lines = [(hasExpired(expiry, clock.now()) ? t.expired : t.expires)(format.date(expiry))];
+    if (renewal.state === 'open')
+      lines.push(t.fee(format.money(renewal.feeFils + renewal.lateFeeFils)));
+    if (renewal.state === 'tooEarly') lines.push(t.opens(format.date(renewal.opensOn)));
+    if (renewalObstacle(reading.licence, clock.now())?.code === 'eyeTestRequired')
+      lines.push(t.eyeTest);
+    return lines;
+  },
+} satisfies Partial<Answers>;

@@ -1,0 +1,60 @@
+import {
+  defineTexts,
+  formats,
+  linkTo,
+  localise,
+  TRANSACTION_KIND_NAMES,
+  type FailureReason,
+} from '@city/domain';
+import { notify } from '../../notifications/index.ts';
+import type { Locked } from '../transaction.ts';
+
+const texts = defineTexts({
+  en: {
+    title: (kind: string) => `${kind}: payment not completed`,
+    payment: (amount: string, time: string) => `your payment of ${amount} at ${time}`,
+    declined: (payment: string) => `The bank declined ${payment}. Nothing was charged.`,
+    bankUnavailable: (payment: string) =>
+      `The bank did not answer ${payment}. Nothing was charged.`,
+    cancelled: (payment: string) =>
+      `The bank did not confirm ${payment} in time, so nothing was bought.`,
+    retry: 'You can try again in the app.',
+  },
+  ar: {
+    title: (kind) => `${kind}: لم يكتمل الدفع`,
+    payment: (amount, time) => `دفعتك بمبلغ ${amount} الساعة ${time}`,
+    declined: (payment) => `رفض البنك ${payment}، ولم يُخصم أي مبلغ.`,
+    bankUnavailable: (payment) => `لم يردّ البنك على ${payment}، ولم يُخصم أي مبلغ.`,
+    cancelled: (payment) => `لم يؤكد البنك ${payment} في الوقت المحدد، فلم يتم الشراء.`,
+    retry: 'يمكنك المحاولة مرة أخرى في التطبيق.',
+  },
+});
+
+/**
+ * The buyer may have walked away in the belief that they paid. One whose hold is already released
+ * has cancelled, or has been told.
+ */
+export async function announceFailure(
+  { tx, now, transaction, sold, update }: Locked,
+  reason: FailureReason,
+): Promise<void> {
+  if (transaction.is_released) return;
+
+  const text = localise((locale) => {
+    const [t, { money, time }] = [texts[locale], formats[locale]];
+    const payment = t.payment(money(transaction.amount_fils), time(transaction.created_at));
+    return {
+      title:
+        sold?.product.failureTitle?.[locale] ??
+        t.title(TRANSACTION_KIND_NAMES[transaction.kind][locale]),
+      body: `${t[reason](payment)} ${t.retry}`,
+    };
+  });
+  await update({ is_failure_unseen: true });
+  await notify(tx, {
+    userId: transaction.user_id,
+    now,
+    text,
+    link: linkTo('/payments/:id', { id: transaction.id }),
+  });
+}

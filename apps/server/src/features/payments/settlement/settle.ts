@@ -1,0 +1,60 @@
+import type { PaymentStatus } from '../../../integrations/gateway/index.ts';
+import { saveCardIfAsked } from '../cards/saved-cards.ts';
+import type { PaymentsContext } from '../context.ts';
+import { isHeld, withLock, type Transaction } from '../transaction.ts';
+import { announceFailure } from './announce-failure.ts';
+import { recordFailure, recordPayment, recordReturn, releaseHold } from './outcomes.ts';
+
+/**
+ * Brings a Transaction into line with the gateway, believing only what it fetches from there.
+ * The pay page's return, the webhook, the poller and refunds all end here, in any order or at once.
+ */
+async function settle(context: PaymentsContext, seen: Transaction): Promise<void> {
+  if (seen.status === 'refunded') return;
+  const isGivenUp = seen.status === 'pending' && !isHeld(seen, context.clock.now());
+  const reference = isGivenUp ? await giveUp(context, seen) : seen.gateway_ref;
+  if (!reference) return;
+
+  if (isGivenUp) await context.gateway.cancel(reference);
+  await recordStatus(context, seen, await context.gateway.getStatus(reference));
+}
+
+/** For callers who must carry on whatever happens. The poller tries until there is a final state. */
+export async function settleOrLeaveToPoller(
+  context: PaymentsContext,
+  transaction: Transaction,
+): Promise<void> {
+  try {
+    await settle(context, transaction);
+  } catch (err) {
+    context.log.error({ err, transactionId: transaction.id }, 'a payment could not be settled yet');
+  }
+}
+
+/** Releases the hold before the gateway is called. Resolves to the order still to be closed, if any. */
+function giveUp(context: PaymentsContext, seen: Transaction): Promise<string | null> {
+  return withLock(context, seen, async (locked) => {
+    const reference = locked.transaction.gateway_ref;
+    await announceFailure(locked, 'cancelled');
+    await (reference ? releaseHold(locked) : recordFailure(locked, 'cancelled'));
+    return reference;
+  });
+}
+
+export async function recordStatus(
+  context: PaymentsContext,
+  seen: Transaction,
+  payment: PaymentStatus,
+): Promise<void> {
+  const { state } = payment;
+  if (state === 'pending') return;
+  await withLock(context, seen, async (locked) => {
+    if (state === 'returned') return recordReturn(locked, context.settings);
+    // The buyer's own cancellation releases the hold first, so this one followed a lost charge.
+    if (state === 'cancelled' && isHeld(locked.transaction, locked.now))
+      return recordFailure(locked, 'bankUnavailable');
+    if (state !== 'paid') return recordFailure(locked, state);
+    await saveCardIfAsked(context, locked, payment.card);
+    return recordPayment(locked, payment, context.settings);
+  });
+}

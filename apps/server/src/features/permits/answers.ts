@@ -1,0 +1,83 @@
+import {
+  defineTexts,
+  isPermitOver,
+  PERMIT_DOCUMENTS,
+  PERMIT_HOLDERS,
+  PERMIT_NAMES,
+  PERMIT_RENEWAL_DAYS,
+  PERMIT_STATUS_NAMES,
+  PERMIT_TYPES,
+  permitTerms,
+  plateText,
+  type PermitType,
+} from '@city/domain';
+import type { Answers, Asking } from '../assistant/index.ts';
+import { readFees } from '../fees/index.ts';
+import { listPermits } from './read-permits.ts';
+
+const PERMITS_TOLD = 3;
+
+const texts = defineTexts({
+  en: {
+    free: 'free',
+    types: 'These are the types of permit:',
+    terms: (name: string, fee: string, term: string) => `${name}: ${fee}, for ${term}.`,
+    bring: (documents: string[]) => `You need: ${documents.join(', ')}.`,
+    none: 'You have no permits or applications.',
+    until: (day: string) => `, until ${day}. Where it is valid, there is nothing to pay`,
+    renewal: `Renewal opens ${PERMIT_RENEWAL_DAYS} days before a permit ends.`,
+  },
+  ar: {
+    free: 'مجاني',
+    types: 'أنواع التصاريح:',
+    terms: (name, fee, term) => `${name}: ${fee}، ومدته ${term}.`,
+    bring: (documents) => `المستندات المطلوبة: ${documents.join('، ')}.`,
+    none: 'ليست لديك تصاريح أو طلبات.',
+    until: (day) => `، حتى ${day}. لا يلزمك الدفع حيث يسري`,
+    renewal: `يُتاح التجديد قبل انتهاء التصريح بـ ${PERMIT_RENEWAL_DAYS} يومًا.`,
+  },
+});
+
+/** One that is over is left out once a later one of its type has followed it. */
+async function describePermits({ db, clock, userId, locale, format }: Asking) {
+  return (await listPermits(db, userId, clock.now()))
+    .filter(
+      ({ type, status }, index, all) =>
+        !isPermitOver(status) || all.findIndex((latest) => latest.type === type) === index,
+    )
+    .slice(0, PERMITS_TOLD)
+    .map(({ type, status, plate, validTo }) => {
+      const vehicle = plate ? ` (${format.code(plateText(plate))})` : '';
+      const until = status === 'active' && validTo ? texts[locale].until(format.date(validTo)) : '';
+      return `${PERMIT_NAMES[type][locale]}${vehicle}: ${PERMIT_STATUS_NAMES[status][locale]}${until}.`;
+    });
+}
+
+export const permitAnswers = {
+  async 'permit.apply'(asking) {
+    const { db, locale, format, params } = asking;
+    const [t, fees] = [texts[locale], await readFees(db)];
+    const termsOf = (type: PermitType) => {
+      const { feeFils, termMonths } = permitTerms(type, fees);
+      return t.terms(
+        PERMIT_NAMES[type][locale],
+        feeFils > 0 ? format.money(feeFils) : t.free,
+        format.months(termMonths),
+      );
+    };
+    const type = PERMIT_TYPES.find((known) => known === params.type);
+    if (!type) return [...(await describePermits(asking)), t.types, ...PERMIT_TYPES.map(termsOf)];
+    return [
+      termsOf(type),
+      `${PERMIT_HOLDERS[type][locale]}.`,
+      t.bring(PERMIT_DOCUMENTS[type].map((name) => name[locale])),
+    ];
+  },
+
+  async 'permit.list'(asking) {
+    const t = texts[asking.locale];
+    const lines = await describePermits(asking);
+    if (lines.length === 0) return [t.none];
+    return asking.mentions('renew', 'expired', 'extend') ? [...lines, t.renewal] : lines;
+  },
+} satisfies Partial<Answers>;

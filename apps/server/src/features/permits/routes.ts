@@ -1,0 +1,41 @@
+import type { Routes } from '../../platform/http/routes.ts';
+import { openAttachment } from '../cases/index.ts';
+import { cancelPermit } from './cancel-permit.ts';
+import type { PermitsContext } from './context.ts';
+import { approvePermit, rejectPermit, takePermit } from './decide-permit.ts';
+import { copyPermit, discardDraft, saveDraft } from './drafts.ts';
+import { checkWithRegistry, listOffers } from './eligibility.ts';
+import { openApplication } from './open-application.ts';
+import { listPermits, readPermit } from './read-permits.ts';
+import { submitFreePermit } from './submit-permit.ts';
+
+export function routes(context: PermitsContext): Partial<Routes> {
+  const { db, clock } = context;
+  return {
+    'GET /v1/permits': ({ userId }) => listPermits(db, userId, clock.now()),
+    'GET /v1/permits/offers': ({ userId }) => listOffers(context, userId),
+    'GET /v1/permits/:id': ({ userId, params: { id } }) =>
+      readPermit(db, { userId, id }, clock.now()),
+    'PUT /v1/permits/:id': ({ userId, params: { id }, body }) =>
+      saveDraft(context, { userId, id }, body),
+    'DELETE /v1/permits/:id': ({ userId, params: { id } }) => discardDraft(context, { userId, id }),
+    'POST /v1/permits/:id/submit': ({ userId, params: { id } }) =>
+      submitFreePermit(context, { userId, id }),
+    'POST /v1/permits/:id/cancel': ({ userId, params: { id }, body }) =>
+      cancelPermit(context, { userId, id }, body.status),
+    'POST /v1/permits/:id/copy': ({ userId, params: { id } }) =>
+      copyPermit(context, { userId, id }),
+
+    'GET /v1/staff/permits/:id': ({ staffId, params: { id } }) =>
+      openApplication(context, { id, staffId }),
+    'GET /v1/staff/permits/:id/registry': ({ params }) => checkWithRegistry(context, params.id),
+    'GET /v1/staff/permits/:id/documents/:fileId': ({ staffId, params }) =>
+      openAttachment(context, 'permit', { ...params, staffId }),
+    'POST /v1/staff/permits/:id/take': ({ staffId, params: { id }, body }) =>
+      takePermit(context, { ...body, id, staffId }),
+    'POST /v1/staff/permits/:id/approve': ({ staffId, params: { id }, body }) =>
+      approvePermit(context, { ...body, id, staffId }),
+    'POST /v1/staff/permits/:id/reject': ({ staffId, params: { id }, body }) =>
+      rejectPermit(context, { ...body, id, staffId }),
+  };
+}

@@ -1,0 +1,76 @@
+import {
+  addMinutes,
+  addMs,
+  DAY_MS,
+  EXPIRY_NOTICE_DAYS,
+  hasPassed,
+  HOUR_MS,
+  msBetween,
+  nextDubaiBoundary,
+} from '@city/domain';
+import { claimBatch, processBatches } from '../../platform/jobs/sweeps.ts';
+import { found } from '../../platform/refusal.ts';
+import type { RegistryContext, RegistryParts } from './parts.ts';
+
+const USUAL_REFRESH_DAYS = 7;
+const FRESH_MINUTES = 15;
+
+type RefreshContext = RegistryContext & RegistryParts;
+
+/** Nightly around an expiry, so that a renewal made elsewhere stops the reminder and clears Home. */
+function nextRefresh(expiries: string[], now: Date): Date {
+  const nearMs = (EXPIRY_NOTICE_DAYS + USUAL_REFRESH_DAYS) * DAY_MS;
+  const isNear = expiries.some((expiry) => Math.abs(msBetween(now, expiry)) <= nearMs);
+  return isNear ? nextDubaiBoundary(now, DAY_MS) : addMs(now, USUAL_REFRESH_DAYS * DAY_MS);
+}
+
+async function refreshCopies(context: RefreshContext, userId: string) {
+  const answers = await Promise.all(
+    context.registryCopies.map((refresh) => refresh(context, userId)),
+  );
+  return answers.every((expiries) => expiries !== undefined) ? answers.flat() : undefined;
+}
+
+/** Resolves to false when the copies have aged and the registry does not answer. */
+export async function refreshIfAged(context: RefreshContext, userId: string): Promise<boolean> {
+  const { db, clock } = context;
+  const now = clock.now();
+  const { account_level: level, records_read_at: readAt } = found(
+    await db
+      .selectFrom('users')
+      .select(['account_level', 'records_read_at'])
+      .where('id', '=', userId)
+      .executeTakeFirst(),
+  );
+  if (level !== 'verified' || (readAt && !hasPassed(addMinutes(readAt, FRESH_MINUTES), now)))
+    return true;
+  if (!(await refreshCopies(context, userId))) return false;
+  await db.updateTable('users').set({ records_read_at: now }).where('id', '=', userId).execute();
+  return true;
+}
+
+/** Keeps our copies fresh for those who never look. The claim is also the retry after an outage. */
+export function refreshRecords(context: RefreshContext): Promise<void> {
+  const { db, clock } = context;
+  const now = clock.now();
+  const due = db
+    .selectFrom('users')
+    .select('id')
+    .where('records_due_at', '<=', now)
+    .where('encrypted_national_id', 'is not', null);
+  const claim = db
+    .updateTable('users')
+    .set({ records_due_at: addMs(now, HOUR_MS) })
+    .where('id', '=', claimBatch(due))
+    .returning('id');
+
+  return processBatches(claim, async ({ id }) => {
+    const expiries = await refreshCopies(context, id);
+    if (!expiries) return;
+    await db
+      .updateTable('users')
+      .set({ records_due_at: nextRefresh(expiries, clock.now()) })
+      .where('id', '=', id)
+      .execute();
+  });
+}

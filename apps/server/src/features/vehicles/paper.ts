@@ -1,0 +1,58 @@
+import type { RegisteredVehicle } from '@city/contract';
+import { defineTexts, formats, localise, plateName, type Plate } from '@city/domain';
+import type { Database } from '../../platform/database/connection.ts';
+import {
+  paperTexts,
+  revisionOf,
+  standingUntil,
+  untilText,
+  type Holder,
+  type Paper,
+} from '../documents/index.ts';
+
+const TITLE = { en: 'Vehicle registration', ar: 'ملكية المركبة' };
+
+const texts = defineTexts({
+  en: { owner: 'Owner', make: 'Make and model' },
+  ar: { owner: 'المالك', make: 'النوع والطراز' },
+});
+
+const plateKey = ({ emirate, code, number }: Plate) =>
+  [emirate, code, number].filter(Boolean).join('-');
+function registrationPaper(vehicle: RegisteredVehicle, { name, now }: Holder): Paper {
+  const { plate, make, registrationExpiry: expiry } = vehicle;
+  const standing = standingUntil(expiry, now);
+  return {
+    summary: {
+      kind: 'registration',
+      id: plateKey(plate),
+      revision: revisionOf(vehicle, name, standing),
+      fileName: `Vehicle-registration-${plateKey(plate)}.pdf`,
+      title: TITLE,
+      detail: localise((locale) => untilText(plateName(plate, locale), expiry, locale)),
+      standing,
+    },
+    side(locale) {
+      const [t, { code, date }] = [{ ...paperTexts[locale], ...texts[locale] }, formats[locale]];
+      return {
+        headline: [t.plate, plateName(plate, locale)],
+        facts: [
+          [t.owner, name[locale]],
+          [t.make, code(make)],
+          [t.expiryDate, date(expiry)],
+        ],
+        notes: [t.registryCopy],
+      };
+    },
+  };
+}
+
+export async function listRegistrationPapers(db: Database, holder: Holder): Promise<Paper[]> {
+  const registrations = await db
+    .selectFrom('registrations')
+    .select(['make', 'plate', 'expiry as registrationExpiry'])
+    .where('user_id', '=', holder.userId)
+    .orderBy('position')
+    .execute();
+  return registrations.map((vehicle) => registrationPaper(vehicle, holder));
+}

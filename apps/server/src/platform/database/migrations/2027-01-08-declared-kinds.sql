@@ -1,0 +1,2 @@
+-- Each service declares its own kinds.
+alter table transactions drop constraint transactions_kind_check;

@@ -1,0 +1,29 @@
+import { defineTexts, type Localised } from '../basics/language.ts';
+import { DECLARED } from '../services/index.ts';
+
+export const AUDIT_ACTION_NAMES = {
+  signedIn: { en: 'Signed in', ar: 'تسجيل دخول' },
+  commandRun: { en: 'Ran a command', ar: 'تنفيذ أمر' },
+  staffAdded: { en: 'Added a member of staff', ar: 'إضافة موظف' },
+  rolesChanged: { en: 'Changed roles', ar: 'تغيير الأدوار' },
+  feeChanged: { en: 'Changed a fee or term', ar: 'تغيير رسوم أو مدة' },
+  caseOpened: { en: 'Opened a case', ar: 'فتح معاملة' },
+  documentOpened: { en: 'Opened a document', ar: 'فتح مستند' },
+  caseTaken: { en: 'Took a case', ar: 'استلام معاملة' },
+  paymentOpened: { en: 'Looked up a payment', ar: 'الاستعلام عن دفعة' },
+  paymentRefunded: { en: 'Refunded a payment', ar: 'رد دفعة' },
+  zonesImported: { en: 'Imported zones', ar: 'استيراد مناطق' },
+  tariffChanged: { en: 'Changed a tariff', ar: 'تغيير تعرفة' },
+  zoneRetired: { en: 'Retired a zone', ar: 'إيقاف منطقة' },
+  holidaySaved: { en: 'Saved a holiday', ar: 'حفظ عطلة' },
+  holidayRemoved: { en: 'Removed a holiday', ar: 'حذف عطلة' },
+  ...DECLARED.auditActions,
+} satisfies Record<string, Localised>;
+
+export type AuditAction = keyof typeof AUDIT_ACTION_NAMES;
+export const AUDIT_ACTIONS = Object.keys(AUDIT_ACTION_NAMES) as AuditAction[];
+
+export const describeChange = defineTexts({
+  en: (what: string, before: string, after: string) => `${what}: from ${before} to ${after}`,
+  ar: (what, before, after) => `${what}: من ${before} إلى ${after}`,
+});

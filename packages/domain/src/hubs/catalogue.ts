@@ -1,0 +1,42 @@
+import { keysOf } from '../basics/gather.ts';
+import type { Localised } from '../basics/language.ts';
+import { searchFor } from '../basics/typed-input.ts';
+import type { Entrance, ServiceGroup } from '../services/define-service.ts';
+import { DECLARED } from '../services/index.ts';
+
+export const SERVICE_GROUPS = [
+  { key: 'parking', name: { en: 'Parking', ar: 'المواقف' } },
+  { key: 'accounts', name: { en: 'nol and Salik', ar: 'نول وسالك' } },
+  { key: 'driving', name: { en: 'Drivers and vehicles', ar: 'السائقون والمركبات' } },
+  { key: 'reports', name: { en: 'Reports', ar: 'البلاغات' } },
+  { key: 'records', name: { en: 'My records', ar: 'سجلاتي' } },
+] satisfies { key: ServiceGroup; name: Localised }[];
+
+const ENTRANCES = {
+  ...DECLARED.entrances,
+  documents: {
+    group: 'records',
+    onlyShows: true,
+    name: { en: 'My documents', ar: 'مستنداتي' },
+    summary: { en: 'Licence, registrations and receipts', ar: 'الرخصة والملكيات والإيصالات' },
+  },
+  history: {
+    group: 'records',
+    onlyShows: true,
+    name: { en: 'History', ar: 'سجل المعاملات' },
+    summary: { en: 'Every payment, by type and month', ar: 'كل عمليات الدفع حسب النوع والشهر' },
+  },
+} as const;
+
+export type ServiceKey = keyof typeof ENTRANCES;
+export type Service = Entrance & { key: ServiceKey };
+
+/** Every service that the app offers. */
+export const SERVICES = keysOf(ENTRANCES).map((key): Service => ({ key, ...ENTRANCES[key] }));
+
+export function searchServices(typed: string): Service[] {
+  const isFoundIn = searchFor(typed);
+  return SERVICES.filter(({ name, summary }) => isFoundIn(name, summary));
+}
+
+export const serviceName = (key: ServiceKey): Localised => ENTRANCES[key].name;

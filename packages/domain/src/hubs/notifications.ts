@@ -1,0 +1,20 @@
+import type { Localised } from '../basics/language.ts';
+import { normaliseDigits } from '../basics/typed-input.ts';
+
+export type NotificationText = Localised<{ title: string; body: string }>;
+
+export const EMAIL_CODE_DIGITS = 6;
+export const EMAIL_CODE_MINUTES = 10;
+
+/** Pasting from an Arabic message brings invisible direction marks along. */
+export const normaliseEmail = (typed: string) =>
+  normaliseDigits(typed)
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .toLowerCase();
+
+/** One plain address: no name, list or comment, so that it can stand in a header as it is. */
+export function isEmail(typed: string): boolean {
+  const address = normaliseEmail(typed);
+  return address.length <= 254 && /^[\w.%+'-]+@[a-z\d-]+(\.[a-z\d-]+)+$/.test(address);
+}

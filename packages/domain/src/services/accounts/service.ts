@@ -1,0 +1,48 @@
+import { defineService, oneOf, type Check } from '../define-service.ts';
+import { ACCOUNT_KINDS, isRechargeAmount } from './rules.ts';
+
+const amount: Check = (dirhams) => typeof dirhams === 'number' && isRechargeAmount(dirhams * 100);
+
+export const accounts = defineService({
+  screens: {
+    '/accounts': [],
+    '/accounts/fare-card/link': [],
+    '/accounts/fare-card/recharge': ['amount', 'method'],
+    '/accounts/toll/link': [],
+    '/accounts/toll/recharge': ['amount', 'method'],
+    '/accounts/loads/:id': [],
+  },
+  entrances: {
+    fareCardRecharge: {
+      group: 'accounts',
+      name: { en: 'Recharge nol', ar: 'تعبئة نول' },
+      summary: { en: 'Top up your fare card', ar: 'تعبئة رصيد بطاقة المواصلات' },
+    },
+    tollRecharge: {
+      group: 'accounts',
+      name: { en: 'Recharge Salik', ar: 'تعبئة سالك' },
+      summary: { en: 'Top up your toll account', ar: 'تعبئة رصيد حساب التعرفة المرورية' },
+    },
+    accounts: {
+      group: 'accounts',
+      onlyShows: true,
+      name: { en: 'My balances', ar: 'أرصدتي' },
+      summary: {
+        en: 'Link, check or unlink nol and Salik',
+        ar: 'ربط نول وسالك والاطلاع على الرصيد',
+      },
+    },
+  },
+  transactionKinds: {
+    recharge: { name: { en: 'nol recharge', ar: 'تعبئة نول' }, initialVatPercent: 0 },
+    toll: { name: { en: 'Salik recharge', ar: 'تعبئة سالك' }, initialVatPercent: 0 },
+  },
+  actions: {
+    'fareCard.recharge': { amount },
+    'toll.recharge': { amount },
+    'account.link': { kind: oneOf(ACCOUNT_KINDS) },
+    accounts: {},
+  },
+  auditActions: { rechargeConfirmed: { en: 'Confirmed a recharge', ar: 'تأكيد وصول تعبئة' } },
+  deletionObstacles: ['recharge'],
+});

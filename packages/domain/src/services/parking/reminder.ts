@@ -1,0 +1,81 @@
+import { formats } from '../../basics/formats.ts';
+import { defineTexts, localise, type Locale } from '../../basics/language.ts';
+import { plateText, type Plate } from '../../basics/plates.ts';
+import { addMinutes, type Instant } from '../../basics/time.ts';
+import { linkTo } from '../../hubs/links.ts';
+import type { NotificationText } from '../../hubs/notifications.ts';
+import { nextPaidMinute, parkingFeeFils, stretchesOf, type Tariff } from '../../places/tariffs.ts';
+import { minutesLeftToBuy, PARKING_STEP_MINUTES } from './rules.ts';
+
+export const REMINDER_MINUTES = 10;
+
+export const reminderTime = (endsAt: Instant) => addMinutes(endsAt, -REMINDER_MINUTES);
+
+interface Session {
+  id: string;
+  zone: { id: string; maxMinutes: number };
+  plate: Plate;
+  durationMinutes: number;
+  endsAt: Instant;
+}
+
+/** What a driver who stays past a session's end must do. */
+export type Sequel = { step: 'extend' | 'move' } | { step: 'nothing'; freeUntil: string | null };
+
+/** Where the tariff is not known, the time after the end counts as paid. */
+export function sequelOf(
+  { zone, durationMinutes, endsAt }: Session,
+  tariff: Tariff | undefined,
+): Sequel {
+  if (tariff && parkingFeeFils(stretchesOf(tariff, endsAt, PARKING_STEP_MINUTES)) === 0)
+    return { step: 'nothing', freeUntil: nextPaidMinute(tariff, endsAt) };
+  return { step: minutesLeftToBuy(zone.maxMinutes, durationMinutes) > 0 ? 'extend' : 'move' };
+}
+
+const texts = defineTexts({
+  en: {
+    endsAt: (time: string) => `Parking ends at ${time}`,
+    parked: (plate: string, zone: string) => `${plate} in zone ${zone}.`,
+    extend: 'Extend it to stay covered.',
+    move: (time: string) => `Move your car by ${time}: that is the zone’s longest stay.`,
+    free: (until: string | null) => `After that, parking is free${until ? ` until ${until}` : ''}.`,
+  },
+  ar: {
+    endsAt: (time) => `ينتهي الوقوف الساعة ${time}`,
+    parked: (plate, zone) => `المركبة ${plate} في المنطقة ${zone}.`,
+    extend: 'مدّد الجلسة ليبقى وقوفك مدفوعًا.',
+    move: (time) => `حرّك مركبتك قبل ${time}، فهذا هو الحد الأقصى للوقوف في المنطقة.`,
+    free: (until) => `الوقوف بعد ذلك مجاني${until ? ` حتى ${until}` : ''}.`,
+  },
+});
+
+export function describeSequel(
+  sequel: Sequel,
+  endsAt: Instant,
+  now: Instant,
+  locale: Locale,
+): string {
+  const [t, { coming }] = [texts[locale], formats[locale]];
+  if (sequel.step === 'nothing') return t.free(sequel.freeUntil && coming(sequel.freeUntil, now));
+  return sequel.step === 'move' ? t.move(coming(endsAt, now)) : t.extend;
+}
+
+/** The server's reminder and a phone's own say the same. It names the time, as it may be read late. */
+export function parkingReminder(session: Session, tariff: Tariff | undefined) {
+  const { id, zone, plate, endsAt } = session;
+  const sequel = sequelOf(session, tariff);
+  const text: NotificationText = localise((locale) => {
+    const [t, { code, time }] = [texts[locale], formats[locale]];
+    return {
+      title: t.endsAt(time(endsAt)),
+      body: `${t.parked(code(plateText(plate)), code(zone.id))} ${describeSequel(sequel, endsAt, endsAt, locale)}`,
+    };
+  });
+  return {
+    text,
+    link: linkTo(
+      sequel.step === 'extend' ? '/parking/sessions/:id/extend' : '/parking/sessions/:id',
+      { id },
+    ),
+  };
+}

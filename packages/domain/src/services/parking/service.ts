@@ -1,0 +1,48 @@
+import { isZoneCode } from '../../places/zones.ts';
+import { defineService, type Check } from '../define-service.ts';
+import { LONGEST_STAY_MINUTES, PARKING_STEP_MINUTES } from './rules.ts';
+
+const zone: Check = (value) => typeof value === 'string' && isZoneCode(value);
+const minutes: Check = (value) =>
+  typeof value === 'number' &&
+  value > 0 &&
+  value <= LONGEST_STAY_MINUTES &&
+  value % PARKING_STEP_MINUTES === 0;
+
+export const parking = defineService({
+  screens: {
+    '/parking': ['zone'],
+    '/parking/start': ['zone', 'vehicle', 'minutes'],
+    '/parking/sessions': [],
+    '/parking/sessions/:id': [],
+    '/parking/sessions/:id/extend': ['minutes'],
+    '/parking/sessions/:id/correct': [],
+  },
+  entrances: {
+    payForParking: {
+      group: 'parking',
+      name: { en: 'Pay for parking', ar: 'دفع رسوم المواقف' },
+      summary: { en: 'On the street or in a car park', ar: 'في الشارع أو في ساحات المواقف' },
+    },
+    parkingMap: {
+      group: 'parking',
+      onlyShows: true,
+      name: { en: 'Find a zone', ar: 'البحث عن منطقة' },
+      summary: { en: 'Zones and tariffs on the map', ar: 'المناطق وتعرفتها على الخريطة' },
+    },
+    parkingSessions: {
+      group: 'parking',
+      onlyShows: true,
+      name: { en: 'My parking', ar: 'جلسات الوقوف' },
+      summary: { en: 'Running and past sessions', ar: 'جلسات الوقوف الحالية والسابقة' },
+    },
+  },
+  transactionKinds: { parking: { name: { en: 'Parking', ar: 'المواقف' }, initialVatPercent: 5 } },
+  actions: {
+    'parking.map': {},
+    'parking.start': { zone, minutes },
+    'parking.extend': { minutes },
+    'parking.session': {},
+  },
+  deletionObstacles: ['parking'],
+});

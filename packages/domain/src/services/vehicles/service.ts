@@ -1,0 +1,18 @@
+import { defineService } from '../define-service.ts';
+
+export const vehicles = defineService({
+  screens: {
+    '/vehicles': [],
+    '/vehicles/add': [],
+    '/vehicles/:id': [],
+  },
+  entrances: {
+    vehicles: {
+      group: 'driving',
+      name: { en: 'My vehicles', ar: 'مركباتي' },
+      summary: { en: 'Add, name or remove a plate', ar: 'إضافة لوحة أو تسميتها أو إزالتها' },
+    },
+  },
+  actions: { 'vehicle.add': {} },
+  documentKinds: ['registration'],
+});
