@@ -1,4 +1,5 @@
 import type { Context } from '../../platform/context.ts';
+import { askOnce } from '../../platform/database/ask-together.ts';
 import { compileOnce, type Params } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { Refusal } from '../../platform/refusal.ts';
@@ -13,8 +14,9 @@ const selectKey = compileOnce((db, { keyHash }: Params<{ keyHash: string }>) =>
 
 /** Looked up for every request, so that a revoked key stops working at once. */
 export function createMachineAuthenticator({ db }: Context) {
+  const lookUp = askOnce((key: string) => selectKey(db, { keyHash: hashSecret(key) }));
   return async (key: string) => {
-    const [caller] = await selectKey(db, { keyHash: hashSecret(key) });
+    const [caller] = await lookUp(key);
     if (!caller) throw new Refusal('machineKeyRequired');
     return caller;
   };

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { cityForFile } from '../../../../../test/support/index.ts';
+import { askOnce, askTogether } from './ask-together.ts';
 import { compileOnce } from './compile-once.ts';
 
 const { db } = await cityForFile();
@@ -43,4 +44,23 @@ test('a compiled statement takes each call’s values, and sees an undefined one
     await add2(db, { a: 1, b: undefined }),
   ];
   expect(sums.flat()).toEqual([{ sum: 3 }, { sum: 11 }, { sum: 101 }]);
+});
+
+test('each of a crowd gets the answer to their own question, from fewer queries', async () => {
+  const answer = vi.fn(async (numbers) => numbers.map((n) => -n));
+  const numbers = [1, 2, 1, 3, 4, 5, 1, 6, 6, 7, 8];
+  expect(await Promise.all(numbers.map(askTogether(answer)))).toEqual(numbers.map((n) => -n));
+  expect(answer).toHaveBeenCalledTimes(3);
+});
+
+test('a read is shared only by those who asked the same before it began', async () => {
+  let reads = 0;
+  const slow = Promise.withResolvers<string>();
+  const ask = askOnce(async (name: string) => `${name}${++reads}${await slow.promise}`);
+
+  const together = [ask('a'), ask('a'), ask('b')];
+  await vi.waitUntil(() => reads === 2);
+  const late = ask('a');
+  slow.resolve('');
+  expect(await Promise.all([...together, late])).toEqual(['a1', 'a1', 'b2', 'a3']);
 });
