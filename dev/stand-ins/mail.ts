@@ -6,7 +6,7 @@ import { callbackify } from 'node:util';
 import { formats } from '@city/domain';
 import PostalMime from 'postal-mime';
 import { SMTPServer, type SMTPServerDataStream, type SMTPServerSession } from 'smtp-server';
-import type { Availability } from './availability.ts';
+import { dawdle, type Availability } from './availability.ts';
 import { table } from './page.ts';
 import type { StandIn, StandInContext } from './stand-in.ts';
 
@@ -15,7 +15,13 @@ const MESSAGES_SHOWN = 15;
 const smtpError = (responseCode: number, message: string) =>
   Object.assign(new Error(message), { responseCode });
 
-/** An SMTP server that keeps what it is sent. It knows no mailbox called "nobody". */
+const REFUSED_MAILBOXES = new Map([
+  ['nobody', smtpError(550, '5.1.1 No such mailbox')],
+  ['no-relay', smtpError(554, '5.7.1 Relay access denied')],
+  ['no-login', smtpError(530, 'Authentication required')],
+]);
+
+/** An SMTP server that keeps what it is sent. */
 export function createMail({ clock, store }: StandInContext, availability: Availability) {
   const book = store.collection<{ at: string; to: string; subject: string; text: string }>('mail');
 
@@ -25,10 +31,11 @@ export function createMail({ clock, store }: StandInContext, availability: Avail
     closeTimeout: 1,
     onMailFrom(_sender, _session, accept) {
       const mode = availability.of('mail');
-      if (mode !== 'silent') accept(mode === 'down' ? smtpError(421, 'Switched off') : null);
+      if (mode === 'slow') callbackify(dawdle)(accept);
+      else if (mode !== 'silent') accept(mode === 'down' ? smtpError(421, 'Switched off') : null);
     },
     onRcptTo: ({ address }, _session, accept) =>
-      accept(address.startsWith('nobody@') ? smtpError(550, 'No such mailbox') : null),
+      accept(REFUSED_MAILBOXES.get(address.replace(/@.*/, ''))),
     onData: callbackify(async (stream: SMTPServerDataStream, { envelope }: SMTPServerSession) => {
       const to = envelope.rcptTo.map(({ address }) => address).join();
       const { subject = '', text = '' } = await PostalMime.parse(await buffer(stream));

@@ -17,9 +17,16 @@ const MAX_PAYLOAD_BYTES = 4096;
 
 const failure = (error: string) => ({ status: 'error', message: error, details: { error } });
 
-/** Speaks Expo's push API. A token with "dead" in it fails at the ticket, and "uninstalled" at the receipt. */
+const projectOf = (token: string) =>
+  token.includes('[foreign') ? '@other/app' : '@city/transport';
+
+/**
+ * Speaks Expo's push API. A token with "dead" in it fails at the ticket, and "uninstalled" at the
+ * receipt. One with "foreign" is from another project.
+ */
 export function createPush({ clock, store }: StandInContext) {
   const book = store.collection<Message & { at: string }>('pushes');
+  let receiptError: string | undefined;
 
   async function ticketFor(message: Message) {
     if (message.to.includes('[dead')) return failure('DeviceNotRegistered');
@@ -39,14 +46,24 @@ export function createPush({ clock, store }: StandInContext) {
       http.post<{ Body: Message[] }>('/--/api/v2/push/send', async ({ body }, reply) => {
         if (body.length > MAX_MESSAGES)
           return reply.code(400).send({ errors: [{ code: 'PUSH_TOO_MANY_NOTIFICATIONS' }] });
+        const details = Object.groupBy(
+          body.map(({ to }) => to),
+          projectOf,
+        );
+        if (Object.keys(details).length > 1)
+          return reply
+            .code(400)
+            .send({ errors: [{ code: 'PUSH_TOO_MANY_EXPERIENCE_IDS', details }] });
         return { data: await Promise.all(body.map(ticketFor)) };
       });
 
       http.post<{ Body: { ids: string[] } }>('/--/api/v2/push/getReceipts', ({ body }) => {
-        const receiptFor = (id: string) =>
-          book.get(id)?.to.includes('[uninstalled')
-            ? failure('DeviceNotRegistered')
-            : { status: 'ok' };
+        const receiptFor = (id: string) => {
+          const error = book.get(id)?.to.includes('[uninstalled')
+            ? 'DeviceNotRegistered'
+            : receiptError;
+          return error ? failure(error) : { status: 'ok' };
+        };
         return {
           data: Object.fromEntries(
             body.ids.filter((id) => book.get(id)).map((id) => [id, receiptFor(id)]),
@@ -71,5 +88,9 @@ export function createPush({ clock, store }: StandInContext) {
           ]),
       ),
   };
-  return { ...standIn, messages: () => book.values() };
+  return {
+    ...standIn,
+    messages: () => book.values(),
+    failReceiptsWith: (error?: string) => void (receiptError = error),
+  };
 }

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@city/domain';
 import { parts } from './features.ts';
 import { createAccessTokens } from './features/auth/index.ts';
 import { createDashboardReader } from './features/dashboard/index.ts';
@@ -6,11 +7,12 @@ import type { OutsideServices } from './integrations/index.ts';
 import type { Clock } from './platform/clock.ts';
 import { openDatabase } from './platform/database/connection.ts';
 import { migrate } from './platform/database/migrate.ts';
+import { SERVER_NAME } from './platform/database/pool.ts';
 import { createEncryption } from './platform/encryption.ts';
 import { createHttpServer } from './platform/http/server.ts';
 import { outboxGauges } from './platform/jobs/outbox.ts';
 import { queueLag } from './platform/jobs/queue-lag.ts';
-import { createWorker } from './platform/jobs/worker.ts';
+import { createWorker, LISTENING_CONNECTIONS } from './platform/jobs/worker.ts';
 import { createLog } from './platform/log.ts';
 import { createMetrics } from './platform/metrics.ts';
 import type { Settings } from './platform/settings.ts';
@@ -27,11 +29,18 @@ interface Dependencies {
 
 export async function start({ settings, clock, services, roles }: Dependencies) {
   const log = createLog(settings.LOG_LEVEL);
-  const { db, pool } = openDatabase(settings.DATABASE_URL, log, settings.DATABASE_POOL_SIZE);
+  // A migration may take longer than any statement should while serving.
+  const unhurried = openDatabase(settings.DATABASE_URL, log);
+  await migrate(unhurried).finally(() => unhurried.pool.end());
+
+  const { db, pool } = openDatabase(settings.DATABASE_URL, log, {
+    name: SERVER_NAME,
+    size: settings.DATABASE_POOL_SIZE + (roles.includes('worker') ? LISTENING_CONNECTIONS : 0),
+    deadlineMs: settings.DATABASE_TIMEOUT_SECONDS * SECOND_MS,
+  });
   const running = new AsyncDisposableStack();
   running.defer(() => pool.end());
   running.defer(services.notifier.close);
-  await migrate({ db, pool });
 
   const encryption = createEncryption(settings.ENCRYPTION_SECRET);
   const fileStore = encrypted(services.fileStore, encryption);
@@ -42,18 +51,16 @@ export async function start({ settings, clock, services, roles }: Dependencies) 
     readDashboard: createDashboardReader(base),
   };
 
+  const schedules = [...parts.schedules, ...parts.deliveries];
   const metrics = createMetrics(context, [
-    queueLag,
+    queueLag(schedules, clock.now()),
     ...outboxGauges(parts.deliveries),
     ...parts.gauges,
   ]);
   if (settings.METRICS_PORT)
     running.defer(await metrics.listen(settings.METRICS_HOST, settings.METRICS_PORT));
 
-  const worker = createWorker(context, pool, {
-    jobs: parts.jobs,
-    schedules: [...parts.schedules, ...parts.deliveries],
-  });
+  const worker = createWorker(context, pool, { jobs: parts.jobs, schedules });
   if (roles.includes('worker')) running.defer(worker.keepRunning());
 
   if (roles.includes('api')) {

@@ -25,6 +25,13 @@ test('metrics show latency, queue lag and stuck payments, and not on the public 
   expect(await statusOf(`${city.apiUrl}/metrics`)).toBe(404);
 });
 
+test('the queue’s lag grows while no worker runs', async () => {
+  await city.pass(0);
+  await city.clock.advance(2);
+  const text = await (await fetch(`http://127.0.0.1:${METRICS_PORT}/metrics`)).text();
+  expect(Number(/^city_queue_lag_seconds (.+)/m.exec(text)![1])).toBeGreaterThan(60);
+});
+
 test('an app older than the setting is asked to update', async () => {
   const callAs = (version: string) =>
     createApiClient(city.apiUrl, undefined, { 'app-version': version })('GET /v1/zones');

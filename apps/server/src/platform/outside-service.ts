@@ -1,6 +1,8 @@
 import type { Static, TSchema } from 'typebox';
 import { Compile, type Validator } from 'typebox/compile';
 import { request } from 'undici';
+import { isInTransaction } from './database/transactions.ts';
+import { noteAction } from './waiting-caller.ts';
 
 /** An outside service did not answer, or not as agreed. What was asked may still have happened. */
 export class Outage extends Error {
@@ -11,6 +13,12 @@ export class Outage extends Error {
   }
 }
 
+/** Every adapter starts with this. In a transaction, a slow service would use up the connections. */
+export function beginOutsideCall(service: string): void {
+  if (isInTransaction()) throw new Error(`${service} was called inside a database transaction`);
+  noteAction();
+}
+
 interface Call {
   method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
   headers?: Record<string, string>;
@@ -19,7 +27,7 @@ interface Call {
 
 const validators = new WeakMap<TSchema, Validator>();
 
-function parseJson<Schema extends TSchema>(
+export function parseJson<Schema extends TSchema>(
   schema: Schema,
   text: string,
 ): Static<Schema> | undefined {
@@ -37,6 +45,7 @@ function parseJson<Schema extends TSchema>(
 /** An HTTP client for one service: every call has a deadline, and every reply is checked. */
 export function outsideService(service: string, deadlineMs: number) {
   return async (url: string, call: Call) => {
+    beginOutsideCall(service);
     // Unlike AbortSignal.timeout, this costs nothing more once the reply is in.
     const deadline = new AbortController();
     using _timer = setTimeout(() => deadline.abort(new Error('The deadline passed')), deadlineMs);

@@ -100,12 +100,32 @@ test('a job is taken over from a worker that died, and not from one that is only
   onTestFinished(() => finish.resolve());
   await vi.waitUntil(() => run.mock.calls.length, 15_000);
 
-  const { rows } = await sql`select key, locked_by from graphile_worker.jobs
+  await vi.waitFor(async () => {
+    const { rows } = await sql`select key, locked_by from graphile_worker.jobs
     join workers on workers.id = locked_by order by key`.execute(city.db);
-  expect(rows).toEqual([
-    { key: 'held:dead', locked_by: expect.not.stringMatching(/^(dead|slow)$/) },
-    { key: 'held:slow', locked_by: 'slow' },
-  ]);
+    expect(rows).toEqual([
+      { key: 'held:dead', locked_by: expect.not.stringMatching(/^(dead|slow)$/) },
+      { key: 'held:slow', locked_by: 'slow' },
+    ]);
+  }, 15_000);
+});
+
+test('a schedule runs while every other one, and a backlog of jobs, waits on a service', async () => {
+  const answer = Promise.withResolvers();
+  const [hang, remind] = [vi.fn(() => answer.promise), vi.fn(async () => {})];
+  const job = defineJob('backlog');
+  for (let n = 0; n < 50; n++) await job.enqueue(city.db, String(n), {});
+  const schedules = [...Array(12).fill(hang), remind].map((run, n) => ({
+    name: `service-${n}`,
+    everyMs: HOUR_MS,
+    run,
+  }));
+  onTestFinished(workerFor({ jobs: [job.handle(hang)], schedules }).keepRunning());
+  onTestFinished(() => answer.resolve());
+
+  await vi.waitUntil(() => hang.mock.calls.length === 12 + 4 && remind.mock.calls.length, 15_000);
+  await city.clock.advance(60);
+  await vi.waitFor(() => expect(remind).toHaveBeenCalledTimes(2), 15_000);
 });
 
 test('a schedule that is held up is not run again beside itself', async () => {

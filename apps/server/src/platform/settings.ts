@@ -19,6 +19,7 @@ const Count = (fallback?: number, maximum = 65_535) =>
 const Settings = Type.Object({
   DATABASE_URL: Type.String({ pattern: '^postgres(ql)?://', description: 'a postgres:// address' }),
   DATABASE_POOL_SIZE: Count(10),
+  DATABASE_TIMEOUT_SECONDS: Count(20),
   HOST: Type.String({ default: '127.0.0.1' }),
   PORT: Count(3000),
   LOG_LEVEL: Type.Enum(['debug', 'info', 'warn', 'error', 'silent'], {
@@ -84,7 +85,7 @@ const Settings = Type.Object({
   CHAT_RETENTION_DAYS: Count(90, 3650),
   PLATE_CHECK_RETENTION_DAYS: Count(365, 3650),
   CASE_FILE_RETENTION_DAYS: Count(365, 3650),
-  FILES_DIR: Type.String({ default: 'files' }),
+  FILES_DIR: Type.Optional(Type.String()),
   S3_BUCKET_URL: Type.Optional(Address),
   S3_REGION: Type.String({ default: 'us-east-1' }),
   S3_ACCESS_KEY_ID: Type.Optional(Secret),

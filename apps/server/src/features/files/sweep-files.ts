@@ -2,6 +2,7 @@ import type { Database } from '../../platform/database/connection.ts';
 import { defineJob } from '../../platform/jobs/job.ts';
 import { isUnattached } from './attachments.ts';
 import type { FilesContext } from './context.ts';
+import { withFileLease } from './file-lease.ts';
 
 export const sweepJob = defineJob('sweep-files');
 
@@ -9,7 +10,8 @@ export const sweepJob = defineJob('sweep-files');
 export const sweepFilesNow = (tx: Database) => sweepJob.enqueue(tx, 'due', {});
 
 /** Deletes uploads that nothing came to use, and files whose last record let them go. */
-export async function sweepFiles({ db, clock, fileStore }: FilesContext): Promise<void> {
+export async function sweepFiles(context: FilesContext): Promise<void> {
+  const { db, clock, fileStore } = context;
   const now = clock.now();
   // First made unusable, so that nothing can attach a file whose bytes are about to go.
   const unused = await db
@@ -21,15 +23,16 @@ export async function sweepFiles({ db, clock, fileStore }: FilesContext): Promis
     .execute();
 
   for (const { id } of unused) {
-    await db.transaction().execute(async (tx) => {
-      // An upload under the same id may have brought it back meanwhile.
-      const gone = await tx
-        .deleteFrom('files')
+    await withFileLease(context, id, async () => {
+      const file = await db
+        .selectFrom('files')
+        .select('is_stored')
         .where('id', '=', id)
-        .where('is_stored', '=', false)
-        .returning('id')
         .executeTakeFirst();
-      if (gone) await fileStore.remove(id);
+      // An upload under the same id may have brought it back meanwhile.
+      if (file?.is_stored) return;
+      await fileStore.remove(id);
+      await db.deleteFrom('files').where('id', '=', id).execute();
     });
   }
   await db

@@ -14,7 +14,7 @@ export default async function runInThread({
   databaseUrl,
   ...run
 }: ThreadRequest): Promise<object> {
-  const { db, pool } = openDatabase(databaseUrl, createLog('warn'), 1);
+  const { db, pool } = openDatabase(databaseUrl, createLog('warn'), { size: 1 });
   try {
     return await (work === 'train' ? trainForecast : predictOccupancy)({ ...run, db });
   } finally {

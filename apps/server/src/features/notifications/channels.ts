@@ -17,7 +17,7 @@ const selectChannels = (
           where user_id = ${userId} and expires_at > ${now})`.as('pendingEmail'),
       sql<boolean>`wants_push is not false`.as('wantsPush'),
       sql<boolean>`wants_email is not false`.as('wantsEmail'),
-      sql<boolean>`exists (select from push_tokens where sign_in_id = ${signInId})`.as(
+      sql<boolean>`exists (select from push_tokens where sign_in_id = ${signInId} and is_reachable)`.as(
         'hasPushToken',
       ),
     ])
@@ -53,7 +53,11 @@ export function registerPhone(
   token: string,
 ): Promise<void> {
   return inUserTransaction(db, userId, async (tx) => {
-    await tx.deleteFrom('push_tokens').where('sign_in_id', '=', signInId).execute();
+    await tx
+      .deleteFrom('push_tokens')
+      .where('sign_in_id', '=', signInId)
+      .where('token', '<>', token)
+      .execute();
     await tx
       .insertInto('push_tokens')
       .values({ token, sign_in_id: signInId })
@@ -66,5 +70,19 @@ export async function forgetPhones(db: Database, deadTokens: string[]): Promise<
   await db
     .deleteFrom('push_tokens')
     .where('token', '=', sql<string>`any(${deadTokens})`)
+    .execute();
+}
+
+/** An unreachable phone sets its own reminders. It is still sent to, so that a receipt can clear it. */
+export async function markPhones(
+  db: Database,
+  tokens: string[],
+  { isReachable }: { isReachable: boolean },
+): Promise<void> {
+  await db
+    .updateTable('push_tokens')
+    .set({ is_reachable: isReachable })
+    .where('token', '=', sql<string>`any(${tokens})`)
+    .where('is_reachable', '<>', isReachable)
     .execute();
 }

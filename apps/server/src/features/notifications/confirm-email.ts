@@ -38,7 +38,7 @@ export async function sendEmailCode(
 ): Promise<void> {
   const { db, clock, notifier } = context;
   if (!isEmail(typed)) throw new Refusal('invalidEmail');
-  await spendAttempt(context, [
+  const giveBack = await spendAttempt(context, [
     { key: `email-code ${userId}`, maxAttempts: CODES_PER_HOUR, windowMinutes: 60 },
   ]);
 
@@ -57,8 +57,13 @@ export async function sendEmailCode(
     .select('locale')
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-  if (!(await notifier.sendMail({ to: pending.address, ...codeMail[locale](code) })))
-    throw new Refusal('invalidEmail');
+  const isAccepted = await notifier
+    .sendMail({ to: pending.address, ...codeMail[locale](code) })
+    .catch(async (outage: unknown) => {
+      await giveBack();
+      throw outage;
+    });
+  if (!isAccepted) throw new Refusal('invalidEmail');
   await db
     .insertInto('email_confirmations')
     .values(pending)

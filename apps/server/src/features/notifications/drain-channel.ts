@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import { withLease } from '../../platform/database/leases.ts';
 
 export interface Delivery {
   id: number;
@@ -12,18 +13,20 @@ export interface Delivery {
 }
 
 /** Resolves to the deliveries that are worth another try. */
-type Send = (tx: Database, deliveries: Delivery[]) => Promise<Delivery[]>;
+type Send = (deliveries: Delivery[]) => Promise<Delivery[]>;
 
-/** Asked at sending too, since the user may have signed out or changed address while it waited. */
-const isStillTheirs = sql<boolean>`case channel
-  when 'push' then exists (select from registered_phones where token = address and user_id = users.id)
-  else exists (select from notification_channels where email = address and user_id = users.id) end`;
+/** Asked at sending too: the user may have signed out, changed address or switched off while it waited. */
+const isStillWanted = sql<boolean>`case channel
+  when 'push' then wants_push is not false
+    and exists (select from registered_phones where token = address and user_id = users.id)
+  else wants_email and email = address end`;
 
-function selectDue(tx: Database, channel: 'push' | 'email', batchSize: number, now: Date) {
-  return tx
+function selectDue(db: Database, channel: 'push' | 'email', batchSize: number, now: Date) {
+  return db
     .selectFrom('deliveries')
     .innerJoin('notifications', 'notifications.id', 'notification_id')
     .innerJoin('users', 'users.id', 'user_id')
+    .leftJoin('notification_channels', 'notification_channels.user_id', 'users.id')
     .select([
       'deliveries.id',
       'notification_id as notificationId',
@@ -33,7 +36,7 @@ function selectDue(tx: Database, channel: 'push' | 'email', batchSize: number, n
     ])
     .select([
       sql<Delivery['wording']>`text -> locale`.as('wording'),
-      isStillTheirs.as('isStillTheirs'),
+      isStillWanted.as('isStillWanted'),
     ])
     .where('channel', '=', channel)
     .where('due_at', '<=', now)
@@ -47,33 +50,25 @@ function selectDue(tx: Database, channel: 'push' | 'email', batchSize: number, n
  * service's rate. A worker that dies in a batch leaves that batch to be sent again.
  */
 export async function drainChannel(
-  { db, clock }: Context,
+  context: Context,
   channel: 'push' | 'email',
   batchSize: number,
   send: Send,
 ): Promise<void> {
-  const sendBatch = async (tx: Database): Promise<number> => {
-    const { rows } =
-      await sql`select where pg_try_advisory_xact_lock(hashtextextended(${`outbox ${channel}`}, 0))`.execute(
-        tx,
-      );
+  const { db, clock } = context;
+  const sendBatch = async (): Promise<number> => {
     const now = clock.now();
-    const due = rows.length > 0 ? await selectDue(tx, channel, batchSize, now) : [];
-    if (due.length === 0) return 0;
-
+    const due = await selectDue(db, channel, batchSize, now);
     const failed = new Set(
-      await send(
-        tx,
-        due.filter((delivery) => delivery.isStillTheirs && delivery.expiresAt > now),
-      ),
+      await send(due.filter((delivery) => delivery.isStillWanted && delivery.expiresAt > now)),
     );
     const among = (deliveries: Delivery[]) =>
       sql<boolean>`id = any(${deliveries.map(({ id }) => id)})`;
-    await tx
+    await db
       .deleteFrom('deliveries')
       .where(among(due.filter((delivery) => !failed.has(delivery))))
       .execute();
-    await tx
+    await db
       .updateTable('deliveries')
       .set({
         failures: sql`failures + 1`,
@@ -84,5 +79,6 @@ export async function drainChannel(
     return due.length;
   };
 
-  while ((await db.transaction().execute(sendBatch)) === batchSize);
+  if ((await selectDue(db, channel, 1, clock.now())).length === 0) return;
+  while ((await withLease(context, `send ${channel}`, sendBatch)) === batchSize);
 }

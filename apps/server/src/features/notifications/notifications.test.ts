@@ -104,6 +104,37 @@ describe('push', () => {
     expect(await city.db.selectFrom('push_tickets').selectAll().execute()).toEqual([]);
   });
 
+  test('a token from another project holds up nobody else’s', async () => {
+    const [user, other] = [await signIn(city), await signIn(city)];
+    const phones = [await registerPhone(city, user), await registerPhone(city, other, 'foreign')];
+    await notify(city.db, [message(user, 'A'), message(other, 'B'), message(user, 'C')]);
+    await city.pass(0.1);
+    await city.pass(1);
+    expect(
+      phones.map((pushes) =>
+        pushes()
+          .map(({ title }) => title)
+          .toSorted(),
+      ),
+    ).toEqual([['A', 'C'], ['B']]);
+  });
+
+  test.each(['InvalidCredentials', 'MismatchSenderId'])(
+    'after %s, the phone is told that it has no push until one arrives',
+    async (error) => {
+      const user = await signIn(city);
+      const hasPushAfter = async (receiptError?: string) => {
+        city.standIns.push.failReceiptsWith(receiptError);
+        await tell(user);
+        await city.pass(16);
+        await registerPhone(city, user, error);
+        return (await user.call('GET /v1/notifications/channels')).hasPushToken;
+      };
+      await registerPhone(city, user, error);
+      expect([await hasPushAfter(error), await hasPushAfter()]).toEqual([false, true]);
+    },
+  );
+
   test('stops at sign-out, even for a message that was waiting', async () => {
     const user = await signIn(city);
     const [onPhone, onTablet] = [
@@ -157,6 +188,25 @@ describe('mail', () => {
     expect(mailTo('hind@mail.example').slice(1)).toMatchObject([
       { subject: 'مرحبًا', text: '<b>نص</b>' },
     ]);
+  });
+
+  test('what was waiting is dropped when mail is switched off', async () => {
+    const user = await signIn(city);
+    await confirm(user, await requestCode(user, 'off@mail.example'));
+    await notify(city.db, message(user));
+    await user.call('PATCH /v1/notifications/channels', { body: { wantsEmail: false } });
+    await city.pass(1);
+    expect(mailTo('off@mail.example')).toHaveLength(1);
+  });
+
+  test('a fault of ours is not blamed on the address, and uses up none of the user’s codes', async () => {
+    const user = await signIn(city);
+    for (const name of ['no-login', ...Array(5).fill('no-relay')]) {
+      await expect(requestCode(user, `${name}@mail.example`)).rejects.toMatchObject({
+        code: 'serviceUnavailable',
+      });
+    }
+    await confirm(user, await requestCode(user, 'c@mail.example'));
   });
 
   test('a code allows five tries and ten minutes', async () => {

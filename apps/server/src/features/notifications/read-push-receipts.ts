@@ -1,30 +1,32 @@
 import { addMinutes, addMs, DAY_MS } from '@city/domain';
 import { sql } from 'kysely';
 import { PUSH_LIMITS, type PushOutcome } from '../../integrations/notifier/index.ts';
-import type { Database } from '../../platform/database/connection.ts';
-import { forgetPhones } from './channels.ts';
+import { claimBatch } from '../../platform/jobs/sweeps.ts';
+import { forgetPhones, markPhones } from './channels.ts';
 import type { NotificationsContext } from './context.ts';
 
 /** Expo advises waiting this long for a receipt, and erases it after a day. */
 export const RECEIPT_MINUTES = 15;
 
-/** For tickets and receipts alike: logs failures, forgets dead tokens, and gives what to send again. */
+const tokensOf = (pushes: { token: string }[]) => pushes.map(({ token }) => token);
+
+/** For tickets and receipts alike: logs failures, notes tokens that fail, and gives what to send again. */
 export async function handlePushOutcomes<Push extends { token: string; outcome: PushOutcome }>(
-  { log }: NotificationsContext,
-  tx: Database,
+  { db, log }: NotificationsContext,
   pushes: Push[],
 ): Promise<Push[]> {
-  const { deadToken = [], tryAgain = [] } = Object.groupBy(pushes, ({ outcome }) => outcome.result);
+  const {
+    deadToken = [],
+    unreachable = [],
+    tryAgain = [],
+  } = Object.groupBy(pushes, ({ outcome }) => outcome.result);
   const reasons = pushes.flatMap(({ outcome }) =>
     outcome.result === 'accepted' ? [] : outcome.reason,
   );
   if (reasons.length > 0)
     log.warn({ count: reasons.length, reasons: [...new Set(reasons)] }, 'pushes failed');
-  if (deadToken.length > 0)
-    await forgetPhones(
-      tx,
-      deadToken.map(({ token }) => token),
-    );
+  if (deadToken.length > 0) await forgetPhones(db, tokensOf(deadToken));
+  if (unreachable.length > 0) await markPhones(db, tokensOf(unreachable), { isReachable: false });
   return tryAgain;
 }
 
@@ -36,20 +38,17 @@ export async function readPushReceipts(context: NotificationsContext): Promise<v
     .where('check_at', '<=', now)
     .where('sent_at', '<', addMs(now, -DAY_MS))
     .execute();
-  while (
-    (await db.transaction().execute((tx) => readBatch(context, tx, now))) ===
-    PUSH_LIMITS.receiptsPerCall
-  );
+  while ((await readBatch(context, now)) === PUSH_LIMITS.receiptsPerCall);
 }
 
-async function readBatch(context: NotificationsContext, tx: Database, now: Date): Promise<number> {
-  const tickets = await tx
-    .selectFrom('push_tickets')
-    .selectAll()
-    .where('check_at', '<=', now)
-    .limit(PUSH_LIMITS.receiptsPerCall)
-    .forUpdate()
-    .skipLocked()
+async function readBatch(context: NotificationsContext, now: Date): Promise<number> {
+  const { db } = context;
+  const due = db.selectFrom('push_tickets').select('id').where('check_at', '<=', now);
+  const tickets = await db
+    .updateTable('push_tickets')
+    .set({ check_at: addMinutes(now, RECEIPT_MINUTES) })
+    .where('id', '=', claimBatch(due, PUSH_LIMITS.receiptsPerCall))
+    .returning(['id', 'token'])
     .execute();
   if (tickets.length === 0) return 0;
 
@@ -59,17 +58,14 @@ async function readBatch(context: NotificationsContext, tx: Database, now: Date)
     const outcome = receipts.get(ticket.id);
     return outcome ? { ...ticket, outcome } : [];
   });
-  const toResend = (await handlePushOutcomes(context, tx, answered)).map(({ id }) => id);
+  const arrived = answered.filter(({ outcome }) => outcome.result === 'accepted');
+  await markPhones(db, tokensOf(arrived), { isReachable: true });
+  const toResend = (await handlePushOutcomes(context, answered)).map(({ id }) => id);
 
   await sql`
     with answered as (delete from push_tickets where id = any(${[...receipts.keys()]}) returning *)
     insert into deliveries (notification_id, channel, address, due_at)
     select notification_id, 'push', token, ${now} from answered where id = any(${toResend})
-  `.execute(tx);
-  await tx
-    .updateTable('push_tickets')
-    .set({ check_at: addMinutes(now, RECEIPT_MINUTES) })
-    .where(sql<boolean>`id = any(${ids})`)
-    .execute();
+  `.execute(db);
   return tickets.length;
 }

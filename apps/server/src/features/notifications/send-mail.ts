@@ -8,7 +8,7 @@ const CALLS_AT_ONCE = 8;
 
 export function sendMail(context: NotificationsContext): Promise<void> {
   const { log, notifier } = context;
-  return drainChannel(context, 'email', BATCH_SIZE, async (_tx, deliveries) => {
+  return drainChannel(context, 'email', BATCH_SIZE, async (deliveries) => {
     const results = await pMap(
       deliveries,
       ({ address, wording }) => unlessOutage(log, notifier.sendMail({ to: address, ...wording })),

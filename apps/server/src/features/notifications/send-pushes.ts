@@ -11,7 +11,7 @@ const { messagesPerCall, messagesPerSecond } = PUSH_LIMITS;
 const BATCH_SIZE = 10 * messagesPerSecond;
 
 export function sendPushes(context: NotificationsContext): Promise<void> {
-  return drainChannel(context, 'push', BATCH_SIZE, async (tx, deliveries) => {
+  return drainChannel(context, 'push', BATCH_SIZE, async (deliveries) => {
     // Calls start at the allowed pace, without waiting for earlier ones to answer.
     const calls = [];
     for (let start = 0; start < deliveries.length; start += messagesPerCall) {
@@ -33,8 +33,8 @@ export function sendPushes(context: NotificationsContext): Promise<void> {
       insert into push_tickets
       select * from json_populate_recordset(null::push_tickets, ${JSON.stringify(tickets)}::json) as ticket
       where id is not null and exists (select from notifications where id = ticket.notification_id)
-    `.execute(tx);
-    return (await handlePushOutcomes(context, tx, sent)).map(({ delivery }) => delivery);
+    `.execute(context.db);
+    return (await handlePushOutcomes(context, sent)).map(({ delivery }) => delivery);
   });
 }
 

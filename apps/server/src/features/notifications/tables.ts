@@ -26,7 +26,7 @@ declare module '../../platform/database/connection.ts' {
       tries: number;
       expires_at: Date;
     };
-    push_tokens: { token: string; sign_in_id: string };
+    push_tokens: { token: string; sign_in_id: string; is_reachable: Generated<boolean> };
     registered_phones: { token: string; sign_in_id: string; user_id: string };
     deliveries: {
       id: Generated<number>;

@@ -7,7 +7,14 @@ import type { FileStore } from './file-store.ts';
 
 const call = outsideService('fileStore', 15 * SECOND_MS);
 
-export function connectS3(settings: Settings): FileStore {
+export const S3_SETTINGS = [
+  'S3_BUCKET_URL',
+  'S3_REGION',
+  'S3_ACCESS_KEY_ID',
+  'S3_SECRET_ACCESS_KEY',
+] as const;
+
+export function connectS3(settings: Pick<Settings, (typeof S3_SETTINGS)[number]>): FileStore {
   const {
     S3_ACCESS_KEY_ID: accessKeyId,
     S3_SECRET_ACCESS_KEY: secretAccessKey,

@@ -1,6 +1,6 @@
 export const PUSH_LIMITS = { messagesPerCall: 100, messagesPerSecond: 600, receiptsPerCall: 1000 };
 
-interface Push {
+export interface Push {
   token: string;
   title: string;
   body: string;
@@ -10,7 +10,7 @@ interface Push {
 
 export type PushOutcome =
   | { result: 'accepted'; ticketId?: string }
-  | { result: 'deadToken' | 'tryAgain' | 'refused'; reason: string };
+  | { result: 'deadToken' | 'unreachable' | 'tryAgain' | 'refused'; reason: string };
 
 /** Each call throws an Outage when the service as a whole fails. */
 export interface Notifier {

@@ -1,5 +1,5 @@
 import * as oidc from 'openid-client';
-import { Outage } from '../../platform/outside-service.ts';
+import { beginOutsideCall, Outage } from '../../platform/outside-service.ts';
 import { hashSecret } from '../../platform/secrets.ts';
 import type { Settings } from '../../platform/settings.ts';
 import type { StaffProvider } from './staff-provider.ts';
@@ -31,6 +31,7 @@ export function connectStaffProvider(settings: Settings): StaffProvider {
 
   return {
     async authorizeUrl({ state, codeVerifier }, redirectUri, locale) {
+      beginOutsideCall('staffProvider');
       return oidc.buildAuthorizationUrl(await discover().catch(throwOutage), {
         redirect_uri: redirectUri,
         scope: 'openid email profile',
@@ -45,6 +46,7 @@ export function connectStaffProvider(settings: Settings): StaffProvider {
 
     async identify({ state, codeVerifier }, callbackUrl) {
       if (callbackUrl.searchParams.get('state') !== state) return undefined;
+      beginOutsideCall('staffProvider');
       try {
         const provider = await discover();
         const tokens = await oidc.authorizationCodeGrant(provider, callbackUrl, {

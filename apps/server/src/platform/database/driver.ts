@@ -1,11 +1,18 @@
 import { hash } from 'node:crypto';
 import type { CompiledQuery, DatabaseConnection, Driver, QueryResult } from 'kysely';
-import type pg from 'pg';
+import pg from 'pg';
 
 /** A `name` saves working that out each time. */
 export type Statement<Row = unknown> = CompiledQuery<Row> & { name?: string };
 
 export const nameStatement = (text: string) => hash('sha1', text);
+
+/** A statement with a `*` was prepared before its table gained a column. */
+export const isStalePlan = (error: unknown) =>
+  error instanceof pg.DatabaseError && error.routine === 'RevalidateCachedQuery';
+
+/** Part of every statement's name, so that raising it has them all prepared afresh. */
+let generation = 0;
 
 /**
  * Does two things that Kysely's own does not. It names each statement, so that PostgreSQL plans it
@@ -30,13 +37,21 @@ class Connection implements DatabaseConnection {
     return (await both)[1];
   }
 
-  async executeQuery<Row>({ sql: text, parameters, name }: Statement): Promise<QueryResult<Row>> {
-    const { rows, rowCount } = await this.#send(
-      parameters.length > 0
-        ? { name: name ?? nameStatement(text), text, values: [...parameters] }
-        : text,
-    );
-    return { rows: rows as Row[], numAffectedRows: BigInt(rowCount ?? 0) };
+  async executeQuery<Row>(statement: Statement): Promise<QueryResult<Row>> {
+    const { sql: text, parameters, name } = statement;
+    try {
+      const { rows, rowCount } = await this.#send(
+        parameters.length > 0
+          ? { name: `${name ?? nameStatement(text)}${generation}`, text, values: [...parameters] }
+          : text,
+      );
+      return { rows: rows as Row[], numAffectedRows: BigInt(rowCount ?? 0) };
+    } catch (error) {
+      if (!isStalePlan(error)) throw error;
+      generation++;
+      if (this.#transaction !== 'none') throw error;
+      return this.executeQuery(statement);
+    }
   }
 
   streamQuery(): never {
@@ -68,9 +83,9 @@ class Connection implements DatabaseConnection {
   }
 }
 
-export const createDriver = (pool: pg.Pool): Driver => ({
+export const createDriver = (pool: pg.Pool, connect: () => Promise<pg.PoolClient>): Driver => ({
   init: async () => {},
-  acquireConnection: async () => new Connection(await pool.connect()),
+  acquireConnection: async () => new Connection(await connect()),
   async beginTransaction(connection: Connection, { isolationLevel, accessMode }) {
     if (isolationLevel || accessMode) throw new Error('Use `set transaction` for another mode');
     connection.begin();

@@ -8,9 +8,8 @@ export const HEARTBEAT_MS = 3 * SECOND_MS;
 const aMinuteAgo = sql`now() - interval '1 minute'`;
 
 /** Frees the jobs of any worker that has fallen silent. The queue itself would wait four hours. */
-export async function sendHeartbeat(db: Database, ownId: string | undefined): Promise<void> {
-  if (!ownId) return;
-  await sql`insert into workers values (${ownId}, now())
+export async function sendHeartbeat(db: Database, ownIds: string[]): Promise<void> {
+  await sql`insert into workers select unnest(${ownIds}::text[]), now()
     on conflict (id) do update set seen_at = now()`.execute(db);
   await sql`delete from workers where seen_at < ${aMinuteAgo}`.execute(db);
   await sql`select graphile_worker.force_unlock_workers(array_agg(locked_by))

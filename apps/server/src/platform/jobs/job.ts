@@ -8,7 +8,10 @@ export interface JobHandler<Needs = Context> {
   run: (context: Needs & { signal: AbortSignal }, payload: never) => Promise<void>;
 }
 
-/** Work that time brings due. It fires once across all workers, at each multiple of `everyMs` on Dubai's clock. */
+/**
+ * Work that time brings due. It fires once across all processes, at each multiple of `everyMs` on
+ * Dubai's clock. It has a worker to itself, so it should wait on one outside service at most.
+ */
 export interface Schedule<Needs = Context> extends JobHandler<Needs> {
   everyMs: number;
 }
@@ -16,9 +19,9 @@ export interface Schedule<Needs = Context> extends JobHandler<Needs> {
 /** Work to do as soon as possible, with up to 25 tries. A handler must bear running twice. */
 export function defineJob<Payload extends object>(name: string) {
   return {
-    /** Commits or rolls back with `tx`. A job that still waits under the same key is replaced. */
-    async enqueue(tx: Database, key: string, payload: Payload): Promise<void> {
-      await sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json, job_key => ${`${name}:${key}`})`.execute(
+    /** Commits or rolls back with `tx`. A job that still waits under the same key is replaced. The lowest priority goes first. */
+    async enqueue(tx: Database, key: string, payload: Payload, priority = 0): Promise<void> {
+      await sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json, job_key => ${`${name}:${key}`}, priority => ${priority})`.execute(
         tx,
       );
     },

@@ -37,7 +37,8 @@ type Deliver<Needs> = (context: Needs, key: OwnedKey) => Promise<boolean>;
 export function defineOutbox(kind: string, { shortestPauseMs = 5 * SECOND_MS } = {}) {
   const update = (db: Database) => db.updateTable('outbox').where('kind', '=', kind);
 
-  function lease({ db, clock }: Context) {
+  async function lease({ db, clock, signal }: Context & { signal: AbortSignal }) {
+    if (signal.aborted) return undefined;
     const now = clock.now();
     const due = db
       .selectFrom('outbox')
@@ -53,7 +54,7 @@ export function defineOutbox(kind: string, { shortestPauseMs = 5 * SECOND_MS } =
   }
 
   async function drain<Needs extends Context>(
-    context: Needs,
+    context: Needs & { signal: AbortSignal },
     deliver: Deliver<Needs>,
     lanes: number,
   ): Promise<void> {

@@ -8,6 +8,8 @@ declare module '../database/connection.ts' {
   }
 }
 
+const AHEAD_OF_ANY_BACKLOG = -1;
+
 /** The queue's own cron follows the machine's time in UTC. Ours must follow the Clock, in Dubai. */
 export async function enqueueDueSchedules(
   { db, clock }: Context,
@@ -31,6 +33,6 @@ export async function enqueueDueSchedules(
       )
       .returning('name')
       .execute();
-    for (const { name } of due) await defineJob(name).enqueue(tx, 'due', {});
+    for (const { name } of due) await defineJob(name).enqueue(tx, 'due', {}, AHEAD_OF_ANY_BACKLOG);
   });
 }

@@ -15,9 +15,11 @@ import type { JobHandler, Schedule } from './job.ts';
 import { enqueueDueSchedules } from './scheduler.ts';
 
 const TICK_MS = 500;
-const CONCURRENT_JOBS = 8;
+const CONCURRENT_JOBS = 4;
+/** Each of the two runners keeps a connection, on which it hears of new jobs. */
+export const LISTENING_CONNECTIONS = 2;
 
-/** Or a schedule that waits on a silent service would soon fill every slot, and hold up reminders. */
+/** Or a schedule that waits on a silent service would soon take the others' workers. */
 function oneRunAtATime<Needs>(schedule: Schedule<Needs>): Schedule<Needs> {
   let isRunning = false;
   return {
@@ -41,8 +43,8 @@ export function createWorker<Needs extends Context>(
 ) {
   const { log } = context;
   const logAs = (failure: string) => (err: unknown) => log.error({ err }, failure);
-  const handlers = [...schedules.map(oneRunAtATime), ...jobs];
-  const options: RunnerOptions = {
+  const scheduled = schedules.map(oneRunAtATime);
+  const optionsFor = (handlers: JobHandler<Needs>[]): RunnerOptions => ({
     pgPool: pool,
     noHandleSignals: true,
     parsedCronItems: [],
@@ -57,18 +59,23 @@ export function createWorker<Needs extends Context>(
       () => (level: string, message) =>
         level === 'error' ? log.error(message) : log.debug(message),
     ),
-  };
+  });
 
-  let runnerId: string | undefined;
-  const events: WorkerEvents = new EventEmitter();
-  events.on('pool:create', ({ workerPool }) => (runnerId = workerPool.id));
+  const everything = optionsFor([...scheduled, ...jobs]);
+  const runnerIds = new Map<JobHandler<Needs>[], string>();
 
   /** The runner stops itself when a cut connection keeps it from recording a job's end. */
-  async function runUntilStopped(signal: AbortSignal): Promise<void> {
+  async function runUntilStopped(
+    handlers: JobHandler<Needs>[],
+    concurrency: number,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const events: WorkerEvents = new EventEmitter();
+    events.on('pool:create', ({ workerPool }) => runnerIds.set(handlers, workerPool.id));
     const runner = await run({
-      ...options,
+      ...optionsFor(handlers),
       events,
-      concurrency: CONCURRENT_JOBS,
+      concurrency,
       // Unbatched, that same failure is an unhandled rejection, which ends the process.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
@@ -83,7 +90,7 @@ export function createWorker<Needs extends Context>(
     /** Does all that is due at this moment, then returns. */
     async runDue(): Promise<void> {
       await enqueueDueSchedules(context, schedules);
-      await runOnce(options);
+      await runOnce(everything);
     },
 
     /** Keeps working until the function that it returns is called. */
@@ -97,8 +104,20 @@ export function createWorker<Needs extends Context>(
       }
       const loops = [
         repeat(() => enqueueDueSchedules(context, schedules), 'scheduling failed'),
-        repeat(() => runUntilStopped(stopping.signal), 'the job runner stopped'),
-        repeat(() => sendHeartbeat(context.db, runnerId), 'the heartbeat failed', HEARTBEAT_MS),
+        // A worker for each schedule, and one to pass over the turns of those that are running.
+        repeat(
+          () => runUntilStopped(scheduled, scheduled.length + 1, stopping.signal),
+          'the schedule runner stopped',
+        ),
+        repeat(
+          () => runUntilStopped(jobs, CONCURRENT_JOBS, stopping.signal),
+          'the job runner stopped',
+        ),
+        repeat(
+          () => sendHeartbeat(context.db, [...runnerIds.values()]),
+          'the heartbeat failed',
+          HEARTBEAT_MS,
+        ),
       ];
       return async () => {
         stopping.abort();

@@ -1,0 +1,4 @@
+create table leases (
+  name text primary key,
+  expires_at timestamptz not null
+);
