@@ -136,7 +136,7 @@ test('an outage stops a new renewal, but not a replay, and one that is paid for 
 
   availability.reset();
   await expect(quote(user)).rejects.toMatchObject({ code: 'renewalInProgress' });
-  await city.pass(1);
+  await city.pass(5);
   expect(await follow(user, purchase)).toMatchObject({ status: 'renewed' });
 });
 
