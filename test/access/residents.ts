@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { linkToll, newNumber } from '../support/account-holders.ts';
+import { runAdmin } from '../support/admin.ts';
 import { drawPicture, uploadFile } from '../support/files.ts';
 import { newApplicant, newOfficer } from '../support/permits.ts';
 import { KARAMA } from '../support/reports.ts';
@@ -18,6 +19,8 @@ export async function newResident(city: City, lastName: string) {
   const [{ plate }] = await call('GET /v1/vehicles/offers');
   const idleVehicle = await call('POST /v1/vehicles', { body: { plate } });
   const parking = await user.pay(await user.order(user.parking(60), { save: true }));
+  await runAdmin(city, 'refund', parking.receiptRef, '--amount', '1');
+  const [{ refunds }] = (await call('GET /v1/history')).entries;
   const [savedCard] = await call('GET /v1/saved-cards');
 
   const fareCard = await call('POST /v1/accounts/fare-card', { body: { tagId: newNumber(10) } });
@@ -69,6 +72,8 @@ export async function newResident(city: City, lastName: string) {
     'licence/renewals/:id': renewal.id,
     'vehicle-tests/:id': booking.id,
     'staff/payments/:id': parking.id,
+    'staff/refunds/:id': refunds[0].id,
+    lineId: parking.id,
     'staff/loads/:id': load.id,
     'staff/permits/:id': application.id,
     'staff/permits/:id/documents/:fileId': application.documents[0].id,

@@ -31,6 +31,9 @@ async function commonValues(city: City) {
     'documents/:kind': ['registration', 'permit', 'testPass', 'receipt'],
     'accounts/toll number': '12345678',
     'rewards cursor': '1',
+    'history plate': 'dubai-D-12345',
+    'history/export plate': 'dubai-D-12345',
+    'staff/statements/:month': dubaiMonth(city.clock.now()),
     'permits/:id type': 'resident',
     'reports/:id category': 'illegalParking',
     zoneId: 'Z214',
@@ -68,6 +71,8 @@ export async function validInputsFor(city: City, resident: Resident) {
   function examplesOf(schema, name: string, scope: string): unknown[] {
     const value = known[`${scope} ${name}`] ?? known[name];
     if (value !== undefined && schema.type !== 'array') return [value].flat();
+    // Together, one of every product would be refused before its ids were read.
+    if (name === 'moreOrders') return [[]];
     if (schema.anyOf) return schema.anyOf.flatMap((branch) => examplesOf(branch, name, scope));
     if (schema.enum || 'const' in schema) return [schema.const ?? schema.enum[0]];
     if (schema.type === 'array') return [examplesOf(schema.items, name, scope)];

@@ -7,22 +7,34 @@ function indexBy<T>(items: T[], keyOf: (item: T) => unknown) {
   return (key: unknown) => groups.get(key) ?? [];
 }
 
-const isKept = (charge) => charge.state === 'PURCHASED';
+const returnedFils = ({ state, amount, refunds }) =>
+  state === 'REVERSED'
+    ? amount.value
+    : sum(
+        (refunds ?? []).filter((refund) => refund.state === 'SUCCESS'),
+        ({ fils }) => fils,
+      );
+const isKept = (charge) => returnedFils(charge) < charge.amount.value;
+const amountOf = (row) => row.amount_fils;
 
 /** For each promise, the records that break it. */
 export function findDifferences(books: Books) {
-  const { transactions, sessions } = books;
+  const { transactions, lines, creditNotes, sessions } = books;
   const chargesFor = indexBy(books.charges, (charge) => charge.merchantOrderReference);
-  const keptFils = ({ id }) => sum(chargesFor(id).filter(isKept), ({ amount }) => amount.value);
+  const notesFor = indexBy(creditNotes, (note) => note.transaction_id);
+  const notesOn = indexBy(creditNotes, (note) => note.line_id);
+  const isPaid = (line) =>
+    chargesFor(line.transaction_id).some(isKept) &&
+    sum(notesOn(line.id), amountOf) < line.amount_fils;
   const withId = indexBy([...transactions, ...sessions], ({ id }) => id);
   const deliveriesFor = indexBy(books.deliveries, (id) => id);
   const timesDelivered = ({ id, product, delivered_id }) =>
     (product.startsWith('parking') ? withId(delivered_id) : deliveriesFor(id)).length;
-  const paymentsFor = indexBy(transactions.filter(keptFils), (paid) => paid.delivered_id);
+  const paymentsFor = indexBy(lines.filter(isPaid), (paid) => paid.delivered_id);
   const sessionsOf = indexBy(sessions, (session) => session.user_id);
   const loadsOn = indexBy(books.writtenLoads, (load) => load.number);
   const statusAtBank = (transaction) => {
-    if (keptFils(transaction)) return 'paid';
+    if (chargesFor(transaction.id).some(isKept)) return 'paid';
     return chargesFor(transaction.id).length > 0 ? 'refunded' : 'failed';
   };
 
@@ -31,13 +43,17 @@ export function findDifferences(books: Books) {
     'charged an amount that was not asked': books.charges.filter(
       (charge) => withId(charge.merchantOrderReference)[0]?.amount_fils !== charge.amount.value,
     ),
-    'neither delivered nor refunded': transactions.filter((t) => keptFils(t) && !timesDelivered(t)),
-    'delivered twice': transactions.filter((t) => timesDelivered(t) > 1),
-    'delivered unpaid': transactions.filter((t) => timesDelivered(t) && !keptFils(t)),
+    'neither delivered nor refunded': lines.filter((line) => isPaid(line) && !timesDelivered(line)),
+    'delivered twice': lines.filter((line) => timesDelivered(line) > 1),
+    'delivered unpaid': lines.filter((line) => timesDelivered(line) && !isPaid(line)),
+    'refunds never made': creditNotes.filter((note) => !note.credit_note_ref),
+    'credit notes unlike the bank’s refunds': transactions.filter(
+      ({ id }) => sum(notesFor(id), amountOf) !== sum(chargesFor(id), returnedFils),
+    ),
     'in another state at the bank': transactions.filter((t) => t.status !== statusAtBank(t)),
     'sessions unlike their payments': sessions.filter(({ id, fee_fils, extensions }) => {
       const payments = paymentsFor(id);
-      return payments.length !== 1 + extensions || sum(payments, keptFils) !== fee_fils;
+      return payments.length !== 1 + extensions || sum(payments, amountOf) !== fee_fils;
     }),
     'vehicles with two sessions': [...Map.groupBy(sessions, (s) => s.vehicle_id).values()].filter(
       (stays) => pairs(stays).some(([first, next]) => next.starts_at < first.ends_at),
@@ -52,13 +68,15 @@ export function findDifferences(books: Books) {
   };
 }
 
-export function countPurchases({ transactions, charges }: Books) {
-  const byProduct = Object.groupBy(transactions, ({ product }) => `  ${product}`);
+export function countPurchases({ transactions, lines, creditNotes, charges }: Books) {
+  const byProduct = Object.groupBy(lines, ({ product }) => `  ${product}`);
   return {
     purchases: transactions.length,
     ...Object.fromEntries(Object.entries(byProduct).map(([name, { length }]) => [name, length])),
     'charged and delivered': charges.filter(isKept).length,
     'charged and refunded': charges.filter((charge) => !isKept(charge)).length,
+    'refunded in part': charges.filter((charge) => isKept(charge) && returnedFils(charge)).length,
+    'credit notes': creditNotes.length,
     'never charged': transactions.length - charges.length,
   };
 }

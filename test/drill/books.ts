@@ -2,27 +2,29 @@ import type { Cluster } from './cluster.ts';
 
 /** Our records and the stand-ins' own, side by side and as plain data. */
 export async function readBooks({ select, store, standIns }: Cluster, chips) {
-  const transactions = await select(
-    `select id, "order" ->> 'product' as product, amount_fils, status, delivered_id from transactions`,
-  );
-  const ids = transactions.map(({ id }) => id);
+  const lines = await select(`
+    select id, transaction_id, "order" ->> 'product' as product, amount_fils, vat_percent, delivered_id
+    from transaction_lines`);
+  const ids = lines.map(({ id }) => id);
   const idsOf = async (query: string) => (await select(query)).map(({ id }) => id);
   const confirmedIn = (name: string) =>
     ids.filter((id) => store.collection(name).get(id)?.state === 'confirmed');
 
   return {
-    transactions,
+    transactions: await select('select id, amount_fils, status from transactions'),
+    lines,
+    creditNotes: await select('select * from refunds'),
     chips,
     charges: standIns.acquirer.orders.all().filter((order) => order.purchasedAt),
-    /** A Transaction's id, once for each time that its buyer was given something other than parking. */
+    /** A line's id, once for each time that its buyer was given something other than parking. */
     deliveries: [
       ...confirmedIn('toll-top-ups'),
       ...confirmedIn('fare-card-top-ups'),
-      ...store.book('fare-card-landed-loads').values().flat(),
+      ...store.collection('fare-card-landed-loads').values().flat(),
       ...ids.filter((id) => standIns.registry.licences.renewals.get(id)?.isGranted),
       ...(await idsOf(`select id from loads where method = 'tap' and status = 'pending'`)),
       ...(await idsOf(`select id from test_bookings where status = 'booked'`)),
-      ...(await idsOf(`select transaction_id as id from permits where status = 'submitted'`)),
+      ...(await idsOf(`select line_id as id from permits where status = 'submitted'`)),
     ],
     writtenLoads: await select(
       `select number, amount_fils from loads where method = 'tap' and status = 'loaded'`,

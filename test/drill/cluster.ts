@@ -67,6 +67,7 @@ export async function startCluster(seed: number) {
   const started = running.move();
   return {
     apiUrl,
+    databaseUrl: url,
     clock,
     store,
     standIns,

@@ -1,5 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
-import { findDifferences } from './audit.ts';
+import { parts } from '../../apps/server/src/features.ts';
+import { countPurchases, findDifferences } from './audit.ts';
 import { runDrill } from './run-drill.ts';
 
 let drill;
@@ -10,9 +11,11 @@ const brokenPromises = (books) =>
 
 test('every dirham is accounted for after killed processes, cut connections and lost replies', () => {
   expect(brokenPromises(drill.books)).toEqual({});
-  expect(new Set(drill.books.transactions.map(({ product }) => product))).toEqual(
-    new Set(Object.keys(products)),
+  expect(new Set(drill.books.lines.map(({ product }) => product))).toEqual(
+    new Set(Object.keys(parts.products)),
   );
+  expect(drill.books.lines.length).toBeGreaterThan(drill.books.transactions.length);
+  expect(countPurchases(drill.books)['refunded in part']).toBeGreaterThan(0);
   expect(Object.keys(drill.faults)).toHaveLength(9);
 });
 
@@ -23,6 +26,8 @@ test.for([
   ['delivered twice', ({ deliveries }) => deliveries.push(deliveries[0])],
   ['delivered unpaid', ({ charges }) => charges.splice(0)],
   ['in another state at the bank', ({ transactions }) => (transactions[0].status = 'pending')],
+  ['refunds never made', ({ creditNotes }) => (creditNotes[0].credit_note_ref = null)],
+  ['credit notes unlike the bank’s refunds', ({ creditNotes }) => creditNotes[0].amount_fils--],
   ['sessions unlike their payments', ({ sessions }) => sessions[0].extensions++],
   ['vehicles with two sessions', ({ sessions }) => sessions.push(...sessions)],
   ['slots overbooked', ({ slots }) => slots.push({ bookings: 3, lanes: 2 })],

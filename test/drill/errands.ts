@@ -11,7 +11,15 @@ import type { Dice } from './dice.ts';
 import { newShopper, persist, unlessRefused } from './shopper.ts';
 
 const ERRANDS_EACH = 14;
-const ERRANDS = { park: 5, rechargeCard: 3, rechargeToll: 2, bookTest: 3, apply: 1, renew: 1 };
+const ERRANDS = {
+  park: 5,
+  rechargeCard: 3,
+  rechargeToll: 1,
+  rechargeBoth: 2,
+  bookTest: 3,
+  apply: 1,
+  renew: 1,
+};
 /** So many neighbours want the same two slots, which is more than the centre has lanes. */
 const RIVALS = 12;
 
@@ -69,6 +77,7 @@ export async function runErrands(
       if (method === 'tap') await tap(cut ? pulledAway(card, cut) : card.transceive);
     },
     rechargeToll: () => buy(recharge('toll')),
+    rechargeBoth: () => buy({ ...recharge('fareCard'), method: 'number' }, recharge('toll')),
     async bookTest() {
       const centre = await persist(() => findLocation(cluster, ALWAYS_OPEN));
       const slot = slotAfter(cluster, 48 + Math.floor(ordinal / RIVALS) + dice.pick([0, 0.5]));

@@ -1,4 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import {
+  addMinutes,
+  DAY_MS,
+  hasPassed,
+  MINUTE_MS,
+  msBetween,
+  nextDubaiBoundary,
+} from '@city/domain';
+import { runAdminCommand } from '../../apps/server/src/run-admin-command.ts';
 import { readBooks } from './books.ts';
 import { startCluster, type Cluster } from './cluster.ts';
 import { createDice, type Dice } from './dice.ts';
@@ -38,6 +47,7 @@ export async function runDrill(purchases: number, seed: number) {
   );
 
   await faults.recovered();
+  await refundParts(cluster);
   cluster.endStorm();
   await settle(cluster);
   return { faults: cluster.faults, books: await readBooks(cluster, chips) };
@@ -65,12 +75,51 @@ function createFaults({ machines, select, tally }: Cluster, dice: Dice) {
   };
 }
 
+/** Staff return some of each fifth stay. Past midnight, that is sent into the storm. */
+async function refundParts(cluster: Cluster) {
+  const { clock, machines, select } = cluster;
+  const stays = await select(`
+    select receipt_ref from transactions join transaction_lines using (id)
+    where kind = 'parking' and delivered_id is not null and receipt_ref ~ '[05]$'`);
+  for (const { receipt_ref } of stays)
+    await runAdminCommand(cluster.databaseUrl, clock, [
+      'refund',
+      receipt_ref,
+      '--line',
+      '1',
+      '--amount',
+      '0.50',
+    ]);
+  await clock.advance(
+    msBetween(clock.now(), nextDubaiBoundary(clock.now(), DAY_MS)) / MINUTE_MS + 1,
+  );
+  for (const machine of machines) machine.tellTime();
+  await sleep(2000);
+}
+
 /** Lets time pass until no hold, retry or refund is left. What never settles fails the audit. */
-async function settle({ clock, machines, select }: Cluster) {
+async function settle(cluster: Cluster) {
+  const { clock, machines, select } = cluster;
   for (let round = 0; round < MOST_SETTLING_ROUNDS; round++) {
     if ((await select(UNSETTLED)).length === 0) return;
+    await resendLostRefunds(cluster);
     await clock.advance(8);
     for (const machine of machines) machine.tellTime();
     await sleep(1000);
+  }
+}
+
+/** As an administrator would, who finds no trace of one in the bank's portal. */
+async function resendLostRefunds({ select, standIns, clock }: Cluster) {
+  const inDoubt = await select(`
+    select refunds.id, gateway_ref, sent_at from refunds join transactions on transactions.id = transaction_id
+    where sent_at is not null and refunds.refunded_at is null`);
+  for (const { id, gateway_ref, sent_at } of inDoubt) {
+    const [{ notes }] = await select(`
+      select count(credit_note_ref)::integer as notes from refunds
+      where transaction_id = (select transaction_id from refunds where id = '${id}')`);
+    const isLost = (standIns.acquirer.orders.get(gateway_ref).refunds ?? []).length === notes;
+    if (isLost && hasPassed(addMinutes(sent_at, 5), clock.now()))
+      await select(`update refunds set sent_at = null where id = '${id}'`);
   }
 }

@@ -60,11 +60,12 @@ export async function newShopper(cluster: Cluster, dice: Dice, onPurchase: () =>
   }
 
   /** Gives the id of what was bought, if it has been delivered by now. */
-  async function buy(order: Order): Promise<string | null> {
-    const { amountFils } = await call('POST /v1/quotes', { body: { order } });
+  async function buy(order: Order, ...moreOrders: Order[]): Promise<string | null> {
+    const { amountFils } = await call('POST /v1/quotes', { body: { order, moreOrders } });
     const [saved] = dice.chance(0.5) ? await call('GET /v1/saved-cards') : [];
     const body = {
       order,
+      moreOrders,
       amountFils,
       card: saved ? { savedId: saved.id } : { save: true },
       idempotencyKey: randomUUID(),

@@ -5,8 +5,11 @@ export const fetchAs = async (city: City, user: { accessToken(): Promise<string>
   fetch(city.apiUrl + path, { headers: { authorization: `Bearer ${await user.accessToken()}` } });
 
 /** A document's Latin words and numbers. Arabic does not survive extraction. */
-export async function readPdf(city: City, user, { kind, id }: { kind: string; id: string }) {
-  const response = await fetchAs(city, user, `/v1/documents/${kind}/${id}/pdf`);
+export const readPdf = (city: City, user, { kind, id }: { kind: string; id: string }) =>
+  readPdfAt(city, user, `/v1/documents/${kind}/${id}/pdf`);
+
+export async function readPdfAt(city: City, user, path: string) {
+  const response = await fetchAs(city, user, path);
   const loading = getDocument({ data: await response.bytes(), verbosity: 0 });
   const pdf = await loading.promise;
   const { items } = await (await pdf.getPage(1)).getTextContent();

@@ -43,11 +43,13 @@ export async function signIn(city: City, who: string | Partial<Person> = {}, loc
   const reread = ({ id }: Purchase) => call('GET /v1/purchases/:id', { params: { id } });
 
   /** Begins a purchase at the quoted price, and stops before the pay page. */
-  const order = async (wanted: Order, card?: CardChoice) => {
-    const { amountFils } = await call('POST /v1/quotes', { body: { order: wanted } });
+  const order = async (wanted: Order | Order[], card?: CardChoice) => {
+    const [first, ...more] = [wanted].flat();
+    const basket = { order: first, ...(more.length > 0 && { moreOrders: more }) };
+    const { amountFils } = await call('POST /v1/quotes', { body: basket });
     return call('POST /v1/purchases', {
       body: {
-        order: wanted,
+        ...basket,
         amountFils,
         card,
         idempotencyKey: randomUUID(),
@@ -62,7 +64,7 @@ export async function signIn(city: City, who: string | Partial<Person> = {}, loc
     return reread(purchase);
   };
 
-  const buy = async (wanted: Order, choice?: string) => pay(await order(wanted), choice);
+  const buy = async (wanted: Order | Order[], choice?: string) => pay(await order(wanted), choice);
 
   return { ...signedIn, key, accessToken, call, reread, order, pay, buy };
 }

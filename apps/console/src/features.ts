@@ -1,6 +1,10 @@
 import { gather } from '@city/domain';
 import type { Parts } from './define-feature.ts';
 import { accounts } from './features/accounts/index.ts';
+import { books } from './features/books/index.ts';
+import { cases } from './features/cases/index.ts';
+import { overview } from './features/overview/index.ts';
+import { parking } from './features/parking/index.ts';
 import { audit } from './features/audit/index.ts';
 import { enforcement } from './features/enforcement/index.ts';
 import { fees } from './features/fees/index.ts';
@@ -13,8 +17,12 @@ import { staff } from './features/staff/index.ts';
 import { vehicleTests } from './features/vehicle-tests/index.ts';
 import { zones } from './features/zones/index.ts';
 
-/** In the order of the menu. Each member of staff starts on the first section that their roles allow. */
+/** In the order of the menu, within each of its groups, and of the Overview. */
 export const parts: Parts = gather([
+  books,
+  parking,
+  cases,
+  overview,
   permits,
   reports,
   enforcement,

@@ -4,6 +4,7 @@ import type { AuthTools } from './features/auth/parts.ts';
 import type { DashboardParts } from './features/dashboard/parts.ts';
 import type { DocumentParts } from './features/documents/parts.ts';
 import type { EnforcementParts } from './features/enforcement/parts.ts';
+import type { OverviewParts } from './features/overview/parts.ts';
 import type { PaymentParts } from './features/payments/parts.ts';
 import type { PrivacyParts } from './features/privacy/parts.ts';
 import type { RegistryParts } from './features/registry/parts.ts';
@@ -13,12 +14,14 @@ import type { AdminCommand } from './platform/admin-command.ts';
 import type { Context } from './platform/context.ts';
 import type { Authenticators, Routes } from './platform/http/routes.ts';
 import type { JobHandler, Schedule } from './platform/jobs/job.ts';
+import type { DeliverySchedule } from './platform/jobs/outbox.ts';
 import type { Gauge } from './platform/metrics.ts';
 
 type HubParts = AssistantParts &
   DashboardParts &
   DocumentParts &
   EnforcementParts &
+  OverviewParts &
   PaymentParts &
   PrivacyParts &
   RegistryParts &
@@ -35,7 +38,7 @@ export interface Parts extends HubParts {
   };
   jobs: JobHandler<ServerContext>[];
   schedules: Schedule<ServerContext>[];
-  deliveries: Schedule<ServerContext>[];
+  deliveries: DeliverySchedule<ServerContext>[];
   gauges: Gauge[];
   commands: AdminCommand<PaymentParts>[];
 }

@@ -4,6 +4,8 @@ import { accounts } from './features/accounts/index.ts';
 import { assistant } from './features/assistant/index.ts';
 import { auditLog } from './features/audit/index.ts';
 import { auth } from './features/auth/index.ts';
+import { books } from './features/books/index.ts';
+import { overview } from './features/overview/index.ts';
 import { cases } from './features/cases/index.ts';
 import { dashboard } from './features/dashboard/index.ts';
 import { documents } from './features/documents/index.ts';
@@ -44,6 +46,8 @@ export const parts: Parts = gather([
   forecast,
   serviceUsage,
   payments,
+  books,
+  overview,
   history,
   documents,
   dashboard,

@@ -21,6 +21,7 @@ export async function runAdminCommand(
     throw new OperatorError(['Give one of these commands:', ...usages].join('\n'));
   }
 
+  await command.prepare?.(databaseUrl, args);
   const { db, pool } = openDatabase(databaseUrl, createLog('warn'));
   try {
     await migrate({ db, pool });

@@ -15,6 +15,7 @@ import { queueLag } from './platform/jobs/queue-lag.ts';
 import { createWorker, LISTENING_CONNECTIONS } from './platform/jobs/worker.ts';
 import { createLog } from './platform/log.ts';
 import { createMetrics } from './platform/metrics.ts';
+import { watchServiceHealth } from './platform/service-health.ts';
 import type { Settings } from './platform/settings.ts';
 
 export const ROLES = ['api', 'worker'] as const;
@@ -50,6 +51,8 @@ export async function start({ settings, clock, services, roles }: Dependencies) 
     accessTokens: createAccessTokens(base),
     readDashboard: createDashboardReader(base),
   };
+
+  running.defer(watchServiceHealth(context));
 
   const schedules = [...parts.schedules, ...parts.deliveries];
   const metrics = createMetrics(context, [

@@ -7,11 +7,12 @@ import { API_KEY, registerMerchantAccess } from './merchant-access.ts';
 import { registerOrderApi } from './order-api.ts';
 import { createOrders, OUTLET, TEST_AMOUNTS, type Orders } from './orders.ts';
 import { registerPayPage } from './pay-page.ts';
+import { createRefunds, REFUND_ANSWERS, type RefundAnswer, type Refunds } from './refunds.ts';
 
 const WEBHOOK_CHOICES = { sent: 'Send webhooks', dropped: 'Drop webhooks' };
 const ORDERS_SHOWN = 15;
 
-function panel(orders: Orders): string {
+function panel(orders: Orders, refunds: Refunds): string {
   const { money } = formats.en;
   const testAmounts = Object.entries(TEST_AMOUNTS).map(
     ([fils, answer]) => `${money(Number(fils))}: ${answer}`,
@@ -39,24 +40,31 @@ function panel(orders: Orders): string {
       SAVED_CARD_ANSWERS,
       orders.savedCards.nextAnswer,
     ),
+    '<p>The next refund of a settled payment:</p>',
+    choices('/control/acquirer/refund', 'answer', REFUND_ANSWERS, refunds.nextAnswer),
     table(['Transaction', 'Amount', 'State'], rows),
   ].join('');
 }
 
 /** Speaks N-Genius Online's protocol. */
-export function createAcquirer(context: StandInContext): StandIn & { orders: Orders } {
+export function createAcquirer(
+  context: StandInContext,
+): StandIn & { orders: Orders; refunds: Refunds } {
   const orders = createOrders(context);
+  const refunds = createRefunds(orders);
   return {
     orders,
+    refunds,
     title: 'Card acquirer',
     path: 'acquirer',
     environment: (url) => ({ NGENIUS_URL: url, NGENIUS_OUTLET: OUTLET, NGENIUS_API_KEY: API_KEY }),
-    panel: () => panel(orders),
+    panel: () => panel(orders, refunds),
 
     routes(http) {
       const requireToken = registerMerchantAccess(http, context.clock);
       http.register(
-        async (scope) => registerOrderApi(scope.addHook('onRequest', requireToken), orders),
+        async (scope) =>
+          registerOrderApi(scope.addHook('onRequest', requireToken), orders, refunds),
         {
           prefix: `/transactions/outlets/${OUTLET}/orders`,
         },
@@ -73,6 +81,14 @@ export function createAcquirer(context: StandInContext): StandIn & { orders: Ord
         accepting('answer', SAVED_CARD_ANSWERS),
         ({ body }, reply) => {
           orders.savedCards.nextAnswer = body.answer;
+          return reply.redirect('/', 303);
+        },
+      );
+      http.post<{ Body: { answer: RefundAnswer } }>(
+        '/refund',
+        accepting('answer', REFUND_ANSWERS),
+        ({ body }, reply) => {
+          refunds.nextAnswer = body.answer;
           return reply.redirect('/', 303);
         },
       );

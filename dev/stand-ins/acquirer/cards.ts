@@ -18,6 +18,7 @@ export const SAVED_CARD_ANSWERS = {
   approve: 'Approve',
   decline: 'Decline',
   challenge: 'Ask for 3-D Secure',
+  silent: 'Never decide',
   lostReply: 'Approve, but lose the reply',
   lostRequest: 'Lose the request',
 };

@@ -4,6 +4,7 @@ import { Type, type Static } from 'typebox';
 import { TEST_CARDS } from './cards.ts';
 import { refuse } from './merchant-access.ts';
 import type { Order, Orders } from './orders.ts';
+import type { Refunds } from './refunds.ts';
 
 const WebAddress = Type.String({ pattern: '^https?://' });
 
@@ -14,26 +15,43 @@ const NewOrder = Type.Object({
   billingAddress: Type.Object({ firstName: Type.String(), lastName: Type.String() }),
   language: Type.Enum(['en', 'ar']),
   merchantOrderReference: Type.String({ pattern: '^[a-zA-Z0-9-]{1,37}$' }),
+  savedCard: Type.Optional(
+    Type.Object({ cardToken: Type.String(), maskedPan: Type.String(), scheme: Type.String() }),
+  ),
   merchantAttributes: Type.Object({ redirectUrl: WebAddress, cancelUrl: WebAddress }),
 });
 
-export function registerOrderApi(http: FastifyInstance, orders: Orders): void {
+const cardWith = (token: string | undefined) =>
+  Object.values(TEST_CARDS).find(({ cardToken }) => cardToken === token);
+
+export function registerOrderApi(http: FastifyInstance, orders: Orders, refunds: Refunds): void {
   function present(order: Order, { protocol, host }: FastifyRequest) {
     const { reference, amount, state } = order;
     const paymentUrl = `${protocol}://${host}${http.prefix}/${reference}/payments/1`;
-    const wayBack = orders.isSettled(order)
-      ? { 'cnp:refund': { href: `${paymentUrl}/refund` } }
-      : { 'cnp:cancel': { href: `${paymentUrl}/cancel` } };
-    const details: Partial<Record<Order['state'], object>> = {
-      STARTED: { _links: { 'payment:saved-card': { href: `${paymentUrl}/saved-card` } } },
-      PURCHASED: { _links: wayBack, savedCard: order.card },
+    const link = (name: string, path: string) => ({ [name]: { href: paymentUrl + path } });
+    const payment = {
+      state,
+      amount,
+      savedCard: order.purchasedAt && order.card,
+      _links: {
+        ...link('self', ''),
+        ...(state === 'STARTED' && link('payment:saved-card', '/saved-card')),
+        ...(state === 'PURCHASED' && !orders.isSettled(order) && link('cnp:cancel', '/cancel')),
+        ...(refunds.isLinked && refunds.allows(order, 1) && link('cnp:refund', '/refund')),
+      },
+      _embedded: order.refunds && {
+        'cnp:refund': order.refunds.map((refund) => ({
+          state: refund.state,
+          amount: { ...amount, value: refund.fils },
+        })),
+      },
     };
     return {
       reference,
       amount,
       merchantOrderReference: order.merchantOrderReference,
       _links: { payment: { href: `${protocol}://${host}/acquirer/pay/${reference}` } },
-      _embedded: { payment: [{ state, amount, ...details[state] }] },
+      _embedded: { payment: [payment] },
     };
   }
 
@@ -62,31 +80,32 @@ export function registerOrderApi(http: FastifyInstance, orders: Orders): void {
         merchantOrderReference,
         redirectUrl,
         cancelUrl,
+        card: cardWith(request.body.savedCard?.cardToken),
       });
       return reply.code(201).send(present(order, request));
     },
   );
 
-  http.get<{ Params: { reference: string } }>('/:reference', (request, reply) => {
+  http.get<{ Params: { reference: string } }>('/:reference', async (request, reply) => {
     const order = orders.get(request.params.reference);
-    return order ? present(order, request) : refuse(reply, 404, 'invalidOrderReference');
+    if (!order) return refuse(reply, 404, 'invalidOrderReference');
+    await refunds.approveRequested(order);
+    return present(order, request);
   });
 
   http.put<{ Params: { reference: string }; Body: { cardToken?: string } }>(
     '/:reference/payments/1/saved-card',
     async (request, reply) => {
       const order = orders.get(request.params.reference);
-      const card = Object.values(TEST_CARDS).find(
-        ({ cardToken }) => cardToken === request.body.cardToken,
-      );
+      const card = cardWith(request.body.cardToken);
       if (order?.state !== 'STARTED') return refuse(reply, 409, 'invalidPaymentState');
       if (!card) return refuse(reply, 422, 'invalidCardToken');
 
       const answer = orders.savedCards.nextAnswer;
       orders.savedCards.nextAnswer = 'approve';
       if (answer === 'lostRequest') return refuse(reply, 504, 'gatewayTimeout');
-      const charged = await (answer === 'challenge'
-        ? orders.save({ ...order, card, state: 'AWAIT_3DS' })
+      const charged = await (answer === 'challenge' || answer === 'silent'
+        ? orders.save({ ...order, card, state: answer === 'silent' ? 'PENDING' : 'AWAIT_3DS' })
         : orders.attempt({ ...order, card }, answer === 'decline' ? answer : undefined));
       if (answer === 'lostReply') return refuse(reply, 504, 'gatewayTimeout');
       return present(charged, request)._embedded.payment[0];
@@ -105,12 +124,28 @@ export function registerOrderApi(http: FastifyInstance, orders: Orders): void {
       (order) => order.state === 'PURCHASED' && !orders.isSettled(order),
     ),
   );
-  http.post(
+  http.post<{ Params: { reference: string }; Body: Pick<Static<typeof NewOrder>, 'amount'> }>(
     '/:reference/payments/1/refund',
-    transition(
-      'REFUNDED',
-      'notRefundable',
-      (order) => order.state === 'PURCHASED' && orders.isSettled(order),
-    ),
+    { schema: { body: Type.Pick(NewOrder, ['amount']) } },
+    async (request, reply) => {
+      const order = orders.get(request.params.reference);
+      const { value } = request.body.amount;
+      if (!order || !refunds.allows(order, value)) return refuse(reply, 409, 'notRefundable');
+
+      const answer = refunds.nextAnswer;
+      refunds.nextAnswer = 'approve';
+      if (answer === 'lostRequest') return refuse(reply, 504, 'gatewayTimeout');
+      const state = (
+        {
+          approve: 'SUCCESS',
+          lostReply: 'SUCCESS',
+          requested: 'REQUESTED',
+          fail: 'FAILED',
+        } as const
+      )[answer];
+      const refunded = await refunds.add(order, value, state);
+      if (answer === 'lostReply') return refuse(reply, 504, 'gatewayTimeout');
+      return reply.code(201).send(present(refunded, request)._embedded.payment[0]);
+    },
   );
 }

@@ -23,21 +23,31 @@ export interface Order {
   language: Locale;
   redirectUrl: string;
   cancelUrl: string;
-  state: 'STARTED' | 'AWAIT_3DS' | 'PURCHASED' | 'FAILED' | 'CANCELLED' | 'REVERSED' | 'REFUNDED';
+  state:
+    | 'STARTED'
+    | 'PENDING'
+    | 'AWAIT_3DS'
+    | 'PURCHASED'
+    | 'FAILED'
+    | 'CANCELLED'
+    | 'REVERSED'
+    | 'PARTIALLY_REFUNDED'
+    | 'REFUNDED';
+  refunds?: { state: 'SUCCESS' | 'REQUESTED' | 'FAILED'; fils: number }[];
   card?: Card;
   answerDueAt?: string;
   purchasedAt?: string;
 }
 
-/** Whether the page still wants a card, or the answer to a saved card's 3-D Secure challenge. */
-export const awaitsPayer = ({ state, answerDueAt }: Order) =>
-  state === 'STARTED' || (state === 'AWAIT_3DS' && !answerDueAt);
+/** The page does not resume a challenge that a direct charge has met. */
+export const awaitsPayer = ({ state }: Order) => state === 'STARTED';
 
 const EVENTS: Partial<Record<Order['state'], string>> = {
   PURCHASED: 'PURCHASED',
   FAILED: 'PURCHASE_DECLINED',
   CANCELLED: 'ORDER_CLOSED',
   REVERSED: 'PURCHASE_REVERSED',
+  PARTIALLY_REFUNDED: 'PARTIALLY_REFUNDED',
   REFUNDED: 'REFUNDED',
 };
 
@@ -92,12 +102,12 @@ export function createOrders({ clock, store, apiUrl }: StandInContext) {
       if (answer === 'approve') return purchase(order);
       if (answer === 'decline') return save({ ...order, state: 'FAILED' });
       const answerDueAt = addMs(clock.now(), LATE_ANSWER_SECONDS * SECOND_MS).toISOString();
-      return save({ ...order, state: 'AWAIT_3DS', answerDueAt });
+      return save({ ...order, state: 'PENDING', answerDueAt });
     },
 
     async giveLateAnswers(): Promise<void> {
       const isDue = ({ state, answerDueAt }: Order) =>
-        state === 'AWAIT_3DS' && answerDueAt && hasPassed(answerDueAt, clock.now());
+        state === 'PENDING' && answerDueAt && hasPassed(answerDueAt, clock.now());
       await Promise.all(book.values().filter(isDue).map(purchase));
     },
   };

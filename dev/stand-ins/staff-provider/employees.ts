@@ -16,10 +16,11 @@ const employee = (key: string, name: string, ...roles: StaffRole[]): Employee =>
 });
 
 export const EMPLOYEES = [
-  employee('supervisor', 'Hessa Al Marri', 'officer', 'inspector', 'administrator'),
+  employee('supervisor', 'Hessa Al Marri', 'officer', 'inspector', 'finance', 'administrator'),
   employee('officer', 'Khalid Al Hammadi', 'officer'),
   employee('second-officer', 'Amna Al Shamsi', 'officer'),
   employee('inspector', 'Yousef Darwish', 'inspector'),
+  employee('finance', 'Khalid Al Falasi', 'finance'),
   employee('administrator', 'Reem Al Nuaimi', 'administrator'),
   employee('new-colleague', 'Tariq Saleh'),
 ];

@@ -2,6 +2,7 @@ import type { Static, TSchema } from 'typebox';
 import { assistantEndpoints } from './features/assistant.ts';
 import { auditEndpoints } from './features/audit.ts';
 import { authEndpoints } from './features/auth.ts';
+import { bookEndpoints } from './features/books.ts';
 import { caseEndpoints } from './features/cases.ts';
 import { dashboardEndpoints } from './features/dashboard.ts';
 import { documentEndpoints } from './features/documents.ts';
@@ -11,6 +12,7 @@ import { fileEndpoints } from './features/files.ts';
 import { forecastEndpoints } from './features/forecast.ts';
 import { historyEndpoints } from './features/history.ts';
 import { notificationEndpoints } from './features/notifications.ts';
+import { overviewEndpoints } from './features/overview.ts';
 import { paymentEndpoints } from './features/payments.ts';
 import { paymentStaffEndpoints } from './features/payments-staff.ts';
 import { privacyEndpoints } from './features/privacy.ts';
@@ -38,6 +40,8 @@ export const endpoints = {
   ...staffEndpoints,
   ...zoneStaffEndpoints,
   ...paymentStaffEndpoints,
+  ...bookEndpoints,
+  ...overviewEndpoints,
   ...auditEndpoints,
   ...caseEndpoints,
   ...feeEndpoints,

@@ -21,3 +21,6 @@ export type * from './features/profile.ts';
 export type * from './features/staff.ts';
 export type * from './products.ts';
 export type * from './services.ts';
+
+export type * from './features/books.ts';
+export type * from './features/overview.ts';

@@ -4,6 +4,12 @@ import { services } from './services.ts';
 
 /** Only the console meets these. */
 const staffRefusals = {
+  refundTooLarge: refusal<{ leftFils: number }>(422, 'That is more than is left of the payment'),
+  notRefundableInPart: refusal(409, 'This purchase cannot be refunded in part'),
+  refundedMeanwhile: refusal<{ leftFils: number }>(
+    409,
+    'A refund has been made since this was read',
+  ),
   roleRequired: refusal<{ role: StaffRole }>(403, 'This needs another role'),
   wrongOrigin: refusal(403, 'The request did not come from the console'),
   invalidWorkEmail: refusal(422, 'That is not a mail address'),
@@ -39,6 +45,8 @@ export const refusals = {
   paymentPending: refusal<{ purchaseId: string }>(409, 'An earlier payment is still pending'),
   idempotencyKeyReused: refusal(422, 'The idempotency key belongs to a different order'),
   idempotencyKeyClosed: refusal(409, 'The key was closed before this request arrived'),
+  tooManyDeclines: refusal<{ waitSeconds: number }>(429, 'Too many payments were declined'),
+  statementTooLong: refusal<{ maxRows: number }>(422, 'There are too many payments for one PDF'),
   notRefundable: refusal(409, 'The purchase cannot be refunded'),
 
   invalidEmail: refusal(422, 'Mail cannot be sent to that address'),

@@ -40,3 +40,5 @@ export * from './services/reports/texts.ts';
 export * from './services/rewards/rules.ts';
 export * from './services/vehicle-tests/rules.ts';
 export * from './services/vehicles/rules.ts';
+
+export * from './hubs/outside-services.ts';

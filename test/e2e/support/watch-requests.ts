@@ -10,7 +10,7 @@ const POLLING: [RegExp, number][] = [
   [/^GET \/v1\/privacy\/deletion/, 10],
   [/^PUT \/v1\/(reports|files)\/|^GET \/v1\/staff\/(queues|reports\/map)/, 15],
   [/^GET \/v1\/forecasts/, 30],
-  [/^POST \/v1\/quotes|^GET \/v1\/staff\/(payments|loads|test-centres)/, 60],
+  [/^POST \/v1\/quotes|^GET \/v1\/staff\/(overview|payments|refunds|loads|test-centres)/, 60],
 ];
 
 /** One action can outdate a read several times, as a payment begins, is confirmed and is delivered. */

@@ -7,7 +7,8 @@ interface Props {
   title: string;
   consequence: string;
   submitLabel: string;
-  send: () => Promise<{ error?: unknown }>;
+  /** Resolves to undefined when a field must be put right first. */
+  send: () => Promise<{ error?: unknown } | undefined>;
   onClose: () => void;
 }
 
@@ -22,8 +23,8 @@ export function ConfirmDialog({
   const submit = async () => {
     setState({ isBusy: true });
     const result = await send();
-    if (result.error) setState(result);
-    else dialog.onClose();
+    if (result && !result.error) dialog.onClose();
+    else setState({ error: result?.error });
   };
   return (
     <FormDialog {...dialog} isDangerous isBusy={isBusy} onSubmit={submit}>

@@ -9,6 +9,6 @@ async function save<R extends Route>(route: R, input: InputOf<R>, fileName: stri
 }
 
 /** Defines a mutation that saves its answer as a file. Unlike a link, it can show a refusal. */
-export const download = <R extends Route>(route: R, fileName: string) => ({
-  queryFn: (input: InputOf<R>) => toQueryResult(save(route, input, fileName)),
+export const download = <R extends Route>(route: R, nameOf: (input: InputOf<R>) => string) => ({
+  queryFn: (input: InputOf<R>) => toQueryResult(save(route, input, nameOf(input))),
 });

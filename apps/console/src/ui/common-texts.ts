@@ -4,6 +4,7 @@ export const commonTexts = defineTexts({
   en: {
     consoleName: 'Officer console',
     sections: 'Sections',
+    groups: { queues: 'Queues', checks: 'Checks', city: 'City', money: 'Money', access: 'Access' },
     signOut: 'Sign out',
     loading: 'Loading',
     notLoaded: 'This could not be loaded',
@@ -21,6 +22,13 @@ export const commonTexts = defineTexts({
   ar: {
     consoleName: 'منصة الموظفين',
     sections: 'الأقسام',
+    groups: {
+      queues: 'الطلبات',
+      checks: 'التفتيش',
+      city: 'المدينة',
+      money: 'الشؤون المالية',
+      access: 'الصلاحيات',
+    },
     signOut: 'تسجيل الخروج',
     loading: 'جارٍ التحميل',
     notLoaded: 'تعذّر التحميل',

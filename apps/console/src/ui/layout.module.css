@@ -22,3 +22,7 @@
     overflow-wrap: anywhere;
   }
 }
+
+.row + .row {
+  border-top: 1px solid var(--line);
+}

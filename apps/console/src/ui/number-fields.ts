@@ -1,4 +1,4 @@
-import { dirhamsToFils, filsToDecimal, normaliseDigits } from '@city/domain';
+import { filsToDecimal, normaliseDigits, readDirhams } from '@city/domain';
 
 // Numbers are typed as text, since a number field drops the digits of an Arabic keyboard.
 // What cannot be read gives NaN, which no range includes.
@@ -14,12 +14,7 @@ export const wholeNumberField = {
 /** Typed in dirhams, and read as fils. */
 export const moneyField = {
   write: filsToDecimal,
-  read(this: void, typed: string): number {
-    const text = normaliseDigits(typed)
-      .trim()
-      .replace(/[,٬](?=\d{3}(\D|$))/g, '');
-    return /^\d+(\.\d*)?$/.test(text) ? (dirhamsToFils(Number(text)) ?? NaN) : NaN;
-  },
+  read: (typed: string) => readDirhams(typed) ?? NaN,
 };
 
 /** Keeps the year to four digits. */

@@ -28,7 +28,7 @@
   display: flex;
   align-items: center;
   gap: 0.75rem;
-  padding: 0.5625rem 0.75rem;
+  padding: 0.375rem 0.75rem;
   border-radius: var(--mantine-radius-md);
   color: inherit;
   text-decoration: none;

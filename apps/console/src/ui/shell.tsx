@@ -1,6 +1,6 @@
 import { useLocale, useTexts } from '@city/client';
-import type { Localised, StaffRole } from '@city/domain';
-import { Burger, Group, Text, UnstyledButton } from '@mantine/core';
+import { keysOf, type Localised, type StaffRole } from '@city/domain';
+import { Burger, Group, Stack, Text, UnstyledButton } from '@mantine/core';
 import { Languages, LogOut, type LucideIcon } from 'lucide-react';
 import { useState, type ComponentType } from 'react';
 import { Navigate, NavLink, Route, Routes } from 'react-router';
@@ -12,7 +12,9 @@ import classes from './shell.module.css';
 /** An entry of the menu. Its page also answers at `<path>/:id`. */
 export interface Section {
   path: string;
-  role: StaffRole;
+  /** Without one, it is for all staff. */
+  role?: StaffRole;
+  group?: keyof typeof commonTexts.en.groups;
   name: Localised;
   icon: LucideIcon;
   Page: ComponentType;
@@ -39,6 +41,19 @@ export function Shell({ sections, staffName, onSignOut }: Props) {
   const locale = useLocale();
   const language = useLanguageSwitch();
   const [isOpen, setIsOpen] = useState(false);
+  const home = sections.find(({ group }) => !group);
+  const groups = keysOf(t.groups).filter((name) => sections.some(({ group }) => group === name));
+
+  const entriesOf = (group: Section['group']) =>
+    sections
+      .filter((section) => section.group === group)
+      .map(({ path, name, icon: Icon, Count }) => (
+        <NavLink key={path} to={path} className={classes.entry} onClick={() => setIsOpen(false)}>
+          <Icon size="1.25rem" />
+          {name[locale]}
+          {Count && <Count />}
+        </NavLink>
+      ));
   return (
     <div className={classes.shell}>
       <nav className={classes.menu} aria-label={t.sections} data-open={isOpen}>
@@ -56,11 +71,14 @@ export function Shell({ sections, staffName, onSignOut }: Props) {
             {t.consoleName}
           </Text>
         </Group>
-        {sections.map(({ path, name, icon: Icon, Count }) => (
-          <NavLink key={path} to={path} className={classes.entry} onClick={() => setIsOpen(false)}>
-            <Icon size="1.25rem" />
-            {name[locale]} {Count && <Count />}
-          </NavLink>
+        {entriesOf(undefined)}
+        {groups.map((group) => (
+          <Stack key={group} gap={0} role="group" aria-label={t.groups[group]}>
+            <Text fz="xs" c="var(--onHeroMuted)" px="sm" pt={6} aria-hidden>
+              {t.groups[group]}
+            </Text>
+            {entriesOf(group)}
+          </Stack>
         ))}
         <Text c="var(--onHeroMuted)" px="sm" pt="lg" mt="auto">
           {staffName}
@@ -88,10 +106,7 @@ export function Shell({ sections, staffName, onSignOut }: Props) {
               }
             />
           ))}
-          <Route
-            path="*"
-            element={sections[0] ? <Navigate to={sections[0].path} replace /> : null}
-          />
+          <Route path="*" element={home ? <Navigate to={home.path} replace /> : null} />
         </Routes>
       </main>
     </div>

@@ -1,20 +1,37 @@
 import type { Device } from '../device/index.ts';
 import { readJson } from './read-json.ts';
 
-/** Format 1 had no failed payments on Home, and kept one unanswered purchase, under its own name. */
+type Row = Record<string, unknown>;
+
+/** Gives the API's saved answers the fields that it has gained. */
+function addFields(_name: string, value: unknown): unknown {
+  const row = (value ?? {}) as Row;
+  if (row.openPurchases) return { failedPurchases: [], ...row };
+  if (row.firstMonth) return { plates: [], ...row };
+  if (row.stage && row.order) return { lines: [row], ...row };
+  if (row.stage && row.title)
+    return {
+      purchaseId: row.id,
+      datedAt: row.createdAt,
+      correction: { en: '', ar: '' },
+      plate: null,
+      refunds: [],
+      ...row,
+    };
+  return value;
+}
+
+/** Format 1 also kept one unanswered purchase, under its own name. */
 export async function upgradeFrom1({
   localDatabase: database,
   secureStorage,
 }: Device): Promise<void> {
-  const HOME = 'user/copies/dashboard/null';
-  const CART = 'user/cart';
+  for (const key of (await database.keys()).filter((each) => each.startsWith('user/copies/'))) {
+    const text = await database.get(key);
+    if (text) await database.set(key, JSON.stringify(JSON.parse(text, addFields)));
+  }
 
-  const home = await readJson<{ data: object }>(database, HOME);
-  if (home)
-    await database.set(
-      HOME,
-      JSON.stringify({ ...home, data: { failedPurchases: [], ...home.data } }),
-    );
+  const CART = 'user/cart';
 
   const cart = await readJson<{ contents: string; idempotencyKey: string }>(database, CART);
   const profile = await readJson<{ id: string }>(secureStorage, 'profile');

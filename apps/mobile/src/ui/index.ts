@@ -12,6 +12,7 @@ export { Badge } from './display/badge.tsx';
 export { Icon, IconTile, type Glyph } from './display/icon.tsx';
 export { MapCard } from './display/map-card.tsx';
 export { ProgressBar, ProgressRing } from './display/progress.tsx';
+export { QrCodeView } from './display/qr-code-view.tsx';
 export { Fact, ListRow } from './display/rows.tsx';
 export { PlateView, ZoneSign } from './display/signs.tsx';
 export { Text } from './display/text.tsx';

@@ -5,6 +5,8 @@ import { OperatorError } from './operator-error.ts';
 export interface AdminCommand<Needs = object> {
   name: string;
   usage: string;
+  /** Runs before the database is migrated. */
+  prepare?(databaseUrl: string, args: string[]): Promise<void>;
   /** Resolves to the text to print. */
   run(context: Pick<Context, 'db' | 'clock'> & Needs, args: string[]): Promise<string>;
 }

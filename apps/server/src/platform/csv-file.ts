@@ -16,16 +16,19 @@ const toLines = (rows: Row[]) => `${Papa.unparse(rows, { escapeFormulae: FORMULA
 export function csvFile<Item>(
   name: string,
   headings: Row,
-  items: Item[],
+  items: Iterable<Item> | AsyncIterable<Item>,
   toRow: (item: Item) => Row,
 ) {
   async function* write() {
     // Without the mark, Excel does not read the file as UTF-8.
     yield Papa.BYTE_ORDER_MARK + toLines([headings]);
-    for (let first = 0; first < items.length; first += ROWS_AT_A_TIME) {
-      yield toLines(items.slice(first, first + ROWS_AT_A_TIME).map(toRow));
+    const rows: Row[] = [];
+    for await (const item of items) {
+      if (rows.push(toRow(item)) < ROWS_AT_A_TIME) continue;
+      yield toLines(rows.splice(0));
       await yieldToEventLoop();
     }
+    if (rows.length > 0) yield toLines(rows);
   }
   return { name, contentType: 'text/csv; charset=utf-8', bytes: Readable.from(write()) };
 }

@@ -1,5 +1,6 @@
 import type { Static, TSchema } from 'typebox';
 import { Compile, type Validator } from 'typebox/compile';
+import { EventEmitter } from 'node:events';
 import { request } from 'undici';
 import { isInTransaction } from './database/transactions.ts';
 import { noteAction } from './waiting-caller.ts';
@@ -18,6 +19,9 @@ export function beginOutsideCall(service: string): void {
   if (isInTransaction()) throw new Error(`${service} was called inside a database transaction`);
   noteAction();
 }
+
+/** Says of each call whether the service answered. */
+export const outsideCalls = new EventEmitter<{ ended: [service: string, wasAnswered: boolean] }>();
 
 interface Call {
   method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
@@ -53,6 +57,7 @@ export function outsideService(service: string, deadlineMs: number) {
       const reply = await request(url, { ...call, signal: deadline.signal });
       const status = reply.statusCode;
       const bytes = Buffer.from(await reply.body.arrayBuffer());
+      outsideCalls.emit('ended', service, status < 500);
       const expectSuccess = () => {
         if (status >= 300) throw new Outage(service, `answered ${status}`);
       };
@@ -64,6 +69,7 @@ export function outsideService(service: string, deadlineMs: number) {
       };
       return { status, bytes, expectSuccess, read };
     } catch (cause) {
+      outsideCalls.emit('ended', service, false);
       throw new Outage(service, 'did not answer', { cause });
     }
   };

@@ -102,6 +102,19 @@ export const parking = {
     { order: ParkingOrder, item: ParkingItem },
     { order: ExtensionOrder, item: ExtensionItem },
   ],
+  overview: {
+    parkedNow: Type.Object({
+      sessions: Type.Integer(),
+      busiestZones: Type.Array(
+        Type.Object({
+          id: Type.String(),
+          name: ZoneSummary.properties.name,
+          sessions: Type.Integer(),
+          capacity: Type.Integer(),
+        }),
+      ),
+    }),
+  },
   home: { activeSessions: Type.Array(ParkingSession) },
   refusals: {
     stayTooLong: refusal<{ maxMinutes: number; availableMinutes: number }>(

@@ -1,8 +1,8 @@
 import { MAX_NOTE_LENGTH, TRANSACTION_KINDS } from '@city/domain';
 import { Type, type Static } from 'typebox';
 import { defineEndpoints } from '../define-endpoints.ts';
-import { ById, Exact, Localised, Nullable, Text } from '../shapes.ts';
-import { Purchase } from './payments.ts';
+import { ById, Exact, Fils, Localised, Moment, Nullable, Text } from '../shapes.ts';
+import { Purchase, Refund } from './payments.ts';
 
 const { id, stage, amountFils, createdAt, receiptRef } = Purchase.properties;
 
@@ -18,19 +18,35 @@ const Payment = Type.Object({
 });
 export type Payment = Static<typeof Payment>;
 
-const OpenedPayment = Type.Object({
-  ...Payment.properties,
-  payerName: Localised,
+const OpenedLine = Type.Object({
+  id,
+  kind: Payment.properties.kind,
+  amountFils,
   /** What it bought, unless the payer's account has been deleted. */
   detail: Nullable(Localised),
+  refunds: Type.Array(Refund),
+  leftFils: Fils,
   isRefundable: Type.Boolean(),
+  isRefundableInPart: Type.Boolean(),
+});
+export type OpenedLine = Static<typeof OpenedLine>;
+
+const OpenedPayment = Type.Object({
+  ...Payment.properties,
+  paidAt: Nullable(Moment),
+  payerName: Localised,
+  /** Its first line's. */
+  detail: OpenedLine.properties.detail,
+  isRefundable: Type.Boolean(),
+  lines: Type.Array(OpenedLine),
 });
 export type OpenedPayment = Static<typeof OpenedPayment>;
 
 export const paymentStaffEndpoints = defineEndpoints({
   'GET /v1/staff/payments': {
     audience: 'administrator',
-    summary: 'Find a payment by its receipt number, its id or the acquirer’s reference',
+    summary:
+      'Find a payment by its receipt or credit note number, its id or the acquirer’s reference',
     query: Type.Object({ reference: Text(100) }),
     response: Type.Array(OpenedPayment),
   },
@@ -41,7 +57,7 @@ export const paymentStaffEndpoints = defineEndpoints({
   },
   'GET /v1/staff/payments/reconciliation': {
     audience: 'administrator',
-    summary: 'List the latest payments on which our records and the acquirer’s differed',
+    summary: 'List the latest payments on which our records and the acquirer’s still differ',
     response: Type.Object({
       lastDay: Nullable(Type.String()),
       differences: Type.Array(
@@ -55,7 +71,31 @@ export const paymentStaffEndpoints = defineEndpoints({
   },
   'POST /v1/staff/payments/:id/refund': {
     audience: 'administrator',
-    summary: 'Refund a payment in full and take back what it bought',
+    summary: 'Refund part of a line, or else the whole payment, taking back what it bought',
+    params: ById,
+    body: Exact({
+      reason: Text(MAX_NOTE_LENGTH),
+      part: Type.Optional(
+        Exact({
+          lineId: id,
+          amountFils: Type.Integer({ minimum: 1 }),
+          /** As it was shown. */
+          leftFils: Fils,
+        }),
+      ),
+    }),
+  },
+  'GET /v1/staff/refunds/in-doubt': {
+    audience: 'administrator',
+    summary:
+      'List the partial refunds that were sent over an hour ago, and that the bank has not confirmed',
+    response: Type.Array(
+      Type.Object({ id, paymentId: id, receiptRef: Type.String(), amountFils, sentAt: Moment }),
+    ),
+  },
+  'POST /v1/staff/refunds/:id/resend': {
+    audience: 'administrator',
+    summary: 'Send such a refund again, having seen in the acquirer’s portal that it never arrived',
     params: ById,
     body: Exact({ reason: Text(MAX_NOTE_LENGTH) }),
   },

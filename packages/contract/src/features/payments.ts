@@ -1,5 +1,6 @@
 import {
   FAILURE_REASONS,
+  MAX_LINES,
   PURCHASE_STAGES,
   REFUND_REASONS,
   TRANSACTION_STATUSES,
@@ -18,7 +19,12 @@ export type NothingToPay = Static<typeof NothingToPay>;
 
 const priced = { amountFils: Fils, item: Item };
 
-const Quote = Type.Object({ ...priced, nothingToPay: Type.Optional(NothingToPay) });
+const QuotedLine = Type.Object({ ...priced, nothingToPay: Type.Optional(NothingToPay) });
+/** The first order's item, and the amount of them all. */
+const Quote = Type.Object({
+  ...QuotedLine.properties,
+  moreLines: Type.Optional(Type.Array(QuotedLine)),
+});
 export type Quote = Static<typeof Quote>;
 
 const SavedCard = Type.Object({
@@ -34,22 +40,48 @@ export type SavedCard = Static<typeof SavedCard>;
 const CardChoice = Type.Union([Exact({ savedId: Id }), Exact({ save: Type.Boolean() })]);
 export type CardChoice = Static<typeof CardChoice>;
 
-/** A Transaction as its buyer sees it. */
+const basket = {
+  order: Order,
+  /** To be paid for in the same charge, each as a line of its own. */
+  moreOrders: Type.Optional(Type.Array(Order, { maxItems: MAX_LINES - 1 })),
+};
+
+const RefundReason = Type.Enum(REFUND_REASONS);
+
+export const Refund = Type.Object({
+  /** Also its credit note's, among the documents. */
+  id: Id,
+  amountFils: Fils,
+  reason: RefundReason,
+  /** The day on which it is sent to the bank. */
+  dueOn: Type.String(),
+  refundedAt: Nullable(Moment),
+  creditNoteRef: Nullable(Type.String()),
+});
+export type Refund = Static<typeof Refund>;
+
+const Line = Type.Object({
+  order: Order,
+  ...priced,
+  /** What it bought, such as a parking session. */
+  deliveredId: Nullable(Id),
+  /** Set once all of it is going back. */
+  refundReason: Nullable(RefundReason),
+});
+
+/** A Transaction as its buyer sees it. Its own order, item and delivery are its first line's. */
 export const Purchase = Type.Object({
   id: Id,
   status: Type.Enum(TRANSACTION_STATUSES),
   stage: Type.Enum(PURCHASE_STAGES),
-  order: Order,
-  ...priced,
+  ...Line.properties,
+  lines: Type.Array(Line),
   createdAt: Moment,
   heldUntil: Moment,
   /** The acquirer's page, while the payer is needed there. */
   payUrl: Nullable(Type.String()),
-  /** What the payment bought, such as a parking session. */
-  deliveredId: Nullable(Id),
   receiptRef: Nullable(Type.String()),
   failureReason: Nullable(Type.Enum(FAILURE_REASONS)),
-  refundReason: Nullable(Type.Enum(REFUND_REASONS)),
   refundedAt: Nullable(Moment),
   /** It bought nothing, and the buyer has since tried for the same thing again. */
   isSuperseded: Type.Boolean(),
@@ -60,7 +92,7 @@ export const paymentEndpoints = defineEndpoints({
   'POST /v1/quotes': {
     audience: 'user',
     summary: 'Check an order against the rules and price it, changing nothing',
-    body: Exact({ order: Order }),
+    body: Exact(basket),
     response: Quote,
   },
   'POST /v1/purchases': {
@@ -68,7 +100,7 @@ export const paymentEndpoints = defineEndpoints({
     summary: 'Begin to pay for an order; the same key returns the same purchase',
     body: Exact({
       idempotencyKey: Id,
-      order: Order,
+      ...basket,
       amountFils: Fils,
       returnUrl: ReturnUrl,
       card: Type.Optional(CardChoice),

@@ -1,3 +1,5 @@
+import { normaliseDigits } from './typed-input.ts';
+
 export const CURRENCY = 'AED';
 const FILS_PER_DIRHAM = 100;
 
@@ -14,4 +16,14 @@ export function dirhamsToFils(dirhams: number): number | undefined {
 
 export function filsToDecimal(fils: number): string {
   return (fils / FILS_PER_DIRHAM).toFixed(2);
+}
+
+export const sum = (amounts: number[]) => amounts.reduce((total, amount) => total + amount, 0);
+
+/** Dirhams as people type them, in fils. Undefined when that is not an amount. */
+export function readDirhams(typed: string): number | undefined {
+  const text = normaliseDigits(typed)
+    .trim()
+    .replace(/[,٬](?=\d{3}(\D|$))/g, '');
+  return /^(\d+\.?\d*|\.\d+)$/.test(text) ? dirhamsToFils(Number(text)) : undefined;
 }

@@ -64,3 +64,16 @@ export const plateText = ({ code, number }: Plate) => `${code} ${number}`.trim()
 
 export const plateName = (plate: Plate, locale: Locale) =>
   `${EMIRATE_NAMES[plate.emirate][locale]} ${formats[locale].code(plateText(plate))}`;
+
+/** `dubai-D-12345`, for an address or a file's name. */
+export const plateKey = ({ emirate, code, number }: Plate) =>
+  [emirate, code, number].filter(Boolean).join('-');
+
+export const PLATE_KEY_PATTERN = new RegExp(
+  `^(${EMIRATES.join('|')})-(?:([A-Z\\d]{1,3})-)?(\\d{1,5})$`,
+);
+
+export function plateOfKey(key: string): Plate {
+  const [, emirate, code = '', number = ''] = PLATE_KEY_PATTERN.exec(key) ?? [];
+  return { emirate: emirate as Emirate, code, number };
+}

@@ -10,6 +10,8 @@ export const AUDIT_ACTION_NAMES = {
   caseOpened: { en: 'Opened a case', ar: 'فتح معاملة' },
   documentOpened: { en: 'Opened a document', ar: 'فتح مستند' },
   caseTaken: { en: 'Took a case', ar: 'استلام معاملة' },
+  booksExported: { en: 'Exported invoices or credit notes', ar: 'تصدير فواتير أو إشعارات دائنة' },
+  refundResent: { en: 'Sent a refund again', ar: 'إعادة إرسال مبلغ مسترد' },
   paymentOpened: { en: 'Looked up a payment', ar: 'الاستعلام عن دفعة' },
   paymentRefunded: { en: 'Refunded a payment', ar: 'رد دفعة' },
   zonesImported: { en: 'Imported zones', ar: 'استيراد مناطق' },

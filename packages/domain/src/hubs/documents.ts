@@ -1,7 +1,9 @@
-import type { Localised } from '../basics/language.ts';
+import { formats } from '../basics/formats.ts';
+import type { Locale, Localised } from '../basics/language.ts';
+import { plateName, type Plate } from '../basics/plates.ts';
 import { DECLARED } from '../services/index.ts';
 
-export const DOCUMENT_KINDS = [...DECLARED.documentKinds, 'receipt' as const];
+export const DOCUMENT_KINDS = [...DECLARED.documentKinds, ...(['receipt', 'creditNote'] as const)];
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
 export const STANDING_TONES = ['good', 'warning', 'bad'] as const;
@@ -12,4 +14,17 @@ export interface Standing {
   tone: (typeof STANDING_TONES)[number];
 }
 
-export type Fact = [label: string, value: string];
+/** A screen draws the plate or the zone's sign in place of the words. */
+export type Fact = [label: string, value: string, sign?: { plate: Plate } | { zoneId: string }];
+
+export const plateFact = (label: string, plate: Plate, locale: Locale): Fact => [
+  label,
+  plateName(plate, locale),
+  { plate },
+];
+
+export const zoneFact = (label: string, zoneId: string, locale: Locale): Fact => [
+  label,
+  formats[locale].code(zoneId),
+  { zoneId },
+];

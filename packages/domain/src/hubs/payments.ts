@@ -1,6 +1,7 @@
+import { addDays } from '../basics/calendar.ts';
 import { keysOf, recordOf } from '../basics/gather.ts';
 import type { Localised } from '../basics/language.ts';
-import { hasPassed, type Instant } from '../basics/time.ts';
+import { dubaiDate, hasPassed, type Instant } from '../basics/time.ts';
 import { DECLARED } from '../services/index.ts';
 
 export const TRANSACTION_KINDS = keysOf(DECLARED.transactionKinds);
@@ -17,8 +18,20 @@ export type TransactionStatus = (typeof TRANSACTION_STATUSES)[number];
 export const FAILURE_REASONS = ['declined', 'cancelled', 'bankUnavailable'] as const;
 export type FailureReason = (typeof FAILURE_REASONS)[number];
 
-export const REFUND_REASONS = ['tooLate', 'undeliverable', 'wrongAmount', 'granted'] as const;
+export const REFUND_REASON_NAMES = {
+  tooLate: { en: 'Paid after the order had closed', ar: 'وصل الدفع بعد إغلاق الطلب' },
+  undeliverable: { en: 'Could not be supplied', ar: 'تعذّر تقديم الخدمة' },
+  wrongAmount: { en: 'Wrong amount taken', ar: 'خُصم مبلغ غير صحيح' },
+  granted: { en: 'Purchase cancelled', ar: 'أُلغي الشراء' },
+  reduced: { en: 'Price reduced', ar: 'خُفّض السعر' },
+} satisfies Record<string, Localised>;
+export const REFUND_REASONS = keysOf(REFUND_REASON_NAMES);
 export type RefundReason = (typeof REFUND_REASONS)[number];
+
+/** The day from which the bank can return part of a payment. */
+export const settlementDay = (paidAt: Instant) => addDays(dubaiDate(paidAt), 1);
+
+export const MAX_LINES = 20;
 
 /** How long an unanswered payment keeps what it would buy. */
 export const PAYMENT_HOLD_MINUTES = 15;

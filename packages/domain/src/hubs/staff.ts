@@ -1,10 +1,11 @@
 import type { Localised } from '../basics/language.ts';
 
-export const STAFF_ROLES = ['officer', 'inspector', 'administrator'] as const;
+export const STAFF_ROLES = ['officer', 'inspector', 'finance', 'administrator'] as const;
 export type StaffRole = (typeof STAFF_ROLES)[number];
 
 export const STAFF_ROLE_NAMES: Record<StaffRole, Localised> = {
   officer: { en: 'Officer', ar: 'موظف مختص' },
   inspector: { en: 'Inspector', ar: 'مفتش' },
+  finance: { en: 'Finance', ar: 'المالية' },
   administrator: { en: 'Administrator', ar: 'مسؤول النظام' },
 };

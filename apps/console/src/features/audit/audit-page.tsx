@@ -20,6 +20,7 @@ import { texts } from './texts.ts';
 export const auditSection: Section = {
   path: '/audit',
   role: 'administrator',
+  group: 'access',
   name: localise((locale) => texts[locale].auditLog),
   icon: ScrollText,
   Page: AuditPage,

@@ -11,16 +11,20 @@ import { texts } from './texts.ts';
 import { useCounts } from './use-counts.ts';
 import { useQueue } from './use-queue.ts';
 
+export type DeskSection = Section & Pick<Desk, 'kind'>;
+
 /** A section for officers: the queue on one side, and the open case on the other. */
 export function deskSection({
   name,
   icon,
   ...desk
-}: Desk & Pick<Section, 'name' | 'icon'>): Section {
+}: Desk & Pick<Section, 'name' | 'icon'>): DeskSection {
   const Count = () => <MenuCount count={useCounts(desk.kind).waiting} />;
   return {
     path: desk.path,
+    kind: desk.kind,
     role: 'officer',
+    group: 'queues',
     name,
     icon,
     Count,

@@ -22,6 +22,7 @@ import { texts } from './texts.ts';
 export const plateCheckSection: Section = {
   path: '/plate-check',
   role: 'inspector',
+  group: 'checks',
   name: localise((locale) => texts[locale].plateCheck),
   icon: ScanLine,
   Page: PlateCheckPage,

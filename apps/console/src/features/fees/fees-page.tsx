@@ -19,6 +19,7 @@ import { texts } from './texts.ts';
 export const feesSection: Section = {
   path: '/fees',
   role: 'administrator',
+  group: 'money',
   name: localise((locale) => texts[locale].fees),
   icon: Coins,
   Page: FeesPage,

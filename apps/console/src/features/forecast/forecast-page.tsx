@@ -11,6 +11,7 @@ import { texts } from './texts.ts';
 export const forecastSection: Section = {
   path: '/forecasts',
   role: 'administrator',
+  group: 'city',
   name: localise((locale) => texts[locale].title),
   icon: ChartColumn,
   Page: ForecastPage,

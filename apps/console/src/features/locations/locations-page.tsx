@@ -29,6 +29,7 @@ import { texts } from './texts.ts';
 export const locationsSection: Section = {
   path: '/locations',
   role: 'administrator',
+  group: 'city',
   name: localise((locale) => texts[locale].locations),
   icon: MapPin,
   Page: LocationsPage,

@@ -1,10 +1,15 @@
 import { defineFeature } from '../../define-feature.ts';
 import { paymentsSection } from './payments-page.tsx';
+import { refundsInDoubt } from './refunds-in-doubt.tsx';
 import { refusals } from './refusals.ts';
 
 export { PaymentLink } from './payment-link.tsx';
 export { ReasonDialog } from './reason-dialog.tsx';
 
-export const payments = defineFeature({ sections: [paymentsSection], refusals });
+export const payments = defineFeature({
+  sections: [paymentsSection],
+  paymentPanels: [refundsInDoubt],
+  refusals,
+});
 
 export { texts as paymentTexts } from './texts.ts';

@@ -24,6 +24,7 @@ import { texts } from './texts.ts';
 export const paymentsSection: Section = {
   path: '/payments',
   role: 'administrator',
+  group: 'money',
   name: localise((locale) => texts[locale].payments),
   icon: ReceiptText,
   Page: PaymentsPage,

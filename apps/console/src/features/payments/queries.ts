@@ -8,11 +8,21 @@ export const {
   useOverduePaymentsQuery,
   useReconciliationQuery,
   useRefundMutation,
+  useRefundsInDoubtQuery,
+  useResendRefundMutation,
 } = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
     paymentSearch: build.query({ ...route('GET /v1/staff/payments'), providesTags: tags }),
     overduePayments: build.query(route('GET /v1/staff/payments/overdue')),
-    reconciliation: build.query(route('GET /v1/staff/payments/reconciliation')),
+    reconciliation: build.query({
+      ...route('GET /v1/staff/payments/reconciliation'),
+      providesTags: tags,
+    }),
+    refundsInDoubt: build.query({ ...route('GET /v1/staff/refunds/in-doubt'), providesTags: tags }),
+    resendRefund: build.mutation({
+      ...route('POST /v1/staff/refunds/:id/resend'),
+      invalidatesTags: tags,
+    }),
     refund: build.mutation({
       ...route('POST /v1/staff/payments/:id/refund'),
       invalidatesTags: tags,

@@ -7,15 +7,16 @@ import { texts } from './texts.ts';
 
 interface Props extends Omit<ComponentProps<typeof ConfirmDialog>, 'send'> {
   paymentId: string;
-  send: (reason: string) => Promise<{ error?: unknown }>;
+  send: (reason: string) => Promise<{ error?: unknown } | undefined>;
 }
 
 /** Asks why, before a decision about someone's money. */
-export function ReasonDialog({ paymentId, send, ...dialog }: Props) {
+export function ReasonDialog({ paymentId, send, children, ...dialog }: Props) {
   const t = useTexts(texts);
   const [reason, setReason] = useDraft(paymentId, '');
   return (
     <ConfirmDialog {...dialog} send={() => send(reason)}>
+      {children}
       <NoteField label={t.reason} value={reason} onChange={setReason} />
     </ConfirmDialog>
   );

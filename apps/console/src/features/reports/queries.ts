@@ -21,6 +21,8 @@ export const {
       invalidatesTags: ['cases', 'openCase'],
     }),
     closeReports: build.mutation({ ...route('POST /v1/staff/reports/:id/close'), ...DECISION }),
-    exportReports: build.mutation(download('GET /v1/staff/reports/export', REPORTS_FILE_NAME)),
+    exportReports: build.mutation(
+      download('GET /v1/staff/reports/export', () => REPORTS_FILE_NAME),
+    ),
   }),
 });

@@ -15,7 +15,7 @@ export function StaffGate({ sections }: { sections: Section[] }) {
     <Loaded query={me}>
       {({ name, roles }) => (
         <Shell
-          sections={sections.filter(({ role }) => roles.includes(role))}
+          sections={sections.filter(({ role }) => !role || roles.includes(role))}
           staffName={name}
           onSignOut={() => signOut().then(forgetDrafts)}
         />

@@ -13,6 +13,7 @@ import { texts } from './texts.ts';
 export const staffSection: Section = {
   path: '/staff',
   role: 'administrator',
+  group: 'access',
   name: localise((locale) => texts[locale].staff),
   icon: Users,
   Page: StaffPage,

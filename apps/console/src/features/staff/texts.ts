@@ -19,6 +19,7 @@ export const texts = defineTexts({
     duties: {
       officer: 'Decides cases',
       inspector: 'Checks plates, and checks vehicles in for their test',
+      finance: 'Reads the monthly statement, and exports invoices',
       administrator: 'Manages zones, fees, payments and staff',
     },
   },
@@ -40,6 +41,7 @@ export const texts = defineTexts({
     duties: {
       officer: 'يبتّ في المعاملات',
       inspector: 'يتحقق من اللوحات ويسجّل حضور المركبات للفحص',
+      finance: 'يطّلع على الكشف الشهري ويصدّر الفواتير',
       administrator: 'يدير المناطق والرسوم والمدفوعات والموظفين',
     },
   },

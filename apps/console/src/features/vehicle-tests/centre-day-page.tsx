@@ -31,6 +31,7 @@ import { texts } from './texts.ts';
 export const vehicleTestsSection: Section = {
   path: '/vehicle-tests',
   role: 'inspector',
+  group: 'checks',
   name: localise((locale) => texts[locale].vehicleTests),
   icon: Wrench,
   Page: CentreDayPage,

@@ -14,6 +14,7 @@ import { holidayTexts, texts } from './texts.ts';
 export const holidaysSection: Section = {
   path: '/holidays',
   role: 'administrator',
+  group: 'city',
   name: localise((locale) => holidayTexts[locale].holidays),
   icon: CalendarDays,
   Page: HolidaysPage,

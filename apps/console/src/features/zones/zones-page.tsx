@@ -32,6 +32,7 @@ const DISTRICT_DEGREES = 0.015;
 export const zonesSection: Section = {
   path: '/zones',
   role: 'administrator',
+  group: 'city',
   name: localise((locale) => texts[locale].zones),
   icon: MapIcon,
   Page: ZonesPage,

@@ -1,5 +1,6 @@
 import { DOCUMENT_KINDS, linkTo } from '@city/domain';
 import FileText from 'lucide-react-native/icons/file-text';
+import Undo from 'lucide-react-native/icons/undo-2';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { defineFeature, running } from '../../define-feature.ts';
 import { useDocumentsAhead } from './use-documents-ahead.ts';
@@ -14,6 +15,14 @@ export const documents = defineFeature({
   entrances: { documents: { icon: FileText, link: linkTo('/documents') } },
   offers: { documents: 'documents' },
   documents: {
+    creditNote: {
+      icon: Undo,
+      heading: { en: 'Recent refunds', ar: 'أحدث المبالغ المستردة' },
+      noneHint: {
+        en: 'A credit note appears here each time money is returned to you.',
+        ar: 'يظهر هنا إشعار دائن عن كل مبلغ يُعاد إليك.',
+      },
+    },
     receipt: {
       icon: ReceiptText,
       heading: { en: 'Recent receipts', ar: 'أحدث الإيصالات' },

@@ -12,6 +12,11 @@ function findPdf({ client, device }: Services, document: DocumentSummary, signal
   );
 }
 
+async function sharePdf(services: Services, document: DocumentSummary, signal: AbortSignal) {
+  await findPdf(services, document, signal);
+  await services.device.files.share(placeOf(document), 'application/pdf');
+}
+
 const documentsApi = api.injectEndpoints({
   endpoints: (build) => ({
     documents: build.query({
@@ -25,10 +30,17 @@ const documentsApi = api.injectEndpoints({
       providesTags: tags,
     }),
     documentFile: build.query(task(findPdf)),
+    shareDocument: build.mutation(task(sharePdf)),
   }),
 });
 
-export const { useDocumentsQuery, useDocumentQuery, useDocumentFileQuery } = documentsApi;
+export const { useDocumentsQuery, useDocumentQuery, useShareDocumentMutation } = documentsApi;
+
+export const useStoredFile = (document: DocumentSummary) =>
+  documentsApi.useDocumentFileQuery(document, {
+    refetchOnMountOrArgChange: false,
+    refetchOnFocus: false,
+  });
 
 export const fetchFile = (document: DocumentSummary) =>
   documentsApi.endpoints.documentFile.initiate(document, { forceRefetch: true });

@@ -5,6 +5,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { IconTile, ListRow, RowGroup } from '../../ui/index.ts';
 import { useReceiptsQuery } from './queries.ts';
+import { RefundRow } from './refund-row.tsx';
 import { texts } from './texts.ts';
 
 export const openReceipt = (id: string) =>
@@ -33,15 +34,20 @@ export function ReceiptRows({ deliveredId }: { deliveredId: string }) {
   if (receipts.length === 0) return null;
   return (
     <RowGroup>
-      {receipts.map(({ id, receiptRef, title }) => (
+      {receipts.map(({ id, purchaseId, receiptRef, title }) => (
         <ListRow
           key={id}
           leading={<IconTile of={ReceiptText} />}
           title={t.receipt(code(receiptRef ?? ''))}
           detail={receipts.length > 1 ? title[locale] : undefined}
-          onPress={() => openReceipt(id)}
+          onPress={() => openReceipt(purchaseId)}
         />
       ))}
+      {receipts
+        .flatMap(({ refunds }) => refunds)
+        .map((refund) => (
+          <RefundRow key={refund.id} refund={refund} />
+        ))}
     </RowGroup>
   );
 }

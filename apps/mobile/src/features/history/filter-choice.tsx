@@ -58,4 +58,4 @@ export function FilterChoice<Value extends string>(props: Props<Value>) {
   );
 }
 
-const menuButton = { flex: 1, paddingHorizontal: 12, borderRadius: metrics.controlRadius };
+const menuButton = { flexGrow: 1, paddingHorizontal: 12, borderRadius: metrics.controlRadius };

@@ -2,12 +2,18 @@ import {
   dubaiMonth,
   MONTH_PATTERN,
   monthsBetween,
+  PLATE_KEY_PATTERN,
+  plateKey,
+  plateName,
+  plateOfKey,
   TRANSACTION_KIND_NAMES,
   TRANSACTION_KINDS,
+  type HistoryFilter,
 } from '@city/domain';
 import Download from 'lucide-react-native/icons/download';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { FailureNotice, Loaded, useByServerClock } from '../../api/index.ts';
+import { useState } from 'react';
+import { Loaded, useByServerClock } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import {
   Button,
@@ -22,8 +28,8 @@ import {
   useLinkParam,
 } from '../../ui/index.ts';
 import { EntryRow } from './entry-row.tsx';
+import { ExportSheet } from './export-sheet.tsx';
 import { FilterChoice } from './filter-choice.tsx';
-import { useShareMonthMutation, type Filter } from './queries.ts';
 import { texts } from './texts.ts';
 import { useHistory, type Statement } from './use-history.ts';
 
@@ -36,16 +42,19 @@ export function HistoryScreen() {
   const thisMonth = useByServerClock(dubaiMonth);
   const [linkedKind, chooseKind] = useLinkParam('kind');
   const [linkedMonth, chooseMonth] = useLinkParam('month');
-  const filter: Filter = {
+  const [linkedPlate, choosePlate] = useLinkParam('plate');
+  const [isExporting, setIsExporting] = useState(false);
+  const filter: HistoryFilter = {
     kind: TRANSACTION_KINDS.find((kind) => kind === linkedKind),
     month: linkedMonth?.match(MONTH_PATTERN)?.[0],
+    plate: linkedPlate?.match(PLATE_KEY_PATTERN)?.[0],
   };
   const query = useHistory(filter);
-  const hint = filter.kind || filter.month ? t.noneFilteredHint : t.noneHint;
+  const hint = Object.values(filter).some(Boolean) ? t.noneFilteredHint : t.noneHint;
 
   return (
     <Screen title={t.title} fixed onRefresh={() => query.refetch()}>
-      <Row gap={8} style={{ alignItems: 'stretch' }}>
+      <Row gap={8} wrap style={{ alignItems: 'stretch' }}>
         <FilterChoice
           title={t.type}
           allLabel={t.allTypes}
@@ -62,12 +71,24 @@ export function HistoryScreen() {
           value={filter.month}
           onChange={chooseMonth}
         />
+        {(query.plates.length > 1 || filter.plate !== undefined) && (
+          <FilterChoice
+            title={t.vehicle}
+            allLabel={t.allVehicles}
+            options={query.plates.map(plateKey)}
+            nameOf={(key) => plateName(plateOfKey(key), locale)}
+            value={filter.plate}
+            onChange={choosePlate}
+          />
+        )}
       </Row>
       <Loaded query={query}>
         {(statement) => (
           <List
             header={
-              isBlank(statement) ? undefined : <MonthTotal statement={statement} filter={filter} />
+              isBlank(statement) ? undefined : (
+                <MonthTotal statement={statement} onExport={() => setIsExporting(true)} />
+              )
             }
             items={statement.entries}
             renderRow={(entry) => <EntryRow entry={entry} />}
@@ -80,15 +101,14 @@ export function HistoryScreen() {
           />
         )}
       </Loaded>
+      {isExporting && <ExportSheet filter={filter} onClose={() => setIsExporting(false)} />}
     </Screen>
   );
 }
 
-function MonthTotal({ statement, filter }: { statement: Statement; filter: Filter }) {
+function MonthTotal({ statement, onExport }: { statement: Statement; onExport: () => void }) {
   const t = useTexts(texts);
-  const locale = useLocale();
   const format = useFormat();
-  const [share, { error, isLoading }] = useShareMonthMutation();
   const { month, totalFils } = statement;
 
   if (totalFils === undefined) return <Notice tone="primary" text={t.partlySaved} />;
@@ -103,15 +123,8 @@ function MonthTotal({ statement, filter }: { statement: Statement; filter: Filte
             {format.money(totalFils)}
           </Text>
         </Column>
-        <Button
-          kind="onHero"
-          icon={Download}
-          label={t.export}
-          isBusy={isLoading}
-          onPress={() => share({ query: { month, kind: filter.kind, locale } })}
-        />
+        <Button kind="onHero" icon={Download} label={t.export} onPress={onExport} />
       </Row>
-      <FailureNotice error={error} />
     </Card>
   );
 }

@@ -1,30 +1,28 @@
 import type { InputOf } from '@city/contract';
-import { statementFileName, type TransactionKind } from '@city/domain';
+import { exportFileName, type HistoryFilter } from '@city/domain';
 import { api, opensFromCopy, pagedRoute, route, task, type Services } from '../../api/index.ts';
-
-export interface Filter {
-  kind?: TransactionKind;
-  month?: string;
-}
 
 type Export = InputOf<'GET /v1/history/export'>;
 
 const tags = ['payments'] as const;
-const pages = pagedRoute('GET /v1/history', (query: Filter) => ({ query }));
+const pages = pagedRoute('GET /v1/history', (query: HistoryFilter) => ({ query }));
 
-async function shareMonth({ client, device }: Services, input: Export, signal: AbortSignal) {
-  const place = { folder: 'statements', name: statementFileName(input.query.month) };
+const MEDIA_TYPES = { csv: 'text/csv', pdf: 'application/pdf' };
+
+async function shareExport({ client, device }: Services, input: Export, signal: AbortSignal) {
+  const { format: type = 'csv' } = input.query;
+  const place = { folder: 'statements', name: exportFileName(input.query) };
   await device.files.write(
     place,
-    await client.download('GET /v1/history/export', input, { type: 'csv', signal }),
+    await client.download('GET /v1/history/export', input, { type, signal }),
   );
-  await device.files.share(place, 'text/csv');
+  await device.files.share(place, MEDIA_TYPES[type]);
 }
 
 export const {
   endpoints: { history: historyPages },
   useReceiptsQuery,
-  useShareMonthMutation,
+  useShareExportMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     history: build.infiniteQuery({
@@ -38,6 +36,6 @@ export const {
       ...opensFromCopy(),
       providesTags: tags,
     }),
-    shareMonth: build.mutation(task(shareMonth)),
+    shareExport: build.mutation(task(shareExport)),
   }),
 });

@@ -4,6 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { Badge, Fact, ListRow, Notice, RowGroup } from '../../ui/index.ts';
 import { historyPages } from './queries.ts';
+import { RefundRow } from './refund-row.tsx';
 import { texts } from './texts.ts';
 
 export function useSavedEntry(id: string): HistoryEntry | undefined {
@@ -27,10 +28,13 @@ export function SavedEntry({ entry }: { entry: HistoryEntry }) {
           detail={entry.detail[locale]}
           trailing={<Badge tone={tone} label={name[locale]} />}
         />
-        <Fact label={dateTime(entry.createdAt)} value={money(entry.amountFils)} />
+        <Fact label={dateTime(entry.datedAt)} value={money(entry.amountFils)} />
         {entry.receiptRef !== null && (
           <Fact label={t.receiptNumber} value={code(entry.receiptRef)} />
         )}
+        {entry.refunds.map((refund) => (
+          <RefundRow key={refund.id} refund={refund} />
+        ))}
       </RowGroup>
     </>
   );

@@ -1,8 +1,8 @@
 import type { HistoryEntry, HistoryPage } from '@city/contract';
-import { dubaiMonth } from '@city/domain';
+import { dubaiMonth, paidFils, plateKey, sum, type HistoryFilter } from '@city/domain';
 import { useMemo } from 'react';
 import { useIsOffline } from '../../api/index.ts';
-import { historyPages, type Filter } from './queries.ts';
+import { historyPages } from './queries.ts';
 
 export interface Statement {
   entries: HistoryEntry[];
@@ -15,7 +15,7 @@ export interface Statement {
  * A refresh goes back to one page, so only a payment or the user brings one. These options must
  * never change: RTK Query would take that, after a next page, for a new argument and start again.
  */
-const usePages = (filter: Filter) =>
+const usePages = (filter: HistoryFilter) =>
   historyPages.useInfiniteQuery(filter, { refetchOnFocus: false });
 
 export const useWholeHistory = () => usePages({});
@@ -23,22 +23,24 @@ export const useWholeHistory = () => usePages({});
 const join = (pages: HistoryPage[] = []): Statement | undefined =>
   pages[0] && { ...pages[0], entries: pages.flatMap(({ entries }) => entries) };
 
-function narrow(whole: Statement, isComplete: boolean, filter: Filter): Statement {
+function narrow(whole: Statement, isComplete: boolean, filter: HistoryFilter): Statement {
   const month = filter.month ?? whole.month;
-  const ofKind = whole.entries.filter(({ kind }) => kind === (filter.kind ?? kind));
-  const inMonth = ofKind.filter(({ createdAt }) => dubaiMonth(createdAt) === month);
+  const chosen = whole.entries.filter(
+    ({ kind, plate }) =>
+      kind === (filter.kind ?? kind) &&
+      (!filter.plate || (plate && plateKey(plate) === filter.plate)),
+  );
+  const inMonth = chosen.filter(({ datedAt }) => dubaiMonth(datedAt) === month);
   const coversMonth =
-    isComplete || whole.entries.some(({ createdAt }) => dubaiMonth(createdAt) < month);
-  const totalFils = inMonth
-    .filter(({ stage }) => stage === 'delivered')
-    .reduce((sum, { amountFils }) => sum + amountFils, 0);
-  return { entries: filter.month ? inMonth : ofKind, month, ...(coversMonth && { totalFils }) };
+    isComplete || whole.entries.some(({ datedAt }) => dubaiMonth(datedAt) < month);
+  const totalFils = sum(inMonth.map(paidFils));
+  return { entries: filter.month ? inMonth : chosen, month, ...(coversMonth && { totalFils }) };
 }
 
 /** The server filters. Offline, the saved history is filtered here. */
-export function useHistory(filter: Filter) {
+export function useHistory(filter: HistoryFilter) {
   const isOffline = useIsOffline();
-  const isFiltered = Boolean(filter.kind ?? filter.month);
+  const isFiltered = Object.values(filter).some(Boolean);
   const query = usePages(isOffline ? {} : filter);
   const pages = query.currentData?.pages;
   const read = useMemo(() => join(pages), [pages]);
@@ -46,5 +48,6 @@ export function useHistory(filter: Filter) {
     ...query,
     currentData: read && isOffline && isFiltered ? narrow(read, !query.hasNextPage, filter) : read,
     firstMonth: query.data?.pages[0]?.firstMonth,
+    plates: query.data?.pages[0]?.plates ?? [],
   };
 }

@@ -15,11 +15,13 @@ export function ItemSummary({ item }: { item: Item }) {
 export function PurchaseAlert({ purchase }: { purchase: Purchase }) {
   const t = useTexts(texts);
   const { dateTime, money } = useFormat();
-  const { id, item, amountFils, createdAt, refundedAt } = purchase;
+  const { id, lines, amountFils, createdAt, refundedAt } = purchase;
 
   return (
     <MessageCard {...usePurchaseMessage(purchase)} link={linkTo('/payments/:id', { id })}>
-      <ItemSummary item={item} />
+      {lines.map(({ item }, index) => (
+        <ItemSummary key={index} item={item} />
+      ))}
       <Fact
         label={refundedAt ? t.returnedOn(dateTime(refundedAt)) : dateTime(createdAt)}
         value={money(amountFils)}

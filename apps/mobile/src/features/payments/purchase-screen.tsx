@@ -59,7 +59,9 @@ function PurchaseProgress({ purchase }: { purchase: Purchase }) {
     <>
       <EmptyState {...message} />
       <RowGroup>
-        <ItemSummary item={purchase.item} />
+        {purchase.lines.map(({ item }, index) => (
+          <ItemSummary key={index} item={item} />
+        ))}
         <Fact label={t.amount} value={format.money(purchase.amountFils)} />
         <Fact
           label={receiptRef ? t.receipt : t.attempt}

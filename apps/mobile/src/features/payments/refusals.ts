@@ -20,5 +20,9 @@ export const refusals = {
     en: 'The request reached us too late. Nothing was charged.',
     ar: 'وصلنا الطلب متأخرًا، ولم يُخصم أي مبلغ.',
   },
+  tooManyDeclines: {
+    en: 'Many payments were declined. Use another saved card, or wait a minute. Nothing was charged.',
+    ar: 'رُفضت عمليات دفع كثيرة. استخدم بطاقة محفوظة أخرى أو انتظر دقيقة. لم يُخصم أي مبلغ.',
+  },
   notRefundable: { en: 'This payment cannot be refunded.', ar: 'لا يمكن استرداد هذه الدفعة.' },
 } satisfies Partial<Explanations>;

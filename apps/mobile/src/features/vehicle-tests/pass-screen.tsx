@@ -1,8 +1,6 @@
 import type { TestBooking } from '@city/contract';
 import { formatPassCode } from '@city/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { Loaded } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import {
@@ -10,12 +8,11 @@ import {
   Card,
   Column,
   Fact,
-  metrics,
   Notice,
+  QrCodeView,
   RowGroup,
   Screen,
   Text,
-  useColors,
 } from '../../ui/index.ts';
 import { ReceiptRows } from '../history/index.ts';
 import { Directions } from '../locations/index.ts';
@@ -24,10 +21,6 @@ import { Appointment } from './cards.tsx';
 import { bookVehicleLink } from './links.ts';
 import { useBookingQuery } from './queries.ts';
 import { texts } from './texts.ts';
-
-const QR_SIZE = 168;
-/** Scanners need four modules of white around the code, by night too. */
-const QUIET_ZONE = 32;
 
 export function PassScreen() {
   const t = useTexts(texts);
@@ -78,17 +71,9 @@ function Pass({ booking }: { booking: TestBooking }) {
 
 function PassCode({ value }: { value: string }) {
   const t = useTexts(texts);
-  const { plate: paper, ink } = useColors();
   return (
     <Column gap={4} style={{ alignItems: 'center' }}>
-      <View
-        accessible
-        role="img"
-        aria-label={t.qrCode}
-        style={{ padding: QUIET_ZONE, borderRadius: metrics.controlRadius, backgroundColor: paper }}
-      >
-        <QRCode value={value} size={QR_SIZE} color={ink} backgroundColor={paper} />
-      </View>
+      <QrCodeView value={value} label={t.qrCode} />
       <Text variant="strong" centred selectable>
         {useFormat().code(formatPassCode(value))}
       </Text>

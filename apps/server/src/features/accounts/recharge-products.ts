@@ -68,6 +68,7 @@ async function checkCap(db: Database, tagId: string, order: RechargeOrder, now: 
 }
 
 const loadSteps = {
+  isIndivisible: true as const,
   describe: ({ product, kind, number }: RechargeSale['item'], locale: Locale): ItemDescription => ({
     title: texts[locale][product],
     facts: [
@@ -78,7 +79,7 @@ const loadSteps = {
     await tx
       .insertInto('loads')
       .values({
-        id: sale.transactionId,
+        id: sale.lineId,
         user_id: sale.userId,
         kind: item.kind,
         number: item.number,
@@ -90,26 +91,22 @@ const loadSteps = {
       .execute();
   },
 
-  async release(tx: Database, { transactionId }: RechargeSale) {
-    await tx
-      .deleteFrom('loads')
-      .where('id', '=', transactionId)
-      .where('paid_at', 'is', null)
-      .execute();
+  async release(tx: Database, { lineId }: RechargeSale) {
+    await tx.deleteFrom('loads').where('id', '=', lineId).where('paid_at', 'is', null).execute();
   },
 
-  async deliver(tx: Database, { transactionId: id, userId, item }: RechargeSale, now: Date) {
+  async deliver(tx: Database, { lineId: id, userId, item }: RechargeSale, now: Date) {
     if (!(await changeLoad(tx, id, { status: 'held' }, { status: 'pending', paid_at: now })))
       return undefined;
     if (item.method === 'number') await queueTopUp(tx, item.kind, { id, userId }, now);
-    return id;
+    return { id };
   },
 
-  isFinal: async (db: Database, { transactionId: id, userId }: RechargeSale) =>
+  isFinal: async (db: Database, { lineId: id, userId }: RechargeSale) =>
     (await readLoad(db, { id, userId })).status !== 'pending',
 
-  withdraw: (tx: Database, { transactionId }: RechargeSale) =>
-    withdrawLoad(tx, transactionId, { status: 'pending' }),
+  withdraw: (tx: Database, { lineId }: RechargeSale) =>
+    withdrawLoad(tx, lineId, { status: 'pending' }),
 };
 
 export const fareCardProduct: Product<'fareCardRecharge'> = {

@@ -13,8 +13,8 @@ import type { AccountsContext } from './context.ts';
 import { readLoad } from './read-accounts.ts';
 
 const OUTBOXES = {
-  fareCard: defineOutbox('fare-card-top-ups'),
-  toll: defineOutbox('toll-top-ups'),
+  fareCard: defineOutbox('fare-card-top-ups', 'fareCardIssuer'),
+  toll: defineOutbox('toll-top-ups', 'tollOperator'),
 };
 
 type Arrival = Pick<Load, 'id' | 'kind' | 'amountFils'>;

@@ -1,5 +1,6 @@
 import { defineFeature } from '../../define-feature.ts';
 import { ownRows, rowsThrough } from '../../platform/database/owners.ts';
+import { summariseQueues } from './read-queue.ts';
 import { routes } from './routes.ts';
 
 export { decideCase, readNote, type Decision } from './decide-case.ts';
@@ -9,6 +10,7 @@ export { fileCase, recordStep } from './record-steps.ts';
 
 export const cases = defineFeature({
   routes: [routes],
+  overview: { queues: { roles: ['officer', 'administrator'], read: summariseQueues } },
   personalData: {
     case_steps: { rows: rowsThrough('case_id', 'cases'), withheld: ['staff_id'] },
     cases: { rows: ownRows, withheld: ['assignee_id'] },

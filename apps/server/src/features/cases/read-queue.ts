@@ -1,7 +1,14 @@
 import type { QueueFilter } from '@city/contract';
-import { MAX_QUEUE_COUNT, searchKey, type CaseKind, type QueueView } from '@city/domain';
+import {
+  CASE_KINDS,
+  MAX_QUEUE_COUNT,
+  searchKey,
+  type CaseKind,
+  type QueueView,
+} from '@city/domain';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
 import { toPage } from '../../platform/database/pages.ts';
@@ -99,3 +106,17 @@ const selectCounts = (db: Database, { kind, staffId }: Queue) => {
 
 export const countQueue = async (db: Database, queue: Queue) =>
   found(await selectCounts(db, queue).executeTakeFirst());
+
+export const summariseQueues = ({ db }: Context) =>
+  Array.fromAsync(CASE_KINDS, async (kind) => {
+    const summary = await db
+      .selectFrom('cases')
+      .select((eb) => [
+        eb.fn.countAll<number>().as('waiting'),
+        isoText(eb.fn.min<Date | null>('opened_at')).as('oldestAt'),
+      ])
+      .where('kind', '=', kind)
+      .where('closed_at', 'is', null)
+      .executeTakeFirstOrThrow();
+    return { kind, ...summary };
+  });

@@ -24,7 +24,7 @@
   { set text(lang: "ar"); par(write(sides.ar)) },
 )
 
-#let fact((label, value), size: 11pt) = {
+#let fact((label, value, ..), size: 11pt) = {
   text(size: 8.5pt, fill: muted, label)
   linebreak()
   text(size: size, weight: "bold", value)

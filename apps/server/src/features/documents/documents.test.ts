@@ -1,3 +1,5 @@
+import { addMinutes, dubaiTime } from '@city/domain';
+import { extension } from '../../../../../test/support/drivers.ts';
 import { getDocument, OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { expect, test } from 'vitest';
 import { fetchAs, readPdf } from '../../../../../test/support/documents.ts';
@@ -141,10 +143,10 @@ test('unpaid orders are not called receipts, and a refunded receipt says so', as
   await applicant.cancel(await applicant.apply('resident'));
   await city.pass(10);
   const receipts = await documentsOf(applicant, 'receipt');
-  expect(receipts).toMatchObject([{ revision: 'refunded' }]);
+  expect(receipts).toMatchObject([{ standing: { name: { en: 'Refunded' } } }]);
   expect(await readPdf(city, applicant, receipts[0])).toEqual({
     pageCount: 1,
-    text: expect.stringMatching(/AED 300.00.*Refunded in full/),
+    text: expect.stringMatching(/Refunded.*Returned .* AED 300.00 · C-\d+/),
   });
 });
 
@@ -153,4 +155,31 @@ test('another user’s receipt, and a mistyped one, are not found', async () => 
   const purchase = await driver.buy(driver.parking(30));
   for (const path of [purchase.id, `${purchase.id}/pdf`, 'nonsense/pdf'])
     expect((await fetchAs(city, stranger, `/v1/documents/receipt/${path}`)).status).toBe(404);
+});
+
+test('a parking receipt gives its own times, and after a correction what was covered too', async () => {
+  const driver = await newDriver(city);
+  const plate = { emirate: 'dubai', code: 'K', number: '77' };
+  const { id: vehicleId } = await driver.call('POST /v1/vehicles', { body: { plate } });
+  const session = await driver.park(60);
+  const params = { kind: 'receipt', id: (await driver.buy(extension(session, 30))).id };
+  const before = await driver.call('GET /v1/documents/:kind/:id', { params });
+  await driver.call('POST /v1/parking/sessions/:id/correct', {
+    params: session,
+    body: { vehicleId },
+  });
+
+  const { wording, revision } = await driver.call('GET /v1/documents/:kind/:id', { params });
+  expect(revision).not.toBe(before.revision);
+  expect(wording.en.facts).toEqual(
+    expect.arrayContaining([
+      ...before.wording.en.facts,
+      { label: 'Vehicle, as corrected', value: 'Dubai K 77', plate },
+    ]),
+  );
+  const times = `${dubaiTime(session.endsAt)} – ${dubaiTime(addMinutes(session.endsAt, 30))}`;
+  expect(await readPdf(city, driver, params)).toEqual({
+    pageCount: 1,
+    text: expect.stringMatching(`Dubai D 12345.*${times}.*Dubai K 77`),
+  });
 });

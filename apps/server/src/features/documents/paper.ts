@@ -1,5 +1,7 @@
 import { hash } from 'node:crypto';
-import { formats, hasExpired, localise, type Locale, type Standing } from '@city/domain';
+import type { DocumentSummary } from '@city/contract';
+import { formats, hasExpired, localise, type Fact, type Locale, type Standing } from '@city/domain';
+import type { Paper } from './parts.ts';
 import { paperTexts } from './texts.ts';
 
 const EXPIRED: Standing = { tone: 'bad', name: { en: 'Expired', ar: 'انتهت الصلاحية' } };
@@ -14,3 +16,15 @@ export function standingUntil(lastDay: string, now: Date): Standing {
   const name = localise((locale) => paperTexts[locale].validUntil(formats[locale].date(lastDay)));
   return { tone: 'good', name };
 }
+
+const spellOut = ([label, value, sign]: Fact) => ({ label, value, ...sign });
+
+/** For a screen, which says all that the PDF does. */
+export const toDocument = ({ summary, side, qrCode }: Paper): DocumentSummary => ({
+  ...summary,
+  qrCode,
+  wording: localise((locale) => {
+    const { headline, facts, notes } = side(locale);
+    return { headline: spellOut(headline), facts: facts.map(spellOut), notes };
+  }),
+});

@@ -25,7 +25,7 @@ export interface Holder {
 
 export interface DocumentParts {
   documents: Record<
-    Exclude<DocumentKind, 'receipt'>,
+    Exclude<DocumentKind, 'receipt' | 'creditNote'>,
     (db: Database, holder: Holder) => Promise<Paper[]>
   >;
 }

@@ -1,12 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import type { Localised, Standing } from '@city/domain';
 import { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
 import { toString as drawQrCode } from 'qrcode';
-import type { Side } from './parts.ts';
 
-export interface Page {
-  sides: Localised<Side & { issuer: string; title: string; standing: string }>;
-  tone: Standing['tone'];
+export interface Job {
+  template: keyof typeof templates;
+  page: object;
   qrCode?: string;
 }
 
@@ -18,15 +16,17 @@ const readFont = (weight: string) => {
   return readFile(new URL(import.meta.resolve(name)));
 };
 
-const template = await readFile(new URL('document.typ', import.meta.url), 'utf8');
+const readTemplate = (name: string) => readFile(new URL(`${name}.typ`, import.meta.url), 'utf8');
+
+const templates = { document: await readTemplate('document'), table: await readTemplate('table') };
 const fontBlobs = await Promise.all(['400Regular', '700Bold'].map(readFont));
 const compiler = NodeCompiler.create({ fontArgs: [{ fontBlobs }] });
 
 /** The page reaches the template as data, so nothing in it is read as markup. */
-export default async function typeset({ qrCode, ...page }: Page): Promise<Uint8Array> {
+export default async function typeset({ template, page, qrCode }: Job): Promise<Uint8Array> {
   const qrSvg = qrCode ? await drawQrCode(qrCode, { type: 'svg' }) : null;
   const inputs = { page: JSON.stringify({ ...page, qrSvg }) };
-  const pdf = compiler.pdf({ mainFileContent: template, inputs });
+  const pdf = compiler.pdf({ mainFileContent: templates[template], inputs });
   compiler.evictCache(CACHE_AGE);
   return pdf;
 }

@@ -1,12 +1,15 @@
 import { Id, type DocumentKey } from '@city/contract';
+import { sql } from 'kysely';
 import { Value } from 'typebox/value';
 import type { Context } from '../../platform/context.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
-import { listRecentReceipts, readPayment, type PaymentParts } from '../payments/index.ts';
+import { selectCreditNotes, selectReceipts, type PaymentParts } from '../payments/index.ts';
 import { readProfile } from '../profile/index.ts';
 import { refreshIfAged, type RegistryContext, type RegistryParts } from '../registry/index.ts';
+import { creditNotePaper } from './credit-note-paper.ts';
+import { toDocument } from './paper.ts';
 import type { DocumentParts, Holder, Paper } from './parts.ts';
-import { receiptPaper, receiptSummary } from './receipt-paper.ts';
+import { receiptPaper } from './receipt-paper.ts';
 
 export type DocumentsContext = RegistryContext & RegistryParts & DocumentParts & PaymentParts;
 
@@ -22,15 +25,20 @@ export async function listDocuments(context: DocumentsContext, userId: string) {
     refreshIfAged(context, userId),
     holderOf(context, userId),
   ]);
-  const [receipts, ...papers] = await Promise.all([
-    listRecentReceipts(db, userId, RECENT_RECEIPTS),
+  const [receipts, creditNotes, ...held] = await Promise.all([
+    selectReceipts(db, userId)
+      .where('receipt_ref', 'is not', null)
+      .limit(sql.lit(RECENT_RECEIPTS))
+      .execute(),
+    selectCreditNotes(db, userId).limit(sql.lit(RECENT_RECEIPTS)).execute(),
     ...Object.values(context.documents).map((list) => list(db, holder)),
   ]);
-  const documents = [
-    ...papers.flat().map(({ summary }) => summary),
-    ...receipts.map((payment) => receiptSummary(products, payment, holder.now)),
+  const papers = [
+    ...held.flat(),
+    ...receipts.map((receipt) => receiptPaper(products, receipt, holder.now)),
+    ...creditNotes.map((note) => creditNotePaper(products, note)),
   ];
-  return { documents, isStale: !isFresh };
+  return { documents: papers.map(toDocument), isStale: !isFresh };
 }
 
 export async function findPaper(
@@ -39,9 +47,15 @@ export async function findPaper(
   { kind, id }: DocumentKey,
 ): Promise<Paper> {
   const { db, clock, products } = context;
+  if ((kind === 'receipt' || kind === 'creditNote') && !Value.Check(Id, id))
+    throw new Refusal('notFound');
   if (kind === 'receipt') {
-    if (!Value.Check(Id, id)) throw new Refusal('notFound');
-    return receiptPaper(products, await readPayment(db, userId, id), clock.now());
+    const receipt = selectReceipts(db, userId).where('first.id', '=', id);
+    return receiptPaper(products, found(await receipt.executeTakeFirst()), clock.now());
+  }
+  if (kind === 'creditNote') {
+    const note = selectCreditNotes(db, userId).where('refunds.id', '=', id);
+    return creditNotePaper(products, found(await note.executeTakeFirst()));
   }
   await refreshIfAged(context, userId);
   const papers = await context.documents[kind](db, await holderOf(context, userId));

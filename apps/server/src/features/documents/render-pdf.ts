@@ -1,12 +1,13 @@
 import { extname } from 'node:path';
-import { localise, MINUTE_MS } from '@city/domain';
+import { localise, MINUTE_MS, type Locale } from '@city/domain';
 import { createThreadPool } from '../../platform/worker-thread-pool.ts';
 import type { Paper } from './parts.ts';
-import type { Page } from './pdf-thread.ts';
+import type { Job } from './pdf-thread.ts';
+import { refundFacts } from './receipt-paper.ts';
 import { paperTexts } from './texts.ts';
 
 /** Typst is synchronous. The release bundle has the thread's file beside it too, compiled. */
-const thread = createThreadPool<Page, Uint8Array>(
+const thread = createThreadPool<Job, Uint8Array>(
   new URL(`pdf-thread${extname(import.meta.url)}`, import.meta.url).href,
   10 * MINUTE_MS,
 );
@@ -15,9 +16,24 @@ export async function renderPdf({ summary, side, qrCode }: Paper): Promise<Buffe
   const { title, standing } = summary;
   const sides = localise((locale) => ({
     ...side(locale),
+    facts: [...side(locale).facts, ...refundFacts(summary, locale)],
     issuer: paperTexts[locale].issuer,
     title: title[locale],
     standing: standing.name[locale],
   }));
-  return Buffer.from(await thread.run({ sides, tone: standing.tone, qrCode }));
+  return Buffer.from(
+    await thread.run({ template: 'document', page: { sides, tone: standing.tone }, qrCode }),
+  );
+}
+
+interface Table extends Record<'title' | 'subtitle' | 'note', string> {
+  locale: Locale;
+  headings: string[];
+  rows: string[][];
+  totals: string[];
+}
+
+export async function renderTable(table: Table): Promise<Buffer> {
+  const page = { ...table, issuer: paperTexts[table.locale].issuer };
+  return Buffer.from(await thread.run({ template: 'table', page }));
 }

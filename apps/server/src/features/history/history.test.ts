@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-import { fetchAs } from '../../../../../test/support/documents.ts';
+import { fetchAs, readPdfAt } from '../../../../../test/support/documents.ts';
 import {
   cityForFile,
   extension,
@@ -15,13 +15,27 @@ const city = await cityForFile();
 
 /** Repeats a paid purchase at each of the moments. */
 async function repeat({ id }: { id: string }, moments: string[], changes = {}) {
-  const [row] = await city.db.selectFrom('transactions').selectAll().where('id', '=', id).execute();
-  const copies = moments.map((created_at) => {
-    const key = randomUUID();
-    const unique = { id: key, idempotency_key: key, gateway_ref: key, receipt_ref: key };
-    return { ...row, ...unique, ...changes, created_at };
-  });
-  await city.db.insertInto('transactions').values(copies).execute();
+  const read = (table) =>
+    city.db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
+  const [payment, line] = [await read('transactions'), await read('transaction_lines')];
+  const copies = moments.map((at) => ({ key: randomUUID(), at }));
+  const payments = copies.map(({ key, at }) => ({
+    ...payment,
+    id: key,
+    idempotency_key: key,
+    gateway_ref: null,
+    receipt_ref: key,
+    created_at: at,
+  }));
+  const lines = copies.map(({ key, at }) => ({
+    ...line,
+    ...changes,
+    id: key,
+    transaction_id: key,
+    dated_at: at,
+  }));
+  await city.db.insertInto('transactions').values(payments).execute();
+  await city.db.insertInto('transaction_lines').values(lines).execute();
 }
 
 test('every transaction is listed, and only what stayed paid is in the total', async () => {
@@ -89,8 +103,7 @@ test('a session has a receipt for each payment, for its owner alone', async () =
 test('the export is UTF-8 that Excel recognises, with plain numbers and no formula', async () => {
   const driver = await newDriver(city);
   const purchase = await driver.buy(driver.parking(90));
-  const item = { ...purchase.item, zone: { ...purchase.item.zone, id: '=1+1,"x"' } };
-  await repeat(purchase, ['2029-10-31T20:30:00Z'], { item });
+  await repeat(purchase, ['2029-10-31T20:30:00Z'], { zone_id: '=1+1,"x"' });
 
   const response = await fetchAs(city, driver, '/v1/history/export?month=2029-11&locale=ar');
   const csv = Buffer.from(await response.bytes()).toString();
@@ -102,11 +115,68 @@ test('the export is UTF-8 that Excel recognises, with plain numbers and no formu
       '00:30',
       expect.any(String),
       'رسوم وقوف',
-      expect.stringMatching(/^'=1\+1,"x" · دبي D 12345/),
+      expect.stringMatching(/^Z214 · دبي D 12345/),
       'مدفوعة',
       '6.00',
       '6.00',
       '0.29',
+      'دبي D 12345',
+      `'=1+1,"x"`,
+      '2030-01-07 09:24',
+      '2030-01-07 10:54',
     ],
   ]);
+});
+
+test('a vehicle’s history follows a correction, and is exported across months and pages', async () => {
+  const driver = await newDriver(city);
+  const plate = { emirate: 'sharjah', code: '', number: '77' };
+  const { id: vehicleId } = await driver.call('POST /v1/vehicles', { body: { plate } });
+  const moved = await driver.buy(driver.parking(60));
+  await driver.call('POST /v1/parking/sessions/:id/correct', {
+    params: { id: moved.deliveredId },
+    body: { vehicleId },
+  });
+  await driver.park(30);
+  const exported = '/v1/history/export?locale=en&plate=sharjah-77';
+
+  expect(await driver.call('GET /v1/history', { query: { plate: 'sharjah-77' } })).toMatchObject({
+    entries: [{ id: moved.id, correction: { en: 'Corrected to Sharjah 77' } }],
+    totalFils: 400,
+    plates: { length: 2 },
+  });
+
+  await repeat(moved, Array(1000).fill('2029-06-02T08:00:00Z'));
+  const csv = await fetchAs(city, driver, exported);
+  expect(csv.headers.get('content-disposition')).toContain(
+    'City-Transport-all-months-sharjah-77.csv',
+  );
+  expect(new Set((await csv.text()).trim().split('\n')).size).toBe(1002);
+  expect(await (await fetchAs(city, driver, `${exported}&format=pdf`)).json()).toMatchObject({
+    code: 'statementTooLong',
+  });
+  expect((await readPdfAt(city, driver, `${exported}&format=pdf&month=2030-01`)).text).toMatch(
+    new RegExp(`Jan 2030 · Sharjah 77.*${moved.receiptRef}.*Total AED 0.19 AED 4.00`),
+  );
+});
+
+test('what is ordered before midnight and paid after belongs to its invoice’s month', async () => {
+  await city.clock.advance(
+    (Date.parse('2030-01-31T23:58+04:00') - city.clock.now().getTime()) / 60_000,
+  );
+  const driver = await newDriver(city);
+  const purchase = await driver.order(await linkToll(driver));
+  await city.clock.advance(3);
+  await driver.pay(purchase);
+
+  const inMonth = (month) => driver.call('GET /v1/history', { query: { month } });
+  expect(await inMonth('2030-01')).toMatchObject({ entries: [], totalFils: 0 });
+  expect(await inMonth('2030-02')).toMatchObject({
+    entries: [{ datedAt: '2030-01-31T20:01:00.000Z' }],
+    totalFils: 5000,
+  });
+  const receipt = await driver.call('GET /v1/documents/:kind/:id', {
+    params: { kind: 'receipt', id: purchase.id },
+  });
+  expect(receipt.detail.en).toContain('1 Feb 2030');
 });

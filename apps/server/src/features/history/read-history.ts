@@ -1,35 +1,49 @@
 import type { HistoryEntry, HistoryPage, InputOf } from '@city/contract';
-import { dubaiMonth, localise, purchaseStage } from '@city/domain';
+import { dubaiMonth, localise, purchaseStage, type Locale } from '@city/domain';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../platform/context.ts';
 import { toPage } from '../../platform/database/pages.ts';
 import {
+  correctionsOf,
   listPaymentsFor,
+  platesPaidFor,
   selectFirstPaymentTime,
   selectMatching,
   selectTotal,
   summariseItem,
-  type ListedPayment,
+  type ListedLine,
   type PaymentParts,
+  type Products,
 } from '../payments/index.ts';
+import { texts } from './texts.ts';
 
 const PAGE_SIZE = 30;
 
 export type HistoryContext = Context & PaymentParts;
 
-function toEntry({ clock, products }: HistoryContext, payment: ListedPayment): HistoryEntry {
-  const { id, kind, item, amountFils, createdAt, receiptRef } = payment;
-  const summary = localise((locale) => summariseItem(products, item, locale));
+export function correctionText(products: Products, line: ListedLine, locale: Locale): string {
+  const values = correctionsOf(products, line, locale).map(([, value]) => value);
+  return values.length > 0 ? texts[locale].correctedTo(values.join(' · ')) : '';
+}
+
+function toEntry({ clock, products }: HistoryContext, line: ListedLine): HistoryEntry {
+  const { id, purchaseId, kind, amountFils, createdAt, datedAt, receiptRef, plate, refunds } = line;
+  const summary = localise((locale) => summariseItem(products, line, locale));
   return {
     id,
+    purchaseId,
     kind,
-    stage: purchaseStage(payment, clock.now()),
+    stage: purchaseStage(line, clock.now()),
     title: localise((locale) => summary[locale].title),
     detail: localise((locale) => summary[locale].detail),
+    correction: localise((locale) => correctionText(products, line, locale)),
     amountFils,
     createdAt,
+    datedAt,
     receiptRef,
+    plate,
+    refunds,
   };
 }
 
@@ -41,11 +55,14 @@ export async function readHistory(
 ): Promise<HistoryPage> {
   const { db, clock } = context;
   const month = asked.month ?? dubaiMonth(clock.now());
-  const { rows, totalFils, firstAt } = await db
+  const { rows, totalFils, firstAt, plates } = await db
     .selectNoFrom([
-      jsonArrayFrom(selectMatching(db, userId, asked).limit(sql.lit(PAGE_SIZE + 1))).as('rows'),
+      jsonArrayFrom(selectMatching(db, userId, asked, 'desc').limit(sql.lit(PAGE_SIZE + 1))).as(
+        'rows',
+      ),
       selectTotal(db, userId, { ...asked, month }).as('totalFils'),
       selectFirstPaymentTime(db, userId).as('firstAt'),
+      platesPaidFor(userId).as('plates'),
     ])
     .executeTakeFirstOrThrow();
 
@@ -56,6 +73,7 @@ export async function readHistory(
     month,
     totalFils: totalFils ?? 0,
     firstMonth: dubaiMonth(firstAt ?? clock.now()),
+    plates,
   };
 }
 

@@ -4,7 +4,7 @@ import { deliveryFeeFils, isAddress, readMobileNumber, renewalObstacle } from '@
 import type { Database } from '../../platform/database/connection.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { readFees } from '../fees/index.ts';
-import { selectOpenPurchases, type Product } from '../payments/index.ts';
+import { findPendingPurchaseId, type Product } from '../payments/index.ts';
 import type { RegistryContext } from '../registry/index.ts';
 import { describeRenewal } from './describe-renewal.ts';
 import { readFreshLicence, readLicence } from './licence-copy.ts';
@@ -18,10 +18,8 @@ async function requireFreshLicence(context: RegistryContext, userId: string): Pr
 
 async function checkNoneUnderWay(db: Database, userId: string, now: Date): Promise<void> {
   if (await findOpenRenewalId(db, userId)) throw new Refusal('renewalInProgress');
-  const unpaid = await selectOpenPurchases(db, { userId, now })
-    .where((eb) => eb.and({ kind: 'licence', status: 'pending' }))
-    .executeTakeFirst();
-  if (unpaid) throw new Refusal('paymentPending', { purchaseId: unpaid.id });
+  const purchaseId = await findPendingPurchaseId(db, { userId, now }, 'licence');
+  if (purchaseId) throw new Refusal('paymentPending', { purchaseId });
 }
 
 function offerFor(licence: Licence, now: Date) {
@@ -42,6 +40,7 @@ function checkDelivery(delivery: Delivery): void {
 export const renewalProduct: Product<'licenceRenewal'> = {
   kind: 'licence',
   service: 'renewLicence',
+  isIndivisible: true,
   describe: describeRenewal,
   beforePricing: requireFreshLicence,
 
@@ -68,13 +67,13 @@ export const renewalProduct: Product<'licenceRenewal'> = {
   hold: async () => {},
   release: async () => {},
 
-  async deliver(tx, { transactionId: id, userId }, now) {
+  async deliver(tx, { lineId: id, userId }, now) {
     await tx
       .insertInto('licence_renewals')
       .values({ id, user_id: userId, status: 'inProgress' })
       .execute();
     await renewalOutbox.enqueue(tx, { id, userId }, now);
-    return id;
+    return { id };
   },
 
   // It is on its way to the registry from the moment that it is paid for.

@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@city/domain';
 import { defineFeature } from '../../define-feature.ts';
 import { ownRows, rowsThrough } from '../../platform/database/owners.ts';
+import { countUnsent } from './count-unsent.ts';
 import { hasUnread } from './inbox.ts';
 import { readPushReceipts } from './read-push-receipts.ts';
 import { routes } from './routes.ts';
@@ -16,6 +17,7 @@ export const notifications = defineFeature({
     { name: 'send-mail', everyMs: 5 * SECOND_MS, run: sendMail },
     { name: 'read-push-receipts', everyMs: MINUTE_MS, run: readPushReceipts },
   ],
+  backlogs: [countUnsent],
   home: { hasUnread: { select: hasUnread } },
   personalData: {
     deliveries: { rows: rowsThrough('notification_id', 'notifications'), withheld: ['address'] },

@@ -11,7 +11,7 @@ import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/locks.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { listPaymentsFor } from '../payments/index.ts';
+import { correctSubject, listPaymentsFor } from '../payments/index.ts';
 import { selectPermitDays } from '../permits/index.ts';
 import { readVehicle } from '../vehicles/index.ts';
 import { readZoneTariff } from '../zones/index.ts';
@@ -54,7 +54,9 @@ export function correctSession(
       .set({ vehicle_id: vehicleId, zone_id: zoneId })
       .where('id', '=', id)
       .execute();
-    return readSession(tx, userId, id, now);
+    const corrected = await readSession(tx, userId, id, now);
+    await correctSubject(tx, id, corrected.plate, zoneId);
+    return corrected;
   });
 }
 

@@ -1,4 +1,4 @@
-import { defineTexts, formats, plateName, type Locale } from '@city/domain';
+import { defineTexts, formats, plateFact, zoneFact, type Locale } from '@city/domain';
 import { itemTexts, type ItemDescription } from '../payments/index.ts';
 import type { StaySale } from './stays.ts';
 
@@ -8,14 +8,16 @@ const titles = defineTexts({
 });
 
 export function describeStay(item: StaySale['item'], locale: Locale): ItemDescription {
-  const [t, { code, duration }] = [itemTexts[locale], formats[locale]];
+  const [t, { duration }] = [itemTexts[locale], formats[locale]];
   return {
     title: titles[locale][item.product],
     facts: [
-      [t.zone, code(item.zone.id)],
-      [t.vehicle, plateName(item.plate, locale)],
+      zoneFact(t.zone, item.zone.id, locale),
+      plateFact(t.vehicle, item.plate, locale),
       [t.duration, duration(item.durationMinutes)],
     ],
     particulars: [[t.place, item.zone.name[locale]]],
   };
 }
+
+export const subjectOfStay = ({ plate, zone }: StaySale['item']) => ({ plate, zoneId: zone.id });

@@ -5,7 +5,7 @@ import type { Product } from '../payments/index.ts';
 import { selectPermitDays } from '../permits/index.ts';
 import { recordPoints } from '../rewards/index.ts';
 import { readZoneTariff } from '../zones/index.ts';
-import { describeStay } from './describe-stay.ts';
+import { describeStay, subjectOfStay } from './describe-stay.ts';
 import { holdVehicle, releaseVehicle } from './purchase-statements.ts';
 import { readSession } from './read-sessions.ts';
 import { openSession, priceStay, withdrawStay } from './stays.ts';
@@ -15,6 +15,7 @@ export const extensionProduct: Product<'parkingExtension'> = {
   kind: 'parking',
   service: 'payForParking',
   describe: describeStay,
+  subjectOf: subjectOfStay,
   failureTitle: PARKING_FAILURE_TITLES.parkingExtension,
 
   async price(db, userId, { product, sessionId, durationMinutes }, now) {
@@ -39,12 +40,16 @@ export const extensionProduct: Product<'parkingExtension'> = {
     // The gap was not paid for, so it is neither charged nor shown as covered.
     if (session.status === 'expired') return openSession(tx, sale, now);
 
+    const covers = {
+      from: new Date(session.endsAt),
+      until: addMinutes(session.endsAt, sale.item.durationMinutes),
+    };
     await tx
       .updateTable('parking_sessions')
       .set({
         // The expiry job takes no user's lock, and may have marked the session since it was read.
         status: 'active',
-        ends_at: addMinutes(session.endsAt, sale.item.durationMinutes),
+        ends_at: covers.until,
         fee_fils: session.feeFils + sale.amountFils,
         points_earned: session.pointsEarned + sale.item.points,
       })
@@ -55,11 +60,11 @@ export const extensionProduct: Product<'parkingExtension'> = {
       .values({
         session_id: session.id,
         extended_at: now,
-        former_ends_at: new Date(session.endsAt),
+        former_ends_at: covers.from,
       })
       .execute();
     await recordPoints(tx, sale, sale.item.points, now);
-    return session.id;
+    return { id: session.id, covers };
   },
 
   hold: holdVehicle,

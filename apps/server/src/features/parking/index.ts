@@ -4,6 +4,7 @@ import { defineFeature } from '../../define-feature.ts';
 import { NOBODY, ownRows, rowsThrough } from '../../platform/database/owners.ts';
 import { homeList } from '../dashboard/index.ts';
 import { parkingAnswers } from './answers.ts';
+import { countParked } from './count-parked.ts';
 import { sessionCover } from './cover.ts';
 import { expireSessions } from './end-sessions.ts';
 import { extensionProduct } from './extension-product.ts';
@@ -27,6 +28,7 @@ export const parking = defineFeature({
   ],
   products: { parking: parkingProduct, parkingExtension: extensionProduct },
   home: { activeSessions: homeList(selectActiveSessions) },
+  overview: { parkedNow: { roles: ['inspector', 'finance', 'administrator'], read: countParked } },
   covers: [sessionCover],
   usesVehicle: [isVehicleParking],
   answers: parkingAnswers,

@@ -1,7 +1,7 @@
 import { normaliseCode, PARKING_FAILURE_TITLES } from '@city/domain';
 import { found, Refusal } from '../../platform/refusal.ts';
 import type { Product } from '../payments/index.ts';
-import { describeStay } from './describe-stay.ts';
+import { describeStay, subjectOfStay } from './describe-stay.ts';
 import { holdVehicle, releaseVehicle, selectPriceFacts } from './purchase-statements.ts';
 import { openSession, priceStay, withdrawStay } from './stays.ts';
 import { refuseIfInUse } from './vehicle-holds.ts';
@@ -10,6 +10,7 @@ export const parkingProduct: Product<'parking'> = {
   kind: 'parking',
   service: 'payForParking',
   describe: describeStay,
+  subjectOf: subjectOfStay,
   failureTitle: PARKING_FAILURE_TITLES.parking,
 
   async price(db, userId, order, now) {

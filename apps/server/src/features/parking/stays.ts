@@ -69,21 +69,22 @@ export function priceStay<Stay extends { zone: ZoneSummary; durationMinutes: num
 }
 
 /** The full time runs from the confirmation, however late that comes. */
-export async function openSession(tx: Database, sale: StaySale, now: Date): Promise<string> {
+export async function openSession(tx: Database, sale: StaySale, now: Date) {
   const { userId, item, amountFils } = sale;
   const id = randomUUIDv7();
+  const covers = { from: now, until: addMinutes(now, item.durationMinutes) };
   await insertSession(tx, {
     id,
     user_id: userId,
     vehicle_id: item.vehicleId,
     zone_id: item.zone.id,
     starts_at: now,
-    ends_at: addMinutes(now, item.durationMinutes),
+    ends_at: covers.until,
     fee_fils: amountFils,
     points_earned: item.points,
   });
   await recordPoints(tx, sale, item.points, now);
-  return id;
+  return { id, covers };
 }
 
 /** Takes back the refunded fee and as much of its time as is still to come. The past stays covered. */

@@ -1,17 +1,15 @@
-import type { Purchase } from '@city/contract';
 import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/locks.ts';
 import type { OwnedKey } from '../../platform/database/owners.ts';
-import type { PaymentParts } from './parts.ts';
-import { readPurchase } from './records/read-purchases.ts';
+import { readLine } from './records/lines.ts';
 import { refundUndeliverable } from './refunds/refund-for-feature.ts';
 
 type Unconfirmed = { state: 'waiting' | 'refused' };
 
 /** How an outside system takes something that was paid for. Sending again only asks how it stands. */
 interface Steps<Answer> {
-  send(purchase: Purchase): Promise<Answer>;
+  send(line: Awaited<ReturnType<typeof readLine>>): Promise<Answer>;
   /** Has it refused for good, unless that is too late. */
   void(): Promise<Answer>;
   confirm(tx: Database, answer: Exclude<Answer, Unconfirmed>, now: Date): Promise<void>;
@@ -21,13 +19,13 @@ interface Steps<Answer> {
 
 /** One try, for an outbox. A refusal is refunded, and what was refunded meanwhile is voided. */
 export async function deliverPurchase<Answer extends { state: string }>(
-  context: Context & PaymentParts,
+  context: Context,
   key: OwnedKey,
   steps: Steps<Answer>,
 ): Promise<boolean> {
   const { db, clock } = context;
-  const purchase = await readPurchase(context, key.userId, key.id);
-  const answer = await (purchase.refundReason ? steps.void() : steps.send(purchase));
+  const line = await readLine(db, key);
+  const answer = await (line.refundReason ? steps.void() : steps.send(line));
   if (answer.state === 'waiting') return false;
 
   if (answer.state === 'refused') await refundUndeliverable(context, key, steps.takeBack);

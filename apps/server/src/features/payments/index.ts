@@ -1,4 +1,4 @@
-import { DAY_MS } from '@city/domain';
+import { MINUTE_MS } from '@city/domain';
 import { sql } from 'kysely';
 import { defineFeature } from '../../define-feature.ts';
 import { NOBODY, ownRows } from '../../platform/database/owners.ts';
@@ -10,38 +10,50 @@ import {
   selectUnsettled,
   toPurchase,
 } from './records/read-purchases.ts';
-import { refunds } from './refunds/refund.ts';
 import { refundCommand } from './refunds/refund-command.ts';
-import { reconcile } from './review/reconcile.ts';
+import { refunds } from './refunds/send-refunds.ts';
+import { restoreCommand } from './restore-command.ts';
+import { reconcile, reconciliationLag } from './review/reconcile.ts';
 import { routes } from './routes.ts';
 import { POLL_MS, pollPayments } from './settlement/poll-payments.ts';
 import { stuckPayments } from './settlement/stuck-payments.ts';
 
 export { deliverPurchase } from './deliver-purchase.ts';
 export type { ItemDescription, PaymentParts, Product, Products, Sale } from './parts.ts';
-export { describeItem, itemTexts, summariseItem } from './records/describe-item.ts';
 export {
+  correctionsOf,
+  describeItem,
+  itemTexts,
+  periodText,
+  summariseItem,
+} from './records/describe-item.ts';
+export { readBankTotals, selectCredited, selectInvoiced } from './records/ledger.ts';
+export { correctSubject, heldByLine, isRefunded, paymentFacts } from './records/lines.ts';
+export {
+  leftOfLineColumns,
   listPaymentsFor,
-  listRecentReceipts,
-  paymentFacts,
-  readPayment,
+  platesPaidFor,
   selectFirstPaymentTime,
   selectMatching,
+  selectReceipts,
   selectTotal,
-  type ListedPayment,
+  type ListedLine,
+  type Receipt,
 } from './records/read-payments.ts';
-export { isRefunded, selectOpenPurchases } from './records/read-purchases.ts';
+export { findPendingPurchaseId } from './records/read-purchases.ts';
+export { selectCreditNotes, type CreditNote } from './records/read-refunds.ts';
 export { refundUndeliverable, refundWithdrawn } from './refunds/refund-for-feature.ts';
+export type { Supplier } from './settlement/invoicing.ts';
 
 export const payments = defineFeature({
   routes: [routes],
   schedules: [
     { name: 'poll-payments', everyMs: POLL_MS, run: pollPayments },
-    { name: 'reconcile-payments', everyMs: DAY_MS, run: reconcile },
+    { name: 'reconcile-payments', everyMs: 10 * MINUTE_MS, run: reconcile },
   ],
   deliveries: [refunds],
-  gauges: [stuckPayments],
-  commands: [refundCommand],
+  gauges: [stuckPayments, reconciliationLag],
+  commands: [refundCommand, restoreCommand],
   home: {
     openPurchases: homeList(selectOpenPurchases, toPurchase),
     failedPurchases: homeList(selectFailedPurchases, toPurchase),
@@ -51,12 +63,17 @@ export const payments = defineFeature({
   personalData: {
     closed_purchase_keys: { rows: ownRows },
     saved_cards: { rows: ownRows, withheld: ['encrypted_card', 'fingerprint'] },
+    refunds: { rows: ownRows, onDeletion: () => sql`user_id = ${NOBODY}` },
+    transaction_lines: {
+      rows: ownRows,
+      onDeletion: () => sql`user_id = ${NOBODY}, "order" = null, item = null, delivered_id = null,
+        plate = null, zone_id = null, covered_from = null, covered_until = null`,
+    },
     transactions: {
       rows: ownRows,
       withheld: ['pay_url'],
-      onDeletion: () => sql`user_id = ${NOBODY}, idempotency_key = id, delivered_id = null,
-      "order" = null, item = null,
-      saved_card_id = null, saves_card = false, pay_url = null, is_refund_acknowledged = true, is_failure_unseen = false`,
+      onDeletion: () =>
+        sql`user_id = ${NOBODY}, idempotency_key = id, saved_card_id = null, saves_card = false, pay_url = null, is_refund_acknowledged = true, is_failure_unseen = false`,
     },
   },
 });

@@ -1,17 +1,24 @@
 import type { ItemOf, OrderOf, ProductName, Quote } from '@city/contract';
-import type { Fact, Locale, Localised, ServiceKey, TransactionKind } from '@city/domain';
+import type { Fact, Locale, Localised, Plate, ServiceKey, TransactionKind } from '@city/domain';
 import type { Registry } from '../../integrations/registry/index.ts';
 import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
 
-/** A Transaction as the feature that sells the product sees it. */
+/** A line of a Transaction, as the feature that sells the product sees it. */
 export interface Sale<Name extends ProductName = ProductName> {
+  lineId: string;
   transactionId: string;
   userId: string;
   order: OrderOf<Name>;
   item: ItemOf<Name>;
   amountFils: number;
   heldUntil: Date;
+}
+
+export interface Delivery {
+  /** Of what was bought. */
+  id: string;
+  covers?: { from: Date; until: Date };
 }
 
 /** What was bought: the facts that tell it from others, and those that only its receipt gives. */
@@ -23,7 +30,7 @@ export interface ItemDescription {
 
 /**
  * How a feature sells something. From `price` on, a step may run inside the user's transaction, and
- * so may call no outside service: `deliver` puts the Transaction's id in an outbox for that.
+ * so may call no outside service: `deliver` puts the line's id in an outbox for that.
  */
 export interface Product<Name extends ProductName = ProductName> {
   kind: TransactionKind;
@@ -31,6 +38,10 @@ export interface Product<Name extends ProductName = ProductName> {
   service: ServiceKey;
   /** What a failed payment means for the buyer, where that matters more than the failure. */
   failureTitle?: Localised;
+  /** An outside system takes it, so it is refunded whole or not at all. */
+  isIndivisible?: true;
+  /** The vehicle and the zone under which History and the books file it. */
+  subjectOf?(item: ItemOf<Name>): { plate: Plate; zoneId?: string };
   describe(item: ItemOf<Name>, locale: Locale): ItemDescription;
   /** Fetches what the registry says of the terms. */
   beforePricing?: (context: Context & { registry: Registry }, userId: string) => Promise<void>;
@@ -45,8 +56,8 @@ export interface Product<Name extends ProductName = ProductName> {
   hold(tx: Database, sale: Sale<Name>, now: Date): Promise<void>;
   /** Ends the hold. It is called once, whatever the outcome, and after any delivery. */
   release(tx: Database, sale: Sale<Name>): Promise<void>;
-  /** Resolves to the id of what was bought, or to undefined when it can no longer be had. */
-  deliver(tx: Database, sale: Sale<Name>, now: Date): Promise<string | undefined>;
+  /** Resolves to undefined when it can no longer be had. */
+  deliver(tx: Database, sale: Sale<Name>, now: Date): Promise<Delivery | undefined>;
   /** Whether a delivery is past taking back: used up, or done or in doubt at an outside system. */
   isFinal?(db: Database, sale: Sale<Name>, now: Date): Promise<boolean>;
   /** Takes a delivery back for a refund. False, changing nothing, if it has just become final. */

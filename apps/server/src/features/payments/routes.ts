@@ -4,12 +4,13 @@ import { found } from '../../platform/refusal.ts';
 import { removeSavedCard } from './cards/remove-saved-card.ts';
 import { listSavedCards } from './cards/saved-cards.ts';
 import type { PaymentsContext } from './context.ts';
-import { productOf } from './parts.ts';
 import { acknowledge } from './purchases/acknowledge.ts';
 import { beginPurchase } from './purchases/begin-purchase.ts';
 import { cancelPurchase } from './purchases/cancel-purchase.ts';
 import { findOutcome } from './purchases/find-outcome.ts';
+import { quote } from './purchases/price-orders.ts';
 import { readPurchase } from './records/read-purchases.ts';
+import { listRefundsInDoubt, resendRefund } from './review/refunds-in-doubt.ts';
 import {
   listOverdue,
   lookUp,
@@ -17,22 +18,22 @@ import {
   refundAsStaff,
 } from './review/review-payments.ts';
 import { handleWebhook } from './settlement/handle-webhook.ts';
+import { pollForBuyer } from './settlement/poll-payments.ts';
 import { settleOrLeaveToPoller } from './settlement/settle.ts';
 import { findTransaction } from './transaction.ts';
 
 export function routes(context: PaymentsContext): Partial<Routes> {
-  const { db, clock, products } = context;
+  const { db } = context;
   return {
-    'POST /v1/quotes': async ({ userId, body: { order } }) => {
-      const product = productOf(products, order);
-      await product.beforePricing?.(context, userId);
-      return product.price(db, userId, order, clock.now());
-    },
+    'POST /v1/quotes': ({ userId, body }) => quote(context, userId, body),
     'POST /v1/purchases': ({ userId, body }) => beginPurchase(context, userId, body),
     'POST /v1/purchases/outcome': async ({ userId, body }) => ({
       purchase: await findOutcome(context, userId, body.idempotencyKey),
     }),
-    'GET /v1/purchases/:id': ({ userId, params }) => readPurchase(context, userId, params.id),
+    'GET /v1/purchases/:id': async ({ userId, params: { id } }) => {
+      await pollForBuyer(context, { userId, id });
+      return readPurchase(context, userId, id);
+    },
     'POST /v1/purchases/:id/cancel': ({ userId, params }) =>
       cancelPurchase(context, userId, params.id),
     'POST /v1/purchases/:id/acknowledge': ({ userId, params }) =>
@@ -54,6 +55,9 @@ export function routes(context: PaymentsContext): Partial<Routes> {
     'GET /v1/staff/payments/overdue': () => listOverdue(context),
     'GET /v1/staff/payments/reconciliation': () => readReconciliation(context),
     'POST /v1/staff/payments/:id/refund': ({ staffId, params, body }) =>
-      refundAsStaff(context, staffId, params.id, body.reason),
+      refundAsStaff(context, staffId, params.id, body),
+    'GET /v1/staff/refunds/in-doubt': () => listRefundsInDoubt(context),
+    'POST /v1/staff/refunds/:id/resend': ({ staffId, params, body }) =>
+      resendRefund(context, staffId, params.id, body.reason),
   };
 }

@@ -1,13 +1,21 @@
-import { normaliseCode } from '@city/domain';
-import type { Selectable } from 'kysely';
+import {
+  formats,
+  normaliseCode,
+  TRANSACTION_KIND_NAMES,
+  type FeeKey,
+  type Locale,
+} from '@city/domain';
+import { sql, type Selectable } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { compileOnce, type Params } from '../../platform/database/compile-once.ts';
 import type { Database, Tables } from '../../platform/database/connection.ts';
 import type { Operand } from '../../platform/database/expressions.ts';
 import { inUserTransaction } from '../../platform/database/locks.ts';
 import { found } from '../../platform/refusal.ts';
+import { valueOfFee } from '../fees/index.ts';
 import type { PaymentsContext } from './context.ts';
-import { productOf, type Product, type Products, type Sale } from './parts.ts';
-import { receiptColumns, type NewReceipt } from './settlement/issue-receipt.ts';
+import { productOf, type Product, type Sale } from './parts.ts';
+import { nextReceiptRef } from './settlement/invoicing.ts';
 
 export type TransactionRow = Selectable<Tables['transactions']>;
 
@@ -15,17 +23,15 @@ export type TransactionRow = Selectable<Tables['transactions']>;
 export const WORKING_COLUMNS = [
   'id',
   'user_id',
-  'kind',
-  'order',
-  'item',
   'amount_fils',
   'currency',
   'status',
   'refund_reason',
   'saves_card',
   'gateway_ref',
-  'delivered_id',
+  'pay_url',
   'receipt_ref',
+  'paid_at',
   'created_at',
   'held_until',
   'is_released',
@@ -41,89 +47,113 @@ export const selectTransactionBy = (db: Database, key: TransactionKey) =>
 export const findTransaction = (db: Database, key: TransactionKey) =>
   selectTransactionBy(db, key).selectAll().executeTakeFirst();
 
+const linesOfTransaction = (db: Database) =>
+  jsonArrayFrom(
+    db
+      .selectFrom('transaction_lines')
+      .select(['id', 'kind', 'order', 'item', 'amount_fils', 'delivered_id', 'refund_reason'])
+      .where('transaction_id', '=', sql<string>`transactions.id`)
+      .orderBy('position'),
+  ).as('lines');
+
 const lockTransaction = compileOnce((db, key: Params<{ id: string; user_id: string }>) =>
-  selectTransactionBy(db, key).select(WORKING_COLUMNS).forUpdate(),
+  selectTransactionBy(db, key).select(WORKING_COLUMNS).select(linesOfTransaction(db)).forUpdate(),
 );
 
+type NewOrder = Pick<TransactionRow, 'id' | 'gateway_ref' | 'pay_url'> & {
+  replaces: string | null;
+};
+
 /** Gives no row if another order was stored first, or the hold has been released. */
-export const storeOrder = compileOnce(
-  (db, { id, ...order }: Params<Pick<TransactionRow, 'id' | 'gateway_ref' | 'pay_url'>>) =>
-    db
-      .updateTable('transactions')
-      .set(order)
-      .where('id', '=', id)
-      .where('gateway_ref', 'is', null)
-      .where('is_released', '=', false)
-      .returning('id'),
+export const storeOrder = compileOnce((db, { id, replaces, ...order }: Params<NewOrder>) =>
+  db
+    .updateTable('transactions')
+    .set(order)
+    .where('id', '=', id)
+    .where('gateway_ref', 'is not distinct from', replaces)
+    .where('is_released', '=', false)
+    .returning('id'),
 );
 
 export const readReceiptRef = (typed: string) => normaliseCode(typed).replace(/^R?/, 'R-');
-
-export function saleOf(transaction: Transaction & Pick<Sale, 'order' | 'item'>): Sale {
-  return {
-    transactionId: transaction.id,
-    userId: transaction.user_id,
-    order: transaction.order,
-    item: transaction.item,
-    amountFils: transaction.amount_fils,
-    heldUntil: transaction.held_until,
-  };
-}
-
-export function soldIn(transaction: Transaction, products: Products): Locked['sold'] {
-  const { order, item } = transaction;
-  if (!order || !item) return undefined;
-  return { product: productOf(products, order), sale: saleOf({ ...transaction, order, item }) };
-}
 
 /** Whether money that arrived now would still buy the product. */
 export const isHeld = (transaction: Transaction, now: Date) =>
   !transaction.is_released && now < transaction.held_until;
 
-type Changes = Partial<Omit<TransactionRow, 'id'> & NewReceipt>;
+type Changes = Partial<Omit<TransactionRow, 'id'>>;
 
+/** The change that names the supplier makes it a receipt, and so numbers it. */
 const updateTransaction = compileOnce(
-  (db, { id, vatKey, ...changes }: Params<Changes & Pick<Transaction, 'id'>>) =>
+  (db, { id, ...changes }: Params<Changes & Pick<Transaction, 'id'>>) =>
     db
       .updateTable('transactions')
-      .set({ ...changes, ...(vatKey && receiptColumns(vatKey)) })
+      .set({ ...changes, ...(changes.supplier && { receipt_ref: nextReceiptRef }) })
       .where('id', '=', id),
 );
+
+type InvoicedLine = Pick<
+  Tables['transaction_lines'],
+  'id' | 'dated_at' | 'delivered_id' | 'covered_from' | 'covered_until'
+>;
+
+export const invoiceLine = compileOnce(
+  (db, { id, vatKey, ...line }: Params<InvoicedLine & { vatKey: FeeKey }>) =>
+    db
+      .updateTable('transaction_lines')
+      .set({ ...line, vat_percent: valueOfFee(vatKey) })
+      .where('id', '=', id),
+);
+
+export interface Line extends Pick<
+  Tables['transaction_lines'],
+  'id' | 'kind' | 'amount_fils' | 'delivered_id' | 'refund_reason'
+> {
+  /** Undefined once the payer's account is deleted. Nothing is held or owned by then. */
+  sold: { product: Product; sale: Sale } | undefined;
+}
 
 /** A Transaction under its row lock, with all that a change to it needs. */
 export interface Locked {
   tx: Database;
   now: Date;
   transaction: Transaction;
-  /** Undefined once the payer's account is deleted. Nothing is held or owned by then. */
-  sold: { product: Product; sale: Sale } | undefined;
+  lines: Line[];
   update: (changes: Changes) => Promise<void>;
 }
 
-type LockContext = Pick<PaymentsContext, 'db' | 'clock' | 'products'>;
+export type LockContext = Pick<PaymentsContext, 'db' | 'clock' | 'products'>;
+type LockKey = Pick<Transaction, 'id' | 'user_id'>;
 
-/** For a row that `tx` has locked, after its user. */
-export const asLocked = (
+/** For a `tx` that already holds the user's lock. */
+export async function lock(
   { clock, products }: LockContext,
   tx: Database,
-  transaction: Transaction,
-): Locked => ({
-  tx,
-  now: clock.now(),
-  transaction,
-  sold: soldIn(transaction, products),
-  async update(changes) {
-    await updateTransaction(tx, { ...changes, id: transaction.id });
-  },
-});
-
-export function withLock<T>(
-  context: LockContext,
-  { id, user_id }: Pick<Transaction, 'id' | 'user_id'>,
-  change: (locked: Locked) => Promise<T>,
-): Promise<T> {
-  return inUserTransaction(context.db, user_id, async (tx) => {
-    const [transaction] = await lockTransaction(tx, { id, user_id });
-    return change(asLocked(context, tx, found(transaction)));
-  });
+  { id, user_id }: LockKey,
+): Promise<Locked> {
+  const { lines, ...transaction } = found((await lockTransaction(tx, { id, user_id }))[0]);
+  const shared = { transactionId: id, userId: user_id, heldUntil: transaction.held_until };
+  return {
+    tx,
+    now: clock.now(),
+    transaction,
+    lines: lines.map(({ order, item, ...line }) => {
+      if (!order || !item) return { ...line, sold: undefined };
+      const sale = { ...shared, lineId: line.id, order, item, amountFils: line.amount_fils };
+      return { ...line, sold: { product: productOf(products, order), sale } };
+    }),
+    async update(changes) {
+      await updateTransaction(tx, { ...changes, id });
+    },
+  };
 }
+
+export const withLock = <T>(
+  context: LockContext,
+  key: LockKey,
+  change: (locked: Locked) => Promise<T>,
+) => inUserTransaction(context.db, key.user_id, async (tx) => change(await lock(context, tx, key)));
+
+/** "Parking", or "Parking, Salik recharge". */
+export const kindsText = (lines: Pick<Line, 'kind'>[], locale: Locale) =>
+  formats[locale].list([...new Set(lines.map(({ kind }) => TRANSACTION_KIND_NAMES[kind][locale]))]);

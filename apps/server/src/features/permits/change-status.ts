@@ -57,8 +57,8 @@ export async function dropNewsOfRenewed(
 export async function refundFee(tx: Database, id: string, now: Date): Promise<void> {
   const permit = await tx
     .selectFrom('permits')
-    .select('transaction_id')
+    .select('line_id')
     .where('id', '=', id)
     .executeTakeFirst();
-  if (permit?.transaction_id) await refundWithdrawn(tx, permit.transaction_id, now);
+  if (permit?.line_id) await refundWithdrawn(tx, permit.line_id, now);
 }

@@ -9,6 +9,7 @@ import type { OwnedKey } from '../../platform/database/owners.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { hasCase } from '../cases/index.ts';
 import { attachFiles } from '../files/index.ts';
+import { heldByLine } from '../payments/index.ts';
 import { hasNationalId } from '../profile/index.ts';
 import { readVehicle } from '../vehicles/index.ts';
 import { readZoneTariff } from '../zones/index.ts';
@@ -24,8 +25,8 @@ const listDrafts = (db: Database, userId: string) =>
 export async function findOpenDraft(db: Database, { userId, id }: OwnedKey, now: Date) {
   const draft = await selectOwn(db, userId).where('id', '=', id).executeTakeFirst();
   if (draft && draft.status !== 'draft') throw new Refusal('permitAlreadySubmitted');
-  if (draft?.transaction_id && draft.held_until && now < draft.held_until)
-    throw new Refusal('paymentPending', { purchaseId: draft.transaction_id });
+  if (draft?.line_id && draft.held_until && now < draft.held_until)
+    throw await heldByLine(db, { userId, id: draft.line_id });
   return draft;
 }
 

@@ -6,6 +6,7 @@ import {
   localise,
   PERMIT_NAMES,
   permitStatus,
+  plateFact,
   plateName,
   type Standing,
 } from '@city/domain';
@@ -61,7 +62,7 @@ function permitPapers(permit: PermitSummary, { name, now }: Holder): Paper[] {
     side(locale) {
       const [t, { code, date }] = [{ ...paperTexts[locale], ...texts[locale] }, formats[locale]];
       return {
-        headline: [t.plate, plateName(plate, locale)],
+        headline: plateFact(t.plate, plate, locale),
         facts: [
           [t.reference, code(reference)],
           [t.holder, name[locale]],

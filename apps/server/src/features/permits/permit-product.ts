@@ -1,4 +1,4 @@
-import { formats, isPermitOver, PERMIT_NAMES, plateName } from '@city/domain';
+import { formats, isPermitOver, PERMIT_NAMES, plateFact, zoneFact } from '@city/domain';
 import { itemTexts, type Product } from '../payments/index.ts';
 import { endPermit } from './cancel-permit.ts';
 import { readPermit } from './read-permits.ts';
@@ -9,13 +9,14 @@ export const permitProduct: Product<'permit'> = {
   kind: 'permit',
   service: 'applyForPermit',
 
+  subjectOf: ({ plate, zone }) => ({ plate, zoneId: zone.id }),
   describe({ type, zone, plate, termMonths }, locale) {
-    const [t, { code, months }] = [itemTexts[locale], formats[locale]];
+    const [t, { months }] = [itemTexts[locale], formats[locale]];
     return {
       title: PERMIT_NAMES[type][locale],
       facts: [
-        [t.zone, code(zone.id)],
-        [t.vehicle, plateName(plate, locale)],
+        zoneFact(t.zone, zone.id, locale),
+        plateFact(t.vehicle, plate, locale),
         [t.duration, months(termMonths)],
       ],
     };
@@ -23,25 +24,25 @@ export const permitProduct: Product<'permit'> = {
 
   price: (db, userId, { permitId }, now) => priceDraft(db, { userId, id: permitId }, now),
 
-  async hold(tx, { order, transactionId, heldUntil }) {
+  async hold(tx, { order, lineId, heldUntil }) {
     await tx
       .updateTable('permits')
-      .set({ transaction_id: transactionId, held_until: heldUntil })
+      .set({ line_id: lineId, held_until: heldUntil })
       .where('id', '=', order.permitId)
       .execute();
   },
 
-  async release(tx, { order, transactionId }) {
+  async release(tx, { order, lineId }) {
     await tx
       .updateTable('permits')
       .set({ held_until: null })
-      .where((eb) => eb.and({ id: order.permitId, transaction_id: transactionId }))
+      .where((eb) => eb.and({ id: order.permitId, line_id: lineId }))
       .execute();
   },
 
   async deliver(tx, { userId, order, item }, now) {
     await submitDraft(tx, { userId, id: order.permitId }, item, now);
-    return order.permitId;
+    return { id: order.permitId };
   },
 
   async withdraw(tx, { userId }, id, now) {

@@ -71,7 +71,7 @@ const selectPermit = (db: Database, { userId, id, now }: OwnedKey & { now: Date 
         eb
           .selectFrom(paymentFacts(db))
           .select(['amountFils', 'state'])
-          .whereRef('payment.id', '=', 'transaction_id')
+          .whereRef('payment.id', '=', 'line_id')
           .where('deliveredId', 'is not', null),
       ).as('fee'),
       attachmentsOf(db, eb.ref('permits.id')).as('documents'),

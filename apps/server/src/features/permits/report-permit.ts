@@ -4,7 +4,7 @@ import { readNationalId } from '../profile/index.ts';
 import { plateOfVehicle } from '../vehicles/index.ts';
 import type { PermitsContext } from './context.ts';
 
-export const permitOutbox = defineOutbox('permit-reports');
+export const permitOutbox = defineOutbox('permit-reports', 'permitOffice');
 
 /** Sends the permit as it is by now, so a late retry never reports an old status. */
 export const permitReports = permitOutbox.deliverBy(

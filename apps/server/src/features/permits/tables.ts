@@ -14,7 +14,7 @@ declare module '../../platform/database/connection.ts' {
       copied_from_id: string | null;
       renews_id: string | null;
       term_months: number | null;
-      transaction_id: string | null;
+      line_id: string | null;
       held_until: Date | null;
       valid_from: string | null;
       valid_to: string | null;

@@ -82,7 +82,7 @@ describe('someone who has used every service', async () => {
 
     expect(profile).toMatchObject({ id, nationalId });
     const empty = Object.keys(records).filter((table) => records[table].length === 0);
-    expect(empty).toEqual(['deliveries', 'outbox', 'parking_holds']);
+    expect(empty).toEqual(['deliveries', 'refunds', 'outbox', 'parking_holds']);
     expect(JSON.stringify(records)).toContain('Jasmine Lane');
     expect(JSON.stringify(records)).not.toMatch(/_hash|encrypted_|PushToken|staff_id/);
     expect(JSON.stringify(records)).not.toContain(stranger.profile.id);
@@ -256,7 +256,8 @@ describe('deletion', () => {
     await city.pass(30);
     await deleteAccount(driver);
 
-    await connectNGenius(city.settings).refund((await findPayment(id))[0].gatewayRef);
+    const [{ gatewayRef }] = await findPayment(id);
+    await (await connectNGenius(city.settings).readForRefund(gatewayRef)).reverse();
     await fetch(`${city.apiUrl}/v1/purchases/${id}/return`, { redirect: 'manual' });
     expect(await findPayment(id)).toMatchObject([{ stage: 'refunded' }]);
   });

@@ -9,7 +9,7 @@ import { paymentFacts, type Sale } from '../payments/index.ts';
 
 const PAGE_SIZE = 30;
 
-type Payment = Pick<Sale, 'userId' | 'transactionId'>;
+type Payment = Pick<Sale, 'userId' | 'lineId'>;
 
 export const pointsOf = ({ userId }: Owner) =>
   sql<number>`coalesce((select total from reward_entries where user_id = ${userId} order by id desc limit 1), 0)`;
@@ -17,7 +17,7 @@ export const pointsOf = ({ userId }: Owner) =>
 /** Points below zero are taken back. */
 export async function recordPoints(
   tx: Database,
-  { userId, transactionId }: Payment,
+  { userId, lineId }: Payment,
   points: number,
   at: Date,
 ): Promise<void> {
@@ -25,14 +25,14 @@ export async function recordPoints(
   const total = sql<number>`${pointsOf({ userId })} + ${points}`;
   await tx
     .insertInto('reward_entries')
-    .values({ user_id: userId, transaction_id: transactionId, points, total, at })
+    .values({ user_id: userId, line_id: lineId, points, total, at })
     .execute();
 }
 
 const selectLedger = (db: Database, params: { userId: string; before: number }) => {
   const page = db
     .selectFrom('reward_entries as entry')
-    .innerJoin(paymentFacts(db), 'payment.id', 'transaction_id')
+    .innerJoin(paymentFacts(db), 'payment.id', 'line_id')
     .select((eb) => [
       sql<string>`entry.id::text`.as('id'),
       'points',

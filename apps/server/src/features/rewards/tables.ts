@@ -5,7 +5,7 @@ declare module '../../platform/database/connection.ts' {
     reward_entries: {
       id: Generated<number>;
       user_id: string;
-      transaction_id: string;
+      line_id: string;
       points: number;
       total: number;
       at: Date;

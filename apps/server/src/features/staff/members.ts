@@ -86,3 +86,8 @@ export function changeRole(
     return { ...member, roles };
   });
 }
+
+export async function readRoles(db: Database, id: string): Promise<StaffRole[]> {
+  return found(await db.selectFrom('staff').select('roles').where('id', '=', id).executeTakeFirst())
+    .roles;
+}

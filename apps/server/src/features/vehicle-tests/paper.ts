@@ -6,6 +6,7 @@ import {
   formatPassCode,
   formats,
   localise,
+  plateFact,
   plateName,
 } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
@@ -50,7 +51,7 @@ function passPaper(pass: BookingSummary & { qrCode: string }): Paper {
         formats[locale],
       ];
       return {
-        headline: [t.plate, plateName(plate, locale)],
+        headline: plateFact(t.plate, plate, locale),
         facts: [
           [t.appointment, dateTime(slot)],
           [t.centre, centre.name[locale]],

@@ -6,7 +6,7 @@ import {
   formats,
   isSlotOf,
   PASS_CODE_DIGITS,
-  plateName,
+  plateFact,
   TRANSACTION_KIND_NAMES,
 } from '@city/domain';
 import { sql } from 'kysely';
@@ -14,7 +14,7 @@ import type { Database } from '../../platform/database/connection.ts';
 import { takeLock } from '../../platform/database/locks.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { readFees } from '../fees/index.ts';
-import { itemTexts, type Product, type Sale } from '../payments/index.ts';
+import { heldByLine, itemTexts, type Product, type Sale } from '../payments/index.ts';
 import { readVehicle, type VehicleUsageCheck } from '../vehicles/index.ts';
 import { reminderTimeOf } from './advance-bookings.ts';
 import { endBooking } from './cancel-booking.ts';
@@ -74,10 +74,11 @@ export const testProduct: Product<'vehicleTest'> = {
   kind: 'test',
   service: 'bookVehicleTest',
 
+  subjectOf: ({ plate }) => ({ plate }),
   describe: ({ plate, centre, slot }, locale) => ({
     title: TRANSACTION_KIND_NAMES.test[locale],
     facts: [
-      [itemTexts[locale].vehicle, plateName(plate, locale)],
+      plateFact(itemTexts[locale].vehicle, plate, locale),
       [itemTexts[locale].place, centre.name[locale]],
     ],
     particulars: [[texts[locale].appointment, formats[locale].dateTime(slot)]],
@@ -86,7 +87,7 @@ export const testProduct: Product<'vehicleTest'> = {
   async price(db, userId, order, now) {
     const { plate } = await readVehicle(db, userId, order.vehicleId);
     const other = await findComingTest(db, order.vehicleId, now);
-    if (other?.status === 'held') throw new Refusal('paymentPending', { purchaseId: other.id });
+    if (other?.status === 'held') throw await heldByLine(db, { userId, id: other.id });
     if (other) throw new Refusal('testAlreadyBooked', { bookingId: other.id });
 
     const slot = new Date(order.slot);
@@ -105,7 +106,7 @@ export const testProduct: Product<'vehicleTest'> = {
       .insertInto('test_bookings')
       .values({
         ...(await takeLane(tx, sale, now)),
-        id: sale.transactionId,
+        id: sale.lineId,
         user_id: sale.userId,
         vehicle_id: sale.order.vehicleId,
         status: 'held',
@@ -115,14 +116,14 @@ export const testProduct: Product<'vehicleTest'> = {
       .execute();
   },
 
-  async release(tx, { transactionId: id }) {
+  async release(tx, { lineId: id }) {
     await tx
       .deleteFrom('test_bookings')
       .where((eb) => eb.and({ id, status: 'held' }))
       .execute();
   },
 
-  async deliver(tx, { transactionId: id, order }, now) {
+  async deliver(tx, { lineId: id, order }, now) {
     if (!(await findHost(tx, order, now))) return undefined;
     await markMissed(tx, now).where('vehicle_id', '=', order.vehicleId).execute();
     const booked = await tx
@@ -131,10 +132,10 @@ export const testProduct: Product<'vehicleTest'> = {
       .where((eb) => eb.and({ id, status: 'held' }))
       .returning('id')
       .executeTakeFirst();
-    return booked?.id;
+    return booked;
   },
 
-  isFinal: async (db, { transactionId: id, userId }, now) =>
+  isFinal: async (db, { lineId: id, userId }, now) =>
     (await readBooking(db, { id, userId }, now)).status === 'done',
 
   async withdraw(tx, _sale, id) {

@@ -1,5 +1,5 @@
 import type { RegisteredVehicle } from '@city/contract';
-import { defineTexts, formats, localise, plateName, type Plate } from '@city/domain';
+import { defineTexts, formats, localise, plateFact, plateKey, plateName } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
 import {
   paperTexts,
@@ -17,8 +17,6 @@ const texts = defineTexts({
   ar: { owner: 'المالك', make: 'النوع والطراز' },
 });
 
-const plateKey = ({ emirate, code, number }: Plate) =>
-  [emirate, code, number].filter(Boolean).join('-');
 function registrationPaper(vehicle: RegisteredVehicle, { name, now }: Holder): Paper {
   const { plate, make, registrationExpiry: expiry } = vehicle;
   const standing = standingUntil(expiry, now);
@@ -35,7 +33,7 @@ function registrationPaper(vehicle: RegisteredVehicle, { name, now }: Holder): P
     side(locale) {
       const [t, { code, date }] = [{ ...paperTexts[locale], ...texts[locale] }, formats[locale]];
       return {
-        headline: [t.plate, plateName(plate, locale)],
+        headline: plateFact(t.plate, plate, locale),
         facts: [
           [t.owner, name[locale]],
           [t.make, code(make)],

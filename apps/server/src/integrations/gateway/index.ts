@@ -1,2 +1,7 @@
 export { connectNGenius } from './n-genius.ts';
-export type { CardOnFile, OpenedOrder, PaymentGateway, PaymentStatus } from './payment-gateway.ts';
+export type {
+  CardOnFile,
+  PaymentGateway,
+  PaymentStatus,
+  RefundableOrder,
+} from './payment-gateway.ts';

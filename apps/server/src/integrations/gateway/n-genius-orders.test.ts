@@ -12,13 +12,30 @@ test.each([
   ['PARTIALLY_CAPTURED', 'pending'],
   ['A_STATE_NOBODY_LISTED', 'pending'],
   ['DECLINED', 'declined'],
-  ['REVERSED', 'returned'],
+  ['AWAIT_3DS', 'challenged'],
 ])('%s counts as %s', (state, expected) => {
-  expect(statusOf(orderWith({ state })).state).toBe(expected);
+  expect(statusOf('order', orderWith({ state })).state).toBe(expected);
 });
 
-test('the refund link is found on the capture too', () => {
-  const capture = { _links: { 'cnp:refund': { href: 'https://bank.example/refund' } } };
-  const order = orderWith({ state: 'CAPTURED', _embedded: { 'cnp:capture': [capture] } });
-  expect(returnLinksOf(order).refundUrl).toBe('https://bank.example/refund');
+test('only refunds that succeeded count as returned, wherever they are listed', () => {
+  const states = ['SUCCESS', 'REQUESTED', 'FAILED', 'DECLINED', 'REJECTED', 'CANCELLED', 'SUCCESS'];
+  const listed = { 'cnp:refund': states.map((state) => ({ state, amount: { value: 100 } })) };
+  const returned = (payment) => statusOf('order', orderWith(payment)).returnedFils;
+
+  expect(returned({ state: 'PARTIALLY_REFUNDED', _embedded: listed })).toBe(200);
+  expect(
+    returned({ state: 'CAPTURED', _embedded: { 'cnp:capture': [{ _embedded: listed }] } }),
+  ).toBe(200);
+  expect(returned({ state: 'REVERSED' })).toBe(600);
+});
+
+test.each([
+  [{ 'cnp:refund': { href: '/given' }, self: { href: '/capture' } }, '/given'],
+  [{ self: { href: '/capture' } }, '/capture/refund'],
+  [{}, '/payment/refund'],
+])('with the capture’s links %j, a refund goes to %s', (_links, expected) => {
+  const payment = { state: 'CAPTURED', _links: { self: { href: '/payment' } } };
+  expect(
+    returnLinksOf(orderWith({ ...payment, _embedded: { 'cnp:capture': [{ _links }] } })).refundUrl,
+  ).toBe(expected);
 });

@@ -1,5 +1,4 @@
 import { CURRENCY } from '@city/domain';
-import { Outage } from '../../platform/outside-service.ts';
 import type { Settings } from '../../platform/settings.ts';
 import { createNGeniusClient } from './n-genius-client.ts';
 import {
@@ -7,10 +6,13 @@ import {
   chargeLinkOf,
   CreatedOrder,
   Order,
+  refundsOf,
   returnLinksOf,
   statusOf,
 } from './n-genius-orders.ts';
 import type { CardOnFile, PaymentGateway } from './payment-gateway.ts';
+
+const amountOf = (fils: number) => ({ currencyCode: CURRENCY, value: fils });
 
 /** N-Genius Online's hosted pay page and saved cards. */
 export function connectNGenius(settings: Settings): PaymentGateway {
@@ -18,18 +20,21 @@ export function connectNGenius(settings: Settings): PaymentGateway {
   const ordersUrl = `${settings.NGENIUS_URL}/transactions/outlets/${settings.NGENIUS_OUTLET}/orders`;
   const retrieve = (reference: string) => call('GET', `${ordersUrl}/${reference}`);
 
-  async function charge(url: string, { cardToken, expiry, cardholderName }: CardOnFile) {
+  async function charge(
+    reference: string,
+    url: string,
+    { cardToken, expiry, cardholderName }: CardOnFile,
+  ) {
     const reply = await call('PUT', url, { cardToken, expiry, cardholderName });
     const { state, amount } = reply.read(Charge);
-    if (state === 'AWAIT_3DS') return 'needsPayer';
-    return statusOf({ amount, _embedded: { payment: [{ state }] } });
+    return statusOf(reference, { amount, _embedded: { payment: [{ state }] } });
   }
 
   return {
     async createPayment({ transactionId, amountFils, returnUrl, payer, card }) {
       const reply = await call('POST', ordersUrl, {
         action: 'PURCHASE',
-        amount: { currencyCode: CURRENCY, value: amountFils },
+        amount: amountOf(amountFils),
         emailAddress: payer.email ?? undefined,
         billingAddress: { firstName: payer.firstName, lastName: payer.lastName },
         language: payer.locale,
@@ -47,15 +52,15 @@ export function connectNGenius(settings: Settings): PaymentGateway {
       return {
         reference: order.reference,
         payUrl: order._links.payment.href,
-        chargeCard: card && chargeUrl ? () => charge(chargeUrl, card) : undefined,
+        chargeCard: card && chargeUrl ? () => charge(order.reference, chargeUrl, card) : undefined,
       };
     },
 
     async getStatus(reference) {
       const reply = await retrieve(reference);
       // An order that cannot be found has taken nothing that we know of, and may yet turn up.
-      if (reply.status === 404) return { state: 'pending', amountFils: 0, currency: CURRENCY };
-      return statusOf(reply.read(Order));
+      if (reply.status === 404) return statusOf(reference, { amount: amountOf(0) });
+      return statusOf(reference, reply.read(Order));
     },
 
     announcesPayment: (eventName) => eventName === 'PURCHASED',
@@ -64,14 +69,23 @@ export function connectNGenius(settings: Settings): PaymentGateway {
       await call('PUT', `${ordersUrl}/${reference}/cancel`);
     },
 
-    async refund(reference) {
+    async readForRefund(reference) {
       const order = (await retrieve(reference)).read(Order);
-      if (statusOf(order).state !== 'paid') return;
-
       const { reverseUrl, refundUrl } = returnLinksOf(order);
-      if (reverseUrl) (await call('PUT', reverseUrl)).expectSuccess();
-      else if (refundUrl) (await call('POST', refundUrl, { amount: order.amount })).expectSuccess();
-      else throw new Outage('bank', 'offers neither reversal nor refund yet');
+      const { failed, underWay } = refundsOf(order);
+      return {
+        status: statusOf(reference, order),
+        hasRefundUnderWay: underWay.length > 0,
+        failedRefundsFils: failed,
+        ...(reverseUrl && { reverse: async () => (await call('PUT', reverseUrl)).expectSuccess() }),
+        async refund(amountFils) {
+          if (!refundUrl) return false;
+          const reply = await call('POST', refundUrl, { amount: amountOf(amountFils) });
+          if (reply.status >= 400 && reply.status < 500) return false;
+          reply.expectSuccess();
+          return true;
+        },
+      };
     },
   };
 }

@@ -19,9 +19,12 @@ interface PaymentRequest {
 }
 
 export interface PaymentStatus {
-  state: 'pending' | 'paid' | 'declined' | 'cancelled' | 'returned';
+  reference: string;
+  /** `challenged` is pending, until the payer has passed 3-D Secure. A return leaves it `paid`. */
+  state: 'pending' | 'challenged' | 'paid' | 'declined' | 'cancelled';
   amountFils: number;
   currency: string;
+  returnedFils: number;
   /** The card that paid, where the acquirer offers it for saving. */
   card?: CardOnFile;
 }
@@ -30,7 +33,18 @@ export interface OpenedOrder {
   reference: string;
   payUrl: string;
   /** Present when the request's card can be charged without the page, unless its bank objects. */
-  chargeCard?: () => Promise<PaymentStatus | 'needsPayer'>;
+  chargeCard?: () => Promise<PaymentStatus>;
+}
+
+/** An order as it stands, with the ways in which its money can go back. */
+export interface RefundableOrder {
+  status: PaymentStatus;
+  hasRefundUnderWay: boolean;
+  failedRefundsFils: number[];
+  /** Returns all of it. Present until the payment settles, at midnight. */
+  reverse?: () => Promise<void>;
+  /** False if the acquirer turned the request away. After an outage, nobody knows. */
+  refund: (amountFils: number) => Promise<boolean>;
 }
 
 export interface PaymentGateway {
@@ -41,6 +55,5 @@ export interface PaymentGateway {
   announcesPayment(eventName: string | undefined): boolean;
   /** Only a request, and too late once a card was entered: `getStatus` has the last word. */
   cancel(reference: string): Promise<void>;
-  /** Asks for all that was taken to be returned. It does nothing when nothing is left to return. */
-  refund(reference: string): Promise<void>;
+  readForRefund(reference: string): Promise<RefundableOrder>;
 }

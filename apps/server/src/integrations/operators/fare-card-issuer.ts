@@ -33,7 +33,7 @@ export interface FareCardIssuer extends Operator {
 
 export function connectFareCardIssuer(settings: Settings): FareCardIssuer {
   const { FARE_CARD_URL, FARE_CARD_API_KEY } = settings;
-  const { operator, send } = connectOperator('fare card issuer', FARE_CARD_URL, FARE_CARD_API_KEY);
+  const { operator, send } = connectOperator('fareCardIssuer', FARE_CARD_URL, FARE_CARD_API_KEY);
   const step = async (...call: Parameters<typeof send>) => (await send(...call)).read(IssuerStep);
   return {
     ...operator,

@@ -7,7 +7,7 @@ export interface TollOperator extends Operator {
 }
 
 export function connectTollOperator({ TOLL_URL, TOLL_API_KEY }: Settings): TollOperator {
-  const { operator, send } = connectOperator('toll operator', TOLL_URL, TOLL_API_KEY);
+  const { operator, send } = connectOperator('tollOperator', TOLL_URL, TOLL_API_KEY);
   return {
     ...operator,
     async verify(number, pin) {

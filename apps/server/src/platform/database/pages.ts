@@ -4,3 +4,16 @@ export function toPage<Row extends { id: unknown }>(rows: Row[], size: number) {
   const nextCursor: Row['id'] | null = rows.length > size ? page.at(-1)?.id : null;
   return { page, nextCursor };
 }
+
+const STREAMED_PAGE_SIZE = 1000;
+
+/** Every row, read a page at a time, so that no connection waits for a slow reader. */
+export async function* streamRows<Row extends { id: string }>(
+  readPage: (cursor: string | undefined, size: number) => Promise<Row[]>,
+) {
+  let page: Row[] = [];
+  do {
+    page = await readPage(page.at(-1)?.id, STREAMED_PAGE_SIZE);
+    yield* page;
+  } while (page.length === STREAMED_PAGE_SIZE);
+}

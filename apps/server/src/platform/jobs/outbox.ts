@@ -1,4 +1,4 @@
-import { addMs, MINUTE_MS, recordOf, SECOND_MS } from '@city/domain';
+import { addMs, MINUTE_MS, recordOf, SECOND_MS, type OutsideService } from '@city/domain';
 import { sql, type Generated, type RawBuilder } from 'kysely';
 import type { Context } from '../context.ts';
 import type { Database } from '../database/connection.ts';
@@ -27,6 +27,8 @@ const LONGEST_PAUSE_MS = 10 * MINUTE_MS;
 const LEASE_MS = MINUTE_MS;
 const CALLS_AT_ONCE = 8;
 
+export type DeliverySchedule<Needs = never> = Schedule<Needs> & { service: OutsideService };
+
 /** Resolves to whether nothing more is owed. It must bear being repeated. */
 type Deliver<Needs> = (context: Needs, key: OwnedKey) => Promise<boolean>;
 
@@ -34,7 +36,11 @@ type Deliver<Needs> = (context: Needs, key: OwnedKey) => Promise<boolean>;
  * What we owe one outside system, by the id of a user's record. Each is tried at once, and then
  * after a twentieth of its age, until it is settled. Nothing is ever given up.
  */
-export function defineOutbox(kind: string, { shortestPauseMs = 5 * SECOND_MS } = {}) {
+export function defineOutbox(
+  kind: string,
+  service: OutsideService,
+  { shortestPauseMs = 5 * SECOND_MS } = {},
+) {
   const update = (db: Database) => db.updateTable('outbox').where('kind', '=', kind);
 
   async function lease({ db, clock, signal }: Context & { signal: AbortSignal }) {
@@ -98,7 +104,8 @@ export function defineOutbox(kind: string, { shortestPauseMs = 5 * SECOND_MS } =
       await defineJob(kind).enqueue(tx, id, {});
     },
     selectWaiting: (db: Database) => db.selectFrom('outbox').select('id').where('kind', '=', kind),
-    deliverBy: <Needs extends Context>(deliver: Deliver<Needs>): Schedule<Needs> => ({
+    deliverBy: <Needs extends Context>(deliver: Deliver<Needs>): DeliverySchedule<Needs> => ({
+      service,
       name: kind,
       everyMs: SWEEP_MS,
       run: (context) => drain(context, deliver, CALLS_AT_ONCE),

@@ -30,10 +30,11 @@ export async function inBatches(
 export async function processBatches<Row>(
   claim: { execute(): Promise<Row[]> },
   work: (row: Row) => Promise<void>,
+  concurrency = CALLS_AT_ONCE,
 ): Promise<void> {
   let rows: Row[];
   do {
     rows = await claim.execute();
-    await pMap(rows, work, { concurrency: CALLS_AT_ONCE, stopOnError: false });
+    await pMap(rows, work, { concurrency, stopOnError: false });
   } while (rows.length === BATCH_SIZE);
 }

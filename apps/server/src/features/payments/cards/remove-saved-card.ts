@@ -4,7 +4,7 @@ import { Refusal } from '../../../platform/refusal.ts';
 import type { PaymentsContext } from '../context.ts';
 import { releaseHold } from '../settlement/outcomes.ts';
 import { settleOrLeaveToPoller } from '../settlement/settle.ts';
-import { asLocked, selectTransactionBy, WORKING_COLUMNS } from '../transaction.ts';
+import { lock, selectTransactionBy, WORKING_COLUMNS } from '../transaction.ts';
 
 /** The acquirer's open orders hold the card's token, so they are given up with it. */
 export async function removeSavedCard(
@@ -22,9 +22,8 @@ export async function removeSavedCard(
       .select(WORKING_COLUMNS)
       .where(sql<boolean>`status = 'pending' and not is_released`)
       .where('saved_card_id', '=', id)
-      .forUpdate()
       .execute();
-    for (const transaction of open) await releaseHold(asLocked(context, tx, transaction));
+    for (const transaction of open) await releaseHold(await lock(context, tx, transaction));
     return open;
   });
   await Promise.all(

@@ -4,28 +4,27 @@ import type { InputOf, Purchase } from '@city/contract';
 import { addMinutes, addMs, PAYMENT_HOLD_MINUTES } from '@city/domain';
 import { sql, type Insertable } from 'kysely';
 import { compileOnce, type Params } from '../../../platform/database/compile-once.ts';
-import type { Tables } from '../../../platform/database/connection.ts';
+import type { Database, Tables } from '../../../platform/database/connection.ts';
 import { inUserTransaction } from '../../../platform/database/locks.ts';
 import { found, Refusal } from '../../../platform/refusal.ts';
 import { checkReturnUrl } from '../../../platform/return-urls.ts';
 import type { PaymentsContext } from '../context.ts';
-import { productOf } from '../parts.ts';
-import { readPurchase } from '../records/read-purchases.ts';
+import { productOf, type Product, type Sale } from '../parts.ts';
+import { readPurchase, selectPurchases } from '../records/read-purchases.ts';
 import { POLL_MS } from '../settlement/poll-payments.ts';
-import {
-  findTransaction,
-  isHeld,
-  saleOf,
-  selectTransactionBy,
-  WORKING_COLUMNS,
-} from '../transaction.ts';
-import { openOrder, payerColumns, type Payable } from './open-order.ts';
+import { findTransaction, isHeld, selectTransactionBy, WORKING_COLUMNS } from '../transaction.ts';
+import { findPayable, payerColumns, type Payable } from './create-order.ts';
+import { pauseAfterDecline, selectLastExcessDecline } from './limit-declines.ts';
+import { openOrder } from './open-order.ts';
+import { ordersIn, preparationsFor, priceOrders } from './price-orders.ts';
 
 type PurchaseRequest = InputOf<'POST /v1/purchases'>['body'];
 
 type PurchaseKey = { user_id: string; idempotency_key: string };
 
-const selectKeyUse = compileOnce((db, key: Params<PurchaseKey>) =>
+type Attempt = PurchaseKey & { cardId: string | null; now: Date };
+
+const selectPrecedents = compileOnce((db, { cardId, now, ...key }: Params<Attempt>) =>
   db.selectNoFrom((eb) => [
     selectTransactionBy(db, key).select('id').as('earlierId'),
     eb
@@ -36,6 +35,7 @@ const selectKeyUse = compileOnce((db, key: Params<PurchaseKey>) =>
           .where((closed) => closed.and(key)),
       )
       .as('isClosed'),
+    selectLastExcessDecline(db, { userId: key.user_id, now, cardId }).as('declinedAt'),
   ]),
 );
 
@@ -55,17 +55,21 @@ const insertTransaction = compileOnce((db, row: Params<Insertable<Tables['transa
     .returning(payerColumns(db)),
 );
 
+const insertLine = compileOnce((db, row: Params<Insertable<Tables['transaction_lines']>>) =>
+  db.insertInto('transaction_lines').values(row),
+);
+
 export async function beginPurchase(
   context: PaymentsContext,
   userId: string,
   request: PurchaseRequest,
 ): Promise<Purchase> {
   checkReturnUrl(context.settings, request.returnUrl);
-  const { beforePricing } = productOf(context.products, request.order);
+  const preparations = preparationsFor(context.products, request);
   const key = { user_id: userId, idempotency_key: request.idempotencyKey };
   // A replay is not priced again, so an outage cannot hide a purchase that was already made.
-  if (beforePricing && !(await findTransaction(context.db, key)))
-    await beforePricing(context, userId);
+  if (preparations.size > 0 && !(await findTransaction(context.db, key)))
+    for (const prepare of preparations) await prepare(context, userId);
   const transaction = await recordPending(context, userId, request);
   if (!transaction.gateway_ref && isHeld(transaction, context.clock.now()))
     await openOrder(context, transaction);
@@ -77,46 +81,80 @@ function recordPending(
   userId: string,
   request: PurchaseRequest,
 ): Promise<Payable> {
-  const { order, idempotencyKey, card = { save: false } } = request;
-  return inUserTransaction(db, userId, async (tx) => {
-    const [use] = await selectKeyUse(tx, { user_id: userId, idempotency_key: idempotencyKey });
-    if (use?.isClosed) throw new Refusal('idempotencyKeyClosed');
-    if (use?.earlierId) {
-      const earlier = await selectTransactionBy(tx, { id: use.earlierId })
-        .select(WORKING_COLUMNS)
-        .select(payerColumns(tx))
-        .executeTakeFirstOrThrow();
-      // The card is not compared: choosing another after a lost reply must not buy a second time.
-      const isReplay =
-        isDeepStrictEqual(earlier.order, order) && earlier.amount_fils === request.amountFils;
-      if (!isReplay) throw new Refusal('idempotencyKeyReused');
-      return earlier;
-    }
+  const { card = { save: false } } = request;
+  const key = { user_id: userId, idempotency_key: request.idempotencyKey };
+  const cardId = 'savedId' in card ? card.savedId : null;
 
+  return inUserTransaction(db, userId, async (tx) => {
     const now = clock.now();
-    const product = productOf(products, order);
-    const { amountFils, item } = await product.price(tx, userId, order, now);
-    if (amountFils === 0) throw new Refusal('nothingToPay');
+    const precedents = found((await selectPrecedents(tx, { ...key, cardId, now }))[0]);
+    if (precedents.isClosed) throw new Refusal('idempotencyKeyClosed');
+    if (precedents.earlierId) return replay(tx, precedents.earlierId, request);
+    pauseAfterDecline(precedents.declinedAt, now);
+
+    const { lines, amountFils } = await priceOrders({ db: tx, products }, userId, request, now);
+    if (lines.some((line) => line.amountFils === 0)) throw new Refusal('nothingToPay');
     if (amountFils !== request.amountFils) throw new Refusal('priceChanged', { amountFils });
 
-    const [inserted] = await insertTransaction(tx, {
-      // Ids in time order keep new rows on the same few pages of each index.
-      id: randomUUIDv7(),
-      user_id: userId,
-      idempotency_key: idempotencyKey,
-      kind: product.kind,
-      order,
-      item,
+    // Ids in time order keep new rows on the same few pages of each index.
+    const transactionId = randomUUIDv7();
+    const heldUntil = addMinutes(now, PAYMENT_HOLD_MINUTES);
+    const [transaction] = await insertTransaction(tx, {
+      ...key,
+      id: transactionId,
       amount_fils: amountFils,
       return_url: request.returnUrl,
-      saved_card_id: 'savedId' in card ? card.savedId : null,
+      saved_card_id: cardId,
       saves_card: 'save' in card && card.save,
       created_at: now,
-      held_until: addMinutes(now, PAYMENT_HOLD_MINUTES),
+      held_until: heldUntil,
       next_check_at: addMs(now, POLL_MS),
     });
-    const transaction = found(inserted);
-    await product.hold(tx, saleOf({ ...transaction, order, item }), now);
-    return transaction;
+
+    for (const [position, line] of lines.entries()) {
+      const lineId = position === 0 ? transactionId : randomUUIDv7();
+      const sale = { ...line, lineId, transactionId, userId, heldUntil };
+      await holdLine(tx, productOf(products, line.order), { ...sale, position }, now);
+    }
+    return found(transaction);
   });
+}
+
+/** The card is not compared: choosing another after a lost reply must not buy a second time. */
+async function replay(tx: Database, id: string, request: PurchaseRequest): Promise<Payable> {
+  const earlier = found(await findPayable(tx, { id }));
+  const { lines } = await selectPurchases(tx, earlier.user_id)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  const orders = lines.map(({ order }) => order);
+  if (!isDeepStrictEqual(orders, ordersIn(request)) || earlier.amount_fils !== request.amountFils)
+    throw new Refusal('idempotencyKeyReused');
+  return earlier;
+}
+
+async function holdLine(
+  tx: Database,
+  product: Product,
+  sale: Sale & { position: number },
+  now: Date,
+) {
+  const { order, item, position, userId } = sale;
+  // The lines before it may just have taken what it needs.
+  if (position > 0) await product.price(tx, userId, order, now);
+
+  const subject = product.subjectOf?.(item);
+  await insertLine(tx, {
+    id: sale.lineId,
+    transaction_id: sale.transactionId,
+    position,
+    user_id: userId,
+    kind: product.kind,
+    order,
+    item,
+    amount_fils: sale.amountFils,
+    dated_at: now,
+    plate: subject?.plate ?? null,
+    zone_id: subject?.zoneId ?? null,
+  });
+  await product.hold(tx, sale, now);
 }

@@ -95,16 +95,15 @@ test('the buyer’s own cancellation is not announced', async () => {
   expect([await titles(driver), await failedOnHome(driver)]).toEqual([[], []]);
 });
 
-test('removing a card ends its payment at 3-D Secure, and what the open page still takes goes back', async () => {
+test('removing a card ends its payment at 3-D Secure, and the open page takes nothing', async () => {
   const driver = await returningDriver(city);
   city.standIns.acquirer.orders.savedCards.nextAnswer = 'challenge';
   const purchase = await driver.order(driver.parking(60), driver.card);
   await driver.call('DELETE /v1/saved-cards/:id', { params: { id: driver.card.savedId } });
-  expect(await driver.reread(purchase)).toMatchObject({ stage: 'cancelling', payUrl: null });
+  expect(await driver.reread(purchase)).toMatchObject({ stage: 'failed', payUrl: null });
 
   await driver.pay(purchase);
-  await city.pass(1);
-  expect(await driver.reread(purchase)).toMatchObject({ stage: 'refunded', deliveredId: null });
+  expect(chargesFor(city, purchase)).toEqual([]);
 });
 
 test('Home’s revision moves with each step of a payment, and not otherwise', async () => {

@@ -1,5 +1,14 @@
 import type { Item } from '@city/contract';
-import { defineTexts, type Locale } from '@city/domain';
+import {
+  defineTexts,
+  dubaiDate,
+  formats,
+  plateFact,
+  zoneFact,
+  type Fact,
+  type Locale,
+  type Plate,
+} from '@city/domain';
 import { productOf, type Products } from '../parts.ts';
 
 /** The labels that several products share. */
@@ -11,7 +20,27 @@ export const itemTexts = defineTexts({
 export const describeItem = (products: Products, item: Item, locale: Locale) =>
   productOf(products, item).describe(item, locale);
 
-export function summariseItem(products: Products, item: Item, locale: Locale) {
+export function summariseItem(products: Products, { item }: { item: Item }, locale: Locale) {
   const { title, facts } = describeItem(products, item, locale);
   return { title, detail: facts.map(([, value]) => value).join(' · ') };
+}
+
+/** The plate and the zone that a line has ended up covering, where they are not its item's. */
+export const correctionsOf = (
+  products: Products,
+  { item, plate, zoneId }: { item: Item; plate: Plate | null; zoneId: string | null },
+  locale: Locale,
+) =>
+  describeItem(products, item, locale).facts.flatMap(([label, value, sign]): Fact[] => {
+    if (!sign) return [];
+    const fact =
+      'plate' in sign
+        ? plate && plateFact(label, plate, locale)
+        : zoneId && zoneFact(label, zoneId, locale);
+    return fact && fact[1] !== value ? [fact] : [];
+  });
+
+export function periodText(from: string, until: string, locale: Locale): string {
+  const { dateTime, time } = formats[locale];
+  return `${dateTime(from)} – ${(dubaiDate(from) === dubaiDate(until) ? time : dateTime)(until)}`;
 }

@@ -1,107 +1,123 @@
-import { endOfDubaiDay, lastDayOfTerm, startOfDubaiDay, type TransactionKind } from '@city/domain';
+import { periodOfMonth, plateOfKey, type HistoryFilter, type Plate } from '@city/domain';
 import { sql, type InferResult, type NotNull } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../../platform/database/connection.ts';
-import { isoText, type Operand } from '../../../platform/database/expressions.ts';
-import type { Owner } from '../../../platform/database/owners.ts';
-import { found } from '../../../platform/refusal.ts';
+import { isoText } from '../../../platform/database/expressions.ts';
+import { leftFilsOfLine, selectLines, statusOfLine } from './lines.ts';
+import { selectRefundsOf } from './read-refunds.ts';
 
-type Period = { from: Date; until: Date };
-
-/** For a feature to join, as `payment`, to the record that a payment bought. */
-export const paymentFacts = (db: Database) =>
-  db
-    .selectFrom('transactions')
+const selectListed = (db: Database) =>
+  selectLines(db)
     .select((eb) => [
-      'id',
-      'order',
-      'amount_fils as amountFils',
-      'delivered_id as deliveredId',
-      eb.ref('receipt_ref').$notNull().as('receiptRef'),
-      sql<'paid' | 'refunding' | 'refunded'>`case
-        when status = 'paid' and refund_reason is not null then 'refunding' else status end`.as(
-        'state',
-      ),
-    ])
-    .as('payment');
-
-const ownedBy = (db: Database, userId: Operand<string>) =>
-  db.selectFrom('transactions').where('user_id', '=', userId);
-
-export const selectPayments = (db: Database, { userId }: Owner) =>
-  ownedBy(db, userId)
-    .select((eb) => [
-      'id',
+      'line.id',
+      'transaction_id as purchaseId',
       'kind',
-      'status',
+      statusOfLine.as('status'),
       'item',
-      'amount_fils as amountFils',
+      'line.amount_fils as amountFils',
       'vat_percent as vatPercent',
+      sql<number | null>`included_vat(line.amount_fils, vat_percent)`.as('vatFils'),
       'receipt_ref as receiptRef',
-      'refund_reason as refundReason',
+      'line.refund_reason as refundReason',
       isoText(eb.ref('created_at')).as('createdAt'),
+      isoText(eb.ref('dated_at')).as('datedAt'),
       isoText(eb.ref('held_until')).as('heldUntil'),
+      'plate',
+      'zone_id as zoneId',
+      isoText(eb.ref('covered_from')).as('coveredFrom'),
+      isoText(eb.ref('covered_until')).as('coveredUntil'),
+      jsonArrayFrom(selectRefundsOf(db, eb.ref('line.id'))).as('refunds'),
     ])
-    .$narrowType<{ item: NotNull }>()
-    .orderBy('created_at', 'desc')
-    .orderBy('id', 'desc');
+    .$narrowType<{ item: NotNull }>();
 
-/** A Transaction, as far as a list shows it. */
-export type ListedPayment = InferResult<ReturnType<typeof selectPayments>>[number];
+/** A line of a Transaction, as History and its receipt show it. */
+export type ListedLine = InferResult<ReturnType<typeof selectListed>>[number];
 
-export async function readPayment(db: Database, userId: string, id: string) {
-  return found(
-    await selectPayments(db, { userId })
-      .select(['supplier', 'paid_at as paidAt', 'refunded_at as refundedAt'])
-      .where('id', '=', id)
-      .executeTakeFirst(),
-  );
-}
-
-export const listRecentReceipts = (db: Database, userId: string, count: number) =>
-  selectPayments(db, { userId })
-    .where('receipt_ref', 'is not', null)
-    .limit(sql.lit(count))
-    .execute();
+const selectNewestFirst = (db: Database, userId: string) =>
+  selectListed(db)
+    .where('line.user_id', '=', userId)
+    .orderBy('dated_at', 'desc')
+    .orderBy('line.id', 'desc');
 
 export const listPaymentsFor = (db: Database, userId: string, deliveredId: string) =>
-  selectPayments(db, { userId }).where('delivered_id', '=', deliveredId).execute();
+  selectNewestFirst(db, userId).where('delivered_id', '=', deliveredId).execute();
 
-const periodOf = (month: string): Period => ({
-  from: startOfDubaiDay(`${month}-01`),
-  until: endOfDubaiDay(lastDayOfTerm(`${month}-01`, 1)),
-});
+/** Whole Transactions, the latest first. */
+export const selectReceipts = (db: Database, userId: string) =>
+  db
+    .selectFrom('transaction_lines as first')
+    .innerJoin('transactions as receipt', 'receipt.id', 'first.id')
+    .select((eb) => [
+      'receipt.id',
+      'status',
+      'held_until as heldUntil',
+      'receipt.refund_reason as refundReason',
+      'receipt.amount_fils as amountFils',
+      'receipt_ref as receiptRef',
+      'dated_at as datedAt',
+      'supplier',
+      jsonArrayFrom(
+        selectListed(db).where('transaction_id', '=', eb.ref('receipt.id')).orderBy('position'),
+      ).as('lines'),
+    ])
+    .where('first.user_id', '=', userId)
+    .orderBy('dated_at', 'desc')
+    .orderBy('first.id', 'desc');
 
-interface Filter {
-  kind?: TransactionKind;
-  month?: string;
-}
+export type Receipt = InferResult<ReturnType<typeof selectReceipts>>[number];
 
 /** The kind is a literal, because a prepared plan can use a partial index only when it sees the value. */
-function matches({ kind, month }: Filter) {
-  const period = month && periodOf(month);
-  return sql<boolean>`${kind ? sql`kind = ${sql.lit(kind)}` : sql`true`}
-    and ${period ? sql`created_at >= ${period.from} and created_at < ${period.until}` : sql`true`}`;
+function matches({ kind, month, plate }: HistoryFilter) {
+  const period = month && periodOfMonth(month);
+  const conditions = [
+    sql`true`,
+    kind && sql`kind = ${sql.lit(kind)}`,
+    period && sql`dated_at >= ${period.from} and dated_at < ${period.until}`,
+    plate && sql`plate = ${plateOfKey(plate)}`,
+  ];
+  return sql<boolean>`${sql.join(conditions.filter(Boolean), sql` and `)}`;
 }
 
-/** Newest first, from after the payment that `cursor` names. */
+/** In the order of their dates, from past the line that `cursor` names. */
 export function selectMatching(
   db: Database,
   userId: string,
-  { cursor, ...filter }: Filter & { cursor?: string },
+  { cursor, ...filter }: HistoryFilter & { cursor?: string },
+  direction: 'asc' | 'desc',
 ) {
-  const isOlder = sql<boolean>`(created_at, id) < (
-    select created_at, id from transactions where id = ${cursor} and user_id = ${userId})`;
-  return selectPayments(db, { userId })
+  const isPastCursor = sql<boolean>`(dated_at, line.id) ${sql.raw(direction === 'asc' ? '>' : '<')} (
+    select dated_at, id from transaction_lines where id = ${cursor} and user_id = ${userId})`;
+  return selectListed(db)
+    .where('line.user_id', '=', userId)
     .where(matches(filter))
-    .$if(cursor !== undefined, (query) => query.where(isOlder));
+    .$if(cursor !== undefined, (query) => query.where(isPastCursor))
+    .orderBy('dated_at', direction)
+    .orderBy('line.id', direction);
 }
 
+/** For `selectMatching`: what was paid and not refunded, and the VAT in that. */
+export const leftOfLineColumns = [
+  leftFilsOfLine.as('leftFils'),
+  sql<number>`coalesce(included_vat(${leftFilsOfLine}, vat_percent), 0)`.as('leftVatFils'),
+] as const;
+
+const ownLines = (db: Database, userId: string) =>
+  db.selectFrom('transaction_lines as line').where('user_id', '=', userId);
+
 /** What was paid and not refunded. */
-export const selectTotal = (db: Database, userId: string, filter: Filter) =>
-  ownedBy(db, userId)
-    .select(sql<number>`sum(amount_fils)`.as('fils'))
-    .where(matches(filter))
-    .where(sql<boolean>`status = 'paid' and refund_reason is null`);
+export const selectTotal = (db: Database, userId: string, filter: HistoryFilter) =>
+  ownLines(db, userId)
+    .select(sql<number>`sum(${leftFilsOfLine})::bigint`.as('fils'))
+    .where(matches(filter));
 
 export const selectFirstPaymentTime = (db: Database, userId: string) =>
-  ownedBy(db, userId).select('created_at').orderBy('created_at').limit(sql.lit(1));
+  ownLines(db, userId).select('dated_at').orderBy('dated_at').limit(sql.lit(1));
+
+/** Every plate that the user has paid for. It hops through the index, a step for each plate. */
+export const platesPaidFor = (userId: string) => sql<Plate[]>`to_jsonb(array(
+  with recursive seen as (
+    (select plate from transaction_lines where user_id = ${userId} and plate is not null order by plate limit 1)
+    union all
+    select (select plate from transaction_lines where user_id = ${userId} and plate > seen.plate order by plate limit 1)
+    from seen where plate is not null)
+  select plate from seen where plate is not null))`;

@@ -1,6 +1,6 @@
 import type { Purchase } from '@city/contract';
-import { purchaseStage } from '@city/domain';
-import { sql, type NotNull } from 'kysely';
+import { purchaseStage, type TransactionKind } from '@city/domain';
+import { sql } from 'kysely';
 import type { Context } from '../../../platform/context.ts';
 import { compileOnce, type Params } from '../../../platform/database/compile-once.ts';
 import type { Database } from '../../../platform/database/connection.ts';
@@ -8,7 +8,7 @@ import { isoText, type Operand } from '../../../platform/database/expressions.ts
 import type { OwnedKey, Owner, OwnerAsOf } from '../../../platform/database/owners.ts';
 import { found } from '../../../platform/refusal.ts';
 import { selectTransactionBy } from '../transaction.ts';
-import { selectPayments } from './read-payments.ts';
+import { selectLines } from './lines.ts';
 
 const REFUND_SHOWN_FOR = sql`interval '30 days'`;
 
@@ -17,11 +17,15 @@ const FAILURE_SHOWN_FOR = sql`interval '1 day'`;
 const isUnpaid = sql<boolean>`transactions.status in ('pending', 'failed')`;
 
 const isSuperseded = sql<boolean>`(${isUnpaid} and exists (
-  select from transactions later
-  where later.user_id = transactions.user_id
-    and (later.created_at, later.id) > (transactions.created_at, transactions.id)
-    and later.kind = transactions.kind
-    and later.item -> 'plate' is not distinct from transactions.item -> 'plate'))`;
+  select from transaction_lines own, transaction_lines later
+  where own.id = transactions.id and later.user_id = own.user_id and later.transaction_id <> own.id
+    and (later.dated_at, later.id) > (own.dated_at, own.id)
+    and later.kind = own.kind and later.plate is not distinct from own.plate))`;
+
+const lines = sql<Purchase['lines']>`to_json(array(
+  select json_build_object('order', "order", 'item', item, 'amountFils', amount_fils,
+    'deliveredId', delivered_id, 'refundReason', refund_reason)
+  from transaction_lines where transaction_id = transactions.id order by position))`;
 
 export function selectPurchases(db: Database, userId: Operand<string>) {
   return db
@@ -29,21 +33,18 @@ export function selectPurchases(db: Database, userId: Operand<string>) {
     .select((eb) => [
       'id',
       'status',
-      'order',
-      'item',
+      lines.as('lines'),
       'amount_fils as amountFils',
       isoText(eb.ref('created_at')).as('createdAt'),
       isoText(eb.ref('held_until')).as('heldUntil'),
       'pay_url as payUrl',
-      'delivered_id as deliveredId',
       'receipt_ref as receiptRef',
       'failure_reason as failureReason',
       'refund_reason as refundReason',
       isoText(eb.ref('refunded_at')).as('refundedAt'),
       isSuperseded.as('isSuperseded'),
     ])
-    .where('user_id', '=', userId)
-    .$narrowType<{ order: NotNull; item: NotNull }>();
+    .where('user_id', '=', userId);
 }
 
 export function selectOpenPurchases(db: Database, { userId, now }: OwnerAsOf) {
@@ -64,24 +65,54 @@ export const selectFailedPurchases = (db: Database, { userId, now }: OwnerAsOf) 
     )
     .orderBy('created_at', 'desc');
 
-/** A payment that moves is either the user's latest or among the open ones, before or after. */
-export function paymentsRevision(db: Database, owner: OwnerAsOf) {
-  const step = sql<string>`id || ' ' || status`.as('step');
-  const latest = selectPayments(db, owner).clearSelect().select(step).limit(sql.lit(1));
-  const open = selectOpenPurchases(db, owner).clearSelect().select(step);
-  return sql<string>`md5((array${latest} || array${open})::text)`;
-}
+/** A payment that moves is new, or was pending, or has a refund that is new or was owed. */
+export const paymentsRevision = (
+  _db: Database,
+  { userId, now }: OwnerAsOf,
+) => sql<string>`md5(concat(
+  (select id from transactions where user_id = ${userId} order by created_at desc, id desc limit 1),
+  array(select held_until > ${now} from transactions where user_id = ${userId} and status = 'pending'),
+  (select count(*) + count(refunded_at) from refunds where user_id = ${userId})))`;
 
 export const selectUnsettled = (db: Database, { userId }: Owner) =>
   selectTransactionBy(db, { user_id: userId })
     .select('id')
-    .where(
-      sql<boolean>`(next_check_at is not null or (status = 'paid' and refund_reason is not null))`,
+    .where(sql<boolean>`status = 'pending'`)
+    .unionAll(
+      db
+        .selectFrom('refunds')
+        .select('id')
+        .where('user_id', '=', userId)
+        .where('refunded_at', 'is', null),
     );
 
-export function toPurchase(row: Omit<Purchase, 'stage'>, now: Date): Purchase {
+export async function findPendingPurchaseId(
+  db: Database,
+  { userId, now }: OwnerAsOf,
+  kind: TransactionKind,
+) {
+  const pending = await selectLines(db)
+    .select('transaction_id')
+    .where('transactions.user_id', '=', userId)
+    .where(sql<boolean>`status = 'pending' and held_until > ${now} and kind = ${kind}`)
+    .executeTakeFirst();
+  return pending?.transaction_id;
+}
+
+export function toPurchase(
+  row: Omit<Purchase, 'stage' | 'order' | 'item' | 'deliveredId'>,
+  now: Date,
+): Purchase {
   const stage = purchaseStage(row, now);
-  return { ...row, stage, payUrl: stage === 'waiting' ? row.payUrl : null };
+  const { order, item, deliveredId } = found(row.lines[0]);
+  return {
+    ...row,
+    order,
+    item,
+    deliveredId,
+    stage,
+    payUrl: stage === 'waiting' ? row.payUrl : null,
+  };
 }
 
 const selectPurchase = compileOnce((db, { userId, id }: Params<OwnedKey>) =>
@@ -96,7 +127,3 @@ export async function readPurchase(
   const [row] = await selectPurchase(db, { userId, id });
   return toPurchase(found(row), clock.now());
 }
-
-/** The acquirer's portal can return a payment at any time, even while its delivery is in doubt. */
-export const isRefunded = async (context: Context, userId: string, id: string) =>
-  (await readPurchase(context, userId, id)).refundReason !== null;

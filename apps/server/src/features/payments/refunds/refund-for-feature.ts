@@ -1,18 +1,28 @@
 import type { RefundReason } from '@city/domain';
+import type { Context } from '../../../platform/context.ts';
 import type { Database } from '../../../platform/database/connection.ts';
+import { inUserTransaction } from '../../../platform/database/locks.ts';
 import type { OwnedKey } from '../../../platform/database/owners.ts';
-import { orderRefund } from '../settlement/outcomes.ts';
-import { findTransaction, withLock, type Locked } from '../transaction.ts';
+import { clearDifference } from '../review/differences.ts';
+import { orderRefunds } from './order-refunds.ts';
 
-/** Money that had gone back from the acquirer's portal was a difference only until the product followed. */
-async function refundIfPaid(
-  taken: Pick<Locked, 'tx' | 'now' | 'transaction'>,
-  reason: RefundReason,
+/**
+ * For a feature that is itself taking back what it sold, inside the user's transaction. A line that
+ * took no money, or is already going back, is left alone.
+ */
+export async function refundWithdrawn(
+  tx: Database,
+  lineId: string,
+  now: Date,
+  reason: RefundReason = 'granted',
 ): Promise<void> {
-  const { id, status, refund_reason: earlierReason } = taken.transaction;
-  if (status === 'paid' && !earlierReason) await orderRefund(taken, reason);
-  if (status === 'refunded')
-    await taken.tx.deleteFrom('payment_differences').where('transaction_id', '=', id).execute();
+  if (await orderRefunds(tx, [{ lineId, reason }], now)) return;
+  // Money that had gone back from the acquirer's portal was a difference only until the product followed.
+  const transactionId = tx
+    .selectFrom('transaction_lines')
+    .select('transaction_id')
+    .where('id', '=', lineId);
+  await clearDifference(tx, transactionId.$asScalar(), { is_product_kept: true });
 }
 
 /**
@@ -20,24 +30,11 @@ async function refundIfPaid(
  * orders the refund, and says whether there was still anything to take back.
  */
 export function refundUndeliverable(
-  context: Parameters<typeof withLock>[0],
+  { db, clock }: Pick<Context, 'db' | 'clock'>,
   { id, userId }: OwnedKey,
   takeBack: (tx: Database) => Promise<boolean>,
 ): Promise<void> {
-  return withLock(context, { id, user_id: userId }, async (locked) => {
-    if (await takeBack(locked.tx)) await refundIfPaid(locked, 'undeliverable');
+  return inUserTransaction(db, userId, async (tx) => {
+    if (await takeBack(tx)) await refundWithdrawn(tx, id, clock.now(), 'undeliverable');
   });
-}
-
-/**
- * For a feature that is itself taking back what it sold, inside the user's transaction. A payment
- * that took no money, or is already going back, is left alone.
- */
-export async function refundWithdrawn(
-  tx: Database,
-  transactionId: string,
-  now: Date,
-): Promise<void> {
-  const transaction = await findTransaction(tx, { id: transactionId });
-  if (transaction) await refundIfPaid({ tx, now, transaction }, 'granted');
 }

@@ -1,92 +1,126 @@
-import { addMinutes, localise, PAYMENT_HOLD_MINUTES, purchaseStage } from '@city/domain';
-import { sql } from 'kysely';
+import type { InputOf } from '@city/contract';
+import {
+  addMinutes,
+  formats,
+  localise,
+  normaliseCode,
+  PAYMENT_HOLD_MINUTES,
+  purchaseStage,
+  type TransactionKind,
+} from '@city/domain';
+import { sql, type InferResult } from 'kysely';
 import { IsUuid } from 'typebox/format';
-import { found } from '../../../platform/refusal.ts';
+import type { Database } from '../../../platform/database/connection.ts';
+import { isoText } from '../../../platform/database/expressions.ts';
+import { found, Refusal } from '../../../platform/refusal.ts';
 import { audit } from '../../audit/index.ts';
 import { readNote } from '../../cases/index.ts';
 import { readProfile } from '../../profile/index.ts';
 import type { PaymentsContext } from '../context.ts';
 import { summariseItem } from '../records/describe-item.ts';
-import { grantRefund } from '../refunds/refund.ts';
+import { selectRefundsOf } from '../records/read-refunds.ts';
+import { grantPart, grantRefund, refundOptions } from '../refunds/grant-refund.ts';
+import { leftOfLine } from '../refunds/order-refunds.ts';
 import {
   findTransaction,
   readReceiptRef,
-  soldIn,
   withLock,
+  type Locked,
   type Transaction,
-  type TransactionRow,
 } from '../transaction.ts';
 import { lastReconciledDay } from './reconcile.ts';
 
 const ROWS_SHOWN = 100;
 
-const LISTED_COLUMNS = [
-  'id',
-  'kind',
-  'status',
-  'held_until',
-  'refund_reason',
-  'amount_fils',
-  'created_at',
-  'receipt_ref',
-  'gateway_ref',
-] as const;
+/** Its kind is its first line's. */
+const selectListed = (db: Database) =>
+  db
+    .selectFrom('transactions')
+    .select((eb) => [
+      'id',
+      'status',
+      'held_until as heldUntil',
+      'refund_reason as refundReason',
+      'amount_fils as amountFils',
+      isoText(eb.ref('created_at')).as('createdAt'),
+      'receipt_ref as receiptRef',
+      'gateway_ref as gatewayRef',
+      sql<TransactionKind>`(select kind from transaction_lines where id = transactions.id)`.as(
+        'kind',
+      ),
+    ]);
 
-function toPayment(row: Pick<TransactionRow, (typeof LISTED_COLUMNS)[number]>, now: Date) {
-  const { id, kind, status } = row;
+function toPayment(row: InferResult<ReturnType<typeof selectListed>>[number], now: Date) {
+  const { id, kind, amountFils, createdAt, receiptRef, gatewayRef } = row;
   return {
     id,
     kind,
-    stage: purchaseStage(
-      { status, heldUntil: row.held_until, refundReason: row.refund_reason },
-      now,
-    ),
-    amountFils: row.amount_fils,
-    createdAt: row.created_at.toISOString(),
-    receiptRef: row.receipt_ref,
-    gatewayRef: row.gateway_ref,
+    amountFils,
+    createdAt,
+    receiptRef,
+    gatewayRef,
+    stage: purchaseStage(row, now),
   };
 }
 
 const subjectOf = (transaction: Transaction) => transaction.receipt_ref ?? transaction.id;
 
-const detailOf = ({ products }: PaymentsContext, { item }: Transaction) =>
-  item && localise((locale) => summariseItem(products, item, locale).detail);
-
-async function isRefundable({ db, clock, products }: PaymentsContext, transaction: Transaction) {
-  const sold = soldIn(transaction, products);
-  if (!sold || !transaction.delivered_id || transaction.refund_reason) return false;
-  return !(await sold.product.isFinal?.(db, sold.sale, clock.now()));
-}
-
-export async function lookUp(context: PaymentsContext, staffId: string, typed: string) {
-  const { db, clock } = context;
-  const reference = typed.replace(/[\s\p{Cf}]/gu, '');
-  const transaction =
+async function findByReference(db: Database, reference: string) {
+  const credited = db
+    .selectFrom('refunds')
+    .select('transaction_id')
+    .where('credit_note_ref', '=', normaliseCode(reference).replace(/^C/, 'C-'));
+  return (
     (await findTransaction(
       db,
       IsUuid(reference) ? { id: reference } : { receipt_ref: readReceiptRef(reference) },
-    )) ?? (await findTransaction(db, { gateway_ref: reference }));
+    )) ??
+    (await findTransaction(db, { gateway_ref: reference })) ??
+    findTransaction(db, { id: credited.$asScalar() })
+  );
+}
+
+async function openLine(
+  { products }: PaymentsContext,
+  locked: Locked,
+  line: Locked['lines'][number],
+) {
+  const { id, kind, sold, amount_fils: amountFils } = line;
+  const detail = sold
+    ? localise((locale) => summariseItem(products, sold.sale, locale).detail)
+    : null;
+  const refunds = await selectRefundsOf(locked.tx, id).execute();
+  return { id, kind, amountFils, detail, refunds, ...(await refundOptions(locked, line)) };
+}
+
+export async function lookUp(context: PaymentsContext, staffId: string, typed: string) {
+  const transaction = await findByReference(context.db, typed.replace(/[\s\p{Cf}]/gu, ''));
   if (!transaction) return [];
 
-  const now = clock.now();
-  await audit(db, { staffId, now, action: 'paymentOpened', subject: subjectOf(transaction) });
-  const { name } = await readProfile(db, transaction.user_id);
-  return [
-    {
-      ...toPayment(transaction, now),
-      payerName: name,
-      detail: detailOf(context, transaction),
-      isRefundable: await isRefundable(context, transaction),
-    },
-  ];
+  return withLock(context, transaction, async (locked) => {
+    const { tx, now } = locked;
+    await audit(tx, { staffId, now, action: 'paymentOpened', subject: subjectOf(transaction) });
+    const listed = await selectListed(tx)
+      .where('id', '=', transaction.id)
+      .executeTakeFirstOrThrow();
+    const lines = await Array.fromAsync(locked.lines, (line) => openLine(context, locked, line));
+    const kept = lines.filter(({ leftFils }) => leftFils > 0);
+    return [
+      {
+        ...toPayment(listed, now),
+        paidAt: locked.transaction.paid_at?.toISOString() ?? null,
+        payerName: (await readProfile(tx, transaction.user_id)).name,
+        detail: found(lines[0]).detail,
+        isRefundable: kept.length > 0 && kept.every(({ isRefundable }) => isRefundable),
+        lines,
+      },
+    ];
+  });
 }
 
 export async function listOverdue({ db, clock }: PaymentsContext) {
   const now = clock.now();
-  const rows = await db
-    .selectFrom('transactions')
-    .select(LISTED_COLUMNS)
+  const rows = await selectListed(db)
     .select(sql<number>`count(*) over ()`.as('count'))
     .where(sql<boolean>`status = 'pending'`)
     .where('created_at', '<', addMinutes(now, -PAYMENT_HOLD_MINUTES))
@@ -97,10 +131,9 @@ export async function listOverdue({ db, clock }: PaymentsContext) {
 }
 
 export async function readReconciliation({ db, clock }: PaymentsContext) {
-  const rows = await db
-    .selectFrom('payment_differences')
-    .innerJoin('transactions', 'id', 'transaction_id')
-    .select([...LISTED_COLUMNS, 'recorded_fils', 'taken_fils'])
+  const rows = await selectListed(db)
+    .innerJoin('payment_differences', 'transaction_id', 'id')
+    .select(['recorded_fils', 'taken_fils'])
     .orderBy('found_at', 'desc')
     .limit(sql.lit(ROWS_SHOWN))
     .execute();
@@ -118,19 +151,28 @@ export async function refundAsStaff(
   context: PaymentsContext,
   staffId: string,
   id: string,
-  reason: string,
+  { reason, part }: InputOf<'POST /v1/staff/payments/:id/refund'>['body'],
 ) {
-  const details = readNote(localise(() => reason));
+  const note = readNote(localise(() => reason));
   await withLock(context, found(await findTransaction(context.db, { id })), async (locked) => {
     const { tx, now, transaction } = locked;
-    if (transaction.refund_reason) return;
-    await grantRefund(locked);
-    await audit(tx, {
-      staffId,
-      now,
-      action: 'paymentRefunded',
-      subject: subjectOf(transaction),
-      details,
-    });
+    if (!(await (part ? grantSeenPart(locked, part) : grantRefund(locked)))) return;
+
+    const details = part
+      ? localise((locale) => `${formats[locale].money(part.amountFils)}: ${note[locale]}`)
+      : note;
+    const subject = subjectOf(transaction);
+    await audit(tx, { staffId, now, action: 'paymentRefunded', subject, details });
   });
+}
+
+/** What was left when they looked tells a new refund from a repeated request, or from a colleague's. */
+async function grantSeenPart(
+  locked: Locked,
+  part: { lineId: string; amountFils: number; leftFils: number },
+) {
+  const line = found(locked.lines.find(({ id }) => id === part.lineId));
+  const leftFils = await leftOfLine(locked.tx, line.id);
+  if (leftFils !== part.leftFils) throw new Refusal('refundedMeanwhile', { leftFils });
+  return grantPart(locked, line, part.amountFils);
 }

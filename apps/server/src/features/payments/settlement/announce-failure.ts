@@ -1,13 +1,6 @@
-import {
-  defineTexts,
-  formats,
-  linkTo,
-  localise,
-  TRANSACTION_KIND_NAMES,
-  type FailureReason,
-} from '@city/domain';
+import { defineTexts, formats, linkTo, localise, type FailureReason } from '@city/domain';
 import { notify } from '../../notifications/index.ts';
-import type { Locked } from '../transaction.ts';
+import { kindsText, type Locked } from '../transaction.ts';
 
 const texts = defineTexts({
   en: {
@@ -35,18 +28,17 @@ const texts = defineTexts({
  * has cancelled, or has been told.
  */
 export async function announceFailure(
-  { tx, now, transaction, sold, update }: Locked,
+  { tx, now, transaction, lines, update }: Locked,
   reason: FailureReason,
 ): Promise<void> {
   if (transaction.is_released) return;
 
+  const ownTitle = lines.map(({ sold }) => sold?.product.failureTitle).find(Boolean);
   const text = localise((locale) => {
     const [t, { money, time }] = [texts[locale], formats[locale]];
     const payment = t.payment(money(transaction.amount_fils), time(transaction.created_at));
     return {
-      title:
-        sold?.product.failureTitle?.[locale] ??
-        t.title(TRANSACTION_KIND_NAMES[transaction.kind][locale]),
+      title: ownTitle?.[locale] ?? t.title(kindsText(lines, locale)),
       body: `${t[reason](payment)} ${t.retry}`,
     };
   });

@@ -1,9 +1,11 @@
 import type { PaymentStatus } from '../../../integrations/gateway/index.ts';
 import { saveCardIfAsked } from '../cards/saved-cards.ts';
 import type { PaymentsContext } from '../context.ts';
+import { moveToPayPage } from '../purchases/create-order.ts';
+import { recordReturns } from '../refunds/record-returns.ts';
 import { isHeld, withLock, type Transaction } from '../transaction.ts';
 import { announceFailure } from './announce-failure.ts';
-import { recordFailure, recordPayment, recordReturn, releaseHold } from './outcomes.ts';
+import { recordFailure, recordPayment, releaseHold } from './outcomes.ts';
 
 /**
  * Brings a Transaction into line with the gateway, believing only what it fetches from there.
@@ -46,15 +48,20 @@ export async function recordStatus(
   seen: Transaction,
   payment: PaymentStatus,
 ): Promise<void> {
+  const { settings } = context;
   const { state } = payment;
   if (state === 'pending') return;
+  if (state === 'challenged') return seen.pay_url ? undefined : moveToPayPage(context, payment);
+
   await withLock(context, seen, async (locked) => {
-    if (state === 'returned') return recordReturn(locked, context.settings);
+    if (locked.transaction.gateway_ref !== payment.reference) return;
     // The buyer's own cancellation releases the hold first, so this one followed a lost charge.
     if (state === 'cancelled' && isHeld(locked.transaction, locked.now))
       return recordFailure(locked, 'bankUnavailable');
     if (state !== 'paid') return recordFailure(locked, state);
     await saveCardIfAsked(context, locked, payment.card);
-    return recordPayment(locked, payment, context.settings);
+    return recordPayment(locked, payment, settings);
   });
+  if (payment.returnedFils > 0)
+    await withLock(context, seen, (locked) => recordReturns(locked, payment, settings));
 }

@@ -1,0 +1,6 @@
+import { route } from '@city/client';
+import { api } from '../../api/index.ts';
+
+export const { useOverviewQuery } = api.injectEndpoints({
+  endpoints: (build) => ({ overview: build.query(route('GET /v1/staff/overview')) }),
+});

@@ -1,0 +1,42 @@
+import { Refusal } from '../../../platform/refusal.ts';
+import type { Line, Locked } from '../transaction.ts';
+import { leftOfLine, orderRefunds } from './order-refunds.ts';
+
+const canWithdraw = async ({ tx, now }: Locked, { sold, delivered_id }: Line) =>
+  sold !== undefined &&
+  delivered_id !== null &&
+  !(await sold.product.isFinal?.(tx, sold.sale, now));
+
+/** False, changing nothing, unless it was delivered and can still be taken back. */
+export async function withdrawProduct(locked: Locked, line: Line): Promise<boolean> {
+  const { sold, delivered_id } = line;
+  if (!sold || !delivered_id || !(await canWithdraw(locked, line))) return false;
+  return sold.product.withdraw(locked.tx, sold.sale, delivered_id, locked.now);
+}
+
+/** What staff may return of a line. */
+export async function refundOptions(locked: Locked, line: Line) {
+  const leftFils = await leftOfLine(locked.tx, line.id);
+  return {
+    leftFils,
+    isRefundable: leftFils > 0 && (await canWithdraw(locked, line)),
+    isRefundableInPart: leftFils > 1 && line.sold !== undefined && !line.sold.product.isIndivisible,
+  };
+}
+
+/** The product goes back in the same commit that orders the refund, so nobody ends up with both. */
+export async function grantRefund(locked: Locked, lines = locked.lines) {
+  const kept = lines.filter((line) => !line.refund_reason);
+  for (const line of kept)
+    if (!(await withdrawProduct(locked, line))) throw new Refusal('notRefundable');
+  const orders = kept.map(({ id }) => ({ lineId: id, reason: 'granted' as const }));
+  return orderRefunds(locked.tx, orders, locked.now);
+}
+
+/** Leaves the product in place, unless the part is all that is left. */
+export async function grantPart(locked: Locked, line: Line, amountFils: number) {
+  const { leftFils, isRefundableInPart } = await refundOptions(locked, line);
+  if (amountFils === leftFils) return grantRefund(locked, [line]);
+  if (amountFils < leftFils && !isRefundableInPart) throw new Refusal('notRefundableInPart');
+  return orderRefunds(locked.tx, [{ lineId: line.id, reason: 'reduced', amountFils }], locked.now);
+}

@@ -1,0 +1,108 @@
+import {
+  dubaiDate,
+  formats,
+  linkTo,
+  MINUTE_MS,
+  settlementDay,
+  type RefundReason,
+} from '@city/domain';
+import { sum } from 'd3-array';
+import { sql } from 'kysely';
+import type { Database } from '../../../platform/database/connection.ts';
+import { defineOutbox } from '../../../platform/jobs/outbox.ts';
+import { found, Refusal } from '../../../platform/refusal.ts';
+import { notify } from '../../notifications/index.ts';
+import { leftFilsOfLine } from '../records/lines.ts';
+import { findTransaction, type Transaction } from '../transaction.ts';
+
+export const refundOutbox = defineOutbox('refunds', 'bank', { shortestPauseMs: MINUTE_MS });
+
+export interface RefundOrder {
+  lineId: string;
+  reason: RefundReason;
+  /** By default, all that is left. */
+  amountFils?: number;
+}
+
+const expected = (fils: number, day: string) => ({
+  en: {
+    title: `${formats.en.money(fils)} will be returned to you`,
+    body: `We will send it to your card on ${formats.en.date(day)}, once the bank has settled your payment.`,
+  },
+  ar: {
+    title: `سنعيد إليك ${formats.ar.money(fils)}`,
+    body: `سنرسل المبلغ إلى بطاقتك في ${formats.ar.date(day)} بعد أن يسوّي البنك دفعتك.`,
+  },
+});
+
+/** What was paid for the line, less what has gone back or is going to. */
+export async function leftOfLine(db: Database, lineId: string): Promise<number> {
+  const line = await db
+    .selectFrom('transaction_lines as line')
+    .select(leftFilsOfLine.as('fils'))
+    .where('id', '=', lineId)
+    .executeTakeFirstOrThrow();
+  return line.fils;
+}
+
+/** Until it settles, the bank can return a payment only whole. */
+export const awaitsSettlement = ({ refund_reason, paid_at }: Transaction, now: Date) =>
+  !refund_reason && paid_at !== null && dubaiDate(now) < settlementDay(paid_at);
+
+/** Records a refund that is owed. Resolves to undefined when nothing is left to return. */
+export async function addRefund(tx: Database, order: RefundOrder, now: Date) {
+  const { lineId, reason } = order;
+  const leftFils = await leftOfLine(tx, lineId);
+  const { amountFils = leftFils } = order;
+  if (amountFils > leftFils) throw new Refusal('refundTooLarge', { leftFils });
+  if (amountFils === 0) return undefined;
+
+  const line = await tx
+    .selectFrom('transaction_lines')
+    .select(['transaction_id', 'user_id'])
+    .where('id', '=', lineId)
+    .executeTakeFirstOrThrow();
+  if (amountFils === leftFils) await markGoingBack(tx, line.transaction_id, order);
+  return tx
+    .insertInto('refunds')
+    .values({ ...line, line_id: lineId, amount_fils: amountFils, reason, ordered_at: now })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+async function markGoingBack(tx: Database, transactionId: string, { lineId, reason }: RefundOrder) {
+  await tx
+    .updateTable('transaction_lines')
+    .set({ refund_reason: reason })
+    .where('id', '=', lineId)
+    .execute();
+  await tx
+    .updateTable('transactions')
+    .set({ refund_reason: reason })
+    .where('id', '=', transactionId)
+    .where(
+      sql<boolean>`not exists (select from transaction_lines line
+        where transaction_id = transactions.id and line.refund_reason is null)`,
+    )
+    .execute();
+}
+
+/** For lines of one payment, under its user's lock. The buyer is told of any wait. */
+export async function orderRefunds(tx: Database, orders: RefundOrder[], now: Date) {
+  const refunds = [];
+  for (const order of orders) refunds.push(await addRefund(tx, order, now));
+  const id = refunds.find(Boolean)?.transaction_id;
+  if (!id) return undefined;
+
+  const transaction = found(await findTransaction(tx, { id }));
+  const { user_id: userId } = transaction;
+  await refundOutbox.enqueue(tx, { id, userId }, now);
+
+  const amountFils = sum(refunds.map((refund) => refund?.amount_fils ?? 0));
+  const waitsUntil = awaitsSettlement(transaction, now) ? settlementDay(now) : undefined;
+  if (waitsUntil) {
+    const link = linkTo('/documents/:kind/:id', { kind: 'receipt', id });
+    await notify(tx, { userId, now, link, text: expected(amountFils, waitsUntil) });
+  }
+  return { amountFils, waitsUntil };
+}
