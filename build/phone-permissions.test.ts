@@ -2,17 +2,17 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { isArabic } from '@city/domain';
 import { expect, test } from 'vitest';
+import store from '../apps/mobile/eas.json' with { type: 'json' };
+import development from '../dev/mobile/eas.json' with { type: 'json' };
+import root from '../package.json' with { type: 'json' };
 import { EXPO_ENVIRONMENT } from './expo.ts';
 
-const { stdout } = await promisify(execFile)(
-  'npx',
-  ['expo', 'config', '--type', 'introspect', '--json'],
-  {
+const readConfig = (environment = {}) =>
+  promisify(execFile)('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
     cwd: 'apps/mobile',
-    env: { ...process.env, ...EXPO_ENVIRONMENT },
-  },
-);
-const config = JSON.parse(stdout);
+    env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
+  });
+const config = JSON.parse((await readConfig()).stdout);
 const { ios, android } = config._internal.modResults;
 
 test('Android asks only for what the app uses', () => {
@@ -27,8 +27,11 @@ test('Android asks only for what the app uses', () => {
       'ACCESS_FINE_LOCATION',
       'NFC',
       'SCHEDULE_EXACT_ALARM',
+      'WRITE_EXTERNAL_STORAGE',
     ]),
   );
+  const storage = asked.find(({ $ }) => $['android:name'].endsWith('STORAGE'));
+  expect(storage.$['android:maxSdkVersion']).toBe('28');
 });
 
 test('iOS asks only for what the app uses, with each reason in both languages', () => {
@@ -56,4 +59,15 @@ test('iOS is entitled to push and to tags, and nothing else', () => {
     'aps-environment': 'development',
     'com.apple.developer.nfc.readersession.formats': ['TAG'],
   });
+});
+
+test('each build profile names a Node that the project accepts', () => {
+  for (const { node } of Object.values({ ...store.build, ...development.build }))
+    expect(`^${node}`).toBe(root.devEngines.runtime.version);
+});
+
+test('a store build fails without the API’s address', async () => {
+  await expect(readConfig({ EAS_BUILD_PROFILE: 'store', EXPO_PUBLIC_API_URL: '' })).rejects.toThrow(
+    'needs EXPO_PUBLIC_API_URL',
+  );
 });

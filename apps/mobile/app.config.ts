@@ -1,5 +1,6 @@
 import { join, relative } from 'node:path';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { withAndroidManifest } from 'expo/config-plugins';
 
 const NAVY = '#0B3C6F';
 const APP_ID = 'ae.citytransport.app';
@@ -25,12 +26,28 @@ const NFC_REASON = {
 /** Naming DESFire's application makes iOS hand the card over as ISO 7816, as Android does. */
 const DESFIRE_APPLICATIONS = ['D2760000850100', 'D2760000850101'];
 
+/** The camera needs this on Android 7 to 9. Expo's manifest would ask for it up to Android 12. */
+const withStorageUpToAndroid9 = (config: ExpoConfig) =>
+  withAndroidManifest(config, (mod) => {
+    for (const { $: permission } of mod.modResults.manifest['uses-permission'] ?? []) {
+      if (permission['android:name'] === 'android.permission.WRITE_EXTERNAL_STORAGE')
+        Object.assign(permission, {
+          'android:maxSdkVersion': '28',
+          'tools:replace': 'android:maxSdkVersion',
+        });
+    }
+    return mod;
+  });
+
 export default ({ projectRoot }: ConfigContext): ExpoConfig => {
+  if (process.env.EAS_BUILD_PROFILE === 'store' && !process.env.EXPO_PUBLIC_API_URL)
+    throw new Error('A store build needs EXPO_PUBLIC_API_URL.');
+
   // Expo reads paths from the project that it runs in, which need not be this folder.
   const asset = (name: string) =>
     `./${relative(projectRoot, join(projectRoot, '../../apps/mobile/assets', name))}`;
 
-  return {
+  return withStorageUpToAndroid9({
     name: 'City Transport',
     slug: 'city-transport',
     version: '1.0.0',
@@ -68,7 +85,6 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
       blockedPermissions: [
         'SYSTEM_ALERT_WINDOW',
         'READ_EXTERNAL_STORAGE',
-        'WRITE_EXTERNAL_STORAGE',
         'DOWNLOAD_WITHOUT_NOTIFICATION',
       ].map((name) => `android.permission.${name}`),
     },
@@ -108,5 +124,5 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
       '@config-plugins/react-native-pdf',
       ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
     ],
-  };
+  });
 };

@@ -45,6 +45,11 @@ test('bytes pass both ways unchanged, and a lost card rejects', async () => {
   await expect(transceive('00')).rejects.toBeInstanceOf(NfcError.TagConnectionLost);
 });
 
+test('Android’s presence check waits for longer than a round trip to the issuer', async () => {
+  await nfc.connect('');
+  expect(manager.requestTechnology.mock.lastCall[1].readerModeDelay).toBeGreaterThan(2000);
+});
+
 test('a cancelled or lapsed scan is no failure, and a busy reader is one', async () => {
   for (const Ending of [NfcError.UserCancel, NfcError.Timeout]) {
     manager.requestTechnology.mockRejectedValueOnce(new Ending());

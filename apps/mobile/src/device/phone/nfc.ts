@@ -2,6 +2,9 @@ import { AppState, Platform } from 'react-native';
 import NfcManager, { NfcAdapter, NfcError, NfcEvents, NfcTech } from 'react-native-nfc-manager';
 import type { Nfc, Transceive } from '../nfc.ts';
 
+/** Android checks that the card is there after this much quiet, which can undo its authentication. */
+const PRESENCE_CHECK_MS = 5000;
+
 const watchers = new Set<(isOn: boolean) => void>();
 let started: Promise<void> | undefined;
 let closing = Promise.resolve();
@@ -48,6 +51,7 @@ export const nfc: Nfc = {
         alertMessage,
         isReaderModeEnabled: true,
         readerModeFlags: NfcAdapter.FLAG_READER_NFC_A | NfcAdapter.FLAG_READER_SKIP_NDEF_CHECK,
+        readerModeDelay: PRESENCE_CHECK_MS,
       });
       return transceive;
     } catch (error) {
