@@ -165,6 +165,10 @@ export const permits = {
     permitNotCancellable: refusal(409, 'The permit cannot be cancelled as it now stands'),
     permitRenewalNotOpen: refusal(409, 'The permit is not open for renewal'),
     tooManyDrafts: refusal<{ maxDrafts: number }>(409, 'There are too many drafts'),
+    tooManyApplications: refusal<{ maxApplications: number }>(
+      429,
+      'There were too many applications in a day',
+    ),
   },
   staffRefusals: { invalidValidity: refusal(422, 'The permit cannot run for those days') },
 };

@@ -26,6 +26,12 @@ export const refusals = {
     en: (_, { days }) => `A permit can be renewed once, in its last ${days(PERMIT_RENEWAL_DAYS)}.`,
     ar: (_, { days }) => `يُجدَّد التصريح مرة واحدة خلال آخر ${days(PERMIT_RENEWAL_DAYS)} من مدته.`,
   },
+  tooManyApplications: {
+    en: ({ maxApplications }) =>
+      `You can submit up to ${maxApplications} applications a day. Your draft is saved: submit it tomorrow.`,
+    ar: ({ maxApplications }) =>
+      `الحد الأقصى لعدد الطلبات في اليوم هو ${maxApplications}. حُفظت مسودتك، ويمكنك تقديمها غدًا.`,
+  },
   tooManyDrafts: {
     en: ({ maxDrafts }) => `You can keep up to ${maxDrafts} drafts. Submit or discard one first.`,
     ar: ({ maxDrafts }) => `الحد الأقصى لعدد المسودات هو ${maxDrafts}. قدّم إحداها أو احذفها أولًا.`,

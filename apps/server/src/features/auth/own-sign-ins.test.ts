@@ -32,3 +32,14 @@ test('a user sees where they are signed in, and only they can end a sign-in', as
   ).rejects.toMatchObject({ code: 'signInRequired' });
   expect(await user.call('GET /v1/sign-ins')).toEqual([signIns[0]]);
 });
+
+test('the twenty-first sign-in ends the one that was used longest ago', async () => {
+  const first = await signIn(city);
+  await city.clock.advance(1);
+  const [second] = await Array.fromAsync({ length: 19 }, () => signIn(city, first.key));
+  expect(await first.call('GET /v1/sign-ins')).toHaveLength(20);
+
+  await signIn(city, first.key);
+  await expect(first.call('GET /v1/profile')).rejects.toMatchObject({ code: 'signInRequired' });
+  expect(await second.call('GET /v1/sign-ins')).toHaveLength(20);
+});

@@ -1,5 +1,6 @@
 import type { InputOf, SignIn, Tokens } from '@city/contract';
 import { addMs, DAY_MS } from '@city/domain';
+import { inUserTransaction } from '../../platform/database/locks.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { checkReturnUrl } from '../../platform/return-urls.ts';
 import { hashSecret, randomSecret } from '../../platform/secrets.ts';
@@ -8,15 +9,29 @@ import { spendRefreshToken } from './spend-refresh-token.ts';
 
 /** A sign-in lapses after this long without use. */
 export const SIGN_IN_IDLE_MS = 90 * DAY_MS;
+const MAX_SIGN_INS = 20;
 
-export function openSignIn(
+/** Past the limit, the least lately used one ends. A refusal could lock out someone with a new phone. */
+export async function openSignIn(
   { db, clock, accessTokens }: AuthContext,
   userId: string,
   device: SignIn['device'],
 ): Promise<Tokens> {
   const now = clock.now();
   const refreshToken = randomSecret();
-  return db.transaction().execute(async (tx) => {
+  const { signInId, hasEndedOthers } = await inUserTransaction(db, userId, async (tx) => {
+    const surplus = tx
+      .selectFrom('sign_ins')
+      .select('id')
+      .where('user_id', '=', userId)
+      .where('ended_at', 'is', null)
+      .orderBy('expires_at', 'desc')
+      .offset(MAX_SIGN_INS - 1);
+    const { numUpdatedRows } = await tx
+      .updateTable('sign_ins')
+      .set({ ended_at: now })
+      .where('id', 'in', surplus)
+      .executeTakeFirst();
     const { id } = await tx
       .insertInto('sign_ins')
       .values({ user_id: userId, device, created_at: now, expires_at: addMs(now, SIGN_IN_IDLE_MS) })
@@ -26,8 +41,10 @@ export function openSignIn(
       .insertInto('refresh_tokens')
       .values({ token_hash: hashSecret(refreshToken), sign_in_id: id })
       .execute();
-    return { ...accessTokens.issue(userId, id), refreshToken };
+    return { signInId: id, hasEndedOthers: numUpdatedRows > 0 };
   });
+  if (hasEndedOthers) accessTokens.noteEndedSignIn();
+  return { ...accessTokens.issue(userId, signInId), refreshToken };
 }
 
 /** Nearly every opening of the app begins with a refresh, so Home comes in the same reply. */

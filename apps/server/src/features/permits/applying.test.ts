@@ -209,3 +209,15 @@ describe('the fee', () => {
     });
   });
 });
+
+test('past 30 applications in a day, a draft waits for tomorrow, and nothing is charged', async () => {
+  const applicant = await newApplicant(city, { isOfDetermination: true });
+  for (let count = 0; count < 30; count++)
+    await applicant.cancel(await applicant.apply('determination'));
+  const [free, paid] = [await applicant.draft('determination'), await applicant.draft('resident')];
+  await refuses(applicant.submit(free), 'tooManyApplications');
+  await refuses(applicant.buy(paid.order), 'tooManyApplications');
+
+  await city.clock.advance(24 * 60);
+  expect(await applicant.submit(free)).toMatchObject({ status: 'submitted' });
+});

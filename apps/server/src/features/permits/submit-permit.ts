@@ -1,10 +1,10 @@
 import type { ItemOf, Permit } from '@city/contract';
-import { isConcession, permitTerms, plateText } from '@city/domain';
+import { isConcession, MAX_APPLICATIONS_A_DAY, permitTerms, plateText } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/locks.ts';
 import type { OwnedKey } from '../../platform/database/owners.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
-import { fileCase } from '../cases/index.ts';
+import { countRecentCases, fileCase } from '../cases/index.ts';
 import { readFees } from '../fees/index.ts';
 import { readProfile } from '../profile/index.ts';
 import { countUse } from '../services/index.ts';
@@ -44,6 +44,8 @@ export async function priceDraft(db: Database, key: OwnedKey, now: Date) {
   const { plate } = await readVehicle(db, key.userId, draft.vehicle_id);
   const { zone } = await readZoneTariff(db, draft.zone_id, now);
   await refuseDuplicate(db, draft, now);
+  if ((await countRecentCases(db, key.userId, 'permit', now)) >= MAX_APPLICATIONS_A_DAY)
+    throw new Refusal('tooManyApplications', { maxApplications: MAX_APPLICATIONS_A_DAY });
   const { feeFils, termMonths } = permitTerms(draft.type, await readFees(db));
   const item: ItemOf<'permit'> = { product: 'permit', type: draft.type, plate, zone, termMonths };
   return { amountFils: feeFils, item };

@@ -16,11 +16,10 @@ import {
   typeOfReport,
 } from '@city/domain';
 import type { Context } from '../../platform/context.ts';
-import type { Database } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/locks.ts';
 import type { OwnedKey } from '../../platform/database/owners.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { fileCase, hasCase } from '../cases/index.ts';
+import { countRecentCases, fileCase, hasCase } from '../cases/index.ts';
 import { attachFiles } from '../files/index.ts';
 import { hasPermit } from '../permits/index.ts';
 import { maskNationalIds, readProfile } from '../profile/index.ts';
@@ -55,17 +54,6 @@ function readSighting({ plate, seenAt, madeAt: claimed }: Submission, madeAt: Da
   return { seen_at: addMs(madeAt, -ageMs), plate: plate && normalisePlate(plate) };
 }
 
-async function refuseFlood(tx: Database, userId: string, now: Date): Promise<void> {
-  const recent = await tx
-    .selectFrom('cases')
-    .select('id')
-    .where((eb) => eb.and({ user_id: userId, kind: 'report' }))
-    .where('opened_at', '>', addMs(now, -DAY_MS))
-    .execute();
-  if (recent.length >= MAX_REPORTS_A_DAY)
-    throw new Refusal('tooManyReports', { maxReports: MAX_REPORTS_A_DAY });
-}
-
 export function submitReport(
   { db, clock }: Context,
   key: OwnedKey,
@@ -84,7 +72,8 @@ export function submitReport(
     const description = readDescription(submission);
     const madeAt = readMadeAt(submission, now);
     const sighting = type === 'violation' ? readSighting(submission, madeAt) : undefined;
-    await refuseFlood(tx, userId, now);
+    if ((await countRecentCases(tx, userId, 'report', now)) >= MAX_REPORTS_A_DAY)
+      throw new Refusal('tooManyReports', { maxReports: MAX_REPORTS_A_DAY });
 
     const { name } = await readProfile(tx, userId);
     const searchTerms = [sighting?.plate ? plateText(sighting.plate) : '', name.en, name.ar];

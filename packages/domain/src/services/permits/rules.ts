@@ -19,6 +19,7 @@ export type PermitStatus = (typeof PERMIT_STATUSES)[number];
 
 export const MAX_PERMIT_DOCUMENTS = 5;
 export const MAX_PERMIT_DRAFTS = 10;
+export const MAX_APPLICATIONS_A_DAY = 30;
 export const PERMIT_RENEWAL_DAYS = 30;
 
 /** The types that are free and valid in every zone, each with the registry's flag that it needs. */
