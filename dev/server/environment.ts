@@ -34,6 +34,8 @@ export function serverEnvironment({
     HOST: listenHost,
     PORT: new URL(apiUrl).port,
     PUBLIC_URL: apiUrl,
+    // Bundlers and tests share the machine, and the pauses that they cause are not load.
+    MAX_QUEUE_MS: '60000',
     CONSOLE_URL: consoleUrl,
     APP_PARKING_SHARE: String(SIMULATED_APP_SHARE),
     SUPPLIER_NAME_EN: 'City Transport Authority (sample)',

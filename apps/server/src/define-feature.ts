@@ -1,3 +1,4 @@
+import type { Route } from '@city/contract';
 import type { Share } from '@city/domain';
 import type { AssistantParts } from './features/assistant/parts.ts';
 import type { AuthTools } from './features/auth/parts.ts';
@@ -8,6 +9,7 @@ import type { OverviewParts } from './features/overview/parts.ts';
 import type { PaymentParts } from './features/payments/parts.ts';
 import type { PrivacyParts } from './features/privacy/parts.ts';
 import type { RegistryParts } from './features/registry/parts.ts';
+import type { SecretParts } from './features/secrets/parts.ts';
 import type { VehicleParts } from './features/vehicles/parts.ts';
 import type { OutsideServices } from './integrations/index.ts';
 import type { AdminCommand } from './platform/admin-command.ts';
@@ -25,6 +27,7 @@ type HubParts = AssistantParts &
   PaymentParts &
   PrivacyParts &
   RegistryParts &
+  SecretParts &
   VehicleParts;
 
 /** A feature's own functions ask only for as much of this as they use. */
@@ -33,6 +36,8 @@ export type ServerContext = Context & OutsideServices & HubParts & AuthTools;
 /** All that a feature can declare. */
 export interface Parts extends HubParts {
   routes: ((context: ServerContext) => Partial<Routes>)[];
+  /** The last to be turned away under load. */
+  urgentRoutes: Route[];
   authenticators: {
     [Name in keyof Authenticators]: (context: ServerContext) => Authenticators[Name];
   };
@@ -40,7 +45,7 @@ export interface Parts extends HubParts {
   schedules: Schedule<ServerContext>[];
   deliveries: DeliverySchedule<ServerContext>[];
   gauges: Gauge[];
-  commands: AdminCommand<PaymentParts>[];
+  commands: AdminCommand<PaymentParts & SecretParts>[];
 }
 
 export const defineFeature = <const Feature extends Share<Parts>>(feature: Feature) => feature;

@@ -25,6 +25,7 @@ import { profile } from './features/profile/index.ts';
 import { registry } from './features/registry/index.ts';
 import { reports } from './features/reports/index.ts';
 import { rewards } from './features/rewards/index.ts';
+import { secrets } from './features/secrets/index.ts';
 import { serviceUsage } from './features/services/index.ts';
 import { staff } from './features/staff/index.ts';
 import { vehicleTests } from './features/vehicle-tests/index.ts';
@@ -52,6 +53,7 @@ export const parts: Parts = gather([
   documents,
   dashboard,
   privacy,
+  secrets,
   enforcement,
   assistant,
 

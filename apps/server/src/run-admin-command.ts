@@ -1,6 +1,7 @@
 import { localise } from '@city/domain';
 import { parts } from './features.ts';
 import { audit } from './features/audit/index.ts';
+import type { Terminal } from './platform/admin-command.ts';
 import type { Clock } from './platform/clock.ts';
 import { openDatabase } from './platform/database/connection.ts';
 import { migrate } from './platform/database/migrate.ts';
@@ -8,12 +9,13 @@ import { createLog } from './platform/log.ts';
 import { OperatorError } from './platform/operator-error.ts';
 import { Refusal } from './platform/refusal.ts';
 
-const { commands, products } = parts;
+const { commands } = parts;
 
 export async function runAdminCommand(
   databaseUrl: string,
   clock: Clock,
   [asked, ...args]: string[],
+  terminal: Terminal = { environment: process.env, print: console.log },
 ): Promise<string> {
   const command = commands.find(({ name }) => name === asked);
   if (!command) {
@@ -25,7 +27,7 @@ export async function runAdminCommand(
   const { db, pool } = openDatabase(databaseUrl, createLog('warn'));
   try {
     await migrate({ db, pool });
-    const report = await command.run({ db, clock, products }, args);
+    const report = await command.run({ ...parts, ...terminal, db, clock }, args);
     await audit(db, {
       staffId: null,
       now: clock.now(),

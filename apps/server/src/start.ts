@@ -2,6 +2,7 @@ import { SECOND_MS } from '@city/domain';
 import { parts } from './features.ts';
 import { createAccessTokens } from './features/auth/index.ts';
 import { createDashboardReader } from './features/dashboard/index.ts';
+import { checkSecret } from './features/secrets/index.ts';
 import { encrypted } from './integrations/file-store/index.ts';
 import type { OutsideServices } from './integrations/index.ts';
 import type { Clock } from './platform/clock.ts';
@@ -34,16 +35,17 @@ export async function start({ settings, clock, services, roles }: Dependencies) 
   const unhurried = openDatabase(settings.DATABASE_URL, log);
   await migrate(unhurried).finally(() => unhurried.pool.end());
 
-  const { db, pool } = openDatabase(settings.DATABASE_URL, log, {
+  const { db, pool, readQueueMs } = openDatabase(settings.DATABASE_URL, log, {
     name: SERVER_NAME,
     size: settings.DATABASE_POOL_SIZE + (roles.includes('worker') ? LISTENING_CONNECTIONS : 0),
     deadlineMs: settings.DATABASE_TIMEOUT_SECONDS * SECOND_MS,
   });
-  const running = new AsyncDisposableStack();
+  await using running = new AsyncDisposableStack();
   running.defer(() => pool.end());
   running.defer(services.notifier.close);
 
   const encryption = createEncryption(settings.ENCRYPTION_SECRET);
+  await checkSecret({ ...parts, ...services, db }, encryption);
   const fileStore = encrypted(services.fileStore, encryption);
   const base = { ...parts, ...services, fileStore, db, clock, log, settings, encryption };
   const context = {
@@ -76,10 +78,14 @@ export async function start({ settings, clock, services, roles }: Dependencies) 
       machine: machine(context),
       staff: staff(context),
     };
-    const http = await createHttpServer(context, routes, authenticators, metrics);
+    const http = await createHttpServer(context, routes, authenticators, metrics, {
+      readQueueMs,
+      urgentRoutes: parts.urgentRoutes,
+    });
     await http.listen({ host: settings.HOST, port: settings.PORT });
     running.defer(() => http.close());
   }
 
-  return { db, runDueJobs: () => worker.runDue(), stop: () => running.disposeAsync() };
+  const started = running.move();
+  return { db, runDueJobs: () => worker.runDue(), stop: () => started.disposeAsync() };
 }

@@ -2,13 +2,19 @@ import { parseArgs, type ParseArgsOptionsConfig } from 'node:util';
 import type { Context } from './context.ts';
 import { OperatorError } from './operator-error.ts';
 
+export interface Terminal {
+  environment: Record<string, string | undefined>;
+  /** For the progress of a long command. */
+  print: (line: string) => void;
+}
+
 export interface AdminCommand<Needs = object> {
   name: string;
   usage: string;
   /** Runs before the database is migrated. */
   prepare?(databaseUrl: string, args: string[]): Promise<void>;
   /** Resolves to the text to print. */
-  run(context: Pick<Context, 'db' | 'clock'> & Needs, args: string[]): Promise<string>;
+  run(context: Pick<Context, 'db' | 'clock'> & Terminal & Needs, args: string[]): Promise<string>;
 }
 
 /** Reads a command line of one operand and some options. */

@@ -28,3 +28,6 @@ export function found<T>(record: T | undefined): T {
   if (record === undefined) throw new Refusal('notFound');
   return record;
 }
+
+/** Made once, since refusing must cost far less than serving. Every release of the app tries it again. */
+export const BUSY = new Refusal('serviceUnavailable', { service: 'server' });

@@ -31,6 +31,9 @@ const Settings = Type.Object({
   TRUSTED_PROXIES: Type.Optional(Type.String()),
   PERSON_REQUESTS_PER_MINUTE: Count(600, 1e9),
   SHARED_REQUESTS_PER_MINUTE: Count(60_000, 1e9),
+  MAX_QUEUE_MS: Count(200, 1e9),
+  IDLE_TIMEOUT_SECONDS: Count(45),
+  SHUTDOWN_SECONDS: Count(20),
   MIN_APP_VERSION: Type.String({
     pattern: '^\\d+\\.\\d+\\.\\d+$',
     default: '0.0.0',
@@ -51,6 +54,7 @@ const Settings = Type.Object({
   CONSOLE_DIR: Type.Optional(Type.String()),
   TOKEN_SECRET: OwnSecret,
   ENCRYPTION_SECRET: OwnSecret,
+  NEW_ENCRYPTION_SECRET: Type.Optional(OwnSecret),
   UAE_PASS_URL: Address,
   UAE_PASS_CLIENT_ID: Secret,
   UAE_PASS_CLIENT_SECRET: Secret,

@@ -9,6 +9,7 @@ export type { CoverSource } from './parts.ts';
 
 export const enforcement = defineFeature({
   routes: [routes],
+  urgentRoutes: ['POST /v1/enforcement/checks', 'POST /v1/staff/plate-checks'],
   authenticators: { machine: createMachineAuthenticator },
   commands: machineKeyCommands,
   personalData: {

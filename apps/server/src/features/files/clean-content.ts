@@ -1,14 +1,27 @@
 import { MAX_IMAGE_MEGAPIXELS, SECOND_MS } from '@city/domain';
 import { fileTypeFromBuffer } from 'file-type';
 import type decodeHeic from 'heic-decode';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 import { Refusal } from '../../platform/refusal.ts';
+import { createSemaphore } from '../../platform/semaphore.ts';
 import { createThreadPool } from '../../platform/worker-thread-pool.ts';
 
 /** Enough to read the small print of a photographed page. */
 const MAX_SIDE_PIXELS = 2560;
 const HEIC_TYPES = ['image/heic', 'image/heif'];
 const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp', ...HEIC_TYPES];
+
+const DECODING_BYTES = 300e6;
+const decoding = createSemaphore(DECODING_BYTES, 15 * SECOND_MS);
+
+/** Most images are decoded a few lines at a time. Some must be held whole, however small the file. */
+function bytesPerPixel({ format, isProgressive, channels, depth, chromaSubsampling }: Metadata) {
+  if (format === 'heif') return 12;
+  if (format === 'webp') return 4;
+  if (!isProgressive) return 1;
+  if (format === 'jpeg') return chromaSubsampling === '4:2:0' ? 3 : 2 * channels;
+  return depth === 'ushort' ? 2 * channels : channels;
+}
 
 // No upload is read twice, so the cache would only hold memory.
 sharp.cache(false);
@@ -41,15 +54,18 @@ export async function cleanContent(bytes: Buffer) {
 
 async function toJpeg(bytes: Buffer, mime: string): Promise<Buffer> {
   // From the header alone, before any pixel is decoded.
-  const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata();
-  if (width * height > MAX_IMAGE_MEGAPIXELS * 1e6)
-    throw new Refusal('imageTooLarge', { maxMegapixels: MAX_IMAGE_MEGAPIXELS });
+  const header = await sharp(bytes, { limitInputPixels: false }).metadata();
+  const [pixels, cost] = [header.width * header.height, bytesPerPixel(header)];
+  const maxMegapixels = Math.min(MAX_IMAGE_MEGAPIXELS, Math.floor(DECODING_BYTES / cost / 1e6));
+  if (pixels > maxMegapixels * 1e6) throw new Refusal('imageTooLarge', { maxMegapixels });
+  // Three at most, which leaves one of Node's four threads for files and name lookups.
+  using _turn = await decoding.acquire(Math.max(pixels * cost, DECODING_BYTES / 3));
 
   // Some phones write JPEGs that only raise warnings. sharp drops all metadata unless asked not to.
   const image = HEIC_TYPES.includes(mime)
     ? await openHeic(bytes)
     : sharp(bytes, { autoOrient: true, failOn: 'error' });
-  return image
+  return await image
     .resize(MAX_SIDE_PIXELS, MAX_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: 85 })

@@ -105,6 +105,30 @@ test('20 MB is accepted, and more bytes or pixels are refused with the limit', a
   await expect(upload(huge)).rejects.toMatchObject({ code: 'imageTooLarge' });
 });
 
+test('an image that must be decoded whole has a lower limit, which the refusal gives', async () => {
+  const scan = await drawPicture()
+    .jpeg({ progressive: true, chromaSubsampling: '4:4:4' })
+    .toBuffer();
+  scan.writeUInt32BE(0x1f401f40, scan.indexOf(Buffer.from([0xff, 0xc2])) + 5);
+  await expect(upload(scan)).rejects.toMatchObject({ params: { maxMegapixels: 50 } });
+});
+
+test('uploads sent together cannot pass the limit of 50', async () => {
+  const hoarder = await signIn(city);
+  const send = (length: number) =>
+    Promise.allSettled(Array.from({ length }, () => uploadFile(city, hoarder, SAMPLE_PDF)));
+  const outcomes = [...(await send(45)), ...(await send(8))];
+  expect(outcomes.flatMap(({ reason }) => reason?.code ?? [])).toEqual(
+    Array(3).fill('tooManyUploads'),
+  );
+});
+
+test('the server needs a folder that it can use, or a bucket', () => {
+  const connectTo = (FILES_DIR?: string) => () => connectFileStore({ FILES_DIR });
+  expect(connectTo()).toThrow('Set FILES_DIR');
+  expect(connectTo('package.json/files')).toThrow('Cannot keep files in FILES_DIR');
+});
+
 test('sending a file again stores it once', async () => {
   const id = randomUUID();
   const [first, second] = await Promise.all([

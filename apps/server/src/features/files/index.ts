@@ -2,6 +2,7 @@ import { HOUR_MS } from '@city/domain';
 import { sql } from 'kysely';
 import { defineFeature } from '../../define-feature.ts';
 import { NOBODY, ownRows, rowsThrough } from '../../platform/database/owners.ts';
+import { encryptedFiles } from './encrypted-files.ts';
 import { routes } from './routes.ts';
 import { sweepFiles, sweepJob } from './sweep-files.ts';
 
@@ -12,6 +13,7 @@ export { sweepFilesNow } from './sweep-files.ts';
 export const files = defineFeature({
   routes: [routes],
   schedules: [{ ...sweepJob.handle(sweepFiles), everyMs: HOUR_MS }],
+  encryptedData: [encryptedFiles],
   personalData: {
     attachments: { rows: rowsThrough('file_id', 'files') },
     files: {

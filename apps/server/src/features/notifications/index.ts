@@ -13,7 +13,7 @@ export { dropWaitingNews, morningOf, notify, remindFromMorning } from './notify.
 export const notifications = defineFeature({
   routes: [routes],
   schedules: [
-    { name: 'send-pushes', everyMs: 2 * SECOND_MS, run: sendPushes },
+    { name: 'send-pushes', everyMs: SECOND_MS, run: sendPushes },
     { name: 'send-mail', everyMs: 5 * SECOND_MS, run: sendMail },
     { name: 'read-push-receipts', everyMs: MINUTE_MS, run: readPushReceipts },
   ],

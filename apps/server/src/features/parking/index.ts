@@ -23,7 +23,7 @@ const toTheMinute = (...columns: string[]) =>
 export const parking = defineFeature({
   routes: [routes],
   schedules: [
-    { name: 'remind-drivers', everyMs: 5 * SECOND_MS, run: remindDrivers },
+    { name: 'remind-drivers', everyMs: 2 * SECOND_MS, run: remindDrivers },
     { name: 'expire-sessions', everyMs: MINUTE_MS, run: expireSessions },
   ],
   products: { parking: parkingProduct, parkingExtension: extensionProduct },

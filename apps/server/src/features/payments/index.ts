@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { defineFeature } from '../../define-feature.ts';
 import { NOBODY, ownRows } from '../../platform/database/owners.ts';
 import { homeList } from '../dashboard/index.ts';
+import { encryptedCards } from './cards/encrypted-cards.ts';
 import {
   paymentsRevision,
   selectFailedPurchases,
@@ -47,6 +48,12 @@ export type { Supplier } from './settlement/invoicing.ts';
 
 export const payments = defineFeature({
   routes: [routes],
+  urgentRoutes: [
+    'POST /v1/payments/webhook',
+    'GET /v1/purchases/:id/return',
+    'GET /v1/purchases/:id',
+    'POST /v1/purchases/outcome',
+  ],
   schedules: [
     { name: 'poll-payments', everyMs: POLL_MS, run: pollPayments },
     { name: 'reconcile-payments', everyMs: 10 * MINUTE_MS, run: reconcile },
@@ -59,6 +66,7 @@ export const payments = defineFeature({
     failedPurchases: homeList(selectFailedPurchases, toPurchase),
     paymentsRevision: { select: paymentsRevision },
   },
+  encryptedData: [encryptedCards],
   blocksDeletion: { payment: selectUnsettled },
   personalData: {
     closed_purchase_keys: { rows: ownRows },

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { defineFeature } from '../../define-feature.ts';
+import { encryptedNationalIds } from './national-ids.ts';
 import { routes } from './routes.ts';
 
 export { maskNationalIds, readNationalId, requireNationalId } from './national-ids.ts';
@@ -20,6 +21,7 @@ export const profile = defineFeature({
       ar: 'يمكنك إدارة اللغة والبريد الإلكتروني والإشعارات وحسابك من ملفك الشخصي.',
     },
   },
+  encryptedData: [encryptedNationalIds],
   personalData: {
     users: { rows: (userId) => sql`id = ${userId}`, withheld: ['encrypted_national_id'] },
   },

@@ -1,5 +1,6 @@
 import type { Context } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
+import type { EncryptedData } from '../secrets/index.ts';
 import { readOwnProfile } from './read-profile.ts';
 
 type Source = Pick<Context, 'db' | 'encryption'>;
@@ -20,3 +21,17 @@ export async function requireNationalId(source: Source, userId: string): Promise
 /** For typed text, which is stored unencrypted: `784-••••-•••••••-•`. */
 export const maskNationalIds = (text: string) =>
   text.replace(TYPED_ID, (digits) => digits.replace(/\p{Nd}/gu, '•'));
+
+export const encryptedNationalIds: EncryptedData = {
+  table: 'users',
+  read: ({ db }, id) =>
+    db
+      .selectFrom('users')
+      .select(['encrypted_national_id as bytes', 'uae_pass_uuid as ownerId'])
+      .where('id', '=', id)
+      .where('encrypted_national_id', 'is not', null)
+      .$narrowType<{ bytes: Buffer; ownerId: string }>()
+      .executeTakeFirst(),
+  write: ({ db }, id, { bytes }) =>
+    db.updateTable('users').set({ encrypted_national_id: bytes }).where('id', '=', id).execute(),
+};

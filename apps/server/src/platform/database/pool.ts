@@ -61,8 +61,10 @@ export function timeQueue(pool: pg.Pool) {
     },
     readQueueMs: () => {
       const [first] = waiting;
-      // Waiting for a new connection to open is not queueing.
-      return first && pool.waitingCount > pool.idleCount ? performance.now() - first.sinceMs : 0;
+      // A short queue is a hiccup, and clears in a moment.
+      return first && pool.waitingCount >= 2 * pool.options.max
+        ? performance.now() - first.sinceMs
+        : 0;
     },
   };
 }

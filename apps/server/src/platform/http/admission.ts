@@ -10,6 +10,9 @@ const versions = new Intl.Collator('en', { numeric: true });
 
 const callerOf = (request: FastifyRequest) => request.getDecorator<Caller>('caller');
 const personOf = (request: FastifyRequest) => callerOf(request).userId ?? callerOf(request).staffId;
+/** Thousands of phones share a carrier's address, so a person is counted as themselves. */
+export const callerKeyOf = (request: FastifyRequest) =>
+  personOf(request) ?? callerOf(request).machineKeyId ?? request.ip;
 
 /**
  * Turns away an app that is too old, and a caller who asks too often. The counts only shed load, so
@@ -19,8 +22,7 @@ export async function createAdmission(http: FastifyInstance, settings: Settings)
   await http.register(rateLimit, { global: false });
   const count = http.createRateLimit({
     timeWindow: MINUTE_MS,
-    // Thousands of phones share a carrier's address, so a person is counted as themselves.
-    keyGenerator: (request) => personOf(request) ?? callerOf(request).machineKeyId ?? request.ip,
+    keyGenerator: callerKeyOf,
     max: (request) =>
       personOf(request) ? settings.PERSON_REQUESTS_PER_MINUTE : settings.SHARED_REQUESTS_PER_MINUTE,
   });

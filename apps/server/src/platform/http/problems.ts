@@ -1,7 +1,9 @@
 import { refusals } from '@city/contract';
 import type { FastifyError, FastifyReply } from 'fastify';
 import { Outage } from '../outside-service.ts';
-import { Refusal } from '../refusal.ts';
+import { BUSY, Refusal } from '../refusal.ts';
+
+const RETRY_AFTER_SECONDS = 2;
 
 export const problemSchema = {
   $id: 'Problem',
@@ -28,6 +30,7 @@ function toRefusal(error: Error & Partial<FastifyError>): Refusal {
 
 export function sendProblem(reply: FastifyReply, error: Error): void {
   const { problem } = toRefusal(error);
-  if (problem.status >= 500) reply.log.error({ err: error }, 'a request failed');
+  if (problem.status >= 500 && error !== BUSY) reply.log.error({ err: error }, 'a request failed');
+  if (problem.status === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
   reply.code(problem.status).type('application/problem+json').send(problem);
 }

@@ -10,7 +10,10 @@ import {
 } from '@city/contract';
 import type { StaffRole } from '@city/domain';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import { whileCallerWaits } from '../waiting-caller.ts';
 import type { Admission } from './admission.ts';
+import { limitHeavyWork } from './heavy-work.ts';
+import type { LoadShedding } from './load-shedding.ts';
 import { RawReply } from './raw-replies.ts';
 import { readUpload, type Upload } from './uploads.ts';
 
@@ -73,6 +76,7 @@ export function registerRoutes(
   routes: Partial<Routes>,
   authenticators: Authenticators,
   admit: Admission,
+  shedding: LoadShedding,
 ): void {
   http.decorateRequest('caller');
 
@@ -81,6 +85,7 @@ export function registerRoutes(
     if (!handle) throw new Error(`No feature handles ${route}`);
     const [method, url] = route.split(' ') as [string, string];
     const { audience } = endpoint;
+    const refuseIfBusy = shedding(route as Route, endpoint);
 
     http.route({
       method,
@@ -88,24 +93,26 @@ export function registerRoutes(
       schema: schemaOf(endpoint),
       // Before the body is read, so that a stranger's request costs next to nothing.
       async onRequest(request) {
+        refuseIfBusy();
         const caller =
           audience === 'public' ? {} : await identify(request, audience, authenticators);
         request.setDecorator('caller', caller);
         await admit(request);
       },
-      async handler(request, reply) {
+      handler: limitHeavyWork(endpoint, async (request, reply) => {
         const { params, query, body, headers } = request;
-        const result = await handle({
+        const input = {
           params,
           query,
           body,
           headers,
           upload: endpoint.uploads && (await readUpload(request)),
           ...request.getDecorator<object>('caller'),
-        });
+        };
+        const result = await whileCallerWaits(request.socket, () => handle(input));
         if (result instanceof RawReply) return result.send(reply);
         return reply.code(endpoint.response ? 200 : 204).send(result);
-      },
+      }),
     });
   }
 }

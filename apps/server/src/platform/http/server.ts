@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SECOND_MS, STAFF_ROLES } from '@city/domain';
+import { MINUTE_MS, SECOND_MS, STAFF_ROLES } from '@city/domain';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
@@ -10,12 +10,15 @@ import { routeOf } from '../log.ts';
 import type { Metrics } from '../metrics.ts';
 import { appReturnUrls } from '../return-urls.ts';
 import { createAdmission } from './admission.ts';
+import { createLoadShedding, type Load } from './load-shedding.ts';
 import { registerProbes } from './probes.ts';
 import { problemSchema, sendProblem } from './problems.ts';
 import { registerRoutes, type Authenticators, type Routes } from './routes.ts';
 import { serveWebApps } from './web-apps.ts';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
+/** For a whole request to arrive: the largest upload, at half a megabit a second. */
+const REQUEST_DEADLINE_MS = 6 * MINUTE_MS;
 const STAFF_COOKIE = { type: 'apiKey', in: 'cookie', name: '__Host-staff' } as const;
 
 export async function createHttpServer(
@@ -23,6 +26,7 @@ export async function createHttpServer(
   routes: Partial<Routes>,
   authenticators: Authenticators,
   metrics: Metrics,
+  load: Load,
 ): Promise<FastifyInstance> {
   const { clock, log, settings } = context;
   const loggerInstance: FastifyBaseLogger = log;
@@ -32,6 +36,8 @@ export async function createHttpServer(
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUSTED_PROXIES,
     bodyLimit: BODY_LIMIT_BYTES,
+    connectionTimeout: settings.IDLE_TIMEOUT_SECONDS * SECOND_MS,
+    requestTimeout: REQUEST_DEADLINE_MS,
     frameworkErrors: (error, _request, reply) => sendProblem(reply, error),
   });
   http.setValidatorCompiler(TypeBoxValidatorCompiler);
@@ -53,6 +59,13 @@ export async function createHttpServer(
     request.log.info({ status, ms: Math.round(elapsedTime) }, route);
     // A kept-alive connection would otherwise hold up a shutdown for over a minute after its answer.
     if (!http.server.listening) request.socket.end();
+    done();
+  });
+  http.addHook('preClose', (done) => {
+    setTimeout(
+      () => http.server.closeAllConnections(),
+      settings.SHUTDOWN_SECONDS * SECOND_MS,
+    ).unref();
     done();
   });
 
@@ -82,7 +95,9 @@ export async function createHttpServer(
   });
   await serveWebApps(http, settings);
 
-  registerRoutes(http, routes, authenticators, await createAdmission(http, settings));
+  const admit = await createAdmission(http, settings);
+  const shedding = await createLoadShedding(http, settings, load);
+  registerRoutes(http, routes, authenticators, admit, shedding);
   registerProbes(http, context);
   http.get('/openapi.json', { schema: { hide: true } }, () => http.swagger());
   return http;

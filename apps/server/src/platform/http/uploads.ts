@@ -1,5 +1,4 @@
 import { unescape } from 'node:querystring';
-import { buffer } from 'node:stream/consumers';
 import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '@city/domain';
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '../refusal.ts';
@@ -20,7 +19,7 @@ export async function readUpload(request: FastifyRequest): Promise<Upload> {
   try {
     const part = await request.file({ limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 0 } });
     if (!part) throw new Error('it has no file');
-    const bytes = await buffer(part.file);
+    const bytes = Buffer.concat(await Array.fromAsync<Buffer>(part.file));
     // Asked here, because the library's own check can miss a cut that falls between two chunks.
     if (part.file.truncated) throw tooLarge();
     // React Native percent-encodes the name.
