@@ -1,15 +1,23 @@
-import { importExceptions, importZones } from '../../apps/server/src/features/zones/index.ts';
+import { dubaiDate } from '@city/domain';
+import {
+  saveExceptions,
+  saveVersions,
+  saveZones,
+} from '../../apps/server/src/features/zones/index.ts';
 import type { Clock } from '../../apps/server/src/platform/clock.ts';
 import type { Database } from '../../apps/server/src/platform/database/connection.ts';
 import type { Store } from '../stand-ins/store.ts';
+import { sampleCalendar } from './calendar.ts';
 import { addSampleLocations } from './locations.ts';
 import { addSampleStaff } from './staff.ts';
-import { sampleHolidays } from './tariffs.ts';
+import { sampleTariffs } from './tariffs.ts';
 import { sampleZones } from './zones.ts';
 
 const parts = {
-  zones: (db: Database) => importZones(db, sampleZones),
-  holidays: (db: Database) => importExceptions(db, sampleHolidays),
+  tariffs: (db: Database) => saveVersions(db, sampleTariffs),
+  zones: (db: Database) => saveZones(db, sampleZones),
+  calendar: (db: Database, clock: Clock) =>
+    saveExceptions(db, sampleCalendar(dubaiDate(clock.now()))),
   staff: addSampleStaff,
   locations: addSampleLocations,
 };

@@ -1,10 +1,10 @@
-import type { TariffException } from '@city/contract';
-import { weeklySchedule, type PaidPeriod, type WeeklySchedule } from '@city/domain';
+import type { TariffVersion } from '@city/contract';
+import { DAY_MINUTES, LONGEST_STAY_MINUTES, weeklySchedule, type PaidPeriod } from '@city/domain';
 
 const exceptSunday = (paid: PaidPeriod[]) => weeklySchedule((day) => (day === 'sun' ? [] : paid));
 
-const daytime = exceptSunday([{ from: '08:00', to: '22:00' }]);
-const withPeaks = (rateFilsPerHour: number) =>
+export const daytime = exceptSunday([{ from: '08:00', to: '22:00' }]);
+export const withPeaks = (rateFilsPerHour: number) =>
   exceptSunday([
     { from: '08:00', to: '10:00', rateFilsPerHour },
     { from: '10:00', to: '16:00' },
@@ -12,32 +12,38 @@ const withPeaks = (rateFilsPerHour: number) =>
     { from: '20:00', to: '22:00' },
   ]);
 
-export const sampleSchedules: Record<string, WeeklySchedule> = {
-  Z317: withPeaks(600),
-  Z332: withPeaks(600),
-  Z353: daytime,
-  Z392: daytime,
-};
+const hourByHour = (...dirhams: number[]) =>
+  dirhams.map((total, index) => ({ minutes: 60 * (index + 1), totalFils: 100 * total }));
 
-/** The fixed holidays of a year. Those that follow the moon are announced, and then imported. */
-const holidaysOf = (year: number): TariffException[] =>
-  [
+const firstDay = '2025-04-04';
+const roadside = { firstDay, maxMinutes: 240, capFils: null };
+const carPark = (capFils: number) => ({ firstDay, maxMinutes: DAY_MINUTES, capFils });
+
+/** Dubai's letters, at their reported prices. */
+const LETTERS = [
+  ['A', 'Commercial street', 'شارع تجاري', hourByHour(4), roadside],
+  ['B', 'Commercial lot', 'ساحة تجارية', hourByHour(3), carPark(2000)],
+  ['C', 'Street', 'شارع', hourByHour(2, 5, 8, 11), roadside],
+  ['D', 'Lot', 'ساحة', hourByHour(2, 4, 5, 7), carPark(1000)],
+] as const;
+
+export const sampleTariffs: Omit<TariffVersion, 'versionId'>[] = [
+  ...LETTERS.flatMap(([letter, en, ar, prices, terms]) => [
+    { ...terms, prices, tariffId: letter, name: { en, ar }, schedule: withPeaks(400) },
     {
-      key: 'new-year',
-      en: 'New Year’s Day',
-      ar: 'رأس السنة الميلادية',
-      from: '01-01',
-      to: '01-01',
+      ...terms,
+      prices,
+      tariffId: `${letter}P`,
+      name: { en: `Premium ${en.toLowerCase()}`, ar: `${ar} (فئة مميزة)` },
+      schedule: withPeaks(600),
     },
-    { key: 'national-day', en: 'National Day', ar: 'عيد الاتحاد', from: '12-02', to: '12-03' },
-  ].map(({ key, en, ar, from, to }) => ({
-    id: `${key}-${year}`,
-    name: { en, ar },
-    firstDay: `${year}-${from}`,
-    lastDay: `${year}-${to}`,
-    periods: [],
-    zoneIds: null,
-  }));
-
-const thisYear = new Date().getFullYear();
-export const sampleHolidays = [thisYear, thisYear + 1].flatMap(holidaysOf);
+  ]),
+  {
+    ...carPark(4000),
+    tariffId: 'M',
+    name: { en: 'Multi-storey', ar: 'مبنى مواقف' },
+    prices: hourByHour(5),
+    schedule: null,
+    maxMinutes: LONGEST_STAY_MINUTES,
+  },
+];

@@ -20,6 +20,7 @@ const OPEN_TO_ALL = [
   'GET /v1/staff/callback',
   'GET /v1/staff/sign-in',
   'GET /v1/tariff-exceptions',
+  'GET /v1/tariffs',
   'GET /v1/zones',
   'GET /v1/zones/:id',
   'POST /v1/auth/attempts',

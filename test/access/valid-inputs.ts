@@ -24,6 +24,7 @@ async function commonValues(city: City) {
     ...KARAMA,
     'zones/:id': 'Z214',
     'staff/zones/:id': 'Z214',
+    'staff/tariffs/:id': 'C',
     'test-centres/:id': centre.id,
     'staff/test-centres/:id': centre.id,
     'staff/locations/:id': centre.id,
@@ -37,6 +38,10 @@ async function commonValues(city: City) {
     'permits/:id type': 'resident',
     'reports/:id category': 'illegalParking',
     zoneId: 'Z214',
+    'staff/tariffs/:id/zones zoneIds': 'Z126',
+    // So that each edit goes as far as saving. An empty list sends no parameter.
+    isDryRun: false,
+    revision: [[]],
     centreId: centre.id,
     slot: slotAfter(city, 72),
     month: dubaiMonth(city.clock.now()),

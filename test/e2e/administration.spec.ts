@@ -1,7 +1,8 @@
 import { texts as imports } from '../../apps/console/src/features/imports/texts.ts';
 import { texts as payments } from '../../apps/console/src/features/payments/texts.ts';
 import { texts as staff } from '../../apps/console/src/features/staff/texts.ts';
-import { holidayTexts, texts as zones } from '../../apps/console/src/features/zones/texts.ts';
+import { texts as calendar } from '../../apps/console/src/features/zones/calendar/texts.ts';
+import { texts as zones } from '../../apps/console/src/features/zones/texts.ts';
 import { commonTexts } from '../../apps/console/src/ui/common-texts.ts';
 import { newDriver } from '../support/drivers.ts';
 import { zoneFeature, zoneFile } from '../support/zone-files.ts';
@@ -11,7 +12,7 @@ test(
   'an administrator imports a zone, sets its hours and a holiday, refunds a payment and retires the zone',
   { tag: '@bilingual' },
   async ({ desk, city }) => {
-    const [t, holidays, money, { save }] = [zones, holidayTexts, payments, commonTexts].map(desk.t);
+    const [t, holidays, money, { save }] = [zones, calendar, payments, commonTexts].map(desk.t);
     const driver = await newDriver(city);
     const price = async () =>
       (await driver.call('POST /v1/quotes', { body: { order: driver.parking(60, '900A') } }))
@@ -39,9 +40,10 @@ test(
     await submit(desk.t(imports).apply);
 
     await desk.button(/900A/).click();
-    await desk.button(t.editTariff).click();
+    await desk.button(t.editRate).click();
     await desk.field(t.always).uncheck();
     await desk.field(t.ownRate).fill('٧');
+    await expect(desk.button(save)).toBeEnabled();
     await city.clock.advance(12 * 60);
     await desk.button(save).click();
     await expect(desk.text(desk.t(staff).expired)).toBeVisible();
@@ -52,14 +54,14 @@ test(
     await submit(save);
     expect(await price()).toBe(700);
 
-    await desk.role('link', holidays.holidays).click();
+    await desk.role('link', holidays.calendar).click();
     await desk.button(holidays.add).click();
-    await desk.field(holidays.nameEn).fill('Rain');
-    await desk.field(holidays.nameAr).fill('مطر');
+    await desk.field(t.nameEn).fill('Rain');
+    await desk.field(t.nameAr).fill('مطر');
     for (const day of [holidays.firstDay, holidays.lastDay])
       await desk.field(day).fill('2030-01-08');
     await desk.page.reload();
-    await expect(desk.field(holidays.nameEn)).toHaveValue('Rain');
+    await expect(desk.field(t.nameEn)).toHaveValue('Rain');
     await desk.inspect('console-holiday');
     await submit(save);
     expect(await price()).toBe(0);

@@ -22,3 +22,16 @@ export function zoneFeature(properties: object = {}, geometry?: unknown) {
 
 export const zoneFile = (...features: unknown[]) =>
   JSON.stringify({ type: 'FeatureCollection', features });
+
+/** An entry of a tariff file: AED 2 for an hour and 3 for each further one, and 9 at most a day. */
+export const tariffEntry = (fields: object = {}) => ({
+  id: 'T',
+  nameEn: 'Test tariff',
+  nameAr: 'تعرفة الاختبار',
+  from: '2029-01-01',
+  schedule: 'Mon-Sat 08:00-22:00',
+  prices: { 60: 2, 120: 5 },
+  maxMinutes: 2880,
+  capPer24Hours: 9,
+  ...fields,
+});

@@ -3,7 +3,7 @@ export * from './refusals.ts';
 export type { Audience, Endpoint } from './define-endpoints.ts';
 export { CardBytes } from './features/accounts.ts';
 export { RegisteredLicence } from './features/licence.ts';
-export { Day, Id, Plate, type ImportOutcome } from './shapes.ts';
+export { Day, Id, Plate, type EditOptions, type EditReview, type ImportOutcome } from './shapes.ts';
 export type * from './features/assistant.ts';
 export type * from './features/audit.ts';
 export type * from './features/auth.ts';

@@ -1,4 +1,4 @@
-import type { StaffRole } from '@city/domain';
+import type { Localised, StaffRole } from '@city/domain';
 import { refusal } from './define-endpoints.ts';
 import { services } from './services.ts';
 
@@ -16,6 +16,10 @@ const staffRefusals = {
   staffAlreadyAdded: refusal(409, 'That address is already on the staff'),
   lastAdministrator: refusal(409, 'There must be an administrator'),
   caseChanged: refusal(409, 'The case has changed since it was read'),
+  recordChanged: refusal<{ current: Localised | null }>(
+    409,
+    'The record has changed since it was read',
+  ),
   reasonRequired: refusal(422, 'A reason is required'),
   exportTooLarge: refusal<{ maxRows: number }>(422, 'The export has too many rows'),
   ...services.staffRefusals,

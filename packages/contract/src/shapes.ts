@@ -24,7 +24,7 @@ export const ReturnUrl = Text(500);
 
 const named = { id: Type.String(), name: Localised };
 
-export const ImportOutcome = Type.Object({
+const ImportOutcome = Type.Object({
   /** The first fifty. With any, nothing is imported. */
   problems: Type.Array(Localised),
   remarks: Type.Array(Localised),
@@ -33,3 +33,33 @@ export const ImportOutcome = Type.Object({
   unchangedCount: Type.Integer(),
 });
 export type ImportOutcome = Static<typeof ImportOutcome>;
+
+const EditOptions = Type.Object({
+  /** Says what the edit would do, and saves nothing. */
+  isDryRun: Type.Optional(Type.Boolean()),
+  /** Of the record as it was read. The edit is refused if the stored one has another. */
+  revision: Type.Optional(Text(100)),
+});
+export type EditOptions = Static<typeof EditOptions>;
+
+export const EditReview = Type.Object({
+  /** Of the record before the edit. */
+  revision: Type.String(),
+  /** Whom the edit affects, in numbers. */
+  effects: Type.Array(Localised),
+});
+export type EditReview = Static<typeof EditReview>;
+
+/** What every endpoint that edits the city's set-up has in common. */
+export const edit = {
+  audience: 'administrator',
+  query: EditOptions,
+  response: EditReview,
+} as const;
+
+export const importing = {
+  ...edit,
+  query: Type.Object({ ...EditOptions.properties, isDryRun: Type.Boolean() }),
+  uploads: true,
+  response: Type.Object({ ...ImportOutcome.properties, ...EditReview.properties }),
+} as const;

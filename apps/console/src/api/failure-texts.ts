@@ -38,6 +38,12 @@ const general = {
     en: 'Someone else changed this case while you had it open. Your decision was not saved.',
     ar: 'غيّر شخص آخر هذه المعاملة أثناء فتحك لها، ولم يُحفظ قرارك.',
   },
+  recordChanged: {
+    en: ({ current }) =>
+      `Someone changed this after you opened it, so nothing of yours was saved.${current ? ` It now reads: ${current.en}.` : ''}`,
+    ar: ({ current }) =>
+      `غيّر أحدهم هذا السجل بعد أن فتحته، فلم يُحفظ تعديلك.${current ? ` وهو الآن: ${current.ar}.` : ''}`,
+  },
   exportTooLarge: {
     en: ({ maxRows }) => `An export holds up to ${maxRows} rows. Filter the queue first.`,
     ar: ({ maxRows }) => `الحد الأقصى للتصدير ${maxRows} صف. ضيّق نطاق البحث أولًا.`,

@@ -1,7 +1,10 @@
 export { api, store } from './api.ts';
 export { ConfirmDialog } from './confirm-dialog.tsx';
 export { download } from './download.ts';
+export { ConfirmEditDialog, EditDialog } from './edit-dialog.tsx';
+export { EditReview, Effects } from './edit-review.tsx';
 export type { RefusalParts } from './failure-texts.ts';
 export { FailureNotice, Loaded, MorePages } from './loaded.tsx';
 export { RemoveButton } from './remove-button.tsx';
+export { EDITED, isConflict, useEdit, useReading } from './use-edit.ts';
 export { useFirstPages } from './use-first-pages.ts';

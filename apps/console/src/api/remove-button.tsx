@@ -1,13 +1,12 @@
 import { useTexts } from '@city/client';
 import { Button } from '@mantine/core';
-import { useState, type ComponentProps } from 'react';
+import { useState } from 'react';
 import { commonTexts } from '../ui/index.ts';
-import { ConfirmDialog } from './confirm-dialog.tsx';
-
-type Props = Pick<ComponentProps<typeof ConfirmDialog>, 'title' | 'consequence' | 'send'>;
+import { ConfirmEditDialog, type ReadyEdit } from './edit-dialog.tsx';
+import type { EditRoute } from './use-edit.ts';
 
 /** Ends a row of a table, and asks first. */
-export function RemoveButton(dialog: Props) {
+export function RemoveButton<R extends EditRoute>(dialog: ReadyEdit<R>) {
   const t = useTexts(commonTexts);
   const [isAsking, setIsAsking] = useState(false);
   return (
@@ -16,7 +15,7 @@ export function RemoveButton(dialog: Props) {
         {t.remove}
       </Button>
       {isAsking && (
-        <ConfirmDialog {...dialog} submitLabel={t.remove} onClose={() => setIsAsking(false)} />
+        <ConfirmEditDialog {...dialog} submitLabel={t.remove} onClose={() => setIsAsking(false)} />
       )}
     </>
   );

@@ -17,6 +17,7 @@ export const commonTexts = defineTexts({
     remove: 'Remove',
     save: 'Save',
     saved: 'Saved.',
+    goOnFromTheirs: 'Go on from their version',
     between: (min: string, max: string) => `Enter a value from ${min} to ${max}.`,
   },
   ar: {
@@ -41,6 +42,7 @@ export const commonTexts = defineTexts({
     remove: 'حذف',
     save: 'حفظ',
     saved: 'تم الحفظ.',
+    goOnFromTheirs: 'المتابعة من النسخة الحالية',
     between: (min, max) => `أدخل قيمة من ${min} إلى ${max}.`,
   },
 });

@@ -8,6 +8,6 @@ export function Toggle({
 }: PropsWithChildren<{ isOn: boolean; onClick: () => void }>) {
   const look = isOn ? { variant: 'light' } : { variant: 'subtle', color: 'muted' };
   return (
-    <Button size="xs" px="xs" radius="xl" maw={200} aria-pressed={isOn} {...look} {...button} />
+    <Button size="xs" px="xs" radius="xl" maw={260} aria-pressed={isOn} {...look} {...button} />
   );
 }

@@ -1,6 +1,7 @@
 import { FEE_KEYS, feeLimits, type Fees } from '@city/domain';
 import { Type } from 'typebox';
 import { defineEndpoints } from '../define-endpoints.ts';
+import { edit, EditReview } from '../shapes.ts';
 
 const EveryFee = Type.Object(
   Object.fromEntries(
@@ -18,9 +19,11 @@ export const feeEndpoints = defineEndpoints({
     response: Type.Unsafe<Fees>(EveryFee),
   },
   'PATCH /v1/staff/fees': {
-    audience: 'administrator',
+    ...edit,
     summary: 'Change fees or terms for whatever is ordered from now on',
     body: Type.Unsafe<Partial<Fees>>(Type.Partial(EveryFee, { additionalProperties: false })),
-    response: Type.Unsafe<Fees>(EveryFee),
+    response: Type.Unsafe<Fees & EditReview>(
+      Type.Object({ ...EveryFee.properties, ...EditReview.properties }),
+    ),
   },
 });

@@ -1,7 +1,7 @@
 import { LOCATION_CATEGORIES, WEEKDAYS } from '@city/domain';
 import { Type, type Static } from 'typebox';
 import { defineEndpoints } from '../define-endpoints.ts';
-import { Day, ImportOutcome, Localised, Nullable, Text } from '../shapes.ts';
+import { Day, edit, importing, Localised, Nullable, Text } from '../shapes.ts';
 import { TimeOfDay } from './zones.ts';
 
 export const LocationId = Text(40);
@@ -38,14 +38,12 @@ const endpoints = defineEndpoints({
     response: Type.Array(Location),
   },
   'POST /v1/staff/locations/import': {
-    audience: 'administrator',
+    ...importing,
     summary: 'Import a CSV, XLSX, GeoJSON or KML file, all or none, or see what it would change',
-    query: Type.Object({ isDryRun: Type.Boolean(), category: Type.Optional(Category) }),
-    uploads: true,
-    response: ImportOutcome,
+    query: Type.Object({ ...importing.query.properties, category: Type.Optional(Category) }),
   },
   'DELETE /v1/staff/locations/:id': {
-    audience: 'administrator',
+    ...edit,
     summary: 'Remove a location; tests that are booked there are cancelled and refunded',
     params: ByLocation,
   },

@@ -32,6 +32,10 @@ const pricedStay = {
   stretches: Type.Array(
     Type.Object({ startsAt: Moment, minutes: Type.Integer(), rateFilsPerHour: Fils }),
   ),
+  /** The most that 24 hours cost, where that made the price less than its stretches. */
+  capFils: Type.Optional(Fils),
+  /** The version that priced it, in a zone with a named tariff. */
+  tariffVersionId: Type.Optional(Type.Integer()),
 };
 const ParkingItem = Type.Object({ product: Type.Literal('parking'), ...pricedStay });
 const ExtensionItem = Type.Object({
@@ -86,6 +90,13 @@ const endpoints = defineEndpoints({
     summary: 'Change a session’s vehicle or zone: once, in its first 5 minutes, at no cost',
     params: ById,
     body: Exact({ vehicleId: Type.Optional(Id), zoneId: Type.Optional(TypedZoneCode) }),
+    response: ParkingSession,
+  },
+  'POST /v1/parking/sessions/:id/extend': {
+    audience: 'user',
+    summary: 'Lengthen a session to so many minutes in all, where that costs nothing more',
+    params: ById,
+    body: Exact({ totalMinutes: Duration }),
     response: ParkingSession,
   },
   'POST /v1/parking/sessions/:id/end': {

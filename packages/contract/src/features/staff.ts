@@ -1,7 +1,7 @@
 import { STAFF_ROLES } from '@city/domain';
 import { Type, type Static } from 'typebox';
 import { defineEndpoints } from '../define-endpoints.ts';
-import { ById, Exact, Id, Locale, Moment, Nullable, Text } from '../shapes.ts';
+import { ById, edit, EditReview, Exact, Id, Locale, Moment, Nullable, Text } from '../shapes.ts';
 
 const Role = Type.Enum(STAFF_ROLES);
 
@@ -50,10 +50,10 @@ export const staffEndpoints = defineEndpoints({
     response: StaffMember,
   },
   'PATCH /v1/staff/members/:id': {
-    audience: 'administrator',
+    ...edit,
     summary: 'Grant or remove one role, with effect from the member’s next request',
     params: ById,
     body: Exact({ role: Role, isGranted: Type.Boolean() }),
-    response: StaffMember,
+    response: Type.Object({ ...StaffMember.properties, ...EditReview.properties }),
   },
 });

@@ -21,7 +21,23 @@ const PaidPeriods = Type.Array(
   Type.Object({ from: TimeOfDay, to: TimeOfDay, rateFilsPerHour: Type.Optional(Fils) }),
 );
 
-export const TariffException = Type.Object({
+/** Null where every hour is paid. */
+const Schedule = Nullable(Type.Record(Type.Enum(WEEKDAYS), PaidPeriods));
+
+const TariffVersion = Type.Object({
+  versionId: Type.Integer(),
+  tariffId: Type.String(),
+  name: Localised,
+  firstDay: Day,
+  prices: Type.Array(Type.Object({ minutes: Type.Integer(), totalFils: Fils })),
+  schedule: Schedule,
+  maxMinutes: Type.Integer(),
+  capFils: Nullable(Fils),
+});
+export type TariffVersion = Static<typeof TariffVersion>;
+
+/** Hours that replace the schedule on every one of their days. */
+const SpecialHours = Type.Object({
   id: Type.String(),
   name: Localised,
   firstDay: Day,
@@ -30,13 +46,23 @@ export const TariffException = Type.Object({
   /** Null for every zone that has a schedule. */
   zoneIds: Nullable(Type.Array(Type.String())),
 });
+
+export const TariffException = Type.Object({
+  ...SpecialHours.properties,
+  days: Nullable(Type.Array(Type.Enum(WEEKDAYS))),
+  periods: Nullable(PaidPeriods),
+  events: Type.Array(Type.Object({ from: TimeOfDay, to: TimeOfDay, rateFilsPerHour: Fils })),
+  /** Their zones are added to `zoneIds`. With neither, it is for every zone. */
+  tariffIds: Nullable(Type.Array(Type.String())),
+});
 export type TariffException = Static<typeof TariffException>;
 
 const Zone = Type.Object({
   ...ZoneSummary.properties,
   capacity: Type.Integer(),
-  /** Null where every hour is paid at the flat rate. */
-  schedule: Nullable(Type.Record(Type.Enum(WEEKDAYS), PaidPeriods)),
+  /** With one, the rate is its first hour's price today, and the stay and schedule are its own. */
+  tariffId: Nullable(Type.String()),
+  schedule: Schedule,
   polygon: Type.Object({
     type: Type.Literal('MultiPolygon'),
     coordinates: Type.Array(Type.Array(Type.Array(Position))),
@@ -60,7 +86,16 @@ const endpoints = defineEndpoints({
     audience: 'public',
     summary:
       'List the holidays and special hours still to end; of two that share a day, the first applies',
-    response: Type.Array(TariffException),
+    response: Type.Array(SpecialHours),
+  },
+  'GET /v1/tariffs': {
+    audience: 'public',
+    summary:
+      'List the named tariffs’ versions, and the exceptions still to end; answers 304 to a current If-None-Match',
+    response: Type.Object({
+      versions: Type.Array(TariffVersion),
+      exceptions: Type.Array(TariffException),
+    }),
   },
 });
 
@@ -72,7 +107,13 @@ export const zones = {
       422,
       'The hours overlap or run backwards',
     ),
-    invalidException: refusal(422, 'An exception needs both names, and its days in order'),
+    invalidException: refusal(
+      422,
+      'An exception needs both names, some hours, and a day to fall on',
+    ),
+    invalidTariff: refusal(422, 'A tariff needs a code, both names, and prices that do not fall'),
+    tariffNotFound: refusal<{ tariffId: string }>(422, 'No such tariff is in force'),
+    tariffDayPassed: refusal(422, 'What has already been charged cannot be changed'),
     zoneNotScheduled: refusal<{ zoneId: string }>(422, 'That is not a zone with a schedule'),
   },
 };

@@ -6,7 +6,15 @@ import {
   type Localised,
 } from './language.ts';
 import { filsToDecimal } from './money.ts';
-import { addMs, DAY_MS, dubaiDate, dubaiTime, SECOND_MS, type Instant } from './time.ts';
+import {
+  addMs,
+  DAY_MINUTES,
+  DAY_MS,
+  dubaiDate,
+  dubaiTime,
+  SECOND_MS,
+  type Instant,
+} from './time.ts';
 
 const vocabulary = defineTexts({
   en: {
@@ -91,7 +99,6 @@ function createFormat(words: typeof vocabulary.en) {
 
   return {
     code: words.code,
-    minutes: words.minutes,
     days: words.days,
     months: (count: number) => (count % 12 === 0 ? words.years(count / 12) : words.months(count)),
     time,
@@ -107,9 +114,15 @@ function createFormat(words: typeof vocabulary.en) {
         ? `${Math.round(metres / 10) * 10} ${words.metres}`
         : `${(metres / 1000).toFixed(1)} ${words.kilometres}`,
     duration: (totalMinutes: number) => {
-      const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
-      if (hours === 0) return words.minutes(minutes);
-      return words.hours(hours) + (minutes === 0 ? '' : words.and + words.minutes(minutes));
+      // Signs say "24 h", so days are counted only from the second.
+      const days = totalMinutes < 2 * DAY_MINUTES ? 0 : Math.floor(totalMinutes / DAY_MINUTES);
+      const [hours, minutes] = [Math.floor(totalMinutes / 60) - 24 * days, totalMinutes % 60];
+      const parts = [
+        days && words.days(days),
+        hours && words.hours(hours),
+        minutes && words.minutes(minutes),
+      ];
+      return parts.filter(Boolean).join(words.and) || words.minutes(0);
     },
     /** A time, with its day unless that is today. */
     moment: (instant: Instant, now: Instant) => {

@@ -2,6 +2,7 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const DAY_MINUTES = 24 * 60;
 
 /** Dubai keeps UTC+4 all year, so no time zone database is needed. */
 const DUBAI_OFFSET_MS = 4 * HOUR_MS;
@@ -15,6 +16,7 @@ const dubaiWallClock = (instant: Instant) => new Date(epochMs(instant) + DUBAI_O
 export const addMs = (instant: Instant, ms: number) => new Date(epochMs(instant) + ms);
 export const addMinutes = (instant: Instant, minutes: number) =>
   addMs(instant, minutes * MINUTE_MS);
+export const startOfMinute = (instant: Instant) => addMs(instant, -(epochMs(instant) % MINUTE_MS));
 export const msBetween = (from: Instant, to: Instant) => epochMs(to) - epochMs(from);
 export const hasPassed = (deadline: Instant, now: Instant) => msBetween(deadline, now) >= 0;
 

@@ -16,9 +16,10 @@ export const AUDIT_ACTION_NAMES = {
   paymentRefunded: { en: 'Refunded a payment', ar: 'رد دفعة' },
   zonesImported: { en: 'Imported zones', ar: 'استيراد مناطق' },
   tariffChanged: { en: 'Changed a tariff', ar: 'تغيير تعرفة' },
+  tariffChangeCalledOff: { en: 'Called off a tariff change', ar: 'إلغاء تغيير تعرفة' },
   zoneRetired: { en: 'Retired a zone', ar: 'إيقاف منطقة' },
-  holidaySaved: { en: 'Saved a holiday', ar: 'حفظ عطلة' },
-  holidayRemoved: { en: 'Removed a holiday', ar: 'حذف عطلة' },
+  holidaySaved: { en: 'Saved a calendar entry', ar: 'حفظ مناسبة في التقويم' },
+  holidayRemoved: { en: 'Removed a calendar entry', ar: 'حذف مناسبة من التقويم' },
   ...DECLARED.auditActions,
 } satisfies Record<string, Localised>;
 

@@ -1,4 +1,5 @@
-import { localise, type Localised } from '../basics/language.ts';
+import { formats } from '../basics/formats.ts';
+import { localise, type Locale, type Localised } from '../basics/language.ts';
 
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
@@ -13,7 +14,7 @@ export const WEEKDAY_NAMES: Record<Weekday, Localised> = {
   sun: { en: 'Sun', ar: 'الأحد' },
 };
 
-/** Part of one day, as `HH:mm` up to `24:00`. Without a rate of its own, the zone's applies. */
+/** Part of one day, as `HH:mm` up to `24:00`. Without a rate of its own, the zone's rate or steps apply. */
 export interface PaidPeriod {
   from: string;
   to: string;
@@ -24,6 +25,8 @@ export interface PaidPeriod {
 export type WeeklySchedule = Record<Weekday, PaidPeriod[]>;
 
 export const minuteOfDay = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+export const timeOfDay = (minute: number) =>
+  [Math.floor(minute / 60), minute % 60].map((part) => String(part).padStart(2, '0')).join(':');
 export const weekdayOf = (day: string) => WEEKDAYS[(new Date(day).getUTCDay() + 6) % 7] as Weekday;
 
 export const weeklySchedule = (periodsOf: (day: Weekday) => PaidPeriod[]) =>
@@ -48,3 +51,16 @@ export function dayRuns(schedule: WeeklySchedule) {
 /** Of one day's periods in order, the first that begins before the one before it has ended. */
 export const firstOverlap = (periods: PaidPeriod[]) =>
   periods.find(({ from }, index) => from < (periods[index - 1]?.to ?? ''));
+
+const AN_HOUR: Localised = { en: 'an hour', ar: 'للساعة' };
+
+/** `08:00–10:00 (AED 6.00 an hour), 10:00–22:00` */
+export function periodsInWords(periods: PaidPeriod[], locale: Locale): string {
+  const { code, money, list } = formats[locale];
+  return list(
+    periods.map(
+      ({ from, to, rateFilsPerHour: rate }) =>
+        `${code(from)}–${code(to)}${rate ? ` (${money(rate)} ${AN_HOUR[locale]})` : ''}`,
+    ),
+  );
+}

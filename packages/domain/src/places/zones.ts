@@ -6,6 +6,12 @@ export type ZoneType = (typeof ZONE_TYPES)[number];
 
 export const isZoneCode = (code: string) => /^[A-Z\d]{1,12}$/.test(code);
 
+/** What an edit of a zone is checked against. Its outline is large, and decides no price. */
+export function withoutOutline<Zone extends { polygon: unknown }>(zone: Zone) {
+  const { polygon: _polygon, ...rest } = zone;
+  return rest;
+}
+
 /** Typed around a code or a name, and part of neither. */
 const FILLER = new Set(
   ['zone', 'parking', 'in', 'منطقة', 'المنطقة', 'موقف', 'مواقف', 'في'].map(searchKey),

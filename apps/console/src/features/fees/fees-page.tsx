@@ -2,7 +2,7 @@ import { useLocale, useTexts } from '@city/client';
 import { FEE_KEYS, FEE_SETTINGS, feeLimits, localise, type FeeKey, type Fees } from '@city/domain';
 import { Button, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { Coins } from 'lucide-react';
-import { FailureNotice, Loaded } from '../../api/index.ts';
+import { EditReview, Loaded, useEdit } from '../../api/index.ts';
 import {
   announce,
   commonTexts,
@@ -13,7 +13,7 @@ import {
   type Section,
 } from '../../ui/index.ts';
 import { useDraftForm } from '../staff/index.ts';
-import { useChangeFeesMutation, useFeesQuery } from './queries.ts';
+import { useFeesQuery } from './queries.ts';
 import { texts } from './texts.ts';
 
 export const feesSection: Section = {
@@ -49,10 +49,10 @@ function FeesForm({ fees }: { fees: Fees }) {
   const t = useTexts(texts);
   const common = useTexts(commonTexts);
   const locale = useLocale();
-  const [change, { error, isLoading }] = useChangeFeesMutation();
   const saved = byKey((key) => fieldOf(key).write(fees[key]));
-  const { form, edits, discard } = useDraftForm(
+  const { form, edits, discard, ...reading } = useDraftForm(
     'fees',
+    fees,
     saved,
     byKey((key) => (typed: string) => {
       const [{ read, write }, { min, max }] = [fieldOf(key), feeLimits(key)];
@@ -63,17 +63,25 @@ function FeesForm({ fees }: { fees: Fees }) {
   );
 
   // Only what was edited is sent, so that a colleague's change to another field stands.
-  const save = async (typed: Record<FeeKey, string>) => {
-    const body = byKey((key) => (key in edits ? fieldOf(key).read(typed[key]) : undefined));
-    if ((await change({ body })).error) return;
+  const edited = FEE_KEYS.filter((key) => key in edits);
+  const ofEdited = (valueOf: (key: FeeKey) => number) =>
+    Object.fromEntries(edited.map((key) => [key, valueOf(key)]));
+  const body = ofEdited((key) => fieldOf(key).read(form.values[key]));
+  const edit = useEdit(
+    'PATCH /v1/staff/fees',
+    edited.length > 0 && form.isValid() ? { body } : undefined,
+    { ...reading, read: ofEdited((key) => reading.read[key]) },
+  );
+  const save = async () => {
+    if (!(await edit.save())) return;
     discard();
     announce(common.saved);
   };
 
   return (
     <form onSubmit={form.onSubmit(save)}>
-      <Stack align="start">
-        <SimpleGrid cols={{ base: 1, sm: 2 }} w="100%">
+      <Stack>
+        <SimpleGrid cols={{ base: 1, sm: 2 }}>
           {FEE_KEYS.map((key) => (
             <TextInput
               key={key}
@@ -85,10 +93,11 @@ function FeesForm({ fees }: { fees: Fees }) {
             />
           ))}
         </SimpleGrid>
-        <FailureNotice error={error} />
-        <Button type="submit" loading={isLoading}>
-          {common.save}
-        </Button>
+        <EditReview edit={edit}>
+          <Button type="submit" loading={edit.isBusy} disabled={edited.length === 0}>
+            {common.save}
+          </Button>
+        </EditReview>
       </Stack>
     </form>
   );

@@ -3,11 +3,8 @@ import { api } from '../../api/index.ts';
 
 const tags = ['fees'] as const;
 
-export const { useFeesQuery, useChangeFeesMutation } = api
-  .enhanceEndpoints({ addTagTypes: tags })
-  .injectEndpoints({
-    endpoints: (build) => ({
-      fees: build.query({ ...route('GET /v1/fees'), providesTags: tags }),
-      changeFees: build.mutation({ ...route('PATCH /v1/staff/fees'), invalidatesTags: tags }),
-    }),
-  });
+export const { useFeesQuery } = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
+  endpoints: (build) => ({
+    fees: build.query({ ...route('GET /v1/fees'), providesTags: tags }),
+  }),
+});

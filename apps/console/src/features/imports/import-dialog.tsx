@@ -1,15 +1,19 @@
 import { useLocale, useTexts, type Tone } from '@city/client';
-import type { ImportOutcome } from '@city/contract';
 import type { Localised } from '@city/domain';
 import { FileInput, List } from '@mantine/core';
 import { UploadIcon } from 'lucide-react';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { FailureNotice } from '../../api/index.ts';
+import { Effects, FailureNotice, isConflict } from '../../api/index.ts';
 import { announce, commonTexts, DataTable, FormDialog, Notice } from '../../ui/index.ts';
-import { usePreviewImportMutation, useSaveImportMutation, type Upload } from './queries.ts';
+import {
+  usePreviewImportMutation,
+  useSaveImportMutation,
+  type ImportReview,
+  type Upload,
+} from './queries.ts';
 import { texts } from './texts.ts';
 
-interface Props extends Omit<Upload, 'file'> {
+interface Props extends Omit<Upload, 'file' | 'revision'> {
   title: string;
   fileLabel: string;
   /** For records that people know by their id. */
@@ -39,7 +43,10 @@ export function ImportDialog({
   }, [subject, category, file, showPreview]);
 
   const submit = async () => {
-    if (!file || (await save({ subject, category, file })).error) return;
+    if (!file || !outcome) return;
+    const { error } = await save({ subject, category, file, revision: outcome.revision });
+    if (isConflict(error)) void showPreview({ subject, category, file });
+    if (error) return;
     announce(common.saved);
     onClose();
   };
@@ -91,8 +98,9 @@ function Preview({
   added,
   changed,
   unchangedCount,
+  effects,
   renderId,
-}: ImportOutcome & Pick<Props, 'renderId'>) {
+}: ImportReview & Pick<Props, 'renderId'>) {
   const t = useTexts(texts);
   const locale = useLocale();
   if (problems.length > 0) return <Findings tone="bad" title={t.cannotImport} lines={problems} />;
@@ -109,6 +117,7 @@ function Preview({
       <Notice tone="primary">{t.counts(added.length, changed.length, unchangedCount)}</Notice>
       {remarks.length > 0 && <Findings tone="warning" title={t.remarks} lines={remarks} />}
       <DataTable body={body} maxHeight={340} />
+      <Effects effects={effects} />
     </>
   );
 }

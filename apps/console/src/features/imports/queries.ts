@@ -1,34 +1,36 @@
-import type { ImportOutcome } from '@city/contract';
-import { api } from '../../api/index.ts';
-
-const subjects = ['zones', 'locations'] as const;
+import type { EditReview, ImportOutcome } from '@city/contract';
+import { api, EDITED } from '../../api/index.ts';
 
 export interface Upload {
-  subject: (typeof subjects)[number];
+  subject: 'zones' | 'tariffs' | 'tariff-exceptions' | 'locations';
   /** For the entries that name none. */
   category?: string;
   file: File;
+  /** The preview's, for saving only what it showed. */
+  revision?: string;
 }
+
+export type ImportReview = ImportOutcome & EditReview;
 
 const upload =
   (isDryRun: boolean) =>
-  ({ subject, category, file }: Upload) => {
+  ({ subject, file, ...options }: Upload) => {
     const body = new FormData();
     body.append('file', file);
     return {
       route: `POST /v1/staff/${subject}/import`,
-      input: { query: { isDryRun, category }, body },
+      input: { query: { isDryRun, ...options }, body },
     } as const;
   };
 
 export const { usePreviewImportMutation, useSaveImportMutation } = api
-  .enhanceEndpoints({ addTagTypes: subjects })
+  .enhanceEndpoints({ addTagTypes: EDITED })
   .injectEndpoints({
     endpoints: (build) => ({
-      previewImport: build.mutation<ImportOutcome, Upload>({ query: upload(true) }),
-      saveImport: build.mutation<ImportOutcome, Upload>({
+      previewImport: build.mutation<ImportReview, Upload>({ query: upload(true) }),
+      saveImport: build.mutation<ImportReview, Upload>({
         query: upload(false),
-        invalidatesTags: (_outcome, _error, { subject }) => [subject],
+        invalidatesTags: EDITED,
       }),
     }),
   });

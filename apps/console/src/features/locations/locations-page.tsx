@@ -23,7 +23,7 @@ import {
   type Section,
 } from '../../ui/index.ts';
 import { ImportDialog } from '../imports/index.ts';
-import { useLocationsQuery, useRemoveLocationMutation } from './queries.ts';
+import { useLocationsQuery } from './queries.ts';
 import { texts } from './texts.ts';
 
 export const locationsSection: Section = {
@@ -71,7 +71,6 @@ function LocationsPage() {
 function LocationTable({ places }: { places: Location[] }) {
   const t = useTexts(texts);
   const locale = useLocale();
-  const [remove] = useRemoveLocationMutation();
   const pages = useFirstPages(places);
 
   const head = [t.name, t.category, t.hours, t.lanes, ''];
@@ -87,7 +86,9 @@ function LocationTable({ places }: { places: Location[] }) {
       <RemoveButton
         title={place.name[locale]}
         consequence={t.removeConsequence}
-        send={() => remove({ params: { id: place.id } })}
+        route="DELETE /v1/staff/locations/:id"
+        input={{ params: { id: place.id } }}
+        record={place}
       />
     </Group>,
   ];

@@ -3,14 +3,8 @@ import { api } from '../../api/index.ts';
 
 const tags = ['locations'] as const;
 
-export const { useLocationsQuery, useRemoveLocationMutation } = api
-  .enhanceEndpoints({ addTagTypes: tags })
-  .injectEndpoints({
-    endpoints: (build) => ({
-      locations: build.query({ ...route('GET /v1/locations'), providesTags: tags }),
-      removeLocation: build.mutation({
-        ...route('DELETE /v1/staff/locations/:id'),
-        invalidatesTags: tags,
-      }),
-    }),
-  });
+export const { useLocationsQuery } = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
+  endpoints: (build) => ({
+    locations: build.query({ ...route('GET /v1/locations'), providesTags: tags }),
+  }),
+});

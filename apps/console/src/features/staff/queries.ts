@@ -3,21 +3,13 @@ import { api } from '../../api/index.ts';
 
 const tags = ['staff'] as const;
 
-export const {
-  useMeQuery,
-  useSignOutMutation,
-  useMembersQuery,
-  useAddMemberMutation,
-  useChangeRoleMutation,
-} = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
-  endpoints: (build) => ({
-    me: build.query({ ...route('GET /v1/staff/me'), providesTags: ['me'] }),
-    signOut: build.mutation({ ...route('POST /v1/staff/sign-out'), invalidatesTags: ['me'] }),
-    members: build.query({ ...route('GET /v1/staff/members'), providesTags: tags }),
-    addMember: build.mutation({ ...route('POST /v1/staff/members'), invalidatesTags: tags }),
-    changeRole: build.mutation({
-      ...route('PATCH /v1/staff/members/:id'),
-      invalidatesTags: ['staff', 'me'],
+export const { useMeQuery, useSignOutMutation, useMembersQuery, useAddMemberMutation } = api
+  .enhanceEndpoints({ addTagTypes: tags })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      me: build.query({ ...route('GET /v1/staff/me'), providesTags: ['me'] }),
+      signOut: build.mutation({ ...route('POST /v1/staff/sign-out'), invalidatesTags: ['me'] }),
+      members: build.query({ ...route('GET /v1/staff/members'), providesTags: tags }),
+      addMember: build.mutation({ ...route('POST /v1/staff/members'), invalidatesTags: tags }),
     }),
-  }),
-});
+  });

@@ -1,13 +1,13 @@
 import { useFormat, useLocale, useTexts } from '@city/client';
 import type { StaffMember } from '@city/contract';
-import { localise, STAFF_ROLE_NAMES, STAFF_ROLES } from '@city/domain';
+import { localise, STAFF_ROLE_NAMES, STAFF_ROLES, type StaffRole } from '@city/domain';
 import { Button, Checkbox, Text } from '@mantine/core';
 import { Users } from 'lucide-react';
 import { useState } from 'react';
-import { FailureNotice, Loaded } from '../../api/index.ts';
+import { ConfirmEditDialog, Loaded } from '../../api/index.ts';
 import { DataTable, Page, Panel, type Section } from '../../ui/index.ts';
 import { AddMemberDialog } from './add-member-dialog.tsx';
-import { useChangeRoleMutation, useMembersQuery } from './queries.ts';
+import { useMembersQuery } from './queries.ts';
 import { texts } from './texts.ts';
 
 export const staffSection: Section = {
@@ -41,7 +41,8 @@ function MemberTable({ members }: { members: StaffMember[] }) {
   const t = useTexts(texts);
   const locale = useLocale();
   const { dateTime } = useFormat();
-  const [changeRole, { error }] = useChangeRoleMutation();
+  const [change, setChange] = useState<{ id: string; role: StaffRole; isGranted: boolean }>();
+  const member = members.find(({ id }) => id === change?.id);
 
   const roleNames = STAFF_ROLES.map((role) => STAFF_ROLE_NAMES[role][locale]);
   const body = members.map(({ id, name, email, roles, lastSignedInAt }) => [
@@ -55,17 +56,29 @@ function MemberTable({ members }: { members: StaffMember[] }) {
         size="md"
         aria-label={`${email}: ${STAFF_ROLE_NAMES[role][locale]}`}
         checked={roles.includes(role)}
-        onChange={({ target }) =>
-          void changeRole({ params: { id }, body: { role, isGranted: target.checked } })
-        }
+        onChange={({ target }) => setChange({ id, role, isGranted: target.checked })}
       />
     )),
     lastSignedInAt ? dateTime(lastSignedInAt) : t.never,
   ]);
   return (
     <>
-      <FailureNotice error={error} />
       <DataTable head={[t.member, ...roleNames, t.lastSignIn]} body={body} />
+      {change && member && (
+        <ConfirmEditDialog
+          title={`${member.name}: ${STAFF_ROLE_NAMES[change.role][locale]}`}
+          consequence={t.duties[change.role]}
+          submitLabel={change.isGranted ? t.grant : t.revoke}
+          isDangerous={!change.isGranted}
+          route="PATCH /v1/staff/members/:id"
+          input={{
+            params: { id: member.id },
+            body: { role: change.role, isGranted: change.isGranted },
+          }}
+          record={member.roles}
+          onClose={() => setChange(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -16,6 +16,8 @@ export const texts = defineTexts({
     addNow: 'Add',
     email: 'Work email',
     roles: 'Roles',
+    grant: 'Give the role',
+    revoke: 'Take the role away',
     duties: {
       officer: 'Decides cases',
       inspector: 'Checks plates, and checks vehicles in for their test',
@@ -38,6 +40,8 @@ export const texts = defineTexts({
     addNow: 'إضافة',
     email: 'بريد العمل',
     roles: 'الأدوار',
+    grant: 'منح الدور',
+    revoke: 'سحب الدور',
     duties: {
       officer: 'يبتّ في المعاملات',
       inspector: 'يتحقق من اللوحات ويسجّل حضور المركبات للفحص',

@@ -32,6 +32,9 @@ export const toRow = ({ from, to, rateFilsPerHour }: PaidPeriod): HoursRow => ({
   rate: rateFilsPerHour ? moneyField.write(rateFilsPerHour) : '',
 });
 
+export const USUAL_HOURS = toRow({ from: '08:00', to: '22:00' });
+export const EVENT_HOURS = toRow({ from: '17:00', to: '22:00' });
+
 export const toPeriod = ({ from, to, rate }: HoursRow): PaidPeriod => ({
   from: readTime(from),
   to: readTime(to).replace('00:00', '24:00'),

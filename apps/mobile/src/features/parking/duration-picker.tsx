@@ -1,23 +1,36 @@
-import { addMinutes, MINUTE_MS, PARKING_STEP_MINUTES } from '@city/domain';
+import type { ParkingSession } from '@city/contract';
+import {
+  addMinutes,
+  DAY_MINUTES,
+  MINUTE_MS,
+  minutesLeftToBuy,
+  PARKING_STEP_MINUTES,
+} from '@city/domain';
+import { useState } from 'react';
 import { useNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { Card, Chips, Stepper, Text } from '../../ui/index.ts';
+import { Card, Chips, LinkButton, Row, Stepper, Text } from '../../ui/index.ts';
 import { texts } from './texts.ts';
+import { UntilSheet } from './until-sheet.tsx';
 
 const PRESET_MINUTES = [30, 60, 120, 240];
 
 interface Props {
   minutes: number;
   maxMinutes: number;
-  /** When the time would begin, if not now. */
-  from?: string;
+  /** The one that the time would be added to. */
+  session?: ParkingSession;
   onChange: (minutes: number) => void;
 }
 
-export function DurationPicker({ minutes, maxMinutes, from, onChange }: Props) {
+export function DurationPicker({ minutes, maxMinutes, session, onChange }: Props) {
   const t = useTexts(texts);
   const format = useFormat();
   const now = useNow(MINUTE_MS);
+  const [isChoosingEnd, setIsChoosingEnd] = useState(false);
+  const [from, boughtMinutes] = [session?.endsAt ?? now, session?.durationMinutes ?? 0];
+  const leftMinutes = minutesLeftToBuy(maxMinutes, boughtMinutes);
+  const allDayMinutes = DAY_MINUTES - (boughtMinutes % DAY_MINUTES);
   return (
     <Card>
       <Stepper
@@ -31,7 +44,7 @@ export function DurationPicker({ minutes, maxMinutes, from, onChange }: Props) {
           {format.duration(minutes)}
         </Text>
         <Text variant="caption" centred>
-          {t.until(format.moment(addMinutes(from ?? now, minutes), now))}
+          {t.until(format.moment(addMinutes(from, minutes), now))}
         </Text>
       </Stepper>
       <Chips
@@ -42,6 +55,23 @@ export function DurationPicker({ minutes, maxMinutes, from, onChange }: Props) {
         value={minutes}
         onChange={onChange}
       />
+      {leftMinutes > 0 && (
+        <Row wrap style={{ justifyContent: 'space-evenly', rowGap: 0, marginVertical: -8 }}>
+          {allDayMinutes <= leftMinutes && (
+            <LinkButton label={t.choices.allDay} onPress={() => onChange(allDayMinutes)} />
+          )}
+          <LinkButton label={t.choices.until} onPress={() => setIsChoosingEnd(true)} />
+        </Row>
+      )}
+      {isChoosingEnd && (
+        <UntilSheet
+          from={from}
+          minutes={minutes}
+          maxMinutes={leftMinutes}
+          onChoose={onChange}
+          onClose={() => setIsChoosingEnd(false)}
+        />
+      )}
     </Card>
   );
 }

@@ -3,13 +3,15 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { Loaded, serverNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Fact, RowGroup, Screen, useLinkParam } from '../../ui/index.ts';
-import { PayButton, PaymentMethod, useCheckout } from '../payments/index.ts';
+import { PayButton, PaymentMethod } from '../payments/index.ts';
 import { DurationPicker } from './duration-picker.tsx';
 import { FeeCard } from './fee-card.tsx';
+import { FreeExtension } from './free-extension.tsx';
 import { parkAgainLink } from './links.ts';
 import { useParkingSessionQuery } from './queries.ts';
 import { StaySummary } from './stay-summary.tsx';
 import { texts } from './texts.ts';
+import { useStayCheckout } from './use-stay-checkout.ts';
 
 export function ExtendScreen() {
   const t = useTexts(texts);
@@ -18,19 +20,29 @@ export function ExtendScreen() {
   const query = useParkingSessionQuery({ params: { id } });
   const [minutes, chooseMinutes] = useLinkParam('minutes');
   const durationMinutes = fitDuration(Number(minutes) || 0, LONGEST_STAY_MINUTES);
-  const checkout = useCheckout({ product: 'parkingExtension', sessionId: id, durationMinutes });
+  const checkout = useStayCheckout({ product: 'parkingExtension', sessionId: id, durationMinutes });
 
   const lapsed = checkout.failure?.code === 'sessionNotActive' ? query.currentData : undefined;
   const wayOn = lapsed && {
     label: t.parkAgain(format.code(lapsed.zone.id)),
     onPress: () => router.replace(parkAgainLink(lapsed)),
   };
+  const isFree =
+    checkout.quote?.amountFils === 0 && !checkout.quote.nothingToPay && !checkout.isPaying;
+  const footer =
+    query.currentData &&
+    (isFree ? (
+      <FreeExtension
+        session={query.currentData}
+        minutes={durationMinutes}
+        onRefused={checkout.priceAgain}
+      />
+    ) : (
+      <PayButton checkout={checkout} wayOn={wayOn} />
+    ));
 
   return (
-    <Screen
-      title={t.extendTitle}
-      footer={query.currentData && <PayButton checkout={checkout} wayOn={wayOn} />}
-    >
+    <Screen title={t.extendTitle} footer={footer}>
       <Loaded query={query}>
         {(session) => (
           <>
@@ -43,11 +55,11 @@ export function ExtendScreen() {
               <DurationPicker
                 minutes={durationMinutes}
                 maxMinutes={session.zone.maxMinutes}
-                from={session.endsAt}
+                session={session}
                 onChange={chooseMinutes}
               />
             )}
-            {!lapsed && !checkout.quote?.nothingToPay && <PaymentMethod />}
+            {!lapsed && checkout.quote?.amountFils !== 0 && <PaymentMethod />}
             {checkout.quote && <FeeCard quote={checkout.quote} />}
           </>
         )}

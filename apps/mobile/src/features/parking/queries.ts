@@ -11,6 +11,7 @@ export const {
   useParkingSessionsInfiniteQuery,
   useParkingHabitsQuery,
   useCorrectSessionMutation,
+  useExtendSessionMutation,
   useEndSessionMutation,
 } = api.enhanceEndpoints({ addTagTypes: ['parking', 'vehicles'] }).injectEndpoints({
   endpoints: (build) => ({
@@ -33,6 +34,10 @@ export const {
     }),
     correctSession: build.mutation({
       ...route('POST /v1/parking/sessions/:id/correct'),
+      invalidatesTags: ['parking', 'home'],
+    }),
+    extendSession: build.mutation({
+      ...route('POST /v1/parking/sessions/:id/extend'),
       invalidatesTags: ['parking', 'home'],
     }),
     endSession: build.mutation({

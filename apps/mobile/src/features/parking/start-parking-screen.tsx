@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { asFailure, FailureNotice, Loaded } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { RowGroup, Screen, Skeleton, useLinkParam } from '../../ui/index.ts';
-import { PayButton, PaymentMethod, useCheckout } from '../payments/index.ts';
+import { PayButton, PaymentMethod } from '../payments/index.ts';
 import { useLinkedVehicleChoice, VehicleChoiceRow } from '../vehicles/index.ts';
 import { PositionWarning, useWhereabouts, useZoneQuery, ZoneChoiceRow } from '../zones/index.ts';
 import { DurationPicker } from './duration-picker.tsx';
@@ -12,6 +12,7 @@ import { FeeCard } from './fee-card.tsx';
 import { sessionLink } from './links.ts';
 import { texts } from './texts.ts';
 import { useHabits } from './use-habits.ts';
+import { useStayCheckout } from './use-stay-checkout.ts';
 
 export function StartParkingScreen() {
   const t = useTexts(texts);
@@ -29,7 +30,7 @@ export function StartParkingScreen() {
     Number(normaliseDigits(minutes)) || habits.usualMinutes,
     maxMinutes,
   );
-  const checkout = useCheckout(
+  const checkout = useStayCheckout(
     zone && vehicle && !habits.isLoading
       ? { product: 'parking', zoneId: zone.id, vehicleId: vehicle.id, durationMinutes }
       : undefined,

@@ -3,7 +3,7 @@ import { defineFeature, running } from '../../define-feature.ts';
 import { useZonesAhead } from './use-tariffs.ts';
 
 export { useZoneQuery, useZonesQuery } from './queries.ts';
-export { useTariffs } from './use-tariffs.ts';
+export { useFreshPrices, useTariffs } from './use-tariffs.ts';
 export { useWhereabouts } from './use-whereabouts.ts';
 
 export const zones = defineFeature({

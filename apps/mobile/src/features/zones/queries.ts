@@ -2,7 +2,6 @@ import {
   api,
   fallsBackOnCopy,
   keptUntilChanged,
-  opensFromCopy,
   route,
   task,
   type Services,
@@ -13,13 +12,17 @@ async function readFix({ device }: Services) {
   return reading.status === 'found' ? { ...reading, takenAtMs: Date.now() - reading.ageMs } : null;
 }
 
-export const { useZonesQuery, useZoneQuery, useTariffExceptionsQuery, useFixQuery } =
-  api.injectEndpoints({
-    endpoints: (build) => ({
-      zones: build.query(keptUntilChanged('GET /v1/zones')),
-      zone: build.query({ ...route('GET /v1/zones/:id'), ...fallsBackOnCopy() }),
-      tariffExceptions: build.query({ ...route('GET /v1/tariff-exceptions'), ...opensFromCopy() }),
-      // A query, so that the next screen has Home's fix at once.
-      fix: build.query(task(readFix)),
-    }),
-  });
+const tags = ['prices'] as const;
+
+const zonesApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
+  endpoints: (build) => ({
+    zones: build.query({ ...keptUntilChanged('GET /v1/zones'), providesTags: tags }),
+    zone: build.query({ ...route('GET /v1/zones/:id'), ...fallsBackOnCopy(), providesTags: tags }),
+    tariffs: build.query({ ...keptUntilChanged('GET /v1/tariffs'), providesTags: tags }),
+    // A query, so that the next screen has Home's fix at once.
+    fix: build.query(task(readFix)),
+  }),
+});
+
+export const { useZonesQuery, useZoneQuery, useTariffsQuery, useFixQuery } = zonesApi;
+export const outdatePrices = () => zonesApi.util.invalidateTags([...tags]);

@@ -12,12 +12,12 @@ export function useTariffText() {
   const now = useNow(MINUTE_MS);
   const tariffOf = useTariffs();
 
-  function priceOf({ id, schedule, rateFilsPerHour: flatRate }: Zone) {
-    if (!schedule) return t.perHour(money(flatRate));
+  function priceOf({ id }: Zone) {
     const tariff = tariffOf(id);
     if (!tariff) return undefined;
-    const { rateFilsPerHour, until } = currentRate(tariff, now);
-    const price = rateFilsPerHour > 0 ? t.perHour(money(rateFilsPerHour)) : t.free;
+    const { rateFilsPerHour, isStepped, until } = currentRate(tariff, now);
+    const rate = (isStepped ? t.firstHour : t.perHour)(money(rateFilsPerHour));
+    const price = rateFilsPerHour > 0 ? rate : t.free;
     return until ? t.until(price, coming(until, now)) : price;
   }
 

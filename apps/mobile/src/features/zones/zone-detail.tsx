@@ -3,24 +3,13 @@ import { linkTo } from '@city/domain';
 import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { ScrollView, type ViewStyle } from 'react-native';
-import { commonTexts, useFormat, useLocale, useTexts } from '../../i18n/index.ts';
-import {
-  Button,
-  Card,
-  Column,
-  IconButton,
-  metrics,
-  Pinned,
-  Row,
-  Text,
-  ZoneSign,
-} from '../../ui/index.ts';
+import { commonTexts, useLocale, useTexts } from '../../i18n/index.ts';
+import { Button, Card, IconButton, metrics, Pinned, Row, Text, ZoneSign } from '../../ui/index.ts';
 import { ZoneForecast } from '../forecast/index.ts';
-import { PaidHours } from './paid-hours.tsx';
 import { QuieterNearby } from './quieter-nearby.tsx';
 import { texts } from './texts.ts';
-import { useTariffText } from './use-tariff-text.ts';
 import { useTariffs } from './use-tariffs.ts';
+import { ZonePrices } from './zone-prices.tsx';
 
 interface Props {
   zone: Zone;
@@ -34,8 +23,6 @@ export function ZoneDetail({ zone, zones, onSelect, onHeight }: Props) {
   const t = useTexts(texts);
   const common = useTexts(commonTexts);
   const locale = useLocale();
-  const format = useFormat();
-  const tariffText = useTariffText();
   const tariff = useTariffs()(zone.id);
   return (
     <Card
@@ -54,11 +41,7 @@ export function ZoneDetail({ zone, zones, onSelect, onHeight }: Props) {
           </Row>
           <IconButton icon={X} label={common.close} onPress={() => onSelect()} />
         </Row>
-        <Column gap={0}>
-          <Text variant="strong">{tariffText(zone)}</Text>
-          <Text variant="caption">{`${t.maxStay(format.duration(zone.maxMinutes))} · ${t.spaces(zone.capacity)}`}</Text>
-          <PaidHours schedule={zone.schedule} />
-        </Column>
+        <ZonePrices zone={zone} />
         <ZoneForecast zoneId={zone.id} tariff={tariff} />
         <QuieterNearby zone={zone} among={zones} onChoose={onSelect} />
       </ScrollView>

@@ -1,17 +1,15 @@
 import type { Cover, PlateCheck } from '@city/contract';
-import { nextPaidMinute, stretchesOf, type Tariff } from '@city/domain';
+import { freeTimeOf, minuteAfter, nextPaidMinute, type Tariff } from '@city/domain';
 
 export const RECENT_MINUTES = 15;
 
 /** Free hours cover every vehicle. */
 export function freeHoursSince(tariff: Tariff, since: Date): Cover[] {
-  return stretchesOf(tariff, since, RECENT_MINUTES + 1)
-    .filter(({ rateFilsPerHour }) => rateFilsPerHour === 0)
-    .map(({ startsAt }) => ({
-      kind: 'freeHours',
-      from: null,
-      until: nextPaidMinute(tariff, startsAt),
-    }));
+  return freeTimeOf(tariff, since, RECENT_MINUTES + 1).map(({ from }) => ({
+    kind: 'freeHours',
+    from: null,
+    until: nextPaidMinute(tariff, minuteAfter(since, from)),
+  }));
 }
 
 const endMs = ({ until }: Cover) => (until ? Date.parse(until) : Number.MAX_SAFE_INTEGER);

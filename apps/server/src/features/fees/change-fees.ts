@@ -1,39 +1,63 @@
-import {
-  describeChange,
-  FEE_KEYS,
-  FEE_SETTINGS,
-  formatFee,
-  localise,
-  type Fees,
-} from '@city/domain';
+import type { InputOf } from '@city/contract';
+import { describeChange, FEE_KEYS, FEE_SETTINGS, formatFee, formats, localise } from '@city/domain';
 import type { Context } from '../../platform/context.ts';
+import { takeLock } from '../../platform/database/locks.ts';
+import { applyEdit, type Editor } from '../../platform/edits.ts';
 import { audit } from '../audit/index.ts';
+import { effectsOfFee } from './effects.ts';
 import { readFees } from './read-fees.ts';
 
+/** The record is the fees that the request names, so a colleague's change to another stands. */
 export function changeFees(
   { db, clock }: Context,
-  staffId: string,
-  changes: Partial<Fees>,
-): Promise<Fees> {
+  request: Editor & InputOf<'PATCH /v1/staff/fees'>,
+) {
+  const { staffId, body } = request;
   return db.transaction().execute(async (tx) => {
-    const before = await readFees(tx);
-    const after = { ...before, ...changes };
-    for (const key of FEE_KEYS.filter((one) => after[one] !== before[one])) {
-      const value = after[key];
-      await tx
-        .insertInto('fees')
-        .values({ key, value })
-        .onConflict((conflict) => conflict.column('key').doUpdateSet({ value }))
-        .execute();
-      const details = localise((locale) =>
-        describeChange[locale](
-          FEE_SETTINGS[key].name[locale],
-          formatFee(key, before[key], locale),
-          formatFee(key, value, locale),
+    await takeLock(tx, 'fees');
+    const [before, now] = [await readFees(tx), clock.now()];
+    const after = { ...before, ...body };
+    const named = FEE_KEYS.filter((key) => key in body);
+    const changes = named
+      .filter((key) => after[key] !== before[key])
+      .map((key) => ({
+        key,
+        details: localise((locale) =>
+          describeChange[locale](
+            FEE_SETTINGS[key].name[locale],
+            formatFee(key, before[key], locale),
+            formatFee(key, after[key], locale),
+          ),
         ),
-      );
-      await audit(tx, { staffId, now: clock.now(), action: 'feeChanged', subject: '', details });
-    }
-    return after;
+      }));
+
+    const review = await applyEdit(request, {
+      stored: Object.fromEntries(named.map((key) => [key, before[key]])),
+      current: localise((locale) =>
+        formats[locale].list(
+          named.map(
+            (key) => `${FEE_SETTINGS[key].name[locale]}: ${formatFee(key, before[key], locale)}`,
+          ),
+        ),
+      ),
+      effects: await Array.fromAsync(changes, async ({ key, details }) => {
+        const effects = await effectsOfFee(tx, key, now);
+        return localise((locale) =>
+          [`${details[locale]}.`, ...effects.map((one) => one[locale])].join(' '),
+        );
+      }),
+      async save() {
+        for (const { key, details } of changes) {
+          const value = after[key];
+          await tx
+            .insertInto('fees')
+            .values({ key, value })
+            .onConflict((conflict) => conflict.column('key').doUpdateSet({ value }))
+            .execute();
+          await audit(tx, { staffId, now, action: 'feeChanged', subject: '', details });
+        }
+      },
+    });
+    return { ...after, ...review };
   });
 }

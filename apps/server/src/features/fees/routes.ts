@@ -5,5 +5,5 @@ import { readFees } from './read-fees.ts';
 
 export const routes = (context: Context): Partial<Routes> => ({
   'GET /v1/fees': () => readFees(context.db),
-  'PATCH /v1/staff/fees': ({ staffId, body }) => changeFees(context, staffId, body),
+  'PATCH /v1/staff/fees': (request) => changeFees(context, request),
 });

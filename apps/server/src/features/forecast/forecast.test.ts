@@ -25,7 +25,7 @@ const run = () => ({
 });
 const hoursOf = async (zoneId: string) =>
   (await call('GET /v1/forecasts/:zoneId', { params: { zoneId } })).forecasts;
-const scheduled = sampleZones.find(({ schedule }) => schedule)!;
+const scheduled = sampleZones.find(({ id }) => id === 'Z317')!;
 
 beforeAll(async () => {
   const driver = await newDriver(city);

@@ -2,10 +2,10 @@ import {
   addMs,
   DAY_MS,
   dubaiDate,
+  freeTimeOf,
   HOUR_MS,
   msBetween,
   startOfDubaiDay,
-  stretchesOf,
   type Tariff,
 } from '@city/domain';
 import { range } from 'd3-array';
@@ -34,13 +34,8 @@ export async function hasEnoughHistory(db: Database, now: Date): Promise<boolean
 /** Free time leaves no sessions, so an hour with any of it says nothing of how full the zone was. */
 function paidHoursOf(tariff: Tariff, start: Date): Uint8Array {
   const isPaid = new Uint8Array(HOURS).fill(1);
-  for (const { startsAt, minutes, rateFilsPerHour } of tariff.schedule
-    ? stretchesOf(tariff, start, HOURS * 60)
-    : []) {
-    const from = msBetween(start, startsAt) / HOUR_MS;
-    if (rateFilsPerHour === 0)
-      isPaid.fill(0, Math.floor(from), Math.ceil(Math.round(from * 60 + minutes) / 60));
-  }
+  for (const { from, to } of freeTimeOf(tariff, start, HOURS * 60))
+    isPaid.fill(0, Math.floor(from / 60), Math.ceil(to / 60));
   return isPaid;
 }
 

@@ -1,15 +1,14 @@
 import { LOCATION_CATEGORIES } from '@city/domain';
 import { readArguments, type AdminCommand } from '../../platform/admin-command.ts';
-import { importFile } from '../../platform/imports/import-file.ts';
+import { importPath } from '../../platform/imports/importer.ts';
 import { OperatorError } from '../../platform/operator-error.ts';
-import { importLocations } from './import-locations.ts';
+import { locationImporter } from './importer.ts';
 import { findCategory } from './location-fields.ts';
-import { parseLocationFile } from './parse-location-file.ts';
 
 export const importLocationsCommand: AdminCommand = {
   name: 'import-locations',
   usage: 'FILE [--category C] [--dry-run]',
-  async run({ db }, args) {
+  async run({ db, clock }, args) {
     const { operand: path, values } = readArguments(this, args, {
       category: { type: 'string' },
       'dry-run': { type: 'boolean' },
@@ -18,11 +17,9 @@ export const importLocationsCommand: AdminCommand = {
     if (values.category !== undefined && !category)
       throw new OperatorError(`The category must be one of ${LOCATION_CATEGORIES.join(', ')}.`);
 
-    return importFile(db, {
+    return importPath(db, locationImporter(db, category, clock.now()), {
       subject: 'Locations',
       path,
-      parse: (bytes) => parseLocationFile(bytes, category),
-      importRecords: importLocations,
       isDryRun: values['dry-run'],
     });
   },

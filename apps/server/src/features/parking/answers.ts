@@ -5,9 +5,8 @@ import {
   minutesLeftToBuy,
   msBetween,
   PARKING_STEP_MINUTES,
-  parkingFeeFils,
   plateText,
-  stretchesOf,
+  priceStay,
 } from '@city/domain';
 import type { Answers, Asking } from '../assistant/index.ts';
 import { listPermits } from '../permits/index.ts';
@@ -24,6 +23,7 @@ const texts = defineTexts({
     noZone: (code: string) => `There is no zone ${code}. Check the code on the sign.`,
     price: (duration: string, zone: string, fee: string) =>
       `${duration} in ${zone}, from now, costs ${fee}.`,
+    cap: (fee: string) => `Each 24 hours cost at most ${fee}, events aside.`,
     maximum: (duration: string) => `The longest stay there is ${duration}.`,
     none: 'You have no parking running.',
     running: (plate: string, zone: string, left: string, until: string) =>
@@ -38,6 +38,7 @@ const texts = defineTexts({
     roundedUp: (step, duration) => `يُحسب الوقوف بمضاعفات ${step}، لذا فالمدة المختارة ${duration}.`,
     noZone: (code) => `لا توجد منطقة بالرمز ${code}. تحقق من الرمز على اللافتة.`,
     price: (duration, zone, fee) => `${duration} في ${zone} ابتداءً من الآن: ${fee}`,
+    cap: (fee) => `لا تتجاوز رسوم كل 24 ساعة ${fee}، عدا الفعاليات.`,
     maximum: (duration) => `الحد الأقصى للوقوف فيها ${duration}.`,
     none: 'ليست لديك جلسة وقوف سارية.',
     running: (plate, zone, left, until) =>
@@ -94,9 +95,11 @@ async function describePrice(asking: Asking) {
 
   const maximum = t.maximum(format.duration(place.zone.maxMinutes));
   if (minutes > place.zone.maxMinutes) return [maximum];
-  const fee = format.money(parkingFeeFils(stretchesOf(place.tariff, from, minutes)));
+  const { amountFils, capFils } = priceStay(place.tariff, from, minutes);
+  const fee = format.money(amountFils);
   const price = t.price(format.duration(minutes), place.zone.name[locale], fee);
-  return [...explainRounding(asking), price, maximum];
+  const cap = capFils ? [t.cap(format.money(capFils))] : [];
+  return [...explainRounding(asking), price, ...cap, maximum];
 }
 
 export const parkingAnswers = {

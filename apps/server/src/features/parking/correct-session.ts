@@ -1,23 +1,25 @@
 import type { InputOf, ParkingSession } from '@city/contract';
 import {
   addMinutes,
+  dubaiDate,
   isCorrectable,
   normaliseCode,
-  parkingFeeFils,
   PAYMENT_HOLD_MINUTES,
-  stretchesOf,
+  priceStay,
+  termsOn,
+  type Tariff,
 } from '@city/domain';
 import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/locks.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { correctSubject, listPaymentsFor } from '../payments/index.ts';
+import { correctSubject } from '../payments/index.ts';
 import { selectPermitDays } from '../permits/index.ts';
 import { readVehicle } from '../vehicles/index.ts';
 import { readZoneTariff } from '../zones/index.ts';
 import { markExpired } from './end-sessions.ts';
+import { readSessionTariff, withPermits } from './quote-stay.ts';
 import { readSession } from './read-sessions.ts';
-import { withPermits, type StaySale } from './stays.ts';
 import { readVehicleUse, refuseIfInUse } from './vehicle-holds.ts';
 
 /** Asking for what the session already has changes nothing, so a repeated request does no harm. */
@@ -38,7 +40,7 @@ export function correctSession(
     // An extension under way was priced for the plate and zone as they are.
     refuseIfInUse({ ...(await readVehicleUse(tx, session.vehicleId, now)), sessionId: null });
     if (vehicleId !== session.vehicleId) await takeVehicle(tx, userId, vehicleId, now);
-    await checkPrice(tx, session, { userId, vehicleId, zoneId });
+    const versionId = await checkPrice(tx, session, { vehicleId, zoneId });
 
     await tx
       .insertInto('parking_corrections')
@@ -51,7 +53,7 @@ export function correctSession(
       .execute();
     await tx
       .updateTable('parking_sessions')
-      .set({ vehicle_id: vehicleId, zone_id: zoneId })
+      .set({ vehicle_id: vehicleId, zone_id: zoneId, tariff_version_id: versionId })
       .where('id', '=', id)
       .execute();
     const corrected = await readSession(tx, userId, id, now);
@@ -60,30 +62,37 @@ export function correctSession(
   });
 }
 
-/** Prices the very minutes that were bought for the new vehicle and zone, permits included. */
+/** Prices the session for the new vehicle and zone, and gives the version that then applies. */
 async function checkPrice(
   tx: Database,
   session: ParkingSession,
-  { userId, vehicleId, zoneId }: Record<'userId' | 'vehicleId' | 'zoneId', string>,
-): Promise<void> {
-  const quotedFrom = addMinutes(session.startsAt, -PAYMENT_HOLD_MINUTES);
-  const { zone, tariff } = await readZoneTariff(tx, zoneId, quotedFrom);
-  if (session.durationMinutes > zone.maxMinutes)
-    throw new Refusal('correctionTooLong', { maxMinutes: zone.maxMinutes });
+  wanted: Record<'vehicleId' | 'zoneId', string>,
+): Promise<number | null> {
+  const { startsAt, durationMinutes, feeFils } = session;
+  const quotedFrom = addMinutes(startsAt, -PAYMENT_HOLD_MINUTES);
+  const { zone, tariff } = await readZoneTariff(tx, wanted.zoneId, quotedFrom);
+  const begun = await readSessionTariff(tx, session.id);
+  const isOtherZone = zone.id !== session.zone.id;
+  const terms = isOtherZone ? termsOn(tariff, dubaiDate(startsAt)) : begun.terms;
+  if (durationMinutes > terms.maxMinutes)
+    throw new Refusal('correctionTooLong', { maxMinutes: terms.maxMinutes });
 
-  const permits = await selectPermitDays(tx, { vehicleId, zoneId, now: quotedFrom }).execute();
-  const payments = (await listPaymentsFor(tx, userId, session.id)).filter(
-    ({ refundReason }) => !refundReason,
+  const permits = await selectPermitDays(tx, { ...wanted, now: quotedFrom }).execute();
+  const priceUnder = (one: Tariff, minutesEarlier = 0) =>
+    priceStay(withPermits(one, permits), addMinutes(startsAt, -minutesEarlier), durationMinutes)
+      .amountFils;
+  const corrected = { ...tariff, versions: [terms] };
+  const amountFils = priceUnder(corrected);
+  // The fee was quoted in one of the minutes before its payment was confirmed.
+  const quotes = Array.from({ length: PAYMENT_HOLD_MINUTES + 1 }, (_, earlier) =>
+    priceUnder(corrected, earlier),
   );
-  const amountFils = payments.reduce((sum, { createdAt, item }) => {
-    const { durationMinutes } = item as StaySale['item'];
-    return (
-      sum + parkingFeeFils(stretchesOf(withPermits(tariff, permits), createdAt, durationMinutes))
-    );
-  }, 0);
-  const isOtherZone = zoneId !== session.zone.id;
-  if (amountFils > session.feeFils || (isOtherZone && amountFils < session.feeFils))
+  const isAlike = [feeFils, priceUnder({ ...begun.tariff, versions: [begun.terms] })].includes(
+    amountFils,
+  );
+  if (!isAlike || feeFils < Math.min(...quotes))
     throw new Refusal('correctionPriceDiffers', { amountFils });
+  return terms.versionId;
 }
 
 async function takeVehicle(tx: Database, userId: string, id: string, now: Date): Promise<void> {

@@ -3,7 +3,8 @@ import { found, Refusal } from '../../platform/refusal.ts';
 import type { Product } from '../payments/index.ts';
 import { describeStay, subjectOfStay } from './describe-stay.ts';
 import { holdVehicle, releaseVehicle, selectPriceFacts } from './purchase-statements.ts';
-import { openSession, priceStay, withdrawStay } from './stays.ts';
+import { quoteStay } from './quote-stay.ts';
+import { openSession, withdrawStay } from './stays.ts';
 import { refuseIfInUse } from './vehicle-holds.ts';
 
 export const parkingProduct: Product<'parking'> = {
@@ -23,7 +24,7 @@ export const parkingProduct: Product<'parking'> = {
     refuseIfInUse(use);
 
     const item = { product, zone: place.zone, vehicleId, plate: vehicle.plate, durationMinutes };
-    return priceStay(item, place.tariff, { start: now, earnsPoints: fareCardId !== null, permits });
+    return quoteStay(item, place.tariff, { start: now, earnsPoints: fareCardId !== null, permits });
   },
 
   hold: holdVehicle,

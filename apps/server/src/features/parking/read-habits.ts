@@ -2,7 +2,7 @@ import type { ParkingHabits } from '@city/contract';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection.ts';
-import type { Owner } from '../../platform/database/owners.ts';
+import type { OwnerAsOf } from '../../platform/database/owners.ts';
 import { found } from '../../platform/refusal.ts';
 import { summaryOfZone } from '../zones/index.ts';
 
@@ -13,7 +13,7 @@ const firstMinutes = sql<number>`(extract(epoch from
   least(ends_at, (select min(former_ends_at) from parking_extensions where session_id = id))
   - starts_at) / 60)::integer`;
 
-const selectHabits = (db: Database, { userId }: Owner) =>
+const selectHabits = (db: Database, { userId, now }: OwnerAsOf) =>
   db
     .with('latest', (query) =>
       query
@@ -29,7 +29,7 @@ const selectHabits = (db: Database, { userId }: Owner) =>
           .selectFrom('latest')
           .innerJoin('zones', 'zones.id', 'zone_id')
           .where('retired_at', 'is', null)
-          .select(summaryOfZone.as('zone'))
+          .select(summaryOfZone(now).as('zone'))
           .groupBy('zones.id')
           .orderBy(sql`max(starts_at)`, 'desc')
           .limit(sql.lit(RECENT_ZONES)),
@@ -56,7 +56,7 @@ const selectHabits = (db: Database, { userId }: Owner) =>
         .as('lastVehicleId'),
     ]);
 
-export async function readHabits(db: Database, userId: string): Promise<ParkingHabits> {
-  const { recent, ...usual } = found(await selectHabits(db, { userId }).executeTakeFirst());
+export async function readHabits(db: Database, userId: string, now: Date): Promise<ParkingHabits> {
+  const { recent, ...usual } = found(await selectHabits(db, { userId, now }).executeTakeFirst());
   return { recentZones: recent.map(({ zone }) => zone), ...usual };
 }

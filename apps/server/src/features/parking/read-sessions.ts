@@ -7,7 +7,7 @@ import type { OwnerAsOf } from '../../platform/database/owners.ts';
 import { toPage } from '../../platform/database/pages.ts';
 import { found } from '../../platform/refusal.ts';
 import { plateOfVehicle } from '../vehicles/index.ts';
-import { summaryOfZone } from '../zones/index.ts';
+import { summaryUnder } from '../zones/index.ts';
 
 const PAGE_SIZE = 20;
 
@@ -15,6 +15,9 @@ const PAGE_SIZE = 20;
 export const isRecordedActive = sql<boolean>`parking_sessions.status = 'active'`;
 
 export const minutesOfSession = sql<number>`(extract(epoch from ends_at - starts_at) / 60)::integer`;
+
+/** With the rate and the longest stay that the session began under. */
+export const zoneOfSession = summaryUnder(sql`parking_sessions.tariff_version_id`);
 
 function selectSessions(db: Database) {
   return db
@@ -25,7 +28,7 @@ function selectSessions(db: Database) {
     .select((eb) => [
       'parking_sessions.id',
       'status',
-      summaryOfZone.as('zone'),
+      zoneOfSession.as('zone'),
       'vehicle_id as vehicleId',
       plateOfVehicle.as('plate'),
       minutesOfSession.as('durationMinutes'),

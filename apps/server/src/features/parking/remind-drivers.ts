@@ -7,9 +7,9 @@ import { claimBatch, inBatches } from '../../platform/jobs/sweeps.ts';
 import { notify } from '../notifications/index.ts';
 import { selectPermitDays } from '../permits/index.ts';
 import { plateOfVehicle } from '../vehicles/index.ts';
-import { summaryOfZone, tariffOfZone } from '../zones/index.ts';
-import { isRecordedActive, minutesOfSession } from './read-sessions.ts';
-import { withPermits } from './stays.ts';
+import { tariffOfZone } from '../zones/index.ts';
+import { withPermits } from './quote-stay.ts';
+import { isRecordedActive, minutesOfSession, zoneOfSession } from './read-sessions.ts';
 
 /** A session remembers which end it announced, so an extension brings a new reminder by itself. */
 export async function remindDrivers({ db, clock }: Context): Promise<void> {
@@ -35,7 +35,7 @@ async function remindBatch(tx: Database, now: Date): Promise<number> {
     .returning([
       'parking_sessions.id',
       'parking_sessions.user_id as userId',
-      summaryOfZone.as('zone'),
+      zoneOfSession.as('zone'),
       minutesOfSession.as('durationMinutes'),
       'ends_at as endsAt',
       plateOfVehicle.as('plate'),

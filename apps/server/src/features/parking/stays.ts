@@ -1,23 +1,6 @@
 import { randomUUIDv7 } from 'node:crypto';
-import type { ParkingSession, ZoneSummary } from '@city/contract';
-import {
-  addMinutes,
-  dubaiDate,
-  endOfDubaiDay,
-  hasPassed,
-  minutesLeftToBuy,
-  nextPaidMinute,
-  parkingFeeFils,
-  pointsToEarn,
-  pointsToTakeBack,
-  stretchesOf,
-  withFreeDays,
-  type Instant,
-  type Tariff,
-  type Validity,
-} from '@city/domain';
+import { addMinutes, hasPassed, pointsToTakeBack } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
-import { Refusal } from '../../platform/refusal.ts';
 import type { Sale } from '../payments/index.ts';
 import { recordPoints } from '../rewards/index.ts';
 import { insertSession } from './purchase-statements.ts';
@@ -25,48 +8,6 @@ import { readSession } from './read-sessions.ts';
 
 /** A stay is the time that one payment buys: a session's start, or an extension of it. */
 export type StaySale = Sale<'parking'> | Sale<'parkingExtension'>;
-
-interface Circumstances {
-  start: Instant;
-  earnsPoints: boolean;
-  /** Their days cost nothing. */
-  permits: Validity[];
-  session?: ParkingSession;
-}
-
-export const withPermits = (tariff: Tariff, permits: Validity[]) =>
-  withFreeDays(
-    tariff,
-    permits.map(({ validFrom, validTo }) => ({ firstDay: validFrom, lastDay: validTo })),
-  );
-
-/** Quotes a stay that opens a session, or extends `session`. */
-export function priceStay<Stay extends { zone: ZoneSummary; durationMinutes: number }>(
-  stay: Stay,
-  zoneTariff: Tariff,
-  { start, earnsPoints, permits, session }: Circumstances,
-) {
-  const { zone, durationMinutes } = stay;
-  const availableMinutes = minutesLeftToBuy(zone.maxMinutes, session?.durationMinutes ?? 0);
-  if (durationMinutes > availableMinutes)
-    throw new Refusal('stayTooLong', { maxMinutes: zone.maxMinutes, availableMinutes });
-
-  const tariff = withPermits(zoneTariff, permits);
-  const stretches = stretchesOf(tariff, start, durationMinutes);
-  const amountFils = parkingFeeFils(stretches);
-  const points = earnsPoints && amountFils > 0 ? pointsToEarn(amountFils, session) : 0;
-  const quote = { amountFils, item: { ...stay, stretches, points } };
-  if (amountFils > 0) return quote;
-
-  const day = dubaiDate(start);
-  const permit = permits.find(({ validFrom, validTo }) => validFrom <= day && day <= validTo);
-  if (permit) {
-    const until = endOfDubaiDay(permit.validTo).toISOString();
-    return { ...quote, nothingToPay: { reason: 'permit' as const, until } };
-  }
-  const until = nextPaidMinute(tariff, addMinutes(start, durationMinutes));
-  return { ...quote, nothingToPay: { reason: 'freeHours' as const, until } };
-}
 
 /** The full time runs from the confirmation, however late that comes. */
 export async function openSession(tx: Database, sale: StaySale, now: Date) {
@@ -78,6 +19,7 @@ export async function openSession(tx: Database, sale: StaySale, now: Date) {
     user_id: userId,
     vehicle_id: item.vehicleId,
     zone_id: item.zone.id,
+    tariff_version_id: item.tariffVersionId ?? null,
     starts_at: now,
     ends_at: covers.until,
     fee_fils: amountFils,

@@ -8,6 +8,7 @@ declare module '../../platform/database/connection.ts' {
       user_id: string;
       vehicle_id: string;
       zone_id: string;
+      tariff_version_id: number | null;
       status: Generated<SessionStatus>;
       starts_at: Date;
       ends_at: Date;

@@ -92,6 +92,19 @@ test.each([
   [{ ...exception('eid', '20', '20', 'free'), lastDay: '2030-02-30' }, 'lastDay must be a date'],
   [exception('eid', '20', '20', ''), 'paidHours is missing'],
   [exception('eid', '20', '20', 'free', ['Z214']), 'Z214, which is not a zone with a schedule'],
+  [exception('eid', '20', '20', 'free', []), 'zones must be at least one code, or left out'],
+  [exception('eid', '20', '20', 'free', ' '), 'zones is missing'],
+  [{ ...exception('eid', '20', '20', 'free'), zone: 'Z317' }, 'Unknown fields: "zone"'],
+  [{ ...exception('eid', '20', '20', 'free'), zoneIds: ['Z317'] }, 'Unknown fields: "zoneIds"'],
+  [{ ...exception('eid', '20', '20', 'free'), tariffs: 'A, Q' }, 'Q, which is not a tariff'],
+  [
+    { ...exception('eid', '20', '20', 'free'), days: 'Mon-Sat' },
+    'days must be days that fall within',
+  ],
+  [
+    { ...exception('eid', '20', '20', ''), eventHours: '17:00-22:00' },
+    'eventHours must be hours with a rate',
+  ],
 ])('a bad exception is named, and nothing is imported (%#)', async (bad, message) => {
   await expect(importExceptions(bad)).rejects.toThrow(message);
 });

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection.ts';
 import { dubaiDay, type Operand } from '../../platform/database/expressions.ts';
-import type { OwnedKey, Owner, OwnerAsOf } from '../../platform/database/owners.ts';
+import type { OwnedKey, OwnerAsOf } from '../../platform/database/owners.ts';
 import { found } from '../../platform/refusal.ts';
 import { selectTimeline } from '../cases/index.ts';
 import { attachmentsOf } from '../files/index.ts';
@@ -21,7 +21,7 @@ const isCurrent = (
 export const isCurrentOrBeingPaid = (now: Date) =>
   sql<boolean>`(held_until > ${now} or ${isCurrent(now)})`;
 
-function selectSummaries(db: Database, { userId }: Owner) {
+function selectSummaries(db: Database, { userId, now }: OwnerAsOf) {
   return db
     .selectFrom('permits')
     .select([
@@ -30,7 +30,9 @@ function selectSummaries(db: Database, { userId }: Owner) {
       'permits.status',
       sql<string | null>`(select reference from cases where id = permits.id)`.as('reference'),
       sql<Plate | null>`(select ${plateOfVehicle} from vehicles where id = vehicle_id)`.as('plate'),
-      sql<ZoneSummary | null>`(select ${summaryOfZone} from zones where id = zone_id)`.as('zone'),
+      sql<ZoneSummary | null>`(select ${summaryOfZone(now)} from zones where id = zone_id)`.as(
+        'zone',
+      ),
       'valid_from as validFrom',
       'valid_to as validTo',
       sql<string | null>`(select id from permits renewal where renews_id = permits.id
@@ -55,11 +57,13 @@ export const permitAsOf = <T extends PermitSummary>(permit: T, now: Date): T => 
 });
 
 export async function listPermits(db: Database, userId: string, now: Date) {
-  return (await selectSummaries(db, { userId }).execute()).map((permit) => permitAsOf(permit, now));
+  return (await selectSummaries(db, { userId, now }).execute()).map((permit) =>
+    permitAsOf(permit, now),
+  );
 }
 
 const selectPermit = (db: Database, { userId, id, now }: OwnedKey & { now: Date }) =>
-  selectSummaries(db, { userId })
+  selectSummaries(db, { userId, now })
     .select((eb) => [
       'vehicle_id as vehicleId',
       'term_months as termMonths',

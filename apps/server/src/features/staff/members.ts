@@ -1,5 +1,6 @@
 import type { InputOf, StaffMember } from '@city/contract';
 import {
+  formats,
   isEmail,
   localise,
   normaliseEmail,
@@ -11,8 +12,10 @@ import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
 import { takeLock } from '../../platform/database/locks.ts';
+import { applyEdit, type Editor } from '../../platform/edits.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { audit } from '../audit/index.ts';
+import { countOthersWith, effectsOfRole } from './effects.ts';
 
 const selectMembers = (db: Database) =>
   db
@@ -58,32 +61,41 @@ async function untieAccount(tx: Database, id: string): Promise<void> {
 
 export function changeRole(
   { db, clock }: Context,
-  staffId: string,
-  id: string,
-  { role, isGranted }: InputOf<'PATCH /v1/staff/members/:id'>['body'],
-): Promise<StaffMember> {
+  request: Editor & InputOf<'PATCH /v1/staff/members/:id'>,
+) {
+  const { role, isGranted } = request.body;
   return db.transaction().execute(async (tx) => {
     // Changes take turns, or two administrators could each remove the other.
     await takeLock(tx, 'staff');
-    const member = await readMember(tx, id);
-    if (member.roles.includes(role) === isGranted) return member;
+    const member = await readMember(tx, request.params.id);
+    const { id, email } = member;
+    if (role === 'administrator' && !isGranted && (await countOthersWith(tx, role, id)) === 0)
+      throw new Refusal('lastAdministrator');
 
     const roles = STAFF_ROLES.filter((one) =>
       one === role ? isGranted : member.roles.includes(one),
     );
-    await tx.updateTable('staff').set({ roles }).where('id', '=', id).execute();
-    if (roles.length === 0) await untieAccount(tx, id);
-    if (!(await listMembers(tx)).some((one) => one.roles.includes('administrator')))
-      throw new Refusal('lastAdministrator');
-
-    await audit(tx, {
-      staffId,
-      now: clock.now(),
-      action: 'rolesChanged',
-      subject: member.email,
-      details: describeRoles(isGranted ? '+' : '−', [role]),
+    const review = await applyEdit(request, {
+      stored: member.roles,
+      current: localise(
+        (locale) =>
+          formats[locale].list(member.roles.map((one) => STAFF_ROLE_NAMES[one][locale])) || '–',
+      ),
+      effects: await effectsOfRole(tx, { ...member, roles }, role),
+      async save() {
+        if (member.roles.includes(role) === isGranted) return;
+        await tx.updateTable('staff').set({ roles }).where('id', '=', id).execute();
+        if (roles.length === 0) await untieAccount(tx, id);
+        await audit(tx, {
+          staffId: request.staffId,
+          now: clock.now(),
+          action: 'rolesChanged',
+          subject: email,
+          details: describeRoles(isGranted ? '+' : '−', [role]),
+        });
+      },
     });
-    return { ...member, roles };
+    return { ...member, roles, ...review };
   });
 }
 

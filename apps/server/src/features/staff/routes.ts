@@ -12,7 +12,6 @@ export function routes(context: StaffContext): Partial<Routes> {
     'GET /v1/staff/me': ({ staffId }) => readMember(db, staffId),
     'GET /v1/staff/members': () => listMembers(db),
     'POST /v1/staff/members': ({ staffId, body }) => addMember(context, staffId, body),
-    'PATCH /v1/staff/members/:id': ({ staffId, params, body }) =>
-      changeRole(context, staffId, params.id, body),
+    'PATCH /v1/staff/members/:id': (request) => changeRole(context, request),
   };
 }

@@ -1,96 +1,150 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { TariffException, Zone } from '@city/contract';
 import {
+  dayRuns,
   defineTexts,
   describeChange,
   formats,
   localise,
+  periodsInWords,
   WEEKDAY_NAMES,
-  WEEKDAYS,
   type Locale,
   type Localised,
-  type PaidPeriod,
+  type WeeklySchedule,
 } from '@city/domain';
+import type { NewVersion } from './tariffs/versions.ts';
 
 const texts = defineTexts({
   en: {
     name: 'Name',
     type: 'Type',
     types: { street: 'on street', offStreet: 'car park' },
+    tariff: 'Tariff',
+    own: 'its own',
     rate: 'Hourly rate',
     longestStay: 'Longest stay',
     capacity: 'Spaces',
     outline: 'New outline',
-    allDay: 'paid all day',
-    free: 'free',
+    paidHours: 'Paid hours',
+    eventHours: 'Event hours',
+    firstDay: 'First day',
+    dates: 'Dates',
+    days: 'Days',
+    steps: 'Steps',
+    cap: 'Most in 24 hours',
+    zones: 'Zones',
+    tariffs: 'Tariffs',
+    all: 'all',
+    usual: 'as usual',
+    none: 'none',
     separator: '; ',
   },
   ar: {
     name: 'الاسم',
     type: 'النوع',
     types: { street: 'مواقف جانبية', offStreet: 'ساحة مواقف' },
+    tariff: 'التعرفة',
+    own: 'خاصة بها',
     rate: 'تعرفة الساعة',
     longestStay: 'أقصى مدة للوقوف',
     capacity: 'عدد المواقف',
     outline: 'حدود جديدة',
-    allDay: 'مدفوع طوال اليوم',
-    free: 'مجاني',
+    paidHours: 'ساعات الدفع',
+    eventHours: 'ساعات الفعالية',
+    firstDay: 'اليوم الأول',
+    dates: 'التواريخ',
+    days: 'الأيام',
+    steps: 'الشرائح',
+    cap: 'الحد الأقصى لكل 24 ساعة',
+    zones: 'المناطق',
+    tariffs: 'التعرفات',
+    all: 'الكل',
+    usual: 'كالمعتاد',
+    none: 'لا يوجد',
     separator: '؛ ',
   },
 });
 
-function describeHours(periods: PaidPeriod[] | undefined, locale: Locale): string {
-  const { code, money, list } = formats[locale];
-  if (!periods) return texts[locale].allDay;
-  const parts = periods.map(
-    ({ from, to, rateFilsPerHour: rate }) =>
-      code(`${from}–${to}`) + (rate ? ` (${money(rate)})` : ''),
-  );
-  return list(parts) || texts[locale].free;
-}
-
-function factsOf(zone: Zone, locale: Locale): Record<string, string> {
-  const [t, format] = [texts[locale], formats[locale]];
-  return {
-    [t.name]: `${zone.name.en} / ${zone.name.ar}`,
-    [t.type]: t.types[zone.type],
-    [t.rate]: format.money(zone.rateFilsPerHour),
-    [t.longestStay]: format.duration(zone.maxMinutes),
-    [t.capacity]: String(zone.capacity),
-    ...Object.fromEntries(
-      WEEKDAYS.map((day) => [
-        WEEKDAY_NAMES[day][locale],
-        describeHours(zone.schedule?.[day], locale),
-      ]),
-    ),
-  };
-}
-
-/** In words, for an import's preview and for the audit log. */
-export function describeZoneChanges(before: Zone, after: Zone): Localised {
-  return localise((locale) => {
-    const earlier = factsOf(before, locale);
-    const changes = Object.entries(factsOf(after, locale))
-      .filter(([what, value]) => earlier[what] !== value)
-      .map(([what, value]) => describeChange[locale](what, earlier[what] ?? '', value));
-    if (!isDeepStrictEqual(before.polygon, after.polygon)) changes.push(texts[locale].outline);
-    return changes.join(texts[locale].separator);
+/** What changed in a record, or all of it where there was none. For previews and the audit log. */
+function describing<T extends { name: Localised }>(
+  factsOf: (record: T, locale: Locale) => Record<string, string>,
+) {
+  const withName = (record: T, locale: Locale) => ({
+    [texts[locale].name]: `${record.name.en} / ${record.name.ar}`,
+    ...factsOf(record, locale),
   });
+  return ({ before, after }: { before?: T; after: T }) =>
+    localise((locale) => {
+      const earlier = before && withName(before, locale);
+      return Object.entries(withName(after, locale))
+        .filter(([what, value]) => earlier?.[what] !== value)
+        .map(([what, value]) =>
+          earlier ? describeChange[locale](what, earlier[what] ?? '', value) : `${what}: ${value}`,
+        )
+        .join(texts[locale].separator);
+    });
 }
 
-export function describeException({
-  name,
-  firstDay,
-  lastDay,
-  periods,
-  zoneIds,
-}: TariffException): Localised {
+function weekInWords(schedule: WeeklySchedule | null, locale: Locale): string {
+  if (!schedule) return texts[locale].all;
+  const runs = dayRuns(schedule)
+    .filter(({ periods }) => periods.length > 0)
+    .map(({ days, periods }) => `${days[locale]} ${periodsInWords(periods, locale)}`);
+  return formats[locale].list(runs) || texts[locale].none;
+}
+
+const describeZoneFacts = describing((zone: Zone, locale) => {
+  const [t, { code, money, duration }] = [texts[locale], formats[locale]];
+  return {
+    [t.type]: t.types[zone.type],
+    [t.tariff]: zone.tariffId ? code(zone.tariffId) : t.own,
+    [t.rate]: money(zone.rateFilsPerHour),
+    [t.longestStay]: duration(zone.maxMinutes),
+    [t.capacity]: String(zone.capacity),
+    [t.paidHours]: weekInWords(zone.schedule, locale),
+  };
+});
+
+export function describeZone(change: { before?: Zone; after: Zone }): Localised {
+  const { after, before = after } = change;
+  const facts = describeZoneFacts(change);
+  if (isDeepStrictEqual(before.polygon, after.polygon)) return facts;
   return localise((locale) =>
-    [
-      name[locale],
-      formats[locale].dateRange(firstDay, lastDay),
-      describeHours(periods, locale),
-      ...(zoneIds ?? []),
-    ].join(texts[locale].separator),
+    [facts[locale], texts[locale].outline].filter(Boolean).join(texts[locale].separator),
   );
 }
+
+export const describeVersion = describing((version: NewVersion, locale) => {
+  const [t, { date, money, duration, list }] = [texts[locale], formats[locale]];
+  return {
+    [t.firstDay]: date(version.firstDay),
+    [t.steps]: list(
+      version.prices.map((one) => `${duration(one.minutes)} ${money(one.totalFils)}`),
+    ),
+    [t.cap]: version.capFils ? money(version.capFils) : t.none,
+    [t.longestStay]: duration(version.maxMinutes),
+    [t.paidHours]: weekInWords(version.schedule, locale),
+  };
+});
+
+/** The first in full, and then what each later one changes. */
+export const describeVersions = (versions: NewVersion[]) =>
+  localise((locale) =>
+    versions
+      .map((after, index) => describeVersion({ before: versions[index - 1], after })[locale])
+      .join('. '),
+  );
+
+export const describeException = describing((exception: TariffException, locale) => {
+  const [t, { dateRange, code, list }] = [texts[locale], formats[locale]];
+  const { firstDay, lastDay, days, periods, events, zoneIds, tariffIds } = exception;
+  const unnamed = zoneIds || tariffIds ? t.none : t.all;
+  return {
+    [t.dates]: dateRange(firstDay, lastDay),
+    [t.days]: days ? list(days.map((day) => WEEKDAY_NAMES[day][locale])) : t.all,
+    [t.paidHours]: periods ? periodsInWords(periods, locale) || t.none : t.usual,
+    [t.eventHours]: periodsInWords(events, locale) || t.none,
+    [t.zones]: zoneIds ? list(zoneIds.map(code)) : unnamed,
+    [t.tariffs]: tariffIds ? list(tariffIds.map(code)) : unnamed,
+  };
+});

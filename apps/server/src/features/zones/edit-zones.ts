@@ -1,75 +1,78 @@
 import type { InputOf } from '@city/contract';
-import { weeklySchedule } from '@city/domain';
+import { normaliseCode, withoutOutline } from '@city/domain';
 import type { Context } from '../../platform/context.ts';
-import { toOutcome } from '../../platform/imports/define-import.ts';
+import type { Database } from '../../platform/database/connection.ts';
+import { applyEdit, type Editor } from '../../platform/edits.ts';
+import { Refusal } from '../../platform/refusal.ts';
 import { audit } from '../audit/index.ts';
-import { checkPeriods } from './check-periods.ts';
-import { describeZoneChanges } from './describe-changes.ts';
-import { importZones } from './import-zones.ts';
-import { parseZoneFile } from './parse-zone-file.ts';
-import { readZone } from './read-zones.ts';
+import { checkSchedule } from './check-periods.ts';
+import { describeZone } from './describe-changes.ts';
+import { effectsOfRetiring, effectsOnZones } from './effects.ts';
+import { saveZones } from './import-zones.ts';
+import { readZone, readZones } from './read-zones.ts';
+import { readPricings, type Pricing } from './tariffs/versions.ts';
 import { inZonesTransaction } from './zones-transaction.ts';
 
-export function importUpload(
-  { db, clock }: Context,
-  staffId: string,
-  bytes: Uint8Array,
-  isDryRun: boolean,
-) {
-  const parsed = parseZoneFile(bytes);
-  return inZonesTransaction(db, async (tx) => {
-    const result = await importZones(tx, parsed.records, { isDryRun });
-    const outcome = toOutcome(parsed, result, describeZoneChanges);
-    if (isDryRun) return outcome;
-
-    const entry = { staffId, now: clock.now(), action: 'zonesImported' as const };
-    for (const { id, name } of outcome.added)
-      await audit(tx, { ...entry, subject: id, details: name });
-    for (const { id, changes } of outcome.changed)
-      await audit(tx, { ...entry, subject: id, details: changes });
-    return outcome;
+async function reprice(tx: Database, editor: Editor, codes: string[], pricing: Pricing, now: Date) {
+  const { staffId } = editor;
+  const zones = await readZones(tx, codes, now);
+  const changes = zones.map((before) => ({ before, after: { ...before, ...pricing } }));
+  const [only] = zones.length === 1 ? zones : [];
+  return applyEdit(editor, {
+    stored: zones.map(withoutOutline),
+    current: only && describeZone({ after: only }),
+    effects: await effectsOnZones(tx, changes, now),
+    async save() {
+      const repriced = changes.map(({ after }) => after);
+      await saveZones(tx, repriced);
+      for (const change of changes) {
+        const [subject, details] = [change.after.id, describeZone(change)];
+        if (details.en)
+          await audit(tx, { staffId, now, action: 'tariffChanged', subject, details });
+      }
+    },
   });
 }
 
-export function changeTariff(
+export function setOwnRate(
   { db, clock }: Context,
-  staffId: string,
-  typedCode: string,
-  {
-    rateFilsPerHour,
-    maxMinutes,
-    schedule: given,
-  }: InputOf<'PUT /v1/staff/zones/:id/tariff'>['body'],
-): Promise<void> {
+  request: Editor & InputOf<'PUT /v1/staff/zones/:id/tariff'>,
+) {
+  const { params, body } = request;
+  return inZonesTransaction(db, (tx) => {
+    const pricing = { ...body, tariffId: null, schedule: checkSchedule(body.schedule) };
+    return reprice(tx, request, [params.id], pricing, clock.now());
+  });
+}
+
+export function assignTariff(
+  { db, clock }: Context,
+  request: Editor & InputOf<'POST /v1/staff/tariffs/:id/zones'>,
+) {
   return inZonesTransaction(db, async (tx) => {
-    const zone = await readZone(tx, typedCode);
-    const schedule = given && weeklySchedule((day) => checkPeriods(given[day]));
-    const details = describeZoneChanges(zone, { ...zone, rateFilsPerHour, maxMinutes, schedule });
-    if (!details.en) return;
-    await tx
-      .updateTable('zones')
-      .set({ rate_fils_per_hour: rateFilsPerHour, max_minutes: maxMinutes, schedule })
-      .where('id', '=', zone.id)
-      .execute();
-    await audit(tx, {
-      staffId,
-      now: clock.now(),
-      action: 'tariffChanged',
-      subject: zone.id,
-      details,
-    });
+    const [tariffId, now] = [normaliseCode(request.params.id), clock.now()];
+    const pricing = (await readPricings(tx, now)).get(tariffId);
+    if (!pricing) throw new Refusal('tariffNotFound', { tariffId });
+    return reprice(tx, request, request.body.zoneIds, pricing, now);
   });
 }
 
 export function retireZone(
   { db, clock }: Context,
-  staffId: string,
-  typedCode: string,
-): Promise<void> {
+  request: Editor & InputOf<'DELETE /v1/staff/zones/:id'>,
+) {
   return inZonesTransaction(db, async (tx) => {
-    const now = clock.now();
-    const { id, name } = await readZone(tx, typedCode);
-    await tx.updateTable('zones').set({ retired_at: now }).where('id', '=', id).execute();
-    await audit(tx, { staffId, now, action: 'zoneRetired', subject: id, details: name });
+    const [{ staffId, params }, now] = [request, clock.now()];
+    const zone = await readZone(tx, params.id, now);
+    const { id, name } = zone;
+    return applyEdit(request, {
+      stored: [withoutOutline(zone)],
+      current: describeZone({ after: zone }),
+      effects: await effectsOfRetiring(tx, zone, now),
+      async save() {
+        await tx.updateTable('zones').set({ retired_at: now }).where('id', '=', id).execute();
+        await audit(tx, { staffId, now, action: 'zoneRetired', subject: id, details: name });
+      },
+    });
   });
 }

@@ -1,13 +1,14 @@
 import { defineFeature } from '../../define-feature.ts';
-import { importExceptionsCommand, importZonesCommand } from './import-command.ts';
+import { exceptionImport, tariffImport, zoneImport } from './imports.ts';
 import { routes } from './routes.ts';
 
-export { importExceptions } from './import-exceptions.ts';
-export { importZones } from './import-zones.ts';
-export { readZoneTariff, selectZoneTariff, tariffOfZone } from './read-tariffs.ts';
-export { summaryOfZone } from './read-zones.ts';
+export { saveExceptions } from './exceptions/import-exceptions.ts';
+export { saveZones } from './import-zones.ts';
+export { readZoneTariff, selectZoneTariff, tariffOfZone, termsUnder } from './read-tariffs.ts';
+export { summaryOfZone, summaryUnder } from './read-zones.ts';
+export { saveVersions } from './tariffs/versions.ts';
 
 export const zones = defineFeature({
   routes: [routes],
-  commands: [importZonesCommand, importExceptionsCommand],
+  commands: [tariffImport.command, zoneImport.command, exceptionImport.command],
 });

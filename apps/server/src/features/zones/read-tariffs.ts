@@ -1,25 +1,39 @@
-import { dubaiDate, normaliseCode, type Tariff } from '@city/domain';
-import { sql } from 'kysely';
+import { EARLIEST_DAY, normaliseCode, type Tariff, type Terms } from '@city/domain';
+import { sql, type Expression } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
 import { dubaiDay, type Operand } from '../../platform/database/expressions.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { selectExceptions } from './import-exceptions.ts';
-import { summaryOfZone } from './read-zones.ts';
+import { precedence } from './exceptions/read-exceptions.ts';
+import { summaryOfZone, versionInForce } from './read-zones.ts';
 
-/** The shortest first, so that a holiday within Ramadan is free, and then the one that names the zone. */
-const precedence = sql`last_day - first_day, zone_ids is null, tariff_exceptions.id`;
+// The expressions here are for any query that joins `zones`.
 
-export const listComingExceptions = (db: Database, now: Date) =>
-  selectExceptions(db).where('last_day', '>=', dubaiDate(now)).orderBy(precedence).execute();
+const ownTerms = sql`json_build_object(
+  'versionId', null, 'firstDay', ${sql.lit(EARLIEST_DAY)},
+  'prices', json_build_array(json_build_object('minutes', 60, 'totalFils', zones.rate_fils_per_hour)),
+  'schedule', zones.schedule, 'maxMinutes', zones.max_minutes, 'capFils', null)`;
 
-/** For any query that joins `zones`: the tariff from a moment on. */
+const termsOfVersion = sql`json_build_object(
+  'versionId', version.id, 'firstDay', first_day, 'prices', prices,
+  'schedule', version.schedule, 'maxMinutes', version.max_minutes, 'capFils', cap_fils)`;
+
+/** A version's terms, even if it has been withdrawn, or with none the zone's own. */
+export const termsUnder = (versionId: Expression<number | null>) => sql<Terms>`coalesce(
+  (select ${termsOfVersion} from tariff_versions version where version.id = ${versionId}), ${ownTerms})`;
+
+/** The tariff from a moment on. */
 export const tariffOfZone = (from: Operand<Date>) => sql<Tariff>`json_build_object(
-  'rateFilsPerHour', zones.rate_fils_per_hour, 'schedule', zones.schedule,
+  'versions', case when zones.tariff_id is null then array[${ownTerms}] else array(
+    select ${termsOfVersion} from tariff_versions version
+    where tariff_id = zones.tariff_id and not is_withdrawn
+      and (first_day > ${dubaiDay(from)} or version.id = ${versionInForce(from)})
+    order by first_day) end,
   'exceptions', array(
-    select json_build_object('firstDay', first_day, 'lastDay', last_day, 'periods', periods)
+    select json_build_object(
+      'firstDay', first_day, 'lastDay', last_day, 'days', days, 'periods', periods, 'events', events)
     from tariff_exceptions
-    where zones.schedule is not null and (zone_ids is null or zones.id = any(zone_ids))
-      and last_day >= ${dubaiDay(from)}
+    where last_day >= ${dubaiDay(from)} and (zone_ids is null and tariff_ids is null
+      or zones.id = any(zone_ids) or zones.tariff_id = any(tariff_ids))
     order by ${precedence}))`;
 
 export const selectZoneTariff = (
@@ -28,7 +42,7 @@ export const selectZoneTariff = (
 ) =>
   db
     .selectFrom('zones')
-    .select([summaryOfZone.as('zone'), tariffOfZone(from).as('tariff')])
+    .select([summaryOfZone(from).as('zone'), tariffOfZone(from).as('tariff')])
     .where('id', '=', zoneId)
     .where('retired_at', 'is', null);
 

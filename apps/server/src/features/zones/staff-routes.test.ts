@@ -12,7 +12,9 @@ const city = await cityForFile();
 const { call, headers } = await signInAsStaff(city, 'supervisor');
 const refuses = (request, code) => expect(request).rejects.toMatchObject({ code });
 
-async function upload(isDryRun: boolean, ...zones: object[]) {
+const upload = (isDryRun: boolean, ...zones: object[]) => send(`isDryRun=${isDryRun}`, ...zones);
+
+async function send(query: string, ...zones: object[]) {
   const body = new FormData();
   body.append(
     'file',
@@ -20,7 +22,7 @@ async function upload(isDryRun: boolean, ...zones: object[]) {
     'zones.geojson',
   );
   return (
-    await fetch(`${city.apiUrl}/v1/staff/zones/import?isDryRun=${isDryRun}`, {
+    await fetch(`${city.apiUrl}/v1/staff/zones/import?${query}`, {
       method: 'POST',
       headers,
       body,
@@ -119,10 +121,28 @@ test('a retired zone sells nothing, honours what was paid, calls nobody uncovere
   expect(await priceOfAnHour('E1')).toBe(400);
 });
 
-test('a file that says nothing of a schedule keeps it, and an empty one clears it', async () => {
+test('a file that says nothing of a schedule keeps it, in a retired zone too, and an empty one clears it', async () => {
   await upload(false, { id: 'K1', schedule: 'Sun 08:00-22:00' });
   expect(await upload(false, { id: 'K1' })).toMatchObject({ unchangedCount: 1 });
+  await call('DELETE /v1/staff/zones/:id', { params: { id: 'K1' } });
+  await upload(false, { id: 'K1' });
   expect(await priceOfAnHour('K1')).toBe(0);
   await upload(false, { id: 'K1', schedule: '' });
   expect(await priceOfAnHour('K1')).toBe(400);
+});
+
+test('an import is refused when one of its zones has changed since its preview', async () => {
+  await upload(false, { id: 'R1' });
+  const zone = { id: 'R1', capacity: 50 };
+  const { revision } = await upload(true, zone);
+  await call('POST /v1/staff/tariffs/:id/zones', {
+    params: { id: 'C' },
+    body: { zoneIds: ['R1'] },
+  });
+  expect((await send(`isDryRun=false&revision=${revision}`, zone)).code).toBe('recordChanged');
+
+  const again = await upload(true, zone);
+  expect(again.effects[1].en).toBe('1 zone stops following its named tariff.');
+  await upload(false, { id: 'R2' });
+  expect(await send(`isDryRun=false&revision=${again.revision}`, zone)).toEqual(again);
 });

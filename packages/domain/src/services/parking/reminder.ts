@@ -4,7 +4,8 @@ import { plateText, type Plate } from '../../basics/plates.ts';
 import { addMinutes, type Instant } from '../../basics/time.ts';
 import { linkTo } from '../../hubs/links.ts';
 import type { NotificationText } from '../../hubs/notifications.ts';
-import { nextPaidMinute, parkingFeeFils, stretchesOf, type Tariff } from '../../places/tariffs.ts';
+import { isFreeAt, nextPaidMinute } from '../../places/paid-time.ts';
+import type { Tariff } from '../../places/tariffs.ts';
 import { minutesLeftToBuy, PARKING_STEP_MINUTES } from './rules.ts';
 
 export const REMINDER_MINUTES = 10;
@@ -27,7 +28,7 @@ export function sequelOf(
   { zone, durationMinutes, endsAt }: Session,
   tariff: Tariff | undefined,
 ): Sequel {
-  if (tariff && parkingFeeFils(stretchesOf(tariff, endsAt, PARKING_STEP_MINUTES)) === 0)
+  if (tariff && isFreeAt(tariff, endsAt, PARKING_STEP_MINUTES))
     return { step: 'nothing', freeUntil: nextPaidMinute(tariff, endsAt) };
   return { step: minutesLeftToBuy(zone.maxMinutes, durationMinutes) > 0 ? 'extend' : 'move' };
 }

@@ -1,11 +1,12 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { dirhamsToFils, filsToDecimal } from '../../basics/money.ts';
-import { parkingFeeFils } from '../../places/tariffs.ts';
+import { priceStay } from '../../places/price-stay.ts';
+import { tariffOf } from '../../places/tariffs.ts';
 import { fitDuration, minutesLeftToBuy, sessionStatus } from './rules.ts';
 
 const flatFee = (rateFilsPerHour: number, duration: number) =>
-  parkingFeeFils([{ rateFilsPerHour, minutes: duration }]);
+  priceStay(tariffOf({ rateFilsPerHour }, { exceptions: [] }), '2030-01-07', duration).amountFils;
 
 const rate = fc.integer({ min: 1, max: 100_000 });
 const minutes = fc.integer({ min: 1, max: 43_200 });

@@ -27,6 +27,12 @@ export function minutesLeftToBuy(maxMinutes: number, paidMinutes: number): numbe
   return Math.max(0, steps) * PARKING_STEP_MINUTES;
 }
 
+export const durationsUpTo = (maxMinutes: number) =>
+  Array.from(
+    { length: Math.floor(maxMinutes / PARKING_STEP_MINUTES) },
+    (_, index) => (index + 1) * PARKING_STEP_MINUTES,
+  );
+
 /** The shortest duration on sale that is as long as wanted, or else the longest. */
 export function fitDuration(wantedMinutes: number, maxMinutes: number): number {
   const steps = Math.max(1, Math.ceil(wantedMinutes / PARKING_STEP_MINUTES));

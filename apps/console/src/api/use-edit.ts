@@ -1,0 +1,88 @@
+import { asFailure, type Call } from '@city/client';
+import type { EditReview, InputOf, OutputOf, Route } from '@city/contract';
+import { revisionOf } from '@city/domain';
+import { useDebouncedValue } from '@mantine/hooks';
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useEffect, useMemo, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { api } from './api.ts';
+
+const TYPING_PAUSE_MS = 300;
+
+/** What edits change. Only the open page's queries exist, so outdating all costs nothing more. */
+export const EDITED = ['zones', 'locations', 'fees', 'staff'] as const;
+
+const editApi = api.enhanceEndpoints({ addTagTypes: EDITED }).injectEndpoints({
+  endpoints: (build) => ({
+    reviewEdit: build.query<EditReview, Call>({ query: (call) => call }),
+    saveEdit: build.mutation<EditReview, Call>({
+      query: (call) => call,
+      invalidatesTags: (review) => (review ? [...EDITED, 'me'] : []),
+    }),
+  }),
+});
+
+export const isConflict = (error: unknown) =>
+  error !== undefined && asFailure(error).code === 'recordChanged';
+
+export type EditRoute = { [R in Route]: OutputOf<R> extends EditReview ? R : never }[Route];
+export type EditInput<R extends EditRoute> = Omit<InputOf<R>, 'query'>;
+
+/** A record as someone saw it when they began to edit. */
+interface Reading<T> {
+  read: T;
+  /** Goes on from the record as it is now. */
+  readAgain: () => void;
+}
+
+export function useReading<T>(record: T): Reading<T> {
+  const [read, setRead] = useState(record);
+  return { read, readAgain: () => setRead(record) };
+}
+
+/**
+ * Asks whom an edit would affect as it is typed, and saves only once that has been shown. Both are
+ * refused if the record has changed since it was read. Give no input while the form is incomplete.
+ */
+export function useEdit<R extends EditRoute>(
+  route: R,
+  input: EditInput<R> | undefined,
+  { read, readAgain }: Reading<unknown>,
+) {
+  const revision = useMemo(() => revisionOf(read), [read]);
+  const callOf = (isDryRun: boolean) => ({
+    route,
+    input: { ...input, query: { isDryRun, revision } },
+  });
+  const typed = JSON.stringify(input);
+  const [settled] = useDebouncedValue(typed, TYPING_PAUSE_MS);
+  const isAsked = input !== undefined && typed === settled;
+  const review = editApi.useReviewEditQuery(isAsked ? callOf(true) : skipToken);
+  const [send, saving] = editApi.useSaveEditMutation();
+
+  const wasSent = JSON.stringify(saving.originalArgs) === JSON.stringify(callOf(false));
+  const error = (wasSent ? saving.error : undefined) ?? (isAsked ? review.error : undefined);
+  const effects = isAsked && !review.error ? review.currentData?.effects : undefined;
+
+  const dispatch = useDispatch();
+  const hasConflict = isConflict(error);
+  useEffect(() => {
+    if (hasConflict) dispatch(editApi.util.invalidateTags([...EDITED]));
+  }, [hasConflict, dispatch]);
+
+  return {
+    effects,
+    error,
+    hasConflict,
+    readAgain,
+    isBusy: saving.isLoading || (input !== undefined && (!isAsked || review.isFetching)),
+    /** Resolves to whether it was saved. */
+    save: async () => {
+      if (effects) return !(await send(callOf(false))).error;
+      if (isAsked) void review.refetch();
+      return false;
+    },
+  };
+}
+
+export type Edit = ReturnType<typeof useEdit>;

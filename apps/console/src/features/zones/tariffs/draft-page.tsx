@@ -1,0 +1,175 @@
+import { useFormat, useTexts } from '@city/client';
+import type { TariffVersion } from '@city/contract';
+import { addDays, isZoneCode, normaliseCode, versionOn, type Terms } from '@city/domain';
+import { Button, Flex, Group, SimpleGrid, Stack, TextInput } from '@mantine/core';
+import { isNotEmpty } from '@mantine/form';
+import { useState } from 'react';
+import { EditReview, useEdit } from '../../../api/index.ts';
+import {
+  announce,
+  commonTexts,
+  DAY_FIELD,
+  moneyField,
+  Page,
+  Panel,
+  Pill,
+  wholeNumberField,
+} from '../../../ui/index.ts';
+import { useDraftForm } from '../../staff/index.ts';
+import { NameFields } from '../name-fields.tsx';
+import { texts as zoneTexts } from '../texts.ts';
+import { today } from '../today.ts';
+import { isWeek, toSchedule, toWeek, useLongestStayRule, WeekFields } from '../week-fields.tsx';
+import { isStep, StepsEditor, toStep, toStepRow, usePriceRule } from './steps-editor.tsx';
+import { TermsView } from './terms-view.tsx';
+import { texts } from './texts.ts';
+
+const BLANK = {
+  tariffId: '',
+  name: { en: '', ar: '' },
+  prices: [{ minutes: 60, totalFils: 400 }],
+  schedule: null,
+  maxMinutes: 240,
+  capFils: null,
+};
+
+const toValues = (version: Omit<TariffVersion, 'versionId'>) => ({
+  code: version.tariffId,
+  name: version.name,
+  firstDay: version.firstDay,
+  steps: version.prices.map(toStepRow),
+  cap: version.capFils ? moneyField.write(version.capFils) : '',
+  stay: String(version.maxMinutes),
+  week: toWeek(version.schedule),
+});
+
+const toCharges = ({ steps, cap, stay, week }: ReturnType<typeof toValues>) => ({
+  prices: steps.map(toStep).sort((a, b) => a.minutes - b.minutes),
+  capFils: cap.trim() ? moneyField.read(cap) : null,
+  maxMinutes: wholeNumberField.read(stay),
+  schedule: toSchedule(week),
+});
+
+interface Props {
+  /** Every tariff's. */
+  versions: TariffVersion[];
+  /** The version that the draft starts from. A new tariff has none. */
+  base: TariffVersion | undefined;
+  onClose: (saved?: { tariff: string; version: string }) => void;
+}
+
+export function DraftPage({ versions, base, onClose }: Props) {
+  const t = useTexts(texts);
+  const general = useTexts(zoneTexts);
+  const common = useTexts(commonTexts);
+  const format = useFormat();
+  const [priceRule, stayRule] = [usePriceRule(), useLongestStayRule()];
+  const capRule = (typed: string) => (typed.trim() ? priceRule(typed) : null);
+  const required = isNotEmpty(general.required);
+  const isFree = (code: string) =>
+    isZoneCode(code) && !versions.some((one) => one.tariffId === code);
+
+  const own = versions.filter(({ tariffId }) => tariffId === base?.tariffId);
+  const isComing = base !== undefined && base.firstDay > today();
+  const saved = toValues(
+    isComing ? base : { ...(base ?? BLANK), firstDay: addDays(today(), base ? 1 : 0) },
+  );
+  const { form, discard, ...reading } = useDraftForm(`tariff ${saved.code}`, own, saved, {
+    code: (typed) => (base || isFree(normaliseCode(typed)) ? null : t.badCode),
+    name: { en: required, ar: required },
+    firstDay: (day) => (day >= today() ? null : t.badDay),
+    cap: capRule,
+    stay: stayRule,
+  });
+
+  // The picture holds still while a field is half typed.
+  const { code, name, firstDay, steps, cap, stay, week } = form.values;
+  const [drawn, setDrawn] = useState(saved);
+  const hasDistinctSteps = new Set(steps.map((row) => toStep(row).minutes)).size === steps.length;
+  const isTyped = steps.every(isStep) && isWeek(week) && !capRule(cap) && !stayRule(stay);
+  if (isTyped && hasDistinctSteps && drawn !== form.values) setDrawn(form.values);
+  const terms: Terms = { versionId: base?.versionId ?? null, firstDay, ...toCharges(drawn) };
+
+  const params = { id: normaliseCode(code), firstDay };
+  const edit = useEdit(
+    'PUT /v1/staff/tariffs/:id/versions/:firstDay',
+    isTyped && form.isValid() ? { params, body: { name, ...toCharges(form.values) } } : undefined,
+    reading,
+  );
+  const close: Props['onClose'] = (address) => {
+    discard();
+    onClose(address);
+  };
+  const save = async () => {
+    if (!(await edit.save())) return;
+    announce(common.saved);
+    close({ tariff: params.id, version: firstDay });
+  };
+
+  const baseName = useTexts(saved.name);
+  const actions = (
+    <Group gap="xs">
+      {firstDay && <Pill tone="primary">{t.draft(format.date(firstDay))}</Pill>}
+      <Button variant="subtle" color="bad" onClick={() => close()}>
+        {t.discard}
+      </Button>
+    </Group>
+  );
+  return (
+    <Page
+      title={base ? t.title(format.code(code), baseName) : t.add}
+      hint={t.versionHint}
+      actions={actions}
+    >
+      <TermsView tariffId={params.id} terms={terms} before={versionOn(own, firstDay)} />
+      <form noValidate onSubmit={form.onSubmit(save)}>
+        <Stack>
+          <Panel title={t.newVersion}>
+            <SimpleGrid cols={{ base: 1, sm: 3 }} mb="lg">
+              {!base && (
+                <TextInput
+                  dir="ltr"
+                  maxLength={20}
+                  label={t.code}
+                  {...form.getInputProps('code')}
+                />
+              )}
+              <NameFields form={form} />
+              <TextInput
+                {...DAY_FIELD}
+                min={today()}
+                disabled={isComing}
+                label={t.firstDay}
+                {...form.getInputProps('firstDay')}
+              />
+              <TextInput
+                inputMode="decimal"
+                label={t.capInDirhams}
+                placeholder={t.noCap}
+                {...form.getInputProps('cap')}
+              />
+              <TextInput
+                inputMode="numeric"
+                label={general.longestStayInMinutes}
+                {...form.getInputProps('stay')}
+              />
+            </SimpleGrid>
+            <Flex gap="xl" wrap="wrap">
+              <Stack flex="1 1 18rem" gap="sm">
+                <StepsEditor rows={steps} onChange={(next) => form.setFieldValue('steps', next)} />
+              </Stack>
+              <Stack flex="2 1 30rem" gap="sm">
+                <WeekFields week={week} onChange={(next) => form.setFieldValue('week', next)} />
+              </Stack>
+            </Flex>
+          </Panel>
+          <EditReview edit={edit}>
+            <Button type="submit" loading={edit.isBusy}>
+              {firstDay === today() ? t.applyToday : t.schedule}
+            </Button>
+          </EditReview>
+        </Stack>
+      </form>
+    </Page>
+  );
+}

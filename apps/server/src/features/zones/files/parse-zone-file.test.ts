@@ -1,0 +1,110 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { zoneFeature, zoneFile } from '../../../../../../test/support/zone-files.ts';
+import { parseZoneFile } from './parse-zone-file.ts';
+
+const parse = (text: string) =>
+  parseZoneFile(Buffer.from(text), new Map([['A', { tariffId: 'A' }]]));
+const clean = zoneFeature({ type: 'offStreet', ratePerHour: 3.15 });
+const [ring] = clean.geometry.coordinates;
+const polygon = (positions: unknown[]) => ({ type: 'Polygon', coordinates: [positions] });
+
+const variants = {
+  'a byte-order mark and CRLF': `\uFEFF${zoneFile(clean).replaceAll(',"', ',\r\n"')}`,
+  'numbers as text': zoneFile(
+    zoneFeature({ ...clean.properties, ratePerHour: '3,15', maxMinutes: ' 240', capacity: '١٠٠' }),
+  ),
+  'loosely typed values': zoneFile(
+    zoneFeature({ ...clean.properties, id: '900 a', type: 'Off-street', nameEn: ' Test  Quarter' }),
+  ),
+  'upper-case field names': zoneFile({
+    ...clean,
+    properties: Object.fromEntries(
+      Object.entries(clean.properties).map(([name, value]) => [name.toUpperCase(), value]),
+    ),
+  }),
+  heights: zoneFile(
+    zoneFeature(clean.properties, polygon(ring.map((position) => [...position, 0]))),
+  ),
+  'a MultiPolygon': zoneFile({
+    ...clean,
+    geometry: { type: 'MultiPolygon', coordinates: [[ring]] },
+  }),
+};
+
+test.each(Object.entries(variants))('a file with %s reads as the clean one does', (_, text) => {
+  expect(parse(text)).toEqual({ records: parse(zoneFile(clean)).records, problems: [] });
+});
+
+test.each([
+  [zoneFeature({ nameAr: null }), 'nameAr is missing'],
+  [zoneFeature({ type: 'garage' }), 'type must be one of street, offStreet, not "garage"'],
+  [zoneFeature({ ratePerHour: 3.155 }), 'ratePerHour must be dirhams'],
+  [zoneFeature({ ratePerHour: true }), 'ratePerHour must be dirhams'],
+  [zoneFeature({ capacity: '1,200' }), 'capacity must be a whole number'],
+  [
+    zoneFeature({ tariff: 'Q', ratePerHour: '', maxMinutes: null }),
+    'Q, which is not a tariff in force',
+  ],
+  [
+    zoneFeature({ tariff: 'A', maxMinutes: null }),
+    'ratePerHour cannot be given together with tariff',
+  ],
+  [zoneFeature({ maxMinutes: 15 }), 'maxMinutes must be a whole number from 30'],
+  [zoneFeature({}, { type: 'Point', coordinates: ring[0] }), 'geometry must be a Polygon'],
+  [
+    zoneFeature({}, polygon(ring.slice(0, -1))),
+    'geometry has a ring that does not end where it starts',
+  ],
+  [
+    zoneFeature({}, polygon(ring.map((position) => position.toReversed()))),
+    'longitude and latitude are swapped',
+  ],
+  [
+    zoneFeature({}, polygon(ring.map(() => [497_000, 2_790_000]))),
+    'coordinates must be WGS 84 degrees',
+  ],
+])('a problem names its feature and field (%#)', (feature, message) => {
+  const { records, problems } = parse(zoneFile(zoneFeature({ id: '1A' }), feature));
+  expect(records).toEqual([]);
+  expect(problems).toEqual([
+    { en: expect.stringMatching(/^Feature 2 \(900A\): /), ar: expect.stringMatching(/^العنصر 2 /) },
+  ]);
+  expect(problems[0].en).toContain(message);
+});
+
+test('fields that are not used are accepted, and listed', () => {
+  expect(parse(zoneFile(zoneFeature({ fid: 7, paidHours: '08:00-22:00' })))).toMatchObject({
+    records: parse(zoneFile(zoneFeature())).records,
+    remarks: [{ en: expect.stringContaining('not used: "fid", "paidHours"') }],
+  });
+});
+
+test('two features with one code are refused', () => {
+  expect(parse(zoneFile(clean, zoneFeature({ id: '900-a' }))).problems.map(({ en }) => en)).toEqual(
+    ['Feature 2 (900A): id is already used by feature 1.'],
+  );
+});
+
+test('text in another encoding is refused, not garbled', () => {
+  expect(
+    parseZoneFile(Buffer.from(`\uFEFF${zoneFile(clean)}`, 'utf16le')).problems[0].en,
+  ).toContain('UTF-8');
+});
+
+test('any value in any place gives a zone or a problem, never a crash', async () => {
+  const field = fc.constantFrom(...Object.keys(clean.properties));
+  await fc.assert(
+    fc.property(field, fc.jsonValue(), (name, value) => {
+      for (const feature of [
+        value,
+        { ...clean, properties: value },
+        { ...clean, geometry: value },
+        zoneFeature({ [name]: value }),
+      ]) {
+        const { records, problems } = parse(zoneFile(feature));
+        expect(records).toHaveLength(problems.length > 0 ? 0 : 1);
+      }
+    }),
+  );
+});

@@ -1,0 +1,108 @@
+import { texts as calendar } from '../../apps/console/src/features/zones/calendar/texts.ts';
+import { texts as tariffs } from '../../apps/console/src/features/zones/tariffs/texts.ts';
+import { texts as consoleZones } from '../../apps/console/src/features/zones/texts.ts';
+import { commonTexts } from '../../apps/console/src/ui/common-texts.ts';
+import { texts as parking } from '../../apps/mobile/src/features/parking/texts.ts';
+import { texts as zones } from '../../apps/mobile/src/features/zones/texts.ts';
+import { newDriver } from '../support/drivers.ts';
+import { signInAsStaff } from '../support/staff.ts';
+import { expect, test } from './support/fixtures.ts';
+
+/** What a colleague does meanwhile. */
+async function changeTariff(city, id: string, changes: object) {
+  const { call } = await signInAsStaff(city, 'supervisor');
+  const { versions } = await call('GET /v1/tariffs');
+  const { name, prices, schedule, maxMinutes, capFils } = versions.find(
+    (one) => one.tariffId === id,
+  );
+  await call('PUT /v1/staff/tariffs/:id/versions/:firstDay', {
+    params: { id, firstDay: '2030-01-07' },
+    body: { name, prices, schedule, maxMinutes, capFils, ...changes },
+  });
+}
+
+test('an administrator schedules a price change beside a colleague, assigns zones and adds an event @bilingual', async ({
+  desk,
+  city,
+}) => {
+  const [t, days, general, common] = [tariffs, calendar, consoleZones, commonTexts].map(desk.t);
+  const { money, date, duration } = desk.format;
+  await desk.enter('administrator', '/tariffs');
+  await desk.inspect('console-tariffs');
+  await desk.role('link', desk.t({ en: 'Street', ar: 'شارع' })).click();
+  await desk.button(t.change).click();
+  await desk.field(t.firstDay).fill('2030-03-04');
+  await desk.field(t.stepTotal).nth(0).fill('3');
+  await desk.field(t.stepTotal).nth(1).fill('٦');
+  const calculator = desk.role('region', t.tryStay);
+  await expect(calculator).toContainText(t.before(money(600)) + money(700));
+  await expect(
+    desk.text(desk.t({ en: 'reprices 8 zones from 4 Mar 2030', ar: '4 مارس 2030: 8' })),
+  ).toBeVisible();
+  await desk.inspect('console-tariff-draft');
+
+  await changeTariff(city, 'C', { maxMinutes: 300 });
+  await desk.button(t.schedule).click();
+  await expect(desk.role('alert')).toContainText(duration(300));
+  await desk.inspect('console-conflict');
+  await desk.button(common.goOnFromTheirs).click();
+  await expect(desk.field(general.longestStayInMinutes)).toHaveValue('300');
+  await desk.button(t.schedule).click();
+  await expect(desk.button(t.from(date('2030-03-04')))).toHaveAttribute('aria-pressed', 'true');
+  await expect(desk.role('region', t.steps)).toContainText(money(200) + money(300));
+  await desk.inspect('console-tariff-coming');
+
+  await desk.button(t.assign).click();
+  await desk.role('searchbox').fill('Z11');
+  await desk.button(t.chooseMatches(3)).click();
+  await desk.inspect('console-assign');
+  await desk.button(t.assignNow(3)).click();
+  await expect(desk.role('region', t.zones(11))).toBeVisible();
+
+  await desk.role('link', days.calendar).click();
+  await desk.button(days.add).click();
+  await desk.field(general.nameEn).fill('Concert');
+  await desk.field(general.nameAr).fill('حفل');
+  for (const day of [days.firstDay, days.lastDay]) await desk.field(day).fill('2030-01-20');
+  await desk.role('radio', days.kinds.event).check();
+  await desk.field(general.rateInDirhams).fill('30');
+  await desk.role('checkbox', 'C').check();
+  await expect(desk.role('dialog').getByRole('status')).toContainText('11');
+  await desk.inspect('console-event');
+  await desk.button(common.save).click();
+  await expect(desk.button(desk.t({ en: /^Concert/, ar: /^حفل/ }))).toContainText(money(3000));
+  await desk.inspect('console-calendar');
+});
+
+test('a driver reads the sign, prices a whole day, and extends past the cap at no charge @bilingual', async ({
+  app,
+  city,
+}) => {
+  const [t, zone, { money, date }] = [app.t(parking), app.t(zones), app.format];
+  const driver = await newDriver(city);
+  await app.enter(driver.key, '/parking?zone=Z216');
+  await expect(app.role('list', zone.prices)).toContainText(money(1000));
+  await app.inspect('zone-prices');
+
+  await changeTariff(city, 'D', { capFils: 1200 });
+  await app.button(zone.startParking).click();
+  await app.button(t.choices.allDay).click();
+  await expect(app.payButton(1200)).toBeVisible();
+  await app.text(t.total).scrollIntoViewIfNeeded();
+  await expect(app.text(t.cap(money(1200)))).toBeVisible();
+  await app.inspect('parking-all-day');
+  await app.page.goBack();
+  await expect(app.role('list', zone.prices)).toContainText(money(1200));
+
+  const { id } = await driver.park(600, 'Z216');
+  await app.open(`/parking/sessions/${id}/extend`);
+  await app.button(t.choices.until).click();
+  await app.role('radio', date('2030-01-08')).click();
+  await app.inspect('parking-until');
+  await app.role('radio', /08:3\d/).click();
+  await expect(app.button(t.extendFree)).toBeVisible();
+  await app.inspect('parking-free-extension');
+  await app.button(t.extendFree).click();
+  await expect(app.text(t.covered)).toBeVisible();
+  expect(await driver.session(id)).toMatchObject({ durationMinutes: 1410, feeFils: 1200 });
+});
