@@ -113,3 +113,46 @@ test('lost reply: a proxy’s error page is no answer either', async ({ app, cit
   await expect(app.text('You are covered')).toBeVisible();
   expect(charges(city)).toBe(2);
 });
+
+test('lost reply: the outcome outlasts a sign-out, and names its product on another’s form', async ({
+  app,
+  city,
+  page,
+}) => {
+  const driver = await returningDriver(city);
+  await app.enter(driver.key, await OFFERS.tollRecharge(city, driver));
+  await cutNextPurchase(app, { arrives: true });
+  await app.button(/^Pay AED/).click();
+  await expect(app.text(/Do not pay again/)).toBeVisible();
+
+  await app.open('/profile');
+  await app.button('Sign out').click();
+  await app.role('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect.poll(() => app.storedKeys()).not.toContain('unsent');
+  await page.unrouteAll();
+  await app.enter(driver.key, '/parking/start?zone=Z214&minutes=60', { isNew: false });
+  await expect(app.text('Salik recharge: Paid')).toBeVisible();
+});
+
+test('an extension that was confirmed as the signal went never reads as expired', async ({
+  app,
+  city,
+  page,
+}) => {
+  const driver = await returningDriver(city);
+  const link = `/parking/sessions/${(await driver.park(30)).id}`;
+  await page.clock.install();
+  await app.enter(driver.key, `${link}/extend`);
+  await page.route('**/v1/purchases', async (route) => {
+    const response = await route.fetch();
+    await page.route(/\/(v1|health)/, (later) => later.abort());
+    await route.fulfill({ response });
+  });
+  await app.button(/^Pay AED/).click();
+  await expect(app.text(/went through/)).toBeVisible();
+
+  await page.clock.fastForward('31:00');
+  await app.open(link);
+  await expect(app.text(/went through/)).toBeVisible();
+  await expect(app.text('Parking expired')).toBeHidden();
+});

@@ -38,7 +38,7 @@ export async function upgradeFrom1({
   if (cart && profile) {
     const { idempotencyKey } = cart;
     const { amountFils } = JSON.parse(cart.contents) as { amountFils: number };
-    const attempt = { userId: profile.id, idempotencyKey, amountFils };
+    const attempt = { userId: profile.id, idempotencyKey, amountFils, step: 'asking' };
     await database.set(`unsent.${profile.id}.purchase.${idempotencyKey}`, JSON.stringify(attempt));
   }
   await database.remove(CART);

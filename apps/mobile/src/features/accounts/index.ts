@@ -1,4 +1,11 @@
-import { ACCOUNT_KINDS, linkTo, LOAD_METHODS, LOAD_STATUSES, type AccountKind } from '@city/domain';
+import {
+  ACCOUNT_KINDS,
+  linkTo,
+  LOAD_METHODS,
+  LOAD_STATUSES,
+  TRANSACTION_KIND_NAMES,
+  type AccountKind,
+} from '@city/domain';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Route from 'lucide-react-native/icons/route';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -13,7 +20,10 @@ const load = { kind: ACCOUNT_KINDS, method: LOAD_METHODS, status: LOAD_STATUSES 
 const overview = { accounts: { kind: ACCOUNT_KINDS }, openLoads: load };
 
 export const accounts = defineFeature({
-  products: { fareCardRecharge: rechargeView, tollRecharge: rechargeView },
+  products: {
+    fareCardRecharge: { ...rechargeView, name: TRANSACTION_KIND_NAMES.recharge },
+    tollRecharge: { ...rechargeView, name: TRANSACTION_KIND_NAMES.toll },
+  },
   homeCards: [accountCards],
   onHomeRefresh: [refreshBalances],
   knownValues: [

@@ -35,7 +35,7 @@ export const rechargeView = {
   waitingTitle: { en: 'Not recharged yet', ar: 'لم تتم التعبئة بعد' },
   form,
   destination: loadLink,
-} satisfies ProductView<'fareCardRecharge' | 'tollRecharge'>;
+} satisfies Omit<ProductView<'fareCardRecharge' | 'tollRecharge'>, 'name'>;
 
 export const isRechargeOf = (account: LinkedAccount, item: Item) =>
   'number' in item && item.number === account.number;

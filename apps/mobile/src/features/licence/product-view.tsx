@@ -1,5 +1,5 @@
 import type { ItemOf } from '@city/contract';
-import { DELIVERY_NAMES } from '@city/domain';
+import { DELIVERY_NAMES, TRANSACTION_KIND_NAMES } from '@city/domain';
 import IdCard from 'lucide-react-native/icons/id-card';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { IconTile, ListRow } from '../../ui/index.ts';
@@ -14,6 +14,7 @@ function RenewalSummary({ item }: { item: ItemOf<'licenceRenewal'> }) {
 }
 
 export const renewalView: ProductView<'licenceRenewal'> = {
+  name: TRANSACTION_KIND_NAMES.licence,
   Summary: RenewalSummary,
   waitingTitle: { en: 'Not renewed yet', ar: 'لم يتم التجديد بعد' },
   form: () => LICENCE_LINK,

@@ -1,6 +1,6 @@
 import type { ParkingSession } from '@city/contract';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { FailureNotice, Loaded } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { Button, Notice, RowGroup, Screen } from '../../ui/index.ts';
@@ -36,6 +36,12 @@ function CorrectionForm({ session }: { session: ParkingSession }) {
   const isUnchanged = zoneId === session.zone.id && vehicleId === session.vehicleId;
   const wasTried =
     originalArgs?.body.zoneId === zoneId && originalArgs.body.vehicleId === vehicleId;
+  // The reply can be lost, and the session then shows that the correction was made.
+  const wasMade = wasTried && isUnchanged && error !== undefined;
+  useEffect(() => {
+    if (wasMade) router.dismissTo(sessionLink(session.id));
+  }, [wasMade, session.id]);
+
   const save = async () => {
     const { data } = await correct({ params: { id: session.id }, body: { zoneId, vehicleId } });
     if (data) router.dismissTo(sessionLink(session.id));

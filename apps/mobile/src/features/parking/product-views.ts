@@ -1,9 +1,10 @@
-import { linkTo, PARKING_FAILURE_TITLES } from '@city/domain';
+import { linkTo, PARKING_FAILURE_TITLES, TRANSACTION_KIND_NAMES } from '@city/domain';
 import type { ProductView } from '../payments/index.ts';
 import { sessionLink } from './links.ts';
 import { StaySummary } from './stay-summary.tsx';
 
 export const parkingView: ProductView<'parking'> = {
+  name: TRANSACTION_KIND_NAMES.parking,
   Summary: StaySummary,
   waitingTitle: { en: 'Not covered yet', ar: 'وقوفك غير مدفوع بعد' },
   failureTitle: PARKING_FAILURE_TITLES.parking,
@@ -13,6 +14,7 @@ export const parkingView: ProductView<'parking'> = {
 };
 
 export const extensionView: ProductView<'parkingExtension'> = {
+  name: { en: 'Parking extension', ar: 'تمديد الوقوف' },
   Summary: StaySummary,
   waitingTitle: { en: 'Not extended yet', ar: 'لم يتم التمديد بعد' },
   failureTitle: PARKING_FAILURE_TITLES.parkingExtension,

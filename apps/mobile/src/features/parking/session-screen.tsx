@@ -1,11 +1,11 @@
-import type { ParkingSession } from '@city/contract';
+import type { Item, ParkingSession } from '@city/contract';
 import { useLocalSearchParams } from 'expo-router';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { Loaded } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { EmptyState, Fact, RowGroup, Screen } from '../../ui/index.ts';
 import { ReceiptRows } from '../history/index.ts';
-import { OpenPayments } from '../payments/index.ts';
+import { OpenPayments, useAttempt } from '../payments/index.ts';
 import { PointsFact } from '../rewards/index.ts';
 import { CorrectionOffer } from './correction-offer.tsx';
 import { CountdownRing } from './countdown.tsx';
@@ -35,19 +35,25 @@ function SessionFacts({ session }: { session: ParkingSession }) {
   const t = useTexts(texts);
   const format = useFormat();
   const status = useSessionStatus(session);
+  const isExtension = (item: Item) =>
+    item.product === 'parkingExtension' && item.vehicleId === session.vehicleId;
+  const { item, step, purchase } = useAttempt() ?? {};
+  const mayBeExtended =
+    item && isExtension(item) && (step !== 'answered' || purchase?.deliveredId === session.id);
   return (
     <>
-      {status === 'active' && (
-        <OpenPayments
-          isFor={(item) =>
-            item.product === 'parkingExtension' && item.vehicleId === session.vehicleId
-          }
-        />
-      )}
+      <OpenPayments isFor={isExtension} />
       {status === 'active' ? (
         <CountdownRing session={session} />
       ) : (
-        <EmptyState icon={TimerOff} tone="muted" title={t.over[status]} hint={t.noLongerCovered} />
+        !mayBeExtended && (
+          <EmptyState
+            icon={TimerOff}
+            tone="muted"
+            title={t.over[status]}
+            hint={t.noLongerCovered}
+          />
+        )
       )}
       <RowGroup>
         <StaySummary item={session} />

@@ -1,11 +1,13 @@
+import { useParts } from '@city/client';
 import type { Purchase } from '@city/contract';
 import { linkTo } from '@city/domain';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { serverNow, useIsOffline } from '../../api/index.ts';
-import { useFormat, useTexts } from '../../i18n/index.ts';
+import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { MessageCard, Notice } from '../../ui/index.ts';
 import type { Attempt, Progress } from './cart-slice.ts';
+import { useProductView, type PaymentParts } from './parts.ts';
 import { ItemSummary, PurchaseAlert } from './purchase-alert.tsx';
 import { usePurchaseQuery } from './queries.ts';
 import { texts } from './texts.ts';
@@ -16,12 +18,16 @@ interface Props {
 }
 
 /** For an attempt that has no purchase: not yet, or not at all. */
-function useAttemptMessage({ step, amountFils }: Attempt & Progress): PaymentMessage {
+function useAttemptMessage({ step, amountFils, item }: Attempt & Progress): PaymentMessage {
+  const locale = useLocale();
+  const { products } = useParts<PaymentParts>();
+  const view = item && products[item.product];
   const t = useTexts(texts);
   const amount = useFormat().money(amountFils);
   const hint = useIsOffline() ? t.checkingOfflineHint : t.checkingHint;
+  const subject = view ? `${(view.failureTitle ?? view.name)[locale]}. ` : '';
   return step === 'answered'
-    ? { icon: CircleX, tone: 'bad', title: t.notCharged, hint: t.notChargedHint(amount) }
+    ? { icon: CircleX, tone: 'bad', title: t.notCharged, hint: subject + t.notChargedHint(amount) }
     : { icon: Hourglass, tone: 'warning', title: t.checking, hint: hint(amount) };
 }
 
@@ -47,12 +53,14 @@ function OutcomeNotice({ answer }: { answer: Purchase }) {
   const { money, moment } = useFormat();
   const purchase = useLatest(answer);
   const { icon, tone, title } = usePurchaseMessage(purchase);
+  // It can stand above another product's form.
+  const name = useTexts(useProductView(purchase.item).name);
   const hint = t.lastPayment(money(purchase.amountFils), moment(purchase.createdAt, serverNow()));
   return (
     <MessageCard
       icon={icon}
       tone={tone}
-      title={title}
+      title={`${name}: ${title}`}
       hint={hint}
       link={linkTo('/payments/:id', { id: purchase.id })}
     />

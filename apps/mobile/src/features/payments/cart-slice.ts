@@ -11,6 +11,8 @@ export interface Attempt {
   item?: Item;
   /** Tells the form that sent it from any other, even one opened by the same link. */
   formId?: string;
+  /** Home's `paymentsRevision` from before it was sent. */
+  formerRevision?: string;
 }
 
 /** An answer with no purchase means that the request never arrived, and now never will. */

@@ -1,27 +1,37 @@
 import type { CardChoice, Order, Purchase } from '@city/contract';
 import { randomUUID } from 'expo-crypto';
 import { asFailure, isTransient, type Thunk } from '../../api/index.ts';
-import { defineUnsent, type Storage } from '../../storage/index.ts';
+import { defineRecord, defineUnsent, type Storage } from '../../storage/index.ts';
 import {
   attemptBegan,
   attemptEnded,
   attemptProgressed,
   type Attempt,
+  type Progress,
   type WithCart,
 } from './cart-slice.ts';
 import { paymentsChanged } from './queries.ts';
 
-const recordOf = ({ userId, idempotencyKey }: Pick<Attempt, 'userId' | 'idempotencyKey'>) =>
-  defineUnsent<Attempt>(userId, `purchase.${idempotencyKey}`);
+/** The key alone outlasts a sign-out, so that whoever comes back cannot pay twice. */
+const recordsOf = ({ userId, idempotencyKey }: Pick<Attempt, 'userId' | 'idempotencyKey'>) => ({
+  whole: defineUnsent<Attempt & Progress>(userId, `purchase.${idempotencyKey}`),
+  bare: defineRecord<Attempt & Progress>('device', `purchase.${userId}.${idempotencyKey}`),
+});
 
 /** One that was left by the last run of the app, or by another tab. */
-const findLeftAttempt = async (storage: Storage, userId: string) =>
-  (await storage.readUnsent(recordOf({ userId, idempotencyKey: '' })))[0];
+async function findLeftAttempt(storage: Storage, userId: string) {
+  const { whole, bare } = recordsOf({ userId, idempotencyKey: '' });
+  return (await storage.readUnsent(whole))[0] ?? (await storage.readUnsent(bare))[0];
+}
 
 const noteAnswer =
-  ({ idempotencyKey }: Attempt, purchase: Purchase | null): Thunk =>
-  async (dispatch) => {
-    dispatch(attemptProgressed({ idempotencyKey, step: 'answered', purchase }));
+  (attempt: Attempt, purchase: Purchase | null): Thunk =>
+  async (dispatch, _getState, { storage }) => {
+    const answer = { step: 'answered', purchase } as const;
+    // Should this write fail, the next start asks again.
+    if (purchase?.stage === 'delivered')
+      await storage.write(recordsOf(attempt).whole, { ...attempt, ...answer }).catch(() => {});
+    dispatch(attemptProgressed({ idempotencyKey: attempt.idempotencyKey, ...answer }));
     dispatch(paymentsChanged());
   };
 
@@ -29,7 +39,7 @@ export const restoreAttempt =
   (userId: string): Thunk<void, WithCart> =>
   async (dispatch, getState, { storage }) => {
     const left = await findLeftAttempt(storage, userId);
-    if (left && !getState().cart.attempt) dispatch(attemptBegan({ ...left, step: 'asking' }));
+    if (left && !getState().cart.attempt) dispatch(attemptBegan(left));
   };
 
 /** Asking never buys. */
@@ -43,8 +53,9 @@ export const askForOutcome: Thunk<void, WithCart> = async (dispatch, getState, {
 
 export const spendKey =
   (attempt: Attempt): Thunk =>
-  (_dispatch, _getState, { storage }) =>
-    storage.remove(recordOf(attempt));
+  async (_dispatch, _getState, { storage }) => {
+    await Promise.all(Object.values(recordsOf(attempt)).map(storage.remove));
+  };
 
 interface Request {
   order: Order;
@@ -58,11 +69,15 @@ const send =
     const { userId, idempotencyKey, amountFils } = attempt;
     const left = await findLeftAttempt(storage, userId);
     if (left) {
-      dispatch(attemptBegan({ ...left, step: 'asking' }));
+      dispatch(attemptBegan(left));
       return undefined;
     }
 
-    await storage.write(recordOf(attempt), attempt);
+    const { whole, bare } = recordsOf(attempt);
+    await Promise.all([
+      storage.write(whole, { ...attempt, step: 'asking' }),
+      storage.write(bare, { userId, idempotencyKey, amountFils, step: 'asking' }),
+    ]);
     const body = {
       ...request,
       idempotencyKey,

@@ -1,12 +1,16 @@
 import type { Purchase } from '@city/contract';
 import { SECOND_MS } from '@city/domain';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 import { useAppDispatch, useOnChange } from '../../api/index.ts';
 import { useDevice } from '../../device/index.ts';
 import { useDashboardQuery } from '../dashboard/index.ts';
-import { paymentsChanged } from './queries.ts';
+import { paymentsChanged, usePurchaseQuery } from './queries.ts';
 
 const POLL_MS = 2 * SECOND_MS;
+
+/** Staff, or another phone, can move a payment too. */
+const IDLE_POLL_MS = 30 * SECOND_MS;
 
 /** Reads again every few seconds, and on a return from the bank, while the bank owes an answer. */
 export function useRefetchWhileUndecided(purchases: Purchase[], refetch: () => unknown): void {
@@ -29,7 +33,17 @@ export function useRefetchWhileUndecided(purchases: Purchase[], refetch: () => u
 /** Whichever screen is open, all that a payment outdates is read again when Home shows that one has moved. */
 export function useFollowPayments(): void {
   const dispatch = useAppDispatch();
-  const { data, refetch } = useDashboardQuery(undefined, { refetchOnMountOrArgChange: false });
+  const { data, refetch } = useDashboardQuery(undefined, {
+    refetchOnMountOrArgChange: false,
+    pollingInterval: IDLE_POLL_MS,
+    skipPollingIfUnfocused: true,
+  });
+  // Reading a purchase has the server ask the bank, which reading Home does not.
+  const waiting = data?.openPurchases.find(({ payUrl }) => payUrl);
+  usePurchaseQuery(waiting ? { params: { id: waiting.id } } : skipToken, {
+    pollingInterval: 3 * POLL_MS,
+    skipPollingIfUnfocused: true,
+  });
   useRefetchWhileUndecided(data?.openPurchases ?? [], refetch);
   useOnChange(data?.paymentsRevision, () => dispatch(paymentsChanged()));
 }

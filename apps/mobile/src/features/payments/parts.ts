@@ -5,6 +5,7 @@ import type { ComponentType } from 'react';
 
 /** How a feature has its product shown while it is being paid for. */
 export interface ProductView<Name extends ProductName = ProductName> {
+  name: Localised;
   Summary: ComponentType<{ item: ItemOf<Name> }>;
   /** What the user does not have yet, such as "Not covered yet". */
   waitingTitle: Localised;

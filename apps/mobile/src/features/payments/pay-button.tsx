@@ -34,14 +34,19 @@ export function PayButton(props: Props) {
       {isPaying || (attempt && attempt.step !== 'answered') ? (
         <Button label={t.checking} onPress={props.checkout.pay} isBusy />
       ) : (
-        <Offer {...props} />
+        <Offer {...props} isAfterOutcome={Boolean(attempt?.purchase)} />
       )}
     </>
   );
 }
 
 /** The price, or the reason why it cannot be paid. */
-function Offer({ checkout: { quote, failure, isBusy, pay, priceAgain }, wayOn, isRetry }: Props) {
+function Offer({
+  checkout: { quote, failure, isBusy, pay, priceAgain },
+  wayOn,
+  isRetry,
+  isAfterOutcome,
+}: Props & { isAfterOutcome: boolean }) {
   const t = useTexts(texts);
   const common = useTexts(commonTexts);
   const { money } = useFormat();
@@ -73,7 +78,8 @@ function Offer({ checkout: { quote, failure, isBusy, pay, priceAgain }, wayOn, i
   const label = quote ? (isRetry ? t.payAgain : t.payAmount)(money(quote.amountFils)) : t.pay;
   return (
     <>
-      <FailureNotice error={failure} />
+      {/* Beneath "Paid", a refusal to buy it again would read as the outcome. */}
+      {!(isAfterOutcome && instead && instead === wayOn) && <FailureNotice error={failure} />}
       {instead ? (
         <Button {...instead} isBusy={isBusy} />
       ) : (

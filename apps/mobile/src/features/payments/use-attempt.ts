@@ -4,11 +4,20 @@ import { useFocusEffect, usePathname } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { useAppDispatch, useRetryWhile, type AppDispatch } from '../../api/index.ts';
 import { useSession } from '../auth/index.ts';
+import { useHome } from '../dashboard/index.ts';
 import { attemptEnded, useAttempt, type Attempt, type Progress } from './cart-slice.ts';
 import { askForOutcome, restoreAttempt, spendKey } from './check-out.ts';
 import type { PaymentParts } from './parts.ts';
 
 const ASK_AGAIN_MS = 3 * SECOND_MS;
+
+/** Until Home has heard of a purchase, the attempt is all that the phone knows of it. */
+function useFinishedAttempt() {
+  const attempt = useAttempt();
+  const revision = useHome()?.paymentsRevision;
+  const isKnown = !attempt?.purchase || revision !== attempt.formerRevision;
+  return attempt?.step === 'answered' && isKnown ? attempt : undefined;
+}
 
 /** Asks after a purchase that got no answer, through restarts, until the server says what became of it. */
 export function useCheckPayment(): void {
@@ -25,9 +34,10 @@ export function useCheckPayment(): void {
   const { item, deliveredId } = attempt?.purchase ?? {};
   const isAtDestination =
     usePathname() === (item && deliveredId && products[item.product].destination(deliveredId));
+  const finished = useFinishedAttempt();
   useEffect(
-    () => (attempt && isAtDestination ? noteShown(attempt, dispatch) : undefined),
-    [attempt, isAtDestination, dispatch],
+    () => (finished && isAtDestination ? noteShown(finished, dispatch) : undefined),
+    [finished, isAtDestination, dispatch],
   );
 }
 
@@ -42,11 +52,9 @@ export function useShownAttempt(isShown: (attempt: Attempt & Progress) => boolea
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
   const shown = attempt && isShown(attempt) ? attempt : undefined;
+  const finished = useFinishedAttempt() && shown;
   useFocusEffect(
-    useCallback(
-      () => (shown?.step === 'answered' ? noteShown(shown, dispatch) : undefined),
-      [shown, dispatch],
-    ),
+    useCallback(() => finished && noteShown(finished, dispatch), [finished, dispatch]),
   );
   return shown;
 }

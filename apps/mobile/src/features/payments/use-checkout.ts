@@ -6,6 +6,7 @@ import { router, useIsFocused, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { asFailure, serverNow, useAppDispatch, type Failure } from '../../api/index.ts';
 import { useSession } from '../auth/index.ts';
+import { useHome } from '../dashboard/index.ts';
 import { useAttempt } from './cart-slice.ts';
 import { checkOut } from './check-out.ts';
 import { useQuoteQuery } from './queries.ts';
@@ -17,6 +18,7 @@ export function useCheckout(order: Order | undefined) {
   const navigation = useNavigation();
   const [formId] = useState(randomUUID);
   const attempt = useAttempt();
+  const formerRevision = useHome()?.paymentsRevision;
   const userId = useSession().profile?.id;
   // Priced afresh whenever the screen comes back, since another may have changed what is allowed.
   const isFocused = useIsFocused();
@@ -49,7 +51,13 @@ export function useCheckout(order: Order | undefined) {
   const pay = async () => {
     if (!order || !quote || !userId) return;
     setRefused(undefined);
-    const shown = { userId, formId, amountFils: quote.amountFils, item: quote.item };
+    const shown = {
+      userId,
+      formId,
+      amountFils: quote.amountFils,
+      item: quote.item,
+      formerRevision,
+    };
     try {
       await dispatch(checkOut(shown, { order, card: card.choice }, () => navigation.isFocused()));
     } catch (error) {

@@ -1,5 +1,5 @@
 import type { ItemOf } from '@city/contract';
-import { PERMIT_NAMES } from '@city/domain';
+import { PERMIT_NAMES, TRANSACTION_KIND_NAMES } from '@city/domain';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { ListRow, PlateView } from '../../ui/index.ts';
 import type { ProductView } from '../payments/index.ts';
@@ -17,6 +17,7 @@ function Summary({ item: { type, plate, zone, termMonths } }: { item: ItemOf<'pe
 }
 
 export const permitView: ProductView<'permit'> = {
+  name: TRANSACTION_KIND_NAMES.permit,
   Summary,
   waitingTitle: { en: 'Not submitted yet', ar: 'لم يُقدَّم الطلب بعد' },
   form: ({ permitId }) => draftLink(permitId),

@@ -1,5 +1,5 @@
 import type { ItemOf } from '@city/contract';
-import { linkTo } from '@city/domain';
+import { linkTo, TRANSACTION_KIND_NAMES } from '@city/domain';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { ListRow, PlateView } from '../../ui/index.ts';
 import type { ProductView } from '../payments/index.ts';
@@ -12,6 +12,7 @@ function TestSummary({ item: { plate, centre, slot } }: { item: ItemOf<'vehicleT
 }
 
 export const testView: ProductView<'vehicleTest'> = {
+  name: TRANSACTION_KIND_NAMES.test,
   Summary: TestSummary,
   waitingTitle: { en: 'Not booked yet', ar: 'لم يتم الحجز بعد' },
   form: ({ vehicleId, centreId, slot }) =>

@@ -12,7 +12,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
 import { takeLock } from '../../platform/database/locks.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
-import type { ItemDescription, Product, Sale } from '../payments/index.ts';
+import { heldByLine, type ItemDescription, type Product, type Sale } from '../payments/index.ts';
 import { changeLoad, withdrawLoad } from './change-load.ts';
 import { isUnderWay, readLoad, selectAccounts } from './read-accounts.ts';
 import { queueTopUp } from './top-ups.ts';
@@ -33,7 +33,13 @@ const texts = defineTexts({
 type RechargeOrder = OrderOf<'fareCardRecharge' | 'tollRecharge'>;
 type RechargeSale = Sale<'fareCardRecharge'> | Sale<'tollRecharge'>;
 
-async function checkOrder(db: Database, userId: string, kind: AccountKind, order: RechargeOrder) {
+async function checkOrder(
+  db: Database,
+  userId: string,
+  kind: AccountKind,
+  order: RechargeOrder,
+  now: Date,
+) {
   const { number } = found(
     await selectAccounts(db, { userId })
       .where('id', '=', order.accountId)
@@ -41,6 +47,13 @@ async function checkOrder(db: Database, userId: string, kind: AccountKind, order
       .executeTakeFirst(),
   );
   if (!isRechargeAmount(order.amountFils)) throw new Refusal('invalidRechargeAmount');
+  const twin = await db
+    .selectFrom('loads')
+    .select('id')
+    .where((eb) => eb.and({ user_id: userId, kind, number, amount_fils: order.amountFils }))
+    .where(sql<boolean>`status = 'held' and held_until > ${now}`)
+    .executeTakeFirst();
+  if (twin) throw await heldByLine(db, { userId, id: twin.id });
   return { kind, number };
 }
 
@@ -115,7 +128,7 @@ export const fareCardProduct: Product<'fareCardRecharge'> = {
   ...loadSteps,
   async price(db, userId, order, now) {
     const { product, amountFils, method } = order;
-    const card = await checkOrder(db, userId, 'fareCard', order);
+    const card = await checkOrder(db, userId, 'fareCard', order, now);
     await checkCap(db, card.number, order, now);
     return { amountFils, item: { product, ...card, method } };
   },
@@ -125,9 +138,9 @@ export const tollProduct: Product<'tollRecharge'> = {
   kind: 'toll',
   service: 'tollRecharge',
   ...loadSteps,
-  async price(db, userId, order) {
+  async price(db, userId, order, now) {
     const { product, amountFils } = order;
-    const account = await checkOrder(db, userId, 'toll', order);
+    const account = await checkOrder(db, userId, 'toll', order, now);
     return { amountFils, item: { product, ...account, method: 'number' } };
   },
 };

@@ -1,5 +1,10 @@
 import { expect, test } from 'vitest';
-import { chargesFor, cityForFile, newDriver } from '../../../../../../test/support/index.ts';
+import {
+  chargesFor,
+  cityForFile,
+  linkToll,
+  newDriver,
+} from '../../../../../../test/support/index.ts';
 import { returningDriver } from '../../../../../../test/support/drivers.ts';
 
 const city = await cityForFile();
@@ -65,5 +70,15 @@ test('a payment that the bank never decides is closed after 48 hours, and what t
   expect(await driver.reread(purchase)).toMatchObject({
     status: 'refunded',
     refundReason: 'tooLate',
+  });
+});
+
+test('a recharge that the bank has not decided stops an identical one', async () => {
+  const driver = await newDriver(city);
+  const recharge = await linkToll(driver);
+  const { id } = await driver.order([driver.parking(30), recharge]);
+  await expect(driver.order(recharge)).rejects.toMatchObject({
+    code: 'paymentPending',
+    params: { purchaseId: id },
   });
 });
