@@ -59,7 +59,10 @@
   .menu[data-open='true'] {
     height: 100dvh;
   }
-  .menu[data-open='true'] + main,
+  /* It keeps its width, which a chart needs. */
+  .menu[data-open='true'] + main {
+    visibility: hidden;
+  }
   .menu[data-open='false'] > :not(.heading) {
     display: none;
   }

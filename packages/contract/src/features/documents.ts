@@ -15,6 +15,7 @@ const DocumentFact = Type.Object({
   value: Type.String(),
   plate: Type.Optional(Plate),
   zoneId: Type.Optional(Type.String()),
+  startsGroup: Type.Optional(Type.Boolean()),
 });
 export type DocumentFact = Static<typeof DocumentFact>;
 

@@ -15,7 +15,11 @@ export interface Standing {
 }
 
 /** A screen draws the plate or the zone's sign in place of the words. */
-export type Fact = [label: string, value: string, sign?: { plate: Plate } | { zoneId: string }];
+export type Fact = [
+  label: string,
+  value: string,
+  sign?: { plate: Plate } | { zoneId: string } | { startsGroup: true },
+];
 
 export const plateFact = (label: string, plate: Plate, locale: Locale): Fact => [
   label,

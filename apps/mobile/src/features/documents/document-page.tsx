@@ -36,6 +36,10 @@ export function DocumentPage({
   const locale = useLocale();
   const { standing, qrCode, refunds = [], receiptId } = document;
   const { headline, facts, notes } = wording;
+  const starts = facts.flatMap(({ startsGroup }, index) =>
+    index === 0 || startsGroup ? index : [],
+  );
+  const groups = starts.map((start, place) => facts.slice(start, starts[place + 1]));
 
   return (
     <>
@@ -58,11 +62,13 @@ export function DocumentPage({
           ))}
         </RowGroup>
       )}
-      <RowGroup>
-        {facts.map((fact, index) => (
-          <Fact key={index} label={fact.label} value={signOf(fact) ?? fact.value} />
-        ))}
-      </RowGroup>
+      {groups.map((group, place) => (
+        <RowGroup key={place}>
+          {group.map((fact, index) => (
+            <Fact key={index} label={fact.label} value={signOf(fact) ?? fact.value} />
+          ))}
+        </RowGroup>
+      ))}
       {receiptId !== undefined && (
         <RowGroup>
           <ListRow

@@ -19,6 +19,8 @@ test('from a cold start with no connection, the licence opens and is shared, and
   expect(title).toHaveStyle({ fontSize: 26 * 1.4, lineHeight: 38 * 1.4 });
   expect(title).toHaveProp('allowFontScaling', false);
   await tap(/Driving licence.*Light vehicle/);
+  expect(await screen.findByText(/A copy of the registry’s record/)).toBeVisible();
+  await tap(texts.en.showPdf);
   expect(await screen.findByLabelText('file:///Driving-licence.pdf')).toBeVisible();
   expect(await screen.findByText(/You are offline. Shown as of/)).toBeVisible();
   await tap(texts.en.share);

@@ -59,6 +59,7 @@ export const spendKey =
 
 interface Request {
   order: Order;
+  moreOrders?: Order[];
   card: CardChoice;
 }
 

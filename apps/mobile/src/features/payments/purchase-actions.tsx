@@ -52,7 +52,7 @@ function ResumeOrCancel({ purchase: { id, payUrl } }: Props) {
   );
 }
 
-function Retry({ purchase: { id, order, item } }: Props) {
+function Retry({ purchase: { id, order, item, lines } }: Props) {
   const t = useTexts(texts);
   const [acknowledge] = useAcknowledgeMutation();
   // Home tells of a failure only until it has been seen here.
@@ -61,7 +61,10 @@ function Retry({ purchase: { id, order, item } }: Props) {
   const formLink = useCardChoice().withChoice(form(order));
   return (
     <>
-      <PayButton checkout={useCheckout(order)} isRetry />
+      <PayButton
+        checkout={useCheckout(order, ...lines.slice(1).map((line) => line.order))}
+        isRetry
+      />
       <Button kind="secondary" label={t.changeOrder} onPress={() => router.replace(formLink)} />
     </>
   );

@@ -13,7 +13,8 @@ import { useQuoteQuery } from './queries.ts';
 import { useCardChoice } from './use-card-choice.ts';
 
 /** Prices an order on the server and pays for it. Give no order while the form is incomplete. */
-export function useCheckout(order: Order | undefined) {
+export function useCheckout(order: Order | undefined, ...moreOrders: Order[]) {
+  const basket = order && { order, ...(moreOrders.length > 0 && { moreOrders }) };
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [formId] = useState(randomUUID);
@@ -22,9 +23,9 @@ export function useCheckout(order: Order | undefined) {
   const userId = useSession().profile?.id;
   // Priced afresh whenever the screen comes back, since another may have changed what is allowed.
   const isFocused = useIsFocused();
-  const pricing = useQuoteQuery(order && isFocused ? { body: { order } } : skipToken);
+  const pricing = useQuoteQuery(basket && isFocused ? { body: basket } : skipToken);
   const card = useCardChoice();
-  const orderText = JSON.stringify(order);
+  const orderText = JSON.stringify(basket);
   const [refused, setRefused] = useState<{ orderText: string; failure: Failure }>();
 
   const pricingFailure =
@@ -49,7 +50,7 @@ export function useCheckout(order: Order | undefined) {
   }, [nextScreen]);
 
   const pay = async () => {
-    if (!order || !quote || !userId) return;
+    if (!basket || !quote || !userId) return;
     setRefused(undefined);
     const shown = {
       userId,
@@ -59,7 +60,9 @@ export function useCheckout(order: Order | undefined) {
       formerRevision,
     };
     try {
-      await dispatch(checkOut(shown, { order, card: card.choice }, () => navigation.isFocused()));
+      await dispatch(
+        checkOut(shown, { ...basket, card: card.choice }, () => navigation.isFocused()),
+      );
     } catch (error) {
       setRefused({ orderText, failure: asFailure(error) });
     }

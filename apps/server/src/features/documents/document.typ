@@ -11,7 +11,13 @@
 ).at(tone).map(rgb)
 
 #set document(title: sides.en.title + " · " + sides.ar.title, author: sides.en.issuer, date: none)
-#set page(paper: "a5", margin: 10mm)
+#set page(paper: "a5", margin: 10mm, footer: context {
+  let pages = counter(page)
+  if pages.final().first() > 1 {
+    set text(size: 8.5pt, fill: muted)
+    align(center, sides.en.facts.first().at(1) + " · " + pages.display("1 / 1", both: true))
+  }
+})
 #set text(font: "IBM Plex Sans Arabic", size: 11pt, fill: rgb("#101B2B"))
 #set block(spacing: 0pt, width: 100%, breakable: false)
 #set par(leading: 6pt)
@@ -54,7 +60,8 @@
 #let row-padding = if count > 10 { 4pt } else if count > 8 { 7pt } else if count > 5 { 10pt } else { 15pt }
 #let value-size = if count > 5 or qrSvg != none { 11pt } else { 14pt }
 #for index in range(count) {
-  block(inset: (x: 14pt, y: row-padding), stroke: (bottom: rule), {
+  let fill = if "startsGroup" in sides.en.facts.at(index).at(2, default: ()) { rgb("#E6EEF7") }
+  block(fill: fill, inset: (x: 14pt, y: row-padding), stroke: (bottom: rule), {
     set par(leading: value-size * 0.6)
     both(side => fact(side.facts.at(index), size: value-size))
   })

@@ -1,3 +1,4 @@
+import { runAdmin } from '../../../../../test/support/admin.ts';
 import { addMinutes, dubaiTime } from '@city/domain';
 import { extension } from '../../../../../test/support/drivers.ts';
 import { getDocument, OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
@@ -182,4 +183,18 @@ test('a parking receipt gives its own times, and after a correction what was cov
     pageCount: 1,
     text: expect.stringMatching(`Dubai D 12345.*${times}.*Dubai K 77`),
   });
+});
+
+test('when an extension is refunded, the next one’s receipt moves up with the session', async () => {
+  const driver = await newDriver(city);
+  const session = await driver.park(60);
+  const [first, second] = [
+    await driver.buy(extension(session, 60)),
+    await driver.buy(extension(session, 30)),
+  ];
+  await runAdmin(city, 'refund', first.receiptRef);
+  const { text } = await readPdf(city, driver, { kind: 'receipt', id: second.id });
+  expect(text).toContain(
+    `${dubaiTime(session.endsAt)} – ${dubaiTime((await driver.session(session.id)).endsAt)}`,
+  );
 });

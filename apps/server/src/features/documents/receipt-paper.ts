@@ -8,6 +8,7 @@ import {
   type Fact,
   type Locale,
 } from '@city/domain';
+import { sum } from 'd3-array';
 import {
   correctionsOf,
   describeItem,
@@ -40,7 +41,11 @@ function lineFacts(products: Products, line: ListedLine, isAlone: boolean, local
   const { amountFils, vatPercent, vatFils, coveredFrom, coveredUntil } = line;
   const { title, facts: own, particulars = [] } = describeItem(products, line.item, locale);
 
-  const facts: Fact[] = [[t.description, title], ...own, ...particulars];
+  const facts: Fact[] = [
+    isAlone ? [t.description, title] : [t.description, title, { startsGroup: true }],
+    ...own,
+    ...particulars,
+  ];
   if (coveredFrom && coveredUntil)
     facts.push([t.covered, periodText(coveredFrom, coveredUntil, locale)]);
   facts.push(...corrections(products, line, locale));
@@ -61,13 +66,12 @@ export function receiptPaper(products: Products, receipt: Receipt, now: Date): P
   const isTaxed = lines.some(({ vatPercent }) => vatPercent);
   const issuedTitle = isTaxed ? TITLES.taxInvoice : TITLES.receipt;
   const refunds = lines.flatMap((line) => line.refunds);
-  const additions = [...refunds, ...lines.flatMap((line) => corrections(products, line, 'en'))];
 
   return {
     summary: {
       kind: 'receipt',
       id,
-      revision: additions.length > 0 ? revisionOf(stage, additions) : stage,
+      revision: revisionOf(stage, lines),
       fileName: receiptRef ? `Receipt-${receiptRef}.pdf` : `Payment-attempt-${day}.pdf`,
       title: receiptRef ? issuedTitle : TITLES.attempt,
       subject: localise((locale) =>
@@ -85,6 +89,9 @@ export function receiptPaper(products: Products, receipt: Receipt, now: Date): P
       const [t, { code, dateTime, money }] = [paperTexts[locale], formats[locale]];
       const facts: Fact[] = [
         [t.date, dateTime(datedAt)],
+        ...(isTaxed && lines.length > 1
+          ? [[t.totalVat, money(sum(lines.map(({ vatFils }) => vatFils ?? 0)))] satisfies Fact]
+          : []),
         ...lines.flatMap((line) => lineFacts(products, line, lines.length === 1, locale)),
       ];
       if (receiptRef) facts.unshift([t.receiptNumber, code(receiptRef)]);

@@ -1,7 +1,7 @@
 import { randomUUIDv7 } from 'node:crypto';
 import { addMinutes, hasPassed, pointsToTakeBack } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
-import type { Sale } from '../payments/index.ts';
+import { closeGapLeftBy, type Sale } from '../payments/index.ts';
 import { recordPoints } from '../rewards/index.ts';
 import { insertSession } from './purchase-statements.ts';
 import { readSession } from './read-sessions.ts';
@@ -54,6 +54,7 @@ export async function withdrawStay(
     })
     .where('id', '=', sessionId)
     .execute();
+  if (session.status === 'active') await closeGapLeftBy(tx, sale.lineId);
   await recordPoints(tx, sale, -points, now);
   return true;
 }

@@ -29,7 +29,13 @@ export {
   summariseItem,
 } from './records/describe-item.ts';
 export { readBankTotals, selectCredited, selectInvoiced } from './records/ledger.ts';
-export { correctSubject, heldByLine, isRefunded, paymentFacts } from './records/lines.ts';
+export {
+  closeGapLeftBy,
+  correctSubject,
+  heldByLine,
+  isRefunded,
+  paymentFacts,
+} from './records/lines.ts';
 export {
   leftOfLineColumns,
   listPaymentsFor,

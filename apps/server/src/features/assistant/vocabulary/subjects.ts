@@ -73,7 +73,7 @@ export const subjects = {
   documents: `document, doc, docs, papers, paperwork, files, awra2, awraq, certificates
     wallet documents
     مستند, وثيقة, وثائق, أوراق, ورق, شهادات, ثبوتيات`,
-  receipt: `receipt, reciept, recipt, invoice, resibo, proof of payment, payment proof, fatoura
+  receipt: `receipt, credit note, reciept, recipt, invoice, resibo, proof of payment, payment proof, fatoura
     wasl
     إيصال, الوصل, وصل دفع, وصولات, فاتورة, فواتير, ريسيت, إثبات دفع`,
 

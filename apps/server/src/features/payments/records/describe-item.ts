@@ -36,7 +36,7 @@ export const correctionsOf = (
     const fact =
       'plate' in sign
         ? plate && plateFact(label, plate, locale)
-        : zoneId && zoneFact(label, zoneId, locale);
+        : 'zoneId' in sign && zoneId && zoneFact(label, zoneId, locale);
     return fact && fact[1] !== value ? [fact] : [];
   });
 

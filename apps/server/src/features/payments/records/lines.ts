@@ -25,7 +25,9 @@ export const paymentFacts = (db: Database) =>
     .select((eb) => [
       'line.id',
       'order',
-      'line.amount_fils as amountFils',
+      // What it has cost in the end, which is also what cancelling it would return.
+      sql<number>`line.amount_fils - (select coalesce(sum(amount_fils), 0) from refunds
+        where line_id = line.id and reason = 'reduced')`.as('amountFils'),
       'delivered_id as deliveredId',
       eb.ref('receipt_ref').$notNull().as('receiptRef'),
       sql<'paid' | 'refunding' | 'refunded'>`case when line.refund_reason is null then status
@@ -67,4 +69,15 @@ export async function correctSubject(
     .set({ plate, zone_id: zoneId })
     .where('delivered_id', '=', deliveredId)
     .execute();
+}
+
+/** When a line's time is taken back, the time that was bought after it moves up. */
+export async function closeGapLeftBy(tx: Database, lineId: string): Promise<void> {
+  await sql`
+    update transaction_lines later set
+      covered_from = later.covered_from - (gone.covered_until - gone.covered_from),
+      covered_until = later.covered_until - (gone.covered_until - gone.covered_from)
+    from transaction_lines gone
+    where gone.id = ${lineId} and later.delivered_id = gone.delivered_id
+      and later.covered_from >= gone.covered_until`.execute(tx);
 }

@@ -2,8 +2,12 @@ import {
   dubaiDate,
   formats,
   linkTo,
+  localise,
   MINUTE_MS,
+  REFUND_REASON_NAMES,
   settlementDay,
+  TRANSACTION_KIND_NAMES,
+  type Localised,
   type RefundReason,
 } from '@city/domain';
 import { sum } from 'd3-array';
@@ -24,14 +28,14 @@ export interface RefundOrder {
   amountFils?: number;
 }
 
-const expected = (fils: number, day: string) => ({
+const expected = (fils: number, day: string, cause: Localised) => ({
   en: {
     title: `${formats.en.money(fils)} will be returned to you`,
-    body: `We will send it to your card on ${formats.en.date(day)}, once the bank has settled your payment.`,
+    body: `${cause.en}. We will send it to your card on ${formats.en.date(day)}, once the bank has settled your payment.`,
   },
   ar: {
     title: `سنعيد إليك ${formats.ar.money(fils)}`,
-    body: `سنرسل المبلغ إلى بطاقتك في ${formats.ar.date(day)} بعد أن يسوّي البنك دفعتك.`,
+    body: `${cause.ar}. سنرسل المبلغ إلى بطاقتك في ${formats.ar.date(day)} بعد أن يسوّي البنك دفعتك.`,
   },
 });
 
@@ -57,17 +61,18 @@ export async function addRefund(tx: Database, order: RefundOrder, now: Date) {
   if (amountFils > leftFils) throw new Refusal('refundTooLarge', { leftFils });
   if (amountFils === 0) return undefined;
 
-  const line = await tx
+  const { kind, ...line } = await tx
     .selectFrom('transaction_lines')
-    .select(['transaction_id', 'user_id'])
+    .select(['transaction_id', 'user_id', 'kind'])
     .where('id', '=', lineId)
     .executeTakeFirstOrThrow();
   if (amountFils === leftFils) await markGoingBack(tx, line.transaction_id, order);
-  return tx
+  const refund = await tx
     .insertInto('refunds')
     .values({ ...line, line_id: lineId, amount_fils: amountFils, reason, ordered_at: now })
     .returningAll()
     .executeTakeFirstOrThrow();
+  return { ...refund, kind };
 }
 
 async function markGoingBack(tx: Database, transactionId: string, { lineId, reason }: RefundOrder) {
@@ -89,20 +94,25 @@ async function markGoingBack(tx: Database, transactionId: string, { lineId, reas
 
 /** For lines of one payment, under its user's lock. The buyer is told of any wait. */
 export async function orderRefunds(tx: Database, orders: RefundOrder[], now: Date) {
-  const refunds = [];
-  for (const order of orders) refunds.push(await addRefund(tx, order, now));
-  const id = refunds.find(Boolean)?.transaction_id;
+  const added = await Array.fromAsync(orders, (order) => addRefund(tx, order, now));
+  const refunds = added.filter((refund) => refund !== undefined);
+  const id = refunds[0]?.transaction_id;
   if (!id) return undefined;
 
   const transaction = found(await findTransaction(tx, { id }));
   const { user_id: userId } = transaction;
   await refundOutbox.enqueue(tx, { id, userId }, now);
 
-  const amountFils = sum(refunds.map((refund) => refund?.amount_fils ?? 0));
-  const waitsUntil = awaitsSettlement(transaction, now) ? settlementDay(now) : undefined;
-  if (waitsUntil) {
-    const link = linkTo('/documents/:kind/:id', { kind: 'receipt', id });
-    await notify(tx, { userId, now, link, text: expected(amountFils, waitsUntil) });
+  const amountFils = sum(refunds.map(({ amount_fils }) => amount_fils));
+  if (!awaitsSettlement(transaction, now)) return { amountFils };
+
+  const waitsUntil = settlementDay(now);
+  const link = linkTo('/documents/:kind/:id', { kind: 'receipt', id });
+  for (const { kind, reason, amount_fils } of refunds) {
+    const cause = localise(
+      (locale) => `${TRANSACTION_KIND_NAMES[kind][locale]}: ${REFUND_REASON_NAMES[reason][locale]}`,
+    );
+    await notify(tx, { userId, now, link, text: expected(amount_fils, waitsUntil, cause) });
   }
   return { amountFils, waitsUntil };
 }

@@ -203,10 +203,32 @@ test('a line that cannot be delivered is refunded alone, at its own VAT rate', a
   const [receipt, note] = (await driver.call('GET /v1/documents')).documents.slice(-2);
   expect([receipt.title.en, note.title.en]).toEqual(['Tax Invoice', 'Refund receipt']);
   expect((await readPdf(city, driver, receipt)).text).toMatch(
-    /AED 56.00.*Parking.*AED 0.29.*Salik recharge/,
+    /AED 56.00.*Total VAT AED 0.29.*Parking.*R-\d+ · 1 \/ 2/,
   );
   expect(await driver.call('GET /v1/history', { query: { kind: 'toll' } })).toMatchObject({
     totalFils: 0,
     entries: [{ purchaseId: purchase.id, stage: 'refunded' }],
   });
+});
+
+test('what staff return by hand, in any pieces, counts towards a part that we still owe', async () => {
+  const { refund, refundInPortal, entry, atBank } = await paidStay();
+  await refund('--amount', '3');
+  for (const fils of [200, 100]) await refundInPortal(fils);
+  await city.pass(1);
+  expect(atBank()).toEqual(['SUCCESS 200', 'SUCCESS 100']);
+  expect((await entry()).stage).toBe('delivered');
+});
+
+test('of two cars parked in one payment, the portal’s return of one’s price ends that one alone', async () => {
+  const driver = await newDriver(city);
+  const plate = { emirate: 'dubai', code: 'K', number: '77' };
+  const { id: vehicleId } = await driver.call('POST /v1/vehicles', { body: { plate } });
+  const purchase = await driver.buy([driver.parking(30), { ...driver.parking(90), vehicleId }]);
+  const order = await bank.add(chargesFor(city, purchase)[0], 600);
+  await driver.call('POST /v1/payments/webhook', { body: { order } });
+
+  expect((await driver.call('GET /v1/dashboard')).activeSessions).toMatchObject([
+    { vehicleId: driver.vehicle.id, feeFils: 200 },
+  ]);
 });

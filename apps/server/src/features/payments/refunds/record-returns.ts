@@ -78,27 +78,29 @@ export async function recordReturns(locked: Locked, payment: PaymentStatus, sett
   }
 }
 
-/** Finds, or makes, the refunds that a sum which has gone back stands for. */
+/**
+ * Finds, or makes, the refunds that a sum which has gone back stands for. What we owed comes first,
+ * even if we never sent it: someone may have returned it by hand, and it must not go twice.
+ */
 async function explain(locked: Locked, returnedFils: number): Promise<RefundRow[]> {
   const explained: RefundRow[] = [];
   const rest = () => returnedFils - sum(explained.map(({ amount_fils }) => amount_fils));
+  const isExact = ({ amount_fils }: { amount_fils: number }) => amount_fils === rest();
+
   const owed = await selectOwedRefunds(locked.tx, locked.transaction.id).execute();
+  for (const refund of preferring(isExact, owed))
+    if (rest() > 0) explained.push(await split(locked, refund, rest()));
 
-  // One that we never sent counts too, if somebody has returned exactly that by hand.
-  for (const refund of owed)
-    if (refund.sent_at ? refund.amount_fils <= rest() : refund.amount_fils === rest())
-      explained.push(refund);
-
-  for (const line of locked.lines) {
+  const lines = preferring(({ sold }) => !sold?.product.isIndivisible, locked.lines);
+  for (const line of preferring(isExact, lines)) {
     const refund = await adoptReturn(locked, line, rest());
     if (refund) explained.push(refund);
   }
-
-  for (const refund of owed)
-    if (rest() > 0 && !explained.includes(refund))
-      explained.push(await split(locked, refund, rest()));
   return explained;
 }
+
+const preferring = <T>(isPreferred: (item: NoInfer<T>) => boolean, items: T[]) =>
+  items.toSorted((a, b) => Number(isPreferred(b)) - Number(isPreferred(a)));
 
 /** Sets up to so much of what was returned in the portal against a line. */
 async function adoptReturn(locked: Locked, line: Locked['lines'][number], mostFils: number) {
@@ -107,7 +109,7 @@ async function adoptReturn(locked: Locked, line: Locked['lines'][number], mostFi
   if (mostFils < leftFils)
     return addRefund(tx, { lineId: line.id, reason: 'reduced', amountFils: mostFils }, now);
 
-  if (leftFils > 0 && !(await withdrawProduct(locked, line))) {
+  if (leftFils > 0 && line.sold && !(await withdrawProduct(locked, line))) {
     await recordDifference(tx, {
       transaction_id: transaction.id,
       recorded_fils: leftFils,

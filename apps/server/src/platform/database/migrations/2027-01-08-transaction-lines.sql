@@ -57,6 +57,9 @@ create index on transaction_lines (user_id, dated_at, id);
 create index on transaction_lines (user_id, kind, dated_at, id) where kind <> 'parking';
 create index on transaction_lines (user_id, plate, dated_at, id) where plate is not null;
 
+alter table parking_holds drop constraint parking_holds_transaction_id_key;
+create index on parking_holds (transaction_id);
+
 alter table permits rename transaction_id to line_id;
 alter table reward_entries rename transaction_id to line_id;
 alter table permits drop constraint permits_transaction_id_fkey,
