@@ -11,6 +11,7 @@ export function PriceTable({ prices, capFils, maxMinutes, schedule }: Terms) {
   const { duration, money } = useFormat();
   const cell = {
     flexGrow: 1,
+    flexShrink: 1,
     padding: 6,
     borderRadius: metrics.controlRadius,
     backgroundColor: useColors().background,

@@ -6,15 +6,19 @@ import { found } from '../../platform/refusal.ts';
 import { audit } from '../audit/index.ts';
 import { inLocationsTransaction, locationsChangedJob } from './import-locations.ts';
 import { effectsOnLocations, locationImporter } from './importer.ts';
+import { parseLocationFile } from './parse-location-file.ts';
 import { listLocations } from './read-locations.ts';
 
-export function uploadLocations(
+export async function uploadLocations(
   { db, clock }: Context,
   request: UploadRequest & InputOf<'POST /v1/staff/locations/import'>,
 ) {
+  const { staffId, query, upload } = request;
+  // A large workbook takes too long to read under the lock.
+  const parsed = await parseLocationFile(upload.bytes, query.category);
   return inLocationsTransaction(db, (tx) => {
-    const [{ staffId, query }, now] = [request, clock.now()];
-    const importer = locationImporter(tx, query.category, now);
+    const now = clock.now();
+    const importer = { ...locationImporter(tx, query.category, now), parse: () => parsed };
     return importUpload(tx, importer, request, ({ name }, details) =>
       audit(tx, { staffId, now, action: 'locationImported', subject: name.en, details }),
     );
