@@ -3,11 +3,6 @@ import { normaliseDigits } from './typed-input.ts';
 export const CURRENCY = 'AED';
 const FILS_PER_DIRHAM = 100;
 
-/** Whole-number division rounded half up, so that no fraction passes through floating point. */
-export function divideRoundingHalfUp(dividend: number, divisor: number): number {
-  return Math.floor((2 * dividend + divisor) / (2 * divisor));
-}
-
 /** Undefined when the amount is finer than one fils. */
 export function dirhamsToFils(dirhams: number): number | undefined {
   const fils = Math.round(dirhams * FILS_PER_DIRHAM);
