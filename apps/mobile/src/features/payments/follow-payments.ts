@@ -1,6 +1,6 @@
 import type { Purchase } from '@city/contract';
 import { SECOND_MS } from '@city/domain';
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useEffect } from 'react';
 import { useAppDispatch, useOnChange } from '../../api/index.ts';
 import { useDevice } from '../../device/index.ts';

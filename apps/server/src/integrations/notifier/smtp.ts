@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@city/domain';
 import { createTransport } from 'nodemailer';
-import { beginOutsideCall, Outage } from '../../platform/outside-service.ts';
+import { beginOutsideCall, Outage, outsideCalls } from '../../platform/outside-service.ts';
 import type { Settings } from '../../platform/settings.ts';
 import type { Notifier } from './notifier.ts';
 
@@ -25,9 +25,11 @@ export function connectSmtp({
     try {
       // Plain text only, so that nothing a user typed can become markup.
       await transport.sendMail({ from, to, subject: title, text: body, signal });
+      outsideCalls.emit('ended', 'mail', true);
       return true;
     } catch (error) {
       if (isBadAddress(error as SmtpError)) return false;
+      outsideCalls.emit('ended', 'mail', false);
       const { code, responseCode = 0 } = error as SmtpError;
       // The server's own words can quote the address, so they are not passed on to the log.
       throw new Outage('mail', `failed with ${code} ${responseCode}`);

@@ -1,5 +1,6 @@
 import type { CardOnFile } from '../../../integrations/gateway/index.ts';
 import type { EncryptedData } from '../../secrets/index.ts';
+import { fingerprintOf } from './saved-cards.ts';
 
 export const encryptedCards: EncryptedData = {
   table: 'saved_cards',
@@ -13,7 +14,7 @@ export const encryptedCards: EncryptedData = {
     const { cardToken } = JSON.parse(plain.toString()) as CardOnFile;
     return db
       .updateTable('saved_cards')
-      .set({ encrypted_card: bytes, fingerprint: encryption.fingerprint(ownerId + cardToken) })
+      .set({ encrypted_card: bytes, fingerprint: fingerprintOf(encryption, ownerId, cardToken) })
       .where('id', '=', id)
       .execute();
   },

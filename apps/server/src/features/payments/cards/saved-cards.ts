@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { CardOnFile } from '../../../integrations/gateway/index.ts';
 import type { Database } from '../../../platform/database/connection.ts';
 import type { Owner } from '../../../platform/database/owners.ts';
+import type { Encryption } from '../../../platform/encryption.ts';
 import type { PaymentsContext } from '../context.ts';
 import type { Locked } from '../transaction.ts';
 
@@ -12,6 +13,9 @@ export const listSavedCards = (db: Database, { userId }: Owner) =>
     .where('user_id', '=', userId)
     .orderBy('last_used_at', 'desc')
     .execute();
+
+export const fingerprintOf = (encryption: Encryption, userId: string, cardToken: string) =>
+  encryption.fingerprint(userId + cardToken);
 
 /** Only with the payment's first confirmation, so that a later one cannot bring back a removed card. */
 export async function saveCardIfAsked(
@@ -30,7 +34,11 @@ export async function saveCardIfAsked(
   };
   await tx
     .insertInto('saved_cards')
-    .values({ ...details, user_id, fingerprint: encryption.fingerprint(user_id + card.cardToken) })
+    .values({
+      ...details,
+      user_id,
+      fingerprint: fingerprintOf(encryption, user_id, card.cardToken),
+    })
     .onConflict((conflict) => conflict.columns(['user_id', 'fingerprint']).doUpdateSet(details))
     .execute();
 }
