@@ -78,7 +78,6 @@ declare module '../../platform/database/connection.ts' {
     reconciled_days: {
       day: string;
       is_done: boolean;
-      reached_at: Date | null;
       reached_id: string | null;
       taken_fils: number | null;
     };

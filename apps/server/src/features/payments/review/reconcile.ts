@@ -86,7 +86,7 @@ export async function reconcile(context: RunContext): Promise<void> {
 /** False if another worker has got ahead. */
 async function compareNextBatch(context: RunContext, day: string): Promise<boolean> {
   const { db, signal } = context;
-  const { reached_at, reached_id } = await db
+  const { reached_id } = await db
     .insertInto('reconciled_days')
     .values({ day, is_done: false, taken_fils: 0 })
     .onConflict((conflict) => conflict.column('day').doUpdateSet({ day }))
@@ -98,7 +98,9 @@ async function compareNextBatch(context: RunContext, day: string): Promise<boole
       .where('dated_at', '>=', startOfDubaiDay(which))
       .where('dated_at', '<', endOfDubaiDay(which))
       .$if(reached_id !== null, (query) =>
-        query.where(sql<boolean>`(dated_at, line_id) > (${reached_at}, ${reached_id})`),
+        query.where(
+          sql<boolean>`(dated_at, line_id) > (select dated_at, id from transaction_lines where id = ${reached_id})`,
+        ),
       )
       .orderBy('dated_at')
       .orderBy('line_id')
@@ -123,7 +125,7 @@ async function compareNextBatch(context: RunContext, day: string): Promise<boole
     .updateTable('reconciled_days')
     .set((eb) => ({
       taken_fils: eb('taken_fils', '+', batch === earlier ? 0 : takenFils),
-      ...(last ? { reached_at: last.dated_at, reached_id: last.id } : { is_done: true }),
+      ...(last ? { reached_id: last.id } : { is_done: true }),
     }))
     .where('day', '=', day)
     .where('reached_id', 'is not distinct from', reached_id)

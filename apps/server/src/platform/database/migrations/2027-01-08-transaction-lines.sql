@@ -139,7 +139,6 @@ where id = transaction_id and not is_product_kept
 alter table reconciled_days
   add column is_done boolean not null default true,
   -- The last payment that has been compared.
-  add column reached_at timestamptz,
   add column reached_id uuid,
   -- What the bank took for that day's invoices. 1.0.0 did not add it up.
   add column taken_fils bigint;
