@@ -97,7 +97,7 @@ test(
     const link = new URL(app.page.url()).pathname;
 
     const tomorrow = addDays(dubaiDate(city.clock.now()), 1);
-    await desk.enter('supervisor');
+    await desk.enter('supervisor', '/permits');
     await desk.role('link', new RegExp(app.t(PERMIT_NAMES.senior))).click();
     await expect(desk.text(officer.owns)).toBeVisible();
     const middlePixel = (canvas) => [
@@ -160,7 +160,7 @@ test(
     await passTo(endOfDubaiDay(permit.validTo));
     await app.page.reload();
     await expect(app.text(t.meanings.submitted)).toBeVisible();
-    await desk.enter('officer');
+    await desk.enter('officer', '/permits');
     await desk.role('link', new RegExp(app.t(PERMIT_NAMES.senior))).click();
     await desk.button(officer.approve).click();
     await expect(desk.field(officer.firstDay)).toHaveValue('2035-01-08');
@@ -197,7 +197,7 @@ test(
     const [first, second, third, fourth] = applications;
     const expectOpen = ({ reference }) => expect(desk.role('article', reference)).toBeVisible();
 
-    await desk.enter('supervisor');
+    await desk.enter('supervisor', '/permits');
     await expect(desk.role('link', /P-/)).toHaveCount(4);
     await desk.press('j');
     await expectOpen(first);

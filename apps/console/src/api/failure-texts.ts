@@ -40,9 +40,9 @@ const general = {
   },
   recordChanged: {
     en: ({ current }) =>
-      `Someone changed this after you opened it, so nothing of yours was saved.${current ? ` It now reads: ${current.en}.` : ''}`,
+      `Someone changed this after you opened it, or an earlier try of yours did arrive. Nothing was saved this time.${current ? ` It now reads: ${current.en}.` : ''}`,
     ar: ({ current }) =>
-      `غيّر أحدهم هذا السجل بعد أن فتحته، فلم يُحفظ تعديلك.${current ? ` وهو الآن: ${current.ar}.` : ''}`,
+      `غيّر أحدهم هذا السجل بعد أن فتحته، أو وصلت محاولة سابقة منك. لم يُحفظ شيء هذه المرة.${current ? ` وهو الآن: ${current.ar}.` : ''}`,
   },
   exportTooLarge: {
     en: ({ maxRows }) => `An export holds up to ${maxRows} rows. Filter the queue first.`,

@@ -35,3 +35,19 @@ body {
   font-size: 1.125rem;
   font-weight: 600;
 }
+
+/* In a narrow window with large text, a control wraps or shrinks rather than being cut off. */
+@media (width < 30em) {
+  .mantine-Button-root {
+    height: auto;
+    min-height: var(--button-height, var(--button-height-sm));
+  }
+
+  .mantine-Button-label {
+    white-space: normal;
+  }
+
+  .mantine-InputWrapper-root {
+    max-width: 100%;
+  }
+}

@@ -1,3 +1,4 @@
+import { recordOf } from '@city/domain';
 import { useForm, type UseFormInput } from '@mantine/form';
 import { useSessionStorage } from '@mantine/hooks';
 import { useState } from 'react';
@@ -10,6 +11,19 @@ export const useDraft = <Draft>(recordId: string, blank: Draft) =>
     defaultValue: blank,
     getInitialValueInEffect: false,
   });
+
+const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
+
+/** Takes from `theirs` whatever `mine` left as it was, down to a row's cell where the shapes agree. */
+function merge<T>(base: T, mine: T, theirs: T): T {
+  if (isSame(mine, base)) return theirs;
+  if (!(mine instanceof Object)) return mine;
+  const keys = Object.keys(mine) as (keyof T)[];
+  if (![base, theirs].every((other) => isSame(Object.keys(other ?? {}), keys))) return mine;
+  const merged: T = structuredClone(mine);
+  for (const key of keys) merged[key] = merge(base[key], mine[key], theirs[key]);
+  return merged;
+}
 
 /**
  * Only edited fields are kept, with the record as it was when they were typed. The rest show
@@ -27,8 +41,7 @@ export function useDraftForm<Read, Values extends Record<string, unknown>>(
   const { read, edits } = draft ?? { read: shown.record, edits: {} };
   const keep = (next: Draft) => setDraft(Object.keys(next.edits).length > 0 ? next : null);
 
-  const isEdited = ([name, value]: [string, unknown]) =>
-    JSON.stringify(value) !== JSON.stringify(shown.values[name]);
+  const isEdited = ([name, value]: [string, unknown]) => !isSame(value, shown.values[name]);
   const form = useForm<Values>({
     initialValues: { ...saved, ...edits },
     validate,
@@ -36,9 +49,10 @@ export function useDraftForm<Read, Values extends Record<string, unknown>>(
       keep({ read, edits: Object.fromEntries(Object.entries(values).filter(isEdited)) }),
   });
   const readAgain = () => {
-    form.setValues({ ...saved, ...edits });
+    const merged = merge(shown.values, form.values, saved);
+    form.setValues(merged);
     setShown({ record, values: saved });
-    keep({ read: record, edits });
+    keep({ read: record, edits: recordOf(Object.keys(edits), (name) => merged[name]) });
   };
   return { form, edits, discard, read, readAgain };
 }

@@ -6,7 +6,7 @@ import { Fact, RowGroup, Screen, useLinkParam } from '../../ui/index.ts';
 import { PayButton, PaymentMethod } from '../payments/index.ts';
 import { DurationPicker } from './duration-picker.tsx';
 import { FeeCard } from './fee-card.tsx';
-import { FreeExtension } from './free-extension.tsx';
+import { FreeExtension, useFreeExtension } from './free-extension.tsx';
 import { parkAgainLink } from './links.ts';
 import { useParkingSessionQuery } from './queries.ts';
 import { StaySummary } from './stay-summary.tsx';
@@ -27,13 +27,14 @@ export function ExtendScreen() {
     label: t.parkAgain(format.code(lapsed.zone.id)),
     onPress: () => router.replace(parkAgainLink(lapsed)),
   };
+  const freeExtension = useFreeExtension(query.currentData);
   const isFree =
     checkout.quote?.amountFils === 0 && !checkout.quote.nothingToPay && !checkout.isPaying;
   const footer =
     query.currentData &&
     (isFree ? (
       <FreeExtension
-        session={query.currentData}
+        extension={freeExtension}
         minutes={durationMinutes}
         onRefused={checkout.priceAgain}
       />

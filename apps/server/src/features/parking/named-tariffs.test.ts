@@ -26,6 +26,19 @@ async function isCovered({ vehicle: { plate } }, zoneId: string) {
   return (await call('POST /v1/staff/plate-checks', { body: { plate, zoneId } })).isCovered;
 }
 
+test('refunding the payment that reached the cap also ends the free time after it', async () => {
+  await importTariffs([{ id: 'refunded' }]);
+  await follow('9R', 'refunded');
+  const driver = await newDriver(city);
+  const { receiptRef, deliveredId: id } = await driver.buy(driver.parking(240, '9R'));
+  await driver.call('POST /v1/parking/sessions/:id/extend', {
+    params: { id },
+    body: { totalMinutes: 360 },
+  });
+  await runAdmin(city, 'refund', receiptRef);
+  expect(await isCovered(driver, '9R')).toBe(false);
+});
+
 test('extensions climb the steps to the cap, past which the car is covered at no cost', async () => {
   await importTariffs([{}]);
   await follow('1T', 't');

@@ -14,7 +14,7 @@ import {
 } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { tariffOfZone, termsUnder } from '../zones/index.ts';
+import { tariffIdOf, tariffOfZone, termsUnder } from '../zones/index.ts';
 
 interface Circumstances {
   start: Instant;
@@ -36,7 +36,7 @@ export const readSessionTariff = (db: Database, sessionId: string) =>
     .selectFrom('parking_sessions')
     .innerJoin('zones', 'zones.id', 'zone_id')
     .select((eb) => [
-      tariffOfZone(eb.ref('starts_at')).as('tariff'),
+      tariffOfZone(eb.ref('starts_at'), tariffIdOf(eb.ref('tariff_version_id'))).as('tariff'),
       termsUnder(eb.ref('tariff_version_id')).as('terms'),
       'retired_at as retiredAt',
     ])

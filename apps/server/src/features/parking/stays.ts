@@ -1,7 +1,7 @@
 import { randomUUIDv7 } from 'node:crypto';
 import { addMinutes, hasPassed, pointsToTakeBack } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
-import { closeGapLeftBy, type Sale } from '../payments/index.ts';
+import { closeGapLeftBy, listPaymentsFor, type Sale } from '../payments/index.ts';
 import { recordPoints } from '../rewards/index.ts';
 import { insertSession } from './purchase-statements.ts';
 import { readSession } from './read-sessions.ts';
@@ -37,7 +37,17 @@ export async function withdrawStay(
   now: Date,
 ): Promise<boolean> {
   const session = await readSession(tx, sale.userId, sessionId, now);
-  const shortenedEnd = addMinutes(session.endsAt, -sale.item.durationMinutes);
+  if (session.status === 'active') await closeGapLeftBy(tx, sale.lineId);
+  // Time that was added at no charge, past a cap, goes with the payment before it.
+  const paidUntilMs = (await listPaymentsFor(tx, sale.userId, sessionId))
+    .filter(({ id, refundReason }) => id !== sale.lineId && !refundReason)
+    .map(({ coveredUntil }) => Date.parse(coveredUntil ?? session.endsAt));
+  const shortenedEnd = new Date(
+    Math.min(
+      addMinutes(session.endsAt, -sale.item.durationMinutes).getTime(),
+      Math.max(0, ...paidUntilMs),
+    ),
+  );
   const shortening = hasPassed(shortenedEnd, now)
     ? { status: 'ended' as const, ended_at: now }
     : { ends_at: shortenedEnd };
@@ -54,7 +64,6 @@ export async function withdrawStay(
     })
     .where('id', '=', sessionId)
     .execute();
-  if (session.status === 'active') await closeGapLeftBy(tx, sale.lineId);
   await recordPoints(tx, sale, -points, now);
   return true;
 }

@@ -13,7 +13,7 @@ test('only a completed action counts, recency breaks ties, and the persona fills
   const driver = await newDriver(city);
   const toll = await linkToll(driver);
   await driver.buy(toll, 'decline');
-  await driver.order(toll);
+  await driver.order({ ...toll, amountFils: 2000 });
   await expect(visit(driver, 'tollRecharge')).rejects.toMatchObject({ code: 'invalidRequest' });
   expect(await mostUsed(driver)).toEqual(['vehicles']);
 

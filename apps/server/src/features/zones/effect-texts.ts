@@ -16,9 +16,9 @@ export const EFFECTS = {
     'المناطق التي تتغير أسعارها فورًا',
   ),
   leaveTariff: effect(
-    '# zone stops following its named tariff.',
-    '# zones stop following their named tariff.',
-    'المناطق التي تتوقف عن اتباع تعرفتها المسمّاة',
+    '# zone stops following its named tariff, and that tariff’s holidays and events. Unless given hours, it keeps the tariff’s, peak rates included.',
+    '# zones stop following their named tariff, and that tariff’s holidays and events. Unless given hours, they keep the tariff’s, peak rates included.',
+    'المناطق التي تتوقف عن اتباع تعرفتها المسمّاة وعطلاتها وفعالياتها، وتحتفظ بساعاتها وأسعار ذروتها ما لم تُحدَّد غيرها',
   ),
   loseSchedule: effect(
     '# zone becomes paid around the clock, on holidays too.',
@@ -34,6 +34,16 @@ export const EFFECTS = {
     '# session already begun keeps its price.',
     '# sessions already begun keep their price.',
     'الجلسات السارية التي تحتفظ بسعرها',
+  ),
+  sessionsKeepTime: effect(
+    '# running session keeps its paid time, but extending it may cost otherwise.',
+    '# running sessions keep their paid time, but extending them may cost otherwise.',
+    'الجلسات السارية التي تحتفظ بوقتها المدفوع وقد يتغير سعر تمديدها',
+  ),
+  laterVersions: effect(
+    '# later version is already scheduled, and will replace these terms.',
+    '# later versions are already scheduled, and will replace these terms.',
+    'إصدارات لاحقة مجدولة ستحل محل هذه الشروط',
   ),
   sessionsRunOn: effect(
     '# running session goes on to its end, and cannot be extended.',

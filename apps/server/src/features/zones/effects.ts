@@ -21,13 +21,18 @@ export async function effectsOnZones(tx: Database, changes: Change<Zone>[], now:
     edits.filter(({ before, after }) => has(before) && !has(after)).length;
   const repriced = edits
     .filter(({ before, after }) => !isDeepStrictEqual(pricingOf(before), pricingOf(after)))
-    .map(({ after }) => after);
+    .map(({ before }) => before);
+  const [named, own] = [
+    repriced.filter((zone) => zone.tariffId),
+    repriced.filter((zone) => !zone.tariffId),
+  ];
   const [leaving, unscheduled] = [count((zone) => zone.tariffId), count((zone) => zone.schedule)];
   return [
     counted(EFFECTS.repriced, repriced.length),
     ...ifAny(EFFECTS.leaveTariff, leaving),
     ...ifAny(EFFECTS.loseSchedule, unscheduled),
-    ...ifAny(EFFECTS.sessionsKeepPrice, await countRunningSessions(tx, repriced, now)),
+    ...ifAny(EFFECTS.sessionsKeepPrice, await countRunningSessions(tx, named, now)),
+    ...ifAny(EFFECTS.sessionsKeepTime, await countRunningSessions(tx, own, now)),
   ];
 }
 

@@ -4,7 +4,13 @@ import { routes } from './routes.ts';
 
 export { saveExceptions } from './exceptions/import-exceptions.ts';
 export { saveZones } from './import-zones.ts';
-export { readZoneTariff, selectZoneTariff, tariffOfZone, termsUnder } from './read-tariffs.ts';
+export {
+  readZoneTariff,
+  selectZoneTariff,
+  tariffIdOf,
+  tariffOfZone,
+  termsUnder,
+} from './read-tariffs.ts';
 export { summaryOfZone, summaryUnder } from './read-zones.ts';
 export { saveVersions } from './tariffs/versions.ts';
 

@@ -21,8 +21,14 @@ const termsOfVersion = sql`json_build_object(
 export const termsUnder = (versionId: Expression<number | null>) => sql<Terms>`coalesce(
   (select ${termsOfVersion} from tariff_versions version where version.id = ${versionId}), ${ownTerms})`;
 
-/** The tariff from a moment on. */
-export const tariffOfZone = (from: Operand<Date>) => sql<Tariff>`json_build_object(
+export const tariffIdOf = (versionId: Expression<number | null>) =>
+  sql`(select tariff_id from tariff_versions where id = ${versionId})`;
+
+/** The tariff from a moment on. A session keeps the calendar of the tariff that it began under. */
+export const tariffOfZone = (
+  from: Operand<Date>,
+  calendarOf = sql`zones.tariff_id`,
+) => sql<Tariff>`json_build_object(
   'versions', case when zones.tariff_id is null then array[${ownTerms}] else array(
     select ${termsOfVersion} from tariff_versions version
     where tariff_id = zones.tariff_id and not is_withdrawn
@@ -33,7 +39,7 @@ export const tariffOfZone = (from: Operand<Date>) => sql<Tariff>`json_build_obje
       'firstDay', first_day, 'lastDay', last_day, 'days', days, 'periods', periods, 'events', events)
     from tariff_exceptions
     where last_day >= ${dubaiDay(from)} and (zone_ids is null and tariff_ids is null
-      or zones.id = any(zone_ids) or zones.tariff_id = any(tariff_ids))
+      or zones.id = any(zone_ids) or ${calendarOf} = any(tariff_ids))
     order by ${precedence}))`;
 
 export const selectZoneTariff = (

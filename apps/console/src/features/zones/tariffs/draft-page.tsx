@@ -55,10 +55,12 @@ interface Props {
   versions: TariffVersion[];
   /** The version that the draft starts from. A new tariff has none. */
   base: TariffVersion | undefined;
+  /** The day of the coming version that is being edited. It holds even if a colleague calls that off. */
+  comingDay?: string;
   onClose: (saved?: { tariff: string; version: string }) => void;
 }
 
-export function DraftPage({ versions, base, onClose }: Props) {
+export function DraftPage({ versions, base, comingDay, onClose }: Props) {
   const t = useTexts(texts);
   const general = useTexts(zoneTexts);
   const common = useTexts(commonTexts);
@@ -72,7 +74,7 @@ export function DraftPage({ versions, base, onClose }: Props) {
   const own = versions.filter(({ tariffId }) => tariffId === base?.tariffId);
   const isComing = base !== undefined && base.firstDay > today();
   const saved = toValues(
-    isComing ? base : { ...(base ?? BLANK), firstDay: addDays(today(), base ? 1 : 0) },
+    isComing ? base : { ...(base ?? BLANK), firstDay: comingDay ?? addDays(today(), base ? 1 : 0) },
   );
   const { form, discard, ...reading } = useDraftForm(`tariff ${saved.code}`, own, saved, {
     code: (typed) => (base || isFree(normaliseCode(typed)) ? null : t.badCode),

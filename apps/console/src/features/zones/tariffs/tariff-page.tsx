@@ -30,6 +30,7 @@ export function TariffPage({ versions }: { versions: TariffVersion[] }) {
       <DraftPage
         versions={versions}
         base={versionOn(versions, draftedFrom > today() ? draftedFrom : today()) ?? shown}
+        comingDay={draftedFrom > today() ? draftedFrom : undefined}
         onClose={(saved) => {
           setDraftedFrom(null);
           if (saved) setAddress(saved);

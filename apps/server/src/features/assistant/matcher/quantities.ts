@@ -1,4 +1,4 @@
-import { isArabic, PARKING_STEP_MINUTES } from '@city/domain';
+import { DAY_MINUTES, isArabic, PARKING_STEP_MINUTES } from '@city/domain';
 import { means, type Term } from './terms.ts';
 
 /**
@@ -62,6 +62,7 @@ export function quantitiesOf(terms: Term[]): Quantities {
       isAfterHours = true;
     } else {
       if (means(term, 'minute') && count !== undefined) addDuration(count, isAfterHours);
+      if (means(term, 'allDay')) addDuration(DAY_MINUTES, false);
       if (means(term, 'currency')) isAfterHours = false;
       closeNumber(term);
     }

@@ -26,6 +26,8 @@ export const grammar = {
 
   hour: `hour, hr, hrs, h, oras, ghanta, ghante, sa3a, sa3at, se3a, saa
     ساعة, ساعات`,
+  allDay: `all day, whole day, full day
+    يوم كامل, طول اليوم, طوال اليوم`,
   twoHours: `sa3ten, sa3tein, sa3tain, sa3teen, sa3tayn
     ساعتين, ساعتان`,
   minute: `minute, min, mins, mnt, m, minuto, da2i2a, daqiqa, dagiga, da2ee2a, deqiqa

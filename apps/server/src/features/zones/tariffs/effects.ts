@@ -44,10 +44,17 @@ export async function effectsOfVersions(
       zones: zones.filter((zone) => changed.some((one) => one.tariffId === zone.tariff_id)),
     };
   });
+  const later = after.filter(
+    (version) =>
+      !keys.has(keyOf(version)) &&
+      version.firstDay > today &&
+      saved.some((one) => one.tariffId === version.tariffId && one.firstDay < version.firstDay),
+  );
   const repriced = repricings.flatMap((one) => one.zones);
   return [
     ...repricings.map((one) => counted(repricedFrom(one.day), one.zones.length)),
     ...ifAny(EFFECTS.unscheduledVersions, saved.filter(({ schedule }) => !schedule).length),
+    ...ifAny(EFFECTS.laterVersions, later.length),
     ...ifAny(EFFECTS.sessionsKeepPrice, await countRunningSessions(tx, repriced, now)),
   ];
 }
