@@ -102,6 +102,9 @@ test('a driver reads the sign, prices a whole day, and extends past the cap at n
   await app.role('radio', /08:3\d/).click();
   await expect(app.button(t.extendFree)).toBeVisible();
   await app.inspect('parking-free-extension');
+  await app.page.route('**/v1/parking/sessions/*/extend', (route) =>
+    route.fetch().then(() => route.abort()),
+  );
   await app.button(t.extendFree).click();
   await expect(app.text(t.covered)).toBeVisible();
   expect(await driver.session(id)).toMatchObject({ durationMinutes: 1410, feeFils: 1200 });

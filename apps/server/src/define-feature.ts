@@ -5,6 +5,7 @@ import type { AuthTools } from './features/auth/parts.ts';
 import type { DashboardParts } from './features/dashboard/parts.ts';
 import type { DocumentParts } from './features/documents/parts.ts';
 import type { EnforcementParts } from './features/enforcement/parts.ts';
+import type { FeeParts } from './features/fees/parts.ts';
 import type { OverviewParts } from './features/overview/parts.ts';
 import type { PaymentParts } from './features/payments/parts.ts';
 import type { PrivacyParts } from './features/privacy/parts.ts';
@@ -23,6 +24,7 @@ type HubParts = AssistantParts &
   DashboardParts &
   DocumentParts &
   EnforcementParts &
+  FeeParts &
   OverviewParts &
   PaymentParts &
   PrivacyParts &

@@ -57,7 +57,7 @@ test('a dry run says in numbers whom an edit affects', async () => {
   ).toEqual([
     'This reprices 2 zones at once.',
     '1 zone becomes paid around the clock, on holidays too.',
-    '1 session already begun keeps its price.',
+    '1 running session keeps its paid time, but extending it may cost otherwise.',
   ]);
   expect(await effectsOf('DELETE /v1/staff/locations/:id', centre)).toEqual([
     '1 booked test is cancelled and refunded.',

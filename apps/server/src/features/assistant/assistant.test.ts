@@ -77,6 +77,8 @@ test('fees and documents are the product’s own', async () => {
     /AED\s123\.45[^]*Tenancy contract/,
   );
   expect((await say(user, 'park z214 90 minutes')).text).toMatch(/costs AED\s6\.00/);
+  for (const asked of ['how much is all day in Z119', 'park Z119 يوم كامل'])
+    expect((await say(user, asked)).text).toContain('40.00');
 });
 
 test('a holder hears of their latest permit, and is told not to pay only where it is valid', async () => {

@@ -4,12 +4,12 @@ import type { Context } from '../../platform/context.ts';
 import { takeLock } from '../../platform/database/locks.ts';
 import { applyEdit, type Editor } from '../../platform/edits.ts';
 import { audit } from '../audit/index.ts';
-import { effectsOfFee } from './effects.ts';
+import type { FeeParts } from './parts.ts';
 import { readFees } from './read-fees.ts';
 
 /** The record is the fees that the request names, so a colleague's change to another stands. */
 export function changeFees(
-  { db, clock }: Context,
+  { db, clock, feeEffects }: Context & FeeParts,
   request: Editor & InputOf<'PATCH /v1/staff/fees'>,
 ) {
   const { staffId, body } = request;
@@ -41,7 +41,7 @@ export function changeFees(
         ),
       ),
       effects: await Array.fromAsync(changes, async ({ key, details }) => {
-        const effects = await effectsOfFee(tx, key, now);
+        const effects = (await Array.fromAsync(feeEffects, (count) => count(tx, key, now))).flat();
         return localise((locale) =>
           [`${details[locale]}.`, ...effects.map((one) => one[locale])].join(' '),
         );

@@ -5,6 +5,7 @@ import { homeList } from '../dashboard/index.ts';
 import { advanceDuePermits } from './advance-permits.ts';
 import { permitAnswers } from './answers.ts';
 import { permitCover } from './cover.ts';
+import { effectOnPermits } from './fee-effect.ts';
 import { listPermitPapers } from './paper.ts';
 import { permitProduct } from './permit-product.ts';
 import {
@@ -40,5 +41,6 @@ export const permits = defineFeature({
   },
   // For its renewal.
   keepsCaseFiles: [selectGrantedIds],
+  feeEffects: [effectOnPermits],
   personalData: { permits: { rows: ownRows } },
 });

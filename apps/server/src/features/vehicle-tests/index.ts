@@ -6,6 +6,7 @@ import { locationsChangedJob } from '../locations/index.ts';
 import { advanceBookings } from './advance-bookings.ts';
 import { testAnswers } from './answers.ts';
 import { cancelStrandedBookings } from './cancel-booking.ts';
+import { effectOnBookings } from './fee-effect.ts';
 import { listPasses } from './paper.ts';
 import { selectComingTests } from './read-bookings.ts';
 import { remindOfRegistrations } from './remind-of-registrations.ts';
@@ -25,5 +26,6 @@ export const vehicleTests = defineFeature({
   usesVehicle: [hasComingTest],
   answers: testAnswers,
   blocksDeletion: { test: selectComingTests },
+  feeEffects: [effectOnBookings],
   personalData: { test_bookings: { rows: ownRows } },
 });
