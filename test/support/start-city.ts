@@ -1,12 +1,16 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setFlagsFromString } from 'node:v8';
 import { addMs } from '@city/domain';
 import { LIFTED_LIMITS } from '../../dev/server/environment.ts';
 import { startSystem } from '../../dev/server/start-system.ts';
 import { createMemoryStore } from '../../dev/stand-ins/store.ts';
 import { throwawayDatabase } from './databases.ts';
 import { freePort } from './free-port.ts';
+
+// Node strips types with WebAssembly, and V8 has crashed while freeing that code in a worker thread.
+setFlagsFromString('--no-wasm-code-gc');
 
 /** A Monday, 09:00 in Dubai. Far from the machine's own time, so that any use of that shows. */
 const OPENING_TIME = new Date('2030-01-07T05:00:00Z');
