@@ -14,13 +14,16 @@ const thread = createThreadPool<Job, Uint8Array>(
 
 export async function renderPdf({ summary, side, qrCode }: Paper): Promise<Buffer> {
   const { title, standing } = summary;
-  const sides = localise((locale) => ({
-    ...side(locale),
-    facts: [...side(locale).facts, ...refundFacts(summary, locale)],
-    issuer: paperTexts[locale].issuer,
-    title: title[locale],
-    standing: standing.name[locale],
-  }));
+  const sides = localise((locale) => {
+    const said = side(locale);
+    return {
+      ...said,
+      facts: [...said.facts, ...refundFacts(summary, locale)],
+      issuer: paperTexts[locale].issuer,
+      title: title[locale],
+      standing: standing.name[locale],
+    };
+  });
   return Buffer.from(
     await thread.run({ template: 'document', page: { sides, tone: standing.tone }, qrCode }),
   );

@@ -49,7 +49,7 @@ export function exportCsv({ db, clock, products }: HistoryContext, userId: strin
   );
 
   return csvFile(exportFileName(asked), texts[locale].columns, lines, (line) => {
-    const { title, detail } = summariseItem(products, line, locale);
+    const { title, detail } = summariseItem(products, line.item, locale);
     return [
       dubaiDate(line.datedAt),
       dubaiTime(line.datedAt),
@@ -98,7 +98,7 @@ export async function exportPdf(
     subtitle: scope.filter(Boolean).join(' · '),
     headings: t.statementColumns,
     rows: lines.map((line) => {
-      const { title, detail } = summariseItem(products, line, locale);
+      const { title, detail } = summariseItem(products, line.item, locale);
       const covered =
         line.coveredFrom &&
         line.coveredUntil &&

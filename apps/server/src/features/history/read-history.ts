@@ -29,7 +29,7 @@ export function correctionText(products: Products, line: ListedLine, locale: Loc
 
 function toEntry({ clock, products }: HistoryContext, line: ListedLine): HistoryEntry {
   const { id, purchaseId, kind, amountFils, createdAt, datedAt, receiptRef, plate, refunds } = line;
-  const summary = localise((locale) => summariseItem(products, line, locale));
+  const summary = localise((locale) => summariseItem(products, line.item, locale));
   return {
     id,
     purchaseId,

@@ -2,6 +2,7 @@ import { dubaiDate, PERMIT_TYPES } from '@city/domain';
 import { countRows } from '../../platform/database/count-rows.ts';
 import { counted, effect } from '../../platform/edits.ts';
 import type { FeeEffect } from '../fees/index.ts';
+import { selectGrantedIds } from './read-permits.ts';
 
 const PERMITS = effect(
   '# current permit meets it only on renewal.',
@@ -12,11 +13,8 @@ const PERMITS = effect(
 export const effectOnPermits: FeeEffect = async (db, key, now) => {
   const type = PERMIT_TYPES.find((one) => key.startsWith(`${one}Permit`));
   if (!type) return [];
-  const permits = db
-    .selectFrom('permits')
-    .select('id')
+  const permits = selectGrantedIds(db)
     .where('type', '=', type)
-    .where('status', 'in', ['approved', 'active'])
     .where('valid_to', '>=', dubaiDate(now));
   return [counted(PERMITS, await countRows(db, permits))];
 };

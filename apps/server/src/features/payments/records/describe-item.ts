@@ -20,7 +20,7 @@ export const itemTexts = defineTexts({
 export const describeItem = (products: Products, item: Item, locale: Locale) =>
   productOf(products, item).describe(item, locale);
 
-export function summariseItem(products: Products, { item }: { item: Item }, locale: Locale) {
+export function summariseItem(products: Products, item: Item, locale: Locale) {
   const { title, facts } = describeItem(products, item, locale);
   return { title, detail: facts.map(([, value]) => value).join(' · ') };
 }

@@ -39,15 +39,16 @@ const expected = (fils: number, day: string, cause: Localised) => ({
   },
 });
 
-/** What was paid for the line, less what has gone back or is going to. */
-export async function leftOfLine(db: Database, lineId: string): Promise<number> {
-  const line = await db
+const readRefundable = (db: Database, lineId: string) =>
+  db
     .selectFrom('transaction_lines as line')
-    .select(leftFilsOfLine.as('fils'))
+    .select(['transaction_id', 'user_id', 'kind', leftFilsOfLine.as('leftFils')])
     .where('id', '=', lineId)
     .executeTakeFirstOrThrow();
-  return line.fils;
-}
+
+/** What was paid for the line, less what has gone back or is going to. */
+export const leftOfLine = async (db: Database, lineId: string) =>
+  (await readRefundable(db, lineId)).leftFils;
 
 /** Until it settles, the bank can return a payment only whole. */
 export const awaitsSettlement = ({ refund_reason, paid_at }: Transaction, now: Date) =>
@@ -56,16 +57,11 @@ export const awaitsSettlement = ({ refund_reason, paid_at }: Transaction, now: D
 /** Records a refund that is owed. Resolves to undefined when nothing is left to return. */
 export async function addRefund(tx: Database, order: RefundOrder, now: Date) {
   const { lineId, reason } = order;
-  const leftFils = await leftOfLine(tx, lineId);
+  const { leftFils, kind, ...line } = await readRefundable(tx, lineId);
   const { amountFils = leftFils } = order;
   if (amountFils > leftFils) throw new Refusal('refundTooLarge', { leftFils });
   if (amountFils === 0) return undefined;
 
-  const { kind, ...line } = await tx
-    .selectFrom('transaction_lines')
-    .select(['transaction_id', 'user_id', 'kind'])
-    .where('id', '=', lineId)
-    .executeTakeFirstOrThrow();
   if (amountFils === leftFils) await markGoingBack(tx, line.transaction_id, order);
   const refund = await tx
     .insertInto('refunds')

@@ -68,7 +68,7 @@ const selectOrders = (db: Database) =>
       'line_id',
       'id',
     )
-    .select([...WORKING_COLUMNS, 'dated_at', recordedFilsOfTransaction.as('recordedFils')])
+    .select([...WORKING_COLUMNS, recordedFilsOfTransaction.as('recordedFils')])
     .where('gateway_ref', 'is not', null)
     .where('next_check_at', 'is', null)
     .$narrowType<{ gateway_ref: string }>();

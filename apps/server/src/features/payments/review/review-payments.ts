@@ -87,7 +87,7 @@ async function openLine(
 ) {
   const { id, kind, sold, amount_fils: amountFils } = line;
   const detail = sold
-    ? localise((locale) => summariseItem(products, sold.sale, locale).detail)
+    ? localise((locale) => summariseItem(products, sold.sale.item, locale).detail)
     : null;
   const refunds = await selectRefundsOf(locked.tx, id).execute();
   return { id, kind, amountFils, detail, refunds, ...(await refundOptions(locked, line)) };
