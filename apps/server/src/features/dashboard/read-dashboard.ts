@@ -1,6 +1,7 @@
 import type { Dashboard } from '@city/contract';
 import { keysOf, recordOf } from '@city/domain';
 import { sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../platform/context.ts';
 import { askTogether } from '../../platform/database/ask-together.ts';
 import { compileOnce, type Params } from '../../platform/database/compile-once.ts';
@@ -13,9 +14,11 @@ export function createDashboardReader({ db, clock, home }: Context & DashboardPa
     const asked = sql<{ place: number }>`rows from (
       jsonb_to_recordset(${askedJson}) as ("userId" uuid, now timestamptz)) with ordinality`;
     const owner = { userId: sql<string>`asked.who`, now: sql<Date>`asked.moment` };
+    const fields = names.map((name) => home[name].select(from, owner).as(name));
+    // As one column, which the driver parses faster than a column for each field.
     return from
       .selectFrom(asked.as<'asked'>(sql`asked (who, moment, place)`))
-      .select(names.map((name) => home[name].select(from, owner).as(name)))
+      .select(jsonObjectFrom(from.selectNoFrom(fields)).$notNull().as('fields'))
       .orderBy('place');
   });
   const read = askTogether((asked: { userId: string; now: Date }[]) =>
@@ -24,10 +27,10 @@ export function createDashboardReader({ db, clock, home }: Context & DashboardPa
 
   return async (userId: string): Promise<Dashboard> => {
     const now = clock.now();
-    const row = await read({ userId, now });
+    const { fields } = await read({ userId, now });
     return recordOf(
       names,
-      (name) => home[name].present?.(row[name] as never, now) ?? row[name],
+      (name) => home[name].present?.(fields[name] as never, now) ?? fields[name],
     ) as Dashboard;
   };
 }

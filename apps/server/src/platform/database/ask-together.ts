@@ -1,7 +1,7 @@
 import { setImmediate as endOfTurn } from 'node:timers/promises';
 
 /** Enough to spread a query's fixed cost, and few enough to keep several connections at work. */
-const BATCH_SIZE = 4;
+const BATCH_SIZE = 8;
 
 /**
  * Requests that arrive together are answered by one query, and equal questions share an answer.
