@@ -11,11 +11,13 @@ export const bearer = (token: string) => ({ authorization: `Bearer ${token}` });
 
 /** The headers of one caller from each audience. */
 export async function signInEveryAudience(city: City, user: Resident) {
-  const machineKey = (await runAdmin(city, 'create-machine-key', 'Patrol cars')).split('\n')[1];
+  const newKey = async (...args: string[]) =>
+    bearer((await runAdmin(city, 'create-machine-key', ...args)).split('\n')[1]);
   const callers = {
     public: {},
     user: bearer(await user.accessToken()),
-    machine: bearer(machineKey),
+    machine: await newKey('Patrol cars'),
+    ticketing: await newKey('Meters', '--tickets'),
   };
   for (const role of STAFF_ROLES) callers[role] = (await signInAsStaff(city, role)).headers;
   return callers;

@@ -46,6 +46,7 @@ async function commonValues(city: City) {
     slot: slotAfter(city, 72),
     month: dubaiMonth(city.clock.now()),
     plate: { emirate: 'dubai', code: 'K', number: '77' },
+    'enforcement/tickets/:id from': city.clock.now().toISOString(),
     from: '08:00',
     to: '22:00',
     amountFils: 5000,

@@ -72,10 +72,11 @@ export async function start({ settings, clock, services, roles }: Dependencies) 
     const routes = Object.fromEntries(
       parts.routes.flatMap((routesOf) => Object.entries(routesOf(context))),
     );
-    const { user, machine, staff } = parts.authenticators;
+    const { user, machine, ticketing, staff } = parts.authenticators;
     const authenticators = {
       user: user(context),
       machine: machine(context),
+      ticketing: ticketing(context),
       staff: staff(context),
     };
     const http = await createHttpServer(context, routes, authenticators, metrics, {

@@ -2,7 +2,7 @@ import type { StaffRole } from '@city/domain';
 import type { TSchema } from 'typebox';
 
 /** `staff` is anyone with a role in the console. */
-export type Audience = 'public' | 'user' | 'machine' | 'staff' | StaffRole;
+export type Audience = 'public' | 'user' | 'machine' | 'ticketing' | 'staff' | StaffRole;
 
 export interface Endpoint {
   audience: Audience;

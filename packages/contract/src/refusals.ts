@@ -30,7 +30,10 @@ export type StaffRefusalCode = keyof typeof staffRefusals;
 export const refusals = {
   invalidRequest: refusal<{ detail: string }>(400, 'The request is not valid'),
   signInRequired: refusal(401, 'Sign in to continue'),
-  machineKeyRequired: refusal(401, 'The machine key is missing, unknown or revoked'),
+  machineKeyRequired: refusal(
+    401,
+    'The machine key is missing, unknown, revoked or for another job',
+  ),
   notFound: refusal(404, 'There is no such record'),
   requestTooLarge: refusal(413, 'The request is too large'),
   tooManyAttempts: refusal<{ waitMinutes: number }>(429, 'There were too many wrong attempts'),

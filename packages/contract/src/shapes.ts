@@ -1,4 +1,4 @@
-import { EMIRATES, LOCALES } from '@city/domain';
+import { PLATE_ISSUERS, LOCALES } from '@city/domain';
 import { Type, type Static, type TProperties, type TSchema } from 'typebox';
 
 /** An object that refuses unknown fields, so that a misspelt one is not silently dropped. */
@@ -19,7 +19,12 @@ export const Moment = Type.String({ format: 'date-time' });
 export const Day = Type.String({ format: 'date' });
 export const Locale = Type.Enum(LOCALES);
 export const Localised = Type.Object({ en: Type.String(), ar: Type.String() });
-export const Plate = Exact({ emirate: Type.Enum(EMIRATES), code: Text(20), number: Text(20) });
+export const Plate = Exact({
+  emirate: Type.Enum(PLATE_ISSUERS),
+  code: Text(20),
+  number: Text(20),
+  isMotorcycle: Type.Optional(Type.Boolean()),
+});
 export const ReturnUrl = Text(500);
 
 const named = { id: Type.String(), name: Localised };

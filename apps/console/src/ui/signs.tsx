@@ -1,5 +1,5 @@
-import { useTexts } from '@city/client';
-import { EMIRATE_NAMES, plateText, type Plate } from '@city/domain';
+import { useLocale } from '@city/client';
+import { ISSUER_NAMES, issuerText, plateText, type Plate } from '@city/domain';
 import classes from './signs.module.css';
 
 export function ZoneSign({ code }: { code: string }) {
@@ -7,12 +7,13 @@ export function ZoneSign({ code }: { code: string }) {
 }
 
 export function PlateView({ plate }: { plate: Plate }) {
-  const emirate = EMIRATE_NAMES[plate.emirate];
+  const locale = useLocale();
+  const emirate = ISSUER_NAMES[plate.emirate];
   return (
     <span
       className={classes.plate}
       role="img"
-      aria-label={`${useTexts(emirate)} ${plateText(plate)}`}
+      aria-label={`${issuerText(plate, locale)} ${plateText(plate)}`}
     >
       {plate.code}
       <small>

@@ -1,6 +1,6 @@
 import { useFormat, useLocale, useTexts } from '@city/client';
 import type { PlateCheck } from '@city/contract';
-import { EMIRATE_NAMES, EMIRATES, localise, type Plate } from '@city/domain';
+import { ISSUER_NAMES, PLATE_ISSUERS, localise, type Plate } from '@city/domain';
 import { Button, NativeSelect, SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { ScanLine } from 'lucide-react';
@@ -43,7 +43,7 @@ function PlateCheckPage() {
     setAddress({ zone: zoneId });
     void check({ body: { zoneId, plate } });
   };
-  const emirates = EMIRATES.map((value) => ({ value, label: EMIRATE_NAMES[value][locale] }));
+  const emirates = PLATE_ISSUERS.map((value) => ({ value, label: ISSUER_NAMES[value][locale] }));
 
   return (
     <Page title={t.plateCheck} hint={t.hint}>

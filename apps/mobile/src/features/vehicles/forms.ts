@@ -1,12 +1,12 @@
 import {
-  EMIRATES,
+  hasValidCode,
+  hasValidNumber,
   isNickname,
-  isPlateCode,
-  isPlateNumber,
-  plateCodeKind,
-  type Emirate,
+  PLATE_ISSUERS,
+  plateShape,
+  type Plate,
 } from '@city/domain';
-import { object, string } from 'yup';
+import { boolean, object, string } from 'yup';
 import { textRule } from '../../ui/index.ts';
 import type { texts } from './texts.ts';
 
@@ -16,17 +16,22 @@ export const nicknameForm = (t: Texts) =>
   object({ nickname: textRule(t.nicknameTooLong, isNickname) });
 
 export const plateRules = (t: Texts) => ({
-  emirate: string().oneOf(EMIRATES).defined(),
+  emirate: string().oneOf(PLATE_ISSUERS).defined(),
+  isMotorcycle: boolean(),
   code: string()
     .defined()
-    .test('code', (code, context) => {
-      const { emirate } = context.parent as { emirate: Emirate };
+    .test('code', (_code, { parent, createError }) => {
+      const plate = parent as Plate;
+      return hasValidCode(plate) || createError({ message: t.badCode[plateShape(plate).code] });
+    }),
+  number: string()
+    .defined()
+    .test('number', (_number, { parent, createError }) => {
+      const plate = parent as Plate;
       return (
-        isPlateCode(emirate, code) ||
-        context.createError({ message: t.badCode[plateCodeKind(emirate)] })
+        hasValidNumber(plate) || createError({ message: t.badNumber[plateShape(plate).number] })
       );
     }),
-  number: textRule(t.badNumber, isPlateNumber),
 });
 
 export const vehicleForm = (t: Texts) => nicknameForm(t).shape(plateRules(t));

@@ -2,8 +2,8 @@ import type { Explanations } from '@city/client';
 
 export const refusals = {
   invalidPlate: {
-    en: 'That emirate issues no such plate. Check the code and the number.',
-    ar: 'لا تصدر هذه الإمارة لوحة بهذا الشكل. تحقق من الرمز والرقم.',
+    en: 'No such plate is issued there. Check the code and the number.',
+    ar: 'لا تصدر هذه الجهة لوحة بهذا الشكل. تحقق من الرمز والرقم.',
   },
   nicknameTooLong: {
     en: ({ maxLength }) => `A nickname can have up to ${maxLength} characters.`,

@@ -1,4 +1,4 @@
-import { plateText, type Plate } from '@city/domain';
+import { plateKey, plateText, type Plate } from '@city/domain';
 import { useTexts } from '../../i18n/index.ts';
 import {
   LinkButton,
@@ -27,7 +27,7 @@ export function VehicleOffers({ onAdd }: { onAdd: (plate: Plate) => unknown }) {
       <RowGroup>
         {offers.map(({ plate, make }) => (
           <ListRow
-            key={plate.emirate + plateText(plate)}
+            key={plateKey(plate)}
             leading={<PlateView plate={plate} />}
             detail={make}
             trailing={

@@ -1,4 +1,5 @@
-import { EMIRATE_NAMES, plateText, type Plate } from '@city/domain';
+import { ISSUER_NAMES, issuerText, plateText, type Plate, type PlateIssuer } from '@city/domain';
+import Motorbike from 'lucide-react-native/icons/motorbike';
 import { StyleSheet, View } from 'react-native';
 import { commonTexts, useLocale, useTexts } from '../../i18n/index.ts';
 import { Directed } from '../layout/layout.tsx';
@@ -7,6 +8,16 @@ import { Text } from './text.tsx';
 
 /** A plate cannot wrap, so it grows only as far as a small phone has room. */
 const MAX_SCALE = 1.4;
+
+const ABBREVIATIONS: Partial<Record<PlateIssuer, string>> = {
+  abuDhabi: 'A.D',
+  sharjah: 'SHJ',
+  ummAlQuwain: 'UAQ',
+  rasAlKhaimah: 'RAK',
+  fujairah: 'FUJ',
+  saudiArabia: 'KSA',
+  otherCountry: 'INTL',
+};
 
 function Lettering({ size, children }: { size: number; children: string }) {
   return (
@@ -42,25 +53,24 @@ export function PlateView({ plate, large }: { plate: Plate; large?: boolean }) {
   const t = useTexts(commonTexts);
   const locale = useLocale();
   const colors = useColors();
-  const emirate = EMIRATE_NAMES[plate.emirate];
+  const issuer =
+    (locale === 'en' && ABBREVIATIONS[plate.emirate]) || ISSUER_NAMES[plate.emirate][locale];
   const size = large ? 24 : 17;
   return (
     <Directed
       locale="en"
       accessible
       role="img"
-      aria-label={t.plate(emirate[locale], plateText(plate))}
+      aria-label={t.plate(issuerText(plate, locale), plateText(plate))}
       style={[
         styles.plate,
-        { backgroundColor: colors.plate, borderColor: colors.ink, gap: size / 2 },
+        { backgroundColor: colors.plate, borderColor: colors.ink, gap: size / 3 },
       ]}
     >
       {plate.code !== '' && <Lettering size={size}>{plate.code}</Lettering>}
       <View style={{ alignItems: 'center', flexShrink: 1 }}>
-        <Lettering size={size * 0.48}>{emirate.ar}</Lettering>
-        <Lettering size={size * (emirate.en.length > 9 ? 0.28 : 0.4)}>
-          {emirate.en.toUpperCase()}
-        </Lettering>
+        {plate.isMotorcycle && <Motorbike size={size} color={colors.ink} />}
+        <Lettering size={large ? 14 : 11}>{issuer.toUpperCase()}</Lettering>
       </View>
       <Lettering size={size}>{plate.number}</Lettering>
     </Directed>

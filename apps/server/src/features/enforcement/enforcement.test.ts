@@ -34,6 +34,9 @@ test('a paid plate is covered in its zone alone, to its extended end, and no own
   await driver.buy(extension(params, 30));
   expect(await check({ ...plate, code: ' k', number: `0${plate.number}` }, 'z-٢١٤')).toEqual({
     id: expect.any(String),
+    reference: expect.stringMatching(/^K-\d+$/),
+    isPaymentUnderWay: false,
+    paidElsewhere: null,
     checkedAt: inMinutes(0),
     plate,
     zoneId: 'Z214',
@@ -137,7 +140,9 @@ test('a key works until it is revoked, and a user’s token is no key', async ()
   expect((await check(newPlate(), 'Z214', key)).isCovered).toBe(false);
 
   await runAdmin(city, 'revoke-machine-key', 'Scan van');
-  expect(await runAdmin(city, 'list-machine-keys')).toBe('Patrol cars: made 7 Jan 2030, 09:00');
+  expect(await runAdmin(city, 'list-machine-keys')).toBe(
+    'Patrol cars: made 7 Jan 2030, 09:00, for checks',
+  );
   for (const refused of [key, await (await newDriver(city)).accessToken()])
     await expect(check(newPlate(), 'Z214', refused)).rejects.toMatchObject({ status: 401 });
 });

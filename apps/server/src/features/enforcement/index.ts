@@ -2,15 +2,31 @@ import { sql } from 'kysely';
 import { defineFeature } from '../../define-feature.ts';
 import { wasOwnedBy } from '../vehicles/index.ts';
 import { machineKeyCommands } from './key-commands.ts';
-import { createMachineAuthenticator } from './machine-keys.ts';
+import { authenticateKeysFor } from './machine-keys.ts';
 import { routes } from './routes.ts';
+import { ticketCover } from './tickets.ts';
 
-export type { CoverSource } from './parts.ts';
+export { findPlateCheck, listPlateChecks, readCoversAt } from './evidence.ts';
+export {
+  coverColumns,
+  type CoverQuestion,
+  type CoverRecord,
+  type CoverSource,
+  type EnforcementParts,
+} from './parts.ts';
 
 export const enforcement = defineFeature({
   routes: [routes],
-  urgentRoutes: ['POST /v1/enforcement/checks', 'POST /v1/staff/plate-checks'],
-  authenticators: { machine: createMachineAuthenticator },
+  urgentRoutes: [
+    'POST /v1/enforcement/checks',
+    'POST /v1/staff/plate-checks',
+    'PUT /v1/enforcement/tickets/:id',
+  ],
+  authenticators: {
+    machine: authenticateKeysFor('checks'),
+    ticketing: authenticateKeysFor('tickets'),
+  },
+  covers: [ticketCover],
   commands: machineKeyCommands,
   personalData: {
     // A check is evidence for or against a fine. It is made of any plate, and names no account.
@@ -19,6 +35,11 @@ export const enforcement = defineFeature({
       withheld: ['checker_id'],
       onDeletion: 'kept',
       retention: { from: 'checked_at', days: 'PLATE_CHECK_RETENTION_DAYS' },
+    },
+    parking_tickets: {
+      rows: (userId) => wasOwnedBy(userId, sql`parking_tickets.plate`, sql`starts_at`),
+      onDeletion: 'kept',
+      retention: { from: 'ends_at', days: 'PLATE_CHECK_RETENTION_DAYS' },
     },
   },
 });

@@ -6,8 +6,8 @@ import { selectLiveKeys } from './machine-keys.ts';
 
 const MAX_NAME_LENGTH = 100;
 
-function readName(command: AdminCommand, args: string[]): string {
-  const name = normaliseLine(readArguments(command, args, {}).operand);
+function readName({ operand }: { operand: string }): string {
+  const name = normaliseLine(operand);
   if (name === '' || name.length > MAX_NAME_LENGTH)
     throw new OperatorError(`A key’s name has 1 to ${MAX_NAME_LENGTH} characters.`);
   return name;
@@ -15,12 +15,14 @@ function readName(command: AdminCommand, args: string[]): string {
 
 const create: AdminCommand = {
   name: 'create-machine-key',
-  usage: 'NAME',
+  usage: 'NAME [--tickets]',
   async run({ db, clock }, args) {
-    const [name, key] = [readName(this, args), randomSecret()];
+    const given = readArguments(this, args, { tickets: { type: 'boolean' } });
+    const [name, key] = [readName(given), randomSecret()];
+    const scope = given.values.tickets ? 'tickets' : 'checks';
     await db
       .insertInto('machine_keys')
-      .values({ name, key_hash: hashSecret(key), created_at: clock.now() })
+      .values({ name, scope, key_hash: hashSecret(key), created_at: clock.now() })
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirstOrThrow(
@@ -34,7 +36,7 @@ const revoke: AdminCommand = {
   name: 'revoke-machine-key',
   usage: 'NAME',
   async run({ db, clock }, args) {
-    const name = readName(this, args);
+    const name = readName(readArguments(this, args, {}));
     await db
       .updateTable('machine_keys')
       .set({ revoked_at: clock.now() })
@@ -50,8 +52,13 @@ const list: AdminCommand = {
   name: 'list-machine-keys',
   usage: '',
   async run({ db }) {
-    const keys = await selectLiveKeys(db).select(['name', 'created_at']).orderBy('name').execute();
-    const lines = keys.map((key) => `${key.name}: made ${formats.en.dateTime(key.created_at)}`);
+    const keys = await selectLiveKeys(db)
+      .select(['name', 'scope', 'created_at'])
+      .orderBy('name')
+      .execute();
+    const lines = keys.map(
+      (key) => `${key.name}: made ${formats.en.dateTime(key.created_at)}, for ${key.scope}`,
+    );
     return lines.join('\n') || 'No key is in use.';
   },
 };

@@ -1,6 +1,6 @@
-import type { Cover } from '@city/contract';
 import type { Plate } from '@city/domain';
 import type { Generated, JSONColumnType } from 'kysely';
+import type { Finding } from './cover.ts';
 
 declare module '../../platform/database/connection.ts' {
   interface Tables {
@@ -8,6 +8,7 @@ declare module '../../platform/database/connection.ts' {
       id: Generated<string>;
       name: string;
       key_hash: string;
+      scope: 'checks' | 'tickets';
       created_at: Date;
       revoked_at: Date | null;
     };
@@ -17,7 +18,18 @@ declare module '../../platform/database/connection.ts' {
       plate: Plate;
       zone_id: string;
       checked_at: Date;
-      covers: JSONColumnType<Cover[]>;
+      covers: JSONColumnType<Finding[]>;
+      reference: Generated<string>;
+      is_payment_under_way: Generated<boolean>;
+    };
+    parking_tickets: {
+      operator: string;
+      id: string;
+      plate: Plate;
+      zone_id: string;
+      starts_at: Date;
+      ends_at: Date;
+      received_at: Date;
     };
   }
 }

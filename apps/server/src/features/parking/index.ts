@@ -5,7 +5,7 @@ import { NOBODY, ownRows, rowsThrough } from '../../platform/database/owners.ts'
 import { homeList } from '../dashboard/index.ts';
 import { parkingAnswers } from './answers.ts';
 import { countParked } from './count-parked.ts';
-import { sessionCover } from './cover.ts';
+import { selectPaymentsUnderWay, sessionCover } from './cover.ts';
 import { expireSessions } from './end-sessions.ts';
 import { extensionProduct } from './extension-product.ts';
 import { parkingProduct } from './parking-product.ts';
@@ -30,6 +30,7 @@ export const parking = defineFeature({
   home: { activeSessions: homeList(selectActiveSessions) },
   overview: { parkedNow: { roles: ['inspector', 'finance', 'administrator'], read: countParked } },
   covers: [sessionCover],
+  paymentsUnderWay: [selectPaymentsUnderWay],
   usesVehicle: [isVehicleParking],
   answers: parkingAnswers,
   // Without its session, a parked car would be fined.

@@ -1,8 +1,8 @@
 import { isConcession, PERMIT_TYPES, type Validity } from '@city/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
-import { dubaiDay, isoText, type Operand } from '../../platform/database/expressions.ts';
-import type { CoverSource } from '../enforcement/index.ts';
+import { dubaiDay, type Operand } from '../../platform/database/expressions.ts';
+import { coverColumns, type CoverSource } from '../enforcement/index.ts';
 
 const CITY_WIDE_TYPES = PERMIT_TYPES.filter(isConcession).map((type) => sql.lit(type));
 
@@ -34,14 +34,21 @@ const coveredUntil = sql<Date>`least(cancelled_at, (valid_to + 1)::timestamp at 
 /** False for a permit that was cancelled before its first day. */
 const takesEffect = sql<boolean>`${coveredUntil} > valid_from::timestamp at time zone 'Asia/Dubai'`;
 
+const grantedAt = sql<Date | null>`(
+  select min(at) from case_steps where case_id = permits.id and status in ('approved', 'active'))`;
+
 /** The first day is left out, since the length of a term would give away the type. */
 export const permitCover: CoverSource = (db, { anyVehicleId, zoneId, since, now }) =>
   selectForZone(db, anyVehicleId, zoneId)
-    .select([
-      sql.lit('permit' as const).as('kind'),
-      sql.lit(null).as('from'),
-      isoText(coveredUntil).as('until'),
-    ])
+    .select(({ ref }) =>
+      coverColumns({
+        kind: 'permit',
+        id: ref('permits.id'),
+        recordedAt: grantedAt,
+        until: coveredUntil,
+        allowsAccessibleBay: sql`permits.type = 'determination'`,
+      }),
+    )
     .where('valid_from', '<=', dubaiDay(now))
     .where(takesEffect)
     .where(coveredUntil, '>=', since);

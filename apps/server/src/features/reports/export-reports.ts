@@ -1,7 +1,7 @@
 import {
   dubaiDate,
   dubaiTime,
-  EMIRATE_NAMES,
+  issuerText,
   plateText,
   REPORT_CATEGORY_NAMES,
   REPORT_STATUS_NAMES,
@@ -53,8 +53,7 @@ const COLUMNS: Column[] = [
   {
     en: 'Plate',
     ar: 'اللوحة',
-    of: ({ plate }, locale) =>
-      plate && `${EMIRATE_NAMES[plate.emirate][locale]} ${plateText(plate)}`,
+    of: ({ plate }, locale) => plate && `${issuerText(plate, locale)} ${plateText(plate)}`,
   },
   { en: 'Latitude', ar: 'خط العرض', of: (row) => row.point.latitude },
   { en: 'Longitude', ar: 'خط الطول', of: (row) => row.point.longitude },

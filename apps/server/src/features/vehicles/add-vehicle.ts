@@ -56,10 +56,11 @@ export async function addVehicle(
         plate_emirate: plate.emirate,
         plate_code: plate.code,
         plate_number: plate.number,
+        is_motorcycle: plate.isMotorcycle,
       })
       .onConflict((conflict) =>
         conflict
-          .columns(['user_id', 'plate_emirate', 'plate_code', 'plate_number'])
+          .columns(['user_id', 'plate_emirate', 'plate_code', 'plate_number', 'is_motorcycle'])
           .doUpdateSet(details),
       )
       .returning('id')

@@ -7,7 +7,8 @@ import { refreshRegistrations } from './registrations.ts';
 import { routes } from './routes.ts';
 
 export type { VehicleUsageCheck } from './parts.ts';
-export { plateOfVehicle, readVehicle, selectVehicles } from './read-vehicles.ts';
+export { anyVehicleWith, plateOfVehicle } from './plates.ts';
+export { readVehicle, selectVehicles } from './read-vehicles.ts';
 export { claimExpiringRegistrations, refreshRegistrations, wasOwnedBy } from './registrations.ts';
 
 export const vehicles = defineFeature({

@@ -1,14 +1,9 @@
 import type { Vehicle } from '@city/contract';
-import type { Plate } from '@city/domain';
-import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
 import type { Owner } from '../../platform/database/owners.ts';
 import { found } from '../../platform/refusal.ts';
+import { plateOfVehicle } from './plates.ts';
 import { isRegistrationOfVehicle } from './registrations.ts';
-
-/** For any query that joins `vehicles`. */
-export const plateOfVehicle = sql<Plate>`json_build_object(
-  'emirate', vehicles.plate_emirate, 'code', vehicles.plate_code, 'number', vehicles.plate_number)`;
 
 export function selectVehicles(db: Database, { userId }: Owner) {
   return db

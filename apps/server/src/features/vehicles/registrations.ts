@@ -5,11 +5,11 @@ import { claimBatch } from '../../platform/jobs/sweeps.ts';
 import { unlessOutage } from '../../platform/outside-service.ts';
 import { requireNationalId } from '../profile/index.ts';
 import type { RefreshCopy } from '../registry/index.ts';
+import { bearsPlate } from './plates.ts';
 
 /** For a query on both tables. A vehicle has a registration while the registry lists it as its user's. */
 export const isRegistrationOfVehicle = sql<boolean>`(registrations.user_id = vehicles.user_id
-  and registrations.plate ->> 'number' = plate_number and registrations.plate ->> 'code' = plate_code
-  and registrations.plate ->> 'emirate' = plate_emirate)`;
+  and ${bearsPlate(sql`registrations.plate`)})`;
 
 /** Anyone can add any plate, and cars are sold, so only the registry's word shows whose a car was. */
 export const wasOwnedBy = (userId: string, plate: Expression<Plate>, moment: Expression<Date>) =>

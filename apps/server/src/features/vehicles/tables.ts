@@ -1,4 +1,4 @@
-import type { Emirate, Plate } from '@city/domain';
+import type { PlateIssuer, Plate } from '@city/domain';
 import type { Generated } from 'kysely';
 
 declare module '../../platform/database/connection.ts' {
@@ -6,9 +6,10 @@ declare module '../../platform/database/connection.ts' {
     vehicles: {
       id: Generated<string>;
       user_id: string;
-      plate_emirate: Emirate;
+      plate_emirate: PlateIssuer;
       plate_code: string;
       plate_number: string;
+      is_motorcycle: Generated<boolean>;
       nickname: string | null;
       is_default: boolean;
       made_default_at: Date | null;

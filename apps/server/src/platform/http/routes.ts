@@ -22,12 +22,14 @@ interface Callers extends Record<'staff' | StaffRole, { staffId: string }> {
   public: object;
   user: { userId: string; signInId: string };
   machine: { machineKeyId: string };
+  ticketing: { machineKeyId: string; operator: string };
 }
 
 /** Each turns a credential into a caller, or refuses. */
 export interface Authenticators {
   user: (bearerToken: string) => Promise<Callers['user']>;
   machine: (bearerToken: string) => Promise<Callers['machine']>;
+  ticketing: (bearerToken: string) => Promise<Callers['ticketing']>;
   staff: (request: FastifyRequest, role?: StaffRole) => Promise<Callers['staff']>;
 }
 
@@ -65,7 +67,7 @@ function identify(
   audience: Exclude<Audience, 'public'>,
   authenticators: Authenticators,
 ): Promise<object> {
-  if (audience === 'user' || audience === 'machine')
+  if (audience === 'user' || audience === 'machine' || audience === 'ticketing')
     return authenticators[audience](request.headers.authorization?.replace(/^Bearer /i, '') ?? '');
   return authenticators.staff(request, audience === 'staff' ? undefined : audience);
 }

@@ -86,6 +86,7 @@ export async function createHttpServer(
         securitySchemes: {
           user: { type: 'http', scheme: 'bearer' },
           machine: { type: 'http', scheme: 'bearer' },
+          ticketing: { type: 'http', scheme: 'bearer' },
           ...Object.fromEntries(
             ['staff', ...STAFF_ROLES].map((audience) => [audience, STAFF_COOKIE]),
           ),
