@@ -72,6 +72,7 @@ export async function newResident(city: City, lastName: string) {
     'licence/renewals/:id': renewal.id,
     'vehicle-tests/:id': booking.id,
     'staff/payments/:id': parking.id,
+    'staff/captures/:id': parking.id,
     'staff/refunds/:id': refunds[0].id,
     lineId: parking.id,
     'staff/loads/:id': load.id,

@@ -1,4 +1,5 @@
 import { pairs, sum } from 'd3-array';
+import { takenFils } from '../../dev/stand-ins/acquirer/orders.ts';
 import type { Books } from './books.ts';
 
 /** Looks up the items that share a key. */
@@ -14,7 +15,7 @@ const returnedFils = ({ state, amount, refunds }) =>
         (refunds ?? []).filter((refund) => refund.state === 'SUCCESS'),
         ({ fils }) => fils,
       );
-const isKept = (charge) => returnedFils(charge) < charge.amount.value;
+const isKept = (charge) => returnedFils(charge) < takenFils(charge);
 const amountOf = (row) => row.amount_fils;
 
 /** For each promise, the records that break it. */
@@ -29,7 +30,7 @@ export function findDifferences(books: Books) {
   const withId = indexBy([...transactions, ...sessions], ({ id }) => id);
   const deliveriesFor = indexBy(books.deliveries, (id) => id);
   const timesDelivered = ({ id, product, delivered_id }) =>
-    (product.startsWith('parking') ? withId(delivered_id) : deliveriesFor(id)).length;
+    (/parking/i.test(product) ? withId(delivered_id) : deliveriesFor(id)).length;
   const paymentsFor = indexBy(lines.filter(isPaid), (paid) => paid.delivered_id);
   const sessionsOf = indexBy(sessions, (session) => session.user_id);
   const loadsOn = indexBy(books.writtenLoads, (load) => load.number);
@@ -39,10 +40,13 @@ export function findDifferences(books: Books) {
   };
 
   return {
-    'charged twice': transactions.filter(({ id }) => chargesFor(id).length > 1),
-    'charged an amount that was not asked': books.charges.filter(
-      (charge) => withId(charge.merchantOrderReference)[0]?.amount_fils !== charge.amount.value,
+    'charged twice': transactions.filter(
+      ({ id }) => chargesFor(id).length > 1 || chargesFor(id)[0]?.captures?.length > 1,
     ),
+    'charged an amount that was not asked': books.charges.filter(
+      (charge) => withId(charge.merchantOrderReference)[0]?.amount_fils !== takenFils(charge),
+    ),
+    'holds neither charged nor released': books.openHolds,
     'neither delivered nor refunded': lines.filter((line) => isPaid(line) && !timesDelivered(line)),
     'delivered twice': lines.filter((line) => timesDelivered(line) > 1),
     'delivered unpaid': lines.filter((line) => timesDelivered(line) && !isPaid(line)),
@@ -53,7 +57,14 @@ export function findDifferences(books: Books) {
     'in another state at the bank': transactions.filter((t) => t.status !== statusAtBank(t)),
     'sessions unlike their payments': sessions.filter(({ id, fee_fils, extensions }) => {
       const payments = paymentsFor(id);
-      return payments.length !== 1 + extensions || sum(payments, amountOf) !== fee_fils;
+      const stays = payments.filter(({ product }) => product !== 'parkingCorrection');
+      const corrections = payments
+        .flatMap((line) => notesOn(line.id))
+        .filter(({ reason }) => reason === 'corrected');
+      return (
+        stays.length !== 1 + extensions ||
+        sum(payments, amountOf) - sum(corrections, amountOf) !== fee_fils
+      );
     }),
     'vehicles with two sessions': [...Map.groupBy(sessions, (s) => s.vehicle_id).values()].filter(
       (stays) => pairs(stays).some(([first, next]) => next.starts_at < first.ends_at),

@@ -16,6 +16,7 @@ export async function readBooks({ select, store, standIns }: Cluster, chips) {
     creditNotes: await select('select * from refunds'),
     chips,
     charges: standIns.acquirer.orders.all().filter((order) => order.purchasedAt),
+    openHolds: standIns.acquirer.orders.all().filter(({ state }) => state === 'AUTHORISED'),
     /** A line's id, once for each time that its buyer was given something other than parking. */
     deliveries: [
       ...confirmedIn('toll-top-ups'),

@@ -12,7 +12,8 @@ import { newShopper, persist, unlessRefused } from './shopper.ts';
 
 const ERRANDS_EACH = 14;
 const ERRANDS = {
-  park: 5,
+  park: 4,
+  parkUntilLeaving: 2,
   rechargeCard: 3,
   rechargeToll: 1,
   rechargeBoth: 2,
@@ -56,17 +57,35 @@ export async function runErrands(
     amountFils: dice.pick([2000, 5000]),
   });
 
+  const stay = () => ({
+    product: 'parking',
+    zoneId: 'Z214',
+    vehicleId: dice.pick(vehicles).id,
+    durationMinutes: dice.pick([30, 60, 90]),
+  });
+
   const errands = {
+    async parkUntilLeaving() {
+      const id = await buy({ ...stay(), product: 'meteredParking' });
+      const stop = () =>
+        call('POST /v1/parking/sessions/:id/stop', {
+          params: { id },
+          body: { tappedAt: cluster.clock.now().toISOString() },
+        });
+      if (id && dice.chance(0.8)) await Promise.all([stop(), dice.chance(0.3) && stop()]);
+    },
     async park() {
-      const order = {
-        product: 'parking',
-        zoneId: 'Z214',
-        vehicleId: dice.pick(vehicles).id,
-        durationMinutes: dice.pick([30, 60, 90]),
-      };
+      const order = stay();
       const onSecondPhone = dice.chance(0.2) && unlessRefused(buy(order));
       const [id] = await Promise.all([unlessRefused(buy(order)), onSecondPhone]);
       if (id && dice.chance(0.5)) await buy(extension({ id }, 30));
+      else if (id && dice.chance(0.3))
+        await buy({ product: 'parkingCorrection', sessionId: id, zoneId: 'Z112' });
+      else if (id && dice.chance(0.3))
+        await call('POST /v1/parking/sessions/:id/correct', {
+          params: { id },
+          body: { zoneId: 'Z123' },
+        });
       if (id && dice.chance(0.8))
         await call('POST /v1/parking/sessions/:id/end', { params: { id } });
     },

@@ -19,7 +19,7 @@ const FEWEST_FAULTS = 3;
 const MOST_SETTLING_ROUNDS = 120;
 
 const UNSETTLED = `
-  select from transactions where next_check_at is not null
+  select from transactions where next_check_at is not null or status = 'authorised'
   union all select from outbox`;
 
 /** Buys through a storm of faults, lets the system settle, and gives both sides' books. */

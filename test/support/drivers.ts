@@ -3,11 +3,14 @@ import type { City } from './start-city.ts';
 import { signIn } from './users.ts';
 
 /** Someone new, with a vehicle, ready to park in Z214: AED 4 an hour and 240 minutes at most. */
-export async function newDriver(...args: Parameters<typeof signIn>) {
-  const user = await signIn(...args);
-  const vehicle = await user.call('POST /v1/vehicles', {
-    body: { plate: { emirate: 'dubai', code: 'D', number: '12345' } },
-  });
+export async function newDriver(
+  city: City,
+  who = {},
+  locale = undefined,
+  plate = { emirate: 'dubai', code: 'D', number: '12345' },
+) {
+  const user = await signIn(city, who, locale);
+  const vehicle = await user.call('POST /v1/vehicles', { body: { plate } });
 
   const parking = (durationMinutes: number, zoneId = 'Z214') => ({
     product: 'parking' as const,

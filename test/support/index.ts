@@ -8,3 +8,4 @@ export { raceAtUserLock } from './race.ts';
 export { cityForFile } from './city-for-file.ts';
 export { authorize, RETURN_URL, signIn } from './users.ts';
 export { zoneFeature, zoneFile } from './zone-files.ts';
+export * from './patrol.ts';

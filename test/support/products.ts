@@ -11,6 +11,11 @@ const anotherVehicle = async ({ call }: Buyer) =>
     body: { plate: { emirate: 'dubai', code: 'L', number: String(Number(newNumber(5))) } },
   });
 
+async function endSessions(buyer: Buyer) {
+  for (const { id } of await buyer.sessions())
+    await buyer.call('POST /v1/parking/sessions/:id/end', { params: { id } });
+}
+
 /**
  * For each product: makes it possible to buy one, and gives the link of its filled-in form. Where the
  * same can be bought twice the link is the same again, and where nothing more can be it is undefined.
@@ -20,9 +25,16 @@ export const OFFERS: Record<
   (city: City, buyer: Buyer) => Promise<string | undefined>
 > = {
   async parking(_city, buyer) {
-    for (const { id } of await buyer.sessions())
-      await buyer.call('POST /v1/parking/sessions/:id/end', { params: { id } });
+    await endSessions(buyer);
     return '/parking/start?zone=Z214&minutes=60';
+  },
+  async meteredParking(_city, buyer) {
+    await endSessions(buyer);
+    return '/parking/start?zone=Z214&limit=120';
+  },
+  async parkingCorrection(_city, buyer) {
+    await endSessions(buyer);
+    return `/parking/sessions/${(await buyer.park(60)).id}/correct?zone=Z112`;
   },
   async parkingExtension(_city, buyer) {
     const [running = await buyer.park(30)] = (await buyer.call('GET /v1/dashboard')).activeSessions;

@@ -2,12 +2,19 @@ import { formats } from '@city/domain';
 import { html } from 'ghtml';
 import { accepting, choices, table } from '../page.ts';
 import type { StandIn, StandInContext } from '../stand-in.ts';
-import { SAVED_CARD_ANSWERS, type SavedCardAnswer } from './cards.ts';
+import { SAVED_CARD_ANSWERS } from './cards.ts';
 import { API_KEY, registerMerchantAccess } from './merchant-access.ts';
 import { registerOrderApi } from './order-api.ts';
-import { createOrders, OUTLET, TEST_AMOUNTS, type Orders } from './orders.ts';
+import {
+  CAPTURE_ANSWERS,
+  createOrders,
+  OUTLET,
+  TEST_AMOUNTS,
+  type Answer,
+  type Orders,
+} from './orders.ts';
 import { registerPayPage } from './pay-page.ts';
-import { createRefunds, REFUND_ANSWERS, type RefundAnswer, type Refunds } from './refunds.ts';
+import { createRefunds, REFUND_ANSWERS, type Refunds } from './refunds.ts';
 
 const WEBHOOK_CHOICES = { sent: 'Send webhooks', dropped: 'Drop webhooks' };
 const ORDERS_SHOWN = 15;
@@ -42,6 +49,8 @@ function panel(orders: Orders, refunds: Refunds): string {
     ),
     '<p>The next refund of a settled payment:</p>',
     choices('/control/acquirer/refund', 'answer', REFUND_ANSWERS, refunds.nextAnswer),
+    '<p>Captures of held amounts:</p>',
+    choices('/control/acquirer/capture', 'answer', CAPTURE_ANSWERS, orders.captures.nextAnswer),
     table(['Transaction', 'Amount', 'State'], rows),
   ].join('');
 }
@@ -64,7 +73,7 @@ export function createAcquirer(
       const requireToken = registerMerchantAccess(http, context.clock);
       http.register(
         async (scope) =>
-          registerOrderApi(scope.addHook('onRequest', requireToken), orders, refunds),
+          registerOrderApi(scope.addHook('onRequest', requireToken), orders, refunds, context),
         {
           prefix: `/transactions/outlets/${OUTLET}/orders`,
         },
@@ -76,22 +85,22 @@ export function createAcquirer(
     },
 
     controls(http) {
-      http.post<{ Body: { answer: SavedCardAnswer } }>(
-        '/saved-card',
-        accepting('answer', SAVED_CARD_ANSWERS),
-        ({ body }, reply) => {
-          orders.savedCards.nextAnswer = body.answer;
-          return reply.redirect('/', 303);
-        },
-      );
-      http.post<{ Body: { answer: RefundAnswer } }>(
-        '/refund',
-        accepting('answer', REFUND_ANSWERS),
-        ({ body }, reply) => {
-          refunds.nextAnswer = body.answer;
-          return reply.redirect('/', 303);
-        },
-      );
+      const offer = <Answer extends string>(
+        path: string,
+        answers: Record<Answer, string>,
+        setting: { nextAnswer: Answer },
+      ) =>
+        http.post<{ Body: { answer: string } }>(
+          path,
+          accepting('answer', answers),
+          ({ body }, reply) => {
+            setting.nextAnswer = body.answer as Answer;
+            return reply.redirect('/', 303);
+          },
+        );
+      offer('/saved-card', SAVED_CARD_ANSWERS, orders.savedCards);
+      offer('/refund', REFUND_ANSWERS, refunds);
+      offer('/capture', CAPTURE_ANSWERS, orders.captures);
       http.post<{ Body: { webhooks: string } }>(
         '/webhooks',
         accepting('webhooks', WEBHOOK_CHOICES),

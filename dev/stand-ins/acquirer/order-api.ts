@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { Type, type Static } from 'typebox';
+import type { StandInContext } from '../stand-in.ts';
 import { TEST_CARDS } from './cards.ts';
 import { refuse } from './merchant-access.ts';
-import type { Order, Orders } from './orders.ts';
+import { takenFils, type Order, type Orders } from './orders.ts';
 import type { Refunds } from './refunds.ts';
 
 const WebAddress = Type.String({ pattern: '^https?://' });
 
 const NewOrder = Type.Object({
-  action: Type.Literal('PURCHASE'),
+  action: Type.Enum(['PURCHASE', 'AUTH']),
   amount: Type.Object({ currencyCode: Type.String(), value: Type.Integer({ minimum: 1 }) }),
   emailAddress: Type.Optional(Type.String({ format: 'email' })),
   billingAddress: Type.Object({ firstName: Type.String(), lastName: Type.String() }),
@@ -24,30 +25,39 @@ const NewOrder = Type.Object({
 const cardWith = (token: string | undefined) =>
   Object.values(TEST_CARDS).find(({ cardToken }) => cardToken === token);
 
-export function registerOrderApi(http: FastifyInstance, orders: Orders, refunds: Refunds): void {
+export function registerOrderApi(
+  http: FastifyInstance,
+  orders: Orders,
+  refunds: Refunds,
+  { clock }: StandInContext,
+): void {
+  const isReversible = (order: Order) =>
+    order.state === 'AUTHORISED' || (order.state === 'PURCHASED' && !orders.isSettled(order));
+  const isCapturable = ({ state }: Order) =>
+    state === 'AUTHORISED' || state === 'PARTIALLY_CAPTURED';
+
   function present(order: Order, { protocol, host }: FastifyRequest) {
     const { reference, amount, state } = order;
     const paymentUrl = `${protocol}://${host}${http.prefix}/${reference}/payments/1`;
     const link = (name: string, path: string) => ({ [name]: { href: paymentUrl + path } });
+    const entries = (list: { state: string; fils: number }[] | undefined) =>
+      list?.map((entry) => ({ state: entry.state, amount: { ...amount, value: entry.fils } }));
     const payment = {
       state,
       amount,
-      savedCard: order.purchasedAt && order.card,
+      savedCard: order.purchasedAt || state === 'AUTHORISED' ? order.card : undefined,
       _links: {
         ...link('self', ''),
         ...(state === 'STARTED' && link('payment:saved-card', '/saved-card')),
-        ...(state === 'PURCHASED' && !orders.isSettled(order) && link('cnp:cancel', '/cancel')),
+        ...(isReversible(order) && link('cnp:cancel', '/cancel')),
+        ...(isCapturable(order) && link('cnp:capture', '/captures')),
         ...(refunds.isLinked && refunds.allows(order, 1) && link('cnp:refund', '/refund')),
       },
-      _embedded: order.refunds && {
-        'cnp:refund': order.refunds.map((refund) => ({
-          state: refund.state,
-          amount: { ...amount, value: refund.fils },
-        })),
-      },
+      _embedded: { 'cnp:refund': entries(order.refunds), 'cnp:capture': entries(order.captures) },
     };
     return {
       reference,
+      action: order.action,
       amount,
       merchantOrderReference: order.merchantOrderReference,
       _links: { payment: { href: `${protocol}://${host}/acquirer/pay/${reference}` } },
@@ -70,11 +80,12 @@ export function registerOrderApi(http: FastifyInstance, orders: Orders, refunds:
     { schema: { body: NewOrder }, attachValidation: true },
     async (request, reply) => {
       if (request.validationError) return refuse(reply, 422, 'invalidRequest');
-      const { amount, language, merchantOrderReference, merchantAttributes } = request.body;
+      const { action, amount, language, merchantOrderReference, merchantAttributes } = request.body;
       const { redirectUrl, cancelUrl } = merchantAttributes;
       const order = await orders.save({
         reference: randomUUID(),
         state: 'STARTED',
+        action,
         amount,
         language,
         merchantOrderReference,
@@ -116,13 +127,34 @@ export function registerOrderApi(http: FastifyInstance, orders: Orders, refunds:
     '/:reference/cancel',
     transition('CANCELLED', 'notCancellable', (order) => order.state === 'STARTED'),
   );
-  http.put(
-    '/:reference/payments/1/cancel',
-    transition(
-      'REVERSED',
-      'notReversible',
-      (order) => order.state === 'PURCHASED' && !orders.isSettled(order),
-    ),
+  http.put('/:reference/payments/1/cancel', transition('REVERSED', 'notReversible', isReversible));
+
+  http.post<{ Params: { reference: string }; Body: Pick<Static<typeof NewOrder>, 'amount'> }>(
+    '/:reference/payments/1/captures',
+    { schema: { body: Type.Pick(NewOrder, ['amount']) } },
+    async (request, reply) => {
+      const order = orders.get(request.params.reference);
+      if (!order || !isCapturable(order)) return refuse(reply, 409, 'invalidPaymentState');
+      const fils = request.body.amount.value;
+      const leftFils = order.amount.value - takenFils(order) - fils;
+      if (leftFils < 0) return refuse(reply, 422, 'invalidAmount');
+      const answer = orders.captures.nextAnswer;
+      if (answer !== 'fail') orders.captures.nextAnswer = 'approve';
+      if (answer === 'lostRequest') return refuse(reply, 504, 'gatewayTimeout');
+      const captured = await orders.save({
+        ...order,
+        captures: [
+          ...(order.captures ?? []),
+          { state: answer === 'fail' ? 'FAILED' : 'SUCCESS', fils },
+        ],
+        ...(answer !== 'fail' && {
+          state: leftFils > 0 ? 'PARTIALLY_CAPTURED' : 'CAPTURED',
+          purchasedAt: clock.now().toISOString(),
+        }),
+      });
+      if (answer === 'lostReply') return refuse(reply, 504, 'gatewayTimeout');
+      return reply.code(201).send(present(captured, request)._embedded.payment[0]);
+    },
   );
   http.post<{ Params: { reference: string }; Body: Pick<Static<typeof NewOrder>, 'amount'> }>(
     '/:reference/payments/1/refund',

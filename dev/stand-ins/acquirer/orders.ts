@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addMs, dubaiDate, hasPassed, SECOND_MS, type Locale } from '@city/domain';
+import { addMs, dubaiDate, hasPassed, SECOND_MS, sum, type Locale } from '@city/domain';
 import { request } from 'undici';
 import type { StandInContext } from '../stand-in.ts';
 import type { Card, SavedCardAnswer } from './cards.ts';
@@ -16,9 +16,18 @@ export const TEST_AMOUNTS: Record<number, Answer> = {
   9103: 'late',
 };
 
+export const CAPTURE_ANSWERS = {
+  approve: 'Approve',
+  lostReply: 'Approve the next, but lose the reply',
+  lostRequest: 'Lose the next request',
+  fail: 'Fail every one',
+};
+export type CaptureAnswer = keyof typeof CAPTURE_ANSWERS;
+
 export interface Order {
   reference: string;
   merchantOrderReference: string;
+  action: 'PURCHASE' | 'AUTH';
   amount: { currencyCode: string; value: number };
   language: Locale;
   redirectUrl: string;
@@ -27,6 +36,9 @@ export interface Order {
     | 'STARTED'
     | 'PENDING'
     | 'AWAIT_3DS'
+    | 'AUTHORISED'
+    | 'PARTIALLY_CAPTURED'
+    | 'CAPTURED'
     | 'PURCHASED'
     | 'FAILED'
     | 'CANCELLED'
@@ -34,6 +46,7 @@ export interface Order {
     | 'PARTIALLY_REFUNDED'
     | 'REFUNDED';
   refunds?: { state: 'SUCCESS' | 'REQUESTED' | 'FAILED'; fils: number }[];
+  captures?: { state: 'SUCCESS' | 'FAILED'; fils: number }[];
   card?: Card;
   answerDueAt?: string;
   purchasedAt?: string;
@@ -42,8 +55,17 @@ export interface Order {
 /** The page does not resume a challenge that a direct charge has met. */
 export const awaitsPayer = ({ state }: Order) => state === 'STARTED';
 
+/** What the card was charged, before any refund. */
+export const takenFils = ({ action, amount, captures = [] }: Order) =>
+  action === 'AUTH'
+    ? sum(captures.filter(({ state }) => state === 'SUCCESS').map(({ fils }) => fils))
+    : amount.value;
+
 const EVENTS: Partial<Record<Order['state'], string>> = {
   PURCHASED: 'PURCHASED',
+  AUTHORISED: 'AUTHORISED',
+  PARTIALLY_CAPTURED: 'PARTIALLY_CAPTURED',
+  CAPTURED: 'CAPTURED',
   FAILED: 'PURCHASE_DECLINED',
   CANCELLED: 'ORDER_CLOSED',
   REVERSED: 'PURCHASE_REVERSED',
@@ -80,11 +102,14 @@ export function createOrders({ clock, store, apiUrl }: StandInContext) {
   }
 
   const purchase = (order: Order) =>
-    save({ ...order, state: 'PURCHASED', purchasedAt: clock.now().toISOString() });
+    order.action === 'AUTH'
+      ? save({ ...order, state: 'AUTHORISED' })
+      : save({ ...order, state: 'PURCHASED', purchasedAt: clock.now().toISOString() });
 
   return {
     webhooks,
     savedCards,
+    captures: { nextAnswer: 'approve' as CaptureAnswer },
     save,
     get: (reference: string) => book.get(reference),
     all: () => book.values(),

@@ -1,5 +1,5 @@
 import { sum } from '@city/domain';
-import type { Order, Orders } from './orders.ts';
+import { takenFils, type Order, type Orders } from './orders.ts';
 
 export const REFUND_ANSWERS = {
   approve: 'Approve',
@@ -18,7 +18,7 @@ const totalOf = (entries: Entries, ...states: Entries[number]['state'][]) =>
 export function createRefunds(orders: Orders) {
   function saveEntries(order: Order, refunds: Entries) {
     const returnedFils = totalOf(refunds, 'SUCCESS');
-    const state = returnedFils === order.amount.value ? 'REFUNDED' : 'PARTIALLY_REFUNDED';
+    const state = returnedFils === takenFils(order) ? 'REFUNDED' : 'PARTIALLY_REFUNDED';
     return orders.save({ ...order, refunds, ...(returnedFils > 0 && { state }) });
   }
 
@@ -28,10 +28,10 @@ export function createRefunds(orders: Orders) {
     isLinked: true,
 
     allows: (order: Order, fils: number) =>
-      ['PURCHASED', 'PARTIALLY_REFUNDED'].includes(order.state) &&
+      ['PURCHASED', 'CAPTURED', 'PARTIALLY_CAPTURED', 'PARTIALLY_REFUNDED'].includes(order.state) &&
       orders.isSettled(order) &&
       fils > 0 &&
-      fils + totalOf(order.refunds ?? [], 'SUCCESS', 'REQUESTED') <= order.amount.value,
+      fils + totalOf(order.refunds ?? [], 'SUCCESS', 'REQUESTED') <= takenFils(order),
 
     add: (order: Order, fils: number, state: Entries[number]['state'] = 'SUCCESS') =>
       saveEntries(order, [...(order.refunds ?? []), { state, fils }]),

@@ -34,6 +34,8 @@ export * from './places/zones.ts';
 export * from './services/accounts/rules.ts';
 export * from './services/licence/rules.ts';
 export * from './services/locations/rules.ts';
+export * from './services/parking/correction.ts';
+export * from './services/parking/meter.ts';
 export * from './services/parking/reminder.ts';
 export * from './services/parking/rules.ts';
 export * from './services/permits/rules.ts';

@@ -6,11 +6,15 @@ const POLLING: [RegExp, number][] = [
   [/^GET \/health/, 0.2],
   [/^GET \/v1\/(dashboard|accounts|loads\/|purchases\/)/, 2],
   [/^POST \/v1\/purchases\/outcome|^GET \/v1\/licence\/renewals\//, 3],
+  [/^POST \/v1\/parking\/sessions\/.*\/stop|^GET \/v1\/.*deliveredId/, 3],
   [/^POST \/v1\/auth\/sign-out/, 5],
   [/^GET \/v1\/privacy\/deletion/, 10],
   [/^PUT \/v1\/(reports|files)\/|^GET \/v1\/staff\/(queues|reports\/map)/, 15],
   [/^GET \/v1\/forecasts/, 30],
-  [/^POST \/v1\/quotes|^GET \/v1\/staff\/(overview|payments|refunds|loads|test-centres)/, 60],
+  [
+    /^POST \/v1\/quotes|^GET \/v1\/staff\/(overview|payments|refunds|captures|loads|test-centres)/,
+    60,
+  ],
 ];
 
 /** One action can outdate a read several times, as a payment begins, is confirmed and is delivered. */

@@ -8,9 +8,17 @@ import { noteAction } from './waiting-caller.ts';
 /** An outside service did not answer, or not as agreed. What was asked may still have happened. */
 export class Outage extends Error {
   readonly service: string;
-  constructor(service: string, reason: string, options?: ErrorOptions) {
+  /** It gave no answer of its own, so nothing in the request can be to blame. */
+  readonly isUnreachable: boolean;
+
+  constructor(
+    service: string,
+    reason: string,
+    options?: ErrorOptions & { isUnreachable?: boolean },
+  ) {
     super(`${service} ${reason}`, options);
     this.service = service;
+    this.isUnreachable = options?.isUnreachable ?? false;
   }
 }
 
@@ -59,7 +67,10 @@ export function outsideService(service: string, deadlineMs: number) {
       const bytes = Buffer.from(await reply.body.arrayBuffer());
       outsideCalls.emit('ended', service, status < 500);
       const expectSuccess = () => {
-        if (status >= 300) throw new Outage(service, `answered ${status}`);
+        if (status >= 300)
+          throw new Outage(service, `answered ${status}`, {
+            isUnreachable: [502, 503, 504].includes(status),
+          });
       };
       const read = <Schema extends TSchema>(schema: Schema): Static<Schema> => {
         expectSuccess();
@@ -70,7 +81,7 @@ export function outsideService(service: string, deadlineMs: number) {
       return { status, bytes, expectSuccess, read };
     } catch (cause) {
       outsideCalls.emit('ended', service, false);
-      throw new Outage(service, 'did not answer', { cause });
+      throw new Outage(service, 'did not answer', { cause, isUnreachable: true });
     }
   };
 }

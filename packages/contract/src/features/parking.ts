@@ -23,6 +23,18 @@ const ExtensionOrder = Exact({
   durationMinutes: Duration,
 });
 
+/** "Until I leave". The duration is its limit. */
+const MeteredOrder = Exact({ ...ParkingOrder.properties, product: Type.Literal('meteredParking') });
+
+const wanted = { vehicleId: Type.Optional(Id), zoneId: Type.Optional(TypedZoneCode) };
+
+/** Pays the difference of a correction that costs more. */
+const CorrectionOrder = Exact({
+  product: Type.Literal('parkingCorrection'),
+  sessionId: Id,
+  ...wanted,
+});
+
 const stay = { zone: ZoneSummary, vehicleId: Id, plate: Plate, durationMinutes: Type.Integer() };
 const pricedStay = {
   ...stay,
@@ -43,6 +55,47 @@ const ExtensionItem = Type.Object({
   ...pricedStay,
 });
 
+/** The whole charge for one half hour, for two, and so on up to the limit. */
+const feesFils = Type.Array(Fils);
+const Meter = Type.Object({ heldFils: Fils, feesFils });
+
+const MeteredItem = Type.Object({
+  product: Type.Literal('meteredParking'),
+  ...pricedStay,
+  feesFils,
+});
+
+const CorrectionItem = Type.Object({
+  product: Type.Literal('parkingCorrection'),
+  ...stay,
+  points: pricedStay.points,
+  tariffVersionId: pricedStay.tariffVersionId,
+  formerVehicleId: Id,
+});
+
+/** What a correction would do. A duration of 0 ends the session. */
+const CorrectionPlan = Type.Object({
+  ...stay,
+  /** Of the whole stay, for the new vehicle in the new zone. */
+  priceFils: Fils,
+  /** To pay, or below zero to be returned. */
+  differenceFils: Type.Integer(),
+  /** What stays charged although the new price is lower, and why. */
+  kept: Nullable(Type.Object({ amountFils: Fils, reason: Type.Enum(['checked', 'dailyLimit']) })),
+  meter: Nullable(Meter),
+});
+export type CorrectionPlan = Static<typeof CorrectionPlan>;
+
+/** Free time, given because the bank could not be reached. */
+const OutageCover = Type.Object({
+  id: Id,
+  zone: ZoneSummary,
+  vehicleId: Id,
+  plate: Plate,
+  endsAt: Moment,
+});
+export type OutageCover = Static<typeof OutageCover>;
+
 export const ParkingSession = Type.Object({
   id: Id,
   status: Type.Enum(SESSION_STATUSES),
@@ -54,6 +107,8 @@ export const ParkingSession = Type.Object({
   correctedAt: Nullable(Moment),
   feeFils: Fils,
   pointsEarned: Type.Integer(),
+  /** For "Until I leave", whose fee is 0 while it runs. */
+  meter: Nullable(Meter),
 });
 export type ParkingSession = Static<typeof ParkingSession>;
 
@@ -85,11 +140,23 @@ const endpoints = defineEndpoints({
     params: ById,
     response: ParkingSession,
   },
+  'GET /v1/parking/sessions/:id/correction': {
+    audience: 'user',
+    summary: 'Say what correcting a session would cost or return, changing nothing',
+    params: ById,
+    query: Type.Object(wanted),
+    response: CorrectionPlan,
+  },
   'POST /v1/parking/sessions/:id/correct': {
     audience: 'user',
-    summary: 'Change a session’s vehicle or zone: once, in its first 5 minutes, at no cost',
+    summary:
+      'Change a session’s vehicle or zone where that costs no more: once, in its first 5 minutes',
     params: ById,
-    body: Exact({ vehicleId: Type.Optional(Id), zoneId: Type.Optional(TypedZoneCode) }),
+    body: Exact({
+      ...wanted,
+      /** As it was shown. The correction is refused if less would be returned. */
+      refundFils: Type.Optional(Fils),
+    }),
     response: ParkingSession,
   },
   'POST /v1/parking/sessions/:id/extend': {
@@ -105,6 +172,13 @@ const endpoints = defineEndpoints({
     params: ById,
     response: ParkingSession,
   },
+  'POST /v1/parking/sessions/:id/stop': {
+    audience: 'user',
+    summary: 'End an “Until I leave” session as of a tap, which can lie up to 15 minutes back',
+    params: ById,
+    body: Exact({ tappedAt: Moment }),
+    response: ParkingSession,
+  },
 });
 
 export const parking = {
@@ -112,6 +186,8 @@ export const parking = {
   products: [
     { order: ParkingOrder, item: ParkingItem },
     { order: ExtensionOrder, item: ExtensionItem },
+    { order: MeteredOrder, item: MeteredItem },
+    { order: CorrectionOrder, item: CorrectionItem },
   ],
   overview: {
     parkedNow: Type.Object({
@@ -126,8 +202,13 @@ export const parking = {
       ),
     }),
   },
-  home: { activeSessions: Type.Array(ParkingSession) },
+  home: { activeSessions: Type.Array(ParkingSession), outageCovers: Type.Array(OutageCover) },
   refusals: {
+    meteredLimitTooLong: refusal<{ maxMinutes: number }>(
+      422,
+      '“Until I leave” is switched off, or not offered for so long',
+    ),
+    sessionMetered: refusal(409, 'A session that runs until the driver leaves cannot be extended'),
     stayTooLong: refusal<{ maxMinutes: number; availableMinutes: number }>(
       422,
       'The stay would pass the zone’s maximum',
@@ -135,10 +216,10 @@ export const parking = {
     vehicleAlreadyParked: refusal<{ sessionId: string }>(409, 'The vehicle has an active session'),
     sessionNotActive: refusal(409, 'The session is over'),
     correctionClosed: refusal(409, 'The session can no longer be corrected'),
-    correctionTooLong: refusal<{ maxMinutes: number }>(422, 'The stay does not fit in that zone'),
+
     correctionPriceDiffers: refusal<{ amountFils: number }>(
       422,
-      'The stay would have another price',
+      'The stay costs more there, or less would be returned than was shown',
     ),
   },
 };

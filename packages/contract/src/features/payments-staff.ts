@@ -85,6 +85,26 @@ export const paymentStaffEndpoints = defineEndpoints({
       ),
     }),
   },
+  'GET /v1/staff/captures/failed': {
+    audience: 'finance',
+    summary: 'List the held amounts that are due, and that the bank has not let us charge',
+    response: Type.Array(
+      Type.Object({
+        id,
+        gatewayRef: Type.String(),
+        amountFils,
+        heldFils: amountFils,
+        orderedAt: Moment,
+        tries: Type.Integer(),
+      }),
+    ),
+  },
+  'POST /v1/staff/captures/:id/resolve': {
+    audience: 'finance',
+    summary: 'Try such a charge again, or write it off and release the hold',
+    params: ById,
+    body: Exact({ action: Type.Enum(['retry', 'writeOff']), reason: Text(MAX_NOTE_LENGTH) }),
+  },
   'GET /v1/staff/refunds/in-doubt': {
     audience: 'administrator',
     summary:

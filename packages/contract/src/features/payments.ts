@@ -83,6 +83,8 @@ export const Purchase = Type.Object({
   receiptRef: Nullable(Type.String()),
   failureReason: Nullable(Type.Enum(FAILURE_REASONS)),
   refundedAt: Nullable(Moment),
+  /** The bank could not be reached, so the buyer has what they asked for free until then. */
+  excusedUntil: Nullable(Moment),
   /** It bought nothing, and the buyer has since tried for the same thing again. */
   isSuperseded: Type.Boolean(),
 });

@@ -11,6 +11,8 @@ export const AUDIT_ACTION_NAMES = {
   documentOpened: { en: 'Opened a document', ar: 'فتح مستند' },
   caseTaken: { en: 'Took a case', ar: 'استلام معاملة' },
   booksExported: { en: 'Exported invoices or credit notes', ar: 'تصدير فواتير أو إشعارات دائنة' },
+  captureRetried: { en: 'Tried again to charge a held amount', ar: 'إعادة محاولة خصم مبلغ محجوز' },
+  captureWrittenOff: { en: 'Wrote off a held amount', ar: 'شطب مبلغ محجوز' },
   refundResent: { en: 'Sent a refund again', ar: 'إعادة إرسال مبلغ مسترد' },
   paymentOpened: { en: 'Looked up a payment', ar: 'الاستعلام عن دفعة' },
   paymentRefunded: { en: 'Refunded a payment', ar: 'رد دفعة' },

@@ -33,7 +33,7 @@ export function feeLimits(key: FeeKey) {
 }
 
 export function formatFee(key: FeeKey, value: number, locale: Locale): string {
-  const { code, money, months } = formats[locale];
+  const { code, duration, money, months } = formats[locale];
   const percent = (rate: number) => code(`${rate}%`);
-  return { fils: money, months, percent }[FEE_SETTINGS[key].unit](value);
+  return { fils: money, minutes: duration, months, percent }[FEE_SETTINGS[key].unit](value);
 }

@@ -11,6 +11,8 @@ export const PURCHASE_STANDINGS: Record<PurchaseStage, Standing> = {
   failed: { tone: 'bad', name: { en: 'Failed, not charged', ar: 'فشلت، لم يُخصم المبلغ' } },
   refunding: { tone: 'warning', name: { en: 'Being refunded', ar: 'قيد الاسترداد' } },
   refunded: { tone: 'bad', name: { en: 'Refunded', ar: 'أُعيد المبلغ' } },
+  authorised: { tone: 'warning', name: { en: 'Held, not charged yet', ar: 'محجوز، لم يُخصم بعد' } },
+  released: { tone: 'good', name: { en: 'Nothing charged', ar: 'لم يُخصم أي مبلغ' } },
 };
 
 /** What was paid for a line and is not going back. */

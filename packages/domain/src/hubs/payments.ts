@@ -12,7 +12,15 @@ export const TRANSACTION_KIND_NAMES = recordOf(
   (kind): Localised => DECLARED.transactionKinds[kind].name,
 );
 
-export const TRANSACTION_STATUSES = ['pending', 'paid', 'failed', 'refunded'] as const;
+/** An `authorised` amount is held on the card. It ends as `paid`, or `released` with nothing charged. */
+export const TRANSACTION_STATUSES = [
+  'pending',
+  'paid',
+  'failed',
+  'refunded',
+  'authorised',
+  'released',
+] as const;
 export type TransactionStatus = (typeof TRANSACTION_STATUSES)[number];
 
 export const FAILURE_REASONS = ['declined', 'cancelled', 'bankUnavailable'] as const;
@@ -24,6 +32,7 @@ export const REFUND_REASON_NAMES = {
   wrongAmount: { en: 'Wrong amount taken', ar: 'خُصم مبلغ غير صحيح' },
   granted: { en: 'Purchase cancelled', ar: 'أُلغي الشراء' },
   reduced: { en: 'Price reduced', ar: 'خُفّض السعر' },
+  corrected: { en: 'Zone or vehicle corrected', ar: 'صُحّحت المنطقة أو المركبة' },
 } satisfies Record<string, Localised>;
 export const REFUND_REASONS = keysOf(REFUND_REASON_NAMES);
 export type RefundReason = (typeof REFUND_REASONS)[number];
@@ -43,8 +52,14 @@ export const PURCHASE_STAGES = [
   'failed',
   'refunding',
   'refunded',
+  'authorised',
+  'released',
 ] as const;
 export type PurchaseStage = (typeof PURCHASE_STAGES)[number];
+
+/** Whether the buyer has what they asked for. */
+export const isFulfilled = (stage: PurchaseStage | undefined) =>
+  stage === 'delivered' || stage === 'authorised' || stage === 'released';
 
 /** The status says where the money is. The stage adds what that means for the buyer. */
 export function purchaseStage(

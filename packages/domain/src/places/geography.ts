@@ -1,3 +1,6 @@
+import type { Place } from '@city/contract';
+import type { Localised } from '../basics/language.ts';
+
 export interface Point {
   latitude: number;
   longitude: number;
@@ -106,6 +109,17 @@ const HEADINGS = [
 const RADIANS_PER_HEADING = (2 * Math.PI) / HEADINGS.length;
 
 export type Heading = (typeof HEADINGS)[number];
+
+export const HEADING_NAMES: Record<Heading, Localised> = {
+  north: { en: 'north', ar: 'شمال' },
+  northEast: { en: 'north-east', ar: 'شمال شرق' },
+  east: { en: 'east', ar: 'شرق' },
+  southEast: { en: 'south-east', ar: 'جنوب شرق' },
+  south: { en: 'south', ar: 'جنوب' },
+  southWest: { en: 'south-west', ar: 'جنوب غرب' },
+  west: { en: 'west', ar: 'غرب' },
+  northWest: { en: 'north-west', ar: 'شمال غرب' },
+};
 
 export function headingTo(from: Point, to: Point): Heading {
   const east = (to.longitude - from.longitude) * shrinkAt(from.latitude);

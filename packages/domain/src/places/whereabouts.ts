@@ -1,3 +1,4 @@
+import type { Zone } from '@city/contract';
 import {
   boundsAround,
   boundsOf,
@@ -12,7 +13,7 @@ import {
 /** Kerbs lie on a zone's edge, and towers throw a fix further off than it admits. */
 const KERB_METRES = 25;
 /** A rougher fix cannot tell neighbouring zones apart. */
-const PRECISE_METRES = 100;
+export const PRECISE_METRES = 100;
 
 export interface Fix {
   point: Point;

@@ -12,6 +12,7 @@ export interface Entrance {
 
 export const FEE_LIMITS = {
   fils: { min: 0, max: 10_000_000 },
+  minutes: { min: 0, max: 1440 },
   months: { min: 1, max: 120 },
   percent: { min: 0, max: 100 },
 };
@@ -42,6 +43,8 @@ interface Declaration {
   fees?: Record<string, FeeSetting>;
   /** What the assistant can offer, with the check of each thing that it may fill in. */
   actions?: Record<string, Record<string, Check>>;
+  /** A notification whose link matches gets the button. */
+  notificationButtons?: Record<string, { link: RegExp; name: Localised }>;
   auditActions?: Record<string, Localised>;
   caseKinds?: readonly string[];
   documentKinds?: readonly string[];

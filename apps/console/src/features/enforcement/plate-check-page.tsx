@@ -1,23 +1,22 @@
 import { useFormat, useLocale, useTexts } from '@city/client';
-import type { PlateCheck } from '@city/contract';
-import { ISSUER_NAMES, PLATE_ISSUERS, localise, type Plate } from '@city/domain';
-import { Button, NativeSelect, SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
+import {
+  ISSUER_NAMES,
+  localise,
+  MOTORCYCLE,
+  normaliseCode,
+  PLATE_ISSUERS,
+  plateShape,
+  type Plate,
+} from '@city/domain';
+import { Button, Checkbox, Group, NativeSelect, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { ScanLine } from 'lucide-react';
 import { FailureNotice } from '../../api/index.ts';
-import {
-  Fact,
-  Facts,
-  Notice,
-  Page,
-  Panel,
-  PlateView,
-  useAddressState,
-  ZoneSign,
-  type Section,
-} from '../../ui/index.ts';
+import { Notice, Page, Panel, type Section } from '../../ui/index.ts';
 import { useCheckPlateMutation } from './queries.ts';
 import { texts } from './texts.ts';
+import { usePatrolZone } from './use-patrol-zone.ts';
+import { Verdict } from './verdict.tsx';
 
 export const plateCheckSection: Section = {
   path: '/plate-check',
@@ -30,90 +29,89 @@ export const plateCheckSection: Section = {
 
 const CODE_FIELD = { dir: 'ltr', maxLength: 20, autoComplete: 'off' };
 
+const NEXT_VEHICLE: Required<Plate> & { isInAccessibleBay: boolean } = {
+  emirate: 'dubai',
+  code: '',
+  number: '',
+  isMotorcycle: false,
+  isInAccessibleBay: false,
+};
+
 function PlateCheckPage() {
   const t = useTexts(texts);
   const locale = useLocale();
+  const { code } = useFormat();
   const [check, { data, error, isLoading }] = useCheckPlateMutation();
-  // An inspector walks a zone, and a phone may reload the page on the way.
-  const [{ zone = '' }, setAddress] = useAddressState<'zone'>();
-  const form = useForm<Plate & { zoneId: string }>({
-    initialValues: { zoneId: zone, emirate: 'dubai', code: '', number: '' },
-  });
-  const submit = ({ zoneId, ...plate }: typeof form.values) => {
-    setAddress({ zone: zoneId });
-    void check({ body: { zoneId, plate } });
+  const { zoneId, hereId, setZoneId, keep } = usePatrolZone();
+  const form = useForm({ initialValues: NEXT_VEHICLE });
+  const shape = plateShape(form.values);
+
+  const submit = async ({ isInAccessibleBay, ...typed }: typeof form.values) => {
+    keep();
+    const plate = shape.code === 'none' ? { ...typed, code: '' } : typed;
+    if ((await check({ body: { zoneId, plate, isInAccessibleBay } })).error) return;
+    form.reset();
+    form.getInputNode('code')?.focus({ preventScroll: true });
   };
-  const emirates = PLATE_ISSUERS.map((value) => ({ value, label: ISSUER_NAMES[value][locale] }));
+  const issuers = PLATE_ISSUERS.map((value) => ({ value, label: ISSUER_NAMES[value][locale] }));
 
   return (
     <Page title={t.plateCheck} hint={t.hint}>
       <Stack maw={820}>
         <Panel>
           <form onSubmit={form.onSubmit(submit)}>
-            <SimpleGrid cols={{ base: 2, xs: 5 }} style={{ alignItems: 'end' }}>
-              <TextInput
-                {...CODE_FIELD}
-                required
-                withAsterisk={false}
-                autoFocus
-                label={t.zone}
-                {...form.getInputProps('zoneId')}
-              />
-              <NativeSelect label={t.emirate} data={emirates} {...form.getInputProps('emirate')} />
-              <TextInput {...CODE_FIELD} label={t.code} {...form.getInputProps('code')} />
-              <TextInput
-                {...CODE_FIELD}
-                required
-                withAsterisk={false}
-                inputMode="numeric"
-                label={t.number}
-                {...form.getInputProps('number')}
-              />
-              <Button type="submit" loading={isLoading}>
-                {t.check}
-              </Button>
-            </SimpleGrid>
+            <Stack>
+              <SimpleGrid cols={{ base: 2, xs: 4 }} style={{ alignItems: 'end' }}>
+                <TextInput
+                  {...CODE_FIELD}
+                  required
+                  withAsterisk={false}
+                  autoFocus={!zoneId}
+                  label={t.zone}
+                  value={zoneId}
+                  onChange={({ target }) => setZoneId(target.value)}
+                />
+                <NativeSelect label={t.emirate} data={issuers} {...form.getInputProps('emirate')} />
+                <TextInput
+                  {...CODE_FIELD}
+                  label={t.code}
+                  readOnly={shape.code === 'none'}
+                  {...form.getInputProps('code')}
+                  {...(shape.code === 'none' && { value: '' })}
+                />
+                <TextInput
+                  {...CODE_FIELD}
+                  required
+                  withAsterisk={false}
+                  inputMode={shape.number === 'any' ? 'text' : 'numeric'}
+                  label={t.number}
+                  {...form.getInputProps('number')}
+                />
+              </SimpleGrid>
+              <Group>
+                <Checkbox
+                  size="md"
+                  label={MOTORCYCLE[locale]}
+                  {...form.getInputProps('isMotorcycle', { type: 'checkbox' })}
+                />
+                <Checkbox
+                  size="md"
+                  label={t.inAccessibleBay}
+                  {...form.getInputProps('isInAccessibleBay', { type: 'checkbox' })}
+                />
+                <Button type="submit" loading={isLoading} ms="auto" w={{ base: '100%', xs: 160 }}>
+                  {t.check}
+                </Button>
+              </Group>
+              {hereId && hereId !== normaliseCode(zoneId) && (
+                <Notice tone="warning">{t.standingIn(code(hereId))}</Notice>
+              )}
+            </Stack>
           </form>
         </Panel>
         <FailureNotice error={error} />
         {data && <Verdict check={data} />}
       </Stack>
     </Page>
-  );
-}
-
-function Verdict({
-  check: { plate, zoneId, cover, recentlyEnded, checkedAt },
-}: {
-  check: PlateCheck;
-}) {
-  const t = useTexts(texts);
-  const { moment, time, dateTime } = useFormat();
-  return (
-    <Panel>
-      <Stack>
-        <Notice tone={cover ? 'good' : 'bad'}>
-          <Text fz="h1" fw={600}>
-            {cover ? t.covered : t.notCovered}
-          </Text>
-        </Notice>
-        <Facts>
-          <Fact label={t.vehicle}>
-            <PlateView plate={plate} />
-          </Fact>
-          <Fact label={t.zone}>
-            <ZoneSign code={zoneId} />
-          </Fact>
-          {cover && <Fact label={t.coveredBy}>{t.kinds[cover.kind]}</Fact>}
-          {cover?.until && <Fact label={t.until}>{moment(cover.until, checkedAt)}</Fact>}
-          {recentlyEnded?.until && (
-            <Fact label={t.justEnded}>
-              {t.kinds[recentlyEnded.kind]} · {time(recentlyEnded.until)}
-            </Fact>
-          )}
-          <Fact label={t.checkedAt}>{dateTime(checkedAt)}</Fact>
-        </Facts>
-      </Stack>
-    </Panel>
   );
 }

@@ -2,7 +2,7 @@ import type { Explanations } from '@city/client';
 
 export const refusals = {
   invalidPlate: {
-    en: 'That emirate issues no such plate.',
-    ar: 'لا تصدر هذه الإمارة لوحة بهذا الشكل.',
+    en: 'No such plate is issued there.',
+    ar: 'لا تصدر هذه الجهة لوحة بهذا الشكل.',
   },
 } satisfies Partial<Explanations>;

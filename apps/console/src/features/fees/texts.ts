@@ -5,12 +5,12 @@ export const texts = defineTexts({
     fees: 'Fees and terms',
     hint: 'A change applies to what is ordered from now on. Fees include any VAT.',
     unsaved: (saved: string) => `Not saved. It is still ${saved}.`,
-    units: { fils: 'AED', months: 'months', percent: '%' },
+    units: { fils: 'AED', minutes: 'minutes', months: 'months', percent: '%' },
   },
   ar: {
     fees: 'الرسوم والمدد',
     hint: 'يسري التغيير على ما يُطلب من الآن فصاعدًا، والرسوم شاملة للضريبة.',
     unsaved: (saved) => `لم يُحفظ التغيير. القيمة الحالية ${saved}.`,
-    units: { fils: 'د.إ', months: 'بالأشهر', percent: '%' },
+    units: { fils: 'د.إ', minutes: 'دقيقة', months: 'بالأشهر', percent: '%' },
   },
 });

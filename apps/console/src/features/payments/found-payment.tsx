@@ -15,6 +15,8 @@ const TONES: Record<PurchaseStage, Tone> = {
   failed: 'bad',
   refunding: 'warning',
   refunded: 'muted',
+  authorised: 'primary',
+  released: 'muted',
 };
 
 export function FoundPayment({ reference }: { reference: string }) {

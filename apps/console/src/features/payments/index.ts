@@ -1,4 +1,5 @@
 import { defineFeature } from '../../define-feature.ts';
+import { capturesSection } from './captures-page.tsx';
 import { paymentsSection } from './payments-page.tsx';
 import { refundsInDoubt } from './refunds-in-doubt.tsx';
 import { refusals } from './refusals.ts';
@@ -7,7 +8,7 @@ export { PaymentLink } from './payment-link.tsx';
 export { ReasonDialog } from './reason-dialog.tsx';
 
 export const payments = defineFeature({
-  sections: [paymentsSection],
+  sections: [paymentsSection, capturesSection],
   paymentPanels: [refundsInDoubt],
   refusals,
 });

@@ -10,6 +10,8 @@ export const {
   useRefundMutation,
   useRefundsInDoubtQuery,
   useResendRefundMutation,
+  useFailedCapturesQuery,
+  useResolveCaptureMutation,
 } = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
     paymentSearch: build.query({ ...route('GET /v1/staff/payments'), providesTags: tags }),
@@ -19,6 +21,11 @@ export const {
       providesTags: tags,
     }),
     refundsInDoubt: build.query({ ...route('GET /v1/staff/refunds/in-doubt'), providesTags: tags }),
+    failedCaptures: build.query({ ...route('GET /v1/staff/captures/failed'), providesTags: tags }),
+    resolveCapture: build.mutation({
+      ...route('POST /v1/staff/captures/:id/resolve'),
+      invalidatesTags: tags,
+    }),
     resendRefund: build.mutation({
       ...route('POST /v1/staff/refunds/:id/resend'),
       invalidatesTags: tags,

@@ -19,6 +19,8 @@ export const texts = defineTexts({
       failed: 'Failed',
       refunding: 'Being refunded',
       refunded: 'Refunded',
+      authorised: 'Held on the card',
+      released: 'Hold released',
     },
     receipt: 'Receipt',
     bankReference: 'Bank’s reference',
@@ -88,6 +90,8 @@ export const texts = defineTexts({
     stages: {
       waiting: 'بانتظار المتعامل',
       cancelling: 'بانتظار البنك',
+      authorised: 'محجوز على البطاقة',
+      released: 'أُلغي الحجز',
       delivered: 'مدفوعة',
       failed: 'لم تنجح',
       refunding: 'قيد الاسترداد',

@@ -8,3 +8,4 @@ export const zones = defineFeature({
   sections: [zonesSection, tariffsSection, calendarSection],
   refusals,
 });
+export { useZonesQuery } from './queries.ts';

@@ -1,1 +1,1 @@
-export { StartParkingScreen as default } from '../../features/parking/start-parking-screen.tsx';
+export { StartParkingScreen as default } from '../../features/parking/buying/start-parking-screen.tsx';

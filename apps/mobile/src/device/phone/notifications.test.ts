@@ -3,7 +3,7 @@ import { notifications } from './notifications.ts';
 
 jest.mock('expo-notifications', () => {
   const calls =
-    'setNotificationHandler setNotificationChannelAsync getPermissionsAsync requestPermissionsAsync getExactAlarmPermissionsAsync requestExactAlarmPermissionsAsync getExpoPushTokenAsync scheduleNotificationAsync cancelAllScheduledNotificationsAsync getLastNotificationResponse clearLastNotificationResponse addNotificationResponseReceivedListener';
+    'setNotificationHandler setNotificationCategoryAsync setNotificationChannelAsync getPermissionsAsync requestPermissionsAsync getExactAlarmPermissionsAsync requestExactAlarmPermissionsAsync getExpoPushTokenAsync scheduleNotificationAsync cancelAllScheduledNotificationsAsync getLastNotificationResponse clearLastNotificationResponse addNotificationResponseReceivedListener';
   return {
     AndroidImportance: { HIGH: 6 },
     SchedulableTriggerInputTypes: { DATE: 'date' },
@@ -68,4 +68,19 @@ test('the tap that started the app is told once', () => {
   notifications.onOpen(listener);
   expect(listener.mock.calls).toEqual([['/profile']]);
   expect(library.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+test('a reminder that can be extended is raised under a category with that button', async () => {
+  const reminder = {
+    id: 'a',
+    title: 'Ends',
+    body: '',
+    link: '/parking/sessions/a/extend',
+    inMs: 5,
+  };
+  await notifications.schedule([reminder]);
+  const [{ content }] = library.scheduleNotificationAsync.mock.lastCall;
+  expect(library.setNotificationCategoryAsync).toHaveBeenCalledWith(content.categoryIdentifier, [
+    expect.objectContaining({ buttonTitle: 'Extend', options: { opensAppToForeground: true } }),
+  ]);
 });

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@city/domain';
+import { buttonFor, NOTIFICATION_BUTTONS, SECOND_MS } from '@city/domain';
 import * as Expo from 'expo-notifications';
 import type { LocalNotification, Notifications } from '../notifications.ts';
 import { preferredLocale } from '../preferred-locale.ts';
@@ -25,6 +25,20 @@ const createChannel = () =>
     importance: Expo.AndroidImportance.HIGH,
   });
 
+/** A button opens the app, and so reaches `onOpen` as a tap does. */
+const createButtons = () =>
+  Promise.all(
+    Object.entries(NOTIFICATION_BUTTONS).map(([identifier, { name }]) =>
+      Expo.setNotificationCategoryAsync(identifier, [
+        {
+          identifier,
+          buttonTitle: name[preferredLocale()],
+          options: { opensAppToForeground: true },
+        },
+      ]),
+    ),
+  );
+
 const permission: Notifications['permission'] = async () => {
   const { granted, canAskAgain } = await Expo.getPermissionsAsync();
   if (!granted) return canAskAgain ? 'undetermined' : 'denied';
@@ -33,11 +47,11 @@ const permission: Notifications['permission'] = async () => {
 };
 
 async function replaceScheduled(wanted: LocalNotification[]): Promise<void> {
-  await Expo.cancelAllScheduledNotificationsAsync();
+  await Promise.all([Expo.cancelAllScheduledNotificationsAsync(), createButtons()]);
   for (const { id, title, body, link, inMs } of wanted) {
     await Expo.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, data: { link } },
+      content: { title, body, sound: true, data: { link }, categoryIdentifier: buttonFor(link) },
       trigger: {
         type: Expo.SchedulableTriggerInputTypes.DATE,
         date: Date.now() + inMs,
@@ -60,7 +74,7 @@ export const notifications: Notifications = {
   },
 
   async pushToken() {
-    await createChannel();
+    await Promise.all([createChannel(), createButtons()]);
     // Without a connection, iOS neither gives a token nor fails.
     const deadline = new Promise<undefined>((resolve) =>
       setTimeout(() => resolve(undefined), TOKEN_DEADLINE_MS),

@@ -1,7 +1,8 @@
-import { linkTo } from '@city/domain';
+import { linkTo, SECOND_MS } from '@city/domain';
 import { router } from 'expo-router';
 import ListIcon from 'lucide-react-native/icons/list';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useRetryWhile } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { IconTile, ListRow, RowGroup } from '../../ui/index.ts';
 import { useReceiptsQuery } from './queries.ts';
@@ -25,12 +26,26 @@ export function HistoryRow() {
   );
 }
 
+const RECEIPT_POLL_MS = 3 * SECOND_MS;
+
+interface Props {
+  deliveredId: string;
+  /** What was held for it is now due, so its receipt is about to come. */
+  awaitsCharge?: boolean;
+}
+
 /** The receipts for something that was bought: a session has one more for each extension. */
-export function ReceiptRows({ deliveredId }: { deliveredId: string }) {
+export function ReceiptRows({ deliveredId, awaitsCharge = false }: Props) {
   const t = useTexts(texts);
   const locale = useLocale();
   const { code } = useFormat();
-  const { currentData: receipts = [] } = useReceiptsQuery({ query: { deliveredId } });
+  const { currentData: payments = [], refetch } = useReceiptsQuery({ query: { deliveredId } });
+  useRetryWhile(
+    awaitsCharge && payments.some(({ stage }) => stage === 'authorised'),
+    RECEIPT_POLL_MS,
+    refetch,
+  );
+  const receipts = payments.filter(({ receiptRef }) => receiptRef);
   if (receipts.length === 0) return null;
   return (
     <RowGroup>

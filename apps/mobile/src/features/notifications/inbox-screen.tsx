@@ -1,11 +1,11 @@
 import type { Notification } from '@city/contract';
-import { linkTo } from '@city/domain';
+import { buttonFor, linkTo, NOTIFICATION_BUTTONS } from '@city/domain';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Settings from 'lucide-react-native/icons/settings';
 import { useEffect } from 'react';
 import { Loaded, serverNow } from '../../api/index.ts';
-import { useFormat, useTexts } from '../../i18n/index.ts';
+import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import {
   Badge,
   EmptyState,
@@ -62,6 +62,9 @@ function InboxRow({ text, link, createdAt, isRead }: Notification) {
   const t = useTexts(texts);
   const { title, body } = useTexts(text);
   const format = useFormat();
+  const locale = useLocale();
+  const button = buttonFor(link);
+  // One control, since the button leads where the row does.
   return (
     <Touchable onPress={() => router.navigate(link)} style={{ paddingVertical: 14, gap: 2 }}>
       <Row spread wrap style={{ rowGap: 2 }}>
@@ -69,7 +72,14 @@ function InboxRow({ text, link, createdAt, isRead }: Notification) {
         {!isRead && <Badge tone="primary" label={t.isNew} />}
       </Row>
       <Text>{body}</Text>
-      <Text variant="caption">{format.moment(createdAt, serverNow())}</Text>
+      <Row spread wrap>
+        <Text variant="caption">{format.moment(createdAt, serverNow())}</Text>
+        {button && !isRead && (
+          <Text variant="strong" color="primary">
+            {NOTIFICATION_BUTTONS[button].name[locale]}
+          </Text>
+        )}
+      </Row>
     </Touchable>
   );
 }

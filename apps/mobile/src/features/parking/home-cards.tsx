@@ -2,6 +2,7 @@ import type { Dashboard } from '@city/contract';
 import { isConcession, isSamePlate } from '@city/domain';
 import type { HomeCards } from '../dashboard/index.ts';
 import { NoVehicles } from '../vehicles/index.ts';
+import { OutageCard } from './outage-card.tsx';
 import { ParkPrompt } from './park-prompt.tsx';
 import { SessionCard } from './session-card.tsx';
 
@@ -15,17 +16,27 @@ const neverPays = ({ vehicles, permits }: Dashboard) =>
   );
 
 export const parkingCards: HomeCards = (home, persona) => {
-  const { activeSessions, openPurchases, vehicles } = home;
+  const { activeSessions, openPurchases, outageCovers, vehicles } = home;
   const isPaying = openPurchases.some(
-    ({ stage, item }) => stage === 'waiting' && item.product === 'parking',
+    ({ stage, item }) =>
+      stage === 'waiting' && ['parking', 'meteredParking'].includes(item.product),
   );
   const prompt =
     vehicles.length > 0
       ? !neverPays(home) && <ParkPrompt vehicles={vehicles} />
       : persona !== 'rider' && <NoVehicles />;
-  const sessions = activeSessions.map((session) => (
-    <SessionCard key={session.id} session={session} />
-  ));
+  const sessions = [
+    ...activeSessions.map((session) => <SessionCard key={session.id} session={session} />),
+    ...outageCovers.map((cover) => (
+      <OutageCard
+        key={cover.id}
+        cover={cover}
+        session={activeSessions.find(
+          ({ vehicleId, zone }) => vehicleId === cover.vehicleId && zone.id === cover.zone.id,
+        )}
+      />
+    )),
+  ];
 
   return [
     { key: 'sessions', place: 'running', content: sessions },

@@ -4,8 +4,9 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Timer from 'lucide-react-native/icons/timer';
 import { defineFeature, running } from '../../define-feature.ts';
 import { parkingCards } from './home-cards.tsx';
+import { useSendStops } from './metered/stops.ts';
 import { offers } from './offers.ts';
-import { extensionView, parkingView } from './product-views.ts';
+import { correctionView, extensionView, meteredView, parkingView } from './product-views.ts';
 import { sessionPages } from './queries.ts';
 import { refusals } from './refusals.ts';
 import { useLocalReminders } from './use-local-reminders.ts';
@@ -13,7 +14,12 @@ import { useLocalReminders } from './use-local-reminders.ts';
 const session = { status: SESSION_STATUSES };
 
 export const parking = defineFeature({
-  products: { parking: parkingView, parkingExtension: extensionView },
+  products: {
+    parking: parkingView,
+    parkingExtension: extensionView,
+    meteredParking: meteredView,
+    parkingCorrection: correctionView,
+  },
   homeCards: [parkingCards],
   readAhead: [(read) => read.list(sessionPages)],
   knownValues: [
@@ -37,5 +43,5 @@ export const parking = defineFeature({
       ar: { title: 'وقوفك الحالي', detail: 'أنهِه أو انتظر انتهاء مدته.' },
     },
   },
-  background: running(useLocalReminders),
+  background: running(useLocalReminders, useSendStops),
 });

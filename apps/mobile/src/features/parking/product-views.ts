@@ -22,3 +22,21 @@ export const extensionView: ProductView<'parkingExtension'> = {
     linkTo('/parking/sessions/:id/extend', { id: sessionId, minutes: durationMinutes }),
   destination: sessionLink,
 };
+
+export const meteredView: ProductView<'meteredParking'> = {
+  ...parkingView,
+  isChargedLater: true,
+  Summary: StaySummary,
+  form: ({ zoneId, vehicleId, durationMinutes }) =>
+    linkTo('/parking/start', { zone: zoneId, vehicle: vehicleId, limit: durationMinutes }),
+};
+
+export const correctionView: ProductView<'parkingCorrection'> = {
+  name: { en: 'Parking correction', ar: 'تصحيح الوقوف' },
+  Summary: StaySummary,
+  waitingTitle: { en: 'Not moved yet', ar: 'لم يتم النقل بعد' },
+  failureTitle: PARKING_FAILURE_TITLES.parkingCorrection,
+  form: ({ sessionId, zoneId, vehicleId }) =>
+    linkTo('/parking/sessions/:id/correct', { id: sessionId, zone: zoneId, vehicle: vehicleId }),
+  destination: sessionLink,
+};

@@ -10,6 +10,7 @@ export const {
   useParkingSessionQuery,
   useParkingSessionsInfiniteQuery,
   useParkingHabitsQuery,
+  useCorrectionPlanQuery,
   useCorrectSessionMutation,
   useExtendSessionMutation,
   useEndSessionMutation,
@@ -32,9 +33,14 @@ export const {
       ...route('GET /v1/parking/habits'),
       providesTags: [...tags, 'vehicles'],
     }),
+    correctionPlan: build.query({
+      ...route('GET /v1/parking/sessions/:id/correction'),
+      keepUnusedDataFor: 0,
+      providesTags: tags,
+    }),
     correctSession: build.mutation({
       ...route('POST /v1/parking/sessions/:id/correct'),
-      invalidatesTags: ['parking', 'home'],
+      invalidatesTags: tags,
     }),
     extendSession: build.mutation({
       ...route('POST /v1/parking/sessions/:id/extend'),

@@ -13,7 +13,7 @@ import { cardTexts } from '../payments/card-texts.ts';
 import { texts as payments } from '../payments/texts.ts';
 import { texts as vehicles } from '../vehicles/texts.ts';
 import { texts as zones } from '../zones/texts.ts';
-import { correctionTexts } from './correction-texts.ts';
+import { correctionTexts } from './correction/texts.ts';
 import { offerTexts } from './offer-texts.ts';
 import { texts } from './texts.ts';
 

@@ -30,16 +30,22 @@ export const refusals = {
     en: 'A session can be corrected once, in its first 5 minutes. End this one and start again.',
     ar: 'يمكن تصحيح الجلسة مرة واحدة خلال أول 5 دقائق. أنهِ هذه الجلسة وابدأ من جديد.',
   },
-  correctionTooLong: {
-    en: ({ maxMinutes }, { duration }) =>
-      `That zone allows only ${duration(maxMinutes)}. End this session and start a new one there.`,
-    ar: ({ maxMinutes }, { duration }) =>
-      `الحد الأقصى في تلك المنطقة ${duration(maxMinutes)}. أنهِ هذه الجلسة وابدأ جلسة جديدة هناك.`,
-  },
   correctionPriceDiffers: {
-    en: ({ amountFils }, { money }) =>
-      `For that vehicle and zone this stay costs ${money(amountFils)}. End this session and start a new one.`,
-    ar: ({ amountFils }, { money }) =>
-      `سعر هذه المدة لتلك المركبة والمنطقة مختلف (${money(amountFils)}). أنهِ هذه الجلسة وابدأ جلسة جديدة.`,
+    en: 'The figures have just changed, so nothing was moved. Check them and try again.',
+    ar: 'تغيّرت المبالغ للتو، فلم يتم النقل. راجعها وحاول مرة أخرى.',
+  },
+  meteredLimitTooLong: {
+    en: ({ maxMinutes }, { duration }) =>
+      maxMinutes > 0
+        ? `“Until I leave” can run for up to ${duration(maxMinutes)}.`
+        : '“Until I leave” is not offered just now. Choose a fixed time.',
+    ar: ({ maxMinutes }, { duration }) =>
+      maxMinutes > 0
+        ? `أقصى مدة لخيار «حتى أغادر» هي ${duration(maxMinutes)}.`
+        : 'خيار «حتى أغادر» غير متاح حاليًا. اختر مدة محددة.',
+  },
+  sessionMetered: {
+    en: 'This session runs until you stop it. To stay past its limit, stop it and start again.',
+    ar: 'تستمر هذه الجلسة حتى توقفها. للبقاء بعد حدّها الأقصى، أوقفها وابدأ جلسة جديدة.',
   },
 } satisfies Partial<Explanations>;

@@ -6,6 +6,8 @@ import { ConfirmRequestSheet } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Button, Notice } from '../../ui/index.ts';
 import { extendLink, parkAgainLink } from './links.ts';
+import { StopButton } from './metered/running-meter.tsx';
+import { isMetered } from './metered/use-meter-reading.ts';
 import { useEndSessionMutation } from './queries.ts';
 import { texts } from './texts.ts';
 import { useSequel } from './use-sequel.ts';
@@ -26,6 +28,8 @@ export function SessionActions({ session }: { session: ParkingSession }) {
       />
     );
   }
+  if (isMetered(session)) return <StopButton session={session} />;
+
   return (
     <>
       {sequel.step !== 'extend' && (

@@ -3,19 +3,12 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useTexts } from '../../i18n/index.ts';
-import {
-  Button,
-  Card,
-  Column,
-  IconTile,
-  ListRow,
-  Row,
-  RowGroup,
-  Text,
-  Touchable,
-} from '../../ui/index.ts';
+import { Button, IconTile, ListRow, RowGroup, Text } from '../../ui/index.ts';
 import { Countdown, CountdownBar } from './countdown.tsx';
+import { HeroCard } from './hero-card.tsx';
 import { extendLink, sessionLink } from './links.ts';
+import { MeterCard } from './metered/meter-card.tsx';
+import { isMetered } from './metered/use-meter-reading.ts';
 import { StaySummary } from './stay-summary.tsx';
 import { texts } from './texts.ts';
 import { useSequel } from './use-sequel.ts';
@@ -40,31 +33,25 @@ export function SessionCard({ session }: { session: ParkingSession }) {
       </RowGroup>
     );
   }
+  if (isMetered(session)) return <MeterCard session={session} />;
   return (
-    <Card fill="hero" style={{ gap: 0, paddingTop: 8 }}>
-      <Touchable onPress={open} style={{ paddingVertical: 8 }}>
-        <StaySummary item={session} onHero />
-      </Touchable>
-      <Row wrap style={{ marginBottom: 12 }}>
-        <Touchable onPress={open} style={{ flexGrow: 1, flexShrink: 1 }}>
-          <Countdown session={session} onHero />
-        </Touchable>
-        {sequel.step === 'extend' ? (
-          <Column style={{ flexGrow: 1 }}>
-            <Button
-              kind="onHero"
-              icon={Plus}
-              label={t.extend}
-              onPress={() => router.navigate(extendLink(session.id))}
-            />
-          </Column>
-        ) : (
-          <Text variant="caption" color="onHero">
-            {sequel.text}
-          </Text>
-        )}
-      </Row>
-      <CountdownBar session={session} />
-    </Card>
+    <HeroCard
+      session={session}
+      clock={<Countdown session={session} onHero />}
+      bar={<CountdownBar session={session} />}
+    >
+      {sequel.step === 'extend' ? (
+        <Button
+          kind="onHero"
+          icon={Plus}
+          label={t.extend}
+          onPress={() => router.navigate(extendLink(session.id))}
+        />
+      ) : (
+        <Text variant="caption" color="onHero">
+          {sequel.text}
+        </Text>
+      )}
+    </HeroCard>
   );
 }

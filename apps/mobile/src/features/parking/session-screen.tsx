@@ -7,8 +7,11 @@ import { EmptyState, Fact, RowGroup, Screen } from '../../ui/index.ts';
 import { ReceiptRows } from '../history/index.ts';
 import { OpenPayments, useAttempt } from '../payments/index.ts';
 import { PointsFact } from '../rewards/index.ts';
-import { CorrectionOffer } from './correction-offer.tsx';
+import { CarRow } from './car-row.tsx';
+import { CorrectionOffer } from './correction/correction-offer.tsx';
 import { CountdownRing } from './countdown.tsx';
+import { ChargeRow, RunningMeter } from './metered/running-meter.tsx';
+import { isMetered } from './metered/use-meter-reading.ts';
 import { useParkingSessionQuery } from './queries.ts';
 import { ReminderRow } from './reminder-row.tsx';
 import { SessionActions } from './session-actions.tsx';
@@ -26,7 +29,16 @@ export function SessionScreen() {
       onRefresh={query.refetch}
       footer={query.currentData && <SessionActions session={query.currentData} />}
     >
-      <Loaded query={query}>{(session) => <SessionFacts session={session} />}</Loaded>
+      <Loaded query={query}>
+        {(session) => (
+          <>
+            <SessionFacts session={session} />
+            <CorrectionOffer session={session} />
+            <CarRow session={session} />
+            <ReceiptRows deliveredId={session.id} awaitsCharge={session.status !== 'active'} />
+          </>
+        )}
+      </Loaded>
     </Screen>
   );
 }
@@ -40,9 +52,13 @@ function SessionFacts({ session }: { session: ParkingSession }) {
   const { item, step, purchase } = useAttempt() ?? {};
   const mayBeExtended =
     item && isExtension(item) && (step !== 'answered' || purchase?.deliveredId === session.id);
+  const isCorrection = (each: Item) =>
+    each.product === 'parkingCorrection' && each.formerVehicleId === session.vehicleId;
+
+  if (isMetered(session) && status === 'active') return <RunningMeter session={session} />;
   return (
     <>
-      <OpenPayments isFor={isExtension} />
+      <OpenPayments isFor={(each) => isExtension(each) || isCorrection(each)} />
       {status === 'active' ? (
         <CountdownRing session={session} />
       ) : (
@@ -65,14 +81,16 @@ function SessionFacts({ session }: { session: ParkingSession }) {
             value={format.dateTime(session.endedAt ?? session.endsAt)}
           />
         )}
-        <Fact
-          label={t.paidFor(format.duration(session.durationMinutes))}
-          value={format.money(session.feeFils)}
-        />
+        {isMetered(session) ? (
+          <ChargeRow session={session} />
+        ) : (
+          <Fact
+            label={t.paidFor(format.duration(session.durationMinutes))}
+            value={format.money(session.feeFils)}
+          />
+        )}
         {session.pointsEarned > 0 && <PointsFact points={session.pointsEarned} />}
       </RowGroup>
-      <CorrectionOffer session={session} />
-      <ReceiptRows deliveredId={session.id} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { CardChoice, Order, Purchase } from '@city/contract';
+import { isFulfilled } from '@city/domain';
 import { randomUUID } from 'expo-crypto';
 import { asFailure, isTransient, type Thunk } from '../../api/index.ts';
 import { defineRecord, defineUnsent, type Storage } from '../../storage/index.ts';
@@ -29,7 +30,7 @@ const noteAnswer =
   async (dispatch, _getState, { storage }) => {
     const answer = { step: 'answered', purchase } as const;
     // Should this write fail, the next start asks again.
-    if (purchase?.stage === 'delivered')
+    if (isFulfilled(purchase?.stage))
       await storage.write(recordsOf(attempt).whole, { ...attempt, ...answer }).catch(() => {});
     dispatch(attemptProgressed({ idempotencyKey: attempt.idempotencyKey, ...answer }));
     dispatch(paymentsChanged());

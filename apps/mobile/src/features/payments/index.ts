@@ -6,6 +6,7 @@ import { refusals } from './refusals.ts';
 import { useCheckPayment } from './use-attempt.ts';
 
 export { cartSlice, useAttempt } from './cart-slice.ts';
+export { GuardedButton } from './guarded-button.tsx';
 export { OpenPayments } from './open-payments.tsx';
 export { knownPurchases, type ProductView } from './parts.ts';
 export { PayButton } from './pay-button.tsx';

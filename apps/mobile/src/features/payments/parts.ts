@@ -11,6 +11,8 @@ export interface ProductView<Name extends ProductName = ProductName> {
   waitingTitle: Localised;
   /** What a failure means for the buyer, where that matters more than the failure. */
   failureTitle?: Localised;
+  /** Its price is only held on the card at first. */
+  isChargedLater?: true;
   /** The form on which the order was made, filled in as it was. */
   form: (order: OrderOf<Name>) => string;
   /** The screen that shows what was bought. */

@@ -1,3 +1,4 @@
+import { useParts } from '@city/client';
 import { linkTo } from '@city/domain';
 import { router, useIsFocused, usePathname } from 'expo-router';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -7,6 +8,7 @@ import { Button, Notice } from '../../ui/index.ts';
 import { AttemptNotice } from './attempt-messages.tsx';
 import { GuardedButton } from './guarded-button.tsx';
 import { NothingToPayNotice } from './nothing-to-pay.tsx';
+import type { PaymentParts } from './parts.ts';
 import { texts } from './texts.ts';
 import { useShownAttempt } from './use-attempt.ts';
 import type { Checkout } from './use-checkout.ts';
@@ -53,6 +55,8 @@ function Offer({
   const isOffline = useIsOffline();
   const isFocused = useIsFocused();
 
+  const { products } = useParts<PaymentParts>();
+
   function otherAction() {
     if (failure?.code === 'paymentPending') {
       return {
@@ -75,7 +79,10 @@ function Offer({
   if (quote?.nothingToPay) return <NothingToPayNotice {...quote.nothingToPay} />;
 
   const instead = quote ? undefined : otherAction();
-  const label = quote ? (isRetry ? t.payAgain : t.payAmount)(money(quote.amountFils)) : t.pay;
+  const paying = isRetry ? t.payAgain : t.payAmount;
+  const label = quote
+    ? (products[quote.item.product].isChargedLater ? t.holdAmount : paying)(money(quote.amountFils))
+    : t.pay;
   return (
     <>
       {/* Beneath "Paid", a refusal to buy it again would read as the outcome. */}

@@ -1,4 +1,5 @@
 import type { Purchase } from '@city/contract';
+import { isFulfilled } from '@city/domain';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { FailureNotice } from '../../api/index.ts';
@@ -20,7 +21,7 @@ export const canBeRetried = ({ stage }: Purchase) => stage === 'failed' || stage
 
 export function PurchaseActions(props: Props) {
   const { stage } = props.purchase;
-  if (stage === 'delivered') return null;
+  if (isFulfilled(stage)) return null;
   if (stage === 'waiting') return <ResumeOrCancel {...props} />;
   return canBeRetried(props.purchase) ? <Retry {...props} /> : <Acknowledge {...props} />;
 }

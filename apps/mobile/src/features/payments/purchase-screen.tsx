@@ -1,4 +1,5 @@
 import type { Purchase } from '@city/contract';
+import { isFulfilled } from '@city/domain';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { Loaded } from '../../api/index.ts';
@@ -43,8 +44,7 @@ function GiveWay({ purchase: { stage, deliveredId, item } }: { purchase: Purchas
   const isFocused = useIsFocused();
   const { destination } = useProductView(item);
   useEffect(() => {
-    if (isFocused && stage === 'delivered' && deliveredId)
-      router.dismissTo(destination(deliveredId));
+    if (isFocused && isFulfilled(stage) && deliveredId) router.dismissTo(destination(deliveredId));
   }, [isFocused, stage, deliveredId, destination]);
   return null;
 }

@@ -3,8 +3,9 @@ import { addMinutes } from '@city/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useHasPassed } from '../../api/index.ts';
+import { serverNow, useHasPassed } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import type { Glyph, Tone } from '../../ui/index.ts';
 import { useProductView } from './parts.ts';
@@ -21,10 +22,24 @@ export interface PaymentMessage {
 export function usePurchaseMessage(purchase: Purchase): PaymentMessage {
   const t = useTexts(texts);
   const locale = useLocale();
-  const amount = useFormat().money(purchase.amountFils);
+  const { money, moment } = useFormat();
+  const amount = money(purchase.amountFils);
   const { waitingTitle, failureTitle } = useProductView(purchase.item);
   const isSlow = useHasPassed(addMinutes(purchase.createdAt, 1));
-  const { stage, failureReason, refundReason, isSuperseded } = purchase;
+  const { stage, failureReason, refundReason, isSuperseded, excusedUntil } = purchase;
+  const isExcuseOver = useHasPassed(excusedUntil ?? purchase.createdAt);
+
+  if (excusedUntil && !isExcuseOver && !isSuperseded)
+    return {
+      icon: ShieldCheck,
+      tone: 'warning',
+      title: t.excused(moment(excusedUntil, serverNow())),
+      hint: t.excusedHint,
+    };
+  if (stage === 'authorised')
+    return { icon: CircleCheck, tone: 'good', title: t.held, hint: t.heldHint(amount) };
+  if (stage === 'released')
+    return { icon: CircleCheck, tone: 'good', title: t.notCharged, hint: t.releasedHint };
 
   if (stage === 'delivered')
     return { icon: CircleCheck, tone: 'good', title: t.paid, hint: t.paidHint(amount) };

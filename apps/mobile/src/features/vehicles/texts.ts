@@ -8,6 +8,7 @@ export const texts = defineTexts({
     noneHint: 'Choose one of your own, or type any plate.',
     add: 'Add a vehicle',
     addOffer: 'Add',
+    useOffer: 'Use this one',
     addTyped: 'Add this plate',
     registeredToYou: 'Registered to you',
     offersNeedEmiratesId:
@@ -56,6 +57,7 @@ export const texts = defineTexts({
     noneHint: 'اختر إحدى مركباتك، أو أدخل أي لوحة.',
     add: 'إضافة مركبة',
     addOffer: 'إضافة',
+    useOffer: 'اختيار',
     addTyped: 'إضافة هذه اللوحة',
     registeredToYou: 'مسجّلة باسمك',
     offersNeedEmiratesId:

@@ -13,6 +13,7 @@ import {
   RowGroup,
   Sheet,
 } from '../../ui/index.ts';
+import { FirstVehicle } from './first-vehicle.tsx';
 import { texts } from './texts.ts';
 import type { VehicleChoice } from './use-vehicle-choice.ts';
 import { vehicleName } from './vehicle-rows.tsx';
@@ -33,7 +34,7 @@ export function VehicleChoiceRow({
   if (!query.data?.length) {
     return (
       <Loaded query={query} asRow>
-        {() => <ListRow leading={<IconTile of={CarFront} />} title={t.add} onPress={addAnother} />}
+        {() => <FirstVehicle onAddAnother={addAnother} />}
       </Loaded>
     );
   }

@@ -3,8 +3,18 @@ import { itemTexts, type ItemDescription } from '../payments/index.ts';
 import type { StaySale } from './stays.ts';
 
 const titles = defineTexts({
-  en: { parking: 'Parking', parkingExtension: 'Parking extension' },
-  ar: { parking: 'رسوم وقوف', parkingExtension: 'تمديد الوقوف' },
+  en: {
+    parking: 'Parking',
+    parkingExtension: 'Parking extension',
+    meteredParking: 'Parking: until I leave',
+    parkingCorrection: 'Parking correction',
+  },
+  ar: {
+    parking: 'رسوم وقوف',
+    parkingExtension: 'تمديد الوقوف',
+    meteredParking: 'رسوم وقوف: حتى أغادر',
+    parkingCorrection: 'تصحيح الوقوف',
+  },
 });
 
 export function describeStay(item: StaySale['item'], locale: Locale): ItemDescription {
@@ -19,5 +29,3 @@ export function describeStay(item: StaySale['item'], locale: Locale): ItemDescri
     particulars: [[t.place, item.zone.name[locale]]],
   };
 }
-
-export const subjectOfStay = ({ plate, zone }: StaySale['item']) => ({ plate, zoneId: zone.id });

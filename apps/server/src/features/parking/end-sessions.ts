@@ -1,25 +1,35 @@
 import type { ParkingSession } from '@city/contract';
+import { stopTime } from '@city/domain';
 import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/locks.ts';
+import { lastReliedOn } from './last-relied-on.ts';
+import { chargeMeter } from './metered/run-meters.ts';
 import { isRecordedActive, readSession } from './read-sessions.ts';
+import { updateSession } from './update-session.ts';
 
 /** A session that is already over stays as it is, so a repeated request does no harm. */
 export function endSession(
   { db, clock }: Context,
   userId: string,
   id: string,
+  tappedAt?: string,
 ): Promise<ParkingSession> {
   return inUserTransaction(db, userId, async (tx) => {
     const now = clock.now();
-    await tx
-      .updateTable('parking_sessions')
-      .set({ status: 'ended', ended_at: now })
-      .where('id', '=', id)
-      .where('user_id', '=', userId)
-      .where(isRecordedActive)
-      .where('ends_at', '>', now)
-      .execute();
+    const session = await readSession(tx, userId, id, now);
+    if (session.status === 'active') {
+      const endedAt =
+        session.meter && tappedAt
+          ? stopTime(
+              tappedAt,
+              now,
+              (await lastReliedOn(tx, session, now)) ?? session.correctedAt ?? session.startsAt,
+            )
+          : now;
+      await updateSession(tx, id, { status: 'ended', ended_at: endedAt });
+    }
+    if (session.meter) await chargeMeter(tx, { userId, id }, now);
     return readSession(tx, userId, id, now);
   });
 }

@@ -8,6 +8,7 @@ import { selectFareCard } from '../accounts/index.ts';
 import { selectPermitDays } from '../permits/index.ts';
 import { quoteStay, readSessionTariff } from './quote-stay.ts';
 import { readSession } from './read-sessions.ts';
+import { updateSession } from './update-session.ts';
 import { readVehicleUse } from './vehicle-holds.ts';
 
 export async function quoteExtension(
@@ -18,6 +19,7 @@ export async function quoteExtension(
 ) {
   const session = await readSession(db, userId, sessionId, now);
   if (session.status !== 'active') throw new Refusal('sessionNotActive');
+  if (session.meter) throw new Refusal('sessionMetered');
   const { zone, vehicleId, plate } = session;
   const { purchaseId } = await readVehicleUse(db, vehicleId, now);
   if (purchaseId) throw new Refusal('paymentPending', { purchaseId });
@@ -46,17 +48,13 @@ export async function lengthenSession(
     from: new Date(session.endsAt),
     until: addMinutes(session.endsAt, item.durationMinutes),
   };
-  await tx
-    .updateTable('parking_sessions')
-    .set({
-      // The expiry job takes no user's lock, and may have marked the session since it was read.
-      status: 'active',
-      ends_at: covers.until,
-      fee_fils: session.feeFils + amountFils,
-      points_earned: session.pointsEarned + item.points,
-    })
-    .where('id', '=', session.id)
-    .execute();
+  await updateSession(tx, session.id, {
+    // The expiry job takes no user's lock, and may have marked the session since it was read.
+    status: 'active',
+    ends_at: covers.until,
+    fee_fils: session.feeFils + amountFils,
+    points_earned: session.pointsEarned + item.points,
+  });
   await tx
     .insertInto('parking_extensions')
     .values({ session_id: session.id, extended_at: now, former_ends_at: covers.from })

@@ -1,17 +1,13 @@
 import { PARKING_FAILURE_TITLES } from '@city/domain';
 import type { Product } from '../payments/index.ts';
 import { recordPoints } from '../rewards/index.ts';
-import { describeStay, subjectOfStay } from './describe-stay.ts';
 import { lengthenSession, quoteExtension } from './extend-session.ts';
-import { holdVehicle, releaseVehicle } from './purchase-statements.ts';
 import { readSession } from './read-sessions.ts';
-import { openSession, withdrawStay } from './stays.ts';
+import { stayProduct } from './stay-product.ts';
+import { openSession } from './stays.ts';
 
 export const extensionProduct: Product<'parkingExtension'> = {
-  kind: 'parking',
-  service: 'payForParking',
-  describe: describeStay,
-  subjectOf: subjectOfStay,
+  ...stayProduct,
   failureTitle: PARKING_FAILURE_TITLES.parkingExtension,
   price: quoteExtension,
 
@@ -25,8 +21,4 @@ export const extensionProduct: Product<'parkingExtension'> = {
     await recordPoints(tx, sale, sale.item.points, now);
     return { id: session.id, covers };
   },
-
-  hold: holdVehicle,
-  release: releaseVehicle,
-  withdraw: withdrawStay,
 };

@@ -4,10 +4,15 @@ import { defineFeature } from '../../define-feature.ts';
 import { NOBODY, ownRows, rowsThrough } from '../../platform/database/owners.ts';
 import { homeList } from '../dashboard/index.ts';
 import { parkingAnswers } from './answers.ts';
+import { correctionProduct } from './corrections/correction-product.ts';
 import { countParked } from './count-parked.ts';
 import { selectPaymentsUnderWay, sessionCover } from './cover.ts';
 import { expireSessions } from './end-sessions.ts';
 import { extensionProduct } from './extension-product.ts';
+import { meteredProduct } from './metered/metered-product.ts';
+import { runMeters } from './metered/run-meters.ts';
+import { outageCover, selectOwnCovers } from './outages/read-covers.ts';
+import { remindToPay } from './outages/remind-to-pay.ts';
 import { parkingProduct } from './parking-product.ts';
 import { selectActiveSessions } from './read-sessions.ts';
 import { remindDrivers } from './remind-drivers.ts';
@@ -25,11 +30,18 @@ export const parking = defineFeature({
   schedules: [
     { name: 'remind-drivers', everyMs: 2 * SECOND_MS, run: remindDrivers },
     { name: 'expire-sessions', everyMs: MINUTE_MS, run: expireSessions },
+    { name: 'run-meters', everyMs: 5 * SECOND_MS, run: runMeters },
+    { name: 'remind-to-pay', everyMs: 10 * SECOND_MS, run: remindToPay },
   ],
-  products: { parking: parkingProduct, parkingExtension: extensionProduct },
-  home: { activeSessions: homeList(selectActiveSessions) },
+  products: {
+    parking: parkingProduct,
+    parkingExtension: extensionProduct,
+    meteredParking: meteredProduct,
+    parkingCorrection: correctionProduct,
+  },
+  home: { activeSessions: homeList(selectActiveSessions), outageCovers: homeList(selectOwnCovers) },
   overview: { parkedNow: { roles: ['inspector', 'finance', 'administrator'], read: countParked } },
-  covers: [sessionCover],
+  covers: [sessionCover, outageCover],
   paymentsUnderWay: [selectPaymentsUnderWay],
   usesVehicle: [isVehicleParking],
   answers: parkingAnswers,
@@ -37,6 +49,10 @@ export const parking = defineFeature({
   blocksDeletion: { parking: selectActiveSessions },
   personalData: {
     parking_holds: { rows: ownRows },
+    outage_covers: {
+      rows: ownRows,
+      retention: { from: 'ends_at', days: 'PLATE_CHECK_RETENTION_DAYS' },
+    },
     parking_corrections: { rows: rowsThrough('session_id', 'parking_sessions') },
     // The forecast counts the cars that stood in each zone.
     parking_extensions: {
@@ -47,7 +63,7 @@ export const parking = defineFeature({
       rows: ownRows,
       onDeletion:
         () => sql`user_id = ${NOBODY}, vehicle_id = ${NOBODY}, fee_fils = 0, points_earned = 0,
-      status = case status when 'active' then 'expired' else status end, reminded_of_end = null,
+      status = case status when 'active' then 'expired' else status end, reminded_of_end = null, meter = null,
       ${toTheMinute('starts_at', 'ends_at', 'ended_at')}`,
     },
   },

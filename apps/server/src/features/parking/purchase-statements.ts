@@ -43,7 +43,7 @@ const saveHold = compileOnce((db, hold: Params<Tables['parking_holds']>) =>
 
 export async function holdVehicle(
   tx: Database,
-  sale: Sale<'parking'> | Sale<'parkingExtension'>,
+  sale: Omit<Sale, 'item'> & { item: { vehicleId: string } },
 ): Promise<void> {
   await saveHold(tx, {
     vehicle_id: sale.item.vehicleId,

@@ -1,6 +1,7 @@
 import type { ParkingSession, ZoneSummary } from '@city/contract';
 import {
   dubaiDate,
+  durationsUpTo,
   endOfDubaiDay,
   isFreeAt,
   minutesLeftToBuy,
@@ -84,3 +85,7 @@ export function quoteStay<Stay extends { zone: ZoneSummary; durationMinutes: num
     ? { amountFils, item }
     : { amountFils, item, nothingToPay: whyFree(tariff, start, permits) };
 }
+
+/** The price of one half hour from `start`, of two, and so on. */
+export const feesByStep = (tariff: Tariff, start: Instant, limitMinutes: number) =>
+  durationsUpTo(limitMinutes).map((minutes) => priceStay(tariff, start, minutes).amountFils);

@@ -9,9 +9,10 @@ import { summaryOfZone } from '../zones/index.ts';
 const SESSIONS_CONSIDERED = 20;
 const RECENT_ZONES = 4;
 
-const firstMinutes = sql<number>`(extract(epoch from
+/** Null for "Until I leave", whose limit says little of the stay. */
+const firstMinutes = sql<number | null>`case when meter is null then (extract(epoch from
   least(ends_at, (select min(former_ends_at) from parking_extensions where session_id = id))
-  - starts_at) / 60)::integer`;
+  - starts_at) / 60)::integer end`;
 
 const selectHabits = (db: Database, { userId, now }: OwnerAsOf) =>
   db
@@ -37,6 +38,7 @@ const selectHabits = (db: Database, { userId, now }: OwnerAsOf) =>
       eb
         .selectFrom('latest')
         .select('minutes')
+        .where('minutes', 'is not', null)
         .groupBy('minutes')
         .orderBy(sql`count(*)`, 'desc')
         .orderBy(sql`max(starts_at)`, 'desc')

@@ -38,6 +38,7 @@ function selectSessions(db: Database) {
       isoText(eb.ref('corrected_at')).as('correctedAt'),
       'fee_fils as feeFils',
       'points_earned as pointsEarned',
+      'meter',
     ]);
 }
 

@@ -38,6 +38,7 @@ async function remindBatch(tx: Database, now: Date): Promise<number> {
       zoneOfSession.as('zone'),
       minutesOfSession.as('durationMinutes'),
       'ends_at as endsAt',
+      'meter',
       plateOfVehicle.as('plate'),
       tariffOfZone(now).as('tariff'),
       jsonArrayFrom(

@@ -1,13 +1,16 @@
 import { randomUUIDv7 } from 'node:crypto';
-import { addMinutes, hasPassed, pointsToTakeBack } from '@city/domain';
+import { addMinutes, hasPassed, pointsToTakeBack, sum } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
+import { found } from '../../platform/refusal.ts';
 import { closeGapLeftBy, listPaymentsFor, type Sale } from '../payments/index.ts';
 import { recordPoints } from '../rewards/index.ts';
 import { insertSession } from './purchase-statements.ts';
 import { readSession } from './read-sessions.ts';
+import { updateSession } from './update-session.ts';
 
 /** A stay is the time that one payment buys: a session's start, or an extension of it. */
-export type StaySale = Sale<'parking'> | Sale<'parkingExtension'>;
+export type StaySale =
+  Sale<'parking'> | Sale<'parkingExtension'> | Sale<'meteredParking'> | Sale<'parkingCorrection'>;
 
 /** The full time runs from the confirmation, however late that comes. */
 export async function openSession(tx: Database, sale: StaySale, now: Date) {
@@ -39,31 +42,29 @@ export async function withdrawStay(
   const session = await readSession(tx, sale.userId, sessionId, now);
   if (session.status === 'active') await closeGapLeftBy(tx, sale.lineId);
   // Time that was added at no charge, past a cap, goes with the payment before it.
-  const paidUntilMs = (await listPaymentsFor(tx, sale.userId, sessionId))
+  const payments = await listPaymentsFor(tx, sale.userId, sessionId);
+  const paidUntilMs = payments
     .filter(({ id, refundReason }) => id !== sale.lineId && !refundReason)
     .map(({ coveredUntil }) => Date.parse(coveredUntil ?? session.endsAt));
+  // A correction's payment bought another place, and no time.
+  const boughtMinutes = sale.item.product === 'parkingCorrection' ? 0 : sale.item.durationMinutes;
   const shortenedEnd = new Date(
-    Math.min(
-      addMinutes(session.endsAt, -sale.item.durationMinutes).getTime(),
-      Math.max(0, ...paidUntilMs),
-    ),
+    Math.min(addMinutes(session.endsAt, -boughtMinutes).getTime(), Math.max(0, ...paidUntilMs)),
   );
   const shortening = hasPassed(shortenedEnd, now)
     ? { status: 'ended' as const, ended_at: now }
     : { ends_at: shortenedEnd };
-  const points = pointsToTakeBack(session, {
-    feeFils: sale.amountFils,
-    pointsEarned: sale.item.points,
+  const { refunds } = found(payments.find(({ id }) => id === sale.lineId));
+  // Only a part that staff have returned is still counted in the fee.
+  const feeFils =
+    sale.amountFils -
+    sum(refunds.filter(({ reason }) => reason !== 'reduced').map(({ amountFils }) => amountFils));
+  const points = pointsToTakeBack(session, { feeFils, pointsEarned: sale.item.points });
+  await updateSession(tx, sessionId, {
+    fee_fils: session.feeFils - feeFils,
+    points_earned: session.pointsEarned - points,
+    ...(session.status === 'active' && shortening),
   });
-  await tx
-    .updateTable('parking_sessions')
-    .set({
-      fee_fils: session.feeFils - sale.amountFils,
-      points_earned: session.pointsEarned - points,
-      ...(session.status === 'active' && shortening),
-    })
-    .where('id', '=', sessionId)
-    .execute();
   await recordPoints(tx, sale, -points, now);
   return true;
 }

@@ -1,4 +1,4 @@
-import type { SessionStatus } from '@city/domain';
+import type { Meter, SessionStatus } from '@city/domain';
 import type { Generated } from 'kysely';
 
 declare module '../../platform/database/connection.ts' {
@@ -16,12 +16,27 @@ declare module '../../platform/database/connection.ts' {
       reminded_of_end: Date | null;
       fee_fils: number;
       points_earned: Generated<number>;
+      meter: Meter | null;
+      held_line_id: string | null;
+      meter_due_at: Date | null;
     };
     parking_corrections: {
       session_id: string;
       former_vehicle_id: string;
       former_zone_id: string;
       corrected_at: Date;
+      was_refunding: boolean;
+    };
+    outage_covers: {
+      id: Generated<string>;
+      user_id: string;
+      vehicle_id: string;
+      zone_id: string;
+      granted_at: Date;
+      stay_began_at: Date;
+      starts_at: Date;
+      ends_at: Date;
+      is_reminded: Generated<boolean>;
     };
     parking_extensions: { session_id: string; extended_at: Date; former_ends_at: Date };
     parking_holds: {

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { defineFeature } from '../../define-feature.ts';
 import { NOBODY, ownRows } from '../../platform/database/owners.ts';
 import { homeList } from '../dashboard/index.ts';
+import { captures } from './captures/send-captures.ts';
 import { encryptedCards } from './cards/encrypted-cards.ts';
 import {
   paymentsRevision,
@@ -19,6 +20,7 @@ import { routes } from './routes.ts';
 import { POLL_MS, pollPayments } from './settlement/poll-payments.ts';
 import { stuckPayments } from './settlement/stuck-payments.ts';
 
+export { orderCapture } from './captures/order-capture.ts';
 export { deliverPurchase } from './deliver-purchase.ts';
 export type { ItemDescription, PaymentParts, Product, Products, Sale } from './parts.ts';
 export {
@@ -49,7 +51,11 @@ export {
 } from './records/read-payments.ts';
 export { findPendingPurchaseId } from './records/read-purchases.ts';
 export { selectCreditNotes, type CreditNote } from './records/read-refunds.ts';
-export { refundUndeliverable, refundWithdrawn } from './refunds/refund-for-feature.ts';
+export {
+  refundPartOf,
+  refundUndeliverable,
+  refundWithdrawn,
+} from './refunds/refund-for-feature.ts';
 export type { Supplier } from './settlement/invoicing.ts';
 
 export const payments = defineFeature({
@@ -64,7 +70,7 @@ export const payments = defineFeature({
     { name: 'poll-payments', everyMs: POLL_MS, run: pollPayments },
     { name: 'reconcile-payments', everyMs: 10 * MINUTE_MS, run: reconcile },
   ],
-  deliveries: [refunds],
+  deliveries: [refunds, captures],
   gauges: [stuckPayments, reconciliationLag],
   commands: [refundCommand, restoreCommand],
   home: {

@@ -3,6 +3,7 @@ import type { Fact, Locale, Localised, Plate, ServiceKey, TransactionKind } from
 import type { Registry } from '../../integrations/registry/index.ts';
 import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import { deliver } from './settlement/outcomes.ts';
 
 /** A line of a Transaction, as the feature that sells the product sees it. */
 export interface Sale<Name extends ProductName = ProductName> {
@@ -40,6 +41,8 @@ export interface Product<Name extends ProductName = ProductName> {
   failureTitle?: Localised;
   /** An outside system takes it, so it is refunded whole or not at all. */
   isIndivisible?: true;
+  /** Its price is only held on the card, until the feature calls `orderCapture`. It is bought alone. */
+  isChargedLater?: true;
   /** The vehicle and the zone under which History and the books file it. */
   subjectOf?(item: ItemOf<Name>): { plate: Plate; zoneId?: string };
   describe(item: ItemOf<Name>, locale: Locale): ItemDescription;
@@ -58,6 +61,10 @@ export interface Product<Name extends ProductName = ProductName> {
   release(tx: Database, sale: Sale<Name>): Promise<void>;
   /** Resolves to undefined when it can no longer be had. */
   deliver(tx: Database, sale: Sale<Name>, now: Date): Promise<Delivery | undefined>;
+  /** Hears how a held price ended. The sale's amount is what was charged, which may be nothing. */
+  onCharged?(tx: Database, sale: Sale<Name>, deliveredId: string, now: Date): Promise<void>;
+  /** The bank could not be reached at all. Resolves to the end of any free time that is given for that. */
+  excuse?(tx: Database, sale: Sale<Name>, now: Date): Promise<Date | undefined>;
   /** Whether a delivery is past taking back: used up, or done or in doubt at an outside system. */
   isFinal?(db: Database, sale: Sale<Name>, now: Date): Promise<boolean>;
   /** Takes a delivery back for a refund. False, changing nothing, if it has just become final. */

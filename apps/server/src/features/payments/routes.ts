@@ -1,6 +1,7 @@
 import { returnToApp } from '../../platform/http/return-to-app.ts';
 import type { Routes } from '../../platform/http/routes.ts';
 import { found } from '../../platform/refusal.ts';
+import { listFailedCaptures, resolveCapture } from './captures/failed-captures.ts';
 import { removeSavedCard } from './cards/remove-saved-card.ts';
 import { listSavedCards } from './cards/saved-cards.ts';
 import type { PaymentsContext } from './context.ts';
@@ -56,6 +57,9 @@ export function routes(context: PaymentsContext): Partial<Routes> {
     'GET /v1/staff/payments/reconciliation': () => readReconciliation(context),
     'POST /v1/staff/payments/:id/refund': ({ staffId, params, body }) =>
       refundAsStaff(context, staffId, params.id, body),
+    'GET /v1/staff/captures/failed': () => listFailedCaptures(context),
+    'POST /v1/staff/captures/:id/resolve': ({ staffId, params, body }) =>
+      resolveCapture(context, staffId, params.id, body),
     'GET /v1/staff/refunds/in-doubt': () => listRefundsInDoubt(context),
     'POST /v1/staff/refunds/:id/resend': ({ staffId, params, body }) =>
       resendRefund(context, staffId, params.id, body.reason),

@@ -38,6 +38,12 @@ declare module '../../platform/database/connection.ts' {
       next_check_at: Date | null;
       asked_at: Date | null;
       is_unanswered: Generated<boolean>;
+      held_fils: number | null;
+      capture_fils: number | null;
+      capture_ordered_at: Date | null;
+      capture_sent_at: Date | null;
+      capture_tries: Generated<number>;
+      excused_until: Date | null;
     };
     transaction_lines: {
       id: string;

@@ -35,6 +35,8 @@ export const WORKING_COLUMNS = [
   'created_at',
   'held_until',
   'is_released',
+  'held_fils',
+  'capture_fils',
 ] as const;
 export type Transaction = Pick<TransactionRow, (typeof WORKING_COLUMNS)[number]>;
 
@@ -92,16 +94,17 @@ const updateTransaction = compileOnce(
       .where('id', '=', id),
 );
 
-type InvoicedLine = Pick<
+type LineChanges = Pick<
   Tables['transaction_lines'],
-  'id' | 'dated_at' | 'delivered_id' | 'covered_from' | 'covered_until'
+  'dated_at' | 'delivered_id' | 'covered_from' | 'covered_until' | 'amount_fils'
 >;
 
-export const invoiceLine = compileOnce(
-  (db, { id, vatKey, ...line }: Params<InvoicedLine & { vatKey: FeeKey }>) =>
+/** The change that names the VAT setting invoices it. */
+export const updateLine = compileOnce(
+  (db, { id, vatKey, ...line }: Params<{ id: string; vatKey?: FeeKey } & Partial<LineChanges>>) =>
     db
       .updateTable('transaction_lines')
-      .set({ ...line, vat_percent: valueOfFee(vatKey) })
+      .set({ ...line, ...(vatKey && { vat_percent: valueOfFee(vatKey) }) })
       .where('id', '=', id),
 );
 

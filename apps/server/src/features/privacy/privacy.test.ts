@@ -82,7 +82,14 @@ describe('someone who has used every service', async () => {
 
     expect(profile).toMatchObject({ id, nationalId });
     const empty = Object.keys(records).filter((table) => records[table].length === 0);
-    expect(empty).toEqual(['deliveries', 'refunds', 'outbox', 'parking_tickets', 'parking_holds']);
+    expect(empty).toEqual([
+      'deliveries',
+      'refunds',
+      'outbox',
+      'parking_tickets',
+      'parking_holds',
+      'outage_covers',
+    ]);
     expect(JSON.stringify(records)).toContain('Jasmine Lane');
     expect(JSON.stringify(records)).not.toMatch(/_hash|encrypted_|PushToken|staff_id/);
     expect(JSON.stringify(records)).not.toContain(stranger.profile.id);

@@ -8,7 +8,7 @@ const orderWith = (payment) => ({
 
 test.each([
   ['CAPTURED', 'paid'],
-  ['AUTHORISED', 'pending'],
+  ['AUTHORISED', 'authorised'],
   ['PARTIALLY_CAPTURED', 'pending'],
   ['A_STATE_NOBODY_LISTED', 'pending'],
   ['DECLINED', 'declined'],
@@ -38,4 +38,16 @@ test.each([
   expect(
     returnLinksOf(orderWith({ ...payment, _embedded: { 'cnp:capture': [{ _links }] } })).refundUrl,
   ).toBe(expected);
+});
+
+test.each([
+  ['AUTHORISED', ['FAILED', 'VOIDED'], { state: 'authorised', amountFils: 600 }],
+  ['PARTIALLY_CAPTURED', ['FAILED', 'SUCCESS'], { state: 'paid', amountFils: 100 }],
+  ['PARTIALLY_CAPTURED', ['SUCCESS', 'SUCCESS'], { state: 'paid', amountFils: 200 }],
+  ['CAPTURED', ['A_STATE_NOBODY_LISTED'], { state: 'pending' }],
+  ['REVERSED', [], { state: 'cancelled', returnedFils: 0 }],
+])('an authorisation that is %s, with the captures %j, is %j', (state, states, expected) => {
+  const captures = states.map((each) => ({ state: each, amount: { value: 100 } }));
+  const order = orderWith({ state, _embedded: { 'cnp:capture': captures } });
+  expect(statusOf('order', { ...order, action: 'AUTH' })).toMatchObject(expected);
 });

@@ -8,6 +8,7 @@ const Links = Type.Optional(
   Type.Object({
     self: Type.Optional(Link),
     'cnp:cancel': Type.Optional(Link),
+    'cnp:capture': Type.Optional(Link),
     'cnp:refund': Type.Optional(Link),
     'payment:saved-card': Type.Optional(Link),
   }),
@@ -22,8 +23,11 @@ const SavedCard = Type.Object({
   cardholderName: Type.Optional(Type.String()),
 });
 
-const Refunds = Type.Optional(Type.Array(Type.Object({ state: Type.String(), amount: Amount })));
+const Entry = Type.Object({ state: Type.String(), amount: Amount });
+const Refunds = Type.Optional(Type.Array(Entry));
+
 const Capture = Type.Object({
+  ...Entry.properties,
   _links: Links,
   _embedded: Type.Optional(Type.Object({ 'cnp:refund': Refunds })),
 });
@@ -48,12 +52,17 @@ export const CreatedOrder = Type.Object({
 
 export const Charge = Type.Object({ state: Type.String(), amount: Amount });
 
-export const Order = Type.Object({ amount: Amount, _embedded: Payments });
+export const Order = Type.Object({
+  action: Type.Optional(Type.String()),
+  amount: Amount,
+  _embedded: Payments,
+});
 type Order = Static<typeof Order>;
 
 /** No complete list of states is published, so any other one counts as pending. */
 const STATES: Record<string, PaymentStatus['state']> = {
   AWAIT_3DS: 'challenged',
+  AUTHORISED: 'authorised',
   PURCHASED: 'paid',
   CAPTURED: 'paid',
   PARTIALLY_REFUNDED: 'paid',
@@ -64,7 +73,8 @@ const STATES: Record<string, PaymentStatus['state']> = {
   CANCELLED: 'cancelled',
 };
 const RETURNED_WHOLE = new Set(['REFUNDED', 'REVERSED']);
-const REFUND_FAILURES = new Set(['FAILED', 'DECLINED', 'REJECTED', 'CANCELLED']);
+const SUCCESSES = new Set(['SUCCESS', 'PARTIALLY_REFUNDED', 'REFUNDED']);
+const FAILURES = new Set(['FAILED', 'DECLINED', 'REJECTED', 'CANCELLED', 'VOIDED']);
 
 const paymentOf = (order: Pick<Order, '_embedded'>) => order._embedded?.payment?.[0];
 
@@ -78,31 +88,46 @@ function cardOf(order: Order): CardOnFile | undefined {
   return { cardToken, maskedPan, expiry, scheme, cardholderName };
 }
 
-const captureOf = (order: Order) => paymentOf(order)?._embedded?.['cnp:capture']?.[0];
+export const captureLinkOf = (order: Order) => paymentOf(order)?._links?.['cnp:capture']?.href;
 
-/** The amounts of its refunds, by how each stands. */
-export function refundsOf(order: Order) {
-  const entries =
-    paymentOf(order)?._embedded?.['cnp:refund'] ?? captureOf(order)?._embedded?.['cnp:refund'];
+const captureEntriesOf = (order: Order) => paymentOf(order)?._embedded?.['cnp:capture'] ?? [];
+const captureOf = (order: Order) =>
+  captureEntriesOf(order).find(({ state }) => !FAILURES.has(state));
+
+/** Their amounts, by how each stands. */
+function tally(entries: Static<typeof Entry>[] = []) {
   const amountsWhere = (matches: (state: string) => boolean) =>
-    (entries ?? []).filter(({ state }) => matches(state)).map(({ amount }) => amount.value);
+    entries.filter(({ state }) => matches(state)).map(({ amount }) => amount.value);
   return {
-    done: amountsWhere((state) => state === 'SUCCESS'),
-    failed: amountsWhere((state) => REFUND_FAILURES.has(state)),
-    underWay: amountsWhere((state) => state !== 'SUCCESS' && !REFUND_FAILURES.has(state)),
+    done: amountsWhere((state) => SUCCESSES.has(state)),
+    failed: amountsWhere((state) => FAILURES.has(state)),
+    underWay: amountsWhere((state) => !SUCCESSES.has(state) && !FAILURES.has(state)),
   };
 }
 
+export const capturesOf = (order: Order) => tally(captureEntriesOf(order));
+
+export const refundsOf = (order: Order) =>
+  tally(paymentOf(order)?._embedded?.['cnp:refund'] ?? captureOf(order)?._embedded?.['cnp:refund']);
+
 export function statusOf(reference: string, order: Order): PaymentStatus {
   const state = paymentOf(order)?.state ?? '';
-  return {
+  const status = {
     reference,
     state: STATES[state] ?? 'pending',
     amountFils: order.amount.value,
     currency: order.amount.currencyCode,
-    returnedFils: RETURNED_WHOLE.has(state) ? order.amount.value : sum(refundsOf(order).done),
+    returnedFils: sum(refundsOf(order).done),
     card: cardOf(order),
   };
+  if (order.action !== 'AUTH')
+    return RETURNED_WHOLE.has(state) ? { ...status, returnedFils: status.amountFils } : status;
+
+  // An authorisation has taken only what its captures add up to.
+  const capturedFils = sum(capturesOf(order).done);
+  if (capturedFils > 0) return { ...status, state: 'paid', amountFils: capturedFils };
+  if (state === 'REVERSED') return { ...status, state: 'cancelled' };
+  return status.state === 'paid' ? { ...status, state: 'pending' } : status;
 }
 
 /** A purchase offers reversal until it settles. Its refund's address is not always given. */

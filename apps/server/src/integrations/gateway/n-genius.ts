@@ -2,6 +2,8 @@ import { CURRENCY } from '@city/domain';
 import type { Settings } from '../../platform/settings.ts';
 import { createNGeniusClient } from './n-genius-client.ts';
 import {
+  captureLinkOf,
+  capturesOf,
   Charge,
   chargeLinkOf,
   CreatedOrder,
@@ -31,9 +33,9 @@ export function connectNGenius(settings: Settings): PaymentGateway {
   }
 
   return {
-    async createPayment({ transactionId, amountFils, returnUrl, payer, card }) {
+    async createPayment({ transactionId, amountFils, isAuthorisation, returnUrl, payer, card }) {
       const reply = await call('POST', ordersUrl, {
-        action: 'PURCHASE',
+        action: isAuthorisation ? 'AUTH' : 'PURCHASE',
         amount: amountOf(amountFils),
         emailAddress: payer.email ?? undefined,
         billingAddress: { firstName: payer.firstName, lastName: payer.lastName },
@@ -67,6 +69,21 @@ export function connectNGenius(settings: Settings): PaymentGateway {
 
     async cancel(reference) {
       await call('PUT', `${ordersUrl}/${reference}/cancel`);
+    },
+
+    async readForCapture(reference) {
+      const order = (await retrieve(reference)).read(Order);
+      const [captureUrl, { reverseUrl }] = [captureLinkOf(order), returnLinksOf(order)];
+      return {
+        status: statusOf(reference, order),
+        hasCaptureUnderWay: capturesOf(order).underWay.length > 0,
+        async capture(amountFils) {
+          if (captureUrl) await call('POST', captureUrl, { amount: amountOf(amountFils) });
+        },
+        async release() {
+          if (reverseUrl) (await call('PUT', reverseUrl)).expectSuccess();
+        },
+      };
     },
 
     async readForRefund(reference) {

@@ -13,6 +13,8 @@ export interface CardOnFile {
 interface PaymentRequest {
   transactionId: string;
   amountFils: number;
+  /** Holds the amount on the card, to be captured later. */
+  isAuthorisation: boolean;
   returnUrl: string;
   payer: { firstName: string; lastName: string; email: string | null; locale: Locale };
   card?: CardOnFile;
@@ -21,7 +23,8 @@ interface PaymentRequest {
 export interface PaymentStatus {
   reference: string;
   /** `challenged` is pending, until the payer has passed 3-D Secure. A return leaves it `paid`. */
-  state: 'pending' | 'challenged' | 'paid' | 'declined' | 'cancelled';
+  state: 'pending' | 'challenged' | 'authorised' | 'paid' | 'declined' | 'cancelled';
+  /** Of an authorisation that is `paid`, what was captured. */
   amountFils: number;
   currency: string;
   returnedFils: number;
@@ -47,6 +50,16 @@ export interface RefundableOrder {
   refund: (amountFils: number) => Promise<boolean>;
 }
 
+/** An authorisation as it stands, with the ways in which it can end. */
+interface CapturableOrder {
+  status: PaymentStatus;
+  hasCaptureUnderWay: boolean;
+  /** Only a request, and a repeated one is another capture: `getStatus` has the last word. */
+  capture: (amountFils: number) => Promise<void>;
+  /** Does nothing once any of it has been captured. */
+  release: () => Promise<void>;
+}
+
 export interface PaymentGateway {
   /** Opens an order that allows one attempt. By itself that moves no money. */
   createPayment(request: PaymentRequest): Promise<OpenedOrder>;
@@ -56,4 +69,5 @@ export interface PaymentGateway {
   /** Only a request, and too late once a card was entered: `getStatus` has the last word. */
   cancel(reference: string): Promise<void>;
   readForRefund(reference: string): Promise<RefundableOrder>;
+  readForCapture(reference: string): Promise<CapturableOrder>;
 }

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@city/domain';
+import { buttonFor, SECOND_MS } from '@city/domain';
 import { Type, type Static } from 'typebox';
 import { jsonService, parseJson } from '../../platform/outside-service.ts';
 import type { Settings } from '../../platform/settings.ts';
@@ -43,6 +43,7 @@ const messageOf = (push: Push) => ({
   title: push.title,
   body: Array.from(push.body).slice(0, MAX_BODY_LENGTH).join(''),
   data: { link: push.link },
+  categoryId: buttonFor(push.link),
   ttl: push.ttlSeconds,
   priority: 'high',
   sound: 'default',

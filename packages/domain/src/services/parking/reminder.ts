@@ -6,6 +6,7 @@ import { linkTo } from '../../hubs/links.ts';
 import type { NotificationText } from '../../hubs/notifications.ts';
 import { isFreeAt, nextPaidMinute } from '../../places/paid-time.ts';
 import type { Tariff } from '../../places/tariffs.ts';
+import { readMeter, type Meter } from './meter.ts';
 import { minutesLeftToBuy, PARKING_STEP_MINUTES } from './rules.ts';
 
 export const REMINDER_MINUTES = 10;
@@ -18,19 +19,22 @@ interface Session {
   plate: Plate;
   durationMinutes: number;
   endsAt: Instant;
+  meter?: Meter | null;
 }
 
 /** What a driver who stays past a session's end must do. */
-export type Sequel = { step: 'extend' | 'move' } | { step: 'nothing'; freeUntil: string | null };
+export type Sequel =
+  { step: 'extend' | 'move' | 'startAgain' } | { step: 'nothing'; freeUntil: string | null };
 
 /** Where the tariff is not known, the time after the end counts as paid. */
 export function sequelOf(
-  { zone, durationMinutes, endsAt }: Session,
+  { zone, durationMinutes, endsAt, meter }: Session,
   tariff: Tariff | undefined,
 ): Sequel {
   if (tariff && isFreeAt(tariff, endsAt, PARKING_STEP_MINUTES))
     return { step: 'nothing', freeUntil: nextPaidMinute(tariff, endsAt) };
-  return { step: minutesLeftToBuy(zone.maxMinutes, durationMinutes) > 0 ? 'extend' : 'move' };
+  if (minutesLeftToBuy(zone.maxMinutes, durationMinutes) === 0) return { step: 'move' };
+  return { step: meter ? 'startAgain' : 'extend' };
 }
 
 const texts = defineTexts({
@@ -38,6 +42,12 @@ const texts = defineTexts({
     endsAt: (time: string) => `Parking ends at ${time}`,
     parked: (plate: string, zone: string) => `${plate} in zone ${zone}.`,
     extend: 'Extend it to stay covered.',
+    startAgain: 'To stay longer, stop it and start again.',
+    payBy: (time: string) => `Pay for parking by ${time}`,
+    outageEnds: 'The free time that we gave you while the bank was down ends then.',
+    stillRunning: 'Your parking is still running',
+    soFar: (duration: string, amount: string) =>
+      `${duration} so far, for ${amount}. Stop it when you leave.`,
     move: (time: string) => `Move your car by ${time}: that is the zone’s longest stay.`,
     free: (until: string | null) => `After that, parking is free${until ? ` until ${until}` : ''}.`,
   },
@@ -45,6 +55,11 @@ const texts = defineTexts({
     endsAt: (time) => `ينتهي الوقوف الساعة ${time}`,
     parked: (plate, zone) => `المركبة ${plate} في المنطقة ${zone}.`,
     extend: 'مدّد الجلسة ليبقى وقوفك مدفوعًا.',
+    startAgain: 'للبقاء مدة أطول، أوقف الجلسة وابدأ جلسة جديدة.',
+    payBy: (time) => `ادفع رسوم الوقوف قبل ${time}`,
+    outageEnds: 'تنتهي حينها المهلة المجانية التي منحناك إياها لتعطّل البنك.',
+    stillRunning: 'ما زالت جلسة وقوفك سارية',
+    soFar: (duration, amount) => `المدة حتى الآن ${duration} بمبلغ ${amount}. أوقفها عند مغادرتك.`,
     move: (time) => `حرّك مركبتك قبل ${time}، فهذا هو الحد الأقصى للوقوف في المنطقة.`,
     free: (until) => `الوقوف بعد ذلك مجاني${until ? ` حتى ${until}` : ''}.`,
   },
@@ -58,7 +73,7 @@ export function describeSequel(
 ): string {
   const [t, { coming }] = [texts[locale], formats[locale]];
   if (sequel.step === 'nothing') return t.free(sequel.freeUntil && coming(sequel.freeUntil, now));
-  return sequel.step === 'move' ? t.move(coming(endsAt, now)) : t.extend;
+  return sequel.step === 'move' ? t.move(coming(endsAt, now)) : t[sequel.step];
 }
 
 /** The server's reminder and a phone's own say the same. It names the time, as it may be read late. */
@@ -79,4 +94,40 @@ export function parkingReminder(session: Session, tariff: Tariff | undefined) {
       { id },
     ),
   };
+}
+
+/** For each whole hour of an "Until I leave" session. */
+export function hourlyReminder(
+  session: Session & { startsAt: Instant },
+  meter: Meter,
+  hours: number,
+) {
+  const { id, zone, plate, startsAt } = session;
+  const at = addMinutes(startsAt, hours * 60);
+  const text: NotificationText = localise((locale) => {
+    const [t, { code, duration, money }] = [texts[locale], formats[locale]];
+    const soFar = t.soFar(duration(hours * 60), money(readMeter(meter, startsAt, at).feeFils));
+    return {
+      title: t.stillRunning,
+      body: `${t.parked(code(plateText(plate)), code(zone.id))} ${soFar}`,
+    };
+  });
+  return { text, link: linkTo('/parking/sessions/:id', { id }) };
+}
+
+/** For a vehicle that is covered only because the bank could not be reached. */
+export function outageReminder({
+  zone,
+  plate,
+  vehicleId,
+  endsAt,
+}: Pick<Session, 'zone' | 'plate' | 'endsAt'> & { vehicleId: string }) {
+  const text: NotificationText = localise((locale) => {
+    const [t, { code, time }] = [texts[locale], formats[locale]];
+    return {
+      title: t.payBy(time(endsAt)),
+      body: `${t.parked(code(plateText(plate)), code(zone.id))} ${t.outageEnds}`,
+    };
+  });
+  return { text, link: linkTo('/parking/start', { zone: zone.id, vehicle: vehicleId }) };
 }

@@ -51,4 +51,5 @@ export function sessionStatus(
 export const PARKING_FAILURE_TITLES = {
   parking: { en: 'You are not covered', ar: 'وقوفك غير مدفوع' },
   parkingExtension: { en: 'Your parking was not extended', ar: 'لم يتم تمديد وقوفك' },
+  parkingCorrection: { en: 'Your parking was not moved', ar: 'لم يتم نقل وقوفك' },
 };

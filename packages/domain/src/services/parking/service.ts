@@ -1,3 +1,4 @@
+import { DAY_MINUTES } from '../../basics/time.ts';
 import { isZoneCode } from '../../places/zones.ts';
 import { defineService, type Check } from '../define-service.ts';
 import { LONGEST_STAY_MINUTES, PARKING_STEP_MINUTES } from './rules.ts';
@@ -12,11 +13,11 @@ const minutes: Check = (value) =>
 export const parking = defineService({
   screens: {
     '/parking': ['zone'],
-    '/parking/start': ['zone', 'vehicle', 'minutes'],
+    '/parking/start': ['zone', 'vehicle', 'minutes', 'limit'],
     '/parking/sessions': [],
     '/parking/sessions/:id': [],
     '/parking/sessions/:id/extend': ['minutes'],
-    '/parking/sessions/:id/correct': [],
+    '/parking/sessions/:id/correct': ['zone', 'vehicle'],
   },
   entrances: {
     payForParking: {
@@ -38,11 +39,35 @@ export const parking = defineService({
     },
   },
   transactionKinds: { parking: { name: { en: 'Parking', ar: 'المواقف' }, initialVatPercent: 5 } },
+  fees: {
+    longestMeteredMinutes: {
+      unit: 'minutes',
+      initial: DAY_MINUTES,
+      name: {
+        en: '“Until I leave”: longest limit, or 0 for off',
+        ar: '«حتى أغادر»: أقصى مدة، أو 0 لإيقافه',
+      },
+    },
+    outageCoverMinutes: {
+      unit: 'minutes',
+      initial: 60,
+      name: {
+        en: 'Free parking while the bank cannot be reached',
+        ar: 'الوقوف المجاني عند تعذّر الاتصال بالبنك',
+      },
+    },
+  },
   actions: {
     'parking.map': {},
     'parking.start': { zone, minutes },
     'parking.extend': { minutes },
     'parking.session': {},
+  },
+  notificationButtons: {
+    extendParking: {
+      link: /^\/parking\/sessions\/[^/]+\/extend/,
+      name: { en: 'Extend', ar: 'تمديد' },
+    },
   },
   deletionObstacles: ['parking'],
 });

@@ -103,6 +103,7 @@ function recordPending(
       ...key,
       id: transactionId,
       amount_fils: amountFils,
+      held_fils: productOf(products, request.order).isChargedLater ? amountFils : null,
       return_url: request.returnUrl,
       saved_card_id: cardId,
       saves_card: 'save' in card && card.save,
@@ -127,7 +128,10 @@ async function replay(tx: Database, id: string, request: PurchaseRequest): Promi
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
   const orders = lines.map(({ order }) => order);
-  if (!isDeepStrictEqual(orders, ordersIn(request)) || earlier.amount_fils !== request.amountFils)
+  if (
+    !isDeepStrictEqual(orders, ordersIn(request)) ||
+    (earlier.held_fils ?? earlier.amount_fils) !== request.amountFils
+  )
     throw new Refusal('idempotencyKeyReused');
   return earlier;
 }

@@ -29,18 +29,15 @@ export const payerColumns = (db: Database) =>
 export const findPayable = (db: Database, key: { id: string } | { gateway_ref: string }) =>
   selectTransactionBy(db, key).select(WORKING_COLUMNS).select(payerColumns(db)).executeTakeFirst();
 
-/** Undefined when the acquirer does not answer. */
 export const createOrder = (context: PaymentsContext, transaction: Payable) =>
-  unlessOutage(
-    context.log,
-    context.gateway.createPayment({
-      transactionId: transaction.id,
-      amountFils: transaction.amount_fils,
-      returnUrl: `${context.settings.PUBLIC_URL}/v1/purchases/${transaction.id}/return`,
-      payer: transaction.payer,
-      card: decryptCard(context, transaction),
-    }),
-  );
+  context.gateway.createPayment({
+    transactionId: transaction.id,
+    amountFils: transaction.amount_fils,
+    isAuthorisation: transaction.held_fils !== null,
+    returnUrl: `${context.settings.PUBLIC_URL}/v1/purchases/${transaction.id}/return`,
+    payer: transaction.payer,
+    card: decryptCard(context, transaction),
+  });
 
 /**
  * A saved card's charge has met 3-D Secure, which the pay page cannot resume. Nobody is shown that
@@ -55,7 +52,9 @@ export async function moveToPayPage(
   if (!transaction || transaction.pay_url) return;
 
   const isWanted = isHeld(transaction, clock.now());
-  const order = isWanted ? await createOrder(context, transaction) : undefined;
+  const order = isWanted
+    ? await unlessOutage(context.log, createOrder(context, transaction))
+    : undefined;
   if (order) {
     const page = { gateway_ref: order.reference, pay_url: order.payUrl };
     await storeOrder(db, { id: transaction.id, replaces: reference, ...page });

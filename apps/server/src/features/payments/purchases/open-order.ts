@@ -1,8 +1,8 @@
-import { unlessOutage } from '../../../platform/outside-service.ts';
+import { Outage, unlessOutage } from '../../../platform/outside-service.ts';
 import type { PaymentsContext } from '../context.ts';
 import { recordStatus } from '../settlement/settle.ts';
 import { storeOrder } from '../transaction.ts';
-import { abandonOrder } from './abandon-order.ts';
+import { abandonOrder, failUnopened } from './abandon-order.ts';
 import { createOrder, type Payable } from './create-order.ts';
 
 /**
@@ -10,8 +10,13 @@ import { createOrder, type Payable } from './create-order.ts';
  * stored it. One that loses a race with a replay, or whose reply never reached us, is never paid.
  */
 export async function openOrder(context: PaymentsContext, transaction: Payable): Promise<void> {
-  const order = await createOrder(context, transaction);
-  if (!order) return abandonOrder(context, transaction);
+  const order = await createOrder(context, transaction).catch(async (error: unknown) => {
+    if (!(error instanceof Outage)) throw error;
+    context.log.warn({ err: error }, 'an order could not be opened');
+    await failUnopened(context, transaction, error);
+    return undefined;
+  });
+  if (!order) return;
 
   const { reference, payUrl, chargeCard } = order;
   const [stored] = await storeOrder(context.db, {

@@ -1,6 +1,6 @@
 import type { Order, Quote } from '@city/contract';
 import { sum } from 'd3-array';
-import { found } from '../../../platform/refusal.ts';
+import { found, Refusal } from '../../../platform/refusal.ts';
 import type { PaymentsContext } from '../context.ts';
 import { productOf, type Products } from '../parts.ts';
 
@@ -21,8 +21,11 @@ export async function priceOrders(
   basket: Basket,
   now: Date,
 ) {
+  const orders = ordersIn(basket);
+  if (orders.length > 1 && orders.some((order) => productOf(products, order).isChargedLater))
+    throw new Refusal('invalidRequest', { detail: 'what is charged later must be ordered alone' });
   const lines = [];
-  for (const order of ordersIn(basket))
+  for (const order of orders)
     lines.push({ order, ...(await productOf(products, order).price(db, userId, order, now)) });
   return { lines, amountFils: sum(lines.map(({ amountFils }) => amountFils)) };
 }

@@ -63,10 +63,17 @@ export async function correctSubject(
   deliveredId: string,
   plate: Plate,
   zoneId: string,
+  endsAt?: Date,
 ): Promise<void> {
+  const noLater = (column: string) => endsAt && sql<Date>`least(${sql.ref(column)}, ${endsAt})`;
   await tx
     .updateTable('transaction_lines')
-    .set({ plate, zone_id: zoneId })
+    .set({
+      plate,
+      zone_id: zoneId,
+      covered_from: noLater('covered_from'),
+      covered_until: noLater('covered_until'),
+    })
     .where('delivered_id', '=', deliveredId)
     .execute();
 }

@@ -42,6 +42,7 @@ export function selectPurchases(db: Database, userId: Operand<string>) {
       'failure_reason as failureReason',
       'refund_reason as refundReason',
       isoText(eb.ref('refunded_at')).as('refundedAt'),
+      isoText(eb.ref('excused_until')).as('excusedUntil'),
       isSuperseded.as('isSuperseded'),
     ])
     .where('user_id', '=', userId);
@@ -65,19 +66,20 @@ export const selectFailedPurchases = (db: Database, { userId, now }: OwnerAsOf) 
     )
     .orderBy('created_at', 'desc');
 
-/** A payment that moves is new, or was pending, or has a refund that is new or was owed. */
+/** A payment that moves is new, or was pending or held, or has a refund that is new or was owed. */
 export const paymentsRevision = (
   _db: Database,
   { userId, now }: OwnerAsOf,
 ) => sql<string>`md5(concat(
   (select id from transactions where user_id = ${userId} order by created_at desc, id desc limit 1),
   array(select held_until > ${now} from transactions where user_id = ${userId} and status = 'pending'),
+  (select count(*) from transactions where user_id = ${userId} and status = 'authorised'), ' ',
   (select count(*) + count(refunded_at) from refunds where user_id = ${userId})))`;
 
 export const selectUnsettled = (db: Database, { userId }: Owner) =>
   selectTransactionBy(db, { user_id: userId })
     .select('id')
-    .where(sql<boolean>`status = 'pending'`)
+    .where(sql<boolean>`(status = 'pending' or status = 'authorised')`)
     .unionAll(
       db
         .selectFrom('refunds')

@@ -16,7 +16,7 @@ export const selectRefundsOf = (db: Database, lineId: Operand<string>) =>
       'reason',
       'credit_note_ref as creditNoteRef',
       isoText(eb.ref('refunds.refunded_at')).as('refundedAt'),
-      sql<string>`greatest(${dubaiDay(eb.ref('ordered_at'))}, case when payment.refund_reason is null
+      sql<string>`greatest(${dubaiDay(eb.ref('ordered_at'))}, case when payment.refund_reason is null or payment.held_fils is not null
         then ${dubaiDay(eb.ref('payment.paid_at').$notNull())} + 1 end)`.as('dueOn'),
     ])
     .where('line_id', '=', lineId)

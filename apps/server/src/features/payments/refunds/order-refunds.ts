@@ -50,9 +50,11 @@ const readRefundable = (db: Database, lineId: string) =>
 export const leftOfLine = async (db: Database, lineId: string) =>
   (await readRefundable(db, lineId)).leftFils;
 
-/** Until it settles, the bank can return a payment only whole. */
-export const awaitsSettlement = ({ refund_reason, paid_at }: Transaction, now: Date) =>
-  !refund_reason && paid_at !== null && dubaiDate(now) < settlementDay(paid_at);
+/** Until it settles, the bank can return a purchase only whole, and a capture not at all. */
+export const awaitsSettlement = ({ refund_reason, held_fils, paid_at }: Transaction, now: Date) =>
+  (!refund_reason || held_fils !== null) &&
+  paid_at !== null &&
+  dubaiDate(now) < settlementDay(paid_at);
 
 /** Records a refund that is owed. Resolves to undefined when nothing is left to return. */
 export async function addRefund(tx: Database, order: RefundOrder, now: Date) {

@@ -3,8 +3,9 @@ import type { Context } from '../../../platform/context.ts';
 import type { Database } from '../../../platform/database/connection.ts';
 import { inUserTransaction } from '../../../platform/database/locks.ts';
 import type { OwnedKey } from '../../../platform/database/owners.ts';
+import { listPaymentsFor } from '../records/read-payments.ts';
 import { clearDifference } from '../review/differences.ts';
-import { orderRefunds } from './order-refunds.ts';
+import { leftOfLine, orderRefunds } from './order-refunds.ts';
 
 /**
  * For a feature that is itself taking back what it sold, inside the user's transaction. A line that
@@ -37,4 +38,20 @@ export function refundUndeliverable(
   return inUserTransaction(db, userId, async (tx) => {
     if (await takeBack(tx)) await refundWithdrawn(tx, id, clock.now(), 'undeliverable');
   });
+}
+
+/** Returns up to so much of what was paid for one thing, the latest payment first. Resolves to how much. */
+export async function refundPartOf(
+  tx: Database,
+  { id, userId }: OwnedKey,
+  { amountFils, reason }: { amountFils: number; reason: RefundReason },
+  now: Date,
+): Promise<number> {
+  let owedFils = amountFils;
+  for (const { id: lineId } of await listPaymentsFor(tx, userId, id)) {
+    const partFils = Math.min(owedFils, await leftOfLine(tx, lineId));
+    await orderRefunds(tx, [{ lineId, reason, amountFils: partFils }], now);
+    owedFils -= partFils;
+  }
+  return amountFils - owedFils;
 }

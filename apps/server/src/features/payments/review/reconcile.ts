@@ -71,6 +71,8 @@ const selectOrders = (db: Database) =>
     .select([...WORKING_COLUMNS, recordedFilsOfTransaction.as('recordedFils')])
     .where('gateway_ref', 'is not', null)
     .where('next_check_at', 'is', null)
+    // It takes the date of its capture, and is compared with that day's.
+    .where('status', '<>', 'authorised')
     .$narrowType<{ gateway_ref: string }>();
 
 type Ours = InferResult<ReturnType<typeof selectOrders>>[number];

@@ -12,6 +12,8 @@ const texts = defineTexts({
     cancelled: (payment: string) =>
       `The bank did not confirm ${payment} in time, so nothing was bought.`,
     retry: 'You can try again in the app.',
+    excused: (time: string) => `You are covered until ${time}, at no charge`,
+    payLater: 'Please pay before then.',
   },
   ar: {
     title: (kind) => `${kind}: لم يكتمل الدفع`,
@@ -20,6 +22,8 @@ const texts = defineTexts({
     bankUnavailable: (payment) => `لم يردّ البنك على ${payment}، ولم يُخصم أي مبلغ.`,
     cancelled: (payment) => `لم يؤكد البنك ${payment} في الوقت المحدد، فلم يتم الشراء.`,
     retry: 'يمكنك المحاولة مرة أخرى في التطبيق.',
+    excused: (time) => `وقوفك نظامي دون رسوم حتى ${time}`,
+    payLater: 'يرجى الدفع قبل ذلك.',
   },
 });
 
@@ -30,6 +34,7 @@ const texts = defineTexts({
 export async function announceFailure(
   { tx, now, transaction, lines, update }: Locked,
   reason: FailureReason,
+  excusedUntil?: Date,
 ): Promise<void> {
   if (transaction.is_released) return;
 
@@ -37,12 +42,15 @@ export async function announceFailure(
   const text = localise((locale) => {
     const [t, { money, time }] = [texts[locale], formats[locale]];
     const payment = t.payment(money(transaction.amount_fils), time(transaction.created_at));
+    if (excusedUntil)
+      return { title: t.excused(time(excusedUntil)), body: `${t[reason](payment)} ${t.payLater}` };
     return {
       title: ownTitle?.[locale] ?? t.title(kindsText(lines, locale)),
       body: `${t[reason](payment)} ${t.retry}`,
     };
   });
-  await update({ is_failure_unseen: true });
+  // Home shows the free time instead.
+  await update({ is_failure_unseen: !excusedUntil });
   await notify(tx, {
     userId: transaction.user_id,
     now,

@@ -4,7 +4,7 @@ import type { Settings } from '../../../platform/settings.ts';
 import { countUse } from '../../services/index.ts';
 import type { Delivery } from '../parts.ts';
 import { orderRefunds, type RefundOrder } from '../refunds/order-refunds.ts';
-import { invoiceLine, isHeld, type Line, type Locked } from '../transaction.ts';
+import { isHeld, updateLine, type Line, type Locked } from '../transaction.ts';
 import { announceFailure } from './announce-failure.ts';
 import { supplierOf } from './invoicing.ts';
 
@@ -22,11 +22,30 @@ export async function releaseHold(
   });
 }
 
-export async function recordFailure(locked: Locked, reason: FailureReason): Promise<void> {
+export async function recordFailure(
+  locked: Locked,
+  reason: FailureReason,
+  excusedUntil?: Date,
+): Promise<void> {
   if (locked.transaction.status !== 'pending') return;
-  await announceFailure(locked, reason);
-  await releaseHold(locked, { status: 'failed', failure_reason: reason, next_check_at: null });
+  await announceFailure(locked, reason, excusedUntil);
+  await releaseHold(locked, {
+    status: 'failed',
+    failure_reason: reason,
+    next_check_at: null,
+    excused_until: excusedUntil,
+  });
 }
+
+/** The change that makes a Transaction a receipt. */
+export const asPaid = (now: Date, settings: Settings) =>
+  ({
+    status: 'paid',
+    failure_reason: null,
+    paid_at: now,
+    supplier: supplierOf(settings),
+    next_check_at: null,
+  }) as const;
 
 /** Money was taken. In this one commit each line either buys its product or is set to go back. */
 export async function recordPayment(
@@ -42,7 +61,7 @@ export async function recordPayment(
   for (const line of lines) {
     const delivery = objection ? undefined : await deliver(locked, line);
     if (!delivery) refunds.push({ lineId: line.id, reason: objection ?? 'undeliverable' });
-    await invoiceLine(tx, {
+    await updateLine(tx, {
       id: line.id,
       vatKey: `${line.kind}VatPercent`,
       dated_at: now,
@@ -51,18 +70,12 @@ export async function recordPayment(
       covered_until: delivery?.covers?.until ?? null,
     });
   }
-  await releaseHold(locked, {
-    status: 'paid',
-    failure_reason: null,
-    paid_at: now,
-    supplier: supplierOf(settings),
-    next_check_at: null,
-  });
+  await releaseHold(locked, asPaid(now, settings));
   await orderRefunds(tx, refunds, now);
 }
 
 /** Why the money can buy nothing at all. */
-function objectionTo(
+export function objectionTo(
   payment: PaymentStatus,
   { transaction, now }: Locked,
 ): RefundReason | undefined {
@@ -72,7 +85,7 @@ function objectionTo(
   return isHeld(transaction, now) ? undefined : 'tooLate';
 }
 
-async function deliver({ tx, now }: Locked, { sold }: Line): Promise<Delivery | undefined> {
+export async function deliver({ tx, now }: Locked, { sold }: Line): Promise<Delivery | undefined> {
   if (!sold) return undefined;
   const { product, sale } = sold;
   const delivery = await product.deliver(tx, sale, now);

@@ -1,4 +1,5 @@
 import type { PaymentStatus } from '../../../integrations/gateway/index.ts';
+import { recordAuthorisation, recordCapture } from '../captures/record-outcomes.ts';
 import { saveCardIfAsked } from '../cards/saved-cards.ts';
 import type { PaymentsContext } from '../context.ts';
 import { moveToPayPage } from '../purchases/create-order.ts';
@@ -58,8 +59,10 @@ export async function recordStatus(
     // The buyer's own cancellation releases the hold first, so this one followed a lost charge.
     if (state === 'cancelled' && isHeld(locked.transaction, locked.now))
       return recordFailure(locked, 'bankUnavailable');
-    if (state !== 'paid') return recordFailure(locked, state);
+    if (state === 'cancelled' || state === 'declined') return recordFailure(locked, state);
     await saveCardIfAsked(context, locked, payment.card);
+    if (state === 'authorised') return recordAuthorisation(locked, payment);
+    if (locked.transaction.status === 'authorised') return recordCapture(locked, payment, settings);
     return recordPayment(locked, payment, settings);
   });
   if (payment.returnedFils > 0)

@@ -1,1 +1,1 @@
-export { CorrectionScreen as default } from '../../../../features/parking/correction-screen.tsx';
+export { CorrectionScreen as default } from '../../../../features/parking/correction/correction-screen.tsx';

@@ -1,1 +1,1 @@
-export { ExtendScreen as default } from '../../../../features/parking/extend-screen.tsx';
+export { ExtendScreen as default } from '../../../../features/parking/buying/extend-screen.tsx';

@@ -1,3 +1,4 @@
+import { useNow } from '@city/client';
 import type { ParkingSession } from '@city/contract';
 import {
   addMinutes,
@@ -6,11 +7,10 @@ import {
   minutesLeftToBuy,
   PARKING_STEP_MINUTES,
 } from '@city/domain';
-import { useState } from 'react';
-import { useNow } from '../../api/index.ts';
-import { useFormat, useTexts } from '../../i18n/index.ts';
-import { Card, Chips, LinkButton, Row, Stepper, Text } from '../../ui/index.ts';
-import { texts } from './texts.ts';
+import { useState, type PropsWithChildren } from 'react';
+import { useFormat, useTexts } from '../../../i18n/index.ts';
+import { Card, Chips, LinkButton, Row, Stepper, Text } from '../../../ui/index.ts';
+import { texts } from '../texts.ts';
 import { UntilSheet } from './until-sheet.tsx';
 
 const PRESET_MINUTES = [30, 60, 120, 240];
@@ -20,10 +20,18 @@ interface Props {
   maxMinutes: number;
   /** The one that the time would be added to. */
   session?: ParkingSession;
+  endText?: (moment: string) => string;
   onChange: (minutes: number) => void;
 }
 
-export function DurationPicker({ minutes, maxMinutes, session, onChange }: Props) {
+export function DurationPicker({
+  minutes,
+  maxMinutes,
+  session,
+  endText,
+  onChange,
+  children,
+}: PropsWithChildren<Props>) {
   const t = useTexts(texts);
   const format = useFormat();
   const now = useNow(MINUTE_MS);
@@ -33,6 +41,7 @@ export function DurationPicker({ minutes, maxMinutes, session, onChange }: Props
   const allDayMinutes = DAY_MINUTES - (boughtMinutes % DAY_MINUTES);
   return (
     <Card>
+      {children}
       <Stepper
         value={minutes}
         spokenValue={format.duration(minutes)}
@@ -44,7 +53,7 @@ export function DurationPicker({ minutes, maxMinutes, session, onChange }: Props
           {format.duration(minutes)}
         </Text>
         <Text variant="caption" centred>
-          {t.until(format.moment(addMinutes(from, minutes), now))}
+          {(endText ?? t.until)(format.moment(addMinutes(from, minutes), now))}
         </Text>
       </Stepper>
       <Chips

@@ -1,16 +1,16 @@
 import { fitDuration, LONGEST_STAY_MINUTES } from '@city/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { Loaded, serverNow } from '../../api/index.ts';
-import { useFormat, useTexts } from '../../i18n/index.ts';
-import { Fact, RowGroup, Screen, useLinkParam } from '../../ui/index.ts';
-import { PayButton, PaymentMethod } from '../payments/index.ts';
+import { Loaded, serverNow } from '../../../api/index.ts';
+import { useFormat, useTexts } from '../../../i18n/index.ts';
+import { Fact, RowGroup, Screen, useLinkParam } from '../../../ui/index.ts';
+import { PayButton, PaymentMethod } from '../../payments/index.ts';
+import { parkAgainLink } from '../links.ts';
+import { useParkingSessionQuery } from '../queries.ts';
+import { StaySummary } from '../stay-summary.tsx';
+import { texts } from '../texts.ts';
 import { DurationPicker } from './duration-picker.tsx';
 import { FeeCard } from './fee-card.tsx';
 import { FreeExtension, useFreeExtension } from './free-extension.tsx';
-import { parkAgainLink } from './links.ts';
-import { useParkingSessionQuery } from './queries.ts';
-import { StaySummary } from './stay-summary.tsx';
-import { texts } from './texts.ts';
 import { useStayCheckout } from './use-stay-checkout.ts';
 
 export function ExtendScreen() {

@@ -1,8 +1,8 @@
 import { addMinutes, dubaiDate, durationsUpTo, type Instant } from '@city/domain';
 import { useState } from 'react';
-import { useFormat, useTexts } from '../../i18n/index.ts';
-import { Chips, ChipStrip, Sheet } from '../../ui/index.ts';
-import { texts } from './texts.ts';
+import { useFormat, useTexts } from '../../../i18n/index.ts';
+import { Chips, ChipStrip, Sheet } from '../../../ui/index.ts';
+import { texts } from '../texts.ts';
 
 interface Props {
   from: Instant;

@@ -1,9 +1,9 @@
 import type { Quote } from '@city/contract';
 import { addMinutes, type Stretch } from '@city/domain';
-import { useFormat, useTexts } from '../../i18n/index.ts';
-import { Fact, ListRow, RowGroup, Text } from '../../ui/index.ts';
-import { PointsFact } from '../rewards/index.ts';
-import { texts } from './texts.ts';
+import { useFormat, useTexts } from '../../../i18n/index.ts';
+import { Fact, ListRow, RowGroup, Text } from '../../../ui/index.ts';
+import { PointsFact } from '../../rewards/index.ts';
+import { texts } from '../texts.ts';
 
 /** A longer stay is summed up by rate. */
 const MOST_STRETCHES_LISTED = 4;

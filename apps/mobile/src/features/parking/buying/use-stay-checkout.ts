@@ -1,7 +1,7 @@
 import type { Order } from '@city/contract';
 import { useState } from 'react';
-import { useCheckout } from '../payments/index.ts';
-import { useFreshPrices } from '../zones/index.ts';
+import { useCheckout } from '../../payments/index.ts';
+import { useFreshPrices } from '../../zones/index.ts';
 
 /** A checkout whose quotes bring every other price in the app up to date. */
 export function useStayCheckout(order: Order | undefined) {

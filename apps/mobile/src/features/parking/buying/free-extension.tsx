@@ -1,12 +1,12 @@
 import type { ParkingSession } from '@city/contract';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { FailureNotice } from '../../api/index.ts';
-import { useTexts } from '../../i18n/index.ts';
-import { Button } from '../../ui/index.ts';
-import { sessionLink } from './links.ts';
-import { useExtendSessionMutation } from './queries.ts';
-import { texts } from './texts.ts';
+import { FailureNotice } from '../../../api/index.ts';
+import { useTexts } from '../../../i18n/index.ts';
+import { Button } from '../../../ui/index.ts';
+import { sessionLink } from '../links.ts';
+import { useExtendSessionMutation } from '../queries.ts';
+import { texts } from '../texts.ts';
 
 /** Leaves the form once the session is as long as was asked, even if the reply was lost. */
 export function useFreeExtension(session: ParkingSession | undefined) {

@@ -1,0 +1,150 @@
+import { texts as enforcement } from '../../apps/console/src/features/enforcement/texts.ts';
+import { correctionTexts } from '../../apps/mobile/src/features/parking/correction/texts.ts';
+import { meterTexts } from '../../apps/mobile/src/features/parking/metered/texts.ts';
+import { texts as parking } from '../../apps/mobile/src/features/parking/texts.ts';
+import { texts as payments } from '../../apps/mobile/src/features/payments/texts.ts';
+import { texts as vehicles } from '../../apps/mobile/src/features/vehicles/texts.ts';
+import { texts as zones } from '../../apps/mobile/src/features/zones/texts.ts';
+import { ISSUER_NAMES, MOTORCYCLE } from '@city/domain';
+import { returningDriver } from '../support/drivers.ts';
+import { KARAMA } from '../support/reports.ts';
+import type { App } from './support/app-driver.ts';
+import { expect, test } from './support/fixtures.ts';
+
+async function chooseZone(app: App, code: string) {
+  await app.button(app.t(zones).change).click();
+  await app.role('searchbox').fill(code);
+  await app.role('dialog').getByRole('button', { name: code }).click();
+}
+
+test('wrong zone: a cheaper one returns the difference, and a dearer one asks for it @bilingual', async ({
+  app,
+  city,
+}) => {
+  const [t, { money }] = [app.t(correctionTexts), app.format];
+  const driver = await returningDriver(city);
+  const first = await driver.park(90);
+  await app.enter(driver.key, `/parking/sessions/${first.id}`);
+  await app.text(t.offer).click();
+  await chooseZone(app, 'Z216');
+  await expect(app.button(t.confirmRefund(money(150)))).toBeEnabled();
+  await app.inspect('correction-cheaper');
+  await app.button(t.confirmRefund(money(150))).click();
+  await expect(app.text(t.corrected).first()).toBeVisible();
+  await expect(app.text(money(450))).toBeVisible();
+  await app.inspect('session-corrected');
+
+  await driver.call('POST /v1/parking/sessions/:id/end', { params: first });
+  const second = await driver.park(90);
+  await app.open(`/parking/sessions/${second.id}/correct`);
+  await chooseZone(app, 'Z112');
+  await expect(app.payButton(300)).toBeEnabled();
+  await app.inspect('correction-dearer');
+  await app.payButton(300).click();
+  await expect(app.role('timer')).toBeVisible();
+  expect(await driver.session(second.id)).toMatchObject({ zone: { id: 'Z112' }, feeFils: 900 });
+});
+
+test('until I leave: a Stop with no signal outlasts a restart, and only the time used is charged @bilingual', async ({
+  app,
+  city,
+  page,
+}) => {
+  const [t, { money, duration }] = [app.t(meterTexts), app.format];
+  await app.enter((await returningDriver(city)).key, '/parking/start?zone=Z214');
+  await expect(app.role('radio', t.ways.fixed)).toBeChecked();
+  await app.role('radio', t.ways.metered).click();
+  await expect(app.text(t.heldBefore)).toBeVisible();
+  await app.inspect('meter-before');
+  await app.button(app.t(payments).holdAmount(money(1600))).click();
+  await expect(app.button(t.stopAndPay(money(200)))).toBeVisible();
+
+  await city.clock.advance(85);
+  await app.open();
+  await expect(app.role('timer')).toHaveText(/^1:25/);
+  await app.inspect('meter-home');
+  await app.role('timer').click();
+  await expect(app.text(t.covered)).toBeVisible();
+  await app.inspect('meter-during');
+
+  await page.route(/\/(v1|health)/, (route) => route.abort());
+  await app.button(t.stopAndPay(money(600))).click();
+  await expect(app.text(t.stopUnsent)).toBeVisible();
+  await app.inspect('meter-stop-unsent');
+  await city.clock.advance(10);
+  await page.reload();
+  await expect(app.text(t.stopUnsent)).toBeVisible();
+  await page.unrouteAll();
+  await expect(app.text(t.charge(duration(90)))).toBeVisible();
+  await expect(app.button(/R-\d/)).toBeVisible();
+  await app.inspect('meter-after');
+  expect(city.standIns.acquirer.orders.all().at(-1).captures).toEqual([
+    { state: 'SUCCESS', fils: 600 },
+  ]);
+});
+
+test('a visitor’s motorcycle is covered while the bank is down, and the inspector sees why @bilingual', async ({
+  app,
+  city,
+  desk,
+}) => {
+  const [t, words] = [app.t(vehicles), desk.t(enforcement)];
+  await app.enter('new', '/parking/start?zone=Z214');
+  await app.button(app.t(parking).addVehicleFirst).click();
+  await app.role('radio', t.abroad).click();
+  await app.role('textbox', t.code).fill('ab');
+  await app.role('textbox', t.number).fill('765');
+  await app.role('switch', app.t(MOTORCYCLE)).click();
+  await app.inspect('add-foreign-motorcycle');
+  await app.button(t.addTyped).click();
+  city.standIns.availability.set('acquirer', 'down');
+  await app.payButton(400).click();
+  await expect(app.text(app.t(payments).excusedHint)).toBeVisible();
+  await app.inspect('outage-payment');
+  await app.open();
+  await expect(app.text(/10:0\d/)).toBeVisible();
+  await app.inspect('outage-home');
+
+  await desk.page.context().grantPermissions(['geolocation']);
+  await desk.page.context().setGeolocation({ ...KARAMA, accuracy: 10 });
+  await desk.page.setViewportSize({ width: 390, height: 844 });
+  await desk.enter('inspector', '/plate-check');
+  await expect(desk.field(words.zone)).not.toBeEmpty();
+  await desk.field(words.zone).fill('Z214');
+  await desk.field(words.emirate).selectOption(desk.t(ISSUER_NAMES.saudiArabia));
+  await desk.field(words.code).fill('AB');
+  await desk.field(words.number).fill('765');
+  await desk.field(desk.t(MOTORCYCLE)).check();
+  await desk.button(words.check).click();
+  await expect(desk.text(words.kinds.outage)).toBeVisible();
+  await expect(desk.text(/K-\d+/)).toBeVisible();
+  await expect(desk.field(words.code)).toBeFocused();
+  await expect(desk.field(words.number)).toBeEmpty();
+  await expect(desk.field(words.zone)).toHaveValue('Z214');
+  await desk.inspect('console-outage-check');
+});
+
+test('a first-time driver pays in six taps from a sign’s link, and can find the car again', async ({
+  app,
+  context,
+  page,
+}) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ ...KARAMA, accuracy: 10 });
+  // Sign in, the person at UAE PASS, and Save and continue.
+  await app.enter('driver', '/parking/start?zone=Z318');
+  await expect(app.button(/Use this one/).first()).toBeVisible();
+  await app.inspect('start-first-vehicle');
+  await app
+    .button(/Use this one/)
+    .first()
+    .click();
+  await app.answerPopup(app.button(/^Pay AED/), 'pay');
+  await expect(app.button(/Find my car/)).toContainText('It is here');
+
+  await context.setGeolocation({ ...KARAMA, latitude: KARAMA.latitude - 0.002, accuracy: 10 });
+  await page.reload();
+  await expect(app.button(/Find my car/)).toContainText(/220.m · north/);
+  await app.button(/Find my car/).click();
+  await app.inspect('find-my-car');
+});
