@@ -1,8 +1,10 @@
 import type { CorrectionPlan, ParkingSession } from '@city/contract';
 import {
+  addMinutes,
   dubaiDate,
   isCorrectable,
   normaliseCode,
+  PAYMENT_HOLD_MINUTES,
   priceCorrection,
   priceStay,
   startOfDubaiDay,
