@@ -15,7 +15,7 @@ const STYLE = `
   section { margin-block: 16px; padding: 4px 20px 20px; border-radius: 16px; background: #fff; overflow-x: auto }
   form { display: flex; flex-wrap: wrap; gap: 8px; align-items: center; margin-block: 8px }
   form.stack { flex-direction: column; align-items: stretch }
-  button, input { min-height: 48px; padding: 8px 16px; border: 1px solid #8591a3; border-radius: 12px; background: #fff; color: inherit; font: inherit }
+  button, input, select { min-height: 48px; padding: 8px 16px; border: 1px solid #8591a3; border-radius: 12px; background: #fff; color: inherit; font: inherit }
   button { cursor: pointer; text-align: start }
   button.main, button[aria-pressed=true] { background: #0b3c6f; color: #fff; font-weight: 600 }
   small { display: block; color: #566173 }

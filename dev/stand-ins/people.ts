@@ -1,11 +1,21 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import type { AccountLevel, Localised, Plate } from '@city/domain';
+import type { SampleOffence } from './registry/offences.ts';
 import type { Store } from './store.ts';
 
 export interface LicenceRecord {
   expiry: string;
   eyeTestValidUntil: string | null;
-  finesFils: number;
+}
+
+export interface OwnedVehicle {
+  plate: Plate;
+  make: string;
+  registrationExpiry?: string;
+  /** Counted from the day on which it is first asked for. */
+  expiresInDays?: number;
+  needsTest?: boolean;
+  isUninsured?: boolean;
 }
 
 /** Someone made up, as UAE PASS and the registry know them between them. */
@@ -23,7 +33,9 @@ export interface Person {
   hasExpiredEyeTest?: boolean;
   /** How it differs from one that is open for renewal. Null for someone who has none. */
   licence?: Partial<LicenceRecord> | null;
-  vehicles: { plate: Plate; make: string; registrationExpiry?: string }[];
+  vehicles: OwnedVehicle[];
+  /** On their first vehicle, dated from the day on which they are first asked for. */
+  fines?: { offence: SampleOffence; daysAgo: number; isPaid?: boolean }[];
 }
 
 const dubaiCar = (code: string, number: string, make: string) => ({
@@ -46,6 +58,7 @@ const CAST: Person[] = [
       dubaiCar('D', '12345', 'Toyota Land Cruiser'),
       { plate: { emirate: 'abuDhabi', code: '14', number: '7731' }, make: 'Nissan Sunny' },
     ],
+    fines: [{ offence: 'overstay', daysAgo: 60, isPaid: true }],
   },
   {
     key: 'senior',
@@ -80,6 +93,23 @@ const CAST: Person[] = [
     dateOfBirth: '1979-11-05',
     hasExpiredEyeTest: true,
     vehicles: [dubaiCar('AA', '906', 'Honda Accord')],
+  },
+  {
+    key: 'fined',
+    about: {
+      en: 'Driver with fines, and a registration to renew',
+      ar: 'سائق عليه مخالفات وتقترب ملكية مركبته من الانتهاء',
+    },
+    firstName: { en: 'Khalid', ar: 'خالد' },
+    lastName: { en: 'Mansour', ar: 'منصور' },
+    account: 'verified',
+    emiratesId: '784198300000055',
+    dateOfBirth: '1983-08-19',
+    vehicles: [{ ...dubaiCar('M', '55210', 'Nissan Patrol'), expiresInDays: 19, needsTest: true }],
+    fines: [
+      { offence: 'overstay', daysAgo: 10 },
+      { offence: 'speeding', daysAgo: 5 },
+    ],
   },
   {
     key: 'visitor',

@@ -9,7 +9,7 @@ import { createTollOperator } from './operators/toll-operator.ts';
 import { createPeople } from './people.ts';
 import { createPermitOffice } from './permit-office.ts';
 import { createPush } from './push.ts';
-import { createRegistry } from './registry.ts';
+import { createRegistry } from './registry/registry.ts';
 import { createStaffProvider } from './staff-provider/staff-provider.ts';
 import type { StandIn, StandInContext } from './stand-in.ts';
 import { createUaePass } from './uae-pass/uae-pass.ts';

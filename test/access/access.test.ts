@@ -27,6 +27,7 @@ const OPEN_TO_ALL = [
   'POST /v1/auth/refresh',
   'POST /v1/auth/sign-in',
   'POST /v1/auth/sign-out',
+  'POST /v1/fines/webhook',
   'POST /v1/payments/webhook',
 ];
 

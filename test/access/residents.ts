@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { linkToll, newNumber } from '../support/account-holders.ts';
 import { runAdmin } from '../support/admin.ts';
 import { drawPicture, uploadFile } from '../support/files.ts';
+import { giveFine, registrationOrder } from '../support/fines.ts';
 import { newApplicant, newOfficer } from '../support/permits.ts';
 import { KARAMA } from '../support/reports.ts';
 import type { City } from '../support/start-city.ts';
@@ -53,6 +54,12 @@ export async function newResident(city: City, lastName: string) {
       madeAt: city.clock.now().toISOString(),
     },
   });
+  const registrationRenewal = await buy(await registrationOrder(city, user));
+  const disputed = await call('POST /v1/fines/:id/dispute', {
+    params: await giveFine(city, user, 'accessibleBay'),
+    body: { ground: 'other', explanation: 'The sign was down.', fileIds: [photo.id] },
+  });
+  const fine = await giveFine(city, user);
   const [notification] = (await call('GET /v1/notifications')).notifications;
   const registration = `${plate.emirate}-${plate.code}-${plate.number}`;
 
@@ -71,6 +78,12 @@ export async function newResident(city: City, lastName: string) {
     'documents/:kind/:id': [registration, permit.id, booking.id, parking.id],
     'licence/renewals/:id': renewal.id,
     'vehicle-tests/:id': booking.id,
+    'registration/renewals/:id': registrationRenewal.id,
+    'fines/:id': fine.id,
+    fineId: fine.id,
+    'staff/disputes/:id': disputed.disputes[0].id,
+    'staff/disputes/:id/files/:fileId': photo.id,
+    fileIds: photo.id,
     'staff/payments/:id': parking.id,
     'staff/captures/:id': parking.id,
     'staff/refunds/:id': refunds[0].id,

@@ -69,6 +69,7 @@ export function findDifferences(books: Books) {
     'vehicles with two sessions': [...Map.groupBy(sessions, (s) => s.vehicle_id).values()].filter(
       (stays) => pairs(stays).some(([first, next]) => next.starts_at < first.ends_at),
     ),
+    'wrong fines left standing': books.wrongFines.filter(({ status }) => status !== 'cancelled'),
     'slots overbooked': books.slots.filter(({ bookings, lanes }) => bookings > lanes),
     'cards credited wrongly': books.chips.filter(
       ({ tagId, creditedFils }) => sum(loadsOn(tagId), (load) => load.amount_fils) !== creditedFils,

@@ -10,6 +10,13 @@ export async function readBooks({ select, store, standIns }: Cluster, chips) {
   const confirmedIn = (name: string) =>
     ids.filter((id) => store.collection(name).get(id)?.state === 'confirmed');
 
+  const { fines, licences, registrations } = standIns.registry;
+  // The registry keeps nothing for a fine that it has since cancelled.
+  const hasPaidFine = (id: string) => {
+    const payment = fines.payments.get(id);
+    return payment?.isGranted && fines.book.get(payment.number).status === 'paid';
+  };
+
   return {
     transactions: await select('select id, amount_fils, status from transactions'),
     lines,
@@ -22,11 +29,14 @@ export async function readBooks({ select, store, standIns }: Cluster, chips) {
       ...confirmedIn('toll-top-ups'),
       ...confirmedIn('fare-card-top-ups'),
       ...store.collection('fare-card-landed-loads').values().flat(),
-      ...ids.filter((id) => standIns.registry.licences.renewals.get(id)?.isGranted),
+      ...ids.filter((id) => licences.renewals.get(id)?.isGranted),
+      ...ids.filter((id) => registrations.renewals.get(id)?.isGranted),
+      ...ids.filter(hasPaidFine),
       ...(await idsOf(`select id from loads where method = 'tap' and status = 'pending'`)),
       ...(await idsOf(`select id from test_bookings where status = 'booked'`)),
       ...(await idsOf(`select line_id as id from permits where status = 'submitted'`)),
     ],
+    wrongFines: fines.book.values().filter(({ zoneId }) => zoneId),
     writtenLoads: await select(
       `select number, amount_fils from loads where method = 'tap' and status = 'loaded'`,
     ),

@@ -30,6 +30,7 @@ test.for([
   ['credit notes unlike the bank’s refunds', ({ creditNotes }) => creditNotes[0].amount_fils--],
   ['sessions unlike their payments', ({ sessions }) => sessions[0].extensions++],
   ['vehicles with two sessions', ({ sessions }) => sessions.push(...sessions)],
+  ['wrong fines left standing', ({ wrongFines }) => wrongFines.push({ status: 'unpaid' })],
   ['slots overbooked', ({ slots }) => slots.push({ bookings: 3, lanes: 2 })],
   ['cards credited wrongly', ({ chips }) => chips[0].creditedFils++],
   ['points that do not add up', ({ points }) => points[0].points++],

@@ -8,6 +8,7 @@ import { SAMPLE_PDF, uploadFile } from '../support/files.ts';
 import { ALWAYS_OPEN, findLocation, slotAfter, testOrder } from '../support/vehicle-tests.ts';
 import type { Cluster } from './cluster.ts';
 import type { Dice } from './dice.ts';
+import { fineWrongly, payFines } from './fine-errands.ts';
 import { newShopper, persist, unlessRefused } from './shopper.ts';
 
 const ERRANDS_EACH = 14;
@@ -20,6 +21,8 @@ const ERRANDS = {
   bookTest: 3,
   apply: 1,
   renew: 1,
+  payFines: 2,
+  renewRegistration: 1,
 };
 /** So many neighbours want the same two slots, which is more than the centre has lanes. */
 const RIVALS = 12;
@@ -31,7 +34,10 @@ export async function runErrands(
   ordinal: number,
   onPurchase: () => void,
 ) {
-  const shopper = await newShopper(cluster, dice, onPurchase);
+  const plates = ['D', 'E'].map((code) => ({ emirate: 'dubai', code, number: `${ordinal + 1}` }));
+  const shopper = await newShopper(cluster, dice, onPurchase, {
+    vehicles: plates.map((plate) => ({ plate, make: 'Kia Rio', expiresInDays: 19 })),
+  });
   const { call, buy } = shopper;
 
   // The reply to a first try may be lost, and the second then refused as a repeat.
@@ -43,8 +49,7 @@ export async function runErrands(
     number: dice.chance(0.1) ? refusedNumber : newNumber(8),
     pin: '4821',
   });
-  for (const code of ['D', 'E'])
-    await add('POST /v1/vehicles', { plate: { emirate: 'dubai', code, number: `${ordinal + 1}` } });
+  for (const plate of plates) await add('POST /v1/vehicles', { plate });
   const vehicles = await call('GET /v1/vehicles');
   const { accounts } = await call('GET /v1/accounts');
 
@@ -78,6 +83,8 @@ export async function runErrands(
       const order = stay();
       const onSecondPhone = dice.chance(0.2) && unlessRefused(buy(order));
       const [id] = await Promise.all([unlessRefused(buy(order)), onSecondPhone]);
+      if (id && dice.chance(0.2))
+        await fineWrongly(cluster, await call('GET /v1/parking/sessions/:id', { params: { id } }));
       if (id && dice.chance(0.5)) await buy(extension({ id }, 30));
       else if (id && dice.chance(0.3))
         await buy({ product: 'parkingCorrection', sessionId: id, zoneId: 'Z112' });
@@ -116,6 +123,13 @@ export async function runErrands(
         await call('POST /v1/permits/:id/cancel', { params, body: { status: 'submitted' } });
     },
     renew: () => buy({ product: 'licenceRenewal', delivery: { method: 'digital' } }),
+    renewRegistration: () =>
+      buy({
+        product: 'registrationRenewal',
+        vehicleId: dice.pick(vehicles).id,
+        delivery: { method: 'kiosk' },
+      }),
+    payFines: () => payFines(cluster, dice, shopper),
   };
   for (let done = 0; done < ERRANDS_EACH; done++)
     await unlessRefused(errands[dice.weighted(ERRANDS)]());

@@ -20,6 +20,7 @@ const MOST_SETTLING_ROUNDS = 120;
 
 const UNSETTLED = `
   select from transactions where next_check_at is not null or status = 'authorised'
+  union all select from fines where due_at is not null and (status = 'cancelled' or not is_examined)
   union all select from outbox`;
 
 /** Buys through a storm of faults, lets the system settle, and gives both sides' books. */
@@ -101,7 +102,9 @@ async function refundParts(cluster: Cluster) {
 async function settle(cluster: Cluster) {
   const { clock, machines, select } = cluster;
   for (let round = 0; round < MOST_SETTLING_ROUNDS; round++) {
-    if ((await select(UNSETTLED)).length === 0) return;
+    const [{ read }] = await select('select read_revision::integer as read from fine_changes');
+    const unread = cluster.standIns.registry.fines.listChanged(read);
+    if (unread.length + (await select(UNSETTLED)).length === 0) return;
     await resendLostRefunds(cluster);
     await clock.advance(8);
     for (const machine of machines) machine.tellTime();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Order, Purchase } from '@city/contract';
+import type { Person } from '../../dev/stand-ins/people.ts';
 import { followRedirect, submitForm } from '../support/pages.ts';
 import { RETURN_URL, signIn } from '../support/users.ts';
 import type { Cluster } from './cluster.ts';
@@ -39,8 +40,13 @@ export const unlessRefused = (attempt: Promise<unknown>) =>
   });
 
 /** Someone who buys as people do: tapping twice, changing their mind and closing the browser. */
-export async function newShopper(cluster: Cluster, dice: Dice, onPurchase: () => void) {
-  const person = await cluster.standIns.people.invent();
+export async function newShopper(
+  cluster: Cluster,
+  dice: Dice,
+  onPurchase: () => void,
+  traits: Partial<Person>,
+) {
+  const person = await cluster.standIns.people.invent(traits);
   const user = await persist(() => signIn(cluster, person.key));
   const call = (route, input?) => persist(() => user.call(route, input));
 

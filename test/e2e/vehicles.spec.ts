@@ -22,12 +22,17 @@ test(
     await app.button(t.addTyped).click();
 
     await app.button(/Q 7701/).click();
+    await app.button(t.settings).click();
     await app.button(t.makeDefault).click();
     await app.role('textbox', t.nickname).fill('<b>Rental</b>');
     await app.button(app.t(commonTexts).save).click();
+    await expect(app.role('heading', '<b>Rental</b>')).toBeVisible();
+    await app.button(app.t(commonTexts).back).click();
     await expect(app.button(/Q 7701/)).toContainText(`<b>Rental</b>${t.isDefault}`);
 
     await app.button(/Q 7701/).click();
+    await app.button(t.settings).click();
+    await app.inspect('vehicle-settings');
     await app.button(t.remove).click();
     await app.role('dialog').getByRole('button', { name: t.remove }).click();
     await expect(app.button(/D 12345/)).toBeVisible();

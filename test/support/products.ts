@@ -1,5 +1,6 @@
 import type { ProductName } from '@city/contract';
 import { linkToll, newNumber } from './account-holders.ts';
+import { giveFine, registrationOrder } from './fines.ts';
 import type { newApplicant } from './permits.ts';
 import type { City } from './start-city.ts';
 import { ALWAYS_OPEN, findLocation, slotAfter } from './vehicle-tests.ts';
@@ -55,6 +56,15 @@ export const OFFERS: Record<
   async licenceRenewal(_city, { call }) {
     const { entries } = await call('GET /v1/history', { query: { kind: 'licence' } });
     return entries.length === 0 ? '/licence' : undefined;
+  },
+  async fine(city, buyer) {
+    await giveFine(city, buyer, 'speeding');
+    return '/fines';
+  },
+  async registrationRenewal(city, buyer) {
+    const { entries } = await buyer.call('GET /v1/history', { query: { kind: 'registration' } });
+    if (entries.length > 0) return undefined;
+    return `/registration?vehicle=${(await registrationOrder(city, buyer)).vehicleId}`;
   },
   async vehicleTest(city, buyer) {
     const [vehicle, centre] = [await anotherVehicle(buyer), await findLocation(city, ALWAYS_OPEN)];

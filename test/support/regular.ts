@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { linkToll, newNumber } from './account-holders.ts';
 import { extension } from './drivers.ts';
 import { drawPicture, uploadFile } from './files.ts';
+import { fineOrder, giveFine, registrationOrder } from './fines.ts';
 import { newApplicant, newOfficer } from './permits.ts';
 import { registerPhone } from './phones.ts';
 import { KARAMA } from './reports.ts';
@@ -37,6 +38,14 @@ export async function regularUser(city: City) {
     product: 'licenceRenewal',
     delivery: { method: 'courier', address: 'Villa 4, Jasmine Lane', mobile: '0501234567' },
   });
+  await user.buy(await registrationOrder(city, user));
+  const fine = await giveFine(city, user, 'accessibleBay');
+  await user.buy(fineOrder(await giveFine(city, user, 'speeding')));
+  await city.standIns.registry.fines.change(fine.number, { status: 'paid' });
+  await call('POST /v1/fines/:id/dispute', {
+    params: fine,
+    body: { ground: 'notThere', explanation: 'It stood at my gate.', fileIds: [] },
+  });
   const centre = await findLocation(city, ALWAYS_OPEN);
   const booking = await user.buy(testOrder(user, centre, slotAfter(city, 48)));
   const permit = await user.apply('resident');
@@ -63,8 +72,8 @@ export async function regularUser(city: City) {
   for (const { plate } of [user.vehicle, spare])
     await inspector.call('POST /v1/staff/plate-checks', { body: { plate, zoneId: 'Z214' } });
 
-  await city.pass(2);
-  await city.pass(2);
+  // The fine is paid, the renewals follow it, and then their news is sent.
+  for (const minutes of [2, 2, 2]) await city.pass(minutes);
   await call('GET /v1/documents');
   return { ...user, payment, booking, permit: await user.read(permit), report, photo };
 }

@@ -51,6 +51,7 @@ export async function startCity({ isLive = false, settings = {} } = {}) {
     },
   });
   system.standIns.acquirer.orders.webhooks.areSent = isLive;
+  system.standIns.registry.fines.webhooks.areSent = isLive;
 
   return {
     ...system,

@@ -8,6 +8,7 @@ import { parking } from './features/parking/index.ts';
 import { audit } from './features/audit/index.ts';
 import { enforcement } from './features/enforcement/index.ts';
 import { fees } from './features/fees/index.ts';
+import { fines } from './features/fines/index.ts';
 import { forecast } from './features/forecast/index.ts';
 import { locations } from './features/locations/index.ts';
 import { payments } from './features/payments/index.ts';
@@ -25,6 +26,7 @@ export const parts: Parts = gather([
   overview,
   permits,
   reports,
+  fines,
   enforcement,
   vehicleTests,
   payments,

@@ -7,6 +7,7 @@ import type { DocumentParts } from './features/documents/parts.ts';
 import type { PaymentParts } from './features/payments/parts.ts';
 import type { PrivacyParts } from './features/privacy/parts.ts';
 import type { EntranceParts } from './features/services/parts.ts';
+import type { VehicleParts } from './features/vehicles/parts.ts';
 
 /** All that a feature can declare. */
 export interface Parts
@@ -18,7 +19,8 @@ export interface Parts
     KnownValueParts,
     PaymentParts,
     PrivacyParts,
-    RefusalParts {
+    RefusalParts,
+    VehicleParts {
   /** What goes on for a signed-in user, whichever screen is open. */
   background: ComponentType[];
 }

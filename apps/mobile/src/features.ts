@@ -4,6 +4,7 @@ import { accounts } from './features/accounts/index.ts';
 import { dashboard } from './features/dashboard/index.ts';
 import { documents } from './features/documents/index.ts';
 import { files } from './features/files/index.ts';
+import { fines } from './features/fines/index.ts';
 import { history } from './features/history/index.ts';
 import { licence } from './features/licence/index.ts';
 import { locations } from './features/locations/index.ts';
@@ -13,6 +14,8 @@ import { knownPurchases, payments } from './features/payments/index.ts';
 import { permits } from './features/permits/index.ts';
 import { privacy } from './features/privacy/index.ts';
 import { profile } from './features/profile/index.ts';
+import { registration } from './features/registration/index.ts';
+import { renewals } from './features/renewals/index.ts';
 import { reports } from './features/reports/index.ts';
 import { rewards } from './features/rewards/index.ts';
 import { vehicleTests } from './features/vehicle-tests/index.ts';
@@ -33,8 +36,11 @@ const declared = gather([
 
   parking,
   permits,
+  fines,
+  renewals,
   licence,
   vehicleTests,
+  registration,
   accounts,
   rewards,
   locations,

@@ -12,6 +12,7 @@ import { documents } from './features/documents/index.ts';
 import { enforcement } from './features/enforcement/index.ts';
 import { fees } from './features/fees/index.ts';
 import { files } from './features/files/index.ts';
+import { fines } from './features/fines/index.ts';
 import { forecast } from './features/forecast/index.ts';
 import { history } from './features/history/index.ts';
 import { licence } from './features/licence/index.ts';
@@ -22,6 +23,7 @@ import { payments } from './features/payments/index.ts';
 import { permits } from './features/permits/index.ts';
 import { privacy } from './features/privacy/index.ts';
 import { profile } from './features/profile/index.ts';
+import { registration } from './features/registration/index.ts';
 import { registry } from './features/registry/index.ts';
 import { reports } from './features/reports/index.ts';
 import { rewards } from './features/rewards/index.ts';
@@ -64,6 +66,8 @@ export const parts: Parts = gather([
   permits,
   locations,
   vehicleTests,
+  registration,
+  fines,
   rewards,
   reports,
 ]);

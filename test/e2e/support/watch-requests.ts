@@ -5,7 +5,7 @@ const POLLING: [RegExp, number][] = [
   // Each request that fails prompts one as well.
   [/^GET \/health/, 0.2],
   [/^GET \/v1\/(dashboard|accounts|loads\/|purchases\/)/, 2],
-  [/^POST \/v1\/purchases\/outcome|^GET \/v1\/licence\/renewals\//, 3],
+  [/^POST \/v1\/purchases\/outcome|^GET \/v1\/(licence|registration)\/renewals\//, 3],
   [/^POST \/v1\/parking\/sessions\/.*\/stop|^GET \/v1\/.*deliveredId/, 3],
   [/^POST \/v1\/auth\/sign-out/, 5],
   [/^GET \/v1\/privacy\/deletion/, 10],

@@ -29,3 +29,4 @@ export { useAppDispatch, type AppDispatch, type Services, type Thunk } from './t
 export { useOnChange } from './use-on-change.ts';
 export { useRefetchOnRevisit } from './use-refetch-on-revisit.ts';
 export { useRetryWhile } from './use-retry.ts';
+export { useStored } from './use-stored.ts';

@@ -6,7 +6,7 @@ type Row = Record<string, unknown>;
 /** Gives the API's saved answers the fields that it has gained. */
 function addFields(_name: string, value: unknown): unknown {
   const row = (value ?? {}) as Row;
-  if (row.openPurchases) return { failedPurchases: [], outageCovers: [], ...row };
+  if (row.openPurchases) return { failedPurchases: [], outageCovers: [], unpaidFines: [], ...row };
   if (row.firstMonth) return { plates: [], ...row };
   if (row.stage && row.order) return { lines: [row], ...row };
   if (row.stage && row.title)

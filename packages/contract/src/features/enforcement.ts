@@ -13,7 +13,7 @@ const Cover = Type.Object({
 });
 export type Cover = Static<typeof Cover>;
 
-const PlateCheck = Type.Object({
+export const PlateCheck = Type.Object({
   id: Id,
   /** Short enough to write on a fine. */
   reference: Type.String(),

@@ -1,15 +1,7 @@
-import { DELIVERY_METHODS, RENEWAL_STATUSES } from '@city/domain';
 import { Type, type Static } from 'typebox';
 import { defineEndpoints, refusal } from '../define-endpoints.ts';
-import { ById, Day, Exact, Fils, Id, Localised, Moment, Nullable, Text } from '../shapes.ts';
-
-const Delivery = Type.Union([
-  Exact({ method: Type.Enum(['digital', 'kiosk']) }),
-  Exact({ method: Type.Literal('courier'), address: Text(1000), mobile: Text(40) }),
-]);
-export type Delivery = Static<typeof Delivery>;
-
-const offer = { feeFils: Fils, lateFeeFils: Fils, newExpiry: Day };
+import { ById, Day, Exact, Fils, Id, Localised, Moment, Nullable } from '../shapes.ts';
+import { Delivery, Renewal, RenewalOffer, RenewalTerms, TooEarly } from './renewals.ts';
 
 /** A licence as the registry gives it, with its word on renewing today. */
 export const RegisteredLicence = Type.Object({
@@ -17,10 +9,17 @@ export const RegisteredLicence = Type.Object({
   class: Localised,
   expiry: Day,
   eyeTestValidUntil: Nullable(Day),
+  /** As for a driver under 21. */
+  isEyeTestWaived: Type.Optional(Type.Boolean()),
   renewal: Type.Union([
-    Type.Object({ state: Type.Literal('open'), ...offer }),
-    Type.Object({ state: Type.Literal('tooEarly'), opensOn: Day }),
-    Type.Object({ state: Type.Literal('finesUnpaid'), finesFils: Fils }),
+    Type.Object({ state: Type.Literal('open'), ...RenewalOffer.properties }),
+    TooEarly,
+    Type.Object({
+      state: Type.Literal('finesUnpaid'),
+      finesFils: Fils,
+      /** What holds once they are paid. */
+      offer: Type.Optional(RenewalOffer),
+    }),
     Type.Object({ state: Type.Literal('roadTestRequired') }),
   ]),
 });
@@ -29,26 +28,18 @@ export type RegisteredLicence = Static<typeof RegisteredLicence>;
 const Licence = Type.Object({ ...RegisteredLicence.properties, readAt: Moment });
 export type Licence = Static<typeof Licence>;
 
-const RenewalOrder = Exact({ product: Type.Literal('licenceRenewal'), delivery: Delivery });
+const RenewalOrder = Exact({
+  product: Type.Literal('licenceRenewal'),
+  delivery: Delivery,
+  /** What the purchase's other lines pay in fines. */
+  finesFils: Type.Optional(Fils),
+});
 
 const RenewalItem = Type.Object({
   product: Type.Literal('licenceRenewal'),
   licenceNumber: Type.String(),
-  ...offer,
-  method: Type.Enum(DELIVERY_METHODS),
-  deliveryFeeFils: Fils,
+  ...RenewalTerms.properties,
 });
-
-/** Its id is that of the purchase which paid for it. */
-const LicenceRenewal = Type.Object({
-  id: Id,
-  status: Type.Enum(RENEWAL_STATUSES),
-  /** Null until the registry has renewed. */
-  newExpiry: Nullable(Day),
-  delivery: Delivery,
-  amountFils: Fils,
-});
-export type LicenceRenewal = Static<typeof LicenceRenewal>;
 
 const endpoints = defineEndpoints({
   'GET /v1/licence': {
@@ -64,7 +55,7 @@ const endpoints = defineEndpoints({
     audience: 'user',
     summary: 'Follow a renewal that is paid for',
     params: ById,
-    response: LicenceRenewal,
+    response: Renewal,
   },
 });
 
@@ -75,12 +66,6 @@ export const licence = {
   refusals: {
     eyeTestRequired: refusal(409, 'The eye test is missing or has expired'),
     noLicence: refusal(404, 'The registry has no licence for the user'),
-    renewalTooEarly: refusal<{ opensOn: string }>(409, 'The licence is not yet open for renewal'),
-    finesUnpaid: refusal<{ finesFils: number }>(409, 'There are unpaid fines'),
     roadTestRequired: refusal(409, 'The licence expired too long ago'),
-    renewalInProgress: refusal(409, 'A renewal is already in progress'),
-    registryUnavailable: refusal(503, 'The licence registry is not answering'),
-    invalidAddress: refusal(422, 'The address is too short or too long'),
-    invalidMobile: refusal(422, 'That is not a UAE mobile number'),
   },
 };

@@ -30,6 +30,8 @@ const TestBooking = Type.Object({
   /** All that the pass's QR holds. */
   qrCode: Type.String(),
   amountFils: Fils,
+  /** Whether any of the fee has gone back, or is going to. */
+  hasRefund: Type.Boolean(),
 });
 export type TestBooking = Static<typeof TestBooking>;
 
@@ -55,6 +57,12 @@ const endpoints = defineEndpoints({
     audience: 'user',
     summary: 'List the user’s bookings, the latest slot first',
     response: Type.Array(TestBooking),
+  },
+  'GET /v1/vehicles/:id/other-tests': {
+    audience: 'user',
+    summary: 'List the coming tests that other accounts booked for a vehicle, to its owner alone',
+    params: ById,
+    response: Type.Array(Type.Object({ centre: Place, slot: Moment })),
   },
   'GET /v1/vehicle-tests/:id': {
     audience: 'user',

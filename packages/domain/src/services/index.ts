@@ -1,9 +1,11 @@
 import { gather } from '../basics/gather.ts';
 import { accounts } from './accounts/service.ts';
+import { fines } from './fines/service.ts';
 import { licence } from './licence/service.ts';
 import { locations } from './locations/service.ts';
 import { parking } from './parking/service.ts';
 import { permits } from './permits/service.ts';
+import { registration } from './registration/service.ts';
 import { reports } from './reports/service.ts';
 import { rewards } from './rewards/service.ts';
 import { vehicleTests } from './vehicle-tests/service.ts';
@@ -13,7 +15,9 @@ import { vehicles } from './vehicles/service.ts';
 export const DECLARED = gather([
   parking,
   permits,
+  fines,
   licence,
+  registration,
   vehicleTests,
   locations,
   vehicles,

@@ -78,7 +78,7 @@ function EntryTable({ entries }: { entries: AuditEntry[] }) {
   const format = useFormat();
   const body = entries.map(({ at, staffName, action, subject, details }) => [
     format.dateTime(at),
-    staffName ?? t.commandLine,
+    staffName ?? t.server,
     AUDIT_ACTION_NAMES[action][locale],
     format.code(subject),
     details?.[locale],

@@ -12,7 +12,7 @@ export const texts = defineTexts({
     details: 'Details',
     anyone: 'Anyone',
     anyAction: 'Any action',
-    commandLine: 'Command line',
+    server: 'The server',
     none: 'No entry matches',
   },
   ar: {
@@ -26,7 +26,7 @@ export const texts = defineTexts({
     details: 'التفاصيل',
     anyone: 'جميع الموظفين',
     anyAction: 'جميع الإجراءات',
-    commandLine: 'سطر الأوامر',
+    server: 'الخادم',
     none: 'لا توجد قيود مطابقة',
   },
 });

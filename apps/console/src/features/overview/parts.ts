@@ -4,7 +4,7 @@ import type { ComponentType } from 'react';
 interface View<Value> {
   /** `Figure`s for the top of the page. */
   Figures?: ComponentType<{ value: Value }>;
-  Panel: ComponentType<{ value: Value }>;
+  Panel?: ComponentType<{ value: Value }>;
 }
 
 export interface OverviewParts {

@@ -1,13 +1,13 @@
 import { hasExpired, needsRenewing } from '@city/domain';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import IdCard from 'lucide-react-native/icons/id-card';
 import { serverNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { MessageCard } from '../../ui/index.ts';
 import type { HomeCards } from '../dashboard/index.ts';
+import { InProgressAlert } from '../renewals/index.ts';
 import { LICENCE_LINK, renewalLink } from './links.ts';
+import { useRenewal } from './queries.ts';
 import { texts } from './texts.ts';
-import { useRenewal } from './use-renewal.ts';
 
 export const licenceCards: HomeCards = ({ licenceExpiry, openRenewalId }) => {
   const expiry = licenceExpiry && needsRenewing(licenceExpiry, serverNow()) && (
@@ -27,15 +27,6 @@ function ExpiryAlert({ expiry }: { expiry: string }) {
 }
 
 export function RenewalAlert({ id }: { id: string }) {
-  const t = useTexts(texts);
   useRenewal(id);
-  return (
-    <MessageCard
-      icon={Hourglass}
-      tone="warning"
-      title={t.outcomes.inProgress}
-      hint={t.hints.inProgress}
-      link={renewalLink(id)}
-    />
-  );
+  return <InProgressAlert link={renewalLink(id)} />;
 }

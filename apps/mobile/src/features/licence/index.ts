@@ -1,7 +1,8 @@
-import { DELIVERY_METHODS, linkTo, needsRenewing, RENEWAL_STATUSES } from '@city/domain';
+import { linkTo, needsRenewing } from '@city/domain';
 import IdCard from 'lucide-react-native/icons/id-card';
 import { serverNow } from '../../api/index.ts';
 import { defineFeature } from '../../define-feature.ts';
+import { KNOWN_RENEWAL } from '../renewals/index.ts';
 import { licenceCards } from './alerts.tsx';
 import { renewalView } from './product-view.tsx';
 import { licenceApi } from './queries.ts';
@@ -23,10 +24,7 @@ export const licence = defineFeature({
       'GET /v1/licence': {
         licence: { renewal: { state: ['open', 'tooEarly', 'finesUnpaid', 'roadTestRequired'] } },
       },
-      'GET /v1/licence/renewals/:id': {
-        status: RENEWAL_STATUSES,
-        delivery: { method: DELIVERY_METHODS },
-      },
+      'GET /v1/licence/renewals/:id': KNOWN_RENEWAL,
     },
   ],
   refusals,

@@ -26,14 +26,15 @@ export function LicenceCard({ licence }: { licence: Licence }) {
         trailing={<Badge tone={TONES[standing]} label={t.standings[standing]} />}
       />
       <Fact label={t.expiry} value={date(licence.expiry)} />
-      <Fact label={t.eyeTest} value={<EyeTestBadge lastDay={licence.eyeTestValidUntil} />} />
+      <Fact label={t.eyeTest} value={<EyeTestBadge {...licence} />} />
     </RowGroup>
   );
 }
 
-function EyeTestBadge({ lastDay }: { lastDay: string | null }) {
+function EyeTestBadge({ eyeTestValidUntil: lastDay, isEyeTestWaived }: Licence) {
   const t = useTexts(texts);
   const { date } = useFormat();
+  if (isEyeTestWaived) return <Badge tone="good" label={t.eyeTestWaived} />;
   if (!lastDay) return <Badge tone="bad" label={t.noEyeTest} />;
   if (hasExpired(lastDay, serverNow()))
     return <Badge tone="bad" label={t.expiredOn(date(lastDay))} />;

@@ -1,35 +1,54 @@
-import type { Quote } from '@city/contract';
-import { renewalObstacle, type RenewalObstacle } from '@city/domain';
+import { linkTo, type RenewalObstacle } from '@city/domain';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Eye from 'lucide-react-native/icons/eye';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import IdCard from 'lucide-react-native/icons/id-card';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { asFailure, Loaded, serverNow, useFailureText } from '../../api/index.ts';
+import {
+  asFailure,
+  Loaded,
+  serverNow,
+  useFailureText,
+  useRefetchOnRevisit,
+} from '../../api/index.ts';
 import { commonTexts, useFormat, useTexts } from '../../i18n/index.ts';
-import { EmptyState, Fact, Notice, RowGroup, Screen } from '../../ui/index.ts';
+import {
+  EmptyState,
+  Fact,
+  Notice,
+  RowGroup,
+  Screen,
+  Section,
+  Skeleton,
+  Text,
+} from '../../ui/index.ts';
+import { FineRow, orderFor } from '../fines/index.ts';
 import { locationsLink } from '../locations/index.ts';
 import { PayButton, PaymentMethod, useCheckout } from '../payments/index.ts';
+import { DeliveryChoice, Terms, useDelivery } from '../renewals/index.ts';
 import { RenewalAlert } from './alerts.tsx';
-import { DeliveryChoice } from './delivery-choice.tsx';
 import { LicenceCard } from './licence-card.tsx';
 import { useLicenceQuery } from './queries.ts';
 import { texts } from './texts.ts';
-import { useDelivery } from './use-delivery.ts';
+import { useFinesToPay } from './use-fines-to-pay.ts';
 
 export function LicenceScreen() {
   const t = useTexts(texts);
   const common = useTexts(commonTexts);
-  const { moment } = useFormat();
+  const { moment, money } = useFormat();
   const explain = useFailureText();
   const query = useLicenceQuery();
-  const [delivery, chooseDelivery] = useDelivery();
+  useRefetchOnRevisit(query);
+  const [delivery, chooseDelivery] = useDelivery('Licence');
 
   const { licence, openRenewalId, isStale } = query.data ?? {};
-  const obstacle = licence && renewalObstacle(licence, serverNow());
+  const { fines, finesFils, obstacle, isLoading } = useFinesToPay(licence);
   const canRenew = licence && delivery && !obstacle && !openRenewalId;
-  const checkout = useCheckout(canRenew ? { product: 'licenceRenewal', delivery } : undefined);
+  const checkout = useCheckout(
+    canRenew ? { product: 'licenceRenewal', delivery, finesFils } : undefined,
+    ...fines.map(orderFor),
+  );
   const tryAgain = {
     label: common.tryAgain,
     onPress: () => Promise.all([query.refetch(), checkout.priceAgain()]),
@@ -43,17 +62,31 @@ export function LicenceScreen() {
       hint={explain(hasNoId ? query.error : { code: 'noLicence' })}
     />
   );
+  const blocked = obstacle && (isLoading ? <Skeleton /> : <Blocked by={obstacle} />);
+
   const details = licence && (
     <>
       {isStale && (
         <Notice tone="warning" text={common.staleAsOf(moment(licence.readAt, serverNow()))} />
       )}
       <LicenceCard licence={licence} />
-      {openRenewalId ? <RenewalAlert id={openRenewalId} /> : obstacle && <Blocked by={obstacle} />}
+      {openRenewalId ? <RenewalAlert id={openRenewalId} /> : blocked}
+      {canRenew && fines.length > 0 && (
+        <Section title={t.payFinesAndRenew}>
+          <Text color="muted">{t.finesFirst}</Text>
+          <RowGroup>
+            {fines.map((fine) => (
+              <FineRow key={fine.id} fine={fine} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
       {canRenew && (
         <>
-          <DeliveryChoice delivery={delivery} onChange={chooseDelivery} />
-          {checkout.quote && <Terms {...checkout.quote} />}
+          <DeliveryChoice card="Licence" delivery={delivery} onChange={chooseDelivery} />
+          <Terms quote={checkout.quote}>
+            {finesFils > 0 && <Fact label={t.fines} value={money(finesFils)} />}
+          </Terms>
           <PaymentMethod />
         </>
       )}
@@ -72,38 +105,24 @@ export function LicenceScreen() {
 }
 
 const OBSTACLES = {
-  eyeTestRequired: { icon: Eye, remedy: { label: 'eyeTestCentres', at: 'eyeTest' } },
+  eyeTestRequired: {
+    icon: Eye,
+    remedy: { label: 'eyeTestCentres', link: locationsLink('eyeTest') },
+  },
   roadTestRequired: {
     icon: GraduationCap,
-    remedy: { label: 'drivingSchools', at: 'drivingSchool' },
+    remedy: { label: 'drivingSchools', link: locationsLink('drivingSchool') },
   },
   renewalTooEarly: { icon: CalendarClock, remedy: undefined },
-  finesUnpaid: { icon: ReceiptText, remedy: undefined },
+  finesUnpaid: { icon: ReceiptText, remedy: { label: 'seeFines', link: linkTo('/fines') } },
 } as const;
 
 function Blocked({ by }: { by: RenewalObstacle }) {
   const t = useTexts(texts);
   const explain = useFailureText();
   const { icon, remedy } = OBSTACLES[by.code];
-  const action = remedy && {
-    label: t[remedy.label],
-    onPress: () => router.navigate(locationsLink(remedy.at)),
-  };
+  const action = remedy && { label: t[remedy.label], onPress: () => router.navigate(remedy.link) };
   return (
     <EmptyState icon={icon} tone="warning" title={t.blocked} hint={explain(by)} action={action} />
-  );
-}
-
-function Terms({ item }: Quote) {
-  const t = useTexts(texts);
-  const { money, date } = useFormat();
-  if (item.product !== 'licenceRenewal') return null;
-  return (
-    <RowGroup>
-      <Fact label={t.newExpiry} value={date(item.newExpiry)} />
-      <Fact label={t.renewalFee} value={money(item.feeFils)} />
-      {item.lateFeeFils > 0 && <Fact label={t.lateFee} value={money(item.lateFeeFils)} />}
-      {item.deliveryFeeFils > 0 && <Fact label={t.delivery} value={money(item.deliveryFeeFils)} />}
-    </RowGroup>
   );
 }

@@ -11,7 +11,7 @@ import {
 import { commonTexts } from '../../i18n/index.ts';
 import { texts as locations } from '../locations/texts.ts';
 import { texts as payments } from '../payments/texts.ts';
-import { texts } from './texts.ts';
+import { texts } from '../renewals/texts.ts';
 
 test('a courier’s address outlasts a decline, a licence is renewed for collection, and with no position kiosks are listed by name', async () => {
   const device = createTestDevice();

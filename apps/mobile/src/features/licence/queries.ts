@@ -1,14 +1,21 @@
 import { api, fallsBackOnCopy, route } from '../../api/index.ts';
+import { useFollowRenewal } from '../renewals/index.ts';
 
-const tags = ['licence', 'payments'] as const;
-
-export const licenceApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
+export const licenceApi = api.injectEndpoints({
   endpoints: (build) => ({
-    licence: build.query({ ...route('GET /v1/licence'), ...fallsBackOnCopy(), providesTags: tags }),
+    licence: build.query({
+      ...route('GET /v1/licence'),
+      ...fallsBackOnCopy(),
+      providesTags: ['payments'],
+    }),
     renewal: build.query({ ...route('GET /v1/licence/renewals/:id'), ...fallsBackOnCopy() }),
   }),
 });
 
-export const { useLicenceQuery, useRenewalQuery } = licenceApi;
+export const { useLicenceQuery } = licenceApi;
 
-export const licenceChanged = () => licenceApi.util.invalidateTags([...tags]);
+export function useRenewal(id: string) {
+  const query = licenceApi.useRenewalQuery({ params: { id } });
+  useFollowRenewal(query);
+  return query;
+}

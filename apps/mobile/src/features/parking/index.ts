@@ -10,6 +10,7 @@ import { correctionView, extensionView, meteredView, parkingView } from './produ
 import { sessionPages } from './queries.ts';
 import { refusals } from './refusals.ts';
 import { useLocalReminders } from './use-local-reminders.ts';
+import { parkingActions } from './vehicle-actions.ts';
 
 const session = { status: SESSION_STATUSES };
 
@@ -21,6 +22,7 @@ export const parking = defineFeature({
     parkingCorrection: correctionView,
   },
   homeCards: [parkingCards],
+  vehicleActions: [parkingActions],
   readAhead: [(read) => read.list(sessionPages)],
   knownValues: [
     {

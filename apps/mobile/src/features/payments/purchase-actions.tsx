@@ -8,6 +8,7 @@ import { useTexts } from '../../i18n/index.ts';
 import { Button, goBack, Notice } from '../../ui/index.ts';
 import { useProductView } from './parts.ts';
 import { PayButton } from './pay-button.tsx';
+import { isBatch, lineTexts } from './purchase-lines.tsx';
 import { useAcknowledgeMutation, useCancelPurchaseMutation } from './queries.ts';
 import { texts } from './texts.ts';
 import { useCardChoice } from './use-card-choice.ts';
@@ -21,7 +22,9 @@ export const canBeRetried = ({ stage }: Purchase) => stage === 'failed' || stage
 
 export function PurchaseActions(props: Props) {
   const { stage } = props.purchase;
-  if (isFulfilled(stage)) return null;
+  const { done } = useTexts(lineTexts);
+  if (isFulfilled(stage))
+    return isBatch(props.purchase) ? <Button label={done} onPress={goBack} /> : null;
   if (stage === 'waiting') return <ResumeOrCancel {...props} />;
   return canBeRetried(props.purchase) ? <Retry {...props} /> : <Acknowledge {...props} />;
 }

@@ -11,6 +11,7 @@ import { useProductView } from './parts.ts';
 import { PaymentMethod } from './payment-method.tsx';
 import { canBeRetried, PurchaseActions } from './purchase-actions.tsx';
 import { ItemSummary } from './purchase-alert.tsx';
+import { isBatch, LineRow } from './purchase-lines.tsx';
 import { usePurchaseQuery } from './queries.ts';
 import { texts } from './texts.ts';
 import { useShownAttempt } from './use-attempt.ts';
@@ -35,7 +36,7 @@ export function PurchaseScreen() {
         {(loaded) => <PurchaseProgress purchase={loaded} />}
       </Loaded>
       {/* Only once the server has answered, or "Paid" could give way to a screen that cannot load. */}
-      {query.isSuccess && purchase && <GiveWay purchase={purchase} />}
+      {query.isSuccess && purchase && !isBatch(purchase) && <GiveWay purchase={purchase} />}
     </Screen>
   );
 }
@@ -59,9 +60,11 @@ function PurchaseProgress({ purchase }: { purchase: Purchase }) {
     <>
       <EmptyState {...message} />
       <RowGroup>
-        {purchase.lines.map(({ item }, index) => (
-          <ItemSummary key={index} item={item} />
-        ))}
+        {purchase.lines.length > 1 ? (
+          purchase.lines.map((line, index) => <LineRow key={index} line={line} />)
+        ) : (
+          <ItemSummary item={purchase.item} />
+        )}
         <Fact label={t.amount} value={format.money(purchase.amountFils)} />
         <Fact
           label={receiptRef ? t.receipt : t.attempt}

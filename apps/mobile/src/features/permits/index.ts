@@ -6,12 +6,14 @@ import { permitCards } from './home-cards.tsx';
 import { permitView } from './product-view.tsx';
 import { permitList, permitRecord } from './queries.ts';
 import { refusals } from './refusals.ts';
+import { permitRows } from './vehicle-rows.ts';
 
 const permit = { type: PERMIT_TYPES, status: PERMIT_STATUSES };
 
 export const permits = defineFeature({
   products: { permit: permitView },
   homeCards: [permitCards],
+  vehicleRows: [permitRows],
   readAhead: [async (read) => read.records(permitRecord, await read.list(permitList))],
   knownValues: [
     {

@@ -18,7 +18,12 @@ import { PayButton, PaymentMethod, useCheckout } from '../payments/index.ts';
 import { useLinkedVehicleChoice, VehicleChoiceRow } from '../vehicles/index.ts';
 import { BookingCard } from './cards.tsx';
 import { CentreList } from './centre-list.tsx';
-import { useBookingsQuery, useFreeDaysQuery, useTestCentresQuery } from './queries.ts';
+import {
+  useBookingsQuery,
+  useFreeDaysQuery,
+  useOtherTestsQuery,
+  useTestCentresQuery,
+} from './queries.ts';
 import { SlotPicker } from './slot-picker.tsx';
 import { texts } from './texts.ts';
 
@@ -56,6 +61,8 @@ export function BookScreen() {
 
   const footer = centre && !coming && (
     <>
+      {/* Asked anew for each time, and kept beside Pay. */}
+      {slot && vehicleId && <OtherTests key={slot} vehicleId={vehicleId} slot={slot} />}
       {slot && !isGone && <SlotTerms slot={slot} />}
       {slot && !vehicleId && <Notice tone="warning" text={t.vehicleNeeded} />}
       <PayButton checkout={checkout} />
@@ -90,9 +97,26 @@ export function BookScreen() {
           />
         )}
       </RowGroup>
+      {vehicleId !== undefined && !(slot && footer) && <OtherTests vehicleId={vehicleId} />}
       {coming && <Notice tone="primary" text={t.oneAtATime} />}
       {coming ? <BookingCard booking={coming} /> : choices}
     </Screen>
+  );
+}
+
+/** Warns a vehicle's owner that someone else, such as its driver, has booked it a test. */
+function OtherTests({ vehicleId, slot }: { vehicleId: string; slot?: string }) {
+  const t = useTexts(texts);
+  const locale = useLocale();
+  const { dateTime } = useFormat();
+  const { currentData: others = [] } = useOtherTestsQuery({ params: { id: vehicleId } });
+  const other = others.find((test) => test.slot === slot) ?? others[0];
+  if (!other) return null;
+  return (
+    <Notice
+      tone="warning"
+      text={t.bookedByAnother(dateTime(other.slot), other.centre.name[locale])}
+    />
   );
 }
 

@@ -1,26 +1,19 @@
-import type { BookingSummary, Vehicle } from '@city/contract';
+import type { BookingSummary } from '@city/contract';
 import {
   BOOKING_STATUS_NAMES,
   BOOKING_STATUS_TONES,
-  hasExpired,
-  needsRenewing,
-  plateText,
+  formats,
+  localise,
+  serviceName,
+  TRANSACTION_KIND_NAMES,
 } from '@city/domain';
 import { router } from 'expo-router';
-import CarFront from 'lucide-react-native/icons/car-front';
-import { serverNow } from '../../api/index.ts';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import {
-  Badge,
-  Card,
-  Column,
-  MessageCard,
-  PlateView,
-  Row,
-  Text,
-  Touchable,
-} from '../../ui/index.ts';
+import { Badge, Card, Column, PlateView, Row, Text, Touchable } from '../../ui/index.ts';
 import type { HomeCards } from '../dashboard/index.ts';
+import type { VehicleRows } from '../vehicles/index.ts';
 import { bookVehicleLink, passLink } from './links.ts';
 import { texts } from './texts.ts';
 
@@ -54,34 +47,21 @@ export function BookingCard({ booking }: { booking: BookingSummary }) {
   );
 }
 
-/** Draws nothing while the registration has long to run. */
-function RegistrationAlert({
-  vehicle: { id, plate, registrationExpiry: expiry },
-}: {
-  vehicle: Vehicle;
-}) {
-  const t = useTexts(texts);
-  const { code, date } = useFormat();
-  if (!expiry || !needsRenewing(expiry, serverNow())) return null;
-  const isOver = hasExpired(expiry, serverNow());
-  return (
-    <MessageCard
-      icon={CarFront}
-      tone={isOver ? 'bad' : 'warning'}
-      title={isOver ? t.registrationExpired : t.registrationExpiring}
-      hint={t.registrationHint(code(plateText(plate)), date(expiry))}
-      link={bookVehicleLink(id)}
-    />
-  );
-}
+export const testCards: HomeCards = ({ comingTests }) =>
+  comingTests.map((booking) => ({
+    key: booking.id,
+    place: 'attention',
+    content: <BookingCard booking={booking} />,
+  }));
 
-export const testCards: HomeCards = ({ comingTests, vehicles }) => {
-  const tests = comingTests.map((booking) => <BookingCard key={booking.id} booking={booking} />);
-  const registrations = vehicles
-    .filter(({ id }) => !comingTests.some(({ vehicleId }) => vehicleId === id))
-    .map((vehicle) => <RegistrationAlert key={vehicle.id} vehicle={vehicle} />);
-  return [
-    { key: 'tests', place: 'attention', content: tests },
-    { key: 'registrations', place: 'attention', content: registrations },
-  ];
+export const testRows: VehicleRows = ({ id }, { comingTests }) => {
+  const booking = comingTests?.find(({ vehicleId }) => vehicleId === id);
+  if (!booking)
+    return [
+      { icon: CalendarPlus, name: serviceName('bookVehicleTest'), link: bookVehicleLink(id) },
+    ];
+  const detail = localise(
+    (locale) => `${formats[locale].dateTime(booking.slot)} · ${booking.centre.name[locale]}`,
+  );
+  return [{ icon: QrCode, name: TRANSACTION_KIND_NAMES.test, detail, link: passLink(booking.id) }];
 };

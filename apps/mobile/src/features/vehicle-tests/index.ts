@@ -2,16 +2,19 @@ import { BOOKING_STATUSES, linkTo } from '@city/domain';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { defineFeature } from '../../define-feature.ts';
-import { testCards } from './cards.tsx';
+import { testCards, testRows } from './cards.tsx';
 import { testView } from './product-view.tsx';
 import { bookingList } from './queries.ts';
 import { refusals } from './refusals.ts';
+
+export { useNextTest } from './use-next-test.ts';
 
 const booking = { status: BOOKING_STATUSES };
 
 export const vehicleTests = defineFeature({
   products: { vehicleTest: testView },
   homeCards: [testCards],
+  vehicleRows: [testRows],
   readAhead: [(read) => read.list(bookingList)],
   knownValues: [
     {

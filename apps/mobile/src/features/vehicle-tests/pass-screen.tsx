@@ -53,12 +53,13 @@ function Pass({ booking }: { booking: TestBooking }) {
   const t = useTexts(texts);
   const { money } = useFormat();
   const isBooked = booking.status === 'booked';
+  const isForgiven = booking.status === 'noShow' && booking.hasRefund;
   return (
     <>
       <Card>
         <Appointment booking={booking} />
         {isBooked && <PassCode value={booking.qrCode} />}
-        <Notice tone="primary" text={t.meanings[booking.status]} />
+        <Notice tone="primary" text={t.meanings[isForgiven ? 'noShowRefunded' : booking.status]} />
       </Card>
       <RowGroup>
         <Fact label={t.paid} value={money(booking.amountFils)} />

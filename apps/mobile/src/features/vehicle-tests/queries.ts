@@ -9,11 +9,13 @@ export const {
   useFreeDaysQuery,
   useBookingsQuery,
   useBookingQuery,
+  useOtherTestsQuery,
   useCancelBookingMutation,
 } = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
     testCentres: build.query(route('GET /v1/test-centres')),
     freeDays: build.query(route('GET /v1/test-centres/:id/slots')),
+    otherTests: build.query(route('GET /v1/vehicles/:id/other-tests')),
     bookings: build.query({
       ...route('GET /v1/vehicle-tests'),
       ...fallsBackOnCopy(),

@@ -27,6 +27,7 @@ export const texts = defineTexts({
       cancelled: 'This booking is cancelled, and its fee goes back to your card.',
       done: 'This pass has been used.',
       noShow: 'The vehicle was not checked in. The fee is not refunded.',
+      noShowRefunded: 'The vehicle was not checked in, but you have been given a refund.',
     },
     paid: 'Paid',
     cancel: 'Cancel booking',
@@ -35,10 +36,8 @@ export const texts = defineTexts({
       `You give up the place, and ${amount} goes back to your card.`,
     cancelNow: 'Cancel and refund',
     keep: 'Keep it',
-    registrationExpiring: 'A registration expires soon',
-    registrationExpired: 'A registration has expired',
-    registrationHint: (plate: string, date: string) =>
-      `${plate}, last day ${date}. Book a test if it needs one.`,
+    bookedByAnother: (moment: string, centre: string) =>
+      `Another account has already booked this vehicle a test on ${moment}, at ${centre}. You may not need a second.`,
   },
   ar: {
     book: 'حجز فحص فني',
@@ -66,6 +65,7 @@ export const texts = defineTexts({
       cancelled: 'أُلغي هذا الحجز، وتُعاد رسومه إلى بطاقتك.',
       done: 'سُجّل حضور المركبة لهذا الموعد.',
       noShow: 'لم يُسجَّل حضور المركبة، ولا تُسترد الرسوم.',
+      noShowRefunded: 'لم يُسجَّل حضور المركبة، وقد تقرر رد مبلغ إليك.',
     },
     paid: 'المبلغ المدفوع',
     cancel: 'إلغاء الحجز',
@@ -73,8 +73,7 @@ export const texts = defineTexts({
     cancelConsequence: (amount) => `ستفقد الموعد، ويُعاد مبلغ ${amount} إلى بطاقتك.`,
     cancelNow: 'إلغاء واسترداد الرسوم',
     keep: 'الإبقاء عليه',
-    registrationExpiring: 'ملكية مركبتك تنتهي قريبًا',
-    registrationExpired: 'انتهت ملكية مركبتك',
-    registrationHint: (plate, date) => `${plate}، آخر يوم ${date}. احجز فحصًا إن لزم.`,
+    bookedByAnother: (moment, centre) =>
+      `حجز حساب آخر فحصًا لهذه المركبة في ${moment} لدى ${centre}، وقد لا تحتاج إلى حجز ثانٍ.`,
   },
 });

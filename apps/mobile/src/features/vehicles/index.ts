@@ -5,6 +5,7 @@ import { refusals } from './refusals.ts';
 
 export { HomeVehicles } from './home-vehicles.tsx';
 export { NoVehicles } from './no-vehicles.tsx';
+export type { VehicleActions, VehicleRows, VehicleTask } from './parts.ts';
 export { useLinkedVehicleChoice, useVehicleChoice } from './use-vehicle-choice.ts';
 
 export { PlateFields, usePlateRules } from './plate-fields.tsx';

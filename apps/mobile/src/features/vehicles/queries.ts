@@ -14,7 +14,8 @@ export const {
     vehicles: build.query({
       ...route('GET /v1/vehicles'),
       ...fallsBackOnCopy({ dashboard: (home: Dashboard) => home.vehicles }),
-      providesTags: ['vehicles'],
+      // A renewal moves the expiry.
+      providesTags: ['vehicles', 'payments'],
     }),
     vehicleOffers: build.query({ ...route('GET /v1/vehicles/offers'), providesTags: ['vehicles'] }),
     addVehicle: build.mutation({ ...route('POST /v1/vehicles'), invalidatesTags: tags }),

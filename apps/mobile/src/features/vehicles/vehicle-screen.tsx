@@ -1,106 +1,110 @@
+import { useParts } from '@city/client';
 import type { Vehicle } from '@city/contract';
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { ConfirmRequestSheet, FailureNotice, Loaded } from '../../api/index.ts';
-import { commonTexts, useFormat, useTexts } from '../../i18n/index.ts';
+import { Loaded, useRefetchOnRevisit } from '../../api/index.ts';
+import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import {
   Badge,
   Button,
   Card,
+  Column,
   DeadLink,
-  Fact,
-  goBack,
+  IconTile,
+  ListRow,
   PlateView,
+  Row,
   RowGroup,
   Screen,
-  TextField,
+  Text,
 } from '../../ui/index.ts';
-import { nicknameForm } from './forms.ts';
-import { useRemoveVehicleMutation, useUpdateVehicleMutation, useVehiclesQuery } from './queries.ts';
+import { useHome } from '../dashboard/index.ts';
+import type { VehicleParts } from './parts.ts';
+import { useVehiclesQuery } from './queries.ts';
+import { SettingsRow } from './settings-row.tsx';
 import { texts } from './texts.ts';
+import { vehicleName } from './vehicle-rows.tsx';
 
+/** A vehicle's home. It names no service: each declares what it adds. */
 export function VehicleScreen() {
   const t = useTexts(texts);
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useVehiclesQuery();
+  useRefetchOnRevisit(query);
+  const { vehicleTasks } = useParts<VehicleParts>();
+
   const vehicle = query.data?.find((candidate) => candidate.id === id);
-  if (vehicle) return <VehicleEditor vehicle={vehicle} />;
-  return (
-    <Screen title={t.vehicle}>
-      <Loaded query={query}>{() => <DeadLink />}</Loaded>
-    </Screen>
+  const tasks = vehicleTasks.filter(({ isDue }) => vehicle && isDue(vehicle));
+  const NextStep = tasks[0]?.NextStep;
+  const content = vehicle && (
+    <>
+      <Heading vehicle={vehicle} />
+      {tasks.map(({ Steps }, index) => (
+        <Steps key={index} vehicle={vehicle} />
+      ))}
+      <ServiceRows vehicle={vehicle} />
+    </>
   );
-}
-
-function VehicleEditor({ vehicle }: { vehicle: Vehicle }) {
-  const t = useTexts(texts);
-  const common = useTexts(commonTexts);
-  const format = useFormat();
-  const params = { id: vehicle.id };
-  const [update, { error, isLoading }] = useUpdateVehicleMutation();
-  const [isRemoving, setIsRemoving] = useState(false);
-  const { control, handleSubmit } = useForm({
-    resolver: yupResolver(nicknameForm(t)),
-    defaultValues: { nickname: vehicle.nickname ?? '' },
-  });
-
-  const save = handleSubmit(async (body) => {
-    if ((await update({ params, body })).data) goBack();
-  });
 
   return (
     <Screen
-      title={t.vehicle}
-      footer={
-        <>
-          <FailureNotice error={error} />
-          <Button label={common.save} onPress={save} isBusy={isLoading} />
-        </>
-      }
+      title={(vehicle && vehicleName(vehicle)) ?? t.vehicle}
+      footer={vehicle && NextStep && <NextStep vehicle={vehicle} />}
     >
-      <Card style={{ alignItems: 'center', paddingVertical: 28 }}>
-        <PlateView plate={vehicle.plate} large />
-        {vehicle.isDefault && <Badge tone="good" icon={Check} label={t.isDefault} />}
-      </Card>
-      {vehicle.make !== null && vehicle.registrationExpiry !== null && (
-        <RowGroup>
-          <Fact label={t.make} value={vehicle.make} />
-          <Fact label={t.registeredUntil} value={format.date(vehicle.registrationExpiry)} />
-        </RowGroup>
-      )}
-      <Card>
-        <TextField control={control} name="nickname" label={t.nickname} onSubmit={save} />
-      </Card>
-      {!vehicle.isDefault && (
-        <Button
-          kind="secondary"
-          label={t.makeDefault}
-          onPress={() => update({ params, body: { isDefault: true } })}
-        />
-      )}
-      <Button kind="quietDanger" label={t.remove} onPress={() => setIsRemoving(true)} />
-      {isRemoving && <RemovalSheet id={vehicle.id} onClose={() => setIsRemoving(false)} />}
+      <Loaded query={query}>{() => content ?? <DeadLink />}</Loaded>
     </Screen>
   );
 }
 
-function RemovalSheet({ id, onClose }: { id: string; onClose: () => void }) {
+function Heading({ vehicle }: { vehicle: Vehicle }) {
   const t = useTexts(texts);
-  const [removeVehicle, request] = useRemoveVehicleMutation();
-  const remove = async () => {
-    if (!(await removeVehicle({ params: { id } })).error) goBack();
-  };
+  const locale = useLocale();
+  const { code, date } = useFormat();
+  const home = useHome() ?? {};
+  const actions = useParts<VehicleParts>().vehicleActions.flatMap((offer) => offer(vehicle, home));
+  const { plate, nickname, make, registrationExpiry, isDefault } = vehicle;
+
   return (
-    <ConfirmRequestSheet
-      title={t.removeQuestion}
-      consequence={t.removeConsequence}
-      confirm={{ label: t.remove, onPress: remove }}
-      keepLabel={t.keep}
-      request={request}
-      onClose={onClose}
-    />
+    <Card>
+      <Column gap={8} style={{ alignItems: 'center', paddingTop: 4 }}>
+        <PlateView plate={plate} large />
+        {nickname !== null && make !== null && <Text centred>{code(make)}</Text>}
+        {registrationExpiry !== null && (
+          <Text variant="caption" centred>
+            {t.registeredUntil(date(registrationExpiry))}
+          </Text>
+        )}
+        {isDefault && <Badge tone="good" icon={Check} label={t.isDefault} />}
+      </Column>
+      <Row wrap>
+        {actions.map(({ name, link }) => (
+          <Column key={link} style={{ flexGrow: 1, minWidth: '40%', maxWidth: '100%' }}>
+            <Button kind="secondary" label={name[locale]} onPress={() => router.navigate(link)} />
+          </Column>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+function ServiceRows({ vehicle }: { vehicle: Vehicle }) {
+  const locale = useLocale();
+  const home = useHome();
+  const rows = useParts<VehicleParts>().vehicleRows.flatMap((offer) =>
+    home ? offer(vehicle, home) : [],
+  );
+  return (
+    <RowGroup>
+      {rows.map(({ icon, tone, name, detail, link }) => (
+        <ListRow
+          key={link}
+          leading={<IconTile of={icon} tone={tone} />}
+          title={name[locale]}
+          detail={detail?.[locale]}
+          onPress={() => router.navigate(link)}
+        />
+      ))}
+      <SettingsRow vehicle={vehicle} />
+    </RowGroup>
   );
 }

@@ -8,6 +8,7 @@ test('an offered vehicle is added from Services, and named', async () => {
   await tap('Add a vehicle');
   await tap(/^Add N \d+$/);
   await tap(/Mazda 3/);
+  await tap('Name, default or remove');
 
   await type('Nickname (optional)', 'x'.repeat(31));
   await tap('Save');

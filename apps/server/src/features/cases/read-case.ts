@@ -4,14 +4,14 @@ import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { FileStore } from '../../integrations/file-store/index.ts';
 import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { isoText } from '../../platform/database/expressions.ts';
+import { isoText, type Operand } from '../../platform/database/expressions.ts';
 import { found } from '../../platform/refusal.ts';
 import { audit } from '../audit/index.ts';
 import { sendAttachment } from '../files/index.ts';
 import { selectCases } from './read-queue.ts';
 
 /** The steps as the resident sees them, oldest first. */
-export function selectTimeline<Status extends string>(db: Database, caseId: string) {
+export function selectTimeline<Status extends string>(db: Database, caseId: Operand<string>) {
   return db
     .selectFrom('case_steps')
     .select((eb) => [

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { searchKey, type CaseKind, type Localised } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
 
-const REFERENCE_PREFIXES: Record<CaseKind, string> = { permit: 'P', report: 'RP' };
+const REFERENCE_PREFIXES: Record<CaseKind, string> = { permit: 'P', report: 'RP', dispute: 'D' };
 
 /** No vowels, so that it spells nothing, and no two signs that look alike. */
 const REFERENCE_SIGNS = '2345679CDFGHJKLMNPQRTVWX';

@@ -3,6 +3,7 @@ import type { Database } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
 import type { Owner } from '../../platform/database/owners.ts';
 import { unlessOutage } from '../../platform/outside-service.ts';
+import { sumFinesOnTheirWay } from '../fines/index.ts';
 import { requireNationalId } from '../profile/index.ts';
 import type { RefreshCopy, RegistryContext } from '../registry/index.ts';
 
@@ -14,22 +15,34 @@ const selectLicence = (db: Database, params: Owner) =>
     'number',
     'class',
     'eye_test_valid_until as eyeTestValidUntil',
+    'is_eye_test_waived as isEyeTestWaived',
     'renewal',
     isoText(eb.ref('read_at')).as('readAt'),
   ]);
 
+/** Fines that are settled here no longer hold it up, though the registry has yet to hear of them. */
 export async function readLicence(db: Database, userId: string): Promise<Licence | null> {
-  return (await selectLicence(db, { userId }).executeTakeFirst()) ?? null;
+  const licence = await selectLicence(db, { userId }).executeTakeFirst();
+  if (licence?.renewal.state !== 'finesUnpaid') return licence ?? null;
+  const { renewal } = licence;
+  const finesFils = renewal.finesFils - (await sumFinesOnTheirWay(db, userId));
+  if (finesFils > 0) return { ...licence, renewal: { ...renewal, finesFils } };
+  return renewal.offer ? { ...licence, renewal: { state: 'open', ...renewal.offer } } : licence;
 }
 
 /** `askedAt` keeps a slow reply from replacing a later one. */
 export async function saveLicence(
   db: Database,
   userId: string,
-  { eyeTestValidUntil, ...licence }: RegisteredLicence,
+  { eyeTestValidUntil, isEyeTestWaived = false, ...licence }: RegisteredLicence,
   askedAt: Date,
 ): Promise<void> {
-  const copy = { ...licence, eye_test_valid_until: eyeTestValidUntil, read_at: askedAt };
+  const copy = {
+    ...licence,
+    eye_test_valid_until: eyeTestValidUntil,
+    is_eye_test_waived: isEyeTestWaived,
+    read_at: askedAt,
+  };
   await db
     .insertInto('licences')
     .values({ ...copy, user_id: userId })

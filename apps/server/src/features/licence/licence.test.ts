@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, dubaiDate, lastDayOfTerm, MINUTE_MS, msBetween } from '@city/domain';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { fineOrder, giveFine, newOwner } from '../../../../../test/support/fines.ts';
 import {
+  chargesFor,
   cityForFile,
   newDriver,
   RETURN_URL,
@@ -59,14 +61,11 @@ test('a renewal by courier gives the promised expiry, and the registry gets a ti
 });
 
 test.each([
-  [
-    'eyeTestRequired',
-    { licence: { eyeTestValidUntil: null, finesFils: 100, expiry: '2040-01-01' } },
-  ],
+  ['eyeTestRequired', { licence: { eyeTestValidUntil: null, expiry: '2040-01-01' } }],
   ['eyeTestRequired', { hasExpiredEyeTest: true }],
   ['noLicence', { licence: null }],
   ['renewalTooEarly', { licence: { expiry: '2040-01-01' } }],
-  ['finesUnpaid', { licence: { finesFils: 60_000 } }],
+  ['finesUnpaid', { fines: [{ offence: 'speeding', daysAgo: 3 }] }],
   ['roadTestRequired', { licence: { expiry: '2015-01-01' } }],
   ['emiratesIdRequired', { account: 'visitor', emiratesId: undefined }],
 ])('no payment begins when %s', async (code, traits) => {
@@ -155,10 +154,56 @@ test('a renewal that is refunded in the acquirer’s portal on its way is called
 test('a renewal that the registry finally refuses is refunded', async () => {
   const user = await signIn(city);
   const purchase = await user.buy(renewal());
-  await registry.licences.change(people.byKey(user.key), { finesFils: 60_000 });
+  await giveFine(city, user, 'speeding');
   await city.pass(1);
   expect(await follow(user, purchase)).toMatchObject({ status: 'refused', newExpiry: null });
   expect(await user.reread(purchase)).toMatchObject({ status: 'refunded' });
+});
+
+test('a driver under 21 renews with no eye test', async () => {
+  const user = await signIn(city, { dateOfBirth: '2011-01-01', licence: { expiry: inDays(5) } });
+  const { licence } = await user.call('GET /v1/licence');
+  expect(licence).toMatchObject({ eyeTestValidUntil: null, isEyeTestWaived: true });
+  const purchase = await user.buy(renewal());
+  await city.pass(1);
+  expect(await follow(user, purchase)).toMatchObject({ status: 'renewed' });
+});
+
+async function payFinesAndRenew() {
+  const user = await newOwner(city);
+  const fines = [await user.fine('speeding'), await user.fine('overstay')];
+  const purchase = await user.buy([{ ...renewal(), finesFils: 44_000 }, ...fines.map(fineOrder)]);
+  return { user, purchase };
+}
+
+test('fines and a renewal are one charge, and the renewal waits for the fines', async () => {
+  const { user, purchase } = await payFinesAndRenew();
+  expect(purchase.amountFils).toBe(76_000);
+  await city.pass(1);
+  await city.pass(1);
+  expect(await follow(user, purchase)).toMatchObject({ status: 'renewed', amountFils: 32_000 });
+  expect(await user.list()).toMatchObject([{ status: 'paid' }, { status: 'paid' }]);
+});
+
+test('when the renewal is then refused, the fines stay paid and the rest is refunded', async () => {
+  const { user, purchase } = await payFinesAndRenew();
+  await registry.licences.change(user.person, { eyeTestValidUntil: null });
+  for (const minutes of [1, 1, 24 * 60, 10]) await city.pass(minutes);
+  expect(await follow(user, purchase)).toMatchObject({ status: 'refused' });
+  expect(await user.list()).toMatchObject([{ status: 'paid' }, { status: 'paid' }]);
+  expect(chargesFor(city, purchase)).toMatchObject([{ refunds: [{ fils: 32_000 }] }]);
+});
+
+test('a fine that the checkout leaves out stops it, and one that is paid but unconfirmed does not', async () => {
+  const user = await newOwner(city);
+  const [shown, later] = [await user.fine('speeding'), await user.fine('overstay')];
+  const basket = [{ ...renewal(), finesFils: 32_000 }, fineOrder(shown)];
+  await expect(user.order(basket)).rejects.toMatchObject({
+    code: 'finesUnpaid',
+    params: { finesFils: 44_000 },
+  });
+  await user.buy(fineOrder(later));
+  expect(await user.order(basket)).toMatchObject({ amountFils: 64_000 });
 });
 
 test('someone who never opens the licence is reminded once of it and of a registration, by day', async () => {

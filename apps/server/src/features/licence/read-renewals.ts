@@ -1,9 +1,6 @@
-import type { Delivery, LicenceRenewal } from '@city/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
-import type { OwnedKey, Owner } from '../../platform/database/owners.ts';
-import { found } from '../../platform/refusal.ts';
-import { paymentFacts } from '../payments/index.ts';
+import type { Owner } from '../../platform/database/owners.ts';
 
 export const selectOpenRenewal = (db: Database, { userId }: Owner) =>
   db
@@ -14,22 +11,4 @@ export const selectOpenRenewal = (db: Database, { userId }: Owner) =>
 
 export async function findOpenRenewalId(db: Database, userId: string): Promise<string | null> {
   return (await selectOpenRenewal(db, { userId }).executeTakeFirst())?.id ?? null;
-}
-
-export async function readRenewal(db: Database, { userId, id }: OwnedKey): Promise<LicenceRenewal> {
-  return found(
-    await db
-      .selectFrom('licence_renewals as renewal')
-      .innerJoin(paymentFacts(db), 'payment.id', 'renewal.id')
-      .select([
-        'renewal.id',
-        'status',
-        'new_expiry as newExpiry',
-        sql<Delivery>`payment."order" -> 'delivery'`.as('delivery'),
-        'payment.amountFils',
-      ])
-      .where('renewal.id', '=', id)
-      .where('user_id', '=', userId)
-      .executeTakeFirst(),
-  );
 }

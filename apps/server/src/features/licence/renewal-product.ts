@@ -1,71 +1,63 @@
 import assert from 'node:assert';
-import type { Delivery, Licence } from '@city/contract';
-import { deliveryFeeFils, isAddress, readMobileNumber, renewalObstacle } from '@city/domain';
-import type { Database } from '../../platform/database/connection.ts';
+import type { Licence, RenewalOffer } from '@city/contract';
+import { defineTexts, formats, renewalObstacle } from '@city/domain';
 import { Refusal } from '../../platform/refusal.ts';
-import { readFees } from '../fees/index.ts';
-import { findPendingPurchaseId, type Product } from '../payments/index.ts';
+import type { Product } from '../payments/index.ts';
 import type { RegistryContext } from '../registry/index.ts';
-import { describeRenewal } from './describe-renewal.ts';
+import {
+  checkNonePending,
+  describeRenewal,
+  priceRenewal,
+  RENEWAL_STEPS,
+} from '../renewals/index.ts';
 import { readFreshLicence, readLicence } from './licence-copy.ts';
 import { findOpenRenewalId } from './read-renewals.ts';
 import { renewalOutbox } from './send-renewal.ts';
+
+const texts = defineTexts({
+  en: { title: 'Licence renewal', number: 'Licence number' },
+  ar: { title: 'تجديد رخصة القيادة', number: 'رقم الرخصة' },
+});
 
 /** Nothing is sold on an old copy's word. */
 async function requireFreshLicence(context: RegistryContext, userId: string): Promise<void> {
   if ((await readFreshLicence(context, userId)).isStale) throw new Refusal('registryUnavailable');
 }
 
-async function checkNoneUnderWay(db: Database, userId: string, now: Date): Promise<void> {
-  if (await findOpenRenewalId(db, userId)) throw new Refusal('renewalInProgress');
-  const purchaseId = await findPendingPurchaseId(db, { userId, now }, 'licence');
-  if (purchaseId) throw new Refusal('paymentPending', { purchaseId });
-}
-
-function offerFor(licence: Licence, now: Date) {
+function offerFor(licence: Licence, finesInPurchaseFils: number, now: Date): RenewalOffer {
+  const { renewal } = licence;
   const obstacle = renewalObstacle(licence, now);
+  if (obstacle?.code === 'finesUnpaid') {
+    const offer = renewal.state === 'finesUnpaid' && renewal.offer;
+    if (offer && finesInPurchaseFils >= renewal.finesFils) return offer;
+    throw new Refusal(obstacle.code, obstacle.params);
+  }
   if (obstacle?.code === 'renewalTooEarly') throw new Refusal(obstacle.code, obstacle.params);
-  if (obstacle?.code === 'finesUnpaid') throw new Refusal(obstacle.code, obstacle.params);
   if (obstacle) throw new Refusal(obstacle.code);
-  assert(licence.renewal.state === 'open');
-  return licence.renewal;
-}
-
-function checkDelivery(delivery: Delivery): void {
-  if (delivery.method !== 'courier') return;
-  if (!isAddress(delivery.address)) throw new Refusal('invalidAddress');
-  if (!readMobileNumber(delivery.mobile)) throw new Refusal('invalidMobile');
+  assert(renewal.state === 'open');
+  return renewal;
 }
 
 export const renewalProduct: Product<'licenceRenewal'> = {
+  ...RENEWAL_STEPS,
   kind: 'licence',
   service: 'renewLicence',
-  isIndivisible: true,
-  describe: describeRenewal,
   beforePricing: requireFreshLicence,
 
-  async price(db, userId, { product, delivery }, now) {
-    const licence = await readLicence(db, userId);
-    if (!licence) throw new Refusal('noLicence');
-    const { feeFils, lateFeeFils, newExpiry } = offerFor(licence, now);
-    await checkNoneUnderWay(db, userId, now);
-    checkDelivery(delivery);
-
-    const item = {
-      product,
-      licenceNumber: licence.number,
-      feeFils,
-      lateFeeFils,
-      newExpiry,
-      method: delivery.method,
-      deliveryFeeFils: deliveryFeeFils(delivery.method, await readFees(db)),
-    };
-    return { amountFils: feeFils + lateFeeFils + item.deliveryFeeFils, item };
+  describe(item, locale) {
+    const { title, number } = texts[locale];
+    return describeRenewal(title, [number, formats[locale].code(item.licenceNumber)], item, locale);
   },
 
-  // The pending payment is itself what keeps a second renewal out.
-  hold: async () => {},
-  release: async () => {},
+  async price(db, userId, { product, delivery, finesFils = 0 }, now) {
+    const licence = await readLicence(db, userId);
+    if (!licence) throw new Refusal('noLicence');
+    const offer = offerFor(licence, finesFils, now);
+    if (await findOpenRenewalId(db, userId)) throw new Refusal('renewalInProgress');
+    await checkNonePending(db, { userId, now }, 'licence');
+    const { amountFils, terms } = await priceRenewal(db, 'Licence', offer, delivery);
+    return { amountFils, item: { product, licenceNumber: licence.number, ...terms } };
+  },
 
   async deliver(tx, { lineId: id, userId }, now) {
     await tx
@@ -75,8 +67,4 @@ export const renewalProduct: Product<'licenceRenewal'> = {
     await renewalOutbox.enqueue(tx, { id, userId }, now);
     return { id };
   },
-
-  // It is on its way to the registry from the moment that it is paid for.
-  isFinal: async () => true,
-  withdraw: async () => false,
 };

@@ -1,5 +1,6 @@
 import type { Licence } from '@city/contract';
-import type { Localised, RenewalStatus } from '@city/domain';
+import type { Localised } from '@city/domain';
+import type { RenewalRow } from '../renewals/index.ts';
 
 declare module '../../platform/database/connection.ts' {
   interface Tables {
@@ -9,15 +10,11 @@ declare module '../../platform/database/connection.ts' {
       class: Localised;
       expiry: string;
       eye_test_valid_until: string | null;
+      is_eye_test_waived: boolean;
       renewal: Licence['renewal'];
       read_at: Date;
       reminded_of_expiry: string | null;
     };
-    licence_renewals: {
-      id: string;
-      user_id: string;
-      status: RenewalStatus;
-      new_expiry: string | null;
-    };
+    licence_renewals: RenewalRow;
   }
 }

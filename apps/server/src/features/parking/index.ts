@@ -20,6 +20,7 @@ import { routes } from './routes.ts';
 import { isVehicleParking } from './vehicle-holds.ts';
 
 export { listStays } from './list-stays.ts';
+export { listSessionsBetween } from './sessions-between.ts';
 
 /** An exact time would lead back to the payment, whose payer the acquirer knows. */
 const toTheMinute = (...columns: string[]) =>

@@ -30,6 +30,8 @@ export {
   periodText,
   summariseItem,
 } from './records/describe-item.ts';
+export { hasRefund } from './records/has-refund.ts';
+export { listPaymentsUnderWay } from './records/payments-under-way.ts';
 export { readBankTotals, selectCredited, selectInvoiced } from './records/ledger.ts';
 export {
   closeGapLeftBy,

@@ -5,6 +5,8 @@ import { ownRows } from '../../platform/database/owners.ts';
 import { enforceRetention } from './enforce-retention.ts';
 import { routes } from './routes.ts';
 
+export { ensureNobody } from './nobody.ts';
+
 export const privacy = defineFeature({
   routes: [routes],
   schedules: [{ name: 'enforce-retention', everyMs: DAY_MS, run: enforceRetention }],

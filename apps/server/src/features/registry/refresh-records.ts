@@ -8,6 +8,8 @@ import {
   msBetween,
   nextDubaiBoundary,
 } from '@city/domain';
+import type { Database } from '../../platform/database/connection.ts';
+import { defineJob } from '../../platform/jobs/job.ts';
 import { claimBatch, processBatches } from '../../platform/jobs/sweeps.ts';
 import { found } from '../../platform/refusal.ts';
 import type { RegistryContext, RegistryParts } from './parts.ts';
@@ -16,6 +18,18 @@ const USUAL_REFRESH_DAYS = 7;
 const FRESH_MINUTES = 15;
 
 type RefreshContext = RegistryContext & RegistryParts;
+
+export const refreshJob = defineJob('refresh-records');
+
+/** For when there is reason to think that these users' records have changed. */
+export async function refreshSoon(tx: Database, userIds: string[], now: Date): Promise<void> {
+  const { numUpdatedRows } = await tx
+    .updateTable('users')
+    .set({ records_due_at: now })
+    .where((eb) => eb('id', '=', eb.fn.any(eb.val(userIds))))
+    .executeTakeFirst();
+  if (numUpdatedRows > 0) await refreshJob.enqueue(tx, 'soon', {});
+}
 
 /** Nightly around an expiry, so that a renewal made elsewhere stops the reminder and clears Home. */
 function nextRefresh(expiries: string[], now: Date): Date {
@@ -58,9 +72,10 @@ export function refreshRecords(context: RefreshContext): Promise<void> {
     .select('id')
     .where('records_due_at', '<=', now)
     .where('encrypted_national_id', 'is not', null);
+  const retryAt = addMs(now, HOUR_MS);
   const claim = db
     .updateTable('users')
-    .set({ records_due_at: addMs(now, HOUR_MS) })
+    .set({ records_due_at: retryAt })
     .where('id', '=', claimBatch(due))
     .returning('id');
 
@@ -71,6 +86,8 @@ export function refreshRecords(context: RefreshContext): Promise<void> {
       .updateTable('users')
       .set({ records_due_at: nextRefresh(expiries, clock.now()) })
       .where('id', '=', id)
+      // One that was made due again meanwhile stays due.
+      .where('records_due_at', '=', retryAt)
       .execute();
   });
 }

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@city/domain';
+import { MINUTE_MS } from '@city/domain';
 import { defineFeature } from '../../define-feature.ts';
 import { ownRows } from '../../platform/database/owners.ts';
 import { homeList } from '../dashboard/index.ts';
@@ -9,17 +9,13 @@ import { cancelStrandedBookings } from './cancel-booking.ts';
 import { effectOnBookings } from './fee-effect.ts';
 import { listPasses } from './paper.ts';
 import { selectComingTests } from './read-bookings.ts';
-import { remindOfRegistrations } from './remind-of-registrations.ts';
 import { routes } from './routes.ts';
 import { hasComingTest, testProduct } from './test-product.ts';
 
 export const vehicleTests = defineFeature({
   routes: [routes],
   jobs: [locationsChangedJob.handle(cancelStrandedBookings)],
-  schedules: [
-    { name: 'advance-bookings', everyMs: MINUTE_MS, run: advanceBookings },
-    { name: 'remind-of-registrations', everyMs: HOUR_MS, run: remindOfRegistrations },
-  ],
+  schedules: [{ name: 'advance-bookings', everyMs: MINUTE_MS, run: advanceBookings }],
   products: { vehicleTest: testProduct },
   home: { comingTests: homeList(selectComingTests) },
   documents: { testPass: listPasses },

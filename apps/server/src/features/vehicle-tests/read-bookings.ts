@@ -6,7 +6,7 @@ import { isoText, type Operand } from '../../platform/database/expressions.ts';
 import type { OwnedKey, Owner, OwnerAsOf } from '../../platform/database/owners.ts';
 import { found } from '../../platform/refusal.ts';
 import { placeOfLocation } from '../locations/index.ts';
-import { paymentFacts } from '../payments/index.ts';
+import { hasRefund, paymentFacts } from '../payments/index.ts';
 import { plateOfVehicle } from '../vehicles/index.ts';
 
 /** A literal, so that the partial indexes serve a prepared statement. */
@@ -46,7 +46,11 @@ export const selectComingTests = (db: Database, { userId, now }: OwnerAsOf) =>
 const selectBookings = (db: Database, { userId }: Owner) =>
   selectSummaries(db)
     .innerJoin(paymentFacts(db), 'payment.id', 'test_bookings.id')
-    .select(['qr_code as qrCode', 'payment.amountFils'])
+    .select((eb) => [
+      'qr_code as qrCode',
+      'payment.amountFils',
+      hasRefund(eb.ref('payment.id')).as('hasRefund'),
+    ])
     .where('test_bookings.user_id', '=', userId)
     .orderBy('test_bookings.slot', 'desc');
 

@@ -190,3 +190,12 @@ test('a closure that is announced later cancels and refunds that day’s booking
   expect(await titles(stranded)).toContain('Your vehicle test is cancelled');
   expect(await spared.read()).toMatchObject({ status: 'booked' });
 });
+
+test('a missed test says whether staff have refunded it', async () => {
+  const slot = slotAfter(city, 1);
+  const { purchase, read } = await book(await saveCentre(), slot);
+  await passUntil(slot, 61);
+  expect(await read()).toMatchObject({ status: 'noShow', hasRefund: false });
+  await runAdmin(city, 'refund', purchase.receiptRef);
+  expect(await read()).toMatchObject({ status: 'noShow', hasRefund: true });
+});

@@ -1,2 +1,2 @@
 export { connectRegistry } from './http-registry.ts';
-export type { Person, Registry, RenewalRequest } from './registry.ts';
+export type { FinePayment, Person, Registry, RenewalRequest } from './registry.ts';

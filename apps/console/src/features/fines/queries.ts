@@ -1,0 +1,17 @@
+import { route } from '@city/client';
+import type { OutputOf } from '@city/contract';
+import { casesApi, DECISION, OPEN_CASE } from '../cases/index.ts';
+
+export type OpenedDispute = OutputOf<'GET /v1/staff/disputes/:id'>;
+
+export const { useDisputeQuery, useTakeDisputeMutation, useCloseDisputeMutation } =
+  casesApi.injectEndpoints({
+    endpoints: (build) => ({
+      dispute: build.query({ ...route('GET /v1/staff/disputes/:id'), ...OPEN_CASE }),
+      takeDispute: build.mutation({
+        ...route('POST /v1/staff/disputes/:id/take'),
+        invalidatesTags: ['cases', 'openCase'],
+      }),
+      closeDispute: build.mutation({ ...route('POST /v1/staff/disputes/:id/close'), ...DECISION }),
+    }),
+  });

@@ -1,0 +1,1 @@
+export { FineScreen as default } from '../../../features/fines/fine-screen.tsx';

@@ -1,0 +1,1 @@
+export { FinesScreen as default } from '../../features/fines/fines-screen.tsx';

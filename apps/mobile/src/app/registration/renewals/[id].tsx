@@ -1,0 +1,1 @@
+export { RenewalScreen as default } from '../../../features/registration/renewal-screen.tsx';

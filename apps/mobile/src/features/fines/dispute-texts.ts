@@ -1,0 +1,46 @@
+import { defineTexts, MAX_DISPUTE_FILES } from '@city/domain';
+
+export const disputeTexts = defineTexts({
+  en: {
+    title: 'Dispute a fine',
+    why: 'Why is it wrong?',
+    grounds: {
+      hadPaid: 'I had paid, or had a permit',
+      wrongZone: 'I paid for the wrong zone',
+      wrongPlate: 'I paid for the wrong plate',
+      couldNotPay: 'I tried to pay, and could not',
+      notThere: 'My vehicle was not there',
+      other: 'Another reason',
+    },
+    chooseGround: 'Choose why the fine is wrong.',
+    explanation: 'What happened',
+    sessions: 'Your parking around that time',
+    sessionsHint: 'We attach this for you.',
+    files: 'Photos or documents',
+    filesHint: `Up to ${MAX_DISPUTE_FILES}, if you have any.`,
+    send: 'Send to an officer',
+    cannot: 'Nothing to send',
+    seeFine: 'See the fine',
+  },
+  ar: {
+    title: 'الاعتراض على مخالفة',
+    why: 'ما سبب الاعتراض؟',
+    grounds: {
+      hadPaid: 'كنت قد دفعت، أو لدي تصريح',
+      wrongZone: 'دفعت عن منطقة خاطئة',
+      wrongPlate: 'دفعت عن لوحة خاطئة',
+      couldNotPay: 'حاولت الدفع ولم أتمكن',
+      notThere: 'لم تكن مركبتي هناك',
+      other: 'سبب آخر',
+    },
+    chooseGround: 'اختر سبب الاعتراض.',
+    explanation: 'ماذا حدث',
+    sessions: 'وقوفك قرب ذلك الوقت',
+    sessionsHint: 'نرفقه نيابةً عنك.',
+    files: 'صور أو مستندات',
+    filesHint: `حتى ${MAX_DISPUTE_FILES} ملفات، إن وُجدت.`,
+    send: 'إرسال إلى الموظف المختص',
+    cannot: 'لا يوجد ما يُرسل',
+    seeFine: 'عرض المخالفة',
+  },
+});

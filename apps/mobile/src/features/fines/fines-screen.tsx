@@ -1,0 +1,123 @@
+import type { Fine } from '@city/contract';
+import {
+  DAY_MS,
+  FINE_STATUS_NAMES,
+  FINE_STATUS_TONES,
+  isWithOfficer,
+  linkTo,
+  msBetween,
+  PLATE_KEY_PATTERN,
+  plateKey,
+  plateOfKey,
+  serviceName,
+} from '@city/domain';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Gavel from 'lucide-react-native/icons/gavel';
+import { useState } from 'react';
+import { asFailure, Loaded, serverNow, useFailureText } from '../../api/index.ts';
+import { useLocale, useTexts } from '../../i18n/index.ts';
+import {
+  Badge,
+  EmptyState,
+  LinkButton,
+  ListRow,
+  PlateView,
+  RowGroup,
+  Screen,
+  Section,
+  useLinkParam,
+} from '../../ui/index.ts';
+import { PaymentMethod } from '../payments/index.ts';
+import { FineRow } from './fine-row.tsx';
+import { FinesToPay, useTicks } from './fines-to-pay.tsx';
+import { listTexts } from './list-texts.ts';
+import { CancellationCard, SavedNotice } from './notices.tsx';
+import { useFines, usePayFooter } from './use-fines.tsx';
+
+const CANCELLATION_SHOWN_MS = 7 * DAY_MS;
+const ROWS_AT_A_TIME = 10;
+
+const isLatelyCancelled = ({ cancelReason, cancelledAt }: Fine) =>
+  cancelReason && msBetween(cancelledAt ?? serverNow(), serverNow()) < CANCELLATION_SHOWN_MS;
+
+export function FinesScreen() {
+  const t = useTexts(listTexts);
+  const explain = useFailureText();
+  const query = useFines();
+  const [linkedPlate = '', setLinkedPlate] = useLinkParam('plate');
+  const plate = PLATE_KEY_PATTERN.test(linkedPlate) ? plateOfKey(linkedPlate) : undefined;
+
+  const fines =
+    query.data?.fines.filter((fine) => !plate || plateKey(fine.plate) === linkedPlate) ?? [];
+  const undisputed = fines.filter((fine) => !isWithOfficer(fine));
+  const toPay = undisputed.filter(({ status }) => status === 'unpaid');
+  const ticks = useTicks(toPay);
+  const footer = usePayFooter(ticks.ticked, query);
+
+  const content = (
+    <>
+      <SavedNotice savedAt={query.data?.savedAt} />
+      {plate && (
+        <RowGroup>
+          <ListRow
+            leading={<PlateView plate={plate} />}
+            trailing={
+              <LinkButton label={t.allVehicles} onPress={() => setLinkedPlate(undefined)} />
+            }
+          />
+        </RowGroup>
+      )}
+      {fines.length === 0 && (
+        <EmptyState icon={CircleCheck} tone="good" title={t.none} hint={t.noneHint} />
+      )}
+      {fines.filter(isLatelyCancelled).map((fine) => (
+        <CancellationCard key={fine.id} fine={fine} link={linkTo('/fines/:id', { id: fine.id })} />
+      ))}
+      {toPay.length > 0 && <FinesToPay fines={toPay} {...ticks} />}
+      {toPay.length > 0 && <PaymentMethod />}
+      <FineGroup title={t.disputed} fines={fines.filter(isWithOfficer)} />
+      <FineGroup title={t.settled} fines={undisputed.filter(({ status }) => status !== 'unpaid')} />
+    </>
+  );
+
+  const hasNoId = query.isError && asFailure(query.error).code === 'emiratesIdRequired';
+  return (
+    <Screen
+      title={useTexts(serviceName('fines'))}
+      onRefresh={query.refetch}
+      footer={toPay.length > 0 && footer}
+    >
+      {hasNoId ? (
+        <EmptyState icon={Gavel} title={t.noEmiratesId} hint={explain(query.error)} />
+      ) : (
+        <Loaded query={query}>{() => content}</Loaded>
+      )}
+    </Screen>
+  );
+}
+
+function FineGroup({ title, fines }: { title: string; fines: Fine[] }) {
+  const t = useTexts(listTexts);
+  const locale = useLocale();
+  const [shownCount, setShownCount] = useState(ROWS_AT_A_TIME);
+  if (fines.length === 0) return null;
+
+  const badgeOf = (fine: Fine) =>
+    isWithOfficer(fine) ? (
+      <Badge tone="warning" label={t.withOfficer} />
+    ) : (
+      <Badge tone={FINE_STATUS_TONES[fine.status]} label={FINE_STATUS_NAMES[fine.status][locale]} />
+    );
+  return (
+    <Section title={title}>
+      <RowGroup>
+        {fines.slice(0, shownCount).map((fine) => (
+          <FineRow key={fine.id} fine={fine} badge={badgeOf(fine)} />
+        ))}
+      </RowGroup>
+      {fines.length > shownCount && (
+        <LinkButton label={t.showMore} onPress={() => setShownCount(shownCount + ROWS_AT_A_TIME)} />
+      )}
+    </Section>
+  );
+}

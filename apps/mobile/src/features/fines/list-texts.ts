@@ -1,0 +1,34 @@
+import { defineTexts, MAX_LINES } from '@city/domain';
+
+export const listTexts = defineTexts({
+  en: {
+    toPay: 'To pay',
+    disputed: 'Disputed',
+    settled: 'Paid or cancelled',
+    withOfficer: 'With an officer',
+    showMore: 'Show earlier fines',
+    allVehicles: 'Show all',
+    include: (fine: string) => `Include ${fine}`,
+    tooMany: `One payment can hold up to ${MAX_LINES} fines. Pay the rest afterwards.`,
+    none: 'No fines',
+    noneHint: 'A fine for a vehicle in your name appears here, and we tell you at once.',
+    noEmiratesId: 'Fines are shown to a vehicle’s owner',
+    holdsUpLicence: 'These fines hold up your licence renewal.',
+    payAndRenew: 'Pay fines and renew',
+  },
+  ar: {
+    toPay: 'مستحقة الدفع',
+    disputed: 'محل اعتراض',
+    settled: 'مدفوعة أو ملغاة',
+    withOfficer: 'لدى الموظف المختص',
+    showMore: 'عرض مخالفات أقدم',
+    allVehicles: 'عرض الكل',
+    include: (fine) => `تحديد ${fine}`,
+    tooMany: `تتسع الدفعة الواحدة لـ ${MAX_LINES} مخالفة كحد أقصى. ادفع الباقي بعدها.`,
+    none: 'لا توجد مخالفات',
+    noneHint: 'تظهر هنا أي مخالفة على مركبة مسجلة باسمك، ونبلغك بها فورًا.',
+    noEmiratesId: 'تُعرض المخالفات لمالك المركبة',
+    holdsUpLicence: 'يتوقف تجديد رخصتك على سداد هذه المخالفات.',
+    payAndRenew: 'دفع المخالفات والتجديد',
+  },
+});

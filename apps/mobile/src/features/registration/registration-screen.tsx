@@ -1,0 +1,60 @@
+import { unmetConditions } from '@city/domain';
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { commonTexts, useTexts } from '../../i18n/index.ts';
+import { RowGroup, Screen } from '../../ui/index.ts';
+import { useHome } from '../dashboard/index.ts';
+import { PayButton, PaymentMethod, useCheckout } from '../payments/index.ts';
+import { DeliveryChoice, Terms, useDelivery } from '../renewals/index.ts';
+import { useLinkedVehicleChoice, VehicleChoiceRow } from '../vehicles/index.ts';
+import { isDue, renewalTask } from './entrances.tsx';
+import { useRegistrationQuery } from './queries.ts';
+import { texts } from './texts.ts';
+
+const { Steps, NextStep } = renewalTask;
+
+/** The checklist until it is complete, and then the checkout. */
+export function RegistrationScreen() {
+  const common = useTexts(commonTexts);
+  const choice = useLinkedVehicleChoice(useHome()?.vehicles.find(isDue)?.id);
+  const { vehicle } = choice;
+  const query = useRegistrationQuery(vehicle ? { params: { id: vehicle.id } } : skipToken);
+  const [delivery, chooseDelivery] = useDelivery('Registration');
+
+  const { registration, openRenewalId } = query.currentData ?? {};
+  const isComplete =
+    registration?.renewal.state === 'open' && unmetConditions(registration.renewal).length === 0;
+  const canRenew = vehicle && delivery && isComplete && !openRenewalId;
+  const checkout = useCheckout(
+    canRenew ? { product: 'registrationRenewal', vehicleId: vehicle.id, delivery } : undefined,
+  );
+  const wayOn = checkout.failure && {
+    label: common.tryAgain,
+    onPress: () => Promise.all([query.refetch(), checkout.priceAgain()]),
+  };
+
+  return (
+    <Screen
+      title={useTexts(texts).renewal}
+      onRefresh={vehicle && query.refetch}
+      footer={
+        canRenew ? (
+          <PayButton checkout={checkout} wayOn={wayOn} />
+        ) : (
+          vehicle && <NextStep vehicle={vehicle} />
+        )
+      }
+    >
+      <RowGroup>
+        <VehicleChoiceRow choice={choice} />
+      </RowGroup>
+      {vehicle && !canRenew && <Steps vehicle={vehicle} />}
+      {canRenew && (
+        <>
+          <DeliveryChoice card="Registration" delivery={delivery} onChange={chooseDelivery} />
+          <Terms quote={checkout.quote} />
+          <PaymentMethod />
+        </>
+      )}
+    </Screen>
+  );
+}

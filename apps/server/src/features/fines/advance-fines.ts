@@ -1,0 +1,108 @@
+import { addMinutes, DAY_MS, linkTo, msBetween } from '@city/domain';
+import { sql } from 'kysely';
+import type { Database } from '../../platform/database/connection.ts';
+import { claimBatch, processBatches } from '../../platform/jobs/sweeps.ts';
+import { found } from '../../platform/refusal.ts';
+import { notify } from '../notifications/index.ts';
+import { refundWithdrawn } from '../payments/index.ts';
+import type { FinesContext } from './context.ts';
+import { overtakeCase } from './disputes/file-case.ts';
+import { examineFine, nextExamination } from './examine-fine.ts';
+import { lockRow, updateFine, withFine, type FineRow } from './lock-fine.ts';
+import { cancelledNews, issuedNews } from './news.ts';
+
+/** An older fine, met at a first sign-in, shows on Home but is no news. */
+const NEWS_FOR_MS = 30 * DAY_MS;
+/** Each takes a connection. */
+const FINES_AT_ONCE = 2;
+
+/** Resolves to those who get their money back. */
+async function refundPayments(tx: Database, fineId: string, now: Date): Promise<string[]> {
+  const payments = await tx
+    .updateTable('fine_payments')
+    .set({ status: 'returned' })
+    .where((eb) => eb.and({ fine_id: fineId, status: 'paid' }))
+    .returning(['id', 'user_id'])
+    .execute();
+  for (const { id } of payments) await refundWithdrawn(tx, id, now);
+  return payments.map(({ user_id }) => user_id);
+}
+
+async function followCancellation(tx: Database, fine: FineRow, now: Date): Promise<void> {
+  const { id, user_id: userId, announced, cancel_reason: reason } = fine;
+  await overtakeCase(tx, id, now);
+  const refundedIds = await refundPayments(tx, id, now);
+  await updateFine(tx, id)
+    .set({ cancelled_at: fine.cancelled_at ?? now, announced: userId ? 'cancelled' : null })
+    .execute();
+
+  // What the issuer cancelled before its owner knew of it needs no word from us.
+  const isNews = announced === 'standing' || (!announced && reason !== null);
+  if (!userId || !isNews) return;
+  const text = cancelledNews(fine.details, reason, refundedIds.includes(userId));
+  await notify(tx, { userId, now, link: linkTo('/fines/:id', { id }), text });
+}
+
+/** Of a fine that we are cancelling, the owner hears only afterwards. */
+async function announceIssue(tx: Database, fine: FineRow, now: Date): Promise<void> {
+  const { id, user_id: userId, details } = fine;
+  if (!userId || fine.announced === 'standing' || fine.cancel_reason) return;
+  await updateFine(tx, id).set({ announced: 'standing' }).execute();
+  if (fine.status === 'unpaid' && msBetween(details.issuedAt, now) <= NEWS_FOR_MS)
+    await notify(tx, {
+      userId,
+      now,
+      link: linkTo('/fines/:id', { id }),
+      text: issuedNews(details),
+    });
+}
+
+/** The registry has the last word, so a fine that it brings back stands, and can be paid. */
+const followReinstatement = (tx: Database, id: string) =>
+  updateFine(tx, id)
+    .set({ cancel_reason: null, cancelled_at: null })
+    .where('status', '<>', 'cancelled')
+    .where('cancelled_at', 'is not', null)
+    .execute();
+
+/** A fine that is no user's, and in which we had no part, is not ours to keep. */
+const forgetIfUnneeded = (tx: Database, id: string) =>
+  tx
+    .deleteFrom('fines')
+    .where('id', '=', id)
+    .where(
+      sql<boolean>`user_id is null and due_at is null and cancel_reason is null
+        and not exists (select from disputes where fine_id = fines.id)
+        and not exists (select from fine_payments where fine_id = fines.id)`,
+    )
+    .execute();
+
+/** Does all that follows from how a fine now stands. It bears being repeated. */
+const advanceFine = (context: FinesContext, id: string) =>
+  withFine(context, id, async (tx, unexamined, now) => {
+    await examineFine({ ...context, db: tx }, unexamined, now);
+    await followReinstatement(tx, id);
+    const fine = found(await lockRow(tx, id));
+    await (fine.status === 'cancelled' ? followCancellation : announceIssue)(tx, fine, now);
+    await updateFine(tx, id)
+      .set({ due_at: nextExamination(fine, now) })
+      .execute();
+    await forgetIfUnneeded(tx, id);
+  });
+
+/** Everyone's that are due, or one user's. The claim is also the retry after a failure. */
+export function advanceFines(context: FinesContext, { userId }: { userId?: string } = {}) {
+  const { db, clock } = context;
+  const now = clock.now();
+  const due = db
+    .selectFrom('fines')
+    .select('id')
+    .where('due_at', '<=', now)
+    .where((eb) => eb.and({ user_id: userId }));
+  const claim = db
+    .updateTable('fines')
+    .set({ due_at: addMinutes(now, 1) })
+    .where('id', '=', claimBatch(due))
+    .returning('id');
+  return processBatches(claim, ({ id }) => advanceFine(context, id), FINES_AT_ONCE);
+}

@@ -1,0 +1,40 @@
+import { MINUTE_MS, SECOND_MS } from '@city/domain';
+import { sql } from 'kysely';
+import { defineFeature } from '../../define-feature.ts';
+import { ownRows, rowsThrough } from '../../platform/database/owners.ts';
+import { homeList } from '../dashboard/index.ts';
+import { advanceFines } from './advance-fines.ts';
+import { cancellations } from './cancel-fine.ts';
+import { fetchChanges, fetchJob } from './fetch-changes.ts';
+import { advanceJob, refreshFines } from './fine-copies.ts';
+import { fineProduct } from './fine-product.ts';
+import { countWrongFines, selectUnpaidFines, selectUnsettledPayments } from './read-fines.ts';
+import { routes } from './routes.ts';
+import { payments } from './send-payment.ts';
+
+export { hasFinesOnTheirWay, sumFinesOnTheirWay } from './read-fines.ts';
+
+export const fines = defineFeature({
+  routes: [routes],
+  schedules: [
+    { ...fetchJob.handle(fetchChanges), everyMs: MINUTE_MS },
+    { ...advanceJob.handle(advanceFines), everyMs: 10 * SECOND_MS },
+  ],
+  deliveries: [payments, cancellations],
+  products: { fine: fineProduct },
+  home: { unpaidFines: homeList(selectUnpaidFines) },
+  overview: { wrongFinesCancelled: { roles: ['officer', 'administrator'], read: countWrongFines } },
+  registryCopies: [refreshFines],
+  blocksDeletion: { fine: selectUnsettledPayments },
+  personalData: {
+    disputes: { rows: rowsThrough('id', 'cases') },
+    fine_payments: { rows: ownRows },
+    fines: {
+      rows: ownRows,
+      // It can name another account's records.
+      withheld: ['evidence'],
+      // It then goes the way of any fine that is no user's.
+      onDeletion: (now) => sql`user_id = null, listed_at = null, announced = null, due_at = ${now}`,
+    },
+  },
+});

@@ -1,0 +1,33 @@
+import type { Plate } from '@city/domain';
+import { sql } from 'kysely';
+import type { Database } from '../../platform/database/connection.ts';
+
+/** The users under whom the registry last listed any of these plates. */
+export async function listOwnerIds(db: Database, plates: Plate[]): Promise<string[]> {
+  const owners = await db
+    .selectFrom('registrations')
+    .select('user_id')
+    .where(
+      'plate',
+      '=',
+      sql<Plate>`any(array(select jsonb_array_elements(${JSON.stringify(plates)})))`,
+    )
+    .execute();
+  return owners.map(({ user_id }) => user_id);
+}
+
+/** For when the registry has given one vehicle's expiry. It gives way to a later word. */
+export async function saveExpiry(
+  db: Database,
+  userId: string,
+  { plate, expiry }: { plate: Plate; expiry: string },
+  askedAt: Date,
+): Promise<void> {
+  await db
+    .updateTable('registrations')
+    .set({ expiry, owned_as_of: askedAt })
+    .where((eb) => eb.and({ user_id: userId, plate }))
+    .where('expiry', '<>', expiry)
+    .where('owned_as_of', '<=', askedAt)
+    .execute();
+}

@@ -1,0 +1,49 @@
+import { checklistTexts } from '../../apps/mobile/src/features/registration/checklist-texts.ts';
+import { texts } from '../../apps/mobile/src/features/registration/texts.ts';
+import { texts as renewals } from '../../apps/mobile/src/features/renewals/texts.ts';
+import { texts as vehicles } from '../../apps/mobile/src/features/vehicles/texts.ts';
+import { commonTexts } from '../../apps/mobile/src/i18n/common-texts.ts';
+import { newOwner } from '../support/fines.ts';
+import { expect, test } from './support/fixtures.ts';
+
+test('registration: the checklist leads through a fine and a test to the new card @bilingual', async ({
+  app,
+  city,
+}) => {
+  const [t, { date }] = [app.t(checklistTexts), app.format];
+  const back = app.button(app.t(commonTexts).back);
+  const owner = await newOwner(city, { expiresInDays: 19, needsTest: true, isUninsured: true });
+  await owner.fine('speeding');
+
+  await app.enter(owner.key);
+  await app.button(new RegExp(app.t(texts).expiring)).click();
+  await expect(app.text(t.insure)).toBeVisible();
+  await app.inspect('vehicle-home');
+  await app.button(t.payFines).click();
+  await app.answerPopup(app.payButton(32_000), 'pay');
+  await expect(app.button(/R-1/)).toBeVisible();
+  await back.click();
+
+  await expect(app.text(t.noFines).first()).toBeVisible();
+  await app.button(t.bookTest).click();
+  await city.standIns.registry.registrations.change(owner.person, owner.plate, {
+    testPassedOn: '2030-01-07',
+    isUninsured: false,
+  });
+  await back.click();
+
+  await expect(app.text(t.tests.passed)).toBeVisible();
+  await app.button(app.t(vehicles).settings).scrollIntoViewIfNeeded();
+  await app.inspect('vehicle-home-ready');
+  await app.button(t.chooseDelivery).click();
+  await expect(app.text(date('2031-01-26'))).toBeVisible();
+  await app.inspect('registration');
+  await app.answerPopup(app.payButton(37_000), 'pay');
+  await expect(app.text(app.t(texts).outcomes.renewed)).toBeVisible();
+  await expect(app.button(/R-1/)).toBeVisible();
+  await app.inspect('registration-renewed');
+
+  await app.button(app.t(renewals).done).click();
+  await expect(app.text(app.t(vehicles).registeredUntil(date('2031-01-26')))).toBeVisible();
+  await expect(app.button(t.chooseDelivery)).toBeHidden();
+});
