@@ -27,10 +27,17 @@ const pluralBy =
 export const englishPlural = pluralBy(en);
 export const arabicPlural = pluralBy(ar);
 
+/** Leaves only closed isolates, such as the two below make. Any other mark reaches past its own text. */
+export const withoutStrayMarks = (text: string) =>
+  text
+    .replace(/[\u061C\u200E\u200F\u202A-\u202E]/g, '')
+    .replace(/([\u2066\u2068][^\u2066-\u2069]*\u2069)|[\u2066-\u2069]/g, '$1');
+
 /** Keeps a plate, number or time in its own order inside an Arabic sentence. */
-export const leftToRight = (text: string) => `\u2066${text}\u2069`;
+export const leftToRight = (text: string) => `\u2066${withoutStrayMarks(text)}\u2069`;
 
 export const isArabic = (text: string) => /[\u0621-\u064A]/.test(text);
 
 /** Lets each line that someone typed take its direction from its own letters. */
-export const ownDirection = (text: string) => text.replace(/.+/g, '\u2068$&\u2069');
+export const ownDirection = (text: string) =>
+  withoutStrayMarks(text).replace(/.+/g, '\u2068$&\u2069');

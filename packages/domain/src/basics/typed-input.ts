@@ -1,27 +1,36 @@
 import type { Localised } from './language.ts';
 
-/** Turns Arabic-Indic and Persian digits, and the Arabic decimal mark, into their ASCII forms. */
+/** Direction marks, joiners and the like, which come along with pasted text. */
+const INVISIBLE = /[\p{Cf}\p{Default_Ignorable_Code_Point}]/gu;
+
+/** Those of them that no word needs. Persian and emoji need their joiners. */
+const INVISIBLE_IN_WORDS = /[\p{Bidi_Control}\u00AD\u200B\u2060-\u2064\uFEFF]/gu;
+
+/** Gives Arabic-Indic and Persian digits and the Arabic decimal mark as ASCII, and drops what is invisible. */
 export function normaliseDigits(text: string): string {
   return (
     text
       .normalize('NFKC')
+      .replace(INVISIBLE, '')
       // Both ranges start at a multiple of 16.
       .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16))
       .replace(/\u066B/g, '.')
   );
 }
 
-/** Spaces, dashes, and the invisible direction marks that come along with pasted text. */
-const SEPARATORS = /[\s\u061C\u200B-\u2015\u202A-\u202E\u2066-\u2069\u2212-]/g;
+const SEPARATORS = /[\s\u2010-\u2015\u2212-]/g;
 
 /** For plates, zone codes and card numbers: ` 318-a ` and `٣١٨A` are both `318A`. */
 export function normaliseCode(text: string): string {
   return normaliseDigits(text).replace(SEPARATORS, '').toUpperCase();
 }
 
-/** One line of free text, without control characters or padding. */
+/** One line of free text, without control characters, direction marks or padding. */
 export function normaliseLine(text: string): string {
-  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+  return text
+    .replace(INVISIBLE_IN_WORDS, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
 
 export const searchKey = (text: string) => foldArabic(normaliseCode(text)).replace(/['’.]/g, '');

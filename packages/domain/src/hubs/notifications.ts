@@ -14,12 +14,7 @@ export const buttonFor = (link: string) =>
 export const EMAIL_CODE_DIGITS = 6;
 export const EMAIL_CODE_MINUTES = 10;
 
-/** Pasting from an Arabic message brings invisible direction marks along. */
-export const normaliseEmail = (typed: string) =>
-  normaliseDigits(typed)
-    .replace(/\p{Cf}/gu, '')
-    .trim()
-    .toLowerCase();
+export const normaliseEmail = (typed: string) => normaliseDigits(typed).trim().toLowerCase();
 
 /** One plain address: no name, list or comment, so that it can stand in a header as it is. */
 export function isEmail(typed: string): boolean {

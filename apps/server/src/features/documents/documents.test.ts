@@ -38,6 +38,17 @@ test('a name that looks like markup is printed as it is', async () => {
   for (const word of name.split(' ')) expect(text.toLowerCase()).toContain(word);
 });
 
+test('a direction override, in a name or from the registry, reverses nothing', async () => {
+  const plate = { emirate: 'dubai', code: 'Q', number: '809' };
+  const user = await newDriver(city, {
+    lastName: { en: '\u202EHaddad', ar: 'حداد' },
+    vehicles: [{ plate, make: 'Kia \u202ERio' }],
+  });
+  const [registration] = await documentsOf(user, 'registration');
+  expect((await readPdf(city, user, { kind: 'licence', id: 'current' })).text).toMatch(/Haddad/i);
+  expect((await readPdf(city, user, registration)).text).toContain('Kia Rio');
+});
+
 test('while the registry is down its last word stands, and is said to be old', async () => {
   const user = await signIn(city);
   const { documents } = await user.call('GET /v1/documents');

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { withoutStrayMarks } from '@city/domain';
 import { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
 import { toString as drawQrCode } from 'qrcode';
 
@@ -22,10 +23,13 @@ const templates = { document: await readTemplate('document'), table: await readT
 const fontBlobs = await Promise.all(['400Regular', '700Bold'].map(readFont));
 const compiler = NodeCompiler.create({ fontArgs: [{ fontBlobs }] });
 
-/** The page reaches the template as data, so nothing in it is read as markup. */
+const asPlainText = (_key: string, value: unknown) =>
+  typeof value === 'string' ? withoutStrayMarks(value) : value;
+
+/** The page reaches the template as data, so nothing in it is read as markup or turns other text. */
 export default async function typeset({ template, page, qrCode }: Job): Promise<Uint8Array> {
   const qrSvg = qrCode ? await drawQrCode(qrCode, { type: 'svg' }) : null;
-  const inputs = { page: JSON.stringify({ ...page, qrSvg }) };
+  const inputs = { page: JSON.stringify({ ...page, qrSvg }, asPlainText) };
   const pdf = compiler.pdf({ mainFileContent: templates[template], inputs });
   compiler.evictCache(CACHE_AGE);
   return pdf;

@@ -19,9 +19,7 @@ const RETRY_MS = 200;
 
 /** The extension always tells the truth, and no direction mark can disguise it. */
 function nameFor(givenName: string, extension: string): string {
-  const stem = normaliseLine(
-    parse(givenName.toWellFormed()).name.replace(/\p{Bidi_Control}/gu, ''),
-  );
+  const stem = normaliseLine(parse(givenName.toWellFormed()).name);
   return `${Array.from(maskNationalIds(stem)).slice(0, MAX_NAME_LENGTH).join('') || 'file'}.${extension}`;
 }
 
