@@ -67,6 +67,8 @@ export const refusals = {
     'The file is not a PDF, JPEG, PNG, WebP or HEIC',
   ),
   damagedImage: refusal(422, 'The image cannot be decoded'),
+  damagedPdf: refusal(422, 'The PDF is cut short or cannot be opened'),
+  lockedPdf: refusal(422, 'The PDF needs a password'),
   tooManyUploads: refusal(429, 'Too many uploads are unused'),
   fileMissing: refusal(404, 'A file to attach is not stored'),
 

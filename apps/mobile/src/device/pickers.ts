@@ -14,7 +14,7 @@ export interface Pickers {
   pick(source: FileSource, limit: number): Promise<PickedFile[] | 'denied'>;
   /** What was taken while the system had killed the app, as Android does behind its camera. */
   recover(): Promise<PickedFile[]>;
-  /** A JPEG that is small enough for a weak signal. Rejects what the platform cannot decode. */
+  /** A copy that is small enough for a weak signal. Rejects what the platform cannot decode. */
   shrink(photo: PickedFile): Promise<PickedFile>;
   /** Removes the copies that picking left behind, which may show an Emirates ID. */
   forgetUser: () => void;

@@ -5,6 +5,7 @@ import { Download, Files, RotateCw, ZoomIn } from 'lucide-react';
 import { lazy, Suspense, useState } from 'react';
 import { commonTexts, Notice, Panel, Toggle, useKeys } from '../../ui/index.ts';
 import classes from './files.module.css';
+import { PhotoView } from './photo-view.tsx';
 import { texts } from './texts.ts';
 
 const PdfPages = lazy(() => import('@city/client/pdf-pages'));
@@ -49,15 +50,7 @@ export function FileViewer({ files, urlOf }: Props) {
         onError={fail}
       />
     ) : (
-      <div className={classes.frame}>
-        <img
-          src={url}
-          alt={file.name}
-          data-sideways={degrees % 180 > 0}
-          style={{ rotate: `${degrees}deg` }}
-          onError={fail}
-        />
-      </div>
+      <PhotoView url={url} name={file.name} degrees={degrees} onError={fail} />
     );
 
   return (

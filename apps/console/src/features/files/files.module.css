@@ -26,6 +26,15 @@
   overflow: hidden;
   container-type: size;
 
+  &[data-tall='true'] {
+    width: calc(min(100cqw, 30rem) * var(--zoom));
+    height: auto;
+    margin-inline: auto;
+  }
+  &[data-wide='true'] {
+    width: auto;
+  }
+
   & img {
     position: absolute;
     top: 50%;

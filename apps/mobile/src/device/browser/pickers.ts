@@ -24,8 +24,7 @@ export const pickers: Pickers = {
   recover: async () => [],
   forgetUser() {},
   async shrink({ uri }) {
-    const { shrinkPhoto } = await import('../shrink-photo.ts');
-    const shrunk = await fetch(await shrinkPhoto(uri));
-    return picked(new File([await shrunk.blob()], 'photo.jpg'));
+    const { shrinkPhoto } = await import('./shrink-photo.ts');
+    return picked(new File([await shrinkPhoto(uri)], 'photo.jpg'));
   },
 };

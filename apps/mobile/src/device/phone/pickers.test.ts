@@ -52,7 +52,7 @@ test.each([
 
 test('a photo is shrunk as it is decoded, and its memory is given back', async () => {
   const saved = { uri: 'file:///cache/small.jpg', width: 2048, height: 1536 };
-  const image = { saveAsync: async () => saved, release: jest.fn() };
+  const image = { ...saved, saveAsync: async () => saved, release: jest.fn() };
   const context = { renderAsync: async () => image, release: jest.fn() };
   const manipulate = jest.spyOn(ImageManipulator, 'manipulate').mockReturnValue(context);
 
@@ -60,4 +60,15 @@ test('a photo is shrunk as it is decoded, and its memory is given back', async (
   expect(manipulate).toHaveBeenCalledWith('file:///a.heic', { maxWidth: 2048, maxHeight: 2048 });
   expect(image.release).toHaveBeenCalled();
   expect(context.release).toHaveBeenCalled();
+});
+
+test('a long screenshot is decoded again at a legible width, and keeps its transparency', async () => {
+  const saveAsync = jest.fn(async () => ({ uri: 'file:///cache/long.png' }));
+  const manipulate = jest.spyOn(ImageManipulator, 'manipulate').mockReturnValue({
+    renderAsync: async () => ({ width: 256, height: 2048, saveAsync, release() {} }),
+    release() {},
+  });
+  await pickers.shrink({ uri: 'file:///a.png' });
+  expect(manipulate).toHaveBeenLastCalledWith('file:///a.png', { maxWidth: 8640, maxHeight: 8640 });
+  expect(saveAsync.mock.calls).toMatchObject([[{ format: 'png' }]]);
 });

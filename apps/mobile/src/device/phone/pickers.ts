@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import type { PickedFile, Pickers } from '../pickers.ts';
-import { shrinkPhoto } from '../shrink-photo.ts';
+import { shrinkPhoto } from './shrink-photo.ts';
 
 export function picked(uri: string, name: string, sizeBytes?: number): PickedFile {
   // React Native streams such a part from disk. Android insists on a type, which the server ignores.

@@ -66,6 +66,8 @@ const FINAL: Failure['code'][] = [
   'imageTooLarge',
   'unsupportedFile',
   'damagedImage',
+  'damagedPdf',
+  'lockedPdf',
 ];
 
 function UploadRow({ upload, uploads }: { upload: Upload; uploads: Uploads }) {

@@ -20,6 +20,14 @@ export const refusals = {
     en: 'This picture is damaged. Take or save it again.',
     ar: 'هذه الصورة تالفة. التقطها أو احفظها من جديد.',
   },
+  damagedPdf: {
+    en: 'This PDF is damaged or incomplete. Download it again, or add a photo of each page.',
+    ar: 'ملف PDF هذا تالف أو ناقص. نزّله من جديد، أو أضف صورة لكل صفحة.',
+  },
+  lockedPdf: {
+    en: 'This PDF needs a password, so an officer could not open it. Save a copy without one, or add a screenshot of each page.',
+    ar: 'ملف PDF هذا محمي بكلمة مرور، ولن يستطيع الموظف فتحه. احفظ نسخة بلا كلمة مرور، أو أضف لقطة شاشة لكل صفحة.',
+  },
   tooManyUploads: {
     en: 'You have uploaded many files without using them. Try again tomorrow.',
     ar: 'رفعت ملفات كثيرة دون استخدامها. حاول مرة أخرى غدًا.',

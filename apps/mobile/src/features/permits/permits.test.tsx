@@ -23,7 +23,7 @@ jest.mock('../files/upload-file.ts', () => ({
     async (_dispatch, _getState, { client, device }) => {
       const axios = require('axios');
       const form = axios.toFormData({});
-      form.append('file', Buffer.from('%PDF-1.4\n%%EOF'), name);
+      form.append('file', require('../../../../../test/support/sample-pdf.ts').SAMPLE_PDF, name);
       const headers = { authorization: `Bearer ${(await client.readTokens()).accessToken}` };
       return (await axios.put(`${device.apiUrl}/v1/files/${id}`, form, { headers })).data;
     },

@@ -1,13 +1,14 @@
-import { MAX_IMAGE_MEGAPIXELS, SECOND_MS } from '@city/domain';
+import { longSideFor, MAX_IMAGE_MEGAPIXELS, SECOND_MS } from '@city/domain';
 import { fileTypeFromBuffer } from 'file-type';
 import type decodeHeic from 'heic-decode';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { Refusal } from '../../platform/refusal.ts';
 import { createSemaphore } from '../../platform/semaphore.ts';
 import { createThreadPool } from '../../platform/worker-thread-pool.ts';
+import { checkPdf, hasPdfHeader } from './check-pdf.ts';
 
 /** Enough to read the small print of a photographed page. */
-const MAX_SIDE_PIXELS = 2560;
+const PAGE_SIDE_PIXELS = 2560;
 const HEIC_TYPES = ['image/heic', 'image/heif'];
 const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp', ...HEIC_TYPES];
 
@@ -37,7 +38,10 @@ const heicThread = createThreadPool<{ buffer: Uint8Array }, Awaited<ReturnType<t
 /** Recognises a file by its content. A PDF stays as it is, and any image becomes a plain JPEG. */
 export async function cleanContent(bytes: Buffer) {
   const { mime = '', ext } = (await fileTypeFromBuffer(bytes).catch(() => undefined)) ?? {};
-  if (mime === 'application/pdf') return { bytes, contentType: mime, extension: 'pdf' } as const;
+  if (mime === 'application/pdf' || (!mime && hasPdfHeader(bytes))) {
+    await checkPdf(bytes);
+    return { bytes, contentType: 'application/pdf', extension: 'pdf' } as const;
+  }
   if (!IMAGE_TYPES.includes(mime))
     throw new Refusal('unsupportedFile', { detectedType: ext ?? null });
 
@@ -65,8 +69,9 @@ async function toJpeg(bytes: Buffer, mime: string): Promise<Buffer> {
   const image = HEIC_TYPES.includes(mime)
     ? await openHeic(bytes)
     : sharp(bytes, { autoOrient: true, failOn: 'error' });
+  const side = longSideFor(header, PAGE_SIDE_PIXELS);
   return await image
-    .resize(MAX_SIDE_PIXELS, MAX_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: 85 })
     .toBuffer();

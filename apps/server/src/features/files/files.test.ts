@@ -58,11 +58,41 @@ test('a HEIC photo named a.jpg is recognised by its content, and becomes a JPEG'
 });
 
 test.each(['png', 'webp'] as const)('a large %s is shrunk', async (format) => {
-  const file = await upload(await drawPicture(5120, 1000).toFormat(format).toBuffer(), {
+  const file = await upload(await drawPicture(3200, 1600).toFormat(format).toBuffer(), {
     name: `scan.${format}`,
   });
   expect(file).toMatchObject({ name: 'scan.jpg', contentType: 'image/jpeg' });
-  expect(await sharp(await bytesOf(file)).metadata()).toMatchObject({ width: 2560, height: 500 });
+  expect(await sharp(await bytesOf(file)).metadata()).toMatchObject({ width: 2560, height: 1280 });
+});
+
+test('a long screenshot stays wide enough to read', async () => {
+  const file = await upload(await drawPicture(1080, 12_000).png().toBuffer());
+  expect(await sharp(await bytesOf(file)).metadata()).toMatchObject({
+    width: 1080,
+    height: 12_000,
+  });
+});
+
+test('what is transparent becomes white', async () => {
+  const file = await upload(await drawPicture().ensureAlpha(0).png().toBuffer());
+  expect((await sharp(await bytesOf(file)).stats()).channels[0].min).toBe(255);
+});
+
+test.each([
+  ['a line feed before it', Buffer.from(`\n${SAMPLE_PDF}`)],
+  ['a web page after it', Buffer.from(`${SAMPLE_PDF}\n${'<p>Thank you</p>'.repeat(200)}`)],
+  ['only its editing locked', await readFile('test/fixtures/editing-locked.pdf')],
+])('a PDF with %s is accepted', async (_, pdf) => {
+  expect(await upload(pdf)).toMatchObject({ contentType: 'application/pdf' });
+});
+
+test.each([
+  ['needs a password', await readFile('test/fixtures/locked.pdf'), 'lockedPdf'],
+  ['is cut short', SAMPLE_PDF.subarray(0, -60), 'damagedPdf'],
+  ['is cut short after its first page', Buffer.from(`${SAMPLE_PDF}\n5 0 obj <</Le`), 'damagedPdf'],
+  ['has no page', Buffer.from('%PDF-1.4\n%%EOF'), 'damagedPdf'],
+])('a PDF that %s is refused', async (_, pdf, code) => {
+  await expect(upload(pdf)).rejects.toMatchObject({ code });
 });
 
 test('a PDF comes back whole, as an attachment whose name stays text', async () => {
