@@ -20,7 +20,7 @@ export async function bundleServer(folder: string): Promise<void> {
     external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@city/')),
   });
   await chmod(`${folder}/main.js`, 0o755);
-  for (const template of ['document.typ', 'table.typ'])
+  for (const template of ['document.typ', 'table.typ', 'sign.typ'])
     await cp(`apps/server/src/features/documents/${template}`, `${folder}/${template}`);
   await cp('apps/server/src/platform/database/migrations', `${folder}/migrations`, {
     recursive: true,

@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import { isArabic } from '@city/domain';
 import { expect, test } from 'vitest';
 import store from '../apps/mobile/eas.json' with { type: 'json' };
+import { APP_LINKS } from '../apps/server/src/platform/http/app-links.ts';
 import development from '../dev/mobile/eas.json' with { type: 'json' };
 import root from '../package.json' with { type: 'json' };
 import { EXPO_ENVIRONMENT } from './expo.ts';
@@ -12,7 +13,8 @@ const readConfig = (environment = {}) =>
     cwd: 'apps/mobile',
     env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
   });
-const config = JSON.parse((await readConfig()).stdout);
+const HOST = 'app.transport.example';
+const config = JSON.parse((await readConfig({ WEB_APP_URL: `https://${HOST}` })).stdout);
 const { ios, android } = config._internal.modResults;
 
 test('Android asks only for what the app uses', () => {
@@ -54,11 +56,27 @@ test('iOS asks only for what the app uses, with each reason in both languages', 
   expect(plist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
 });
 
-test('iOS is entitled to push and to tags, and nothing else', () => {
+test('iOS is entitled to push, tags and the signs’ links, and nothing else', () => {
   expect(ios.entitlements).toEqual({
     'aps-environment': 'development',
     'com.apple.developer.nfc.readersession.formats': ['TAG'],
+    'com.apple.developer.associated-domains': [`applinks:${HOST}`],
   });
+});
+
+test('the app claims the links that the server vouches for', () => {
+  expect([config.ios.bundleIdentifier, config.android.package]).toEqual([
+    APP_LINKS.appId,
+    APP_LINKS.appId,
+  ]);
+  const filters = android.manifest.manifest.application[0].activity[0]['intent-filter'];
+  expect(filters.filter(({ $ }) => $?.['android:autoVerify'] === 'true')).toMatchObject([
+    {
+      data: [
+        { $: { 'android:scheme': 'https', 'android:host': HOST, 'android:path': APP_LINKS.path } },
+      ],
+    },
+  ]);
 });
 
 test('each build profile names a Node that the project accepts', () => {

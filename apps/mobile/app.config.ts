@@ -39,6 +39,20 @@ const withStorageUpToAndroid9 = (config: ExpoConfig) =>
     return mod;
   });
 
+/** The host of the links on zones' signs. Phones verify only an https one. */
+function signsHost(): string | undefined {
+  const address = process.env.WEB_APP_URL || process.env.EXPO_PUBLIC_API_URL;
+  return address?.startsWith('https://') ? new URL(address).hostname : undefined;
+}
+
+/** No other path is claimed, so that sign-in and payment in the web app stay in the browser. */
+const signsFilter = (host: string) => ({
+  action: 'VIEW',
+  autoVerify: true,
+  category: ['BROWSABLE', 'DEFAULT'],
+  data: [{ scheme: 'https', host, path: '/parking/start' }],
+});
+
 export default ({ projectRoot }: ConfigContext): ExpoConfig => {
   if (process.env.EAS_BUILD_PROFILE === 'store' && !process.env.EXPO_PUBLIC_API_URL)
     throw new Error('A store build needs EXPO_PUBLIC_API_URL.');
@@ -46,6 +60,8 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
   // Expo reads paths from the project that it runs in, which need not be this folder.
   const asset = (name: string) =>
     `./${relative(projectRoot, join(projectRoot, '../../apps/mobile/assets', name))}`;
+
+  const host = signsHost();
 
   return withStorageUpToAndroid9({
     name: 'City Transport',
@@ -71,6 +87,7 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
     extra: { eas: { projectId: process.env.EXPO_PROJECT_ID } },
     ios: {
       bundleIdentifier: APP_ID,
+      associatedDomains: host ? [`applinks:${host}`] : undefined,
       infoPlist: {
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       },
@@ -78,6 +95,7 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
     android: {
       package: APP_ID,
       allowBackup: false,
+      intentFilters: host ? [signsFilter(host)] : undefined,
       googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
       // Without it, Android may put off the phone's own parking reminder until the time is up.
       permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],

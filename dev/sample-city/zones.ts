@@ -78,6 +78,17 @@ const ZONES: [id: string, nameEn: string, nameAr: string, pricing: string, ...Bl
   ['Z626', 'Silicon Oasis car park', 'مواقف واحة السيليكون', 'D', 55.3850, 25.1230, 700, 480, 50],
 ];
 
+const OTHER_NAMES: Record<string, string[]> = {
+  Z312: ['Meena Bazaar', 'Bur Dubai', 'بر دبي'],
+  Z336: ['DWTC'],
+  Z345: ['Burj Khalifa', 'برج خليفة'],
+  Z382: ['DMC'],
+  Z383: ['Tecom', 'تيكوم'],
+  Z392: ['JBR'],
+  Z393: ['JLT'],
+  Z626: ['DSO'],
+};
+
 const METRES_PER_DEGREE = { east: 100_700, north: 110_800 };
 const SQUARE_METRES_PER_SPACE = { street: 2500, offStreet: 500 };
 
@@ -111,5 +122,14 @@ export const sampleZones: Zone[] = ZONES.map(([id, en, ar, pricingName, ...block
   const type = pricing.maxMinutes > 240 ? 'offStreet' : 'street';
   const [, , length, width] = block;
   const capacity = Math.round((length * width) / SQUARE_METRES_PER_SPACE[type]);
-  return { id, name: { en, ar }, type, ...pricing, capacity, polygon: drawBlock(...block) };
+  const otherNames = OTHER_NAMES[id] ?? [];
+  return {
+    id,
+    name: { en, ar },
+    otherNames,
+    type,
+    ...pricing,
+    capacity,
+    polygon: drawBlock(...block),
+  };
 });

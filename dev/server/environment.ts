@@ -34,6 +34,7 @@ export function serverEnvironment({
     HOST: listenHost,
     PORT: new URL(apiUrl).port,
     PUBLIC_URL: apiUrl,
+    WEB_APP_URL: appOrigins.at(-1) ?? apiUrl,
     // Bundlers and tests share the machine, and the pauses that they cause are not load.
     MAX_QUEUE_MS: '60000',
     CONSOLE_URL: consoleUrl,

@@ -1,7 +1,9 @@
+import { dubaiDate, formats } from '@city/domain';
 import { texts as imports } from '../../apps/console/src/features/imports/texts.ts';
 import { texts as administration } from '../../apps/console/src/features/locations/texts.ts';
 import { texts } from '../../apps/mobile/src/features/locations/texts.ts';
-import { findLocation } from '../support/vehicle-tests.ts';
+import { newDriver } from '../support/drivers.ts';
+import { findLocation, slotAfter, testOrder } from '../support/vehicle-tests.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const DOWNTOWN = { latitude: 25.1972, longitude: 55.2744 };
@@ -25,6 +27,10 @@ test('check 10: kiosks are listed by ascending distance', async ({ app, context,
   await app.role('radio', t.filters.kiosk).click();
   await expect(app.button(new RegExp(t.sample))).toHaveText(app.t(KIOSKS_FROM_DOWNTOWN));
   await app.inspect('locations');
+  await app.role('searchbox').fill('Marina');
+  await expect(app.button(new RegExp(t.sample))).toHaveText([/18\.7/]);
+  await expect(app.text(t.nearest)).toBeHidden();
+  await app.role('searchbox').clear();
 
   await app.button(t.showMap).click();
   await expect(app.role('region', t.map)).toBeVisible();
@@ -71,5 +77,45 @@ test(
     const { name } = await findLocation(city, 'Creek Opticians');
     await expect(desk.role('row', new RegExp(desk.t(name)))).toContainText(desk.t(ALL_DAY));
     await desk.inspect('console-locations');
+  },
+);
+
+test(
+  'import: an administrator chooses a column, and agrees to cancel a booking',
+  { tag: '@bilingual' },
+  async ({ desk, city }) => {
+    const [t, dialog] = [desk.t(administration), desk.t(imports)];
+    const slot = slotAfter(city, 72);
+    const chooseFile = async (closures: string) => {
+      const buffer = Buffer.from(
+        `operator_name,centre_name,category,lat,lng,hours,closures\nAcme,Warsan lanes,testCentre,25.16,55.42,24/7,${closures}`,
+      );
+      await desk.button(t.import).click();
+      await desk.page
+        .locator('input[type=file]')
+        .setInputFiles({ name: 'centres.csv', mimeType: 'text/csv', buffer });
+      await expect(desk.role('alert')).toContainText('"operator_name", "centre_name"');
+    };
+    const nameColumn = desk.field(desk.t({ en: 'Name in English', ar: 'الاسم بالإنجليزية' }));
+
+    await desk.enter('administrator', '/locations?search=Warsan');
+    await chooseFile('');
+    await desk.inspect('console-import-doubt');
+    await nameColumn.selectOption('centre_name');
+    await expect(desk.role('region', dialog.map)).toBeVisible();
+    await desk.button(dialog.apply).click();
+    await expect(desk.role('dialog')).toBeHidden();
+
+    const driver = await newDriver(city);
+    await driver.buy(testOrder(driver, await findLocation(city, 'Warsan lanes'), slot));
+    await chooseFile(dubaiDate(slot));
+    await nameColumn.selectOption('centre_name');
+    await expect(desk.text(dialog.counts(0, 1, 0))).toBeVisible();
+    await expect(desk.button(dialog.apply)).toBeDisabled();
+    await desk.role('checkbox', dialog.confirm).check();
+    await desk.inspect('console-import-bookings');
+    await desk.button(dialog.apply).click();
+    await expect(desk.role('dialog')).toBeHidden();
+    await expect(desk.role('row', /Warsan/)).toContainText(desk.t(formats).date(dubaiDate(slot)));
   },
 );

@@ -24,11 +24,25 @@ test(
 
     await app.role('searchbox', t.search).fill('nowhere');
     await app.button(t.showAll).click();
+    await app.role('searchbox', t.search).fill('jlt');
+    await expect(app.button(/Z393/)).toBeVisible();
+    await app.role('searchbox', t.search).fill('Oasis Optics');
+    await expect(app.button(/Z626/)).toContainText(
+      t.near(app.t({ en: 'Oasis Optics', ar: 'بصريات الواحة' })),
+    );
+    await app.inspect('zones-nearby');
+
     await app.role('searchbox', t.search).fill('z ٢١٤');
     await app.button(/Z214/).click();
     await expect(app.role('region', t.detail)).toContainText(t.perHour(app.format.money(400)));
     await expect(app.role('region', t.detail)).toContainText(app.t(forecast).levels.unknown);
     await app.inspect('zone-detail');
+
+    await app.button(t.directions).click();
+    await app.inspect('zone-directions');
+    await app.page.evaluate(() => void (window.open = (url) => void (document.title = url)));
+    await app.button('Waze').click();
+    await expect(app.page).toHaveTitle(/waze.*ll=25\.242\d*%2C55\.349/);
   },
 );
 

@@ -6,6 +6,7 @@ import type { DashboardParts } from './features/dashboard/parts.ts';
 import type { DocumentParts } from './features/documents/parts.ts';
 import type { EnforcementParts } from './features/enforcement/parts.ts';
 import type { FeeParts } from './features/fees/parts.ts';
+import type { LocationParts } from './features/locations/parts.ts';
 import type { OverviewParts } from './features/overview/parts.ts';
 import type { PaymentParts } from './features/payments/parts.ts';
 import type { PrivacyParts } from './features/privacy/parts.ts';
@@ -25,6 +26,7 @@ type HubParts = AssistantParts &
   DocumentParts &
   EnforcementParts &
   FeeParts &
+  LocationParts &
   OverviewParts &
   PaymentParts &
   PrivacyParts &
@@ -47,7 +49,7 @@ export interface Parts extends HubParts {
   schedules: Schedule<ServerContext>[];
   deliveries: DeliverySchedule<ServerContext>[];
   gauges: Gauge[];
-  commands: AdminCommand<PaymentParts & SecretParts>[];
+  commands: AdminCommand<LocationParts & PaymentParts & SecretParts>[];
 }
 
 export const defineFeature = <const Feature extends Share<Parts>>(feature: Feature) => feature;

@@ -20,6 +20,10 @@ const staffRefusals = {
     409,
     'The record has changed since it was read',
   ),
+  confirmationRequired: refusal(
+    409,
+    'The import changes what is already sold, and must be confirmed',
+  ),
   reasonRequired: refusal(422, 'A reason is required'),
   exportTooLarge: refusal<{ maxRows: number }>(422, 'The export has too many rows'),
   ...services.staffRefusals,

@@ -1,4 +1,4 @@
-import { PLATE_ISSUERS, LOCALES } from '@city/domain';
+import { PLATE_ISSUERS, LOCALES, type Coordinate } from '@city/domain';
 import { Type, type Static, type TProperties, type TSchema } from 'typebox';
 
 /** An object that refuses unknown fields, so that a misspelt one is not silently dropped. */
@@ -27,17 +27,14 @@ export const Plate = Exact({
 });
 export const ReturnUrl = Text(500);
 
-const named = { id: Type.String(), name: Localised };
+export const Point = Type.Object({ latitude: Type.Number(), longitude: Type.Number() });
 
-const ImportOutcome = Type.Object({
-  /** The first fifty. With any, nothing is imported. */
-  problems: Type.Array(Localised),
-  remarks: Type.Array(Localised),
-  added: Type.Array(Type.Object(named)),
-  changed: Type.Array(Type.Object({ ...named, changes: Localised })),
-  unchangedCount: Type.Integer(),
+const Position = Type.Unsafe<Coordinate>(Type.Array(Type.Number(), { minItems: 2, maxItems: 2 }));
+
+export const Outline = Type.Object({
+  type: Type.Literal('MultiPolygon'),
+  coordinates: Type.Array(Type.Array(Type.Array(Position))),
 });
-export type ImportOutcome = Static<typeof ImportOutcome>;
 
 const EditOptions = Type.Object({
   /** Says what the edit would do, and saves nothing. */
@@ -60,11 +57,4 @@ export const edit = {
   audience: 'administrator',
   query: EditOptions,
   response: EditReview,
-} as const;
-
-export const importing = {
-  ...edit,
-  query: Type.Object({ ...EditOptions.properties, isDryRun: Type.Boolean() }),
-  uploads: true,
-  response: Type.Object({ ...ImportOutcome.properties, ...EditReview.properties }),
 } as const;

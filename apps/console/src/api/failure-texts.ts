@@ -44,6 +44,10 @@ const general = {
     ar: ({ current }) =>
       `غيّر أحدهم هذا السجل بعد أن فتحته، أو وصلت محاولة سابقة منك. لم يُحفظ شيء هذه المرة.${current ? ` وهو الآن: ${current.ar}.` : ''}`,
   },
+  confirmationRequired: {
+    en: 'This changes what people have already booked. Agree to that first.',
+    ar: 'هذا يغيّر حجوزات قائمة. وافق على ذلك أولًا.',
+  },
   exportTooLarge: {
     en: ({ maxRows }) => `An export holds up to ${maxRows} rows. Filter the queue first.`,
     ar: ({ maxRows }) => `الحد الأقصى للتصدير ${maxRows} صف. ضيّق نطاق البحث أولًا.`,

@@ -11,7 +11,7 @@ interface Props {
   isBusy: boolean;
   isDisabled?: boolean;
   isDangerous?: boolean;
-  size?: 'md' | 'lg' | 'xl';
+  size?: 'md' | 'lg' | 'xl' | `${number}rem`;
 }
 
 /** It is open for as long as it is rendered. Enter submits it and Escape closes it. */

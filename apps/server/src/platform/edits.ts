@@ -26,7 +26,7 @@ export async function applyEdit(
   if ((query.revision ?? revision) !== revision)
     throw new Refusal('recordChanged', { current: current ?? null });
   if (!query.isDryRun) await save();
-  return { revision, effects };
+  return { revision, effects: effects.map(({ en, ar }) => ({ en, ar })) };
 }
 
 type CountText = Localised<(count: number) => string>;

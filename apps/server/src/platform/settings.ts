@@ -6,6 +6,11 @@ const Address = Type.String({
   pattern: '^https?://\\S*[^/\\s]$',
   description: 'an http(s) address with no final slash',
 });
+const Origin = Type.String({
+  pattern: '^https?://[\\w.:-]+$',
+  description: 'an http(s) origin, with no path',
+});
+const FINGERPRINT = '[\\dA-Fa-f]{2}(:[\\dA-Fa-f]{2}){31}';
 const Secret = Type.String({ minLength: 1, description: 'set' });
 const OwnSecret = Type.String({ minLength: 32, description: 'at least 32 characters long' });
 const Count = (fallback?: number, maximum = 65_535) =>
@@ -47,10 +52,17 @@ const Settings = Type.Object({
     description: 'addresses separated by commas',
   }),
   WEB_APP_DIR: Type.Optional(Type.String()),
-  CONSOLE_URL: Type.String({
-    pattern: '^https?://[\\w.:-]+$',
-    description: 'an http(s) origin, with no path',
-  }),
+  WEB_APP_URL: Type.Optional(Origin),
+  APPLE_TEAM_ID: Type.Optional(
+    Type.String({ pattern: '^[A-Z\\d]{10}$', description: 'ten capital letters and digits' }),
+  ),
+  ANDROID_CERT_FINGERPRINTS: Type.Optional(
+    Type.String({
+      pattern: `^${FINGERPRINT}(, ?${FINGERPRINT})*$`,
+      description: 'SHA-256 fingerprints, each 32 pairs such as 14:6D:E9, separated by commas',
+    }),
+  ),
+  CONSOLE_URL: Origin,
   CONSOLE_DIR: Type.Optional(Type.String()),
   TOKEN_SECRET: OwnSecret,
   ENCRYPTION_SECRET: OwnSecret,

@@ -3,7 +3,10 @@ import { boundsOf, spanOf } from '@city/domain';
 import type { MapArea } from './map.ts';
 
 /** Largest first, so that a car park inside a district can still be chosen. */
-export const areasOf = (zones: Zone[], colorOf: (zoneId: string) => string): MapArea[] =>
+export const areasOf = (
+  zones: Pick<Zone, 'id' | 'polygon'>[],
+  colorOf: (zoneId: string) => string,
+): MapArea[] =>
   zones
     .map(({ id, polygon }) => ({
       id,

@@ -1,7 +1,8 @@
 import { LOCATION_CATEGORIES, WEEKDAYS } from '@city/domain';
 import { Type, type Static } from 'typebox';
 import { defineEndpoints } from '../define-endpoints.ts';
-import { Day, edit, importing, Localised, Nullable, Text } from '../shapes.ts';
+import { importingPlaces } from '../imports.ts';
+import { Day, edit, Localised, Nullable, Point, Text } from '../shapes.ts';
 import { TimeOfDay } from './zones.ts';
 
 export const LocationId = Text(40);
@@ -13,7 +14,7 @@ const Periods = Type.Array(Type.Object({ from: TimeOfDay, to: TimeOfDay }));
 export const Place = Type.Object({
   id: Type.String(),
   name: Localised,
-  point: Type.Object({ latitude: Type.Number(), longitude: Type.Number() }),
+  point: Point,
 });
 export type Place = Static<typeof Place>;
 
@@ -38,9 +39,9 @@ const endpoints = defineEndpoints({
     response: Type.Array(Location),
   },
   'POST /v1/staff/locations/import': {
-    ...importing,
-    summary: 'Import a CSV, XLSX, GeoJSON or KML file, all or none, or see what it would change',
-    query: Type.Object({ ...importing.query.properties, category: Type.Optional(Category) }),
+    ...importingPlaces,
+    summary: 'Import a file of locations, all or none, or see what it would change',
+    query: Type.Object({ ...importingPlaces.query.properties, category: Type.Optional(Category) }),
   },
   'DELETE /v1/staff/locations/:id': {
     ...edit,

@@ -8,7 +8,8 @@ import {
 } from '@city/domain';
 import { Type } from 'typebox';
 import { defineEndpoints } from '../define-endpoints.ts';
-import { Day, edit, Exact, importing, Nullable, Text } from '../shapes.ts';
+import { importing, importingPlaces } from '../imports.ts';
+import { Day, edit, Exact, Nullable, Text } from '../shapes.ts';
 import { TariffException, TimeOfDay, TypedZoneCode } from './zones.ts';
 
 const ByCode = Type.Object({ id: TypedZoneCode });
@@ -29,8 +30,14 @@ const stayAndHours = {
 
 export const zoneStaffEndpoints = defineEndpoints({
   'POST /v1/staff/zones/import': {
-    ...importing,
-    summary: 'Import a GeoJSON file of zones, all or none, or see what it would change',
+    ...importingPlaces,
+    summary: 'Import a file of zones, all or none, or see what it would change',
+  },
+  'GET /v1/staff/zones/:id/sign': {
+    audience: 'administrator',
+    summary: 'Download a zone’s street sign as a PDF, with a QR code that opens Start parking',
+    params: ByCode,
+    downloads: true,
   },
   'PUT /v1/staff/zones/:id/tariff': {
     ...edit,

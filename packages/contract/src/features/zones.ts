@@ -1,11 +1,9 @@
-import { WEEKDAYS, ZONE_TYPES, type Coordinate } from '@city/domain';
+import { WEEKDAYS, ZONE_TYPES } from '@city/domain';
 import { Type, type Static } from 'typebox';
 import { defineEndpoints, refusal } from '../define-endpoints.ts';
-import { Day, Fils, Localised, Nullable, Text } from '../shapes.ts';
+import { Day, Fils, Localised, Nullable, Outline, Text } from '../shapes.ts';
 
 export const TypedZoneCode = Text(40);
-
-const Position = Type.Unsafe<Coordinate>(Type.Array(Type.Number(), { minItems: 2, maxItems: 2 }));
 
 export const ZoneSummary = Type.Object({
   id: Type.String(),
@@ -59,14 +57,13 @@ export type TariffException = Static<typeof TariffException>;
 
 const Zone = Type.Object({
   ...ZoneSummary.properties,
+  /** What else people call it, such as "JLT". */
+  otherNames: Type.Array(Type.String()),
   capacity: Type.Integer(),
   /** With one, the rate is its first hour's price today, and the stay and schedule are its own. */
   tariffId: Nullable(Type.String()),
   schedule: Schedule,
-  polygon: Type.Object({
-    type: Type.Literal('MultiPolygon'),
-    coordinates: Type.Array(Type.Array(Type.Array(Position))),
-  }),
+  polygon: Outline,
 });
 export type Zone = Static<typeof Zone>;
 

@@ -39,7 +39,7 @@ export function boundsAround({ latitude, longitude }: Point, marginDegrees: numb
   };
 }
 
-export const isInCity = (point: Point) => boundsOverlap(CITY_BOUNDS, boundsAround(point, 0));
+export const isNearCity = (point: Point) => boundsOverlap(CITY_BOUNDS, boundsAround(point, 0));
 
 const measured = new WeakMap<Outline, Bounds>();
 

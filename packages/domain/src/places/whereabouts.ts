@@ -3,8 +3,11 @@ import {
   boundsAround,
   boundsOf,
   boundsOverlap,
+  centreOf,
   METRES_PER_DEGREE,
+  nearestTo,
   shrinkAt,
+  toPoint,
   type Coordinate,
   type Outline,
   type Point,
@@ -47,13 +50,25 @@ export const encloses = ({ coordinates }: Outline, point: Point) =>
       rings.flatMap((ring) => sidesAround(point, ring)).filter(passesToTheEast).length % 2 === 1,
   );
 
+/** Zero for a point within it. */
+export function metresOutside(outline: Outline, point: Point): number {
+  if (encloses(outline, point)) return 0;
+  return outline.coordinates
+    .flat()
+    .flatMap((ring) => sidesAround(point, ring))
+    .reduce((least, side) => Math.min(least, metresTo(side)), Infinity);
+}
+
 /** True only when the fix's error cannot explain it. */
-export function isClearlyOutside(outline: Outline, { point, accuracyMetres }: Fix): boolean {
-  const sides = outline.coordinates.flat().flatMap((ring) => sidesAround(point, ring));
-  return (
-    !encloses(outline, point) &&
-    sides.every((side) => metresTo(side) > accuracyMetres + KERB_METRES)
-  );
+export const isClearlyOutside = (outline: Outline, { point, accuracyMetres }: Fix) =>
+  metresOutside(outline, point) > accuracyMetres + KERB_METRES;
+
+/** Where to send a driver: the middle, or the corner nearest to it when a zone bends round its middle. */
+export function destinationIn(outline: Outline): Point {
+  const middle = centreOf(boundsOf(outline));
+  if (encloses(outline, middle)) return middle;
+  const corners = outline.coordinates.flat(2).map((corner) => ({ point: toPoint(corner) }));
+  return nearestTo(middle, corners)?.point ?? middle;
 }
 
 function extentOf(outline: Outline): number {

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { destinationIn, metresOutside } from './whereabouts.ts';
 import { createZoneSearch } from './zones.ts';
 
 const search = createZoneSearch([
@@ -30,4 +31,47 @@ test.each([
   ['Z318', ['Z318']],
 ])('among car parks, searching for "%s" finds %j', (typed, ids) => {
   expect(search(typed, 'offStreet').map(({ id }) => id)).toEqual(ids);
+});
+
+const square = (west: number) =>
+  [
+    [0, 0],
+    [0.002, 0],
+    [0.002, 0.002],
+    [0, 0.002],
+    [0, 0],
+  ].map(([east, north]) => [west + east, 25.07 + north]);
+
+const inTowers = createZoneSearch(
+  [55.14, 55.143, 55.16].map((west, n) => ({
+    id: `Z${n}`,
+    name: { en: 'Towers', ar: 'الأبراج' },
+    otherNames: n === 2 ? ['JLT'] : [],
+    polygon: { type: 'MultiPolygon', coordinates: [[square(west)]] },
+  })),
+  [
+    {
+      name: { en: 'Lake Opticians', ar: 'نظارات البحيرة' },
+      point: { longitude: 55.144, latitude: 25.071 },
+    },
+  ],
+);
+
+test('a zone is found by its other names', () => {
+  expect(inTowers('j.l.t. parking')).toMatchObject([{ id: 'Z2' }]);
+});
+
+test.each(['parking near lake opticians', 'قرب نظارات البحيره'])(
+  '"%s" finds the zones within a walk, nearest first',
+  (typed) => {
+    expect(inTowers(typed)).toMatchObject([
+      { id: 'Z1', near: { en: 'Lake Opticians' } },
+      { id: 'Z0' },
+    ]);
+  },
+);
+
+test('directions to a zone in two parts lead to one of them, and not between', () => {
+  const outline = { type: 'MultiPolygon', coordinates: [[square(55.14)], [square(55.16)]] };
+  expect(metresOutside(outline, destinationIn(outline))).toBe(0);
 });

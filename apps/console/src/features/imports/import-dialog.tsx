@@ -1,23 +1,18 @@
-import { useLocale, useTexts, type Tone } from '@city/client';
-import type { Localised } from '@city/domain';
-import { FileInput, List } from '@mantine/core';
+import { useTexts } from '@city/client';
+import type { ImportColumns } from '@city/contract';
+import { Checkbox, FileInput } from '@mantine/core';
 import { UploadIcon } from 'lucide-react';
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Effects, FailureNotice, isConflict } from '../../api/index.ts';
-import { announce, commonTexts, DataTable, FormDialog, Notice } from '../../ui/index.ts';
-import {
-  usePreviewImportMutation,
-  useSaveImportMutation,
-  type ImportReview,
-  type Upload,
-} from './queries.ts';
+import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { FailureNotice, isConflict } from '../../api/index.ts';
+import { announce, commonTexts, FormDialog } from '../../ui/index.ts';
+import { ColumnChoices } from './column-choices.tsx';
+import { ImportPreview, type PreviewOptions } from './import-preview.tsx';
+import { usePreviewImportMutation, useSaveImportMutation, type Upload } from './queries.ts';
 import { texts } from './texts.ts';
 
-interface Props extends Omit<Upload, 'file' | 'revision'> {
+interface Props extends Pick<Upload, 'subject' | 'category'>, PreviewOptions {
   title: string;
   fileLabel: string;
-  /** For records that people know by their id. */
-  renderId?: (id: string) => ReactNode;
   onClose: () => void;
 }
 
@@ -34,18 +29,39 @@ export function ImportDialog({
   const t = useTexts(texts);
   const common = useTexts(commonTexts);
   const [file, setFile] = useState<File | null>(null);
+  const [choices, setChoices] = useState<Record<string, string>>({});
   const [showPreview, preview] = usePreviewImportMutation();
   const [save, saving] = useSaveImportMutation();
-  const outcome = preview.data;
+  const review = preview.data;
 
+  // They stay while the next preview loads, so that the list in use keeps the focus.
+  const [columns, setColumns] = useState<ImportColumns>();
+  if (review && review.columns !== columns) setColumns(review.columns);
+
+  // A yes holds only for the preview that it was given to.
+  const [confirmedId, setConfirmedId] = useState<string | null>();
+  const isConfirmed = confirmedId === preview.requestId;
+
+  const upload = useMemo(() => {
+    const lines = Object.entries(choices).map((choice) => choice.join('='));
+    return file && { subject, category, file, columns: lines.join('\n') || undefined };
+  }, [subject, category, file, choices]);
   useEffect(() => {
-    if (file) void showPreview({ subject, category, file });
-  }, [subject, category, file, showPreview]);
+    if (upload) void showPreview(upload);
+  }, [upload, showPreview]);
 
+  const chooseFile = (chosen: File | null) => {
+    if (!chosen) return;
+    setFile(chosen);
+    if (chosen.name !== file?.name) setChoices({});
+    saving.reset();
+  };
+
+  const hasChanges = Boolean(review?.added.length || review?.changed.length);
   const submit = async () => {
-    if (!file || !outcome) return;
-    const { error } = await save({ subject, category, file, revision: outcome.revision });
-    if (isConflict(error)) void showPreview({ subject, category, file });
+    if (!upload || !review) return;
+    const { error } = await save({ ...upload, revision: review.revision, isConfirmed });
+    if (isConflict(error)) void showPreview(upload);
     if (error) return;
     announce(common.saved);
     onClose();
@@ -53,11 +69,12 @@ export function ImportDialog({
 
   return (
     <FormDialog
-      size="xl"
+      size={columns ? '72rem' : 'xl'}
       title={title}
       submitLabel={t.apply}
       isBusy={preview.isLoading || saving.isLoading}
-      isDisabled={!outcome?.added.length && !outcome?.changed.length}
+      isDangerous={review?.needsConfirmation}
+      isDisabled={!hasChanges || (review?.needsConfirmation && !isConfirmed)}
       onSubmit={submit}
       onClose={onClose}
     >
@@ -69,55 +86,25 @@ export function ImportDialog({
         placeholder={t.chooseFile}
         leftSection={<UploadIcon size="1.125rem" />}
         value={file}
-        onChange={(chosen) => setFile(chosen ?? file)}
+        onChange={chooseFile}
       />
       {children}
-      {outcome && <Preview {...outcome} renderId={renderId} />}
+      {columns && (
+        <ColumnChoices
+          {...columns}
+          choices={choices}
+          onChoose={(field, heading) => setChoices({ ...choices, [field]: heading })}
+        />
+      )}
+      {review && <ImportPreview {...review} renderId={renderId} />}
+      {review?.needsConfirmation && (
+        <Checkbox
+          label={t.confirm}
+          checked={isConfirmed}
+          onChange={({ target }) => setConfirmedId(target.checked ? preview.requestId : null)}
+        />
+      )}
       <FailureNotice error={preview.error ?? saving.error} />
     </FormDialog>
-  );
-}
-
-function Findings({ tone, title, lines }: { tone: Tone; title: string; lines: Localised[] }) {
-  const locale = useLocale();
-  return (
-    <Notice tone={tone}>
-      {title}
-      <List>
-        {[...new Set(lines.map((line) => line[locale]))].map((line) => (
-          <List.Item key={line}>{line}</List.Item>
-        ))}
-      </List>
-    </Notice>
-  );
-}
-
-function Preview({
-  problems,
-  remarks,
-  added,
-  changed,
-  unchangedCount,
-  effects,
-  renderId,
-}: ImportReview & Pick<Props, 'renderId'>) {
-  const t = useTexts(texts);
-  const locale = useLocale();
-  if (problems.length > 0) return <Findings tone="bad" title={t.cannotImport} lines={problems} />;
-
-  const body = [...changed, ...added.map((record) => ({ ...record, changes: undefined }))].map(
-    ({ id, name, changes }) => [
-      ...(renderId ? [renderId(id)] : []),
-      name[locale],
-      changes?.[locale] ?? t.added,
-    ],
-  );
-  return (
-    <>
-      <Notice tone="primary">{t.counts(added.length, changed.length, unchangedCount)}</Notice>
-      {remarks.length > 0 && <Findings tone="warning" title={t.remarks} lines={remarks} />}
-      <DataTable body={body} maxHeight={340} />
-      <Effects effects={effects} />
-    </>
   );
 }

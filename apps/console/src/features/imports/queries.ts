@@ -1,4 +1,4 @@
-import type { EditReview, ImportOutcome } from '@city/contract';
+import type { ImportReview } from '@city/contract';
 import { api, EDITED } from '../../api/index.ts';
 
 export interface Upload {
@@ -8,9 +8,10 @@ export interface Upload {
   file: File;
   /** The preview's, for saving only what it showed. */
   revision?: string;
+  /** A line of `FIELD=HEADING` for each column that was chosen. */
+  columns?: string;
+  isConfirmed?: boolean;
 }
-
-export type ImportReview = ImportOutcome & EditReview;
 
 const upload =
   (isDryRun: boolean) =>

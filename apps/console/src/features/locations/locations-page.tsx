@@ -1,6 +1,7 @@
-import { useLocale, useTexts } from '@city/client';
+import { serverNow, useFormat, useLocale, useTexts } from '@city/client';
 import type { Location } from '@city/contract';
 import {
+  dubaiDate,
   localise,
   LOCATION_CATEGORIES,
   LOCATION_CATEGORY_NAMES,
@@ -71,9 +72,11 @@ function LocationsPage() {
 function LocationTable({ places }: { places: Location[] }) {
   const t = useTexts(texts);
   const locale = useLocale();
+  const { date, list } = useFormat();
+  const today = dubaiDate(serverNow());
   const pages = useFirstPages(places);
 
-  const head = [t.name, t.category, t.hours, t.lanes, ''];
+  const head = [t.name, t.category, t.hours, t.closures, t.lanes, ''];
   const toCells = (place: Location) => [
     <Group key="name" gap="xs">
       {place.name[locale]}
@@ -81,6 +84,7 @@ function LocationTable({ places }: { places: Location[] }) {
     </Group>,
     LOCATION_CATEGORY_NAMES[place.category][locale],
     <Hours key="hours" {...place} />,
+    list(place.closures.filter((day) => day >= today).map(date)),
     place.lanes || '',
     <Group key={place.id} justify="end">
       <RemoveButton

@@ -38,7 +38,8 @@ export const texts = defineTexts({
     retireConsequence:
       'It leaves the map, and no more parking or permits are sold in it. What is already paid runs to its end. Importing it again brings it back.',
     import: 'Import zones',
-    file: 'GeoJSON file',
+    file: 'GeoJSON, KML or KMZ file, or a table that updates zones',
+    printSign: 'Print its sign',
   },
   ar: {
     zones: 'المناطق',
@@ -77,6 +78,7 @@ export const texts = defineTexts({
     retireConsequence:
       'تختفي من الخريطة ويتوقف بيع الوقوف والتصاريح فيها، ويستمر ما دُفع حتى نهايته. استيرادها مجددًا يعيدها.',
     import: 'استيراد مناطق',
-    file: 'ملف GeoJSON',
+    file: 'ملف GeoJSON أو KML أو KMZ، أو جدول لتحديث المناطق',
+    printSign: 'طباعة لافتتها',
   },
 });

@@ -3,16 +3,18 @@ import type { Zone } from '@city/contract';
 import { withoutOutline } from '@city/domain';
 import { Anchor, Button, Group } from '@mantine/core';
 import { Link } from 'react-router';
-import { ConfirmEditDialog } from '../../api/index.ts';
+import { ConfirmEditDialog, FailureNotice } from '../../api/index.ts';
 import { Fact, Facts, Panel, ZoneSign } from '../../ui/index.ts';
 import { useDraft } from '../staff/index.ts';
 import { OwnRateDialog } from './own-rate-dialog.tsx';
+import { usePrintSignMutation } from './queries.ts';
 import { texts } from './texts.ts';
 
 export function ZonePanel({ zone }: { zone: Zone }) {
   const t = useTexts(texts);
   const { money, duration, code } = useFormat();
   const [dialog, setDialog] = useDraft<'tariff' | 'retire' | null>(zone.id, null);
+  const [printSign, printing] = usePrintSignMutation();
   const close = () => setDialog(null);
   return (
     <Panel>
@@ -42,10 +44,18 @@ export function ZonePanel({ zone }: { zone: Zone }) {
         <Button onClick={() => setDialog('tariff')}>
           {zone.tariffId ? t.giveOwnRate : t.editRate}
         </Button>
+        <Button
+          variant="light"
+          loading={printing.isLoading}
+          onClick={() => printSign({ params: { id: zone.id } })}
+        >
+          {t.printSign}
+        </Button>
         <Button variant="light" color="bad" onClick={() => setDialog('retire')}>
           {t.retire}
         </Button>
       </Group>
+      <FailureNotice error={printing.error} />
       {dialog === 'tariff' && <OwnRateDialog zone={zone} onClose={close} />}
       {dialog === 'retire' && (
         <ConfirmEditDialog

@@ -23,6 +23,7 @@ import {
   type Section,
 } from '../../ui/index.ts';
 import { ImportDialog } from '../imports/index.ts';
+import { useLocationsQuery } from '../locations/index.ts';
 import { useZonesQuery } from './queries.ts';
 import { texts } from './texts.ts';
 import { ZonePanel } from './zone-panel.tsx';
@@ -81,7 +82,9 @@ function ZoneBrowser({ zones }: { zones: Zone[] }) {
   const locale = useLocale();
   const [{ zone: code, search = '' }, setAddress] = useAddressState<'zone' | 'search'>();
   const selected = zones.find(({ id }) => id === code);
-  const matches = useFirstPages(useMemo(() => createZoneSearch(zones), [zones])(search));
+  const { data: landmarks } = useLocationsQuery();
+  const find = useMemo(() => createZoneSearch(zones, landmarks), [zones, landmarks]);
+  const matches = useFirstPages(find(search));
   const areas = useMemo(() => areasOf(zones, () => palettes.light.sign), [zones]);
   const camera = useMemo(() => cameraFor(zones, selected), [zones, selected]);
 

@@ -13,13 +13,21 @@ const NAVIGATORS = [
   { key: 'waze', url: 'https://waze.com/ul?navigate=yes&ll=' },
 ] as const;
 
-export function Directions({ to: { latitude, longitude } }: { to: Point }) {
+export function Directions({ to }: { to: Point }) {
+  return (
+    <Section title={useTexts(texts).directions}>
+      <Navigators to={to} />
+    </Section>
+  );
+}
+
+export function Navigators({ to: { latitude, longitude } }: { to: Point }) {
   const t = useTexts(texts);
   const [hasFailed, setHasFailed] = useState(false);
   const open = (url: string) =>
     Linking.openURL(`${url}${latitude}%2C${longitude}`).catch(() => setHasFailed(true));
   return (
-    <Section title={t.directions}>
+    <>
       <RowGroup>
         {NAVIGATORS.filter(({ key }) => key !== 'apple' || Platform.OS !== 'android').map(
           ({ key, url }) => (
@@ -33,6 +41,6 @@ export function Directions({ to: { latitude, longitude } }: { to: Point }) {
         )}
       </RowGroup>
       {hasFailed && <Notice tone="bad" text={t.notOpened} />}
-    </Section>
+    </>
   );
 }

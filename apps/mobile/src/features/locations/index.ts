@@ -3,10 +3,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { defineFeature, running } from '../../define-feature.ts';
 import { useLocationsAhead } from './queries.ts';
 
-export { Directions } from './directions.tsx';
+export { Directions, Navigators } from './directions.tsx';
 export { locationsLink } from './links.ts';
 export { Distance, OrderNotice, useNearestFirst } from './nearest-first.tsx';
-export { useLocationsQuery } from './queries.ts';
+export { useLocationsAhead, useLocationsQuery } from './queries.ts';
 
 export const locations = defineFeature({
   knownValues: [{ 'GET /v1/locations': { category: LOCATION_CATEGORIES } }],

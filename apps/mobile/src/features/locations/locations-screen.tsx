@@ -28,14 +28,11 @@ export function LocationsScreen() {
 
   const query = useLocationsQuery();
   const { sorted, here, status } = useNearestFirst(query.data);
-  const places = useMemo(
-    () =>
-      searchLocations(
-        sorted.filter((place) => category === 'all' || place.category === category),
-        text,
-      ),
-    [sorted, category, text],
+  const ofCategory = useMemo(
+    () => sorted.filter((place) => category === 'all' || place.category === category),
+    [sorted, category],
   );
+  const places = useMemo(() => searchLocations(ofCategory, text), [ofCategory, text]);
   const selected = places.find(({ id }) => id === selectedId);
 
   const showAll = () => {
@@ -91,7 +88,7 @@ export function LocationsScreen() {
               renderRow={(place) => (
                 <LocationRow
                   place={place}
-                  isNearest={place === places[0]}
+                  isNearest={place === ofCategory[0]}
                   onPress={() => setSelectedId(place.id)}
                 />
               )}

@@ -4,11 +4,22 @@ import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { ScrollView, type ViewStyle } from 'react-native';
 import { commonTexts, useLocale, useTexts } from '../../i18n/index.ts';
-import { Button, Card, IconButton, metrics, Pinned, Row, Text, ZoneSign } from '../../ui/index.ts';
+import {
+  Button,
+  Card,
+  Column,
+  IconButton,
+  metrics,
+  Pinned,
+  Row,
+  Text,
+  ZoneSign,
+} from '../../ui/index.ts';
 import { ZoneForecast } from '../forecast/index.ts';
 import { QuieterNearby } from './quieter-nearby.tsx';
 import { texts } from './texts.ts';
 import { useTariffs } from './use-tariffs.ts';
+import { ZoneDirections } from './zone-directions.tsx';
 import { ZonePrices } from './zone-prices.tsx';
 
 interface Props {
@@ -46,10 +57,15 @@ export function ZoneDetail({ zone, zones, onSelect, onHeight }: Props) {
         <QuieterNearby zone={zone} among={zones} onChoose={onSelect} />
       </ScrollView>
       <Pinned>
-        <Button
-          label={t.startParking}
-          onPress={() => router.navigate(linkTo('/parking/start', { zone: zone.id }))}
-        />
+        <Row gap={8}>
+          <ZoneDirections zone={zone} />
+          <Column grow>
+            <Button
+              label={t.startParking}
+              onPress={() => router.navigate(linkTo('/parking/start', { zone: zone.id }))}
+            />
+          </Column>
+        </Row>
       </Pinned>
     </Card>
   );

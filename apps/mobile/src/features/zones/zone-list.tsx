@@ -1,4 +1,5 @@
 import type { Zone } from '@city/contract';
+import type { FoundZone } from '@city/domain';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { Loaded } from '../../api/index.ts';
 import { useLocale, useTexts } from '../../i18n/index.ts';
@@ -21,8 +22,12 @@ export function ZoneList({ filter, suggestions = [], onChoose }: Props) {
   const leading = filter.text
     ? []
     : suggestions.flatMap(({ id }) => filter.zones.filter((zone) => zone.id === id));
-  const detailOf = (zone: Zone) =>
-    [suggestions.find(({ id }) => id === zone.id)?.reason, tariffText(zone)]
+  const detailOf = (zone: FoundZone<Zone>) =>
+    [
+      zone.near && t.near(zone.near[locale]),
+      suggestions.find(({ id }) => id === zone.id)?.reason,
+      tariffText(zone),
+    ]
       .filter(Boolean)
       .join('\n');
   const showAll = () => {

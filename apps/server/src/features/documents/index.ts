@@ -3,7 +3,7 @@ import { routes } from './routes.ts';
 
 export { revisionOf, standingUntil, untilText } from './paper.ts';
 export type { Holder, Paper } from './parts.ts';
-export { renderTable } from './render-pdf.ts';
+export { renderSign, renderTable } from './render-pdf.ts';
 export { paperTexts } from './texts.ts';
 
 export const documents = defineFeature({

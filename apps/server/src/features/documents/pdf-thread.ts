@@ -19,7 +19,11 @@ const readFont = (weight: string) => {
 
 const readTemplate = (name: string) => readFile(new URL(`${name}.typ`, import.meta.url), 'utf8');
 
-const templates = { document: await readTemplate('document'), table: await readTemplate('table') };
+const templates = {
+  document: await readTemplate('document'),
+  table: await readTemplate('table'),
+  sign: await readTemplate('sign'),
+};
 const fontBlobs = await Promise.all(['400Regular', '700Bold'].map(readFont));
 const compiler = NodeCompiler.create({ fontArgs: [{ fontBlobs }] });
 

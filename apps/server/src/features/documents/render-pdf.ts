@@ -1,5 +1,5 @@
 import { extname } from 'node:path';
-import { localise, MINUTE_MS, type Locale } from '@city/domain';
+import { localise, MINUTE_MS, type Locale, type Localised } from '@city/domain';
 import { createThreadPool } from '../../platform/worker-thread-pool.ts';
 import type { Paper } from './parts.ts';
 import type { Job } from './pdf-thread.ts';
@@ -39,4 +39,15 @@ interface Table extends Record<'title' | 'subtitle' | 'note', string> {
 export async function renderTable(table: Table): Promise<Buffer> {
   const page = { ...table, issuer: paperTexts[table.locale].issuer };
   return Buffer.from(await thread.run({ template: 'table', page }));
+}
+
+interface Sign extends Record<'title' | 'name' | 'action' | 'note', Localised> {
+  code: string;
+  link: string;
+}
+
+export async function renderSign({ link, ...sign }: Sign): Promise<Buffer> {
+  const issuer = localise((locale) => paperTexts[locale].issuer);
+  const page = { ...sign, issuer, host: new URL(link).host };
+  return Buffer.from(await thread.run({ template: 'sign', page, qrCode: link }));
 }

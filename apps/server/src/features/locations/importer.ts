@@ -1,84 +1,39 @@
-import type { Location } from '@city/contract';
-import {
-  defineTexts,
-  describeChange,
-  formats,
-  isSlotOf,
-  localise,
-  type Locale,
-  type LocationCategory,
-} from '@city/domain';
-import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
-import { counted, effect } from '../../platform/edits.ts';
-import type { Importer } from '../../platform/imports/importer.ts';
+import type { Change, Importer } from '../../platform/imports/importer.ts';
+import type { ImportFile } from '../../platform/imports/parse-place-file.ts';
+import type { Parsed } from '../../platform/imports/parse-records.ts';
+import { describeLocation } from './describe-location.ts';
+import { identifyLocations, type GivenLocation } from './identify-locations.ts';
 import { importLocations } from './import-locations.ts';
-import { parseLocationFile, type GivenLocation } from './parse-location-file.ts';
+import type { LocationRow } from './parse-location-file.ts';
+import type { LocationChange, LocationParts } from './parts.ts';
+import { listStoredLocations, type StoredLocation } from './read-locations.ts';
 
-const FACT_NAMES = defineTexts({
-  en: ['Name', 'Position', 'Hours', 'Closed on', 'Lanes', 'Sample'],
-  ar: ['الاسم', 'الموقع', 'ساعات العمل', 'أيام الإغلاق', 'المسارات', 'تجريبي'],
+/** Every service that sells something at locations, as one. */
+export const usersOfLocations = (tx: Database, { locationUsers }: LocationParts, now: Date) => ({
+  effectsOf: async (changes: LocationChange[]) =>
+    (await Array.fromAsync(locationUsers, (user) => user.effectsOf(tx, changes, now))).flat(),
+  follow: async (changes: LocationChange[]) => {
+    for (const user of locationUsers) await user.follow(tx, changes, now);
+  },
 });
 
-const factsOf = ({ name, point, hours, closures, lanes, isSample }: Location) => [
-  `${name.en} / ${name.ar}`,
-  `${point.latitude} ${point.longitude}`,
-  hours,
-  closures.join(' '),
-  String(lanes),
-  isSample && '✓',
-];
-
-function describeChanges(before: Location, after: Location, locale: Locale): string {
-  const { code, list } = formats[locale];
-  const [earlier, later] = [factsOf(before), factsOf(after)];
-  return list(
-    FACT_NAMES[locale].flatMap((what, n) =>
-      earlier[n] === later[n]
-        ? []
-        : describeChange[locale](what, code(earlier[n] || '–'), code(later[n] || '–')),
-    ),
-  );
-}
-
-const CANCELLED = effect(
-  '# booked test is cancelled and refunded.',
-  '# booked tests are cancelled and refunded.',
-  'الفحوص المحجوزة التي تُلغى وتُرد رسومها',
-);
-
-/** With no `after`, the location is being removed. */
-export async function effectsOnLocations(
-  db: Database,
-  changes: Partial<Record<'before' | 'after', Location>>[],
-  now: Date,
-) {
-  const places = new Map(
-    changes.flatMap(({ before, after }) => (before ? [[before.id, after]] : [])),
-  );
-  if (places.size === 0) return [];
-  const bookings = await db
-    .selectFrom('test_bookings')
-    .select(['centre_id', 'slot'])
-    .where('status', '=', 'booked')
-    .where('slot', '>', now)
-    .where('centre_id', '=', sql<string>`any(${[...places.keys()]})`)
-    .execute();
-  const stranded = bookings.filter((booking) => {
-    const centre = places.get(booking.centre_id);
-    return !centre || !isSlotOf(centre, booking.slot);
-  });
-  return [counted(CANCELLED, stranded.length)];
-}
+const ofStored = (changes: Change<StoredLocation>[]) =>
+  changes.flatMap(({ before, after }) => (before ? { before, after } : []));
 
 export const locationImporter = (
-  db: Database,
-  category: LocationCategory | undefined,
-  now: Date,
-): Importer<Location, GivenLocation> => ({
-  parse: (bytes) => parseLocationFile(bytes, category),
+  tx: Database,
+  parseRows: (file: ImportFile) => Parsed<LocationRow> | Promise<Parsed<LocationRow>>,
+  users: ReturnType<typeof usersOfLocations>,
+): Importer<StoredLocation, GivenLocation> => ({
+  parse: async (file) =>
+    identifyLocations(
+      await parseRows(file),
+      await listStoredLocations(tx),
+      await listStoredLocations(tx, { isRemoved: true }),
+    ),
   importRecords: importLocations,
-  describe: ({ before, after }) =>
-    before ? localise((locale) => describeChanges(before, after, locale)) : after.name,
-  effectsOf: (changes) => effectsOnLocations(db, changes, now),
+  describe: describeLocation,
+  effectsOf: (changes) => users.effectsOf(ofStored(changes)),
+  follow: (changes) => users.follow(ofStored(changes)),
 });

@@ -2,8 +2,11 @@ import { defineFeature } from '../../define-feature.ts';
 import { importLocationsCommand } from './import-command.ts';
 import { routes } from './routes.ts';
 
-export { importLocations, locationsChangedJob } from './import-locations.ts';
+export { identifyLocations } from './identify-locations.ts';
+export { importLocations } from './import-locations.ts';
+export { metresMoved } from './moves.ts';
 export { parseLocationFile } from './parse-location-file.ts';
+export type { LocationChange, LocationUser } from './parts.ts';
 export { placeOfLocation } from './read-locations.ts';
 
 export const locations = defineFeature({

@@ -3,7 +3,6 @@ import {
   LOCATION_CATEGORY_NAMES,
   normaliseDigits,
   normaliseLine,
-  ownDirection,
   toPoint,
   type LocationCategory,
   type Point,
@@ -16,28 +15,17 @@ import {
   foldName,
   oneOf,
   readDay,
-  readLine,
   refuse,
   suchAs,
 } from '../../platform/imports/fields.ts';
-import { readCoordinate } from '../../platform/imports/geojson.ts';
+import {
+  checkInEmirate,
+  partsOf,
+  readCoordinate,
+  roundDegrees,
+} from '../../platform/imports/geometry.ts';
 
-/** What is left of Arabic that was saved in another encoding, lost altogether, or decoded twice. */
-const GARBLED = /\uFFFD|\?{3}|[ÃØÙ][\u0080-\u00BF\u2018-\u2030]|â€|ط[\u00A1-\u00BF]/;
-
-const PointGeometry = Type.Object({
-  type: Type.Literal('Point'),
-  coordinates: Type.Array(Type.Number(), { minItems: 2 }),
-});
-
-export const legibleText = (maxLength: number) => (value: unknown) => {
-  if (!GARBLED.test(asText(value))) return readLine(value, maxLength);
-  const start = asText(value).slice(0, 30);
-  throw new ReadError({
-    en: `is garbled (${start}): save the file as UTF-8`,
-    ar: `غير مقروء (${ownDirection(start)}): احفظ الملف بترميز UTF-8`,
-  });
-};
+const OnePoint = Type.Tuple([Type.Array(Type.Number(), { minItems: 2 })]);
 
 const foldCategory = (name: string) => foldName(name).replace('CENTER', 'CENTRE').replace(/S$/, '');
 
@@ -55,26 +43,27 @@ export const readCategory = (value: unknown): LocationCategory =>
   findCategory(value) ?? refuse(oneOf(LOCATION_CATEGORIES), value);
 
 export function readDegrees(value: unknown): number {
-  const text = normaliseDigits(asText(value))
-    .replace(/\p{Cf}/gu, '')
-    .trim();
+  const text = normaliseDigits(asText(value)).trim();
   const [, degrees] = /^([+-]?\d+(?:[.,]\d+)?(?:E[+-]\d+)?) ?°? ?[NE]?$/i.exec(text) ?? [];
   return degrees
     ? Number(degrees.replace(',', '.'))
     : refuse(suchAs({ en: 'degrees', ar: 'درجات' }, '25.2048'), value);
 }
 
-/** To about ten centimetres, so that a spreadsheet's rounding errors are not changes. */
-export const pointAt = (position: number[]): Point =>
-  toPoint(readCoordinate(position.map((degrees) => Number(degrees.toFixed(6)))));
+export function pointAt(position: number[]): Point {
+  const coordinate = readCoordinate(position.map(roundDegrees));
+  checkInEmirate(coordinate);
+  return toPoint(coordinate);
+}
 
 export function readPointGeometry(geometry: unknown): Point {
-  if (!Value.Check(PointGeometry, geometry))
+  const points = partsOf(geometry, 'Point');
+  if (!Value.Check(OnePoint, points))
     throw new ReadError({
-      en: 'must be a Point of [longitude, latitude] numbers',
-      ar: 'يجب أن يكون Point برقمي خط الطول ثم خط العرض',
+      en: 'must be one Point of [longitude, latitude] numbers',
+      ar: 'يجب أن يكون نقطة Point واحدة برقمي خط الطول ثم خط العرض',
     });
-  return pointAt(geometry.coordinates);
+  return pointAt(points[0]);
 }
 
 /** A space parts only whole dates, so that a refusal can quote all of `25 Dec 2030`. */

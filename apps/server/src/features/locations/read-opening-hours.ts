@@ -19,6 +19,17 @@ const TIME = /^(\d\d?)(?:[:.]([0-5]\d))? ?(?:([ap])\.?m\.?)?$/;
 /** Days stand before the hours or after them. */
 const RULE = /^([a-z,-]*?):? ?(closed|off|\d.*(?:\d|[ap]\.?m\.?))(?:[ ,]([a-z,-]+))?$/;
 
+/** A comma or a space parts two rules where hours end and days begin. */
+const BETWEEN_RULES =
+  /(?<=\d|\d ?[ap]m|closed|off)[, ](?=(?:mo|tu|we|th|fr|sa|su)[a-z,-]*:? (?:\d|closed|off))/;
+
+interface Rule {
+  days: Set<Weekday>;
+  periods: Period[];
+  /** Rules that no semicolon parts have the same number. */
+  clause: number;
+}
+
 function giveUp(): never {
   throw new ReadError({ en: 'cannot be understood', ar: 'غير مفهوم' });
 }
@@ -40,36 +51,70 @@ function readPeriod(text: string): Period {
   return rest.length > 0 || from === to || isVague ? giveUp() : { from, to };
 }
 
-function readRules(written: string): Map<Weekday, Period[]> {
-  const text = tidyHours(written).replace(ALL_HOURS, '00:00-24:00').replace(EVERY_DAY, 'mon-sun');
-  const named = new Map<Weekday, Period[]>();
-  for (const rule of text.split(/;|(?<=\d|\d ?[ap]m|closed),(?=[a-z,-]+:? )/).filter(Boolean)) {
-    const [, before, hours = '', after] = RULE.exec(rule) ?? giveUp();
-    if ((before && after) || (!before && !after && named.size > 0)) giveUp();
-    const periods = /\d/.test(hours) ? hours.split(',').map(readPeriod) : [];
-    const days = (before || after || 'mon-sun').split(',').flatMap(readDays);
-    // A later rule is an exception to an earlier one.
-    for (const day of days) named.set(day, periods);
+function readRules(written: string): Rule[] {
+  const text = tidyHours(written)
+    .replace(ALL_HOURS, '00:00-24:00')
+    .replace(EVERY_DAY, 'mon-sun')
+    .replace(/ (and|&) /g, ',');
+  const rules: Rule[] = [];
+  for (const [clause, words] of text.split(';').entries()) {
+    for (const rule of words.split(BETWEEN_RULES).filter(Boolean)) {
+      const [, before, hours = '', after] = RULE.exec(rule) ?? giveUp();
+      if ((before && after) || (!before && !after && rules.length > 0)) giveUp();
+      rules.push({
+        days: new Set((before || after || 'mon-sun').split(',').flatMap(readDays)),
+        periods: /\d/.test(hours) ? hours.split(',').map(readPeriod) : [],
+        clause,
+      });
+    }
   }
-  return named;
+  return rules;
+}
+
+const isOvernight = ({ from, to }: Period) => to < from;
+const untilMidnight = (one: Period) => (isOvernight(one) ? { ...one, to: '24:00' } : one);
+const inOrder = (periods: Period[]) => periods.toSorted((a, b) => a.from.localeCompare(b.from));
+
+/** Two rules for one day. The second names no more days than the first. */
+function combine(usual: Rule, other: Rule): Rule {
+  const isNarrower = other.days.size < usual.days.size;
+  const periods = [...usual.periods, ...other.periods];
+  const contradicts =
+    usual.periods.length === 0 ||
+    other.periods.length === 0 ||
+    firstOverlap(inOrder(periods.map(untilMidnight)));
+  if (contradicts) return isNarrower ? other : giveUp();
+  // `Daily 08:00-12:00; Fri 14:00-18:00` may give Friday a second shift, or another in its place.
+  return isNarrower && other.clause !== usual.clause ? giveUp() : { ...other, periods };
+}
+
+/** A rule adds a shift to another, or is an exception to one that names more days. */
+function periodsByDay(rules: Rule[]): Map<Weekday, Period[]> {
+  const widestFirst = rules.toSorted((a, b) => b.days.size - a.days.size);
+  return new Map(
+    WEEKDAYS.map((day) => {
+      const own = widestFirst.filter(({ days }) => days.has(day));
+      return [day, own.length > 0 ? own.reduce(combine).periods : []];
+    }),
+  );
 }
 
 /** Hours that run past midnight go on into the next day. */
 function periodsOn(day: Weekday, named: Map<Weekday, Period[]>): Period[] {
-  const isOvernight = ({ from, to }: Period) => to < from;
   const yesterday = named.get(WEEKDAYS.at(WEEKDAYS.indexOf(day) - 1) as Weekday) ?? [];
-  const periods = [
+  const periods = inOrder([
     ...yesterday.filter(isOvernight).map(({ to }) => ({ from: '00:00', to })),
-    ...(named.get(day) ?? []).map((one) => (isOvernight(one) ? { ...one, to: '24:00' } : one)),
-  ].sort((a, b) => a.from.localeCompare(b.from));
+    ...(named.get(day) ?? []).map(untilMidnight),
+  ]);
   return firstOverlap(periods) ? giveUp() : periods;
 }
 
 /** Null unless every word is understood, since a wrong "open now" is worse than none. */
 export function readOpeningHours(written: string): WeeklySchedule | null {
   try {
-    const named = readRules(written);
-    return named.size > 0 ? weeklySchedule((day) => periodsOn(day, named)) : null;
+    const rules = readRules(written);
+    const named = periodsByDay(rules);
+    return rules.length > 0 ? weeklySchedule((day) => periodsOn(day, named)) : null;
   } catch (error) {
     if (error instanceof ReadError) return null;
     throw error;

@@ -2,9 +2,10 @@ import type { Context } from '../../platform/context.ts';
 import { revisedJson } from '../../platform/http/raw-replies.ts';
 import type { Routes } from '../../platform/http/routes.ts';
 import { removeLocation, uploadLocations } from './edit-locations.ts';
+import type { LocationParts } from './parts.ts';
 import { listLocations, selectRevision } from './read-locations.ts';
 
-export function routes(context: Context): Partial<Routes> {
+export function routes(context: Context & LocationParts): Partial<Routes> {
   const { db } = context;
   const locationsAt = revisedJson(() => listLocations(db));
   return {

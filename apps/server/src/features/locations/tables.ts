@@ -4,6 +4,7 @@ declare module '../../platform/database/connection.ts' {
   interface Tables {
     locations: {
       id: string;
+      source_id: string | null;
       category: LocationCategory;
       name: Localised;
       point: Point;

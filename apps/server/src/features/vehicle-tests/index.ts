@@ -2,10 +2,9 @@ import { MINUTE_MS } from '@city/domain';
 import { defineFeature } from '../../define-feature.ts';
 import { ownRows } from '../../platform/database/owners.ts';
 import { homeList } from '../dashboard/index.ts';
-import { locationsChangedJob } from '../locations/index.ts';
 import { advanceBookings } from './advance-bookings.ts';
 import { testAnswers } from './answers.ts';
-import { cancelStrandedBookings } from './cancel-booking.ts';
+import { bookingsAtCentres, cancelStrandedBookings } from './centre-changes.ts';
 import { effectOnBookings } from './fee-effect.ts';
 import { listPasses } from './paper.ts';
 import { selectComingTests } from './read-bookings.ts';
@@ -14,7 +13,7 @@ import { hasComingTest, testProduct } from './test-product.ts';
 
 export const vehicleTests = defineFeature({
   routes: [routes],
-  jobs: [locationsChangedJob.handle(cancelStrandedBookings)],
+  jobs: [cancelStrandedBookings],
   schedules: [{ name: 'advance-bookings', everyMs: MINUTE_MS, run: advanceBookings }],
   products: { vehicleTest: testProduct },
   home: { comingTests: homeList(selectComingTests) },
@@ -22,6 +21,7 @@ export const vehicleTests = defineFeature({
   usesVehicle: [hasComingTest],
   answers: testAnswers,
   blocksDeletion: { test: selectComingTests },
+  locationUsers: [bookingsAtCentres],
   feeEffects: [effectOnBookings],
   personalData: { test_bookings: { rows: ownRows } },
 });

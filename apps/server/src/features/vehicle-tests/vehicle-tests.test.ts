@@ -22,6 +22,7 @@ async function saveCentre({ name = randomUUID(), hours = '24/7', lanes = 1, clos
     await writeTemporaryFile(file),
     '--category',
     'testCentre',
+    '--cancel-bookings',
   );
   return findLocation(city, name);
 }

@@ -3,20 +3,20 @@ import type { TariffException, Zone } from '@city/contract';
 import {
   dayRuns,
   defineTexts,
-  describeChange,
   formats,
   localise,
   periodsInWords,
   WEEKDAY_NAMES,
   type Locale,
-  type Localised,
   type WeeklySchedule,
 } from '@city/domain';
+import { describing } from '../../platform/imports/describing.ts';
 import type { NewVersion } from './tariffs/versions.ts';
 
 const texts = defineTexts({
   en: {
-    name: 'Name',
+    code: 'Code',
+    otherNames: 'Other names',
     type: 'Type',
     types: { street: 'on street', offStreet: 'car park' },
     tariff: 'Tariff',
@@ -37,10 +37,10 @@ const texts = defineTexts({
     all: 'all',
     usual: 'as usual',
     none: 'none',
-    separator: '; ',
   },
   ar: {
-    name: 'الاسم',
+    code: 'الرمز',
+    otherNames: 'أسماء أخرى',
     type: 'النوع',
     types: { street: 'مواقف جانبية', offStreet: 'ساحة مواقف' },
     tariff: 'التعرفة',
@@ -61,29 +61,11 @@ const texts = defineTexts({
     all: 'الكل',
     usual: 'كالمعتاد',
     none: 'لا يوجد',
-    separator: '؛ ',
   },
 });
 
-/** What changed in a record, or all of it where there was none. For previews and the audit log. */
-function describing<T extends { name: Localised }>(
-  factsOf: (record: T, locale: Locale) => Record<string, string>,
-) {
-  const withName = (record: T, locale: Locale) => ({
-    [texts[locale].name]: `${record.name.en} / ${record.name.ar}`,
-    ...factsOf(record, locale),
-  });
-  return ({ before, after }: { before?: T; after: T }) =>
-    localise((locale) => {
-      const earlier = before && withName(before, locale);
-      return Object.entries(withName(after, locale))
-        .filter(([what, value]) => earlier?.[what] !== value)
-        .map(([what, value]) =>
-          earlier ? describeChange[locale](what, earlier[what] ?? '', value) : `${what}: ${value}`,
-        )
-        .join(texts[locale].separator);
-    });
-}
+export const factName = (fact: Exclude<keyof typeof texts.en, 'types'>) =>
+  localise((locale) => texts[locale][fact]);
 
 function weekInWords(schedule: WeeklySchedule | null, locale: Locale): string {
   if (!schedule) return texts[locale].all;
@@ -93,26 +75,22 @@ function weekInWords(schedule: WeeklySchedule | null, locale: Locale): string {
   return formats[locale].list(runs) || texts[locale].none;
 }
 
-const describeZoneFacts = describing((zone: Zone, locale) => {
-  const [t, { code, money, duration }] = [texts[locale], formats[locale]];
-  return {
-    [t.type]: t.types[zone.type],
-    [t.tariff]: zone.tariffId ? code(zone.tariffId) : t.own,
-    [t.rate]: money(zone.rateFilsPerHour),
-    [t.longestStay]: duration(zone.maxMinutes),
-    [t.capacity]: String(zone.capacity),
-    [t.paidHours]: weekInWords(zone.schedule, locale),
-  };
-});
-
-export function describeZone(change: { before?: Zone; after: Zone }): Localised {
-  const { after, before = after } = change;
-  const facts = describeZoneFacts(change);
-  if (isDeepStrictEqual(before.polygon, after.polygon)) return facts;
-  return localise((locale) =>
-    [facts[locale], texts[locale].outline].filter(Boolean).join(texts[locale].separator),
-  );
-}
+export const describeZone = describing<Zone>(
+  (zone, locale) => {
+    const [t, { code, money, duration, list }] = [texts[locale], formats[locale]];
+    return {
+      [t.otherNames]: list(zone.otherNames),
+      [t.type]: t.types[zone.type],
+      [t.tariff]: zone.tariffId ? code(zone.tariffId) : t.own,
+      [t.rate]: money(zone.rateFilsPerHour),
+      [t.longestStay]: duration(zone.maxMinutes),
+      [t.capacity]: String(zone.capacity),
+      [t.paidHours]: weekInWords(zone.schedule, locale),
+    };
+  },
+  (before, after, locale) =>
+    !isDeepStrictEqual(before.polygon, after.polygon) && texts[locale].outline,
+);
 
 export const describeVersion = describing((version: NewVersion, locale) => {
   const [t, { date, money, duration, list }] = [texts[locale], formats[locale]];

@@ -4,11 +4,12 @@ import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import type { Named } from '../../platform/imports/define-import.ts';
 import {
+  IMPORT_ARGUMENTS,
   importPath,
-  importUpload,
-  type Importer,
-  type UploadRequest,
-} from '../../platform/imports/importer.ts';
+  PLACE_IMPORT_ARGUMENTS,
+} from '../../platform/imports/import-path.ts';
+import { importUpload, type UploadRequest } from '../../platform/imports/import-upload.ts';
+import type { Importer } from '../../platform/imports/importer.ts';
 import { audit } from '../audit/index.ts';
 import { exceptionImporter } from './exceptions/import-exceptions.ts';
 import { zoneImporter } from './import-zones.ts';
@@ -18,19 +19,17 @@ import { inZonesTransaction } from './zones-transaction.ts';
 /** A kind of file as a command, and as an upload in the console. */
 function offerImport<T extends Named, Given extends { id: string }>(
   subject: string,
+  { usage, options }: { usage: string; options: typeof IMPORT_ARGUMENTS.options },
   importerAt: (tx: Database, now: Date) => Importer<T, Given> | Promise<Importer<T, Given>>,
   entryOf: (record: T) => { action: AuditAction; subject: string },
 ) {
   const command: AdminCommand = {
     name: `import-${subject.toLowerCase().replaceAll(' ', '-')}`,
-    usage: 'FILE [--dry-run]',
+    usage,
     async run({ db, clock }, args) {
-      const { operand: path, values } = readArguments(this, args, {
-        'dry-run': { type: 'boolean' },
-      });
-      const file = { subject, path, isDryRun: values['dry-run'] };
+      const commandLine = readArguments(this, args, options);
       return inZonesTransaction(db, async (tx) =>
-        importPath(tx, await importerAt(tx, clock.now()), file),
+        importPath(tx, await importerAt(tx, clock.now()), subject, commandLine),
       );
     },
   };
@@ -44,17 +43,27 @@ function offerImport<T extends Named, Given extends { id: string }>(
   return { command, upload };
 }
 
-export const zoneImport = offerImport('Zones', zoneImporter, ({ id }) => ({
+export const zoneImport = offerImport('Zones', PLACE_IMPORT_ARGUMENTS, zoneImporter, ({ id }) => ({
   action: 'zonesImported',
   subject: id,
 }));
 
-export const tariffImport = offerImport('Tariffs', versionImporter, ({ tariffId }) => ({
-  action: 'tariffChanged',
-  subject: tariffId,
-}));
+export const tariffImport = offerImport(
+  'Tariffs',
+  IMPORT_ARGUMENTS,
+  versionImporter,
+  ({ tariffId }) => ({
+    action: 'tariffChanged',
+    subject: tariffId,
+  }),
+);
 
-export const exceptionImport = offerImport('Tariff exceptions', exceptionImporter, ({ id }) => ({
-  action: 'holidaySaved',
-  subject: id,
-}));
+export const exceptionImport = offerImport(
+  'Tariff exceptions',
+  IMPORT_ARGUMENTS,
+  exceptionImporter,
+  ({ id }) => ({
+    action: 'holidaySaved',
+    subject: id,
+  }),
+);

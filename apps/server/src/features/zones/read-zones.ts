@@ -38,6 +38,7 @@ const schedule = sql<Zone['schedule']>`
 const selectZones = (db: Database, now: Date) =>
   fromZones(db, now).select((eb) => [
     'zones.name',
+    'other_names as otherNames',
     'type',
     eb.fn.coalesce('first_hour_fils', 'rate_fils_per_hour').as('rateFilsPerHour'),
     eb.fn.coalesce('version.max_minutes', 'zones.max_minutes').as('maxMinutes'),

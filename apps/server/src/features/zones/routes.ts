@@ -9,6 +9,7 @@ import {
   listSpecialHours,
 } from './exceptions/read-exceptions.ts';
 import { exceptionImport, tariffImport, zoneImport } from './imports.ts';
+import { printSign } from './print-sign.ts';
 import { listZones, readRevisions, readZone } from './read-zones.ts';
 import { callOffVersion, saveVersion } from './tariffs/edit-versions.ts';
 import { listVersions } from './tariffs/versions.ts';
@@ -31,6 +32,7 @@ export function routes(context: Context): Partial<Routes> {
       specialHoursAt(Object.values(await revisions()).join('.')),
 
     'POST /v1/staff/zones/import': (request) => zoneImport.upload(context, request),
+    'GET /v1/staff/zones/:id/sign': ({ params }) => printSign(context, params.id),
     'PUT /v1/staff/zones/:id/tariff': (request) => setOwnRate(context, request),
     'DELETE /v1/staff/zones/:id': (request) => retireZone(context, request),
 

@@ -6,6 +6,7 @@ import {
   zoneFeature,
   zoneFile,
 } from '../../../../../test/support/index.ts';
+import { uploadImport } from '../../../../../test/support/imports.ts';
 import { auditTrail, signInAsStaff } from '../../../../../test/support/staff.ts';
 
 const city = await cityForFile();
@@ -14,20 +15,9 @@ const refuses = (request, code) => expect(request).rejects.toMatchObject({ code 
 
 const upload = (isDryRun: boolean, ...zones: object[]) => send(`isDryRun=${isDryRun}`, ...zones);
 
-async function send(query: string, ...zones: object[]) {
-  const body = new FormData();
-  body.append(
-    'file',
-    new Blob([zoneFile(...zones.map((zone) => zoneFeature(zone)))]),
-    'zones.geojson',
-  );
-  return (
-    await fetch(`${city.apiUrl}/v1/staff/zones/import?${query}`, {
-      method: 'POST',
-      headers,
-      body,
-    })
-  ).json();
+function send(query: string, ...zones: object[]) {
+  const file = zoneFile(...zones.map((zone) => zoneFeature(zone)));
+  return uploadImport(city, { headers }, 'zones', file, query);
 }
 
 async function priceOfAnHour(zoneId: string) {

@@ -14,6 +14,7 @@ declare module '../../platform/database/connection.ts' {
     zones: {
       id: string;
       name: Localised;
+      other_names: Generated<string[]>;
       type: ZoneType;
       rate_fils_per_hour: number;
       max_minutes: number;

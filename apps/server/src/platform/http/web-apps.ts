@@ -3,6 +3,7 @@ import staticFiles, { type FastifyStaticOptions } from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { Refusal } from '../refusal.ts';
 import type { Settings } from '../settings.ts';
+import { serveAppLinks } from './app-links.ts';
 import { pageHeaders } from './page-headers.ts';
 import { sendProblem } from './problems.ts';
 
@@ -28,6 +29,7 @@ export async function serveWebApps(http: FastifyInstance, settings: Settings): P
     },
   };
 
+  serveAppLinks(http, settings);
   if (WEB_APP_DIR) await http.register(staticFiles, { ...serving, root: resolve(WEB_APP_DIR) });
   if (CONSOLE_DIR) {
     await http.register(staticFiles, {

@@ -1,14 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { ImportOutcome } from '@city/contract';
-import type { Localised } from '@city/domain';
+import type { Localised, Outline, Point } from '@city/domain';
 import type { Database } from '../database/connection.ts';
-import type { Parsed } from './parse-records.ts';
-
-export const MAX_PROBLEMS_SHOWN = 50;
 
 export interface Named {
   id: string;
   name: Localised;
+  /** A place has one of these, for the preview's map. */
+  point?: Point;
+  polygon?: Outline;
 }
 
 /** Imports and edits take turns at a lock, so that each reports what it really changed. */
@@ -28,8 +27,6 @@ interface Store<T, Given> {
   /** Fills in what the file does not speak of, so that a shorter file erases nothing. */
   complete: (given: Given, stored: T | undefined) => T;
   save(tx: Database, records: T[]): Promise<void>;
-  /** Refuses, by throwing, what the file alone could not show to be wrong. */
-  check?(tx: Database, records: T[]): Promise<void>;
 }
 
 /** Adds and updates records by id, all or none. Those that are not mentioned stay as they are. */
@@ -40,7 +37,7 @@ export function defineImport<T extends Named, Given extends { id: string }>(
     store.locked(db, async (tx) => {
       const stored = new Map((await store.list(tx)).map((record) => [record.id, record]));
       const records = given.map((one) => store.complete(one, stored.get(one.id)));
-      await store.check?.(tx, records);
+
       const {
         added = [],
         changed = [],
@@ -59,22 +56,3 @@ export function defineImport<T extends Named, Given extends { id: string }>(
 export type Import<T extends Named, Given extends { id: string } = T> = ReturnType<
   typeof defineImport<T, Given>
 >;
-
-/** An import as the console shows it. */
-export function toOutcome<T extends Named>(
-  { problems, remarks = [] }: Parsed<unknown>,
-  { added, changed, unchanged, stored }: Awaited<ReturnType<Import<T>>>,
-  describeChanges: (before: T, after: T) => Localised,
-): ImportOutcome {
-  return {
-    problems: problems.slice(0, MAX_PROBLEMS_SHOWN),
-    remarks: remarks.slice(0, MAX_PROBLEMS_SHOWN),
-    added: added.map(({ id, name }) => ({ id, name })),
-    changed: changed.map((record) => ({
-      id: record.id,
-      name: record.name,
-      changes: describeChanges(stored.get(record.id) as T, record),
-    })),
-    unchangedCount: unchanged.length,
-  };
-}

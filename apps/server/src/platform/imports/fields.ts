@@ -20,8 +20,12 @@ export class ReadError extends Error {
   }
 }
 
+/** The start of something in a file, for a message. */
+export const quote = (value: unknown) =>
+  normaliseLine(JSON.stringify(value).slice(0, 60)).toWellFormed();
+
 export function refuse(expected: Localised, value: unknown): never {
-  const given = JSON.stringify(value).slice(0, 60);
+  const given = quote(value);
   throw new ReadError({
     en: `must be ${expected.en}, not ${given}`,
     ar: `يجب أن يكون ${expected.ar}، وليس ${ownDirection(given)}`,
@@ -43,12 +47,15 @@ export const textUpTo = (maxLength: number): Localised => ({
   ar: `نصًا لا يتجاوز ${maxLength} حرف`,
 });
 
-/** GIS tools rewrite `nameEn` as `NAMEEN` or `name_en`. */
-export const foldName = (name: string) => normaliseCode(name).replaceAll('_', '');
+/** GIS tools rewrite `nameEn` as `NAMEEN`, `name_en` or `name:en`. */
+export const foldName = (name: string) => normaliseCode(name).replace(/[_():.]/g, '');
 
 /** The same tools export numbers as text and numeric codes as numbers. */
 export const asText = (value: unknown) =>
   typeof value === 'string' || typeof value === 'number' ? String(value) : '';
+
+export const isBlank = (value: unknown) =>
+  typeof value === 'string' ? normaliseLine(value) === '' : value === undefined || value === null;
 
 /** A separator before three digits could mark thousands or decimals, so such text is not a number. */
 export function asNumber(value: unknown): number {
@@ -57,7 +64,25 @@ export function asNumber(value: unknown): number {
   return /^\d+([.,]\d{1,2})?$/.test(text) ? Number(text.replace(',', '.')) : NaN;
 }
 
+/** What is left of Arabic that was saved in another encoding, lost altogether, or decoded twice. */
+const GARBLED = /\uFFFD|\?{2}|[ÃØÙ][\u0080-\u00BF\u2018-\u2030]|â€|ط[\u00A1-\u00BA]/;
+const FORMULA_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NULL|NUM|SPILL|CALC|ERROR)!)$/;
+
+function checkLegible(text: string): void {
+  if (GARBLED.test(text))
+    throw new ReadError({
+      en: `is garbled (${quote(text)}): save the file as UTF-8`,
+      ar: `غير مقروء (${ownDirection(quote(text))}): احفظ الملف بترميز UTF-8`,
+    });
+  if (FORMULA_ERROR.test(text))
+    throw new ReadError({
+      en: `is a formula with no result (${text}): correct it in the spreadsheet, and save again`,
+      ar: `صيغة بلا نتيجة (${ownDirection(text)}): صحّحها في جدول البيانات واحفظه من جديد`,
+    });
+}
+
 export function readLine(value: unknown, maxLength: number): string {
+  checkLegible(asText(value));
   const line = normaliseLine(asText(value)).normalize();
   const isLine = line !== '' && line.isWellFormed() && textLength(line) <= maxLength;
   return isLine ? line : refuse(textUpTo(maxLength), value);

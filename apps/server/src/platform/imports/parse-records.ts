@@ -1,18 +1,14 @@
-import {
-  formats,
-  localise,
-  normaliseLine,
-  ownDirection,
-  type Locale,
-  type Localised,
-} from '@city/domain';
-import { ReadError, foldName } from './fields.ts';
+import type { ImportColumns } from '@city/contract';
+import { formats, localise, type Locale, type Localised } from '@city/domain';
+import { ReadError, foldName, isBlank } from './fields.ts';
+import { FileError } from './formats/contents.ts';
 
 export interface Parsed<T> {
   records: T[];
   problems: Localised[];
   /** Worth knowing, but no reason to refuse the file. */
   remarks?: Localised[];
+  columns?: ImportColumns;
 }
 
 /** Reads one field, or notes its problem. A field with no `fallback` is required. */
@@ -22,7 +18,7 @@ export type FieldReader = <T>(
   fallback?: T,
 ) => T | undefined;
 
-export interface Entry {
+interface Entry {
   /** Where it stands in the file, such as "Row 4". */
   label: Localised;
   fields: object;
@@ -31,27 +27,11 @@ export interface Entry {
 /** Whether the entry has such a field at all, even an empty one. */
 export type FieldCheck = (name: string) => boolean;
 
-type RecordReader = (field: FieldReader, has: FieldCheck) => { id: string | undefined };
+export type RecordReader = (field: FieldReader, has: FieldCheck) => { id: string | undefined };
 
-interface JsonFormat {
-  /** What the file calls one entry, such as "Feature". */
-  noun: Localised;
-  expected: Localised;
-  /** Each entry's fields, or undefined when the file has another shape. */
-  entriesOf(json: unknown): object[] | undefined;
-  read: RecordReader;
-}
-
-export const refuseFile = (problem: Localised) => ({ records: [], problems: [problem] });
-
-export const numbered = (noun: Localised, index: number) =>
-  localise((locale) => `${noun[locale]} ${index + 1}`);
-
-/** A library explains itself only in English, and may quote several lines of the file. */
-export function wordsOf(error: unknown): Localised {
-  if (error instanceof ReadError) return error.words;
-  const message = normaliseLine((error as Error).message);
-  return { en: message, ar: ownDirection(message) };
+export function refuseFile(error: unknown): Parsed<never> {
+  if (error instanceof FileError) return { records: [], problems: [error.words] };
+  throw error;
 }
 
 const about = (field: string, fault: Localised): Localised => ({
@@ -61,9 +41,9 @@ const about = (field: string, fault: Localised): Localised => ({
 
 function readerOf(values: Map<string, unknown>, faults: Localised[]): FieldReader {
   return (name, read, fallback) => {
-    const value: unknown = values.get(foldName(name)) ?? '';
+    const value = values.get(foldName(name));
     try {
-      if (typeof value !== 'string' || value.trim() !== '') return read(value);
+      if (!isBlank(value)) return read(value);
       if (fallback === undefined) throw new ReadError({ en: 'is missing', ar: 'ناقص' });
       return fallback;
     } catch (error) {
@@ -99,25 +79,4 @@ export function readRecords<T>(entries: Entry[], read: RecordReader): Parsed<T> 
     return record;
   });
   return { records: problems.length > 0 ? [] : (records as T[]), problems };
-}
-
-export function parseRecords<T>(bytes: Uint8Array, format: JsonFormat): Parsed<T> {
-  let json: unknown;
-  try {
-    json = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
-  } catch (error) {
-    return refuseFile({
-      en: `The file is not JSON saved as UTF-8: ${wordsOf(error).en}`,
-      ar: `الملف ليس بصيغة JSON وترميز UTF-8: ${wordsOf(error).ar}`,
-    });
-  }
-  const entries = format
-    .entriesOf(json)
-    ?.map((fields, index) => ({ label: numbered(format.noun, index), fields }));
-  return entries?.length
-    ? readRecords(entries, format.read)
-    : refuseFile({
-        en: `The file must be ${format.expected.en}.`,
-        ar: `يجب أن يكون الملف ${format.expected.ar}.`,
-      });
 }

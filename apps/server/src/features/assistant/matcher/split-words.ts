@@ -12,7 +12,7 @@ export const CLAUSE_END = ',';
 /** Lower-case words in one spelling, with a comma wherever a clause ends. */
 export function splitWords(text: string): string[] {
   const plain = foldArabic(normaliseDigits(text).toLowerCase())
-    .replace(/['’`\p{Cf}]/gu, '')
+    .replace(/['’`]/g, '')
     .replace(/(\p{L})\1{2,}/gu, '$1')
     .replace(
       /\b(\d{1,2}) ?(?:h|hrs?) ?(\d\d)(?! ?(?:aed|dh|dirham|[ap]m)) ?(?:m|mins?)?\b/g,

@@ -34,7 +34,7 @@ const importRecords = defineImport({
 });
 
 export const exceptionImporter = (tx: Database, now: Date): Importer<TariffException> => ({
-  parse: async (bytes) => parseExceptionFile(bytes, await readTargets(tx, now)),
+  parse: async ({ bytes }) => parseExceptionFile(bytes, await readTargets(tx, now)),
   importRecords,
   describe: describeException,
   async effectsOf(changes) {

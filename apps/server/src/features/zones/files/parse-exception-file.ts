@@ -9,9 +9,10 @@ import {
   suchAs,
 } from '../../../platform/imports/fields.ts';
 import type { FieldCheck, FieldReader } from '../../../platform/imports/parse-records.ts';
+import { parseStrictList } from '../../../platform/imports/parse-strict-list.ts';
 import { readDays, tidyHours } from '../../../platform/imports/weekdays.ts';
 import { fallsOnADay, type Targets } from '../exceptions/check-exception.ts';
-import { parseStrictList } from './parse-known-fields.ts';
+
 import { readPaidHours } from './read-schedule.ts';
 import { readCode } from './zone-fields.ts';
 
@@ -93,7 +94,7 @@ function readException(field: FieldReader, has: FieldCheck, targets: Targets) {
 const withoutNulls = (entry: object) =>
   Object.fromEntries(Object.entries(entry).filter(([, value]) => value !== null));
 
-export const parseExceptionFile = (bytes: Uint8Array, targets: Targets) =>
+export const parseExceptionFile = (bytes: Buffer, targets: Targets) =>
   parseStrictList<TariffException>(
     bytes,
     {

@@ -8,8 +8,8 @@ import {
   wholeNumber,
 } from '../../../platform/imports/fields.ts';
 import type { FieldReader } from '../../../platform/imports/parse-records.ts';
+import { parseStrictList } from '../../../platform/imports/parse-strict-list.ts';
 import { inOrder, keyOf, stepsRise, type NewVersion } from '../tariffs/versions.ts';
-import { parseStrictList } from './parse-known-fields.ts';
 import { readSchedule } from './read-schedule.ts';
 import { readCode, readLongestStay, readPrice } from './zone-fields.ts';
 
@@ -50,7 +50,7 @@ function readVersion(field: FieldReader) {
   };
 }
 
-export const parseTariffFile = (bytes: Uint8Array) =>
+export const parseTariffFile = (bytes: Buffer) =>
   parseStrictList<NewVersion & { id: string }>(bytes, {
     noun: { en: 'Tariff', ar: 'التعرفة' },
     expected: {

@@ -3,8 +3,11 @@ import { expect, test } from 'vitest';
 import { zoneFeature, zoneFile } from '../../../../../../test/support/zone-files.ts';
 import { parseZoneFile } from './parse-zone-file.ts';
 
-const parse = (text: string) =>
-  parseZoneFile(Buffer.from(text), new Map([['A', { tariffId: 'A' }]]));
+const parse = (content: string | Buffer, ...columns: string[]) =>
+  parseZoneFile(
+    { bytes: Buffer.from(content), columns },
+    { tariffs: new Map([['A', { tariffId: 'A' }]]), zones: new Map() },
+  );
 const clean = zoneFeature({ type: 'offStreet', ratePerHour: 3.15 });
 const [ring] = clean.geometry.coordinates;
 const polygon = (positions: unknown[]) => ({ type: 'Polygon', coordinates: [positions] });
@@ -26,18 +29,40 @@ const variants = {
   heights: zoneFile(
     zoneFeature(clean.properties, polygon(ring.map((position) => [...position, 0]))),
   ),
+  'UTF-16 and its mark': Buffer.from(`\uFEFF${zoneFile(clean)}`, 'utf16le'),
+  'one feature and no collection': JSON.stringify(clean),
+  'a GeometryCollection': zoneFile({
+    ...clean,
+    geometry: { type: 'GeometryCollection', geometries: [clean.geometry] },
+  }),
+  'KML in it': `<kml><Placemark><ExtendedData>${Object.entries(clean.properties)
+    .map(([name, value]) => `<Data name="${name}"><value>${value}</value></Data>`)
+    .join('')}</ExtendedData><Polygon><outerBoundaryIs><LinearRing>
+    <coordinates>${ring.join(' ')}</coordinates></LinearRing></outerBoundaryIs></Polygon></Placemark></kml>`,
   'a MultiPolygon': zoneFile({
     ...clean,
     geometry: { type: 'MultiPolygon', coordinates: [[ring]] },
   }),
 };
 
-test.each(Object.entries(variants))('a file with %s reads as the clean one does', (_, text) => {
-  expect(parse(text)).toEqual({ records: parse(zoneFile(clean)).records, problems: [] });
-});
+test.each(Object.entries(variants))(
+  'a file with %s reads as the clean one does',
+  async (_, content) => {
+    const { records, problems } = await parse(content);
+    expect({ records, problems }).toEqual({
+      records: (await parse(zoneFile(clean))).records,
+      problems: [],
+    });
+  },
+);
 
 test.each([
   [zoneFeature({ nameAr: null }), 'nameAr is missing'],
+  [zoneFeature({ nameAr: '???????' }), 'nameAr is garbled'],
+  [
+    zoneFeature({}, polygon(ring.map(([east, north]) => [east + 0.1, north + 0.25]))),
+    'over the border',
+  ],
   [zoneFeature({ type: 'garage' }), 'type must be one of street, offStreet, not "garage"'],
   [zoneFeature({ ratePerHour: 3.155 }), 'ratePerHour must be dirhams'],
   [zoneFeature({ ratePerHour: true }), 'ratePerHour must be dirhams'],
@@ -64,8 +89,8 @@ test.each([
     zoneFeature({}, polygon(ring.map(() => [497_000, 2_790_000]))),
     'coordinates must be WGS 84 degrees',
   ],
-])('a problem names its feature and field (%#)', (feature, message) => {
-  const { records, problems } = parse(zoneFile(zoneFeature({ id: '1A' }), feature));
+])('a problem names its feature and field (%#)', async (feature, message) => {
+  const { records, problems } = await parse(zoneFile(zoneFeature({ id: '1A' }), feature));
   expect(records).toEqual([]);
   expect(problems).toEqual([
     { en: expect.stringMatching(/^Feature 2 \(900A\): /), ar: expect.stringMatching(/^العنصر 2 /) },
@@ -73,36 +98,37 @@ test.each([
   expect(problems[0].en).toContain(message);
 });
 
-test('fields that are not used are accepted, and listed', () => {
-  expect(parse(zoneFile(zoneFeature({ fid: 7, paidHours: '08:00-22:00' })))).toMatchObject({
-    records: parse(zoneFile(zoneFeature())).records,
-    remarks: [{ en: expect.stringContaining('not used: "fid", "paidHours"') }],
+test('fields that are not used are accepted, and listed', async () => {
+  expect(await parse(zoneFile(zoneFeature({ fid: 7, paidHours: '08:00-22:00' })))).toMatchObject({
+    records: [{ id: '900A' }],
+    columns: { unused: ['fid', 'paidHours'] },
+    remarks: [{ en: expect.stringContaining('paid around the clock') }],
   });
 });
 
-test('two features with one code are refused', () => {
-  expect(parse(zoneFile(clean, zoneFeature({ id: '900-a' }))).problems.map(({ en }) => en)).toEqual(
-    ['Feature 2 (900A): id is already used by feature 1.'],
-  );
+test('a feature’s own id is the code only when that is chosen', async () => {
+  const file = zoneFile({ ...zoneFeature({ id: undefined, OBJECTID: 1 }), id: 7 });
+  expect((await parse(file)).problems).toMatchObject([{ en: 'No column gives id. Choose one.' }]);
+  expect((await parse(file, 'id=feature id')).records).toMatchObject([{ id: '7' }]);
 });
 
-test('text in another encoding is refused, not garbled', () => {
-  expect(
-    parseZoneFile(Buffer.from(`\uFEFF${zoneFile(clean)}`, 'utf16le')).problems[0].en,
-  ).toContain('UTF-8');
+test('two features with one code are refused', async () => {
+  expect((await parse(zoneFile(clean, zoneFeature({ id: '900-a' })))).problems).toMatchObject([
+    { en: 'Feature 2 (900A): id is already used by feature 1.' },
+  ]);
 });
 
 test('any value in any place gives a zone or a problem, never a crash', async () => {
   const field = fc.constantFrom(...Object.keys(clean.properties));
   await fc.assert(
-    fc.property(field, fc.jsonValue(), (name, value) => {
+    fc.asyncProperty(field, fc.jsonValue(), async (name, value) => {
       for (const feature of [
         value,
         { ...clean, properties: value },
         { ...clean, geometry: value },
         zoneFeature({ [name]: value }),
       ]) {
-        const { records, problems } = parse(zoneFile(feature));
+        const { records, problems } = await parse(zoneFile(feature));
         expect(records).toHaveLength(problems.length > 0 ? 0 : 1);
       }
     }),

@@ -1,23 +1,46 @@
 import type { Zone } from '@city/contract';
-import { leftToRight, ownDirection, type WeeklySchedule } from '@city/domain';
+import { leftToRight, type WeeklySchedule } from '@city/domain';
+import { NAME_FIELDS, type Fields } from '../../../platform/imports/columns.ts';
 import { ReadError, readName, wholeNumber } from '../../../platform/imports/fields.ts';
-import { FEATURE, featuresOf } from '../../../platform/imports/geojson.ts';
+import { parsePlaceFile, type ImportFile } from '../../../platform/imports/parse-place-file.ts';
 import type { FieldCheck, FieldReader, Parsed } from '../../../platform/imports/parse-records.ts';
 import type { Pricing } from '../tariffs/versions.ts';
-import { parseKnownFields } from './parse-known-fields.ts';
+import { factName } from '../describe-changes.ts';
 import { readOutline } from './read-outline.ts';
 import { readSchedule } from './read-schedule.ts';
-import { readCode, readLongestStay, readRate, readType } from './zone-fields.ts';
+import { readCode, readLongestStay, readOtherNames, readRate, readType } from './zone-fields.ts';
 
 const MAX_CAPACITY = 1_000_000;
 const OWN_PRICING = ['ratePerHour', 'maxMinutes', 'schedule'];
 
-export type GivenZone = Omit<Zone, 'schedule'> & Partial<Pick<Zone, 'schedule'>>;
+/** Nothing that sets a price is guessed. */
+const FIELDS: Fields = {
+  id: { name: factName('code'), synonyms: [/^(ZONE|CODE|ZONECODE)$/], isKey: true },
+  ...NAME_FIELDS,
+  otherNames: {
+    name: factName('otherNames'),
+    synonyms: [/^(ALIAS(ES)?|(ALT|OTHER|SHORT)NAMES?)$/],
+  },
+  type: { name: factName('type') },
+  tariff: { name: factName('tariff') },
+  ratePerHour: { name: factName('rate') },
+  maxMinutes: { name: factName('longestStay') },
+  schedule: { name: factName('paidHours') },
+  capacity: { name: factName('capacity'), synonyms: [/^SPACES$/] },
+};
 
-/** By the code of each tariff in force. */
-type Tariffs = ReadonlyMap<string, Pricing>;
+const NO_PAID_HOURS = {
+  en: 'No column gives schedule or tariff, so a new zone is paid around the clock.',
+  ar: 'لا يوجد عمود للحقل schedule أو tariff، لذا تكون المنطقة الجديدة مدفوعة على مدار الساعة.',
+};
 
-const tariffAmong = (tariffs: Tariffs) => (value: unknown) => {
+/** By their codes: the tariffs in force, and every zone, retired or not. */
+interface Stored {
+  tariffs: ReadonlyMap<string, Pricing>;
+  zones: ReadonlyMap<string, Zone>;
+}
+
+const tariffAmong = (tariffs: Stored['tariffs']) => (value: unknown) => {
   const code = readCode(value);
   const pricing = tariffs.get(code);
   if (pricing) return pricing;
@@ -34,45 +57,55 @@ function refuseBesideTariff(): never {
   });
 }
 
-function readPricing(field: FieldReader, has: FieldCheck, tariffs: Tariffs) {
-  const named = field<Pricing | null>('tariff', tariffAmong(tariffs), null);
-  if (named !== null) {
-    for (const name of OWN_PRICING) field(name, refuseBesideTariff, null);
-    return named;
+function readZone(field: FieldReader, has: FieldCheck, { tariffs, zones }: Stored) {
+  const id = field('id', readCode);
+  const stored = zones.get(id ?? '');
+
+  /** A field that the file lacks keeps its stored value. `blank` is what an empty one means. */
+  const read = <T>(name: string, reader: (value: unknown) => T, kept: T | undefined, blank?: T) =>
+    field(name, reader, has(name) ? blank : (kept ?? blank));
+
+  function readPricing() {
+    const followed = OWN_PRICING.some(has) ? undefined : tariffs.get(stored?.tariffId ?? '');
+    const named = read<Pricing | null>('tariff', tariffAmong(tariffs), followed, null);
+    if (named !== null) {
+      for (const name of OWN_PRICING) field(name, refuseBesideTariff, null);
+      return named;
+    }
+    const own = stored?.tariffId ? undefined : stored;
+    return {
+      tariffId: null,
+      rateFilsPerHour: read('ratePerHour', readRate, own?.rateFilsPerHour),
+      maxMinutes: read('maxMinutes', readLongestStay, own?.maxMinutes),
+      schedule: read<WeeklySchedule | null>('schedule', readSchedule, stored?.schedule, null),
+    };
   }
+
   return {
-    tariffId: null,
-    rateFilsPerHour: field('ratePerHour', readRate),
-    maxMinutes: field('maxMinutes', readLongestStay),
-    ...(has('schedule') && {
-      schedule: field<WeeklySchedule | null>('schedule', readSchedule, null),
-    }),
+    id,
+    name: {
+      en: read('nameEn', readName, stored?.name.en),
+      ar: read('nameAr', readName, stored?.name.ar),
+    },
+    otherNames: read('otherNames', readOtherNames, stored?.otherNames, []),
+    type: read('type', readType, stored?.type),
+    ...readPricing(),
+    capacity: read('capacity', wholeNumber(1, MAX_CAPACITY), stored?.capacity),
+    polygon: field('geometry', readOutline, stored?.polygon),
   };
 }
 
-export function parseZoneFile(bytes: Uint8Array, tariffs: Tariffs = new Map()): Parsed<GivenZone> {
-  const { parsed, unknownFields } = parseKnownFields<GivenZone>(bytes, {
-    noun: FEATURE,
-    expected: {
-      en: 'a GeoJSON FeatureCollection with at least one feature',
-      ar: 'بصيغة GeoJSON FeatureCollection وفيه عنصر واحد على الأقل',
-    },
-    fields: ['id', 'nameEn', 'nameAr', 'type', 'capacity', 'geometry', 'tariff', ...OWN_PRICING],
-    entriesOf: featuresOf,
-    read: (field, has) => ({
-      id: field('id', readCode),
-      name: { en: field('nameEn', readName), ar: field('nameAr', readName) },
-      type: field('type', readType),
-      ...readPricing(field, has, tariffs),
-      capacity: field('capacity', wholeNumber(1, MAX_CAPACITY)),
-      polygon: field('geometry', readOutline),
-    }),
-  });
-  if (!unknownFields) return parsed;
-
-  const remark = {
-    en: `These fields are not used: ${unknownFields}. Paid hours come only from schedule or tariff, and a new zone with neither is paid around the clock.`,
-    ar: `هذه الحقول غير مستخدمة: ${ownDirection(unknownFields)}. ساعات الدفع تُقرأ من schedule أو tariff فقط، والمنطقة الجديدة من دونهما مدفوعة على مدار الساعة.`,
-  };
-  return { ...parsed, remarks: [remark] };
+export async function parseZoneFile(file: ImportFile, stored: Stored): Promise<Parsed<Zone>> {
+  const parsed = await parsePlaceFile<Zone>(file, FIELDS, (field, has) =>
+    readZone(field, has, stored),
+  );
+  const { records, columns, remarks = [] } = parsed;
+  const isFed = (name: string) =>
+    columns?.fields.some(({ field, headings }) => field === name && headings.length > 0);
+  // One of the columns that are not used may have been meant to give the hours.
+  const mayLackHours =
+    Boolean(columns?.unused.length) &&
+    !['schedule', 'tariff'].some(isFed) &&
+    records.some(({ id }) => !stored.zones.has(id));
+  return mayLackHours ? { ...parsed, remarks: [...remarks, NO_PAID_HOURS] } : parsed;
 }

@@ -5,7 +5,10 @@ import { parseZoneFile } from './parse-zone-file.ts';
 import { readSchedule } from './read-schedule.ts';
 
 const parse = (schedule: unknown) =>
-  parseZoneFile(Buffer.from(zoneFile(zoneFeature({ schedule }))));
+  parseZoneFile(
+    { bytes: Buffer.from(zoneFile(zoneFeature({ schedule }))) },
+    { tariffs: new Map(), zones: new Map() },
+  );
 const day = [
   { from: '08:00', to: '10:00', rateFilsPerHour: 650 },
   { from: '10:00', to: '24:00' },
@@ -15,8 +18,8 @@ test.each([
   'Sat-Mon 08:00-10:00 @ 6.50, 10:00-24:00',
   ' saturday – MONDAY:  10:00–0:00 , 8:00 - 10:00@6,5 ;',
   'Mon, Sat-Sun ٠٨:٠٠-١٠:٠٠ @ ٦٫٥, 10:00-24:00; Tue free',
-])('"%s" is the same long weekend', (text) => {
-  expect(parse(text).records[0].schedule).toEqual({
+])('"%s" is the same long weekend', async (text) => {
+  expect((await parse(text)).records[0].schedule).toEqual({
     mon: day,
     tue: [],
     wed: [],
@@ -42,8 +45,8 @@ test.each([
 test('any jumble gives a schedule or a problem, never a crash', async () => {
   const unit = fc.constantFrom('Mon ', '-', 'Sun', '08:00-10:00', '24:00', ',', ';', '@', '6', ' ');
   await fc.assert(
-    fc.property(fc.oneof(fc.string({ unit }), fc.jsonValue()), (text) => {
-      const { records, problems } = parse(text);
+    fc.asyncProperty(fc.oneof(fc.string({ unit }), fc.jsonValue()), async (text) => {
+      const { records, problems } = await parse(text);
       expect(records.length + problems.length).toBe(1);
     }),
   );

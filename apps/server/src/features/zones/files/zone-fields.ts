@@ -13,10 +13,14 @@ import {
   asNumber,
   asText,
   foldName,
+  isBlank,
   oneOf,
+  readName,
   refuse,
   wholeNumber,
 } from '../../../platform/imports/fields.ts';
+
+const MAX_OTHER_NAMES = 20;
 
 export function readCode(value: unknown): string {
   const code = normaliseCode(asText(value));
@@ -26,6 +30,18 @@ export function readCode(value: unknown): string {
         { en: 'up to 12 Latin letters and digits', ar: 'أحرفًا لاتينية وأرقامًا لا تتجاوز 12 خانة' },
         value,
       );
+}
+
+export function readOtherNames(value: unknown): string[] {
+  const names = (typeof value === 'string' ? value.split(/[,;|،؛\n]/) : [value].flat()).filter(
+    (name) => !isBlank(name),
+  );
+  if (names.length > MAX_OTHER_NAMES)
+    refuse(
+      { en: `up to ${MAX_OTHER_NAMES} names`, ar: `${MAX_OTHER_NAMES} اسمًا على الأكثر` },
+      value,
+    );
+  return [...new Set(names.map(readName))];
 }
 
 export function readType(value: unknown): ZoneType {

@@ -21,7 +21,7 @@ const importRecords = defineImport<KeyedVersion, KeyedVersion>({
 });
 
 export const versionImporter = (tx: Database, now: Date): Importer<KeyedVersion> => ({
-  parse: parseTariffFile,
+  parse: ({ bytes }) => parseTariffFile(bytes),
   importRecords,
   describe: describeVersion,
   effectsOf: (changes) => effectsOfVersions(tx, { saved: changes.map(({ after }) => after) }, now),

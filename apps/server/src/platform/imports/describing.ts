@@ -1,0 +1,36 @@
+import { describeChange, localise, type Locale, type Localised } from '@city/domain';
+
+const NAME = { en: 'Name', ar: 'الاسم' };
+const SEPARATOR = { en: '; ', ar: '؛ ' };
+
+/**
+ * What changed in a record, or all of it where there was none. For previews and the audit log.
+ * `noteOn` tells of a change that has no two values to show.
+ */
+export function describing<T extends { name: Localised }>(
+  factsOf: (record: T, locale: Locale) => Record<string, string>,
+  noteOn?: (before: T, after: T, locale: Locale) => string | false,
+) {
+  const withName = (record: T, locale: Locale) => ({
+    [NAME[locale]]: [...new Set([record.name.en, record.name.ar])].join(' / '),
+    ...factsOf(record, locale),
+  });
+
+  function changesIn(before: T, after: T, locale: Locale) {
+    const earlier = withName(before, locale);
+    const changes = Object.entries(withName(after, locale))
+      .filter(([what, value]) => earlier[what] !== value)
+      .map(([what, value]) => describeChange[locale](what, earlier[what] || '–', value || '–'));
+    return [...changes, noteOn?.(before, after, locale)];
+  }
+
+  const allOf = (record: T, locale: Locale) =>
+    Object.entries(withName(record, locale)).map(([what, value]) => value && `${what}: ${value}`);
+
+  return ({ before, after }: { before?: T; after: T }) =>
+    localise((locale) =>
+      (before ? changesIn(before, after, locale) : allOf(after, locale))
+        .filter(Boolean)
+        .join(SEPARATOR[locale]),
+    );
+}
