@@ -40,6 +40,9 @@ test(
     await submit(desk.t(imports).apply);
 
     await desk.button(/900A/).click();
+    const sign = desk.page.waitForEvent('download');
+    await desk.button(t.printSign).click();
+    expect((await sign).suggestedFilename()).toBe('Zone-sign-900A.pdf');
     await desk.button(t.editRate).click();
     await desk.field(t.always).uncheck();
     await desk.field(t.ownRate).fill('٧');

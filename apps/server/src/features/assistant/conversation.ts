@@ -1,5 +1,5 @@
 import type { ChatMessage, InputOf } from '@city/contract';
-import { addMinutes, isChatMessage, MAX_CHAT_MESSAGE_LENGTH } from '@city/domain';
+import { addMinutes, isChatMessage, MAX_CHAT_MESSAGE_LENGTH, normaliseLine } from '@city/domain';
 import { sql, type Selectable } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import type { Database, Tables } from '../../platform/database/connection.ts';
@@ -51,7 +51,7 @@ export async function answer(
     throw new Refusal('invalidRequest', {
       detail: `body/text must have 1 to ${MAX_CHAT_MESSAGE_LENGTH} characters`,
     });
-  const [now, message] = [clock.now(), maskNationalIds(text.trim())];
+  const [now, message] = [clock.now(), maskNationalIds(normaliseLine(text))];
   const previous = (await selectLatest(db, userId, 1).execute()).find(
     (turn) => addMinutes(turn.created_at, CONVERSATION_MINUTES) > now,
   );

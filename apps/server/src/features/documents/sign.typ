@@ -22,7 +22,7 @@
 
 #block(radius: 18pt, clip: true, stroke: 2pt + navy, height: 100%, grid(
   columns: 1fr,
-  rows: (auto, 56mm, auto, 1fr, auto, auto),
+  rows: (auto, 52mm, auto, 1fr, auto, auto),
   inset: (x: 22pt, y: 18pt),
   align: center + horizon,
   fill: (_, row) => (navy, rgb("#F5A11C"), rgb("#F6F4EF"), none, none, navy).at(row),
@@ -30,7 +30,7 @@
   text(size: code-size, weight: "bold", code),
   both(name, size: name-size, weight: "bold"),
   grid.cell(inset: 0pt, {
-    image(bytes(qrSvg), format: "svg", width: 104mm, alt: action.en)
+    image(bytes(qrSvg), format: "svg", width: 96mm, alt: action.en)
     // For a driver to hold against the address that the camera shows, since stickers get put over codes.
     text(size: 18pt, weight: "bold", host)
   }),

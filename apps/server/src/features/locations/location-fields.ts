@@ -14,7 +14,6 @@ import {
   ReadError,
   foldName,
   oneOf,
-  readDay,
   refuse,
   suchAs,
 } from '../../platform/imports/fields.ts';
@@ -24,6 +23,7 @@ import {
   readCoordinate,
   roundDegrees,
 } from '../../platform/imports/geometry.ts';
+import { readDay } from '../../platform/imports/read-day.ts';
 
 const OnePoint = Type.Tuple([Type.Array(Type.Number(), { minItems: 2 })]);
 
@@ -66,8 +66,8 @@ export function readPointGeometry(geometry: unknown): Point {
   return pointAt(points[0]);
 }
 
-/** A space parts only whole dates, so that a refusal can quote all of `25 Dec 2030`. */
-const BETWEEN_DAYS = /[,;،]|(?<=-\p{Nd}{2})\s/u;
+/** Neither a space nor a comma parts `Dec 25, 2030`. */
+const BETWEEN_DAYS = /[;،\n]|,(?! ?\d{4}(?![-/.]))|(?<=-\p{Nd}{2})\s/u;
 
 export function readClosures(value: unknown): string[] {
   const days =

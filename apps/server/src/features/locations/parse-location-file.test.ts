@@ -71,6 +71,11 @@ test.each([
     'a MultiPoint of one',
     geoJson([{ ...FEATURE, geometry: { type: 'MultiPoint', coordinates: [POINT.coordinates] } }]),
   ],
+  [
+    'coordinates as text',
+    geoJson([{ ...FEATURE, geometry: { ...POINT, coordinates: ['55.3', '25.25'] } }]),
+  ],
+  ['a terminal’s colours', CLEAN.replace('Creek', '\u001B[32mCreek\u001B[0m')],
   ['KML', KML],
   [
     'KML with an undeclared prefix',
@@ -117,6 +122,7 @@ test.each([
     geoJson([{ ...FEATURE, geometry: { type: 'GeometryCollection', geometries: [POINT, POINT] } }]),
   ],
   [/^The file is not valid JSON.* near line 2\./, '{\n"type" "FeatureCollection"}'],
+  [/^The file is not valid JSON.* near “\/\/ Kiosks/, `// Kiosks\n${geoJson([FEATURE])}`],
   [/^The file is not valid KML/, KML.slice(0, -20)],
   [/Export it as GeoJSON/, JSON.stringify({ features: [{ attributes: { name: 'Creek' } }] })],
   [
@@ -200,6 +206,14 @@ test('a column can be set aside, and a choice that fits nothing is refused', asy
   expect(inEnglish((await parse(CLEAN, 'hours=times')).problems)).toContain('no column "times"');
   expect(inEnglish((await parse(CLEAN, 'phone=hours')).problems)).toContain(
     'The fields are nameEn',
+  );
+});
+
+test('closure days are listed in any way', async () => {
+  const days = 'Dec 1, 2030, 2 Dec 2030,2030-12-03 2030-12-04\n25/12/2030';
+  const { records } = await parse(`name,lat,lng,closures\nCreek,25.25,55.3,"${days}"`);
+  expect(records[0].closures).toEqual(
+    ['01', '02', '03', '04', '25'].map((day) => `2030-12-${day}`),
   );
 });
 

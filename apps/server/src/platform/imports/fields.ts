@@ -1,4 +1,4 @@
-import { Day } from '@city/contract';
+import { stripVTControlCharacters } from 'node:util';
 import {
   normaliseCode,
   normaliseDigits,
@@ -7,9 +7,8 @@ import {
   textLength,
   type Localised,
 } from '@city/domain';
-import { Value } from 'typebox/value';
 
-export const MAX_NAME_LENGTH = 100;
+const MAX_NAME_LENGTH = 100;
 
 /** Thrown for a field, its words continue a sentence that starts with the field's name. */
 export class ReadError extends Error {
@@ -83,21 +82,12 @@ function checkLegible(text: string): void {
 
 export function readLine(value: unknown, maxLength: number): string {
   checkLegible(asText(value));
-  const line = normaliseLine(asText(value)).normalize();
+  const line = normaliseLine(stripVTControlCharacters(asText(value))).normalize();
   const isLine = line !== '' && line.isWellFormed() && textLength(line) <= maxLength;
   return isLine ? line : refuse(textUpTo(maxLength), value);
 }
 
 export const readName = (value: unknown) => readLine(value, MAX_NAME_LENGTH);
-
-/** A spreadsheet's date cell arrives as midnight in UTC. */
-export function readDay(value: unknown): string {
-  const text = value instanceof Date ? value.toISOString().slice(0, 10) : asText(value);
-  const day = normaliseDigits(text).trim().replaceAll('/', '-');
-  return Value.Check(Day, day) && day >= '2000'
-    ? day
-    : refuse(suchAs({ en: 'a date', ar: 'تاريخًا' }, '2030-12-02'), value);
-}
 
 export const wholeNumber = (least: number, most: number) => (value: unknown) => {
   const number = asNumber(value);

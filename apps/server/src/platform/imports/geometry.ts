@@ -14,6 +14,16 @@ interface Geometry {
   geometries?: unknown;
 }
 
+/** As deep as a MultiPolygon's numbers lie. */
+const MAX_DEPTH = 4;
+
+/** Converters that start from a table write coordinates as text. */
+function asNumbers(value: unknown, depth = 0): unknown {
+  if (Array.isArray(value) && depth < MAX_DEPTH)
+    return value.map((one) => asNumbers(one, depth + 1));
+  return typeof value === 'string' ? Number(value) : value;
+}
+
 /**
  * The coordinates of each point or polygon, whether it stands alone, in a multiple or in a
  * collection. A part of another kind is undefined.
@@ -22,8 +32,8 @@ export function partsOf(geometry: unknown, kind: 'Point' | 'Polygon'): unknown[]
   const { geometries = geometry } = geometry as Geometry;
   return [geometries].flat().flatMap((member) => {
     const { type, coordinates } = (member ?? {}) as Geometry;
-    if (type === `Multi${kind}`) return coordinates;
-    return [type === kind ? coordinates : undefined];
+    if (type === `Multi${kind}`) return asNumbers(coordinates);
+    return [type === kind ? asNumbers(coordinates) : undefined];
   });
 }
 

@@ -1,15 +1,9 @@
 import type { TariffException } from '@city/contract';
 import { formats, leftToRight, WEEKDAYS, type DayRange, type PaidPeriod } from '@city/domain';
-import {
-  asText,
-  readDay,
-  ReadError,
-  readName,
-  refuse,
-  suchAs,
-} from '../../../platform/imports/fields.ts';
+import { asText, ReadError, readName, refuse, suchAs } from '../../../platform/imports/fields.ts';
 import type { FieldCheck, FieldReader } from '../../../platform/imports/parse-records.ts';
 import { parseStrictList } from '../../../platform/imports/parse-strict-list.ts';
+import { readDay } from '../../../platform/imports/read-day.ts';
 import { readDays, tidyHours } from '../../../platform/imports/weekdays.ts';
 import { fallsOnADay, type Targets } from '../exceptions/check-exception.ts';
 

@@ -1,6 +1,5 @@
 import { LONGEST_STAY_MINUTES, MAX_PRICE_STEPS, type PriceStep } from '@city/domain';
 import {
-  readDay,
   ReadError,
   readName,
   refuse,
@@ -9,6 +8,7 @@ import {
 } from '../../../platform/imports/fields.ts';
 import type { FieldReader } from '../../../platform/imports/parse-records.ts';
 import { parseStrictList } from '../../../platform/imports/parse-strict-list.ts';
+import { readDay } from '../../../platform/imports/read-day.ts';
 import { inOrder, keyOf, stepsRise, type NewVersion } from '../tariffs/versions.ts';
 import { readSchedule } from './read-schedule.ts';
 import { readCode, readLongestStay, readPrice } from './zone-fields.ts';

@@ -2,7 +2,7 @@ import { kml } from '@tmcw/togeojson';
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import { FileError, numbered, type Contents } from './contents.ts';
 import { featureRow } from './geojson.ts';
-import { malformed } from './text.ts';
+import { atLine, malformed } from './text.ts';
 
 const PLACEMARK = { en: 'Placemark', ar: 'العلامة' };
 
@@ -24,7 +24,8 @@ function parseXml(text: string) {
   try {
     return parser.parseFromString(text.trim(), 'text/xml');
   } catch (error) {
-    throw malformed('KML', (error as { locator?: { lineNumber?: number } }).locator?.lineNumber);
+    const { locator } = error as { locator?: { lineNumber?: number } };
+    throw malformed('KML', atLine(locator?.lineNumber));
   }
 }
 

@@ -44,6 +44,6 @@ export async function readContents(bytes: Buffer, test: HeaderTest): Promise<Con
 
   const text = decodeText(bytes);
   if (text.includes('\0')) throw new FileError(NOT_TEXT);
-  if (/^\s*(\[\s*)?\{/.test(text)) return readGeoJson(parseJson(text));
+  if (/^\s*(\[\s*)?\{|"type": ?"Feature/.test(text)) return readGeoJson(parseJson(text));
   return /^\s*</.test(text) ? readKml([text]) : readCsv(text, test);
 }
