@@ -13,8 +13,8 @@ const pasted = (clean: string) =>
     .tuple(...Array.from(clean, () => fc.constantFrom('', ...INVISIBLE)))
     .map((marks) => marks.map((mark, at) => mark + clean[at]).join(''));
 
-test('what cannot be seen makes no difference to a pasted number', () => {
-  fc.assert(
+test('what cannot be seen makes no difference to a pasted number', async () => {
+  await fc.assert(
     fc.property(pasted('012 345 6789'), pasted('+971 50 123 4567'), (card, mobile) => {
       expect(normaliseCode(card)).toBe('0123456789');
       expect(readMobileNumber(mobile)).toBe('+971501234567');

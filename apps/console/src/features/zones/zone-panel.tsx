@@ -47,7 +47,7 @@ export function ZonePanel({ zone }: { zone: Zone }) {
         <Button
           variant="light"
           loading={printing.isLoading}
-          onClick={() => printSign({ params: { id: zone.id } })}
+          onClick={() => void printSign({ params: { id: zone.id } })}
         >
           {t.printSign}
         </Button>

@@ -79,8 +79,11 @@ test('what is transparent becomes white', async () => {
 });
 
 test.each([
-  ['a line feed before it', Buffer.from(`\n${SAMPLE_PDF}`)],
-  ['a web page after it', Buffer.from(`${SAMPLE_PDF}\n${'<p>Thank you</p>'.repeat(200)}`)],
+  ['a line feed before it', Buffer.from(`\n${SAMPLE_PDF.toString()}`)],
+  [
+    'a web page after it',
+    Buffer.from(`${SAMPLE_PDF.toString()}\n${'<p>Thank you</p>'.repeat(200)}`),
+  ],
   ['only its editing locked', await readFile('test/fixtures/editing-locked.pdf')],
 ])('a PDF with %s is accepted', async (_, pdf) => {
   expect(await upload(pdf)).toMatchObject({ contentType: 'application/pdf' });
@@ -89,7 +92,11 @@ test.each([
 test.each([
   ['needs a password', await readFile('test/fixtures/locked.pdf'), 'lockedPdf'],
   ['is cut short', SAMPLE_PDF.subarray(0, -60), 'damagedPdf'],
-  ['is cut short after its first page', Buffer.from(`${SAMPLE_PDF}\n5 0 obj <</Le`), 'damagedPdf'],
+  [
+    'is cut short after its first page',
+    Buffer.from(`${SAMPLE_PDF.toString()}\n5 0 obj <</Le`),
+    'damagedPdf',
+  ],
   ['has no page', Buffer.from('%PDF-1.4\n%%EOF'), 'damagedPdf'],
 ])('a PDF that %s is refused', async (_, pdf, code) => {
   await expect(upload(pdf)).rejects.toMatchObject({ code });

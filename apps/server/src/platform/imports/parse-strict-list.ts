@@ -17,7 +17,7 @@ interface ListFormat {
 function readList(bytes: Buffer, { expected }: ListFormat): object[] {
   const json = parseJson(decodeText(bytes));
   if (Array.isArray(json) && json.length > 0 && json.every((entry) => entry instanceof Object))
-    return json;
+    return json as object[];
   throw new FileError({
     en: `The file must be ${expected.en}.`,
     ar: `يجب أن يكون الملف ${expected.ar}.`,

@@ -28,7 +28,7 @@ test('loosely typed values read as clean ones do', () => {
 test.each([
   [{ cap: 20 }, 'Unknown fields: "cap"'],
   [{ id: 'T' }, 'Tariff 2 (T 2029-01-01): id is already used by tariff 1'],
-  [{ from: '01/02/2030' }, 'from must be a date'],
+  [{ from: '01/02/2030' }, 'could be 2030-02-01 or 2030-01-02'],
   [{ prices: {} }, 'prices must be 1 to 48 pairs'],
   [{ prices: [2, 5] }, 'prices must be 1 to 48 pairs'],
   [{ prices: { '1h': 2 } }, 'prices must be a whole number'],
