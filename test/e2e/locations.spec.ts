@@ -67,7 +67,7 @@ test(
     await expect(desk.role('alert')).toContainText(
       desk.t({ en: 'Row 3: category is missing', ar: 'الصف 3: الحقل category ناقص' }),
     );
-    await desk.field(t.category).selectOption('eyeTest');
+    await desk.field(t.usualCategory).selectOption('eyeTest');
     await expect(desk.text(dialog.counts(1, 1, 0))).toBeVisible();
     await desk.inspect('console-import-locations');
     expect(await findLocation(city, 'Lens')).toBeUndefined();

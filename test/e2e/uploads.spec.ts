@@ -42,7 +42,7 @@ test('a long, transparent screenshot reaches the officer on white, and wide enou
   expect([info.width, data[0]]).toEqual([1080, 255]);
 
   await desk.enter('officer', `/reports/${id}`);
-  const photo = desk.role('img', 'photo.jpg');
+  const photo = desk.role('img', 'Photo 1');
   await expect.poll(async () => (await photo.boundingBox())?.height).toBeGreaterThan(1500);
   await desk.inspect('console-long-screenshot');
 });

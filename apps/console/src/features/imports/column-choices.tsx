@@ -23,7 +23,7 @@ export function ColumnChoices({ headings, fields, unused, choices, onChoose }: P
   const undecided = { value: UNDECIDED, label: t.chooseColumn, disabled: true };
 
   return (
-    <Fieldset legend={t.columns} radius="md">
+    <Fieldset legend={t.columns} radius="md" bg="transparent">
       <SimpleGrid cols={{ base: 2, sm: 3, md: 5 }} spacing="sm">
         {fields.map(({ field, name, headings: [first = '', ...others], example, isInDoubt }) => (
           <NativeSelect

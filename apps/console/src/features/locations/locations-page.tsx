@@ -145,7 +145,7 @@ function ImportLocations({ onClose }: { onClose: () => void }) {
       onClose={onClose}
     >
       <NativeSelect
-        label={t.category}
+        label={t.usualCategory}
         description={t.categoryHint}
         data={[{ value: '', label: t.fromFile }, ...categories]}
         value={category}

@@ -13,10 +13,14 @@ export function ZoneDirections({ zone }: { zone: Zone }) {
   const { code } = useFormat();
   const isTextLarge = useIsTextLarge();
   const [isOpen, setIsOpen] = useState(false);
-  const action = { icon: Navigation, label: t.directions, onPress: () => setIsOpen(true) };
+  const action = { label: t.directions, onPress: () => setIsOpen(true) };
   return (
     <>
-      {isTextLarge ? <IconButton {...action} /> : <Button kind="secondary" {...action} />}
+      {isTextLarge ? (
+        <IconButton icon={Navigation} {...action} />
+      ) : (
+        <Button kind="secondary" {...action} />
+      )}
       {isOpen && (
         <Sheet title={t.directionsTo(code(zone.id))} onClose={() => setIsOpen(false)}>
           <Navigators to={destinationIn(zone.polygon)} />

@@ -1,7 +1,11 @@
-import { describeChange, localise, type Locale, type Localised } from '@city/domain';
+import { describeChange, localise, ownDirection, type Locale, type Localised } from '@city/domain';
 
 const NAME = { en: 'Name', ar: 'الاسم' };
+const NONE = { en: 'none', ar: 'لا شيء' };
 const SEPARATOR = { en: '; ', ar: '؛ ' };
+
+const bothNames = ({ en, ar }: Localised, locale: Locale) =>
+  en === ar ? en : { en: `${en} / ${ar}`, ar: `${ar} / ${ownDirection(en)}` }[locale];
 
 /**
  * What changed in a record, or all of it where there was none. For previews and the audit log.
@@ -12,7 +16,7 @@ export function describing<T extends { name: Localised }>(
   noteOn?: (before: T, after: T, locale: Locale) => string | false,
 ) {
   const withName = (record: T, locale: Locale) => ({
-    [NAME[locale]]: [...new Set([record.name.en, record.name.ar])].join(' / '),
+    [NAME[locale]]: bothNames(record.name, locale),
     ...factsOf(record, locale),
   });
 
@@ -20,7 +24,9 @@ export function describing<T extends { name: Localised }>(
     const earlier = withName(before, locale);
     const changes = Object.entries(withName(after, locale))
       .filter(([what, value]) => earlier[what] !== value)
-      .map(([what, value]) => describeChange[locale](what, earlier[what] || '–', value || '–'));
+      .map(([what, value]) =>
+        describeChange[locale](what, earlier[what] || NONE[locale], value || NONE[locale]),
+      );
     return [...changes, noteOn?.(before, after, locale)];
   }
 

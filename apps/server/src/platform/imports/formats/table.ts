@@ -32,10 +32,12 @@ export function findHeader(table: unknown[][], { countFields }: HeaderTest): Hea
 }
 
 /** So that any column can be chosen, one with no heading or with another's gets its number. */
-const distinct = (headings: string[]) =>
-  headings.map((heading, at) =>
-    heading && headings.indexOf(heading) === at ? heading : `${heading} #${at + 1}`.trim(),
+function distinct(headings: string[]): string[] {
+  const unused = new Set(headings);
+  return headings.map((heading, at) =>
+    heading && unused.delete(heading) ? heading : `${heading} #${at + 1}`.trim(),
   );
+}
 
 export const withoutColumnNumber = (heading: string) => heading.replace(/ #\d+$/, '');
 
