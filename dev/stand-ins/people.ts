@@ -100,7 +100,7 @@ const CAST: Person[] = [
       en: 'Driver with fines, and a registration to renew',
       ar: 'سائق عليه مخالفات وتقترب ملكية مركبته من الانتهاء',
     },
-    firstName: { en: 'Khalid', ar: 'خالد' },
+    firstName: { en: 'Tariq', ar: 'طارق' },
     lastName: { en: 'Mansour', ar: 'منصور' },
     account: 'verified',
     emiratesId: '784198300000055',

@@ -17,6 +17,12 @@ export async function readBooks({ select, store, standIns }: Cluster, chips) {
     return payment?.isGranted && fines.book.get(payment.number).status === 'paid';
   };
 
+  // The machines' clocks differ a little, so a session can end as it begins, and cover nothing.
+  const coveredStarts = await select(`
+    select starts_at from parking_sessions left join parking_corrections on session_id = id
+    where least(ends_at, ended_at, corrected_at) > starts_at`);
+  const covered = new Set(coveredStarts.map(({ starts_at }) => starts_at.toISOString()));
+
   return {
     transactions: await select('select id, amount_fils, status from transactions'),
     lines,
@@ -36,7 +42,9 @@ export async function readBooks({ select, store, standIns }: Cluster, chips) {
       ...(await idsOf(`select id from test_bookings where status = 'booked'`)),
       ...(await idsOf(`select line_id as id from permits where status = 'submitted'`)),
     ],
-    wrongFines: fines.book.values().filter(({ zoneId }) => zoneId),
+    wrongFines: fines.book
+      .values()
+      .filter(({ zoneId, issuedAt }) => zoneId && covered.has(issuedAt)),
     writtenLoads: await select(
       `select number, amount_fils from loads where method = 'tap' and status = 'loaded'`,
     ),

@@ -6,9 +6,10 @@ import { texts as centreDay } from '../../apps/console/src/features/vehicle-test
 import { texts as payments } from '../../apps/mobile/src/features/payments/texts.ts';
 import { texts } from '../../apps/mobile/src/features/vehicle-tests/texts.ts';
 import { commonTexts } from '../../apps/mobile/src/i18n/common-texts.ts';
+import { runAdmin } from '../support/admin.ts';
 import { newDriver } from '../support/drivers.ts';
 import type { City } from '../support/start-city.ts';
-import { ALWAYS_OPEN, findLocation, slotAfter } from '../support/vehicle-tests.ts';
+import { ALWAYS_OPEN, findLocation, slotAfter, testOrder } from '../support/vehicle-tests.ts';
 import type { App } from './support/app-driver.ts';
 import { expect, test } from './support/fixtures.ts';
 
@@ -92,3 +93,22 @@ test(
     await expect(app.button(new RegExp(app.t(BOOKING_STATUS_NAMES.done)))).toBeVisible();
   },
 );
+
+test('an owner is warned of another account’s booking, and a missed test shows its refund', async ({
+  app,
+  city,
+}) => {
+  const t = app.t(texts);
+  const [owner, driver] = [await newDriver(city, 'driver'), await newDriver(city)];
+  const [centre, slot] = [await findLocation(city, ALWAYS_OPEN), slotAfter(city, 1)];
+  await driver.buy(testOrder(driver, centre, slot));
+  await app.enter(owner.key, `/vehicle-tests/book?centre=${centre.id}&slot=${slot}`);
+  await expect(app.text(t.bookedByAnother(app.format.dateTime(slot), ALWAYS_OPEN))).toBeVisible();
+  await app.inspect('test-booked-by-another');
+
+  const { id, receiptRef } = await owner.buy(testOrder(owner, centre, slot));
+  await city.pass(180);
+  await runAdmin(city, 'refund', receiptRef);
+  await app.open(`/vehicle-tests/${id}`);
+  await expect(app.text(t.meanings.noShowRefunded)).toBeVisible();
+});

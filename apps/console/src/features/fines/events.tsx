@@ -28,10 +28,11 @@ export function Events({ dispute, fine, check, evidence }: OpenedDispute) {
     at: session.from,
     name: (
       <>
-        {t.kinds.session} <ZoneSign code={session.zoneId} /> <PlateView plate={session.plate} />
+        {t.kinds.session} <ZoneSign code={session.zoneId} />
+        {!isSamePlate(session.plate, fine.plate) && <PlateView plate={session.plate} />}
       </>
     ),
-    remark: period(session),
+    remark: t.until(moment(session.until)),
     pills: (
       <>
         {session.zoneId !== fine.zoneId && <Pill tone="warning">{t.otherZone}</Pill>}

@@ -26,4 +26,10 @@
   font-weight: 600;
   line-height: 1.625rem;
   text-indent: 0.5rem;
+
+  & > span {
+    position: relative;
+    z-index: 1;
+    background: inherit;
+  }
 }

@@ -29,7 +29,7 @@ export function TimeAxis({ centre, spans }: Props) {
               className={classes.span}
               style={{ marginInlineStart: `${start}%`, width: `${end - start}%` }}
             >
-              {end - start >= NARROWEST_LABELLED_PERCENT && zoneId}
+              {end - start >= NARROWEST_LABELLED_PERCENT && <span>{zoneId}</span>}
             </div>
           );
         })}

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { Column, Icon, Row, Text, Touchable } from '../../ui/index.ts';
+import { Column, Icon, Row, Text, Touchable, useIsTextLarge } from '../../ui/index.ts';
 
 /** Opens a fine's page. */
 export function FineRow({ fine, badge }: { fine: Fine; badge?: ReactNode }) {
@@ -14,8 +14,13 @@ export function FineRow({ fine, badge }: { fine: Fine; badge?: ReactNode }) {
     <Touchable onPress={() => router.navigate(linkTo('/fines/:id', { id: fine.id }))}>
       <Row gap={6} style={{ paddingVertical: 12 }}>
         <Column gap={2} grow>
-          <Row spread wrap gap={8} style={{ rowGap: 0 }}>
-            <Text variant="strong">{useTexts(fine.description)}</Text>
+          <Row wrap gap={8} style={{ rowGap: 0, alignItems: 'flex-start' }}>
+            <Text
+              variant="strong"
+              style={{ flexGrow: 1, flexBasis: useIsTextLarge() ? '100%' : 112 }}
+            >
+              {useTexts(fine.description)}
+            </Text>
             <Text variant="strong">{money(fineTotalFils(fine))}</Text>
           </Row>
           <Text variant="caption">{facts.join(' · ')}</Text>

@@ -23,13 +23,14 @@ export function FineScreen() {
       <Heading fine={fine} />
       <CancellationCard fine={fine} />
       {fine.status === 'paying' && <Notice tone="primary" text={t.confirming} />}
-      <ReceiptRows deliveredId={fine.id} />
+      {/* Read again when it is cancelled, which brings a refund. */}
+      <ReceiptRows key={fine.status} deliveredId={fine.id} />
       {fine.disputes.map((dispute) => (
         <DisputeStanding key={dispute.id} dispute={dispute} />
       ))}
       <Particulars fine={fine} />
-      <Scene fine={fine} />
       <WayToDispute fine={fine} />
+      <Scene fine={fine} />
       {isUnpaid && <PaymentMethod />}
     </>
   );
@@ -42,6 +43,8 @@ export function FineScreen() {
 }
 
 function Heading({ fine }: { fine: Fine }) {
+  const t = useTexts(pageTexts);
+  const { money } = useFormat();
   return (
     <Card style={{ alignItems: 'center', gap: 4 }}>
       <Badge
@@ -49,24 +52,27 @@ function Heading({ fine }: { fine: Fine }) {
         label={useTexts(FINE_STATUS_NAMES[fine.status])}
       />
       <Text variant="title" centred>
-        {useFormat().money(fineTotalFils(fine))}
+        {money(fineTotalFils(fine))}
       </Text>
       <Text variant="strong" centred>
         {useTexts(fine.description)}
       </Text>
+      {fine.feesFils > 0 && (
+        <Text variant="caption" centred>
+          {t.withFees(money(fine.amountFils), money(fine.feesFils))}
+        </Text>
+      )}
     </Card>
   );
 }
 
 function Particulars({ fine }: { fine: Fine }) {
   const t = useTexts(pageTexts);
-  const { code, dateTime, money } = useFormat();
+  const { code, dateTime } = useFormat();
   return (
     <RowGroup>
       <Fact label={t.vehicle} value={<PlateView plate={fine.plate} />} />
       <Fact label={t.issued} value={dateTime(fine.issuedAt)} />
-      <Fact label={t.fine} value={money(fine.amountFils)} />
-      {fine.feesFils > 0 && <Fact label={t.fees} value={money(fine.feesFils)} />}
       <Fact
         label={t.blackPoints}
         value={fine.blackPoints > 0 ? `${fine.blackPoints}` : t.noPoints}

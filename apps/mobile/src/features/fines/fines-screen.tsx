@@ -74,7 +74,7 @@ export function FinesScreen() {
         <CancellationCard key={fine.id} fine={fine} link={linkTo('/fines/:id', { id: fine.id })} />
       ))}
       {toPay.length > 0 && <FinesToPay fines={toPay} {...ticks} />}
-      {toPay.length > 0 && <PaymentMethod />}
+      {toPay.length > 0 && !query.data?.savedAt && <PaymentMethod />}
       <FineGroup title={t.disputed} fines={fines.filter(isWithOfficer)} />
       <FineGroup title={t.settled} fines={undisputed.filter(({ status }) => status !== 'unpaid')} />
     </>

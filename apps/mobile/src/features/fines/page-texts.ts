@@ -3,7 +3,7 @@ import { defineTexts } from '@city/domain';
 export const pageTexts = defineTexts({
   en: {
     fine: 'Fine',
-    fees: 'Fees',
+    withFees: (fine: string, fees: string) => `${fine}, and ${fees} in fees`,
     blackPoints: 'Black points',
     noPoints: 'None',
     vehicle: 'Vehicle',
@@ -27,7 +27,7 @@ export const pageTexts = defineTexts({
   },
   ar: {
     fine: 'المخالفة',
-    fees: 'الرسوم',
+    withFees: (fine, fees) => `المخالفة ${fine} والرسوم ${fees}`,
     blackPoints: 'النقاط السوداء',
     noPoints: 'لا يوجد',
     vehicle: 'المركبة',

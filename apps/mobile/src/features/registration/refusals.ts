@@ -9,7 +9,7 @@ export const refusals = {
     en: ({ until }, { date }) =>
       `It must be insured until ${date(until)}. Any insurer can do that, and tells the registry itself.`,
     ar: ({ until }, { date }) =>
-      `يلزم تأمين ساري حتى ${date(until)}. أمّن لدى أي شركة، وهي تبلغ السجل بنفسها.`,
+      `يلزم تأمين سارٍ حتى ${date(until)}. أمّن لدى أي شركة، وهي تبلغ السجل بنفسها.`,
   },
   vehicleTestRequired: {
     en: 'The vehicle must pass a test first.',

@@ -17,6 +17,7 @@ import {
   RowGroup,
   Screen,
   Text,
+  useIsTextLarge,
 } from '../../ui/index.ts';
 import { useHome } from '../dashboard/index.ts';
 import type { VehicleParts } from './parts.ts';
@@ -62,6 +63,7 @@ function Heading({ vehicle }: { vehicle: Vehicle }) {
   const { code, date } = useFormat();
   const home = useHome() ?? {};
   const actions = useParts<VehicleParts>().vehicleActions.flatMap((offer) => offer(vehicle, home));
+  const flexBasis = useIsTextLarge() ? '100%' : '40%';
   const { plate, nickname, make, registrationExpiry, isDefault } = vehicle;
 
   return (
@@ -78,7 +80,7 @@ function Heading({ vehicle }: { vehicle: Vehicle }) {
       </Column>
       <Row wrap>
         {actions.map(({ name, link }) => (
-          <Column key={link} style={{ flexGrow: 1, minWidth: '40%', maxWidth: '100%' }}>
+          <Column key={link} style={{ flexGrow: 1, flexBasis }}>
             <Button kind="secondary" label={name[locale]} onPress={() => router.navigate(link)} />
           </Column>
         ))}

@@ -106,6 +106,7 @@ test('the overview gives each role its own share of how things stand', async () 
     parkedNow: { sessions: 1, busiestZones: [{ id: 'Z214' }] },
     queues: [
       { kind: 'permit', waiting: 1, oldestAt: now },
+      { kind: 'dispute', waiting: 0 },
       { kind: 'report', waiting: 0 },
     ],
   });

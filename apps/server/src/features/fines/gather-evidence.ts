@@ -2,6 +2,7 @@ import type { FineDetails, FineEvidence } from '@city/contract';
 import { addMinutes, isSamePlate, PAYMENT_GRACE_MINUTES, type Plate } from '@city/domain';
 import { findPlateCheck, readCoversAt } from '../enforcement/index.ts';
 import { listPaymentsUnderWay } from '../payments/index.ts';
+import { selectDrivers } from '../vehicles/index.ts';
 import type { FinesContext } from './context.ts';
 
 /** The check that a fine names, unless that was of another plate or zone. */
@@ -19,9 +20,12 @@ export async function gatherEvidence(
   context: FinesContext,
   sighting: { plate: Plate; zoneId: string; at: Date },
 ): Promise<FineEvidence[]> {
+  const { plate, zoneId, at } = sighting;
   const covers = await readCoversAt(context, sighting);
-  const confirmedBy = addMinutes(sighting.at, PAYMENT_GRACE_MINUTES);
-  const payments = await listPaymentsUnderWay(context, sighting, confirmedBy);
+  const period = { at, confirmedBy: addMinutes(at, PAYMENT_GRACE_MINUTES) };
+  const payments = (
+    await listPaymentsUnderWay(context, selectDrivers(context.db, plate), period)
+  ).filter(({ subject }) => subject?.zoneId === zoneId && isSamePlate(subject.plate, plate));
   return [
     ...covers.map(({ kind, id, from, until, recordedAt }) => ({
       kind,

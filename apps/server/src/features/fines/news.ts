@@ -33,6 +33,7 @@ const reasons = defineTexts<Record<EvidenceKind, (until: string) => string>>({
 const texts = defineTexts({
   en: {
     issued: (amount: string) => `You have a fine of ${amount}`,
+    withFees: (total: string) => `With fees it comes to ${total}.`,
     weCancelled: (amount: string) => `We cancelled a fine of ${amount}`,
     wasCancelled: (amount: string) => `A fine of ${amount} was cancelled`,
     refunding: 'What you paid goes back to your card.',
@@ -42,6 +43,7 @@ const texts = defineTexts({
   },
   ar: {
     issued: (amount) => `عليك مخالفة بقيمة ${amount}`,
+    withFees: (total) => `المجموع مع الرسوم ${total}.`,
     weCancelled: (amount) => `ألغينا مخالفة بقيمة ${amount}`,
     wasCancelled: (amount) => `أُلغيت مخالفة بقيمة ${amount}`,
     refunding: 'يُعاد ما دفعته إلى بطاقتك.',
@@ -71,7 +73,10 @@ function about(
 }
 
 export const issuedNews = (fine: FineDetails) =>
-  about(fine, (t, _amount, locale) => [t.issued(formats[locale].money(fineTotalFils(fine)))]);
+  about(fine, (t, amount, locale) => [
+    t.issued(amount),
+    fine.feesFils > 0 ? t.withFees(formats[locale].money(fineTotalFils(fine))) : '',
+  ]);
 
 export const cancelledNews = (fine: FineDetails, reason: Localised | null, isRefunded: boolean) =>
   about(fine, (t, amount, locale) => [

@@ -108,13 +108,14 @@ test('a fine stands for another offence, zone or plate, and from the moment that
 });
 
 test.each([
-  [2, 'cancelled'],
-  [2.1, 'unpaid'],
+  ['parking', 2, 'cancelled'],
+  ['parking', 2.1, 'unpaid'],
+  ['meteredParking', 2, 'cancelled'],
 ])(
-  'a payment begun before the check and confirmed %s minutes after leaves it %s',
-  async (minutes, status) => {
+  'a payment for %s begun before the check, and confirmed %s minutes after, leaves it %s',
+  async (product, minutes, status) => {
     const owner = await newOwner(city);
-    const purchase = await owner.order(owner.parking());
+    const purchase = await owner.order({ ...owner.parking(), product });
     await city.clock.advance(0.5);
     const fine = await fineArrives(owner.plate);
     expect(statusOf(fine)).toBe('unpaid');
@@ -163,6 +164,17 @@ test('a payment that was under way, but has been refunded, does not cancel it', 
   await city.clock.advance(1);
   await runAdmin(city, 'refund', (await owner.pay(purchase)).receiptRef);
   expect(statusOf(await fineArrives(owner.plate, 'unpaidParking', { issuedAt }))).toBe('unpaid');
+});
+
+test('an attempt to pay during an outage of the bank cancels a fine, but not an earlier one', async () => {
+  const owner = await newOwner(city);
+  const earlier = await fineArrives(owner.plate);
+  await city.clock.advance(0.5);
+  availability.set('acquirer', 'down');
+  await owner.order(owner.parking());
+  const later = await fineArrives(owner.plate);
+  await city.pass(3);
+  expect([earlier, later].map(statusOf)).toEqual(['unpaid', 'cancelled']);
 });
 
 test('a ticket that reaches us in five minutes cancels a fine, and what was paid for that comes back', async () => {

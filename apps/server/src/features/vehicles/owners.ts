@@ -1,6 +1,11 @@
 import type { Plate } from '@city/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
+import { anyVehicleWith } from './plates.ts';
+
+/** Everyone who has added the plate, whether or not the vehicle is theirs. */
+export const selectDrivers = (db: Database, plate: Plate) =>
+  db.selectFrom('vehicles').select('user_id').where('id', '=', anyVehicleWith(plate));
 
 /** The users under whom the registry last listed any of these plates. */
 export async function listOwnerIds(db: Database, plates: Plate[]): Promise<string[]> {
