@@ -11,6 +11,11 @@ export const formTexts = defineTexts({
     emergency: `In an emergency, call ${EMERGENCY_NUMBER}. Never report while you are driving.`,
     draftKept: 'We kept the report that you had started.',
     startAgain: 'Start again',
+    unfinished: 'You left a report unfinished',
+    sameEvent: 'Go on with that place and time',
+    hereAndNow: 'Go on from here and now',
+    now: 'Just now',
+    moveTime: 'Change the time seen if it is wrong.',
     category: 'What did you see?',
     place: 'Where?',
     positions: {
@@ -62,6 +67,11 @@ export const formTexts = defineTexts({
     emergency: `في حالات الطوارئ اتصل بالرقم ${EMERGENCY_NUMBER}. لا تقدّم بلاغًا أثناء القيادة.`,
     draftKept: 'احتفظنا بالبلاغ الذي بدأته.',
     startAgain: 'البدء من جديد',
+    unfinished: 'لديك بلاغ لم يكتمل',
+    sameEvent: 'المتابعة بذلك المكان والوقت',
+    hereAndNow: 'المتابعة بمكاني ووقتي الآن',
+    now: 'الآن',
+    moveTime: 'غيّر وقت المشاهدة إن كان غير صحيح.',
     category: 'ماذا رأيت؟',
     place: 'أين؟',
     positions: {

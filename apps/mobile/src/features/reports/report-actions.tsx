@@ -29,7 +29,9 @@ export function UnsentActions({ report }: { report: QueuedReport }) {
       {isAsking && (
         <ConfirmSheet
           title={t.deleteQuestion}
-          consequence={t.deleteConsequence}
+          consequence={
+            report.wasSent && !isRefused(report) ? t.mayHaveArrived : t.deleteConsequence
+          }
           confirm={{ label: t.deleteNow, onPress: remove }}
           keepLabel={t.keep}
           onClose={() => setIsAsking(false)}

@@ -30,7 +30,7 @@ import { queueReport } from './outbox.ts';
 import { PhotosField } from './photos-field.tsx';
 import { PlaceField } from './place-field.tsx';
 import { TimeSeenRow } from './time-seen-row.tsx';
-import { isQueued, recordOf, type Answers, type UnsentReport } from './unsent-report.ts';
+import { madeAtOf, recordOf, type Answers, type UnsentReport } from './unsent-report.ts';
 import { useReportForm } from './use-report-form.ts';
 
 /** The children are shown above the fields. */
@@ -44,7 +44,7 @@ export function ReportForm({ report, children }: PropsWithChildren<{ report: Uns
   const { errors, isSubmitting } = form.formState;
   const { value: category, onChange } = useController({ control, name: 'category' }).field;
   const [isAddingPhotos, setIsAddingPhotos] = useState(false);
-  const problem = (errors.category ?? errors.point ?? errors.root)?.message;
+  const problem = (errors.category ?? errors.point ?? errors.seenAt ?? errors.root)?.message;
 
   const submit = (answers: Answers) =>
     dispatch(queueReport({ ...report, answers })).then(
@@ -107,7 +107,7 @@ function SightingFields({ report }: { report: UnsentReport }) {
   const { value, onChange } = useController<Answers, 'hasPlate'>({ name: 'hasPlate' }).field;
   return (
     <RowGroup>
-      <TimeSeenRow latest={isQueued(report) ? new Date(report.content.madeAt) : serverNow()} />
+      <TimeSeenRow latest={madeAtOf(report, serverNow())} />
       <Column style={value && { paddingBottom: 12 }}>
         <SwitchRow title={t.hasPlate} isOn={value} onChange={onChange} />
         {value && <PlateFields />}

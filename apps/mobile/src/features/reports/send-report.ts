@@ -24,6 +24,7 @@ const sendReport =
         uploadedIds = [...uploadedIds, photoId];
         await dispatch(amendReport(id, { uploadedIds }));
       }
+      await dispatch(amendReport(id, { wasSent: true }));
       return client.call('PUT /v1/reports/:id', { params: { id }, body }, { signal });
     }
 

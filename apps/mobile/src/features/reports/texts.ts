@@ -28,6 +28,8 @@ export const texts = defineTexts({
     delete: 'Delete report',
     deleteQuestion: 'Delete this report?',
     deleteConsequence: 'It will be removed from this device, with its photos.',
+    mayHaveArrived:
+      'It may have reached us already. Deleting removes it only from this device: if it did arrive, it will appear in My reports.',
     deleteNow: 'Delete it',
     keep: 'Keep it',
     notFixed: 'It is not fixed',
@@ -64,6 +66,8 @@ export const texts = defineTexts({
     delete: 'حذف البلاغ',
     deleteQuestion: 'هل تريد حذف هذا البلاغ؟',
     deleteConsequence: 'سيُحذف مع صوره من هذا الجهاز.',
+    mayHaveArrived:
+      'ربما وصلنا هذا البلاغ بالفعل. الحذف يزيله من هذا الجهاز فقط، وإن كان قد وصل فسيظهر في «بلاغاتي».',
     deleteNow: 'نعم، احذفه',
     keep: 'الاحتفاظ به',
     notFixed: 'المشكلة ما زالت قائمة',

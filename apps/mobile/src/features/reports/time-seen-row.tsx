@@ -61,6 +61,7 @@ export function TimeSeenRow({ latest }: { latest: Date }) {
               </Stepper>
             ))}
           </Card>
+          <Button kind="secondary" label={t.now} onPress={() => onChange(latest.toISOString())} />
           <Button label={t.done} onPress={() => setIsOpen(false)} />
         </Sheet>
       )}

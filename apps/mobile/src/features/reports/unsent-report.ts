@@ -29,6 +29,8 @@ export interface Draft {
   id: string;
   userId: string;
   type: ReportType;
+  /** When its place and time were filled in. A draft of 1.0.0 has only the time seen. */
+  startedAt?: string;
   answers: Answers;
 }
 
@@ -36,6 +38,8 @@ export interface QueuedReport extends Draft {
   /** As it was submitted. */
   content: Content;
   uploadedIds: string[];
+  /** It has left this device at least once, so the server may have it. */
+  wasSent?: boolean;
   /** Why the last attempt to send it failed. */
   failure?: Failure;
 }
@@ -48,6 +52,14 @@ export const recordOf = ({ userId, id }: Pick<Draft, 'userId' | 'id'>) =>
 
 export const isQueued = (report: UnsentReport) => 'content' in report;
 
+/** A corrected report keeps the moment of its first submission. */
+export const madeAtOf = (report: UnsentReport, now: Date) =>
+  isQueued(report) ? new Date(report.content.madeAt) : now;
+
+/** Whether it holds anything that took more than a tap. */
+export const hasSubstance = ({ description, number, photoIds }: Answers) =>
+  Boolean(description || number || photoIds[0]);
+
 export const isRefused = ({ failure }: QueuedReport) =>
   failure !== undefined && !isTransient(failure) && failure.code !== 'signInRequired';
 
@@ -59,7 +71,7 @@ export function toQueued(report: UnsentReport, now: Date): QueuedReport {
     category,
     point,
     description,
-    madeAt: isQueued(report) ? report.content.madeAt : now.toISOString(),
+    madeAt: madeAtOf(report, now).toISOString(),
     seenAt: type === 'violation' ? seenAt : null,
     plate: hasPlate ? normalisePlate(answers) : null,
   };

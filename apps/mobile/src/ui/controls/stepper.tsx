@@ -26,6 +26,9 @@ export function Stepper({
 }: PropsWithChildren<Props>) {
   const isStacked = useIsTextLarge();
   useSpokenChange(spokenValue);
+  // A restored value may lie outside the range, and one step then brings it in.
+  const less = Math.min(value - range.step, range.max);
+  const more = Math.max(value + range.step, range.min);
   const stepTo = (next: number, icon: Glyph, label: string) => {
     const isOutOfRange = next < range.min || next > range.max;
     return (
@@ -48,9 +51,9 @@ export function Stepper({
     <Column gap={8} style={isStacked && { marginBottom: 8 }}>
       {isStacked && shown}
       <Row gap={isStacked ? 32 : 8} style={{ justifyContent: 'center' }}>
-        {stepTo(value - range.step, Minus, labels.less)}
+        {stepTo(less, Minus, labels.less)}
         {!isStacked && shown}
-        {stepTo(value + range.step, Plus, labels.more)}
+        {stepTo(more, Plus, labels.more)}
       </Row>
     </Column>
   );
