@@ -21,6 +21,8 @@ const Channels = Type.Object({
   email: Nullable(Type.String()),
   /** The address whose code can still be entered. */
   pendingEmail: Nullable(Type.String()),
+  /** One whose code ran out in the last day. */
+  expiredEmail: Nullable(Type.String()),
   /** Whether the sign-in that asks has a working push token. */
   hasPushToken: Type.Boolean(),
 });

@@ -38,15 +38,15 @@ export function UpdateGate({ children }: PropsWithChildren) {
   if (!demand || isPutOff) return children;
 
   const { updateUrl } = demand.params;
-  const action = updateUrl
-    ? { label: t.update, onPress: () => Linking.openURL(updateUrl) }
-    : undefined;
+  const footer = (
+    <>
+      <Button kind="secondary" label={t.later} onPress={() => setIsPutOff(true)} />
+      {updateUrl ? <Button label={t.update} onPress={() => Linking.openURL(updateUrl)} /> : null}
+    </>
+  );
   return (
-    <Screen
-      kind="gate"
-      footer={<Button kind="secondary" label={t.later} onPress={() => setIsPutOff(true)} />}
-    >
-      <EmptyState icon={Download} title={t.title} hint={explain(demand)} action={action} />
+    <Screen kind="gate" footer={footer}>
+      <EmptyState icon={Download} title={t.title} hint={explain(demand)} />
     </Screen>
   );
 }

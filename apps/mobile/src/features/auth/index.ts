@@ -2,6 +2,7 @@ export {
   accountDeleted,
   changeLocale,
   dropWorkOfDeletedAccounts,
+  isAccountDeleted,
   keepProfile,
   restoreSession,
   signInLost,

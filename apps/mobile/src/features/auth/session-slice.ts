@@ -11,6 +11,8 @@ export type SignInProgress =
 interface Session {
   isRestored: boolean;
   locale: Locale;
+  /** The language was chosen here, and the profile has not been seen to have it. */
+  isLocaleUnsent?: boolean;
   profile?: Profile;
   signIn: SignInProgress;
   /** The server may not have heard of a sign-out that was made here. */
@@ -27,16 +29,19 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    restored: (session, { payload }: PayloadAction<Pick<Session, 'locale' | 'profile'>>) => ({
+    restored: (
+      session,
+      { payload }: PayloadAction<Pick<Session, 'locale' | 'isLocaleUnsent' | 'profile'>>,
+    ) => ({
       ...session,
       ...payload,
       isRestored: true,
       mayOweSignOut: true,
     }),
-    localeChanged: (session, { payload }: PayloadAction<Locale>) => ({
-      ...session,
-      locale: payload,
-    }),
+    localeChanged: (
+      session,
+      { payload }: PayloadAction<Pick<Session, 'locale' | 'isLocaleUnsent'>>,
+    ) => ({ ...session, ...payload }),
     signInProgressed: (session, { payload }: PayloadAction<SignInProgress>) => ({
       ...session,
       signIn: payload,

@@ -1,6 +1,6 @@
 import { guessClockOffset } from '@city/client';
 import type { Profile } from '@city/contract';
-import type { Locale } from '@city/domain';
+import { SECOND_MS, type Locale } from '@city/domain';
 import { api, savedClockOffsetMs, type Thunk } from '../../api/index.ts';
 import { defineRecord, defineUnsent } from '../../storage/index.ts';
 import {
@@ -13,6 +13,7 @@ import {
 } from './session-slice.ts';
 
 const savedLocale = defineRecord<Locale>('device', 'locale');
+const savedIsLocaleUnsent = defineRecord<boolean>('device', 'is-locale-unsent');
 /** In secure storage, since the profile holds the Emirates ID. */
 const PROFILE_KEY = 'profile';
 
@@ -24,10 +25,11 @@ export const restoreSession =
       // iOS keeps the keychain when an app is deleted.
       if (await storage.isNewInstall()) await client.forgetTokens();
       await storage.prepare();
-      const [tokens, profile, locale, clockOffsetMs = 0] = await Promise.all([
+      const [tokens, profile, locale, isLocaleUnsent, clockOffsetMs = 0] = await Promise.all([
         client.readTokens(),
         device.secureStorage.get(PROFILE_KEY),
         storage.read(savedLocale),
+        storage.read(savedIsLocaleUnsent),
         storage.read(savedClockOffsetMs),
       ]);
       if (profile && !tokens) await device.secureStorage.remove(PROFILE_KEY);
@@ -35,6 +37,7 @@ export const restoreSession =
       dispatch(
         restored({
           locale: locale ?? device.preferredLocale,
+          isLocaleUnsent,
           profile: tokens && profile ? (JSON.parse(profile) as Profile) : undefined,
         }),
       );
@@ -44,21 +47,29 @@ export const restoreSession =
     }
   };
 
-export const changeLocale =
-  (locale: Locale): Thunk =>
+const keepLocale =
+  (locale: Locale, isLocaleUnsent: boolean): Thunk =>
   async (dispatch, _, { storage }) => {
-    dispatch(localeChanged(locale));
-    await storage.write(savedLocale, locale);
+    dispatch(localeChanged({ locale, isLocaleUnsent }));
+    await Promise.all([
+      storage.write(savedLocale, locale),
+      storage.write(savedIsLocaleUnsent, isLocaleUnsent),
+    ]);
   };
 
+/** Needs neither a connection nor a sign-in. The profile follows once there are both. */
+export const changeLocale = (locale: Locale) => keepLocale(locale, true);
+
 export const keepProfile =
-  (profile: Profile): Thunk =>
-  async (dispatch, _, { device }) => {
+  (profile: Profile): Thunk<void, WithSession> =>
+  async (dispatch, getState, { device }) => {
     dispatch(profileReceived(profile));
+    const { locale, isLocaleUnsent } = getState().session;
+    // Until Profile setup is saved, the language on screen is the user's latest choice too.
+    const isOwnChoiceLater = (isLocaleUnsent || !profile.persona) && locale !== profile.locale;
     await Promise.all([
       device.secureStorage.set(PROFILE_KEY, JSON.stringify(profile)),
-      // Until Profile setup is saved, the language on screen is the user's latest choice.
-      profile.persona && dispatch(changeLocale(profile.locale)),
+      !isOwnChoiceLater && dispatch(keepLocale(profile.locale, false)),
     ]);
   };
 
@@ -84,27 +95,44 @@ export const forgetUser =
 
 export const accountDeleted = (userId: string) => forgetUser({ step: 'deleted' }, userId);
 
+/** False too when the server cannot say. */
+export const isAccountDeleted =
+  (id: string): Thunk<boolean> =>
+  (_dispatch, _getState, { client }) =>
+    client
+      .callAnonymously(
+        'GET /v1/privacy/deletions/:id',
+        { params: { id } },
+        { timeout: 3 * SECOND_MS },
+      )
+      .then(
+        ({ isDeleted }) => isDeleted,
+        () => false,
+      );
+
 /** An account can be deleted from another phone, and after its sign-in here has expired. */
 export const dropWorkOfDeletedAccounts =
   (): Thunk<void, WithSession> =>
-  async (_, getState, { client, storage }) => {
+  async (dispatch, getState, { storage }) => {
     try {
       for (const id of await storage.unsentOwners()) {
         if (id === getState().session.profile?.id) continue;
-        const { isDeleted } = await client.callAnonymously('GET /v1/privacy/deletions/:id', {
-          params: { id },
-        });
-        if (isDeleted) await storage.removeUnsent(defineUnsent(id));
+        if (await dispatch(isAccountDeleted(id))) await storage.removeUnsent(defineUnsent(id));
       }
     } catch {
       // The next start asks again.
     }
   };
 
+/** A deletion ends every sign-in, and word of that can come before its own reply, or without one. */
 export const signInLost = (): Thunk<void, WithSession> => async (dispatch, getState) => {
-  if (!getState().session.profile) return;
+  const userId = getState().session.profile?.id;
+  if (!userId) return;
+  const isDeleted = await dispatch(isAccountDeleted(userId));
+  if (getState().session.profile?.id !== userId) return;
   await dispatch(
-    forgetUser({ step: 'failed', failure: { code: 'signInRequired', params: undefined } }),
+    isDeleted
+      ? accountDeleted(userId)
+      : forgetUser({ step: 'failed', failure: { code: 'signInRequired', params: undefined } }),
   );
-  await dispatch(dropWorkOfDeletedAccounts());
 };

@@ -38,7 +38,7 @@ export function ChannelsScreen() {
             </Section>
             <Section title={t.email}>
               {reach.email === null ? (
-                <EmailForm pendingEmail={reach.pendingEmail} />
+                <EmailForm {...reach} />
               ) : (
                 <EmailChannel address={reach.email} isWanted={reach.wantsEmail} />
               )}

@@ -1,3 +1,4 @@
+import type { Channels } from '@city/contract';
 import { EMAIL_CODE_DIGITS, isEmail, normaliseCode, normaliseEmail } from '@city/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
@@ -10,22 +11,23 @@ import { channelTexts } from './channel-texts.ts';
 import { useConfirmEmailMutation, useSendEmailCodeMutation } from './queries.ts';
 
 /** With a `pendingEmail` it opens at the code, since the app may have closed while the mail was read. */
-export function EmailForm({ pendingEmail }: { pendingEmail: string | null }) {
+export function EmailForm({
+  pendingEmail,
+  expiredEmail,
+}: Pick<Channels, 'pendingEmail' | 'expiredEmail'>) {
   const t = useTexts(channelTexts);
-  const [send, { error, isLoading, isSuccess, originalArgs, reset }] = useSendEmailCodeMutation();
+  const [send, { error, isLoading, isUninitialized }] = useSendEmailCodeMutation();
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(object({ address: textRule(t.badAddress, isEmail) })),
-    defaultValues: { address: pendingEmail ?? '' },
+    defaultValues: { address: pendingEmail ?? expiredEmail ?? '' },
   });
-  const [hasRestarted, setHasRestarted] = useState(false);
-  const restart = () => {
-    setHasRestarted(true);
-    reset();
-  };
+  // Kept here, since the server stops naming the address once its code has expired.
+  const [sentTo, setSentTo] = useState(pendingEmail);
+  if (sentTo) return <CodeForm address={sentTo} onRestart={() => setSentTo(null)} />;
 
-  const sentTo = isSuccess ? originalArgs?.body.address : !hasRestarted && pendingEmail;
-  if (sentTo) return <CodeForm address={normaliseEmail(sentTo)} onRestart={restart} />;
-  const submit = handleSubmit((body) => send({ body }));
+  const submit = handleSubmit(async (body) => {
+    if (!(await send({ body })).error) setSentTo(normaliseEmail(body.address));
+  });
   return (
     <Card>
       <TextField
@@ -38,7 +40,7 @@ export function EmailForm({ pendingEmail }: { pendingEmail: string | null }) {
         autoCorrect={false}
         onSubmit={submit}
       />
-      <FailureNotice error={error} />
+      <FailureNotice error={isUninitialized && expiredEmail ? { code: 'codeExpired' } : error} />
       <Button label={t.sendCode} isBusy={isLoading} onPress={submit} />
     </Card>
   );

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { ConfirmRequestSheet, Loaded, useAppDispatch } from '../../api/index.ts';
 import { useLocale, useTexts } from '../../i18n/index.ts';
 import { Button, ListRow, RowGroup, Screen, Section } from '../../ui/index.ts';
-import { accountDeleted, useProfile } from '../auth/index.ts';
+import { accountDeleted, isAccountDeleted, useProfile } from '../auth/index.ts';
 import { deletionTexts } from './deletion-texts.ts';
 import type { PrivacyParts } from './parts.ts';
 import { useDeleteAccountMutation, useDeletionQuery } from './queries.ts';
@@ -66,7 +66,9 @@ function LastQuestion({ onClose }: { onClose: () => void }) {
   const [deleteAccount, request] = useDeleteAccountMutation();
 
   const confirm = async () => {
-    if ((await deleteAccount({ body: { userId } })).error) return;
+    const { error } = await deleteAccount({ body: { userId } });
+    // It may be only the reply that was lost.
+    if (error && !(await dispatch(isAccountDeleted(userId)))) return;
     router.dismissTo(linkTo('/'));
     await dispatch(accountDeleted(userId));
   };

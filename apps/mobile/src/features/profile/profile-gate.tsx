@@ -1,13 +1,20 @@
+import { SECOND_MS } from '@city/domain';
 import { useEffect, type PropsWithChildren } from 'react';
-import { useAppDispatch } from '../../api/index.ts';
+import { useAppDispatch, useRetryWhile } from '../../api/index.ts';
 import { keepProfile, ProfileContext, useSession } from '../auth/index.ts';
 import { ProfileSetupScreen } from './profile-setup-screen.tsx';
-import { useProfileQuery } from './queries.ts';
+import { useProfileQuery, useUpdateProfileMutation } from './queries.ts';
+
+const RETRY_MS = 15 * SECOND_MS;
 
 /** Keeps the saved profile fresh, and shows Profile setup until that is done. */
 export function ProfileGate({ children }: PropsWithChildren) {
   const dispatch = useAppDispatch();
-  const { profile } = useSession();
+  const { profile, locale, isLocaleUnsent = false } = useSession();
+  const [update] = useUpdateProfileMutation();
+  useRetryWhile(isLocaleUnsent && locale !== profile?.locale, RETRY_MS, () =>
+    update({ body: { locale } }),
+  );
   const { data: fresh } = useProfileQuery();
 
   useEffect(() => {

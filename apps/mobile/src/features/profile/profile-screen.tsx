@@ -1,5 +1,4 @@
-import type { InputOf } from '@city/contract';
-import { linkTo } from '@city/domain';
+import { linkTo, type Persona } from '@city/domain';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -8,7 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { FailureNotice, useAppDispatch } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { Button, ConfirmSheet, IconTile, ListRow, RowGroup, Screen } from '../../ui/index.ts';
-import { keepProfile, signOut, useProfile } from '../auth/index.ts';
+import { changeLocale, keepProfile, signOut, useProfile } from '../auth/index.ts';
 import { SavedCardsRow } from '../payments/index.ts';
 import { IdentityCard } from './identity-card.tsx';
 import { Preferences } from './preferences.tsx';
@@ -19,13 +18,14 @@ export function ProfileScreen({ signOutWarning }: { signOutWarning: ReactNode })
   const t = useTexts(texts);
   const dispatch = useAppDispatch();
   const profile = useProfile();
-  const [update, { error }] = useUpdateProfileMutation();
+  const [update, { error, isLoading, originalArgs }] = useUpdateProfileMutation();
   const [isLeaving, setIsLeaving] = useState(false);
 
-  /** Shown at once, and rolled back if the server does not take it. */
-  const change = async (body: InputOf<'PATCH /v1/profile'>['body']) => {
-    void dispatch(keepProfile({ ...profile, ...body }));
-    if ((await update({ body })).error) await dispatch(keepProfile(profile));
+  const savingPersona = isLoading ? originalArgs?.body.persona : undefined;
+
+  const choosePersona = async (persona: Persona) => {
+    const { data: saved } = await update({ body: { persona } });
+    if (saved) await dispatch(keepProfile(saved));
   };
 
   const leave = () => {
@@ -37,9 +37,9 @@ export function ProfileScreen({ signOutWarning }: { signOutWarning: ReactNode })
     <Screen title={t.profile} footer={error && <FailureNotice error={error} />}>
       <IdentityCard />
       <Preferences
-        persona={profile.persona}
-        onPersona={(persona) => change({ persona })}
-        onLocale={(locale) => change({ locale })}
+        persona={savingPersona ?? profile.persona}
+        onPersona={choosePersona}
+        onLocale={(locale) => dispatch(changeLocale(locale))}
       />
       <RowGroup>
         <SavedCardsRow />

@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import { Icon, type Glyph } from '../display/icon.tsx';
-import { metrics, useColors } from '../theme.ts';
+import { Text } from '../display/text.tsx';
+import { metrics, useColors, useIsTextLarge } from '../theme.ts';
 import type { Action } from './buttons.tsx';
 import { Touchable } from './touchable.tsx';
 
@@ -12,11 +13,34 @@ export const FloatingActionContext = createContext<(Action & { icon: Glyph }) | 
   undefined,
 );
 
+/** Large text leaves no corner free, so the action then docks above the tabs. */
+function useFloating() {
+  const action = use(FloatingActionContext);
+  return useIsTextLarge() ? undefined : action;
+}
+
 /** What scrolls must end with this much room, so that the button covers nothing. */
-export const useEndRoom = () => (use(FloatingActionContext) ? SIZE + 2 * LIFT : metrics.margin);
+export const useEndRoom = () => (useFloating() ? SIZE + 2 * LIFT : metrics.margin);
+
+export function DockedAction() {
+  const action = use(FloatingActionContext);
+  const { primaryTint } = useColors();
+  if (useFloating() || !action) return null;
+  return (
+    <Touchable
+      onPress={action.onPress}
+      style={{ flexDirection: 'row', alignItems: 'center', gap: 8, backgroundColor: primaryTint }}
+    >
+      <Icon of={action.icon} color="primary" size={20} />
+      <Text variant="label" color="primary" maxFontSizeMultiplier={metrics.pinnedTextScale}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
+}
 
 export function FloatingAction({ above = 0 }: { above?: number }) {
-  const action = use(FloatingActionContext);
+  const action = useFloating();
   const { primary, background } = useColors();
   if (!action) return null;
   return (

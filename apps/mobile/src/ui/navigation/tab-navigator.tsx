@@ -4,6 +4,7 @@ import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { PropsWithChildren } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useLocale } from '../../i18n/index.ts';
+import { DockedAction } from '../controls/floating-action.tsx';
 import { Touchable } from '../controls/touchable.tsx';
 import { Icon, type Glyph } from '../display/icon.tsx';
 import { Text } from '../display/text.tsx';
@@ -22,7 +23,12 @@ export function TabNavigator({ tabs }: { tabs: Tab[] }) {
     <Tabs
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+      tabBar={(props) => (
+        <>
+          <DockedAction />
+          <TabBar {...props} tabs={tabs} />
+        </>
+      )}
     >
       {tabs.map(({ route }) => (
         <Tabs.Screen key={route} name={route} />

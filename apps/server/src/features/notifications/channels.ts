@@ -1,4 +1,5 @@
 import type { Channels } from '@city/contract';
+import { addMs, DAY_MS } from '@city/domain';
 import { sql, type Updateable } from 'kysely';
 import type { Database, Tables } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/locks.ts';
@@ -15,6 +16,10 @@ const selectChannels = (
       'email',
       sql<string | null>`(select address from email_confirmations
           where user_id = ${userId} and expires_at > ${now})`.as('pendingEmail'),
+      sql<string | null>`(select address from email_confirmations
+        where user_id = ${userId} and expires_at between ${addMs(now, -DAY_MS)} and ${now})`.as(
+        'expiredEmail',
+      ),
       sql<boolean>`wants_push is not false`.as('wantsPush'),
       sql<boolean>`wants_email is not false`.as('wantsEmail'),
       sql<boolean>`exists (select from push_tokens where sign_in_id = ${signInId} and is_reachable)`.as(

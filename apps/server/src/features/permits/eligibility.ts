@@ -10,7 +10,7 @@ import type { Person } from '../../integrations/registry/index.ts';
 import { unlessOutage } from '../../platform/outside-service.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { readFees } from '../fees/index.ts';
-import { requireNationalId, saveEligibility } from '../profile/index.ts';
+import { refreshEligibility, requireNationalId } from '../profile/index.ts';
 import { plateOfVehicle } from '../vehicles/index.ts';
 import type { PermitsContext } from './context.ts';
 import { readPermit } from './read-permits.ts';
@@ -20,18 +20,10 @@ type Flags = Pick<Person, 'determination' | 'seniorCitizen'>;
 const isEligible = (type: PermitType, flags: Flags) =>
   !isConcession(type) || flags[CONCESSIONS[type]];
 
-async function askForFlags(context: PermitsContext, userId: string): Promise<Flags> {
-  const { db, registry } = context;
-  const person = await registry.findPerson(await requireNationalId(context, userId));
-  const flags = person ?? { determination: false, seniorCitizen: false };
-  await saveEligibility(db, userId, flags);
-  return flags;
-}
-
 export async function listOffers(context: PermitsContext, userId: string) {
   const { db, clock, log } = context;
   const [flags, fees, draft] = await Promise.all([
-    unlessOutage(log, askForFlags(context, userId)),
+    unlessOutage(log, refreshEligibility(context, userId)),
     readFees(db),
     db
       .selectFrom('permits')
@@ -52,7 +44,7 @@ export async function listOffers(context: PermitsContext, userId: string) {
 }
 
 export async function checkEligibility(context: PermitsContext, userId: string, type: PermitType) {
-  if (isConcession(type) && !isEligible(type, await askForFlags(context, userId)))
+  if (isConcession(type) && !isEligible(type, await refreshEligibility(context, userId)))
     throw new Refusal('notEligible');
 }
 
@@ -69,7 +61,7 @@ export async function checkWithRegistry(context: PermitsContext, id: string) {
   );
   const nationalId = await requireNationalId(context, userId);
   const [flags, vehicles] = await Promise.all([
-    askForFlags(context, userId),
+    refreshEligibility(context, userId),
     registry.listVehicles(nationalId),
   ]);
   return {

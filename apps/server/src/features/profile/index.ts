@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { defineFeature } from '../../define-feature.ts';
 import { encryptedNationalIds } from './national-ids.ts';
+import { refreshPerson } from './refresh-person.ts';
 import { routes } from './routes.ts';
 
 export { maskNationalIds, readNationalId, requireNationalId } from './national-ids.ts';
@@ -11,7 +12,8 @@ export {
   selectPayer,
   type Payer,
 } from './read-profile.ts';
-export { saveEligibility, saveIdentity } from './save-identity.ts';
+export { refreshEligibility } from './refresh-person.ts';
+export { saveIdentity } from './save-identity.ts';
 
 export const profile = defineFeature({
   routes: [routes],
@@ -21,6 +23,7 @@ export const profile = defineFeature({
       ar: 'يمكنك إدارة اللغة والبريد الإلكتروني والإشعارات وحسابك من ملفك الشخصي.',
     },
   },
+  registryCopies: [refreshPerson],
   encryptedData: [encryptedNationalIds],
   personalData: {
     users: { rows: (userId) => sql`id = ${userId}`, withheld: ['encrypted_national_id'] },

@@ -3,7 +3,6 @@ import type { Locale } from '@city/domain';
 import type { Identity } from '../../integrations/identity/index.ts';
 import type { Person } from '../../integrations/registry/index.ts';
 import type { Context } from '../../platform/context.ts';
-import type { Database } from '../../platform/database/connection.ts';
 import { readOwnProfile } from './read-profile.ts';
 
 /** Creates the user, or refreshes what is known of them. Without `person`, the registry's last word stands. */
@@ -35,18 +34,4 @@ export async function saveIdentity(
     .returning('id')
     .executeTakeFirstOrThrow();
   return readOwnProfile({ db, encryption }, id);
-}
-
-export async function saveEligibility(
-  db: Database,
-  userId: string,
-  { determination, seniorCitizen }: Profile['eligibility'],
-): Promise<void> {
-  const flags = { is_determination: determination, is_senior_citizen: seniorCitizen };
-  await db
-    .updateTable('users')
-    .set(flags)
-    .where('id', '=', userId)
-    .where((eb) => eb.not(eb.and(flags)))
-    .execute();
 }
