@@ -8,6 +8,7 @@ import type { Clock } from '../../apps/server/src/platform/clock.ts';
 import type { Database } from '../../apps/server/src/platform/database/connection.ts';
 import type { Store } from '../stand-ins/store.ts';
 import { sampleCalendar } from './calendar.ts';
+import { addSampleFees } from './fees.ts';
 import { addSampleLocations } from './locations.ts';
 import { addSampleStaff } from './staff.ts';
 import { sampleTariffs } from './tariffs.ts';
@@ -19,6 +20,7 @@ const parts = {
   calendar: (db: Database, clock: Clock) =>
     saveExceptions(db, sampleCalendar(dubaiDate(clock.now()))),
   staff: addSampleStaff,
+  fees: addSampleFees,
   locations: addSampleLocations,
 };
 

@@ -131,9 +131,9 @@ test(
     await app.button(t.linkCard).click();
 
     await app.role('tab', t.title).click();
-    await expect(app.button(t.kinds.fareCard.topUp)).toBeVisible();
+    await expect(app.button(t.kinds.fareCard.rechargeByNumber)).toBeVisible();
     await expect(app.button(t.rechargeByTap)).toBeHidden();
-    await app.button(t.kinds.fareCard.topUp).click();
+    await app.button(t.kinds.fareCard.rechargeByNumber).click();
     await app.role('radio', '100').click();
     await pay(app, 10_000);
     await app.button(t.done).click();

@@ -11,6 +11,7 @@ import type { OverviewParts } from './features/overview/parts.ts';
 import type { PaymentParts } from './features/payments/parts.ts';
 import type { PrivacyParts } from './features/privacy/parts.ts';
 import type { RegistryParts } from './features/registry/parts.ts';
+import type { RewardParts } from './features/rewards/parts.ts';
 import type { SecretParts } from './features/secrets/parts.ts';
 import type { VehicleParts } from './features/vehicles/parts.ts';
 import type { OutsideServices } from './integrations/index.ts';
@@ -31,6 +32,7 @@ type HubParts = AssistantParts &
   PaymentParts &
   PrivacyParts &
   RegistryParts &
+  RewardParts &
   SecretParts &
   VehicleParts;
 

@@ -7,6 +7,8 @@ type Row = Record<string, unknown>;
 function addFields(_name: string, value: unknown): unknown {
   const row = (value ?? {}) as Row;
   if (row.openPurchases) return { failedPurchases: [], outageCovers: [], unpaidFines: [], ...row };
+  if (row.entries && 'points' in row)
+    return { pendingPoints: 0, terms: null, redemptions: [], ...row };
   if (row.firstMonth) return { plates: [], ...row };
   if (row.stage && row.order) return { lines: [row], ...row };
   if (row.stage && row.title)

@@ -34,12 +34,13 @@ const LinkedAccount = Type.Object({
 });
 export type LinkedAccount = Static<typeof LinkedAccount>;
 
-/** Its id is that of the purchase which paid for it. */
-const Load = Type.Object({
+/** Its id is that of the purchase which paid for it, unless points did. */
+export const Load = Type.Object({
   id: Id,
   ...recharge,
   amountFils: Fils,
   status: Type.Enum(LOAD_STATUSES),
+  isReward: Type.Boolean(),
 });
 export type Load = Static<typeof Load>;
 
@@ -48,6 +49,8 @@ const LoadInDoubt = Type.Object({
   ...recharge,
   amountFils: Fils,
   paidAt: Moment,
+  isReward: Type.Boolean(),
+  /** For a reward, its id. */
   receiptRef: Type.String(),
 });
 export type LoadInDoubt = Static<typeof LoadInDoubt>;

@@ -1,13 +1,14 @@
-import { FEE_KEYS, feeLimits, type Fees } from '@city/domain';
+import { FEE_KEYS, feeLimits, isOptionalFee, type Fees } from '@city/domain';
 import { Type } from 'typebox';
 import { defineEndpoints } from '../define-endpoints.ts';
-import { edit, EditReview } from '../shapes.ts';
+import { edit, EditReview, Nullable } from '../shapes.ts';
 
 const EveryFee = Type.Object(
   Object.fromEntries(
     FEE_KEYS.map((key) => {
       const { min, max } = feeLimits(key);
-      return [key, Type.Integer({ minimum: min, maximum: max })];
+      const value = Type.Integer({ minimum: min, maximum: max });
+      return [key, isOptionalFee(key) ? Nullable(value) : value];
     }),
   ),
 );

@@ -25,14 +25,22 @@ export const FEE_SETTINGS = { ...DECLARED.fees, ...VAT_SETTINGS };
 
 export type FeeKey = keyof typeof FEE_SETTINGS;
 export const FEE_KEYS = Object.keys(FEE_SETTINGS) as FeeKey[];
-export type Fees = Record<FeeKey, number>;
+export type Fees = {
+  [Key in FeeKey]: (typeof FEE_SETTINGS)[Key]['initial'] extends null ? number | null : number;
+};
+
+/** It has no official figure, so it starts unset, and can be unset again. */
+export const isOptionalFee = (key: FeeKey) => FEE_SETTINGS[key].initial === null;
+
+export const NOT_OFFERED = { en: 'not offered', ar: 'غير متاح' };
 
 export function feeLimits(key: FeeKey) {
   const { unit, min = FEE_LIMITS[unit].min }: FeeSetting = FEE_SETTINGS[key];
   return { ...FEE_LIMITS[unit], min };
 }
 
-export function formatFee(key: FeeKey, value: number, locale: Locale): string {
+export function formatFee(key: FeeKey, value: number | null, locale: Locale): string {
+  if (value === null) return NOT_OFFERED[locale];
   const { code, duration, money, months } = formats[locale];
   const percent = (rate: number) => code(`${rate}%`);
   return { fils: money, minutes: duration, months, percent }[FEE_SETTINGS[key].unit](value);

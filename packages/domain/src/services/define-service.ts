@@ -19,8 +19,8 @@ export const FEE_LIMITS = {
 
 export interface FeeSetting {
   unit: keyof typeof FEE_LIMITS;
-  /** What holds until an administrator changes it. */
-  initial: number;
+  /** What holds until an administrator changes it. With null, what it prices is not offered. */
+  initial: number | null;
   /** For what can be had only by paying. */
   min?: number;
   name: Localised;

@@ -30,9 +30,13 @@ function LoadTable({ loads }: { loads: LoadInDoubt[] }) {
   const [verdict, setVerdict] = useState<Verdict>();
 
   const body = loads.map((load) => [
-    <PaymentLink key="paid" id={load.id}>
-      {dateTime(load.paidAt)}
-    </PaymentLink>,
+    load.isReward ? (
+      t.withPoints(dateTime(load.paidAt))
+    ) : (
+      <PaymentLink key="paid" id={load.id}>
+        {dateTime(load.paidAt)}
+      </PaymentLink>
+    ),
     `${t.accountKinds[load.kind]} ${code(formatAccountNumber(load.number))}`,
     money(load.amountFils),
     <Group key="verdicts" gap={4} justify="end">
@@ -66,12 +70,15 @@ function VerdictDialog({ load, hasArrived, onClose }: Verdict & { onClose: () =>
   const t = { ...useTexts(paymentTexts), ...useTexts(texts) };
   const { code, money } = useFormat();
   const [settle] = useSettleLoadMutation();
+  const [wayBack, giveBack] = load.isReward
+    ? [t.pointsConsequence, t.returnPoints]
+    : [t.refundConsequence, t.refundAmount(money(load.amountFils))];
   return (
     <ReasonDialog
       paymentId={load.id}
-      title={`${t.receipt} ${code(load.receiptRef)}`}
-      consequence={hasArrived ? t.arrivedConsequence : t.refundConsequence}
-      submitLabel={hasArrived ? t.markArrived : t.refundAmount(money(load.amountFils))}
+      title={`${load.isReward ? t.reward : t.receipt} ${code(load.receiptRef)}`}
+      consequence={hasArrived ? t.arrivedConsequence : wayBack}
+      submitLabel={hasArrived ? t.markArrived : giveBack}
       send={(reason) => settle({ params: { id: load.id }, body: { hasArrived, reason } })}
       onClose={onClose}
     />

@@ -11,7 +11,7 @@ export function StatementView({ statement }: { statement: Statement }) {
   const t = useTexts(texts);
   const locale = useLocale();
   const { code, date, money } = useFormat();
-  const { isClosed, total, byService, byDay, byZone, reconciled, vatReturn } = statement;
+  const { isClosed, total, byService, byDay, byZone, reconciled, vatReturn, rewards } = statement;
   const headings = FIGURES.map((name) => t.figures[name]);
   const cellsOf = (figures: Figures) => FIGURES.map((name) => money(figures[name]));
   const isAgreed = reconciled.bankFils === reconciled.netFils;
@@ -38,6 +38,11 @@ export function StatementView({ statement }: { statement: Statement }) {
         <Panel title={t.vatReturn} flex="1 1 20rem">
           <PanelRow name={t.beforeVat}>{money(vatReturn.amountFils)}</PanelRow>
           <PanelRow name={t.vat}>{money(vatReturn.vatFils)}</PanelRow>
+        </Panel>
+        <Panel title={t.rewards} flex="1 1 20rem">
+          <PanelRow name={t.rewardsGiven}>{rewards.count}</PanelRow>
+          <PanelRow name={t.pointsSpent}>{rewards.points}</PanelRow>
+          <PanelRow name={t.rewardsCost}>{money(rewards.costFils)}</PanelRow>
         </Panel>
       </Group>
       <Panel title={t.byService}>

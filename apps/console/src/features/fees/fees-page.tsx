@@ -1,5 +1,14 @@
 import { useLocale, useTexts } from '@city/client';
-import { FEE_KEYS, FEE_SETTINGS, feeLimits, localise, type FeeKey, type Fees } from '@city/domain';
+import {
+  FEE_KEYS,
+  FEE_SETTINGS,
+  feeLimits,
+  isOptionalFee,
+  localise,
+  NOT_OFFERED,
+  type FeeKey,
+  type Fees,
+} from '@city/domain';
 import { Button, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { Coins } from 'lucide-react';
 import { EditReview, Loaded, useEdit } from '../../api/index.ts';
@@ -28,6 +37,13 @@ export const feesSection: Section = {
 const fieldOf = (key: FeeKey) =>
   FEE_SETTINGS[key].unit === 'fils' ? moneyField : wholeNumberField;
 
+/** An optional fee that is left empty is unset. */
+const readFee = (key: FeeKey, typed: string) =>
+  isOptionalFee(key) && !typed.trim() ? null : fieldOf(key).read(typed);
+
+const writeFee = (key: FeeKey, value: number | null) =>
+  value === null ? '' : fieldOf(key).write(value);
+
 const byKey = <T,>(valueOf: (key: FeeKey) => T) =>
   Object.fromEntries(FEE_KEYS.map((key) => [key, valueOf(key)])) as Record<FeeKey, T>;
 
@@ -49,24 +65,24 @@ function FeesForm({ fees }: { fees: Fees }) {
   const t = useTexts(texts);
   const common = useTexts(commonTexts);
   const locale = useLocale();
-  const saved = byKey((key) => fieldOf(key).write(fees[key]));
+  const saved = byKey((key) => writeFee(key, fees[key]));
   const { form, edits, discard, ...reading } = useDraftForm(
     'fees',
     fees,
     saved,
     byKey((key) => (typed: string) => {
-      const [{ read, write }, { min, max }] = [fieldOf(key), feeLimits(key)];
-      return read(typed) >= min && read(typed) <= max
+      const [value, { min, max }] = [readFee(key, typed), feeLimits(key)];
+      return value === null || (value >= min && value <= max)
         ? null
-        : common.between(write(min), write(max));
+        : common.between(writeFee(key, min), writeFee(key, max));
     }),
   );
 
   // Only what was edited is sent, so that a colleague's change to another field stands.
   const edited = FEE_KEYS.filter((key) => key in edits);
-  const ofEdited = (valueOf: (key: FeeKey) => number) =>
+  const ofEdited = (valueOf: (key: FeeKey) => number | null) =>
     Object.fromEntries(edited.map((key) => [key, valueOf(key)]));
-  const body = ofEdited((key) => fieldOf(key).read(form.values[key]));
+  const body = ofEdited((key) => readFee(key, form.values[key]));
   const edit = useEdit(
     'PATCH /v1/staff/fees',
     edited.length > 0 && form.isValid() ? { body } : undefined,
@@ -87,7 +103,11 @@ function FeesForm({ fees }: { fees: Fees }) {
               key={key}
               inputMode="decimal"
               label={`${FEE_SETTINGS[key].name[locale]} (${t.units[FEE_SETTINGS[key].unit]})`}
-              description={key in edits && t.unsaved(saved[key])}
+              description={
+                key in edits
+                  ? t.unsaved(saved[key] || NOT_OFFERED[locale])
+                  : isOptionalFee(key) && t.optional
+              }
               inputWrapperOrder={['label', 'input', 'error', 'description']}
               {...form.getInputProps(key)}
             />

@@ -1,21 +1,21 @@
 import type { LinkedAccount } from '@city/contract';
-import type { LoadMethod } from '@city/domain';
+import { NEGATIVE_BALANCE_EFFECTS, type LoadMethod } from '@city/domain';
 import { router } from 'expo-router';
 import Nfc from 'lucide-react-native/icons/nfc';
 import { useState } from 'react';
-import { ConfirmRequestSheet } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { Button, Card, Column, LinkButton, Notice } from '../../ui/index.ts';
 import { Balance } from './balances.tsx';
 import { rechargeLink } from './kinds.ts';
 import { AccountSummary } from './product-view.tsx';
-import { useUnlinkAccountMutation } from './queries.ts';
 import { texts } from './texts.ts';
+import { UnlinkSheet } from './unlink-sheet.tsx';
 import { useHasNfc } from './use-tap.ts';
 
 export function AccountCard({ account }: { account: LinkedAccount }) {
   const t = useTexts(texts);
   const words = t.kinds[account.kind];
+  const effectOfDebt = useTexts(NEGATIVE_BALANCE_EFFECTS[account.kind]);
   const canTap = useHasNfc() && account.kind === 'fareCard';
   const [isUnlinking, setIsUnlinking] = useState(false);
   const recharge = (method?: LoadMethod) => router.navigate(rechargeLink(account.kind, { method }));
@@ -29,27 +29,17 @@ export function AccountCard({ account }: { account: LinkedAccount }) {
         />
       </AccountSummary>
       <Balance account={account} large />
+      {account.balanceFils < 0 && <Notice tone="bad" text={effectOfDebt} />}
       {account.isStale && <Notice tone="warning" text={words.stale} />}
       <Column gap={8} style={{ marginTop: 4 }}>
         {canTap && <Button icon={Nfc} label={t.rechargeByTap} onPress={() => recharge()} />}
-        <Button kind="secondary" label={words.topUp} onPress={() => recharge('number')} />
+        <Button
+          kind="secondary"
+          label={words.rechargeByNumber}
+          onPress={() => recharge('number')}
+        />
       </Column>
       {isUnlinking && <UnlinkSheet account={account} onClose={() => setIsUnlinking(false)} />}
     </Card>
-  );
-}
-
-function UnlinkSheet({ account, onClose }: { account: LinkedAccount; onClose: () => void }) {
-  const t = useTexts(texts);
-  const [unlink, request] = useUnlinkAccountMutation();
-  return (
-    <ConfirmRequestSheet
-      title={t.kinds[account.kind].unlink}
-      consequence={t.kinds[account.kind].unlinkConsequence}
-      confirm={{ label: t.unlink, onPress: () => unlink({ params: { id: account.id } }) }}
-      keepLabel={t.keepLinked}
-      request={request}
-      onClose={onClose}
-    />
   );
 }

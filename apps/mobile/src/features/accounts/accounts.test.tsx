@@ -81,7 +81,7 @@ test('a toll account is linked, recharged with Arabic digits and unlinked', asyn
   await type(t.pin, '1234');
   await tap(t.linkAccount);
 
-  await tap(t.kinds.toll.topUp);
+  await tap(t.kinds.toll.rechargeByNumber);
   await type(t.amount, '٥٥');
   await see(/in steps of AED 10/);
   await type(t.amount, '۷۰');

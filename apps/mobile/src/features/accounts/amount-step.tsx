@@ -1,5 +1,5 @@
 import type { LinkedAccount, Load, Order } from '@city/contract';
-import { readRechargeAmount, type LoadMethod } from '@city/domain';
+import { readRechargeAmount, suggestedRechargeFils, type LoadMethod } from '@city/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -35,7 +35,8 @@ function orderFor(
 
 export function AmountStep({ account, openLoads, method }: Props) {
   const t = useTexts(texts);
-  const [linkedAmount = '50', setLinkedAmount] = useLinkParam('amount');
+  const [linkedAmount = String(suggestedRechargeFils(account) / 100), setLinkedAmount] =
+    useLinkParam('amount');
   const explain = useFailureText();
   const { control, setValue, trigger } = useForm({
     resolver: yupResolver(amountForm(explain({ code: 'invalidRechargeAmount' }))),

@@ -1,5 +1,5 @@
 import type { Accounts, LinkedAccount } from '@city/contract';
-import { isLowBalance, MINUTE_MS } from '@city/domain';
+import { balanceLevel, MINUTE_MS } from '@city/domain';
 import { router } from 'expo-router';
 import { useNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
@@ -34,7 +34,8 @@ export function Balance({ account, large }: { account: LinkedAccount; large?: bo
         <Text variant={large ? 'title' : 'heading'}>{money(account.balanceFils)}</Text>
         <Text variant="caption">{t.asOf(readAt)}</Text>
       </Column>
-      {isLowBalance(account) && <Badge tone="warning" label={t.lowBalance} />}
+      {balanceLevel(account) === 'low' && <Badge tone="warning" label={t.lowBalance} />}
+      {balanceLevel(account) === 'negative' && <Badge tone="bad" label={t.belowZero} />}
     </Row>
   );
 }

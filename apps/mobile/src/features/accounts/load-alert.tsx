@@ -21,8 +21,13 @@ export function useLoadMessage(load: Load) {
   const t = useTexts(texts);
   const amount = useFormat().money(load.amountFils);
   const stage = loadStage(load);
-  const hint = stage === 'waiting' ? t.kinds[load.kind].waiting : t.loadHints[stage];
-  return { ...LOOKS[stage], title: t.loadTitles[stage](amount), hint };
+  function hint() {
+    if (stage === 'waiting') return t.kinds[load.kind].waiting;
+    if (stage === 'withdrawn' && load.isReward) return t.loadHints.pointsBack;
+    const needsGate = stage === 'loaded' && load.kind === 'fareCard' && load.method === 'number';
+    return t.loadHints[needsGate ? 'toCollect' : stage];
+  }
+  return { ...LOOKS[stage], title: t.loadTitles[stage](amount), hint: hint() };
 }
 
 /** A load that is paid for and has not arrived, for Accounts and Home. */

@@ -53,7 +53,7 @@ function Outcome({ load }: { load: Load }) {
         <AccountSummary item={load} />
         {account && <BalanceFact account={account} />}
       </RowGroup>
-      <ReceiptRows deliveredId={load.id} />
+      {!load.isReward && <ReceiptRows deliveredId={load.id} />}
     </>
   );
 }

@@ -72,7 +72,7 @@ function FirstTap({
         <>
           <TapButton tap={tap} label={t.tapCard} />
           {tap.phase === 'idle' && (
-            <Button kind="secondary" label={t.kinds.fareCard.topUp} onPress={onSkip} />
+            <Button kind="secondary" label={t.kinds.fareCard.rechargeByNumber} onPress={onSkip} />
           )}
         </>
       }

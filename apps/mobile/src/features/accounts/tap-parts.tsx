@@ -60,12 +60,12 @@ export function CardPicture({ tagId }: { tagId: string | undefined }) {
     >
       <Card fill="hero" style={styles.card}>
         <Row spread>
-          <Text variant="strong" color="onHero" allowFontScaling={false}>
+          <Text variant="strong" color="onHero" maxFontSizeMultiplier={1}>
             {name}
           </Text>
           <Icon of={Nfc} color="onHero" />
         </Row>
-        <Text color="onHero" allowFontScaling={false}>
+        <Text color="onHero" maxFontSizeMultiplier={1}>
           {number}
         </Text>
       </Card>

@@ -1,14 +1,19 @@
-import { api, fallsBackOnCopy, pagedRoute } from '../../api/index.ts';
+import { api, fallsBackOnCopy, pagedRoute, route } from '../../api/index.ts';
 
 export const {
   useRewardsInfiniteQuery,
+  useRedeemMutation,
   endpoints: { rewards: rewardPages },
 } = api.injectEndpoints({
   endpoints: (build) => ({
     rewards: build.infiniteQuery({
       ...pagedRoute('GET /v1/rewards'),
       ...fallsBackOnCopy(),
-      providesTags: ['payments'],
+      providesTags: ['payments', 'home'],
+    }),
+    redeem: build.mutation({
+      ...route('POST /v1/rewards/redemptions'),
+      invalidatesTags: ['payments'],
     }),
   }),
 });

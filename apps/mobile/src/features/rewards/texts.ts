@@ -4,6 +4,7 @@ export const texts = defineTexts({
   en: {
     title: 'Parking rewards',
     points: englishPlural({ one: '# point', other: '# points' }),
+    owed: (points: string) => `${points} owed`,
     rule: 'A point for each dirham of parking, while a nol card is linked.',
     none: 'No points yet',
     noneHint: 'They appear here as soon as you pay for parking with your nol card linked.',
@@ -21,6 +22,7 @@ export const texts = defineTexts({
       many: '# نقطة',
       other: '# نقطة',
     }),
+    owed: (points) => `عليك ${points}`,
     rule: 'نقطة عن كل درهم تدفعه للمواقف، ما دامت بطاقة نول مرتبطة.',
     none: 'لا توجد نقاط بعد',
     noneHint: 'تظهر هنا فور دفعك رسوم المواقف وبطاقة نول مرتبطة بحسابك.',

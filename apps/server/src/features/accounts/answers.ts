@@ -16,7 +16,7 @@ const texts = defineTexts({
       `You can recharge from ${least} to ${most}, in steps of ${step}.`,
     ready: (amount: string) => `I have filled in ${amount}. Nothing is charged until you pay.`,
     needs: {
-      fareCard: 'For a nol card you need its tag ID.',
+      fareCard: 'For a nol card you need the card number, from its back.',
       toll: 'For Salik you need the account number and its PIN.',
     },
   },

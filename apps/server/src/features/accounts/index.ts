@@ -3,6 +3,7 @@ import { purgeAttempts } from '../../platform/attempt-limits.ts';
 import { ownRows } from '../../platform/database/owners.ts';
 import { homeList } from '../dashboard/index.ts';
 import { accountAnswers } from './answers.ts';
+import { balanceChecks } from './balances.ts';
 import { selectAccounts, selectOpenLoads } from './read-accounts.ts';
 import { fareCardProduct, tollProduct } from './recharge-products.ts';
 import { routes } from './routes.ts';
@@ -13,7 +14,7 @@ export { selectFareCard } from './read-accounts.ts';
 export const accounts = defineFeature({
   routes: [routes],
   deliveries: topUps,
-  schedules: [purgeAttempts],
+  schedules: [purgeAttempts, ...balanceChecks],
   products: { fareCardRecharge: fareCardProduct, tollRecharge: tollProduct },
   home: { accounts: homeList(selectAccounts), openLoads: homeList(selectOpenLoads) },
   answers: accountAnswers,

@@ -1,9 +1,10 @@
 import type { InputOf, LinkedAccount } from '@city/contract';
-import { isTagId, isTollNumber, isTollPin, normaliseCode } from '@city/domain';
+import { isLowBalance, isTagId, isTollNumber, isTollPin, normaliseCode } from '@city/domain';
 import type { OperatorAccount } from '../../integrations/operators/index.ts';
 import { spendAttempt } from '../../platform/attempt-limits.ts';
 import { inUserTransaction } from '../../platform/database/locks.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
+import { nextCheckAfter } from './balances.ts';
 import type { AccountsContext } from './context.ts';
 import { isUnderWay, selectAccounts } from './read-accounts.ts';
 
@@ -65,6 +66,9 @@ function saveLink(
         balance_read_at: now,
         cap_fils: capFils,
         linked_at: now,
+        next_check_at: nextCheckAfter(now),
+        // The user is looking at it. A debt is still announced, since fines follow.
+        known_level: isLowBalance({ kind, balanceFils }) ? 'low' : 'enough',
       })
       .onConflict((conflict) => conflict.doNothing())
       .execute();

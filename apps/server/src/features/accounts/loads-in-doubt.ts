@@ -11,7 +11,7 @@ import { readNote } from '../cases/index.ts';
 import { paymentFacts, refundWithdrawn } from '../payments/index.ts';
 import { withdrawLoad } from './change-load.ts';
 import type { AccountsContext } from './context.ts';
-import { confirmLoad } from './top-ups.ts';
+import { confirmLoad, withdrawReward } from './top-ups.ts';
 
 const ROWS_SHOWN = 100;
 
@@ -26,12 +26,17 @@ const selectOldDoubts = (db: Database, now: Date) =>
       'method',
       'amount_fils as amountFils',
       isoText(eb.ref('paid_at').$notNull()).as('paidAt'),
-      eb
-        .selectFrom(paymentFacts(db))
-        .select('receiptRef')
-        .whereRef('payment.id', '=', 'loads.id')
-        .$asScalar()
-        .$notNull()
+      'is_reward as isReward',
+      // A reward has no receipt, and the operator knows it by its id.
+      eb.fn
+        .coalesce(
+          eb
+            .selectFrom(paymentFacts(db))
+            .select('receiptRef')
+            .whereRef('payment.id', '=', 'loads.id')
+            .$asScalar(),
+          sql<string>`loads.id::text`,
+        )
         .as('receiptRef'),
     ])
     .where(sql<boolean>`status = 'inDoubt'`)
@@ -75,8 +80,9 @@ export async function settleLoad(
     if (!load) throw new Refusal('loadNotInDoubt');
 
     if (hasArrived) await confirmLoad(tx, userId, load, now);
+    else if (!isStopped) throw new Refusal('notRefundable');
+    else if (load.isReward) await withdrawReward(tx, userId, load, now);
     else {
-      if (!isStopped) throw new Refusal('notRefundable');
       await withdrawLoad(tx, id, { status: 'inDoubt' });
       await refundWithdrawn(tx, id, now);
     }

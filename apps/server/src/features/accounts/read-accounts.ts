@@ -31,7 +31,15 @@ export const selectFareCard = (db: Database, { userId }: Owner) =>
 function selectLoads(db: Database, userId: Operand<string>) {
   return db
     .selectFrom('loads')
-    .select(['id', 'kind', 'number', 'method', 'amount_fils as amountFils', 'status'])
+    .select([
+      'id',
+      'kind',
+      'number',
+      'method',
+      'amount_fils as amountFils',
+      'status',
+      'is_reward as isReward',
+    ])
     .where('user_id', '=', userId)
     .where('paid_at', 'is not', null)
     .$narrowType<Pick<Load, 'status'>>();

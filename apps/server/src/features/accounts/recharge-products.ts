@@ -4,17 +4,16 @@ import {
   formatAccountNumber,
   formats,
   isRechargeAmount,
-  RECHARGE_FILS,
   type AccountKind,
   type Locale,
 } from '@city/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
-import { takeLock } from '../../platform/database/locks.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { heldByLine, type ItemDescription, type Product, type Sale } from '../payments/index.ts';
 import { changeLoad, withdrawLoad } from './change-load.ts';
-import { isUnderWay, readLoad, selectAccounts } from './read-accounts.ts';
+import { checkCap } from './check-cap.ts';
+import { readLoad, selectAccounts } from './read-accounts.ts';
 import { queueTopUp } from './top-ups.ts';
 
 const texts = defineTexts({
@@ -55,29 +54,6 @@ async function checkOrder(
     .executeTakeFirst();
   if (twin) throw await heldByLine(db, { userId, id: twin.id });
   return { kind, number };
-}
-
-const selectRoom = (db: Database, { id, now }: { id: string; now: Date }) =>
-  db
-    .selectFrom('linked_accounts as card')
-    .select([
-      sql<number>`cap_fils`.as('capFils'),
-      sql<number>`cap_fils - balance_fils - (select coalesce(sum(amount_fils), 0) from loads
-        where loads.kind = card.kind and loads.number = card.number and ${isUnderWay(now)})`.as(
-        'roomFils',
-      ),
-    ])
-    .where('id', '=', id)
-    .where('cap_fils', 'is not', null);
-
-/** Counts everyone's loads for the card. Their buyers take turns under a lock on its number. */
-async function checkCap(db: Database, tagId: string, order: RechargeOrder, now: Date) {
-  await takeLock(db, tagId);
-  const room = await selectRoom(db, { id: order.accountId, now }).executeTakeFirst();
-  if (!room || order.amountFils <= room.roomFils) return;
-  const wholeSteps = room.roomFils - (room.roomFils % RECHARGE_FILS.step);
-  const availableFils = isRechargeAmount(wholeSteps) ? wholeSteps : 0;
-  throw new Refusal('balanceCapReached', { capFils: room.capFils, availableFils });
 }
 
 const loadSteps = {
@@ -129,7 +105,7 @@ export const fareCardProduct: Product<'fareCardRecharge'> = {
   async price(db, userId, order, now) {
     const { product, amountFils, method } = order;
     const card = await checkOrder(db, userId, 'fareCard', order, now);
-    await checkCap(db, card.number, order, now);
+    await checkCap(db, { id: order.accountId, ...card }, amountFils, now);
     return { amountFils, item: { product, ...card, method } };
   },
 };

@@ -4,6 +4,7 @@ import type { AccountsContext } from './context.ts';
 import { linkFareCard, linkTollAccount, unlinkAccount } from './link-accounts.ts';
 import { listLoadsInDoubt, settleLoad } from './loads-in-doubt.ts';
 import { readAccounts, readLoad } from './read-accounts.ts';
+import { redeemPoints } from './redeem-points.ts';
 import { beginTap, relayResponse } from './relay-tap.ts';
 import { sendByNumber } from './top-ups.ts';
 
@@ -18,6 +19,7 @@ export function routes(context: AccountsContext): Partial<Routes> {
     'GET /v1/loads/:id': ({ userId, params }) => readLoad(db, { userId, id: params.id }),
     'POST /v1/loads/:id/send': ({ userId, params }) =>
       sendByNumber(context, { userId, id: params.id }),
+    'POST /v1/rewards/redemptions': ({ userId, body }) => redeemPoints(context, userId, body),
     'POST /v1/taps': ({ userId }) => beginTap(context, userId),
     'POST /v1/taps/:id/responses': ({ userId, params, body }) =>
       relayResponse(context, { userId, id: params.id }, body.response),

@@ -1,4 +1,4 @@
-import type { AccountKind, LoadMethod, LoadStatus } from '@city/domain';
+import type { AccountKind, BalanceLevel, LoadMethod, LoadStatus } from '@city/domain';
 import type { Generated } from 'kysely';
 
 declare module '../../platform/database/connection.ts' {
@@ -13,6 +13,8 @@ declare module '../../platform/database/connection.ts' {
       is_stale: Generated<boolean>;
       cap_fils: number | null;
       linked_at: Date;
+      next_check_at: Date;
+      known_level: BalanceLevel;
     };
     loads: {
       id: string;
@@ -25,6 +27,7 @@ declare module '../../platform/database/connection.ts' {
       held_until: Date;
       paid_at: Date | null;
       doubted_at: Date | null;
+      is_reward: Generated<boolean>;
     };
     taps: { user_id: string; id: string; load_id: string | null };
   }

@@ -58,7 +58,7 @@ export function settleByReading(
     if (!card) return undefined;
     if (card.number !== tagId)
       throw new Refusal('wrongCard', { linked: card.number, tapped: tagId });
-    await saveBalance(tx, card, balanceFils, context.clock.now());
+    await saveBalance(tx, card, { balanceFils }, context.clock.now());
 
     let next: Load | undefined;
     for (const load of openLoads.filter(({ method }) => method === 'tap')) {

@@ -1,5 +1,6 @@
 import type { Load } from '@city/contract';
-import { formats, linkTo, type AccountKind } from '@city/domain';
+import { linkTo, type AccountKind } from '@city/domain';
+import type { OperatorAccount } from '../../integrations/operators/index.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/locks.ts';
 import type { OwnedKey } from '../../platform/database/owners.ts';
@@ -7,9 +8,11 @@ import { defineOutbox } from '../../platform/jobs/outbox.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { notify } from '../notifications/index.ts';
 import { deliverPurchase } from '../payments/index.ts';
+import { recordCredit, returnPoints } from '../rewards/index.ts';
 import { saveBalance } from './balances.ts';
 import { changeLoad, doubtLoad, withdrawLoad } from './change-load.ts';
 import type { AccountsContext } from './context.ts';
+import { arrivalNews, pointsBackNews, type Arrival } from './news.ts';
 import { readLoad } from './read-accounts.ts';
 
 const OUTBOXES = {
@@ -17,25 +20,19 @@ const OUTBOXES = {
   toll: defineOutbox('toll-top-ups', 'tollOperator'),
 };
 
-type Arrival = Pick<Load, 'id' | 'kind' | 'amountFils'>;
-
-const confirmation = ({ kind, amountFils }: Arrival) => ({
-  en: {
-    title: kind === 'toll' ? 'Salik recharge confirmed' : 'nol top-up confirmed',
-    body: `${formats.en.money(amountFils)} was added to your balance.`,
-  },
-  ar: {
-    title: kind === 'toll' ? 'تمت تعبئة حساب سالك' : 'تمت تعبئة بطاقة نول',
-    body: `أُضيف مبلغ ${formats.ar.money(amountFils)} إلى رصيدك.`,
-  },
-});
-
 /** Tells the buyer too. False, changing nothing, unless the load is still in doubt. */
 export async function confirmLoad(tx: Database, userId: string, load: Arrival, now: Date) {
-  const isConfirmed = await changeLoad(tx, load.id, { status: 'inDoubt' }, { status: 'loaded' });
-  if (isConfirmed)
-    await notify(tx, { userId, now, link: linkTo('/accounts'), text: confirmation(load) });
-  return isConfirmed;
+  if (!(await changeLoad(tx, load.id, { status: 'inDoubt' }, { status: 'loaded' }))) return false;
+  if (load.isReward) await recordCredit(tx, load.id, now);
+  await notify(tx, { userId, now, link: linkTo('/accounts'), text: arrivalNews(load) });
+  return true;
+}
+
+/** Gives its points back. Changes nothing unless the load is still in doubt. */
+export async function withdrawReward(tx: Database, userId: string, load: Arrival, now: Date) {
+  if (!(await withdrawLoad(tx, load.id, { status: 'inDoubt' }))) return;
+  await returnPoints(tx, load.id, now);
+  await notify(tx, { userId, now, link: linkTo('/rewards'), text: pointsBackNews(load) });
 }
 
 /** Changes nothing unless the load is still pending. */
@@ -65,15 +62,27 @@ async function sendTopUp(context: AccountsContext, key: OwnedKey): Promise<boole
   const load = await readLoad(db, key);
   if (load.status !== 'inDoubt') return true;
 
-  return deliverPurchase(context, key, {
-    send: () => operators[load.kind].topUp(load),
-    void: () => operators[load.kind].voidTopUp(load.id),
-    takeBack: (tx) => withdrawLoad(tx, load.id, { status: 'inDoubt' }),
-    async confirm(tx, { balanceFils }, now) {
-      if (await confirmLoad(tx, key.userId, load, now))
-        await saveBalance(tx, load, balanceFils, now);
-    },
-  });
+  const send = () => operators[load.kind].topUp(load);
+  const confirm = async (tx: Database, reading: OperatorAccount, now: Date) => {
+    if (await confirmLoad(tx, key.userId, load, now)) await saveBalance(tx, load, reading, now);
+  };
+  if (!load.isReward) {
+    return deliverPurchase(context, key, {
+      send,
+      confirm,
+      void: () => operators[load.kind].voidTopUp(load.id),
+      takeBack: (tx) => withdrawLoad(tx, load.id, { status: 'inDoubt' }),
+    });
+  }
+
+  const answer = await send();
+  if (answer.state === 'waiting') return false;
+  await inUserTransaction(db, key.userId, (tx) =>
+    answer.state === 'confirmed'
+      ? confirm(tx, answer, clock.now())
+      : withdrawReward(tx, key.userId, load, clock.now()),
+  );
+  return true;
 }
 
 export const topUps = Object.values(OUTBOXES).map((outbox) => outbox.deliverBy(sendTopUp));

@@ -1,10 +1,11 @@
 import type { Figures, Statement, Takings } from '@city/contract';
-import { addDays, dubaiDate, keysOf, lastDayOfMonth, recordOf } from '@city/domain';
+import { addDays, dubaiDate, keysOf, lastDayOfMonth, periodOfMonth, recordOf } from '@city/domain';
 import { sum } from 'd3-array';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import type { Database, Tables } from '../../platform/database/connection.ts';
 import { readBankTotals } from '../payments/index.ts';
+import { readRewardCosts } from '../rewards/index.ts';
 import { lastClosedDay, totalsOf } from './day-totals.ts';
 
 const CHARTED_DAYS = 28;
@@ -65,6 +66,7 @@ export async function readStatement(db: Database, month: string): Promise<Statem
       netFils: totalOf(reconciled).netFils,
     },
     vatReturn: { amountFils: taxed.netFils - taxed.vatFils, vatFils: taxed.vatFils },
+    rewards: await readRewardCosts(db, periodOfMonth(month)),
   };
 }
 

@@ -25,10 +25,8 @@ export const statementCommand: AdminCommand = {
     const month = normaliseDigits(readArguments(this, args, {}).operand).trim();
     if (!MONTH_PATTERN.test(month))
       throw new OperatorError('Give the month as YYYY-MM, such as 2030-01.');
-    const { isClosed, total, byService, byDay, reconciled, vatReturn } = await readStatement(
-      db,
-      month,
-    );
+    const { isClosed, total, byService, byDay, reconciled, vatReturn, rewards } =
+      await readStatement(db, month);
 
     return [
       `Statement for ${monthName(month)}${isClosed ? '' : ', which is not closed yet'}`,
@@ -38,6 +36,7 @@ export const statementCommand: AdminCommand = {
       row('Total', total),
       '',
       `VAT return, box 1b: amount ${money(vatReturn.amountFils)}, VAT ${money(vatReturn.vatFils)}`,
+      `Rewards: ${money(rewards.costFils)} of nol credit, for ${rewards.points} points`,
       `Days reconciled: ${reconciled.days} of ${byDay.length}. Their net is ${money(reconciled.netFils)}, and ${money(reconciled.bankFils)} at the bank.`,
     ].join('\n');
   },

@@ -1,11 +1,25 @@
 import type { InputOf } from '@city/contract';
-import { describeChange, FEE_KEYS, FEE_SETTINGS, formatFee, formats, localise } from '@city/domain';
+import {
+  describeChange,
+  FEE_KEYS,
+  FEE_SETTINGS,
+  formatFee,
+  formats,
+  localise,
+  type FeeKey,
+} from '@city/domain';
 import type { Context } from '../../platform/context.ts';
+import type { Database } from '../../platform/database/connection.ts';
 import { takeLock } from '../../platform/database/locks.ts';
 import { applyEdit, type Editor } from '../../platform/edits.ts';
 import { audit } from '../audit/index.ts';
 import type { FeeParts } from './parts.ts';
 import { readFees } from './read-fees.ts';
+
+async function saveFee(tx: Database, key: FeeKey, value: number | null): Promise<void> {
+  await tx.deleteFrom('fees').where('key', '=', key).execute();
+  if (value !== null) await tx.insertInto('fees').values({ key, value }).execute();
+}
 
 /** The record is the fees that the request names, so a colleague's change to another stands. */
 export function changeFees(
@@ -48,12 +62,7 @@ export function changeFees(
       }),
       async save() {
         for (const { key, details } of changes) {
-          const value = after[key];
-          await tx
-            .insertInto('fees')
-            .values({ key, value })
-            .onConflict((conflict) => conflict.column('key').doUpdateSet({ value }))
-            .execute();
+          await saveFee(tx, key, after[key]);
           await audit(tx, { staffId, now, action: 'feeChanged', subject: '', details });
         }
       },

@@ -16,6 +16,7 @@ import { remindToPay } from './outages/remind-to-pay.ts';
 import { parkingProduct } from './parking-product.ts';
 import { selectActiveSessions } from './read-sessions.ts';
 import { remindDrivers } from './remind-drivers.ts';
+import { pointsOfRunningSessions } from './pending-points.ts';
 import { routes } from './routes.ts';
 import { isVehicleParking } from './vehicle-holds.ts';
 
@@ -43,6 +44,7 @@ export const parking = defineFeature({
   home: { activeSessions: homeList(selectActiveSessions), outageCovers: homeList(selectOwnCovers) },
   overview: { parkedNow: { roles: ['inspector', 'finance', 'administrator'], read: countParked } },
   covers: [sessionCover, outageCover],
+  pendingPoints: [pointsOfRunningSessions],
   paymentsUnderWay: [selectPaymentsUnderWay],
   usesVehicle: [isVehicleParking],
   answers: parkingAnswers,

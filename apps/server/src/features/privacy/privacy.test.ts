@@ -89,6 +89,7 @@ describe('someone who has used every service', async () => {
       'parking_tickets',
       'parking_holds',
       'outage_covers',
+      'redemptions',
     ]);
     expect(JSON.stringify(records)).toContain('Jasmine Lane');
     expect(JSON.stringify(records)).not.toMatch(/_hash|encrypted_|PushToken|staff_id/);

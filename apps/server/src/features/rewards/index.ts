@@ -1,12 +1,28 @@
+import { sql } from 'kysely';
 import { defineFeature } from '../../define-feature.ts';
-import { ownRows } from '../../platform/database/owners.ts';
+import { NOBODY, ownRows } from '../../platform/database/owners.ts';
 import { pointsOf } from './ledger.ts';
 import { routes } from './routes.ts';
 
 export { pointsOf, recordPoints } from './ledger.ts';
+export type { PendingPoints, RewardParts } from './parts.ts';
+export {
+  findRedemption,
+  readRewardCosts,
+  recordCredit,
+  returnPoints,
+  spendPoints,
+  type Redemption,
+} from './redemptions.ts';
 
 export const rewards = defineFeature({
   routes: [routes],
   home: { rewardPoints: { select: (_db, owner) => pointsOf(owner) } },
-  personalData: { reward_entries: { rows: ownRows } },
+  personalData: {
+    reward_entries: { rows: ownRows },
+    redemptions: {
+      rows: ownRows,
+      onDeletion: () => sql`user_id = ${NOBODY}, idempotency_key = id`,
+    },
+  },
 });

@@ -5,10 +5,19 @@ declare module '../../platform/database/connection.ts' {
     reward_entries: {
       id: Generated<number>;
       user_id: string;
-      line_id: string;
+      line_id: string | null;
+      redemption_id: string | null;
       points: number;
       total: number;
       at: Date;
+    };
+    redemptions: {
+      id: Generated<string>;
+      user_id: string;
+      idempotency_key: string;
+      points: number;
+      credit_fils: number;
+      credited_at: Date | null;
     };
   }
 }

@@ -16,12 +16,12 @@ export const accounts = defineService({
     fareCardRecharge: {
       group: 'accounts',
       name: { en: 'Recharge nol', ar: 'تعبئة نول' },
-      summary: { en: 'Top up your fare card', ar: 'تعبئة رصيد بطاقة المواصلات' },
+      summary: { en: 'Add credit to your fare card', ar: 'تعبئة رصيد بطاقة المواصلات' },
     },
     tollRecharge: {
       group: 'accounts',
       name: { en: 'Recharge Salik', ar: 'تعبئة سالك' },
-      summary: { en: 'Top up your toll account', ar: 'تعبئة رصيد حساب التعرفة المرورية' },
+      summary: { en: 'Add credit to your toll account', ar: 'تعبئة رصيد حساب التعرفة المرورية' },
     },
     accounts: {
       group: 'accounts',

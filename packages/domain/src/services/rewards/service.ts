@@ -9,7 +9,24 @@ export const rewards = defineService({
       group: 'accounts',
       onlyShows: true,
       name: { en: 'My points', ar: 'نقاطي' },
-      summary: { en: 'The rewards that parking has earned', ar: 'مكافآتك عن دفع رسوم المواقف' },
+      summary: {
+        en: 'Turn what parking has earned into nol credit',
+        ar: 'حوّل نقاط المواقف إلى رصيد نول',
+      },
+    },
+  },
+  fees: {
+    pointValueFils: {
+      unit: 'fils',
+      initial: null,
+      min: 1,
+      name: { en: 'nol credit for one point', ar: 'رصيد نول مقابل النقطة الواحدة' },
+    },
+    leastRewardFils: {
+      unit: 'fils',
+      initial: 500,
+      min: 1,
+      name: { en: 'Least reward', ar: 'الحد الأدنى للمكافأة' },
     },
   },
 });
