@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { scopeKey } from '@city/domain';
 import { linkToll, newNumber } from '../support/account-holders.ts';
 import { runAdmin } from '../support/admin.ts';
 import { drawPicture, uploadFile } from '../support/files.ts';
@@ -40,7 +41,7 @@ export async function newResident(city: City, lastName: string) {
 
   const permit = await user.apply('resident');
   await (await newOfficer(city)).approve(permit);
-  const application = await user.apply('commercial');
+  const application = await user.apply('commercial', { zoneId: 'Z126' });
   const draft = await user.draft('resident', { vehicleId: idleVehicle.id });
 
   const photo = await uploadFile(city, user, await drawPicture().jpeg().toBuffer());
@@ -74,6 +75,7 @@ export async function newResident(city: City, lastName: string) {
     'taps/:id': tapId,
     'files/:id': photo.id,
     'permits/:id': draft.id,
+    grantedPermitId: permit.id,
     'reports/:id': report.id,
     'documents/:kind/:id': [registration, permit.id, booking.id, parking.id],
     'licence/renewals/:id': renewal.id,
@@ -114,7 +116,8 @@ export async function newResident(city: City, lastName: string) {
     throughId: notification.id,
   };
   const secrets: string[] = [lastName, profile.nationalId, ...Object.values(ids).flat()];
-  return { ...user, ids, secrets };
+  const shown = scopeKey({ type: 'resident', vehicleId: idleVehicle.id, zoneId: 'Z214' });
+  return { ...user, ids: { ...ids, shown }, secrets };
 }
 
 export type Resident = Awaited<ReturnType<typeof newResident>>;

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@city/domain';
 import { texts as forecast } from '../../apps/mobile/src/features/forecast/texts.ts';
 import { texts } from '../../apps/mobile/src/features/parking/texts.ts';
-import { applyTexts } from '../../apps/mobile/src/features/permits/apply-texts.ts';
+import { applyTexts } from '../../apps/mobile/src/features/permits/apply/apply-texts.ts';
 import { texts as zones } from '../../apps/mobile/src/features/zones/texts.ts';
 import { commonTexts } from '../../apps/mobile/src/i18n/common-texts.ts';
 import { extension, newDriver, returningDriver } from '../support/drivers.ts';

@@ -1,5 +1,6 @@
-import { parkingReminder, reminderTime } from '@city/domain';
+import { EMAIL_CODE_MINUTES, parkingReminder, reminderTime } from '@city/domain';
 import { channelTexts } from '../../apps/mobile/src/features/notifications/channel-texts.ts';
+import { refusals } from '../../apps/mobile/src/features/notifications/refusals.ts';
 import { texts } from '../../apps/mobile/src/features/notifications/texts.ts';
 import { texts as parking } from '../../apps/mobile/src/features/parking/texts.ts';
 import { newDriver } from '../support/drivers.ts';
@@ -23,14 +24,22 @@ test(
     await app.button(t.sendCode).click();
     await expect(app.role('textbox', t.code)).toBeVisible();
     await app.page.reload();
-    await app.role('textbox', t.code).fill(/\d{6}/.exec(mail.messages()[0].text)![0]);
+    await app.role('textbox', t.code).fill('123456');
+    await city.clock.advance(EMAIL_CODE_MINUTES);
+    await app.button(t.confirm).click();
+    await expect(app.text(app.t(refusals.codeExpired))).toBeVisible();
+    await app.page.reload();
+    await expect(app.text(app.t(refusals.codeExpired))).toBeVisible();
+    await app.button(t.sendCode).click();
+    await expect(app.role('textbox', t.code)).toBeVisible();
+    await app.role('textbox', t.code).fill(/\d{6}/.exec(mail.messages()[1].text)![0]);
     await app.inspect('channels-code');
     await app.button(t.confirm).click();
     await expect(app.role('switch', /noor@mail.example/)).toBeChecked();
     await app.inspect('channels');
 
-    await city.clock.advance(51);
-    await expect.poll(() => mail.messages().slice(1)).toMatchObject([{ subject: title }]);
+    await city.clock.advance(51 - EMAIL_CODE_MINUTES);
+    await expect.poll(() => mail.messages().slice(2)).toMatchObject([{ subject: title }]);
     await app.open();
     await app.button(app.t(texts).unread).click();
     await app.button(new RegExp(title)).click();

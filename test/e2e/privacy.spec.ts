@@ -8,7 +8,7 @@ import { newDriver } from '../support/drivers.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test(
-  'a driver ends another sign-in, exports their data, deletes the account and starts afresh',
+  'a driver ends another sign-in, exports their data, deletes the account despite a lost reply, and starts afresh',
   { tag: '@bilingual' },
   async ({ app, city, page }) => {
     const [t, deletion] = [app.t(texts), app.t(deletionTexts)];
@@ -38,6 +38,7 @@ test(
     await page.reload();
     await app.button(deletion.delete).click();
     await app.inspect('deletion-question');
+    await page.route('**/v1/privacy/deletion', (route) => route.fetch().then(() => route.abort()));
     await app.button(deletion.deleteNow).click();
     await expect(app.text(app.t(auth).deleted)).toBeVisible();
 

@@ -1,3 +1,4 @@
+import { texts as assistant } from '../../apps/mobile/src/features/assistant/texts.ts';
 import { texts } from '../../apps/mobile/src/features/parking/texts.ts';
 import { newDriver } from '../support/drivers.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -15,6 +16,15 @@ test('text follows the browser’s font size, and the smallest phone still has r
   await expect(app.text(texts.en.start)).toHaveCSS('font-size', '32px');
   await app.inspect('home-large-text');
 
+  const [content, chat] = [
+    await app.role('main').boundingBox(),
+    await app.button(assistant.en.open).boundingBox(),
+  ];
+  expect(chat.y).toBeGreaterThanOrEqual(content.y + content.height);
+
   await app.role('tab', 'Services').click();
   await expect(app.role('searchbox')).toHaveCSS('font-size', '22.4px');
+
+  await app.open('/accounts/fare-card/link');
+  await expect(app.page.getByText('••• ••• ••••')).toHaveCSS('font-size', '16px');
 });

@@ -36,6 +36,10 @@ export async function newApplicant(...args: Parameters<typeof newDriver>) {
     copy: ({ id }: Permit) => call('POST /v1/permits/:id/copy', { params: { id } }),
     cancel: ({ id, status }: Permit) =>
       call('POST /v1/permits/:id/cancel', { params: { id }, body: { status } }),
+    addVehicle: (number: string) =>
+      call('POST /v1/vehicles', { body: { plate: { emirate: 'dubai', code: 'P', number } } }),
+    switchTo: ({ id }: Permit, vehicle: { id: string }) =>
+      call('PUT /v1/permits/:id/vehicle', { params: { id }, body: { vehicleId: vehicle.id } }),
     async apply(type: PermitType, answers = {}) {
       const drafted = await draft(type, answers);
       await (['resident', 'commercial'].includes(type)

@@ -9,7 +9,7 @@ const POLLING: [RegExp, number][] = [
   [/^POST \/v1\/parking\/sessions\/.*\/stop|^GET \/v1\/.*deliveredId/, 3],
   [/^POST \/v1\/auth\/sign-out/, 5],
   [/^GET \/v1\/privacy\/deletion/, 10],
-  [/^PUT \/v1\/(reports|files)\/|^GET \/v1\/staff\/(queues|reports\/map)/, 15],
+  [/^PUT \/v1\/(reports|files)\/|^GET \/v1\/staff\/(queues|permits\/renewals|reports\/map)/, 15],
   [/^GET \/v1\/forecasts/, 30],
   [
     /^POST \/v1\/quotes|^GET \/v1\/staff\/(overview|payments|refunds|captures|loads|test-centres)/,

@@ -1,7 +1,7 @@
 import { useFormat, useTexts } from '@city/client';
 import { Button, Text } from '@mantine/core';
 import { FailureNotice, Loaded } from '../../api/index.ts';
-import { useKeys } from '../../ui/index.ts';
+import { Notice, useKeys } from '../../ui/index.ts';
 import { CaseView, NoteDialog, TakeButton, useDecision } from '../cases/index.ts';
 import { FileViewer } from '../files/index.ts';
 import { ApprovalDialog } from './approval-dialog.tsx';
@@ -50,7 +50,12 @@ function Review({ application }: { application: Application }) {
     <CaseView
       case={opened}
       actions={actions}
-      notice={<FailureNotice error={decision.error} />}
+      notice={
+        <>
+          <FailureNotice error={decision.error} />
+          {application.wasConfirmed && <Notice tone="good">{t.confirmed}</Notice>}
+        </>
+      }
       facts={<PermitFacts application={application} />}
     >
       <FileViewer

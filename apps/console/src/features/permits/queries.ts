@@ -7,6 +7,7 @@ export type Application = OutputOf<'GET /v1/staff/permits/:id'>;
 export const {
   useApplicationQuery,
   useRegistryCheckQuery,
+  useDueRenewalsQuery,
   useTakePermitMutation,
   useApprovePermitMutation,
   useRejectPermitMutation,
@@ -14,11 +15,21 @@ export const {
   endpoints: (build) => ({
     application: build.query({ ...route('GET /v1/staff/permits/:id'), ...OPEN_CASE }),
     registryCheck: build.query(route('GET /v1/staff/permits/:id/registry')),
+    dueRenewals: build.query({
+      ...route('GET /v1/staff/permits/renewals'),
+      providesTags: ['cases'],
+    }),
     takePermit: build.mutation({
       ...route('POST /v1/staff/permits/:id/take'),
       invalidatesTags: ['cases', 'openCase'],
     }),
-    approvePermit: build.mutation({ ...route('POST /v1/staff/permits/:id/approve'), ...DECISION }),
+    approvePermit: build.mutation({
+      ...route('POST /v1/staff/permits/:id/approve'),
+      invalidatesTags: (answer, failure) =>
+        failure?.code === 'permitZoneRetired'
+          ? ['cases', 'openCase']
+          : DECISION.invalidatesTags(answer, failure),
+    }),
     rejectPermit: build.mutation({ ...route('POST /v1/staff/permits/:id/reject'), ...DECISION }),
   }),
 });

@@ -1,1 +1,1 @@
-export { ApplyScreen as default } from '../../features/permits/apply-screen.tsx';
+export { ApplyScreen as default } from '../../features/permits/apply/apply-screen.tsx';

@@ -1,15 +1,56 @@
-import { isRenewable } from '@city/domain';
+import type { PermitSummary } from '@city/contract';
+import {
+  CONCESSIONS,
+  inOrderOfUse,
+  isConcession,
+  isRenewable,
+  keysOf,
+  linkTo,
+  PERMIT_NAMES,
+  type Persona,
+} from '@city/domain';
+import BadgePlus from 'lucide-react-native/icons/badge-plus';
 import { serverNow } from '../../api/index.ts';
+import { useLocale, useTexts } from '../../i18n/index.ts';
+import { MessageCard } from '../../ui/index.ts';
+import { useProfile } from '../auth/index.ts';
 import type { HomeCards } from '../dashboard/index.ts';
 import { NoPermits } from './no-permits.tsx';
 import { PermitCard } from './permit-card.tsx';
+import { texts } from './texts.ts';
 
-export const permitCards: HomeCards = ({ permits }, persona) => {
-  if (permits.length === 0)
-    return [{ key: 'apply', place: 'permit', content: persona === 'permit' && <NoPermits /> }];
-  return permits.map((permit) => ({
+/** Offers the best concession that the registry's flags allow, until it has been applied for. */
+function Invitation({ permits, persona }: { permits: PermitSummary[]; persona: Persona }) {
+  const t = useTexts(texts);
+  const locale = useLocale();
+  const { eligibility } = useProfile();
+  const type = keysOf(CONCESSIONS)
+    .reverse()
+    .find((each) => eligibility[CONCESSIONS[each]]);
+  if (!type || permits.some((permit) => permit.type === type))
+    return permits.length === 0 && persona === 'permit' && <NoPermits />;
+  return (
+    <MessageCard
+      icon={BadgePlus}
+      tone="good"
+      title={t.qualifies}
+      hint={t.applyFor(PERMIT_NAMES[type][locale])}
+      link={linkTo('/permits/apply', { type })}
+    />
+  );
+}
+
+function placeOf(permit: PermitSummary, persona: Persona) {
+  if (isRenewable(permit, serverNow())) return 'attention' as const;
+  // Switching car must need no scrolling, whatever else its holder mostly does.
+  return isConcession(permit.type) ? persona : 'permit';
+}
+
+export const permitCards: HomeCards = ({ permits }, persona) => [
+  ...inOrderOfUse(permits).map((permit) => ({
     key: permit.id,
-    place: isRenewable(permit, serverNow()) ? 'attention' : 'permit',
+    place: placeOf(permit, persona),
     content: <PermitCard permit={permit} />,
-  }));
-};
+  })),
+  { key: 'apply', place: 'permit', content: <Invitation permits={permits} persona={persona} /> },
+];

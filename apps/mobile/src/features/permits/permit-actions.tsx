@@ -1,12 +1,18 @@
 import type { Permit } from '@city/contract';
-import { canCancelPermit, isPermitOver, isRenewable } from '@city/domain';
+import {
+  canCancelPermit,
+  isConcession,
+  isPermitGranted,
+  isPermitOver,
+  isRenewable,
+} from '@city/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { ConfirmRequestSheet, serverNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Button } from '../../ui/index.ts';
 import { CopyButton } from './copy-button.tsx';
-import { permitLink } from './links.ts';
+import { permitLink, vehiclesLink } from './links.ts';
 import { useCancelPermitMutation } from './queries.ts';
 import { texts } from './texts.ts';
 
@@ -28,6 +34,13 @@ export function PermitActions({ permit }: { permit: Permit }) {
         />
       )}
       {isPermitOver(status) && !renewalId && <CopyButton id={id} label={t.applyAgain} />}
+      {isPermitGranted(status) && (
+        <Button
+          kind="secondary"
+          label={isConcession(permit.type) ? t.switchCar : t.move}
+          onPress={() => router.navigate(vehiclesLink(id))}
+        />
+      )}
       {canCancelPermit(status) && (
         <Button
           kind="quietDanger"
@@ -49,17 +62,23 @@ interface CancelProps {
   onClose: () => void;
 }
 
-function CancelSheet({ permit: { id, fee }, status, onClose }: CancelProps) {
+function CancelSheet({ permit, status, onClose }: CancelProps) {
+  const { id, fee, validFrom, validTo, renewalStartsOn } = permit;
   const t = useTexts(texts);
-  const { money } = useFormat();
+  const { date, dateRange, money } = useFormat();
   const [cancel, request] = useCancelPermitMutation();
   const { question, consequence } = t.cancelling[SUBJECTS[status]];
+  const loss =
+    status === 'approved' && validFrom && validTo
+      ? t.losesTerm(dateRange(validFrom, validTo))
+      : consequence;
+  const aboutEarlier = status !== 'active' && renewalStartsOn && t.payFrom(date(renewalStartsOn));
   const aboutFee =
     fee && (status === 'submitted' ? t.refunded(money(fee.amountFils)) : t.notRefunded);
   return (
     <ConfirmRequestSheet
       title={question}
-      consequence={aboutFee ? `${consequence} ${aboutFee}` : consequence}
+      consequence={[loss, aboutEarlier, aboutFee].filter(Boolean).join(' ')}
       confirm={{ label: t.cancelNow, onPress: () => cancel({ params: { id }, body: { status } }) }}
       keepLabel={t.keep}
       request={request}

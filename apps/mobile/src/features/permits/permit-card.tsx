@@ -1,11 +1,17 @@
 import type { PermitSummary } from '@city/contract';
-import { isRenewable, PERMIT_NAMES, PERMIT_STATUS_NAMES, PERMIT_STATUS_TONES } from '@city/domain';
+import {
+  isConcession,
+  isRenewable,
+  PERMIT_NAMES,
+  PERMIT_STATUS_NAMES,
+  PERMIT_STATUS_TONES,
+} from '@city/domain';
 import { router } from 'expo-router';
 import { serverNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { Badge, Card, PlateView, Row, Text, Touchable } from '../../ui/index.ts';
+import { Badge, Button, Card, PlateView, Row, Text, Touchable } from '../../ui/index.ts';
 import { CopyButton } from './copy-button.tsx';
-import { draftLink, permitLink } from './links.ts';
+import { draftLink, permitLink, vehiclesLink } from './links.ts';
 import { texts } from './texts.ts';
 
 export function PermitHeading({ permit: { type, status } }: { permit: PermitSummary }) {
@@ -20,12 +26,15 @@ export function PermitHeading({ permit: { type, status } }: { permit: PermitSumm
 export function PermitCard({ permit }: { permit: PermitSummary }) {
   const t = useTexts(texts);
   const { date, code } = useFormat();
-  const { id, status, plate, reference, validFrom, validTo } = permit;
+  const { id, status, plate, reference, validFrom, validTo, extendedTo } = permit;
   const isExpiring = isRenewable(permit, serverNow());
 
   function detail() {
     if (status === 'approved' && validFrom) return t.from(date(validFrom));
-    return status === 'active' && validTo ? t.until(date(validTo)) : code(reference ?? '');
+    if (extendedTo && permit.awaitsRenewal) return t.untilDecided;
+    return status === 'active' && validTo
+      ? t.until(date(extendedTo ?? validTo))
+      : code(reference ?? '');
   }
 
   return (
@@ -43,6 +52,13 @@ export function PermitCard({ permit }: { permit: PermitSummary }) {
         </Row>
       </Touchable>
       {isExpiring && <CopyButton id={id} label={t.renew} />}
+      {status === 'active' && isConcession(permit.type) && (
+        <Button
+          kind="secondary"
+          label={t.switchCar}
+          onPress={() => router.navigate(vehiclesLink(id))}
+        />
+      )}
     </Card>
   );
 }

@@ -1,6 +1,5 @@
 import type { Permit } from '@city/contract';
 import {
-  dubaiDate,
   isConcession,
   isRenewable,
   PERMIT_STATUS_NAMES,
@@ -50,7 +49,7 @@ export function PermitScreen() {
 function PermitDetail({ permit }: { permit: Permit }) {
   const t = useTexts(texts);
   const locale = useLocale();
-  const { date, dateTime } = useFormat();
+  const { dateTime } = useFormat();
   const { status, timeline, documents, renewalStartsOn } = permit;
   const tone = PERMIT_STATUS_TONES[status];
 
@@ -58,10 +57,7 @@ function PermitDetail({ permit }: { permit: Permit }) {
     if (status === 'draft') return '';
     if (status === 'rejected') return t.reason(timeline.at(-1)?.note?.[locale] ?? '');
     const isUndecided = status === 'submitted' || status === 'underReview';
-    // Once its day has come, an undecided renewal leaves the vehicle uncovered.
-    return isUndecided && renewalStartsOn && renewalStartsOn > dubaiDate(serverNow())
-      ? t.renewalFrom(date(renewalStartsOn))
-      : t.meanings[status];
+    return isUndecided && renewalStartsOn ? t.renewalWaits : t.meanings[status];
   }
 
   const steps = statusChanges(timeline).map((step) => ({
@@ -80,13 +76,15 @@ function PermitDetail({ permit }: { permit: Permit }) {
       <Section title={t.timeline}>
         <Timeline steps={steps} tone={tone} />
       </Section>
-      <Section title={t.documents}>
-        <RowGroup>
-          {documents.map((file) => (
-            <FileRow key={file.id} file={file} />
-          ))}
-        </RowGroup>
-      </Section>
+      {documents.length > 0 && (
+        <Section title={t.documents}>
+          <RowGroup>
+            {documents.map((file) => (
+              <FileRow key={file.id} file={file} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
     </>
   );
 }
@@ -95,7 +93,8 @@ function PermitFacts({ permit }: { permit: Permit }) {
   const t = useTexts(texts);
   const { code, date, dateRange, money } = useFormat();
   const { type, status, plate, zone, validFrom, validTo, fee, reference, renewalId } = permit;
-  const awaitsRenewal = status === 'active' && !renewalId && !isRenewable(permit, serverNow());
+  const isTooEarlyToRenew =
+    status === 'active' && !renewalId && !permit.extendedTo && !isRenewable(permit, serverNow());
   return (
     <RowGroup>
       {plate && <Fact label={t.vehicle} value={<PlateView plate={plate} />} />}
@@ -106,7 +105,13 @@ function PermitFacts({ permit }: { permit: Permit }) {
         />
       )}
       {validFrom && validTo ? <Fact label={t.valid} value={dateRange(validFrom, validTo)} /> : null}
-      {awaitsRenewal && validTo ? (
+      {permit.extendedTo ? (
+        <Fact
+          label={t.extended}
+          value={permit.awaitsRenewal ? t.untilDecided : t.until(date(permit.extendedTo))}
+        />
+      ) : null}
+      {isTooEarlyToRenew && validTo ? (
         <Fact label={t.renewalOpens} value={date(renewalOpensOn(validTo))} />
       ) : null}
       <Fact

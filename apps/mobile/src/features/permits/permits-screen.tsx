@@ -1,3 +1,4 @@
+import { inOrderOfUse } from '@city/domain';
 import { router } from 'expo-router';
 import { Loaded, useRefetchOnRevisit } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
@@ -20,7 +21,7 @@ export function PermitsScreen() {
           permits.length === 0 ? (
             <NoPermits />
           ) : (
-            permits.map((permit) => <PermitCard key={permit.id} permit={permit} />)
+            inOrderOfUse(permits).map((permit) => <PermitCard key={permit.id} permit={permit} />)
           )
         }
       </Loaded>

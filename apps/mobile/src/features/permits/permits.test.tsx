@@ -13,7 +13,7 @@ import { texts as files } from '../files/texts.ts';
 import { texts as payments } from '../payments/texts.ts';
 import { texts as vehicles } from '../vehicles/texts.ts';
 import { texts as zones } from '../zones/texts.ts';
-import { applyTexts } from './apply-texts.ts';
+import { applyTexts } from './apply/apply-texts.ts';
 import { texts } from './texts.ts';
 
 // Only a phone's network layer can read a file by its address, so Node sends the bytes itself.

@@ -16,6 +16,8 @@ export const {
   useSubmitPermitMutation,
   useCancelPermitMutation,
   useCopyPermitMutation,
+  useSwitchVehicleMutation,
+  useListVehicleMutation,
 } = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
     permits: build.query({ ...route('GET /v1/permits'), ...fallsBackOnCopy(), providesTags: tags }),
@@ -31,5 +33,7 @@ export const {
     submitPermit: build.mutation({ ...route('POST /v1/permits/:id/submit'), ...changes }),
     cancelPermit: build.mutation({ ...route('POST /v1/permits/:id/cancel'), ...changes }),
     copyPermit: build.mutation({ ...route('POST /v1/permits/:id/copy'), ...changes }),
+    switchVehicle: build.mutation({ ...route('PUT /v1/permits/:id/vehicle'), ...changes }),
+    listVehicle: build.mutation({ ...route('PATCH /v1/permits/:id/spare-vehicles'), ...changes }),
   }),
 });

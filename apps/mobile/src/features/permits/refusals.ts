@@ -15,8 +15,30 @@ export const refusals = {
     ar: 'سبق تقديم هذا الطلب، وتجده في «تصاريحي».',
   },
   permitAlreadyHeld: {
-    en: 'This vehicle already has this permit, or an application for it. You will find it in My permits.',
-    ar: 'لهذه المركبة تصريح مماثل أو طلب للحصول عليه، وتجده في «تصاريحي».',
+    en: 'This vehicle already has a permit for this zone, or an application for one. You will find it in My permits.',
+    ar: 'لهذه المركبة تصريح يشمل هذه المنطقة أو طلب للحصول عليه، وتجده في «تصاريحي».',
+  },
+  permitFollowsHolder: {
+    en: 'You already have such a permit, or have applied for one. Switch it to this car in My permits.',
+    ar: 'لديك تصريح مماثل أو طلب للحصول عليه. يمكنك تبديل سيارته من «تصاريحي».',
+  },
+  permitNotOffered: {
+    en: 'This type of permit is not offered at present.',
+    ar: 'هذا النوع من التصاريح غير متاح حاليًا.',
+  },
+  permitDraftChanged: {
+    en: 'This draft was changed elsewhere, so nothing was sent. Check it and try again.',
+    ar: 'عُدّلت المسودة من مكان آخر، فلم يُرسل شيء. راجعها وحاول مرة أخرى.',
+  },
+  permitNotGranted: { en: 'This permit is not in force.', ar: 'هذا التصريح غير سارٍ.' },
+  tooManyPermitVehicles: {
+    en: ({ maxVehicles }) =>
+      `This permit can list ${maxVehicles} at most. Take a vehicle off first.`,
+    ar: ({ maxVehicles }) => `الحد الأقصى لمركبات التصريح هو ${maxVehicles}. أزل إحداها أولًا.`,
+  },
+  vehicleNotOwned: {
+    en: 'Government records do not list this vehicle as yours.',
+    ar: 'لا تُظهر السجلات الحكومية أن هذه المركبة مسجلة باسمك.',
   },
   permitNotCancellable: {
     en: 'Its status has changed, so it was not cancelled.',

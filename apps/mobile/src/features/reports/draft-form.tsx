@@ -1,8 +1,7 @@
-import { addMinutes, hasPassed, type Instant, type ReportType } from '@city/domain';
+import { addMinutes, hasPassed, MINUTE_MS, type Instant, type ReportType } from '@city/domain';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
-import { serverNow, useAppDispatch } from '../../api/index.ts';
+import { serverNow, useAppDispatch, useNow } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { LinkButton, ListRow, RowGroup } from '../../ui/index.ts';
 import { useProfile } from '../auth/index.ts';
@@ -36,18 +35,16 @@ function newDraft(userId: string, type: ReportType): Draft {
   };
 }
 
-/** A form that was left open behind other apps is opened anew, as if it had been closed. */
+/**
+ * The clock jumps when the app wakes, or first hears the server's time. A form that was left open
+ * until then is opened anew, as if it had been closed.
+ */
 export function DraftForm({ type }: { type: ReportType }) {
-  const [absences, setAbsences] = useState(0);
-  useEffect(() => {
-    let leftAt: Date | undefined;
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (leftAt && isOld(leftAt, serverNow())) setAbsences((count) => count + 1);
-      leftAt = state === 'active' ? undefined : serverNow();
-    });
-    return () => subscription.remove();
-  }, []);
-  return <OpenedDraft key={absences} type={type} />;
+  const now = useNow(MINUTE_MS);
+  const [watched, setWatched] = useState({ until: now, absences: 0 });
+  if (now > watched.until)
+    setWatched({ until: now, absences: watched.absences + Number(isOld(watched.until, now)) });
+  return <OpenedDraft key={watched.absences} type={type} />;
 }
 
 /** Goes on with the form that was left unfinished, if there is one. */

@@ -10,6 +10,7 @@ export { useLinkedVehicleChoice, useVehicleChoice } from './use-vehicle-choice.t
 
 export { PlateFields, usePlateRules } from './plate-fields.tsx';
 export { VehicleChoiceRow } from './vehicle-choice-row.tsx';
+export { vehicleName } from './vehicle-rows.tsx';
 
 export const vehicles = defineFeature({
   refusals,

@@ -70,8 +70,9 @@ test('it answers from the user’s own records, in the language that they wrote'
 test('fees and documents are the product’s own', async () => {
   const user = await signIn(city);
   await city.db
-    .insertInto('fees')
-    .values({ key: 'residentPermitFeeFils', value: 12_345 })
+    .updateTable('fees')
+    .set({ value: 12_345 })
+    .where('key', '=', 'residentPermitFeeFils')
     .execute();
   expect((await say(user, 'What does a resident permit cost?')).text).toMatch(
     /AED\s123\.45[^]*Tenancy contract/,

@@ -3,6 +3,7 @@ import { ownRows, rowsThrough } from '../../platform/database/owners.ts';
 import { summariseQueues } from './read-queue.ts';
 import { routes } from './routes.ts';
 
+export { addSearchTerm } from './add-search-term.ts';
 export { countRecentCases } from './count-cases.ts';
 export { decideCase, readNote, type Decision } from './decide-case.ts';
 export { hasCase, openAttachment, openCase, selectTimeline } from './read-case.ts';

@@ -7,7 +7,8 @@ import { inUserTransaction } from '../../platform/database/locks.ts';
 import type { OwnedKey } from '../../platform/database/owners.ts';
 import { announce, changeStatus } from './change-status.ts';
 import { readPermit } from './read-permits.ts';
-import { permitOutbox } from './report-permit.ts';
+import { amendPermit, permitOutbox } from './report-permit.ts';
+import { inheritSpares } from './spare-vehicles.ts';
 
 const PERMITS_AT_ONCE = 4;
 
@@ -20,13 +21,12 @@ export function nextDueDay({ validFrom, validTo }: Validity, now: Date): string 
 const selectDue = (db: Database, now: Date) =>
   db.selectFrom('permits').where('due_on', '<=', dubaiDate(now));
 
-async function hasGrantedRenewal(tx: Database, userId: string, { renewalId }: Permit, now: Date) {
-  if (!renewalId) return false;
-  const { status } = await readPermit(tx, { id: renewalId, userId }, now);
-  return status === 'approved' || status === 'active';
+async function findGrantedRenewal(tx: Database, userId: string, permit: Permit, now: Date) {
+  const { renewalId: id, awaitsRenewal } = permit;
+  return id && !awaitsRenewal ? readPermit(tx, { id, userId }, now) : undefined;
 }
 
-async function advancePermit(tx: Database, key: OwnedKey, now: Date): Promise<void> {
+export async function advancePermit(tx: Database, key: OwnedKey, now: Date): Promise<void> {
   const recorded = await selectDue(tx, now)
     .select(['status', 'valid_from as validFrom', 'valid_to as validTo'])
     .$narrowType<Validity>()
@@ -35,10 +35,14 @@ async function advancePermit(tx: Database, key: OwnedKey, now: Date): Promise<vo
   if (!recorded) return;
 
   const permit = await readPermit(tx, key, now);
-  const isRenewed = await hasGrantedRenewal(tx, key.userId, permit, now);
+  const renewal = await findGrantedRenewal(tx, key.userId, permit, now);
+  // A renewal for another vehicle leaves this one without cover.
+  const isRenewed = renewal?.vehicleId === permit.vehicleId;
+  const lastDay = permit.extendedTo ?? recorded.validTo;
+  const isOverdue = permit.awaitsRenewal && permit.extendedTo !== null;
   await tx
     .updateTable('permits')
-    .set({ due_on: nextDueDay(recorded, now) })
+    .set({ due_on: isOverdue ? null : nextDueDay({ ...recorded, validTo: lastDay }, now) })
     .where('id', '=', key.id)
     .execute();
   if (permit.status !== recorded.status) {
@@ -48,7 +52,13 @@ async function advancePermit(tx: Database, key: OwnedKey, now: Date): Promise<vo
     else if (isRenewed) await permitOutbox.enqueue(tx, key, now);
     else await announce(tx, key, now, 'expired');
   }
-  if (permit.validTo === dubaiDate(now) && !isRenewed) await announce(tx, key, now, 'lastDay');
+  if (permit.status === 'expired' && renewal && permit.spareVehicleIds.length > 0) {
+    await inheritSpares(tx, key.userId, renewal, permit);
+    await amendPermit(tx, { ...key, id: renewal.id }, now);
+  }
+  if (isOverdue) await announce(tx, key, now, 'extended');
+  else if (lastDay === dubaiDate(now) && !isRenewed && !permit.awaitsRenewal)
+    await announce(tx, key, now, 'lastDay');
   else if (isRenewable(permit, now)) await announce(tx, key, now, 'renewalOpen');
 }
 

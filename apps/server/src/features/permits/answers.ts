@@ -1,15 +1,13 @@
 import {
   defineTexts,
   isPermitOver,
-  PERMIT_DOCUMENTS,
+  offeredPermits,
   PERMIT_HOLDERS,
   PERMIT_NAMES,
   PERMIT_RENEWAL_DAYS,
   PERMIT_STATUS_NAMES,
-  PERMIT_TYPES,
-  permitTerms,
+  permitDocuments,
   plateText,
-  type PermitType,
 } from '@city/domain';
 import type { Answers, Asking } from '../assistant/index.ts';
 import { readFees } from '../fees/index.ts';
@@ -23,6 +21,7 @@ const texts = defineTexts({
     types: 'These are the types of permit:',
     terms: (name: string, fee: string, term: string) => `${name}: ${fee}, for ${term}.`,
     bring: (documents: string[]) => `You need: ${documents.join(', ')}.`,
+    notOffered: 'That type of permit is not offered at present.',
     none: 'You have no permits or applications.',
     until: (day: string) => `, until ${day}. Where it is valid, there is nothing to pay`,
     renewal: `Renewal opens ${PERMIT_RENEWAL_DAYS} days before a permit ends.`,
@@ -32,6 +31,7 @@ const texts = defineTexts({
     types: 'أنواع التصاريح:',
     terms: (name, fee, term) => `${name}: ${fee}، ومدته ${term}.`,
     bring: (documents) => `المستندات المطلوبة: ${documents.join('، ')}.`,
+    notOffered: 'هذا النوع من التصاريح غير متاح حاليًا.',
     none: 'ليست لديك تصاريح أو طلبات.',
     until: (day) => `، حتى ${day}. لا يلزمك الدفع حيث يسري`,
     renewal: `يُتاح التجديد قبل انتهاء التصريح بـ ${PERMIT_RENEWAL_DAYS} يومًا.`,
@@ -46,9 +46,12 @@ async function describePermits({ db, clock, userId, locale, format }: Asking) {
         !isPermitOver(status) || all.findIndex((latest) => latest.type === type) === index,
     )
     .slice(0, PERMITS_TOLD)
-    .map(({ type, status, plate, validTo }) => {
+    .map(({ type, status, plate, validTo, extendedTo }) => {
       const vehicle = plate ? ` (${format.code(plateText(plate))})` : '';
-      const until = status === 'active' && validTo ? texts[locale].until(format.date(validTo)) : '';
+      const until =
+        status === 'active' && validTo
+          ? texts[locale].until(format.date(extendedTo ?? validTo))
+          : '';
       return `${PERMIT_NAMES[type][locale]}${vehicle}: ${PERMIT_STATUS_NAMES[status][locale]}${until}.`;
     });
 }
@@ -56,21 +59,23 @@ async function describePermits({ db, clock, userId, locale, format }: Asking) {
 export const permitAnswers = {
   async 'permit.apply'(asking) {
     const { db, locale, format, params } = asking;
-    const [t, fees] = [texts[locale], await readFees(db)];
-    const termsOf = (type: PermitType) => {
-      const { feeFils, termMonths } = permitTerms(type, fees);
-      return t.terms(
+    const t = texts[locale];
+    const offers = offeredPermits(await readFees(db)).map(({ type, feeFils, termMonths }) => ({
+      type,
+      terms: t.terms(
         PERMIT_NAMES[type][locale],
         feeFils > 0 ? format.money(feeFils) : t.free,
         format.months(termMonths),
-      );
-    };
-    const type = PERMIT_TYPES.find((known) => known === params.type);
-    if (!type) return [...(await describePermits(asking)), t.types, ...PERMIT_TYPES.map(termsOf)];
+      ),
+    }));
+    if (!params.type)
+      return [...(await describePermits(asking)), t.types, ...offers.map(({ terms }) => terms)];
+    const offer = offers.find(({ type }) => type === params.type);
+    if (!offer) return [t.notOffered];
     return [
-      termsOf(type),
-      `${PERMIT_HOLDERS[type][locale]}.`,
-      t.bring(PERMIT_DOCUMENTS[type].map((name) => name[locale])),
+      offer.terms,
+      `${PERMIT_HOLDERS[offer.type][locale]}.`,
+      t.bring(permitDocuments(offer.type).map((name) => name[locale])),
     ];
   },
 

@@ -5,8 +5,9 @@ import type { Database } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/locks.ts';
 import type { OwnedKey } from '../../platform/database/owners.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { announce, changeStatus, refundFee } from './change-status.ts';
+import { announce, changeStatus, dropNews, refundFee } from './change-status.ts';
 import { readPermit } from './read-permits.ts';
+import { endWait, waitEnded } from './renewals.ts';
 
 export async function endPermit(
   tx: Database,
@@ -19,9 +20,12 @@ export async function endPermit(
     tx,
     key.id,
     { status: 'cancelled', now, queue },
-    { cancelled_at: now, due_on: null },
+    { cancelled_at: now, due_on: null, ...waitEnded(now) },
   );
-  await announce(tx, key, now, from === 'active' ? 'cancelled' : 'withdrawn');
+  await dropNews(tx, key, now);
+  if (from === 'active') return announce(tx, key, now, 'cancelled');
+  await announce(tx, key, now, from === 'approved' ? 'cancelledUnused' : 'withdrawn');
+  await endWait(tx, key.id, now);
 }
 
 /**

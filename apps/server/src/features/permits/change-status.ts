@@ -1,5 +1,5 @@
 import { linkTo, type PermitStatus } from '@city/domain';
-import type { Updateable } from 'kysely';
+import type { UpdateObject } from 'kysely';
 import type { Database, Tables } from '../../platform/database/connection.ts';
 import type { OwnedKey } from '../../platform/database/owners.ts';
 import { recordStep } from '../cases/index.ts';
@@ -15,7 +15,7 @@ export async function changeStatus(
   tx: Database,
   id: string,
   step: Step,
-  changes: Updateable<Tables['permits']> = {},
+  changes: UpdateObject<Tables, 'permits'> = {},
 ): Promise<void> {
   await tx
     .updateTable('permits')
@@ -25,33 +25,22 @@ export async function changeStatus(
   await recordStep(tx, id, step);
 }
 
+const about = ({ id, userId }: OwnedKey, now: Date) => ({
+  userId,
+  now,
+  link: linkTo('/permits/:id', { id }),
+});
+
+/** Stops what waits for the morning, when something in the night has made it untrue. */
+export const dropNews = (tx: Database, key: OwnedKey, now: Date) =>
+  dropWaitingNews(tx, about(key, now));
+
 /** Tells the holder and the back office how the permit now stands: once, however many steps it took. */
 export async function announce(tx: Database, key: OwnedKey, now: Date, news: News): Promise<void> {
   const permit = await readPermit(tx, key, now);
-  const about = { userId: key.userId, now, link: linkTo('/permits/:id', { id: key.id }) };
-  if (news === 'cancelled') await dropWaitingNews(tx, about);
   const notBefore = CALENDAR_NEWS.includes(news) ? morningOf(now) : now;
-  await notify(tx, { ...about, text: permitNews(permit, news), notBefore });
+  await notify(tx, { ...about(key, now), text: permitNews(permit, news), notBefore });
   await permitOutbox.enqueue(tx, key, now);
-}
-
-/** A renewal that is approved at night makes the morning's word of an expiry untrue. */
-export async function dropNewsOfRenewed(
-  tx: Database,
-  { id, userId }: OwnedKey,
-  now: Date,
-): Promise<void> {
-  const renewal = await tx
-    .selectFrom('permits')
-    .select('renews_id')
-    .where('id', '=', id)
-    .executeTakeFirst();
-  if (renewal?.renews_id)
-    await dropWaitingNews(tx, {
-      userId,
-      now,
-      link: linkTo('/permits/:id', { id: renewal.renews_id }),
-    });
 }
 
 export async function refundFee(tx: Database, id: string, now: Date): Promise<void> {

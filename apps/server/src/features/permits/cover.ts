@@ -1,16 +1,14 @@
 import { isConcession, PERMIT_TYPES, type Validity } from '@city/domain';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
 import { dubaiDay, type Operand } from '../../platform/database/expressions.ts';
 import { coverColumns, type CoverSource } from '../enforcement/index.ts';
+import { lastDayAsOf } from './read-permits.ts';
 
-const CITY_WIDE_TYPES = PERMIT_TYPES.filter(isConcession).map((type) => sql.lit(type));
+const CITY_WIDE_TYPES = sql.join(PERMIT_TYPES.filter(isConcession).map((type) => sql.lit(type)));
 
-const selectForZone = (db: Database, vehicleId: Operand<string>, zoneId: Operand<string>) =>
-  db
-    .selectFrom('permits')
-    .where('vehicle_id', '=', vehicleId)
-    .where((eb) => eb('zone_id', '=', zoneId).or('permits.type', 'in', CITY_WIDE_TYPES));
+const isValidIn = (zoneId: Operand<string>) =>
+  sql<boolean>`(permits.zone_id = ${zoneId} or permits.type in (${CITY_WIDE_TYPES}))`;
 
 /** A vehicle's id is one user's own, so nobody learns of a permit by typing its plate. */
 export function selectPermitDays(
@@ -21,34 +19,60 @@ export function selectPermitDays(
     now,
   }: { vehicleId: Operand<string>; zoneId: Operand<string>; now: Operand<Date> },
 ) {
-  return selectForZone(db, vehicleId, zoneId)
-    .select(['valid_from as validFrom', 'valid_to as validTo'])
+  return db
+    .selectFrom('permits')
+    .select([
+      sql`greatest(valid_from, ${dubaiDay(sql<Date>`vehicle_since`)})`.as('validFrom'),
+      // The wait for a renewal has no end yet, so it outlasts any stay.
+      lastDayAsOf(sql<Date>`(${now}::timestamptz + interval '1 year')`).as('validTo'),
+    ])
+    .where('vehicle_id', '=', vehicleId)
+    .where(isValidIn(zoneId))
     .where('status', 'in', ['approved', 'active'])
-    .where('valid_to', '>=', dubaiDay(now))
+    .where(lastDayAsOf(now), '>=', dubaiDay(now))
     .orderBy('valid_from')
     .$castTo<Validity>();
 }
 
-const coveredUntil = sql<Date>`least(cancelled_at, (valid_to + 1)::timestamp at time zone 'Asia/Dubai')`;
-
-/** False for a permit that was cancelled before its first day. */
-const takesEffect = sql<boolean>`${coveredUntil} > valid_from::timestamp at time zone 'Asia/Dubai'`;
-
 const grantedAt = sql<Date | null>`(
   select min(at) from case_steps where case_id = permits.id and status in ('approved', 'active'))`;
 
-/** The first day is left out, since the length of a term would give away the type. */
-export const permitCover: CoverSource = (db, { anyVehicleId, zoneId, since, now }) =>
-  selectForZone(db, anyVehicleId, zoneId)
-    .select(({ ref }) =>
-      coverColumns({
+const startOf = (day: Expression<unknown>) =>
+  sql<Date>`(${day})::timestamp at time zone 'Asia/Dubai'`;
+
+/** Each turn of a vehicle on a permit is a cover: the present turn, and those that a switch has ended. */
+export const permitCover: CoverSource = (db, { anyVehicleId, zoneId, since, now }) => {
+  function coverOf(turnBegan: Expression<unknown>, turnEnded: Expression<unknown>) {
+    const from = sql<Date>`greatest(${turnBegan}, ${startOf(sql`valid_from`)})`;
+    const until = sql<Date>`least(${turnEnded}, cancelled_at, ${startOf(sql`${lastDayAsOf(now)} + 1`)})`;
+    return {
+      // The start is left out, since the length of a term would give away the type.
+      columns: coverColumns({
         kind: 'permit',
-        id: ref('permits.id'),
-        recordedAt: grantedAt,
-        until: coveredUntil,
+        id: sql`permits.id`,
+        recordedAt: sql`greatest(${turnBegan}, ${grantedAt})`,
+        until,
         allowsAccessibleBay: sql`permits.type = 'determination'`,
       }),
-    )
-    .where('valid_from', '<=', dubaiDay(now))
-    .where(takesEffect)
-    .where(coveredUntil, '>=', since);
+      isAskedFor: sql<boolean>`${isValidIn(zoneId)} and valid_from is not null
+        and ${from} <= ${now} and ${until} > ${from} and ${until} >= ${since}`,
+    };
+  }
+  const present = coverOf(sql`vehicle_since`, sql`null`);
+  const former = coverOf(sql`turn.since`, sql`turn.until`);
+
+  return db
+    .selectFrom('permits')
+    .select(present.columns)
+    .where('vehicle_id', '=', anyVehicleId)
+    .where(present.isAskedFor)
+    .unionAll(
+      db
+        .selectFrom('permit_former_vehicles as turn')
+        .innerJoin('permits', 'permits.id', 'permit_id')
+        .select(former.columns)
+        .where('turn.vehicle_id', '=', anyVehicleId)
+        .where('turn.until', '>=', since)
+        .where(former.isAskedFor),
+    );
+};

@@ -1,5 +1,6 @@
 import {
   formats,
+  isConcession,
   isGrantable,
   localise,
   permitStatus,
@@ -10,9 +11,16 @@ import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { decideCase, readNote, type Decision } from '../cases/index.ts';
+import { selectZoneTariff } from '../zones/index.ts';
 import { nextDueDay } from './advance-permits.ts';
-import { announce, changeStatus, dropNewsOfRenewed, refundFee } from './change-status.ts';
+import { announce, changeStatus, refundFee } from './change-status.ts';
 import { readPermit } from './read-permits.ts';
+import { endWait } from './renewals.ts';
+
+const ZONE_RETIRED = {
+  en: 'This zone is no longer a paid zone, so there is no permit for it.',
+  ar: 'لم تعد هذه المنطقة خاضعة للرسوم، لذلك لا يصدر لها تصريح.',
+};
 
 /** Deciding a case takes it too, so every decided permit has been under review. */
 async function review(tx: Database, { id, staffId }: Decision, userId: string, now: Date) {
@@ -32,10 +40,35 @@ export function takePermit(context: Context, decision: Decision): Promise<void> 
   });
 }
 
-export function approvePermit(context: Context, decision: Decision & Validity): Promise<void> {
+async function reject(
+  tx: Database,
+  { id, staffId }: Decision,
+  userId: string,
+  note: Localised,
+  now: Date,
+) {
+  await changeStatus(tx, id, { status: 'rejected', now, staffId, note, queue: 'leave' });
+  await refundFee(tx, id, now);
+  await announce(tx, { userId, id }, now, 'rejected');
+  await endWait(tx, id, now);
+  return { action: 'permitRejected' } as const;
+}
+
+/** An application for a zone that has been retired is rejected instead, and the officer told so. */
+export async function approvePermit(
+  context: Context,
+  decision: Decision & Validity,
+): Promise<void> {
   const { id, staffId, validFrom, validTo } = decision;
-  return decideCase(context, 'permit', decision, async (tx, { userId, now }) => {
-    const { renewalStartsOn } = await review(tx, decision, userId, now);
+  let refusal: Refusal | undefined;
+  await decideCase(context, 'permit', decision, async (tx, { userId, now }) => {
+    const { type, zone, renewalStartsOn } = await review(tx, decision, userId, now);
+    const isValidSomewhere =
+      isConcession(type) ||
+      (zone && (await selectZoneTariff(tx, { zoneId: zone.id, from: now }).executeTakeFirst()));
+    refusal = isValidSomewhere ? undefined : new Refusal('permitZoneRetired');
+    if (refusal) return reject(tx, decision, userId, ZONE_RETIRED, now);
+
     if (!isGrantable(decision, renewalStartsOn, now)) throw new Refusal('invalidValidity');
 
     await changeStatus(
@@ -46,13 +79,14 @@ export function approvePermit(context: Context, decision: Decision & Validity): 
     );
     const status = permitStatus({ status: 'approved', validFrom, validTo }, now);
     if (status === 'active') await changeStatus(tx, id, { status, now });
-    await dropNewsOfRenewed(tx, { userId, id }, now);
     await announce(tx, { userId, id }, now, 'approved');
+    await endWait(tx, id, now);
     return {
       action: 'permitApproved',
       details: localise((locale) => formats[locale].dateRange(validFrom, validTo)),
     };
   });
+  if (refusal) throw refusal;
 }
 
 export function rejectPermit(
@@ -63,9 +97,6 @@ export function rejectPermit(
   return decideCase(context, 'permit', decision, async (tx, { userId, now }) => {
     const note = readNote(decision.reason);
     await review(tx, decision, userId, now);
-    await changeStatus(tx, id, { status: 'rejected', now, staffId, note, queue: 'leave' });
-    await refundFee(tx, id, now);
-    await announce(tx, { userId, id }, now, 'rejected');
-    return { action: 'permitRejected' };
+    return reject(tx, decision, userId, note, now);
   });
 }

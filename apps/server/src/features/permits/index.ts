@@ -1,13 +1,13 @@
 import { MINUTE_MS } from '@city/domain';
 import { defineFeature } from '../../define-feature.ts';
-import { ownRows } from '../../platform/database/owners.ts';
+import { ownRows, rowsThrough } from '../../platform/database/owners.ts';
 import { homeList } from '../dashboard/index.ts';
 import { advanceDuePermits } from './advance-permits.ts';
 import { permitAnswers } from './answers.ts';
 import { permitCover } from './cover.ts';
 import { effectOnPermits } from './fee-effect.ts';
 import { listPermitPapers } from './paper.ts';
-import { permitProduct } from './permit-product.ts';
+import { permitProduct } from './applying/permit-product.ts';
 import {
   hasVehiclePermit,
   permitAsOf,
@@ -42,5 +42,9 @@ export const permits = defineFeature({
   // For its renewal.
   keepsCaseFiles: [selectGrantedIds],
   feeEffects: [effectOnPermits],
-  personalData: { permits: { rows: ownRows } },
+  personalData: {
+    permit_spare_vehicles: { rows: rowsThrough('permit_id', 'permits') },
+    permit_former_vehicles: { rows: rowsThrough('permit_id', 'permits') },
+    permits: { rows: ownRows },
+  },
 });

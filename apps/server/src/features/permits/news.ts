@@ -8,10 +8,16 @@ import {
   type PermitStatus,
 } from '@city/domain';
 
-export type News = Exclude<PermitStatus, 'draft'> | 'renewalOpen' | 'lastDay' | 'withdrawn';
+export type News =
+  | Exclude<PermitStatus, 'draft'>
+  | 'renewalOpen'
+  | 'lastDay'
+  | 'extended'
+  | 'cancelledUnused'
+  | 'withdrawn';
 
 /** What a new day brings at midnight, with nobody acting. */
-export const CALENDAR_NEWS: News[] = ['active', 'renewalOpen', 'lastDay', 'expired'];
+export const CALENDAR_NEWS: News[] = ['active', 'renewalOpen', 'lastDay', 'extended', 'expired'];
 
 type Wording = (days: { from: string; to: string }) => [title: string, detail: string];
 
@@ -29,7 +35,15 @@ const texts = defineTexts<Record<News, Wording>>({
     ],
     expired: ({ to }) => ['Permit expired', `Its last day was ${to}. Pay for parking from now on.`],
     cancelled: () => ['Permit cancelled', 'It no longer covers any parking.'],
-    withdrawn: () => ['Application cancelled', 'Any permit that you already have is not affected.'],
+    cancelledUnused: ({ from, to }) => [
+      'Permit cancelled',
+      `It would have run from ${from} to ${to}, and now covers none of those days.`,
+    ],
+    withdrawn: () => ['Application cancelled', 'No officer will review it.'],
+    extended: () => [
+      'You are still covered',
+      'Your permit goes on until we have decided its renewal.',
+    ],
   },
   ar: {
     submitted: () => ['استلمنا طلبك', 'سنخبرك فور صدور القرار.'],
@@ -47,17 +61,25 @@ const texts = defineTexts<Record<News, Wording>>({
       `كان آخر يوم لسريانه ${to}. ادفع رسوم المواقف من الآن.`,
     ],
     cancelled: () => ['أُلغي التصريح', 'لم يعد يعفيك من رسوم المواقف.'],
-    withdrawn: () => ['أُلغي الطلب', 'لا يؤثر ذلك في أي تصريح سارٍ لديك.'],
+    cancelledUnused: ({ from, to }) => [
+      'أُلغي التصريح',
+      `كان سيسري من ${from} إلى ${to}، ولم يعد يشمل أيًا من هذه الأيام.`,
+    ],
+    withdrawn: () => ['أُلغي الطلب', 'لن تتم مراجعته.'],
+    extended: () => ['تصريحك ما زال ساريًا', 'يستمر سريانه حتى نبتّ في طلب تجديده.'],
   },
 });
 
 /** It names the plate and not the type, which would show a disability on a locked screen. */
-export function permitNews({ plate, validFrom, validTo }: Permit, news: News): NotificationText {
+export function permitNews(
+  { plate, validFrom, validTo, extendedTo }: Permit,
+  news: News,
+): NotificationText {
   return localise((locale) => {
     const { date, code } = formats[locale];
     const [title, detail] = texts[locale][news]({
       from: validFrom ? date(validFrom) : '',
-      to: validTo ? date(validTo) : '',
+      to: validTo ? date(extendedTo ?? validTo) : '',
     });
     return { title, body: plate ? `${code(plateText(plate))}: ${detail}` : detail };
   });

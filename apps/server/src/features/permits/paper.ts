@@ -45,7 +45,8 @@ const texts = defineTexts({
 
 /** None until the permit is granted. */
 function permitPapers(permit: PermitSummary, { name, now }: Holder): Paper[] {
-  const { id, type, reference, plate, zone, validFrom, validTo } = permit;
+  const { id, type, reference, plate, zone, validFrom } = permit;
+  const validTo = permit.extendedTo ?? permit.validTo;
   if (!(reference && plate && zone && validFrom && validTo)) return [];
   const standing =
     permitStatus(permit, now) === 'active' ? standingUntil(validTo, now) : NOT_STARTED;

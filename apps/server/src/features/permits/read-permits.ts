@@ -12,16 +12,23 @@ import { paymentFacts } from '../payments/index.ts';
 import { plateOfVehicle, type VehicleUsageCheck } from '../vehicles/index.ts';
 import { summaryOfZone } from '../zones/index.ts';
 
+/** A granted permit's last day. While its renewal is undecided, that is never before the day asked about. */
+export const lastDayAsOf = (now: Operand<Date>) =>
+  sql<string>`greatest(valid_to, extended_to, case when awaits_renewal then ${dubaiDay(now)} end)`;
+
+export const extendedTo = (now: Operand<Date>) =>
+  sql<string | null>`nullif(${lastDayAsOf(now)}, valid_to)`;
+
 /** Applied for or granted, and not over. */
 const isCurrent = (
   now: Operand<Date>,
 ) => sql<boolean>`(permits.status in ('submitted', 'underReview')
-  or (permits.status in ('approved', 'active') and permits.valid_to >= ${dubaiDay(now)}))`;
+  or (permits.status in ('approved', 'active') and ${lastDayAsOf(now)} >= ${dubaiDay(now)}))`;
 
-export const isCurrentOrBeingPaid = (now: Date) =>
+const isCurrentOrBeingPaid = (now: Date) =>
   sql<boolean>`(held_until > ${now} or ${isCurrent(now)})`;
 
-function selectSummaries(db: Database, { userId, now }: OwnerAsOf) {
+export function selectSummaries(db: Database, { userId, now }: OwnerAsOf) {
   return db
     .selectFrom('permits')
     .select([
@@ -35,6 +42,9 @@ function selectSummaries(db: Database, { userId, now }: OwnerAsOf) {
       ),
       'valid_from as validFrom',
       'valid_to as validTo',
+      extendedTo(now).as('extendedTo'),
+      'awaits_renewal as awaitsRenewal',
+      'vehicle_id as vehicleId',
       sql<string | null>`(select id from permits renewal where renews_id = permits.id
         and status not in ('draft', 'rejected', 'cancelled'))`.as('renewalId'),
     ])
@@ -65,10 +75,13 @@ export async function listPermits(db: Database, userId: string, now: Date) {
 const selectPermit = (db: Database, { userId, id, now }: OwnedKey & { now: Date }) =>
   selectSummaries(db, { userId, now })
     .select((eb) => [
-      'vehicle_id as vehicleId',
+      sql<string[]>`to_json(array(
+        select vehicle_id from permit_spare_vehicles where permit_id = permits.id))`.as(
+        'spareVehicleIds',
+      ),
       'term_months as termMonths',
       // With nothing left to follow on from, a renewal is an application like any other.
-      sql<string | null>`(select valid_to + 1 from permits earlier
+      sql<string | null>`(select ${lastDayAsOf(now)} + 1 from permits earlier
         where id = permits.renews_id and status <> 'cancelled'
           and (permits.status <> 'draft' or valid_to >= ${dubaiDay(now)}))`.as('renewalStartsOn'),
       jsonObjectFrom(
@@ -92,6 +105,26 @@ export const hasPermit = async (db: Database, id: string) =>
   (await db.selectFrom('permits').select('id').where('id', '=', id).execute()).length > 0;
 
 export const hasVehiclePermit: VehicleUsageCheck = async (tx, vehicleId, now) => {
+  const listing = tx
+    .selectFrom('permits')
+    .select('id')
+    .where('vehicle_id', '=', vehicleId)
+    .unionAll(
+      tx
+        .selectFrom('permit_spare_vehicles')
+        .select('permit_id as id')
+        .where('vehicle_id', '=', vehicleId),
+    );
   const current = tx.selectFrom('permits').select('id').where(isCurrentOrBeingPaid(now));
-  return (await current.where('vehicle_id', '=', vehicleId).execute()).length > 0;
+  return (await current.where('id', 'in', listing).execute()).length > 0;
 };
+
+/** What a user has, has applied for or is paying for. One that is past its term is about to end. */
+export const listHeld = (db: Database, userId: string, now: Date) =>
+  db
+    .selectFrom('permits')
+    .select(['id', 'type', 'vehicle_id as vehicleId', 'zone_id as zoneId', 'renews_id as renewsId'])
+    .where('user_id', '=', userId)
+    .where(isCurrentOrBeingPaid(now))
+    .where('extended_to', 'is', null)
+    .execute();

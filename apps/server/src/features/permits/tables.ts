@@ -20,6 +20,20 @@ declare module '../../platform/database/connection.ts' {
       valid_to: string | null;
       cancelled_at: Date | null;
       due_on: string | null;
+      vehicle_since: Date | null;
+      awaits_renewal: Generated<boolean>;
+      extended_to: string | null;
+      was_confirmed: Generated<boolean>;
+      amendments: Generated<number>;
+    };
+    permit_spare_vehicles: { permit_id: string; vehicle_id: string; user_id: string };
+    permit_former_vehicles: {
+      id: Generated<number>;
+      permit_id: string;
+      vehicle_id: string;
+      user_id: string;
+      since: Date | null;
+      until: Date;
     };
   }
 }

@@ -89,6 +89,8 @@ describe('someone who has used every service', async () => {
       'parking_tickets',
       'parking_holds',
       'outage_covers',
+      'permit_spare_vehicles',
+      'permit_former_vehicles',
       'redemptions',
     ]);
     expect(JSON.stringify(records)).toContain('Jasmine Lane');

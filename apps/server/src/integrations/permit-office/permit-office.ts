@@ -1,10 +1,11 @@
 import type { PermitSummary } from '@city/contract';
+import type { Plate } from '@city/domain';
 import { jsonService } from '../../platform/outside-service.ts';
 import type { Settings } from '../../platform/settings.ts';
 
 export interface PermitRecord extends Pick<
   PermitSummary,
-  'type' | 'status' | 'plate' | 'validFrom' | 'validTo'
+  'type' | 'status' | 'plate' | 'validFrom' | 'validTo' | 'awaitsRenewal'
 > {
   reference: string;
   /** Grows with each change. The office keeps the highest, so order and repeats do not matter. */
@@ -12,6 +13,10 @@ export interface PermitRecord extends Pick<
   emiratesId: string | null;
   /** Null for a permit that is valid in every zone. */
   zoneId: string | null;
+  /** When `plate` came into use, unless the permit was granted for it. */
+  plateSince: string | null;
+  /** Listed, and not covered. */
+  sparePlates: Plate[];
 }
 
 /** The government's permit back office. It is told of each status, and decides none. */

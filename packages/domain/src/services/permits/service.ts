@@ -4,7 +4,8 @@ import { PERMIT_TYPES } from './rules.ts';
 export const permits = defineService({
   screens: {
     '/permits': [],
-    '/permits/apply': ['draft'],
+    '/permits/apply': ['draft', 'type'],
+    '/permits/vehicles/:id': [],
     '/permits/:id': [],
   },
   entrances: {
@@ -12,7 +13,10 @@ export const permits = defineService({
       group: 'parking',
       onlyShows: true,
       name: { en: 'My permits', ar: 'تصاريحي' },
-      summary: { en: 'Follow, renew or cancel a permit', ar: 'متابعة تصريح أو تجديده أو إلغاؤه' },
+      summary: {
+        en: 'Follow, move, renew or cancel a permit',
+        ar: 'متابعة تصريح أو نقله أو تجديده أو إلغاؤه',
+      },
     },
     applyForPermit: {
       group: 'parking',
@@ -27,12 +31,12 @@ export const permits = defineService({
   fees: {
     residentPermitFeeFils: {
       unit: 'fils',
-      initial: 30_000,
+      initial: null,
       name: { en: 'Resident permit fee', ar: 'رسوم تصريح السكان' },
     },
     commercialPermitFeeFils: {
       unit: 'fils',
-      initial: 240_000,
+      initial: null,
       name: { en: 'Commercial permit fee', ar: 'رسوم التصريح التجاري' },
     },
     residentPermitTermMonths: {

@@ -29,23 +29,18 @@ export const PERMIT_HOLDERS: Record<PermitType, Localised> = {
   },
 };
 
-const EMIRATES_ID = { en: 'Emirates ID', ar: 'الهوية الإماراتية' };
-const REGISTRATION = { en: 'Vehicle registration', ar: 'ملكية المركبة' };
-
-export const PERMIT_DOCUMENTS: Record<PermitType, Localised[]> = {
-  senior: [EMIRATES_ID, REGISTRATION],
-  determination: [
-    EMIRATES_ID,
-    REGISTRATION,
-    {
-      en: 'Determination card or recent medical report',
-      ar: 'بطاقة أصحاب الهمم أو تقرير طبي حديث',
-    },
-  ],
-  resident: [
-    EMIRATES_ID,
-    REGISTRATION,
-    { en: 'Tenancy contract or title deed', ar: 'عقد الإيجار أو سند الملكية' },
-  ],
-  commercial: [REGISTRATION, { en: 'Trade licence', ar: 'الرخصة التجارية' }],
+const REGISTRATION = {
+  en: 'Vehicle registration, if it is not in your name',
+  ar: 'ملكية المركبة، إن لم تكن مسجلة باسمك',
 };
+
+const PROOFS: Record<PermitType, Localised[]> = {
+  senior: [],
+  determination: [],
+  resident: [{ en: 'Tenancy contract or title deed', ar: 'عقد الإيجار أو سند الملكية' }],
+  commercial: [{ en: 'Trade licence', ar: 'الرخصة التجارية' }],
+};
+
+/** Only what the registry cannot confirm. It knows the applicant, their flags and their vehicles. */
+export const permitDocuments = (type: PermitType, ownsVehicle = false) =>
+  ownsVehicle ? PROOFS[type] : [...PROOFS[type], REGISTRATION];

@@ -1,21 +1,25 @@
+import { PERMIT_TYPES } from '@city/domain';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import IdCard from 'lucide-react-native/icons/id-card';
-import { asFailure, Loaded } from '../../api/index.ts';
-import { useTexts } from '../../i18n/index.ts';
-import { EmptyState, Screen } from '../../ui/index.ts';
+import { useState } from 'react';
+import { asFailure, Loaded } from '../../../api/index.ts';
+import { useTexts } from '../../../i18n/index.ts';
+import { EmptyState, Screen } from '../../../ui/index.ts';
 import { ApplicationForm } from './application-form.tsx';
 import { applyTexts } from './apply-texts.ts';
-import { permitLink } from './links.ts';
-import { usePermitDraftQuery, usePermitOffersQuery } from './queries.ts';
-import { texts } from './texts.ts';
+import { permitLink } from '../links.ts';
+import { usePermitDraftQuery, usePermitOffersQuery } from '../queries.ts';
+import { texts } from '../texts.ts';
 
 /** Opens the draft that the link names, or else goes on with the one that was left unfinished. */
 export function ApplyScreen() {
   const t = useTexts(applyTexts);
   const { apply } = useTexts(texts);
-  const params = useLocalSearchParams<{ draft?: string }>();
-  const offers = usePermitOffersQuery();
+  const params = useLocalSearchParams<{ draft?: string; type?: string }>();
+  // A link that asks for a type must not turn a draft of another type into it.
+  const [draftType] = useState(PERMIT_TYPES.find((type) => type === params.type));
+  const offers = usePermitOffersQuery({ query: { draftType } });
   const named = usePermitDraftQuery(params.draft ? { params: { id: params.draft } } : skipToken);
   const draft = params.draft ? named.currentData : offers.data?.draft;
 
@@ -25,7 +29,7 @@ export function ApplyScreen() {
       <ApplicationForm
         key={params.draft}
         draft={draft}
-        offers={offers.data.offers}
+        facts={offers.data}
         onCheckAgain={offers.refetch}
       />
     );

@@ -1,7 +1,7 @@
 import { formats, isPermitOver, PERMIT_NAMES, plateFact, zoneFact } from '@city/domain';
-import { itemTexts, type Product } from '../payments/index.ts';
-import { endPermit } from './cancel-permit.ts';
-import { readPermit } from './read-permits.ts';
+import { itemTexts, type Product } from '../../payments/index.ts';
+import { endPermit } from '../cancel-permit.ts';
+import { readPermit } from '../read-permits.ts';
 import { priceDraft, submitDraft } from './submit-permit.ts';
 
 /** What the fee buys is the submission. The types that need the registry's word have no fee. */
@@ -22,7 +22,8 @@ export const permitProduct: Product<'permit'> = {
     };
   },
 
-  price: (db, userId, { permitId }, now) => priceDraft(db, { userId, id: permitId }, now),
+  price: (db, userId, { permitId, shown }, now) =>
+    priceDraft(db, { userId, id: permitId, shown }, now),
 
   async hold(tx, { order, lineId, heldUntil }) {
     await tx

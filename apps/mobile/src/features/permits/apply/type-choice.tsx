@@ -1,15 +1,15 @@
 import type { PermitOffer } from '@city/contract';
 import {
   isConcession,
-  PERMIT_DOCUMENTS,
   PERMIT_HOLDERS,
   PERMIT_NAMES,
+  permitDocuments,
   type PermitType,
 } from '@city/domain';
-import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
-import { Button, ChoiceRow, Notice, RowGroup } from '../../ui/index.ts';
+import { useFormat, useLocale, useTexts } from '../../../i18n/index.ts';
+import { Button, ChoiceRow, Notice, RowGroup } from '../../../ui/index.ts';
 import { applyTexts } from './apply-texts.ts';
-import { texts } from './texts.ts';
+import { texts } from '../texts.ts';
 
 interface Props {
   offers: PermitOffer[];
@@ -33,7 +33,7 @@ export function TypeChoice({ offers, value, onChange, onCheckAgain }: Props) {
     ];
     // Once a type is chosen, the rest of the form needs the room.
     if (value) return terms.join(' · ');
-    const documents = list(PERMIT_DOCUMENTS[type].map((name) => name[locale]));
+    const documents = list(permitDocuments(type).map((name) => name[locale]));
     return [PERMIT_HOLDERS[type][locale], terms.join(' · '), t.needs(documents)].join('\n');
   }
 

@@ -5,6 +5,8 @@ export const applyTexts = defineTexts({
     renewal: 'Renew a permit',
     type: 'Type of permit',
     oneZone: 'One zone',
+    allConfirmed:
+      'Government records confirm that you qualify and that this vehicle is yours. You do not need to add any.',
     needs: (documents: string) => `Documents: ${documents}`,
     notOffered: {
       senior:
@@ -21,7 +23,7 @@ export const applyTexts = defineTexts({
     needsIdHint:
       'Your UAE PASS account has none. Verify it in the UAE PASS app, then sign in again.',
     vehicleAndZone: 'Vehicle and preferred zone',
-    anyZoneHint: 'This permit is valid in all zones. Tell us the one you will use most.',
+    anyZoneHint: 'This permit is valid in all zones, whichever you prefer.',
     limits: `Up to ${MAX_PERMIT_DOCUMENTS} photos or PDFs, of ${MAX_FILE_MEGABYTES} MB each.`,
     missing: {
       type: 'Choose a type of permit.',
@@ -46,6 +48,7 @@ export const applyTexts = defineTexts({
     renewal: 'تجديد التصريح',
     type: 'نوع التصريح',
     oneZone: 'منطقة واحدة',
+    allConfirmed: 'تؤكد السجلات الحكومية استحقاقك وملكيتك لهذه المركبة، فلا يلزمك إرفاق أي مستند.',
     needs: (documents) => `المستندات: ${documents}`,
     notOffered: {
       senior: 'تصريح كبار المواطنين غير متاح لك، لأن السجلات الحكومية لا تدرجك ضمن كبار المواطنين.',
@@ -61,7 +64,7 @@ export const applyTexts = defineTexts({
     needsIdHint:
       'حسابك في الهوية الرقمية غير مرتبط بها. وثّقه من تطبيق الهوية الرقمية ثم سجّل الدخول مجددًا.',
     vehicleAndZone: 'المركبة والمنطقة المفضلة',
-    anyZoneHint: 'يسري هذا التصريح في جميع المناطق. اختر المنطقة التي تستخدمها أكثر من غيرها.',
+    anyZoneHint: 'يسري هذا التصريح في جميع المناطق، أيًا كانت منطقتك المفضلة.',
     limits: `حتى ${MAX_PERMIT_DOCUMENTS} صور أو ملفات PDF، بحد أقصى ${MAX_FILE_MEGABYTES} ميغابايت لكل منها.`,
     missing: {
       type: 'اختر نوع التصريح.',

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { fetchFile } from '../../../../../test/support/files.ts';
-import { chargesFor, cityForFile, raceAtUserLock } from '../../../../../test/support/index.ts';
-import { newApplicant, newOfficer } from '../../../../../test/support/permits.ts';
-import { signInAsStaff } from '../../../../../test/support/staff.ts';
+import { fetchFile } from '../../../../../../test/support/files.ts';
+import { chargesFor, cityForFile, raceAtUserLock } from '../../../../../../test/support/index.ts';
+import { newApplicant, newOfficer } from '../../../../../../test/support/permits.ts';
+import { signInAsStaff } from '../../../../../../test/support/staff.ts';
 
 const city = await cityForFile();
 

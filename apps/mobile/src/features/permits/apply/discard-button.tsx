@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { ConfirmRequestSheet } from '../../api/index.ts';
-import { useTexts } from '../../i18n/index.ts';
-import { Button, goBack } from '../../ui/index.ts';
+import { ConfirmRequestSheet } from '../../../api/index.ts';
+import { useTexts } from '../../../i18n/index.ts';
+import { Button, goBack } from '../../../ui/index.ts';
 import { applyTexts } from './apply-texts.ts';
-import { useDiscardDraftMutation } from './queries.ts';
+import { useDiscardDraftMutation } from '../queries.ts';
 
 export function DiscardButton({ id }: { id: string }) {
   const t = useTexts(applyTexts);

@@ -1,7 +1,7 @@
 import type { InputOf } from '@city/contract';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { asFailure } from '../../api/index.ts';
-import { useSaveDraftMutation } from './queries.ts';
+import { asFailure } from '../../../api/index.ts';
+import { useSaveDraftMutation } from '../queries.ts';
 
 type Answers = InputOf<'PUT /v1/permits/:id'>['body'];
 

@@ -1,0 +1,1 @@
+export { PermitVehiclesScreen as default } from '../../../features/permits/permit-vehicles-screen.tsx';

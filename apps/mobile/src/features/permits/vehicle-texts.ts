@@ -1,0 +1,38 @@
+import { defineTexts, MAX_PERMIT_VEHICLES } from '@city/domain';
+
+export const vehicleTexts = defineTexts({
+  en: {
+    title: 'Permit vehicles',
+    inUse: 'In use',
+    oneAtATime: `The permit lists up to ${MAX_PERMIT_VEHICLES} vehicles, and covers only the one that you are in.`,
+    ownOnly: 'It can move to another vehicle that is registered in your name.',
+    listed: 'Also on this permit',
+    others: 'Your other vehicles',
+    inThisCar: 'I’m in this car',
+    moveHere: 'Move it to this vehicle',
+    list: 'Add to permit',
+    unlist: 'Take off',
+    addVehicle: 'Add a vehicle',
+    moveQuestion: (plate: string) => `Move the permit to ${plate}?`,
+    moveConsequence: (plate: string) => `From this moment, it will not cover ${plate}.`,
+    moveNow: 'Yes, move it',
+    stay: 'Leave it where it is',
+  },
+  ar: {
+    title: 'مركبات التصريح',
+    inUse: 'قيد الاستخدام',
+    oneAtATime: `يضم التصريح ${MAX_PERMIT_VEHICLES} مركبات على الأكثر، ويشمل المركبة التي تستقلها فقط.`,
+    ownOnly: 'يمكن نقله إلى مركبة أخرى مسجلة باسمك.',
+    listed: 'مركبات أخرى في التصريح',
+    others: 'بقية مركباتك',
+    inThisCar: 'أنا في هذه السيارة',
+    moveHere: 'نقله إلى هذه المركبة',
+    list: 'إضافة إلى التصريح',
+    unlist: 'إزالة',
+    addVehicle: 'إضافة مركبة',
+    moveQuestion: (plate) => `هل تريد نقل التصريح إلى ${plate}؟`,
+    moveConsequence: (plate) => `لن يشمل المركبة ${plate} بعد الآن.`,
+    moveNow: 'نعم، انقله',
+    stay: 'إبقاؤه كما هو',
+  },
+});
