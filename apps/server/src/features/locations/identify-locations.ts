@@ -7,6 +7,10 @@ import type { StoredLocation } from './read-locations.ts';
 /** A namesake within this distance is the same branch, with its pin put right. */
 const SAME_BRANCH_METRES = 500;
 
+/** The side of a square of the map that is at least so wide. */
+const SQUARE_DEGREES = 0.005;
+const NEIGHBOURS = [-1, 0, 1].flatMap((north) => [-1, 0, 1].map((east) => ({ north, east })));
+
 export type GivenLocation = LocationRow & { id: string; sourceId?: string };
 
 type Place = Pick<LocationRow, 'category' | 'name' | 'point'>;
@@ -27,14 +31,25 @@ const newBranch = ({ name }: Place): Localised => ({
   ar: `يُضاف فرع جديد باسم ${nameInArabic(name)}. إن كان فرعًا انتقل فاحذف القديم بعد الاستيراد.`,
 });
 
-/** Gives a row's namesakes. Arabic names are compared only where one side has no English name. */
-function namesakesAmong(locations: StoredLocation[]) {
-  const inEnglish = Map.groupBy(locations, (one) => keyOfName(one));
-  const inArabic = Map.groupBy(locations, (one) => keyOfName(one, one.name.ar));
-  return (row: LocationRow) =>
-    (row.name.en ? inEnglish : inArabic).get(keyOfName(row)) ??
-    inEnglish.get(keyOfName(row, row.name.ar)) ??
-    [];
+const squareOf = ({ point }: Place, { north = 0, east = 0 } = {}) =>
+  `${Math.floor(point.latitude / SQUARE_DEGREES) + north} ${Math.floor(point.longitude / SQUARE_DEGREES) + east}`;
+
+/**
+ * Gives a row's namesakes, in the whole city or in some of its areas. Arabic names are compared only
+ * where one side has no English name.
+ */
+function namesakesAmong(locations: StoredLocation[], areaOf: (place: Place) => string = () => '') {
+  const inEnglish = Map.groupBy(locations, (one) => areaOf(one) + keyOfName(one));
+  const inArabic = Map.groupBy(locations, (one) => areaOf(one) + keyOfName(one, one.name.ar));
+  return (row: LocationRow, areas = ['']) => {
+    const [key, arabicKey] = [keyOfName(row), keyOfName(row, row.name.ar)];
+    return areas.flatMap(
+      (area) =>
+        (row.name.en ? inEnglish : inArabic).get(area + key) ??
+        inEnglish.get(area + arabicKey) ??
+        [],
+    );
+  };
 }
 
 /** Pairs rows with stored locations, one to one, by the surest evidence first. */
@@ -59,14 +74,14 @@ function match(rows: LocationRow[], current: StoredLocation[], removed: StoredLo
   for (const row of rows) if (row.id) pair(row, byId.get(idFor(keyOfId(row, row.id))));
 
   for (const locations of [current, removed]) {
-    // Most rows have not moved, and a large chain's need not each be measured against all.
-    const bySpot = new Map(locations.map((one) => [keyOfSpot(one), one]));
-    for (const row of unmatched()) pair(row, bySpot.get(keyOfSpot(row)));
-
-    const namesakesOf = namesakesAmong(locations.filter((one) => !taken.has(one)));
+    // By squares, so that a large chain's branches are not each measured against all.
+    const namesakesIn = namesakesAmong(locations, squareOf);
     const nearestFirst = unmatched()
       .flatMap((row) =>
-        namesakesOf(row)
+        namesakesIn(
+          row,
+          NEIGHBOURS.map((step) => squareOf(row, step)),
+        )
           .map((location) => ({ row, location, metres: distanceMetres(row.point, location.point) }))
           .filter(({ metres }) => metres <= SAME_BRANCH_METRES),
       )
