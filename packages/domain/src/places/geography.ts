@@ -1,4 +1,3 @@
-import type { Place } from '@city/contract';
 import type { Localised } from '../basics/language.ts';
 
 export interface Point {

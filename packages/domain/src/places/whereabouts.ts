@@ -1,4 +1,3 @@
-import type { Zone } from '@city/contract';
 import {
   boundsAround,
   boundsOf,
