@@ -1,5 +1,6 @@
 import { useLocale } from '@city/client';
 import { ISSUER_NAMES, issuerText, plateText, type Plate } from '@city/domain';
+import { Motorbike } from 'lucide-react';
 import classes from './signs.module.css';
 
 export function ZoneSign({ code }: { code: string }) {
@@ -15,6 +16,7 @@ export function PlateView({ plate }: { plate: Plate }) {
       role="img"
       aria-label={`${issuerText(plate, locale)} ${plateText(plate)}`}
     >
+      {plate.isMotorcycle && <Motorbike size={20} />}
       {plate.code}
       <small>
         {emirate.ar}

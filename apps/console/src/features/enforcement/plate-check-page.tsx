@@ -16,7 +16,7 @@ import { Notice, Page, Panel, type Section } from '../../ui/index.ts';
 import { useCheckPlateMutation } from './queries.ts';
 import { texts } from './texts.ts';
 import { usePatrolZone } from './use-patrol-zone.ts';
-import { Verdict } from './verdict.tsx';
+import { CheckFacts, Verdict } from './verdict.tsx';
 
 export const plateCheckSection: Section = {
   path: '/plate-check',
@@ -58,6 +58,8 @@ function PlateCheckPage() {
   return (
     <Page title={t.plateCheck} hint={t.hint}>
       <Stack maw={820}>
+        <FailureNotice error={error} />
+        {data && <Verdict check={data} />}
         <Panel>
           <form onSubmit={form.onSubmit(submit)}>
             <Stack>
@@ -109,8 +111,7 @@ function PlateCheckPage() {
             </Stack>
           </form>
         </Panel>
-        <FailureNotice error={error} />
-        {data && <Verdict check={data} />}
+        {data && <CheckFacts check={data} />}
       </Stack>
     </Page>
   );

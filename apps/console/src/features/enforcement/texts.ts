@@ -11,7 +11,7 @@ export const texts = defineTexts({
     check: 'Check',
     covered: 'Covered',
     notCovered: 'Not covered',
-    vehicle: 'Vehicle',
+
     coveredBy: 'By',
     kinds: {
       session: 'Paid parking',
@@ -42,7 +42,7 @@ export const texts = defineTexts({
     check: 'تحقق',
     covered: 'الوقوف نظامي',
     notCovered: 'الوقوف غير نظامي',
-    vehicle: 'المركبة',
+
     coveredBy: 'بموجب',
     kinds: {
       session: 'وقوف مدفوع',

@@ -10,6 +10,7 @@ import {
 import { useState, type PropsWithChildren } from 'react';
 import { useFormat, useTexts } from '../../../i18n/index.ts';
 import { Card, Chips, LinkButton, Row, Stepper, Text } from '../../../ui/index.ts';
+import { meterTexts } from '../metered/texts.ts';
 import { texts } from '../texts.ts';
 import { UntilSheet } from './until-sheet.tsx';
 
@@ -20,7 +21,8 @@ interface Props {
   maxMinutes: number;
   /** The one that the time would be added to. */
   session?: ParkingSession;
-  endText?: (moment: string) => string;
+  /** For "Until I leave". */
+  isLimit?: boolean;
   onChange: (minutes: number) => void;
 }
 
@@ -28,11 +30,12 @@ export function DurationPicker({
   minutes,
   maxMinutes,
   session,
-  endText,
+  isLimit,
   onChange,
   children,
 }: PropsWithChildren<Props>) {
   const t = useTexts(texts);
+  const { upTo, endsBy } = useTexts(meterTexts);
   const format = useFormat();
   const now = useNow(MINUTE_MS);
   const [isChoosingEnd, setIsChoosingEnd] = useState(false);
@@ -50,10 +53,10 @@ export function DurationPicker({
         onChange={onChange}
       >
         <Text variant="title" centred>
-          {format.duration(minutes)}
+          {isLimit ? upTo(format.duration(minutes)) : format.duration(minutes)}
         </Text>
         <Text variant="caption" centred>
-          {(endText ?? t.until)(format.moment(addMinutes(from, minutes), now))}
+          {(isLimit ? endsBy : t.until)(format.moment(addMinutes(from, minutes), now))}
         </Text>
       </Stepper>
       <Chips

@@ -88,7 +88,7 @@ export function StartParkingScreen() {
       <DurationPicker
         minutes={duration.minutes}
         maxMinutes={duration.maxMinutes}
-        endText={duration.isMetered ? meterWords.endsBy : undefined}
+        isLimit={duration.isMetered}
         onChange={duration.choose}
       >
         {(duration.offersMeter || duration.isMetered) && (

@@ -41,7 +41,7 @@ export function MeterCard({ session }: { session: MeteredSession }) {
       <HeroCard
         session={session}
         clock={<TimeParked session={session} />}
-        bar={<LimitBar session={session} />}
+        bar={<LimitBar session={session} caption={`${t.soFar}: ${money(feeFils)}`} />}
       >
         <Button kind="onHero" label={t.stop} onPress={() => setIsAsking(true)} />
       </HeroCard>

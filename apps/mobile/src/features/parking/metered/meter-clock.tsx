@@ -1,5 +1,5 @@
 import { useNow } from '@city/client';
-import { formatCountdown, MINUTE_MS, msBetween, readMeter, SECOND_MS } from '@city/domain';
+import { formatCountdown, MINUTE_MS, msBetween, SECOND_MS } from '@city/domain';
 import { useFormat, useTexts } from '../../../i18n/index.ts';
 import { Column, ProgressBar, Row, Text } from '../../../ui/index.ts';
 import { meterTexts } from './texts.ts';
@@ -34,20 +34,19 @@ export function TimeParked({ session: { startsAt }, centred }: Props & { centred
   );
 }
 
-export function LimitBar({ session }: Props) {
+export function LimitBar({ session, caption }: Props & { caption: string }) {
   const t = useTexts(meterTexts);
-  const { moment, money } = useFormat();
+  const { moment } = useFormat();
   const now = useNow(SECOND_MS);
-  const { startsAt, endsAt, meter } = session;
+  const { startsAt, endsAt } = session;
   const fraction = msBetween(startsAt, now) / msBetween(startsAt, endsAt);
   return (
     <Column gap={6}>
       <ProgressBar fraction={Math.min(1, Math.max(0, fraction))} color="onHero" track="heroTrack" />
       <Row spread wrap style={{ rowGap: 0 }}>
-        <Text
-          variant="caption"
-          color="onHero"
-        >{`${t.soFar}: ${money(readMeter(meter, startsAt, now).feeFils)}`}</Text>
+        <Text variant="caption" color="onHero">
+          {caption}
+        </Text>
         <Text variant="caption" color="onHero">
           {t.endsBy(moment(endsAt, now))}
         </Text>

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { FailureNotice, serverNow } from '../../../api/index.ts';
 import { useFormat, useTexts } from '../../../i18n/index.ts';
-import { Badge, Card, Column, ListRow, RowGroup, Text } from '../../../ui/index.ts';
+import { Badge, Button, Card, Column, ListRow, RowGroup, Text } from '../../../ui/index.ts';
 import { GuardedButton } from '../../payments/index.ts';
 import { ReminderRow } from '../reminder-row.tsx';
 import { StaySummary } from '../stay-summary.tsx';
@@ -30,7 +30,7 @@ export function RunningMeter({ session }: Props) {
           <Badge tone="good" icon={Check} label={t.covered} />
           <TimeParked session={session} centred />
         </Column>
-        <LimitBar session={session} />
+        <LimitBar session={session} caption={moment(session.startsAt, serverNow())} />
       </Card>
       <RowGroup>
         <ListRow
@@ -54,7 +54,7 @@ export function StopButton({ session }: Props) {
   const { money } = useFormat();
   const { feeFils } = useMeterReading(session);
   const { stop, stoppedAt, request } = useStop(session);
-  if (stoppedAt) return null;
+  if (stoppedAt) return <Button label={t.stopping} onPress={stop} isBusy />;
   return (
     <>
       <FailureNotice error={request.error} />
