@@ -6,6 +6,7 @@ import { drawPicture, uploadFile } from '../support/files.ts';
 import { giveFine, registrationOrder } from '../support/fines.ts';
 import { newApplicant, newOfficer } from '../support/permits.ts';
 import { KARAMA } from '../support/reports.ts';
+import { signInAsStaff } from '../support/staff.ts';
 import type { City } from '../support/start-city.ts';
 import { signIn } from '../support/users.ts';
 import { ALWAYS_OPEN, findLocation, slotAfter, testOrder } from '../support/vehicle-tests.ts';
@@ -61,11 +62,34 @@ export async function newResident(city: City, lastName: string) {
     body: { ground: 'other', explanation: 'The sign was down.', fileIds: [photo.id] },
   });
   const fine = await giveFine(city, user);
+  const request = await call('PUT /v1/help/requests/:id', {
+    params: { id: randomUUID() },
+    body: { text: 'I paid twice', recordId: parking.id, fileIds: [photo.id] },
+  });
+  const passed = {
+    lineId: parking.id,
+    amountFils: 50,
+    leftFils: 300,
+    reason: 'Asked for',
+    isForFinance: true,
+  };
+  const supervisor = await signInAsStaff(city, 'supervisor');
+  await supervisor.call('POST /v1/staff/desk/refunds', { body: passed });
   const [notification] = (await call('GET /v1/notifications')).notifications;
   const registration = `${plate.emirate}-${plate.code}-${plate.number}`;
 
   const ids = {
     'sign-ins/:id': otherSignIn.id,
+    'help/records/:id': parking.id,
+    'help/requests/:id': request.id,
+    'help/requests cursor': request.id,
+    'staff/requests/:id': request.id,
+    'staff/requests/:id/files/:fileId': photo.id,
+    'staff/desk/timelines/:subject': profile.id,
+    'staff/desk/refunds/:id': (await supervisor.call('GET /v1/staff/desk/refunds/waiting')).find(
+      ({ receiptRef }) => receiptRef === parking.receiptRef,
+    ).id,
+    recordId: parking.id,
     'vehicles/:id': idleVehicle.id,
     'parking/sessions/:id': parking.deliveredId,
     'purchases/:id': parking.id,

@@ -15,7 +15,7 @@ const turnOf = (route: string) => TURNS.findLastIndex((start) => route.startsWit
 export const ROUTES = Object.keys(endpoints).sort((a, b) => turnOf(a) - turnOf(b));
 
 /** Under an id that is in use, these answer without reading their body. */
-const WRITTEN_ONCE = ['PUT /v1/files/:id', 'PUT /v1/reports/:id'];
+const WRITTEN_ONCE = ['PUT /v1/files/:id', 'PUT /v1/reports/:id', 'PUT /v1/help/requests/:id'];
 
 /** Values that belong to nobody, for the fields whose schema does not say what would be accepted. */
 async function commonValues(city: City) {

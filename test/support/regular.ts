@@ -73,6 +73,21 @@ export async function regularUser(city: City) {
     await inspector.call('POST /v1/staff/plate-checks', { body: { plate, zoneId: 'Z214' } });
 
   // The fine is paid, the renewals follow it, and then their news is sent.
+  await call('PUT /v1/help/requests/:id', {
+    params: { id: randomUUID() },
+    body: { text: 'Mariam here. Was I charged twice?', recordId: payment.id, fileIds: [] },
+  });
+  await (
+    await signInAsStaff(city, 'support')
+  ).call('POST /v1/staff/desk/refunds', {
+    body: {
+      lineId: payment.id,
+      amountFils: 100,
+      leftFils: 400,
+      reason: 'For Mariam',
+      isForFinance: true,
+    },
+  });
   for (const minutes of [2, 2, 2]) await city.pass(minutes);
   await call('GET /v1/documents');
   return { ...user, payment, booking, permit: await user.read(permit), report, photo };

@@ -5,6 +5,7 @@ import { dashboard } from './features/dashboard/index.ts';
 import { documents } from './features/documents/index.ts';
 import { files } from './features/files/index.ts';
 import { fines } from './features/fines/index.ts';
+import { help } from './features/help/index.ts';
 import { history } from './features/history/index.ts';
 import { licence } from './features/licence/index.ts';
 import { locations } from './features/locations/index.ts';
@@ -24,6 +25,7 @@ import { zones } from './features/zones/index.ts';
 
 /** Home's cards of equal urgency come in this order. */
 const declared = gather([
+  help,
   dashboard,
   payments,
   documents,

@@ -7,6 +7,7 @@ import type { DocumentParts } from './features/documents/parts.ts';
 import type { EnforcementParts } from './features/enforcement/parts.ts';
 import type { FeeParts } from './features/fees/parts.ts';
 import type { LocationParts } from './features/locations/parts.ts';
+import type { HelpParts } from './features/help/parts.ts';
 import type { OverviewParts } from './features/overview/parts.ts';
 import type { PaymentParts } from './features/payments/parts.ts';
 import type { PrivacyParts } from './features/privacy/parts.ts';
@@ -28,6 +29,7 @@ type HubParts = AssistantParts &
   EnforcementParts &
   FeeParts &
   LocationParts &
+  HelpParts &
   OverviewParts &
   PaymentParts &
   PrivacyParts &

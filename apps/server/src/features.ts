@@ -5,7 +5,6 @@ import { assistant } from './features/assistant/index.ts';
 import { auditLog } from './features/audit/index.ts';
 import { auth } from './features/auth/index.ts';
 import { books } from './features/books/index.ts';
-import { overview } from './features/overview/index.ts';
 import { cases } from './features/cases/index.ts';
 import { dashboard } from './features/dashboard/index.ts';
 import { documents } from './features/documents/index.ts';
@@ -14,10 +13,12 @@ import { fees } from './features/fees/index.ts';
 import { files } from './features/files/index.ts';
 import { fines } from './features/fines/index.ts';
 import { forecast } from './features/forecast/index.ts';
+import { help } from './features/help/index.ts';
 import { history } from './features/history/index.ts';
 import { licence } from './features/licence/index.ts';
 import { locations } from './features/locations/index.ts';
 import { notifications } from './features/notifications/index.ts';
+import { overview } from './features/overview/index.ts';
 import { parking } from './features/parking/index.ts';
 import { payments } from './features/payments/index.ts';
 import { permits } from './features/permits/index.ts';
@@ -58,6 +59,7 @@ export const parts: Parts = gather([
   secrets,
   enforcement,
   assistant,
+  help,
 
   accounts,
   licence,

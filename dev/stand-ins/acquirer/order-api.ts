@@ -45,6 +45,7 @@ export function registerOrderApi(
     const payment = {
       state,
       amount,
+      paymentMethod: order.card && { name: order.card.scheme, pan: order.card.maskedPan },
       savedCard: order.purchasedAt || state === 'AUTHORISED' ? order.card : undefined,
       _links: {
         ...link('self', ''),

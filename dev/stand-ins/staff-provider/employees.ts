@@ -16,10 +16,19 @@ const employee = (key: string, name: string, ...roles: StaffRole[]): Employee =>
 });
 
 export const EMPLOYEES = [
-  employee('supervisor', 'Hessa Al Marri', 'officer', 'inspector', 'finance', 'administrator'),
+  employee(
+    'supervisor',
+    'Hessa Al Marri',
+    'officer',
+    'inspector',
+    'support',
+    'finance',
+    'administrator',
+  ),
   employee('officer', 'Khalid Al Hammadi', 'officer'),
   employee('second-officer', 'Amna Al Shamsi', 'officer'),
   employee('inspector', 'Yousef Darwish', 'inspector'),
+  employee('support', 'Salma Haddad', 'support'),
   employee('finance', 'Khalid Al Falasi', 'finance'),
   employee('administrator', 'Reem Al Nuaimi', 'administrator'),
   employee('new-colleague', 'Tariq Saleh'),

@@ -27,3 +27,4 @@ export type * from './services.ts';
 
 export type * from './features/books.ts';
 export type * from './features/overview.ts';
+export type * from './features/help-desk.ts';

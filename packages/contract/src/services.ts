@@ -1,6 +1,7 @@
 import { gather } from '@city/domain';
 import { accounts } from './features/accounts.ts';
 import { fines } from './features/fines.ts';
+import { help } from './features/help.ts';
 import { licence } from './features/licence.ts';
 import { locations } from './features/locations.ts';
 import { parking } from './features/parking.ts';
@@ -15,6 +16,7 @@ import { zones } from './features/zones.ts';
 
 export type * from './features/accounts.ts';
 export type * from './features/fines.ts';
+export type * from './features/help.ts';
 export type * from './features/licence.ts';
 export type * from './features/locations.ts';
 export type * from './features/parking.ts';
@@ -28,6 +30,7 @@ export type * from './features/vehicles.ts';
 export type * from './features/zones.ts';
 
 export const services = gather([
+  help,
   vehicles,
   zones,
   parking,

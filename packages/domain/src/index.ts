@@ -52,3 +52,5 @@ export * from './services/vehicle-tests/rules.ts';
 export * from './services/vehicles/rules.ts';
 
 export * from './hubs/outside-services.ts';
+export * from './services/help/desk-search.ts';
+export * from './services/help/rules.ts';

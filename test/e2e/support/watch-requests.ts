@@ -9,10 +9,13 @@ const POLLING: [RegExp, number][] = [
   [/^POST \/v1\/parking\/sessions\/.*\/stop|^GET \/v1\/.*deliveredId/, 3],
   [/^POST \/v1\/auth\/sign-out/, 5],
   [/^GET \/v1\/privacy\/deletion/, 10],
-  [/^PUT \/v1\/(reports|files)\/|^GET \/v1\/staff\/(queues|permits\/renewals|reports\/map)/, 15],
-  [/^GET \/v1\/forecasts/, 30],
   [
-    /^POST \/v1\/quotes|^GET \/v1\/staff\/(overview|payments|refunds|captures|loads|test-centres)/,
+    /^PUT \/v1\/(reports|files)\/|^GET \/v1\/staff\/(queues|desk\/queues|permits\/renewals|reports\/map)/,
+    15,
+  ],
+  [/^GET \/v1\/(forecasts|help\/requests\/)/, 30],
+  [
+    /^POST \/v1\/quotes|^GET \/v1\/staff\/(overview|payments|refunds|desk\/refunds|captures|loads|test-centres)/,
     60,
   ],
 ];

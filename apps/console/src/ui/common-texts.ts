@@ -4,7 +4,7 @@ export const commonTexts = defineTexts({
   en: {
     consoleName: 'Officer console',
     sections: 'Sections',
-    groups: { queues: 'Queues', checks: 'Checks', city: 'City', money: 'Money', access: 'Access' },
+    groups: { queues: 'Queues', checks: 'People', city: 'City', money: 'Money', access: 'Access' },
     signOut: 'Sign out',
     loading: 'Loading',
     notLoaded: 'This could not be loaded',
@@ -25,7 +25,7 @@ export const commonTexts = defineTexts({
     sections: 'الأقسام',
     groups: {
       queues: 'الطلبات',
-      checks: 'التفتيش',
+      checks: 'المتعاملون',
       city: 'المدينة',
       money: 'الشؤون المالية',
       access: 'الصلاحيات',

@@ -1,6 +1,8 @@
 import { Table, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 
+const LEAST_COLUMN_WIDTH = 100;
+
 interface Props {
   hint?: string;
   head?: ReactNode[];
@@ -20,7 +22,12 @@ export function DataTable({ hint, head, body, empty, maxHeight }: Props) {
           {hint}
         </Text>
       )}
-      <Table.ScrollContainer type="native" minWidth={520} maxHeight={maxHeight} tabIndex={0}>
+      <Table.ScrollContainer
+        type="native"
+        minWidth={Math.min(520, LEAST_COLUMN_WIDTH * (body[0]?.length ?? 0))}
+        maxHeight={maxHeight}
+        tabIndex={0}
+      >
         <Table data={{ head, body }} />
       </Table.ScrollContainer>
     </>

@@ -31,3 +31,10 @@ export function found<T>(record: T | undefined): T {
 
 /** Made once, since refusing must cost far less than serving. Every release of the app tries it again. */
 export const BUSY = new Refusal('serviceUnavailable', { service: 'server' });
+
+/** For a read that may find nothing. */
+export const unlessMissing = <T>(read: Promise<T>) =>
+  read.catch((error: unknown) => {
+    if (error instanceof Refusal && error.problem.code === 'notFound') return undefined;
+    throw error;
+  });

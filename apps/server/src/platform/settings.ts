@@ -98,6 +98,8 @@ const Settings = Type.Object({
   SUPPLIER_ADDRESS_EN: Type.String(),
   SUPPLIER_ADDRESS_AR: Type.String(),
   SUPPLIER_TRN: Type.String({ pattern: '^\\d{15}$', description: '15 digits' }),
+
+  HELP_RETENTION_DAYS: Count(365, 3650),
   CHAT_RETENTION_DAYS: Count(90, 3650),
   PLATE_CHECK_RETENTION_DAYS: Count(365, 3650),
   CASE_FILE_RETENTION_DAYS: Count(365, 3650),

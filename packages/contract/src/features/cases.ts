@@ -1,4 +1,10 @@
-import { CASE_KINDS, MAX_NOTE_LENGTH, QUEUE_VIEWS } from '@city/domain';
+import {
+  caseKindsOf,
+  MAX_NOTE_LENGTH,
+  QUEUE_VIEWS,
+  type CaseKind,
+  type StaffRole,
+} from '@city/domain';
 import { Type, type Static, type TSchema } from 'typebox';
 import { defineEndpoints } from '../define-endpoints.ts';
 import { Exact, Id, Locale, Localised, Moment, Nullable, Text } from '../shapes.ts';
@@ -42,20 +48,32 @@ export const QueueFilter = Type.Object({
 });
 export type QueueFilter = Static<typeof QueueFilter>;
 
-const ByKind = Type.Object({ kind: Type.Enum(CASE_KINDS) });
+/** Each role has its own pair of endpoints, which know only its kinds of case. */
+function queueEndpoints<Role extends StaffRole>(audience: Role) {
+  const params = Type.Object({ kind: Type.Unsafe<CaseKind>(Type.Enum(caseKindsOf(audience))) });
+  return {
+    list: {
+      audience,
+      summary: 'List cases a page at a time: open ones oldest first, the rest newest first',
+      params,
+      query: Type.Object({ ...QueueFilter.properties, cursor: Type.Optional(Id) }),
+      response: Type.Object({ cases: Type.Array(QueuedCase), nextCursor: Nullable(Id) }),
+    },
+    count: {
+      audience,
+      summary: 'Count the open cases that match, and those of them that the caller has taken',
+      params,
+      query: Type.Omit(QueueFilter, ['view']),
+      response: Type.Object({ waiting: Type.Integer(), mine: Type.Integer() }),
+    },
+  };
+}
+
+const [officers, agents] = [queueEndpoints('officer'), queueEndpoints('support')];
 
 export const caseEndpoints = defineEndpoints({
-  'GET /v1/staff/queues/:kind': {
-    audience: 'officer',
-    summary: 'List cases a page at a time: open ones oldest first, the rest newest first',
-    params: ByKind,
-    query: Type.Object({ ...QueueFilter.properties, cursor: Type.Optional(Id) }),
-    response: Type.Object({ cases: Type.Array(QueuedCase), nextCursor: Nullable(Id) }),
-  },
-  'GET /v1/staff/queues/:kind/counts': {
-    audience: 'officer',
-    summary: 'Count the open cases, and those that the caller has taken',
-    params: ByKind,
-    response: Type.Object({ waiting: Type.Integer(), mine: Type.Integer() }),
-  },
+  'GET /v1/staff/queues/:kind': officers.list,
+  'GET /v1/staff/queues/:kind/counts': officers.count,
+  'GET /v1/staff/desk/queues/:kind': agents.list,
+  'GET /v1/staff/desk/queues/:kind/counts': agents.count,
 });

@@ -12,6 +12,8 @@ const StaffMember = Type.Object({
   name: Type.String(),
   roles: Type.Array(Role),
   lastSignedInAt: Nullable(Moment),
+  /** They are kept because the audit log names them. */
+  hasLeft: Type.Boolean(),
 });
 export type StaffMember = Static<typeof StaffMember>;
 
@@ -48,6 +50,11 @@ export const staffEndpoints = defineEndpoints({
     summary: 'Let someone in by their work address',
     body: Exact({ email: Text(254), roles: Type.Array(Role, { minItems: 1, maxItems: 10 }) }),
     response: StaffMember,
+  },
+  'DELETE /v1/staff/members/:id': {
+    ...edit,
+    summary: 'Take a member off the list, and free their address',
+    params: ById,
   },
   'PATCH /v1/staff/members/:id': {
     ...edit,

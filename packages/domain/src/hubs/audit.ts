@@ -5,6 +5,7 @@ export const AUDIT_ACTION_NAMES = {
   signedIn: { en: 'Signed in', ar: 'تسجيل دخول' },
   commandRun: { en: 'Ran a command', ar: 'تنفيذ أمر' },
   staffAdded: { en: 'Added a member of staff', ar: 'إضافة موظف' },
+  staffRemoved: { en: 'Removed a member of staff', ar: 'إزالة موظف' },
   rolesChanged: { en: 'Changed roles', ar: 'تغيير الأدوار' },
   feeChanged: { en: 'Changed a fee or term', ar: 'تغيير رسوم أو مدة' },
   caseOpened: { en: 'Opened a case', ar: 'فتح معاملة' },

@@ -1,8 +1,14 @@
 import { DECLARED } from '../services/index.ts';
+import type { StaffRole } from './staff.ts';
 
 /** A case is something that a resident sends in and an officer decides. Each kind has a queue. */
 export const CASE_KINDS = DECLARED.caseKinds;
 export type CaseKind = (typeof CASE_KINDS)[number];
+
+export const roleForCase = (kind: CaseKind) => (kind === 'request' ? 'support' : 'officer');
+
+export const caseKindsOf = (role: StaffRole) =>
+  CASE_KINDS.filter((kind) => roleForCase(kind) === role);
 
 export const QUEUE_VIEWS = ['waiting', 'mine', 'decided', 'all'] as const;
 export type QueueView = (typeof QUEUE_VIEWS)[number];

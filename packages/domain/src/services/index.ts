@@ -1,6 +1,7 @@
 import { gather } from '../basics/gather.ts';
 import { accounts } from './accounts/service.ts';
 import { fines } from './fines/service.ts';
+import { help } from './help/service.ts';
 import { licence } from './licence/service.ts';
 import { locations } from './locations/service.ts';
 import { parking } from './parking/service.ts';
@@ -24,4 +25,5 @@ export const DECLARED = gather([
   accounts,
   rewards,
   reports,
+  help,
 ]);

@@ -15,6 +15,8 @@ interface Props {
   facts: ReactNode;
   /** Shown between the facts and the timeline. */
   aside?: ReactNode;
+  /** The large pane is as tall as what it holds, and not as the window. */
+  growsWithContent?: boolean;
 }
 
 /** So that a screen reader follows to the next case, and Tab goes on to its actions. */
@@ -27,6 +29,7 @@ export function CaseView({
   notice,
   facts,
   aside,
+  growsWithContent,
   children,
 }: PropsWithChildren<Props>) {
   const t = useTexts(texts);
@@ -54,7 +57,10 @@ export function CaseView({
         {!shown.closedAt && <Group gap="xs">{actions}</Group>}
       </Group>
       {notice}
-      <div className={classes.columns}>
+      <div
+        className={classes.columns}
+        style={growsWithContent ? { gridTemplateRows: 'none' } : undefined}
+      >
         <Stack>
           <Panel>
             <Facts>{facts}</Facts>

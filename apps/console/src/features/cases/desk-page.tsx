@@ -1,7 +1,9 @@
 import { useIsRightToLeft, useTexts } from '@city/client';
+import { roleForCase } from '@city/domain';
 import { Button } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import { ArrowLeft, ArrowRight, Keyboard } from 'lucide-react';
+import { useRef } from 'react';
 import { Link } from 'react-router';
 import { Empty, MenuCount, useKeys, type Section } from '../../ui/index.ts';
 import classes from './cases.module.css';
@@ -23,7 +25,7 @@ export function deskSection({
   return {
     path: desk.path,
     kind: desk.kind,
-    role: 'officer',
+    role: roleForCase(desk.kind),
     group: 'queues',
     name,
     icon,
@@ -61,11 +63,13 @@ function DeskPage({ desk }: { desk: Desk }) {
   useDocumentTitle(useTexts(desk.title));
   useKeys({ J: () => step(1), K: () => step(-1) });
 
+  const pane = useRef<HTMLDivElement>(null);
+  const showPane = () => pane.current?.scrollIntoView();
   return (
-    <DeskContext value={{ ...desk, filter, linkTo, openNext }}>
+    <DeskContext value={{ ...desk, filter, linkTo, openNext, showPane }}>
       <div className={classes.desk} data-has-case={Boolean(openId)}>
         <QueuePane queue={queue} />
-        <div className={classes.pane}>
+        <div className={classes.pane} ref={pane}>
           {openId && <BackToQueue link={linkTo()} />}
           {openId ? <OpenCase key={openId} id={openId} /> : <Overview />}
         </div>

@@ -20,7 +20,11 @@ export interface Desk {
   Tools?: ComponentType;
 }
 
-type OpenDesk = Desk & Pick<Queue, 'filter' | 'linkTo' | 'openNext'>;
+type OpenDesk = Desk &
+  Pick<Queue, 'filter' | 'linkTo' | 'openNext'> & {
+    /** In a narrow window it lies beneath the queue. */
+    showPane: () => void;
+  };
 
 export const DeskContext = createContext<OpenDesk | undefined>(undefined);
 

@@ -1,6 +1,6 @@
-import { pagedRoute, route, type Failure } from '@city/client';
-import type { InputOf } from '@city/contract';
-import { SECOND_MS } from '@city/domain';
+import { pagedRoute, route, type Call, type Failure } from '@city/client';
+import type { InputOf, Route } from '@city/contract';
+import { roleForCase, SECOND_MS, type CaseKind } from '@city/domain';
 import { api } from '../../api/index.ts';
 
 const QUEUE = 'GET /v1/staff/queues/:kind';
@@ -16,16 +16,29 @@ export const DECISION = {
     failure?.code === 'caseChanged' ? (['cases', 'openCase'] as const) : (['cases'] as const),
 };
 
+const queuePages = pagedRoute(QUEUE, (input: InputOf<typeof QUEUE>) => input);
+const counts = route('GET /v1/staff/queues/:kind/counts');
+
+/** Agents have the same two endpoints as officers, under their own path. */
+const forKind = (kind: CaseKind, call: Call): Call =>
+  roleForCase(kind) === 'support'
+    ? { ...call, route: call.route.replace('/queues', '/desk/queues') as Route }
+    : call;
+
 export const casesApi = api
   .enhanceEndpoints({ addTagTypes: ['cases', 'openCase'] })
   .injectEndpoints({
     endpoints: (build) => ({
       queue: build.infiniteQuery({
-        ...pagedRoute(QUEUE, (input: InputOf<typeof QUEUE>) => input),
+        ...queuePages,
+        query: (asked: Parameters<typeof queuePages.query>[0]) =>
+          forKind(asked.queryArg.params.kind, queuePages.query(asked)),
         providesTags: ['cases'],
       }),
       queueCounts: build.query({
-        ...route('GET /v1/staff/queues/:kind/counts'),
+        ...counts,
+        query: (input: Parameters<typeof counts.query>[0]) =>
+          forKind(input.params.kind, counts.query(input)),
         providesTags: ['cases'],
       }),
     }),

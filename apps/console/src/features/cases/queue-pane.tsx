@@ -19,7 +19,7 @@ export function QueuePane({
   const t = useTexts(texts);
   const locale = useLocale();
   const { kind, title, searchLabel, categoryNames, Tools } = useDesk();
-  const counts = useCounts(kind);
+  const counts = useCounts(kind, filter);
   const categories = Object.entries(categoryNames).map(([value, name]) => ({
     value,
     label: name[locale],

@@ -3,3 +3,5 @@ import { plateCheckSection } from './plate-check-page.tsx';
 import { refusals } from './refusals.ts';
 
 export const enforcement = defineFeature({ sections: [plateCheckSection], refusals });
+
+export { texts as enforcementTexts } from './texts.ts';

@@ -1,12 +1,10 @@
 import { useFormat, useTexts } from '@city/client';
 import { defineTexts, localise, MINUTE_MS } from '@city/domain';
-import { Button, Group } from '@mantine/core';
 import { HandCoins } from 'lucide-react';
-import { useState } from 'react';
 import { Loaded } from '../../api/index.ts';
-import { DataTable, MenuCount, Notice, Page, Panel, type Section } from '../../ui/index.ts';
+import { MenuCount, Page, Panel, type Section } from '../../ui/index.ts';
+import { DecisionTable } from './decision-table.tsx';
 import { useFailedCapturesQuery, useResolveCaptureMutation } from './queries.ts';
-import { ReasonDialog } from './reason-dialog.tsx';
 
 const captureTexts = defineTexts({
   en: {
@@ -33,8 +31,6 @@ const captureTexts = defineTexts({
   },
 });
 
-const ACTIONS = ['retry', 'writeOff'] as const;
-
 export const capturesSection: Section = {
   path: '/holds',
   role: 'finance',
@@ -55,49 +51,28 @@ function CapturesPage() {
   const { code, dateTime, money } = useFormat();
   const query = useFailedCapturesQuery(undefined, { refetchOnMountOrArgChange: true });
   const [resolve] = useResolveCaptureMutation();
-  const [chosen, setChosen] = useState<{ id: string; action: (typeof ACTIONS)[number] }>();
-
-  const actionsOn = (id: string) => (
-    <Group gap="xs">
-      {ACTIONS.map((action) => (
-        <Button key={action} variant="light" size="xs" onClick={() => setChosen({ id, action })}>
-          {t[action].name}
-        </Button>
-      ))}
-    </Group>
-  );
   return (
     <Page title={t.title} hint={t.hint}>
       <Panel>
         <Loaded query={query}>
           {(captures) => (
-            <DataTable
+            <DecisionTable
+              rows={captures}
               head={t.head}
-              empty={<Notice tone="good">{t.none}</Notice>}
-              body={captures.map(({ id, orderedAt, amountFils, heldFils, tries, gatewayRef }) => [
+              none={t.none}
+              actions={{ retry: t.retry, writeOff: t.writeOff }}
+              cellsOf={({ orderedAt, amountFils, heldFils, tries, gatewayRef }) => [
                 dateTime(orderedAt),
                 money(amountFils),
                 money(heldFils),
                 tries,
                 code(gatewayRef),
-                actionsOn(id),
-              ])}
+              ]}
+              send={(id, action, reason) => resolve({ params: { id }, body: { action, reason } })}
             />
           )}
         </Loaded>
       </Panel>
-      {chosen && (
-        <ReasonDialog
-          paymentId={chosen.id}
-          title={t[chosen.action].name}
-          consequence={t[chosen.action].consequence}
-          submitLabel={t[chosen.action].name}
-          send={(reason) =>
-            resolve({ params: { id: chosen.id }, body: { action: chosen.action, reason } })
-          }
-          onClose={() => setChosen(undefined)}
-        />
-      )}
     </Page>
   );
 }

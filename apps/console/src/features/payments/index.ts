@@ -4,6 +4,7 @@ import { paymentsSection } from './payments-page.tsx';
 import { refundsInDoubt } from './refunds-in-doubt.tsx';
 import { refusals } from './refusals.ts';
 
+export { DecisionTable } from './decision-table.tsx';
 export { PaymentLink } from './payment-link.tsx';
 export { ReasonDialog } from './reason-dialog.tsx';
 

@@ -12,12 +12,18 @@ const LOOK = { size: 'xs', variant: 'light' };
 export function QueueTools() {
   const t = useTexts(texts);
   const locale = useLocale();
-  const { filter, linkTo } = useDesk();
+  const { filter, linkTo, showPane } = useDesk();
   const [exportReports, { error, isLoading }] = useExportReportsMutation();
   return (
     <>
       <Group gap="xs" grow>
-        <Button {...LOOK} component={Link} to={linkTo()} leftSection={<MapIcon size="1rem" />}>
+        <Button
+          {...LOOK}
+          component={Link}
+          to={linkTo()}
+          onClick={showPane}
+          leftSection={<MapIcon size="1rem" />}
+        >
           {t.map}
         </Button>
         <Button

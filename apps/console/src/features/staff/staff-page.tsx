@@ -4,7 +4,7 @@ import { localise, STAFF_ROLE_NAMES, STAFF_ROLES, type StaffRole } from '@city/d
 import { Button, Checkbox, Text } from '@mantine/core';
 import { Users } from 'lucide-react';
 import { useState } from 'react';
-import { ConfirmEditDialog, Loaded } from '../../api/index.ts';
+import { ConfirmEditDialog, Loaded, RemoveButton } from '../../api/index.ts';
 import { DataTable, Page, Panel, type Section } from '../../ui/index.ts';
 import { AddMemberDialog } from './add-member-dialog.tsx';
 import { useMembersQuery } from './queries.ts';
@@ -30,7 +30,9 @@ function StaffPage() {
       actions={<Button onClick={() => setIsAdding(true)}>{t.add}</Button>}
     >
       <Panel>
-        <Loaded query={query}>{(members) => <MemberTable members={members} />}</Loaded>
+        <Loaded query={query}>
+          {(members) => <MemberTable members={members.filter(({ hasLeft }) => !hasLeft)} />}
+        </Loaded>
       </Panel>
       {isAdding && <AddMemberDialog onClose={() => setIsAdding(false)} />}
     </Page>
@@ -60,10 +62,18 @@ function MemberTable({ members }: { members: StaffMember[] }) {
       />
     )),
     lastSignedInAt ? dateTime(lastSignedInAt) : t.never,
+    <RemoveButton
+      key="remove"
+      title={email}
+      consequence={t.removal}
+      route="DELETE /v1/staff/members/:id"
+      input={{ params: { id } }}
+      record={roles}
+    />,
   ]);
   return (
     <>
-      <DataTable head={[t.member, ...roleNames, t.lastSignIn]} body={body} />
+      <DataTable head={[t.member, ...roleNames, t.lastSignIn, t.action]} body={body} />
       {change && member && (
         <ConfirmEditDialog
           title={`${member.name}: ${STAFF_ROLE_NAMES[change.role][locale]}`}

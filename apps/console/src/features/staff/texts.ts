@@ -12,6 +12,9 @@ export const texts = defineTexts({
     member: 'Member',
     lastSignIn: 'Last sign-in',
     never: 'Not yet',
+    action: 'Action',
+    removal:
+      'They leave this list, and the address can be added again. The audit log keeps their name.',
     add: 'Add a member',
     addNow: 'Add',
     email: 'Work email',
@@ -21,11 +24,14 @@ export const texts = defineTexts({
     duties: {
       officer: 'Decides cases',
       inspector: 'Checks plates, and checks vehicles in for their test',
+      support: 'Answers callers and requests, and makes small refunds',
       finance: 'Reads the monthly statement, and exports invoices',
       administrator: 'Manages zones, fees, payments and staff',
     },
   },
   ar: {
+    action: 'الإجراء',
+    removal: 'يُزال من هذه القائمة ويمكن إضافة العنوان مجددًا. يبقى اسمه في سجل التدقيق.',
     welcome: 'لموظفي الهيئة ومفتشيها ومسؤولي النظام.',
     signIn: 'تسجيل الدخول بحساب العمل',
     notStaff: 'ليس لحسابك دور هنا. اطلب من مسؤول النظام إضافتك.',
@@ -43,6 +49,7 @@ export const texts = defineTexts({
     grant: 'منح الدور',
     revoke: 'سحب الدور',
     duties: {
+      support: 'يردّ على المتصلين والطلبات، ويعيد المبالغ الصغيرة',
       officer: 'يبتّ في المعاملات',
       inspector: 'يتحقق من اللوحات ويسجّل حضور المركبات للفحص',
       finance: 'يطّلع على الكشف الشهري ويصدّر الفواتير',

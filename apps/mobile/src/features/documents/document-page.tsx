@@ -14,6 +14,7 @@ import {
   Text,
   ZoneSign,
 } from '../../ui/index.ts';
+import { ProblemRow } from '../help/index.ts';
 import { openReceipt, RefundRow } from '../history/index.ts';
 import { texts } from './texts.ts';
 
@@ -76,6 +77,11 @@ export function DocumentPage({
             title={t.originalReceipt}
             onPress={() => openReceipt(receiptId)}
           />
+        </RowGroup>
+      )}
+      {document.kind === 'receipt' && (
+        <RowGroup>
+          <ProblemRow id={document.id} />
         </RowGroup>
       )}
       <Text variant="caption" centred>

@@ -7,6 +7,6 @@ export { photoPlace } from './local-copies.ts';
 export { Photos } from './photos.tsx';
 export { SourceButtons } from './source-buttons.tsx';
 export { uploadFile } from './upload-file.ts';
-export { useUploads } from './use-uploads.ts';
+export { useAttachments, useUploads } from './use-uploads.ts';
 
 export const files = defineFeature({ refusals });

@@ -71,3 +71,14 @@ export function useUploads(onStored: (file: StoredFile) => void) {
 }
 
 export type Uploads = ReturnType<typeof useUploads>;
+
+/** For a form that keeps its files only while it is open. */
+export function useAttachments() {
+  const [files, setFiles] = useState<StoredFile[]>([]);
+  const uploads = useUploads((file) => setFiles((earlier) => [...earlier, file]));
+  return {
+    files,
+    uploads,
+    onRemove: (file: StoredFile) => setFiles(files.filter((other) => other !== file)),
+  };
+}

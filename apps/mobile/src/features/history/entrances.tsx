@@ -5,6 +5,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useRetryWhile } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { IconTile, ListRow, RowGroup } from '../../ui/index.ts';
+import { ProblemRow } from '../help/index.ts';
 import { useReceiptsQuery } from './queries.ts';
 import { RefundRow } from './refund-row.tsx';
 import { texts } from './texts.ts';
@@ -34,7 +35,7 @@ interface Props {
   awaitsCharge?: boolean;
 }
 
-/** The receipts for something that was bought: a session has one more for each extension. */
+/** The receipts for something that was bought: a session has one more for each extension. Help follows them. */
 export function ReceiptRows({ deliveredId, awaitsCharge = false }: Props) {
   const t = useTexts(texts);
   const locale = useLocale();
@@ -46,7 +47,7 @@ export function ReceiptRows({ deliveredId, awaitsCharge = false }: Props) {
     refetch,
   );
   const receipts = payments.filter(({ receiptRef }) => receiptRef);
-  if (receipts.length === 0) return null;
+
   return (
     <RowGroup>
       {receipts.map(({ id, purchaseId, receiptRef, title }) => (
@@ -63,6 +64,7 @@ export function ReceiptRows({ deliveredId, awaitsCharge = false }: Props) {
         .map((refund) => (
           <RefundRow key={refund.id} refund={refund} />
         ))}
+      <ProblemRow id={deliveredId} />
     </RowGroup>
   );
 }

@@ -72,7 +72,7 @@ function PermitDetail({ permit }: { permit: Permit }) {
         <Notice tone={tone} text={meaning()} />
       </Card>
       <PermitFacts permit={permit} />
-      {permit.fee && <ReceiptRows deliveredId={permit.id} />}
+      <ReceiptRows deliveredId={permit.id} />
       <Section title={t.timeline}>
         <Timeline steps={steps} tone={tone} />
       </Section>

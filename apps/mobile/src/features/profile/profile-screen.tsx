@@ -8,6 +8,7 @@ import { FailureNotice, useAppDispatch } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { Button, ConfirmSheet, IconTile, ListRow, RowGroup, Screen } from '../../ui/index.ts';
 import { changeLocale, keepProfile, signOut, useProfile } from '../auth/index.ts';
+import { HelpRow } from '../help/index.ts';
 import { SavedCardsRow } from '../payments/index.ts';
 import { IdentityCard } from './identity-card.tsx';
 import { Preferences } from './preferences.tsx';
@@ -53,6 +54,7 @@ export function ProfileScreen({ signOutWarning }: { signOutWarning: ReactNode })
           title={t.privacy}
           onPress={() => router.navigate(linkTo('/privacy'))}
         />
+        <HelpRow />
       </RowGroup>
       <Button
         kind="quietDanger"

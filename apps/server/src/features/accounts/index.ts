@@ -7,12 +7,14 @@ import { balanceChecks } from './balances.ts';
 import { selectAccounts, selectOpenLoads } from './read-accounts.ts';
 import { fareCardProduct, tollProduct } from './recharge-products.ts';
 import { routes } from './routes.ts';
+import { support } from './support.ts';
 import { topUps } from './top-ups.ts';
 
 export { selectFareCard } from './read-accounts.ts';
 
 export const accounts = defineFeature({
   routes: [routes],
+  ...support,
   deliveries: topUps,
   schedules: [purgeAttempts, ...balanceChecks],
   products: { fareCardRecharge: fareCardProduct, tollRecharge: tollProduct },

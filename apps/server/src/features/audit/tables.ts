@@ -10,6 +10,7 @@ declare module '../../platform/database/connection.ts' {
       action: AuditAction;
       subject: string;
       subject_key: string;
+      file_id: string | null;
       details: Localised | null;
     };
   }

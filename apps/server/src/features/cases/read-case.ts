@@ -45,20 +45,20 @@ const selectCase = (db: Database, { kind, id }: { kind: CaseKind; id: string }) 
 export async function openCase(
   { db, clock }: Context,
   kind: CaseKind,
-  { id, staffId }: { id: string; staffId: string },
+  { id, staffId, fileId }: { id: string; staffId: string; fileId?: string },
   action: 'caseOpened' | 'documentOpened' = 'caseOpened',
 ): Promise<{ userId: string; case: Case }> {
   const { userId, ...opened } = found(await selectCase(db, { kind, id }).executeTakeFirst());
-  await audit(db, { staffId, now: clock.now(), action, subject: opened.reference });
+  await audit(db, { staffId, now: clock.now(), action, subject: opened.reference, fileId });
   return { userId, case: opened };
 }
 
 export async function openAttachment(
   context: Context & { fileStore: FileStore },
   kind: CaseKind,
-  { fileId, ...opening }: { id: string; fileId: string; staffId: string },
+  opening: { id: string; fileId: string; staffId: string },
 ) {
-  const reply = await sendAttachment(context, opening.id, fileId);
+  const reply = await sendAttachment(context, opening.id, opening.fileId);
   await openCase(context, kind, opening, 'documentOpened');
   return reply;
 }
@@ -66,3 +66,10 @@ export async function openAttachment(
 /** Apps choose the ids of new records, and must not choose that of a case of any kind. */
 export const hasCase = async (db: Database, id: string) =>
   (await db.selectFrom('cases').select('id').where('id', '=', id).execute()).length > 0;
+
+/** By a normalised reference. */
+export const findByCaseReference = (db: Database, code: string) =>
+  db
+    .selectFrom('cases')
+    .select('user_id as userId')
+    .where('reference', '=', code.replace(/(.{4})(.{4})$/, '-$1-$2'));

@@ -1,8 +1,21 @@
 import { randomInt } from 'node:crypto';
-import { searchKey, type CaseKind, type Localised } from '@city/domain';
+import {
+  issuerText,
+  LOCALES,
+  plateText,
+  searchKey,
+  type CaseKind,
+  type Localised,
+  type Plate,
+} from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
 
-const REFERENCE_PREFIXES: Record<CaseKind, string> = { permit: 'P', report: 'RP', dispute: 'D' };
+const REFERENCE_PREFIXES: Record<CaseKind, string> = {
+  permit: 'P',
+  report: 'RP',
+  dispute: 'D',
+  request: 'H',
+};
 
 /** No vowels, so that it spells nothing, and no two signs that look alike. */
 const REFERENCE_SIGNS = '2345679CDFGHJKLMNPQRTVWX';
@@ -20,11 +33,15 @@ interface NewCase {
   now: Date;
   /** What an officer may search by, beside the reference. */
   searchTerms: string[];
+  plate?: Plate | null;
 }
 
 /** Puts a record in the officers' queue, and resolves to its reference. */
 export async function fileCase(tx: Database, newCase: NewCase): Promise<string> {
-  const { id, kind, category, userId, status, now, searchTerms } = newCase;
+  const { id, kind, category, userId, status, now, searchTerms, plate } = newCase;
+  const plateTerms = plate
+    ? [plateText(plate), ...LOCALES.map((locale) => issuerText(plate, locale))]
+    : [];
   const reference = `${REFERENCE_PREFIXES[kind]}-${fourSigns()}-${fourSigns()}`;
   const filed = await tx
     .insertInto('cases')
@@ -35,7 +52,7 @@ export async function fileCase(tx: Database, newCase: NewCase): Promise<string> 
       user_id: userId,
       reference,
       status,
-      search_text: [reference, ...searchTerms].map(searchKey).join(' '),
+      search_text: [reference, ...plateTerms, ...searchTerms].map(searchKey).join(' '),
       opened_at: now,
     })
     .onConflict((conflict) => conflict.column('reference').doNothing())

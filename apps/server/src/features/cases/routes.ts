@@ -2,9 +2,18 @@ import type { Context } from '../../platform/context.ts';
 import type { Routes } from '../../platform/http/routes.ts';
 import { countQueue, listQueue } from './read-queue.ts';
 
-export const routes = ({ db }: Context): Partial<Routes> => ({
-  'GET /v1/staff/queues/:kind': ({ staffId, params: { kind }, query }) =>
-    listQueue(db, { ...query, kind, staffId }),
-  'GET /v1/staff/queues/:kind/counts': ({ staffId, params: { kind } }) =>
-    countQueue(db, { kind, staffId }),
-});
+export function routes({ db }: Context): Partial<Routes> {
+  const list: Routes['GET /v1/staff/queues/:kind'] = ({ staffId, params: { kind }, query }) =>
+    listQueue(db, { ...query, kind, staffId });
+  const count: Routes['GET /v1/staff/queues/:kind/counts'] = ({
+    staffId,
+    params: { kind },
+    query: { category, search },
+  }) => countQueue(db, { category, search, kind, staffId });
+  return {
+    'GET /v1/staff/queues/:kind': list,
+    'GET /v1/staff/queues/:kind/counts': count,
+    'GET /v1/staff/desk/queues/:kind': list,
+    'GET /v1/staff/desk/queues/:kind/counts': count,
+  };
+}

@@ -2,6 +2,7 @@ import type { PlateCheck } from '@city/contract';
 import type { Plate } from '@city/domain';
 import { sql, type Expression } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
+import { latestBefore, type TimePage } from '../../platform/database/pages.ts';
 import { anyVehicleWith } from '../vehicles/index.ts';
 import { tariffOfZone } from '../zones/index.ts';
 import { freeHoursFrom, isInZone, lastsPast, verdictOf } from './cover.ts';
@@ -9,10 +10,13 @@ import type { CoverRecord, EnforcementParts } from './parts.ts';
 
 const UNRECORDED = { id: null, recordedAt: null, zoneId: null, allowsAccessibleBay: false };
 
-/** All that covered a normalised plate in a zone at a moment, by what we know today. */
-export async function readCoversAt(
-  { db, covers }: { db: Database } & Pick<EnforcementParts, 'covers'>,
-  { plate, zoneId, at }: { plate: Plate; zoneId: string; at: Date },
+type Sources = { db: Database } & Pick<EnforcementParts, 'covers'>;
+type Sighting = { plate: Plate; zoneId: string; at: Date };
+
+/** In any zone. */
+async function readFindingsAt(
+  { db, covers }: Sources,
+  { plate, zoneId, at }: Sighting,
 ): Promise<CoverRecord[]> {
   const moment = sql<Date>`${at}::timestamptz`;
   const question = {
@@ -35,10 +39,20 @@ export async function readCoversAt(
     .executeTakeFirst();
   if (!zone) return [];
   const freeHours = freeHoursFrom(zone.tariff, at, 1).map((cover) => ({ ...cover, ...UNRECORDED }));
-  return [...zone.records, ...freeHours].filter(isInZone(zoneId)).filter(lastsPast(at));
+  return [...zone.records, ...freeHours];
 }
 
-async function listChecks(db: Database, condition: Expression<boolean>) {
+/** All that covered a normalised plate in a zone at a moment, by what we know today. */
+export const readCoversAt = async (sources: Sources, sighting: Sighting) =>
+  (await readFindingsAt(sources, sighting))
+    .filter(isInZone(sighting.zoneId))
+    .filter(lastsPast(sighting.at));
+
+/** What a check at that moment should have said. */
+export const readVerdictAt = async (sources: Sources, sighting: Sighting) =>
+  verdictOf(await readFindingsAt(sources, sighting), sighting.zoneId, sighting.at);
+
+async function listChecks(db: Database, condition: Expression<boolean>, page?: TimePage) {
   const rows = await db
     .selectFrom('plate_checks')
     .select([
@@ -51,7 +65,9 @@ async function listChecks(db: Database, condition: Expression<boolean>) {
       'covers',
     ])
     .where(condition)
-    .orderBy('checked_at')
+    .$call((query) =>
+      page ? latestBefore(sql`checked_at`, page)(query) : query.orderBy('checked_at'),
+    )
     .execute();
   return rows.map(({ covers, checkedAt, ...check }): PlateCheck => ({
     ...check,
@@ -69,9 +85,11 @@ export async function findPlateCheck(db: Database, key: { id: string } | { refer
   return check;
 }
 
+const isOfPlate = (plate: Plate) => sql`plate ->> 'number' = ${plate.number} and plate = ${plate}`;
+
 /** A plate's checks in a period, the oldest first. */
 export const listPlateChecks = (db: Database, plate: Plate, from: Date, to: Date) =>
-  listChecks(
-    db,
-    sql`plate ->> 'number' = ${plate.number} and plate = ${plate} and checked_at between ${from} and ${to}`,
-  );
+  listChecks(db, sql`${isOfPlate(plate)} and checked_at between ${from} and ${to}`);
+
+export const listLatestChecks = (db: Database, plate: Plate, page: TimePage) =>
+  listChecks(db, sql`${isOfPlate(plate)}`, page);

@@ -6,7 +6,14 @@ import { authenticateKeysFor } from './machine-keys.ts';
 import { routes } from './routes.ts';
 import { ticketCover } from './tickets.ts';
 
-export { findPlateCheck, listPlateChecks, readCoversAt } from './evidence.ts';
+export {
+  findPlateCheck,
+  listLatestChecks,
+  listPlateChecks,
+  readCoversAt,
+  readVerdictAt,
+} from './evidence.ts';
+export { listLatestTickets } from './tickets.ts';
 export {
   coverColumns,
   type CoverQuestion,

@@ -1,8 +1,11 @@
 import type { InputOf } from '@city/contract';
-import { DAY_MS, isPlate, msBetween, normaliseCode, normalisePlate } from '@city/domain';
+import { DAY_MS, isPlate, msBetween, normalisePlate, type Plate } from '@city/domain';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
+import type { Database } from '../../platform/database/connection.ts';
+import { latestBefore, type TimePage } from '../../platform/database/pages.ts';
 import { Refusal } from '../../platform/refusal.ts';
+import { requireKnownZone } from '../zones/index.ts';
 import { coverColumns, type CoverSource } from './parts.ts';
 
 const LONGEST_TICKET_DAYS = 31;
@@ -23,13 +26,8 @@ export async function saveTicket(
   typed: InputOf<'PUT /v1/enforcement/tickets/:id'>['body'],
 ): Promise<void> {
   if (!isPlate(typed.plate)) throw new Refusal('invalidPlate');
-  const zoneId = normaliseCode(typed.zoneId);
+  const zoneId = await requireKnownZone(db, typed.zoneId);
   const ticket = { ...readPeriod(typed), plate: normalisePlate(typed.plate), zone_id: zoneId };
-  await db
-    .selectFrom('zones')
-    .select('id')
-    .where('id', '=', zoneId)
-    .executeTakeFirstOrThrow(() => new Refusal('zoneNotFound', { zoneId }));
 
   const receivedAt = sql<Date>`case
     when (parking_tickets.plate, parking_tickets.zone_id) = (excluded.plate, excluded.zone_id)
@@ -61,3 +59,18 @@ export const ticketCover: CoverSource = (db, { plate, since, now }) =>
     .where('ends_at', '>=', since)
     .where('starts_at', '<=', now)
     .whereRef('ends_at', '>', 'starts_at');
+
+export const listLatestTickets = (db: Database, plate: Plate, page: TimePage) =>
+  db
+    .selectFrom('parking_tickets')
+    .select([
+      'operator',
+      'plate',
+      'zone_id as zoneId',
+      'starts_at as startsAt',
+      'ends_at as endsAt',
+      'received_at as receivedAt',
+    ])
+    .where(sql<boolean>`plate = ${plate}`)
+    .$call(latestBefore(sql`starts_at`, page))
+    .execute();

@@ -46,3 +46,7 @@ export async function attachFiles(
   `.execute(tx);
   if (rows.length < ids.length) throw new Refusal('fileMissing');
 }
+
+/** Null once the file is gone, or its owner is. */
+export const nameOfFile = (id: Expression<string | null>) =>
+  sql<string | null>`(select name from files where files.id = ${id} and is_stored)`;

@@ -6,7 +6,7 @@ import { encryptedFiles } from './encrypted-files.ts';
 import { routes } from './routes.ts';
 import { sweepFiles, sweepJob } from './sweep-files.ts';
 
-export { attachFiles, attachmentsOf } from './attachments.ts';
+export { attachFiles, attachmentsOf, nameOfFile } from './attachments.ts';
 export { readBytes, sendAttachment } from './send-file.ts';
 export { sweepFilesNow } from './sweep-files.ts';
 

@@ -10,12 +10,14 @@ import { advanceJob, refreshFines } from './fine-copies.ts';
 import { fineProduct } from './fine-product.ts';
 import { countWrongFines, selectUnpaidFines, selectUnsettledPayments } from './read-fines.ts';
 import { routes } from './routes.ts';
+import { support } from './support.ts';
 import { payments } from './send-payment.ts';
 
 export { hasFinesOnTheirWay, sumFinesOnTheirWay } from './read-fines.ts';
 
 export const fines = defineFeature({
   routes: [routes],
+  ...support,
   schedules: [
     { ...fetchJob.handle(fetchChanges), everyMs: MINUTE_MS },
     { ...advanceJob.handle(advanceFines), everyMs: 10 * SECOND_MS },

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText, type Operand } from '../../platform/database/expressions.ts';
 import type { Owner } from '../../platform/database/owners.ts';
-import { toPage } from '../../platform/database/pages.ts';
+import { latestBefore, toPage, type TimePage } from '../../platform/database/pages.ts';
 
 const PAGE_SIZE = 30;
 
@@ -43,3 +43,9 @@ export async function markRead(db: Database, userId: string, throughId: string):
     .where('position', '<=', positionOf(db, userId, throughId))
     .execute();
 }
+
+export const listSent = (db: Database, userId: string, page: TimePage) =>
+  selectOwn(db, userId)
+    .select(['text', 'link', 'is_read as isRead', 'created_at as createdAt'])
+    .$call(latestBefore(sql`created_at`, page))
+    .execute();

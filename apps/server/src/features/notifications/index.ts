@@ -8,6 +8,7 @@ import { routes } from './routes.ts';
 import { sendMail } from './send-mail.ts';
 import { sendPushes } from './send-pushes.ts';
 
+export { listSent } from './inbox.ts';
 export { dropWaitingNews, morningOf, notify, remindFromMorning } from './notify.ts';
 
 export const notifications = defineFeature({

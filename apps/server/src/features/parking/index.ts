@@ -18,6 +18,8 @@ import { selectActiveSessions } from './read-sessions.ts';
 import { remindDrivers } from './remind-drivers.ts';
 import { pointsOfRunningSessions } from './pending-points.ts';
 import { routes } from './routes.ts';
+import { explainSession, parkingHelp } from './support/help.ts';
+import { parkingTimelines } from './support/timeline.ts';
 import { isVehicleParking } from './vehicle-holds.ts';
 
 export { listStays } from './list-stays.ts';
@@ -48,6 +50,9 @@ export const parking = defineFeature({
   paymentsUnderWay: [selectPaymentsUnderWay],
   usesVehicle: [isVehicleParking],
   answers: parkingAnswers,
+  helpAnswers: parkingHelp,
+  helpRecords: [explainSession],
+  timelines: parkingTimelines,
   // Without its session, a parked car would be fined.
   blocksDeletion: { parking: selectActiveSessions },
   personalData: {

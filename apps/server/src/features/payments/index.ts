@@ -58,6 +58,15 @@ export {
   refundUndeliverable,
   refundWithdrawn,
 } from './refunds/refund-for-feature.ts';
+export {
+  findPayersByCard,
+  findPayersByReference,
+  listPaymentsAround,
+  listPaymentsOf,
+  listRefundsOf,
+  type PaymentScope,
+} from './records/search-payments.ts';
+export { checkPart, grantSeenPart, withLine } from './refunds/grant-refund.ts';
 export type { Supplier } from './settlement/invoicing.ts';
 
 export const payments = defineFeature({
@@ -95,7 +104,7 @@ export const payments = defineFeature({
       rows: ownRows,
       withheld: ['pay_url'],
       onDeletion: () =>
-        sql`user_id = ${NOBODY}, idempotency_key = id, saved_card_id = null, saves_card = false, pay_url = null, is_refund_acknowledged = true, is_failure_unseen = false`,
+        sql`user_id = ${NOBODY}, idempotency_key = id, saved_card_id = null, saves_card = false, card_digits = null, pay_url = null, is_refund_acknowledged = true, is_failure_unseen = false`,
     },
   },
 });

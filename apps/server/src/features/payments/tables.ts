@@ -38,6 +38,7 @@ declare module '../../platform/database/connection.ts' {
       next_check_at: Date | null;
       asked_at: Date | null;
       is_unanswered: Generated<boolean>;
+      card_digits: string | null;
       held_fils: number | null;
       capture_fils: number | null;
       capture_ordered_at: Date | null;

@@ -17,12 +17,14 @@ import {
 } from './read-permits.ts';
 import { permitOutbox, permitReports } from './report-permit.ts';
 import { routes } from './routes.ts';
+import { support } from './support.ts';
 
 export { selectPermitDays } from './cover.ts';
 export { hasPermit, listPermits } from './read-permits.ts';
 
 export const permits = defineFeature({
   routes: [routes],
+  ...support,
   schedules: [{ name: 'advance-permits', everyMs: MINUTE_MS, run: advanceDuePermits }],
   deliveries: [permitReports],
   products: { permit: permitProduct },

@@ -32,6 +32,13 @@ export const encryptedNationalIds: EncryptedData = {
       .where('encrypted_national_id', 'is not', null)
       .$narrowType<{ bytes: Buffer; ownerId: string }>()
       .executeTakeFirst(),
-  write: ({ db }, id, { bytes }) =>
-    db.updateTable('users').set({ encrypted_national_id: bytes }).where('id', '=', id).execute(),
+  write: ({ db }, id, { bytes, plain, encryption }) =>
+    db
+      .updateTable('users')
+      .set({
+        encrypted_national_id: bytes,
+        national_id_fingerprint: encryption.fingerprint(plain.toString()),
+      })
+      .where('id', '=', id)
+      .execute(),
 };

@@ -18,6 +18,9 @@ export async function saveIdentity(
     encrypted_national_id: identity.nationalId
       ? encryption.encrypt(identity.nationalId, identity.uuid)
       : null,
+    national_id_fingerprint: identity.nationalId
+      ? encryption.fingerprint(identity.nationalId)
+      : null,
     name: identity.name,
     first_name: identity.firstName,
     last_name_en: identity.lastNameEn,

@@ -8,6 +8,8 @@ declare module '../../platform/database/connection.ts' {
       uae_pass_uuid: string | null;
       account_level: AccountLevel;
       encrypted_national_id: Buffer | null;
+      national_id_fingerprint: string | null;
+      search_name: Generated<string>;
       name: Localised;
       first_name: Localised;
       last_name_en: string;

@@ -12,7 +12,6 @@ import {
   msBetween,
   normaliseDescription,
   normalisePlate,
-  plateText,
   typeOfReport,
 } from '@city/domain';
 import type { Context } from '../../platform/context.ts';
@@ -76,8 +75,8 @@ export function submitReport(
       throw new Refusal('tooManyReports', { maxReports: MAX_REPORTS_A_DAY });
 
     const { name } = await readProfile(tx, userId);
-    const searchTerms = [sighting?.plate ? plateText(sighting.plate) : '', name.en, name.ar];
-    await fileCase(tx, { ...key, kind: 'report', category, status: 'received', now, searchTerms });
+    const searchBy = { searchTerms: [name.en, name.ar], plate: sighting?.plate };
+    await fileCase(tx, { ...key, kind: 'report', category, status: 'received', now, ...searchBy });
     await tx
       .insertInto('reports')
       .values({ id, ...point, description, made_at: madeAt, ...sighting })

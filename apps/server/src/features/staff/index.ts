@@ -3,7 +3,7 @@ import { addStaffCommand } from './add-staff-command.ts';
 import { createAuthenticator } from './authenticate.ts';
 import { routes } from './routes.ts';
 
-export { addMember, readRoles } from './members.ts';
+export { addMember, nameOfMember, readRoles } from './members.ts';
 
 export const staff = defineFeature({
   routes: [routes],

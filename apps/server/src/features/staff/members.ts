@@ -1,6 +1,5 @@
 import type { InputOf, StaffMember } from '@city/contract';
 import {
-  formats,
   isEmail,
   localise,
   normaliseEmail,
@@ -8,19 +7,17 @@ import {
   STAFF_ROLES,
   type StaffRole,
 } from '@city/domain';
+import { sql, type Expression } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
-import { takeLock } from '../../platform/database/locks.ts';
-import { applyEdit, type Editor } from '../../platform/edits.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { audit } from '../audit/index.ts';
-import { countOthersWith, effectsOfRole } from './effects.ts';
 
 const selectMembers = (db: Database) =>
   db
     .selectFrom('staff')
-    .select(['id', 'email', 'name', 'roles'])
+    .select(['id', 'email', 'name', 'roles', 'has_left as hasLeft'])
     .select((eb) => isoText(eb.ref('last_signed_in_at')).as('lastSignedInAt'));
 
 export const listMembers = (db: Database) => selectMembers(db).orderBy('email').execute();
@@ -28,7 +25,7 @@ export const listMembers = (db: Database) => selectMembers(db).orderBy('email').
 export const readMember = async (db: Database, id: string): Promise<StaffMember> =>
   found(await selectMembers(db).where('id', '=', id).executeTakeFirst());
 
-const describeRoles = (sign: '+' | '−', roles: StaffRole[]) =>
+export const describeRoles = (sign: '+' | '−', roles: StaffRole[]) =>
   localise((locale) => roles.map((role) => `${sign} ${STAFF_ROLE_NAMES[role][locale]}`).join(' '));
 
 export async function addMember(
@@ -44,7 +41,7 @@ export async function addMember(
     const { id } = await tx
       .insertInto('staff')
       .values({ email, name: email, roles })
-      .onConflict((conflict) => conflict.column('email').doNothing())
+      .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirstOrThrow(() => new Refusal('staffAlreadyAdded'));
     const details = describeRoles('+', roles);
@@ -53,53 +50,10 @@ export async function addMember(
   });
 }
 
-/** Someone who has left frees their address for whoever is given it next. */
-async function untieAccount(tx: Database, id: string): Promise<void> {
-  await tx.updateTable('staff').set({ subject: null }).where('id', '=', id).execute();
-  await tx.deleteFrom('staff_sign_ins').where('staff_id', '=', id).execute();
-}
-
-export function changeRole(
-  { db, clock }: Context,
-  request: Editor & InputOf<'PATCH /v1/staff/members/:id'>,
-) {
-  const { role, isGranted } = request.body;
-  return db.transaction().execute(async (tx) => {
-    // Changes take turns, or two administrators could each remove the other.
-    await takeLock(tx, 'staff');
-    const member = await readMember(tx, request.params.id);
-    const { id, email } = member;
-    if (role === 'administrator' && !isGranted && (await countOthersWith(tx, role, id)) === 0)
-      throw new Refusal('lastAdministrator');
-
-    const roles = STAFF_ROLES.filter((one) =>
-      one === role ? isGranted : member.roles.includes(one),
-    );
-    const review = await applyEdit(request, {
-      stored: member.roles,
-      current: localise(
-        (locale) =>
-          formats[locale].list(member.roles.map((one) => STAFF_ROLE_NAMES[one][locale])) || '–',
-      ),
-      effects: await effectsOfRole(tx, { ...member, roles }, role),
-      async save() {
-        if (member.roles.includes(role) === isGranted) return;
-        await tx.updateTable('staff').set({ roles }).where('id', '=', id).execute();
-        if (roles.length === 0) await untieAccount(tx, id);
-        await audit(tx, {
-          staffId: request.staffId,
-          now: clock.now(),
-          action: 'rolesChanged',
-          subject: email,
-          details: describeRoles(isGranted ? '+' : '−', [role]),
-        });
-      },
-    });
-    return { ...member, roles, ...review };
-  });
-}
-
 export async function readRoles(db: Database, id: string): Promise<StaffRole[]> {
   return found(await db.selectFrom('staff').select('roles').where('id', '=', id).executeTakeFirst())
     .roles;
 }
+
+export const nameOfMember = (id: Expression<string>) =>
+  sql<string>`(select name from staff where staff.id = ${id})`;

@@ -1,6 +1,7 @@
 import type { Routes } from '../../platform/http/routes.ts';
+import { changeRole, removeMember } from './change-roles.ts';
 import type { StaffContext } from './context.ts';
-import { addMember, changeRole, listMembers, readMember } from './members.ts';
+import { addMember, listMembers, readMember } from './members.ts';
 import { beginSignIn, completeSignIn, signOut } from './sign-in.ts';
 
 export function routes(context: StaffContext): Partial<Routes> {
@@ -13,5 +14,6 @@ export function routes(context: StaffContext): Partial<Routes> {
     'GET /v1/staff/members': () => listMembers(db),
     'POST /v1/staff/members': ({ staffId, body }) => addMember(context, staffId, body),
     'PATCH /v1/staff/members/:id': (request) => changeRole(context, request),
+    'DELETE /v1/staff/members/:id': (request) => removeMember(context, request),
   };
 }

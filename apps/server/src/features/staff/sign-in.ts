@@ -1,7 +1,8 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import type { InputOf } from '@city/contract';
+import type { InputOf, StaffMember } from '@city/contract';
 import { addMinutes, normaliseEmail, normaliseLine } from '@city/domain';
 import type { StaffIdentity } from '../../integrations/staff-identity/index.ts';
+import type { Database } from '../../platform/database/connection.ts';
 import { RawReply } from '../../platform/http/raw-replies.ts';
 import { unlessOutage } from '../../platform/outside-service.ts';
 import { hashSecret, randomSecret } from '../../platform/secrets.ts';
@@ -57,14 +58,28 @@ export async function completeSignIn(
   );
 }
 
+/** An address that was freed may be someone else's now, and must not take over its last holder's name. */
+async function succeed(
+  tx: Database,
+  { id, email, roles }: Pick<StaffMember, 'id' | 'email' | 'roles'>,
+) {
+  await tx.updateTable('staff').set({ has_left: true, roles: [] }).where('id', '=', id).execute();
+  return tx
+    .insertInto('staff')
+    .values({ email, name: email, roles })
+    .returning(['id', 'email'])
+    .executeTakeFirstOrThrow();
+}
+
 function openSignIn(
   { db, clock }: StaffContext,
   { subject, email = '', name = '' }: StaffIdentity,
 ) {
   return db.transaction().execute(async (tx) => {
-    const member = await tx
+    const listed = await tx
       .selectFrom('staff')
-      .select(['id', 'email', 'roles'])
+      .select(['id', 'email', 'roles', 'subject', 'last_signed_in_at'])
+      .where('has_left', '=', false)
       .where((eb) =>
         eb('subject', '=', subject).or(
           eb('email', '=', normaliseEmail(email)).and('subject', 'is', null),
@@ -73,7 +88,8 @@ function openSignIn(
       .orderBy('subject', (order) => order.nullsLast())
       .forNoKeyUpdate()
       .executeTakeFirst();
-    if (!member?.roles.length) return undefined;
+    if (!listed?.roles.length) return undefined;
+    const member = listed.last_signed_in_at && !listed.subject ? await succeed(tx, listed) : listed;
 
     const [now, token] = [clock.now(), randomSecret()];
     await tx

@@ -10,6 +10,7 @@ declare module '../../platform/database/connection.ts' {
       name: string;
       roles: StaffRole[];
       last_signed_in_at: Date | null;
+      has_left: Generated<boolean>;
     };
     staff_sign_ins: { token_hash: string; staff_id: string; expires_at: Date };
   }

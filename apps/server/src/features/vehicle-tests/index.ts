@@ -9,11 +9,13 @@ import { effectOnBookings } from './fee-effect.ts';
 import { listPasses } from './paper.ts';
 import { selectComingTests } from './read-bookings.ts';
 import { routes } from './routes.ts';
+import { support } from './support.ts';
 import { hasComingTest, testProduct } from './test-product.ts';
 
 export const vehicleTests = defineFeature({
   routes: [routes],
   jobs: [cancelStrandedBookings],
+  ...support,
   schedules: [{ name: 'advance-bookings', everyMs: MINUTE_MS, run: advanceBookings }],
   products: { vehicleTest: testProduct },
   home: { comingTests: homeList(selectComingTests) },

@@ -8,7 +8,7 @@ import { routes } from './routes.ts';
 
 export { listOwnerIds, saveExpiry, selectDrivers } from './owners.ts';
 export type { VehicleUsageCheck } from './parts.ts';
-export { anyVehicleWith, plateOfVehicle } from './plates.ts';
+export { anyKeeperOf, anyVehicleOf, anyVehicleWith, findPlates, plateOfVehicle } from './plates.ts';
 export { readVehicle, selectVehicles } from './read-vehicles.ts';
 export { claimExpiringRegistrations, refreshRegistrations, wasOwnedBy } from './registrations.ts';
 

@@ -1,5 +1,6 @@
 import type { Plate } from '@city/domain';
 import { sql } from 'kysely';
+import type { Database } from '../../platform/database/connection.ts';
 import type { Operand } from '../../platform/database/expressions.ts';
 
 // The first two are for any query that joins `vehicles`.
@@ -15,3 +16,25 @@ export const bearsPlate = (plate: Operand<Plate>) => sql<boolean>`(
 /** Equals the id of each vehicle that bears the plate, whoever added or has since removed it. */
 export const anyVehicleWith = (plate: Operand<Plate>) =>
   sql<string>`any(array(select id from vehicles where ${bearsPlate(plate)}))`;
+
+/** Equals the id of each user who has, or once had, the plate on their list. */
+export const anyKeeperOf = (plate: Plate) =>
+  sql<string>`any(array(select user_id from vehicles where ${bearsPlate(plate)}))`;
+
+export const anyVehicleOf = (userId: string) =>
+  sql<string>`any(array(select id from vehicles where user_id = ${userId}))`;
+
+/** The plates on anyone's list that fit as much as is known of one. */
+export const findPlates = (db: Database, { emirate, code, number, isMotorcycle }: Partial<Plate>) =>
+  db
+    .selectFrom('vehicles')
+    .select(sql<Plate>`${plateOfVehicle}::jsonb`.as('plate'))
+    .distinct()
+    .where((eb) =>
+      eb.and({
+        plate_number: number,
+        plate_code: code,
+        plate_emirate: emirate,
+        is_motorcycle: isMotorcycle,
+      }),
+    );

@@ -12,6 +12,7 @@ export {
   termsUnder,
 } from './read-tariffs.ts';
 export { summaryOfZone, summaryUnder } from './read-zones.ts';
+export { requireKnownZone } from './require-known-zone.ts';
 export { saveVersions } from './tariffs/versions.ts';
 
 export const zones = defineFeature({

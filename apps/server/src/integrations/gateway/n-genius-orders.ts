@@ -32,8 +32,11 @@ const Capture = Type.Object({
   _embedded: Type.Optional(Type.Object({ 'cnp:refund': Refunds })),
 });
 
+const paymentMethod = Type.Optional(Type.Object({ pan: Type.Optional(Type.String()) }));
+
 const Payment = Type.Object({
   state: Type.String(),
+  paymentMethod,
   // Checked apart, so that a card which cannot be saved does not hide a payment.
   savedCard: Type.Optional(Type.Unknown()),
   _links: Links,
@@ -50,7 +53,7 @@ export const CreatedOrder = Type.Object({
   _embedded: Payments,
 });
 
-export const Charge = Type.Object({ state: Type.String(), amount: Amount });
+export const Charge = Type.Object({ state: Type.String(), amount: Amount, paymentMethod });
 
 export const Order = Type.Object({
   action: Type.Optional(Type.String()),
@@ -118,6 +121,7 @@ export function statusOf(reference: string, order: Order): PaymentStatus {
     amountFils: order.amount.value,
     currency: order.amount.currencyCode,
     returnedFils: sum(refundsOf(order).done),
+    cardDigits: paymentOf(order)?.paymentMethod?.pan?.slice(-4),
     card: cardOf(order),
   };
   if (order.action !== 'AUTH')

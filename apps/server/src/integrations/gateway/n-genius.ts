@@ -28,8 +28,8 @@ export function connectNGenius(settings: Settings): PaymentGateway {
     { cardToken, expiry, cardholderName }: CardOnFile,
   ) {
     const reply = await call('PUT', url, { cardToken, expiry, cardholderName });
-    const { state, amount } = reply.read(Charge);
-    return statusOf(reference, { amount, _embedded: { payment: [{ state }] } });
+    const { state, amount, paymentMethod } = reply.read(Charge);
+    return statusOf(reference, { amount, _embedded: { payment: [{ state, paymentMethod }] } });
   }
 
   return {

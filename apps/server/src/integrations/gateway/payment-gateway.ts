@@ -28,6 +28,8 @@ export interface PaymentStatus {
   amountFils: number;
   currency: string;
   returnedFils: number;
+  /** The last four of the card that was tried. */
+  cardDigits?: string;
   /** The card that paid, where the acquirer offers it for saving. */
   card?: CardOnFile;
 }

@@ -12,3 +12,6 @@ export function isoText<T extends Date | null>(timestamp: Expression<T>) {
 
 export const dubaiDay = (moment: Operand<Date>) =>
   sql<string>`(${moment}::timestamptz at time zone 'Asia/Dubai')::date`;
+
+/** A `like` pattern in which the text stands for itself. */
+export const containing = (text: string) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;

@@ -16,3 +16,11 @@ export const ownRows = (userId: string) => sql`user_id = ${userId}`;
 
 export const rowsThrough = (column: string, parent: keyof Tables) => (userId: string) =>
   sql`${sql.ref(column)} in (select id from ${sql.table(parent)} where ${ownRows(userId)})`;
+
+/** The id that a normalised code spells, if it does. */
+export const idOfCode = (code: string) =>
+  /^([\dA-F]{8})([\dA-F]{4})([\dA-F]{4})([\dA-F]{4})([\dA-F]{12})$/
+    .exec(code)
+    ?.slice(1)
+    .join('-')
+    .toLowerCase();

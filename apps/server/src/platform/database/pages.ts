@@ -1,3 +1,7 @@
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
+import type { Row } from '../imports/formats/contents.ts';
+import type { Tables } from './connection.ts';
+
 /** Cuts rows that were read with a limit of `size + 1` into a page, and the cursor of the next. */
 export function toPage<Row extends { id: unknown }>(rows: Row[], size: number) {
   const page = rows.slice(0, size);
@@ -17,3 +21,18 @@ export async function* streamRows<Row extends { id: string }>(
     yield* page;
   } while (page.length === STREAMED_PAGE_SIZE);
 }
+
+/** A page of a list that is merged from several queries, by time. */
+export interface TimePage {
+  before: Date;
+  size: number;
+}
+
+/** For `$call`. Rows of the same moment stay together, so that the next page can start before it. */
+export const latestBefore =
+  (moment: Expression<Date | null>, { before, size }: TimePage) =>
+  <Tables, From extends keyof Tables, Row>(query: SelectQueryBuilder<Tables, From, Row>) =>
+    query
+      .where(sql<boolean>`${moment} < ${before}`)
+      .orderBy(moment, 'desc')
+      .fetch(size, 'with ties');

@@ -7,7 +7,7 @@ export const LONGEST_STAY_MINUTES = 30 * 24 * 60;
 export const SESSION_STATUSES = ['active', 'ended', 'expired'] as const;
 export type SessionStatus = (typeof SESSION_STATUSES)[number];
 
-const CORRECTION_MINUTES = 5;
+export const CORRECTION_MINUTES = 5;
 
 export const correctionDeadline = ({ startsAt }: { startsAt: Instant }) =>
   addMinutes(startsAt, CORRECTION_MINUTES);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { FineDetails, NearbySession } from '@city/contract';
-import { plateText, type DisputeGround, type Localised, type ReferralGround } from '@city/domain';
+import type { DisputeGround, Localised, ReferralGround } from '@city/domain';
 import type { Database } from '../../../platform/database/connection.ts';
 import { NOBODY } from '../../../platform/database/owners.ts';
 import { audit } from '../../audit/index.ts';
@@ -24,7 +24,7 @@ export async function fileDispute(
   { userId, ground, now, explanation = '', sessions = [], names = [] }: NewDispute,
 ): Promise<string> {
   const id = randomUUID();
-  const searchTerms = [fine.details.number, plateText(fine.details.plate), ...names];
+  const searchTerms = [fine.details.number, ...names];
   await fileCase(tx, {
     id,
     kind: 'dispute',
@@ -33,6 +33,7 @@ export async function fileDispute(
     status: 'received',
     now,
     searchTerms,
+    plate: fine.details.plate,
   });
   await tx
     .insertInto('disputes')

@@ -18,7 +18,7 @@ import type { Database } from '../../../platform/database/connection.ts';
 import type { OwnedKey } from '../../../platform/database/owners.ts';
 import { Refusal } from '../../../platform/refusal.ts';
 import { selectPermitDays } from '../../permits/index.ts';
-import { anyVehicleWith, readVehicle } from '../../vehicles/index.ts';
+import { anyVehicleOf, anyVehicleWith, readVehicle } from '../../vehicles/index.ts';
 import { readZoneTariff } from '../../zones/index.ts';
 import { lastReliedOn } from '../last-relied-on.ts';
 import { readSessionTariff, withPermits } from '../quote-stay.ts';
@@ -64,10 +64,12 @@ async function hasSpentRefunds(db: Database, userId: string, plate: Plate, now: 
       .where('former_vehicle_id', '=', anyVehicleId)
       .where('corrected_at', '>=', startOfDubaiDay(dubaiDate(now)))
       .where('was_refunding', '=', true);
-  const anyOwn = sql<string>`any(array(select id from vehicles where user_id = ${userId}))`;
+
   const { most } = await db
     .selectNoFrom(
-      sql<number>`greatest(${countFor(anyOwn)}, ${countFor(anyVehicleWith(plate))})`.as('most'),
+      sql<number>`greatest(${countFor(anyVehicleOf(userId))}, ${countFor(anyVehicleWith(plate))})`.as(
+        'most',
+      ),
     )
     .executeTakeFirstOrThrow();
   return most >= REFUNDING_CORRECTIONS_A_DAY;

@@ -6,6 +6,7 @@ import {
   plateFact,
   zoneFact,
   type Fact,
+  type Instant,
   type Locale,
   type Plate,
 } from '@city/domain';
@@ -40,7 +41,7 @@ export const correctionsOf = (
     return fact && fact[1] !== value ? [fact] : [];
   });
 
-export function periodText(from: string, until: string, locale: Locale): string {
+export function periodText(from: Instant, until: Instant, locale: Locale): string {
   const { dateTime, time } = formats[locale];
   return `${dateTime(from)} – ${(dubaiDate(from) === dubaiDate(until) ? time : dateTime)(until)}`;
 }

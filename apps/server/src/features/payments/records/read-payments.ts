@@ -6,7 +6,7 @@ import { isoText } from '../../../platform/database/expressions.ts';
 import { leftFilsOfLine, selectLines, statusOfLine } from './lines.ts';
 import { selectRefundsOf } from './read-refunds.ts';
 
-const selectListed = (db: Database) =>
+export const selectListed = (db: Database) =>
   selectLines(db)
     .select((eb) => [
       'line.id',

@@ -1,5 +1,5 @@
-import { Refusal } from '../../../platform/refusal.ts';
-import type { Line, Locked } from '../transaction.ts';
+import { found, Refusal } from '../../../platform/refusal.ts';
+import { withLock, type Line, type LockContext, type Locked } from '../transaction.ts';
 import { leftOfLine, orderRefunds } from './order-refunds.ts';
 
 const canWithdraw = async ({ tx, now }: Locked, { sold, delivered_id }: Line) =>
@@ -33,10 +33,45 @@ export async function grantRefund(locked: Locked, lines = locked.lines) {
   return orderRefunds(locked.tx, orders, locked.now);
 }
 
+/** Refuses an amount that could not be refunded. Resolves to whether it is all that is left. */
+export async function checkPart(locked: Locked, line: Line, amountFils: number): Promise<boolean> {
+  const { leftFils, isRefundable, isRefundableInPart } = await refundOptions(locked, line);
+  if (amountFils > leftFils) throw new Refusal('refundTooLarge', { leftFils });
+  if (amountFils === leftFils && !isRefundable) throw new Refusal('notRefundable');
+  if (amountFils < leftFils && !isRefundableInPart) throw new Refusal('notRefundableInPart');
+  return amountFils === leftFils;
+}
+
 /** Leaves the product in place, unless the part is all that is left. */
 export async function grantPart(locked: Locked, line: Line, amountFils: number) {
-  const { leftFils, isRefundableInPart } = await refundOptions(locked, line);
-  if (amountFils === leftFils) return grantRefund(locked, [line]);
-  if (amountFils < leftFils && !isRefundableInPart) throw new Refusal('notRefundableInPart');
+  if (await checkPart(locked, line, amountFils)) return grantRefund(locked, [line]);
   return orderRefunds(locked.tx, [{ lineId: line.id, reason: 'reduced', amountFils }], locked.now);
+}
+
+/** What was left when they looked tells a new refund from a repeated request, or from a colleague's. */
+export async function grantSeenPart(
+  locked: Locked,
+  part: { lineId: string; amountFils: number; leftFils?: number },
+) {
+  const line = found(locked.lines.find(({ id }) => id === part.lineId));
+  const leftFils = await leftOfLine(locked.tx, line.id);
+  if (leftFils !== (part.leftFils ?? leftFils))
+    throw new Refusal('refundedMeanwhile', { leftFils });
+  return grantPart(locked, line, part.amountFils);
+}
+
+/** Runs a change under the lock of the payment that has the line. */
+export async function withLine<T>(
+  context: LockContext,
+  lineId: string,
+  change: (locked: Locked, line: Line) => Promise<T>,
+): Promise<T> {
+  const { position, ...key } = found(
+    await context.db
+      .selectFrom('transaction_lines')
+      .select(['transaction_id as id', 'user_id', 'position'])
+      .where('id', '=', lineId)
+      .executeTakeFirst(),
+  );
+  return withLock(context, key, (locked) => change(locked, found(locked.lines[position])));
 }

@@ -12,15 +12,14 @@ import { sql, type InferResult } from 'kysely';
 import { IsUuid } from 'typebox/format';
 import type { Database } from '../../../platform/database/connection.ts';
 import { isoText } from '../../../platform/database/expressions.ts';
-import { found, Refusal } from '../../../platform/refusal.ts';
+import { found } from '../../../platform/refusal.ts';
 import { audit } from '../../audit/index.ts';
 import { readNote } from '../../cases/index.ts';
 import { readProfile } from '../../profile/index.ts';
 import type { PaymentsContext } from '../context.ts';
 import { summariseItem } from '../records/describe-item.ts';
 import { selectRefundsOf } from '../records/read-refunds.ts';
-import { grantPart, grantRefund, refundOptions } from '../refunds/grant-refund.ts';
-import { leftOfLine } from '../refunds/order-refunds.ts';
+import { grantRefund, grantSeenPart, refundOptions } from '../refunds/grant-refund.ts';
 import {
   findTransaction,
   readReceiptRef,
@@ -164,15 +163,4 @@ export async function refundAsStaff(
     const subject = subjectOf(transaction);
     await audit(tx, { staffId, now, action: 'paymentRefunded', subject, details });
   });
-}
-
-/** What was left when they looked tells a new refund from a repeated request, or from a colleague's. */
-async function grantSeenPart(
-  locked: Locked,
-  part: { lineId: string; amountFils: number; leftFils: number },
-) {
-  const line = found(locked.lines.find(({ id }) => id === part.lineId));
-  const leftFils = await leftOfLine(locked.tx, line.id);
-  if (leftFils !== part.leftFils) throw new Refusal('refundedMeanwhile', { leftFils });
-  return grantPart(locked, line, part.amountFils);
 }

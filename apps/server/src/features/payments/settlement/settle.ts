@@ -4,7 +4,7 @@ import { saveCardIfAsked } from '../cards/saved-cards.ts';
 import type { PaymentsContext } from '../context.ts';
 import { moveToPayPage } from '../purchases/create-order.ts';
 import { recordReturns } from '../refunds/record-returns.ts';
-import { isHeld, withLock, type Transaction } from '../transaction.ts';
+import { isHeld, withLock, type Locked, type Transaction } from '../transaction.ts';
 import { announceFailure } from './announce-failure.ts';
 import { recordFailure, recordPayment, releaseHold } from './outcomes.ts';
 
@@ -54,8 +54,13 @@ export async function recordStatus(
   if (state === 'pending') return;
   if (state === 'challenged') return seen.pay_url ? undefined : moveToPayPage(context, payment);
 
-  await withLock(context, seen, async (locked) => {
-    if (locked.transaction.gateway_ref !== payment.reference) return;
+  await withLock(context, seen, async ({ update, ...held }) => {
+    if (held.transaction.gateway_ref !== payment.reference) return;
+    // Whatever the outcome, it is saved with the card, in the same statement.
+    const locked: Locked = {
+      ...held,
+      update: (changes) => update({ ...changes, card_digits: payment.cardDigits }),
+    };
     // The buyer's own cancellation releases the hold first, so this one followed a lost charge.
     if (state === 'cancelled' && isHeld(locked.transaction, locked.now))
       return recordFailure(locked, 'bankUnavailable');

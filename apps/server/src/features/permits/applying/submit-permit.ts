@@ -3,7 +3,6 @@ import {
   isConcession,
   MAX_APPLICATIONS_A_DAY,
   permitTerms,
-  plateText,
   renewalCategory,
   scopeKey,
   whyNeedless,
@@ -21,10 +20,10 @@ import { readVehicle } from '../../vehicles/index.ts';
 import { readZoneTariff } from '../../zones/index.ts';
 import { announce } from '../change-status.ts';
 import type { PermitsContext } from '../context.ts';
-import { findOpenDraft } from './drafts.ts';
-import { askRegistry } from './eligibility.ts';
 import { listHeld, readPermit } from '../read-permits.ts';
 import { beginWait } from '../renewals.ts';
+import { findOpenDraft } from './drafts.ts';
+import { askRegistry } from './eligibility.ts';
 
 /** Nobody pays for cover that they have, and a permit is renewed once. */
 async function refuseNeedless(
@@ -96,7 +95,8 @@ export async function submitDraft(
     category: renewalStartsOn ? renewalCategory(item.type) : item.type,
     status: 'submitted',
     now,
-    searchTerms: [plateText(item.plate), name.en, name.ar],
+    searchTerms: [name.en, name.ar],
+    plate: item.plate,
   });
   await announce(tx, key, now, 'submitted');
   await beginWait(tx, key.id, now);

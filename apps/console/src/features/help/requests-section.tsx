@@ -1,0 +1,159 @@
+import { useFormat, useLocale, useTexts } from '@city/client';
+import type { HelpRequest, OutputOf } from '@city/contract';
+import {
+  LANGUAGE_NAMES,
+  REQUEST_CATEGORY_NAMES,
+  REQUEST_STATUS_NAMES,
+  REQUEST_STATUS_TONES,
+} from '@city/domain';
+import { Anchor, Box, Button, Group, Paper, Stack, Text, Textarea } from '@mantine/core';
+import { MessagesSquare } from 'lucide-react';
+import { Link } from 'react-router';
+import { FailureNotice, Loaded } from '../../api/index.ts';
+import { Fact, Panel } from '../../ui/index.ts';
+import { CaseView, deskSection, TakeButton, useDecision } from '../cases/index.ts';
+import { FileViewer } from '../files/index.ts';
+import { useDraft } from '../staff/index.ts';
+import { timelineLink } from './person-panel.tsx';
+import { useReplyMutation, useRequestCaseQuery, useTakeRequestMutation } from './queries.ts';
+import { SubjectView } from './subject-view.tsx';
+import { texts } from './texts.ts';
+
+export const requestsSection = deskSection({
+  kind: 'request',
+  path: '/requests',
+  icon: MessagesSquare,
+  name: { en: 'Requests', ar: 'طلبات المساعدة' },
+  title: { en: 'Requests for help', ar: 'طلبات المساعدة' },
+  searchLabel: { en: 'Reference or name', ar: 'الرقم المرجعي أو الاسم' },
+  categoryNames: REQUEST_CATEGORY_NAMES,
+  statusNames: REQUEST_STATUS_NAMES,
+  statusTones: REQUEST_STATUS_TONES,
+  OpenCase: RequestCase,
+});
+
+function RequestCase({ id }: { id: string }) {
+  const query = useRequestCaseQuery({ params: { id } });
+  return <Loaded query={query}>{(opened) => <OpenRequest {...opened} />}</Loaded>;
+}
+
+function OpenRequest({ case: shown, userId, request }: OutputOf<'GET /v1/staff/requests/:id'>) {
+  const t = useTexts(texts);
+  const locale = useLocale();
+  const decision = useDecision();
+  const [take] = useTakeRequestMutation();
+  const [reply] = useReplyMutation();
+  const { id, version, reference, resident } = shown;
+  const { about, files, messages } = request;
+  const [text, setText] = useDraft(id, '');
+
+  const send = (isFinal: boolean) => () => ({
+    unwrap: () =>
+      reply({ params: { id }, body: { version, text, isFinal } })
+        .unwrap()
+        .then(() => setText('')),
+  });
+  const button = { disabled: !text.trim() || decision.dialogProps.isBusy };
+  return (
+    <CaseView
+      case={shown}
+      notice={<FailureNotice error={decision.error} />}
+      growsWithContent
+      actions={
+        <TakeButton
+          case={shown}
+          onTake={() => decision.change(() => take({ params: { id }, body: { version } }))}
+        />
+      }
+      facts={
+        <>
+          <Fact label={t.name}>
+            <Anchor component={Link} to={timelineLink(userId)}>
+              {resident.name[locale]}
+            </Anchor>
+          </Fact>
+          <Fact label={t.language}>{LANGUAGE_NAMES[resident.locale]}</Fact>
+        </>
+      }
+      aside={
+        about && (
+          <Panel title={t.record}>
+            <Stack gap="xs">
+              <Text fw={600}>{about.title[locale]}</Text>
+              {about.findings.map((finding, index) => (
+                <Text key={index}>{finding[locale]}</Text>
+              ))}
+            </Stack>
+          </Panel>
+        )
+      }
+    >
+      <Stack>
+        <Panel title={t.thread}>
+          <Stack gap="xs">
+            {messages.map((message) => (
+              <Message
+                key={message.id}
+                {...message}
+                author={message.isFromStaff ? t.support : resident.name[locale]}
+              />
+            ))}
+            {!shown.closedAt && (
+              <>
+                <Textarea
+                  rows={3}
+                  label={t.reply}
+                  description={t.theirLanguage(LANGUAGE_NAMES[resident.locale])}
+                  attributes={{ input: { dir: 'auto' } }}
+                  value={text}
+                  onChange={({ target }) => setText(target.value)}
+                />
+                <Group justify="end">
+                  <Button
+                    {...button}
+                    variant="light"
+                    onClick={() => void decision.change(send(false))}
+                  >
+                    {t.sendAndKeep}
+                  </Button>
+                  <Button
+                    {...button}
+                    onClick={() => void decision.close(send(true), t.answered(reference))}
+                  >
+                    {t.send}
+                  </Button>
+                </Group>
+              </>
+            )}
+          </Stack>
+        </Panel>
+        {files.length > 0 && (
+          <Box h="60dvh" display="grid">
+            <FileViewer
+              files={files}
+              urlOf={(file) => `/v1/staff/requests/${id}/files/${file.id}`}
+            />
+          </Box>
+        )}
+        <SubjectView subject={userId} hidesPeople />
+      </Stack>
+    </CaseView>
+  );
+}
+
+function Message({
+  author,
+  at,
+  text,
+  isFromStaff,
+}: HelpRequest['messages'][number] & { author: string }) {
+  const { dateTime } = useFormat();
+  return (
+    <Paper p="sm" bg={isFromStaff ? 'var(--primaryTint)' : 'var(--background)'}>
+      <Text c="dimmed" fz="sm">{`${author} · ${dateTime(at)}`}</Text>
+      <Text dir="auto" style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>
+        {text}
+      </Text>
+    </Paper>
+  );
+}

@@ -1,0 +1,92 @@
+import { localise, PURCHASE_STANDINGS, purchaseStage, REFUND_REASON_NAMES } from '@city/domain';
+import { sql } from 'kysely';
+import { latestBefore } from '../../../platform/database/pages.ts';
+import { listPaymentsOf, listRefundsOf } from '../../payments/index.ts';
+import type { HelpContext } from '../context.ts';
+import { describeOpenly } from '../describe-openly.ts';
+import { factLine, type Happening, type TimelineSource } from '../parts.ts';
+import { selectDeskRefunds } from './agent-refunds.ts';
+
+const names = {
+  duplicate: { en: 'Likely duplicate', ar: 'دفعة مكررة على الأرجح' },
+  declined: { en: 'Declined, not charged', ar: 'مرفوضة، لم يُخصم المبلغ' },
+  refund: { en: 'Refund', ar: 'رد مبلغ' },
+  owed: { en: 'Not sent yet', ar: 'لم يُرسل بعد' },
+  sent: { en: 'Sent', ar: 'أُرسل' },
+  passedOn: { en: 'Refund passed to finance', ar: 'إحالة طلب رد مبلغ إلى المالية' },
+};
+
+const DECISIONS = {
+  waiting: { tone: 'warning', name: { en: 'Waiting', ar: 'قيد الانتظار' } },
+  approved: { tone: 'good', name: { en: 'Approved', ar: 'مقبول' } },
+  declined: { tone: 'bad', name: { en: 'Declined', ar: 'مرفوض' } },
+} as const;
+
+type Payment = Awaited<ReturnType<typeof listPaymentsOf>>[number];
+
+function standingOf(line: Payment, now: Date): Happening['standing'] {
+  if (line.isLikelyDuplicate) return { tone: 'warning', name: names.duplicate };
+  if (line.failureReason === 'declined') return { tone: 'muted', name: names.declined };
+  const stage = purchaseStage(line, now);
+  return stage === 'delivered' ? undefined : PURCHASE_STANDINGS[stage];
+}
+
+const payments: TimelineSource<HelpContext> = {
+  group: 'money',
+  read: async (context, scope, page) =>
+    (await listPaymentsOf(context.db, scope, page)).map((line) => ({
+      at: line.datedAt,
+      title: localise((locale) => describeOpenly(context, line, locale).title),
+      detail: factLine((locale, { code }) => [
+        describeOpenly(context, line, locale).detail,
+        line.cardDigits && code(`•••• ${line.cardDigits}`),
+        line.receiptRef && code(line.receiptRef),
+      ]),
+      amountFils: line.amountFils,
+      standing: standingOf(line, context.clock.now()),
+      refundable: line.leftFils > 0 ? { lineId: line.id, leftFils: line.leftFils } : undefined,
+    })),
+};
+
+const refunds: TimelineSource = {
+  group: 'money',
+  read: async ({ db }, scope, page) =>
+    (await listRefundsOf(db, scope, page)).map(
+      ({ orderedAt, refundedAt, amountFils, reason, receiptRef, creditNoteRef }) => ({
+        at: orderedAt,
+        title: names.refund,
+        detail: factLine((locale, { code, dateTime }) => [
+          REFUND_REASON_NAMES[reason][locale],
+          receiptRef && code(receiptRef),
+          creditNoteRef && code(creditNoteRef),
+          refundedAt && dateTime(refundedAt),
+        ]),
+        amountFils,
+        standing: refundedAt
+          ? { tone: 'good', name: names.sent }
+          : { tone: 'primary', name: names.owed },
+      }),
+    ),
+};
+
+const passedRefunds: TimelineSource = {
+  group: 'money',
+  async read({ db }, { anyUserId }, page) {
+    const rows = await selectDeskRefunds(db)
+      .select('desk_refunds.status')
+      .where('desk_refunds.user_id', '=', anyUserId)
+      .where('desk_refunds.status', '<>', 'made')
+      .$narrowType<{ status: keyof typeof DECISIONS }>()
+      .$call(latestBefore(sql`asked_at`, page))
+      .execute();
+    return rows.map(({ askedAt, receiptRef, agentName, reason, amountFils, status }) => ({
+      at: askedAt,
+      title: names.passedOn,
+      detail: factLine((_locale, { code }) => [code(receiptRef), agentName, reason]),
+      amountFils,
+      standing: DECISIONS[status],
+    }));
+  },
+};
+
+export const moneySources = [refunds, passedRefunds, payments];

@@ -1,0 +1,42 @@
+import { formats, linkTo } from '@city/domain';
+import type { Context } from '../../../platform/context.ts';
+import { decideCase, recordStep, type Decision } from '../../cases/index.ts';
+import { notify } from '../../notifications/index.ts';
+import { readRequest } from './read-requests.ts';
+import { readMessage } from './write-request.ts';
+
+const news = (reference: string) => ({
+  en: { title: 'We have replied to your request', body: `Open ${reference} to read the reply.` },
+  ar: { title: 'رددنا على طلبك', body: `افتح الطلب ${formats.ar.code(reference)} لقراءة الرد.` },
+});
+
+export const takeRequest = (context: Context, decision: Decision) =>
+  decideCase(context, 'request', decision, async (tx, { id, now }) => {
+    await recordStep(tx, id, { status: 'inProgress', now, staffId: decision.staffId });
+    return { action: 'caseTaken' };
+  });
+
+export const replyToRequest = (
+  context: Context,
+  { text, isFinal, ...decision }: Decision & { text: string; isFinal: boolean },
+) =>
+  decideCase(context, 'request', decision, async (tx, { id, userId, now }) => {
+    const { staffId } = decision;
+    await tx
+      .insertInto('help_messages')
+      .values({ request_id: id, staff_id: staffId, text: readMessage(text), at: now })
+      .execute();
+    await recordStep(tx, id, {
+      now,
+      staffId,
+      ...(isFinal ? { status: 'answered', queue: 'leave' } : { status: 'inProgress' }),
+    });
+    const { reference } = await readRequest(tx, { userId, id });
+    await notify(tx, {
+      userId,
+      now,
+      text: news(reference),
+      link: linkTo('/help/requests/:id', { id }),
+    });
+    return { action: 'requestAnswered' };
+  });

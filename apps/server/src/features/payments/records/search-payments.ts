@@ -1,0 +1,109 @@
+import { endOfDubaiDay, startOfDubaiDay, type Plate } from '@city/domain';
+import { sql, type Expression } from 'kysely';
+import type { Database } from '../../../platform/database/connection.ts';
+import { idOfCode, type OwnedKey } from '../../../platform/database/owners.ts';
+import { latestBefore, type TimePage } from '../../../platform/database/pages.ts';
+import { readReceiptRef } from '../transaction.ts';
+import { leftFilsOfLine, selectLines } from './lines.ts';
+import { selectListed } from './read-payments.ts';
+
+/** Payments this close together may well be tries at the same thing. */
+const NEARBY = sql`interval '15 minutes'`;
+
+/** Whose payments are meant: some users', and of those perhaps only one plate's. */
+export interface PaymentScope {
+  anyUserId: Expression<string>;
+  plate?: Plate;
+}
+
+const isWithin = (alias: string, { anyUserId, plate }: PaymentScope) =>
+  sql<boolean>`${sql.ref(`${alias}.user_id`)} = ${anyUserId} and ${plate ? sql`${sql.ref(`${alias}.plate`)} = ${plate}` : sql`true`}`;
+
+/** The same order was paid just before, or another account had already paid for the same time. */
+const isLikelyDuplicate = (
+  scope: PaymentScope,
+) => sql<boolean>`line.vat_percent is not null and line.refund_reason is null and exists (
+  select from transaction_lines earlier
+  where ${isWithin('earlier', scope)} and earlier.transaction_id <> line.transaction_id
+    and earlier.vat_percent is not null and earlier.refund_reason is null
+    and earlier.dated_at between line.dated_at - interval '1 day' and line.dated_at
+    and (earlier.dated_at, earlier.id) < (line.dated_at, line.id)
+    and case when earlier.user_id = line.user_id
+      then earlier."order" = line."order" and earlier.dated_at > line.dated_at - ${NEARBY}
+      else earlier.zone_id = line.zone_id and earlier.covered_until > line.covered_from end)`;
+
+export const listPaymentsOf = (db: Database, scope: PaymentScope, page: TimePage) =>
+  selectListed(db)
+    .select([
+      'card_digits as cardDigits',
+      'failure_reason as failureReason',
+      leftFilsOfLine.as('leftFils'),
+      isLikelyDuplicate(scope).as('isLikelyDuplicate'),
+    ])
+    .where(isWithin('line', scope))
+    .$call(latestBefore(sql`line.dated_at`, page))
+    .execute();
+
+export const listRefundsOf = (db: Database, scope: PaymentScope, page: TimePage) =>
+  selectLines(db)
+    .innerJoin('refunds', 'line_id', 'line.id')
+    .select([
+      'ordered_at as orderedAt',
+      'refunds.refunded_at as refundedAt',
+      'refunds.amount_fils as amountFils',
+      'reason',
+      'receipt_ref as receiptRef',
+      'credit_note_ref as creditNoteRef',
+    ])
+    .where('refunds.user_id', '=', scope.anyUserId)
+    .where(isWithin('line', scope))
+    .$call(latestBefore(sql`ordered_at`, page))
+    .execute();
+
+/** The lines of a payment, or those for one thing, with the user's other tries of that kind just before and after. */
+export function listPaymentsAround(db: Database, { userId, id }: OwnedKey) {
+  const isOwn = (alias: string) =>
+    sql<boolean>`${id} in (${sql.ref(`${alias}.transaction_id`)}, ${sql.ref(`${alias}.delivered_id`)})`;
+  const nearbyIds = sql<string>`any(array(
+    select near.id from transaction_lines own join transaction_lines near using (user_id, kind)
+    where user_id = ${userId} and ${isOwn('own')}
+      and near.dated_at between own.dated_at - ${NEARBY} and own.dated_at + ${NEARBY}))`;
+  return selectListed(db)
+    .select([
+      'delivered_id as deliveredId',
+      'transactions.amount_fils as paymentFils',
+      'failure_reason as failureReason',
+      sql<boolean>`(${isOwn('line')}) is true`.as('isOwn'),
+    ])
+    .where('line.id', '=', nearbyIds)
+    .orderBy('dated_at')
+    .orderBy('line.id')
+    .execute();
+}
+
+export const findPayersByCard = (
+  db: Database,
+  { lastDigits, day }: { lastDigits: string; day: string },
+) =>
+  db
+    .selectFrom('transactions')
+    .select('user_id as userId')
+    .distinct()
+    .where('card_digits', '=', lastDigits)
+    .where('created_at', '>=', startOfDubaiDay(day))
+    .where('created_at', '<', endOfDubaiDay(day));
+
+/** By a normalised receipt or credit note number, a payment's id, or the bank's reference. */
+export function findPayersByReference(db: Database, code: string) {
+  const payers = db.selectFrom('transactions').select('user_id as userId');
+  const id = idOfCode(code);
+  if (id) return payers.where((eb) => eb.or({ id, gateway_ref: id }));
+  return payers
+    .where('receipt_ref', '=', readReceiptRef(code))
+    .unionAll(
+      db
+        .selectFrom('refunds')
+        .select('user_id as userId')
+        .where('credit_note_ref', '=', code.replace(/^C/, 'C-')),
+    );
+}

@@ -1,0 +1,72 @@
+import { texts as agentTexts } from '../../apps/console/src/features/help/texts.ts';
+import { texts as enforcement } from '../../apps/console/src/features/enforcement/texts.ts';
+import { texts as payments } from '../../apps/console/src/features/payments/texts.ts';
+import { problemTexts } from '../../apps/mobile/src/features/help/problem-texts.ts';
+import { texts } from '../../apps/mobile/src/features/help/texts.ts';
+import { newDriver } from '../support/drivers.ts';
+import { newPatrol } from '../support/patrol.ts';
+import { expect, test } from './support/fixtures.ts';
+
+test('help: from a receipt to an agent’s partial refund and reply @bilingual', async ({
+  app,
+  city,
+  desk,
+}) => {
+  const [t, words, { money }] = [app.t(texts), desk.t(agentTexts), app.format];
+  const driver = await newDriver(city);
+  await driver.buy(driver.parking(90), 'decline');
+  const { id } = await driver.buy(driver.parking(90));
+  await (
+    await newPatrol(city)
+  )(driver.vehicle.plate, 'Z118');
+
+  await app.enter(driver.key, `/documents/receipt/${id}`);
+  await app.text(app.t(problemTexts).title).click();
+  await expect(
+    app.text(app.t({ en: 'was declined, and took nothing', ar: 'رُفضت محاولة' })),
+  ).toBeVisible();
+  await app.inspect('help-records');
+  await app.button(t.write).click();
+  await app.role('textbox', t.message).fill('The bay was closed after half an hour.');
+  await app.page.reload();
+  await expect(app.role('textbox', t.message)).toHaveValue(/half an hour/);
+  await app.inspect('help-write');
+  await app.button(t.send).click();
+  await expect(app.text(t.willNotify)).toBeVisible();
+
+  await desk.enter('support', '/requests');
+  await desk.role('link', /H-/).click();
+  await desk.button(words.refund).click();
+  await desk.field(desk.t(payments).amountToRefund).fill('4');
+  await desk.field(desk.t(payments).reason).fill('Roadworks');
+  await desk.inspect('console-agent-refund');
+  await desk.button(desk.t(payments).refundAmount(money(400))).click();
+  await expect(desk.role('dialog')).toBeHidden();
+  await desk.field(words.reply).fill('Sorry about that. We are returning AED 4.');
+  await desk.inspect('console-request');
+  await desk.button(words.send).click();
+  await expect(desk.role('link', /H-/)).toBeHidden();
+
+  await desk.open('/desk');
+  await desk.role('searchbox').fill('d 12345');
+  await desk.press('Enter');
+  await desk.button(words.wasCovered).click();
+  await expect(desk.role('status')).toContainText(desk.t(enforcement).notCovered);
+  await desk.inspect('console-desk');
+
+  await app.open('/notifications');
+  await app.button(/H-/).click();
+  await expect(app.text('We are returning AED 4.')).toBeVisible();
+  await app.inspect('help-thread');
+  expect((await driver.call('GET /v1/history')).entries[0].refunds).toMatchObject([
+    { amountFils: 400 },
+  ]);
+
+  await app.open('/services');
+  await app.role('searchbox').fill(app.t({ en: 'help', ar: 'مساعدة' }));
+  await app.button(app.t({ en: /^Help/, ar: /^المساعدة/ })).click();
+  await expect(app.button(/800/)).toBeVisible();
+  await app.inspect('help');
+  await app.button(app.t({ en: /charged twice/, ar: /مرتين/ })).click();
+  await app.inspect('help-answer');
+});
