@@ -84,7 +84,7 @@ export async function regularUser(city: City) {
       lineId: payment.id,
       amountFils: 100,
       leftFils: 400,
-      reason: 'For Mariam',
+      reason: 'Goodwill',
       isForFinance: true,
     },
   });

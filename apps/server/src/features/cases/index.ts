@@ -3,7 +3,6 @@ import { ownRows, rowsThrough } from '../../platform/database/owners.ts';
 import { summariseQueues } from './read-queue.ts';
 import { routes } from './routes.ts';
 
-export { addSearchTerm } from './add-search-term.ts';
 export { countHeldCases, releaseCases } from './assignments.ts';
 export { countRecentCases } from './count-cases.ts';
 export { decideCase, readNote, type Decision } from './decide-case.ts';
@@ -16,6 +15,7 @@ export {
 } from './read-case.ts';
 export { selectQueue, type OfficersFilter } from './read-queue.ts';
 export { fileCase, recordStep } from './record-steps.ts';
+export { addSearchPlate } from './search-text.ts';
 
 export const cases = defineFeature({
   routes: [routes],

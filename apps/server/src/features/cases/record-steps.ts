@@ -1,14 +1,7 @@
 import { randomInt } from 'node:crypto';
-import {
-  issuerText,
-  LOCALES,
-  plateText,
-  searchKey,
-  type CaseKind,
-  type Localised,
-  type Plate,
-} from '@city/domain';
+import type { CaseKind, Localised, Plate } from '@city/domain';
 import type { Database } from '../../platform/database/connection.ts';
+import { searchTextOf } from './search-text.ts';
 
 const REFERENCE_PREFIXES: Record<CaseKind, string> = {
   permit: 'P',
@@ -39,9 +32,7 @@ interface NewCase {
 /** Puts a record in the officers' queue, and resolves to its reference. */
 export async function fileCase(tx: Database, newCase: NewCase): Promise<string> {
   const { id, kind, category, userId, status, now, searchTerms, plate } = newCase;
-  const plateTerms = plate
-    ? [plateText(plate), ...LOCALES.map((locale) => issuerText(plate, locale))]
-    : [];
+
   const reference = `${REFERENCE_PREFIXES[kind]}-${fourSigns()}-${fourSigns()}`;
   const filed = await tx
     .insertInto('cases')
@@ -52,7 +43,7 @@ export async function fileCase(tx: Database, newCase: NewCase): Promise<string> 
       user_id: userId,
       reference,
       status,
-      search_text: [reference, ...plateTerms, ...searchTerms].map(searchKey).join(' '),
+      search_text: searchTextOf([reference, ...searchTerms], plate),
       opened_at: now,
     })
     .onConflict((conflict) => conflict.column('reference').doNothing())

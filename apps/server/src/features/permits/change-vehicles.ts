@@ -1,15 +1,15 @@
 import type { InputOf, Permit, Vehicle } from '@city/contract';
-import { isConcession, isPermitGranted, plateText, whyNeedless } from '@city/domain';
+import { isConcession, isPermitGranted, whyNeedless } from '@city/domain';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/locks.ts';
 import type { OwnedKey } from '../../platform/database/owners.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { addSearchTerm } from '../cases/index.ts';
+import { addSearchPlate } from '../cases/index.ts';
 import { readVehicle } from '../vehicles/index.ts';
-import type { PermitsContext } from './context.ts';
 import { ownsVehicle } from './applying/eligibility.ts';
+import type { PermitsContext } from './context.ts';
 import { listHeld, readPermit } from './read-permits.ts';
 import { amendPermit } from './report-permit.ts';
 import { saveSpares } from './spare-vehicles.ts';
@@ -36,7 +36,7 @@ async function handOver(tx: Database, key: OwnedKey, vehicle: Vehicle, now: Date
     )
     .execute();
   await amendPermit(tx, key, now, { vehicle_id: vehicle.id, vehicle_since: moment });
-  await addSearchTerm(tx, key.id, plateText(vehicle.plate));
+  await addSearchPlate(tx, key.id, vehicle.plate);
 }
 
 async function refuseNeedlessMove(tx: Database, userId: string, moved: Permit, now: Date) {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { isPlate, PLATE_ISSUERS, plateName } from '../../basics/plates.ts';
 import { readDeskSearch } from './desk-search.ts';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { priceCorrection } from './correction.ts';
 import { readMeter } from './meter.ts';
