@@ -15,7 +15,7 @@ test(
 
     await app.button(t.add).click();
     await app.button(t.addTyped).click();
-    await expect(app.role('alert')).toHaveText([t.badCode.letters, t.badNumber]);
+    await expect(app.role('alert')).toHaveText([t.badCode.letters, t.badNumber.fiveDigits]);
     await app.role('textbox', t.code).fill('q');
     await app.role('textbox', t.number).fill('٧٧ ٠١');
     await app.inspect('vehicle-add');

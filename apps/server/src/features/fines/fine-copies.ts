@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { RegisteredFine } from '@city/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
@@ -9,6 +10,9 @@ import { requireNationalId } from '../profile/index.ts';
 import type { RefreshCopy } from '../registry/index.ts';
 
 export const advanceJob = defineJob('advance-fines');
+
+/** Under a shared key, every user's transaction would wait for one row of the queue. */
+export const advanceSoon = (tx: Database) => advanceJob.enqueue(tx, randomUUID(), {});
 
 /** Keeps the latest revision of each, in whatever order replies come. One that has changed falls due. */
 export async function saveFines(tx: Database, fines: RegisteredFine[], now: Date): Promise<void> {
@@ -22,7 +26,7 @@ export async function saveFines(tx: Database, fines: RegisteredFine[], now: Date
     set revision = excluded.revision, status = excluded.status, details = excluded.details, due_at = excluded.due_at
     where fines.revision < excluded.revision
   `.execute(tx);
-  if (numAffectedRows) await advanceJob.enqueue(tx, 'soon', {});
+  if (numAffectedRows) await advanceSoon(tx);
 }
 
 /** Makes these the user's fines, and no others. `askedAt` keeps a slow reply from replacing a later one. */
@@ -41,7 +45,7 @@ async function assignFines(tx: Database, userId: string, numbers: string[], aske
     .where((eb) => eb('listed_at', 'is', null).or('listed_at', '<=', askedAt))
     .returning('announced')
     .execute();
-  if (assigned.some(({ announced }) => !announced)) await advanceJob.enqueue(tx, 'soon', {});
+  if (assigned.some(({ announced }) => !announced)) await advanceSoon(tx);
 }
 
 /** A fine is a user's only by being listed under their Emirates ID, and never by its plate. */

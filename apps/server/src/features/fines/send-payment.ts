@@ -5,7 +5,7 @@ import { defineOutbox } from '../../platform/jobs/outbox.ts';
 import { notify } from '../notifications/index.ts';
 import { deliverPurchase, isRefunded } from '../payments/index.ts';
 import { refreshSoon, type RegistryContext } from '../registry/index.ts';
-import { advanceJob, saveFines } from './fine-copies.ts';
+import { advanceSoon, saveFines } from './fine-copies.ts';
 import { updateFine } from './lock-fine.ts';
 import { notTakenNews } from './news.ts';
 
@@ -57,7 +57,7 @@ export const payments = paymentOutbox.deliverBy(async (context: RegistryContext,
       await movePayment(tx, id, 'sending', 'paid');
       // A cancellation that came while this was in doubt had nothing to refund yet.
       await updateFine(tx, fine.id).set({ due_at: now }).execute();
-      await advanceJob.enqueue(tx, 'soon', {});
+      await advanceSoon(tx);
     },
   });
 });
