@@ -8,6 +8,7 @@ import {
   returnInPortal,
   signIn,
 } from '../../../../../test/support/index.ts';
+import { submitForm } from '../../../../../test/support/pages.ts';
 import { isRefundOffered } from '../../../../../test/support/staff.ts';
 import { saveFines } from './fine-copies.ts';
 
@@ -226,4 +227,15 @@ test('our copy of a fine goes with the account', async () => {
   await owner.call('POST /v1/privacy/deletion', { body: { userId: owner.profile.id } });
   await city.pass(1);
   expect(await isKept(fine)).toBe(false);
+});
+
+test('the stand-in’s panel lists a sample person’s fines, and settles one elsewhere', async () => {
+  const { call } = await signIn(city, 'fined');
+  const [{ number }] = (await call('GET /v1/fines')).fines;
+  await submitForm(`${city.standIns.url}/control/registry/fines/${number}`, { event: 'paid' });
+  await city.pass(1);
+  expect(await onHome({ call })).toMatchObject([{ totalFils: 12_000 }]);
+  const page = await (await fetch(city.standIns.url)).text();
+  expect(page).toContain(`${number}: Speeding, M 55210`);
+  expect(page).toContain('<option value="dubai-M-55210">');
 });

@@ -11,6 +11,7 @@ const texts = defineTexts({
     expires: (day: string) => `Your licence expires on ${day}.`,
     expired: (day: string) => `Your licence expired on ${day}.`,
     eyeTest: 'You need a new eye test before you can renew.',
+    fines: (amount: string) => `You have ${amount} in fines, which you can pay with the renewal.`,
     fee: (amount: string) => `Renewing costs ${amount}, before delivery.`,
     opens: (day: string) => `Renewal opens on ${day}.`,
   },
@@ -21,6 +22,7 @@ const texts = defineTexts({
     expires: (day) => `تنتهي رخصتك في ${day}.`,
     expired: (day) => `انتهت رخصتك في ${day}.`,
     eyeTest: 'تحتاج إلى فحص نظر جديد قبل التجديد.',
+    fines: (amount) => `عليك مخالفات بقيمة ${amount}، ويمكنك دفعها مع التجديد.`,
     fee: (amount) => `رسوم التجديد ${amount} دون التوصيل.`,
     opens: (day) => `يُتاح التجديد في ${day}.`,
   },
@@ -38,6 +40,7 @@ export const licenceAnswers = {
     const lines = [(hasExpired(expiry, clock.now()) ? t.expired : t.expires)(format.date(expiry))];
     if (renewal.state === 'open')
       lines.push(t.fee(format.money(renewal.feeFils + renewal.lateFeeFils)));
+    if (renewal.state === 'finesUnpaid') lines.push(t.fines(format.money(renewal.finesFils)));
     if (renewal.state === 'tooEarly') lines.push(t.opens(format.date(renewal.opensOn)));
     if (renewalObstacle(reading.licence, clock.now())?.code === 'eyeTestRequired')
       lines.push(t.eyeTest);
