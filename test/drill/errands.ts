@@ -85,14 +85,18 @@ export async function runErrands(
       const [id] = await Promise.all([unlessRefused(buy(order)), onSecondPhone]);
       if (id && dice.chance(0.2))
         await fineWrongly(cluster, await call('GET /v1/parking/sessions/:id', { params: { id } }));
-      if (id && dice.chance(0.5)) await buy(extension({ id }, 30));
-      else if (id && dice.chance(0.3))
-        await buy({ product: 'parkingCorrection', sessionId: id, zoneId: 'Z112' });
-      else if (id && dice.chance(0.3))
-        await call('POST /v1/parking/sessions/:id/correct', {
-          params: { id },
-          body: { zoneId: 'Z123' },
-        });
+      const changes = {
+        none: async () => {},
+        extend: () => buy(extension({ id }, 30)),
+        moveToDearer: () => buy({ product: 'parkingCorrection', sessionId: id, zoneId: 'Z112' }),
+        moveToCheaper: () =>
+          call('POST /v1/parking/sessions/:id/correct', {
+            params: { id },
+            body: { zoneId: 'Z123' },
+          }),
+      };
+      if (id)
+        await changes[dice.weighted({ none: 2, extend: 4, moveToDearer: 1, moveToCheaper: 1 })]();
       if (id && dice.chance(0.8))
         await call('POST /v1/parking/sessions/:id/end', { params: { id } });
     },

@@ -28,9 +28,10 @@ test('help: from a receipt to an agent’s partial refund and reply @bilingual',
   await app.inspect('help-records');
   await app.button(t.write).click();
   await app.role('textbox', t.message).fill('The bay was closed after half an hour.');
+  await app.inspect('help-write');
+  await expect.poll(() => app.storedKeys()).toContain('help.new');
   await app.page.reload();
   await expect(app.role('textbox', t.message)).toHaveValue(/half an hour/);
-  await app.inspect('help-write');
   await app.button(t.send).click();
   await expect(app.text(t.willNotify)).toBeVisible();
 
@@ -51,7 +52,7 @@ test('help: from a receipt to an agent’s partial refund and reply @bilingual',
   await desk.role('searchbox').fill('d 12345');
   await desk.press('Enter');
   await desk.button(words.wasCovered).click();
-  await expect(desk.role('status')).toContainText(desk.t(enforcement).notCovered);
+  await expect(desk.role('alert')).toContainText(desk.t(enforcement).notCovered);
   await desk.inspect('console-desk');
 
   await app.open('/notifications');

@@ -6,7 +6,7 @@ import { signIn } from './users.ts';
 export async function newDriver(
   city: City,
   who = {},
-  locale = undefined,
+  locale?,
   plate = { emirate: 'dubai', code: 'D', number: '12345' },
 ) {
   const user = await signIn(city, who, locale);

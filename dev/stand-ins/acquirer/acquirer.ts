@@ -5,14 +5,7 @@ import type { StandIn, StandInContext } from '../stand-in.ts';
 import { SAVED_CARD_ANSWERS } from './cards.ts';
 import { API_KEY, registerMerchantAccess } from './merchant-access.ts';
 import { registerOrderApi } from './order-api.ts';
-import {
-  CAPTURE_ANSWERS,
-  createOrders,
-  OUTLET,
-  TEST_AMOUNTS,
-  type Answer,
-  type Orders,
-} from './orders.ts';
+import { CAPTURE_ANSWERS, createOrders, OUTLET, TEST_AMOUNTS, type Orders } from './orders.ts';
 import { registerPayPage } from './pay-page.ts';
 import { createRefunds, REFUND_ANSWERS, type Refunds } from './refunds.ts';
 

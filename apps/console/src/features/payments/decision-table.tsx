@@ -1,4 +1,3 @@
-import type { Action } from '@city/domain';
 import { Button, Group } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { DataTable, Notice } from '../../ui/index.ts';

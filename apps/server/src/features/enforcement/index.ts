@@ -17,7 +17,6 @@ export { listLatestTickets } from './tickets.ts';
 export {
   coverColumns,
   type CoverQuestion,
-  type CoverRecord,
   type CoverSource,
   type EnforcementParts,
 } from './parts.ts';

@@ -45,14 +45,14 @@ export async function saveTicket(
 export const ticketCover: CoverSource = (db, { plate, since, now }) =>
   db
     .selectFrom('parking_tickets as ticket')
-    .select(({ ref }) =>
+    .select((eb) =>
       coverColumns({
         kind: 'ticket',
         id: sql`concat(operator, ' ', ticket.id)`,
-        recordedAt: ref('received_at'),
-        from: ref('starts_at'),
-        until: ref('ends_at'),
-        zoneId: ref('zone_id'),
+        recordedAt: eb.ref('received_at'),
+        from: eb.ref('starts_at'),
+        until: eb.ref('ends_at'),
+        zoneId: eb.ref('zone_id'),
       }),
     )
     .where('ticket.plate', '=', plate)

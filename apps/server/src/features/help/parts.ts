@@ -1,9 +1,9 @@
-import type { Format } from '@city/domain';
 import type { HelpAnswer, ProductName, RecordAccount, TimelineEvent } from '@city/contract';
 import {
   formats,
   localise,
   type Fees,
+  type Format,
   type Instant,
   type Locale,
   type Localised,
@@ -14,10 +14,11 @@ import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import type { OwnedKey } from '../../platform/database/owners.ts';
 import type { TimePage } from '../../platform/database/pages.ts';
-import type { PaymentScope } from '../payments/index.ts';
 
 /** Whose timeline is asked for: a person's, or one plate's in every account that has had it. */
-export interface TimelineScope extends PaymentScope {
+export interface TimelineScope {
+  anyUserId: Expression<string>;
+  plate?: Plate;
   /** Undefined for a plate. */
   userId?: string;
   /** The one plate, or those on the person's list. */

@@ -11,13 +11,13 @@ export const sessionCover: CoverSource = (db, { anyVehicleId, since, now }) =>
   db
     .selectFrom('parking_sessions')
     .leftJoin('parking_corrections', 'session_id', 'parking_sessions.id')
-    .select(({ ref }) =>
+    .select((eb) =>
       coverColumns({
         ...session,
         recordedAt: coveredFrom,
         from: coveredFrom,
         until: coveredUntil,
-        zoneId: ref('zone_id'),
+        zoneId: eb.ref('zone_id'),
       }),
     )
     .where('vehicle_id', '=', anyVehicleId)
@@ -28,13 +28,13 @@ export const sessionCover: CoverSource = (db, { anyVehicleId, since, now }) =>
       db
         .selectFrom('parking_corrections')
         .innerJoin('parking_sessions', 'parking_sessions.id', 'session_id')
-        .select(({ ref }) =>
+        .select((eb) =>
           coverColumns({
             ...session,
-            recordedAt: ref('starts_at'),
-            from: ref('starts_at'),
-            until: ref('corrected_at'),
-            zoneId: ref('former_zone_id'),
+            recordedAt: eb.ref('starts_at'),
+            from: eb.ref('starts_at'),
+            until: eb.ref('corrected_at'),
+            zoneId: eb.ref('former_zone_id'),
           }),
         )
         .where('former_vehicle_id', '=', anyVehicleId)

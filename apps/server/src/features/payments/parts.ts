@@ -3,7 +3,6 @@ import type { Fact, Locale, Localised, Plate, ServiceKey, TransactionKind } from
 import type { Registry } from '../../integrations/registry/index.ts';
 import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { deliver } from './settlement/outcomes.ts';
 
 /** A line of a Transaction, as the feature that sells the product sees it. */
 export interface Sale<Name extends ProductName = ProductName> {

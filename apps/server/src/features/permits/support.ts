@@ -61,11 +61,11 @@ const permitEvents: TimelineSource = {
       .innerJoin('cases', 'cases.id', 'permits.id')
       .innerJoin('case_steps as step', 'case_id', 'permits.id')
       .innerJoin('vehicles', 'vehicles.id', 'vehicle_id')
-      .select(({ ref }) => [
+      .select((eb) => [
         'at',
         'reference',
         plateOfVehicle.as('plate'),
-        ref('step.status').$castTo<PermitStatus>().as('status'),
+        eb.ref('step.status').$castTo<PermitStatus>().as('status'),
       ])
       .where('vehicle_id', '=', anyVehicleId)
       .$call(latestBefore(sql`at`, page))

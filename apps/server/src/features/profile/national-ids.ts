@@ -5,7 +5,7 @@ import { readOwnProfile } from './read-profile.ts';
 
 type Source = Pick<Context, 'db' | 'encryption'>;
 
-const TYPED_ID = /(?<=(?<!\p{Nd})[7٧۷][8٨۸][4٤۴])([\s\p{Pd}_.]{0,3}\p{Nd}){12}(?!\p{Nd})/gu;
+const TYPED_ID = /(?<=(?<!\p{Nd})[7٧۷][8٨۸][4٤۴])([\s\p{Pd}\p{Cf}_.]{0,3}\p{Nd}){12}(?!\p{Nd})/gu;
 
 /** Null for a basic or visitor account. */
 export async function readNationalId(source: Source, userId: string): Promise<string | null> {

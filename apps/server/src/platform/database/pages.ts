@@ -1,6 +1,4 @@
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
-import type { Row } from '../imports/formats/contents.ts';
-import type { Tables } from './connection.ts';
 
 /** Cuts rows that were read with a limit of `size + 1` into a page, and the cursor of the next. */
 export function toPage<Row extends { id: unknown }>(rows: Row[], size: number) {

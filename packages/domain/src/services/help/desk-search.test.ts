@@ -27,7 +27,7 @@ test('a day that does not exist is not a card’s', () => {
   expect(read('4242 31/11').card).toBeUndefined();
 });
 
-test('a plate is read as the product writes it, in either language', () => {
+test('a plate is read as the product writes it, in either language', async () => {
   const plates = fc
     .record({
       emirate: fc.constantFrom(...PLATE_ISSUERS),
@@ -36,7 +36,7 @@ test('a plate is read as the product writes it, in either language', () => {
       isMotorcycle: fc.constantFrom(true, undefined),
     })
     .filter(isPlate);
-  fc.assert(
+  await fc.assert(
     fc.property(plates, fc.constantFrom('en', 'ar'), (plate, locale) => {
       expect(read(plateName(plate, locale)).plate).toEqual({
         ...plate,

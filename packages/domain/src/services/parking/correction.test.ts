@@ -15,8 +15,8 @@ const circumstances = fc.record({
   hasSpentRefunds: fc.boolean(),
 });
 
-test('a corrected stay costs its new price, unless the plan says what is kept', () => {
-  fc.assert(
+test('a corrected stay costs its new price, unless the plan says what is kept', async () => {
+  await fc.assert(
     fc.property(minutes, circumstances, (durationMinutes, given) => {
       const feeFils = given.formerPriceOf(durationMinutes);
       const plan = priceCorrection({ durationMinutes, feeFils, meter: null }, given);
@@ -29,8 +29,8 @@ test('a corrected stay costs its new price, unless the plan says what is kept', 
   );
 });
 
-test('a corrected meter never charges more than is held, nor less than the time covered costs', () => {
-  fc.assert(
+test('a corrected meter never charges more than is held, nor less than the time covered costs', async () => {
+  await fc.assert(
     fc.property(minutes, circumstances, fc.nat(2000), (durationMinutes, given, parkedMinutes) => {
       const heldFils = given.formerPriceOf(durationMinutes);
       const meter = { heldFils, feesFils: durationsUpTo(durationMinutes).map(given.formerPriceOf) };

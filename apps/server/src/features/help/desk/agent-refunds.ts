@@ -91,10 +91,10 @@ export const selectDeskRefunds = (db: Database) =>
   db
     .selectFrom('desk_refunds')
     .innerJoin(paymentFacts(db), 'payment.id', 'line_id')
-    .select(({ ref }) => [
+    .select((eb) => [
       'desk_refunds.id',
-      isoText(ref('asked_at')).as('askedAt'),
-      nameOfMember(ref('staff_id')).as('agentName'),
+      isoText(eb.ref('asked_at')).as('askedAt'),
+      nameOfMember(eb.ref('staff_id')).as('agentName'),
       'receiptRef',
       'payment.amountFils as paidFils',
       'amount_fils as amountFils',

@@ -11,9 +11,9 @@ export const MOST_FOUND = 20;
 
 export const listPeople = (db: Database, anyUserId: Expression<string>): Promise<DeskPerson[]> =>
   selectPeople(db)
-    .select(({ ref }) =>
+    .select((eb) =>
       jsonArrayFrom(
-        selectVehicles(db, { userId: ref('users.id') })
+        selectVehicles(db, { userId: eb.ref('users.id') })
           .clearSelect()
           .select([
             plateOfVehicle.as('plate'),

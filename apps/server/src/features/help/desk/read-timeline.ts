@@ -1,7 +1,6 @@
-import { Id, type InputOf } from '@city/contract';
-import { dubaiDate, endOfDubaiDay, plateOfKey } from '@city/domain';
+import type { InputOf } from '@city/contract';
+import { dubaiDate, endOfDubaiDay, PLATE_KEY_PATTERN, plateOfKey } from '@city/domain';
 import { sql } from 'kysely';
-import { Value } from 'typebox/value';
 import type { Database } from '../../../platform/database/connection.ts';
 import { found } from '../../../platform/refusal.ts';
 import { audit } from '../../audit/index.ts';
@@ -17,7 +16,7 @@ const PAGE_SIZE = 40;
 
 /** `subject` is a user's id or a plate's key. */
 async function readScope(db: Database, subject: string) {
-  const plate = Value.Check(Id, subject) ? undefined : plateOfKey(subject);
+  const plate = PLATE_KEY_PATTERN.test(subject) ? plateOfKey(subject) : undefined;
   const anyUserId = plate ? anyKeeperOf(plate) : sql<string>`${subject}::uuid`;
   const people = await listPeople(db, anyUserId);
   const scope: TimelineScope = plate

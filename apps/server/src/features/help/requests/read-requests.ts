@@ -15,11 +15,11 @@ const selectOwn = (db: Database, userId: string) =>
   db
     .selectFrom('cases')
     .innerJoin('help_requests', 'help_requests.id', 'cases.id')
-    .select(({ ref }) => [
+    .select((eb) => [
       'cases.id',
       'reference',
-      ref('status').$castTo<RequestStatus>().as('status'),
-      isoText(ref('opened_at')).as('openedAt'),
+      eb.ref('status').$castTo<RequestStatus>().as('status'),
+      isoText(eb.ref('opened_at')).as('openedAt'),
       'about',
     ])
     .where('user_id', '=', userId);
@@ -39,9 +39,9 @@ export async function listRequests(db: Database, userId: string, cursor: string 
 export async function readRequest(db: Database, { userId, id }: OwnedKey): Promise<HelpRequest> {
   const messages = db
     .selectFrom('help_messages')
-    .select(({ ref }) => [
+    .select((eb) => [
       'help_messages.id',
-      isoText(ref('at')).as('at'),
+      isoText(eb.ref('at')).as('at'),
       sql<boolean>`staff_id is not null`.as('isFromStaff'),
       'text',
     ])
@@ -49,8 +49,8 @@ export async function readRequest(db: Database, { userId, id }: OwnedKey): Promi
     .orderBy('help_messages.position');
   return found(
     await selectOwn(db, userId)
-      .select(({ ref }) => [
-        attachmentsOf(db, ref('cases.id')).as('files'),
+      .select((eb) => [
+        attachmentsOf(db, eb.ref('cases.id')).as('files'),
         jsonArrayFrom(messages).as('messages'),
       ])
       .where('cases.id', '=', id)

@@ -9,7 +9,7 @@ import { plateOfVehicle } from '../../vehicles/index.ts';
 import { summaryOfZone } from '../../zones/index.ts';
 
 /** The driver has since paid, there or somewhere else. */
-export const isSuperseded = sql<boolean>`exists (
+const isSuperseded = sql<boolean>`exists (
   select from parking_sessions paid
   where paid.vehicle_id = outage_covers.vehicle_id and paid.ends_at > outage_covers.starts_at
     and (paid.starts_at > granted_at
@@ -19,15 +19,15 @@ export const isSuperseded = sql<boolean>`exists (
 export const selectUnpaidCovers = (db: Database, now: Operand<Date>) =>
   db
     .selectFrom('outage_covers')
-    .select(({ ref }) => [
+    .select((eb) => [
       'id',
       'vehicle_id as vehicleId',
       sql<ZoneSummary>`(select ${summaryOfZone(now)} from zones where id = zone_id)`.as('zone'),
       sql<Plate>`(select ${plateOfVehicle} from vehicles where id = vehicle_id)`.as('plate'),
-      isoText(ref('ends_at')).as('endsAt'),
+      isoText(eb.ref('ends_at')).as('endsAt'),
     ])
     .where('ends_at', '>', now)
-    .where(({ not }) => not(isSuperseded));
+    .where((eb) => eb.not(isSuperseded));
 
 export const selectOwnCovers = (db: Database, { userId, now }: OwnerAsOf) =>
   selectUnpaidCovers(db, now).where('user_id', '=', userId);
@@ -36,13 +36,13 @@ export const selectOwnCovers = (db: Database, { userId, now }: OwnerAsOf) =>
 export const outageCover: CoverSource = (db, { anyVehicleId, zoneId, since, now }) =>
   db
     .selectFrom('outage_covers')
-    .select(({ ref }) =>
+    .select((eb) =>
       coverColumns({
         kind: 'outage',
-        id: ref('outage_covers.id'),
-        recordedAt: ref('granted_at'),
-        from: ref('starts_at'),
-        until: ref('ends_at'),
+        id: eb.ref('outage_covers.id'),
+        recordedAt: eb.ref('granted_at'),
+        from: eb.ref('starts_at'),
+        until: eb.ref('ends_at'),
       }),
     )
     .where('vehicle_id', '=', anyVehicleId)

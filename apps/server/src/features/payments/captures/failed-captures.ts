@@ -20,12 +20,12 @@ const OVERDUE_MINUTES = 60;
 const selectFailed = (db: Database, now: Date) =>
   db
     .selectFrom('transactions')
-    .select(({ ref }) => [
+    .select((eb) => [
       'id',
-      ref('gateway_ref').$notNull().as('gatewayRef'),
+      eb.ref('gateway_ref').$notNull().as('gatewayRef'),
       'amount_fils as amountFils',
-      ref('held_fils').$notNull().as('heldFils'),
-      isoText(ref('capture_ordered_at').$notNull()).as('orderedAt'),
+      eb.ref('held_fils').$notNull().as('heldFils'),
+      isoText(eb.ref('capture_ordered_at').$notNull()).as('orderedAt'),
       'capture_tries as tries',
     ])
     .where(sql<boolean>`status = 'authorised'`)
