@@ -3,7 +3,7 @@ const ENTRANCE = '/features/[^/]+/index\\.ts$';
 const ROUTES = '^apps/mobile/src/app/';
 const DEFINE_FEATURE = '/src/define-feature\\.ts$';
 const HUBS =
-  'assistant|books|cases|dashboard|documents|enforcement|history|overview|payments|privacy|secrets|registry|services';
+  'assistant|books|cases|dashboard|documents|enforcement|help|history|overview|payments|privacy|secrets|registry|services';
 /** Neither hubs nor services: anyone may build on them. */
 const COMMON = 'audit|auth|fees|files|notifications|profile|staff|vehicles|zones';
 
