@@ -9,7 +9,7 @@ function addFields(_name: string, value: unknown): unknown {
   if (row.openPurchases) return { failedPurchases: [], outageCovers: [], unpaidFines: [], ...row };
   if (row.entries && 'points' in row)
     return { pendingPoints: 0, terms: null, redemptions: [], ...row };
-  if ('renewalStartsOn' in row) return { spareVehicleIds: [], ...row };
+  if (row.timeline && 'renewalStartsOn' in row) return { spareVehicleIds: [], ...row };
   if (row.firstMonth) return { plates: [], ...row };
   if (row.stage && row.order) return { lines: [row], ...row };
   if (row.stage && row.title)
