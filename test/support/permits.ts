@@ -40,7 +40,7 @@ export async function newApplicant(...args: Parameters<typeof newDriver>) {
       call('POST /v1/vehicles', { body: { plate: { emirate: 'dubai', code: 'P', number } } }),
     switchTo: ({ id }: Permit, vehicle: { id: string }) =>
       call('PUT /v1/permits/:id/vehicle', { params: { id }, body: { vehicleId: vehicle.id } }),
-    async apply(type: PermitType, answers = {}) {
+    apply: async (type: PermitType, answers = {}) => {
       const drafted = await draft(type, answers);
       await (['resident', 'commercial'].includes(type)
         ? driver.buy(drafted.order)

@@ -2,6 +2,7 @@ import type { Route } from '@city/contract';
 import type { Share } from '@city/domain';
 import type { AssistantParts } from './features/assistant/parts.ts';
 import type { AuthTools } from './features/auth/parts.ts';
+import type { BookParts } from './features/books/parts.ts';
 import type { DashboardParts } from './features/dashboard/parts.ts';
 import type { DocumentParts } from './features/documents/parts.ts';
 import type { EnforcementParts } from './features/enforcement/parts.ts';
@@ -24,6 +25,7 @@ import type { DeliverySchedule } from './platform/jobs/outbox.ts';
 import type { Gauge } from './platform/metrics.ts';
 
 type HubParts = AssistantParts &
+  BookParts &
   DashboardParts &
   DocumentParts &
   EnforcementParts &
@@ -53,7 +55,7 @@ export interface Parts extends HubParts {
   schedules: Schedule<ServerContext>[];
   deliveries: DeliverySchedule<ServerContext>[];
   gauges: Gauge[];
-  commands: AdminCommand<LocationParts & PaymentParts & SecretParts>[];
+  commands: AdminCommand<BookParts & LocationParts & PaymentParts & SecretParts>[];
 }
 
 export const defineFeature = <const Feature extends Share<Parts>>(feature: Feature) => feature;

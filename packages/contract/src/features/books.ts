@@ -35,8 +35,15 @@ const Statement = Type.Object({
   }),
   /** Box 1b: standard-rated supplies in Dubai, before VAT and less credit notes. */
   vatReturn: Type.Object({ amountFils: Type.Integer(), vatFils: Type.Integer() }),
-  /** The nol credit that the issuer confirmed in the month. It is no part of the net. */
-  rewards: Type.Object({ count: Type.Integer(), points: Type.Integer(), costFils: Type.Integer() }),
+  /** No part of the net. */
+  costs: Type.Object({
+    /** The nol credit that the issuer confirmed in the month. */
+    rewards: Type.Object({
+      count: Type.Integer(),
+      points: Type.Integer(),
+      costFils: Type.Integer(),
+    }),
+  }),
 });
 export type Statement = Static<typeof Statement>;
 

@@ -64,7 +64,7 @@ function StatementPage() {
       ))}
       <Loaded query={query}>
         {(statement) =>
-          statement.byDay.length > 0 || statement.rewards.count > 0 ? (
+          statement.byDay.length > 0 || statement.costs.rewards.count > 0 ? (
             <StatementView statement={statement} />
           ) : (
             <Empty icon={Landmark} title={t.none} />

@@ -11,7 +11,8 @@ export function StatementView({ statement }: { statement: Statement }) {
   const t = useTexts(texts);
   const locale = useLocale();
   const { code, date, money } = useFormat();
-  const { isClosed, total, byService, byDay, byZone, reconciled, vatReturn, rewards } = statement;
+  const { isClosed, total, byService, byDay, byZone, reconciled, vatReturn } = statement;
+  const { rewards } = statement.costs;
   const headings = FIGURES.map((name) => t.figures[name]);
   const cellsOf = (figures: Figures) => FIGURES.map((name) => money(figures[name]));
   const isAgreed = reconciled.bankFils === reconciled.netFils;

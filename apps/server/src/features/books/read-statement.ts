@@ -5,8 +5,8 @@ import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import type { Database, Tables } from '../../platform/database/connection.ts';
 import { readBankTotals } from '../payments/index.ts';
-import { readRewardCosts } from '../rewards/index.ts';
 import { lastClosedDay, totalsOf } from './day-totals.ts';
+import type { BookParts } from './parts.ts';
 
 const CHARTED_DAYS = 28;
 const NOTHING: Figures = { grossFils: 0, refundsFils: 0, netFils: 0, vatFils: 0 };
@@ -18,7 +18,18 @@ const figures =
 const totalOf = (rows: Figures[]) =>
   recordOf(keysOf(NOTHING), (name) => sum(rows.map((row) => row[name])));
 
-export async function readStatement(db: Database, month: string): Promise<Statement> {
+type Books = BookParts & { db: Database };
+
+async function readCosts({ db, costs }: Books, month: string) {
+  const entries = await Array.fromAsync(
+    keysOf(costs),
+    async (name) => [name, await costs[name](db, periodOfMonth(month))] as const,
+  );
+  return Object.fromEntries(entries) as Statement['costs'];
+}
+
+export async function readStatement(books: Books, month: string): Promise<Statement> {
+  const { db } = books;
   const [firstDay, lastDay] = [`${month}-01`, lastDayOfMonth(month)];
   const closedDay = await lastClosedDay(db);
   const takenByDay = await readBankTotals(db, firstDay, lastDay);
@@ -66,7 +77,7 @@ export async function readStatement(db: Database, month: string): Promise<Statem
       netFils: totalOf(reconciled).netFils,
     },
     vatReturn: { amountFils: taxed.netFils - taxed.vatFils, vatFils: taxed.vatFils },
-    rewards: await readRewardCosts(db, periodOfMonth(month)),
+    costs: await readCosts(books, month),
   };
 }
 

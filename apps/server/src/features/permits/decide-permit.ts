@@ -93,7 +93,6 @@ export function rejectPermit(
   context: Context,
   decision: Decision & { reason: Localised },
 ): Promise<void> {
-  const { id, staffId } = decision;
   return decideCase(context, 'permit', decision, async (tx, { userId, now }) => {
     const note = readNote(decision.reason);
     await review(tx, decision, userId, now);

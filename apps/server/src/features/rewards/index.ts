@@ -2,13 +2,13 @@ import { sql } from 'kysely';
 import { defineFeature } from '../../define-feature.ts';
 import { NOBODY, ownRows } from '../../platform/database/owners.ts';
 import { pointsOf } from './ledger.ts';
+import { readRewardCosts } from './redemptions.ts';
 import { routes } from './routes.ts';
 
 export { pointsOf, recordPoints } from './ledger.ts';
 export type { PendingPoints, RewardParts } from './parts.ts';
 export {
   findRedemption,
-  readRewardCosts,
   recordCredit,
   returnPoints,
   spendPoints,
@@ -18,6 +18,7 @@ export {
 export const rewards = defineFeature({
   routes: [routes],
   home: { rewardPoints: { select: (_db, owner) => pointsOf(owner) } },
+  costs: { rewards: readRewardCosts },
   personalData: {
     reward_entries: { rows: ownRows },
     redemptions: {

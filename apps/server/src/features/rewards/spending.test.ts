@@ -12,7 +12,8 @@ const asAdministrator = async (...call) =>
 
 async function costs() {
   const { call } = await signInAsStaff(city, 'finance');
-  return (await call('GET /v1/staff/statements/:month', { params: { month: '2030-01' } })).rewards;
+  return (await call('GET /v1/staff/statements/:month', { params: { month: '2030-01' } })).costs
+    .rewards;
 }
 
 test('points become credit once, through an outage, and stay in the books when the account goes', async () => {
