@@ -1,4 +1,4 @@
-import type { Fine, StoredFile } from '@city/contract';
+import type { Fine } from '@city/contract';
 import {
   descriptionLength,
   fitsDescription,
@@ -8,13 +8,12 @@ import {
 } from '@city/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { mixed, object } from 'yup';
 import { useFailureText, useOnChange } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { textRule } from '../../ui/index.ts';
-import { useUploads } from '../files/index.ts';
+import { useAttachments } from '../files/index.ts';
 import { disputeTexts } from './dispute-texts.ts';
 import { useDisputeMutation } from './queries.ts';
 
@@ -54,16 +53,14 @@ export function useDisputeForm({ fine, draft, onDraft }: FormProps) {
   const answers = useWatch({ control });
   useOnChange(JSON.stringify(answers), () => onDraft(answers));
 
-  const [files, setFiles] = useState<StoredFile[]>([]);
-  const uploads = useUploads((file) => setFiles((earlier) => [...earlier, file]));
-  const onRemove = (file: StoredFile) => setFiles(files.filter((other) => other !== file));
+  const attachments = useAttachments();
 
   const [dispute, request] = useDisputeMutation();
   const send = handleSubmit(async (valid) => {
-    const body = { ...valid, fileIds: files.map(({ id }) => id) };
+    const body = { ...valid, fileIds: attachments.files.map(({ id }) => id) };
     if ((await dispute({ params: { id: fine.id }, body })).error) return;
     onDraft(undefined);
     showFine(fine);
   });
-  return { control, attachments: { files, uploads, onRemove }, request, send };
+  return { control, attachments, request, send };
 }

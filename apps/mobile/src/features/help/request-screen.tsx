@@ -1,5 +1,5 @@
 import type { HelpRequest } from '@city/contract';
-import { SECOND_MS } from '@city/domain';
+import { ownDirection, SECOND_MS } from '@city/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { PropsWithChildren } from 'react';
@@ -85,7 +85,7 @@ function Thread({ reference, status, about, files, messages }: HelpRequest) {
       {messages.map(({ id, at, isFromStaff, text }) => (
         <Card key={id} fill={isFromStaff ? 'primaryTint' : undefined} style={{ gap: 2 }}>
           <Text variant="caption">{`${isFromStaff ? t.support : t.you} · ${dateTime(at)}`}</Text>
-          <Text selectable>{text}</Text>
+          <Text selectable>{ownDirection(text)}</Text>
         </Card>
       ))}
       {status !== 'answered' && (
