@@ -108,6 +108,7 @@ test('the overview gives each role its own share of how things stand', async () 
       { kind: 'permit', waiting: 1, oldestAt: now },
       { kind: 'dispute', waiting: 0 },
       { kind: 'report', waiting: 0 },
+      { kind: 'request', waiting: 0 },
     ],
   });
   expect(overview.outsideServices.filter(({ failingSince }) => failingSince)).toMatchObject([
