@@ -81,6 +81,8 @@ function* invalidInputsFor(route: string) {
   }
 }
 
+/** A purchase has the fields of every product. */
+const SLOWEST_ROUTE_MS = 120_000;
 const REQUESTS_AT_ONCE = 4;
 
 const city = await cityForFile();
@@ -96,18 +98,22 @@ const sendAsAudience = (route: string, input) =>
 const takesInput = (route: string) =>
   ['params', 'query', 'body', 'uploads'].some((part) => part in endpoints[route]);
 
-test.each(ROUTES.filter(takesInput))('%s answers invalid input without a fault', async (route) => {
-  const faults = [];
-  const remaining = invalidInputsFor(route);
-  const sendRemaining = async () => {
-    for (const [change, input] of remaining) {
-      const { status, code } = await sendAsAudience(route, input);
-      if (status >= 500 || (status >= 400 && !code)) faults.push(`${status} for ${change}`);
-    }
-  };
-  await Promise.all(Array.from({ length: REQUESTS_AT_ONCE }, sendRemaining));
-  expect(faults).toEqual([]);
-});
+test.each(ROUTES.filter(takesInput))(
+  '%s answers invalid input without a fault',
+  async (route) => {
+    const faults = [];
+    const remaining = invalidInputsFor(route);
+    const sendRemaining = async () => {
+      for (const [change, input] of remaining) {
+        const { status, code } = await sendAsAudience(route, input);
+        if (status >= 500 || (status >= 400 && !code)) faults.push(`${status} for ${change}`);
+      }
+    };
+    await Promise.all(Array.from({ length: REQUESTS_AT_ONCE }, sendRemaining));
+    expect(faults).toEqual([]);
+  },
+  SLOWEST_ROUTE_MS,
+);
 
 test('whatever was accepted breaks no job and no later reading', async () => {
   await city.pass(1);

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readMobileNumber } from '../services/licence/rules.ts';
+import { readMobileNumber } from '../hubs/renewals.ts';
 import { leftToRight, ownDirection } from './language.ts';
 import { normaliseCode, normaliseLine } from './typed-input.ts';
 

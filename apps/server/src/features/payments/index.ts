@@ -64,7 +64,6 @@ export {
   listPaymentsAround,
   listPaymentsOf,
   listRefundsOf,
-  type PaymentScope,
 } from './records/search-payments.ts';
 export { checkPart, grantSeenPart, withLine } from './refunds/grant-refund.ts';
 export type { Supplier } from './settlement/invoicing.ts';

@@ -48,7 +48,7 @@ function readSighting({ plate, seenAt, madeAt: claimed }: Submission, madeAt: Da
   if (plate && !isPlate(plate)) throw new Refusal('invalidPlate');
   // Both come from one clock, so the time between them holds even if that is wrong.
   const ageMs = Math.max(0, msBetween(seenAt ?? claimed, claimed));
-  if (Number.isNaN(ageMs) || ageMs > MAX_VIOLATION_AGE_DAYS * DAY_MS)
+  if (ageMs > MAX_VIOLATION_AGE_DAYS * DAY_MS)
     throw new Refusal('seenTooLongAgo', { maxDays: MAX_VIOLATION_AGE_DAYS });
   return { seen_at: addMs(madeAt, -ageMs), plate: plate && normalisePlate(plate) };
 }

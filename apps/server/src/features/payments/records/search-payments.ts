@@ -11,7 +11,7 @@ import { selectListed } from './read-payments.ts';
 const NEARBY = sql`interval '15 minutes'`;
 
 /** Whose payments are meant: some users', and of those perhaps only one plate's. */
-export interface PaymentScope {
+interface PaymentScope {
   anyUserId: Expression<string>;
   plate?: Plate;
 }
