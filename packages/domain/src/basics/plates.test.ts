@@ -41,3 +41,12 @@ test.each([
 ] as const)('%s "%s" %s is a plate: %s', (emirate, code, number, expected) => {
   expect(isPlate({ emirate, code, number })).toBe(expected);
 });
+
+test.each([
+  ['أ ب ح', 'JBA'],
+  ['هـ م ى', 'VZH'],
+  ['j b a', 'JBA'],
+  ['ا ب ج', 'ابج'],
+])('the Saudi letters %s are %s', (typed, code) => {
+  expect(normalisePlate({ emirate: 'saudiArabia', code: typed, number: '1' }).code).toBe(code);
+});

@@ -1,6 +1,6 @@
 import { formats } from './formats.ts';
 import type { Locale, Localised } from './language.ts';
-import { normaliseCode } from './typed-input.ts';
+import { foldArabic, normaliseCode } from './typed-input.ts';
 
 export const EMIRATES = [
   'dubai',
@@ -96,9 +96,20 @@ export function plateShape({
 
 const withoutLeadingZeros = (typed: string) => normaliseCode(typed).replace(/^0+(?=\d)/, '');
 
+const SAUDI_LETTERS = { arabic: 'ابحدرسصطعقكلمنهوي', latin: 'ABJDRSXTEGKLZNHUV' };
+
+/** A Saudi plate prints a Latin letter under each Arabic one, so the two rows read in opposite orders. */
+function saudiCode(typed: string): string {
+  const letters = Array.from(foldArabic(typed), (letter) =>
+    SAUDI_LETTERS.latin.charAt(SAUDI_LETTERS.arabic.indexOf(letter)),
+  );
+  return letters.every(Boolean) ? letters.reverse().join('') : typed;
+}
+
 export const normalisePlate = ({ emirate, code, number, isMotorcycle }: Plate): Plate => ({
   emirate,
-  code: withoutLeadingZeros(code),
+  code:
+    emirate === 'saudiArabia' ? saudiCode(withoutLeadingZeros(code)) : withoutLeadingZeros(code),
   number: emirate === 'otherCountry' ? normaliseCode(number) : withoutLeadingZeros(number),
   ...(isMotorcycle && { isMotorcycle }),
 });
