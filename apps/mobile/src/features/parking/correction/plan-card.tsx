@@ -3,6 +3,7 @@ import { addMinutes } from '@city/domain';
 import { serverNow } from '../../../api/index.ts';
 import { useFormat, useTexts } from '../../../i18n/index.ts';
 import { Fact, Notice, RowGroup } from '../../../ui/index.ts';
+import { HoldCard } from '../metered/hold-card.tsx';
 import { correctionTexts } from './texts.ts';
 
 /** What a correction would do to the session's time and money. */
@@ -24,6 +25,7 @@ export function PlanCard({ session, plan }: { session: ParkingSession; plan: Cor
         <Notice tone={priceFils === 0 ? 'good' : 'warning'} text={timeText()} />
       )}
       {kept && <Notice tone="warning" text={t.kept[kept.reason](money(kept.amountFils))} />}
+      {meter && durationMinutes > 0 && <HoldCard {...meter} />}
       {differenceFils !== 0 && (
         <RowGroup>
           {priceFils > 0 && (
