@@ -47,6 +47,10 @@ test(
     await expect(desk.role('row')).toHaveCount(3);
     await expect(desk.role('row').nth(1)).toContainText(desk.t(AUDIT_ACTION_NAMES.rolesChanged));
 
+    await desk.page.setViewportSize({ width: 390, height: 844 });
+    await expect(desk.text(`+ ${desk.t(STAFF_ROLE_NAMES.inspector)}`)).toBeInViewport({ ratio: 1 });
+
+    await desk.button(common.sections).click();
     await desk.button(common.signOut).click();
     await expect(desk.role('link', t.signIn)).toBeVisible();
   },

@@ -9,6 +9,7 @@ export { Empty, Fact, Facts, Page, Panel } from './layout.tsx';
 export { announce, Notice, Pill } from './messages.tsx';
 export { NoteField } from './note-field.tsx';
 export { DAY_FIELD, moneyField, wholeNumberField } from './number-fields.ts';
+export { RecordTable } from './record-table.tsx';
 export { SearchBox } from './search-box.tsx';
 export { MenuCount, Shell, type Section } from './shell.tsx';
 export { PlateView, ZoneSign } from './signs.tsx';

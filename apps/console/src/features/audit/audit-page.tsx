@@ -5,7 +5,7 @@ import { NativeSelect, SimpleGrid } from '@mantine/core';
 import { ScrollText } from 'lucide-react';
 import { Loaded, MorePages } from '../../api/index.ts';
 import {
-  DataTable,
+  RecordTable,
   Empty,
   Page,
   Panel,
@@ -84,7 +84,7 @@ function EntryTable({ entries }: { entries: AuditEntry[] }) {
     details?.[locale],
   ]);
   return (
-    <DataTable
+    <RecordTable
       head={[t.when, t.who, t.action, t.subject, t.details]}
       body={body}
       empty={<Empty icon={ScrollText} title={t.none} />}

@@ -1,7 +1,7 @@
 import { useFormat, useTexts } from '@city/client';
 import type { OutputOf } from '@city/contract';
 import { Text } from '@mantine/core';
-import { DataTable, Notice } from '../../ui/index.ts';
+import { RecordTable, Notice } from '../../ui/index.ts';
 import { PaymentLink } from './payment-link.tsx';
 import { texts } from './texts.ts';
 
@@ -24,7 +24,7 @@ export function Differences({
       <Text c="dimmed" mb="xs">
         {lastDay ? t.comparedUpTo(date(lastDay)) : t.notCompared}
       </Text>
-      <DataTable
+      <RecordTable
         head={[t.begun, t.recorded, t.taken, t.stageNow]}
         body={body}
         empty={lastDay && <Notice tone="good">{t.noDifferences}</Notice>}

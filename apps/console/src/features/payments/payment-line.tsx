@@ -3,7 +3,7 @@ import type { OpenedLine, OpenedPayment } from '@city/contract';
 import { REFUND_REASON_NAMES, TRANSACTION_KIND_NAMES } from '@city/domain';
 import { Button, Group, Stack, Text } from '@mantine/core';
 import { useState } from 'react';
-import { DataTable, Fact, Facts } from '../../ui/index.ts';
+import { RecordTable, Fact, Facts } from '../../ui/index.ts';
 import { RefundDialog } from './refund-dialog.tsx';
 import { texts } from './texts.ts';
 
@@ -24,7 +24,7 @@ export function PaymentLine({ payment, line }: { payment: OpenedPayment; line: O
         {detail && <Fact label={t.detail}>{detail[locale]}</Fact>}
         {refunds.length > 0 && <Fact label={t.left}>{money(leftFils)}</Fact>}
       </Facts>
-      <DataTable
+      <RecordTable
         head={[t.refund, t.refundReason, t.stage, t.creditNote]}
         body={refunds.map(({ reason, refundedAt, dueOn, creditNoteRef, ...refund }) => [
           money(refund.amountFils),

@@ -5,7 +5,7 @@ import { Stack } from '@mantine/core';
 import { ReceiptText } from 'lucide-react';
 import { Loaded } from '../../api/index.ts';
 import {
-  DataTable,
+  RecordTable,
   MenuCount,
   Notice,
   Page,
@@ -84,7 +84,7 @@ function OverdueTable({ payments }: { payments: Payment[] }) {
     format.code(gatewayRef ?? ''),
   ]);
   return (
-    <DataTable
+    <RecordTable
       hint={t.overdueHint}
       head={[t.begun, t.kind, t.amount, t.bankReference]}
       body={body}

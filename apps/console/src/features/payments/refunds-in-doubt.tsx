@@ -2,7 +2,7 @@ import { useFormat, useTexts } from '@city/client';
 import { MINUTE_MS } from '@city/domain';
 import { Button } from '@mantine/core';
 import { useState } from 'react';
-import { DataTable, Panel } from '../../ui/index.ts';
+import { RecordTable, Panel } from '../../ui/index.ts';
 import { PaymentLink } from './payment-link.tsx';
 import { useRefundsInDoubtQuery, useResendRefundMutation } from './queries.ts';
 import { ReasonDialog } from './reason-dialog.tsx';
@@ -22,7 +22,7 @@ function RefundsInDoubt() {
 
   return (
     <Panel title={t.inDoubt}>
-      <DataTable
+      <RecordTable
         hint={t.inDoubtHint}
         head={[t.receipt, t.amount, t.sent, t.action]}
         body={refunds.map(({ id, paymentId, receiptRef, amountFils, sentAt }) => [

@@ -5,7 +5,7 @@ import { Button, Checkbox, Text } from '@mantine/core';
 import { Users } from 'lucide-react';
 import { useState } from 'react';
 import { ConfirmEditDialog, Loaded, RemoveButton } from '../../api/index.ts';
-import { DataTable, Page, Panel, type Section } from '../../ui/index.ts';
+import { RecordTable, Page, Panel, type Section } from '../../ui/index.ts';
 import { AddMemberDialog } from './add-member-dialog.tsx';
 import { useMembersQuery } from './queries.ts';
 import { texts } from './texts.ts';
@@ -73,7 +73,7 @@ function MemberTable({ members }: { members: StaffMember[] }) {
   ]);
   return (
     <>
-      <DataTable head={[t.member, ...roleNames, t.lastSignIn, t.action]} body={body} />
+      <RecordTable head={[t.member, ...roleNames, t.lastSignIn, t.action]} body={body} />
       {change && member && (
         <ConfirmEditDialog
           title={`${member.name}: ${STAFF_ROLE_NAMES[change.role][locale]}`}
