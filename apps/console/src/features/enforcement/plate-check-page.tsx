@@ -27,7 +27,14 @@ export const plateCheckSection: Section = {
   Page: PlateCheckPage,
 };
 
-const CODE_FIELD = { dir: 'ltr', maxLength: 20, autoComplete: 'off' };
+const CODE_FIELD = {
+  dir: 'ltr',
+  maxLength: 20,
+  autoComplete: 'off',
+  autoCorrect: 'off',
+  autoCapitalize: 'characters',
+  spellCheck: false,
+};
 
 const NEXT_VEHICLE: Required<Plate> & { isInAccessibleBay: boolean } = {
   emirate: 'dubai',
