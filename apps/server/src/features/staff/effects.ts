@@ -50,7 +50,7 @@ export async function effectsOfRoles(
   );
   return [
     ...(id === editorId && lost.includes('administrator') ? [OWN_ROLE] : []),
-    ...(changed.length === 1 ? holders : []),
+    ...(changed.length === 1 && roles.length > 0 ? holders : []),
     ...ifAny(CASES, await countHeldCases(db, id, lost)),
     ...(roles.length === 0 && lost.length > 0 ? [LOCKED_OUT] : []),
   ];
