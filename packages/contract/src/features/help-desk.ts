@@ -1,4 +1,10 @@
-import { ACCOUNT_LEVELS, MAX_NOTE_LENGTH, PLATE_KEY_PATTERN, TIMELINE_GROUPS } from '@city/domain';
+import {
+  ACCOUNT_LEVELS,
+  MAX_NOTE_LENGTH,
+  PLATE_KEY_PATTERN,
+  TIMELINE_GROUPS,
+  TRANSACTION_KINDS,
+} from '@city/domain';
 import { Type, type Static } from 'typebox';
 import { defineEndpoints } from '../define-endpoints.ts';
 import {
@@ -109,7 +115,10 @@ export const deskEndpoints = defineEndpoints({
         askedAt: Moment,
         agentName: Type.String(),
         receiptRef: Type.String(),
+        kind: Type.Enum(TRANSACTION_KINDS),
         paidFils: Fils,
+        /** What has not been refunded, by anyone. */
+        leftFils: Fils,
         amountFils: Fils,
         reason: Type.String(),
       }),
@@ -119,6 +128,11 @@ export const deskEndpoints = defineEndpoints({
     audience: 'finance',
     summary: 'Make such a refund, or decline it',
     params: ById,
-    body: Exact({ isApproved: Type.Boolean(), reason }),
+    body: Exact({
+      isApproved: Type.Boolean(),
+      reason,
+      /** As finance saw it, so that a colleague's refund of the same payment is not repeated. */
+      leftFils: Type.Optional(Fils),
+    }),
   },
 });

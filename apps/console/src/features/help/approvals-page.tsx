@@ -1,5 +1,5 @@
-import { useFormat, useTexts } from '@city/client';
-import { localise, MINUTE_MS } from '@city/domain';
+import { useFormat, useLocale, useTexts } from '@city/client';
+import { localise, MINUTE_MS, TRANSACTION_KIND_NAMES } from '@city/domain';
 import { Undo2 } from 'lucide-react';
 import { Loaded } from '../../api/index.ts';
 import { MenuCount, Page, Panel, type Section } from '../../ui/index.ts';
@@ -24,6 +24,7 @@ function WaitingCount() {
 
 function ApprovalsPage() {
   const t = useTexts(texts);
+  const locale = useLocale();
   const { code, dateTime, money } = useFormat();
   const query = useWaitingRefundsQuery(undefined, { refetchOnMountOrArgChange: true });
   const [decide] = useDecideRefundMutation();
@@ -40,13 +41,18 @@ function ApprovalsPage() {
               cellsOf={(refund) => [
                 dateTime(refund.askedAt),
                 refund.agentName,
-                code(refund.receiptRef),
+                `${TRANSACTION_KIND_NAMES[refund.kind][locale]} · ${code(refund.receiptRef)}`,
                 money(refund.paidFils),
+                money(refund.paidFils - refund.leftFils),
                 money(refund.amountFils),
                 refund.reason,
               ]}
-              send={(id, action, reason) =>
-                decide({ params: { id }, body: { isApproved: action === 'approve', reason } })
+              titleOf={({ amountFils, receiptRef }) => `${money(amountFils)} · ${code(receiptRef)}`}
+              send={({ id, leftFils }, action, reason) =>
+                decide({
+                  params: { id },
+                  body: { isApproved: action === 'approve', reason, leftFils },
+                })
               }
             />
           )}

@@ -41,14 +41,24 @@ export const texts = defineTexts({
     approvals: 'Refunds to approve',
     approvalsHint: 'Agents pass on refunds that are over their limits.',
     noApprovals: 'No refund is waiting',
-    approvalsHead: ['Asked', 'Agent', 'Receipt', 'Paid', 'To refund', 'Reason', 'Action'],
+    approvalsHead: [
+      'Asked',
+      'Agent',
+      'Receipt',
+      'Paid',
+      'Refunded',
+      'To refund',
+      'Reason',
+      'Action',
+    ],
     approve: {
       name: 'Refund',
-      consequence: 'The amount goes back to the card that paid. This cannot be undone.',
+      consequence:
+        'The amount goes back to the card that paid. If it is all that is left, what it bought is taken back. This cannot be undone.',
     },
     decline: {
       name: 'Decline',
-      consequence: 'Nothing is refunded. The agent sees this on the timeline.',
+      consequence: 'Nothing is refunded. The agent sees your reason on the timeline.',
     },
   },
   ar: {
@@ -89,11 +99,21 @@ export const texts = defineTexts({
     approvals: 'مبالغ بانتظار الموافقة',
     approvalsHint: 'يحيل موظفو الدعم ما يتجاوز حدودهم من طلبات رد المبالغ.',
     noApprovals: 'لا توجد طلبات بانتظار الموافقة',
-    approvalsHead: ['وقت الطلب', 'الموظف', 'الإيصال', 'المدفوع', 'المطلوب رده', 'السبب', 'الإجراء'],
+    approvalsHead: [
+      'وقت الطلب',
+      'الموظف',
+      'الإيصال',
+      'المدفوع',
+      'ما سبق رده',
+      'المطلوب رده',
+      'السبب',
+      'الإجراء',
+    ],
     approve: {
       name: 'رد المبلغ',
-      consequence: 'يُعاد المبلغ إلى البطاقة التي دفعت. لا يمكن التراجع عن ذلك.',
+      consequence:
+        'يُعاد المبلغ إلى البطاقة التي دفعت. وإن كان كل المتبقي فيُسحب ما اشتُري به. لا يمكن التراجع عن ذلك.',
     },
-    decline: { name: 'رفض', consequence: 'لن يُرد أي مبلغ، وسيرى الموظف ذلك في السجل.' },
+    decline: { name: 'رفض', consequence: 'لن يُرد أي مبلغ، وسيرى الموظف السبب في السجل.' },
   },
 });

@@ -68,7 +68,12 @@ function CapturesPage() {
                 tries,
                 code(gatewayRef),
               ]}
-              send={(id, action, reason) => resolve({ params: { id }, body: { action, reason } })}
+              titleOf={({ amountFils, orderedAt }) =>
+                `${money(amountFils)} · ${dateTime(orderedAt)}`
+              }
+              send={({ id }, action, reason) =>
+                resolve({ params: { id }, body: { action, reason } })
+              }
             />
           )}
         </Loaded>

@@ -1,6 +1,6 @@
 import { Button, Group } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
-import { DataTable, Notice } from '../../ui/index.ts';
+import { Notice, RecordTable } from '../../ui/index.ts';
 import { ReasonDialog } from './reason-dialog.tsx';
 
 interface Props<Row, Action extends string> {
@@ -8,8 +8,10 @@ interface Props<Row, Action extends string> {
   head: string[];
   none: string;
   cellsOf: (row: Row) => ReactNode[];
+  /** Names the row in the dialog, which covers the table. */
+  titleOf: (row: Row) => string;
   actions: Record<Action, { name: string; consequence: string }>;
-  send: (id: string, action: Action, reason: string) => Promise<{ error?: unknown }>;
+  send: (row: Row, action: Action, reason: string) => Promise<{ error?: unknown }>;
 }
 
 /** Sums of money that each wait for a decision, which needs a reason. */
@@ -18,14 +20,15 @@ export function DecisionTable<Row extends { id: string }, Action extends string>
   head,
   none,
   cellsOf,
+  titleOf,
   actions,
   send,
 }: Props<Row, Action>) {
-  const [chosen, setChosen] = useState<{ id: string; action: Action }>();
-  const buttonsFor = ({ id }: Row) => (
+  const [chosen, setChosen] = useState<{ row: Row; action: Action }>();
+  const buttonsFor = (row: Row) => (
     <Group gap="xs">
       {(Object.keys(actions) as Action[]).map((action) => (
-        <Button key={action} variant="light" size="xs" onClick={() => setChosen({ id, action })}>
+        <Button key={action} variant="light" size="xs" onClick={() => setChosen({ row, action })}>
           {actions[action].name}
         </Button>
       ))}
@@ -33,18 +36,18 @@ export function DecisionTable<Row extends { id: string }, Action extends string>
   );
   return (
     <>
-      <DataTable
+      <RecordTable
         head={head}
         body={rows.map((row) => [...cellsOf(row), buttonsFor(row)])}
         empty={<Notice tone="good">{none}</Notice>}
       />
       {chosen && (
         <ReasonDialog
-          paymentId={chosen.id}
-          title={actions[chosen.action].name}
+          paymentId={`${chosen.row.id} ${chosen.action}`}
+          title={titleOf(chosen.row)}
           consequence={actions[chosen.action].consequence}
           submitLabel={actions[chosen.action].name}
-          send={(reason) => send(chosen.id, chosen.action, reason)}
+          send={(reason) => send(chosen.row, chosen.action, reason)}
           onClose={() => setChosen(undefined)}
         />
       )}

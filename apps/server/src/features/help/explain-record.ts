@@ -15,6 +15,8 @@ const texts = defineTexts({
       `There is a separate charge of ${amount} on ${moment}: ${what}.`,
     authorised: (amount: string) => `${amount} is held on your card, and has not been charged yet.`,
     released: (amount: string) => `${amount} was held, and none of it was charged.`,
+    restOfHold: (amount: string) =>
+      `${amount} was held at the start. That is not a charge, and your bank releases the rest in its own time.`,
     waiting: (amount: string, moment: string) =>
       `The bank has not answered the attempt of ${amount} on ${moment}. If it takes money that buys nothing, we return it.`,
     declined: (amount: string, moment: string) =>
@@ -33,6 +35,8 @@ const texts = defineTexts({
       `توجد عملية خصم منفصلة بمبلغ ${amount} في ${moment}: ${what}.`,
     authorised: (amount) => `مبلغ ${amount} محجوز على بطاقتك ولم يُخصم بعد.`,
     released: (amount) => `حُجز ${amount} ولم يُخصم منه شيء.`,
+    restOfHold: (amount) =>
+      `حُجز ${amount} عند البدء. الحجز ليس خصمًا، ويحرّر بنكك الباقي وفق مواعيده.`,
     waiting: (amount, moment) =>
       `لم يردّ البنك على محاولة دفع ${amount} في ${moment}. إن خصم مبلغًا دون مقابل فسنعيده.`,
     declined: (amount, moment) => `رُفضت محاولة دفع ${amount} في ${moment}، ولم يُخصم شيء.`,
@@ -49,7 +53,7 @@ type Line = Awaited<ReturnType<typeof listPaymentsAround>>[number];
 /** What became of one payment, from its lines. */
 function explainPayment(context: HelpContext, lines: Line[], isOnlyCharge: boolean): Localised[] {
   const first = found(lines[0]);
-  const { status, receiptRef, failureReason } = first;
+  const { status, receiptRef, failureReason, heldFils } = first;
   const isOwn = lines.some((line) => line.isOwn);
   const outcome = localise((locale) => {
     const [t, { dateTime, list, money }] = [texts[locale], formats[locale]];
@@ -60,7 +64,8 @@ function explainPayment(context: HelpContext, lines: Line[], isOnlyCharge: boole
     if (receiptRef && isOwn)
       return isOnlyCharge ? t.onlyCharge(amount, moment) : t.charge(amount, moment, what);
     if (receiptRef) return t.otherCharge(amount, moment, what);
-    if (status === 'authorised' || status === 'released') return t[status](amount);
+    if (status === 'authorised' || status === 'released')
+      return t[status](money(heldFils ?? first.paymentFils));
     if (status === 'pending') return t.waiting(amount, moment);
     return (failureReason === 'declined' ? t.declined : t.failed)(amount, moment);
   });
@@ -74,7 +79,12 @@ function explainPayment(context: HelpContext, lines: Line[], isOnlyCharge: boole
           : t.refundDue(money(amountFils), date(dueOn));
       }),
     );
-  return [outcome, ...refunds];
+  // A bank's app can show the hold beside the charge, which reads as paying twice.
+  const hold =
+    receiptRef && heldFils !== null && heldFils > first.paymentFils
+      ? [localise((locale) => texts[locale].restOfHold(formats[locale].money(heldFils)))]
+      : [];
+  return [outcome, ...hold, ...refunds];
 }
 
 async function readOwnRecord(context: HelpContext, key: OwnedKey) {

@@ -25,7 +25,7 @@ export const help = defineFeature({
     desk_refunds: {
       rows: ownRows,
       withheld: ['staff_id'],
-      onDeletion: () => sql`user_id = ${NOBODY}, reason = '',
+      onDeletion: () => sql`user_id = ${NOBODY}, reason = '', decision_reason = null,
         status = case status when 'waiting' then 'declined' else status end`,
     },
   },

@@ -20,6 +20,7 @@ declare module '../../platform/database/connection.ts' {
       staff_id: string;
       amount_fils: number;
       reason: string;
+      decision_reason: string | null;
       asked_at: Date;
       status: 'made' | 'waiting' | 'approved' | 'declined';
     };

@@ -1,6 +1,8 @@
 import { defineFeature } from '../../define-feature.ts';
 import { routes } from './routes.ts';
 
+export { correctionText } from './read-history.ts';
+
 export const history = defineFeature({
   routes: [routes],
   answers: {

@@ -61,11 +61,12 @@ export {
 export {
   findPayersByCard,
   findPayersByReference,
+  lineBalances,
   listPaymentsAround,
   listPaymentsOf,
   listRefundsOf,
 } from './records/search-payments.ts';
-export { checkPart, grantSeenPart, withLine } from './refunds/grant-refund.ts';
+export { checkPart, grantSeenPart, isPastRefunding, withLine } from './refunds/grant-refund.ts';
 export type { Supplier } from './settlement/invoicing.ts';
 
 export const payments = defineFeature({

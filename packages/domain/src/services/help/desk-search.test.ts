@@ -17,6 +17,10 @@ test.each([
   ['d12345', { plate: { code: 'D', number: '12345' } }],
   ['12345', { plate: { code: undefined, number: '12345' } }],
   ['7653 abj', { plate: { code: 'ABJ', number: '7653' } }],
+  ['XKD KSA 8888', { plate: { emirate: 'saudiArabia', code: 'XKD', number: '8888' } }],
+  ['Saudi 8888 r a k', { plate: { emirate: 'saudiArabia', code: 'RAK', number: '8888' } }],
+  ['د ك ص ٨٨٨٨', { plate: { code: 'XKD', number: '8888' } }],
+  ['RAK A 123', { plate: { emirate: 'rasAlKhaimah', code: 'A', number: '123' } }],
   ['r-10000001', { code: 'R10000001', plate: undefined }],
   ['Mariam al-Suwaidi', { name: ['MARIAM', 'ALSUWAIDI'] }],
 ])('%s is read as %j', (typed, expected) => {

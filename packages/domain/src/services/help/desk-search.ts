@@ -7,6 +7,7 @@ import {
   normalisePlate,
   PLATE_ISSUERS,
   type Plate,
+  type PlateIssuer,
 } from '../../basics/plates.ts';
 import {
   foldArabic,
@@ -77,25 +78,45 @@ function readCard(text: string, today: string): DeskSearch['card'] {
   return day ? { lastDigits, day } : undefined;
 }
 
+/** As plates print them, or callers say them. Saudi Arabia leads, since the others can be its codes. */
+const SHORT_NAMES: [PlateIssuer, ...string[]][] = [
+  ['saudiArabia', 'SAUDI', 'KSA'],
+  ['abuDhabi', 'A.D'],
+  ['sharjah', 'SHJ'],
+  ['ummAlQuwain', 'UAQ'],
+  ['rasAlKhaimah', 'RAK'],
+  ['fujairah', 'FUJ'],
+  ['otherCountry', 'INTL'],
+];
+
 function readPlate(text: string): DeskSearch['plate'] {
   let rest = foldArabic(text.toUpperCase());
-  const takeOut = (names: Localised) =>
+  const takeOut = (names: Localised | string[]) =>
     Object.values(names).some((name) => {
       const before = rest;
       rest = rest.replace(foldArabic(name.toUpperCase()), ' ');
       return rest !== before;
     });
   const isMotorcycle = takeOut(MOTORCYCLE) || undefined;
-  const emirate = PLATE_ISSUERS.find((issuer) => takeOut(ISSUER_NAMES[issuer]));
+  const emirate =
+    PLATE_ISSUERS.find((issuer) => takeOut(ISSUER_NAMES[issuer])) ??
+    SHORT_NAMES.find(([, ...names]) => takeOut(names))?.[0];
   if (emirate === 'otherCountry')
     return { emirate, isMotorcycle, number: rest.replace(/[^A-Z\d]/g, '') };
 
-  const parts = rest.match(/\p{L}+|\d+/gu) ?? [];
+  const parts = rest.match(/\p{L}[\p{L} ]*|\d+/gu) ?? [];
   // Saudi and Omani plates print their letters last.
-  const [number = '', code, extra] = /\d/.test(parts.at(-1) ?? '') ? [...parts].reverse() : parts;
-  if (extra || !/^\d{1,6}$/.test(number) || !/^[A-Z\d]{0,3}$/.test(code ?? '')) return undefined;
-  const normal = normalisePlate({ emirate: 'dubai', code: code ?? '', number });
-  return { emirate, isMotorcycle, code: code && normal.code, number: normal.number };
+  const [digits = '', letters = '', extra] = /\d/.test(parts.at(-1) ?? '')
+    ? [...parts].reverse()
+    : parts;
+  // Only a Saudi code can be in Arabic, and any other reads the same as one.
+  const { code, number } = normalisePlate({
+    emirate: 'saudiArabia',
+    code: letters,
+    number: digits,
+  });
+  if (extra || !/^\d{1,6}$/.test(digits) || !/^[A-Z\d]{0,3}$/.test(code)) return undefined;
+  return { emirate, isMotorcycle, code: code || undefined, number };
 }
 
 export function readDeskSearch(typed: string, today: string): DeskSearch {

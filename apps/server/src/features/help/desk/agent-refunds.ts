@@ -8,7 +8,7 @@ import { found, Refusal } from '../../../platform/refusal.ts';
 import { audit } from '../../audit/index.ts';
 import { readNote } from '../../cases/index.ts';
 import { readFees } from '../../fees/index.ts';
-import { checkPart, grantSeenPart, paymentFacts, withLine } from '../../payments/index.ts';
+import { checkPart, grantSeenPart, lineBalances, withLine } from '../../payments/index.ts';
 import { nameOfMember } from '../../staff/index.ts';
 import type { HelpContext } from '../context.ts';
 
@@ -90,13 +90,15 @@ const isWaiting = sql<boolean>`desk_refunds.status = 'waiting'`;
 export const selectDeskRefunds = (db: Database) =>
   db
     .selectFrom('desk_refunds')
-    .innerJoin(paymentFacts(db), 'payment.id', 'line_id')
+    .innerJoin(lineBalances(db), 'payment.id', 'line_id')
     .select((eb) => [
       'desk_refunds.id',
       isoText(eb.ref('asked_at')).as('askedAt'),
       nameOfMember(eb.ref('staff_id')).as('agentName'),
       'receiptRef',
-      'payment.amountFils as paidFils',
+      'kind',
+      'paidFils',
+      'leftFils',
       'amount_fils as amountFils',
       'reason',
     ]);
@@ -109,7 +111,7 @@ export async function decideRefund(
   context: HelpContext,
   staffId: string,
   id: string,
-  { isApproved, ...typed }: InputOf<'POST /v1/staff/desk/refunds/:id/decision'>['body'],
+  { isApproved, leftFils, ...typed }: InputOf<'POST /v1/staff/desk/refunds/:id/decision'>['body'],
 ): Promise<void> {
   const reason = readReason(typed.reason);
   const read = async (db: Database) =>
@@ -127,8 +129,12 @@ export async function decideRefund(
     const asked = await read(tx);
     if (asked.status === status) return;
     if (asked.status !== 'waiting') throw new Refusal('caseChanged');
-    if (isApproved) await grantSeenPart(locked, asked);
-    await tx.updateTable('desk_refunds').set({ status }).where('id', '=', id).execute();
+    if (isApproved) await grantSeenPart(locked, { ...asked, leftFils });
+    await tx
+      .updateTable('desk_refunds')
+      .set({ status, decision_reason: reason })
+      .where('id', '=', id)
+      .execute();
     await audit(tx, {
       staffId,
       now,

@@ -1,7 +1,14 @@
-import { localise, PURCHASE_STANDINGS, purchaseStage, REFUND_REASON_NAMES } from '@city/domain';
+import {
+  localise,
+  PURCHASE_STANDINGS,
+  purchaseStage,
+  REFUND_REASON_NAMES,
+  STAFF_ROLE_NAMES,
+} from '@city/domain';
 import { sql } from 'kysely';
 import { latestBefore } from '../../../platform/database/pages.ts';
-import { listPaymentsOf, listRefundsOf } from '../../payments/index.ts';
+import { correctionText } from '../../history/index.ts';
+import { isPastRefunding, listPaymentsOf, listRefundsOf } from '../../payments/index.ts';
 import type { HelpContext } from '../context.ts';
 import { describeOpenly } from '../describe-openly.ts';
 import { factLine, type Happening, type TimelineSource } from '../parts.ts';
@@ -10,6 +17,7 @@ import { selectDeskRefunds } from './agent-refunds.ts';
 const names = {
   duplicate: { en: 'Likely duplicate', ar: 'دفعة مكررة على الأرجح' },
   declined: { en: 'Declined, not charged', ar: 'مرفوضة، لم يُخصم المبلغ' },
+  held: { en: 'Hold of', ar: 'حجز بمبلغ' },
   refund: { en: 'Refund', ar: 'رد مبلغ' },
   owed: { en: 'Not sent yet', ar: 'لم يُرسل بعد' },
   sent: { en: 'Sent', ar: 'أُرسل' },
@@ -31,21 +39,31 @@ function standingOf(line: Payment, now: Date): Happening['standing'] {
   return stage === 'delivered' ? undefined : PURCHASE_STANDINGS[stage];
 }
 
+async function toEvent(context: HelpContext, line: Payment): Promise<Happening> {
+  const { id: lineId, amountFils, leftFils, heldFils } = line;
+  const isRefundable = leftFils > 0 && !(await isPastRefunding(context, line));
+  return {
+    at: line.datedAt,
+    title: localise((locale) => describeOpenly(context, line, locale).title),
+    detail: factLine((locale, { code, money }) => [
+      describeOpenly(context, line, locale).detail,
+      correctionText(context.products, line, locale),
+      heldFils !== null && `${names.held[locale]} ${money(heldFils)}`,
+      line.cardDigits && code(`•••• ${line.cardDigits}`),
+      line.receiptRef && code(line.receiptRef),
+    ]),
+    amountFils,
+    standing: standingOf(line, context.clock.now()),
+    refundable: isRefundable ? { lineId, leftFils } : undefined,
+  };
+}
+
 const payments: TimelineSource<HelpContext> = {
   group: 'money',
   read: async (context, scope, page) =>
-    (await listPaymentsOf(context.db, scope, page)).map((line) => ({
-      at: line.datedAt,
-      title: localise((locale) => describeOpenly(context, line, locale).title),
-      detail: factLine((locale, { code }) => [
-        describeOpenly(context, line, locale).detail,
-        line.cardDigits && code(`•••• ${line.cardDigits}`),
-        line.receiptRef && code(line.receiptRef),
-      ]),
-      amountFils: line.amountFils,
-      standing: standingOf(line, context.clock.now()),
-      refundable: line.leftFils > 0 ? { lineId: line.id, leftFils: line.leftFils } : undefined,
-    })),
+    Array.fromAsync(await listPaymentsOf(context.db, scope, page), (line) =>
+      toEvent(context, line),
+    ),
 };
 
 const refunds: TimelineSource = {
@@ -73,16 +91,20 @@ const passedRefunds: TimelineSource = {
   group: 'money',
   async read({ db }, { anyUserId }, page) {
     const rows = await selectDeskRefunds(db)
-      .select('desk_refunds.status')
+      .select(['desk_refunds.status', 'decision_reason as answer'])
       .where('desk_refunds.user_id', '=', anyUserId)
       .where('desk_refunds.status', '<>', 'made')
       .$narrowType<{ status: keyof typeof DECISIONS }>()
       .$call(latestBefore(sql`asked_at`, page))
       .execute();
-    return rows.map(({ askedAt, receiptRef, agentName, reason, amountFils, status }) => ({
+    return rows.map(({ askedAt, receiptRef, agentName, reason, answer, amountFils, status }) => ({
       at: askedAt,
       title: names.passedOn,
-      detail: factLine((_locale, { code }) => [code(receiptRef), agentName, reason]),
+      detail: factLine((locale, { code }) => [
+        code(receiptRef),
+        `${agentName}: ${reason}`,
+        answer && `${STAFF_ROLE_NAMES.finance[locale]}: ${answer}`,
+      ]),
       amountFils,
       standing: DECISIONS[status],
     }));

@@ -29,12 +29,16 @@ const MOST_NAME_WORDS = 6;
 
 type Found = { userId?: string | null; plate?: Plate };
 
+/** One from another country can have any shape, and so looks like a reference. */
+const findForeignPlate = (db: Database, number: string) =>
+  findPlates(db, { emirate: 'otherCountry', number });
+
 async function findByCode({ db, deskSearches }: HelpContext, code: string): Promise<Found[]> {
   const id = idOfCode(code);
   const [check, ...owners] = await Promise.all([
     findPlateCheck(db, id ? { id } : { reference: code.replace(/^K/, 'K-') }),
-    ...[findPayersByReference, findByCaseReference, ...deskSearches].map((search) =>
-      search(db, code).execute(),
+    ...[findPayersByReference, findByCaseReference, findForeignPlate, ...deskSearches].map(
+      (search) => search(db, code).execute(),
     ),
   ]);
   return [{ userId: id, plate: check?.plate }, ...owners.flat()];

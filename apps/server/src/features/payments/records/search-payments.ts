@@ -1,4 +1,4 @@
-import { endOfDubaiDay, startOfDubaiDay, type Plate } from '@city/domain';
+import { addDays, endOfDubaiDay, startOfDubaiDay, type Plate } from '@city/domain';
 import { sql, type Expression } from 'kysely';
 import type { Database } from '../../../platform/database/connection.ts';
 import { idOfCode, type OwnedKey } from '../../../platform/database/owners.ts';
@@ -30,11 +30,15 @@ const isLikelyDuplicate = (
     and (earlier.dated_at, earlier.id) < (line.dated_at, line.id)
     and case when earlier.user_id = line.user_id
       then earlier."order" = line."order" and earlier.dated_at > line.dated_at - ${NEARBY}
+        and (earlier.plate, earlier.zone_id) is not distinct from (line.plate, line.zone_id)
       else earlier.zone_id = line.zone_id and earlier.covered_until > line.covered_from end)`;
 
 export const listPaymentsOf = (db: Database, scope: PaymentScope, page: TimePage) =>
   selectListed(db)
-    .select([
+    .select((eb) => [
+      'line.user_id as userId',
+      eb.ref('order').$notNull().as('order'),
+      'held_fils as heldFils',
       'card_digits as cardDigits',
       'failure_reason as failureReason',
       leftFilsOfLine.as('leftFils'),
@@ -43,6 +47,18 @@ export const listPaymentsOf = (db: Database, scope: PaymentScope, page: TimePage
     .where(isWithin('line', scope))
     .$call(latestBefore(sql`line.dated_at`, page))
     .execute();
+
+/** To join as `payment`: what each line cost, and how much of that has not been refunded. */
+export const lineBalances = (db: Database) =>
+  selectLines(db)
+    .select((eb) => [
+      'line.id',
+      'kind',
+      eb.ref('receipt_ref').$notNull().as('receiptRef'),
+      'line.amount_fils as paidFils',
+      leftFilsOfLine.as('leftFils'),
+    ])
+    .as('payment');
 
 export const listRefundsOf = (db: Database, scope: PaymentScope, page: TimePage) =>
   selectLines(db)
@@ -72,6 +88,7 @@ export function listPaymentsAround(db: Database, { userId, id }: OwnedKey) {
     .select([
       'delivered_id as deliveredId',
       'transactions.amount_fils as paymentFils',
+      'held_fils as heldFils',
       'failure_reason as failureReason',
       sql<boolean>`(${isOwn('line')}) is true`.as('isOwn'),
     ])
@@ -81,6 +98,7 @@ export function listPaymentsAround(db: Database, { userId, id }: OwnedKey) {
     .execute();
 }
 
+/** A hold that is made one evening may be charged the next morning, and the caller knows either day. */
 export const findPayersByCard = (
   db: Database,
   { lastDigits, day }: { lastDigits: string; day: string },
@@ -90,7 +108,8 @@ export const findPayersByCard = (
     .select('user_id as userId')
     .distinct()
     .where('card_digits', '=', lastDigits)
-    .where('created_at', '>=', startOfDubaiDay(day))
+    .where(sql`greatest(created_at, paid_at)`, '>=', startOfDubaiDay(day))
+    .where('created_at', '>=', startOfDubaiDay(addDays(day, -1)))
     .where('created_at', '<', endOfDubaiDay(day));
 
 /** By a normalised receipt or credit note number, a payment's id, or the bank's reference. */

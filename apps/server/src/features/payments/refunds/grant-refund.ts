@@ -1,4 +1,6 @@
 import { found, Refusal } from '../../../platform/refusal.ts';
+import { productOf, type Sale } from '../parts.ts';
+import type { ListedLine } from '../records/read-payments.ts';
 import { withLock, type Line, type LockContext, type Locked } from '../transaction.ts';
 import { leftOfLine, orderRefunds } from './order-refunds.ts';
 
@@ -22,6 +24,21 @@ export async function refundOptions(locked: Locked, line: Line) {
     isRefundable: leftFils > 0 && (await canWithdraw(locked, line)),
     isRefundableInPart: leftFils > 1 && line.sold !== undefined && !line.sold.product.isIndivisible,
   };
+}
+
+/** Whether no part of a paid line can go back, as with a fine. It takes no lock, so it is only for showing. */
+export async function isPastRefunding(
+  { db, clock, products }: LockContext,
+  line: ListedLine & Pick<Sale, 'userId' | 'order'>,
+): Promise<boolean> {
+  const product = productOf(products, line.order);
+  const sale = {
+    ...line,
+    lineId: line.id,
+    transactionId: line.purchaseId,
+    heldUntil: new Date(line.heldUntil),
+  };
+  return Boolean(product.isIndivisible && (await product.isFinal?.(db, sale, clock.now())));
 }
 
 /** The product goes back in the same commit that orders the refund, so nobody ends up with both. */
