@@ -20,12 +20,13 @@ import {
   Plate,
   Text,
 } from '../shapes.ts';
+import { TypedMoment } from '../typed-moment.ts';
 import { PlateCheck } from './enforcement.ts';
 import { TypedZoneCode } from './zones.ts';
 
 const PlateKey = Type.String({ pattern: PLATE_KEY_PATTERN.source });
 
-const Sighting = Exact({ plate: Plate, zoneId: TypedZoneCode, at: Moment });
+const Sighting = Exact({ plate: Plate, zoneId: TypedZoneCode, at: TypedMoment });
 export type Sighting = Static<typeof Sighting>;
 
 const TimelineEvent = Type.Object({
@@ -79,7 +80,7 @@ export const deskEndpoints = defineEndpoints({
       group: Type.Optional(Type.Enum(TIMELINE_GROUPS)),
       /** The last day to show. */
       day: Type.Optional(Day),
-      cursor: Type.Optional(Moment),
+      cursor: Type.Optional(TypedMoment),
     }),
     response: Type.Object({
       people: Type.Array(DeskPerson),
