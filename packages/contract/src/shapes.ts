@@ -15,8 +15,11 @@ export const Text = (maxLength: number) =>
 export const Id = Type.String({ pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' });
 export const ById = Type.Object({ id: Id });
 export const Fils = Type.Integer({ minimum: 0, maximum: 1_000_000_000 });
-/** The format allows a leap second, which a Date cannot hold. */
-export const Moment = Type.String({ format: 'date-time', pattern: '^.{17}[0-5]' });
+/** The format alone lets in a leap second, and an offset with no minutes, which `Date` cannot read. */
+export const Moment = Type.String({
+  format: 'date-time',
+  pattern: ':[0-5]\\d(\\.\\d+)?([Zz]|[+-]\\d\\d:?\\d\\d)$',
+});
 export const Day = Type.String({ format: 'date' });
 export const Locale = Type.Enum(LOCALES);
 export const Localised = Type.Object({ en: Type.String(), ar: Type.String() });

@@ -20,13 +20,12 @@ import {
   Plate,
   Text,
 } from '../shapes.ts';
-import { TypedMoment } from '../typed-moment.ts';
 import { PlateCheck } from './enforcement.ts';
 import { TypedZoneCode } from './zones.ts';
 
 const PlateKey = Type.String({ pattern: PLATE_KEY_PATTERN.source });
 
-const Sighting = Exact({ plate: Plate, zoneId: TypedZoneCode, at: TypedMoment });
+const Sighting = Exact({ plate: Plate, zoneId: TypedZoneCode, at: Moment });
 export type Sighting = Static<typeof Sighting>;
 
 const TimelineEvent = Type.Object({
@@ -80,7 +79,7 @@ export const deskEndpoints = defineEndpoints({
       group: Type.Optional(Type.Enum(TIMELINE_GROUPS)),
       /** The last day to show. */
       day: Type.Optional(Day),
-      cursor: Type.Optional(TypedMoment),
+      cursor: Type.Optional(Moment),
     }),
     response: Type.Object({
       people: Type.Array(DeskPerson),

@@ -2,7 +2,6 @@ import { LONGEST_STAY_MINUTES, PARKING_STEP_MINUTES, SESSION_STATUSES } from '@c
 import { Type, type Static } from 'typebox';
 import { defineEndpoints, refusal } from '../define-endpoints.ts';
 import { ById, Exact, Fils, Id, Moment, Nullable, Plate } from '../shapes.ts';
-import { TypedMoment } from '../typed-moment.ts';
 import { TypedZoneCode, ZoneSummary } from './zones.ts';
 
 const Duration = Type.Integer({
@@ -177,7 +176,7 @@ const endpoints = defineEndpoints({
     audience: 'user',
     summary: 'End an “Until I leave” session as of a tap, which can lie up to 15 minutes back',
     params: ById,
-    body: Exact({ tappedAt: TypedMoment }),
+    body: Exact({ tappedAt: Moment }),
     response: ParkingSession,
   },
 });

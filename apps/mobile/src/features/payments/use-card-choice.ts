@@ -17,8 +17,8 @@ export function useCardChoice() {
   const save = useSelector(({ cart }: WithCart) => cart.savesCard);
   const cards = data.filter((card) => !isExpired(card));
 
-  const savedCard =
-    chosenId === NEW_CARD ? undefined : (cards.find(({ id }) => id === chosenId) ?? cards[0]);
+  // A chosen card that has since gone gives way to the bank's page, never to another saved card.
+  const savedCard = chosenId ? cards.find(({ id }) => id === chosenId) : cards[0];
   const choice: CardChoice = savedCard ? { savedId: savedCard.id } : { save };
   const choose = (card?: SavedCard) => setChosenId(card?.id ?? NEW_CARD);
   /** Takes the choice along to another screen that can pay, lest one tap there charge the usual card. */

@@ -9,7 +9,7 @@ import {
   TRANSACTION_KIND_NAMES,
   type PermitStatus,
 } from '@city/domain';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { latestBefore } from '../../platform/database/pages.ts';
 import { unlessMissing } from '../../platform/refusal.ts';
 import { factLine, helpAnswer, type RecordReader, type TimelineSource } from '../help/index.ts';
@@ -27,6 +27,11 @@ const titleOf = (reference: string | null) =>
 const status = defineTexts({
   en: (name: string) => `The permit’s status: ${name}.`,
   ar: (name) => `حالة التصريح: ${name}.`,
+});
+
+const movedTo = defineTexts({
+  en: (plate: string) => `Moved to ${plate}`,
+  ar: (plate) => `نُقل إلى ${plate}`,
 });
 
 const renewing = helpAnswer(linkTo('/permits'), {
@@ -53,21 +58,48 @@ const explainPermit: RecordReader = async ({ db, clock }, key) => {
   );
 };
 
+/** The permit's vehicle just after a moment. */
+const vehicleAfter = (moment: Expression<Date>) => sql<string>`coalesce((
+  select vehicle_id from permit_former_vehicles later
+  where later.permit_id = permits.id and later.until > ${moment} order by later.id limit 1), permits.vehicle_id)`;
+
+const switchEvents: TimelineSource = {
+  group: 'parking',
+  async read({ db }, { anyUserId, anyVehicleId }, page) {
+    const switches = await db
+      .selectFrom('permits')
+      .innerJoin('cases', 'cases.id', 'permits.id')
+      .innerJoin('permit_former_vehicles as turn', 'permit_id', 'permits.id')
+      .innerJoin('vehicles', (join) => join.on('vehicles.id', '=', vehicleAfter(sql`turn.until`)))
+      .select(['turn.until', 'reference', plateOfVehicle.as('plate')])
+      .where('permits.user_id', '=', anyUserId)
+      .where((eb) => eb('turn.vehicle_id', '=', anyVehicleId).or('vehicles.id', '=', anyVehicleId))
+      .$call(latestBefore(sql`turn.until`, page))
+      .execute();
+    return switches.map(({ until, reference, plate }) => ({
+      at: until,
+      title: titleOf(reference),
+      detail: localise((locale) => movedTo[locale](plateName(plate, locale))),
+    }));
+  },
+};
+
 const permitEvents: TimelineSource = {
   group: 'parking',
-  async read({ db }, { anyVehicleId }, page) {
+  async read({ db }, { anyUserId, anyVehicleId }, page) {
     const steps = await db
       .selectFrom('permits')
       .innerJoin('cases', 'cases.id', 'permits.id')
       .innerJoin('case_steps as step', 'case_id', 'permits.id')
-      .innerJoin('vehicles', 'vehicles.id', 'vehicle_id')
+      .innerJoin('vehicles', (join) => join.on('vehicles.id', '=', vehicleAfter(sql`step.at`)))
       .select((eb) => [
         'at',
         'reference',
         plateOfVehicle.as('plate'),
         eb.ref('step.status').$castTo<PermitStatus>().as('status'),
       ])
-      .where('vehicle_id', '=', anyVehicleId)
+      .where('permits.user_id', '=', anyUserId)
+      .where('vehicles.id', '=', anyVehicleId)
       .$call(latestBefore(sql`at`, page))
       .execute();
     return steps.map((step) => ({
@@ -82,6 +114,6 @@ const permitEvents: TimelineSource = {
 export const support = {
   helpAnswers: [renewing],
   helpRecords: [explainPermit],
-  timelines: [permitEvents],
+  timelines: [switchEvents, permitEvents],
   confidential: [{ product: 'permit' as const, linkPrefix: linkTo('/permits') }],
 };

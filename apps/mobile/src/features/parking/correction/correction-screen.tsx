@@ -46,7 +46,10 @@ function CorrectionForm({ session }: { session: ParkingSession }) {
   const isWanted = (other?: Partial<typeof wanted>) =>
     other?.zoneId === zoneId && other.vehicleId === wanted.vehicleId;
   const isUnchanged = isWanted({ zoneId: session.zone.id, vehicleId: session.vehicleId });
-  const planning = useCorrectionPlanQuery(isUnchanged ? skipToken : { params, query: wanted });
+  const isOnScreen = zoneQuery.currentData && vehicleChoice.vehicle;
+  const planning = useCorrectionPlanQuery(
+    isOnScreen && !isUnchanged ? { params, query: wanted } : skipToken,
+  );
   const plan = planning.isError ? undefined : planning.currentData;
   const isDearer = plan !== undefined && plan.differenceFils > 0;
   const checkout = useCheckout(

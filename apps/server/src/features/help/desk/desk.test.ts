@@ -139,7 +139,7 @@ test('a long timeline pages without a gap or a repeat', async () => {
   ).toEqual(references);
 });
 
-test('nothing that an agent sees tells a permit’s type', async () => {
+test('an agent sees which car a permit covered when, but nothing that tells its type', async () => {
   const holder = await newApplicant(city, 'determination');
   const officer = await newOfficer(city);
   const other = await holder.call('POST /v1/vehicles', {
@@ -150,6 +150,16 @@ test('nothing that an agent sees tells a permit’s type', async () => {
     await holder.apply('resident', { vehicleId: other.id }),
   ];
   for (const permit of permits) await officer.approve(permit);
+  await city.clock.advance(1);
+  const turn = { params: permits[0], body: { vehicleId: (await holder.addVehicle('4')).id } };
+  await holder.call('PATCH /v1/permits/:id/spare-vehicles', {
+    ...turn,
+    body: { ...turn.body, isListed: true },
+  });
+  await holder.call('PUT /v1/permits/:id/vehicle', turn);
+  const [moved, granted] = (await timeline(plateKey(holder.vehicle.plate), { group: 'parking' }))
+    .events;
+  expect([moved.detail.en, granted.detail.en]).toEqual(['Moved to Dubai P 4', 'Dubai D 12345']);
   const seen = JSON.stringify([
     await timeline(holder.profile.id),
     await search(permits[0].reference),
