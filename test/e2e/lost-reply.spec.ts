@@ -132,7 +132,7 @@ test('lost reply: the outcome outlasts a sign-out, and names its product on anot
   await app.open('/profile');
   await app.button('Sign out').click();
   await app.role('dialog').getByRole('button', { name: 'Sign out' }).click();
-  await expect.poll(() => app.storedKeys()).not.toContain('unsent/');
+  await expect.poll(() => app.storedKeys()).not.toContain('unsent.');
   await page.unrouteAll();
   await app.enter(driver.key, '/parking/start?zone=Z214&minutes=60', { isNew: false });
   await expect(app.text('Salik recharge: Paid')).toBeVisible();
