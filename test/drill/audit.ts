@@ -33,6 +33,7 @@ export function findDifferences(books: Books) {
     (/parking/i.test(product) ? withId(delivered_id) : deliveriesFor(id)).length;
   const paymentsFor = indexBy(lines.filter(isPaid), (paid) => paid.delivered_id);
   const sessionsOf = indexBy(sessions, (session) => session.user_id);
+  const rewardsOf = indexBy(books.creditedRewards, (reward) => reward.user_id);
   const loadsOn = indexBy(books.writtenLoads, (load) => load.number);
   const statusAtBank = (transaction) => {
     if (chargesFor(transaction.id).some(isKept)) return 'paid';
@@ -75,12 +76,20 @@ export function findDifferences(books: Books) {
       ({ tagId, creditedFils }) => sum(loadsOn(tagId), (load) => load.amount_fils) !== creditedFils,
     ),
     'points that do not add up': books.points.filter(
-      ({ id, points }) => sum(sessionsOf(id), (s) => Math.floor(s.fee_fils / 100)) !== points,
+      ({ id, points }) =>
+        sum(sessionsOf(id), (s) => Math.floor(s.fee_fils / 100)) !==
+        points + sum(rewardsOf(id), (reward) => reward.points),
     ),
   };
 }
 
-export function countPurchases({ transactions, lines, creditNotes, charges }: Books) {
+export function countPurchases({
+  transactions,
+  lines,
+  creditNotes,
+  charges,
+  creditedRewards,
+}: Books) {
   const byProduct = Object.groupBy(lines, ({ product }) => `  ${product}`);
   return {
     purchases: transactions.length,
@@ -89,6 +98,7 @@ export function countPurchases({ transactions, lines, creditNotes, charges }: Bo
     'charged and refunded': charges.filter((charge) => !isKept(charge)).length,
     'refunded in part': charges.filter((charge) => isKept(charge) && returnedFils(charge)).length,
     'credit notes': creditNotes.length,
+    'rewards credited': creditedRewards.length,
     'never charged': transactions.length - charges.length,
   };
 }

@@ -7,8 +7,10 @@ export async function readBooks({ select, store, standIns }: Cluster, chips) {
     from transaction_lines`);
   const ids = lines.map(({ id }) => id);
   const idsOf = async (query: string) => (await select(query)).map(({ id }) => id);
-  const confirmedIn = (name: string) =>
-    ids.filter((id) => store.collection(name).get(id)?.state === 'confirmed');
+  const isConfirmed = (name: string, id: string) =>
+    store.collection(name).get(id)?.state === 'confirmed';
+  const confirmedIn = (name: string) => ids.filter((id) => isConfirmed(name, id));
+  const redemptions = await select('select id, user_id, points from redemptions');
 
   const { fines, licences, registrations } = standIns.registry;
   // The registry keeps nothing for a fine that it has since cancelled.
@@ -56,6 +58,7 @@ export async function readBooks({ select, store, standIns }: Cluster, chips) {
       select count(*)::integer as bookings, lanes
       from test_bookings join locations on locations.id = centre_id
       where status = 'booked' group by centre_id, slot, lanes`),
+    creditedRewards: redemptions.filter(({ id }) => isConfirmed('fare-card-top-ups', id)),
     points: await select(`
       select users.id, coalesce(sum(points), 0)::integer as points
       from users left join reward_entries on user_id = users.id group by users.id`),

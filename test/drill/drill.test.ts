@@ -33,6 +33,7 @@ test.for([
   ['wrong fines left standing', ({ wrongFines }) => wrongFines.push({ status: 'unpaid' })],
   ['slots overbooked', ({ slots }) => slots.push({ bookings: 3, lanes: 2 })],
   ['cards credited wrongly', ({ chips }) => chips[0].creditedFils++],
+  ['points that do not add up', ({ creditedRewards }) => creditedRewards.pop()],
   ['points that do not add up', ({ points }) => points[0].points++],
 ])('the audit notices: %s', ([name, tamper]) => {
   const books = structuredClone(drill.books);

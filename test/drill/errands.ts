@@ -10,6 +10,7 @@ import type { Cluster } from './cluster.ts';
 import type { Dice } from './dice.ts';
 import { fineWrongly, payFines } from './fine-errands.ts';
 import { newShopper, persist, unlessRefused } from './shopper.ts';
+import { spendPoints } from './spend-points.ts';
 
 const ERRANDS_EACH = 14;
 const ERRANDS = {
@@ -23,6 +24,7 @@ const ERRANDS = {
   renew: 1,
   payFines: 2,
   renewRegistration: 1,
+  spendPoints: 2,
 };
 /** So many neighbours want the same two slots, which is more than the centre has lanes. */
 const RIVALS = 12;
@@ -42,13 +44,12 @@ export async function runErrands(
 
   // The reply to a first try may be lost, and the second then refused as a repeat.
   const add = (route, body) => unlessRefused(call(route, { body }));
-  const tagId = newNumber(10);
-  const refusedNumber = `${ordinal}9999`.padStart(8, '0');
+  // An operator refuses every recharge for a number that ends in 9999.
+  const anyNumber = (digits: number) =>
+    dice.chance(0.1) ? `${ordinal}9999`.padStart(digits, '0') : newNumber(digits);
+  const tagId = anyNumber(10);
   await add('POST /v1/accounts/fare-card', { tagId });
-  await add('POST /v1/accounts/toll', {
-    number: dice.chance(0.1) ? refusedNumber : newNumber(8),
-    pin: '4821',
-  });
+  await add('POST /v1/accounts/toll', { number: anyNumber(8), pin: '4821' });
   for (const plate of plates) await add('POST /v1/vehicles', { plate });
   const vehicles = await call('GET /v1/vehicles');
   const { accounts } = await call('GET /v1/accounts');
@@ -133,6 +134,7 @@ export async function runErrands(
         vehicleId: dice.pick(vehicles).id,
         delivery: { method: 'kiosk' },
       }),
+    spendPoints: () => spendPoints(dice, shopper),
     payFines: () => payFines(cluster, dice, shopper),
   };
   for (let done = 0; done < ERRANDS_EACH; done++)

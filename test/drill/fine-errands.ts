@@ -3,9 +3,7 @@ import { fineTotalFils, sum } from '@city/domain';
 import { fineOrder } from '../support/fines.ts';
 import type { Cluster } from './cluster.ts';
 import type { Dice } from './dice.ts';
-import type { newShopper } from './shopper.ts';
-
-type Shopper = Awaited<ReturnType<typeof newShopper>>;
+import type { Shopper } from './shopper.ts';
 
 /** Only these have a zone, which is how the audit knows them. */
 export const fineWrongly = ({ standIns }: Cluster, { plate, zone, startsAt }: ParkingSession) =>

@@ -12,6 +12,7 @@ import { readBooks } from './books.ts';
 import { startCluster, type Cluster } from './cluster.ts';
 import { createDice, type Dice } from './dice.ts';
 import { runErrands } from './errands.ts';
+import { lowerLeastReward } from './spend-points.ts';
 
 const PEOPLE_AT_ONCE = 24;
 const PURCHASES_BETWEEN_FAULTS = 200;
@@ -26,6 +27,7 @@ const UNSETTLED = `
 /** Buys through a storm of faults, lets the system settle, and gives both sides' books. */
 export async function runDrill(purchases: number, seed: number) {
   await using cluster = await startCluster(seed);
+  await lowerLeastReward(cluster);
   const faults = createFaults(cluster, createDice(seed, 'faults'));
   const gap = Math.min(PURCHASES_BETWEEN_FAULTS, Math.ceil(purchases / (FEWEST_FAULTS + 1)));
 

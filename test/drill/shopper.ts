@@ -86,3 +86,5 @@ export async function newShopper(
 
   return { person, accessToken: user.accessToken, call, buy };
 }
+
+export type Shopper = Awaited<ReturnType<typeof newShopper>>;
