@@ -2,6 +2,7 @@ import { defineFeature } from '../../define-feature.ts';
 import { WaitingCases } from './waiting-cases.tsx';
 
 export { CaseView } from './case-view.tsx';
+export { DecisionButtons } from './decision-buttons.tsx';
 export { useDesk } from './desk.ts';
 export { deskSection } from './desk-page.tsx';
 export { NoteDialog } from './note-dialog.tsx';

@@ -6,10 +6,10 @@ import {
   fineTotalFils,
   type DisputeOutcome,
 } from '@city/domain';
-import { Box, Button, Stack, Text } from '@mantine/core';
+import { Box, Stack, Text } from '@mantine/core';
 import { FailureNotice, Loaded } from '../../api/index.ts';
-import { Fact, Notice, Panel, Pill, PlateView, useKeys, ZoneSign } from '../../ui/index.ts';
-import { CaseView, NoteDialog, TakeButton, useDecision } from '../cases/index.ts';
+import { Fact, Notice, Panel, Pill, PlateView, ZoneSign } from '../../ui/index.ts';
+import { CaseView, DecisionButtons, NoteDialog, TakeButton, useDecision } from '../cases/index.ts';
 import { FileViewer } from '../files/index.ts';
 import { Events } from './events.tsx';
 import {
@@ -29,7 +29,7 @@ export function DisputeCase({ id }: { id: string }) {
 function Review(opened: OpenedDispute) {
   const t = useTexts(texts);
   const { code } = useFormat();
-  const { id, version, reference, closedAt, resident } = opened.case;
+  const { id, version, reference, resident } = opened.case;
   const { isOwn, explanation } = opened.dispute;
   const params = { id };
   const decision = useDecision<DisputeOutcome>();
@@ -37,20 +37,18 @@ function Review(opened: OpenedDispute) {
   const [take] = useTakeDisputeMutation();
   const [close] = useCloseDisputeMutation();
 
-  const uphold = () => decision.show('upheld');
-  const reject = () => decision.show('rejected');
-  useKeys(closedAt ? {} : { A: uphold, R: reject });
-
   const actions = (
     <>
       <TakeButton
         case={opened.case}
         onTake={() => decision.change(() => take({ params, body: { version } }))}
       />
-      <Button variant="light" color="bad" onClick={reject}>
-        {t.rejected.open}
-      </Button>
-      <Button onClick={uphold}>{t.upheld.open}</Button>
+      <DecisionButtons
+        accept="upheld"
+        reject="rejected"
+        labelOf={(outcome) => t[outcome].open}
+        onChoose={decision.show}
+      />
     </>
   );
 

@@ -1,8 +1,8 @@
 import { useFormat, useTexts } from '@city/client';
-import { Button, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { FailureNotice, Loaded } from '../../api/index.ts';
-import { Notice, useKeys } from '../../ui/index.ts';
-import { CaseView, NoteDialog, TakeButton, useDecision } from '../cases/index.ts';
+import { Notice } from '../../ui/index.ts';
+import { CaseView, DecisionButtons, NoteDialog, TakeButton, useDecision } from '../cases/index.ts';
 import { FileViewer } from '../files/index.ts';
 import { ApprovalDialog } from './approval-dialog.tsx';
 import { PermitFacts } from './permit-facts.tsx';
@@ -30,9 +30,6 @@ function Review({ application }: { application: Application }) {
   const [take] = useTakePermitMutation();
   const [approve] = useApprovePermitMutation();
   const [reject] = useRejectPermitMutation();
-  useKeys(
-    opened.closedAt ? {} : { A: () => decision.show('approve'), R: () => decision.show('reject') },
-  );
 
   const actions = (
     <>
@@ -40,10 +37,12 @@ function Review({ application }: { application: Application }) {
         case={opened}
         onTake={() => decision.change(() => take({ params, body: { version } }))}
       />
-      <Button variant="light" color="bad" onClick={() => decision.show('reject')}>
-        {t.reject}
-      </Button>
-      <Button onClick={() => decision.show('approve')}>{t.approve}</Button>
+      <DecisionButtons
+        accept="approve"
+        reject="reject"
+        labelOf={(outcome) => t[outcome]}
+        onChoose={decision.show}
+      />
     </>
   );
   return (

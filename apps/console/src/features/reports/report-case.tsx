@@ -1,10 +1,10 @@
 import { useFormat, useTexts } from '@city/client';
 import { REPORT_TYPE_NAMES, typeOfReport, type ReportOutcome } from '@city/domain';
-import { Box, Button, Stack, Text } from '@mantine/core';
+import { Box, Stack, Text } from '@mantine/core';
 import { useState } from 'react';
 import { FailureNotice, Loaded } from '../../api/index.ts';
-import { Fact, Notice, Panel, PlateView, useKeys } from '../../ui/index.ts';
-import { CaseView, NoteDialog, TakeButton, useDecision } from '../cases/index.ts';
+import { Fact, Notice, Panel, PlateView } from '../../ui/index.ts';
+import { CaseView, DecisionButtons, NoteDialog, TakeButton, useDecision } from '../cases/index.ts';
 import { FileViewer } from '../files/index.ts';
 import {
   useCloseReportsMutation,
@@ -34,9 +34,6 @@ function Review({ case: opened, report, nearby }: OpenedReport) {
   const chosen = nearby.filter((other) => chosenIds.includes(other.id));
   const references = list([report, ...chosen].map(({ reference }) => code(reference)));
   const versions = chosen.map((other) => ({ id: other.id, version: other.version }));
-  const resolve = () => decision.show('resolved');
-  const reject = () => decision.show('rejected');
-  useKeys(opened.closedAt ? {} : { A: resolve, R: reject });
 
   const actions = (
     <>
@@ -45,10 +42,12 @@ function Review({ case: opened, report, nearby }: OpenedReport) {
         label={t.start}
         onTake={() => decision.change(() => take({ params, body: { version } }))}
       />
-      <Button variant="light" color="bad" onClick={reject}>
-        {t.rejected.open}
-      </Button>
-      <Button onClick={resolve}>{t.resolved.open}</Button>
+      <DecisionButtons
+        accept="resolved"
+        reject="rejected"
+        labelOf={(outcome) => t[outcome].open}
+        onChoose={decision.show}
+      />
     </>
   );
   return (

@@ -2,6 +2,7 @@ import {
   boundsOf,
   centreOf,
   distanceMetres,
+  HEADING_NAMES,
   headingTo,
   nearestTo,
   searchKey,
@@ -74,7 +75,7 @@ export function PlaceInWords({ point }: { point: Point }) {
     if (!nearest) return '';
     const metres = distanceMetres(nearest.point, point);
     const name = nearest.name[locale];
-    const heading = t.headings[headingTo(nearest.point, point)];
+    const heading = HEADING_NAMES[headingTo(nearest.point, point)][locale];
     return metres < SAME_PLACE_METRES ? t.at(name) : t.near(distance(metres), heading, name);
   }
   const words = describe();

@@ -1,4 +1,11 @@
-import { boundsAround, CITY_CENTRE, isInEmirate, movePoint, type Point } from '@city/domain';
+import {
+  boundsAround,
+  CITY_CENTRE,
+  HEADING_NAMES,
+  isInEmirate,
+  movePoint,
+  type Point,
+} from '@city/domain';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
@@ -6,7 +13,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { FailureNotice } from '../../api/index.ts';
-import { useFormat, useIsRightToLeft, useTexts } from '../../i18n/index.ts';
+import { useFormat, useIsRightToLeft, useLocale, useTexts } from '../../i18n/index.ts';
 import { Button, IconButton, Row, SearchField, Sheet, Text, useTextScale } from '../../ui/index.ts';
 import { formTexts } from './form-texts.ts';
 import { LandmarkList, PlaceInWords } from './landmarks.tsx';
@@ -82,6 +89,7 @@ export function PinSheet({ start, onConfirm, onClose }: Props) {
 
 function Arrows({ pin, onMove }: { pin: Point; onMove: (point: Point) => void }) {
   const t = useTexts(formTexts);
+  const locale = useLocale();
   const step = useFormat().distance(NUDGE_METRES);
   // West is on the left in either language, as it is on the map.
   const flexDirection = useIsRightToLeft() ? 'row-reverse' : 'row';
@@ -91,7 +99,7 @@ function Arrows({ pin, onMove }: { pin: Point; onMove: (point: Point) => void })
         <IconButton
           key={heading}
           icon={icon}
-          label={t.nudge(step, t.headings[heading])}
+          label={t.nudge(step, HEADING_NAMES[heading][locale])}
           onPress={() => onMove(movePoint(pin, heading, NUDGE_METRES))}
         />
       ))}

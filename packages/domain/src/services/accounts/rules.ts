@@ -71,9 +71,7 @@ export const isRechargeAmount = (fils: number) =>
 
 /** Typed dirhams as fils, or undefined unless they are an amount that can be recharged. */
 export function readRechargeAmount(typed: string): number | undefined {
-  const text = normaliseDigits(typed)
-    .replace(/\p{Cf}/gu, '')
-    .trim();
+  const text = normaliseDigits(typed).trim();
   const fils = /^\d+(\.\d*)?$/.test(text) ? dirhamsToFils(Number(text)) : undefined;
   return fils !== undefined && isRechargeAmount(fils) ? fils : undefined;
 }
