@@ -141,7 +141,7 @@ const endpoints = defineEndpoints({
   },
   'GET /v1/staff/permits/renewals': {
     audience: 'officer',
-    summary: 'List the undecided renewals whose permits end soonest',
+    summary: 'List the undecided renewals, from the one whose permit ends soonest',
     response: Type.Array(Type.Object({ id: Id, reference: Type.String(), dueOn: Day })),
   },
   'GET /v1/staff/permits/:id': {

@@ -18,6 +18,8 @@ export interface Desk {
   Overview?: ComponentType;
   /** Shown beneath the queue's filters. */
   Tools?: ComponentType;
+  /** Shown in an open case's row, beneath its reference. */
+  RowNote?: ComponentType<{ id: string }>;
 }
 
 type OpenDesk = Desk &

@@ -25,7 +25,7 @@ export function QueueRow({
 }) {
   const locale = useLocale();
   const { code } = useFormat();
-  const { categoryNames } = useDesk();
+  const { categoryNames, RowNote } = useDesk();
   const holder = useHolderText(queued);
   return (
     <Link
@@ -36,6 +36,7 @@ export function QueueRow({
       <div>
         <Text fw={600}>{categoryNames[queued.category]?.[locale]}</Text>
         <Text c="dimmed">{[code(queued.reference), holder].filter(Boolean).join(' · ')}</Text>
+        {RowNote && !queued.closedAt && <RowNote id={queued.id} />}
       </div>
       {queued.closedAt ? <StatusPill status={queued.status} /> : <Age since={queued.openedAt} />}
     </Link>

@@ -7,6 +7,8 @@ import { KEEP_FRESH, useDesk } from '../cases/index.ts';
 import { useDueRenewalsQuery } from './queries.ts';
 import { texts } from './texts.ts';
 
+const RENEWALS_AT_HEAD = 3;
+
 /** The last day of the permit that a renewal follows. */
 export function Deadline({ day }: { day: string }) {
   const t = useTexts(texts);
@@ -15,6 +17,12 @@ export function Deadline({ day }: { day: string }) {
   return (
     <Pill tone={isOverdue ? 'bad' : 'warning'}>{isOverdue ? t.wasDue(shown) : t.due(shown)}</Pill>
   );
+}
+
+/** Draws nothing for a first application. The list that heads the queue keeps it fresh. */
+export function RenewalDeadline({ id }: { id: string }) {
+  const renewal = useDueRenewalsQuery().data?.find((each) => each.id === id);
+  return renewal && <Deadline day={renewal.dueOn} />;
 }
 
 /** Heads the queue, which is in order of arrival and would hide what is urgent. */
@@ -27,7 +35,7 @@ export function DueRenewals() {
   return (
     <Stack gap={6} role="group" aria-label={t.dueRenewals}>
       <Text fw={600}>{t.dueRenewals}</Text>
-      {renewals.map(({ id, reference, dueOn }) => (
+      {renewals.slice(0, RENEWALS_AT_HEAD).map(({ id, reference, dueOn }) => (
         <Group key={id} justify="space-between" gap="xs">
           <Anchor component={Link} to={linkTo(id)}>
             {code(reference)}

@@ -8,7 +8,7 @@ import {
 } from '@city/domain';
 import { BadgeCheck } from 'lucide-react';
 import { deskSection } from '../cases/index.ts';
-import { DueRenewals } from './due-renewals.tsx';
+import { DueRenewals, RenewalDeadline } from './due-renewals.tsx';
 import { PermitCase } from './permit-case.tsx';
 import { texts } from './texts.ts';
 
@@ -31,4 +31,5 @@ export const permitsSection = deskSection({
   statusTones: PERMIT_STATUS_TONES,
   OpenCase: PermitCase,
   Tools: DueRenewals,
+  RowNote: RenewalDeadline,
 });

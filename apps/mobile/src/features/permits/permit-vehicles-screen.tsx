@@ -120,6 +120,7 @@ function VehicleCard({
           onPress={choose}
         />
       )}
+      {followsHolder && !canSwitch && <Text variant="caption">{t.isFull}</Text>}
       {!followsHolder && (
         <Button kind="secondary" label={t.moveHere} onPress={() => setIsAsking(true)} />
       )}

@@ -154,6 +154,17 @@ describe('a concession', () => {
       spareVehicleIds: [cars[0].id],
     });
   });
+
+  test('renewed onto another of its cars, it still lists all three', async () => {
+    const { cars, ...family } = await newFamily('determination', inDays(0));
+    await family.list(cars[1]);
+    await family.list(cars[2]);
+    const renewal = await family.renew({ vehicleId: cars[1].id });
+    await (await officer()).approve(renewal, inDays(1));
+    await passDays(1);
+    const { spareVehicleIds } = await family.read(renewal);
+    expect(new Set(spareVehicleIds)).toEqual(new Set([cars[0].id, cars[2].id]));
+  });
 });
 
 test('a resident permit moves only to a car that the registry lists as its holder’s', async () => {

@@ -1,12 +1,10 @@
-import { dubaiDate } from '@city/domain';
+import { dubaiDate, MAX_QUEUE_COUNT } from '@city/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
 import { advancePermit } from './advance-permits.ts';
 import { dropNews } from './change-status.ts';
 import { extendedTo } from './read-permits.ts';
 import { amendPermit } from './report-permit.ts';
-
-const RENEWALS_SHOWN = 3;
 
 /** The permit that this one renews, while that is in force. */
 const findRenewed = (db: Database, id: string) =>
@@ -41,7 +39,7 @@ export async function endWait(tx: Database, renewalId: string, now: Date): Promi
   await advancePermit(tx, key, now);
 }
 
-export const listUrgentRenewals = (db: Database) =>
+export const listDueRenewals = (db: Database) =>
   db
     .selectFrom('permits as earlier')
     .innerJoin('permits as renewal', 'renewal.renews_id', 'earlier.id')
@@ -50,5 +48,5 @@ export const listUrgentRenewals = (db: Database) =>
     .where(sql<boolean>`earlier.awaits_renewal`)
     .where('closed_at', 'is', null)
     .orderBy('earlier.valid_to')
-    .limit(sql.lit(RENEWALS_SHOWN))
+    .limit(sql.lit(MAX_QUEUE_COUNT))
     .execute();

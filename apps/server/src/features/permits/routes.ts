@@ -9,7 +9,7 @@ import { checkWithRegistry } from './applying/eligibility.ts';
 import { listOffers } from './applying/list-offers.ts';
 import { openApplication } from './open-application.ts';
 import { listPermits, readPermit } from './read-permits.ts';
-import { listUrgentRenewals } from './renewals.ts';
+import { listDueRenewals } from './renewals.ts';
 import { submitFreePermit } from './applying/submit-permit.ts';
 
 export function routes(context: PermitsContext): Partial<Routes> {
@@ -33,7 +33,7 @@ export function routes(context: PermitsContext): Partial<Routes> {
       switchVehicle(context, { userId, id }, body.vehicleId),
     'PATCH /v1/permits/:id/spare-vehicles': ({ userId, params: { id }, body }) =>
       listVehicle(context, { userId, id }, body),
-    'GET /v1/staff/permits/renewals': () => listUrgentRenewals(db),
+    'GET /v1/staff/permits/renewals': () => listDueRenewals(db),
     'GET /v1/staff/permits/:id': ({ staffId, params: { id } }) =>
       openApplication(context, { id, staffId }),
     'GET /v1/staff/permits/:id/registry': ({ params }) => checkWithRegistry(context, params.id),

@@ -30,6 +30,7 @@ export function inheritSpares(tx: Database, userId: string, renewal: Permit, ear
     renewal.vehicleId,
     ...renewal.spareVehicleIds,
     ...earlier.spareVehicleIds,
+    earlier.vehicleId,
   ]);
   return saveSpares(tx, userId, renewal, [...listed].slice(0, MAX_PERMIT_VEHICLES));
 }
