@@ -21,6 +21,16 @@ const isKept = async ({ number }) =>
   (await city.db.selectFrom('fines').select('id').where('number', '=', number).execute()).length >
   0;
 
+test('signing in fetches a person’s fines at once, for their first Home', async () => {
+  await city.pass(1);
+  const user = await signIn(city, {
+    vehicles: [{ plate: { emirate: 'dubai', code: 'N', number: '404' }, make: 'Kia Rio' }],
+    fines: [{ offence: 'speeding', daysAgo: 5 }],
+  });
+  await city.pass(0);
+  expect(await onHome(user)).toHaveLength(1);
+});
+
 test('the registry’s call brings a new fine to its owner’s inbox and Home, once', async () => {
   const owner = await newOwner(city);
   await city.pass(1);

@@ -3,6 +3,7 @@ import type { Locale } from '@city/domain';
 import type { Identity } from '../../integrations/identity/index.ts';
 import type { Person } from '../../integrations/registry/index.ts';
 import type { Context } from '../../platform/context.ts';
+import { refreshJob } from '../registry/index.ts';
 import { readOwnProfile } from './read-profile.ts';
 
 /** Creates the user, or refreshes what is known of them. Without `person`, the registry's last word stands. */
@@ -36,5 +37,7 @@ export async function saveIdentity(
     .onConflict((conflict) => conflict.column('uae_pass_uuid').doUpdateSet(attributes))
     .returning('id')
     .executeTakeFirstOrThrow();
+  // Without waiting for the job's next round, so that the first Home has their fines and expiries.
+  if (identity.nationalId) await refreshJob.enqueue(db, 'soon', {});
   return readOwnProfile({ db, encryption }, id);
 }
