@@ -88,6 +88,8 @@ const Fine = Type.Object({
   /** Given where we, and not the issuer, cancelled it. */
   cancelReason: Nullable(Localised),
   cancelledAt: Nullable(Moment),
+  /** If so, it is the issuer who returns the money on a cancellation. */
+  wasPaidElsewhere: Type.Boolean(),
   /** The oldest first. */
   disputes: Type.Array(Dispute),
 });

@@ -1,13 +1,21 @@
 import type { Fine } from '@city/contract';
-import { dubaiDate, fineTotalFils, linkTo, plateText } from '@city/domain';
+import {
+  dubaiDate,
+  FINE_STATUS_NAMES,
+  FINE_STATUS_TONES,
+  fineTotalFils,
+  isWithOfficer,
+  linkTo,
+  plateText,
+} from '@city/domain';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { Column, Icon, Row, Text, Touchable, useIsTextLarge } from '../../ui/index.ts';
+import { Badge, Column, Icon, Row, Text, Touchable, useIsTextLarge } from '../../ui/index.ts';
+import { texts } from './texts.ts';
 
 /** Opens a fine's page. */
-export function FineRow({ fine, badge }: { fine: Fine; badge?: ReactNode }) {
+export function FineRow({ fine }: { fine: Fine }) {
   const { code, date, money } = useFormat();
   const facts = [code(plateText(fine.plate)), useTexts(fine.place), date(dubaiDate(fine.issuedAt))];
   return (
@@ -24,10 +32,21 @@ export function FineRow({ fine, badge }: { fine: Fine; badge?: ReactNode }) {
             <Text variant="strong">{money(fineTotalFils(fine))}</Text>
           </Row>
           <Text variant="caption">{facts.join(' · ')}</Text>
-          {badge ? <Row>{badge}</Row> : null}
+          <Standing fine={fine} />
         </Column>
         <Icon of={ChevronRight} size={20} directional />
       </Row>
     </Touchable>
+  );
+}
+
+function Standing({ fine }: { fine: Fine }) {
+  const t = useTexts(texts);
+  const status = useTexts(FINE_STATUS_NAMES[fine.status]);
+  return (
+    <Row wrap gap={6}>
+      {fine.status !== 'unpaid' && <Badge tone={FINE_STATUS_TONES[fine.status]} label={status} />}
+      {isWithOfficer(fine) && <Badge tone="warning" label={t.withOfficer} />}
+    </Row>
   );
 }

@@ -17,14 +17,15 @@ export function FineScreen() {
   const isUnpaid = fine?.status === 'unpaid';
   const footer = usePayFooter(isUnpaid ? [fine] : [], query);
 
+  // Read again when it is cancelled, which brings a refund.
+  const receiptAndHelp = fine && <ReceiptRows key={fine.status} deliveredId={fine.id} />;
   const page = fine && (
     <>
       <SavedNotice savedAt={query.data?.savedAt} />
       <Heading fine={fine} />
       <CancellationCard fine={fine} />
       {fine.status === 'paying' && <Notice tone="primary" text={t.confirming} />}
-      {/* Read again when it is cancelled, which brings a refund. */}
-      <ReceiptRows key={fine.status} deliveredId={fine.id} />
+      {!isUnpaid && receiptAndHelp}
       {fine.disputes.map((dispute) => (
         <DisputeStanding key={dispute.id} dispute={dispute} />
       ))}
@@ -32,6 +33,7 @@ export function FineScreen() {
       <WayToDispute fine={fine} />
       <Scene fine={fine} />
       {isUnpaid && <PaymentMethod />}
+      {isUnpaid && receiptAndHelp}
     </>
   );
 

@@ -1,8 +1,6 @@
 import type { Fine } from '@city/contract';
 import {
   DAY_MS,
-  FINE_STATUS_NAMES,
-  FINE_STATUS_TONES,
   isWithOfficer,
   linkTo,
   msBetween,
@@ -13,11 +11,10 @@ import {
 } from '@city/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Gavel from 'lucide-react-native/icons/gavel';
-import { useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { asFailure, Loaded, serverNow, useFailureText } from '../../api/index.ts';
-import { useLocale, useTexts } from '../../i18n/index.ts';
+import { useTexts } from '../../i18n/index.ts';
 import {
-  Badge,
   EmptyState,
   LinkButton,
   ListRow,
@@ -25,6 +22,7 @@ import {
   RowGroup,
   Screen,
   Section,
+  Text,
   useLinkParam,
 } from '../../ui/index.ts';
 import { PaymentMethod } from '../payments/index.ts';
@@ -36,6 +34,8 @@ import { useFines, usePayFooter } from './use-fines.tsx';
 
 const CANCELLATION_SHOWN_MS = 7 * DAY_MS;
 const ROWS_AT_A_TIME = 10;
+
+const isUnpaid = ({ status }: Fine) => status === 'unpaid';
 
 const isLatelyCancelled = ({ cancelReason, cancelledAt }: Fine) =>
   cancelReason && msBetween(cancelledAt ?? serverNow(), serverNow()) < CANCELLATION_SHOWN_MS;
@@ -49,8 +49,9 @@ export function FinesScreen() {
 
   const fines =
     query.data?.fines.filter((fine) => !plate || plateKey(fine.plate) === linkedPlate) ?? [];
+  const disputed = fines.filter(isWithOfficer);
   const undisputed = fines.filter((fine) => !isWithOfficer(fine));
-  const toPay = undisputed.filter(({ status }) => status === 'unpaid');
+  const toPay = undisputed.filter(isUnpaid);
   const ticks = useTicks(toPay);
   const footer = usePayFooter(ticks.ticked, query);
 
@@ -75,8 +76,10 @@ export function FinesScreen() {
       ))}
       {toPay.length > 0 && <FinesToPay fines={toPay} {...ticks} />}
       {toPay.length > 0 && !query.data?.savedAt && <PaymentMethod />}
-      <FineGroup title={t.disputed} fines={fines.filter(isWithOfficer)} />
-      <FineGroup title={t.settled} fines={undisputed.filter(({ status }) => status !== 'unpaid')} />
+      <FineGroup title={t.disputed} fines={disputed}>
+        {disputed.some(isUnpaid) && <Text color="muted">{t.disputedHint}</Text>}
+      </FineGroup>
+      <FineGroup title={t.settled} fines={undisputed.filter((fine) => !isUnpaid(fine))} />
     </>
   );
 
@@ -96,23 +99,21 @@ export function FinesScreen() {
   );
 }
 
-function FineGroup({ title, fines }: { title: string; fines: Fine[] }) {
+function FineGroup({
+  title,
+  fines,
+  children,
+}: PropsWithChildren<{ title: string; fines: Fine[] }>) {
   const t = useTexts(listTexts);
-  const locale = useLocale();
   const [shownCount, setShownCount] = useState(ROWS_AT_A_TIME);
   if (fines.length === 0) return null;
 
-  const badgeOf = (fine: Fine) =>
-    isWithOfficer(fine) ? (
-      <Badge tone="warning" label={t.withOfficer} />
-    ) : (
-      <Badge tone={FINE_STATUS_TONES[fine.status]} label={FINE_STATUS_NAMES[fine.status][locale]} />
-    );
   return (
     <Section title={title}>
+      {children}
       <RowGroup>
         {fines.slice(0, shownCount).map((fine) => (
-          <FineRow key={fine.id} fine={fine} badge={badgeOf(fine)} />
+          <FineRow key={fine.id} fine={fine} />
         ))}
       </RowGroup>
       {fines.length > shownCount && (

@@ -5,7 +5,8 @@ export const listTexts = defineTexts({
     toPay: 'To pay',
     disputed: 'Disputed',
     settled: 'Paid or cancelled',
-    withOfficer: 'With an officer',
+    disputedHint:
+      'An unpaid fine holds up renewals, even while it is disputed. Open it to pay now. If it is cancelled, the money comes back.',
     showMore: 'Show earlier fines',
     allVehicles: 'Show all',
     include: (fine: string) => `Include ${fine}`,
@@ -20,7 +21,8 @@ export const listTexts = defineTexts({
     toPay: 'مستحقة الدفع',
     disputed: 'محل اعتراض',
     settled: 'مدفوعة أو ملغاة',
-    withOfficer: 'لدى الموظف المختص',
+    disputedHint:
+      'المخالفة غير المدفوعة توقف التجديد حتى أثناء الاعتراض. افتحها لتدفعها الآن، وإن أُلغيت يُعاد إليك المبلغ.',
     showMore: 'عرض مخالفات أقدم',
     allVehicles: 'عرض الكل',
     include: (fine) => `تحديد ${fine}`,

@@ -1,4 +1,5 @@
 import type { Fine } from '@city/contract';
+import { ownDirection } from '@city/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { serverNow } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
@@ -11,18 +12,24 @@ export function SavedNotice({ savedAt }: { savedAt: string | null | undefined })
   return savedAt ? <Notice tone="warning" text={t.savedAt(moment(savedAt, serverNow()))} /> : null;
 }
 
-/** Draws nothing unless it was we who cancelled the fine. */
+/** Draws nothing unless it was we who cancelled the fine, or its owner has a refund to ask for. */
 export function CancellationCard({ fine, link }: { fine: Fine; link?: string }) {
   const t = useTexts(texts);
   const locale = useLocale();
-  const amount = useFormat().money(fine.amountFils);
-  if (!fine.cancelReason) return null;
+  const { code, money } = useFormat();
+  const { cancelReason, issuer, status, wasPaidElsewhere } = fine;
+  if (!cancelReason && !(wasPaidElsewhere && status === 'cancelled')) return null;
+
+  const ourTitle = status === 'cancelled' ? t.weCancelled : t.weAreCancelling;
+  const toDo = wasPaidElsewhere
+    ? t.paidElsewhere(issuer.name[locale], code(issuer.phone))
+    : t.nothingToDo;
   return (
     <MessageCard
       icon={CircleCheck}
       tone="good"
-      title={(fine.status === 'cancelled' ? t.weCancelled : t.weAreCancelling)(amount)}
-      hint={`${fine.cancelReason[locale]} ${t.nothingToDo}`}
+      title={(cancelReason ? ourTitle : t.wasCancelled)(money(fine.amountFils))}
+      hint={cancelReason ? `${ownDirection(cancelReason[locale])}\n${toDo}` : toDo}
       link={link}
     />
   );

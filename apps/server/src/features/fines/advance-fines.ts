@@ -10,6 +10,7 @@ import { overtakeCase } from './disputes/file-case.ts';
 import { examineFine, nextExamination } from './examine-fine.ts';
 import { lockRow, updateFine, withFine, type FineRow } from './lock-fine.ts';
 import { cancelledNews, issuedNews } from './news.ts';
+import { readFine } from './read-fines.ts';
 
 /** An older fine, met at a first sign-in, shows on Home but is no news. */
 const NEWS_FOR_MS = 30 * DAY_MS;
@@ -39,7 +40,7 @@ async function followCancellation(tx: Database, fine: FineRow, now: Date): Promi
   // What the issuer cancelled before its owner knew of it needs no word from us.
   const isNews = announced === 'standing' || (!announced && reason !== null);
   if (!userId || !isNews) return;
-  const text = cancelledNews(fine.details, reason, refundedIds.includes(userId));
+  const text = cancelledNews(await readFine(tx, { userId, id }), refundedIds.includes(userId));
   await notify(tx, { userId, now, link: linkTo('/fines/:id', { id }), text });
 }
 

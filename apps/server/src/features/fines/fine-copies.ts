@@ -14,16 +14,22 @@ export const advanceJob = defineJob('advance-fines');
 /** Under a shared key, every user's transaction would wait for one row of the queue. */
 export const advanceSoon = (tx: Database) => advanceJob.enqueue(tx, randomUUID(), {});
 
-/** Keeps the latest revision of each, in whatever order replies come. One that has changed falls due. */
+/**
+ * Keeps the latest revision of each, in whatever order replies come. One that has changed falls due.
+ * One that becomes paid counts as paid elsewhere, until the registry confirms a payment of ours.
+ */
 export async function saveFines(tx: Database, fines: RegisteredFine[], now: Date): Promise<void> {
   const given = fines.map(({ revision, status, ...details }) => ({ revision, status, details }));
   const { numAffectedRows } = await sql`
-    insert into fines (number, revision, status, details, due_at)
-    select distinct on (1) details ->> 'number', revision, status, details, ${now}
+    insert into fines (number, revision, status, details, due_at, was_paid_elsewhere)
+    select distinct on (1) details ->> 'number', revision, status, details, ${now}, status = 'paid'
     from jsonb_to_recordset(${JSON.stringify(given)}) as given (revision bigint, status text, details jsonb)
     order by 1, revision desc
     on conflict (number) do update
-    set revision = excluded.revision, status = excluded.status, details = excluded.details, due_at = excluded.due_at
+    set revision = excluded.revision, status = excluded.status, details = excluded.details, due_at = excluded.due_at,
+        was_paid_elsewhere = case
+          when excluded.status in (fines.status, 'cancelled') then fines.was_paid_elsewhere
+          else excluded.was_paid_elsewhere end
     where fines.revision < excluded.revision
   `.execute(tx);
   if (numAffectedRows) await advanceSoon(tx);

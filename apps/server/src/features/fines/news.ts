@@ -1,4 +1,4 @@
-import type { FineDetails, FineEvidence } from '@city/contract';
+import type { Fine, FineDetails, FineEvidence } from '@city/contract';
 import {
   defineTexts,
   fineTotalFils,
@@ -37,6 +37,7 @@ const texts = defineTexts({
     weCancelled: (amount: string) => `We cancelled a fine of ${amount}`,
     wasCancelled: (amount: string) => `A fine of ${amount} was cancelled`,
     refunding: 'What you paid goes back to your card.',
+    paidElsewhere: (issuer: string) => `It was paid elsewhere, so ask ${issuer} for the refund.`,
     stands: (amount: string) => `Your fine of ${amount} stands`,
     notTaken: 'We are returning your payment of a fine',
     notTakenCause: 'It was paid elsewhere, cancelled or changed while you were paying.',
@@ -47,6 +48,7 @@ const texts = defineTexts({
     weCancelled: (amount) => `ألغينا مخالفة بقيمة ${amount}`,
     wasCancelled: (amount) => `أُلغيت مخالفة بقيمة ${amount}`,
     refunding: 'يُعاد ما دفعته إلى بطاقتك.',
+    paidElsewhere: (issuer) => `سُدّدت عبر قناة أخرى، فاطلب استرداد المبلغ من ${issuer}.`,
     stands: (amount) => `مخالفتك بقيمة ${amount} ما زالت قائمة`,
     notTaken: 'سنعيد إليك ما دفعته عن مخالفة',
     notTakenCause: 'سُدّدت عبر جهة أخرى أو أُلغيت أو عُدّلت أثناء دفعك.',
@@ -59,6 +61,9 @@ export const reasonFrom = ({ kind, until }: FineEvidence, checkedAt: Date) =>
     reasons[locale][kind](formats[locale].moment(until ?? checkedAt, checkedAt)),
   );
 
+/** An officer's own note may have no full stop, and would run on into what follows it. */
+const asSentence = (text: string) => (/\p{Sentence_Terminal}$/u.test(text) ? text : `${text}.`);
+
 /** Ends by saying which fine it is about. */
 function about(
   fine: FineDetails,
@@ -68,7 +73,7 @@ function about(
     const { code, dateTime, list, money } = formats[locale];
     const [title, ...body] = words(texts[locale], money(fine.amountFils), locale);
     const which = [fine.description[locale], code(plateText(fine.plate)), dateTime(fine.issuedAt)];
-    return { title, body: [...body, `${list(which)}.`].filter(Boolean).join(' ') };
+    return { title, body: [...body, list(which)].filter(Boolean).map(asSentence).join(' ') };
   });
 }
 
@@ -78,10 +83,11 @@ export const issuedNews = (fine: FineDetails) =>
     fine.feesFils > 0 ? t.withFees(formats[locale].money(fineTotalFils(fine))) : '',
   ]);
 
-export const cancelledNews = (fine: FineDetails, reason: Localised | null, isRefunded: boolean) =>
+export const cancelledNews = (fine: Fine, isRefunded: boolean) =>
   about(fine, (t, amount, locale) => [
-    (reason ? t.weCancelled : t.wasCancelled)(amount),
-    reason?.[locale] ?? '',
+    (fine.cancelReason ? t.weCancelled : t.wasCancelled)(amount),
+    fine.cancelReason?.[locale] ?? '',
+    fine.wasPaidElsewhere ? t.paidElsewhere(fine.issuer.name[locale]) : '',
     isRefunded ? t.refunding : '',
   ]);
 

@@ -48,6 +48,7 @@ export const selectFines = (db: Database, disputantId: string) =>
       statusOfFine.as('status'),
       'cancel_reason as cancelReason',
       isoText(eb.ref('cancelled_at')).as('cancelledAt'),
+      sql<boolean>`was_paid_elsewhere and not ${isBeingPaid}`.as('wasPaidElsewhere'),
       jsonArrayFrom(
         selectDisputes(db)
           .where('fine_id', '=', eb.ref('fines.id'))

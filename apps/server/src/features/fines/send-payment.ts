@@ -56,7 +56,7 @@ export const payments = paymentOutbox.deliverBy(async (context: RegistryContext,
       await saveFines(tx, [answer.fine], now);
       await movePayment(tx, id, 'sending', 'paid');
       // A cancellation that came while this was in doubt had nothing to refund yet.
-      await updateFine(tx, fine.id).set({ due_at: now }).execute();
+      await updateFine(tx, fine.id).set({ due_at: now, was_paid_elsewhere: false }).execute();
       await advanceSoon(tx);
     },
   });

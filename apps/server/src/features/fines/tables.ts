@@ -16,6 +16,7 @@ declare module '../../platform/database/connection.ts' {
       evidence: JSONColumnType<FineEvidence[]>;
       cancel_reason: Localised | null;
       cancelled_at: Date | null;
+      was_paid_elsewhere: Generated<boolean>;
       announced: 'standing' | 'cancelled' | null;
       due_at: Date | null;
     };

@@ -90,6 +90,25 @@ test('it is cancelled for an owner with no account, who hears of it on joining, 
   ]);
 });
 
+test('one that was paid elsewhere says who returns the money, and one paid here does not', async () => {
+  const owner = await newOwner(city);
+  const [elsewhere, here] = [await owner.fine(), await owner.fine()];
+  await city.standIns.registry.fines.change(elsewhere.number, { status: 'paid' });
+  await owner.buy(fineOrder(here));
+  for (const { number } of [elsewhere, here]) {
+    await city.pass(1);
+    await city.standIns.registry.fines.change(number, { status: 'cancelled' });
+    await owner.list();
+  }
+
+  expect(await owner.read(elsewhere)).toMatchObject({ wasPaidElsewhere: true });
+  expect(await owner.read(here)).toMatchObject({ wasPaidElsewhere: false });
+  expect((await owner.news()).filter((news) => news.includes('was cancelled'))).toEqual([
+    expect.stringContaining('It was paid elsewhere, so ask'),
+    expect.stringContaining('cancelled. What you paid goes back to your card.'),
+  ]);
+});
+
 test('a fine stands for another offence, zone or plate, and from the moment that the session ends', async () => {
   const owner = await newOwner(city);
   await owner.buy(owner.parking(30));
