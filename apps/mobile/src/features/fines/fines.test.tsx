@@ -28,7 +28,7 @@ test('a registration’s checklist leads to the fines, where one is disputed and
   expect(await screen.findByText(/^Your dispute D-/)).toBeOnTheScreen();
 
   await tap('Back');
-  expect(await screen.findByText(listTexts.en.withOfficer)).toBeOnTheScreen();
+  expect(await screen.findByText(listTexts.en.disputedHint)).toBeOnTheScreen();
   await tap(payments.en.payAmount(formats.en.money(32_000)));
   await answerInBrowser(device, { choice: 'pay' });
   expect(await screen.findByText(/^Receipt R-/)).toBeOnTheScreen();
