@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { throwawayDatabase } from '../../../../test/support/databases.ts';
 import { freePort } from '../../../../test/support/free-port.ts';
@@ -23,6 +24,13 @@ test('metrics show latency, queue lag and stuck payments, and not on the public 
   expect(text).toMatch(/^city_deliveries_waiting\{kind="refunds"\} 0$/m);
   expect(text).toMatch(/^city_queue_lag_seconds \d/m);
   expect(await statusOf(`${city.apiUrl}/metrics`)).toBe(404);
+});
+
+test('every metric that the alert rules name is served', async () => {
+  await statusOf(`${city.apiUrl}/v1/zones`);
+  const text = await (await fetch(`http://127.0.0.1:${METRICS_PORT}/metrics`)).text();
+  const named = (await readFile('docs/alerts.yml', 'utf8')).match(/city_\w+/g)!;
+  expect(text.match(/^city_\w+/gm)).toEqual(expect.arrayContaining(named));
 });
 
 test('the queue’s lag grows while no worker runs', async () => {
