@@ -2,7 +2,7 @@ import { useEffect, useMemo, type ComponentType } from 'react';
 import { Platform } from 'react-native';
 import { NotLoaded } from './api/index.ts';
 import { onDemand } from './device/index.ts';
-import { Screen } from './ui/index.ts';
+import { preloadLargeLibraries, Screen } from './ui/index.ts';
 
 type RouteModule = { default: ComponentType };
 
@@ -56,6 +56,7 @@ export const routes = Object.assign((file: string) => routeByFile.get(file) ?? l
 /** So that no tap waits for a script, and none fails when the connection has gone. */
 export function useScreensAhead(): void {
   useEffect(() => {
+    preloadLargeLibraries();
     if (Platform.OS === 'web') routeByFile.forEach(({ preload }) => preload());
   }, []);
 }

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { qrCodeSvg } from '../large-libraries.ts';
 import { metrics, useColors } from '../theme.ts';
 
 const QR_SIZE = 168;
@@ -7,6 +7,7 @@ const QR_SIZE = 168;
 const QUIET_ZONE = 32;
 
 export function QrCodeView({ value, label }: { value: string; label: string }) {
+  const QRCode = qrCodeSvg.useCode().code?.default;
   const { plate: paper, ink } = useColors();
   return (
     <View
@@ -15,7 +16,9 @@ export function QrCodeView({ value, label }: { value: string; label: string }) {
       aria-label={label}
       style={{ padding: QUIET_ZONE, borderRadius: metrics.controlRadius, backgroundColor: paper }}
     >
-      <QRCode value={value} size={QR_SIZE} color={ink} backgroundColor={paper} />
+      <View style={{ width: QR_SIZE, height: QR_SIZE }}>
+        {QRCode && <QRCode value={value} size={QR_SIZE} color={ink} backgroundColor={paper} />}
+      </View>
     </View>
   );
 }

@@ -10,7 +10,7 @@ const listOf = (...ids: string[]) => (
 
 test('a row’s size may arrive after a search has taken the row away', async () => {
   await render(listOf('first', 'second', 'third'));
-  const { onLayout } = screen.getByText('third').parent!.parent!.props;
+  const { onLayout } = (await screen.findByText('third')).parent!.parent!.props;
   await screen.rerender(listOf('third'));
 
   expect(() => onLayout({ nativeEvent: { layout: { width: 320, height: 60 } } })).not.toThrow();

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { use, useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useEndRoom } from '../controls/floating-action.tsx';
+import { flashList } from '../large-libraries.ts';
 import { useIsUndisplayed } from '../navigation/navigation.ts';
 import { metrics } from '../theme.ts';
 import { Card } from './card.tsx';
@@ -37,6 +37,7 @@ export function List<Item extends { id: string }>({
   empty,
   onEndReached,
 }: Props<Item>) {
+  const FlashList = flashList.useCode().code?.FlashList;
   const pull = use(PullContext);
   const endRoom = useEndRoom();
   const isUndisplayed = useIsUndisplayed();
@@ -47,7 +48,7 @@ export function List<Item extends { id: string }>({
   }, [isUndisplayed]);
 
   // Rows with no height all fit in view, so FlashList would draw every one.
-  if (isUndisplayed) return null;
+  if (isUndisplayed || !FlashList) return null;
   return (
     <FlashList
       {...pull}
