@@ -105,6 +105,8 @@ export const ParkingSession = Type.Object({
   endsAt: Moment,
   endedAt: Nullable(Moment),
   correctedAt: Nullable(Moment),
+  /** It runs to its end all the same, but no more time can be bought there. */
+  isZoneRetired: Type.Boolean(),
   feeFils: Fils,
   pointsEarned: Type.Integer(),
   /** For "Until I leave", whose fee is 0 while it runs. */

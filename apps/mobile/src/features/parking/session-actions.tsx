@@ -33,7 +33,7 @@ export function SessionActions({ session }: { session: ParkingSession }) {
   return (
     <>
       {sequel.step !== 'extend' && (
-        <Notice tone={sequel.step === 'move' ? 'warning' : 'good'} text={sequel.text} />
+        <Notice tone={sequel.step === 'nothing' ? 'good' : 'warning'} text={sequel.text} />
       )}
       {sequel.canExtend && (
         <Button

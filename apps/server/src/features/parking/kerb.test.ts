@@ -1,5 +1,5 @@
 import { MINUTE_MS, msBetween } from '@city/domain';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { cityForFile, extension, newDriver } from '../../../../../test/support/index.ts';
 import { newApplicant, newOfficer } from '../../../../../test/support/permits.ts';
 
@@ -69,4 +69,23 @@ test('a stay made cheap by a permit cannot be moved to a car without one, even o
   await expect(correct()).rejects.toMatchObject(refusal);
   await driver.cancel(await driver.read(permit));
   await expect(correct()).rejects.toMatchObject(refusal);
+});
+
+test('in a retired zone, neither the session nor its reminder invites an extension', async () => {
+  await passUntil('2030-03-04T10:00+04:00');
+  const driver = await newDriver(city);
+  const { id } = await driver.park(60);
+  const zone = city.db.updateTable('zones').where('id', '=', 'Z214');
+  await zone.set({ retired_at: city.clock.now() }).execute();
+  onTestFinished(async () => void (await zone.set({ retired_at: null }).execute()));
+  await city.pass(51);
+
+  expect(await driver.call('GET /v1/parking/sessions/:id', { params: { id } })).toMatchObject({
+    status: 'active',
+    isZoneRetired: true,
+  });
+  expect(await lastNews(driver)).toMatchObject({
+    link: `/parking/sessions/${id}`,
+    text: { en: { body: expect.stringContaining('no more time can be added') } },
+  });
 });

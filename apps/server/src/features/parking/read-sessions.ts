@@ -19,6 +19,8 @@ export const minutesOfSession = sql<number>`(extract(epoch from ends_at - starts
 /** With the rate and the longest stay that the session began under. */
 export const zoneOfSession = summaryUnder(sql`parking_sessions.tariff_version_id`);
 
+export const isZoneRetired = sql<boolean>`zones.retired_at is not null`;
+
 function selectSessions(db: Database) {
   return db
     .selectFrom('parking_sessions')
@@ -29,6 +31,7 @@ function selectSessions(db: Database) {
       'parking_sessions.id',
       'status',
       zoneOfSession.as('zone'),
+      isZoneRetired.as('isZoneRetired'),
       'vehicle_id as vehicleId',
       plateOfVehicle.as('plate'),
       minutesOfSession.as('durationMinutes'),

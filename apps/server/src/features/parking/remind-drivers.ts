@@ -9,7 +9,12 @@ import { selectPermitDays } from '../permits/index.ts';
 import { plateOfVehicle } from '../vehicles/index.ts';
 import { tariffOfZone } from '../zones/index.ts';
 import { withPermits } from './quote-stay.ts';
-import { isRecordedActive, minutesOfSession, zoneOfSession } from './read-sessions.ts';
+import {
+  isRecordedActive,
+  isZoneRetired,
+  minutesOfSession,
+  zoneOfSession,
+} from './read-sessions.ts';
 
 /** A session remembers which end it announced, so an extension brings a new reminder by itself. */
 export async function remindDrivers({ db, clock }: Context): Promise<void> {
@@ -36,6 +41,7 @@ async function remindBatch(tx: Database, now: Date): Promise<number> {
       'parking_sessions.id',
       'parking_sessions.user_id as userId',
       zoneOfSession.as('zone'),
+      isZoneRetired.as('isZoneRetired'),
       minutesOfSession.as('durationMinutes'),
       'ends_at as endsAt',
       'meter',

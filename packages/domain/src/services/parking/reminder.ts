@@ -16,6 +16,7 @@ export const reminderTime = (endsAt: Instant) => addMinutes(endsAt, -REMINDER_MI
 interface Session {
   id: string;
   zone: { id: string; maxMinutes: number };
+  isZoneRetired?: boolean;
   plate: Plate;
   durationMinutes: number;
   endsAt: Instant;
@@ -24,13 +25,15 @@ interface Session {
 
 /** What a driver who stays past a session's end must do. */
 export type Sequel =
-  { step: 'extend' | 'move' | 'startAgain' } | { step: 'nothing'; freeUntil: string | null };
+  | { step: 'extend' | 'move' | 'startAgain' | 'zoneRetired' }
+  | { step: 'nothing'; freeUntil: string | null };
 
 /** Where the tariff is not known, the time after the end counts as paid. */
 export function sequelOf(
-  { zone, durationMinutes, endsAt, meter }: Session,
+  { zone, isZoneRetired, durationMinutes, endsAt, meter }: Session,
   tariff: Tariff | undefined,
 ): Sequel {
+  if (isZoneRetired) return { step: 'zoneRetired' };
   if (tariff && isFreeAt(tariff, endsAt, PARKING_STEP_MINUTES))
     return { step: 'nothing', freeUntil: nextPaidMinute(tariff, endsAt) };
   if (minutesLeftToBuy(zone.maxMinutes, durationMinutes) === 0) return { step: 'move' };
@@ -43,6 +46,7 @@ const texts = defineTexts({
     parked: (plate: string, zone: string) => `${plate} in zone ${zone}.`,
     extend: 'Extend it to stay covered.',
     startAgain: 'To stay longer, stop it and start again.',
+    zoneRetired: 'Parking is no longer sold in this zone, so no more time can be added.',
     payBy: (time: string) => `Pay for parking by ${time}`,
     outageEnds: 'The free time that we gave you while the bank was down ends then.',
     stillRunning: 'Your parking is still running',
@@ -56,6 +60,7 @@ const texts = defineTexts({
     parked: (plate, zone) => `المركبة ${plate} في المنطقة ${zone}.`,
     extend: 'مدّد الجلسة ليبقى وقوفك مدفوعًا.',
     startAgain: 'للبقاء مدة أطول، أوقف الجلسة وابدأ جلسة جديدة.',
+    zoneRetired: 'لم يعد الوقوف متاحًا للشراء في هذه المنطقة، فلا يمكن إضافة وقت.',
     payBy: (time) => `ادفع رسوم الوقوف قبل ${time}`,
     outageEnds: 'تنتهي حينها المهلة المجانية التي منحناك إياها لتعطّل البنك.',
     stillRunning: 'ما زالت جلسة وقوفك سارية',
