@@ -35,11 +35,21 @@ export function normaliseLine(text: string): string {
 
 export const searchKey = (text: string) => foldArabic(normaliseCode(text)).replace(/['’.]/g, '');
 
+/** The words of what is typed into any search box. Each must be found, in whatever order. */
+export const searchWords = (typed: string) =>
+  typed
+    .split(/[\s,،:#()·]+/)
+    .map(searchKey)
+    .filter(Boolean);
+
+export const holdsWords = (key: string, words: string[]) =>
+  words.every((word) => key.includes(word));
+
 /** Gives a test that every typed word is somewhere in some texts, in either language. */
 export function searchFor(typed: string) {
-  const words = typed.split(/\s+/).map(searchKey).filter(Boolean);
+  const words = searchWords(typed);
   return (...texts: Localised[]) =>
-    words.every((word) => texts.some(({ en, ar }) => searchKey(`${en}|${ar}`).includes(word)));
+    holdsWords(searchKey(texts.map(({ en, ar }) => `${en}|${ar}`).join('|')), words);
 }
 
 /** Folds the Arabic spellings that people do not tell apart when they type. */

@@ -18,6 +18,9 @@ const PARAMETERS = {
 export type ActionName = keyof typeof PARAMETERS;
 export const ACTION_NAMES = Object.keys(PARAMETERS) as ActionName[];
 
+/** Names each of Help's short answers, which the assistant gives too. */
+export type HelpTopic = (typeof DECLARED.helpTopics)[number];
+
 export interface Action {
   name: ActionName;
   /** `amount` is in whole dirhams. */

@@ -1,6 +1,5 @@
 import { keysOf } from '../basics/gather.ts';
 import type { Localised } from '../basics/language.ts';
-import { searchFor } from '../basics/typed-input.ts';
 import type { Entrance, ServiceGroup } from '../services/define-service.ts';
 import { DECLARED } from '../services/index.ts';
 
@@ -16,12 +15,14 @@ const ENTRANCES = {
   ...DECLARED.entrances,
   documents: {
     group: 'records',
+    concepts: ['documents', 'receipt', 'licence', 'registration', 'copy'],
     onlyShows: true,
     name: { en: 'My documents', ar: 'مستنداتي' },
     summary: { en: 'Licence, registrations and receipts', ar: 'الرخصة والملكيات والإيصالات' },
   },
   history: {
     group: 'records',
+    concepts: ['history', 'payments', 'paid', 'receipt'],
     onlyShows: true,
     name: { en: 'History', ar: 'سجل المعاملات' },
     summary: { en: 'Every payment, by type and month', ar: 'كل عمليات الدفع حسب النوع والشهر' },
@@ -33,10 +34,5 @@ export type Service = Entrance & { key: ServiceKey };
 
 /** Every service that the app offers. */
 export const SERVICES = keysOf(ENTRANCES).map((key): Service => ({ key, ...ENTRANCES[key] }));
-
-export function searchServices(typed: string): Service[] {
-  const isFoundIn = searchFor(typed);
-  return SERVICES.filter(({ name, summary }) => isFoundIn(name, summary));
-}
 
 export const serviceName = (key: ServiceKey): Localised => ENTRANCES[key].name;

@@ -1,5 +1,5 @@
 import type { Localised } from '../basics/language.ts';
-import { searchKey } from '../basics/typed-input.ts';
+import { holdsWords, searchKey, searchWords } from '../basics/typed-input.ts';
 import { boundsAround, boundsOf, boundsOverlap, type Outline, type Point } from './geography.ts';
 import { metresOutside } from './whereabouts.ts';
 
@@ -68,9 +68,7 @@ function createMatcher<Item>(items: Item[], namesOf: (item: Item) => string[]) {
     const phrase = words.join('');
     const asPhrase = entries.filter(({ key }) => key.includes(phrase));
     const matches =
-      asPhrase.length > 0
-        ? asPhrase
-        : entries.filter(({ key }) => words.every((word) => key.includes(word)));
+      asPhrase.length > 0 ? asPhrase : entries.filter(({ key }) => holdsWords(key, words));
     return matches.map(({ item }) => item);
   };
 }
@@ -98,10 +96,7 @@ export function createZoneSearch<Zone extends SearchedZone>(
   /** The type narrows a search, but hides neither a zone whose code was typed nor the only matches. */
   return (typed: string, type?: ZoneType): FoundZone<Zone>[] => {
     const isOfType = (zone: Zone) => zone.type === (type ?? zone.type);
-    const words = typed
-      .split(/[\s,،:#()·]+/)
-      .map(searchKey)
-      .filter((word) => word && !FILLER.has(word));
+    const words = searchWords(typed).filter((word) => !FILLER.has(word));
     if (words.length === 0) return zones.filter(isOfType);
 
     const code = words.join('');

@@ -1,4 +1,5 @@
 import type { Localised } from '../basics/language.ts';
+import type { ServiceConcept } from '../vocabulary/service-words.ts';
 
 export type ServiceGroup = 'parking' | 'accounts' | 'driving' | 'reports' | 'records';
 
@@ -6,6 +7,8 @@ export interface Entrance {
   group: ServiceGroup;
   name: Localised;
   summary: Localised;
+  /** Their words find it in a search, besides those of its name and summary. */
+  concepts: readonly ServiceConcept[];
   /** It has no action to complete, so quick access counts visits to it. */
   onlyShows?: true;
 }
@@ -43,6 +46,7 @@ interface Declaration {
   fees?: Record<string, FeeSetting>;
   /** What the assistant can offer, with the check of each thing that it may fill in. */
   actions?: Record<string, Record<string, Check>>;
+  helpTopics?: readonly string[];
   /** A notification whose link matches gets the button. */
   notificationButtons?: Record<string, { link: RegExp; name: Localised }>;
   auditActions?: Record<string, Localised>;

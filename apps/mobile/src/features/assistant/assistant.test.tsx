@@ -24,6 +24,22 @@ test.each([
   expect(offerOf(parts, action, undefined)).toBeUndefined();
 });
 
+test('a choice of amounts shows both, in the reply’s language', async () => {
+  await launchSignedIn();
+  await tap('Ask the assistant');
+  await type('Your message', 'اشحن سالك ٥٠ او ١٠٠');
+  await tap('Send');
+  expect(await screen.findByText(/^تعبئة سالك · .*50\.00/)).toBeVisible();
+  expect(screen.getByText(/^تعبئة سالك · .*100\.00/)).toBeVisible();
+});
+
+test('“Until I leave” is shown, and not extended', () => {
+  const home = { activeSessions: [{ id: 'a', meter: {} }] };
+  expect(offerOf(parts, { name: 'parking.extend', params: {} }, home)?.link).toBe(
+    '/parking/sessions/a',
+  );
+});
+
 test('extending goes straight to the session only when there is just one', () => {
   const extend = { name: 'parking.extend', params: { minutes: 60 } };
   expect(offerOf(parts, extend, { activeSessions: [{ id: 'a' }] })?.link).toBe(

@@ -1,14 +1,17 @@
 import { useParts } from '@city/client';
 import type { ChatMessage } from '@city/contract';
-import { isArabic } from '@city/domain';
+import { formats, isArabic } from '@city/domain';
 import { router } from 'expo-router';
 import type { PropsWithChildren } from 'react';
-import { LocaleContext, useLocale } from '../../i18n/index.ts';
+import { LocaleContext } from '../../i18n/index.ts';
 import { Button, Card, Text } from '../../ui/index.ts';
 import { useHome } from '../dashboard/index.ts';
 import type { EntranceParts } from '../services/index.ts';
 import { offerOf } from './offers.ts';
 import type { AssistantParts } from './parts.ts';
+
+/** A message has the language of its own script, whatever the app's. */
+const localeOf = (text: string) => (isArabic(text) ? 'ar' : 'en');
 
 export function Bubble({
   role,
@@ -26,13 +29,12 @@ export function Bubble({
         alignSelf: isOwn ? 'flex-end' : 'flex-start',
       }}
     >
-      {/* A message runs in the direction of its own script, whatever the app's language. */}
-      <LocaleContext value={isArabic(text) ? 'ar' : 'en'}>
+      <LocaleContext value={localeOf(text)}>
         <Text color={isOwn ? 'onPrimary' : 'text'} selectable>
           {text}
         </Text>
+        {children}
       </LocaleContext>
-      {children}
     </Card>
   );
 }
@@ -40,17 +42,29 @@ export function Bubble({
 export function MessageBubble({ message }: { message: ChatMessage }) {
   const parts = useParts<AssistantParts & EntranceParts>();
   const home = useHome();
-  const locale = useLocale();
   const { role, text, action, choices } = message;
-  const offers = (action ? [action] : choices).flatMap((each) => offerOf(parts, each, home) ?? []);
+  const locale = localeOf(text);
+  const { money, duration } = formats[locale];
+  const offers = (action ? [action] : choices).flatMap((each) => {
+    const offer = offerOf(parts, each, home);
+    if (!offer) return [];
+    // Choices may differ in nothing but their size.
+    const { amount, minutes } = action ? {} : each.params;
+    const words = [
+      offer.name[locale],
+      amount && money(Number(amount) * 100),
+      minutes && duration(Number(minutes)),
+    ];
+    return { link: offer.link, label: words.filter(Boolean).join(' · ') };
+  });
   return (
     <Bubble role={role} text={text}>
-      {offers.map(({ name, link }) => (
+      {offers.map(({ label, link }) => (
         <Button
           key={link}
           kind={action ? 'primary' : 'secondary'}
-          label={name[locale]}
-          onPress={() => router.dismissTo(link)}
+          label={label}
+          onPress={() => router.push(link)}
         />
       ))}
     </Bubble>

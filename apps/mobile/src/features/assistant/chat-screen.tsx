@@ -1,8 +1,7 @@
 import { linkTo, MAX_CHAT_MESSAGE_LENGTH } from '@city/domain';
 import { router } from 'expo-router';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useRef, type ComponentRef } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Loaded, useIsOffline } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { Button, IconButton, Input, metrics, Row, Screen } from '../../ui/index.ts';
@@ -10,17 +9,17 @@ import { Bubble, MessageBubble } from './bubble.tsx';
 import { useThreadQuery } from './queries.ts';
 import { texts } from './texts.ts';
 import { useComposer } from './use-composer.ts';
+import { END_PADDING, useThreadScroll } from './use-thread-scroll.ts';
 
 export function ChatScreen() {
   const t = useTexts(texts);
   const thread = useThreadQuery();
-  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const { draft, setDraft, send, waitingText, failure } = useComposer();
   const isOffline = useIsOffline();
-  const showLatest = () => {
-    const hasBegun = Boolean(thread.data?.length || waitingText || failure);
-    if (hasBegun) scroller.current?.scrollToEnd({ animated: false });
-  };
+  const latest = thread.data?.at(-1);
+  const { scrollProps, onReplyLayout } = useThreadScroll(
+    waitingText || failure || isOffline ? 'other' : latest && 'reply',
+  );
 
   const composer = (
     <Row gap={8}>
@@ -50,18 +49,24 @@ export function ChatScreen() {
   return (
     <Screen title={t.title} footer={thread.data && composer} fixed>
       <ScrollView
-        ref={scroller}
+        {...scrollProps}
         role="log"
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        onContentSizeChange={showLatest}
-        onLayout={showLatest}
-        contentContainerStyle={{ gap: metrics.gap, paddingBottom: 8 }}
+        contentContainerStyle={{ gap: metrics.gap, paddingBottom: END_PADDING }}
       >
         {(thread.data || !isOffline) && (
           <Loaded query={thread}>
             {(messages) =>
-              messages.map((message) => <MessageBubble key={message.id} message={message} />)
+              messages.map((message) =>
+                message === latest ? (
+                  <View key={message.id} onLayout={onReplyLayout}>
+                    <MessageBubble message={message} />
+                  </View>
+                ) : (
+                  <MessageBubble key={message.id} message={message} />
+                ),
+              )
             }
           </Loaded>
         )}

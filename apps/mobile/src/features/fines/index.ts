@@ -27,6 +27,7 @@ export const fines = defineFeature({
   ],
   refusals,
   entrances: { fines: { icon: Gavel, link: linkTo('/fines') } },
+  offers: { fines: 'fines' },
   deletionObstacles: {
     fine: {
       link: linkTo('/fines'),

@@ -8,6 +8,7 @@ export { HelpRow, ProblemRow } from './entrances.tsx';
 export const help = defineFeature({
   refusals,
   entrances: { help: { icon: LifeBuoy, link: linkTo('/help') } },
+  offers: { help: 'help' },
   knownValues: [
     {
       'GET /v1/help/requests': { requests: { status: REQUEST_STATUSES } },

@@ -1,18 +1,40 @@
-import type { Dashboard } from '@city/contract';
-import { serviceName, type Localised } from '@city/domain';
+import { serverNow } from '@city/client';
+import type { Dashboard, ParkingSession } from '@city/contract';
+import { isCorrectable, linkTo, serviceName, type Localised } from '@city/domain';
 import { extendLink, sessionLink } from './links.ts';
+
+type SessionOffer = (session: ParkingSession) => { name: Localised; link: string };
 
 /** With several sessions running, the user must say which is meant. */
 const ofOnlySession =
-  (name: Localised, linkOf: (id: string) => string) =>
-  (_params: object, home: Dashboard | undefined) => {
+  (offerFor: SessionOffer) => (_params: object, home: Dashboard | undefined) => {
     const [session, another] = home?.activeSessions ?? [];
-    return session && !another ? { name, link: linkOf(session.id) } : ('parkingSessions' as const);
+    return session && !another ? offerFor(session) : ('parkingSessions' as const);
   };
+
+const show: SessionOffer = ({ id }) => ({
+  name: serviceName('parkingSessions'),
+  link: sessionLink(id),
+});
+
+/** "Until I leave" cannot be extended, and its own screen stops it. */
+const extend: SessionOffer = (session) =>
+  session.meter
+    ? show(session)
+    : { name: { en: 'Extend parking', ar: 'تمديد الوقوف' }, link: extendLink(session.id) };
+
+const correct: SessionOffer = (session) =>
+  isCorrectable(session, serverNow())
+    ? {
+        name: { en: 'Correct the vehicle or zone', ar: 'تصحيح المركبة أو المنطقة' },
+        link: linkTo('/parking/sessions/:id/correct', { id: session.id }),
+      }
+    : show(session);
 
 export const offers = {
   'parking.map': 'parkingMap',
   'parking.start': 'payForParking',
-  'parking.extend': ofOnlySession({ en: 'Extend parking', ar: 'تمديد الوقوف' }, extendLink),
-  'parking.session': ofOnlySession(serviceName('parkingSessions'), sessionLink),
+  'parking.extend': ofOnlySession(extend),
+  'parking.session': ofOnlySession(show),
+  'parking.correct': ofOnlySession(correct),
 } as const;

@@ -21,6 +21,7 @@ export const registration = defineFeature({
   ],
   refusals,
   entrances: { renewRegistration: { icon: CalendarSync, link: linkTo('/registration') } },
+  offers: { 'registration.renew': 'renewRegistration' },
   deletionObstacles: {
     registration: {
       link: linkTo('/registration'),

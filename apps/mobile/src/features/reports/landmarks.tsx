@@ -5,7 +5,7 @@ import {
   HEADING_NAMES,
   headingTo,
   nearestTo,
-  searchKey,
+  searchFor,
   type Point,
 } from '@city/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -45,12 +45,10 @@ export function LandmarkList({
 }) {
   const t = useTexts(formTexts);
   const locale = useLocale();
-  const wanted = searchKey(typed);
+  const isFoundIn = searchFor(typed);
   return (
     <List
-      items={useLandmarks().filter(({ name }) =>
-        searchKey(`${name.en}|${name.ar}`).includes(wanted),
-      )}
+      items={useLandmarks().filter(({ name }) => isFoundIn(name))}
       renderRow={({ name, point }) => (
         <ListRow
           leading={<IconTile of={MapPin} />}

@@ -10,4 +10,5 @@ export const rewards = defineFeature({
   readAhead: [(read) => read.list(rewardPages)],
   refusals,
   entrances: { rewards: { icon: Gift, link: linkTo('/rewards') } },
+  offers: { rewards: 'rewards' },
 });

@@ -1,4 +1,5 @@
-import { searchServices, SERVICE_GROUPS } from '@city/domain';
+import { SERVICE_GROUPS } from '@city/domain';
+import { searchServices } from '@city/domain/vocabulary';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useLocale, useTexts } from '../../i18n/index.ts';

@@ -1,6 +1,5 @@
-import { defineTexts, RECHARGE_FILS, type AccountKind } from '@city/domain';
+import { ACCOUNT_KINDS, defineTexts, RECHARGE_FILS, type AccountKind } from '@city/domain';
 import type { Answers, Asking } from '../assistant/index.ts';
-import { pointsOf } from '../rewards/index.ts';
 import { selectAccounts } from './read-accounts.ts';
 
 const texts = defineTexts({
@@ -11,7 +10,7 @@ const texts = defineTexts({
       fareCard: 'You have not linked a nol card yet.',
       toll: 'You have not linked a Salik account yet.',
     },
-    points: 'Your reward points',
+    unlinking: 'You can unlink a card or an account in Accounts. Its balance stays on it.',
     limits: (least: string, most: string, step: string) =>
       `You can recharge from ${least} to ${most}, in steps of ${step}.`,
     ready: (amount: string) => `I have filled in ${amount}. Nothing is charged until you pay.`,
@@ -24,7 +23,7 @@ const texts = defineTexts({
     balance: { fareCard: 'رصيد بطاقة نول', toll: 'رصيد حساب سالك' },
     asOf: (amount, moment) => `${amount}، وآخر تحديث ${moment}.`,
     notLinked: { fareCard: 'لم تربط بطاقة نول بعد.', toll: 'لم تربط حساب سالك بعد.' },
-    points: 'نقاط مكافآتك',
+    unlinking: 'يمكنك إلغاء ربط البطاقة أو الحساب من صفحة الحسابات، ويبقى الرصيد كما هو.',
     limits: (least, most, step) => `يمكنك التعبئة من ${least} إلى ${most}، بمضاعفات ${step}`,
     ready: (amount) => `جهّزت لك مبلغ ${amount}، ولن يُخصم شيء حتى تدفع.`,
     needs: {
@@ -54,32 +53,23 @@ const recharge = (kind: AccountKind) => async (asking: Asking) => {
   const next = params.amount
     ? texts[locale].ready(money(params.amount * 100))
     : texts[locale].limits(money(min), money(max), money(step));
-  return [await balanceOf(kind, asking), next];
+  const balance = await balanceOf(kind, asking);
+  return params.amount || asking.mentions('limit', 'howMuch') ? [next, balance] : [balance, next];
 };
 
-/** Those of the subjects that the message names, or all of them. */
-function askedAbout<Subject extends AccountKind | 'points'>(
-  { mentions }: Asking,
-  ...subjects: Subject[]
-) {
-  return subjects.filter((subject) => mentions(subject) || !mentions(...subjects));
-}
+/** The accounts that the message names, or both. */
+const askedAbout = ({ mentions }: Asking) =>
+  ACCOUNT_KINDS.filter((kind) => mentions(kind) || !mentions(...ACCOUNT_KINDS));
 
 export const accountAnswers = {
   'fareCard.recharge': recharge('fareCard'),
   'toll.recharge': recharge('toll'),
-  'account.link': (asking) =>
-    askedAbout(asking, 'fareCard', 'toll').map((kind) => texts[asking.locale].needs[kind]),
+  'account.link': (asking) => askedAbout(asking).map((kind) => texts[asking.locale].needs[kind]),
 
-  accounts(asking) {
-    const { db, userId, locale } = asking;
-    const tell = async (subject: AccountKind | 'points') => {
-      if (subject !== 'points') return balanceOf(subject, asking);
-      const { points } = await db
-        .selectNoFrom(pointsOf({ userId }).as('points'))
-        .executeTakeFirstOrThrow();
-      return `${texts[locale].points}: ${points}.`;
-    };
-    return Promise.all(askedAbout(asking, 'fareCard', 'toll', 'points').map(tell));
+  async accounts(asking) {
+    const balances = await Promise.all(askedAbout(asking).map((kind) => balanceOf(kind, asking)));
+    return asking.mentions('remove', 'cancel')
+      ? [texts[asking.locale].unlinking, ...balances]
+      : balances;
   },
 } satisfies Partial<Answers>;

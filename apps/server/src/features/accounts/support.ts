@@ -51,7 +51,7 @@ const findByNumber = (db: Database, code: string) =>
   db.selectFrom('linked_accounts').select('user_id as userId').where('number', '=', code);
 
 export const support = {
-  helpAnswers: [notArrived],
+  helpAnswers: { missingRecharge: notArrived },
   helpRecords: [explainLoad],
   deskSearches: [findByNumber],
 };

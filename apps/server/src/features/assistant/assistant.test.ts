@@ -121,7 +121,7 @@ test('a request that is not ours says so, and a second miss gives the helpline',
 test('every action is answered, for a visitor too, and none makes a transaction', async () => {
   const visitor = await signIn(city, 'visitor');
   const messages =
-    'parking map, park 999z, extend parking, end parking, apply permit, my permits, renew licence, book car test, my test bookings, documents, kiosk, nol 50, salik 50, link nol, points, pothole, my reports, history, add car, settings';
+    'parking map, park 999z, extend parking, end parking, apply permit, my permits, renew licence, book car test, my test bookings, documents, kiosk, nol 50, salik 50, link nol, my balances, points, my fines, renew mulkiya, refund, wrong zone, pothole, my reports, history, add car, settings';
   const names = [];
   for (const message of messages.split(', '))
     names.push((await say(visitor, message, 'ar')).action?.name);

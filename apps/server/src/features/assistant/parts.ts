@@ -1,7 +1,8 @@
-import type { Action, ActionName, Format, Locale, Localised } from '@city/domain';
+import type { Action, ActionName, Format, HelpTopic, Locale, Localised } from '@city/domain';
 import type { Registry } from '../../integrations/registry/index.ts';
 import type { Context } from '../../platform/context.ts';
 import type { Understanding } from './matcher/understand.ts';
+import type { Situation } from './rules/rule.ts';
 
 export interface Asking extends Context, Omit<Understanding, 'actions'> {
   registry: Registry;
@@ -9,9 +10,14 @@ export interface Asking extends Context, Omit<Understanding, 'actions'> {
   locale: Locale;
   format: Format;
   params: Action['params'];
+  /** One of Help's short answers, in the reply's language. */
+  helpOn: (topic: HelpTopic) => Promise<string>;
 }
 
-/** What is said above an action's button: always the same words, or lines about this user. */
+/**
+ * What is said above an action's button: always the same words, or lines about this user. The
+ * first answers what was asked.
+ */
 export type Answers = Record<
   ActionName,
   Localised | ((asking: Asking) => string[] | Promise<string[]>)
@@ -19,4 +25,5 @@ export type Answers = Record<
 
 export interface AssistantParts {
   answers: Answers;
+  situations: Record<Situation, (context: Context, userId: string) => Promise<boolean>>;
 }

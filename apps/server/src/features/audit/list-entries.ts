@@ -1,5 +1,5 @@
 import type { InputOf } from '@city/contract';
-import { localise, searchKey } from '@city/domain';
+import { localise, searchWords } from '@city/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
 import { containing, isoText } from '../../platform/database/expressions.ts';
@@ -13,7 +13,7 @@ export async function listEntries(
   db: Database,
   { subject = '', action, staffId, cursor }: InputOf<'GET /v1/staff/audit'>['query'],
 ) {
-  const part = searchKey(subject);
+  const words = searchWords(subject);
   const read = (from: Database) =>
     from
       .selectFrom('audit_log')
@@ -28,12 +28,15 @@ export async function listEntries(
         nameOfFile(eb.ref('file_id')).as('fileName'),
       ])
       .where((eb) => eb.and({ action, staff_id: staffId }))
-      .$if(part !== '', (query) => query.where('subject_key', 'like', containing(part)))
+      .where((eb) => eb.and(words.map((word) => eb('subject_key', 'like', containing(word)))))
       .where('audit_log.id', '<', cursor ?? Number.MAX_SAFE_INTEGER)
       .orderBy('audit_log.id', 'desc')
       .limit(sql.lit(PAGE_SIZE + 1))
       .execute();
-  const { page, nextCursor } = toPage(await (part ? withOwnPlan(db, read) : read(db)), PAGE_SIZE);
+  const { page, nextCursor } = toPage(
+    await (words.length > 0 ? withOwnPlan(db, read) : read(db)),
+    PAGE_SIZE,
+  );
   const entries = page.map(({ fileName, ...entry }) =>
     fileName ? { ...entry, details: localise(() => fileName) } : entry,
   );

@@ -2,7 +2,7 @@ import type { QueueFilter } from '@city/contract';
 import {
   CASE_KINDS,
   MAX_QUEUE_COUNT,
-  searchKey,
+  searchWords,
   type CaseKind,
   type QueueView,
 } from '@city/domain';
@@ -57,7 +57,7 @@ export function selectCases(db: Database, kind: CaseKind) {
 }
 
 const searchPatterns = (search = '') =>
-  search.split(/\s+/).map(searchKey).filter(Boolean).slice(0, MAX_SEARCH_WORDS).map(containing);
+  searchWords(search).slice(0, MAX_SEARCH_WORDS).map(containing);
 
 /** A search is planned for its own words. */
 const planned = <T>(

@@ -4,20 +4,22 @@ import { defineFeature } from '../../define-feature.ts';
 import { ownRows, rowsThrough } from '../../platform/database/owners.ts';
 import { homeList } from '../dashboard/index.ts';
 import { advanceFines } from './advance-fines.ts';
+import { fineAnswers } from './answers.ts';
 import { cancellations } from './cancel-fine.ts';
 import { fetchChanges, fetchJob } from './fetch-changes.ts';
 import { advanceJob, refreshFines } from './fine-copies.ts';
 import { fineProduct } from './fine-product.ts';
 import { countWrongFines, selectUnpaidFines, selectUnsettledPayments } from './read-fines.ts';
 import { routes } from './routes.ts';
-import { support } from './support.ts';
 import { payments } from './send-payment.ts';
+import { support } from './support.ts';
 
 export { hasFinesOnTheirWay, sumFinesOnTheirWay } from './read-fines.ts';
 
 export const fines = defineFeature({
   routes: [routes],
   ...support,
+  answers: fineAnswers,
   schedules: [
     { ...fetchJob.handle(fetchChanges), everyMs: MINUTE_MS },
     { ...advanceJob.handle(advanceFines), everyMs: 10 * SECOND_MS },

@@ -102,7 +102,7 @@ const findByNumber = (db: Database, code: string) =>
     .where('number', '=', code);
 
 export const support = {
-  helpAnswers: [paidYetFined],
+  helpAnswers: { paidYetFined },
   helpRecords: [explainFine],
   timelines: [fineEvents],
   deskSearches: [findByNumber],

@@ -2,6 +2,7 @@ import { DAY_MS } from '@city/domain';
 import { sql } from 'kysely';
 import { defineFeature } from '../../define-feature.ts';
 import { NOBODY, ownRows, rowsThrough } from '../../platform/database/owners.ts';
+import { assistantAnswers } from './answers.ts';
 import { paymentAnswers } from './payment-answers.ts';
 import { forgetRequests } from './requests/forget-requests.ts';
 import { routes } from './routes.ts';
@@ -17,6 +18,7 @@ export {
 export const help = defineFeature({
   routes: [routes],
   schedules: [{ name: 'forget-requests', everyMs: DAY_MS, run: forgetRequests }],
+  answers: assistantAnswers,
   helpAnswers: paymentAnswers,
   personalData: {
     help_messages: { rows: rowsThrough('request_id', 'cases'), withheld: ['staff_id'] },

@@ -3,6 +3,7 @@ import {
   formats,
   localise,
   type Fees,
+  type HelpTopic,
   type Format,
   type Instant,
   type Locale,
@@ -41,7 +42,7 @@ export type RecordReader = (
 ) => Promise<Omit<RecordAccount, 'id'> | undefined>;
 
 export interface HelpParts {
-  helpAnswers: ((fees: Fees) => HelpAnswer)[];
+  helpAnswers: Record<HelpTopic, (fees: Fees) => HelpAnswer>;
   helpRecords: RecordReader[];
   timelines: TimelineSource[];
   /** Each finds whom a normalised reference or number belongs to. */

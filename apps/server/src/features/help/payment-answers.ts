@@ -1,8 +1,8 @@
 import { linkTo } from '@city/domain';
 import { helpAnswer } from './parts.ts';
 
-export const paymentAnswers = [
-  helpAnswer(linkTo('/history'), {
+export const paymentAnswers = {
+  chargedTwice: helpAnswer(linkTo('/history'), {
     en: () => ({
       question: 'Was I charged twice?',
       answer:
@@ -16,7 +16,7 @@ export const paymentAnswers = [
       action: 'فتح السجل',
     }),
   }),
-  helpAnswer(linkTo('/history'), {
+  refund: helpAnswer(linkTo('/history'), {
     en: () => ({
       question: 'When will my refund arrive?',
       answer:
@@ -30,4 +30,4 @@ export const paymentAnswers = [
       action: 'عرض المبالغ المستردة',
     }),
   }),
-];
+};

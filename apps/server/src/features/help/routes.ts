@@ -18,7 +18,7 @@ export function routes(context: HelpContext): Partial<Routes> {
       const fees = await readFees(db);
       return {
         helpline: settings.HELPLINE_NUMBER,
-        answers: helpAnswers.map((answer) => answer(fees)),
+        answers: Object.values(helpAnswers).map((answer) => answer(fees)),
       };
     },
     'GET /v1/help/records/:id': ({ userId, params: { id } }) =>

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { defineFeature } from '../../define-feature.ts';
 import { NOBODY, ownRows, rowsThrough } from '../../platform/database/owners.ts';
 import { homeList } from '../dashboard/index.ts';
-import { parkingAnswers } from './answers.ts';
+import { hasParkingRunning, parkingAnswers } from './answers/index.ts';
 import { correctionProduct } from './corrections/correction-product.ts';
 import { countParked } from './count-parked.ts';
 import { selectPaymentsUnderWay, sessionCover } from './cover.ts';
@@ -50,6 +50,7 @@ export const parking = defineFeature({
   paymentsUnderWay: [selectPaymentsUnderWay],
   usesVehicle: [isVehicleParking],
   answers: parkingAnswers,
+  situations: { parkingRunning: hasParkingRunning },
   helpAnswers: parkingHelp,
   helpRecords: [explainSession],
   timelines: parkingTimelines,

@@ -8,6 +8,7 @@ import {
   PERMIT_STATUS_NAMES,
   permitDocuments,
   plateText,
+  type PermitType,
 } from '@city/domain';
 import type { Answers, Asking } from '../assistant/index.ts';
 import { readFees } from '../fees/index.ts';
@@ -20,7 +21,11 @@ const texts = defineTexts({
     free: 'free',
     types: 'These are the types of permit:',
     terms: (name: string, fee: string, term: string) => `${name}: ${fee}, for ${term}.`,
-    bring: (documents: string[]) => `You need: ${documents.join(', ')}.`,
+    semicolon: '; ',
+    bring: (documents: string) => `You need: ${documents}.`,
+    documentsByType: 'The documents that you need depend on the type of permit:',
+    switching:
+      'To change a permit’s vehicle, open the permit and choose another. It takes effect at once.',
     notOffered: 'That type of permit is not offered at present.',
     none: 'You have no permits or applications.',
     until: (day: string) => `, until ${day}. Where it is valid, there is nothing to pay`,
@@ -30,7 +35,10 @@ const texts = defineTexts({
     free: 'مجاني',
     types: 'أنواع التصاريح:',
     terms: (name, fee, term) => `${name}: ${fee}، ومدته ${term}.`,
-    bring: (documents) => `المستندات المطلوبة: ${documents.join('، ')}.`,
+    semicolon: '؛ ',
+    bring: (documents) => `المستندات المطلوبة: ${documents}.`,
+    documentsByType: 'تختلف المستندات المطلوبة بحسب نوع التصريح:',
+    switching: 'لتغيير مركبة التصريح افتحه واختر مركبة أخرى، ويسري التغيير فورًا.',
     notOffered: 'هذا النوع من التصاريح غير متاح حاليًا.',
     none: 'ليست لديك تصاريح أو طلبات.',
     until: (day) => `، حتى ${day}. لا يلزمك الدفع حيث يسري`,
@@ -68,21 +76,38 @@ export const permitAnswers = {
         format.months(termMonths),
       ),
     }));
+    const asksForDocuments = asking.mentions('requirements', 'documents');
+    const documentsOf = (type: PermitType) =>
+      permitDocuments(type)
+        .map((name) => name[locale])
+        .join(t.semicolon);
+    if (!params.type && asksForDocuments)
+      return [
+        t.documentsByType,
+        ...offers.map(({ type }) => `${PERMIT_NAMES[type][locale]}: ${documentsOf(type)}.`),
+      ];
     if (!params.type)
-      return [...(await describePermits(asking)), t.types, ...offers.map(({ terms }) => terms)];
+      return [t.types, ...offers.map(({ terms }) => terms), ...(await describePermits(asking))];
     const offer = offers.find(({ type }) => type === params.type);
     if (!offer) return [t.notOffered];
-    return [
-      offer.terms,
-      `${PERMIT_HOLDERS[offer.type][locale]}.`,
-      t.bring(permitDocuments(offer.type).map((name) => name[locale])),
-    ];
+    const holders = `${PERMIT_HOLDERS[offer.type][locale]}.`;
+    const documents = t.bring(documentsOf(offer.type));
+    return asksForDocuments ? [documents, holders, offer.terms] : [offer.terms, holders, documents];
   },
 
   async 'permit.list'(asking) {
     const t = texts[asking.locale];
     const lines = await describePermits(asking);
-    if (lines.length === 0) return [t.none];
-    return asking.mentions('renew', 'expired', 'extend') ? [...lines, t.renewal] : lines;
+    if (lines.length === 0)
+      return asking.mentions('timeLeft', 'renew')
+        ? [await asking.helpOn('permits'), t.none]
+        : [t.none];
+    if (
+      asking.mentions('vehicle', 'plate') &&
+      asking.mentions('change', 'reschedule', 'otherVehicle', 'new', 'add', 'mistake')
+    )
+      return [t.switching, ...lines];
+    if (asking.mentions('renew', 'extend')) return [t.renewal, ...lines];
+    return asking.mentions('expired') ? [...lines, t.renewal] : lines;
   },
 } satisfies Partial<Answers>;

@@ -112,7 +112,7 @@ const permitEvents: TimelineSource = {
 };
 
 export const support = {
-  helpAnswers: [renewing],
+  helpAnswers: { permits: renewing },
   helpRecords: [explainPermit],
   timelines: [switchEvents, permitEvents],
   confidential: [{ product: 'permit' as const, linkPrefix: linkTo('/permits') }],

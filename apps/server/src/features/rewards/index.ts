@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
 import { defineFeature } from '../../define-feature.ts';
 import { NOBODY, ownRows } from '../../platform/database/owners.ts';
+import { rewardAnswers } from './answers.ts';
 import { pointsOf } from './ledger.ts';
 import { readRewardCosts } from './redemptions.ts';
 import { routes } from './routes.ts';
 
-export { pointsOf, recordPoints } from './ledger.ts';
+export { recordPoints } from './ledger.ts';
 export type { PendingPoints, RewardParts } from './parts.ts';
 export {
   findRedemption,
@@ -19,6 +20,7 @@ export const rewards = defineFeature({
   routes: [routes],
   home: { rewardPoints: { select: (_db, owner) => pointsOf(owner) } },
   costs: { rewards: readRewardCosts },
+  answers: rewardAnswers,
   personalData: {
     reward_entries: { rows: ownRows },
     redemptions: {

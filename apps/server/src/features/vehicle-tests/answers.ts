@@ -23,11 +23,17 @@ export const testAnswers = {
       texts[locale].cancelling,
     ];
   },
-  async 'test.list'({ db, clock, userId, locale, format }) {
+  async 'test.list'({ db, clock, userId, locale, format, mentions, helpOn }) {
     const bookings = await selectComingTests(db, { userId, now: clock.now() }).execute();
     const lines = bookings.map(({ plate, slot, centre }) =>
       [format.code(plateText(plate)), format.dateTime(slot), centre.name[locale]].join(' · '),
     );
-    return [...lines, lines.length > 0 ? texts[locale].cancelling : texts[locale].noTest];
+    const { cancelling, noTest } = texts[locale];
+    if (mentions('cancel', 'refund') && mentions('can', 'refund'))
+      return [await helpOn('testBookings'), ...(lines.length > 0 ? lines : [noTest])];
+    if (lines.length === 0) return [noTest];
+    return mentions('cancel', 'reschedule', 'change')
+      ? [cancelling, ...lines]
+      : [...lines, cancelling];
   },
 } satisfies Partial<Answers>;

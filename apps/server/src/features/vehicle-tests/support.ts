@@ -49,4 +49,4 @@ const explainBooking: RecordReader = async ({ db, clock }, key) => {
   );
 };
 
-export const support = { helpAnswers: [cancelling], helpRecords: [explainBooking] };
+export const support = { helpAnswers: { testBookings: cancelling }, helpRecords: [explainBooking] };

@@ -15,16 +15,19 @@ export const accounts = defineService({
   entrances: {
     fareCardRecharge: {
       group: 'accounts',
+      concepts: ['fareCard', 'transit', 'recharge', 'balance', 'card'],
       name: { en: 'Recharge nol', ar: 'تعبئة نول' },
       summary: { en: 'Add credit to your fare card', ar: 'تعبئة رصيد بطاقة المواصلات' },
     },
     tollRecharge: {
       group: 'accounts',
+      concepts: ['toll', 'recharge', 'balance', 'account'],
       name: { en: 'Recharge Salik', ar: 'تعبئة سالك' },
       summary: { en: 'Add credit to your toll account', ar: 'تعبئة رصيد حساب التعرفة المرورية' },
     },
     accounts: {
       group: 'accounts',
+      concepts: ['fareCard', 'toll', 'balance', 'link', 'account', 'card'],
       onlyShows: true,
       name: { en: 'My balances', ar: 'أرصدتي' },
       summary: {
@@ -43,6 +46,7 @@ export const accounts = defineService({
     'account.link': { kind: oneOf(ACCOUNT_KINDS) },
     accounts: {},
   },
+  helpTopics: ['missingRecharge'],
   auditActions: { rechargeConfirmed: { en: 'Confirmed a recharge', ar: 'تأكيد وصول تعبئة' } },
   deletionObstacles: ['recharge'],
 });

@@ -9,11 +9,14 @@ export const fines = defineService({
   entrances: {
     fines: {
       group: 'driving',
+      concepts: ['fine', 'fined', 'blackPoints', 'dispute', 'pay', 'parking'],
       name: { en: 'Fines', ar: 'المخالفات' },
       summary: { en: 'See, pay or dispute a fine', ar: 'عرض مخالفة أو دفعها أو الاعتراض عليها' },
     },
   },
   transactionKinds: { fine: { name: { en: 'Fine', ar: 'مخالفة' }, initialVatPercent: 0 } },
+  actions: { fines: {} },
+  helpTopics: ['paidYetFined'],
   auditActions: {
     wrongFineCancelled: { en: 'Cancelled a wrong fine', ar: 'إلغاء مخالفة خاطئة' },
     fineReferred: { en: 'Referred a fine to an officer', ar: 'إحالة مخالفة إلى موظف مختص' },

@@ -15,6 +15,7 @@ import {
   normaliseDigits,
   normaliseLine,
   searchKey,
+  searchWords,
 } from '../../basics/typed-input.ts';
 
 export const SEARCH_KIND_NAMES = {
@@ -125,7 +126,7 @@ export function readDeskSearch(typed: string, today: string): DeskSearch {
   if (/^784\d{12}$/.test(code)) return { nationalId: code };
   const card = readCard(text, today);
   if (card) return { card };
-  const words = text.split(' ').map(searchKey).filter(Boolean);
+  const words = searchWords(text);
   return {
     plate: readPlate(text),
     code: /^[A-Z\d]{6,}$/.test(code) ? code : undefined,

@@ -11,6 +11,7 @@ export const help = defineService({
   entrances: {
     help: {
       group: 'records',
+      concepts: ['help', 'human', 'refund', 'twice', 'overcharged', 'speak'],
       onlyShows: true,
       name: { en: 'Help', ar: 'المساعدة' },
       summary: { en: 'Answers, the helpline and support', ar: 'إجابات وخط المساعدة والدعم' },
@@ -34,6 +35,8 @@ export const help = defineService({
       },
     },
   },
+  actions: { help: {} },
+  helpTopics: ['chargedTwice', 'refund'],
   auditActions: {
     deskSearched: { en: 'Searched at the support desk', ar: 'بحث في مكتب الدعم' },
     timelineOpened: { en: 'Opened a person’s or a plate’s timeline', ar: 'فتح سجل شخص أو لوحة' },

@@ -8,6 +8,7 @@ export const licence = defineService({
   entrances: {
     renewLicence: {
       group: 'driving',
+      concepts: ['licence', 'renew', 'expired', 'eyeTest'],
       name: { en: 'Renew licence', ar: 'تجديد رخصة القيادة' },
       summary: { en: 'Your driving licence and eye test', ar: 'رخصتك وحالة فحص النظر' },
     },

@@ -8,6 +8,17 @@ export const locations = defineService({
   entrances: {
     locations: {
       group: 'driving',
+      concepts: [
+        'serviceCentre',
+        'office',
+        'tollGate',
+        'kiosk',
+        'eyeTest',
+        'drivingSchool',
+        'testCentre',
+        'near',
+        'map',
+      ],
       onlyShows: true,
       name: { en: 'Locations', ar: 'المواقع' },
       summary: {

@@ -22,17 +22,20 @@ export const parking = defineService({
   entrances: {
     payForParking: {
       group: 'parking',
+      concepts: ['parking', 'pay', 'start'],
       name: { en: 'Pay for parking', ar: 'دفع رسوم المواقف' },
       summary: { en: 'On the street or in a car park', ar: 'في الشارع أو في ساحات المواقف' },
     },
     parkingMap: {
       group: 'parking',
+      concepts: ['parking', 'zone', 'spot', 'map', 'free', 'paidHours', 'cost'],
       onlyShows: true,
       name: { en: 'Find a zone', ar: 'البحث عن منطقة' },
       summary: { en: 'Zones and tariffs on the map', ar: 'المناطق وتعرفتها على الخريطة' },
     },
     parkingSessions: {
       group: 'parking',
+      concepts: ['parking', 'session', 'extend', 'end', 'mistake'],
       onlyShows: true,
       name: { en: 'My parking', ar: 'جلسات الوقوف' },
       summary: { en: 'Running and past sessions', ar: 'جلسات الوقوف الحالية والسابقة' },
@@ -62,7 +65,9 @@ export const parking = defineService({
     'parking.start': { zone, minutes },
     'parking.extend': { minutes },
     'parking.session': {},
+    'parking.correct': {},
   },
+  helpTopics: ['wrongParking', 'heldAmount'],
   notificationButtons: {
     extendParking: {
       link: /^\/parking\/sessions\/[^/]+\/extend/,

@@ -11,6 +11,7 @@ export const permits = defineService({
   entrances: {
     permits: {
       group: 'parking',
+      concepts: ['permit', 'renew', 'status', 'change'],
       onlyShows: true,
       name: { en: 'My permits', ar: 'تصاريحي' },
       summary: {
@@ -20,6 +21,7 @@ export const permits = defineService({
     },
     applyForPermit: {
       group: 'parking',
+      concepts: ['permit', 'apply', 'determination', 'senior', 'resident', 'commercial', 'parking'],
       name: { en: 'Apply for a permit', ar: 'طلب تصريح' },
       summary: {
         en: 'Resident, commercial, senior or people of determination',
@@ -61,6 +63,7 @@ export const permits = defineService({
     },
   },
   actions: { 'permit.apply': { type: oneOf(PERMIT_TYPES) }, 'permit.list': {} },
+  helpTopics: ['permits'],
   auditActions: {
     permitApproved: { en: 'Approved a permit', ar: 'الموافقة على تصريح' },
     permitRejected: { en: 'Rejected a permit', ar: 'رفض تصريح' },

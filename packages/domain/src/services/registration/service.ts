@@ -8,6 +8,7 @@ export const registration = defineService({
   entrances: {
     renewRegistration: {
       group: 'driving',
+      concepts: ['registration', 'vehicle', 'renew', 'expired'],
       name: { en: 'Renew registration', ar: 'تجديد ملكية المركبة' },
       summary: { en: 'See what it needs, and pay', ar: 'اعرف المتطلبات وادفع الرسوم' },
     },
@@ -32,5 +33,6 @@ export const registration = defineService({
       name: { en: 'Registration courier fee', ar: 'رسوم توصيل الملكية' },
     },
   },
+  actions: { 'registration.renew': {} },
   deletionObstacles: ['registration'],
 });

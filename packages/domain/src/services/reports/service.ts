@@ -10,11 +10,13 @@ export const reports = defineService({
   entrances: {
     reportViolation: {
       group: 'reports',
+      concepts: ['report', 'violation', 'misconduct'],
       name: { en: 'Report a violation', ar: 'الإبلاغ عن مخالفة' },
       summary: { en: 'Dangerous driving or illegal parking', ar: 'قيادة خطرة أو وقوف مخالف' },
     },
     reportIssue: {
       group: 'reports',
+      concepts: ['report', 'hazard', 'roadPart', 'fault'],
       name: { en: 'Report an issue', ar: 'الإبلاغ عن مشكلة' },
       summary: {
         en: 'A pothole, or a broken signal, sign or light',
@@ -23,6 +25,7 @@ export const reports = defineService({
     },
     reports: {
       group: 'reports',
+      concepts: ['report', 'reported', 'status'],
       onlyShows: true,
       name: { en: 'My reports', ar: 'بلاغاتي' },
       summary: { en: 'Follow what you have reported', ar: 'تابع ما أبلغت عنه' },

@@ -7,6 +7,7 @@ export const rewards = defineService({
   entrances: {
     rewards: {
       group: 'accounts',
+      concepts: ['points', 'earn'],
       onlyShows: true,
       name: { en: 'My points', ar: 'نقاطي' },
       summary: {
@@ -29,4 +30,5 @@ export const rewards = defineService({
       name: { en: 'Least reward', ar: 'الحد الأدنى للمكافأة' },
     },
   },
+  actions: { rewards: {} },
 });

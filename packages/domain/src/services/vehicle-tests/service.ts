@@ -9,11 +9,13 @@ export const vehicleTests = defineService({
   entrances: {
     bookVehicleTest: {
       group: 'driving',
+      concepts: ['test', 'vehicleTest', 'vehicle', 'book', 'appointment'],
       name: { en: 'Book a vehicle test', ar: 'حجز فحص فني' },
       summary: { en: 'Choose a centre and a time', ar: 'اختر المركز والموعد' },
     },
     vehicleTests: {
       group: 'driving',
+      concepts: ['test', 'vehicleTest', 'vehicle', 'appointment', 'pass', 'cancel', 'reschedule'],
       onlyShows: true,
       name: { en: 'My test bookings', ar: 'مواعيد الفحص' },
       summary: { en: 'Show a pass or cancel', ar: 'عرض بطاقة الموعد أو إلغاؤه' },
@@ -31,6 +33,7 @@ export const vehicleTests = defineService({
     },
   },
   actions: { 'test.book': {}, 'test.list': {} },
+  helpTopics: ['testBookings'],
   auditActions: { testCheckedIn: { en: 'Checked a vehicle in', ar: 'تسجيل حضور مركبة' } },
   documentKinds: ['testPass'],
   deletionObstacles: ['test'],

@@ -9,6 +9,7 @@ export const vehicles = defineService({
   entrances: {
     vehicles: {
       group: 'driving',
+      concepts: ['vehicle', 'plate', 'add', 'remove'],
       name: { en: 'My vehicles', ar: 'مركباتي' },
       summary: { en: 'Add, name or remove a plate', ar: 'إضافة لوحة أو تسميتها أو إزالتها' },
     },

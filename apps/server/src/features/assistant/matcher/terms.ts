@@ -1,21 +1,36 @@
 import { isArabic } from '@city/domain';
+import { CLAUSE_END, splitWords } from '@city/domain/vocabulary';
 import type { Concept } from '../vocabulary/index.ts';
-import { meanings, phrasesByFirstWord, readingsOf, type Meaning } from './lexicon.ts';
-import { CLAUSE_END, splitWords } from './split-words.ts';
+import { isListed, meanings, phrasesByFirstWord, readingsOf, type Meaning } from './lexicon.ts';
 
 /** A word or phrase of the message, with what it means. */
 export interface Term extends Meaning {
   text: string;
   zoneCode?: string;
+  /** Read as a typo, or as Arabic in Latin letters. */
+  isGuess?: boolean;
 }
 
 export const means = (term: Term | undefined, ...concepts: Concept[]) =>
   concepts.some((concept) => term?.concepts.includes(concept));
 
+// prettier-ignore
+export const VERBS: Concept[] = [
+  'extend', 'end', 'start', 'renew', 'recharge', 'link', 'remove', 'cancel', 'book', 'apply', 'report', 'add',
+];
+
 export const isUnknown = ({ concepts, value, zoneCode, text }: Term) =>
   concepts.length === 0 && value === undefined && !zoneCode && text.length > 1;
 
-const ENGLISH = /\b(the|is|are|my|to|for|of|how|what|can|do|you|in|on|me|it|and)\b/;
+/** Among words that we do not know, a guess is likely to be one more of them. */
+export function countUnknown(terms: Term[]): number {
+  const unknown = terms.filter(isUnknown).length;
+  return unknown > 1 ? unknown + terms.filter(({ isGuess }) => isGuess).length : unknown;
+}
+
+const ENGLISH =
+  /\b(i|where|when|why|who|with|the|is|are|my|to|for|of|how|what|can|do|you|in|on|me|it|and)\b/;
+const PAST_ENDING = /(ed|ت|ته|تها)$/;
 const ZONE_LETTERS: Record<string, string> = { ايه: 'a', اي: 'a', بي: 'b', سي: 'c', دي: 'd' };
 
 /** `332c`, `z214`, or either in two parts. Gives the code and how many words it took. */
@@ -34,7 +49,11 @@ function wordTerm(text: string, readings: string[]): Term {
   const reading = readings.find((word) => meanings.has(word)) ?? '';
   const { concepts = [], value } = meanings.get(reading) ?? {};
   const isPossessive = isArabic(reading) && /[^ل]ي$/.test(text) && !reading.endsWith('ي');
-  return { text, value, concepts: isPossessive ? [...concepts, 'my'] : concepts };
+  const term = { text, value, concepts: [...concepts], isGuess: reading !== '' && !isListed(text) };
+  if (isPossessive) term.concepts.push('my');
+  if (means(term, ...VERBS) && PAST_ENDING.test(text) && !PAST_ENDING.test(reading))
+    term.concepts.push('done');
+  return term;
 }
 
 export function termsOf(message: string): Term[] {
@@ -61,14 +80,11 @@ export function termsOf(message: string): Term[] {
 
     if (zoneCode) terms.push({ text, concepts: [], zoneCode: zoneCode.toUpperCase() });
     else if (phrase) {
-      const { concepts = [] } = meanings.get(phrase.join(' ')) ?? {};
-      terms.push({
-        text,
-        concepts:
-          !concepts.includes('filler') && parts.some((part) => means(part, 'my'))
-            ? [...concepts, 'my']
-            : concepts,
-      });
+      const { concepts = [], value } = meanings.get(phrase.join(' ')) ?? {};
+      const inherited = (['my', 'done'] as const).filter(
+        (concept) => !concepts.includes('filler') && parts.some((part) => means(part, concept)),
+      );
+      terms.push({ text, value, concepts: [...concepts, ...inherited] });
     } else terms.push(...parts);
     at += length;
   }

@@ -57,7 +57,83 @@ test.each([
   ['كم صرفت هالشهر', 'history'],
   ['register another plate', 'vehicle.add'],
   ['sign me out', 'settings'],
+  ['I want to leave my car here for an hour', 'parking.start 60'],
+  ['أريد إيقاف سيارتي لمدة ساعة', 'parking.start 60'],
+  ['pay for parking before I get a fine', 'parking.start'],
+  ['is parking free today', 'parking.map'],
+  ['how long do I have left', 'parking.session'],
+  ['I paid for 318C but I am in 318D', 'parking.correct'],
+  ['دفعت الموقف على السيارة الغلط', 'parking.correct'],
+  ['do I have any fines', 'fines'],
+  ['pay my parking fine', 'fines'],
+  ['خالفوني وانا دافع', 'fines'],
+  ['pay my fines so I can renew my registration', 'fines'],
+  ['I paid my fines, now renew the registration', 'registration.renew'],
+  ['تجدبد الملكية', 'registration.renew'],
+  ['I want to talk to a person', 'help'],
+  ['Salik charged me 100 twice', 'help'],
+  ['شحنت سالك وما وصل الرصيد', 'help'],
+  ['turn 500 points into nol credit', 'rewards'],
+  ['change the car on my permit', 'permit.list'],
 ])('"%s" opens %s', (message, expected) => {
+  expect(offered(message)).toEqual([expected]);
+});
+
+test.each([
+  {
+    expected: 'toll.recharge 100',
+    requests: ['add 100 to salik', 'salik 100 please'],
+    facts: ['I only have 20 left', 'balance is 20', 'last top up was 50', '50 is too little'],
+  },
+  {
+    expected: 'toll.recharge 100',
+    requests: ['اشحن سالك ١٠٠', 'حط مية في سالك'],
+    facts: ['رصيدي ٢٠', 'فاضل عشرين', 'شحنت ٥٠ امس', '٥٠ ما تكفي'],
+  },
+  {
+    expected: 'parking.extend 60',
+    requests: ['extend parking by 60 minutes'],
+    facts: ['I have 30 minutes left', 'I paid for 2 hours', 'it ends in 20 minutes'],
+  },
+  {
+    expected: 'parking.extend 60',
+    requests: ['مدد ساعة', 'بدي كمان ساعة'],
+    facts: ['باقي نص ساعة', 'دفعت ساعتين', 'صارلي ساعتين'],
+  },
+])('a number that is only told of never displaces $expected', ({ expected, requests, facts }) => {
+  const messages = requests.flatMap((request) =>
+    facts.flatMap((fact) =>
+      [' ', ', '].flatMap((gap) => [request + gap + fact, fact + gap + request]),
+    ),
+  );
+  for (const message of messages) expect(offered(message), message).toEqual([expected]);
+});
+
+test.each([
+  ['recharge salik 50 or 100', ['toll.recharge 50', 'toll.recharge 100']],
+  ['park for 2 or 3 hours', ['parking.start 120', 'parking.start 180']],
+  ['top up nol 50 and salik 100', ['fareCard.recharge 50', 'toll.recharge 100']],
+])('"%s" asks which of %j', (message, expected) => {
+  expect(offered(message)).toEqual(expected);
+});
+
+test.each([
+  ['extend it', 'parking.extend'],
+  ['when does it end', 'parking.session'],
+])('"%s" is about parking only while some is running', (message, expected) => {
+  expect(offered(message, undefined, ['parkingRunning'])).toEqual([expected]);
+  expect(offered(message)).not.toEqual([expected]);
+});
+
+test.each([
+  ['top up salik, I have 20 left', 'toll.recharge'],
+  ['اشحن سالك رصيدي ٢٠', 'toll.recharge'],
+  ['recharge salik 1000, I have 20', 'toll.recharge'],
+  ['top up salik to 100', 'toll.recharge'],
+  ['I parked for 2 hours, need to extend', 'parking.extend'],
+  ['park for a few hours, please pay', 'parking.start'],
+  ['اركن من الساعة ٢ للساعة ٤', 'parking.start'],
+])('"%s" opens %s with no size filled in', (message, expected) => {
   expect(offered(message)).toEqual([expected]);
 });
 
@@ -68,6 +144,9 @@ test.each([
   'no need to extend the parking',
   'مش عايز اشحن نول',
   'who won the match',
+  'increase the light in the room',
+  'can you confirm it',
+  'I am fine thanks',
 ])('"%s" opens nothing', (message) => {
   expect(offered(message)).toEqual([]);
 });
@@ -78,6 +157,7 @@ test('a bare verb gets the likely services', () => {
 
 test.each([
   ['recharge Salik', '100', ['toll.recharge 100']],
+  ['recharge Salik 50 or 100', '100', ['toll.recharge 100']],
   ['recharge 50', 'nol', ['fareCard.recharge 50']],
   ['مدد الموقف', 'نص ساعة', ['parking.extend 30']],
   ['recharge Salik', 'thanks', []],

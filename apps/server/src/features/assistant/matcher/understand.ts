@@ -1,82 +1,102 @@
-import { isRechargeAmount, PARKING_STEP_MINUTES, type Action } from '@city/domain';
-import { VOCABULARY, type Concept } from '../vocabulary/index.ts';
-import { FRAGMENT_RULES, RULES } from '../vocabulary/rules.ts';
-import { withoutNegated } from './negation.ts';
-import { withParameters } from './parameters.ts';
-import { quantitiesOf, type Quantities } from './quantities.ts';
-import { isUnknown, means, termsOf, type Term } from './terms.ts';
+import { keysOf, PARKING_STEP_MINUTES, type Action } from '@city/domain';
+import { FRAGMENT_RULES } from '../rules/fragments.ts';
+import { OVERRIDING_RULES } from '../rules/overriding.ts';
+import type { Situation } from '../rules/rule.ts';
+import { RULES } from '../rules/services.ts';
+import { days } from '../vocabulary/days.ts';
+import type { Concept } from '../vocabulary/index.ts';
+import { findingsOf } from './findings.ts';
+import { withoutRetracted } from './negation.ts';
+import { minutesFor, withParameters } from './parameters.ts';
+import { compileRules } from './patterns.ts';
+import { requestsIn } from './requests.ts';
+import { castQuantities } from './roles.ts';
+import { countUnknown, means, termsOf, type Term } from './terms.ts';
 
 export interface Understanding {
   /** One when it is sure, two or three when it is not, and none when the request is not ours. */
   actions: Action[];
   mentions: (...concepts: Concept[]) => boolean;
+  zoneCode: string | undefined;
+  isEmergency: boolean;
   /** The duration that was asked for is not one that is sold. */
   isRoundedUp: boolean;
 }
 
-const FOUND_VALUES = ['duration', 'amount', 'zoneCode'];
+const MAX_CHOICES = 3;
+const MAX_REQUESTS_TRIED = 3;
 
-function compile(pattern: string) {
-  const parts = pattern.split(' ');
-  const stray = pattern
-    .match(/[a-z]+/gi)
-    ?.find((name) => !(name in VOCABULARY) && !FOUND_VALUES.includes(name));
-  if (stray) throw new Error(`The assistant's rule "${pattern}" names no concept in "${stray}"`);
+const overridingRules = compileRules(OVERRIDING_RULES);
+const rules = compileRules(RULES);
+const fragmentRules = compileRules(FRAGMENT_RULES);
 
-  const maxUnknown = Number(parts.find((part) => part.startsWith('~'))?.slice(1) ?? Infinity);
-  const forbidden = parts.filter((part) => part.startsWith('!')).map((part) => part.slice(1));
-  const needed = parts.filter((part) => /^\w/.test(part)).map((part) => part.split('|'));
-  return (facts: Set<string>, unknown: number) =>
-    unknown <= maxUnknown &&
-    needed.every((any) => any.some((fact) => facts.has(fact))) &&
-    !forbidden.some((fact) => facts.has(fact));
+function createReading(terms: Term[], situations: Situation[]) {
+  const quantities = castQuantities(terms);
+  const findings = findingsOf(terms, quantities);
+  const facts = new Set([...terms.flatMap(({ concepts }) => concepts), ...findings, ...situations]);
+  const unknown = countUnknown(terms);
+
+  const offering = (names: Action['name'][]): Understanding => {
+    const options = names.map((name) => withParameters(name, terms, quantities));
+    // One question at a time: with the service still open, an open size is left out.
+    const isTooOpen = options.flat().length > (names.length > 1 ? names.length : MAX_CHOICES);
+    return {
+      actions: isTooOpen
+        ? names.flatMap((name) => withParameters(name, terms, []))
+        : options.flat(),
+      mentions: (...concepts) => concepts.some((concept) => facts.has(concept)),
+      zoneCode: terms.findLast(({ zoneCode }) => zoneCode)?.zoneCode,
+      isEmergency: facts.has('emergency'),
+      isRoundedUp: minutesFor(names[0], quantities).some((each) => each % PARKING_STEP_MINUTES > 0),
+    };
+  };
+  const by = (firstFit: typeof rules) => {
+    const names = firstFit(facts, unknown);
+    return names && offering(names);
+  };
+  return { by, offering, unknown };
 }
 
-const compileAll = (rules: typeof RULES) =>
-  rules.map(([actions, ...patterns]) => ({
-    names: [actions].flat(),
-    patterns: patterns.map(compile),
-  }));
-const [rules, fragmentRules] = [compileAll(RULES), compileAll(FRAGMENT_RULES)];
-
-function factsOf(terms: Term[], { minutes, numbers }: Quantities): Set<string> {
-  const facts = new Set<string>(terms.flatMap(({ concepts }) => concepts));
-  if (minutes !== undefined) facts.add('duration');
-  if (numbers.some((dirhams) => isRechargeAmount(dirhams * 100))) facts.add('amount');
-  if (terms.some(({ zoneCode }) => zoneCode)) facts.add('zoneCode');
-
-  // "Nol, sorry, Salik": of the two accounts, the one named last is meant.
-  const account = terms.findLast((term) => means(term, 'fareCard', 'toll'));
-  facts.delete(means(account, 'toll') ? 'fareCard' : 'toll');
-  return facts;
-}
-
-function read(message: string) {
-  const terms = withoutNegated(termsOf(message));
-  const quantities = quantitiesOf(terms);
-  const facts = factsOf(terms, quantities);
-  const unknown = terms.filter(isUnknown).length;
-  const firstFit = (among: typeof rules) =>
-    among.find(({ patterns }) => patterns.some((fits) => fits(facts, unknown)));
-
-  const whole = firstFit(rules);
-  const actions = ((whole ?? firstFit(fragmentRules))?.names ?? []).map((name) =>
-    withParameters(name, terms, quantities),
-  );
-  const mentions = (...concepts: Concept[]) => concepts.some((concept) => facts.has(concept));
+function read(message: string, situations: Situation[]) {
+  const terms = withoutRetracted(termsOf(message));
+  const whole = createReading(terms, situations);
+  const ruled =
+    whole.by(overridingRules) ??
+    requestsIn(terms)
+      .slice(0, MAX_REQUESTS_TRIED)
+      .map((request) => createReading(request, situations).by(rules))
+      .find((request) => request?.actions.length) ??
+    whole.by(rules);
+  const understanding = ruled ?? whole.by(fragmentRules) ?? whole.offering([]);
   const isFragment =
-    !whole && unknown === 0 && !mentions('greeting', 'thanks', 'refusal', 'help', 'human');
-  const isRoundedUp = (quantities.minutes ?? 0) % PARKING_STEP_MINUTES > 0;
-  return { actions, mentions, isRoundedUp, isFragment };
+    !ruled &&
+    whole.unknown === 0 &&
+    !understanding.mentions('greeting', 'thanks', 'refusal', 'abilities');
+  // It may be told of outside the request that was chosen.
+  const isEmergency = terms.some((term) => means(term, 'emergency'));
+  const isUnsure = understanding.actions.length > 1;
+  return {
+    ...understanding,
+    actions: isEmergency && isUnsure ? [] : understanding.actions,
+    isEmergency,
+    isFragment,
+  };
 }
 
 /** A fragment such as "100" or "Salik" is read as the end of the message before it. */
-export function understand(message: string, previousMessage?: string): Understanding {
-  const alone = read(message);
+export function understand(
+  message: string,
+  previousMessage?: string,
+  situations: Situation[] = [],
+): Understanding {
+  const alone = read(message, situations);
   if (!alone.isFragment || previousMessage === undefined) return alone;
-  const [before, together] = [read(previousMessage), read(`${previousMessage}, ${message}`)];
+  const before = read(previousMessage, situations);
+  const together = read(`${previousMessage}, I mean ${message}`, situations);
   const addsSomething =
     JSON.stringify(together.actions) !== JSON.stringify(before.actions) ||
+    (before.mentions('free', 'paidHours') &&
+      (alone.zoneCode !== undefined || alone.mentions(...keysOf(days)))) ||
     alone.mentions('howMuch', 'cost', 'requirements');
   return addsSomething && together.actions.length > 0 ? together : alone;
 }

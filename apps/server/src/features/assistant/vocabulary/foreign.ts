@@ -16,13 +16,24 @@ export const foreign = `passport, visa, emirates id, eid, id card, residency, re
     petrol, fuel, sell, theme park, water park, national park, amusement park, dog park
     park timings, credit score, credit report, school fees, library, college, university
     report card, news report, iqama, jawaz, credit card points, credit card bill
-    credit card balance, credit card limit
+    credit card balance, credit card limit, fine art, fine arts, fine dining, fine print
+    fine tune, merchant, seller, item, product, my order, an order, the order, parcel, package
+    subscription fee, ebay, apple, walmart, savings, checking account, mortgage, volume
+    temperature, thermostat, brightness, playlist, shopping list, calendar, reminder, remind me
+    kitchen, bedroom, living room, oven, game, score, nba, nfl, football, soccer, basketball
+    boiling point, freezing point, time zone, timezone, travel agent, estate agent, tech support
+    child support, overstay, abu dhabi parking, darb, tax, nearest park, a park, the park
+    cashback, contacts, car insurance, vehicle insurance, direct debit, direct deposit, fraud
+    my pin
     جواز, باسبور, تأشيرة, فيزا زيارة, الفيزا, إقامة, هوية, تصريح عمل, تصريح بناء, تصريح دخول
     تصريح سفر, تصريح حج, صيد, تخييم, رخصة تجارية, رخصة بناء, رخصة محل, رخصة مهنية, رخصة شركة
     تأمين, إيجار, إيجاري, عقد, نادي, جيم, نتفلكس, أمازون, كريم, أوبر, فيسبوك, فيس, انستغرام
     انستقرام, انستا, واتساب, واتس, سناب, تويتر, تيك توك, ببجي, إنترنت, باقة, شريحة, اتصالات, دو
     تلفون, تليفون, موبايل, جوال, هاتف, آيفون, بطارية, ديوا, كهرباء, كهربا, غاز, بنك, بنكي, مصرف
-    مصرفي, صراف, قرض, راتب, حوالة, عملة, عملات, أسهم, ذهب, سحب, استرداد, طيران, طيارة, فندق, مطعم
-    طاولة, سينما, دكتور, طبيب, طبي, أسنان, مستشفى, عيادة, صيدلية, دم, كورونا, تحليل, اختبار قيادة
+    مصرفي, صراف, قرض, راتب, حوالة, عملة, عملات, أسهم, ذهب, سحب, طيران, طيارة, فندق, مطعم, طاولة
+    سينما, دكتور, طبيب, طبي, أسنان, مستشفى, عيادة, صيدلية, دم, كورونا, تحليل, اختبار قيادة
     امتحان, فحص سواقة, طقس, الجو, أذان, صلاة, أغنية, منبه, غسيل, مغسلة, بنزين, بترول, زيت
-    ميكانيكي, ورشة, أبيع, فحص حمل, جامعة, تقرير`;
+    ميكانيكي, ورشة, أبيع, فحص حمل, جامعة, تقرير, تاجر, بائع, منتج, سلعة, بضاعة, طلبية, مشتريات
+    أوردر, صرف عملة, سعر الصرف, ائتمان, ائتمانية, افتراضية, الصوت, حرارة, مكيف, تذكير, ذكرني
+    مباراة, دوري, لعبة, مطبخ, غرفة, تأمين سيارة, تأمين مركبة, رقم سري, بطاقة خصم, خصم مباشر
+    تحويل مال, تحويل أموال, تحويل مالي, احتيال, ماستركارد, نقدي`;

@@ -1,15 +1,14 @@
+import { SERVICE_WORDS } from '@city/domain/vocabulary';
+import { days } from './days.ts';
 import { foreign } from './foreign.ts';
 import { grammar } from './grammar.ts';
-import { intents } from './intents.ts';
-import { roadEvents } from './road-events.ts';
-import { subjects } from './subjects.ts';
+import { numberCues } from './numbers.ts';
 
 export { NUMBER_WORDS } from './numbers.ts';
 
 /**
- * Each concept's words and phrases, separated by commas or line ends. List a word's plain form:
- * case, diacritics, usual prefixes and suffixes, and small typos are dealt with for you. The longest
- * phrase wins, and one listed under several concepts means them all.
+ * The services' words, and those that only a sentence needs. Small typos are dealt with for you.
+ * The longest phrase wins, and one listed under several concepts means them all.
  */
-export const VOCABULARY = { ...subjects, ...roadEvents, ...intents, ...grammar, foreign };
+export const VOCABULARY = { ...SERVICE_WORDS, ...grammar, ...numberCues, ...days, foreign };
 export type Concept = keyof typeof VOCABULARY;

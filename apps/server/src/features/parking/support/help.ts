@@ -12,8 +12,8 @@ import { factLine, helpAnswer, type RecordReader } from '../../help/index.ts';
 import { periodText } from '../../payments/index.ts';
 import { readSession } from '../read-sessions.ts';
 
-export const parkingHelp = [
-  helpAnswer(linkTo('/parking/sessions'), {
+export const parkingHelp = {
+  wrongParking: helpAnswer(linkTo('/parking/sessions'), {
     en: (_fees, { duration }) => ({
       question: 'I paid for the wrong zone or car',
       answer: `Open the session within ${duration(CORRECTION_MINUTES)} and choose “Wrong vehicle or zone?”. You pay, or get back, only the difference.`,
@@ -25,7 +25,7 @@ export const parkingHelp = [
       action: 'فتح جلسات الوقوف',
     }),
   }),
-  helpAnswer(linkTo('/parking/sessions'), {
+  heldAmount: helpAnswer(linkTo('/parking/sessions'), {
     en: () => ({
       question: 'Why is an amount held on my card?',
       answer:
@@ -39,7 +39,7 @@ export const parkingHelp = [
       action: 'عرض ما خُصم',
     }),
   }),
-];
+};
 
 const covered = defineTexts({
   en: (plate: string, zone: string, period: string) =>

@@ -1,4 +1,4 @@
-import { isArabic } from '@city/domain';
+import { isArabic } from '../basics/language.ts';
 
 const list = (words: string) => ['', ...words.split(' ')];
 

@@ -1,13 +1,27 @@
 export const subjects = {
   parking: `parking, park, parkin, prking, parkng, pkg, carpark, car park, meter, parking meter
     mawaqif, paradahan, magpark, free parking, mawqef, mawqif, maw2af, mawgif, mawgef, mawa2ef
-    rakna, arken, soff, sof, awgef, awaggif
+    rakna, arken, soff, sof, awgef, awaggif, parking hours, parking timing, parking times
+    paid parking hours, paid parking start, paid parking end, paid parking finish
+    paid parking stop, paid parking begin, is parking paid, is paid parking, paid hours
+    leave my car, leave the car, leave car, leave my vehicle, leave the vehicle, keep my car
+    keep the car, drop my car, until i leave, leaving the car, leaving my car, stop charging me
+    paid bay, cover my car, paid parking day, am i covered, am i still covered, keep me covered
+    dont let my parking, dont let the parking
     موقف, مواقف, وقوف, باركنج, باركينج, باركنغ, باركينغ, باركنق, باركن, باركين, بركن, بركنج, ركنة
-    ركن, صف, صفة, اصف, مصف, باركنات, عداد, أوقف, بوقف, سفط, اسفط, كراج, جراج, ركنتي, موقفي`,
-  parked: `parked, nakapark, did i park
-    وقفت, صفيت, ركنت, بركنت, سفطت, راكن, صافف, مبركن, ركنتي`,
-  session: `session, timer, countdown, ticket, tiket
+    ركن, صف, صفة, اصف, مصف, باركنات, عداد, أوقف, بوقف, سفط, اسفط, كراج, جراج, ركنتي, موقفي
+    أوقات المواقف, ساعات المواقف, دوام المواقف, مواعيد المواقف, مواعيد الركنة, المواقف المدفوعة
+    ساعات عمل المواقف, أوقات الوقوف, ساعات الوقوف المدفوعة, إيقاف سيارة, إيقاف مركبة, ترك سيارة
+    ترك مركبة, ترك موتر, سيب عربية, خلي سيارة, خلي موتر, خلي عربية, وقف سيارة, وقف موتر
+    وقف مركبة, بارك, صفط, صفيط, حتى أغادر, هسيبها, بخليها هني, اركن`,
+  parked: `parked, nakapark, did i park, left my car, left the car, did i leave my car
+    did i leave the car, is my car parked, pulled into, pulled in
+    وقفت, صفيت, ركنت, بركنت, سفطت, راكن, صافف, مبركن, ركنتي, تركت سيارة, سبت عربية, وقفت سيارة
+    وقفت موتر, سيارتي واقفة, صاف, واقفة, واقف`,
+  session: `session, countdown, ticket, tiket
     جلسة, تذكرة, تيكت, تكت`,
+  timer: `timer, stopwatch
+    مؤقت, تايمر`,
   zone: `zone
     منطقة, مناطق, زون`,
   spot: `spot, space, bay, lot, place, somewhere, anywhere, free spot, free space, free bay
@@ -16,15 +30,17 @@ export const subjects = {
     خريطة, خارطة`,
   availability: `available, availability, vacant, vacancy, empty, busy, busiest, crowded, crowd
     full, packed, rush, occupancy, occupied, quiet, forecast, prediction, free spot, free space
-    free slot, free bay, free parking, chance, easy, hard, difficult, earliest, soonest, room
-    fadi, fadya, za7ma, zahma, will i get, will i find
+    free slot, free bay, free parking, chance, easy, hard, difficult, earliest, soonest, fadi
+    fadya, za7ma, zahma, will i get, will i find
     فاضي, فاضية, شاغر, متاح, متوفر, توفر, مزدحم, ازدحام, زحمة, فارغ, خالي, إشغال, مليان, ممتلئ
     متروس, عجقة, معجوق, مجاني`,
 
   permit: `permit, parking pass, parking card, seasonal card, season card, seasonal pass
     parking subscription, parking sticker, blue badge, free parking card, parking badge, tasree7
-    tasri7, tasreeh, tasrih
-    تصريح, تصاريح, بيرمت, برمت, اشتراك مواقف, إذن وقوف, بطاقة مواقف, بطاقة وقوف, كرت مواقف`,
+    tasri7, tasreeh, tasrih, yearly pass, annual pass, monthly pass, monthly parking
+    yearly parking, annual parking, resident pass
+    تصريح, تصاريح, بيرمت, برمت, اشتراك مواقف, إذن وقوف, بطاقة مواقف, بطاقة وقوف, كرت مواقف
+    اشتراك سنوي, اشتراك شهري`,
   determination: `determination, pod, disabled, disability, handicap, handicapped, wheelchair
     special needs, pwd, sanad, blue badge, himam, hemam
     همم, صاحب همة, إعاقة, معاق, معاقين, معوقين, احتياجات خاصة, ذوي الاحتياجات, كرسي متحرك`,
@@ -33,8 +49,9 @@ export const subjects = {
     senior emirati, old parents, old father, old mother, 60s
     كبار, مسن, مسنين, كبير السن, كبير في السن, كبيرة في السن, شواب, شايب, متقاعد, ختيار, جدي, جدتي`,
   resident: `resident, residential, residence parking, home parking, tenant, my building
-    my house, my home, my villa, my apartment, my flat, where i live, sukkan, sakani
-    سكان, سكني, سكن, ساكن, ساكنين, مقيم, مقيمين, قاطنين, بيتي, بيتنا, منزلي, بنايتي, تحت البيت, قدام البيت, جدام البيت`,
+    my house, my home, my villa, my apartment, my flat, where i live, sukkan, sakani, i live
+    سكان, سكني, سكن, ساكن, ساكنين, مقيم, مقيمين, قاطنين, بيتي, بيتنا, منزلي, بنايتي, تحت البيت
+    قدام البيت, جدام البيت`,
   commercial: `commercial, business, company, corporate, fleet, my shop, our shop, my office
     tijari
     تجاري, شركة, مؤسسة, محلي`,
@@ -46,14 +63,31 @@ export const subjects = {
     دفتر سواقة`,
   registration: `mulkiya, mulkia, mulkiyah, malkiya, molkeya, mulkeya, registration, rego
     reg card, rc, car paper, vehicle paper, ownership, vehicle licence, vehicle license
+    car licence, car license, vehicle card, istimara, reg
     ملكية, استمارة, رخصة العربية, رخصة السيارة, رخصة المركبة, أوراق السيارة, ورق العربية
-    وثيقة تسجيل, بطاقة تسجيل, شهادة تسجيل`,
+    وثيقة تسجيل, بطاقة تسجيل, شهادة تسجيل, ترخيص, رخصة الموتر, تسجيل السيارة منتهي, رخصة سير
+    دفتر السيارة, أرخص العربية, أرخص السيارة, عايز أرخص`,
   vehicle: `vehicle, car, gaadi, gadi, kotse, sasakyan, motorbike, motorcycle, bike, van, truck
     pickup, suv, toyota, nissan, honda, lexus, tesla, bmw, mercedes, kia, corolla, camry, patrol
     sayara, sayyara, siyara, seyara, sayarti, 3arabeya, motar, ford, hyundai, mazda, mitsubishi
-    pajero, prado, land cruiser, audi, jeep, scooter, auto, ride
+    pajero, prado, land cruiser, audi, jeep, scooter, auto, ride, leave my car, leave the car
+    leave my vehicle, other car, another car, different car, old car, wifes car, husbands car
+    other vehicle, another vehicle, different vehicle, other plate, old plate, second car
+    sons car, brothers car, my husbands car, my wifes car, my sons car, my brothers car
+    my friends car
     مركبة, سيارة, عربية, عربيتي, موتر, مواتر, سيايير, دراجة, شاحنة, كار, جيب, بترولي, تويوتا
-    نيسان, لكزس, باترول, لاندكروزر, موتوسيكل`,
+    نيسان, لكزس, باترول, لاندكروزر, موتوسيكل, إيقاف سيارة, إيقاف مركبة, ترك سيارة, سيب عربية
+    وقف سيارة, وقف موتر, وقف مركبة, سيارة ثانية, سيارة تانية, سيارة أخرى, مركبة أخرى, عربية تانية
+    سيارة قديمة, عربية قديمة, سيارة زوجتي, سيارة زوجي, سيارة مرتي, عربية مراتي, موتر ثاني
+    سيارة أخوي`,
+  insurance: `insurance
+    تأمين`,
+  otherVehicle: `other car, another car, different car, old car, wifes car, husbands car
+    other vehicle, another vehicle, different vehicle, other plate, old plate, second car
+    sons car, brothers car, my husbands car, my wifes car, my sons car, my brothers car
+    my friends car
+    سيارة ثانية, سيارة تانية, سيارة أخرى, مركبة أخرى, عربية تانية, سيارة قديمة, عربية قديمة
+    سيارة زوجتي, سيارة زوجي, سيارة مرتي, عربية مراتي, موتر ثاني, سيارة أخوي`,
   plate: `plate, number plate, licence plate, license plate, law7a
     لوحة, نمرة`,
 
@@ -66,7 +100,8 @@ export const subjects = {
     retest, rta test, my passing, my inspection
     فحص فني, فحص دوري, فحص سنوي, فحص سيارة, فحص مركبة, فحص عربية, باسنج, باسينج, باسنغ, باسنق`,
   appointment: `appointment, appt, booking, slot, reservation, maw3ed, maw3id, me3ad, 7ajz
-    موعد, مواعيد, ميعاد, معاد, حجز, حجوزات`,
+    my appointment, my booking, my slot, bookings, appointments
+    موعد, مواعيد, ميعاد, معاد, حجز, حجوزات, حجزي, موعدي, ميعادي, معادي, مواعيدي`,
   pass: `qr, barcode, pass, fail
     باركود, كيو آر, رمز, نجحت, سقطت, رسبت`,
 
@@ -87,7 +122,7 @@ export const subjects = {
   office: `office, branch, centre, center, counter, markaz
     مكتب, فرع, فروع, مركز, مراكز`,
   tollGate: `tollgate, toll gate, salik gate, toll booth, toll point, salik point, toll plaza
-    gantry, gantries
+    gantry, gantries, the toll gate, a toll gate, salik toll gate
     بوابة سالك, بوابة تعرفة, بوابة رسوم`,
   gate: `gate, bawaba, bawabat
     بوابة`,
@@ -115,24 +150,29 @@ export const subjects = {
     كارت ميترو, بطاقة ميترو, البطاقة الفضية, وصل نول`,
   transit: `metro, bus, tram, train
     مترو, باص, ترام, حافلة, مواصلات, ميترو`,
-  toll: `salik, salek, saalik, salic, slik, toll
+  toll: `salik, salek, saalik, salic, slik, toll, the toll, a toll, salik toll, toll charge
+    salik charge, how much is salik, how much are tolls, my tag
     سالك, ساليك, تعرفة مرورية, رسوم عبور, تعرفة, رسوم الطريق, رسوم الطرق, وصل سالك`,
+  crossing: `crossing, cross, trip, passage, the toll, a toll, salik toll, toll charge
+    salik charge, pass through
+    عبور, عبرة, مرور, رحلة, تعرفة, تعرفة مرورية, رسوم عبور`,
   card: `card, tag, wallet, kart, bitaqa
     بطاقة, كارت, كرت, محفظة, تاغ`,
   account: `account, acct, acc, 7sab, 7esab, hesab
     حساب, أكاونت`,
   balance: `balance, bal, credit, funds, raseed, rasid, ra9eed, enough
     رصيد, أرصدة, يكفي, كفاية`,
-  points: `points, reward, loyalty, nol plus, noqat, nuqat, no2at
-    نقاط, نقط, نقطة, مكافآت, مكافأة, ولاء, بوينتس`,
+  points: `points, reward, loyalty, nol plus, noqat, nuqat, no2at, redeem
+    نقاط, نقط, نقطة, مكافآت, مكافأة, ولاء, بوينتس, نقاطي, نقطي`,
   payments: `transaction, txn, payment, statement, spending, expenses, purchases, charges
-    recharges, topups, top ups, activity, mo3amalat, my refund, charged twice, double charged
-    معاملات, معاملة, مدفوعات, دفعات, دفعة, عمليات, عملية, كشف حساب, مصاريف, مصروفات, حركات, شحنات, كشف مدفوعات, كشف معاملات, كشف عمليات`,
+    recharges, topups, top ups, activity, mo3amalat
+    معاملات, معاملة, مدفوعات, دفعات, دفعة, عمليات, عملية, كشف حساب, مصاريف, مصروفات, حركات, شحنات
+    كشف مدفوعات, كشف معاملات, كشف عمليات`,
 
   settings: `settings, setting, preferences, profile, persona, my details, personal details
     personal info, personal information, my data, dark mode, privacy, text size, font, theme
     password, e3dadat
-    إعدادات, ضبط, ملف شخصي, بروفايل, بياناتي, بيانات شخصية, معلوماتي, خصوصية, الوضع الليلي`,
+    إعدادات, ملف شخصي, بروفايل, بياناتي, بيانات شخصية, معلوماتي, خصوصية, الوضع الليلي, الضبط`,
   language: `language, lang, logha, lugha
     لغة`,
   languageName: `arabic, english, 3arabi

@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+import {
+  addDays,
+  dubaiDate,
+  formats,
+  MINUTE_MS,
+  msBetween,
+  startOfDubaiDay,
+  weekdayOf,
+} from '@city/domain';
+import { expect, test } from 'vitest';
+import { linkToll } from '../../../../../test/support/account-holders.ts';
+import { newOwner, registrationOrder } from '../../../../../test/support/fines.ts';
+import { cityForFile, newDriver, signIn } from '../../../../../test/support/index.ts';
+
+const city = await cityForFile();
+
+async function ask(user, text: string) {
+  const body = { id: randomUUID(), text, locale: 'en' };
+  const [, reply] = await user.call('POST /v1/assistant/messages', { body });
+  return { ...reply, text: reply.text.replaceAll('\u00A0', ' ') };
+}
+
+const helpOn = async (user, question: RegExp) =>
+  (await user.call('GET /v1/help')).answers.find((each) => question.test(each.question.en)).answer
+    .en;
+
+test('an emergency is sent to 999 before anything else', async () => {
+  const user = await signIn(city);
+  expect(await ask(user, 'someone is injured, emergency')).toMatchObject({
+    text: expect.stringMatching(/^Call 999/),
+    action: null,
+  });
+  expect((await ask(user, 'صار عندي حادث')).text).toMatch(/^اتصل بالرقم 999/);
+  expect((await ask(user, 'I had an accident, show my mulkiya')).text).toMatch(/^Call 999/);
+});
+
+test('it gives both balances when asked for both, and none when asked for a price', async () => {
+  const user = await newDriver(city);
+  await linkToll(user);
+  expect((await ask(user, "what's my nol and salik balance")).text).toMatch(
+    /nol .*\nYour Salik balance: AED 40/,
+  );
+  for (const question of ['how much is the salik toll', 'how much is a metro ticket'])
+    expect(await ask(user, question)).toMatchObject({
+      text: expect.stringMatching(/^I do not know/),
+      action: null,
+    });
+});
+
+test('it says whether parking is free, and until when, in the zone named or the last one', async () => {
+  const driver = await newDriver(city);
+  expect((await ask(driver, 'is parking free today')).text).toMatch(/^That depends on the zone/);
+  expect((await ask(driver, 'z214')).text).toMatch(/^No, parking in Al Garhoud \(Z214\) is paid/);
+
+  await driver.park(30, 'Z112');
+  const paid = [{ from: '08:00', to: '22:00' }];
+  const schedule = { mon: paid, tue: paid, wed: paid, thu: paid, fri: paid, sat: paid, sun: [] };
+  await city.db.updateTable('zones').set({ schedule }).where('id', '=', 'Z112').execute();
+  const saturday = [1, 2, 3, 4, 5, 6, 7]
+    .map((ahead) => addDays(dubaiDate(city.clock.now()), ahead))
+    .find((day) => weekdayOf(day) === 'sat')!;
+  await city.clock.advance(
+    msBetween(city.clock.now(), startOfDubaiDay(saturday)) / MINUTE_MS + 600,
+  );
+
+  const again = await signIn(city, driver.key);
+  const monday = formats.en.date(addDays(saturday, 2));
+  expect((await ask(again, 'is parking free today')).text).toMatch(
+    new RegExp(`^No, .*Z112\\) is paid until 22:00.\nIt is then free until ${monday}, 08:00`),
+  );
+  expect((await ask(again, 'هل المواقف مجانية بكرة؟')).text).toMatch(/^نعم، .*مجاني طوال يوم/);
+});
+
+test('what a permit needs is its documents, and no prices', async () => {
+  const user = await signIn(city);
+  const { text } = await ask(user, 'what do I need for a permit');
+  expect(text).toMatch(/^The documents[^]*Resident permit: .*Tenancy contract/);
+  expect(text).not.toContain('AED');
+  expect((await ask(user, 'resident')).text).toMatch(/^You need: /);
+});
+
+test('fines and registrations are the user’s own', async () => {
+  const owner = await newOwner(city);
+  expect((await ask(owner, 'do I have any fines')).text).toBe('You have no unpaid fines.');
+  const { amountFils, feesFils } = await owner.fine();
+  expect((await ask(owner, 'pay my parking fine')).text).toBe(
+    `You have 1 unpaid fine, for AED ${(amountFils + feesFils) / 100}.00 in all.`,
+  );
+  await registrationOrder(city, owner);
+  expect((await ask(owner, 'how much is it to renew my registration')).text).toMatch(
+    /^Renewing F \d+ costs AED .* First it needs: its fines paid/,
+  );
+});
+
+test.each([
+  ['I got a parking fine but I paid', /still fined/],
+  ['I was charged twice', /twice/],
+  ['where is my refund', /refund/],
+  ['I topped up nol and it never arrived', /recharge/],
+])('"%s" opens with Help’s own answer', async (message, question) => {
+  const user = await newDriver(city);
+  expect((await ask(user, message)).text.split('\n')[0]).toBe(await helpOn(user, question));
+});
+
+test('a correction is promised only while it can be made', async () => {
+  const driver = await newDriver(city);
+  await driver.park(60);
+  expect((await ask(driver, 'I paid for the wrong zone')).text).toMatch(/^You can correct D 12345/);
+  await city.clock.advance(6);
+  expect((await ask(driver, 'I paid for the wrong zone')).text).toContain('can no longer be');
+});
+
+test('“Until I leave” is not offered more time', async () => {
+  const driver = await newDriver(city);
+  await driver.buy({ ...driver.parking(120), product: 'meteredParking' });
+  expect((await ask(driver, 'extend it')).text).toMatch(
+    /^“Until I leave” cannot be extended.*Stopping now costs AED 2.00.$/,
+  );
+});

@@ -1,0 +1,38 @@
+import { defineTexts, type HelpTopic } from '@city/domain';
+import type { Answers, Asking } from '../assistant/index.ts';
+
+const texts = defineTexts({
+  en: {
+    person: (number: string) => `To speak to a person, call ${number}, or write to us from Help.`,
+    askForRefund:
+      'To ask for a refund, write to us from Help, and an agent will look at the payment.',
+  },
+  ar: {
+    person: (number) => `للتحدث إلى موظف اتصل بالرقم ${number}، أو راسلنا من صفحة المساعدة.`,
+    askForRefund: 'لطلب استرداد مبلغ راسلنا من صفحة المساعدة، وسيراجع موظف الدعم عملية الدفع.',
+  },
+});
+
+function topicOf({ mentions }: Asking): HelpTopic | undefined {
+  if (mentions('twice', 'overcharged')) return 'chargedTwice';
+  if (mentions('held')) return 'heldAmount';
+  if (mentions('refund'))
+    return mentions('when', 'where', 'status', 'notArrived', 'arrived', 'timeLeft')
+      ? 'refund'
+      : undefined;
+  if (mentions('recharge', 'fareCard', 'toll') && mentions('notArrived', 'failed'))
+    return 'missingRecharge';
+  // Its answer tells how to see whether any attempt took money.
+  return mentions('paid', 'payments') ? 'chargedTwice' : undefined;
+}
+
+export const assistantAnswers = {
+  async help(asking) {
+    const { locale, format, settings, mentions, helpOn } = asking;
+    const t = texts[locale];
+    const person = t.person(format.code(settings.HELPLINE_NUMBER));
+    const topic = topicOf(asking);
+    if (topic) return [await helpOn(topic), person];
+    return mentions('refund') ? [t.askForRefund, person] : [person];
+  },
+} satisfies Partial<Answers>;

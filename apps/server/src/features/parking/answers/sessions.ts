@@ -1,0 +1,101 @@
+import type { ParkingSession } from '@city/contract';
+import {
+  correctionDeadline,
+  defineTexts,
+  isCorrectable,
+  MINUTE_MS,
+  minutesLeftToBuy,
+  msBetween,
+  plateText,
+  readMeter,
+} from '@city/domain';
+import type { Asking } from '../../assistant/index.ts';
+import { selectActiveSessions } from '../read-sessions.ts';
+import { explainRounding } from './prices.ts';
+
+const texts = defineTexts({
+  en: {
+    none: 'You have no parking running.',
+    stay: (plate: string, zone: string) => `${plate} in zone ${zone}`,
+    running: (stay: string, left: string, until: string) =>
+      `${stay} has ${left} left, until ${until}.`,
+    metered: (stay: string, limit: string, fee: string) =>
+      `${stay} is covered until you stop, or until ${limit} at the latest. Stopping now costs ${fee}.`,
+    canAdd: (duration: string) => `You can add up to ${duration}.`,
+    atMaximum: 'It has reached the zone’s longest stay.',
+    onlyStops: '“Until I leave” cannot be extended, only stopped.',
+    howToEnd: 'It is still running: open the session to end it.',
+    noRefund: 'Ending it early refunds nothing.',
+    correctable: (stay: string, until: string) => `You can correct ${stay} until ${until}.`,
+    uncorrectable: (stay: string) =>
+      `${stay} can no longer be corrected. To be covered, pay for the right vehicle and zone. You can then write to us from Help.`,
+  },
+  ar: {
+    none: 'ليست لديك جلسة وقوف سارية.',
+    stay: (plate, zone) => `وقوف المركبة ${plate} في المنطقة ${zone}`,
+    running: (stay, left, until) => `المتبقي من ${stay}: ${left}، حتى ${until}.`,
+    metered: (stay, limit, fee) =>
+      `يسري ${stay} حتى توقفه، أو حتى ${limit} على الأكثر. تكلفته إن أوقفته الآن ${fee}`,
+    canAdd: (duration) => `أقصى ما يمكنك إضافته ${duration}.`,
+    atMaximum: 'بلغت الجلسة الحد الأقصى للوقوف في المنطقة.',
+    onlyStops: 'لا يمكن تمديد جلسة «حتى أغادر»، بل إيقافها فقط.',
+    howToEnd: 'ما زال الوقوف ساريًا، ولإنهائه افتح الجلسة.',
+    noRefund: 'لا يُردّ أي مبلغ عند الإنهاء المبكر.',
+    correctable: (stay, until) => `يمكنك تصحيح ${stay} حتى ${until}.`,
+    uncorrectable: (stay) =>
+      `لم يعد ممكنًا تصحيح ${stay}. ادفع للمركبة والمنطقة الصحيحتين ليكون وقوفك نظاميًا، ثم راسلنا من صفحة المساعدة.`,
+  },
+});
+
+const readRunning = ({ db, clock, userId }: Asking) =>
+  selectActiveSessions(db, { userId, now: clock.now() }).execute();
+
+const nameOf = ({ plate, zone }: ParkingSession, { locale, format: { code } }: Asking) =>
+  texts[locale].stay(code(plateText(plate)), code(zone.id));
+
+function describe(session: ParkingSession, asking: Asking): string {
+  const { duration, moment, money } = asking.format;
+  const { meter, startsAt, endsAt } = session;
+  const [t, now, name] = [texts[asking.locale], asking.clock.now(), nameOf(session, asking)];
+  return meter
+    ? t.metered(name, moment(endsAt, now), money(readMeter(meter, startsAt, now).feeFils))
+    : t.running(
+        name,
+        duration(Math.floor(msBetween(now, endsAt) / MINUTE_MS)),
+        moment(endsAt, now),
+      );
+}
+
+export async function describeSessions(asking: Asking): Promise<string[]> {
+  const [t, sessions] = [texts[asking.locale], await readRunning(asking)];
+  if (sessions.length === 0) return [t.none];
+  const lines = sessions.map((session) => describe(session, asking));
+  const { mentions } = asking;
+  if (mentions('refund') && sessions.every(({ meter }) => !meter)) return [t.noRefund, ...lines];
+  // Or someone who typed "stop" might drive off with the meter running.
+  const wantsToEnd = mentions('end', 'cancel') && !mentions('when', 'remaining');
+  return wantsToEnd ? [t.howToEnd, ...lines] : lines;
+}
+
+export async function describeExtension(asking: Asking): Promise<string[]> {
+  const [t, sessions] = [texts[asking.locale], await readRunning(asking)];
+  if (sessions.length === 0) return [t.none];
+  const lines = sessions.map((session) => {
+    if (session.meter) return `${t.onlyStops} ${describe(session, asking)}`;
+    const room = minutesLeftToBuy(session.zone.maxMinutes, session.durationMinutes);
+    return `${describe(session, asking)} ${room > 0 ? t.canAdd(asking.format.duration(room)) : t.atMaximum}`;
+  });
+  return sessions.every(({ meter }) => meter) ? lines : [...lines, ...explainRounding(asking)];
+}
+
+export async function describeCorrection(asking: Asking): Promise<string[]> {
+  const { clock, locale, format, helpOn } = asking;
+  const [t, sessions] = [texts[locale], await readRunning(asking)];
+  const open = sessions.filter((session) => isCorrectable(session, clock.now()));
+  if (sessions.length > 0 && open.length === 0)
+    return sessions.map((session) => t.uncorrectable(nameOf(session, asking)));
+  const lines = open.map((session) =>
+    t.correctable(nameOf(session, asking), format.time(correctionDeadline(session))),
+  );
+  return [...(lines.length > 0 ? lines : [t.none]), await helpOn('wrongParking')];
+}
