@@ -4,7 +4,7 @@ import { formatAccountNumber } from '@city/domain';
 import { Button, Group } from '@mantine/core';
 import { useState } from 'react';
 import { Loaded } from '../../api/index.ts';
-import { DataTable, Notice, Panel } from '../../ui/index.ts';
+import { RecordTable, Notice, Panel } from '../../ui/index.ts';
 import { PaymentLink, paymentTexts, ReasonDialog } from '../payments/index.ts';
 import { useLoadsInDoubtQuery, useSettleLoadMutation } from './queries.ts';
 import { texts } from './texts.ts';
@@ -55,9 +55,9 @@ function LoadTable({ loads }: { loads: LoadInDoubt[] }) {
   ]);
   return (
     <>
-      <DataTable
+      <RecordTable
         hint={t.inDoubtHint}
-        head={[t.paid, t.account, t.amount, '']}
+        head={[t.paid, t.account, t.amount, t.action]}
         body={body}
         empty={<Notice tone="good">{t.noneInDoubt}</Notice>}
       />

@@ -14,7 +14,7 @@ import { MapPin, SearchX } from 'lucide-react';
 import { useState } from 'react';
 import { Loaded, MorePages, RemoveButton, useFirstPages } from '../../api/index.ts';
 import {
-  DataTable,
+  RecordTable,
   Empty,
   Page,
   Panel,
@@ -83,9 +83,9 @@ function LocationTable({ places }: { places: Location[] }) {
       {place.isSample && <Pill tone="muted">{t.sample}</Pill>}
     </Group>,
     LOCATION_CATEGORY_NAMES[place.category][locale],
-    <Hours key="hours" {...place} />,
-    list(place.closures.filter((day) => day >= today).map(date)),
-    place.lanes || '',
+    place.hours ? <Hours key="hours" {...place} /> : undefined,
+    list(place.closures.filter((day) => day >= today).map(date)) || undefined,
+    place.lanes || undefined,
     <Group key={place.id} justify="end">
       <RemoveButton
         title={place.name[locale]}
@@ -99,7 +99,7 @@ function LocationTable({ places }: { places: Location[] }) {
 
   return (
     <>
-      <DataTable
+      <RecordTable
         head={head}
         body={pages.shown.map(toCells)}
         empty={<Empty icon={SearchX} title={t.noMatch} />}
@@ -119,12 +119,10 @@ function Hours({ hours, schedule }: Location) {
     ));
   }
   return (
-    hours && (
-      <Group gap="xs">
-        <bdi>{hours}</bdi>
-        <Pill tone="warning">{t.notUnderstood}</Pill>
-      </Group>
-    )
+    <Group gap="xs">
+      <bdi>{hours}</bdi>
+      <Pill tone="warning">{t.notUnderstood}</Pill>
+    </Group>
   );
 }
 

@@ -5,7 +5,7 @@ import { Button, Group, Text } from '@mantine/core';
 import { randomId } from '@mantine/hooks';
 import { CalendarDays } from 'lucide-react';
 import { Loaded, MorePages, RemoveButton, useFirstPages } from '../../../api/index.ts';
-import { DataTable, Empty, Page, Panel, Pill, type Section } from '../../../ui/index.ts';
+import { RecordTable, Empty, Page, Panel, Pill, type Section } from '../../../ui/index.ts';
 import { ImportButton } from '../../imports/index.ts';
 import { useDraft } from '../../staff/index.ts';
 import { useCalendarQuery } from '../queries.ts';
@@ -104,7 +104,7 @@ function EntryTable({ entries, onOpen }: Parameters<typeof MonthGrid>[0]) {
 
   return (
     <Panel title={t.all}>
-      <DataTable
+      <RecordTable
         head={[t.name, t.dates, t.hours, zones, '']}
         body={pages.shown.map(toCells)}
         empty={<Empty icon={CalendarDays} title={t.none} />}

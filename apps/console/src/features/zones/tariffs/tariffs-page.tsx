@@ -6,7 +6,7 @@ import { Tags } from 'lucide-react';
 import { Link } from 'react-router';
 import { Loaded } from '../../../api/index.ts';
 import {
-  DataTable,
+  RecordTable,
   Empty,
   Notice,
   Page,
@@ -102,7 +102,7 @@ function TariffTable({ versions }: { versions: TariffVersion[] }) {
     ];
   });
   return (
-    <DataTable
+    <RecordTable
       head={[t.code, t.name, t.firstHour, t.cap, general.longestStay, general.zones, t.nextChange]}
       body={body}
       empty={<Empty icon={Tags} title={t.none} hint={t.noneHint} />}
