@@ -32,6 +32,8 @@ const TestBooking = Type.Object({
   amountFils: Fils,
   /** Whether any of the fee has gone back, or is going to. */
   hasRefund: Type.Boolean(),
+  /** Since it was booked. It can then be cancelled for as long as its pass is valid. */
+  hasCentreMoved: Type.Boolean(),
 });
 export type TestBooking = Static<typeof TestBooking>;
 
@@ -72,7 +74,8 @@ const endpoints = defineEndpoints({
   },
   'POST /v1/vehicle-tests/:id/cancel': {
     audience: 'user',
-    summary: 'Cancel a booking that is 24 hours away or more, for a refund',
+    summary:
+      'Cancel a booking that is 24 hours away or more, or whose centre has moved, for a refund',
     params: ById,
     response: TestBooking,
   },

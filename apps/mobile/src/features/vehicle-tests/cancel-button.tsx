@@ -1,5 +1,5 @@
 import type { TestBooking } from '@city/contract';
-import { canCancelTest } from '@city/domain';
+import { canCancelBooking } from '@city/domain';
 import { useState } from 'react';
 import { ConfirmRequestSheet, FailureNotice, serverNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
@@ -7,14 +7,15 @@ import { Button } from '../../ui/index.ts';
 import { useCancelBookingMutation } from './queries.ts';
 import { texts } from './texts.ts';
 
-export function CancelButton({ booking: { id, slot, amountFils } }: { booking: TestBooking }) {
+export function CancelButton({ booking }: { booking: TestBooking }) {
+  const { id, amountFils } = booking;
   const t = useTexts(texts);
   const { money } = useFormat();
   const [send, request] = useCancelBookingMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const cancel = () => send({ params: { id } });
   // When it is too late no refund is promised, and the server's refusal states the rule.
-  const begin = () => (canCancelTest(slot, serverNow()) ? setIsConfirming(true) : cancel());
+  const begin = () => (canCancelBooking(booking, serverNow()) ? setIsConfirming(true) : cancel());
   return (
     <>
       {!isConfirming && <FailureNotice error={request.error} />}

@@ -56,6 +56,7 @@ function Pass({ booking }: { booking: TestBooking }) {
   const isForgiven = booking.status === 'noShow' && booking.hasRefund;
   return (
     <>
+      {isBooked && booking.hasCentreMoved && <Notice tone="warning" text={t.centreMoved} />}
       <Card>
         <Appointment booking={booking} />
         {isBooked && <PassCode value={booking.qrCode} />}

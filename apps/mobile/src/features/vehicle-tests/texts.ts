@@ -29,6 +29,8 @@ export const texts = defineTexts({
       noShow: 'The vehicle was not checked in. The fee is not refunded.',
       noShowRefunded: 'The vehicle was not checked in, but you have been given a refund.',
     },
+    centreMoved:
+      'This centre has moved since you booked. Check the directions, or cancel for a full refund.',
     paid: 'Paid',
     cancel: 'Cancel booking',
     cancelQuestion: 'Cancel this booking?',
@@ -67,6 +69,7 @@ export const texts = defineTexts({
       noShow: 'لم يُسجَّل حضور المركبة، ولا تُسترد الرسوم.',
       noShowRefunded: 'لم يُسجَّل حضور المركبة، وقد تقرر رد مبلغ إليك.',
     },
+    centreMoved: 'انتقل هذا المركز بعد حجزك. راجع الاتجاهات، أو ألغِ الحجز لاسترداد الرسوم كاملة.',
     paid: 'المبلغ المدفوع',
     cancel: 'إلغاء الحجز',
     cancelQuestion: 'هل تريد إلغاء هذا الحجز؟',

@@ -1,5 +1,5 @@
 import type { TestBooking } from '@city/contract';
-import { canCancelTest } from '@city/domain';
+import { canCancelBooking } from '@city/domain';
 import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/locks.ts';
@@ -28,7 +28,7 @@ export function cancelBooking({ db, clock }: Context, key: OwnedKey): Promise<Te
     const now = clock.now();
     const booking = await readBooking(tx, key, now);
     if (booking.status === 'cancelled') return booking;
-    if (!canCancelTest(booking.slot, now) || !(await endBooking(tx, key.id, 'cancelled')))
+    if (!canCancelBooking(booking, now) || !(await endBooking(tx, key.id, 'cancelled')))
       throw new Refusal('cancellationClosed');
     await refundWithdrawn(tx, key.id, now);
     return { ...booking, status: 'cancelled' };

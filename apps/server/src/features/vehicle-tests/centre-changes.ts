@@ -57,11 +57,11 @@ const apology = ({ centre: { name }, slot }: BookingSummary) => ({
 const newsOfMove = ({ centre: { name }, slot }: BookingSummary, metres: number) => ({
   en: {
     title: 'Your test centre has moved',
-    body: `${name.en} is now ${en.distance(metres)} from where you booked. Your test is still on ${en.dateTime(slot)}. Open your pass for directions.`,
+    body: `${name.en} is now ${en.distance(metres)} from where you booked. Your test is still on ${en.dateTime(slot)}. Open your pass for directions, or to cancel for a full refund.`,
   },
   ar: {
     title: 'انتقل مركز الفحص الفني',
-    body: `أصبح ${name.ar} على بعد ${ar.distance(metres)} من الموقع الذي حجزت فيه. موعدك باقٍ في ${ar.dateTime(slot)}. افتح بطاقة الموعد لمعرفة الاتجاهات.`,
+    body: `أصبح ${name.ar} على بعد ${ar.distance(metres)} من الموقع الذي حجزت فيه. موعدك باقٍ في ${ar.dateTime(slot)}. افتح بطاقة الموعد لمعرفة الاتجاهات، أو للإلغاء واسترداد الرسوم كاملة.`,
   },
 });
 
@@ -121,6 +121,11 @@ export const bookingsAtCentres: LocationUser = {
         text: newsOfMove(booking, booking.metres),
       })),
     );
+    await tx
+      .updateTable('test_bookings')
+      .set({ has_centre_moved: true })
+      .where('id', '=', sql<string>`any(${moved.map(({ id }) => id)})`)
+      .execute();
     // Always, since a payment may be settling at this moment.
     await strandedJob.enqueue(tx, 'due', {});
   },

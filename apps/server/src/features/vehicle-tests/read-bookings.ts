@@ -48,6 +48,7 @@ const selectBookings = (db: Database, { userId }: Owner) =>
     .innerJoin(paymentFacts(db), 'payment.id', 'test_bookings.id')
     .select((eb) => [
       'qr_code as qrCode',
+      'has_centre_moved as hasCentreMoved',
       'payment.amountFils',
       hasRefund(eb.ref('payment.id')).as('hasRefund'),
     ])

@@ -1,4 +1,5 @@
 import type { BookingStatus } from '@city/domain';
+import type { Generated } from 'kysely';
 
 declare module '../../platform/database/connection.ts' {
   interface Tables {
@@ -13,6 +14,7 @@ declare module '../../platform/database/connection.ts' {
       held_until: Date;
       qr_code: string;
       remind_at: Date | null;
+      has_centre_moved: Generated<boolean>;
     };
   }
 }

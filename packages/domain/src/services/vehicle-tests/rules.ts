@@ -57,6 +57,16 @@ export const cancelDeadline = (slot: Instant) => addMinutes(slot, -CANCEL_NOTICE
 export const canCancelTest = (slot: Instant, now: Instant) =>
   msBetween(now, cancelDeadline(slot)) >= 0;
 
+/** Nobody is held to a place that they did not choose. */
+export const canCancelBooking = (
+  {
+    status,
+    slot,
+    hasCentreMoved,
+  }: { status: BookingStatus; slot: Instant; hasCentreMoved: boolean },
+  now: Instant,
+) => status === 'booked' && (hasCentreMoved || canCancelTest(slot, now));
+
 /** On the slot's day, or just before it for a slot soon after midnight. */
 export const hasCheckInOpened = (slot: Instant, now: Instant) =>
   dubaiDate(now) === dubaiDate(slot) || hasPassed(addMinutes(slot, -60), now);
