@@ -12,6 +12,7 @@ test.each([
   ['Fri closed; Daily 9am-12am', '10T23:59', '11T10:00'],
   ['Daily 08:00-22:00, Fri 14:00-22:00', '11T14:00', '11T10:00'],
   ['Sat-Thu 08:00-12:00, Sat-Wed 16:00-20:00', '09T08:00', '10T16:00'],
+  ['Mon-Thu 7:30-19:00; Fri 7:30-11:30', '11T11:00', '11T12:00'],
   ['Sun 18:00-02:00', '07T01:59', '13T01:00'],
   ['Mon open 24 hours', '07T00:00', '08T00:00'],
 ])('%s is open on the %s and shut on the %s', (written, open, shut) => {
@@ -39,6 +40,9 @@ test.each([
   'By appointment',
   '9-5',
   '9:00-5:00',
+  'Sat-Thu 8:00-12:00, 2:00-6:00',
+  'Mon-Sat 7:00-10:00',
+  'Daily 11:00-10:00',
   '08:00-22:00 except in Ramadan',
   'Mon 08:00-25:00',
   'Mon 08:00-17:00; Mon 09:00-18:00',

@@ -16,6 +16,8 @@ interface Period {
 const EVERY_DAY = /\b(daily|every ?day|(all )?7 days( a week)?|all week)\b/g;
 const ALL_HOURS = /\b(open )?(24\/7|24 ?(hours|hrs|h))\b/g;
 const TIME = /^(\d\d?)(?:[:.]([0-5]\d))? ?(?:([ap])\.?m\.?)?$/;
+/** Only the 24-hour clock has a leading zero, or an hour past 12. */
+const TIME_OF_24_HOURS = /(?<![\d.]|\d:)(0\d?|1[3-9]|2[0-4])[:.]\d\d/;
 /** Days stand before the hours or after them. */
 const RULE = /^([a-z,-]*?):? ?(closed|off|\d.*(?:\d|[ap]\.?m\.?))(?:[ ,]([a-z,-]+))?$/;
 
@@ -43,11 +45,12 @@ function readTime(text: string): string {
   return time <= '24:00' ? time : giveUp();
 }
 
-function readPeriod(text: string): Period {
+function readPeriod(text: string, isOf24Hours: boolean): Period {
   const [start = '', end = '', ...rest] = text.split('-');
   const [from, to] = [readTime(start), readTime(end).replace('00:00', '24:00')];
-  // `9:00-5:00` and `4:00-8:00pm` lean on a reader's sense of when shops open.
-  const isVague = /m/.test(start) !== /m/.test(end) || (to < from && /^\d[:.]\d\d$/.test(end));
+  // `9:00-5:00`, `2:00-6:00` and `4:00-8:00pm` lean on a reader's sense of when shops open.
+  const mayEndLater = isOf24Hours ? to < from && /^\d[:.]\d\d$/.test(end) : to < '12:00';
+  const isVague = /m/.test(end) ? !/m/.test(start) : /m/.test(start) || mayEndLater;
   return rest.length > 0 || from === to || isVague ? giveUp() : { from, to };
 }
 
@@ -56,6 +59,7 @@ function readRules(written: string): Rule[] {
     .replace(ALL_HOURS, '00:00-24:00')
     .replace(EVERY_DAY, 'mon-sun')
     .replace(/ (and|&) /g, ',');
+  const isOf24Hours = TIME_OF_24_HOURS.test(tidyHours(written));
   const rules: Rule[] = [];
   for (const [clause, words] of text.split(';').entries()) {
     for (const rule of words.split(BETWEEN_RULES).filter(Boolean)) {
@@ -63,7 +67,9 @@ function readRules(written: string): Rule[] {
       if ((before && after) || (!before && !after && rules.length > 0)) giveUp();
       rules.push({
         days: new Set((before || after || 'mon-sun').split(',').flatMap(readDays)),
-        periods: /\d/.test(hours) ? hours.split(',').map(readPeriod) : [],
+        periods: /\d/.test(hours)
+          ? hours.split(',').map((one) => readPeriod(one, isOf24Hours))
+          : [],
         clause,
       });
     }

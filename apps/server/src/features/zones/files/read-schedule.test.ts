@@ -51,3 +51,9 @@ test('any jumble gives a schedule or a problem, never a crash', async () => {
     }),
   );
 });
+
+test.each([',', ';'])('a second shift after "%s" is added to the first', (joint) => {
+  expect(readSchedule(`Sat-Thu 08:00-12:00${joint} Sat-Thu 14:00-18:00 @ 6`)).toEqual(
+    readSchedule('Sat-Thu 08:00-12:00, 14:00-18:00 @ 6'),
+  );
+});

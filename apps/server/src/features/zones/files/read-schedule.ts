@@ -11,6 +11,8 @@ import { readDays, tidyHours } from '../../../platform/imports/weekdays.ts';
 import { readRate } from './zone-fields.ts';
 
 const PERIOD = /^(\d?\d:[0-5]\d)-(\d?\d:[0-5]\d)(?:@(.+))?$/;
+/** A comma parts two rules where hours end and days begin. */
+const BETWEEN_RULES = /;|(?<=\d|free),(?=[a-z])/;
 
 function readPeriod(text: string): PaidPeriod {
   const [, start, end, rate] = PERIOD.exec(text) ?? [];
@@ -46,13 +48,20 @@ export function readPaidHours(value: unknown): PaidPeriod[] {
   return periods;
 }
 
+function readRule(rule: string) {
+  const [, days, hours] = /^(\S+?):? (.+)$/.exec(rule) ?? [];
+  if (!days)
+    refuse(suchAs({ en: 'days and hours', ar: 'أيامًا وساعات' }, 'Mon-Sat 08:00-22:00'), rule);
+  return { days, hours };
+}
+
 /** `Mon-Fri 08:00-10:00 @ 6, 10:00-22:00; Sat 08:00-22:00`. A day that is not named is free. */
 export function readSchedule(value: unknown): WeeklySchedule {
   const named = new Map<Weekday, PaidPeriod[]>();
-  for (const rule of tidyHours(value).replace(/;$/, '').split(';')) {
-    const [, days, hours] = /^(\S+?):? (.+)$/.exec(rule) ?? [];
-    if (!days)
-      refuse(suchAs({ en: 'days and hours', ar: 'أيامًا وساعات' }, 'Mon-Sat 08:00-22:00'), rule);
+  const rules = tidyHours(value).replace(/;$/, '').split(BETWEEN_RULES).map(readRule);
+  // Rules for the very same days are shifts. Any other repeat could add hours or replace them.
+  for (const [days, shifts] of Map.groupBy(rules, (rule) => rule.days)) {
+    const hours = shifts.map((shift) => shift.hours).join();
     for (const day of days.split(',').flatMap(readDays)) {
       if (named.has(day))
         throw new ReadError({
