@@ -65,7 +65,9 @@ test.each([
   ['a list of features', JSON.stringify([FEATURE])],
   [
     'an exporter’s numbers',
-    geoJson([{ ...FEATURE, id: 1, properties: { ...FEATURE.properties, OBJECTID: 1, FID: 0 } }]),
+    geoJson([
+      { ...FEATURE, id: 1, properties: { ...FEATURE.properties, OBJECTID: 1, FID: 0, _id: 1 } },
+    ]),
   ],
   [
     'a MultiPoint of one',
@@ -81,6 +83,8 @@ test.each([
     'KML with an undeclared prefix',
     KML.replace('<Folder>', '<Folder xsi:schemaLocation="kml22.xsd">'),
   ],
+  ['KML with an app’s own prefix', KML.replace('<Folder>', '<Folder><mwm:scale>1</mwm:scale>')],
+  ['KML with a prefix on every tag', KML.replace(/<(\/?)(?=\w)/g, '<$1kml:')],
   ['a KMZ', zipSync({ 'files/pin.png': new Uint8Array(9), 'doc.kml': Buffer.from(KML) })],
 ])('%s gives the same', async (_, content) => {
   const { records, problems, remarks } = await parse(content);

@@ -46,6 +46,8 @@ export const NAME_FIELDS: Fields = {
 
 /** Fewer rows than this say nothing by being alike. */
 const ROWS_TO_JUDGE = 4;
+/** Open data portals number each export's rows under this heading, which would fold to `id`. */
+const ROW_NUMBER = '_id';
 
 const fold = (heading: string) => foldName(withoutColumnNumber(heading));
 
@@ -143,7 +145,7 @@ function matchByChoice(field: string, chosen: string, headings: string[]): Match
 export function matchColumns(rows: Row[], fields: Fields, choices: Choices) {
   const headings = [...new Set(rows.flatMap(({ cells }) => [...cells.keys()]))].filter(Boolean);
   const taken = [...choices.values()].map((chosen) => findChosen(headings, chosen));
-  const free = headings.filter((one) => !taken.includes(one));
+  const free = headings.filter((one) => one !== ROW_NUMBER && !taken.includes(one));
   const names = Object.entries(fields).flatMap(([field, spec]) => namesOf(field, spec));
   const unnamed = free.filter((one) => !names.some((name) => name.test(fold(one))));
   const shapes = rows.filter(({ geometry }) => geometry).length;

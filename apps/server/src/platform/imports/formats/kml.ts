@@ -6,23 +6,28 @@ import { atLine, malformed } from './text.ts';
 
 const PLACEMARK = { en: 'Placemark', ar: 'العلامة' };
 
-/** Google Earth reads these without their declarations, so exporters leave those out. */
-const USUAL_PREFIXES = {
-  xsi: 'http://www.w3.org/2001/XMLSchema-instance',
-  gx: 'http://www.google.com/kml/ext/2.2',
-  atom: 'http://www.w3.org/2005/Atom',
-  xal: 'urn:oasis:names:tc:ciq:xsdschema:xAL:2.0',
-};
+const PREFIX = /(?<=[<\s])(?!xml)[a-z][\w-]{0,30}(?=:[a-z])/gi;
+const OWN_PREFIX = /xmlns:(\w+)=["']http:\/\/www\.opengis\.net\/kml\//;
 
 const LINKED = {
   en: 'The file links to places that are kept elsewhere, and those are not read. Export it with its data, not as a network link.',
   ar: 'يشير الملف إلى أماكن محفوظة خارجه، وهذه لا تُقرأ. صدّره مع بياناته لا كرابط شبكة.',
 };
 
+/** Google Earth reads prefixes without their declarations, so exporters leave those out. */
+const namespacesFor = (text: string) =>
+  Object.fromEntries(text.matchAll(PREFIX).map(([prefix]) => [prefix, `urn:${prefix}`]));
+
+/** Some tools write `<kml:Placemark>`, and the converter knows only `<Placemark>`. */
+function withPlainTags(text: string): string {
+  const [, prefix = 'kml'] = OWN_PREFIX.exec(text) ?? [];
+  return text.replace(new RegExp(`(</?)${prefix}:`, 'g'), '$1');
+}
+
 function parseXml(text: string) {
-  const parser = new DOMParser({ onError: onErrorStopParsing, xmlns: USUAL_PREFIXES });
+  const parser = new DOMParser({ onError: onErrorStopParsing, xmlns: namespacesFor(text) });
   try {
-    return parser.parseFromString(text.trim(), 'text/xml');
+    return parser.parseFromString(withPlainTags(text.trim()), 'text/xml');
   } catch (error) {
     const { locator } = error as { locator?: { lineNumber?: number } };
     throw malformed('KML', atLine(locator?.lineNumber));
