@@ -22,8 +22,10 @@ export const hasPdfHeader = (bytes: Buffer) =>
   bytes.subarray(0, HEADER_WITHIN_BYTES).includes('%PDF-');
 
 /** A reader would open what is left of some such files, and show blank pages. */
-const isCutShort = (bytes: Buffer) =>
-  bytes.includes(' obj', Math.max(0, bytes.lastIndexOf('%%EOF'), bytes.lastIndexOf('startxref')));
+function isCutShort(bytes: Buffer): boolean {
+  const end = Math.max(0, bytes.lastIndexOf('%%EOF'), bytes.lastIndexOf('startxref'));
+  return /\d obj\b/.test(bytes.toString('latin1', end));
+}
 
 /** A small file can unpack without end, so its thread is ended when it takes too long or too much. */
 async function open(bytes: Buffer): Promise<PdfFault | undefined> {

@@ -102,6 +102,11 @@ test.each([
   await expect(upload(pdf)).rejects.toMatchObject({ code });
 });
 
+test('a PDF that a web server followed with its own page is accepted', async () => {
+  const pdf = Buffer.concat([SAMPLE_PDF, Buffer.from('\n<html>The object has moved</html>')]);
+  expect(await upload(pdf)).toMatchObject({ contentType: 'application/pdf' });
+});
+
 test('a PDF comes back whole, as an attachment whose name stays text', async () => {
   const file = await upload(SAMPLE_PDF, { name: '../عقد; <b>\u202E.html' });
   const response = await fetchFile(city, user, file.id);
