@@ -75,3 +75,8 @@ test('directions to a zone in two parts lead to one of them, and not between', (
   const outline = { type: 'MultiPolygon', coordinates: [[square(55.14)], [square(55.16)]] };
   expect(metresOutside(outline, destinationIn(outline))).toBe(0);
 });
+
+test.each(['trade centre', 'trade centr', 'trade cente'])('"%s" finds Trade Center', (typed) => {
+  const zones = [{ id: '335A', name: { en: 'Trade Center First', ar: 'المركز التجاري الأولى' } }];
+  expect(createZoneSearch(zones)(typed)).toEqual(zones);
+});

@@ -59,11 +59,18 @@ function zonesNear<Zone extends SearchedZone>(zones: Zone[], landmarks: Landmark
   return [...found.values()];
 }
 
+/** The city's lists have both "Centre" and "Center". This also serves either one half typed. */
+const foldSpelling = (key: string) => key.replace(/CENT(ER?|RE?)/g, 'CENT');
+
 /** Gives a way to find the items whose names hold some words. */
 function createMatcher<Item>(items: Item[], namesOf: (item: Item) => string[]) {
   let entries: { item: Item; key: string }[] | undefined;
-  return (words: string[]): Item[] => {
-    entries ??= items.map((item) => ({ item, key: searchKey(namesOf(item).join('|')) }));
+  return (typed: string[]): Item[] => {
+    const words = typed.map(foldSpelling);
+    entries ??= items.map((item) => ({
+      item,
+      key: foldSpelling(searchKey(namesOf(item).join('|'))),
+    }));
     // As one phrase first, or the "A" of "318 A" would match nearly any name.
     const phrase = words.join('');
     const asPhrase = entries.filter(({ key }) => key.includes(phrase));
