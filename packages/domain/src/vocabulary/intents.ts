@@ -12,9 +12,10 @@ export const intents = {
     مدد, مد, تمديد, زيد, زود, زيادة, طول, إطالة, بطول, مدها, مده`,
   late: `late, running late, running over, overrunning, delayed, held up, taking longer
     wont make it back, cant make it back, cant get back, wont be back, not be back
-    not make it back, not done, not finished, not going to make it back
+    not make it back, not done, not finished, not going to make it back, running behind
+    behind schedule, dragging on, taking forever, taking ages, overran, ran long
     تأخر, متأخر, هتأخر, تأخير, مطول, ما بلحق, مش هلحق أرجع, ما راح ألحق, ما رح لحق, ما خلصت
-    لسه مخلصتش`,
+    لسه مخلصتش, قدامي, جدامي`,
   more: `more, extra, another, additional, further, second, kaman
     كمان, إضافي, إضافيا, ثاني, تاني, أخرى, أكثر, أكتر`,
   add: `add, put, register, enter, include, save, insert, enrol, enroll, 7ot, 7et, adeef, adif
@@ -58,9 +59,9 @@ export const intents = {
   new: `new, first time, bought, got a, bago, naya, jdeed, jadeed, gedid, jdide, jdid, ydeed
     ydeeda, jadeeda, gedida
     جديد, يديد, اشتريت, شريت`,
-  chose: `typed, entered, chose, chosen, picked, selected, scanned
-    اخترت, كتبت, أدخلت, دخلت, نقيت`,
-  returning: `be back, get back, come back, go back, return
+  chose: `typed, entered, chose, chosen, picked, selected, scanned, tapped, clicked, pressed
+    اخترت, كتبت, أدخلت, دخلت, نقيت, ضغطت, دست`,
+  returning: `be back, get back, come back, go back, return, rush back, hurry back, head back
     أرجع, أعود, أرد`,
   sold: `sold, traded in
     بعت, بعتها`,
@@ -73,7 +74,7 @@ export const intents = {
     جدد, تجديد, يدد, أرخص العربية, أرخص السيارة, عايز أرخص`,
   expired: `expire, expiry, expiration, lapsed, out of date, ran out, validity, paso, due
     overdue, no longer valid, not valid, invalid, ending, is up, almost up, nearly up
-    is out of date
+    is out of date, no longer registered
     منتهي, انتهى, انتهت, انتهاء, خالص, خلصان, مخلص, صلاحية, طايح, فاكس, تسجيل السيارة منتهي`,
   cancel: `cancel, withdraw, revoke, call off, alghi, elghi, kansel, no longer need
     no longer want, dont need it anymore, give up, surrender
@@ -118,7 +119,8 @@ export const intents = {
   recharge: `recharge, rechrg, topup, top up, top, reload, load, refill, fill, charge, fund
     deposit, transfer, replenish, paload, magload, loadan, dalo, daalo, dalna, esh7an, ash7an
     sh7an, ishhan, eshhan, sha7n, 3abi, 3abbi, a3abi, credit my, top it up, loaded
-    شحن, اشحن, عبي, عب, تعبئة, عبئ, تعباية, تغذية, إيداع, فول, اشحنلي, عبيلي, زود رصيد, تزويد`,
+    شحن, اشحن, عبي, عب, تعبئة, عبئ, تعباية, تغذية, إيداع, فول, اشحنلي, عبيلي, زود رصيد, تزويد
+    ينشحن`,
   low: `low, insufficient, out of, zero, negative, no balance, no credit, no money, not enough
     finished, empty, nil, declined, rejected at, running low, almost empty, nothing left, dry
     minus
@@ -145,9 +147,10 @@ export const intents = {
     مبارح, البارحة, آخر مرة`,
   paid: `paid, spent, spend, did i pay, was i charged, charged, deducted, binayad, dafa3t
     money go, money went, cost me, debited, was taken, been taken, billed, charged me
-    two charges, two payments, deduction, debit, two debits
+    two charges, two payments, deduction, debit, two debits, came off my, left my account
+    came out of my, code i paid
     دفعت, صرفت, أنفقت, انخصم, اتخصم, راحت فلوسي, كلفني, دافع, خصم, خصمتوا, خصمتم, انسحب, اتسحب
-    سحبتوا, سحبوا, سددت, مخصوم, اتدفعت, اندفع`,
+    سحبتوا, سحبوا, سددت, مخصوم, اتدفعت, اندفع, راحت الفلوس, راحت المصاري, طارت الفلوس`,
   signOut: `logout, log out, signout, sign out, log off, sign off, log me out, sign me out
     خروج, أطلع من الحساب, أطلع من حسابي, أخرج من, لوق أوت, لوج أوت, طلعني من الحساب
     طلعني من حسابي, خرجني, اخرجني`,
@@ -199,7 +202,7 @@ export const intents = {
     representative, contact you, contact us, call you, your phone number, help desk, helpdesk
     support request, support ticket, mowazaf, muwazaf, contact support, support team, to support
     need support, with support, number i can call, number to call, not helping, dont want a bot
-    not a bot
+    not a bot, give me a person, get me someone
     موظف, خدمة العملاء, مركز الاتصال, إنسان, بني آدم, بشري, آدمي, دعم فني, خدمة الزبائن
     خدمة المتعاملين, الخط الساخن, خط المساعدة, كول سنتر, رقمكم, أكلمكم, شخص حقيقي, الدعم, للدعم
     بالدعم, فريق الدعم, رقم اتصل, رقم الشكاوى, رقم للتواصل, رقم التواصل`,

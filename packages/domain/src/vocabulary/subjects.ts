@@ -22,8 +22,8 @@ export const subjects = {
     جلسة, تذكرة, تيكت, تكت`,
   timer: `timer, stopwatch
     مؤقت, تايمر`,
-  zone: `zone
-    منطقة, مناطق, زون`,
+  zone: `zone, zone code, code i paid, code on the sign
+    منطقة, مناطق, زون, كود المنطقة`,
   spot: `spot, space, bay, lot, place, somewhere, anywhere, free spot, free space, free bay
     مكان, أماكن, محل, مطرح, حتة`,
   map: `map, kharita
@@ -63,7 +63,7 @@ export const subjects = {
     دفتر سواقة`,
   registration: `mulkiya, mulkia, mulkiyah, malkiya, molkeya, mulkeya, registration, rego
     reg card, rc, car paper, vehicle paper, ownership, vehicle licence, vehicle license
-    car licence, car license, vehicle card, istimara, reg
+    car licence, car license, vehicle card, istimara, reg, no longer registered
     ملكية, استمارة, رخصة العربية, رخصة السيارة, رخصة المركبة, أوراق السيارة, ورق العربية
     وثيقة تسجيل, بطاقة تسجيل, شهادة تسجيل, ترخيص, رخصة الموتر, تسجيل السيارة منتهي, رخصة سير
     دفتر السيارة, أرخص العربية, أرخص السيارة, عايز أرخص`,

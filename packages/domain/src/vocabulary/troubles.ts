@@ -21,10 +21,11 @@ export const troubles = {
     pay my parking ticket, ticket on my windscreen, ticket on my windshield
     ticket on the windscreen, ticket on the windshield, ticket on my car, got flashed, flashed me
     flashed by, speed camera, caught speeding, penalised, penalized, on my windshield
-    on my windscreen, under my wiper, camera caught
+    on my windscreen, under my wiper, camera caught, camera flashed, ticket on the car
+    ticket on my window, came back to a ticket, found a ticket, speed trap, wrote me up
     خالفوني, خالفني, خالفتوني, تخالفت, اتخالفت, انخالفت, خولفت, أتخالف, غرموني, تغرمت, اتغرمت
     صورني, فلشني, صادني, مخالفيني, جتني مخالفة, جاتني مخالفة, إجتني مخالفة, جاتلي مخالفة
-    يتني مخالفة`,
+    يتني مخالفة, فلش`,
   blackPoints: `black point, traffic points, penalty points, demerit, points on my licence
     points on my license
     نقاط سوداء, نقاط سودا, نقاط سود, نقط سودا, نقاط مرورية, نقاط المرور, بلاك بوينت`,
@@ -37,16 +38,17 @@ export const troubles = {
     اعتراض, اعترض, تظلم, طعن, ظلم, مظلوم, ظالمة`,
 
   mistake: `wrong, mistake, mistakenly, by accident, accidentally, incorrect, mistyped, typo
-    mixed up, ghalat, 8alat
+    mixed up, ghalat, 8alat, doesnt match, does not match, not the right, isnt right, not correct
+    isnt correct
     غلط, غلطان, خطأ, خاطئ, أخطأت, لخبطت, اتلخبطت, خربطت, تلخبطت, غير صحيح, مش صح, مو صح, سهوا
-    خاطئا`,
+    خاطئا, مو صحيح, مش صحيح, مب صح, مش مظبوط, مو مضبوط`,
   refund: `refund, money back, reimburse, reimbursement, chargeback, return my money, give back
     reverse the charge, reverse the payment, get it back
     استرداد, استرد, مسترد, استرجاع, استرجع, رجع فلوس, رجعولي, رجعلي, إرجاع, رجع مبلغ, رجع مصاري
     فلوسي ترجع, رد المبلغ, رد فلوس, إعادة المبلغ, عايز فلوسي, أبغى فلوسي, أبي فلوسي, أبا فلوسي
     بدي مصرياتي, بدي فلوسي, ريفند, تعويض, استعادة أموال, استعادة مبلغ, استعادة فلوس`,
   twice: `twice, two times, 2 times, three times, double, duplicate, two charges, two payments
-    maretein, martein, two debits
+    maretein, martein, two debits, two identical, identical payments, identical charges
     مرتين, مرتان, مكرر, مزدوج, دبل, تكرر`,
   overcharged: `overcharged, over charged, charged too much, charged me too much, charged extra
     charged me extra, charged more, charged me more, wrong amount, wrong charge, wrongly charged

@@ -10,7 +10,12 @@ export const RULES: Rule[] = [
   // "أوقف" is also "stop".
   ['settings', 'notifications toPark ~1'],
   // An errand explains the time, though it may name someone else's service.
-  ['parking.extend', 'errand stay late extend|more|add ~2', 'errand stay vehicle extend|more ~2'],
+  [
+    'parking.extend',
+    'errand stay late extend|more|add ~2',
+    'errand stay vehicle extend|more ~2',
+    'errand stay want extend|more !timer ~1',
+  ],
   [
     'parking.start',
     'errand stay spot|vehicle|zone !where !availability !test !vehicleTest !late !someone !searching ~3',
@@ -98,6 +103,8 @@ export const RULES: Rule[] = [
     'registration renew|extend',
     'registration expired|remaining|timeLeft|end|low|current|when !show !test !vehicleTest ~4',
     'registration expired ~4',
+    // In Egypt, a registration is the car's licence.
+    'licence vehicle expired|remaining !my !can !permit ~0',
     'registration cost|requirements !test !vehicleTest ~2',
     'vehicle renew !permit !licence !parking !parked ~3',
     'vehicle|plate expired !permit !licence !parking !parked !session !test !vehicleTest !time ~1',

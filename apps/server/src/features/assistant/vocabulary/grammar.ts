@@ -42,7 +42,7 @@ export const grammar = {
   /** Says that something did not happen. */
   negative: `didnt, hasnt, havent, wasnt, isnt, doesnt, never, nothing, only got, still zero
     no parking, cant see, dont see, have no, got no, theres no, but no
-    لم, ولم, وما, بس ما, لكن ما, مفيش, مزادش, محصلش, مظهرش, متفعلش, مبدأش`,
+    لم, ولم, وما, بس ما, لكن ما, مفيش, مزادش, محصلش, مظهرش, متفعلش, مبدأش, ومافي, وما في, ومفيش`,
   or: `or, maybe, either, perhaps, aw, wala, walla
     أو, ولا, أم, يمكن, والا`,
   /** A question about the assistant itself. */
@@ -111,7 +111,7 @@ export const grammar = {
     i dont know, traffic, gonna, werent, useless, dont remember, cant remember, dont know
     not sure, inspector, member, rental, bot, chatbot, is enough, is good, is ok, is okay
     should i, may i, clock, less, abu dhabi, sharjah, noticed, realised, realized, cop
-    application, gone
+    application, gone, everythings, getting nowhere
     أنا, إحنا, أنت, هو, هي, هذا, هذه, هاد, هاي, هذي, ده, دي, من, عن, إلى, مع, عند, حق, مال, لي
     لنا, له, إلي, عليه, عنه, فيها, به, بها, أن, إن, إني, أو, هل, ما, ماذا, شو, إيش, وش, شنو, إيه
     كيف, كيفية, شلون, إزاي, ليش, ليه, لماذا, طريقة, ممكن, يمكن, أقدر, بقدر, فيني, أستطيع, لو سمحت
@@ -130,5 +130,6 @@ export const grammar = {
     أزور, زيارة, شخصيا, الفريج, الحي, الحارة, تاريخ, مدرسة, مسجد, بناية, عمارة, طلب, بحط, ارفع
     عمره, عمرها, جدي, جدتي, ينفع, من الموبايل, من التلفون, من الجوال, مني, عني, مين, إنكم, صح
     تمام, زين, أوكي, خلاص, هسه, الحينه, توني, لسا, أصلا, ياخي, يعطيك, زي, مثل, متل, مرورية
-    ما أعرف, ما أدري, مش عارف, مفتش, بوت, وأنا, أبوظبي, أبو ظبي, الشارقة, مختلف, اختار, بعدني`,
+    ما أعرف, ما أدري, مش عارف, مفتش, بوت, وأنا, أبوظبي, أبو ظبي, الشارقة, مختلف, اختار, بعدني
+    بتاع, بتاعة, تبع, وصفة, وصف`,
 };
