@@ -41,6 +41,8 @@ body {
   .mantine-Button-root {
     height: auto;
     min-height: var(--button-height, var(--button-height-sm));
+    /* Unlike a button, a link does not centre its label by itself. */
+    align-content: center;
   }
 
   .mantine-Button-label {

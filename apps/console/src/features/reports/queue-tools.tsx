@@ -20,8 +20,6 @@ export function QueueTools() {
         <Button
           {...LOOK}
           component={Link}
-          // Unlike a button, a link does not centre its label in a height that may grow.
-          style={{ alignContent: 'center' }}
           to={linkTo()}
           onClick={showPane}
           leftSection={<MapIcon size="1rem" />}
