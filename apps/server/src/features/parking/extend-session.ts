@@ -77,6 +77,8 @@ export function extendAtNoCost(
 
     const quote = await quoteExtension(tx, userId, { sessionId, durationMinutes }, now);
     if (quote.amountFils > 0) throw new Refusal('priceChanged', { amountFils: quote.amountFils });
+    // Time that a permit made free would stay with this vehicle after the permit had moved to another.
+    if ('nothingToPay' in quote) return session;
     await lengthenSession(tx, session, quote, now);
     return readSession(tx, userId, sessionId, now);
   });

@@ -167,6 +167,19 @@ describe('a concession', () => {
   });
 });
 
+test('a permit cannot lengthen one car’s session and then go on to cover another', async () => {
+  const { cars, permit, ...family } = await newFamily('senior');
+  const { deliveredId: id } = await family.buy({ ...family.parking(30), vehicleId: cars[1].id });
+  await family.switchTo(permit, cars[1]);
+  await family.call('POST /v1/parking/sessions/:id/extend', {
+    params: { id },
+    body: { totalMinutes: 240 },
+  });
+  await family.switchTo(permit, cars[0]);
+  await city.pass(90);
+  expect(await family.coveredAt()).toEqual([0]);
+});
+
 test('a resident permit moves only to a car that the registry lists as its holder’s', async () => {
   const { cars, permit, ...family } = await newFamily('resident');
   await refuses(family.switchTo(permit, cars[2]), 'vehicleNotOwned');
