@@ -29,7 +29,7 @@ test('metrics show latency, queue lag and stuck payments, and not on the public 
 test('every metric that the alert rules name is served', async () => {
   await statusOf(`${city.apiUrl}/v1/zones`);
   const text = await (await fetch(`http://127.0.0.1:${METRICS_PORT}/metrics`)).text();
-  const named = (await readFile('docs/alerts.yml', 'utf8')).match(/city_\w+/g)!;
+  const named = (await readFile('docs/running/alerts.yml', 'utf8')).match(/city_\w+/g)!;
   expect(text.match(/^city_\w+/gm)).toEqual(expect.arrayContaining(named));
 });
 
