@@ -3,8 +3,8 @@ export const intents = {
     ابدأ, بدء, بلش, فعل, تفعيل, شغل, اشتري, شراء, اقطع, يبدأ`,
   pay: `pay, bayad, magbayad, adfa3, edfa3, do i have to pay, do i need to pay, must i pay
     should i pay, settle, pya, payy, pay ticket, pay my ticket, do we have to pay
-    do we need to pay
-    ادفع, دفع, سداد, سدد, تسديد, حاسب, هل لازم أدفع, هل يجب دفع, هل أدفع`,
+    do we need to pay, havent paid, have not paid, not paid yet
+    ادفع, دفع, سداد, سدد, تسديد, حاسب, هل لازم أدفع, هل يجب دفع, هل أدفع, ما دفعت, مدفعتش`,
   extend: `extend, extension, extnd, xtend, prolong, longer, increase, stay more, badhao, dagdag
     push, maded, madded, maddid, tamdeed, zeed, zid, zawed, zawwed, let my parking expire
     keep it going, bump up, top it up, stay longer, stay a bit longer, dont let my parking
@@ -30,10 +30,11 @@ export const intents = {
     كم باقي, كم بقي, كم تبقى, فاضل قد إيه, قديش باقي, قديش ضايل`,
   remaining: `left, remaining, remain, how long, how much time, until when, till when, what time
     getting over, run out, still, baki, natitira, about to, time up, timer, countdown, baqi, ba2i
-    bagi, fadel, how much longer, running out, runs out
+    bagi, fadel, how much longer, running out, runs out, run out of, runs out of, running out of
+    has run out
     باقي, متبقي, بقي, تبقى, فاضل, ضل, ضايل, باقيلي, يخلص, تخلص, ينتهي, تنتهي, لسه, لمتى, لإمتى
     كم باقي, كم بقي, كم تبقى, فاضل قد إيه, قديش باقي, قديش ضايل, هيخلص, هتخلص, بيخلص, بتخلص
-    قرب يخلص, أوشك, باقية`,
+    قرب يخلص, أوشك, باقية, ما بقى, ما ضل, ما باقي`,
   current: `active, current, running, ongoing, valid, covered, cover, go through, went through
     currently, am i covered, am i still covered
     حالي, نشط, فعال, شغال, ساري, مدفوع, مغطى, مفعل`,
@@ -74,19 +75,20 @@ export const intents = {
     جدد, تجديد, يدد, أرخص العربية, أرخص السيارة, عايز أرخص`,
   expired: `expire, expiry, expiration, lapsed, out of date, ran out, validity, paso, due
     overdue, no longer valid, not valid, invalid, ending, is up, almost up, nearly up
-    is out of date, no longer registered
+    is out of date, no longer registered, ran out of
     منتهي, انتهى, انتهت, انتهاء, خالص, خلصان, مخلص, صلاحية, طايح, فاكس, تسجيل السيارة منتهي`,
   cancel: `cancel, withdraw, revoke, call off, alghi, elghi, kansel, no longer need
     no longer want, dont need it anymore, give up, surrender
     إلغاء, ألغي, ألغ, لغي, كنسل, سحب طلب, أسحب طلب`,
   change: `change, switch, update, edit, modify, set, turn, disable, enable, mute, manage
     correct, palit, ghayer, ghayyer, aghayer, make it, swap, fix the, amend, replace, convert
-    exchange
+    exchange, turned, turning
     غير, تغيير, بدل, تبديل, حول, تحويل, عدل, تعديل, حدث, تحديث, خلي, طفي, اقلب, صحح, تصحيح
     استبدل, استبدال, خليها, خليه`,
   reschedule: `reschedule, postpone, move, rebook, miss, shift, cant make it, cannot make it
     cant come, cannot come, cant attend, cannot attend, transfer, cant make, cannot make
-    أجل, تأجيل, ما بقدر أجي, ما أقدر أحضر, مش هقدر أروح, مش هلحق, نقل`,
+    أجل, تأجيل, ما بقدر أجي, ما أقدر أحضر, مش هقدر أروح, مش هلحق, نقل, ما أقدر أجي, ما فيني أجي
+    مش هقدر أجي, لا أستطيع الحضور`,
   remove: `remove, delete, unlink, disconnect, detach, delink, deactivate, erase
     احذف, حذف, امسح, مسح, إزالة, أزل, أزيل, شيل, فك, فصل, افصل`,
   status: `status, track, follow, follow up, progress, update on, any update, updates, news
@@ -123,11 +125,14 @@ export const intents = {
     ينشحن`,
   low: `low, insufficient, out of, zero, negative, no balance, no credit, no money, not enough
     finished, empty, nil, declined, rejected at, running low, almost empty, nothing left, dry
-    minus
+    minus, ran out, ran out of, run out of, runs out of, running out of, has run out, used up
+    exhausted, depleted, balance is over, balance over
     خلص, قليل, ناقص, صفر, مافي رصيد, ما في رصيد, مفيش رصيد, فاضي, خالص, خلصان, منخفض, نفد, نفذ
-    غير كافي, ما يكفي, مفيهوش, ما فيه رصيد, ما فيها رصيد, بالسالب, مصفر, ما تكفي`,
-  arrived: `arrive, arrived, received, reflected, credited, land
-    وصل, وصلت, نزلت, انضاف`,
+    غير كافي, ما يكفي, مفيهوش, ما فيه رصيد, ما فيها رصيد, بالسالب, مصفر, ما تكفي, ما بقى, ما ضل
+    ما باقي, مش كفاية, خلصت فلوس, فلوس خلصت, خلصت مصاري, نفدت`,
+  arrived: `arrive, arrived, received, reflected, credited, land, just reached, just got here
+    just got to, pulled up
+    وصل, وصلت, نزلت, انضاف, توني واصل, توي واصل, لسه واصل, لسا واصل, وصلنا`,
   redeem: `redeem, spend, use my, worth, cash in, turn into
     استبدل, استبدال, أصرف, أستخدم, أستفيد, تسوى, قيمة`,
   earn: `earn, earned, collected
@@ -148,7 +153,7 @@ export const intents = {
   paid: `paid, spent, spend, did i pay, was i charged, charged, deducted, binayad, dafa3t
     money go, money went, cost me, debited, was taken, been taken, billed, charged me
     two charges, two payments, deduction, debit, two debits, came off my, left my account
-    came out of my, code i paid
+    came out of my, code i paid, 2 charges, 2 payments, 2 debits
     دفعت, صرفت, أنفقت, انخصم, اتخصم, راحت فلوسي, كلفني, دافع, خصم, خصمتوا, خصمتم, انسحب, اتسحب
     سحبتوا, سحبوا, سددت, مخصوم, اتدفعت, اندفع, راحت الفلوس, راحت المصاري, طارت الفلوس`,
   signOut: `logout, log out, signout, sign out, log off, sign off, log me out, sign me out
@@ -158,7 +163,7 @@ export const intents = {
   howMuch: `how much, how many, magkano, kitna, kam, adesh, 2adesh, addeish, 2adde, adde, 2addesh
     cham, shgad, how much is salik
     كم, جم, چم, كام, بكم, بكام, قديش, أديش, قد إيه, شكثر, شقد, كم باقي, كم بقي, كم تبقى
-    فاضل قد إيه, قديش باقي, قديش ضايل`,
+    فاضل قد إيه, قديش باقي, قديش ضايل, كم صار علي`,
   cost: `cost, fee, price, rate, tariff, fare, how much is salik, how much are tolls
     رسوم, سعر, أسعار, تكلفة, كلف, ثمن, أجرة, كم يخصم, كم ياخذ, بياخد كام`,
   free: `free, free parking, free of charge, no charge
@@ -177,8 +182,21 @@ export const intents = {
   limit: `minimum, maximum, max, limit, least, most, longest, how long can i
     أقصى, أقل, أدنى, حد`,
   requirements: `required, requirement, needed, what do i need, procedure, process, steps
-    conditions
-    مطلوب, متطلبات, شروط, إجراءات, خطوات, لازمة`,
+    conditions, what to bring, what should i bring, what do i bring
+    مطلوب, متطلبات, شروط, إجراءات, خطوات, لازمة, شو أحتاج, ماذا أحتاج, إيش أحتاج, وش أحتاج
+    محتاج إيه, شو لازم`,
+  prerequisite: `before, until, till, unless, first, needs, due, requires
+    قبل, قبل ما, قبل أن, قبل لا, أولا, يباله, يبالها, بدها, محتاجة, تحتاج, يحتاج`,
+  leftBehind: `at home, forgot, forgotten, not with me, not on me, left behind, didnt bring
+    نسيت, ناسي, بالبيت, في البيت, في المنزل, مب معاي, مو معي, مش معي, مش معايا, ليست معي`,
+  soFar: `so far, till now, until now, up to now
+    كم صار علي, لحد الآن, حتى الآن, لين الحين, لحد دلوقتي, لهلق`,
+  droveOff: `i left, ive left, i have left, drove off, drove away
+    تحركت, اتحركت`,
+  why: `why, what for, reason
+    ليش, ليه, لماذا, سبب`,
+  daily: `daily, every day, everyday, every night
+    يوميا, كل يوم, كل ليلة`,
 
   greeting: `hello, hi, hey, good morning, good evening, good afternoon, how are you, salam
     marhaba, hala, kifak, kumusta

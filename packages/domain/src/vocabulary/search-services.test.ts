@@ -13,6 +13,8 @@ test.each([
   ['renew my mulki', ['renewRegistration']],
   ['شحن سالك', ['tollRecharge']],
   ['الغرامات', ['fines']],
+  ['كبار السن', ['applyForPermit']],
+  ['I want to recharge salik 100', ['tollRecharge']],
   ['passport', []],
 ])('"%s" finds %j, in either order', (typed, expected) => {
   expect(found(typed)).toEqual(expected);

@@ -4,7 +4,11 @@ import { SERVICE_WORDS } from './service-words.ts';
 import { CLAUSE_END, phrasesIn, splitWords } from './split-words.ts';
 import { formsOf } from './word-forms.ts';
 
-const PASSED_OVER = new Set([CLAUSE_END, ...splitWords('a an the my for of to in في من عن على')]);
+const PASSED_OVER = new Set([
+  CLAUSE_END,
+  ...splitWords('a an the my for of to in i want need how do can please'),
+  ...splitWords('في من عن على أريد أبي أبا أبغى بدي عايز كيف'),
+]);
 /** With fewer, a word that is still being typed could be nearly any. */
 const MIN_BEGUN_LETTERS = 3;
 
@@ -17,7 +21,7 @@ export function searchServices(typed: string): Service[] {
     phrases: service.concepts.flatMap((concept) => phrasesIn(SERVICE_WORDS[concept])),
   }));
   const words = splitWords(typed)
-    .filter((word) => !PASSED_OVER.has(word))
+    .filter((word) => !PASSED_OVER.has(word) && !/^\d+$/.test(word))
     .map((word) => {
       const forms = formsOf(word);
       const isBegun = word.length >= MIN_BEGUN_LETTERS;

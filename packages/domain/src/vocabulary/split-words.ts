@@ -26,6 +26,9 @@ export function splitWords(text: string): string[] {
     .replace(/(?<=\d),(?=5\b)/g, '.')
     .replace(/[$€£] ?(\d+)|(\d+) ?[$€£]/g, '$1$2 dollars')
     .replace(/(?<=\d) ?[-/] ?(?=\d)/g, ' or ')
+    .replace(/(?<=\d)(?:[x×*]| [x×*] )(?=\d)/g, ' times ')
+    .replace(/(?<=\d) ?\+ ?(?=\d)/g, ' plus ')
+    .replace(/(?<=\d) ?[%٪]/g, ' percent ')
     .replace(/ -(?=\d)/g, ' minus ')
     .replace(/(?:[تث]لا?[تث]ه? ?|3 )ت?ا?ربا?ع (?:ال)?ساعه/g, '45 دقيقه')
     // In speech, "a third" and "three" are written alike.

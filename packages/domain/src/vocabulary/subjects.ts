@@ -47,7 +47,8 @@ export const subjects = {
   senior: `senior, senior citizen, elderly, elder, old age, old people, aged, retired, retiree
     pensioner, over 60, above 60, grandfather, grandmother, grandpa, thukher, kibar, kbar
     senior emirati, old parents, old father, old mother, 60s
-    كبار, مسن, مسنين, كبير السن, كبير في السن, كبيرة في السن, شواب, شايب, متقاعد, ختيار, جدي, جدتي`,
+    كبار, مسن, مسنين, كبير السن, كبير في السن, كبيرة في السن, شواب, شايب, متقاعد, ختيار, جدي, جدتي
+    كبار السن, كبار المواطنين`,
   resident: `resident, residential, residence parking, home parking, tenant, my building
     my house, my home, my villa, my apartment, my flat, where i live, sukkan, sakani, i live
     سكان, سكني, سكن, ساكن, ساكنين, مقيم, مقيمين, قاطنين, بيتي, بيتنا, منزلي, بنايتي, تحت البيت
@@ -85,14 +86,15 @@ export const subjects = {
   otherVehicle: `other car, another car, different car, old car, wifes car, husbands car
     other vehicle, another vehicle, different vehicle, other plate, old plate, second car
     sons car, brothers car, my husbands car, my wifes car, my sons car, my brothers car
-    my friends car
+    my friends car, wifes plate, husbands plate, my wifes plate, my husbands plate
     سيارة ثانية, سيارة تانية, سيارة أخرى, مركبة أخرى, عربية تانية, سيارة قديمة, عربية قديمة
     سيارة زوجتي, سيارة زوجي, سيارة مرتي, عربية مراتي, موتر ثاني, سيارة أخوي`,
-  plate: `plate, number plate, licence plate, license plate, law7a
+  plate: `plate, number plate, licence plate, license plate, law7a, wifes plate, husbands plate
+    my wifes plate, my husbands plate
     لوحة, نمرة`,
 
   test: `test, testing, inspect, inspection, checkup, check up, fitness, fa7s, fahs, fa7es, af7as
-    my test
+    my test, be checked
     فحص, كشف, معاينة, اختبار, تست`,
   vehicleTest: `passing, tasjeel, shamil, mot, roadworthiness, vehicle test, car test
     car inspection, vehicle inspection, technical inspection, technical test, fitness test

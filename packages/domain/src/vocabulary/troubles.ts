@@ -25,7 +25,7 @@ export const troubles = {
     ticket on my window, came back to a ticket, found a ticket, speed trap, wrote me up
     خالفوني, خالفني, خالفتوني, تخالفت, اتخالفت, انخالفت, خولفت, أتخالف, غرموني, تغرمت, اتغرمت
     صورني, فلشني, صادني, مخالفيني, جتني مخالفة, جاتني مخالفة, إجتني مخالفة, جاتلي مخالفة
-    يتني مخالفة, فلش`,
+    يتني مخالفة, فلش, ورقة على قزاز, ورقة على زجاج, ورقة على جام, ورقة على إزاز`,
   blackPoints: `black point, traffic points, penalty points, demerit, points on my licence
     points on my license
     نقاط سوداء, نقاط سودا, نقاط سود, نقط سودا, نقاط مرورية, نقاط المرور, بلاك بوينت`,
@@ -48,7 +48,8 @@ export const troubles = {
     فلوسي ترجع, رد المبلغ, رد فلوس, إعادة المبلغ, عايز فلوسي, أبغى فلوسي, أبي فلوسي, أبا فلوسي
     بدي مصرياتي, بدي فلوسي, ريفند, تعويض, استعادة أموال, استعادة مبلغ, استعادة فلوس`,
   twice: `twice, two times, 2 times, three times, double, duplicate, two charges, two payments
-    maretein, martein, two debits, two identical, identical payments, identical charges
+    maretein, martein, two debits, two identical, identical payments, identical charges, 2 charges
+    2 payments, 2 debits
     مرتين, مرتان, مكرر, مزدوج, دبل, تكرر`,
   overcharged: `overcharged, over charged, charged too much, charged me too much, charged extra
     charged me extra, charged more, charged me more, wrong amount, wrong charge, wrongly charged

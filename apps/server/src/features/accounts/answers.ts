@@ -54,6 +54,8 @@ const recharge = (kind: AccountKind) => async (asking: Asking) => {
     ? texts[locale].ready(money(params.amount * 100))
     : texts[locale].limits(money(min), money(max), money(step));
   const balance = await balanceOf(kind, asking);
+  // Without an account, the screen has no amount to fill in.
+  if (params.amount && balance === texts[locale].notLinked[kind]) return [balance];
   return params.amount || asking.mentions('limit', 'howMuch') ? [next, balance] : [balance, next];
 };
 

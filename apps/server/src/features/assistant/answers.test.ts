@@ -12,6 +12,13 @@ import { expect, test } from 'vitest';
 import { linkToll } from '../../../../../test/support/account-holders.ts';
 import { newOwner, registrationOrder } from '../../../../../test/support/fines.ts';
 import { cityForFile, newDriver, signIn } from '../../../../../test/support/index.ts';
+import { newApplicant, newOfficer } from '../../../../../test/support/permits.ts';
+import {
+  ALWAYS_OPEN,
+  findLocation,
+  slotAfter,
+  testOrder,
+} from '../../../../../test/support/vehicle-tests.ts';
 
 const city = await cityForFile();
 
@@ -87,6 +94,7 @@ test('fines and registrations are the user’s own', async () => {
   expect((await ask(owner, 'pay my parking fine')).text).toBe(
     `You have 1 unpaid fine, for AED ${(amountFils + feesFils) / 100}.00 in all.`,
   );
+  expect((await ask(owner, 'why was I fined')).text).toMatch(/^Your latest fine: .+ · .+ · /);
   await registrationOrder(city, owner);
   expect((await ask(owner, 'how much is it to renew my registration')).text).toMatch(
     /^Renewing F \d+ costs AED .* First it needs: its fines paid/,
@@ -115,6 +123,42 @@ test('“Until I leave” is not offered more time', async () => {
   const driver = await newDriver(city);
   await driver.buy({ ...driver.parking(120), product: 'meteredParking' });
   expect((await ask(driver, 'extend it')).text).toMatch(
-    /^“Until I leave” cannot be extended.*Stopping now costs AED 2.00.$/,
+    /^“Until I leave” cannot be extended.*Stopping now costs AED 2.00.\nTo stay longer, stop it/,
   );
+});
+
+test('a session in a retired zone is not offered more time', async () => {
+  const driver = await newDriver(city);
+  await driver.park(60);
+  const retire = (at: Date | null) =>
+    city.db.updateTable('zones').set({ retired_at: at }).execute();
+  await retire(city.clock.now());
+  const { text } = await ask(driver, 'extend by 45 minutes');
+  await retire(null);
+  expect(text).toMatch(/^Parking is no longer sold in this zone/);
+  expect(text).not.toMatch(/You can add|filled in/);
+});
+
+test('a permit’s holder is not told to pay', async () => {
+  const [holder, officer] = [await newApplicant(city), await newOfficer(city)];
+  await officer.approve(await holder.apply('resident'));
+  expect((await ask(holder, 'do I need to pay in z214')).text).toMatch(/^Your permit covers/);
+  expect((await ask(holder, 'do I need to pay in z112')).text).not.toContain('permit');
+});
+
+test('no amount is said to be filled in without an account', async () => {
+  expect((await ask(await signIn(city), 'recharge salik 100')).text).toBe(
+    'You have not linked a Salik account yet.',
+  );
+});
+
+test('it says what a vehicle test needs, and whether this booking can be cancelled', async () => {
+  const driver = await newDriver(city);
+  expect((await ask(driver, 'what do I need for the car test')).text).toMatch(
+    /^You need a booking/,
+  );
+  await driver.buy(testOrder(driver, await findLocation(city, ALWAYS_OPEN), slotAfter(city, 5)));
+  expect((await ask(driver, 'can I cancel my car test')).text).toMatch(/^It is too late/);
+  await city.db.updateTable('test_bookings').set({ has_centre_moved: true }).execute();
+  expect((await ask(driver, 'can I cancel my car test')).text).toMatch(/^The centre .* has moved/);
 });

@@ -21,6 +21,7 @@ const texts = defineTexts({
     none: 'You have no unpaid fines.',
     count: englishPlural({ one: '# unpaid fine', other: '# unpaid fines' }),
     unpaid: (count: string, total: string) => `You have ${count}, for ${total} in all.`,
+    latest: (facts: string) => `Your latest fine: ${facts}.`,
     blackPoints: (count: number) => `Black points on the fines listed for you: ${count}.`,
     withOfficer: (number: string) => `An officer is reviewing fine ${number}.`,
     howToDispute:
@@ -40,6 +41,7 @@ const texts = defineTexts({
       other: '# مخالفة',
     }),
     unpaid: (count, total) => `عليك ${count} بانتظار الدفع، بمجموع ${total}`,
+    latest: (facts) => `آخر مخالفة عليك: ${facts}.`,
     blackPoints: (count) => `النقاط المرورية في المخالفات المسجلة عليك: ${count}.`,
     withOfficer: (number) => `المخالفة ${number} قيد المراجعة لدى موظف مختص.`,
     howToDispute:
@@ -85,8 +87,14 @@ export const fineAnswers = {
     const reviews = fines
       .filter(isWithOfficer)
       .map(({ number }) => t.withOfficer(format.code(number)));
+    const causes = fines
+      .slice(0, mentions('why') ? 1 : 0)
+      .map(({ description, place, issuedAt }) =>
+        t.latest([description[locale], place[locale], format.dateTime(issuedAt)].join(' · ')),
+      );
     return [
       ...(await explain(asking)),
+      ...causes,
       ...(mentions('dispute') ? [...reviews, ...owed] : [...owed, ...reviews]),
     ];
   },

@@ -20,12 +20,12 @@ const booked = defineTexts({
 const cancelling = helpAnswer(linkTo('/vehicle-tests'), {
   en: (fees, { duration, money }) => ({
     question: 'Can I cancel a vehicle test?',
-    answer: `Yes, until ${duration(CANCEL_NOTICE_HOURS * 60)} before it, and the fee goes back to your card. A new booking costs ${money(fees.vehicleTestFeeFils)}.`,
+    answer: `Yes, until ${duration(CANCEL_NOTICE_HOURS * 60)} before it, or later if its centre has moved. The fee goes back to your card. A new booking costs ${money(fees.vehicleTestFeeFils)}.`,
     action: 'Open my bookings',
   }),
   ar: (fees, { duration, money }) => ({
     question: 'هل يمكنني إلغاء موعد الفحص؟',
-    answer: `نعم، حتى ${duration(CANCEL_NOTICE_HOURS * 60)} قبل الموعد، وتُعاد الرسوم إلى بطاقتك. رسوم الحجز الجديد ${money(fees.vehicleTestFeeFils)}.`,
+    answer: `نعم، حتى ${duration(CANCEL_NOTICE_HOURS * 60)} قبل الموعد، أو بعد ذلك إن انتقل المركز، وتُعاد الرسوم إلى بطاقتك. رسوم الحجز الجديد ${money(fees.vehicleTestFeeFils)}.`,
     action: 'فتح مواعيدي',
   }),
 });

@@ -1,10 +1,13 @@
 import { isRechargeAmount, PARKING_STEP_MINUTES } from '@city/domain';
 import type { Finding, Situation } from '../rules/rule.ts';
+import { tellsSeniorAge } from './age.ts';
 import { amountsIn, minutesFor } from './parameters.ts';
 import type { CastQuantity } from './roles.ts';
 import { means, type Term } from './terms.ts';
 
 const BRIEF_WORDS = 4;
+/** A larger number may be a PIN. */
+const LARGEST_LIKELY_AMOUNT = 1000;
 const QUESTION_OPENING = /^(is|are|am|do|does|will|should|هل|في|فيه)( |$)/;
 
 /** What can be said of a message besides the concepts in it. */
@@ -23,6 +26,8 @@ export function findingsOf(terms: Term[], quantities: CastQuantity[]): string[] 
     stay: durations.some((minutes) => minutes >= PARKING_STEP_MINUTES / 2),
     statedDuration: quantities.some(({ unitMinutes, role }) => unitMinutes && role === 'stated'),
     amount: amountsIn(quantities).some(({ value }) => isRechargeAmount(value * 100)),
+    anyAmount: amountsIn(quantities).some(({ value }) => value <= LARGEST_LIKELY_AMOUNT),
+    seniorAge: tellsSeniorAge(terms),
     zoneCode: zoneCodes.size > 0,
     twoZones: zoneCodes.size > 1,
     brief: words.length <= BRIEF_WORDS,

@@ -6,6 +6,7 @@ import {
   type ActionName,
 } from '@city/domain';
 import type { Concept } from '../vocabulary/index.ts';
+import { tellsSeniorAge } from './age.ts';
 import { valuesAs, type CastQuantity } from './roles.ts';
 import { means, type Term } from './terms.ts';
 
@@ -53,7 +54,11 @@ function candidatesFor(name: ActionName, terms: Term[]): Record<string, unknown[
   const byAction: Partial<Record<ActionName, Record<string, unknown[]>>> = {
     'parking.start': { zone: terms.map(({ zoneCode }) => zoneCode) },
     'permit.apply': {
-      type: [...named('resident', 'commercial'), ...named('senior', 'determination')],
+      type: [
+        ...(tellsSeniorAge(terms) ? ['senior'] : []),
+        ...named('resident', 'commercial'),
+        ...named('senior', 'determination'),
+      ],
     },
     documents: { kind: [...named('licence', 'registration', 'permit'), ...named('receipt')] },
     locations: {

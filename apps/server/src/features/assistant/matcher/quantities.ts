@@ -108,10 +108,12 @@ function readQuantity(terms: Term[], from: number): Reading {
   else if (means(terms[at], 'hour') && (!isDefinite(terms[at]) || (count && count.value < 1)))
     hours = count?.value ?? (isOneHour(terms, at) ? 1 : undefined);
   if (hours === undefined) return count;
-  const past = readPastTheHour(terms, at + 1);
+  const isLess = means(terms[at + 1], 'less');
+  const past = readPastTheHour(terms, at + (isLess ? 2 : 1));
   // In "an hour, 30 minutes is too little" the comma is often left out.
   const rest = past && !means(terms[past.to], 'verdict') ? past : undefined;
-  return { value: hours * 60 + (rest?.value ?? 0), unitMinutes: 60, to: rest?.to ?? at + 1 };
+  const minutes = (rest?.value ?? 0) * (isLess ? -1 : 1);
+  return { value: hours * 60 + minutes, unitMinutes: 60, to: rest?.to ?? at + 1 };
 }
 
 /** The "2" of "2 or 3 hours". */

@@ -6,9 +6,10 @@ import { isUnknown, means, type Term } from './terms.ts';
 
 /**
  * What a number is in its sentence: asked for ("add 100"), bare ("Salik 100"), part of the story
- * ("I'm at the dentist for an hour"), or a fact that must never be filled in ("20 left").
+ * ("I'm at the dentist for an hour"), part of a sum ("half of 100"), or a fact ("20 left"). The
+ * last two must never be filled in.
  */
-type Role = 'asked' | 'bare' | 'aside' | 'stated';
+type Role = 'asked' | 'bare' | 'aside' | 'operand' | 'stated';
 export type CastQuantity = Quantity & { role: Role };
 
 // prettier-ignore
@@ -28,6 +29,7 @@ const STORY: Concept[] = ['errand', 'foreign', 'parked', 'appointment', 'eyeTest
 const anyMeans = (terms: Term[], ...concepts: Concept[]) =>
   terms.some((term) => means(term, ...concepts));
 const endsClause = (term: Term) => term.text === CLAUSE_END || means(term, 'so', 'because');
+const isBesidesOf = ({ text }: Term) => !/^(of|the|من|ال)$/.test(text);
 const isTelling = (term: Term) => !means(term, 'currency', 'roughly');
 
 /** "Top up my Salik balance 100" asks. "Top up Salik, my balance 20" does not. */
@@ -110,6 +112,23 @@ function wordsBefore(gap: Term[], last: CastQuantity | undefined): Term[] {
   return words.slice(Math.max(Number(closesLast), words.findLastIndex(endsClause)));
 }
 
+/** "Half of 100", "2 x 50" and "100 minus 20". */
+function makeSum(terms: Term[], left: Quantity | undefined, right: Quantity | undefined): boolean {
+  if (!left || !right) return false;
+  const [joint, ...others] = terms.slice(left.to, right.from).filter(isBesidesOf);
+  return joint
+    ? others.length === 0 && means(joint, 'operator')
+    : means(terms[left.from], 'half', 'quarter') && !left.unitMinutes;
+}
+
+function isOperand(terms: Term[], quantity: Quantity, last?: Quantity, next?: Quantity): boolean {
+  return (
+    means(terms.slice(0, quantity.from).findLast(isBesidesOf), 'multiplier') ||
+    makeSum(terms, last, quantity) ||
+    makeSum(terms, quantity, next)
+  );
+}
+
 /** Every number and duration that has not been corrected, each with its role. */
 export function castQuantities(terms: Term[]): CastQuantity[] {
   const cast: CastQuantity[] = [];
@@ -133,6 +152,8 @@ export function castQuantities(terms: Term[]): CastQuantity[] {
     if (isAlike && role !== 'stated' && anyMeans(gap, 'correction')) cast.splice(firstOfChoice);
     else if (isAlike && (isRange || isAlternative)) role = last.role;
     else firstOfChoice = cast.length;
+    if (role !== 'stated' && isOperand(terms, quantity, last, quantities[index + 1]))
+      role = 'operand';
     cast.push({ ...quantity, role });
   }
   return cast;

@@ -75,6 +75,20 @@ test.each([
   ['شحنت سالك وما وصل الرصيد', 'help'],
   ['turn 500 points into nol credit', 'rewards'],
   ['change the car on my permit', 'permit.list'],
+  ['park in 332x 2 hours', 'parking.start 332X 120'],
+  ['اركن ساعتين إلا نص', 'parking.start 90'],
+  ['my salik ran out of money', 'toll.recharge'],
+  ['خلصت الفلوس من كرت نول', 'fareCard.recharge'],
+  ['I just arrived and need a ticket', 'parking.start'],
+  ['توني واصل وابا تذكره ساعه', 'parking.start 60'],
+  ['will I get a refund if I stop parking', 'parking.session'],
+  ['my car needs its test before renewal', 'test.book'],
+  ['do I need a test to renew my registration', 'registration.renew'],
+  ['my dad is 67, can he park free', 'permit.apply senior'],
+  ['عمري ٦٥ سنه ابي تصريح', 'permit.apply senior'],
+  ['I am 45, can I get a permit', 'permit.apply'],
+  ['police stopped me and my licence is at home', 'documents licence'],
+  ['نسيت الرخصه بالبيت', 'documents licence'],
 ])('"%s" opens %s', (message, expected) => {
   expect(offered(message)).toEqual([expected]);
 });
@@ -120,6 +134,8 @@ test.each([
 test.each([
   ['extend it', 'parking.extend'],
   ['when does it end', 'parking.session'],
+  ['how much so far', 'parking.session'],
+  ['I left', 'parking.session'],
 ])('"%s" is about parking only while some is running', (message, expected) => {
   expect(offered(message, undefined, ['parkingRunning'])).toEqual([expected]);
   expect(offered(message)).not.toEqual([expected]);
@@ -130,6 +146,12 @@ test.each([
   ['اشحن سالك رصيدي ٢٠', 'toll.recharge'],
   ['recharge salik 1000, I have 20', 'toll.recharge'],
   ['top up salik to 100', 'toll.recharge'],
+  ['add 25 to nol', 'fareCard.recharge'],
+  ['add half of 100 to salik', 'toll.recharge'],
+  ['add 2x50 to salik', 'toll.recharge'],
+  ['add double 50 to salik', 'toll.recharge'],
+  ['add 20% of 500 to salik', 'toll.recharge'],
+  ['اشحن سالك ميه الا عشرين', 'toll.recharge'],
   ['I parked for 2 hours, need to extend', 'parking.extend'],
   ['park for a few hours, please pay', 'parking.start'],
   ['اركن من الساعة ٢ للساعة ٤', 'parking.start'],
@@ -147,6 +169,7 @@ test.each([
   'increase the light in the room',
   'can you confirm it',
   'I am fine thanks',
+  'send the documents to HR',
 ])('"%s" opens nothing', (message) => {
   expect(offered(message)).toEqual([]);
 });

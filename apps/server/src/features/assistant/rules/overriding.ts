@@ -26,6 +26,8 @@ export const OVERRIDING_RULES: Rule[] = [
     'paid|session|chose|done|app twoZones !duration',
     'change parking|session brief !duration !time !permit !pay !notifications ~0',
     'correction pay|paid otherVehicle ~0',
+    'parkingRunning otherVehicle is correction|not !duration !permit ~0',
+    'parkingRunning chose but roadPart|zone !duration !statedDuration !fault !time ~1',
     'paid|chose zone more !duration !statedDuration !time ~0',
     'change|reschedule zone|zoneCode|plate|vehicle parking|session !permit !duration !when !timeLeft !remaining !someone !where !resident ~3',
     'change zone|zoneCode !permit !duration !time ~1',

@@ -2,6 +2,7 @@ import type { Rule } from './rule.ts';
 
 /** "Parking" is also said of fines, permits and points, so these come after the rules for those. */
 export const PARKING_RULES: Rule[] = [
+  ['parking.session', 'parking end|cancel refund ~2'],
   [
     'parking.map',
     'parking|zone|zoneCode paidHours',
@@ -36,7 +37,7 @@ export const PARKING_RULES: Rule[] = [
     'parked where|current !zoneCode !duration !parking !pay ~1',
     'parking|parked timeLeft !pay !start !extend !more !add !can !toPark ~4',
     'statedDuration paid|done when|timeLeft|remaining|end|current|parking|extend !duration !pay !want ~1',
-    'parking end|cancel duration !toPark !pay !start !extend !more !add !want !statedDuration ~2',
+    'parking end|cancel duration !zoneCode !toPark !pay !start !extend !more !add !want !statedDuration ~2',
     'vehicle my where brief !parking !parked !spot !add !can ~0',
     'vehicle my current !holding !parking !parked !duration ~0',
     'timeLeft can errand !foreign !notSize ~0',
@@ -71,7 +72,7 @@ export const PARKING_RULES: Rule[] = [
     'remaining time isThere|own !errand !notSize !timer ~0',
     'when|timeLeft|yesOrNo vehicle reschedule|returning ~1',
     'howMuch minute own|remaining ~0',
-    'parkingRunning remaining|timeLeft|expired|end|current brief ~0',
+    'parkingRunning remaining|timeLeft|expired|end|current|droveOff brief ~0',
   ],
   [
     'parking.start',
@@ -85,6 +86,8 @@ export const PARKING_RULES: Rule[] = [
     'spot|session pay vehicle|duration|zone|want ~1',
     'spot pay ~0',
     'session vehicle want|start ~0',
+    'arrived session want|start|pay|duration !transit ~2',
+    'arrived stay errand|want !transit !timer ~1',
     'spot|pay stay !where !availability ~0',
   ],
   [

@@ -13,6 +13,8 @@ export const FINDINGS = {
   stay: 'one that is long enough to suggest parking',
   statedDuration: 'one that is only told of, as in "10 minutes left"',
   amount: 'an amount that may be wanted, and can be recharged',
+  anyAmount: 'one that may be wanted, whether or not it can',
+  seniorAge: 'an age of 60 or more',
   zoneCode: 'a zone’s code',
   twoZones: 'two different ones',
   brief: 'only a few words',

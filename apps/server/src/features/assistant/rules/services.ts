@@ -35,6 +35,10 @@ export const RULES: Rule[] = [
   ],
 
   [
+    'parking.session',
+    'parkingRunning howMuch|cost soFar brief !fine !points !toll !fareCard !paid ~0',
+  ],
+  [
     'fines',
     'blackPoints',
     'fine pay|paid|cancel|remove !report !receipt !history !requirements !mustPay ~7',
@@ -96,13 +100,19 @@ export const RULES: Rule[] = [
     'receipt !history ~2',
     'receipt parking|toll|fareCard|permit|licence|vehicleTest',
     'copy permit|licence|registration !renew !apply ~5',
+    'leftBehind licence|registration !renew !extend !expired !when !apply !test !vehicleTest ~3',
   ],
-  ['test.book', 'registration|renew test|vehicleTest book|appointment !done !booked'],
+  [
+    'test.book',
+    'registration|renew test|vehicleTest book|appointment !done !booked',
+    'prerequisite test|vehicleTest vehicle|registration|vehicleTest renew|registration !done !end !booked !pass !yesOrNo !where !licence',
+  ],
   [
     'registration.renew',
     'registration renew|extend',
     'registration expired|remaining|timeLeft|end|low|current|when !show !test !vehicleTest ~4',
     'registration expired ~4',
+    'registration pass test|vehicleTest want !show !copy !book ~2',
     // In Egypt, a registration is the car's licence.
     'licence vehicle expired|remaining !my !can !permit ~0',
     'registration cost|requirements !test !vehicleTest ~2',
@@ -111,6 +121,12 @@ export const RULES: Rule[] = [
     'vehicle add remaining !parking !parked !duration !time !permit ~0',
   ],
 
+  [
+    'permit.apply',
+    'seniorAge permit !status !renew !cancel !expired !remaining !vehicle !plate !show ~4',
+    'seniorAge parking free|mustPay|apply !duration ~4',
+    'resident parking daily !duration ~4',
+  ],
   [
     'permit.list',
     'permit status|renew|cancel|expired|extend|remaining|current|remove|end ~4',
@@ -209,6 +225,7 @@ export const RULES: Rule[] = [
     'fareCard recharge|amount|pay !parking',
     'fareCard recharge',
     'fareCard add|extend|more money|balance|currency',
+    'fareCard add anyAmount|operator !parking',
     'fareCard low',
     'transit recharge ~2',
     'transit card|balance amount|low',
@@ -217,6 +234,7 @@ export const RULES: Rule[] = [
     'toll.recharge',
     'toll|tollGate recharge|amount|pay ~6',
     'toll|tollGate add|extend|more money|balance|currency',
+    'toll add anyAmount|operator !parking ~4',
     'toll|tollGate low ~3',
   ],
   [
@@ -258,7 +276,7 @@ export const RULES: Rule[] = [
   ],
   [
     'documents',
-    'documents !requirements ~0',
+    'documents !requirements !send ~0',
     'documents my ~1',
     'documents my|vehicle show|copy|where ~2',
   ],

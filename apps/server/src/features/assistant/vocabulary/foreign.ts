@@ -24,7 +24,7 @@ export const foreign = `passport, visa, emirates id, eid, id card, residency, re
     boiling point, freezing point, time zone, timezone, travel agent, estate agent, tech support
     child support, overstay, abu dhabi parking, darb, tax, nearest park, a park, the park
     cashback, contacts, car insurance, vehicle insurance, direct debit, direct deposit, fraud
-    my pin
+    my pin, plane
     جواز, باسبور, تأشيرة, فيزا زيارة, الفيزا, إقامة, هوية, تصريح عمل, تصريح بناء, تصريح دخول
     تصريح سفر, تصريح حج, صيد, تخييم, رخصة تجارية, رخصة بناء, رخصة محل, رخصة مهنية, رخصة شركة
     تأمين, إيجار, إيجاري, عقد, نادي, جيم, نتفلكس, أمازون, كريم, أوبر, فيسبوك, فيس, انستغرام

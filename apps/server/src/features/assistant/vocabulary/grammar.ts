@@ -4,9 +4,10 @@ export const grammar = {
     موقفي`,
   want: `want, wanna, need, would like, wish, gusto, kailangan, chahiye, abi, aba, abgha, abghi
     abga, badi, baddi, bade, bdi, biddi, bidi, 3ayez, 3ayz, 3awez, 3ayza, ayez, areed, oreed
-    lazem, i have to, have to, id like, afford
+    lazem, i have to, have to, id like, afford, needs
     أريد, أرغب, أود, أحتاج, محتاج, أبا, أبي, أبغى, أبغي, بغيت, نبا, نبي, نبغى, ودي, بدي, بدنا
-    عايز, عاوز, حاب, حابب, لازم, أحتاج إلى, بحاجة إلى, بحاجة, نحتاج, ابغا, بغى, تبا, بدي ضل`,
+    عايز, عاوز, حاب, حابب, لازم, أحتاج إلى, بحاجة إلى, بحاجة, نحتاج, ابغا, بغى, تبا, بدي ضل, يباله
+    يبالها, بدها, محتاجة, تحتاج, يحتاج`,
   /** Cancels the one thing that follows. */
   not: `not, dont, do not, instead of, rather than, hindi, mesh, mish, msh, mu, mub, mob
     مش, مو, مب, موب, ليس, وليس, مهو, بدال, بدلا من, بدل ما`,

@@ -43,7 +43,7 @@ export const numberCues = {
     above, over 60, number, ending, ending in, ending with, no more than, every, last, past
     on top of
     بعد, قبل, خلال, منذ, من, إلى, لين, حتى, لغاية, لحد, رقم, رقمه, رقمها, بدل, تحت, كل, عمره
-    عمرها, عمري, إلا, فوق`,
+    عمرها, عمري, إلا, فوق, كل يوم, كل ليلة`,
   /** Straight before how much or how long. */
   by: `for, by, with, back in, return in, be back in
     ب, لمدة, مدة, بمبلغ, بقيمة, راجع بعد, أرجع بعد`,
@@ -60,6 +60,18 @@ export const numberCues = {
   verdict: `is, isnt, was, wasnt, are, arent, were, werent, wont, wont be, not enough, doesnt
     didnt
     ما تكفي, ما يكفي, لا تكفي, لا يكفي, ما كفت, ما بتكفي, مش كفاية, قليل, خلصوا, خلصو, باقية`,
+  /** Between two numbers, it makes a sum of them. */
+  operator: `plus, minus, less, times, percent, multiplied by, divided by
+    زائد, زايد, ناقص, إلا, ضرب, تقسيم`,
+  /** Before a number, it asks for another. */
+  multiplier: `double, twice, triple, two times, 2 times, three times, third, thirds
+    ضعف, ضعفين, أضعاف, دبل, مرتين, ثلث`,
+  /** After the hours, it takes minutes off. */
+  less: `minus, less
+    إلا, ناقص`,
+  /** Straight before or after someone's age. */
+  age: `i am, im, hes, shes, turned, turning, age, year old, years, yrs
+    عمري, عمره, عمرها, عمر, سني, سنة, عام, عاما`,
   /** Passed over beside a number. */
   roughly: `a, an, about, around, like, only, just, roughly, approx
     حوالي, تقريبا, بس, فقط, شي`,

@@ -23,7 +23,7 @@ export const parkingAnswers = {
   'parking.extend': describeExtension,
   'parking.correct': describeCorrection,
   'parking.start': async (asking) => [
-    ...(await describePermitCover(asking)),
+    ...(await describePermitCover(asking, asking.params.zone)),
     ...(await describePrice(asking)),
   ],
 } satisfies Partial<Answers>;

@@ -15,6 +15,7 @@ import {
   type Tariff,
 } from '@city/domain';
 import type { Asking } from '../../assistant/index.ts';
+import { describePermitCover } from './prices.ts';
 import { zoneAskedAbout } from './zone-asked-about.ts';
 
 const texts = defineTexts({
@@ -69,14 +70,9 @@ function paidHoursOn(tariff: Tariff, day: string): string[] {
   return parts.map(({ from, to }) => `${timeOfDay(from)}–${timeOfDay(to)}`);
 }
 
-export async function describePaidHours(asking: Asking): Promise<string[]> {
+function describeHours(name: string, tariff: Tariff, days: string[], asking: Asking): string[] {
   const { clock, locale, format, mentions } = asking;
-  const [t, now, days] = [texts[locale], clock.now(), daysAskedAbout(asking)];
-  if (mentions('holiday') && !mentions('today') && days.length === 0) return [t.whichDay];
-  const place = await zoneAskedAbout(asking);
-  if (typeof place === 'string') return [place];
-  const { name, tariff } = place;
-
+  const [t, now] = [texts[locale], clock.now()];
   const isYesOrNo =
     mentions('free') &&
     days.length < 2 &&
@@ -106,4 +102,16 @@ export async function describePaidHours(asking: Asking): Promise<string[]> {
     say('no', t.paidUntil(name, format.moment(freeFrom, now))),
     ...(paidAgain ? [t.thenFree(format.moment(paidAgain, now))] : []),
   ];
+}
+
+export async function describePaidHours(asking: Asking): Promise<string[]> {
+  const { locale, mentions } = asking;
+  const days = daysAskedAbout(asking);
+  if (mentions('holiday') && !mentions('today') && days.length === 0)
+    return [texts[locale].whichDay];
+  const place = await zoneAskedAbout(asking);
+  if (typeof place === 'string') return [place];
+  // A permit that is in force now may not be on a later day.
+  const cover = days.length > 0 ? [] : await describePermitCover(asking, place.zone.id);
+  return [...cover, ...describeHours(place.name, place.tariff, days, asking)];
 }

@@ -42,10 +42,13 @@ export const explainRounding = ({
     ? [texts[locale].roundedUp(duration(PARKING_STEP_MINUTES), duration(minutes))]
     : [];
 
-export async function describePermitCover({ db, clock, userId, locale, format, params }: Asking) {
+export async function describePermitCover(
+  { db, clock, userId, locale, format }: Asking,
+  zoneId: string | undefined,
+) {
   const lines = (await listPermits(db, userId, clock.now())).flatMap(
     ({ status, type, zone, plate }) =>
-      plate && status === 'active' && (isConcession(type) || zone?.id === params.zone)
+      plate && status === 'active' && (isConcession(type) || zone?.id === zoneId)
         ? texts[locale].hasPermit(format.code(plateText(plate)))
         : [],
   );

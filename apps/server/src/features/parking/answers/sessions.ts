@@ -2,14 +2,18 @@ import type { ParkingSession } from '@city/contract';
 import {
   correctionDeadline,
   defineTexts,
+  describeSequel,
   isCorrectable,
   MINUTE_MS,
   minutesLeftToBuy,
   msBetween,
   plateText,
   readMeter,
+  sequelOf,
+  type Sequel,
 } from '@city/domain';
 import type { Asking } from '../../assistant/index.ts';
+import { selectZoneTariff } from '../../zones/index.ts';
 import { selectActiveSessions } from '../read-sessions.ts';
 import { explainRounding } from './prices.ts';
 
@@ -22,7 +26,6 @@ const texts = defineTexts({
     metered: (stay: string, limit: string, fee: string) =>
       `${stay} is covered until you stop, or until ${limit} at the latest. Stopping now costs ${fee}.`,
     canAdd: (duration: string) => `You can add up to ${duration}.`,
-    atMaximum: 'It has reached the zone’s longest stay.',
     onlyStops: '“Until I leave” cannot be extended, only stopped.',
     howToEnd: 'It is still running: open the session to end it.',
     noRefund: 'Ending it early refunds nothing.',
@@ -37,7 +40,6 @@ const texts = defineTexts({
     metered: (stay, limit, fee) =>
       `يسري ${stay} حتى توقفه، أو حتى ${limit} على الأكثر. تكلفته إن أوقفته الآن ${fee}`,
     canAdd: (duration) => `أقصى ما يمكنك إضافته ${duration}.`,
-    atMaximum: 'بلغت الجلسة الحد الأقصى للوقوف في المنطقة.',
     onlyStops: 'لا يمكن تمديد جلسة «حتى أغادر»، بل إيقافها فقط.',
     howToEnd: 'ما زال الوقوف ساريًا، ولإنهائه افتح الجلسة.',
     noRefund: 'لا يُردّ أي مبلغ عند الإنهاء المبكر.',
@@ -77,15 +79,33 @@ export async function describeSessions(asking: Asking): Promise<string[]> {
   return wantsToEnd ? [t.howToEnd, ...lines] : lines;
 }
 
-export async function describeExtension(asking: Asking): Promise<string[]> {
-  const [t, sessions] = [texts[asking.locale], await readRunning(asking)];
-  if (sessions.length === 0) return [t.none];
-  const lines = sessions.map((session) => {
-    if (session.meter) return `${t.onlyStops} ${describe(session, asking)}`;
+async function readSequel(session: ParkingSession, { db, clock }: Asking) {
+  const key = { zoneId: session.zone.id, from: clock.now() };
+  return sequelOf(session, (await selectZoneTariff(db, key).executeTakeFirst())?.tariff);
+}
+
+function describeMoreTime(session: ParkingSession, sequel: Sequel, asking: Asking): string[] {
+  const { clock, locale, format } = asking;
+  const [t, stay] = [texts[locale], describe(session, asking)];
+  if (sequel.step === 'extend') {
     const room = minutesLeftToBuy(session.zone.maxMinutes, session.durationMinutes);
-    return `${describe(session, asking)} ${room > 0 ? t.canAdd(asking.format.duration(room)) : t.atMaximum}`;
-  });
-  return sessions.every(({ meter }) => meter) ? lines : [...lines, ...explainRounding(asking)];
+    return [`${stay} ${t.canAdd(format.duration(room))}`];
+  }
+  const next = describeSequel(sequel, session.endsAt, clock.now(), locale);
+  if (sequel.step === 'zoneRetired') return [next, stay];
+  return [session.meter ? `${t.onlyStops} ${stay}` : stay, next];
+}
+
+export async function describeExtension(asking: Asking): Promise<string[]> {
+  const sessions = await readRunning(asking);
+  if (sessions.length === 0) return [texts[asking.locale].none];
+  const stays = await Promise.all(
+    sessions.map(async (session) => ({ session, sequel: await readSequel(session, asking) })),
+  );
+  return [
+    ...stays.flatMap(({ session, sequel }) => describeMoreTime(session, sequel, asking)),
+    ...(stays.some(({ sequel }) => sequel.step === 'extend') ? explainRounding(asking) : []),
+  ];
 }
 
 export async function describeCorrection(asking: Asking): Promise<string[]> {
