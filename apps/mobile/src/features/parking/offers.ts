@@ -17,9 +17,9 @@ const show: SessionOffer = ({ id }) => ({
   link: sessionLink(id),
 });
 
-/** "Until I leave" cannot be extended, and its own screen stops it. */
+/** Where it cannot be extended, its own screen says what can be done. */
 const extend: SessionOffer = (session) =>
-  session.meter
+  session.meter || session.isZoneRetired
     ? show(session)
     : { name: { en: 'Extend parking', ar: 'تمديد الوقوف' }, link: extendLink(session.id) };
 

@@ -77,7 +77,7 @@ test('in a retired zone, neither the session nor its reminder invites an extensi
   const { id } = await driver.park(60);
   const zone = city.db.updateTable('zones').where('id', '=', 'Z214');
   await zone.set({ retired_at: city.clock.now() }).execute();
-  onTestFinished(async () => void (await zone.set({ retired_at: null }).execute()));
+  onTestFinished(() => zone.set({ retired_at: null }).execute());
   await city.pass(51);
 
   expect(await driver.call('GET /v1/parking/sessions/:id', { params: { id } })).toMatchObject({
