@@ -1,3 +1,7 @@
+.frame {
+  container-type: inline-size;
+}
+
 .month {
   width: 100%;
   table-layout: fixed;
@@ -35,5 +39,34 @@
     display: block;
     font-weight: 600;
     overflow-wrap: anywhere;
+  }
+}
+
+/* The whole week stays in view. The list below it has each entry in full. */
+@container (width < 40rem) {
+  .month {
+    font-size: var(--mantine-font-size-xs);
+
+    & :is(th, td) {
+      padding-inline: 1px;
+      text-align: center;
+      overflow-wrap: anywhere;
+    }
+    & th {
+      font-size: 0.6875rem;
+    }
+  }
+
+  .entry {
+    padding: 0.375rem 0.125rem;
+
+    & b {
+      overflow: hidden;
+      white-space: nowrap;
+      text-overflow: ellipsis;
+    }
+    & span {
+      display: none;
+    }
   }
 }

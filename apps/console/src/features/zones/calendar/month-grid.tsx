@@ -8,7 +8,7 @@ import {
   weekdayOf,
   WEEKDAYS,
 } from '@city/domain';
-import { ActionIcon, Group, Table, Title, UnstyledButton } from '@mantine/core';
+import { ActionIcon, Group, Title, UnstyledButton } from '@mantine/core';
 import { ChevronLeft, ChevronRight, type LucideIcon } from 'lucide-react';
 import { useState } from 'react';
 import { Panel } from '../../../ui/index.ts';
@@ -57,7 +57,7 @@ export function MonthGrid({ entries, onOpen }: Props) {
             onClick={() => onOpen(entry.id)}
           >
             <b>{entry.name[locale]}</b>
-            {hoursText(entry)}
+            <span>{hoursText(entry)}</span>
           </UnstyledButton>
         ))}
     </>
@@ -72,7 +72,7 @@ export function MonthGrid({ entries, onOpen }: Props) {
         {turnTo(addDays(first, -1), t.earlier, ChevronLeft)}
         {turnTo(addDays(last, 1), t.later, ChevronRight)}
       </Group>
-      <Table.ScrollContainer type="native" minWidth={760} tabIndex={0}>
+      <div className={classes.frame}>
         <table className={classes.month}>
           <thead>
             <tr>
@@ -91,7 +91,7 @@ export function MonthGrid({ entries, onOpen }: Props) {
             ))}
           </tbody>
         </table>
-      </Table.ScrollContainer>
+      </div>
     </Panel>
   );
 }
