@@ -29,7 +29,8 @@ export const AUDIT_ACTION_NAMES = {
 export type AuditAction = keyof typeof AUDIT_ACTION_NAMES;
 export const AUDIT_ACTIONS = Object.keys(AUDIT_ACTION_NAMES) as AuditAction[];
 
+/** Not "from … to …", which reads as a range where the values are days or hours. */
 export const describeChange = defineTexts({
-  en: (what: string, before: string, after: string) => `${what}: from ${before} to ${after}`,
-  ar: (what, before, after) => `${what}: من ${before} إلى ${after}`,
+  en: (what: string, before: string, after: string) => `${what}: ${after} (was ${before})`,
+  ar: (what, before, after) => `${what}: ${after} (سابقًا: ${before})`,
 });

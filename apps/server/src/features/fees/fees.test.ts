@@ -17,7 +17,7 @@ test('a changed fee is public at once, and only what really changed is audited',
 
   const { entries } = await call('GET /v1/staff/audit', { query: { action: 'feeChanged' } });
   expect(entries.map(({ details }) => details.en)).toEqual([
-    'Resident permit fee: from AED\u00A0300.00 to AED\u00A0350.50',
+    'Resident permit fee: AED\u00A0350.50 (was AED\u00A0300.00)',
   ]);
 });
 

@@ -30,7 +30,7 @@ test('a preview says what would change, and changes nothing', async () => {
   await upload(false, { id: 'A1' }, { id: 'A2' });
   const edited = [{ id: 'A1', ratePerHour: 6, capacity: 90 }, { id: 'A2' }, { id: 'A3' }];
   const changes = {
-    en: 'Hourly rate: from AED\u00A04.00 to AED\u00A06.00; Spaces: from 100 to 90',
+    en: 'Hourly rate: AED\u00A06.00 (was AED\u00A04.00); Spaces: 90 (was 100)',
   };
   const preview = await upload(true, ...edited);
   expect(preview).toMatchObject({

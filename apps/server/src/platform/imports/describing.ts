@@ -2,6 +2,7 @@ import { describeChange, localise, ownDirection, type Locale, type Localised } f
 
 const NAME = { en: 'Name', ar: 'الاسم' };
 const NONE = { en: 'none', ar: 'لا شيء' };
+const ADDED = { en: 'added', ar: 'إضافة' };
 const SEPARATOR = { en: '; ', ar: '؛ ' };
 
 const bothNames = ({ en, ar }: Localised, locale: Locale) =>
@@ -25,7 +26,9 @@ export function describing<T extends { name: Localised }>(
     const changes = Object.entries(withName(after, locale))
       .filter(([what, value]) => earlier[what] !== value)
       .map(([what, value]) =>
-        describeChange[locale](what, earlier[what] || NONE[locale], value || NONE[locale]),
+        earlier[what]
+          ? describeChange[locale](what, earlier[what], value || NONE[locale])
+          : value && `${what}: ${value} (${ADDED[locale]})`,
       );
     return [...changes, noteOn?.(before, after, locale)];
   }
