@@ -31,6 +31,11 @@ const newBranch = ({ name }: Place): Localised => ({
   ar: `يُضاف فرع جديد باسم ${nameInArabic(name)}. إن كان فرعًا انتقل فاحذف القديم بعد الاستيراد.`,
 });
 
+const notBookable = ({ name }: Place): Localised => ({
+  en: `${eitherName(name)} can be booked only if it has hours such as Mon-Sat 07:00-22:00.`,
+  ar: `لا يمكن الحجز في ${nameInArabic(name)} دون ساعات عمل مثل Mon-Sat 07:00-22:00.`,
+});
+
 const squareOf = ({ point }: Place, { north = 0, east = 0 } = {}) =>
   `${Math.floor(point.latitude / SQUARE_DEGREES) + north} ${Math.floor(point.longitude / SQUARE_DEGREES) + east}`;
 
@@ -127,6 +132,9 @@ export function identifyLocations(
     ids.add(id);
     return id;
   };
+  const withoutHours = rows.filter(
+    (row) => row.category === 'testCentre' && !{ ...matches.get(row), ...row }.schedule,
+  );
   return {
     ...parsed,
     records: rows.map((row) => ({
@@ -134,6 +142,6 @@ export function identifyLocations(
       ...(row.id && { sourceId: row.id }),
       id: matches.get(row)?.id ?? newId(row),
     })),
-    remarks: [...remarks, ...newBranches.map(newBranch)],
+    remarks: [...remarks, ...withoutHours.map(notBookable), ...newBranches.map(newBranch)],
   };
 }

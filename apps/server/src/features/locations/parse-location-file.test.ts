@@ -161,6 +161,13 @@ test('a merged cell serves each of its rows, and a section’s heading is no row
   expect((await parse(workbook)).records.map(({ hours }) => hours)).toEqual(['24/7', '24/7', null]);
 });
 
+test('a row whose every cell is merged down is one place', async () => {
+  const merges = [0, 1, 2].map((at) => ({ startRow: 1, endRow: 2, startCol: at, endCol: at }));
+  const rows = [['North', 25.25, 55.3], [], ['South', 25.1, 55.3]];
+  const { records } = await parse(await writeXlsx({ sheets: [sheet(rows, { merges })] }));
+  expect(records.map(({ name }) => name.en)).toEqual(['North', 'South']);
+});
+
 test('what a workbook hides is left out, and said to be', async () => {
   const { records, remarks } = await parse(
     await writeXlsx({

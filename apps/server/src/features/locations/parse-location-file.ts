@@ -84,18 +84,10 @@ function readRow(field: FieldReader, has: FieldCheck, usualCategory: LocationCat
   };
 }
 
-function remarksOn({ name, category, hours, schedule }: LocationRow): Localised[] {
-  if (schedule) return [];
-  const notUnderstood = {
-    en: `The hours of ${eitherName(name)} were not understood, and are shown as written.`,
-    ar: `تعذّر فهم ساعات عمل ${nameInArabic(name)}، وستُعرض كما كُتبت.`,
-  };
-  const notBookable = {
-    en: `${eitherName(name)} can be booked only if it has hours such as Mon-Sat 07:00-22:00.`,
-    ar: `لا يمكن الحجز في ${nameInArabic(name)} دون ساعات عمل مثل Mon-Sat 07:00-22:00.`,
-  };
-  return [...(hours ? [notUnderstood] : []), ...(category === 'testCentre' ? [notBookable] : [])];
-}
+const notUnderstood = ({ name }: LocationRow): Localised => ({
+  en: `The hours of ${eitherName(name)} were not understood, and are shown as written.`,
+  ar: `تعذّر فهم ساعات عمل ${nameInArabic(name)}، وستُعرض كما كُتبت.`,
+});
 
 /** `category` is for the entries that name none. */
 export async function parseLocationFile(
@@ -105,5 +97,6 @@ export async function parseLocationFile(
   const parsed = await parsePlaceFile<LocationRow>(file, FIELDS, (field, has) =>
     readRow(field, has, category),
   );
-  return { ...parsed, remarks: [...(parsed.remarks ?? []), ...parsed.records.flatMap(remarksOn)] };
+  const unclear = parsed.records.filter(({ hours, schedule }) => hours && !schedule);
+  return { ...parsed, remarks: [...(parsed.remarks ?? []), ...unclear.map(notUnderstood)] };
 }

@@ -48,6 +48,8 @@ function asItLooks({ rows, cells, merges = [], rowDefs }: Sheet): unknown[][] {
       (value, column) => value ?? (cells?.get(`${row},${column}`)?.formula ? '#N/A' : null),
     ),
   );
+  // A row with no cell of its own is only the lower part of a tall one.
+  const isEmpty = table.map((row) => row.every(isBlank));
   for (const { startRow, endRow, startCol, endCol } of merges) {
     const top = table[startRow] ?? [];
     const isBanner =
@@ -55,7 +57,7 @@ function asItLooks({ rows, cells, merges = [], rowDefs }: Sheet): unknown[][] {
     const value = isBanner ? null : (top[startCol] ?? null);
     for (const row of table.slice(startRow, endRow + 1)) row[startCol] = value;
   }
-  return table.map((row, index) => (rowDefs?.get(index)?.hidden ? [] : row));
+  return table.map((row, index) => (isEmpty[index] || rowDefs?.get(index)?.hidden ? [] : row));
 }
 
 async function openSheets(bytes: Buffer): Promise<Sheet[]> {
