@@ -76,6 +76,18 @@ test.each([{ hours: 'Daily 07:00-15:00' }, { hours: 'Ask us', closures: DAY }])(
   },
 );
 
+test('a preview marks what is added, and asks for hours only where none will be left', async () => {
+  const { centre, run } = await bookedCentre();
+  const file = `name,category,lat,lng,closures\n${centre.name.en},testCentre,25.2,55.3,2030-12-02`;
+  expect(await uploadImport(city, administrator, 'locations', file, 'isDryRun=true')).toMatchObject(
+    {
+      remarks: [],
+      changed: [{ changes: { en: expect.stringMatching(/^Closed on: 2.Dec.2030 \(added\)$/) } }],
+    },
+  );
+  expect(await run({ hours: '' })).toContain('can be booked only if it has hours');
+});
+
 test('a move needs a yes, and its holders are told once; a corrected pin needs neither', async () => {
   const { run, outcome } = await bookedCentre();
   await run({ lat: 25.2002 });
@@ -104,6 +116,20 @@ test('a move lets those who booked before it cancel within 24 hours, for a refun
 
   expect(await cancelEarlier()).toMatchObject({ status: 'cancelled', hasRefund: true });
   await expect(cancelLater()).rejects.toMatchObject({ code: 'cancellationClosed' });
+});
+
+test('someone who was still paying when the centre moved is told, and can cancel late', async () => {
+  const { centre, run } = await bookedCentre();
+  const driver = await newDriver(city);
+  const purchase = await driver.order(testOrder(driver, centre, slotAfter(city, 3)));
+  await run({ lat: 25 }, '--move-bookings');
+  const { id } = await driver.pay(purchase);
+
+  const { notifications } = await driver.call('GET /v1/notifications');
+  expect(notifications.filter(({ text }) => text.en.body.includes('is now 22.2'))).toHaveLength(1);
+  expect(await driver.call('POST /v1/vehicle-tests/:id/cancel', { params: { id } })).toMatchObject({
+    status: 'cancelled',
+  });
 });
 
 test('bookings that outnumber the lanes are counted, and kept', async () => {

@@ -54,7 +54,12 @@ const apology = ({ centre: { name }, slot }: BookingSummary) => ({
   },
 });
 
-const newsOfMove = ({ centre: { name }, slot }: BookingSummary, metres: number) => ({
+type MovedBooking = Pick<BookingSummary, 'id' | 'centre' | 'slot'> & {
+  userId: string;
+  metres: number;
+};
+
+const newsOfMove = ({ centre: { name }, slot, metres }: MovedBooking) => ({
   en: {
     title: 'Your test centre has moved',
     body: `${name.en} is now ${en.distance(metres)} from where you booked. Your test is still on ${en.dateTime(slot)}. Open your pass for directions, or to cancel for a full refund.`,
@@ -64,6 +69,24 @@ const newsOfMove = ({ centre: { name }, slot }: BookingSummary, metres: number) 
     body: `أصبح ${name.ar} على بعد ${ar.distance(metres)} من الموقع الذي حجزت فيه. موعدك باقٍ في ${ar.dateTime(slot)}. افتح بطاقة الموعد لمعرفة الاتجاهات، أو للإلغاء واسترداد الرسوم كاملة.`,
   },
 });
+
+/** Tells the holders, and lets them cancel without notice. */
+export async function tellOfMove(tx: Database, moved: MovedBooking[], now: Date): Promise<void> {
+  await notify(
+    tx,
+    moved.map((booking) => ({
+      userId: booking.userId,
+      now,
+      link: linkTo('/vehicle-tests/:id', { id: booking.id }),
+      text: newsOfMove(booking),
+    })),
+  );
+  await tx
+    .updateTable('test_bookings')
+    .set({ has_centre_moved: true })
+    .where('id', '=', sql<string>`any(${moved.map(({ id }) => id)})`)
+    .execute();
+}
 
 /** Hours that are missing, or were not understood, do not say that a centre is closed. */
 const isClosedFor = (hours: OpeningHours, slot: Instant) =>
@@ -111,21 +134,7 @@ export const bookingsAtCentres: LocationUser = {
   },
 
   async follow(tx, changes, now) {
-    const { moved } = await sortBookings(tx, changes, now);
-    await notify(
-      tx,
-      moved.map((booking) => ({
-        userId: booking.userId,
-        now,
-        link: linkTo('/vehicle-tests/:id', { id: booking.id }),
-        text: newsOfMove(booking, booking.metres),
-      })),
-    );
-    await tx
-      .updateTable('test_bookings')
-      .set({ has_centre_moved: true })
-      .where('id', '=', sql<string>`any(${moved.map(({ id }) => id)})`)
-      .execute();
+    await tellOfMove(tx, (await sortBookings(tx, changes, now)).moved, now);
     // Always, since a payment may be settling at this moment.
     await strandedJob.enqueue(tx, 'due', {});
   },

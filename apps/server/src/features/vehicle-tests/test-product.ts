@@ -14,10 +14,12 @@ import type { Database } from '../../platform/database/connection.ts';
 import { takeLock } from '../../platform/database/locks.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { readFees } from '../fees/index.ts';
+import { metresMoved } from '../locations/index.ts';
 import { heldByLine, itemTexts, type Product, type Sale } from '../payments/index.ts';
 import { readVehicle, type VehicleUsageCheck } from '../vehicles/index.ts';
 import { reminderTimeOf } from './advance-bookings.ts';
 import { endBooking } from './cancel-booking.ts';
+import { tellOfMove } from './centre-changes.ts';
 import { findCentre } from './free-slots.ts';
 import { texts } from './paper.ts';
 import { isComing, markMissed, readBooking } from './read-bookings.ts';
@@ -123,8 +125,16 @@ export const testProduct: Product<'vehicleTest'> = {
       .execute();
   },
 
-  async deliver(tx, { lineId: id, order }, now) {
-    if (!(await findHost(tx, order, now))) return undefined;
+  async deliver(tx, { lineId: id, userId, order, item }, now) {
+    // An edit of the centre is then either seen here, or sees this booking.
+    await tx
+      .selectFrom('locations')
+      .select('id')
+      .where('id', '=', order.centreId)
+      .forShare()
+      .execute();
+    const host = await findHost(tx, order, now);
+    if (!host) return undefined;
     await markMissed(tx, now).where('vehicle_id', '=', order.vehicleId).execute();
     const booked = await tx
       .updateTable('test_bookings')
@@ -132,6 +142,8 @@ export const testProduct: Product<'vehicleTest'> = {
       .where((eb) => eb.and({ id, status: 'held' }))
       .returning('id')
       .executeTakeFirst();
+    const metres = metresMoved(item.centre, host.place);
+    if (booked && metres > 0) await tellOfMove(tx, [{ ...item, id, userId, metres }], now);
     return booked;
   },
 
