@@ -64,3 +64,19 @@ test('no request fails when every table gains a column', async () => {
     await sql`alter table ${sql.id(tablename)} add three text`.execute(city.db);
   expect(await (await newDriver(city)).park(30)).toMatchObject({ status: 'active' });
 });
+
+test('both sides of a deadlock finish', async () => {
+  const taken = [Promise.withResolvers(), Promise.withResolvers()];
+  let attempts = 0;
+  const lockBoth = (first: number, second: number) =>
+    city.db.transaction().execute(async (tx) => {
+      attempts++;
+      await sql`select pg_advisory_xact_lock(${first})`.execute(tx);
+      taken[first].resolve(undefined);
+      await taken[second].promise;
+      await sql`select pg_advisory_xact_lock(${second})`.execute(tx);
+    });
+
+  await Promise.all([lockBoth(0, 1), lockBoth(1, 0)]);
+  expect(attempts).toBe(3);
+});
