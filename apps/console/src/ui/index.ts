@@ -16,3 +16,4 @@ export { PlateView, ZoneSign } from './signs.tsx';
 export { Toggle } from './toggle.tsx';
 export { useAddressState } from './use-address-state.ts';
 export { useKeys } from './use-keys.ts';
+export { UserTextPanel } from './user-text-panel.tsx';

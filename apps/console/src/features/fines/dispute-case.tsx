@@ -6,9 +6,9 @@ import {
   fineTotalFils,
   type DisputeOutcome,
 } from '@city/domain';
-import { Box, Stack, Text } from '@mantine/core';
+import { Box, Stack } from '@mantine/core';
 import { FailureNotice, Loaded } from '../../api/index.ts';
-import { Fact, Notice, Panel, Pill, PlateView, ZoneSign } from '../../ui/index.ts';
+import { Fact, Notice, Pill, PlateView, ZoneSign, UserTextPanel } from '../../ui/index.ts';
 import { CaseView, DecisionButtons, NoteDialog, TakeButton, useDecision } from '../cases/index.ts';
 import { FileViewer } from '../files/index.ts';
 import { Events } from './events.tsx';
@@ -61,13 +61,7 @@ function Review(opened: OpenedDispute) {
     >
       <Stack>
         {!isOwn && <Notice tone="primary">{t.referred}</Notice>}
-        {explanation && (
-          <Panel title={t.explanation}>
-            <Text dir="auto" style={{ whiteSpace: 'pre-line', overflowWrap: 'anywhere' }}>
-              {explanation}
-            </Text>
-          </Panel>
-        )}
+        {explanation && <UserTextPanel title={t.explanation} text={explanation} />}
         <Events {...opened} />
         <Exhibits {...opened} />
       </Stack>

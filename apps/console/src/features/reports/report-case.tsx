@@ -1,9 +1,9 @@
 import { useFormat, useTexts } from '@city/client';
 import { REPORT_TYPE_NAMES, typeOfReport, type ReportOutcome } from '@city/domain';
-import { Box, Stack, Text } from '@mantine/core';
+import { Box, Stack } from '@mantine/core';
 import { useState } from 'react';
 import { FailureNotice, Loaded } from '../../api/index.ts';
-import { Fact, Notice, Panel, PlateView } from '../../ui/index.ts';
+import { Fact, Notice, PlateView, UserTextPanel } from '../../ui/index.ts';
 import { CaseView, DecisionButtons, NoteDialog, TakeButton, useDecision } from '../cases/index.ts';
 import { FileViewer } from '../files/index.ts';
 import {
@@ -59,13 +59,7 @@ function Review({ case: opened, report, nearby }: OpenedReport) {
       aside={<SurroundingsMap report={report} nearby={nearby} />}
     >
       <Stack>
-        {report.description && (
-          <Panel title={t.description}>
-            <Text dir="auto" style={{ whiteSpace: 'pre-line', overflowWrap: 'anywhere' }}>
-              {report.description}
-            </Text>
-          </Panel>
-        )}
+        {report.description && <UserTextPanel title={t.description} text={report.description} />}
         <NearbyReports
           nearby={nearby}
           chosenIds={chosenIds}
