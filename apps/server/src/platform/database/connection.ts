@@ -14,12 +14,10 @@ export function openDatabase(url: string, log: Logger, options: PoolOptions = {}
   const pool = openPool(url, log, options);
   const { connect, readQueueMs } = timeQueue(pool);
   const db: Database = new WatchedKysely({
-    dialect: {
-      createDriver: () => createDriver(pool, connect),
-      createAdapter: () => new PostgresAdapter(),
-      createIntrospector: (of) => new PostgresIntrospector(of),
-      createQueryCompiler: () => new PostgresQueryCompiler(),
-    },
+    createDriver: () => createDriver(pool, connect),
+    createAdapter: () => new PostgresAdapter(),
+    createIntrospector: (of) => new PostgresIntrospector(of),
+    createQueryCompiler: () => new PostgresQueryCompiler(),
   });
   return { db, pool, readQueueMs };
 }

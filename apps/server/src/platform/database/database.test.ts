@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate as endOfTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
-import { cityForFile } from '../../../../../test/support/index.ts';
+import { cityForFile, raceAtUserLock } from '../../../../../test/support/index.ts';
 import { askOnce, askTogether } from './ask-together.ts';
 import { compileOnce } from './compile-once.ts';
+import { readUnderLock } from './locks.ts';
 
-const { db } = await cityForFile();
+const city = await cityForFile();
+const { db } = city;
 
 const add = (into, { key }) =>
   into
@@ -17,6 +20,11 @@ const has = async (from, key) =>
 
 test.each([
   ['a write fails', (tx, key) => add(tx, { key }), /duplicate key/],
+  [
+    'the first of two statements sent together fails',
+    (tx, key) => Promise.all([add(tx, { key }).finally(endOfTurn), has(tx, key)]),
+    /duplicate key/,
+  ],
   ['the work throws', () => Promise.reject(new Error('refused')), /refused/],
   ['an error is swallowed', (tx) => sql`select 1 / 0`.execute(tx).catch(() => {}), /rolled back/],
   [
@@ -32,6 +40,30 @@ test.each([
   });
   await expect(work).rejects.toThrow(message);
   expect(await has(db, key)).toBe(false);
+});
+
+test('statements that are begun together run in that order, and none runs after the end', async () => {
+  const [key, lateKey] = [randomUUID(), randomUUID()];
+  const { seen, ended } = await db.transaction().execute(async (tx) => ({
+    seen: await Promise.all([has(tx, key), add(tx, { key }), has(tx, key)]),
+    ended: tx,
+  }));
+  expect(seen).toEqual([false, expect.anything(), true]);
+
+  await expect(add(ended, { key: lateKey })).rejects.toThrow('has ended');
+  expect(await has(db, lateKey)).toBe(false);
+});
+
+test('a read that is sent with a lock sees what the lock’s last holder wrote', async () => {
+  const key = randomUUID();
+  const addIfAbsent = () =>
+    db.transaction().execute(async (tx) => {
+      const isPresent = await readUnderLock(tx, key, () => has(tx, key));
+      if (!isPresent) await add(tx, { key });
+      return isPresent;
+    });
+  const outcomes = await raceAtUserLock(city, key, [addIfAbsent, addIfAbsent]);
+  expect(new Set(outcomes.map(({ value }) => value))).toEqual(new Set([false, true]));
 });
 
 test('a compiled statement takes each call’s values, and sees an undefined one as absent', async () => {

@@ -16,25 +16,26 @@ let generation = 0;
 
 /**
  * Does two things that Kysely's own does not. It names each statement, so that PostgreSQL plans it
- * once. And it sends `begin` in the round trip of the transaction's first statement.
+ * once. And a transaction's statements that are begun together, `begin` among them, share a round trip.
  */
 class Connection implements DatabaseConnection {
   readonly #client: pg.PoolClient;
   #transaction: 'none' | 'beginning' | 'open' = 'none';
+  #firstFailure: unknown;
 
   constructor(client: pg.PoolClient) {
     this.#client = client;
   }
 
   async #send(query: string | pg.QueryConfig): Promise<pg.QueryResult> {
-    if (this.#transaction !== 'beginning') return this.#client.query(query);
+    if (this.#transaction === 'none') return this.#client.query(query);
 
-    this.#transaction = 'open';
     const { stream } = this.#client.connection;
     stream.cork();
-    const both = Promise.all([this.#client.query('begin'), this.#client.query(query)]);
-    stream.uncork();
-    return (await both)[1];
+    process.nextTick(() => stream.uncork());
+    if (this.#transaction === 'open') return this.#client.query(query);
+    this.#transaction = 'open';
+    return (await Promise.all([this.#client.query('begin'), this.#client.query(query)]))[1];
   }
 
   async executeQuery<Row>(statement: Statement): Promise<QueryResult<Row>> {
@@ -47,10 +48,11 @@ class Connection implements DatabaseConnection {
       );
       return { rows: rows as Row[], numAffectedRows: BigInt(rowCount ?? 0) };
     } catch (error) {
-      if (!isStalePlan(error)) throw error;
-      generation++;
-      if (this.#transaction !== 'none') throw error;
-      return this.executeQuery(statement);
+      if (isStalePlan(error)) generation++;
+      // The statements behind a failed one fail too, but can only say that the transaction is aborted.
+      if (this.#transaction !== 'none') throw (this.#firstFailure ??= error);
+      if (isStalePlan(error)) return this.executeQuery(statement);
+      throw error;
     }
   }
 

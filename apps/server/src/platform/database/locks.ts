@@ -11,6 +11,10 @@ export async function takeLock(tx: Database, name: string): Promise<void> {
   await selectLock(tx, { name });
 }
 
+/** A read that shares the lock's round trip, and runs once it is held. It must decide nothing sooner. */
+export const readUnderLock = async <T>(tx: Database, name: string, read: () => Promise<T>) =>
+  (await Promise.all([takeLock(tx, name), read()]))[1];
+
 /**
  * A transaction that waits for the same user's other ones, so that a rule checked inside it still
  * holds at the commit. Taking this lock before any row's also rules out deadlocks between them.
