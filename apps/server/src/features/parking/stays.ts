@@ -17,7 +17,7 @@ export async function openSession(tx: Database, sale: StaySale, now: Date) {
   const { userId, item, amountFils } = sale;
   const id = randomUUIDv7();
   const covers = { from: now, until: addMinutes(now, item.durationMinutes) };
-  await insertSession(tx, {
+  const session = {
     id,
     user_id: userId,
     vehicle_id: item.vehicleId,
@@ -27,8 +27,8 @@ export async function openSession(tx: Database, sale: StaySale, now: Date) {
     ends_at: covers.until,
     fee_fils: amountFils,
     points_earned: item.points,
-  });
-  await recordPoints(tx, sale, item.points, now);
+  };
+  await Promise.all([insertSession(tx, session), recordPoints(tx, sale, item.points, now)]);
   return { id, covers };
 }
 

@@ -17,8 +17,9 @@ import { refunds } from './refunds/send-refunds.ts';
 import { restoreCommand } from './restore-command.ts';
 import { reconcile, reconciliationLag } from './review/reconcile.ts';
 import { routes } from './routes.ts';
-import { POLL_MS, pollPayments } from './settlement/poll-payments.ts';
+import { pollPayments } from './settlement/poll-payments.ts';
 import { stuckPayments } from './settlement/stuck-payments.ts';
+import { POLL_MS } from './transaction.ts';
 
 export { orderCapture } from './captures/order-capture.ts';
 export { deliverPurchase } from './deliver-purchase.ts';

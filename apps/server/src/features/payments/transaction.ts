@@ -1,6 +1,8 @@
 import {
+  addMs,
   formats,
   normaliseCode,
+  SECOND_MS,
   TRANSACTION_KIND_NAMES,
   type FeeKey,
   type Locale,
@@ -10,7 +12,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { compileOnce, type Params } from '../../platform/database/compile-once.ts';
 import type { Database, Tables } from '../../platform/database/connection.ts';
 import type { Operand } from '../../platform/database/expressions.ts';
-import { inUserTransaction } from '../../platform/database/locks.ts';
+import { readUnderLock } from '../../platform/database/locks.ts';
 import { found } from '../../platform/refusal.ts';
 import { valueOfFee } from '../fees/index.ts';
 import type { PaymentsContext } from './context.ts';
@@ -62,20 +64,33 @@ const lockTransaction = compileOnce((db, key: Params<{ id: string; user_id: stri
   selectTransactionBy(db, key).select(WORKING_COLUMNS).select(linesOfTransaction(db)).forUpdate(),
 );
 
+/** How long the bank is left alone after we have asked it something. */
+export const POLL_MS = 3 * SECOND_MS;
+
 type NewOrder = Pick<TransactionRow, 'id' | 'gateway_ref' | 'pay_url'> & {
   replaces: string | null;
 };
 
-/** Gives no row if another order was stored first, or the hold has been released. */
-export const storeOrder = compileOnce((db, { id, replaces, ...order }: Params<NewOrder>) =>
-  db
-    .updateTable('transactions')
-    .set(order)
-    .where('id', '=', id)
-    .where('gateway_ref', 'is not distinct from', replaces)
-    .where('is_released', '=', false)
-    .returning('id'),
+const updateOrder = compileOnce(
+  (db, { id, replaces, ...order }: Params<NewOrder & { asked_at: Date; next_check_at: Date }>) =>
+    db
+      .updateTable('transactions')
+      .set(order)
+      .where('id', '=', id)
+      .where('gateway_ref', 'is not distinct from', replaces)
+      .where('is_released', '=', false)
+      .returning('id'),
 );
+
+/**
+ * False if another order was stored first, or the hold has been released. The wait for the bank's
+ * answer is counted from here, however long the order took to open.
+ */
+export async function storeOrder({ db, clock }: LockContext, order: NewOrder): Promise<boolean> {
+  const now = clock.now();
+  const checks = { asked_at: now, next_check_at: addMs(now, POLL_MS) };
+  return (await updateOrder(db, { ...order, ...checks })).length > 0;
+}
 
 export const readReceiptRef = (typed: string) => normaliseCode(typed).replace(/^R?/, 'R-');
 
@@ -155,7 +170,12 @@ export const withLock = <T>(
   context: LockContext,
   key: LockKey,
   change: (locked: Locked) => Promise<T>,
-) => inUserTransaction(context.db, key.user_id, async (tx) => change(await lock(context, tx, key)));
+) =>
+  context.db
+    .transaction()
+    .execute(async (tx) =>
+      change(await readUnderLock(tx, key.user_id, () => lock(context, tx, key))),
+    );
 
 /** "Parking", or "Parking, Salik recharge". */
 export const kindsText = (lines: Pick<Line, 'kind'>[], locale: Locale) =>

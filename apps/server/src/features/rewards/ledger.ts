@@ -1,5 +1,6 @@
 import { sql, type Insertable, type NotNull } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { compileOnce, type Params } from '../../platform/database/compile-once.ts';
 import type { Database, Tables } from '../../platform/database/connection.ts';
 import { isoText } from '../../platform/database/expressions.ts';
 import type { Owner } from '../../platform/database/owners.ts';
@@ -13,16 +14,13 @@ type Payment = Pick<Sale, 'userId' | 'lineId'>;
 export const pointsOf = ({ userId }: Owner) =>
   sql<number>`coalesce((select total from reward_entries where user_id = ${userId} order by id desc limit 1), 0)`;
 
-export async function addEntry(
-  tx: Database,
-  entry: Omit<Insertable<Tables['reward_entries']>, 'total'>,
-): Promise<void> {
-  const total = sql<number>`${pointsOf({ userId: entry.user_id })} + ${entry.points}`;
-  await tx
-    .insertInto('reward_entries')
-    .values({ ...entry, total })
-    .execute();
-}
+export const addEntry = compileOnce(
+  (db, entry: Params<Omit<Insertable<Tables['reward_entries']>, 'total'>>) =>
+    db.insertInto('reward_entries').values({
+      ...entry,
+      total: sql<number>`${pointsOf({ userId: entry.user_id })} + ${entry.points}`,
+    }),
+);
 
 /** Points below zero are taken back, even those that have been spent. */
 export async function recordPoints(

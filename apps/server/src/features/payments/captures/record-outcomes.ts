@@ -6,6 +6,7 @@ import {
   asPaid,
   deliver,
   objectionTo,
+  recordDelivery,
   recordFailure,
   releaseHold,
 } from '../settlement/outcomes.ts';
@@ -18,19 +19,13 @@ export async function recordAuthorisation(locked: Locked, payment: PaymentStatus
   const { id, user_id: userId, status, held_fils, capture_fils } = transaction;
   if (held_fils === null || capture_fils !== null || status === 'authorised') return;
 
-  const delivery = objectionTo(payment, locked)
-    ? undefined
-    : await deliver(locked, found(lines[0]));
+  const line = found(lines[0]);
+  const delivery = objectionTo(payment, locked) ? undefined : await deliver(locked, line);
   if (!delivery) {
     await recordFailure(locked, 'cancelled');
     return queueCapture(tx, { id, userId }, 0, now);
   }
-  await updateLine(tx, {
-    id,
-    delivered_id: delivery.id,
-    covered_from: delivery.covers?.from,
-    covered_until: delivery.covers?.until,
-  });
+  await recordDelivery(locked, line, delivery);
   await releaseHold(locked, { status: 'authorised', next_check_at: null });
 }
 

@@ -5,14 +5,19 @@ import { addMinutes, addMs, PAYMENT_HOLD_MINUTES } from '@city/domain';
 import { sql, type Insertable } from 'kysely';
 import { compileOnce, type Params } from '../../../platform/database/compile-once.ts';
 import type { Database, Tables } from '../../../platform/database/connection.ts';
-import { inUserTransaction } from '../../../platform/database/locks.ts';
+import { readUnderLock } from '../../../platform/database/locks.ts';
 import { found, Refusal } from '../../../platform/refusal.ts';
 import { checkReturnUrl } from '../../../platform/return-urls.ts';
 import type { PaymentsContext } from '../context.ts';
-import { productOf, type Product, type Sale } from '../parts.ts';
+import { productOf, type Products, type Sale } from '../parts.ts';
 import { readPurchase, selectPurchases } from '../records/read-purchases.ts';
-import { POLL_MS } from '../settlement/poll-payments.ts';
-import { findTransaction, isHeld, selectTransactionBy, WORKING_COLUMNS } from '../transaction.ts';
+import {
+  findTransaction,
+  isHeld,
+  POLL_MS,
+  selectTransactionBy,
+  WORKING_COLUMNS,
+} from '../transaction.ts';
 import { findPayable, payerColumns, type Payable } from './create-order.ts';
 import { pauseAfterDecline, selectLastExcessDecline } from './limit-declines.ts';
 import { openOrder } from './open-order.ts';
@@ -85,9 +90,11 @@ function recordPending(
   const key = { user_id: userId, idempotency_key: request.idempotencyKey };
   const cardId = 'savedId' in card ? card.savedId : null;
 
-  return inUserTransaction(db, userId, async (tx) => {
+  return db.transaction().execute(async (tx) => {
+    const precedents = await readUnderLock(tx, userId, async () =>
+      found((await selectPrecedents(tx, { ...key, cardId, now: clock.now() }))[0]),
+    );
     const now = clock.now();
-    const precedents = found((await selectPrecedents(tx, { ...key, cardId, now }))[0]);
     if (precedents.isClosed) throw new Refusal('idempotencyKeyClosed');
     if (precedents.earlierId) return replay(tx, precedents.earlierId, request);
     pauseAfterDecline(precedents.declinedAt, now);
@@ -99,7 +106,7 @@ function recordPending(
     // Ids in time order keep new rows on the same few pages of each index.
     const transactionId = randomUUIDv7();
     const heldUntil = addMinutes(now, PAYMENT_HOLD_MINUTES);
-    const [transaction] = await insertTransaction(tx, {
+    const row = {
       ...key,
       id: transactionId,
       amount_fils: amountFils,
@@ -110,13 +117,15 @@ function recordPending(
       created_at: now,
       held_until: heldUntil,
       next_check_at: addMs(now, POLL_MS),
-    });
-
-    for (const [position, line] of lines.entries()) {
+    };
+    const sales = lines.map((line, position) => {
       const lineId = position === 0 ? transactionId : randomUUIDv7();
-      const sale = { ...line, lineId, transactionId, userId, heldUntil };
-      await holdLine(tx, productOf(products, line.order), { ...sale, position }, now);
-    }
+      return { ...line, lineId, transactionId, userId, heldUntil };
+    });
+    const [[transaction]] = await Promise.all([
+      insertTransaction(tx, row),
+      holdLines(tx, products, sales, now),
+    ]);
     return found(transaction);
   });
 }
@@ -136,29 +145,27 @@ async function replay(tx: Database, id: string, request: PurchaseRequest): Promi
   return earlier;
 }
 
-async function holdLine(
-  tx: Database,
-  product: Product,
-  sale: Sale & { position: number },
-  now: Date,
-) {
-  const { order, item, position, userId } = sale;
-  // The lines before it may just have taken what it needs.
-  if (position > 0) await product.price(tx, userId, order, now);
+async function holdLines(tx: Database, products: Products, sales: Sale[], now: Date) {
+  for (const [position, sale] of sales.entries()) {
+    const { order, item, userId } = sale;
+    const product = productOf(products, order);
+    // The lines before it may just have taken what it needs.
+    if (position > 0) await product.price(tx, userId, order, now);
 
-  const subject = product.subjectOf?.(item);
-  await insertLine(tx, {
-    id: sale.lineId,
-    transaction_id: sale.transactionId,
-    position,
-    user_id: userId,
-    kind: product.kind,
-    order,
-    item,
-    amount_fils: sale.amountFils,
-    dated_at: now,
-    plate: subject?.plate ?? null,
-    zone_id: subject?.zoneId ?? null,
-  });
-  await product.hold(tx, sale, now);
+    const subject = product.subjectOf?.(item);
+    const line = {
+      id: sale.lineId,
+      transaction_id: sale.transactionId,
+      position,
+      user_id: userId,
+      kind: product.kind,
+      order,
+      item,
+      amount_fils: sale.amountFils,
+      dated_at: now,
+      plate: subject?.plate ?? null,
+      zone_id: subject?.zoneId ?? null,
+    };
+    await Promise.all([insertLine(tx, line), product.hold(tx, sale, now)]);
+  }
 }

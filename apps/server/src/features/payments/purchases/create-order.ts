@@ -57,7 +57,7 @@ export async function moveToPayPage(
     : undefined;
   if (order) {
     const page = { gateway_ref: order.reference, pay_url: order.payUrl };
-    await storeOrder(db, { id: transaction.id, replaces: reference, ...page });
+    await storeOrder(context, { id: transaction.id, replaces: reference, ...page });
     return;
   }
   await withLock(context, transaction, async (locked) => {

@@ -19,13 +19,13 @@ export async function openOrder(context: PaymentsContext, transaction: Payable):
   if (!order) return;
 
   const { reference, payUrl, chargeCard } = order;
-  const [stored] = await storeOrder(context.db, {
+  const isStored = await storeOrder(context, {
     id: transaction.id,
     replaces: null,
     gateway_ref: reference,
     pay_url: chargeCard ? null : payUrl,
   });
-  if (!stored || !chargeCard) return;
+  if (!isStored || !chargeCard) return;
 
   const charged = { ...transaction, gateway_ref: reference };
   const answer = await unlessOutage(context.log, chargeCard());

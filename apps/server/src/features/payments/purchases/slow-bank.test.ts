@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import {
   chargesFor,
   cityForFile,
@@ -26,6 +26,28 @@ test('a saved card that meets 3-D Secure pays by a new order, and the first is l
 
   expect(purchase.stage).toBe('delivered');
   expect(ordersFor(purchase)).toMatchObject([{ state: 'AWAIT_3DS' }, { state: 'PURCHASED' }]);
+});
+
+test('a bank that was slow to open an order has 3 more seconds for the charge, before it is asked', async () => {
+  const driver = await returningDriver(city);
+  const { save } = orders;
+  vi.spyOn(orders, 'save').mockImplementationOnce(async (order) => {
+    await city.clock.advance(0.1);
+    return save(order);
+  });
+  orders.savedCards.nextAnswer = 'silent';
+  const purchase = await driver.order(driver.parking(30), driver.card);
+  const order = await orders.attempt({ ...ordersFor(purchase)[0], state: 'STARTED' });
+  const announce = () =>
+    driver.call('POST /v1/payments/webhook', { body: { eventName: 'PURCHASED', order } });
+
+  await announce();
+  await city.pass(2 / 60);
+  expect((await driver.reread(purchase)).status).toBe('pending');
+
+  await city.clock.advance(1 / 60);
+  await announce();
+  expect((await driver.reread(purchase)).stage).toBe('delivered');
 });
 
 test('a payer whose return and webhook are lost is settled when their app asks', async () => {

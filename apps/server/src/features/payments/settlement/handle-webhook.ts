@@ -3,8 +3,7 @@ import { addMs } from '@city/domain';
 import { sql } from 'kysely';
 import { compileOnce, type Params } from '../../../platform/database/compile-once.ts';
 import type { PaymentsContext } from '../context.ts';
-import { selectTransactionBy, WORKING_COLUMNS } from '../transaction.ts';
-import { POLL_MS } from './poll-payments.ts';
+import { POLL_MS, selectTransactionBy, WORKING_COLUMNS } from '../transaction.ts';
 import { settleOrLeaveToPoller } from './settle.ts';
 
 const selectByReference = compileOnce(
@@ -13,7 +12,9 @@ const selectByReference = compileOnce(
       .select(WORKING_COLUMNS)
       .select(
         // An order with no page is a saved card's, whose own request is about to record the answer.
-        sql<boolean>`status = 'paid' or (status = 'pending' and pay_url is null and created_at > ${justNow})`.as(
+        sql<
+          boolean | null
+        >`status = 'paid' or (status = 'pending' and pay_url is null and asked_at > ${justNow})`.as(
           'knowsOfPayment',
         ),
       ),

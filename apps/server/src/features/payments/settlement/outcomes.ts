@@ -1,4 +1,4 @@
-import type { FailureReason, RefundReason } from '@city/domain';
+import type { FailureReason, FeeKey, RefundReason } from '@city/domain';
 import type { PaymentStatus } from '../../../integrations/gateway/index.ts';
 import type { Settings } from '../../../platform/settings.ts';
 import { countUse } from '../../services/index.ts';
@@ -13,13 +13,11 @@ export async function releaseHold(
   { tx, now, transaction, lines, update }: Locked,
   changes: Parameters<Locked['update']>[0] = {},
 ): Promise<void> {
-  if (!transaction.is_released)
-    for (const { sold } of lines) await sold?.product.release(tx, sold.sale);
-  await update({
-    ...changes,
-    is_released: true,
-    ...(isHeld(transaction, now) && { held_until: now }),
-  });
+  const held = transaction.is_released ? [] : lines.flatMap(({ sold }) => sold ?? []);
+  await Promise.all([
+    ...held.map(({ product, sale }) => product.release(tx, sale)),
+    update({ ...changes, is_released: true, ...(isHeld(transaction, now) && { held_until: now }) }),
+  ]);
 }
 
 export async function recordFailure(
@@ -61,13 +59,9 @@ export async function recordPayment(
   for (const line of lines) {
     const delivery = objection ? undefined : await deliver(locked, line);
     if (!delivery) refunds.push({ lineId: line.id, reason: objection ?? 'undeliverable' });
-    await updateLine(tx, {
-      id: line.id,
+    await recordDelivery(locked, line, delivery, {
       vatKey: `${line.kind}VatPercent`,
       dated_at: now,
-      delivered_id: delivery?.id ?? null,
-      covered_from: delivery?.covers?.from ?? null,
-      covered_until: delivery?.covers?.until ?? null,
     });
   }
   await releaseHold(locked, asPaid(now, settings));
@@ -85,10 +79,26 @@ export function objectionTo(
   return isHeld(transaction, now) ? undefined : 'tooLate';
 }
 
-export async function deliver({ tx, now }: Locked, { sold }: Line): Promise<Delivery | undefined> {
-  if (!sold) return undefined;
-  const { product, sale } = sold;
-  const delivery = await product.deliver(tx, sale, now);
-  if (delivery) await countUse(tx, { userId: sale.userId, service: product.service, now });
-  return delivery;
+export const deliver = async ({ tx, now }: Locked, { sold }: Line) =>
+  sold?.product.deliver(tx, sold.sale, now);
+
+/** Saves what a line bought, if anything, and counts that as a use of its service. */
+export async function recordDelivery(
+  { tx, now }: Locked,
+  { id, sold }: Line,
+  delivery: Delivery | undefined,
+  invoice?: { vatKey: FeeKey; dated_at: Date },
+): Promise<void> {
+  await Promise.all([
+    updateLine(tx, {
+      id,
+      ...invoice,
+      delivered_id: delivery?.id ?? null,
+      covered_from: delivery?.covers?.from ?? null,
+      covered_until: delivery?.covers?.until ?? null,
+    }),
+    sold &&
+      delivery &&
+      countUse(tx, { userId: sold.sale.userId, service: sold.product.service, now }),
+  ]);
 }

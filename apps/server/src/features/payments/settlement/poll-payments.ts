@@ -5,11 +5,10 @@ import type { OwnedKey } from '../../../platform/database/owners.ts';
 import { claimBatch, nextCheckByAge, processBatches } from '../../../platform/jobs/sweeps.ts';
 import type { PaymentsContext } from '../context.ts';
 import { abandonOrder } from '../purchases/abandon-order.ts';
-import { isHeld, withLock, type TransactionRow } from '../transaction.ts';
+import { isHeld, POLL_MS, withLock, type TransactionRow } from '../transaction.ts';
 import { recordFailure } from './outcomes.ts';
 import { settleOrLeaveToPoller } from './settle.ts';
 
-export const POLL_MS = 3 * SECOND_MS;
 /** The longest pause while someone may be standing at the kerb. */
 const HELD_POLL_MS = 10 * SECOND_MS;
 /** Enough to go round a thousand open pages in 15 seconds, when the bank takes up to two for each. */
