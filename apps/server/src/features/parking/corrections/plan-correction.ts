@@ -12,6 +12,7 @@ import {
   type Plate,
   type Tariff,
 } from '@city/domain';
+import { range } from 'd3-array';
 import { sql, type Expression } from 'kysely';
 import type { Context } from '../../../platform/context.ts';
 import type { Database } from '../../../platform/database/connection.ts';
@@ -95,11 +96,13 @@ export async function planCorrection(
   const priceUnder = (tariff: Tariff) => (minutes: number) =>
     priceStay(tariff, session.startsAt, minutes).amountFils;
   // The fee was quoted in one of the minutes before its payment was confirmed.
-  const quotes = Array.from({ length: PAYMENT_HOLD_MINUTES + 1 }, (_, earlier) =>
-    priceStay(former, addMinutes(session.startsAt, -earlier), session.durationMinutes),
+  const isFeeExplained = range(PAYMENT_HOLD_MINUTES + 1).some(
+    (earlier) =>
+      priceStay(former, addMinutes(session.startsAt, -earlier), session.durationMinutes)
+        .amountFils <= session.feeFils,
   );
   const { isRefunding, ...money } = priceCorrection(session, {
-    isFeeExplained: quotes.some(({ amountFils }) => amountFils <= session.feeFils),
+    isFeeExplained,
     formerPriceOf: priceUnder(former),
     priceOf: priceUnder(corrected),
     maxMinutes: terms.maxMinutes,
