@@ -2,9 +2,10 @@ import { endpoints } from '@city/contract';
 import { HOUR_MS } from '@city/domain';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { cityForFile } from '../../../../test/support/index.ts';
+import { cityForFile, newDriver } from '../../../../test/support/index.ts';
 import { openDatabase } from './database/connection.ts';
 import { defineJob } from './jobs/job.ts';
+import { defineOutbox } from './jobs/outbox.ts';
 import { enqueueDueSchedules } from './jobs/scheduler.ts';
 import { createWorker } from './jobs/worker.ts';
 import { createLog } from './log.ts';
@@ -108,6 +109,25 @@ test('a job is taken over from a worker that died, and not from one that is only
       { key: 'held:slow', locked_by: 'slow' },
     ]);
   }, 15_000);
+});
+
+test('queueing a delivery again does not wait for the queue, where it could deadlock', async () => {
+  const { profile } = await newDriver(city);
+  const outbox = defineOutbox('repeated', 'bank');
+  const enqueue = () =>
+    outbox.enqueue(city.db, { id: profile.id, userId: profile.id }, city.clock.now());
+  await enqueue();
+
+  await city.db.transaction().execute(async (tx) => {
+    await sql`delete from graphile_worker._private_jobs
+      where task_id = (select id from graphile_worker._private_tasks where identifier = 'repeated')`.execute(
+      tx,
+    );
+    await enqueue();
+  });
+  const { rows } =
+    await sql`select from graphile_worker.jobs where task_identifier = 'repeated'`.execute(city.db);
+  expect(rows).toHaveLength(1);
 });
 
 test('a schedule runs while every other one, and a backlog of jobs, waits on a service', async () => {

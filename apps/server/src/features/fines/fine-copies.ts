@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { RegisteredFine } from '@city/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
@@ -12,7 +11,7 @@ import type { RefreshCopy } from '../registry/index.ts';
 export const advanceJob = defineJob('advance-fines');
 
 /** Under a shared key, every user's transaction would wait for one row of the queue. */
-export const advanceSoon = (tx: Database) => advanceJob.enqueue(tx, randomUUID(), {});
+export const advanceSoon = (tx: Database) => advanceJob.enqueue(tx, null, {});
 
 /**
  * Keeps the latest revision of each, in whatever order replies come. One that has changed falls due.

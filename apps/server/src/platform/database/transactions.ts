@@ -15,7 +15,7 @@ const transactions = new AsyncLocalStorage<{ isOpen: boolean }>();
 
 export const isInTransaction = () => transactions.getStore()?.isOpen === true;
 
-/** The job queue deletes finished jobs in batches, in an order that our enqueues cannot follow. */
+/** The job queue deletes finished jobs in batches, in an order that the scheduler cannot follow. */
 const isDeadlock = (error: unknown) => error instanceof pg.DatabaseError && error.code === '40P01';
 
 type Work<Tables, T> = (tx: Transaction<Tables>) => Promise<T>;

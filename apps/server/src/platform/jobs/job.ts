@@ -19,9 +19,13 @@ export interface Schedule<Needs = Context> extends JobHandler<Needs> {
 /** Work to do as soon as possible, with up to 25 tries. A handler must bear running twice. */
 export function defineJob<Payload extends object>(name: string) {
   return {
-    /** Commits or rolls back with `tx`. A job that still waits under the same key is replaced. The lowest priority goes first. */
-    async enqueue(tx: Database, key: string, payload: Payload, priority = 0): Promise<void> {
-      await sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json, job_key => ${`${name}:${key}`}, priority => ${priority})`.execute(
+    /**
+     * Commits or rolls back with `tx`. The lowest priority goes first. A key replaces the job that
+     * still waits under it, and so locks a row of the queue: give a user's transaction one at most.
+     */
+    async enqueue(tx: Database, key: string | null, payload: Payload, priority = 0): Promise<void> {
+      const jobKey = key === null ? null : `${name}:${key}`;
+      await sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json, job_key => ${jobKey}, priority => ${priority})`.execute(
         tx,
       );
     },

@@ -101,7 +101,7 @@ export function defineOutbox(
             .doUpdateSet({ revision: sql`outbox.revision + 1`, next_try_at: now }),
         )
         .execute();
-      await defineJob(kind).enqueue(tx, id, {});
+      await defineJob(kind).enqueue(tx, null, {});
     },
     selectWaiting: (db: Database) => db.selectFrom('outbox').select('id').where('kind', '=', kind),
     deliverBy: <Needs extends Context>(deliver: Deliver<Needs>): DeliverySchedule<Needs> => ({
