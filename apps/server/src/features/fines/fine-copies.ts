@@ -62,15 +62,10 @@ export const refreshFines: RefreshCopy = async (context, userId) => {
     registry.listFines(await requireNationalId(context, userId)),
   );
   if (!listed) return undefined;
-  await inUserTransaction(db, userId, async (tx) => {
-    await saveFines(tx, listed, askedAt);
-    await assignFines(
-      tx,
-      userId,
-      listed.map(({ number }) => number),
-      askedAt,
-    );
-  });
+  const numbers = listed.map(({ number }) => number);
+  await inUserTransaction(db, userId, (tx) =>
+    Promise.all([saveFines(tx, listed, askedAt), assignFines(tx, userId, numbers, askedAt)]),
+  );
   return [];
 };
 

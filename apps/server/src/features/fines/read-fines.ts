@@ -3,8 +3,9 @@ import { addMs, DAY_MS, type DisputeStatus, type FineStatus, type Plate } from '
 import { sql, type InferResult } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../platform/context.ts';
+import { compileOnce, type Params } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { isoText } from '../../platform/database/expressions.ts';
+import { isoText, type Operand } from '../../platform/database/expressions.ts';
 import { NOBODY, type OwnedKey, type Owner } from '../../platform/database/owners.ts';
 import { found } from '../../platform/refusal.ts';
 import { selectTimeline } from '../cases/index.ts';
@@ -39,7 +40,7 @@ const selectDisputes = (db: Database) =>
     .orderBy('cases.position');
 
 /** With one person's disputes and our referrals. A fine can pass to someone else, but their words do not. */
-export const selectFines = (db: Database, disputantId: string) =>
+export const selectFines = (db: Database, disputantId: Operand<string>) =>
   db
     .selectFrom('fines')
     .select((eb) => [
@@ -61,17 +62,18 @@ export const toFine = ({
   ...standing
 }: InferResult<ReturnType<typeof selectFines>>[number]): Fine => ({ ...details, ...standing });
 
-const selectOwn = (db: Database, userId: string) =>
+const selectOwn = (db: Database, userId: Operand<string>) =>
   selectFines(db, userId).where('user_id', '=', userId);
 
-/** From our copy, the latest first. */
-export async function listFines(db: Database, userId: string): Promise<Fine[]> {
-  const rows = await selectOwn(db, userId)
+const selectLatestFirst = compileOnce((db, { userId }: Params<{ userId: string }>) =>
+  selectOwn(db, userId)
     .orderBy(sql`details ->> 'issuedAt'`, 'desc')
-    .orderBy('number', 'desc')
-    .execute();
-  return rows.map(toFine);
-}
+    .orderBy('number', 'desc'),
+);
+
+/** From our copy, the latest first. */
+export const listFines = async (db: Database, userId: string): Promise<Fine[]> =>
+  (await selectLatestFirst(db, { userId })).map(toFine);
 
 export const readFine = async (db: Database, { userId, id }: OwnedKey) =>
   toFine(found(await selectOwn(db, userId).where('id', '=', id).executeTakeFirst()));

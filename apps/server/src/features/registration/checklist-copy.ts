@@ -7,7 +7,7 @@ import { unlessOutage } from '../../platform/outside-service.ts';
 import { sumFinesOnTheirWay } from '../fines/index.ts';
 import { readNationalId } from '../profile/index.ts';
 import type { RegistryContext } from '../registry/index.ts';
-import { saveExpiry } from '../vehicles/index.ts';
+import { saveExpiries } from '../vehicles/index.ts';
 
 /** Fines that are settled here no longer hold it up, though the registry has yet to hear of them. */
 export async function findChecklist(db: Database, userId: string, plate: Plate) {
@@ -22,24 +22,22 @@ export async function findChecklist(db: Database, userId: string, plate: Plate) 
 }
 
 /** `askedAt` keeps a slow reply from replacing a later one. */
-export async function saveChecklist(
+export async function saveChecklists(
   db: Database,
   userId: string,
-  registration: Registration,
+  registrations: Registration[],
   askedAt: Date,
 ): Promise<void> {
-  const copy = { ...registration, read_at: askedAt };
-  await db
-    .insertInto('registration_checklists')
-    .values({ ...copy, user_id: userId })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['user_id', 'plate'])
-        .doUpdateSet(copy)
-        .where('registration_checklists.read_at', '<=', askedAt),
-    )
-    .execute();
-  await saveExpiry(db, userId, registration, askedAt);
+  await sql`
+    insert into registration_checklists (user_id, plate, expiry, renewal, read_at)
+    select distinct on (plate) ${userId}, plate, expiry, renewal, ${askedAt}
+    from jsonb_to_recordset(${JSON.stringify(registrations)}) as listed (plate jsonb, expiry date, renewal jsonb)
+    order by plate
+    on conflict (user_id, plate) do update
+    set expiry = excluded.expiry, renewal = excluded.renewal, read_at = excluded.read_at
+    where registration_checklists.read_at <= excluded.read_at
+  `.execute(db);
+  await saveExpiries(db, userId, registrations, askedAt);
 }
 
 /** Resolves to false while the registry does not answer. */
@@ -53,7 +51,7 @@ export async function refreshChecklists(
   const listed = nationalId ? await unlessOutage(log, registry.listRegistrations(nationalId)) : [];
   if (!listed) return false;
 
-  for (const registration of listed) await saveChecklist(db, userId, registration, askedAt);
+  await saveChecklists(db, userId, listed, askedAt);
   const plates = JSON.stringify(listed.map(({ plate }) => plate));
   await db
     .deleteFrom('registration_checklists')

@@ -4,7 +4,7 @@ import { defineOutbox } from '../../platform/jobs/outbox.ts';
 import { notify } from '../notifications/index.ts';
 import type { RegistryContext } from '../registry/index.ts';
 import { sendRenewal } from '../renewals/index.ts';
-import { saveChecklist } from './checklist-copy.ts';
+import { saveChecklists } from './checklist-copy.ts';
 import { readRegistrationRenewal } from './read-renewals.ts';
 
 export const renewalOutbox = defineOutbox('registration-renewals', 'registry');
@@ -31,7 +31,7 @@ export const renewals = renewalOutbox.deliverBy(async (context: RegistryContext,
     void: () => context.registry.voidRegistrationRenewal(id),
     newExpiryOf: ({ registration }) => registration.expiry,
     async confirm(tx, { registration }, now) {
-      await saveChecklist(tx, userId, registration, now);
+      await saveChecklists(tx, userId, [registration], now);
       const link = linkTo('/registration/renewals/:id', { id });
       await notify(tx, { userId, now, link, text: renewed(registration) });
     },

@@ -6,7 +6,7 @@ import { selectVehicles } from './read-vehicles.ts';
 import { refreshRegistrations } from './registrations.ts';
 import { routes } from './routes.ts';
 
-export { listOwnerIds, saveExpiry, selectDrivers } from './owners.ts';
+export { listOwnerIds, saveExpiries, selectDrivers } from './owners.ts';
 export type { VehicleUsageCheck } from './parts.ts';
 export { anyKeeperOf, anyVehicleOf, anyVehicleWith, findPlates, plateOfVehicle } from './plates.ts';
 export { readVehicle, selectVehicles } from './read-vehicles.ts';

@@ -21,18 +21,17 @@ export async function listOwnerIds(db: Database, plates: Plate[]): Promise<strin
   return owners.map(({ user_id }) => user_id);
 }
 
-/** For when the registry has given one vehicle's expiry. It gives way to a later word. */
-export async function saveExpiry(
+/** For when the registry has given some vehicles' expiries. They give way to a later word. */
+export async function saveExpiries(
   db: Database,
   userId: string,
-  { plate, expiry }: { plate: Plate; expiry: string },
+  expiries: { plate: Plate; expiry: string }[],
   askedAt: Date,
 ): Promise<void> {
-  await db
-    .updateTable('registrations')
-    .set({ expiry, owned_as_of: askedAt })
-    .where((eb) => eb.and({ user_id: userId, plate }))
-    .where('expiry', '<>', expiry)
-    .where('owned_as_of', '<=', askedAt)
-    .execute();
+  await sql`
+    update registrations set expiry = given.expiry, owned_as_of = ${askedAt}
+    from jsonb_to_recordset(${JSON.stringify(expiries)}) as given (plate jsonb, expiry date)
+    where user_id = ${userId} and registrations.plate = given.plate
+      and registrations.expiry <> given.expiry and owned_as_of <= ${askedAt}
+  `.execute(db);
 }

@@ -1,6 +1,7 @@
 import { Day, Plate, RegisteredFine, RegisteredLicence, Registration } from '@city/contract';
 import { normaliseCode, normalisePlate } from '@city/domain';
 import { Type, type Static, type TProperties, type TSchema } from 'typebox';
+import { Settings as TypeBoxSettings } from 'typebox/system';
 import { Value } from 'typebox/value';
 import { jsonService } from '../../platform/outside-service.ts';
 import type { Settings } from '../../platform/settings.ts';
@@ -26,6 +27,9 @@ const RegistrationDecision = Decision({
 });
 const PaymentDecision = Decision({ state: Type.Literal('paid'), fine: RegisteredFine });
 const CancellationDecision = Decision({ state: Type.Literal('cancelled'), fine: RegisteredFine });
+
+// No two branches of these unions overlap, and sorting them copies the schema for every record.
+TypeBoxSettings.Set({ unionPrioritySort: false });
 
 /** Whatever else the registry knows of someone is not ours to keep. */
 const agreedFields = <Schema extends TSchema>(schema: Schema, record: Static<Schema>) =>

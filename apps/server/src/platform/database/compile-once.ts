@@ -21,7 +21,7 @@ class Placeholder {
 }
 
 /**
- * Only for Home, the plate check and a purchase, where building the SQL costs more than running it.
+ * Only for a busy path with a goal to meet, where building the SQL costs more than running it.
  * `build` runs once for each set of parameters that are given.
  */
 export function compileOnce<Given extends Record<string, Param<unknown> | undefined>, Row>(
