@@ -11,6 +11,7 @@ import type { LocationParts } from './features/locations/parts.ts';
 import type { HelpParts } from './features/help/parts.ts';
 import type { OverviewParts } from './features/overview/parts.ts';
 import type { PaymentParts } from './features/payments/parts.ts';
+import type { PermitParts } from './features/permits/parts.ts';
 import type { PrivacyParts } from './features/privacy/parts.ts';
 import type { RegistryParts } from './features/registry/parts.ts';
 import type { RewardParts } from './features/rewards/parts.ts';
@@ -34,6 +35,7 @@ type HubParts = AssistantParts &
   HelpParts &
   OverviewParts &
   PaymentParts &
+  PermitParts &
   PrivacyParts &
   RegistryParts &
   RewardParts &

@@ -40,6 +40,7 @@ export * from './services/licence/rules.ts';
 export * from './services/locations/rules.ts';
 export * from './services/parking/correction.ts';
 export * from './services/parking/meter.ts';
+export * from './services/parking/permit-time.ts';
 export * from './services/parking/reminder.ts';
 export * from './services/parking/rules.ts';
 export * from './services/permits/rules.ts';

@@ -48,6 +48,8 @@ const pricedStay = {
   capFils: Type.Optional(Fils),
   /** The version that priced it, in a zone with a named tariff. */
   tariffVersionId: Type.Optional(Type.Integer()),
+  /** Where a permit made some of it free: the end of the last such minute. */
+  needsPermitUntil: Type.Optional(Moment),
 };
 const ParkingItem = Type.Object({ product: Type.Literal('parking'), ...pricedStay });
 const ExtensionItem = Type.Object({
@@ -70,6 +72,7 @@ const CorrectionItem = Type.Object({
   ...stay,
   points: pricedStay.points,
   tariffVersionId: pricedStay.tariffVersionId,
+  needsPermitUntil: pricedStay.needsPermitUntil,
   formerVehicleId: Id,
 });
 
@@ -216,6 +219,7 @@ export const parking = {
       'The stay would pass the zone’s maximum',
     ),
     vehicleAlreadyParked: refusal<{ sessionId: string }>(409, 'The vehicle has an active session'),
+    permitInUse: refusal<{ until: string }>(409, 'A running session was priced with the permit'),
     sessionNotActive: refusal(409, 'The session is over'),
     correctionClosed: refusal(409, 'The session can no longer be corrected'),
 

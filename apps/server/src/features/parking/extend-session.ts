@@ -5,6 +5,7 @@ import type { Database } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/locks.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { selectFareCard } from '../accounts/index.ts';
+import type { Sale } from '../payments/index.ts';
 import { selectPermitDays } from '../permits/index.ts';
 import { quoteStay, readSessionTariff } from './quote-stay.ts';
 import { readSession } from './read-sessions.ts';
@@ -41,7 +42,7 @@ export async function quoteExtension(
 export async function lengthenSession(
   tx: Database,
   session: ParkingSession,
-  { amountFils, item }: { amountFils: number; item: { durationMinutes: number; points: number } },
+  { amountFils, item }: Pick<Sale<'parkingExtension'>, 'amountFils' | 'item'>,
   now: Date,
 ) {
   const covers = {
@@ -52,6 +53,8 @@ export async function lengthenSession(
     // The expiry job takes no user's lock, and may have marked the session since it was read.
     status: 'active',
     ends_at: covers.until,
+    // Left as it is when undefined.
+    needs_permit_until: item.needsPermitUntil,
     fee_fils: session.feeFils + amountFils,
     points_earned: session.pointsEarned + item.points,
   });

@@ -17,6 +17,7 @@ import { parkingProduct } from './parking-product.ts';
 import { selectActiveSessions } from './read-sessions.ts';
 import { remindDrivers } from './remind-drivers.ts';
 import { pointsOfRunningSessions } from './pending-points.ts';
+import { refuseIfPermitInUse } from './permit-in-use.ts';
 import { routes } from './routes.ts';
 import { explainSession, parkingHelp } from './support/help.ts';
 import { parkingTimelines } from './support/timeline.ts';
@@ -49,6 +50,7 @@ export const parking = defineFeature({
   pendingPoints: [pointsOfRunningSessions],
   paymentsUnderWay: [selectPaymentsUnderWay],
   usesVehicle: [isVehicleParking],
+  permitMoveChecks: [refuseIfPermitInUse],
   answers: parkingAnswers,
   situations: { parkingRunning: hasParkingRunning },
   helpAnswers: parkingHelp,
@@ -73,7 +75,7 @@ export const parking = defineFeature({
       onDeletion:
         () => sql`user_id = ${NOBODY}, vehicle_id = ${NOBODY}, fee_fils = 0, points_earned = 0,
       status = case status when 'active' then 'expired' else status end, reminded_of_end = null, meter = null,
-      ${toTheMinute('starts_at', 'ends_at', 'ended_at')}`,
+      needs_permit_until = null, ${toTheMinute('starts_at', 'ends_at', 'ended_at')}`,
     },
   },
 });

@@ -3,11 +3,13 @@ import {
   dubaiDate,
   durationsUpTo,
   endOfDubaiDay,
+  endOfPermitTime,
   isFreeAt,
   minutesLeftToBuy,
   nextPaidMinute,
   pointsToEarn,
   priceStay,
+  withPermits,
   type Instant,
   type Tariff,
   type Terms,
@@ -25,11 +27,6 @@ interface Circumstances {
   /** For an extension: the session, with the terms that it began under. */
   session?: ParkingSession & { terms: Terms };
 }
-
-export const withPermits = (tariff: Tariff, permits: Validity[]): Tariff => ({
-  ...tariff,
-  freeDays: permits.map(({ validFrom, validTo }) => ({ firstDay: validFrom, lastDay: validTo })),
-});
 
 /** The zone's tariff since a session began, and the terms that price the session. */
 export const readSessionTariff = (db: Database, sessionId: string) =>
@@ -78,6 +75,7 @@ export function quoteStay<Stay extends { zone: ZoneSummary; durationMinutes: num
     points: earnsPoints && amountFils > 0 ? pointsToEarn(amountFils, session) : 0,
     capFils: capFils ?? undefined,
     tariffVersionId: versionId ?? undefined,
+    needsPermitUntil: endOfPermitTime(tariff, start, durationMinutes),
   };
   // Past the cap an extension costs nothing, yet in paid hours only the session covers the car.
   const needsSession = amountFils > 0 || (session && !isFreeAt(tariff, start, durationMinutes));

@@ -1,4 +1,4 @@
-import { addMinutes, parkingReminder, REMINDER_MINUTES } from '@city/domain';
+import { addMinutes, parkingReminder, REMINDER_MINUTES, withPermits } from '@city/domain';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../platform/context.ts';
@@ -8,7 +8,6 @@ import { notify } from '../notifications/index.ts';
 import { selectPermitDays } from '../permits/index.ts';
 import { plateOfVehicle } from '../vehicles/index.ts';
 import { tariffOfZone } from '../zones/index.ts';
-import { withPermits } from './quote-stay.ts';
 import {
   isRecordedActive,
   isZoneRetired,

@@ -23,6 +23,7 @@ export async function openSession(tx: Database, sale: StaySale, now: Date) {
     vehicle_id: item.vehicleId,
     zone_id: item.zone.id,
     tariff_version_id: item.tariffVersionId ?? null,
+    needs_permit_until: item.needsPermitUntil ?? null,
     starts_at: now,
     ends_at: covers.until,
     fee_fils: amountFils,

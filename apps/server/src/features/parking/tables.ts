@@ -1,5 +1,5 @@
 import type { Meter, SessionStatus } from '@city/domain';
-import type { Generated } from 'kysely';
+import type { ColumnType, Generated } from 'kysely';
 
 declare module '../../platform/database/connection.ts' {
   interface Tables {
@@ -14,6 +14,7 @@ declare module '../../platform/database/connection.ts' {
       ends_at: Date;
       ended_at: Date | null;
       reminded_of_end: Date | null;
+      needs_permit_until: ColumnType<Date | null, string | null | undefined, string | null>;
       fee_fils: number;
       points_earned: Generated<number>;
       meter: Meter | null;

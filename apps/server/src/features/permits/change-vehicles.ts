@@ -10,6 +10,7 @@ import { addSearchPlate } from '../cases/index.ts';
 import { readVehicle } from '../vehicles/index.ts';
 import { ownsVehicle } from './applying/eligibility.ts';
 import type { PermitsContext } from './context.ts';
+import type { PermitParts } from './parts.ts';
 import { listHeld, readPermit } from './read-permits.ts';
 import { amendPermit } from './report-permit.ts';
 import { saveSpares } from './spare-vehicles.ts';
@@ -51,7 +52,7 @@ async function refuseNeedlessMove(tx: Database, userId: string, moved: Permit, n
 
 /** A concession goes to any of its holder's vehicles, and any other permit only to one that they own. */
 export async function switchVehicle(
-  context: PermitsContext,
+  context: PermitsContext & PermitParts,
   key: OwnedKey,
   vehicleId: string,
 ): Promise<void> {
@@ -68,6 +69,8 @@ export async function switchVehicle(
     const now = clock.now();
     const { permit, vehicle } = await readGranted(tx, key, vehicleId, now);
     if (permit.vehicleId === vehicle.id) return;
+    if (permit.vehicleId)
+      for (const check of context.permitMoveChecks) await check(tx, permit.vehicleId, now);
 
     const switched = { ...permit, vehicleId: vehicle.id };
     if (isConcession(permit.type))

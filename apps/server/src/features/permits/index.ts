@@ -20,6 +20,7 @@ import { routes } from './routes.ts';
 import { support } from './support.ts';
 
 export { selectPermitDays } from './cover.ts';
+export type { PermitMoveCheck } from './parts.ts';
 export { hasPermit, listPermits } from './read-permits.ts';
 
 export const permits = defineFeature({

@@ -8,11 +8,12 @@ import { copyPermit, discardDraft, saveDraft } from './applying/drafts.ts';
 import { checkWithRegistry } from './applying/eligibility.ts';
 import { listOffers } from './applying/list-offers.ts';
 import { openApplication } from './open-application.ts';
+import type { PermitParts } from './parts.ts';
 import { listPermits, readPermit } from './read-permits.ts';
 import { listDueRenewals } from './renewals.ts';
 import { submitFreePermit } from './applying/submit-permit.ts';
 
-export function routes(context: PermitsContext): Partial<Routes> {
+export function routes(context: PermitsContext & PermitParts): Partial<Routes> {
   const { db, clock } = context;
   return {
     'GET /v1/permits': ({ userId }) => listPermits(db, userId, clock.now()),

@@ -16,6 +16,7 @@ import { planCorrection, readWanted } from './plan-correction.ts';
 
 type Destination = Pick<CorrectionPlan, 'zone' | 'plate' | 'vehicleId' | 'durationMinutes'> & {
   tariffVersionId?: number;
+  needsPermitUntil?: string;
   isRefunding?: boolean;
 };
 
@@ -43,6 +44,7 @@ export async function moveSession(
     vehicle_id: to.vehicleId,
     zone_id: to.zone.id,
     tariff_version_id: to.tariffVersionId ?? null,
+    needs_permit_until: to.needsPermitUntil ?? null,
     ...(to.durationMinutes > 0 ? { ends_at: endsAt } : { status: 'ended', ended_at: now }),
   });
   await correctSubject(tx, session.id, to.plate, to.zone.id, endsAt);

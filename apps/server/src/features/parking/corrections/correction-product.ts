@@ -17,7 +17,13 @@ export const correctionProduct: Product<'parkingCorrection'> = {
 
   async price(db, userId, { product, sessionId, ...wanted }, now) {
     const session = await readSession(db, userId, sessionId, now);
-    const { plan, tariffVersionId } = await planCorrection(db, userId, session, wanted, now);
+    const { plan, tariffVersionId, needsPermitUntil } = await planCorrection(
+      db,
+      userId,
+      session,
+      wanted,
+      now,
+    );
     const { zone, plate, vehicleId, durationMinutes, differenceFils: amountFils } = plan;
     if (amountFils <= 0) throw new Refusal('nothingToPay');
     const fareCard = await selectFareCard(db, { userId }).executeTakeFirst();
@@ -32,6 +38,7 @@ export const correctionProduct: Product<'parkingCorrection'> = {
         durationMinutes,
         points,
         tariffVersionId,
+        needsPermitUntil,
         formerVehicleId: session.vehicleId,
       },
     };

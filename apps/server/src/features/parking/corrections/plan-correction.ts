@@ -2,6 +2,7 @@ import type { CorrectionPlan, ParkingSession } from '@city/contract';
 import {
   addMinutes,
   dubaiDate,
+  endOfPermitTime,
   isCorrectable,
   normaliseCode,
   PAYMENT_HOLD_MINUTES,
@@ -9,6 +10,7 @@ import {
   priceStay,
   startOfDubaiDay,
   termsOn,
+  withPermits,
   type Plate,
   type Tariff,
 } from '@city/domain';
@@ -22,7 +24,7 @@ import { selectPermitDays } from '../../permits/index.ts';
 import { anyVehicleOf, anyVehicleWith, readVehicle } from '../../vehicles/index.ts';
 import { readZoneTariff } from '../../zones/index.ts';
 import { lastReliedOn } from '../last-relied-on.ts';
-import { readSessionTariff, withPermits } from '../quote-stay.ts';
+import { readSessionTariff } from '../quote-stay.ts';
 import { readSession } from '../read-sessions.ts';
 import { readVehicleUse, refuseIfInUse } from '../vehicle-holds.ts';
 
@@ -110,7 +112,12 @@ export async function planCorrection(
     hasSpentRefunds: await hasSpentRefunds(db, userId, session.plate, now),
   });
   const plan: CorrectionPlan = { zone, plate, vehicleId: wanted.vehicleId, ...money };
-  return { plan, isRefunding, tariffVersionId: terms.versionId ?? undefined };
+  return {
+    plan,
+    isRefunding,
+    tariffVersionId: terms.versionId ?? undefined,
+    needsPermitUntil: endOfPermitTime(corrected, session.startsAt, plan.durationMinutes),
+  };
 }
 
 export async function previewCorrection(

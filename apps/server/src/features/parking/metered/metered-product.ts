@@ -1,10 +1,10 @@
-import { minutesLeftToBuy, PARKING_FAILURE_TITLES, pointsToEarn } from '@city/domain';
+import { minutesLeftToBuy, PARKING_FAILURE_TITLES, pointsToEarn, withPermits } from '@city/domain';
 import { Refusal } from '../../../platform/refusal.ts';
 import { readFees } from '../../fees/index.ts';
 import type { Product } from '../../payments/index.ts';
 import { recordPoints } from '../../rewards/index.ts';
 import { readStart } from '../parking-product.ts';
-import { feesByStep, quoteStay, withPermits } from '../quote-stay.ts';
+import { feesByStep, quoteStay } from '../quote-stay.ts';
 import { stayProduct } from '../stay-product.ts';
 import { openSession } from '../stays.ts';
 import { updateSession } from '../update-session.ts';
