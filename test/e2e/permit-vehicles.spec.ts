@@ -61,3 +61,15 @@ test(
     expect(quote.amountFils).toBe(400);
   },
 );
+
+test('a driver whose permit takes over from a running session is not asked to extend it', async ({
+  app,
+  city,
+}) => {
+  const holder = await newApplicant(city, { isSenior: true });
+  await holder.park(60);
+  await (await newOfficer(city)).approve(await holder.apply('senior'));
+  await app.enter(holder.key);
+  await expect(app.text('After that, parking is free')).toBeVisible();
+  await expect(app.button('Extend')).toBeHidden();
+});

@@ -14,8 +14,8 @@ import { useDevice } from '../../device/index.ts';
 import { useLocale } from '../../i18n/index.ts';
 import { useHome } from '../dashboard/index.ts';
 import { useReachQuery } from '../notifications/index.ts';
-import { useTariffs } from '../zones/index.ts';
 import { useUnsentStops } from './metered/stops.ts';
+import { useSessionTariffs } from './use-session-tariffs.ts';
 
 function remindersOf(session: ParkingSession, tariff: Tariff | undefined) {
   const { id, meter, startsAt, endsAt, durationMinutes } = session;
@@ -36,7 +36,7 @@ function remindersOf(session: ParkingSession, tariff: Tariff | undefined) {
 export function useLocalReminders(): void {
   const { activeSessions, outageCovers } = useHome() ?? {};
   const stops = useUnsentStops();
-  const tariffOf = useTariffs();
+  const tariffOf = useSessionTariffs();
   const { notifications } = useDevice();
   const locale = useLocale();
   const { data: reach } = useReachQuery();
@@ -48,7 +48,7 @@ export function useLocalReminders(): void {
     const reminders = [
       ...activeSessions
         .filter((session) => !stops?.some(({ id }) => id === session.id))
-        .flatMap((session) => remindersOf(session, tariffOf(session.zone.id))),
+        .flatMap((session) => remindersOf(session, tariffOf(session))),
       ...outageCovers.map((cover) => ({
         id: cover.id,
         at: reminderTime(cover.endsAt),

@@ -2,12 +2,12 @@ import type { ParkingSession } from '@city/contract';
 import { addMinutes, describeSequel, hasPassed, sequelOf } from '@city/domain';
 import { serverNow } from '../../api/index.ts';
 import { useLocale } from '../../i18n/index.ts';
-import { useTariffs } from '../zones/index.ts';
+import { useSessionTariffs } from './use-session-tariffs.ts';
 
 /** Whether extending makes sense, and what to say instead where it does not. */
 export function useSequel(session: ParkingSession) {
   const locale = useLocale();
-  const sequel = sequelOf(session, useTariffs()(session.zone.id));
+  const sequel = sequelOf(session, useSessionTariffs()(session));
   // A long stay can reach past the free hours, into the next paid ones.
   const reachesPaidHours =
     sequel.step === 'nothing' &&
