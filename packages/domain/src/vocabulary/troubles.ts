@@ -70,7 +70,7 @@ export const troubles = {
     crashing, crashes, freezes
     فشل, ما اشتغل, ما تفعل, لم تبدأ, لم يبدأ, ما بدأ, ما بلش, مشتغلش, ما زبط, ما ضبط, معلق, يعلق
     بيهنج`,
-  held: `on hold, a hold, the hold, held, pre authorisation, pre authorization, amount blocked
+  held: `on hold, a hold, the hold, this hold, that hold, hold on my card, held, pre authorisation, pre authorization, amount blocked
     blocked amount, blocked on my card
     مبلغ محجوز, حجز مبلغ, حجزتوا, فلوس محجوزة, مبلغ معلق`,
 };

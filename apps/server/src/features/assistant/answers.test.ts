@@ -11,7 +11,7 @@ import {
 import { expect, test } from 'vitest';
 import { linkToll } from '../../../../../test/support/account-holders.ts';
 import { newOwner, registrationOrder } from '../../../../../test/support/fines.ts';
-import { cityForFile, newDriver, signIn } from '../../../../../test/support/index.ts';
+import { cityForFile, extension, newDriver, signIn } from '../../../../../test/support/index.ts';
 import { newApplicant, newOfficer } from '../../../../../test/support/permits.ts';
 import {
   ALWAYS_OPEN,
@@ -105,10 +105,20 @@ test.each([
   ['I got a parking fine but I paid', /still fined/],
   ['I was charged twice', /twice/],
   ['where is my refund', /refund/],
+  ['what is this hold on my card', /held/],
   ['I topped up nol and it never arrived', /recharge/],
 ])('"%s" opens with Help’s own answer', async (message, question) => {
   const user = await newDriver(city);
   expect((await ask(user, message)).text.split('\n')[0]).toBe(await helpOn(user, question));
+});
+
+test('a question about a charge lists the latest payments, and says which took money', async () => {
+  const driver = await newDriver(city);
+  await driver.buy(driver.parking(60), 'decline');
+  await driver.buy({ ...driver.parking(240), product: 'meteredParking' });
+  expect((await ask(driver, 'why was I charged 16 dirhams?')).text).toMatch(
+    /AED 16.00 · Held, not charged yet\n.*AED 4.00 · Failed, not charged\n/,
+  );
 });
 
 test('a correction is promised only while it can be made', async () => {
@@ -117,6 +127,15 @@ test('a correction is promised only while it can be made', async () => {
   expect((await ask(driver, 'I paid for the wrong zone')).text).toMatch(/^You can correct D 12345/);
   await city.clock.advance(6);
   expect((await ask(driver, 'I paid for the wrong zone')).text).toContain('can no longer be');
+});
+
+test('more time is priced, as far as the zone allows it, unless a payment for it is open', async () => {
+  const driver = await newDriver(city);
+  const session = await driver.park(120);
+  expect((await ask(driver, 'one more hour')).text).toMatch(/Adding 1 h, until .* costs AED 4.00/);
+  expect((await ask(driver, 'extend by 3 hours')).text).toMatch(/up to 2 h.* costs AED 8.00/);
+  await driver.order(extension(session, 30));
+  expect((await ask(driver, 'one more hour')).text).toContain('A payment for it is still open');
 });
 
 test('“Until I leave” is not offered more time', async () => {
@@ -141,7 +160,9 @@ test('a session in a retired zone is not offered more time', async () => {
 
 test('a permit’s holder is not told to pay', async () => {
   const [holder, officer] = [await newApplicant(city), await newOfficer(city)];
+  await holder.park(60);
   await officer.approve(await holder.apply('resident'));
+  expect((await ask(holder, 'one more hour')).text).toContain('After that, parking is free');
   expect((await ask(holder, 'do I need to pay in z214')).text).toMatch(/^Your permit covers/);
   expect((await ask(holder, 'do I need to pay in z112')).text).not.toContain('permit');
 });

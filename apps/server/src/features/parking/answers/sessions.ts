@@ -1,5 +1,6 @@
 import type { ParkingSession } from '@city/contract';
 import {
+  addMinutes,
   correctionDeadline,
   defineTexts,
   describeSequel,
@@ -7,14 +8,19 @@ import {
   MINUTE_MS,
   minutesLeftToBuy,
   msBetween,
+  PARKING_STEP_MINUTES,
   plateText,
   readMeter,
   sequelOf,
+  withPermits,
   type Sequel,
 } from '@city/domain';
 import type { Asking } from '../../assistant/index.ts';
+import { selectPermitDays } from '../../permits/index.ts';
 import { selectZoneTariff } from '../../zones/index.ts';
+import { quoteExtension } from '../extend-session.ts';
 import { selectActiveSessions } from '../read-sessions.ts';
+import { readVehicleUse } from '../vehicle-holds.ts';
 import { explainRounding } from './prices.ts';
 
 const texts = defineTexts({
@@ -26,6 +32,9 @@ const texts = defineTexts({
     metered: (stay: string, limit: string, fee: string) =>
       `${stay} is covered until you stop, or until ${limit} at the latest. Stopping now costs ${fee}.`,
     canAdd: (duration: string) => `You can add up to ${duration}.`,
+    priceOfMore: (duration: string, until: string, fee: string) =>
+      `Adding ${duration}, until ${until}, costs ${fee}.`,
+    paymentOpen: 'A payment for it is still open. Finish or cancel that first.',
     onlyStops: '“Until I leave” cannot be extended, only stopped.',
     howToEnd: 'It is still running: open the session to end it.',
     noRefund: 'Ending it early refunds nothing.',
@@ -40,6 +49,8 @@ const texts = defineTexts({
     metered: (stay, limit, fee) =>
       `يسري ${stay} حتى توقفه، أو حتى ${limit} على الأكثر. تكلفته إن أوقفته الآن ${fee}`,
     canAdd: (duration) => `أقصى ما يمكنك إضافته ${duration}.`,
+    priceOfMore: (duration, until, fee) => `تكلفة إضافة ${duration}، حتى ${until}: ${fee}`,
+    paymentOpen: 'هناك عملية دفع لم تكتمل لهذه الجلسة. أكملها أو ألغِها أولًا.',
     onlyStops: 'لا يمكن تمديد جلسة «حتى أغادر»، بل إيقافها فقط.',
     howToEnd: 'ما زال الوقوف ساريًا، ولإنهائه افتح الجلسة.',
     noRefund: 'لا يُردّ أي مبلغ عند الإنهاء المبكر.',
@@ -80,16 +91,38 @@ export async function describeSessions(asking: Asking): Promise<string[]> {
 }
 
 async function readSequel(session: ParkingSession, { db, clock }: Asking) {
-  const key = { zoneId: session.zone.id, from: clock.now() };
-  return sequelOf(session, (await selectZoneTariff(db, key).executeTakeFirst())?.tariff);
+  const [zoneId, now] = [session.zone.id, clock.now()];
+  const place = await selectZoneTariff(db, { zoneId, from: now }).executeTakeFirst();
+  const permits = await selectPermitDays(db, {
+    vehicleId: session.vehicleId,
+    zoneId,
+    now,
+  }).execute();
+  return sequelOf(session, place && withPermits(place.tariff, permits));
 }
 
-function describeMoreTime(session: ParkingSession, sequel: Sequel, asking: Asking): string[] {
+/** The quote that the Extend screen would show. */
+async function priceMoreTime(session: ParkingSession, durationMinutes: number, asking: Asking) {
+  const { db, clock, userId, locale, format } = asking;
+  const [t, now] = [texts[locale], clock.now()];
+  if ((await readVehicleUse(db, session.vehicleId, now)).purchaseId) return t.paymentOpen;
+  const order = { sessionId: session.id, durationMinutes };
+  const { amountFils } = await quoteExtension(db, userId, order, now);
+  return t.priceOfMore(
+    format.duration(durationMinutes),
+    format.moment(addMinutes(session.endsAt, durationMinutes), now),
+    format.money(amountFils),
+  );
+}
+
+async function describeMoreTime(session: ParkingSession, sequel: Sequel, asking: Asking) {
   const { clock, locale, format } = asking;
   const [t, stay] = [texts[locale], describe(session, asking)];
   if (sequel.step === 'extend') {
     const room = minutesLeftToBuy(session.zone.maxMinutes, session.durationMinutes);
-    return [`${stay} ${t.canAdd(format.duration(room))}`];
+    const minutes = Math.min(asking.params.minutes ?? PARKING_STEP_MINUTES, room);
+    const price = await priceMoreTime(session, minutes, asking);
+    return [`${stay} ${t.canAdd(format.duration(room))} ${price}`];
   }
   const next = describeSequel(sequel, session.endsAt, clock.now(), locale);
   if (sequel.step === 'zoneRetired') return [next, stay];
@@ -100,10 +133,13 @@ export async function describeExtension(asking: Asking): Promise<string[]> {
   const sessions = await readRunning(asking);
   if (sessions.length === 0) return [texts[asking.locale].none];
   const stays = await Promise.all(
-    sessions.map(async (session) => ({ session, sequel: await readSequel(session, asking) })),
+    sessions.map(async (session) => {
+      const sequel = await readSequel(session, asking);
+      return { sequel, lines: await describeMoreTime(session, sequel, asking) };
+    }),
   );
   return [
-    ...stays.flatMap(({ session, sequel }) => describeMoreTime(session, sequel, asking)),
+    ...stays.flatMap(({ lines }) => lines),
     ...(stays.some(({ sequel }) => sequel.step === 'extend') ? explainRounding(asking) : []),
   ];
 }
