@@ -53,6 +53,16 @@ test('a visitor switches language on Welcome and is told what their account can 
   await app.answerPopup(app.button(auth.ar.signIn), 'visitor');
   await expect(app.text(profile.ar.limitedAccount.visitor)).toHaveCSS('direction', 'rtl');
   await app.inspect('profile-setup-visitor');
+
+  await app.button(profile.ar.saveAndContinue).click();
+  await expect(app.role('tablist')).toBeVisible();
+  for (const service of ['/fines', '/licence', '/registration', '/permits/apply']) {
+    await app.open(service);
+    await expect(app.text('حساب الزائر غير مرتبط بها')).toBeVisible();
+  }
+  await app.inspect('visitor-refused');
+  await app.button('طلب المساعدة').click();
+  await expect(app.button(/800/)).toBeVisible();
 });
 
 test(

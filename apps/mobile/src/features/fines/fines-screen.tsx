@@ -10,9 +10,8 @@ import {
   serviceName,
 } from '@city/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Gavel from 'lucide-react-native/icons/gavel';
 import { useState, type PropsWithChildren } from 'react';
-import { asFailure, Loaded, serverNow, useFailureText } from '../../api/index.ts';
+import { asFailure, Loaded, serverNow } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import {
   EmptyState,
@@ -26,6 +25,7 @@ import {
   useLinkParam,
 } from '../../ui/index.ts';
 import { PaymentMethod } from '../payments/index.ts';
+import { NeedsEmiratesId } from '../profile/index.ts';
 import { FineRow } from './fine-row.tsx';
 import { FinesToPay, useTicks } from './fines-to-pay.tsx';
 import { listTexts } from './list-texts.ts';
@@ -42,7 +42,6 @@ const isLatelyCancelled = ({ cancelReason, cancelledAt }: Fine) =>
 
 export function FinesScreen() {
   const t = useTexts(listTexts);
-  const explain = useFailureText();
   const query = useFines();
   const [linkedPlate = '', setLinkedPlate] = useLinkParam('plate');
   const plate = PLATE_KEY_PATTERN.test(linkedPlate) ? plateOfKey(linkedPlate) : undefined;
@@ -90,11 +89,7 @@ export function FinesScreen() {
       onRefresh={query.refetch}
       footer={toPay.length > 0 && footer}
     >
-      {hasNoId ? (
-        <EmptyState icon={Gavel} title={t.noEmiratesId} hint={explain(query.error)} />
-      ) : (
-        <Loaded query={query}>{() => content}</Loaded>
-      )}
+      {hasNoId ? <NeedsEmiratesId /> : <Loaded query={query}>{() => content}</Loaded>}
     </Screen>
   );
 }

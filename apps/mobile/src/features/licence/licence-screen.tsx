@@ -26,6 +26,7 @@ import {
 import { FineRow, orderFor } from '../fines/index.ts';
 import { locationsLink } from '../locations/index.ts';
 import { PayButton, PaymentMethod, useCheckout } from '../payments/index.ts';
+import { NeedsEmiratesId } from '../profile/index.ts';
 import { DeliveryChoice, Terms, useDelivery } from '../renewals/index.ts';
 import { RenewalAlert } from './alerts.tsx';
 import { LicenceCard } from './licence-card.tsx';
@@ -59,7 +60,11 @@ export function LicenceScreen() {
     <EmptyState
       icon={IdCard}
       title={t.none}
-      hint={explain(hasNoId ? query.error : { code: 'noLicence' })}
+      hint={explain({ code: 'noLicence' })}
+      action={{
+        label: t.drivingSchools,
+        onPress: () => router.navigate(locationsLink('drivingSchool')),
+      }}
     />
   );
   const blocked = obstacle && (isLoading ? <Skeleton /> : <Blocked by={obstacle} />);
@@ -99,7 +104,7 @@ export function LicenceScreen() {
       onRefresh={query.refetch}
       footer={canRenew && <PayButton checkout={checkout} wayOn={checkout.failure && tryAgain} />}
     >
-      {hasNoId ? noLicence : <Loaded query={query}>{() => details ?? noLicence}</Loaded>}
+      {hasNoId ? <NeedsEmiratesId /> : <Loaded query={query}>{() => details ?? noLicence}</Loaded>}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { linkTo } from '@city/domain';
 import { defineFeature } from '../../define-feature.ts';
 
+export { NeedsEmiratesId } from './needs-emirates-id.tsx';
 export { ProfileGate } from './profile-gate.tsx';
 
 export const profile = defineFeature({

@@ -9,9 +9,9 @@ export const texts = defineTexts({
     dob: 'Date of birth',
     limitedAccount: {
       basic:
-        'You can park, recharge and report. Licence, permit and registration services find your records by Emirates ID: verify your account in the UAE PASS app, then sign in again.',
+        'You can park, recharge and report. Fines, licence, permit and registration services find your records by Emirates ID: verify your account in the UAE PASS app, then sign in again.',
       visitor:
-        'As a visitor you can park, recharge and report. Licence, permit and registration services find your records by Emirates ID, which a visitor’s account does not have.',
+        'As a visitor you can park, recharge and report. Fines, licence, permit and registration services find your records by Emirates ID, which a visitor’s account does not have.',
     },
     personaQuestion: 'How do you mostly travel?',
     personas: {
@@ -38,9 +38,9 @@ export const texts = defineTexts({
     dob: 'تاريخ الميلاد',
     limitedAccount: {
       basic:
-        'يمكنك دفع رسوم المواقف وتعبئة الرصيد وتقديم البلاغات. خدمات الرخصة والتصاريح والملكية تتطلب الهوية الإماراتية: وثّق حسابك في تطبيق الهوية الرقمية ثم سجّل الدخول من جديد.',
+        'يمكنك دفع رسوم المواقف وتعبئة الرصيد وتقديم البلاغات. خدمات المخالفات والرخصة والتصاريح والملكية تتطلب الهوية الإماراتية: وثّق حسابك في تطبيق الهوية الرقمية ثم سجّل الدخول من جديد.',
       visitor:
-        'بصفتك زائرًا يمكنك دفع رسوم المواقف وتعبئة الرصيد وتقديم البلاغات. خدمات الرخصة والتصاريح والملكية تتطلب الهوية الإماراتية، وهي غير متوفرة في حساب الزائر.',
+        'بصفتك زائرًا يمكنك دفع رسوم المواقف وتعبئة الرصيد وتقديم البلاغات. خدمات المخالفات والرخصة والتصاريح والملكية تتطلب الهوية الإماراتية، وهي غير متوفرة في حساب الزائر.',
     },
     personaQuestion: 'كيف تتنقل عادةً؟',
     personas: {

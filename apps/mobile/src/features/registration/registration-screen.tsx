@@ -2,8 +2,10 @@ import { unmetConditions } from '@city/domain';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { commonTexts, useTexts } from '../../i18n/index.ts';
 import { RowGroup, Screen } from '../../ui/index.ts';
+import { useProfile } from '../auth/index.ts';
 import { useHome } from '../dashboard/index.ts';
 import { PayButton, PaymentMethod, useCheckout } from '../payments/index.ts';
+import { NeedsEmiratesId } from '../profile/index.ts';
 import { DeliveryChoice, Terms, useDelivery } from '../renewals/index.ts';
 import { useLinkedVehicleChoice, VehicleChoiceRow } from '../vehicles/index.ts';
 import { isDue, renewalTask } from './entrances.tsx';
@@ -12,8 +14,18 @@ import { texts } from './texts.ts';
 
 const { Steps, NextStep } = renewalTask;
 
-/** The checklist until it is complete, and then the checkout. */
 export function RegistrationScreen() {
+  const t = useTexts(texts);
+  if (useProfile().nationalId !== null) return <RenewalForm />;
+  return (
+    <Screen title={t.renewal}>
+      <NeedsEmiratesId />
+    </Screen>
+  );
+}
+
+/** The checklist until it is complete, and then the checkout. */
+function RenewalForm() {
   const common = useTexts(commonTexts);
   const choice = useLinkedVehicleChoice(useHome()?.vehicles.find(isDue)?.id);
   const { vehicle } = choice;

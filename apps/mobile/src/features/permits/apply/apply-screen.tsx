@@ -1,20 +1,18 @@
 import { PERMIT_TYPES } from '@city/domain';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import IdCard from 'lucide-react-native/icons/id-card';
 import { useState } from 'react';
 import { asFailure, Loaded } from '../../../api/index.ts';
 import { useTexts } from '../../../i18n/index.ts';
-import { EmptyState, Screen } from '../../../ui/index.ts';
+import { Screen } from '../../../ui/index.ts';
+import { NeedsEmiratesId } from '../../profile/index.ts';
 import { ApplicationForm } from './application-form.tsx';
-import { applyTexts } from './apply-texts.ts';
 import { permitLink } from '../links.ts';
 import { usePermitDraftQuery, usePermitOffersQuery } from '../queries.ts';
 import { texts } from '../texts.ts';
 
 /** Opens the draft that the link names, or else goes on with the one that was left unfinished. */
 export function ApplyScreen() {
-  const t = useTexts(applyTexts);
   const { apply } = useTexts(texts);
   const params = useLocalSearchParams<{ draft?: string; type?: string }>();
   // A link that asks for a type must not turn a draft of another type into it.
@@ -37,7 +35,7 @@ export function ApplyScreen() {
   return (
     <Screen title={apply}>
       {asFailure(offers.error).code === 'emiratesIdRequired' ? (
-        <EmptyState icon={IdCard} title={t.needsId} hint={t.needsIdHint} />
+        <NeedsEmiratesId />
       ) : (
         <Loaded<unknown> query={offers.data ? named : offers}>{() => null}</Loaded>
       )}

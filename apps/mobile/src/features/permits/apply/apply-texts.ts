@@ -19,9 +19,6 @@ export const applyTexts = defineTexts({
     notChecked:
       'We could not check whether you can have a senior citizen or people of determination permit, because government records are not answering.',
     checkAgain: 'Check again',
-    needsId: 'A permit needs an Emirates ID',
-    needsIdHint:
-      'Your UAE PASS account has none. Verify it in the UAE PASS app, then sign in again.',
     vehicleAndZone: 'Vehicle and preferred zone',
     anyZoneHint: 'This permit is valid in all zones, whichever you prefer.',
     limits: `Up to ${MAX_PERMIT_DOCUMENTS} photos or PDFs, of ${MAX_FILE_MEGABYTES} MB each.`,
@@ -60,9 +57,6 @@ export const applyTexts = defineTexts({
     notChecked:
       'تعذّر التحقق من استحقاقك لتصريح كبار المواطنين أو أصحاب الهمم، لأن السجلات الحكومية لا تستجيب.',
     checkAgain: 'التحقق مجددًا',
-    needsId: 'يتطلب التصريح هوية إماراتية',
-    needsIdHint:
-      'حسابك في الهوية الرقمية غير مرتبط بها. وثّقه من تطبيق الهوية الرقمية ثم سجّل الدخول مجددًا.',
     vehicleAndZone: 'المركبة والمنطقة المفضلة',
     anyZoneHint: 'يسري هذا التصريح في جميع المناطق، أيًا كانت منطقتك المفضلة.',
     limits: `حتى ${MAX_PERMIT_DOCUMENTS} صور أو ملفات PDF، بحد أقصى ${MAX_FILE_MEGABYTES} ميغابايت لكل منها.`,
