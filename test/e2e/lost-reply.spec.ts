@@ -79,7 +79,7 @@ for (const product of PRODUCTS) {
   });
 }
 
-test('lost reply: checking outlasts another duration, Home and a restart @bilingual', async ({
+test('lost reply: checking outlasts another duration, History, Home and a restart @bilingual', async ({
   app,
   city,
   page,
@@ -93,6 +93,10 @@ test('lost reply: checking outlasts another duration, Home and a restart @biling
   await app.role('radio', app.format.duration(120)).click();
   await expect(app.button(t.checking)).toBeDisabled();
   await app.inspect('checking-form');
+
+  await app.open('/history');
+  await expect(app.text(t.checking)).toBeVisible();
+  await app.inspect('checking-history');
 
   await app.open();
   await expect(app.text(t.checking)).toBeVisible();

@@ -39,6 +39,10 @@ const HistoryEntry = Type.Object({
 });
 export type HistoryEntry = Static<typeof HistoryEntry>;
 
+/** Only a saved card's scheme is known. */
+const CardUsed = Type.Object({ scheme: Nullable(Type.String()), lastDigits: Type.String() });
+export type CardUsed = Static<typeof CardUsed>;
+
 const HistoryPage = Type.Object({
   entries: Type.Array(HistoryEntry),
   nextCursor: Nullable(Id),
@@ -64,7 +68,7 @@ export const historyEndpoints = defineEndpoints({
     audience: 'user',
     summary: 'List the payments for one thing that was bought, such as a parking session',
     query: Type.Object({ deliveredId: Id }),
-    response: Type.Array(HistoryEntry),
+    response: Type.Array(Type.Object({ ...HistoryEntry.properties, card: Nullable(CardUsed) })),
   },
   'GET /v1/history/export': {
     audience: 'user',

@@ -1,5 +1,6 @@
 import {
   dubaiMonth,
+  linkTo,
   MONTH_PATTERN,
   monthsBetween,
   PLATE_KEY_PATTERN,
@@ -10,6 +11,7 @@ import {
   TRANSACTION_KINDS,
   type HistoryFilter,
 } from '@city/domain';
+import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
@@ -27,6 +29,7 @@ import {
   Text,
   useLinkParam,
 } from '../../ui/index.ts';
+import { AttemptCard, useShownAttempt } from '../payments/index.ts';
 import { EntryRow } from './entry-row.tsx';
 import { ExportSheet } from './export-sheet.tsx';
 import { FilterChoice } from './filter-choice.tsx';
@@ -50,7 +53,17 @@ export function HistoryScreen() {
     plate: linkedPlate?.match(PLATE_KEY_PATTERN)?.[0],
   };
   const query = useHistory(filter);
-  const hint = Object.values(filter).some(Boolean) ? t.noneFilteredHint : t.noneHint;
+  const seeServices = {
+    label: t.seeServices,
+    onPress: () => router.dismissTo(linkTo('/services')),
+  };
+  // Until a payment is answered, only the phone may know of it.
+  const attempt = useShownAttempt(({ purchase }) => !purchase);
+  const showAll = () =>
+    [chooseKind, chooseMonth, choosePlate].forEach((choose) => choose(undefined));
+  const whenEmpty = Object.values(filter).some(Boolean)
+    ? { hint: t.noneFilteredHint, action: { label: t.showAll, onPress: showAll } }
+    : { hint: t.noneHint, action: seeServices };
 
   return (
     <Screen title={t.title} fixed onRefresh={() => query.refetch()}>
@@ -86,15 +99,20 @@ export function HistoryScreen() {
         {(statement) => (
           <List
             header={
-              isBlank(statement) ? undefined : (
-                <MonthTotal statement={statement} onExport={() => setIsExporting(true)} />
+              !attempt && isBlank(statement) ? undefined : (
+                <Column>
+                  {attempt && <AttemptCard attempt={attempt} />}
+                  {!isBlank(statement) && (
+                    <MonthTotal statement={statement} onExport={() => setIsExporting(true)} />
+                  )}
+                </Column>
               )
             }
             items={statement.entries}
             renderRow={(entry) => <EntryRow entry={entry} />}
             empty={
-              query.hasNextPage ? undefined : (
-                <EmptyState icon={ReceiptText} title={t.none} hint={hint} />
+              query.hasNextPage || attempt ? undefined : (
+                <EmptyState icon={ReceiptText} title={t.none} {...whenEmpty} />
               )
             }
             onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}

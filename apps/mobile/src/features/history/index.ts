@@ -4,6 +4,7 @@ import { defineFeature, running } from '../../define-feature.ts';
 import { useWholeHistory } from './use-history.ts';
 
 export { HistoryRow, openReceipt, ReceiptRows } from './entrances.tsx';
+export { useReceiptsQuery } from './queries.ts';
 export { RefundRow } from './refund-row.tsx';
 export { SavedEntry, useSavedEntry } from './saved-entry.tsx';
 

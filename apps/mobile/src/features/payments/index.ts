@@ -5,6 +5,7 @@ import { paymentCards } from './open-payments.tsx';
 import { refusals } from './refusals.ts';
 import { useCheckPayment } from './use-attempt.ts';
 
+export { AttemptCard } from './attempt-messages.tsx';
 export { cartSlice, useAttempt } from './cart-slice.ts';
 export { GuardedButton } from './guarded-button.tsx';
 export { OpenPayments } from './open-payments.tsx';
@@ -13,8 +14,9 @@ export { PayButton } from './pay-button.tsx';
 export { PaymentMethod } from './payment-method.tsx';
 export { PurchaseAlert } from './purchase-alert.tsx';
 export { SavedCardsRow } from './saved-cards-row.tsx';
+export { useShownAttempt } from './use-attempt.ts';
 export { useCardChoice } from './use-card-choice.ts';
-export { useCardRow } from './use-card-row.tsx';
+export { cardName, useCardRow } from './use-card-row.tsx';
 export { useCheckout } from './use-checkout.ts';
 
 export const payments = defineFeature({

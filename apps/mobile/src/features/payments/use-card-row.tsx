@@ -1,4 +1,4 @@
-import type { SavedCard } from '@city/contract';
+import type { CardUsed, SavedCard } from '@city/contract';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { IconTile } from '../../ui/index.ts';
@@ -12,6 +12,9 @@ const schemeName = (scheme: string) =>
     .map((word) => word.charAt(0) + word.slice(1).toLowerCase())
     .join(' ');
 
+export const cardName = ({ scheme, lastDigits }: CardUsed) =>
+  `${scheme ? `${schemeName(scheme)} ` : ''}••••\u00A0${lastDigits}`;
+
 /** How a saved card, or a new one, reads in any row. */
 export function useCardRow() {
   const t = useTexts(cardTexts);
@@ -22,7 +25,7 @@ export function useCardRow() {
     const month = code(`${card.expiryMonth.slice(5)}/${card.expiryMonth.slice(2, 4)}`);
     return {
       leading,
-      title: code(`${schemeName(card.scheme)} ••••\u00A0${card.lastDigits}`),
+      title: code(cardName(card)),
       detail: isExpired(card) ? t.expired(month) : t.expires(month),
     };
   };

@@ -26,7 +26,7 @@ export const paperTexts = defineTexts({
     beforeVat: 'Amount before VAT',
     vat: (rate: string) => `VAT at ${rate}`,
     totalVat: 'Total VAT',
-    covered: 'Cover paid for',
+    covered: 'Time paid for',
     corrected: (label: string) => `${label}, as corrected`,
     returnedOn: (moment: string) => `Returned ${moment}`,
     returned: 'Returned',

@@ -78,7 +78,10 @@ export async function readHistory(
 }
 
 export async function listReceipts(context: HistoryContext, userId: string, deliveredId: string) {
-  return (await listPaymentsFor(context.db, userId, deliveredId)).map((payment) =>
-    toEntry(context, payment),
-  );
+  return (await listPaymentsFor(context.db, userId, deliveredId)).map((payment) => ({
+    ...toEntry(context, payment),
+    card: payment.cardDigits
+      ? { scheme: payment.cardScheme, lastDigits: payment.cardDigits }
+      : null,
+  }));
 }

@@ -40,7 +40,15 @@ const selectNewestFirst = (db: Database, userId: string) =>
     .orderBy('line.id', 'desc');
 
 export const listPaymentsFor = (db: Database, userId: string, deliveredId: string) =>
-  selectNewestFirst(db, userId).where('delivered_id', '=', deliveredId).execute();
+  selectNewestFirst(db, userId)
+    .select([
+      'card_digits as cardDigits',
+      sql<string | null>`(select scheme from saved_cards where id = saved_card_id)`.as(
+        'cardScheme',
+      ),
+    ])
+    .where('delivered_id', '=', deliveredId)
+    .execute();
 
 /** Whole Transactions, the latest first. */
 export const selectReceipts = (db: Database, userId: string) =>
