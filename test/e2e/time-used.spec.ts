@@ -45,6 +45,40 @@ test('wrong zone: a cheaper one returns the difference, and a dearer one asks fo
   expect(await driver.session(second.id)).toMatchObject({ zone: { id: 'Z112' }, feeFils: 900 });
 });
 
+test('the next zone’s form moves a new session there, or ends an older one, of either kind', async ({
+  app,
+  city,
+}) => {
+  const driver = await returningDriver(city);
+  const first = await driver.park(60);
+  await app.enter(driver.key, '/parking/start?zone=Z318&minutes=60');
+  await app.button('Move the session to Z318').click();
+  await app.button(correctionTexts.en.confirm).click();
+  await expect(app.text(correctionTexts.en.corrected)).toBeVisible();
+
+  await app.open('/parking/start?zone=Z214&limit=240');
+  await app.button('End parking in Z318').click();
+  await app.inspect('end-before-next');
+  await app.button(parking.en.endNow).click();
+  await expect(app.text('Held on Visa •••• 4242')).toBeVisible();
+  await app.button(/^Hold AED/).click();
+  await expect(app.role('timer')).toBeVisible();
+
+  await city.clock.advance(40);
+  await app.open('/parking/sessions');
+  await expect(app.button(/Active/)).toContainText(app.format.money(400));
+  await app.open('/parking/start?zone=Z318&minutes=30');
+  await app.button('End parking in Z214').click();
+  await app.button(meterTexts.en.stopAndPay(app.format.money(400))).click();
+  await app.payButton(200).click();
+  await expect(app.text(parking.en.covered)).toBeVisible();
+  expect((await driver.sessions()).slice(0, 3)).toMatchObject([
+    { status: 'active', zone: { id: 'Z318' } },
+    { status: 'ended', zone: { id: 'Z214' }, feeFils: 400 },
+    { status: 'ended', id: first.id },
+  ]);
+});
+
 test('until I leave: a Stop with no signal outlasts a restart, and only the time used is charged @bilingual', async ({
   app,
   city,
@@ -65,6 +99,7 @@ test('until I leave: a Stop with no signal outlasts a restart, and only the time
   await app.inspect('meter-home');
   await app.role('timer').click();
   await expect(app.text(t.covered)).toBeVisible();
+  await expect(app.text(t.heldOn(app.format.code('Visa •••• 4242')))).toBeVisible();
   await app.inspect('meter-during');
 
   await page.route(/\/(v1|health)/, (route) => route.abort());

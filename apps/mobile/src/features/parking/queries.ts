@@ -48,7 +48,7 @@ export const {
     }),
     endSession: build.mutation({
       ...route('POST /v1/parking/sessions/:id/end'),
-      invalidatesTags: ['parking', 'home'],
+      invalidatesTags: tags,
     }),
   }),
 });

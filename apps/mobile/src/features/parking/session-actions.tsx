@@ -2,13 +2,12 @@ import type { ParkingSession } from '@city/contract';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { ConfirmRequestSheet } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Button, Notice } from '../../ui/index.ts';
+import { EndSheet } from './end-sheet.tsx';
 import { extendLink, parkAgainLink } from './links.ts';
 import { StopButton } from './metered/running-meter.tsx';
 import { isMetered } from './metered/use-meter-reading.ts';
-import { useEndSessionMutation } from './queries.ts';
 import { texts } from './texts.ts';
 import { useSequel } from './use-sequel.ts';
 import { useSessionStatus } from './use-session-status.ts';
@@ -18,7 +17,6 @@ export function SessionActions({ session }: { session: ParkingSession }) {
   const { code } = useFormat();
   const sequel = useSequel(session);
   const [isEnding, setIsEnding] = useState(false);
-  const [end, request] = useEndSessionMutation();
 
   if (useSessionStatus(session) !== 'active') {
     return (
@@ -44,16 +42,7 @@ export function SessionActions({ session }: { session: ParkingSession }) {
         />
       )}
       <Button kind="quietDanger" label={t.endEarly} onPress={() => setIsEnding(true)} />
-      {isEnding && (
-        <ConfirmRequestSheet
-          title={t.endQuestion}
-          consequence={t.endConsequence}
-          confirm={{ label: t.endNow, onPress: () => end({ params: { id: session.id } }) }}
-          keepLabel={t.keepParking}
-          request={request}
-          onClose={() => setIsEnding(false)}
-        />
-      )}
+      {isEnding && <EndSheet session={session} onClose={() => setIsEnding(false)} />}
     </>
   );
 }

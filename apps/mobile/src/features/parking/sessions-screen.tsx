@@ -4,6 +4,7 @@ import { Loaded, serverNow, useIsServerTimeKnown } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Badge, List, Row, Screen, Text, Touchable } from '../../ui/index.ts';
 import { sessionLink } from './links.ts';
+import { isMetered, useMeterReading, type MeteredSession } from './metered/use-meter-reading.ts';
 import { NoParking } from './no-parking.tsx';
 import { useParkingSessionsInfiniteQuery } from './queries.ts';
 import { StaySummary } from './stay-summary.tsx';
@@ -29,6 +30,10 @@ export function SessionsScreen() {
   );
 }
 
+/** The session's own fee stays 0 until it is charged. */
+const MeterFee = ({ session }: { session: MeteredSession }) =>
+  useFormat().money(useMeterReading(session).feeFils);
+
 function SessionRow({ session }: { session: ParkingSession }) {
   const t = useTexts(texts);
   const format = useFormat();
@@ -41,7 +46,14 @@ function SessionRow({ session }: { session: ParkingSession }) {
     >
       <StaySummary item={session} />
       <Row spread wrap>
-        <Text variant="caption">{`${format.dateTime(session.startsAt)} · ${format.money(session.feeFils)}`}</Text>
+        <Text variant="caption">
+          {`${format.dateTime(session.startsAt)} · `}
+          {isMetered(session) && session.feeFils === 0 ? (
+            <MeterFee session={session} />
+          ) : (
+            format.money(session.feeFils)
+          )}
+        </Text>
         {isInDoubt ? (
           <Badge tone="primary" label={t.paidUntil(format.moment(session.endsAt, serverNow()))} />
         ) : (

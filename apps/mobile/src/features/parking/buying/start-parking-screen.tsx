@@ -1,14 +1,12 @@
 import { asFailure } from '@city/client';
 import { keysOf, LONGEST_STAY_MINUTES } from '@city/domain';
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { router } from 'expo-router';
 import { FailureNotice, Loaded } from '../../../api/index.ts';
 import { useTexts } from '../../../i18n/index.ts';
 import { Chips, RowGroup, Screen, Skeleton, useLinkParam } from '../../../ui/index.ts';
 import { PayButton, PaymentMethod } from '../../payments/index.ts';
 import { useLinkedVehicleChoice, VehicleChoiceRow } from '../../vehicles/index.ts';
 import { PositionWarning, useWhereabouts, useZoneQuery, ZoneChoiceRow } from '../../zones/index.ts';
-import { sessionLink } from '../links.ts';
 import { HoldCard } from '../metered/hold-card.tsx';
 import { meterTexts } from '../metered/texts.ts';
 import { texts } from '../texts.ts';
@@ -16,6 +14,7 @@ import { useHabits } from '../use-habits.ts';
 import { DurationPicker } from './duration-picker.tsx';
 import { FeeCard } from './fee-card.tsx';
 import { useDurationChoice } from './use-duration-choice.ts';
+import { useRunningSession } from './use-running-session.tsx';
 import { useStayCheckout } from './use-stay-checkout.ts';
 
 export function StartParkingScreen() {
@@ -42,14 +41,14 @@ export function StartParkingScreen() {
       : undefined,
   );
   const { quote } = checkout;
+  const running = useRunningSession(vehicle?.id, zone?.id);
 
   function wayOn() {
     const { failure } = checkout;
     if (vehicleChoice.query.data?.length === 0)
       return { label: t.addVehicleFirst, onPress: vehicleChoice.addAnother };
     if (failure?.code !== 'vehicleAlreadyParked') return undefined;
-    const link = sessionLink(failure.params.sessionId);
-    return { label: t.seeSession, onPress: () => router.navigate(link) };
+    return running.wayPast(failure.params.sessionId);
   }
 
   const isUnknownZone =
@@ -106,6 +105,7 @@ export function StartParkingScreen() {
       )}
       {!quote?.nothingToPay && <PaymentMethod />}
       {quote?.item.product === 'parking' && <FeeCard quote={quote} />}
+      {running.sheet}
     </Screen>
   );
 }

@@ -1,11 +1,10 @@
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useState } from 'react';
-import { ConfirmRequestSheet } from '../../../api/index.ts';
 import { useFormat, useTexts } from '../../../i18n/index.ts';
 import { Button, MessageCard } from '../../../ui/index.ts';
+import { EndSheet } from '../end-sheet.tsx';
 import { HeroCard } from '../hero-card.tsx';
 import { StaySummary } from '../stay-summary.tsx';
-import { texts } from '../texts.ts';
 import { LimitBar, TimeParked } from './meter-clock.tsx';
 import { useStop } from './stops.ts';
 import { meterTexts } from './texts.ts';
@@ -29,10 +28,9 @@ export function UnsentStop({ session, stoppedAt }: { session: MeteredSession; st
 /** A running "Until I leave" session, for Home. */
 export function MeterCard({ session }: { session: MeteredSession }) {
   const t = useTexts(meterTexts);
-  const { keepParking } = useTexts(texts);
   const { money } = useFormat();
   const { feeFils } = useMeterReading(session);
-  const { stop, stoppedAt, request } = useStop(session);
+  const { stoppedAt } = useStop(session);
   const [isAsking, setIsAsking] = useState(false);
 
   if (stoppedAt) return <UnsentStop session={session} stoppedAt={stoppedAt} />;
@@ -45,16 +43,7 @@ export function MeterCard({ session }: { session: MeteredSession }) {
       >
         <Button kind="onHero" label={t.stop} onPress={() => setIsAsking(true)} />
       </HeroCard>
-      {isAsking && (
-        <ConfirmRequestSheet
-          title={t.stopQuestion}
-          consequence={t.stopConsequence}
-          confirm={{ label: t.stopAndPay(money(feeFils)), onPress: stop }}
-          keepLabel={keepParking}
-          request={request}
-          onClose={() => setIsAsking(false)}
-        />
-      )}
+      {isAsking && <EndSheet session={session} onClose={() => setIsAsking(false)} />}
     </>
   );
 }

@@ -2,7 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import { FailureNotice, serverNow } from '../../../api/index.ts';
 import { useFormat, useTexts } from '../../../i18n/index.ts';
 import { Badge, Button, Card, Column, ListRow, RowGroup, Text } from '../../../ui/index.ts';
-import { GuardedButton } from '../../payments/index.ts';
+import { useReceiptsQuery } from '../../history/index.ts';
+import { cardName, GuardedButton } from '../../payments/index.ts';
 import { ReminderRow } from '../reminder-row.tsx';
 import { StaySummary } from '../stay-summary.tsx';
 import { UnsentStop } from './meter-card.tsx';
@@ -17,9 +18,10 @@ interface Props {
 
 export function RunningMeter({ session }: Props) {
   const t = useTexts(meterTexts);
-  const { money, moment } = useFormat();
+  const { code, money, moment } = useFormat();
   const { feeFils, until } = useMeterReading(session);
   const { stoppedAt } = useStop(session);
+  const card = useReceiptsQuery({ query: { deliveredId: session.id } }).currentData?.at(-1)?.card;
 
   if (stoppedAt) return <UnsentStop session={session} stoppedAt={stoppedAt} />;
   return (
@@ -39,7 +41,7 @@ export function RunningMeter({ session }: Props) {
           trailing={<Text variant="title">{money(feeFils)}</Text>}
         />
         <ListRow
-          title={t.held}
+          title={card ? t.heldOn(code(cardName(card))) : t.held}
           detail={t.heldDuring}
           trailing={<Text variant="strong">{money(session.meter.heldFils)}</Text>}
         />
