@@ -18,11 +18,11 @@ const NEWS_FOR_MS = 30 * DAY_MS;
 const FINES_AT_ONCE = 2;
 
 /** Resolves to those who get their money back. */
-async function refundPayments(tx: Database, fineId: string, now: Date): Promise<string[]> {
+async function refundPayments(tx: Database, number: string, now: Date): Promise<string[]> {
   const payments = await tx
     .updateTable('fine_payments')
     .set({ status: 'returned' })
-    .where((eb) => eb.and({ fine_id: fineId, status: 'paid' }))
+    .where((eb) => eb.and({ fine_number: number, status: 'paid' }))
     .returning(['id', 'user_id'])
     .execute();
   for (const { id } of payments) await refundWithdrawn(tx, id, now);
@@ -32,7 +32,7 @@ async function refundPayments(tx: Database, fineId: string, now: Date): Promise<
 async function followCancellation(tx: Database, fine: FineRow, now: Date): Promise<void> {
   const { id, user_id: userId, announced, cancel_reason: reason } = fine;
   await overtakeCase(tx, id, now);
-  const refundedIds = await refundPayments(tx, id, now);
+  const refundedIds = await refundPayments(tx, fine.number, now);
   await updateFine(tx, id)
     .set({ cancelled_at: fine.cancelled_at ?? now, announced: userId ? 'cancelled' : null })
     .execute();

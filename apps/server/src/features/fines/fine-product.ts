@@ -76,10 +76,17 @@ export const fineProduct: Product<'fine'> = {
     };
   },
 
-  async hold(tx, { lineId: id, userId, order, heldUntil }) {
+  async hold(tx, { lineId: id, userId, order, item, heldUntil }) {
     await tx
       .insertInto('fine_payments')
-      .values({ id, user_id: userId, fine_id: order.fineId, status: 'held', held_until: heldUntil })
+      .values({
+        id,
+        user_id: userId,
+        fine_id: order.fineId,
+        fine_number: item.number,
+        status: 'held',
+        held_until: heldUntil,
+      })
       .execute();
   },
 

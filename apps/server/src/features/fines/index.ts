@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@city/domain';
 import { sql } from 'kysely';
 import { defineFeature } from '../../define-feature.ts';
-import { ownRows, rowsThrough } from '../../platform/database/owners.ts';
+import { NOBODY, ownRows, rowsThrough } from '../../platform/database/owners.ts';
 import { homeList } from '../dashboard/index.ts';
 import { advanceFines } from './advance-fines.ts';
 import { fineAnswers } from './answers.ts';
@@ -32,7 +32,8 @@ export const fines = defineFeature({
   blocksDeletion: { fine: selectUnsettledPayments },
   personalData: {
     disputes: { rows: rowsThrough('id', 'cases') },
-    fine_payments: { rows: ownRows },
+    // The card is still refunded if the fine is cancelled later.
+    fine_payments: { rows: ownRows, onDeletion: () => sql`user_id = ${NOBODY}, fine_id = null` },
     fines: {
       rows: ownRows,
       // It can name another account's records.

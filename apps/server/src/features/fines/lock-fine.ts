@@ -31,7 +31,13 @@ export async function withFine(
     .selectFrom('fines')
     .select('user_id')
     .where('id', '=', id)
-    .union(db.selectFrom('fine_payments').select('user_id').where('fine_id', '=', id))
+    .union(
+      db
+        .selectFrom('fine_payments')
+        .innerJoin('fines', 'number', 'fine_number')
+        .select('fine_payments.user_id')
+        .where('fines.id', '=', id),
+    )
     .union(selectOpenCase(db, id).select('user_id'))
     .execute();
   const userIds = parties.flatMap(({ user_id }) => user_id ?? []);

@@ -9,7 +9,7 @@ import {
   signIn,
 } from '../../../../../test/support/index.ts';
 import { submitForm } from '../../../../../test/support/pages.ts';
-import { isRefundOffered } from '../../../../../test/support/staff.ts';
+import { isRefundOffered, signInAsStaff } from '../../../../../test/support/staff.ts';
 import { saveFines } from './fine-copies.ts';
 
 const city = await cityForFile();
@@ -229,13 +229,24 @@ test('the registry’s spelling is normalised, and what else it knows is not kep
   expect(fine).not.toHaveProperty('driverAddress');
 });
 
-test('our copy of a fine goes with the account', async () => {
+test('our copy of a fine goes with the account, and the card is still refunded if it is cancelled', async () => {
   const owner = await newOwner(city);
   const fine = await owner.fine('speeding');
-  await owner.buy(fineOrder(fine));
+  const { receiptRef } = await owner.buy(fineOrder(fine));
   await city.pass(1);
   await owner.call('POST /v1/privacy/deletion', { body: { userId: owner.profile.id } });
   await city.pass(1);
+  expect(await isKept(fine)).toBe(false);
+
+  await submitForm(`${city.standIns.url}/control/registry/fines/${fine.number}`, {
+    event: 'cancelled',
+  });
+  await city.pass(1);
+  await city.pass(1);
+  const { call } = await signInAsStaff(city, 'administrator');
+  expect(await call('GET /v1/staff/payments', { query: { reference: receiptRef } })).toMatchObject([
+    { stage: 'refunded', lines: [{ detail: null, leftFils: 0 }] },
+  ]);
   expect(await isKept(fine)).toBe(false);
 });
 

@@ -24,7 +24,8 @@ declare module '../../platform/database/connection.ts' {
     fine_payments: {
       id: string;
       user_id: string;
-      fine_id: string;
+      fine_id: string | null;
+      fine_number: string;
       status: 'held' | 'sending' | 'paid' | 'returned';
       held_until: Date;
     };

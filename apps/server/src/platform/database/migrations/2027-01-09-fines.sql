@@ -30,11 +30,14 @@ insert into fine_changes values (0);
 create table fine_payments (
   id uuid primary key references transaction_lines,
   user_id uuid not null references users,
-  fine_id uuid not null references fines,
+  -- Null once the payer has deleted their account. The number alone then leads to a refund.
+  fine_id uuid references fines,
+  fine_number text not null,
   status text not null check (status in ('held', 'sending', 'paid', 'returned')),
   held_until timestamptz not null
 );
 create index on fine_payments (fine_id);
+create index on fine_payments (fine_number);
 create index on fine_payments (user_id);
 create unique index fine_payments_one_on_its_way on fine_payments (fine_id) where status = 'sending';
 
