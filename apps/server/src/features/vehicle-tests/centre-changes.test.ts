@@ -118,11 +118,12 @@ test('a move lets those who booked before it cancel within 24 hours, for a refun
   await expect(cancelLater()).rejects.toMatchObject({ code: 'cancellationClosed' });
 });
 
-test('someone who was still paying when the centre moved is told, and can cancel late', async () => {
+test('someone who was still paying when the centre moved is counted and told, and can cancel late', async () => {
   const { centre, run } = await bookedCentre();
   const driver = await newDriver(city);
   const purchase = await driver.order(testOrder(driver, centre, slotAfter(city, 3)));
-  await run({ lat: 25 }, '--move-bookings');
+  await expect(run({ hours: 'Daily 03:00-04:00' })).rejects.toThrow('2 booked tests are cancelled');
+  expect(await run({ lat: 25 }, '--move-bookings')).toContain('2 booked tests move');
   const { id } = await driver.pay(purchase);
 
   const { notifications } = await driver.call('GET /v1/notifications');

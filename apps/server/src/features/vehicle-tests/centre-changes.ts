@@ -18,7 +18,12 @@ import { metresMoved, type LocationChange, type LocationUser } from '../location
 import { notify } from '../notifications/index.ts';
 import { refundWithdrawn } from '../payments/index.ts';
 import { endBooking } from './cancel-booking.ts';
-import { isComing, isRecordedBooked, selectSummaries } from './read-bookings.ts';
+import {
+  isComingOrHeld,
+  isRecordedBooked,
+  selectSummaries,
+  selectWithHeld,
+} from './read-bookings.ts';
 
 const { en, ar } = formats;
 
@@ -92,12 +97,12 @@ export async function tellOfMove(tx: Database, moved: MovedBooking[], now: Date)
 const isClosedFor = (hours: OpeningHours, slot: Instant) =>
   hours.schedule ? !isSlotOf(hours, slot) : hours.closures.includes(dubaiDate(slot));
 
-/** The coming bookings at the changed centres: those that lose their slot, and those that keep it. */
+/** The bookings at the changed centres, paid or being paid for: those that lose their slot, and those that keep it. */
 async function sortBookings(db: Database, changes: LocationChange[], now: Date) {
   const changeAt = new Map(changes.map((change) => [change.before.id, change]));
-  const bookings = await selectSummaries(db)
-    .select('test_bookings.user_id as userId')
-    .where(isComing(now))
+  const bookings = await selectWithHeld(db)
+    .select(['test_bookings.user_id as userId', isRecordedBooked.as('isPaid')])
+    .where(isComingOrHeld(now))
     .where('centre_id', '=', sql<string>`any(${[...changeAt.keys()]})`)
     .execute();
   const kept = bookings.flatMap((booking) => {
@@ -105,7 +110,7 @@ async function sortBookings(db: Database, changes: LocationChange[], now: Date) 
     if (!after || isClosedFor(after, booking.slot)) return [];
     return { ...booking, after, metres: metresMoved(before, after) };
   });
-  const countAhead = (some: BookingSummary[]) =>
+  const countAhead = (some: { slot: string }[]) =>
     some.filter(({ slot }) => new Date(slot) > now).length;
   return {
     kept,
@@ -134,7 +139,13 @@ export const bookingsAtCentres: LocationUser = {
   },
 
   async follow(tx, changes, now) {
-    await tellOfMove(tx, (await sortBookings(tx, changes, now)).moved, now);
+    const { moved } = await sortBookings(tx, changes, now);
+    // The others are told when their payment arrives.
+    await tellOfMove(
+      tx,
+      moved.filter(({ isPaid }) => isPaid),
+      now,
+    );
     // Always, since a payment may be settling at this moment.
     await strandedJob.enqueue(tx, 'due', {});
   },

@@ -15,6 +15,10 @@ export const isRecordedBooked = sql<boolean>`test_bookings.status = 'booked'`;
 export const isComing = (now: Operand<Date>) => sql<boolean>`(${isRecordedBooked}
   and slot > ${now}::timestamptz - make_interval(mins => ${sql.lit(LATE_ARRIVAL_MINUTES)}))`;
 
+/** The same, or still being paid for. */
+export const isComingOrHeld = (now: Date) =>
+  sql<boolean>`(${isComing(now)} or (test_bookings.status = 'held' and held_until > ${now}))`;
+
 export const markMissed = (db: Database, now: Date) =>
   db
     .updateTable('test_bookings')
@@ -22,7 +26,7 @@ export const markMissed = (db: Database, now: Date) =>
     .where(isRecordedBooked)
     .where('slot', '<=', addMinutes(now, -LATE_ARRIVAL_MINUTES));
 
-export const selectSummaries = (db: Database) =>
+export const selectWithHeld = (db: Database) =>
   db
     .selectFrom('test_bookings')
     .innerJoin('vehicles', 'vehicles.id', 'vehicle_id')
@@ -33,8 +37,11 @@ export const selectSummaries = (db: Database) =>
       plateOfVehicle.as('plate'),
       placeOfLocation.as('centre'),
       isoText(eb.ref('slot')).as('slot'),
-      eb.ref('test_bookings.status').$castTo<BookingStatus>().as('status'),
-    ])
+    ]);
+
+export const selectSummaries = (db: Database) =>
+  selectWithHeld(db)
+    .select((eb) => eb.ref('test_bookings.status').$castTo<BookingStatus>().as('status'))
     .where('test_bookings.status', '<>', 'held');
 
 export const selectComingTests = (db: Database, { userId, now }: OwnerAsOf) =>

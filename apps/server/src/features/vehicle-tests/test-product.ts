@@ -22,7 +22,7 @@ import { endBooking } from './cancel-booking.ts';
 import { tellOfMove } from './centre-changes.ts';
 import { findCentre } from './free-slots.ts';
 import { texts } from './paper.ts';
-import { isComing, markMissed, readBooking } from './read-bookings.ts';
+import { isComingOrHeld, markMissed, readBooking } from './read-bookings.ts';
 
 const findComingTest = (db: Database, vehicleId: string, now: Date) =>
   db
@@ -30,7 +30,7 @@ const findComingTest = (db: Database, vehicleId: string, now: Date) =>
     .select(['id', 'status'])
     .where('user_id', '=', db.selectFrom('vehicles').select('user_id').where('id', '=', vehicleId))
     .where('vehicle_id', '=', vehicleId)
-    .where(sql<boolean>`(${isComing(now)} or (status = 'held' and held_until > ${now}))`)
+    .where(isComingOrHeld(now))
     .executeTakeFirst();
 
 export const hasComingTest: VehicleUsageCheck = async (tx, vehicleId, now) =>
