@@ -114,6 +114,8 @@ export const deskEndpoints = defineEndpoints({
         id: Id,
         askedAt: Moment,
         agentName: Type.String(),
+        /** The caller asked for it, and so cannot approve it. */
+        isOwn: Type.Boolean(),
         receiptRef: Type.String(),
         kind: Type.Enum(TRANSACTION_KINDS),
         paidFils: Fils,

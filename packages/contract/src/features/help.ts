@@ -127,6 +127,7 @@ export const help = {
       422,
       'The refund is more than this agent may make',
     ),
+    ownRefundRequest: refusal(403, 'A refund is approved by someone other than who asked for it'),
     refundAlreadyPassed: refusal(409, 'Another refund of this payment is waiting for finance'),
   },
 };

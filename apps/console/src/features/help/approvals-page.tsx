@@ -38,6 +38,7 @@ function ApprovalsPage() {
               head={t.approvalsHead}
               none={t.noApprovals}
               actions={{ approve: t.approve, decline: t.decline }}
+              objectionTo={({ isOwn }, action) => isOwn && action === 'approve' && t.forColleague}
               cellsOf={(refund) => [
                 dateTime(refund.askedAt),
                 refund.agentName,

@@ -11,6 +11,10 @@ export const refusals = {
     ar: ({ allowedFils }, { money }) =>
       `يمكنك رد ${money(allowedFils)} من هذه الدفعة اليوم. خفّض المبلغ أو أحِله إلى المالية.`,
   },
+  ownRefundRequest: {
+    en: 'You asked for this refund, so a colleague in finance must approve it.',
+    ar: 'أنت من طلب رد هذا المبلغ، لذا يجب أن يوافق عليه زميل في المالية.',
+  },
   refundAlreadyPassed: {
     en: 'A refund of this payment is already waiting for finance.',
     ar: 'يوجد طلب رد لهذه الدفعة بانتظار المالية.',

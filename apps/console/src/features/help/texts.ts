@@ -40,6 +40,7 @@ export const texts = defineTexts({
     answered: (reference: string) => `${reference} is answered`,
     approvals: 'Refunds to approve',
     approvalsHint: 'Agents pass on refunds that are over their limits.',
+    forColleague: 'A colleague must approve',
     noApprovals: 'No refund is waiting',
     approvalsHead: [
       'Asked',
@@ -98,6 +99,7 @@ export const texts = defineTexts({
     answered: (reference) => `تم الرد على ${reference}`,
     approvals: 'مبالغ بانتظار الموافقة',
     approvalsHint: 'يحيل موظفو الدعم ما يتجاوز حدودهم من طلبات رد المبالغ.',
+    forColleague: 'تلزم موافقة زميل',
     noApprovals: 'لا توجد طلبات بانتظار الموافقة',
     approvalsHead: [
       'وقت الطلب',

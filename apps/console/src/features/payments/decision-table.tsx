@@ -1,4 +1,4 @@
-import { Button, Group } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { Notice, RecordTable } from '../../ui/index.ts';
 import { ReasonDialog } from './reason-dialog.tsx';
@@ -11,6 +11,8 @@ interface Props<Row, Action extends string> {
   /** Names the row in the dialog, which covers the table. */
   titleOf: (row: Row) => string;
   actions: Record<Action, { name: string; consequence: string }>;
+  /** Words to show in place of an action that this row does not allow. */
+  objectionTo?: (row: Row, action: Action) => string | false;
   send: (row: Row, action: Action, reason: string) => Promise<{ error?: unknown }>;
 }
 
@@ -22,16 +24,24 @@ export function DecisionTable<Row extends { id: string }, Action extends string>
   cellsOf,
   titleOf,
   actions,
+  objectionTo,
   send,
 }: Props<Row, Action>) {
   const [chosen, setChosen] = useState<{ row: Row; action: Action }>();
   const buttonsFor = (row: Row) => (
     <Group gap="xs">
-      {(Object.keys(actions) as Action[]).map((action) => (
-        <Button key={action} variant="light" size="xs" onClick={() => setChosen({ row, action })}>
-          {actions[action].name}
-        </Button>
-      ))}
+      {(Object.keys(actions) as Action[]).map((action) => {
+        const objection = objectionTo?.(row, action);
+        return objection ? (
+          <Text key={action} c="dimmed" fz="xs">
+            {objection}
+          </Text>
+        ) : (
+          <Button key={action} variant="light" size="xs" onClick={() => setChosen({ row, action })}>
+            {actions[action].name}
+          </Button>
+        );
+      })}
     </Group>
   );
   return (

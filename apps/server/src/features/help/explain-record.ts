@@ -4,7 +4,7 @@ import type { OwnedKey } from '../../platform/database/owners.ts';
 import { found } from '../../platform/refusal.ts';
 import { listPaymentsAround } from '../payments/index.ts';
 import type { HelpContext } from './context.ts';
-import { describeOpenly } from './describe-openly.ts';
+import { describeOpenly } from './confidential.ts';
 
 const texts = defineTexts({
   en: {

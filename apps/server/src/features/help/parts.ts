@@ -1,4 +1,4 @@
-import type { HelpAnswer, ProductName, RecordAccount, TimelineEvent } from '@city/contract';
+import type { HelpAnswer, RecordAccount, TimelineEvent } from '@city/contract';
 import {
   formats,
   localise,
@@ -9,6 +9,7 @@ import {
   type Locale,
   type Localised,
   type Plate,
+  type TransactionKind,
 } from '@city/domain';
 import type { Expression } from 'kysely';
 import type { Context } from '../../platform/context.ts';
@@ -50,8 +51,8 @@ export interface HelpParts {
     db: Database,
     code: string,
   ) => { execute(): Promise<{ userId?: string | null; plate?: Plate }[]> })[];
-  /** Products, and screens that notifications lead to, whose words agents must not read. */
-  confidential: { product: ProductName; linkPrefix: string }[];
+  /** Kinds of payment, and screens that notifications lead to, that agents must not read of. */
+  confidential: { kind: TransactionKind; linkPrefix: string }[];
 }
 
 type Wording = Record<'question' | 'answer' | 'action', string>;

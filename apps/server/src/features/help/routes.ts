@@ -46,7 +46,7 @@ export function routes(context: HelpContext): Partial<Routes> {
       readTimeline(context, staffId, params.subject, query),
     'POST /v1/staff/desk/cover': ({ staffId, body }) => askAboutCover(context, staffId, body),
     'POST /v1/staff/desk/refunds': ({ staffId, body }) => refundAsAgent(context, staffId, body),
-    'GET /v1/staff/desk/refunds/waiting': () => listWaitingRefunds(db),
+    'GET /v1/staff/desk/refunds/waiting': ({ staffId }) => listWaitingRefunds(db, staffId),
     'POST /v1/staff/desk/refunds/:id/decision': ({ staffId, params, body }) =>
       decideRefund(context, staffId, params.id, body),
   };

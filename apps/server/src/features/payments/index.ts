@@ -63,6 +63,7 @@ export {
   findPayersByCard,
   findPayersByReference,
   lineBalances,
+  listIdsOfKinds,
   listPaymentsAround,
   listPaymentsOf,
   listRefundsOf,

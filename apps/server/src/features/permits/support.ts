@@ -115,5 +115,5 @@ export const support = {
   helpAnswers: { permits: renewing },
   helpRecords: [explainPermit],
   timelines: [switchEvents, permitEvents],
-  confidential: [{ product: 'permit' as const, linkPrefix: linkTo('/permits') }],
+  confidential: [{ kind: 'permit' as const, linkPrefix: linkTo('/permits') }],
 };

@@ -11,6 +11,7 @@ import { readFees } from '../../fees/index.ts';
 import { checkPart, grantSeenPart, lineBalances, withLine } from '../../payments/index.ts';
 import { nameOfMember } from '../../staff/index.ts';
 import type { HelpContext } from '../context.ts';
+import { confidentialKinds } from '../confidential.ts';
 
 const ROWS_SHOWN = 100;
 
@@ -46,6 +47,7 @@ export function refundAsAgent(
   const [reason, { amountFils }] = [readReason(part.reason), part];
   return withLine(context, part.lineId, async (locked, line) => {
     const { tx, now, transaction } = locked;
+    if (confidentialKinds(context).includes(line.kind)) throw new Refusal('notFound');
     const waiting = await tx
       .selectFrom('desk_refunds')
       .select('amount_fils')
@@ -103,8 +105,13 @@ export const selectDeskRefunds = (db: Database) =>
       'reason',
     ]);
 
-export const listWaitingRefunds = (db: Database) =>
-  selectDeskRefunds(db).where(isWaiting).orderBy('asked_at').limit(sql.lit(ROWS_SHOWN)).execute();
+export const listWaitingRefunds = (db: Database, staffId: string) =>
+  selectDeskRefunds(db)
+    .select(sql<boolean>`staff_id = ${staffId}`.as('isOwn'))
+    .where(isWaiting)
+    .orderBy('asked_at')
+    .limit(sql.lit(ROWS_SHOWN))
+    .execute();
 
 /** Repeating a decision does no harm, but contradicting a colleague's is refused. */
 export async function decideRefund(
@@ -118,7 +125,7 @@ export async function decideRefund(
     found(
       await db
         .selectFrom('desk_refunds')
-        .select(['line_id as lineId', 'amount_fils as amountFils', 'status'])
+        .select(['line_id as lineId', 'amount_fils as amountFils', 'status', 'staff_id as agentId'])
         .where('id', '=', id)
         .executeTakeFirst(),
     );
@@ -129,6 +136,7 @@ export async function decideRefund(
     const asked = await read(tx);
     if (asked.status === status) return;
     if (asked.status !== 'waiting') throw new Refusal('caseChanged');
+    if (isApproved && asked.agentId === staffId) throw new Refusal('ownRefundRequest');
     if (isApproved) await grantSeenPart(locked, { ...asked, leftFils });
     await tx
       .updateTable('desk_refunds')

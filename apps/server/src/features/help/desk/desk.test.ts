@@ -171,6 +171,44 @@ test('an agent sees which car a permit covered when, but nothing that tells its 
   expect(seen).not.toMatch(/determination|resident|senior|الهمم/i);
 });
 
+test('a permit’s fee is kept from an agent, in its payment, its refund and the news of both', async () => {
+  const holder = await newApplicant(city);
+  const { order } = await holder.draft('resident');
+  await holder.buy(order, 'decline');
+  const purchase = await holder.buy(order);
+  await expect(refund(purchase, 100, purchase.amountFils)).rejects.toMatchObject({
+    code: 'notFound',
+  });
+  await runAdmin(city, 'refund', purchase.receiptRef, '--amount', '10');
+
+  const { events } = await timeline(holder.profile.id);
+  expect(new Set(events.map(({ group }) => group))).toEqual(new Set(['parking', 'messages']));
+  expect(JSON.stringify(events)).not.toContain('AED');
+});
+
+test('someone with both roles can withdraw their own request to finance, but not approve it', async () => {
+  const { call } = await signInAsStaff(city, 'supervisor');
+  const driver = await soleDriver(city);
+  const { id: lineId } = await driver.buy(driver.parking(120));
+  await call('POST /v1/staff/desk/refunds', {
+    body: { lineId, amountFils: 600, leftFils: 800, reason: 'Goodwill', isForFinance: true },
+  });
+  const [{ id, isOwn }] = await call('GET /v1/staff/desk/refunds/waiting');
+  expect(isOwn).toBe(true);
+  expect(await finance.call('GET /v1/staff/desk/refunds/waiting')).toMatchObject([
+    { isOwn: false },
+  ]);
+
+  const decide = (isApproved: boolean) =>
+    call('POST /v1/staff/desk/refunds/:id/decision', {
+      params: { id },
+      body: { isApproved, reason: 'Mine' },
+    });
+  await expect(decide(true)).rejects.toMatchObject({ code: 'ownRefundRequest' });
+  await decide(false);
+  expect(await refundsOf(driver)).toEqual([]);
+});
+
 test('an agent refunds within the limits for a payment and a day, once, and passes more to finance', async () => {
   await administrator.call('PATCH /v1/staff/fees', {
     body: { agentRefundFils: 500, agentDailyRefundFils: 700 },

@@ -1,5 +1,7 @@
 import { localise } from '@city/domain';
 import { listSent } from '../../notifications/index.ts';
+import { listIdsOfKinds } from '../../payments/index.ts';
+import { confidentialKinds } from '../confidential.ts';
 import type { HelpContext } from '../context.ts';
 import type { TimelineSource } from '../parts.ts';
 
@@ -11,10 +13,15 @@ const names = {
 
 const notifications: TimelineSource<HelpContext> = {
   group: 'messages',
-  async read({ db, confidential }, { userId }, page) {
-    const sent = userId ? await listSent(db, userId, page) : [];
+  async read(context, { userId }, page) {
+    if (!userId) return [];
+    const { db, confidential } = context;
+    const sent = await listSent(db, userId, page);
+    const paymentIds = await listIdsOfKinds(db, userId, confidentialKinds(context));
     return sent.map(({ createdAt, text, link, isRead }) => {
-      const isWithheld = confidential.some(({ linkPrefix }) => link.startsWith(linkPrefix));
+      const isWithheld =
+        confidential.some(({ linkPrefix }) => link.startsWith(linkPrefix)) ||
+        paymentIds.some((id) => link.endsWith(id));
       return {
         at: createdAt,
         title: isWithheld ? names.withheld : localise((locale) => text[locale].title),

@@ -8,10 +8,15 @@ import {
 import { sql } from 'kysely';
 import { latestBefore } from '../../../platform/database/pages.ts';
 import { correctionText } from '../../history/index.ts';
-import { isPastRefunding, listPaymentsOf, listRefundsOf } from '../../payments/index.ts';
+import {
+  isPastRefunding,
+  listPaymentsOf,
+  listRefundsOf,
+  summariseItem,
+} from '../../payments/index.ts';
+import { confidentialKinds } from '../confidential.ts';
 import type { HelpContext } from '../context.ts';
-import { describeOpenly } from '../describe-openly.ts';
-import { factLine, type Happening, type TimelineSource } from '../parts.ts';
+import { factLine, type Happening, type TimelineScope, type TimelineSource } from '../parts.ts';
 import { selectDeskRefunds } from './agent-refunds.ts';
 
 const names = {
@@ -44,9 +49,9 @@ async function toEvent(context: HelpContext, line: Payment): Promise<Happening> 
   const isRefundable = leftFils > 0 && !(await isPastRefunding(context, line));
   return {
     at: line.datedAt,
-    title: localise((locale) => describeOpenly(context, line, locale).title),
+    title: localise((locale) => summariseItem(context.products, line.item, locale).title),
     detail: factLine((locale, { code, money }) => [
-      describeOpenly(context, line, locale).detail,
+      summariseItem(context.products, line.item, locale).detail,
       correctionText(context.products, line, locale),
       heldFils !== null && `${names.held[locale]} ${money(heldFils)}`,
       line.cardDigits && code(`•••• ${line.cardDigits}`),
@@ -58,18 +63,24 @@ async function toEvent(context: HelpContext, line: Payment): Promise<Happening> 
   };
 }
 
+/** A fee would tell one type of permit from another, and so would a payment with its amount left out. */
+const openPart = (context: HelpContext, scope: TimelineScope) => ({
+  ...scope,
+  exceptKinds: confidentialKinds(context),
+});
+
 const payments: TimelineSource<HelpContext> = {
   group: 'money',
   read: async (context, scope, page) =>
-    Array.fromAsync(await listPaymentsOf(context.db, scope, page), (line) =>
+    Array.fromAsync(await listPaymentsOf(context.db, openPart(context, scope), page), (line) =>
       toEvent(context, line),
     ),
 };
 
-const refunds: TimelineSource = {
+const refunds: TimelineSource<HelpContext> = {
   group: 'money',
-  read: async ({ db }, scope, page) =>
-    (await listRefundsOf(db, scope, page)).map(
+  read: async (context, scope, page) =>
+    (await listRefundsOf(context.db, openPart(context, scope), page)).map(
       ({ orderedAt, refundedAt, amountFils, reason, receiptRef, creditNoteRef }) => ({
         at: orderedAt,
         title: names.refund,

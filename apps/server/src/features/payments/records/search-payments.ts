@@ -1,4 +1,10 @@
-import { addDays, endOfDubaiDay, startOfDubaiDay, type Plate } from '@city/domain';
+import {
+  addDays,
+  endOfDubaiDay,
+  startOfDubaiDay,
+  type Plate,
+  type TransactionKind,
+} from '@city/domain';
 import { sql, type Expression } from 'kysely';
 import type { Database } from '../../../platform/database/connection.ts';
 import { idOfCode, type OwnedKey } from '../../../platform/database/owners.ts';
@@ -14,10 +20,12 @@ const NEARBY = sql`interval '15 minutes'`;
 interface PaymentScope {
   anyUserId: Expression<string>;
   plate?: Plate;
+  exceptKinds: TransactionKind[];
 }
 
-const isWithin = (alias: string, { anyUserId, plate }: PaymentScope) =>
-  sql<boolean>`${sql.ref(`${alias}.user_id`)} = ${anyUserId} and ${plate ? sql`${sql.ref(`${alias}.plate`)} = ${plate}` : sql`true`}`;
+const isWithin = (alias: string, { anyUserId, plate, exceptKinds }: PaymentScope) =>
+  sql<boolean>`${sql.ref(`${alias}.user_id`)} = ${anyUserId} and ${sql.ref(`${alias}.kind`)} <> all(${exceptKinds})
+    and ${plate ? sql`${sql.ref(`${alias}.plate`)} = ${plate}` : sql`true`}`;
 
 /** The same order was paid just before, or another account had already paid for the same time. */
 const isLikelyDuplicate = (
@@ -75,6 +83,18 @@ export const listRefundsOf = (db: Database, scope: PaymentScope, page: TimePage)
     .where(isWithin('line', scope))
     .$call(latestBefore(sql`ordered_at`, page))
     .execute();
+
+/** The ids of a user's payments of these kinds, and of their refunds. */
+export async function listIdsOfKinds(db: Database, userId: string, kinds: TransactionKind[]) {
+  const rows = await db
+    .selectFrom('transaction_lines as line')
+    .leftJoin('refunds', 'line_id', 'line.id')
+    .select(['line.transaction_id as paymentId', 'refunds.id as refundId'])
+    .where('line.user_id', '=', userId)
+    .where('kind', '=', sql<TransactionKind>`any(${kinds})`)
+    .execute();
+  return rows.flatMap(({ paymentId, refundId }) => (refundId ? [paymentId, refundId] : paymentId));
+}
 
 /** The lines of a payment, or those for one thing, with the user's other tries of that kind just before and after. */
 export function listPaymentsAround(db: Database, { userId, id }: OwnedKey) {
