@@ -1,4 +1,5 @@
 import { createTransport, toQueryResult, type Call, type Failure } from '@city/client';
+import { MINUTE_MS } from '@city/domain';
 import { configureStore } from '@reduxjs/toolkit';
 import { createApi, setupListeners, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 
@@ -22,6 +23,16 @@ export const api = createApi({
   keepUnusedDataFor: 0,
   refetchOnReconnect: true,
 });
+
+/**
+ * Spread into the endpoint of a list that takes megabytes. It is shown from memory, and read again
+ * when it is a minute old. An edit made on an old copy is refused, as any other would be.
+ */
+export const REMEMBERED = {
+  keepUnusedDataFor: Infinity,
+  forceRefetch: ({ endpointState }: { endpointState?: { fulfilledTimeStamp?: number } }) =>
+    Date.now() - (endpointState?.fulfilledTimeStamp ?? 0) > MINUTE_MS,
+};
 
 export const store = configureStore({
   reducer: { api: api.reducer },

@@ -1,4 +1,4 @@
-export { api, store } from './api.ts';
+export { api, REMEMBERED, store } from './api.ts';
 export { ConfirmDialog } from './confirm-dialog.tsx';
 export { download } from './download.ts';
 export { ConfirmEditDialog, EditDialog } from './edit-dialog.tsx';

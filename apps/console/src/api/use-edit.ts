@@ -9,7 +9,7 @@ import { api } from './api.ts';
 
 const TYPING_PAUSE_MS = 300;
 
-/** What edits change. Only the open page's queries exist, so outdating all costs nothing more. */
+/** What edits change. Only the open page's queries are read again, so all can be outdated. */
 export const EDITED = ['zones', 'locations', 'fees', 'staff'] as const;
 
 const editApi = api.enhanceEndpoints({ addTagTypes: EDITED }).injectEndpoints({

@@ -1,6 +1,7 @@
 import { palettes, type MapProps } from '@city/client';
 import { Paper, useComputedColorScheme } from '@mantine/core';
-import { lazy, Suspense } from 'react';
+import { lazy } from 'react';
+import { AfterPaint } from './after-paint.tsx';
 
 const MapLibreMap = lazy(() => import('@city/client/maplibre'));
 
@@ -11,14 +12,14 @@ export function CityMap(props: Omit<MapProps, 'insets' | 'colors' | 'isDark'>) {
   const scheme = useComputedColorScheme('light', { getInitialValueInEffect: false });
   return (
     <Paper pos="relative" radius="lg" flex={1} mih={320} style={{ overflow: 'hidden' }}>
-      <Suspense>
+      <AfterPaint>
         <MapLibreMap
           {...props}
           insets={INSETS}
           colors={palettes[scheme].map}
           isDark={scheme === 'dark'}
         />
-      </Suspense>
+      </AfterPaint>
     </Paper>
   );
 }

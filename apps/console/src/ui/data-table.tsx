@@ -1,5 +1,6 @@
-import { Table, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import classes from './data-table.module.css';
 
 const LEAST_COLUMN_WIDTH = 100;
 
@@ -12,9 +13,13 @@ interface Props {
   maxHeight?: number;
 }
 
-/** In a narrow window it scrolls sideways, by keyboard too, so that the page need not. */
+/**
+ * In a narrow window it scrolls sideways, by keyboard too, so that the page need not. Its cells are
+ * plain elements, since hundreds of Mantine's are slow to draw.
+ */
 export function DataTable({ hint, head, body, empty, maxHeight }: Props) {
   if (body.length === 0) return empty;
+  const minWidth = Math.min(520, LEAST_COLUMN_WIDTH * (body[0]?.length ?? 0));
   return (
     <>
       {hint && (
@@ -22,14 +27,28 @@ export function DataTable({ hint, head, body, empty, maxHeight }: Props) {
           {hint}
         </Text>
       )}
-      <Table.ScrollContainer
-        type="native"
-        minWidth={Math.min(520, LEAST_COLUMN_WIDTH * (body[0]?.length ?? 0))}
-        maxHeight={maxHeight}
-        tabIndex={0}
-      >
-        <Table data={{ head, body }} />
-      </Table.ScrollContainer>
+      <div className={classes.scroller} style={{ maxHeight }} tabIndex={0}>
+        <table className={classes.table} style={{ minWidth }}>
+          {head && (
+            <thead>
+              <tr>
+                {head.map((cell, column) => (
+                  <th key={column}>{cell}</th>
+                ))}
+              </tr>
+            </thead>
+          )}
+          <tbody>
+            {body.map((cells, row) => (
+              <tr key={row}>
+                {cells.map((cell, column) => (
+                  <td key={column}>{cell}</td>
+                ))}
+              </tr>
+            ))}
+          </tbody>
+        </table>
+      </div>
     </>
   );
 }

@@ -22,15 +22,6 @@ body {
   color: var(--onPrimary);
 }
 
-.mantine-Table-th {
-  color: var(--muted);
-}
-
-/* In line with the panel's title and facts. */
-.mantine-Table-tr > :first-child {
-  padding-inline-start: 0;
-}
-
 .mantine-Modal-title {
   font-size: 1.125rem;
   font-weight: 600;

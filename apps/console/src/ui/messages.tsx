@@ -1,23 +1,17 @@
 import type { Tone } from '@city/client';
-import { Badge, Paper } from '@mantine/core';
+import { Paper } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
 import type { PropsWithChildren } from 'react';
+import classes from './messages.module.css';
 
 export function Pill({ tone, children }: PropsWithChildren<{ tone: Tone }>) {
   return (
-    <Badge
-      variant="light"
-      color={tone}
-      tt="none"
-      fz="xs"
-      fw={600}
-      lts={0}
-      h={24}
-      lh={1.8}
-      flex="none"
+    <span
+      className={classes.pill}
+      style={{ background: `var(--${tone}Tint)`, color: `var(--${tone})` }}
     >
       {children}
-    </Badge>
+    </span>
   );
 }
 

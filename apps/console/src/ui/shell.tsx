@@ -20,6 +20,8 @@ export interface Section {
   Page: ComponentType;
   /** How much waits there, as a `MenuCount`. */
   Count?: ComponentType;
+  /** Fetches what the page would wait long for, as soon as it is in the menu. */
+  prefetch?: () => unknown;
 }
 
 export function MenuCount({ count }: { count: string }) {

@@ -2,8 +2,8 @@ import { useFormat, useLocale, useTexts } from '@city/client';
 import type { Takings } from '@city/contract';
 import { recordOf, TRANSACTION_KIND_NAMES, TRANSACTION_KINDS } from '@city/domain';
 import { Box, Table, VisuallyHidden } from '@mantine/core';
-import { lazy, Suspense } from 'react';
-import { Figure, Panel } from '../../ui/index.ts';
+import { lazy } from 'react';
+import { AfterPaint, Figure, Panel } from '../../ui/index.ts';
 import { texts } from './texts.ts';
 
 // The chart's library is larger than the rest of the console, and only two roles see it.
@@ -41,13 +41,15 @@ export function TakingsPanel({ value }: { value: Takings }) {
   return (
     <Panel title={t.takings} flex="3 1 32rem" miw={0}>
       <Box h={280} dir="ltr" aria-hidden>
-        <Suspense>
+        <AfterPaint>
           <TakingsChart days={days} />
-        </Suspense>
+        </AfterPaint>
       </Box>
-      <VisuallyHidden component="div">
-        <Table data={{ head, body }} />
-      </VisuallyHidden>
+      <AfterPaint>
+        <VisuallyHidden component="div">
+          <Table data={{ head, body }} />
+        </VisuallyHidden>
+      </AfterPaint>
     </Panel>
   );
 }

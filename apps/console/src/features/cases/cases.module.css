@@ -27,6 +27,8 @@
   color: inherit;
   text-decoration: none;
   outline-offset: -2px;
+  content-visibility: auto;
+  contain-intrinsic-height: auto 3rem;
 
   &:hover {
     background: var(--background);
@@ -34,6 +36,16 @@
   &[aria-current] {
     background: var(--primaryTint);
   }
+}
+
+.category {
+  margin: 0;
+  font-weight: 600;
+}
+
+.reference {
+  margin: 0;
+  color: var(--muted);
 }
 
 .pane {

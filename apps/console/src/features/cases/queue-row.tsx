@@ -1,7 +1,6 @@
 import { serverNow, useFormat, useLocale } from '@city/client';
 import type { QueuedCase } from '@city/contract';
 import { DAY_MS, HOUR_MS, MINUTE_MS, msBetween } from '@city/domain';
-import { Text } from '@mantine/core';
 import { Link } from 'react-router';
 import { Pill } from '../../ui/index.ts';
 import classes from './cases.module.css';
@@ -34,8 +33,10 @@ export function QueueRow({
       {...(isOpen && { 'aria-current': true, ref: keepInView })}
     >
       <div>
-        <Text fw={600}>{categoryNames[queued.category]?.[locale]}</Text>
-        <Text c="dimmed">{[code(queued.reference), holder].filter(Boolean).join(' · ')}</Text>
+        <p className={classes.category}>{categoryNames[queued.category]?.[locale]}</p>
+        <p className={classes.reference}>
+          {[code(queued.reference), holder].filter(Boolean).join(' · ')}
+        </p>
         {RowNote && !queued.closedAt && <RowNote id={queued.id} />}
       </div>
       {queued.closedAt ? <StatusPill status={queued.status} /> : <Age since={queued.openedAt} />}

@@ -24,7 +24,7 @@ import {
   type Section,
 } from '../../ui/index.ts';
 import { ImportDialog } from '../imports/index.ts';
-import { useLocationsQuery } from './queries.ts';
+import { prefetchLocations, useLocationsQuery } from './queries.ts';
 import { texts } from './texts.ts';
 
 export const locationsSection: Section = {
@@ -34,6 +34,7 @@ export const locationsSection: Section = {
   name: localise((locale) => texts[locale].locations),
   icon: MapPin,
   Page: LocationsPage,
+  prefetch: prefetchLocations,
 };
 
 function LocationsPage() {

@@ -1,10 +1,15 @@
 import { route } from '@city/client';
-import { api } from '../../api/index.ts';
+import { api, REMEMBERED, store } from '../../api/index.ts';
 
 const tags = ['locations'] as const;
 
-export const { useLocationsQuery } = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
+const locationsApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
-    locations: build.query({ ...route('GET /v1/locations'), providesTags: tags }),
+    locations: build.query({ ...route('GET /v1/locations'), ...REMEMBERED, providesTags: tags }),
   }),
 });
+
+export const { useLocationsQuery } = locationsApi;
+
+export const prefetchLocations = () =>
+  store.dispatch(locationsApi.util.prefetch('locations', undefined));

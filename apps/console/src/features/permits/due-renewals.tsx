@@ -4,7 +4,7 @@ import { Anchor, Group, Stack, Text } from '@mantine/core';
 import { Link } from 'react-router';
 import { Pill } from '../../ui/index.ts';
 import { KEEP_FRESH, useDesk } from '../cases/index.ts';
-import { useDueRenewalsQuery } from './queries.ts';
+import { useDueRenewalsQuery, useDueRenewalsState } from './queries.ts';
 import { texts } from './texts.ts';
 
 const RENEWALS_AT_HEAD = 3;
@@ -21,7 +21,7 @@ export function Deadline({ day }: { day: string }) {
 
 /** Draws nothing for a first application. The list that heads the queue keeps it fresh. */
 export function RenewalDeadline({ id }: { id: string }) {
-  const renewal = useDueRenewalsQuery().data?.find((each) => each.id === id);
+  const renewal = useDueRenewalsState().data?.find((each) => each.id === id);
   return renewal && <Deadline day={renewal.dueOn} />;
 }
 

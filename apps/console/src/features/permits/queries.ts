@@ -4,14 +4,7 @@ import { casesApi, DECISION, OPEN_CASE } from '../cases/index.ts';
 
 export type Application = OutputOf<'GET /v1/staff/permits/:id'>;
 
-export const {
-  useApplicationQuery,
-  useRegistryCheckQuery,
-  useDueRenewalsQuery,
-  useTakePermitMutation,
-  useApprovePermitMutation,
-  useRejectPermitMutation,
-} = casesApi.injectEndpoints({
+const permitsApi = casesApi.injectEndpoints({
   endpoints: (build) => ({
     application: build.query({ ...route('GET /v1/staff/permits/:id'), ...OPEN_CASE }),
     registryCheck: build.query(route('GET /v1/staff/permits/:id/registry')),
@@ -33,3 +26,15 @@ export const {
     rejectPermit: build.mutation({ ...route('POST /v1/staff/permits/:id/reject'), ...DECISION }),
   }),
 });
+
+export const {
+  useApplicationQuery,
+  useRegistryCheckQuery,
+  useDueRenewalsQuery,
+  useTakePermitMutation,
+  useApprovePermitMutation,
+  useRejectPermitMutation,
+} = permitsApi;
+
+/** Reads the list without subscribing to it. */
+export const useDueRenewalsState = permitsApi.endpoints.dueRenewals.useQueryState;

@@ -3,13 +3,16 @@ import { api } from '../../api/index.ts';
 
 const tags = ['staff'] as const;
 
-export const { useMeQuery, useSignOutMutation, useMembersQuery, useAddMemberMutation } = api
-  .enhanceEndpoints({ addTagTypes: tags })
-  .injectEndpoints({
-    endpoints: (build) => ({
-      me: build.query({ ...route('GET /v1/staff/me'), providesTags: ['me'] }),
-      signOut: build.mutation({ ...route('POST /v1/staff/sign-out'), invalidatesTags: ['me'] }),
-      members: build.query({ ...route('GET /v1/staff/members'), providesTags: tags }),
-      addMember: build.mutation({ ...route('POST /v1/staff/members'), invalidatesTags: tags }),
-    }),
-  });
+const staffApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
+  endpoints: (build) => ({
+    me: build.query({ ...route('GET /v1/staff/me'), providesTags: ['me'] }),
+    signOut: build.mutation({ ...route('POST /v1/staff/sign-out'), invalidatesTags: ['me'] }),
+    members: build.query({ ...route('GET /v1/staff/members'), providesTags: tags }),
+    addMember: build.mutation({ ...route('POST /v1/staff/members'), invalidatesTags: tags }),
+  }),
+});
+
+export const { useMeQuery, useSignOutMutation, useMembersQuery, useAddMemberMutation } = staffApi;
+
+/** Reads what `StaffGate` has fetched, so that each row of a queue need not subscribe. */
+export const useMyId = () => staffApi.endpoints.me.useQueryState().data?.id;

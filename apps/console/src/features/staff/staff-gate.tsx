@@ -1,4 +1,5 @@
 import { asFailure } from '@city/client';
+import { useEffect, useMemo } from 'react';
 import { Loaded } from '../../api/index.ts';
 import { Shell, type Section } from '../../ui/index.ts';
 import { useMeQuery, useSignOutMutation } from './queries.ts';
@@ -9,16 +10,21 @@ import { forgetDrafts } from './use-draft.ts';
 export function StaffGate({ sections }: { sections: Section[] }) {
   const me = useMeQuery(undefined, { refetchOnFocus: true });
   const [signOut, { isSuccess: hasSignedOut }] = useSignOutMutation();
+  const roles = me.data?.roles;
+  const own = useMemo(
+    () => sections.filter(({ role }) => !role || roles?.includes(role)),
+    [sections, roles],
+  );
+  useEffect(() => {
+    for (const { prefetch } of own) prefetch?.();
+  }, [own]);
+
   if (me.error && asFailure(me.error).code === 'signInRequired')
     return <SignInPage hasExpired={me.data !== undefined && !hasSignedOut} />;
   return (
     <Loaded query={me}>
-      {({ name, roles }) => (
-        <Shell
-          sections={sections.filter(({ role }) => !role || roles.includes(role))}
-          staffName={name}
-          onSignOut={() => signOut().then(forgetDrafts)}
-        />
+      {({ name }) => (
+        <Shell sections={own} staffName={name} onSignOut={() => signOut().then(forgetDrafts)} />
       )}
     </Loaded>
   );

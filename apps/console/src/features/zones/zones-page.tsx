@@ -1,19 +1,12 @@
-import { areasOf, palettes, useLocale, useTexts } from '@city/client';
+import { useLocale, useTexts } from '@city/client';
 import type { Zone } from '@city/contract';
-import {
-  boundsAround,
-  boundsOf,
-  centreOf,
-  CITY_BOUNDS,
-  createZoneSearch,
-  localise,
-} from '@city/domain';
+import { createZoneSearch, localise } from '@city/domain';
 import { Button, Flex, NavLink, Stack } from '@mantine/core';
 import { MapIcon, SearchX } from 'lucide-react';
 import { useMemo, useState } from 'react';
 import { Loaded, MorePages, useFirstPages } from '../../api/index.ts';
 import {
-  CityMap,
+  AfterPaint,
   Empty,
   Page,
   Panel,
@@ -24,11 +17,10 @@ import {
 } from '../../ui/index.ts';
 import { ImportDialog } from '../imports/index.ts';
 import { useLocationsQuery } from '../locations/index.ts';
-import { useZonesQuery } from './queries.ts';
+import { prefetchZones, useZonesQuery } from './queries.ts';
 import { texts } from './texts.ts';
 import { ZonePanel } from './zone-panel.tsx';
-
-const DISTRICT_DEGREES = 0.015;
+import { ZonesMap } from './zones-map.tsx';
 
 export const zonesSection: Section = {
   path: '/zones',
@@ -37,6 +29,7 @@ export const zonesSection: Section = {
   name: localise((locale) => texts[locale].zones),
   icon: MapIcon,
   Page: ZonesPage,
+  prefetch: prefetchZones,
 };
 
 function ZonesPage() {
@@ -71,12 +64,6 @@ function ZonesPage() {
   );
 }
 
-function cameraFor(zones: Zone[], selected: Zone | undefined) {
-  if (selected) return boundsAround(centreOf(boundsOf(selected.polygon)), DISTRICT_DEGREES);
-  const coordinates = zones.flatMap(({ polygon }) => polygon.coordinates);
-  return zones.length > 0 ? boundsOf({ type: 'MultiPolygon', coordinates }) : CITY_BOUNDS;
-}
-
 function ZoneBrowser({ zones }: { zones: Zone[] }) {
   const t = useTexts(texts);
   const locale = useLocale();
@@ -85,8 +72,6 @@ function ZoneBrowser({ zones }: { zones: Zone[] }) {
   const { data: landmarks } = useLocationsQuery();
   const find = useMemo(() => createZoneSearch(zones, landmarks), [zones, landmarks]);
   const matches = useFirstPages(find(search));
-  const areas = useMemo(() => areasOf(zones, () => palettes.light.sign), [zones]);
-  const camera = useMemo(() => cameraFor(zones, selected), [zones, selected]);
 
   return (
     <Flex gap="md" flex={1} direction={{ base: 'column', xs: 'row' }}>
@@ -102,6 +87,8 @@ function ZoneBrowser({ zones }: { zones: Zone[] }) {
             <NavLink
               key={id}
               component="button"
+              active={id === code}
+              aria-current={id === code}
               label={name[locale]}
               rightSection={<ZoneSign code={id} />}
               onClick={() => setAddress({ zone: id })}
@@ -111,13 +98,9 @@ function ZoneBrowser({ zones }: { zones: Zone[] }) {
           {matches.shown.length === 0 && <Empty icon={SearchX} title={t.noMatch} />}
         </Panel>
       </Stack>
-      <CityMap
-        label={t.map}
-        areas={areas}
-        camera={camera}
-        selectedAreaId={code}
-        onPressArea={(id) => setAddress({ zone: id })}
-      />
+      <AfterPaint>
+        <ZonesMap zones={zones} selected={selected} onPress={(id) => setAddress({ zone: id })} />
+      </AfterPaint>
     </Flex>
   );
 }
