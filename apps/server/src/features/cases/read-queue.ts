@@ -14,7 +14,7 @@ import { containing, isoText } from '../../platform/database/expressions.ts';
 import { toPage } from '../../platform/database/pages.ts';
 import { withOwnPlan } from '../../platform/database/with-own-plan.ts';
 
-const PAGE_SIZE = 50;
+const PAGE_SIZE = 25;
 const MAX_SEARCH_WORDS = 6;
 
 type Queue = { kind: CaseKind; staffId: string };
