@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { writeXlsx } from 'hucre';
 import { expect, test } from 'vitest';
 import { zoneFeature, zoneFile } from '../../../../../../test/support/zone-files.ts';
 import { parseZoneFile } from './parse-zone-file.ts';
@@ -110,6 +111,26 @@ test('a feature’s own id is the code only when that is chosen', async () => {
   const file = zoneFile({ ...zoneFeature({ id: undefined, OBJECTID: 1 }), id: 7 });
   expect((await parse(file)).problems).toMatchObject([{ en: 'No column gives id. Choose one.' }]);
   expect((await parse(file, 'id=feature id')).records).toMatchObject([{ id: '7' }]);
+});
+
+test('a workbook updates zones under its own headings, and a code that is no zone’s is one problem', async () => {
+  const [stored] = (await parse(zoneFile(clean))).records;
+  const update = async (...rows: unknown[][]) =>
+    parseZoneFile(
+      { bytes: Buffer.from(await writeXlsx({ sheets: [{ name: 'Zones', rows }] })) },
+      { tariffs: new Map(), zones: new Map([[stored.id, stored]]) },
+    );
+  const headings = ['Zone Code', 'No. of Spaces', 'Rate per hour (AED)', 'Max stay (min)'];
+
+  expect((await update(['Zones, 2030'], [], headings, ['900 a', 70, 4.5, 120])).records).toEqual([
+    { ...stored, capacity: 70, rateFilsPerHour: 450, maxMinutes: 120 },
+  ]);
+  expect((await update(['رمز المنطقة', 'عدد المواقف'], ['900A', '٧٠'])).records).toEqual([
+    { ...stored, capacity: 70 },
+  ]);
+  expect((await update(headings, ['900A', 70, 4, 120], ['Total', 70])).problems).toMatchObject([
+    { en: expect.stringMatching(/^Row 3 \(TOTAL\): id is not that of any zone/) },
+  ]);
 });
 
 test('two features with one code are refused', async () => {

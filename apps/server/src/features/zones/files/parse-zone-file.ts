@@ -13,20 +13,30 @@ import { readCode, readLongestStay, readOtherNames, readRate, readType } from '.
 const MAX_CAPACITY = 1_000_000;
 const OWN_PRICING = ['ratePerHour', 'maxMinutes', 'schedule'];
 
-/** Nothing that sets a price is guessed. */
+/** Nothing that sets a price is guessed, nor is a stay's unit. */
 const FIELDS: Fields = {
-  id: { name: factName('code'), synonyms: [/^(ZONE|CODE|ZONECODE)$/], isKey: true },
+  id: {
+    name: factName('code'),
+    synonyms: [/^(ZONE|CODE|ZONECODE|الرمز|رمزالمنطقة)$/],
+    isKey: true,
+  },
   ...NAME_FIELDS,
   otherNames: {
     name: factName('otherNames'),
     synonyms: [/^(ALIAS(ES)?|(ALT|OTHER|SHORT)NAMES?)$/],
   },
   type: { name: factName('type') },
-  tariff: { name: factName('tariff') },
-  ratePerHour: { name: factName('rate') },
-  maxMinutes: { name: factName('longestStay') },
+  tariff: { name: factName('tariff'), synonyms: [/^التعرفة$/] },
+  ratePerHour: { name: factName('rate'), synonyms: [/^(RATEPERHOUR|HOURLYRATE)(AED)?$/] },
+  maxMinutes: {
+    name: factName('longestStay'),
+    synonyms: [/^(MAX|MAXIMUM|LONGEST)STAYMIN(S|UTES)?$/],
+  },
   schedule: { name: factName('paidHours') },
-  capacity: { name: factName('capacity'), synonyms: [/^SPACES$/] },
+  capacity: {
+    name: factName('capacity'),
+    synonyms: [/^((NOOF|NUMBEROF|PARKING)?(SPACES|BAYS)|(عدد)?المواقف)$/],
+  },
 };
 
 const NO_PAID_HOURS = {
@@ -57,9 +67,19 @@ function refuseBesideTariff(): never {
   });
 }
 
+function refuseUnknown(): never {
+  throw new ReadError({
+    en: 'is not that of any zone, and a new zone needs an outline from GeoJSON, KML or KMZ',
+    ar: 'ليس رمزًا لأي منطقة، والمنطقة الجديدة تحتاج إلى حدود من ملف GeoJSON أو KML أو KMZ',
+  });
+}
+
 function readZone(field: FieldReader, has: FieldCheck, { tariffs, zones }: Stored) {
   const id = field('id', readCode);
   const stored = zones.get(id ?? '');
+  // A mistyped code, or a table's row of totals. All else that it lacks is beside the point.
+  if (id && !stored && !field('geometry', () => true, false))
+    return { id: field('id', refuseUnknown) ?? id };
 
   /** A field that the file lacks keeps its stored value. `blank` is what an empty one means. */
   const read = <T>(name: string, reader: (value: unknown) => T, kept: T | undefined, blank?: T) =>
