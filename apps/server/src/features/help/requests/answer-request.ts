@@ -1,5 +1,7 @@
 import { formats, linkTo } from '@city/domain';
 import type { Context } from '../../../platform/context.ts';
+import type { Database } from '../../../platform/database/connection.ts';
+import type { OwnedKey } from '../../../platform/database/owners.ts';
 import { decideCase, recordStep, type Decision } from '../../cases/index.ts';
 import { notify } from '../../notifications/index.ts';
 import { readRequest } from './read-requests.ts';
@@ -16,27 +18,39 @@ export const takeRequest = (context: Context, decision: Decision) =>
     return { action: 'caseTaken' };
   });
 
+async function addReply(
+  tx: Database,
+  { id, userId, now }: OwnedKey & { now: Date },
+  staffId: string,
+  text: string,
+) {
+  const { reference, messages } = await readRequest(tx, { userId, id });
+  const last = messages.at(-1);
+  // An agent who never heard that it arrived sends it again.
+  if (last?.isFromStaff && last.text === text) return;
+  await tx
+    .insertInto('help_messages')
+    .values({ request_id: id, staff_id: staffId, text, at: now })
+    .execute();
+  await notify(tx, {
+    userId,
+    now,
+    text: news(reference),
+    link: linkTo('/help/requests/:id', { id }),
+  });
+}
+
 export const replyToRequest = (
   context: Context,
   { text, isFinal, ...decision }: Decision & { text: string; isFinal: boolean },
 ) =>
   decideCase(context, 'request', decision, async (tx, { id, userId, now }) => {
     const { staffId } = decision;
-    await tx
-      .insertInto('help_messages')
-      .values({ request_id: id, staff_id: staffId, text: readMessage(text), at: now })
-      .execute();
+    await addReply(tx, { id, userId, now }, staffId, readMessage(text));
     await recordStep(tx, id, {
       now,
       staffId,
       ...(isFinal ? { status: 'answered', queue: 'leave' } : { status: 'inProgress' }),
-    });
-    const { reference } = await readRequest(tx, { userId, id });
-    await notify(tx, {
-      userId,
-      now,
-      text: news(reference),
-      link: linkTo('/help/requests/:id', { id }),
     });
     return { action: 'requestAnswered' };
   });

@@ -18,10 +18,10 @@ const add = ({ call }, { id }, messageId = randomUUID()) =>
     params: { id },
     body: { messageId, text: 'More' },
   });
-const reply = ({ id }, version: number) =>
+const reply = ({ id }, version: number, isFinal = true) =>
   agent.call('POST /v1/staff/requests/:id/reply', {
     params: { id },
-    body: { version, text: 'Done', isFinal: true },
+    body: { version, text: 'Done', isFinal },
   });
 
 test('the answers quote today’s figures', async () => {
@@ -48,6 +48,19 @@ test('our records tell a charge from a declined try, and say when a refund goes'
       'Dubai D 12345 is covered in zone Z214 for 7 Jan 2030, 09:02 – 10:32.',
     ]);
   }
+});
+
+test('a reply that is sent again after a lost answer reaches the user once', async () => {
+  const driver = await newDriver(city);
+  const request = await write(driver);
+  await reply(request, 1, false);
+  await reply(request, 2);
+
+  expect(await driver.call('GET /v1/help/requests/:id', { params: request })).toMatchObject({
+    status: 'answered',
+    messages: [{ text: 'Help' }, { text: 'Done' }],
+  });
+  expect((await driver.call('GET /v1/notifications')).notifications).toHaveLength(1);
 });
 
 test('a request is filed once, with its record and files, and a reply notifies', async () => {
