@@ -25,6 +25,11 @@ export function normaliseCode(text: string): string {
   return normaliseDigits(text).replace(SEPARATORS, '').toUpperCase();
 }
 
+/** Picks a receipt's or a case's number out of the words pasted with it. Other text stays as it is. */
+export function referenceIn(text: string): string {
+  return /(?<![\w-])([A-Z]-\d{7,}|[A-Z]{1,2}(-[A-Z\d]{4}){2})(?![\w-])/i.exec(text)?.[0] ?? text;
+}
+
 /** One line of free text, without control characters, direction marks or padding. */
 export function normaliseLine(text: string): string {
   return text

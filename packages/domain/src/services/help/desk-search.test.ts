@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { isPlate, PLATE_ISSUERS, plateName } from '../../basics/plates.ts';
-import { readDeskSearch } from './desk-search.ts';
+import { isContactDetail, readDeskSearch } from './desk-search.ts';
 
 const read = (typed: string) => readDeskSearch(typed, '2030-01-07');
 
@@ -22,9 +22,26 @@ test.each([
   ['د ك ص ٨٨٨٨', { plate: { code: 'XKD', number: '8888' } }],
   ['RAK A 123', { plate: { emirate: 'rasAlKhaimah', code: 'A', number: '123' } }],
   ['r-10000001', { code: 'R10000001', plate: undefined }],
+  ['Receipt: R-10000001.', { code: 'R10000001' }],
+  ['my request h-wg9h-qndq, please', { code: 'HWG9HQNDQ' }],
+  ['M AB-1234', { code: 'MAB1234' }],
   ['Mariam al-Suwaidi', { name: ['MARIAM', 'ALSUWAIDI'] }],
 ])('%s is read as %j', (typed, expected) => {
   expect(read(typed)).toMatchObject(expected);
+});
+
+test('a mobile number is told from what can be searched for, however it is pasted', () => {
+  const contacts = [
+    '+971 50 123 4567',
+    '\u202A050-123 4567\u202C',
+    '00971501234567',
+    '٠٥٠١٢٣٤٥٦٧',
+    '+971 (0)55 1234 567',
+    '+966501234567',
+    'noor@example.com',
+  ];
+  const others = ['784-1990-1234567-1', 'D 50123', 'R-10000001', '4242 5 Jan', '31234567'];
+  expect([...contacts, ...others].filter(isContactDetail)).toEqual(contacts);
 });
 
 test('a day that does not exist is not a card’s', () => {

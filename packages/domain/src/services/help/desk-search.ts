@@ -14,6 +14,7 @@ import {
   normaliseCode,
   normaliseDigits,
   normaliseLine,
+  referenceIn,
   searchKey,
   searchWords,
 } from '../../basics/typed-input.ts';
@@ -122,7 +123,7 @@ function readPlate(text: string): DeskSearch['plate'] {
 
 export function readDeskSearch(typed: string, today: string): DeskSearch {
   const text = normaliseLine(normaliseDigits(typed));
-  const code = normaliseCode(text);
+  const code = normaliseCode(referenceIn(text));
   if (/^784\d{12}$/.test(code)) return { nationalId: code };
   const card = readCard(text, today);
   if (card) return { card };
@@ -133,3 +134,7 @@ export function readDeskSearch(typed: string, today: string): DeskSearch {
     name: words.some((word) => /^\p{L}{3}/u.test(word)) ? words : undefined,
   };
 }
+
+/** A mobile number or an email address: what callers offer first, and the desk cannot search by. */
+export const isContactDetail = (typed: string) =>
+  /\S@\S|^((\+|00)\d{8,15}|(9710?|0)?5\d{8})$/.test(normaliseCode(typed).replace(/[().]/g, ''));

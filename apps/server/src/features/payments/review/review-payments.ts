@@ -6,6 +6,7 @@ import {
   normaliseCode,
   PAYMENT_HOLD_MINUTES,
   purchaseStage,
+  referenceIn,
   type TransactionKind,
 } from '@city/domain';
 import { sql, type InferResult } from 'kysely';
@@ -93,7 +94,10 @@ async function openLine(
 }
 
 export async function lookUp(context: PaymentsContext, staffId: string, typed: string) {
-  const transaction = await findByReference(context.db, typed.replace(/[\s\p{Cf}]/gu, ''));
+  const transaction = await findByReference(
+    context.db,
+    referenceIn(typed).replace(/[\s\p{Cf}]/gu, ''),
+  );
   if (!transaction) return [];
 
   return withLock(context, transaction, async (locked) => {

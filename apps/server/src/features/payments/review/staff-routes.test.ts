@@ -23,6 +23,7 @@ test('a payment is found by any of its references, as typed or pasted', async ()
   for (const typed of [
     receiptRef.slice(2),
     ` ${receiptRef.toLowerCase()} `,
+    `Receipt: ${receiptRef}.`,
     id,
     `\u2066${payment.gatewayRef}\u2069`,
   ])
