@@ -25,6 +25,7 @@ test('month close: a partial refund has the same figures in History, its credit 
   await expect(desk.role('heading', desk.t(overview).overview)).toBeVisible();
   await expect(desk.role('region', t.takings).getByRole('row').last()).toContainText(aed(600));
   await expect(desk.page.locator('.recharts-bar-rectangle path')).toHaveCount(2);
+  await expect(desk.role('main').locator('a[href="/permits"]')).toBeVisible();
   await desk.inspect('console-overview');
 
   await desk.open(`/payments?reference=${receiptRef}`);
@@ -69,6 +70,7 @@ test('month close: a partial refund has the same figures in History, its credit 
     [600, 350, 250, 12].map(aed),
   );
   await expect(desk.role('region', t.bank)).toContainText(t.agrees + aed(5250));
+  await expect(desk.role('region', t.rewards)).toContainText(`${t.rewardsGiven}0`);
   await desk.inspect('console-statement');
   const [file] = await Promise.all([
     desk.page.waitForEvent('download'),

@@ -1,6 +1,8 @@
+import { texts as cases } from '../../apps/console/src/features/cases/texts.ts';
 import { texts as agentTexts } from '../../apps/console/src/features/help/texts.ts';
 import { texts as enforcement } from '../../apps/console/src/features/enforcement/texts.ts';
 import { texts as payments } from '../../apps/console/src/features/payments/texts.ts';
+import { commonTexts } from '../../apps/console/src/ui/common-texts.ts';
 import { problemTexts } from '../../apps/mobile/src/features/help/problem-texts.ts';
 import { texts } from '../../apps/mobile/src/features/help/texts.ts';
 import { newDriver } from '../support/drivers.ts';
@@ -35,7 +37,15 @@ test('help: from a receipt to an agent’s partial refund and reply @bilingual',
   await app.button(t.send).click();
   await expect(app.text(t.willNotify)).toBeVisible();
 
-  await desk.enter('support', '/requests');
+  const [common, queue] = [desk.t(commonTexts), desk.t(cases)];
+  await desk.enter('support', '/statement');
+  await desk.role('link', common.startAgain).click();
+  await desk.role('searchbox').fill('+971 50 123 4567');
+  await desk.press('Enter');
+  await expect(desk.text(words.noContactSearch)).toBeVisible();
+  await desk.open('/requests/cut-short?search=nobody');
+  await expect(desk.role('alert')).toContainText(common.noRecord);
+  await desk.button(queue.clearFilters).click();
   await desk.role('link', /H-/).click();
   await desk.button(words.refund).click();
   await desk.field(desk.t(payments).amountToRefund).fill('4');

@@ -1,6 +1,7 @@
 import { dubaiDate, formats } from '@city/domain';
 import { texts as imports } from '../../apps/console/src/features/imports/texts.ts';
 import { texts as administration } from '../../apps/console/src/features/locations/texts.ts';
+import { commonTexts } from '../../apps/console/src/ui/common-texts.ts';
 import { texts } from '../../apps/mobile/src/features/locations/texts.ts';
 import { newDriver } from '../support/drivers.ts';
 import { findLocation, slotAfter, testOrder } from '../support/vehicle-tests.ts';
@@ -73,6 +74,8 @@ test(
     expect(await findLocation(city, 'Lens')).toBeUndefined();
 
     await desk.button(dialog.apply).click();
+    await expect(desk.role('dialog')).toBeHidden();
+    await desk.button(desk.t(commonTexts).showMore).click();
     await expect(desk.role('row', /Lens/)).toContainText(t.notUnderstood);
     const { name } = await findLocation(city, 'Creek Opticians');
     await expect(desk.role('row', new RegExp(desk.t(name)))).toContainText(desk.t(ALL_DAY));

@@ -143,7 +143,7 @@ test('a visitor’s motorcycle is covered while the bank is down, and the inspec
   await desk.page.context().grantPermissions(['geolocation']);
   await desk.page.context().setGeolocation({ ...KARAMA, accuracy: 10 });
   await desk.page.setViewportSize({ width: 390, height: 844 });
-  await desk.enter('inspector', '/plate-check');
+  await desk.enter('inspector');
   await expect(desk.field(words.zone)).not.toBeEmpty();
   await desk.field(words.zone).fill('Z214');
   await desk.field(words.emirate).selectOption(desk.t(ISSUER_NAMES.saudiArabia));
@@ -157,6 +157,17 @@ test('a visitor’s motorcycle is covered while the bank is down, and the inspec
   await expect(desk.field(words.number)).toBeEmpty();
   await expect(desk.field(words.zone)).toHaveValue('Z214');
   await desk.inspect('console-outage-check');
+
+  // A late answer leaves the next plate as it was typed.
+  await desk.page.route('**/plate-checks', async (route) => {
+    await desk.field(words.number).fill('42');
+    await route.continue();
+  });
+  await desk.field(words.code).fill('D');
+  await desk.field(words.number).fill('41');
+  await desk.press('Enter');
+  await expect(desk.text(words.notCovered)).toBeVisible();
+  await expect(desk.field(words.number)).toHaveValue('42');
 });
 
 test('a first-time driver pays in six taps from a sign’s link, and can find the car again', async ({

@@ -35,8 +35,8 @@ const general = {
     ar: 'لا يمكن إجراء التغييرات إلا من عنوان المنصة نفسه.',
   },
   caseChanged: {
-    en: 'Someone else changed this case while you had it open. Your decision was not saved.',
-    ar: 'غيّر شخص آخر هذه المعاملة أثناء فتحك لها، ولم يُحفظ قرارك.',
+    en: 'Someone changed this case after you opened it, or an earlier try of yours did arrive. Nothing was saved this time.',
+    ar: 'غيّر أحدهم هذه المعاملة بعد أن فتحتها، أو وصلت محاولة سابقة منك. لم يُحفظ شيء هذه المرة.',
   },
   recordChanged: {
     en: ({ current }) =>

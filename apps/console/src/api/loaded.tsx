@@ -1,13 +1,27 @@
-import { useTexts } from '@city/client';
+import { asFailure, useTexts, type Failure } from '@city/client';
 import { Button, Group, Paper, Skeleton } from '@mantine/core';
 import { CloudOff } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { commonTexts, Empty, Notice } from '../ui/index.ts';
+import { useLocation } from 'react-router';
+import { commonTexts, DeadLink, Empty, Notice } from '../ui/index.ts';
 import { useFailureText } from './failure-texts.ts';
 
 export function FailureNotice({ error }: { error: unknown }) {
   const explain = useFailureText();
   return error ? <Notice tone="bad">{explain(error)}</Notice> : null;
+}
+
+/** Reading again would give the same answer. */
+const DEAD_LINK_CODES: Failure['code'][] = ['notFound', 'invalidRequest'];
+
+function NoRecord() {
+  const t = useTexts(commonTexts);
+  const [, section] = useLocation().pathname.split('/');
+  return (
+    <Paper role="alert" radius="lg">
+      <DeadLink title={t.noRecord} hint={t.noRecordHint} backTo={`/${section}`} />
+    </Paper>
+  );
 }
 
 interface Props<T> {
@@ -38,6 +52,7 @@ export function Loaded<T>({ query: { currentData, error, refetch }, children }: 
       </>
     );
   }
+  if (error && DEAD_LINK_CODES.includes(asFailure(error).code)) return <NoRecord />;
   return error ? (
     <Paper role="alert" radius="lg">
       <Empty icon={CloudOff} title={t.notLoaded} hint={explain(error)} action={retry} />

@@ -33,12 +33,13 @@ export function PanelRow({
   children,
 }: PropsWithChildren<{ name: ReactNode; remark?: ReactNode }>) {
   return (
-    <Group gap="xs" py={8} className={classes.row}>
+    // Not a `Group`, which leaves out a child that is 0.
+    <div className={classes.row}>
       <Group gap="xs" fw={600} me="auto">
         {name}
       </Group>
       {remark && <Text c="dimmed">{remark}</Text>}
       {children}
-    </Group>
+    </div>
   );
 }

@@ -4,6 +4,7 @@ export { CityMap } from './city-map.tsx';
 export { commonTexts } from './common-texts.ts';
 export { CrashBoundary } from './crash-boundary.tsx';
 export { DataTable } from './data-table.tsx';
+export { DeadLink } from './dead-link.tsx';
 export { Figure, PanelRow } from './figures.tsx';
 export { FormDialog } from './form-dialog.tsx';
 export { Empty, Fact, Facts, Page, Panel } from './layout.tsx';

@@ -23,6 +23,14 @@
   }
 }
 
-.row + .row {
-  border-top: 1px solid var(--line);
+.row {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: var(--mantine-spacing-xs);
+  padding-block: 0.5rem;
+
+  & + & {
+    border-top: 1px solid var(--line);
+  }
 }

@@ -7,6 +7,7 @@ import { Navigate, NavLink, Route, Routes } from 'react-router';
 import { useLanguageSwitch } from './appearance.tsx';
 import { commonTexts } from './common-texts.ts';
 import { CrashBoundary } from './crash-boundary.tsx';
+import { DeadLink } from './dead-link.tsx';
 import classes from './shell.module.css';
 
 /** An entry of the menu. Its page also answers at `<path>/:id`. */
@@ -15,6 +16,8 @@ export interface Section {
   /** Without one, it is for all staff. */
   role?: StaffRole;
   group?: keyof typeof commonTexts.en.groups;
+  /** Someone who has only its role starts here, and not on the Overview. */
+  isHomeOfRole?: true;
   name: Localised;
   icon: LucideIcon;
   Page: ComponentType;
@@ -32,6 +35,14 @@ export function MenuCount({ count }: { count: string }) {
   );
 }
 
+function homeAmong(sections: Section[]) {
+  const hasOneRole = new Set(sections.flatMap(({ role }) => role ?? [])).size === 1;
+  return (
+    sections.find(({ isHomeOfRole }) => hasOneRole && isHomeOfRole) ??
+    sections.find(({ group }) => !group)
+  );
+}
+
 interface Props {
   sections: Section[];
   staffName: string;
@@ -43,7 +54,7 @@ export function Shell({ sections, staffName, onSignOut }: Props) {
   const locale = useLocale();
   const language = useLanguageSwitch();
   const [isOpen, setIsOpen] = useState(false);
-  const home = sections.find(({ group }) => !group);
+  const home = homeAmong(sections);
   const groups = keysOf(t.groups).filter((name) => sections.some(({ group }) => group === name));
 
   const entriesOf = (group: Section['group']) =>
@@ -108,7 +119,8 @@ export function Shell({ sections, staffName, onSignOut }: Props) {
               }
             />
           ))}
-          <Route path="*" element={home ? <Navigate to={home.path} replace /> : null} />
+          <Route path="/" element={home && <Navigate to={home.path} replace />} />
+          <Route path="*" element={<DeadLink title={t.noPage} hint={t.noPageHint} backTo="/" />} />
         </Routes>
       </main>
     </div>

@@ -1,17 +1,26 @@
 import { useFormat, useLocale } from '@city/client';
-import { TRANSACTION_KIND_NAMES, TRANSACTION_KINDS } from '@city/domain';
+import { TRANSACTION_KIND_NAMES, TRANSACTION_KINDS, type TransactionKind } from '@city/domain';
 import { BarChart } from '@mantine/charts';
 import '@mantine/charts/styles.css';
 
-const COLORS = ['var(--primary)', 'var(--sign)', 'teal.7', 'grape.5', 'blue.5', 'gray.6'];
+const COLORS: Record<TransactionKind, string> = {
+  parking: 'var(--primary)',
+  permit: 'var(--sign)',
+  fine: 'red.7',
+  licence: 'grape.5',
+  registration: 'violet.7',
+  test: 'gray.6',
+  recharge: 'teal.7',
+  toll: 'lime.6',
+};
 
 export default function TakingsChart({ days }: { days: Record<string, unknown>[] }) {
   const locale = useLocale();
   const { money } = useFormat();
-  const series = TRANSACTION_KINDS.map((kind, index) => ({
+  const series = TRANSACTION_KINDS.map((kind) => ({
     name: kind,
     label: TRANSACTION_KIND_NAMES[kind][locale],
-    color: COLORS[index % COLORS.length],
+    color: COLORS[kind],
   }));
 
   return (

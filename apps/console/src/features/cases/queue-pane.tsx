@@ -1,6 +1,6 @@
 import { useLocale, useTexts } from '@city/client';
 import { QUEUE_VIEWS } from '@city/domain';
-import { Group, NativeSelect, Stack, Title } from '@mantine/core';
+import { Button, Group, NativeSelect, Stack, Title } from '@mantine/core';
 import { Inbox } from 'lucide-react';
 import { Loaded, MorePages } from '../../api/index.ts';
 import { Empty, SearchBox, Toggle } from '../../ui/index.ts';
@@ -24,6 +24,12 @@ export function QueuePane({
     value,
     label: name[locale],
   }));
+  const isFiltered = Boolean(filter.search || filter.category);
+  const clearFilters = (
+    <Button variant="light" onClick={() => setFilter({ search: '', category: '', view: '' })}>
+      {t.clearFilters}
+    </Button>
+  );
 
   return (
     <section className={classes.queue} aria-label={title[locale]}>
@@ -57,7 +63,8 @@ export function QueuePane({
               <Empty
                 icon={Inbox}
                 title={t.none}
-                hint={filter.search || filter.category ? t.noMatchHint : t.noneHint}
+                hint={isFiltered ? t.noMatchHint : t.noneHint}
+                action={isFiltered && clearFilters}
               />
             ) : (
               cases.map((queued) => (

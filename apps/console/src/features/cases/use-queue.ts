@@ -1,7 +1,7 @@
 import { QUEUE_VIEWS, type CaseKind } from '@city/domain';
 import { useLocation, useNavigate, useParams } from 'react-router';
 import { useAddressState } from '../../ui/index.ts';
-import { useMyId } from '../staff/index.ts';
+import { useMe } from '../staff/index.ts';
 import { KEEP_FRESH, useQueueInfiniteQuery } from './queries.ts';
 
 /** The queue that the address describes, and the ways to move through it. */
@@ -9,7 +9,7 @@ export function useQueue({ kind, path }: { kind: CaseKind; path: string }) {
   const { id: openId } = useParams();
   const location = useLocation();
   const navigate = useNavigate();
-  const myId = useMyId();
+  const myId = useMe()?.id;
   const [{ category, search, ...typed }, setFilter] = useAddressState<
     'view' | 'category' | 'search'
   >();

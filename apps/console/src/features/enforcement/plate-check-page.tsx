@@ -22,6 +22,7 @@ export const plateCheckSection: Section = {
   path: '/plate-check',
   role: 'inspector',
   group: 'checks',
+  isHomeOfRole: true,
   name: localise((locale) => texts[locale].plateCheck),
   icon: ScanLine,
   Page: PlateCheckPage,
@@ -54,9 +55,12 @@ function PlateCheckPage() {
   const shape = plateShape(form.values);
 
   const submit = async ({ isInAccessibleBay, ...typed }: typeof form.values) => {
+    const sent = form.getValues();
     keep();
     const plate = shape.code === 'none' ? { ...typed, code: '' } : typed;
     if ((await check({ body: { zoneId, plate, isInAccessibleBay } })).error) return;
+    // On a slow connection, the inspector may be typing the next plate already.
+    if (form.getValues() !== sent) return;
     form.reset();
     form.getInputNode('code')?.focus({ preventScroll: true });
   };

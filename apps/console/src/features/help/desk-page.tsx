@@ -1,6 +1,6 @@
 import { useTexts } from '@city/client';
 import type { OutputOf } from '@city/contract';
-import { localise, plateKey } from '@city/domain';
+import { isContactDetail, localise, plateKey } from '@city/domain';
 import { Button, Group, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { Headset, SearchX } from 'lucide-react';
 import { useState } from 'react';
@@ -16,6 +16,7 @@ export const supportDeskSection: Section = {
   path: '/desk',
   role: 'support',
   group: 'checks',
+  isHomeOfRole: true,
   name: localise((locale) => texts[locale].desk),
   icon: Headset,
   Page: SupportDeskPage,
@@ -31,7 +32,7 @@ function SupportDesk({ subject }: { subject: string | undefined }) {
   const t = useTexts(texts);
   const navigate = useNavigate();
   const [text, setText] = useState('');
-  const [search, { data: found, error, isLoading }] = useDeskSearchMutation();
+  const [search, { data: found, error, isLoading, originalArgs: asked }] = useDeskSearchMutation();
 
   async function submit() {
     const { people = [], plates = [] } = (await search({ body: { text } })).data ?? {};
@@ -59,7 +60,7 @@ function SupportDesk({ subject }: { subject: string | undefined }) {
               autoComplete="off"
               maxLength={100}
               label={t.searchLabel}
-              description={!subject && t.searchHint}
+              description={(!subject || found) && t.searchHint}
               value={text}
               onChange={({ target }) => setText(target.value)}
             />
@@ -70,17 +71,30 @@ function SupportDesk({ subject }: { subject: string | undefined }) {
         </form>
       </Panel>
       <FailureNotice error={error} />
-      {found ? <Results {...found} /> : subject && <SubjectView subject={subject} />}
+      {found ? (
+        <Results {...found} typed={asked?.body.text ?? ''} />
+      ) : (
+        subject && <SubjectView subject={subject} />
+      )}
     </Page>
   );
 }
 
-function Results({ people, plates, hasMore }: OutputOf<'POST /v1/staff/desk/searches'>) {
+function Results({
+  people,
+  plates,
+  hasMore,
+  typed,
+}: OutputOf<'POST /v1/staff/desk/searches'> & { typed: string }) {
   const t = useTexts(texts);
   if (people.length + plates.length === 0)
     return (
       <Panel>
-        <Empty icon={SearchX} title={t.noMatch} hint={t.searchHint} />
+        <Empty
+          icon={SearchX}
+          title={t.noMatch}
+          hint={isContactDetail(typed) ? t.noContactSearch : t.noMatchHint}
+        />
       </Panel>
     );
   return (

@@ -61,10 +61,10 @@ export function SubjectView({ subject, hidesPeople }: { subject: string; hidesPe
         <MorePages query={query} />
       </Panel>
       <Stack flex="1 1 18rem" miw={0}>
+        {!hidesPeople && people.map((person) => <PersonPanel key={person.id} person={person} />)}
         {(plates.length > 0 || sighting) && (
           <CoverQuestion key={JSON.stringify(sighting)} plates={plates} sighting={sighting} />
         )}
-        {!hidesPeople && people.map((person) => <PersonPanel key={person.id} person={person} />)}
       </Stack>
     </Group>
   );

@@ -9,6 +9,9 @@ export const texts = defineTexts({
       'For a card, give its last four digits and the day, such as “4242 yesterday” or “4242 28/12”.',
     search: 'Search',
     noMatch: 'Nothing matches',
+    noMatchHint: 'Check it with the caller, or ask for their plate or their whole Emirates ID.',
+    noContactSearch:
+      'Nobody can be found by a mobile number or an email address. Ask for their plate, name or Emirates ID.',
     tooMany: 'These are only the first. Add a word to narrow the search.',
     results: 'Results',
     timeline: 'What happened',
@@ -69,6 +72,9 @@ export const texts = defineTexts({
     searchHint: 'للبحث ببطاقة، اكتب آخر أربعة أرقام واليوم، مثل «4242 أمس».',
     search: 'بحث',
     noMatch: 'لا توجد نتائج',
+    noMatchHint: 'تحقق من البيانات مع المتصل، أو اسأله عن لوحته أو رقم هويته كاملًا.',
+    noContactSearch:
+      'لا يمكن البحث برقم الهاتف أو البريد الإلكتروني. اسأل عن اللوحة أو الاسم أو رقم الهوية.',
     tooMany: 'هذه أولى النتائج فقط. أضف كلمة لتضييق البحث.',
     results: 'النتائج',
     timeline: 'سجل الأحداث',

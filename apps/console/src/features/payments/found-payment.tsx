@@ -26,7 +26,11 @@ export function FoundPayment({ reference }: { reference: string }) {
     <Panel>
       <Loaded query={query}>
         {([payment]) =>
-          payment ? <PaymentFacts payment={payment} /> : <Empty icon={SearchX} title={t.noMatch} />
+          payment ? (
+            <PaymentFacts payment={payment} />
+          ) : (
+            <Empty icon={SearchX} title={t.noMatch} hint={t.noMatchHint} />
+          )
         }
       </Loaded>
     </Panel>

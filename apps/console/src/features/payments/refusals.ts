@@ -16,7 +16,7 @@ export const refusals = {
       `رُدّ مبلغ بعد فتحك هذه النافذة، والمتبقي ${money(leftFils)}. أغلقها وراجع القائمة قبل رد مبلغ آخر.`,
   },
   notRefundable: {
-    en: 'What this bought has been used, or sent to an outside system, so it cannot be refunded.',
-    ar: 'ما اشتُري بهذه الدفعة استُخدم أو أُرسل إلى جهة خارجية، فلا يمكن ردّها.',
+    en: 'What this bought has been used, or sent to an outside system, so it cannot be refunded in full.',
+    ar: 'ما اشتُري بهذه الدفعة استُخدم أو أُرسل إلى جهة خارجية، فلا يمكن ردّها كاملة.',
   },
 } satisfies Partial<Explanations>;

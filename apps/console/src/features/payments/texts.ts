@@ -6,6 +6,8 @@ export const texts = defineTexts({
     hint: 'Find a payment to see where its money is, or to refund it.',
     search: 'Receipt number, or the bank’s reference',
     noMatch: 'No payment has this reference',
+    noMatchHint:
+      'Give all of it, such as R-10000001. A credit note’s number also finds its payment.',
     payer: 'Payer',
     kind: 'For',
     detail: 'Details',
@@ -81,6 +83,7 @@ export const texts = defineTexts({
     hint: 'ابحث عن دفعة لمعرفة حالتها أو لردّها.',
     search: 'رقم الإيصال أو مرجع البنك',
     noMatch: 'لا توجد دفعة بهذا المرجع',
+    noMatchHint: 'اكتب المرجع كاملًا كما يظهر على الإيصال. يمكن البحث برقم الإشعار الدائن أيضًا.',
     payer: 'المتعامل',
     kind: 'مقابل',
     detail: 'التفاصيل',

@@ -15,4 +15,4 @@ const staffApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
 export const { useMeQuery, useSignOutMutation, useMembersQuery, useAddMemberMutation } = staffApi;
 
 /** Reads what `StaffGate` has fetched, so that each row of a queue need not subscribe. */
-export const useMyId = () => staffApi.endpoints.me.useQueryState().data?.id;
+export const useMe = () => staffApi.endpoints.me.useQueryState().data;

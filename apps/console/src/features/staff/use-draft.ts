@@ -2,12 +2,12 @@ import { recordOf } from '@city/domain';
 import { useForm, type UseFormInput } from '@mantine/form';
 import { useSessionStorage } from '@mantine/hooks';
 import { useState } from 'react';
-import { useMyId } from './queries.ts';
+import { useMe } from './queries.ts';
 
 /** What someone has typed about a record. In its tab, it outlasts a reload and an expired sign-in. */
 export const useDraft = <Draft>(recordId: string, blank: Draft) =>
   useSessionStorage({
-    key: `draft ${useMyId()} ${recordId}`,
+    key: `draft ${useMe()?.id} ${recordId}`,
     defaultValue: blank,
     getInitialValueInEffect: false,
   });

@@ -2,8 +2,9 @@ import type { Explanations } from '@city/client';
 
 export const refusals = {
   zoneNotFound: {
-    en: ({ zoneId }) => `There is no zone ${zoneId}.`,
-    ar: ({ zoneId }, { code }) => `لا توجد منطقة بالرمز ${code(zoneId)}.`,
+    en: ({ zoneId }) => `There is no zone ${zoneId}. Check the code, as it is on the sign.`,
+    ar: ({ zoneId }, { code }) =>
+      `لا توجد منطقة بالرمز ${code(zoneId)}. تحقق من الرمز كما يظهر على اللافتة.`,
   },
   invalidPaidHours: {
     en: ({ from, to }) =>
