@@ -5,7 +5,10 @@ import type { Standing } from './documents.ts';
 import type { PurchaseStage, TransactionKind } from './payments.ts';
 
 export const PURCHASE_STANDINGS: Record<PurchaseStage, Standing> = {
-  waiting: { tone: 'warning', name: { en: 'Pending, not paid', ar: 'معلّقة، لم تُدفع' } },
+  waiting: {
+    tone: 'warning',
+    name: { en: 'Pending, not confirmed', ar: 'معلّقة، بانتظار التأكيد' },
+  },
   cancelling: { tone: 'warning', name: { en: 'Being cancelled', ar: 'قيد الإلغاء' } },
   delivered: { tone: 'good', name: { en: 'Paid', ar: 'مدفوعة' } },
   failed: { tone: 'bad', name: { en: 'Failed, not charged', ar: 'فشلت، لم يُخصم المبلغ' } },

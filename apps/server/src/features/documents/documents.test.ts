@@ -148,7 +148,7 @@ test('a tax invoice keeps its rate when the rate changes', async () => {
 test('unpaid orders are not called receipts, and a refunded receipt says so', async () => {
   const applicant = await newApplicant(city);
   const pending = await applicant.order(applicant.parking(30));
-  expect(await receiptText(applicant, pending)).toMatch(/Pending, not paid.*not a receipt/);
+  expect(await receiptText(applicant, pending)).toMatch(/Pending, not confirmed.*not a receipt/);
   await applicant.pay(pending, 'decline');
   expect(await receiptText(applicant, pending)).toMatch(/Failed, not charged.*not a receipt/);
 
