@@ -164,3 +164,21 @@ test('an extension that was confirmed as the signal went never reads as expired'
   await expect(app.text(/went through/)).toBeVisible();
   await expect(app.text('Parking expired')).toBeHidden();
 });
+
+test('lost reply: Home says once that the bank was down and the car is covered', async ({
+  app,
+  city,
+  page,
+}) => {
+  await app.enter((await returningDriver(city)).key, '/parking/start?zone=Z214&minutes=60');
+  city.standIns.availability.set('acquirer', 'down');
+  await cutNextPurchase(app, { arrives: true });
+  await app.payButton(400).click();
+  await expect(app.text(/Do not pay again/)).toBeVisible();
+  await app.open();
+  await expect(app.text(texts.en.checking)).toBeVisible();
+  await page.unrouteAll();
+  await expect(app.text(texts.en.checking)).toBeHidden();
+  await expect(app.text('at no charge')).toBeVisible();
+  await expect(app.text('could not reach the bank')).toHaveCount(1);
+});

@@ -1,14 +1,25 @@
 import type { Item, Purchase } from '@city/contract';
+import { hasPassed } from '@city/domain';
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { serverNow } from '../../api/index.ts';
 import { useHome, type HomeCards } from '../dashboard/index.ts';
 import { AttemptCard } from './attempt-messages.tsx';
 import { PurchaseAlert } from './purchase-alert.tsx';
-import { purchasesOnHome } from './queries.ts';
+import { purchasesOnHome, usePurchaseQuery } from './queries.ts';
 import { useShownAttempt } from './use-attempt.ts';
+
+/** While a buyer has something free because the bank was down, its service says so on Home. */
+function useIsExcused(answer: Purchase | null | undefined) {
+  const { currentData } = usePurchaseQuery(answer ? { params: { id: answer.id } } : skipToken);
+  const until = (currentData ?? answer)?.excusedUntil;
+  return until ? !hasPassed(until, serverNow()) : false;
+}
 
 /** The payments that need attention: all of them, or those for the thing on screen. */
 export function OpenPayments({ isFor }: { isFor?: (item: Item) => boolean }) {
   const isWanted = ({ item }: { item?: Item }) => !isFor || (item !== undefined && isFor(item));
   const attempt = useShownAttempt(isWanted);
+  const isToldElsewhere = useIsExcused(attempt?.purchase) && !isFor;
   const home = useHome();
   // Home can list a purchase before its own request is answered, and so before its id is known.
   const isAttempt = ({ id, stage, item, amountFils }: Purchase) =>
@@ -21,7 +32,7 @@ export function OpenPayments({ isFor }: { isFor?: (item: Item) => boolean }) {
 
   return (
     <>
-      {attempt && <AttemptCard attempt={attempt} />}
+      {attempt && !isToldElsewhere && <AttemptCard attempt={attempt} />}
       {others.filter(isWanted).map((purchase) => (
         <PurchaseAlert key={purchase.id} purchase={purchase} />
       ))}
