@@ -121,6 +121,12 @@ test('a question about a charge lists the latest payments, and says which took m
   );
 });
 
+test('a visitor is told which services need an Emirates ID', async () => {
+  const visitor = await signIn(city, 'visitor');
+  for (const message of ['my fines', 'renew licence', 'renew my registration', 'apply permit'])
+    expect((await ask(visitor, message)).text).toMatch(/Emirates ID, and your account has none/);
+});
+
 test('a correction is promised only while it can be made', async () => {
   const driver = await newDriver(city);
   await driver.park(60);

@@ -12,12 +12,14 @@ import {
 } from '@city/domain';
 import type { Answers, Asking } from '../assistant/index.ts';
 import { readFees } from '../fees/index.ts';
+import { hasNationalId } from '../profile/index.ts';
 import { listPermits } from './read-permits.ts';
 
 const PERMITS_TOLD = 3;
 
 const texts = defineTexts({
   en: {
+    needsEmiratesId: 'A permit needs an Emirates ID, and your account has none.',
     free: 'free',
     types: 'These are the types of permit:',
     terms: (name: string, fee: string, term: string) => `${name}: ${fee}, for ${term}.`,
@@ -32,6 +34,7 @@ const texts = defineTexts({
     renewal: `Renewal opens ${PERMIT_RENEWAL_DAYS} days before a permit ends.`,
   },
   ar: {
+    needsEmiratesId: 'يتطلب التصريح هوية إماراتية، وحسابك غير مرتبط بها.',
     free: 'مجاني',
     types: 'أنواع التصاريح:',
     terms: (name, fee, term) => `${name}: ${fee}، ومدته ${term}.`,
@@ -66,8 +69,9 @@ async function describePermits({ db, clock, userId, locale, format }: Asking) {
 
 export const permitAnswers = {
   async 'permit.apply'(asking) {
-    const { db, locale, format, params } = asking;
+    const { db, userId, locale, format, params } = asking;
     const t = texts[locale];
+    if (!(await hasNationalId(db, userId))) return [t.needsEmiratesId];
     const offers = offeredPermits(await readFees(db)).map(({ type, feeFils, termMonths }) => ({
       type,
       terms: t.terms(

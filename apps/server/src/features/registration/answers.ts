@@ -1,6 +1,7 @@
 import type { Registration } from '@city/contract';
 import { defineTexts, hasExpired, plateText, unmetConditions } from '@city/domain';
 import type { Answers, Asking } from '../assistant/index.ts';
+import { hasNationalId } from '../profile/index.ts';
 import { findChecklist, refreshChecklists } from './checklist-copy.ts';
 
 const VEHICLES_TOLD = 3;
@@ -9,6 +10,7 @@ const texts = defineTexts({
   en: {
     conditions:
       'To renew, a vehicle needs its fines paid, insurance for the new term, and a passed test if one is due.',
+    needsEmiratesId: 'A registration is found by Emirates ID, and your account has none.',
     registryDown: 'I could not reach the vehicle records just now.',
     none: 'The records show no vehicle in your name.',
     expires: (plate: string, day: string) => `The registration of ${plate} expires on ${day}.`,
@@ -26,6 +28,7 @@ const texts = defineTexts({
   ar: {
     conditions:
       'يلزم للتجديد دفع مخالفات المركبة، وتأمين يغطي المدة الجديدة، واجتياز الفحص الفني إن كان مطلوبًا.',
+    needsEmiratesId: 'يُستدل على الملكية بالهوية الإماراتية، وحسابك غير مرتبط بها.',
     registryDown: 'تعذّر الوصول إلى سجلات المركبات الآن.',
     none: 'لا تظهر في السجلات مركبة باسمك.',
     expires: (plate, day) => `تنتهي ملكية المركبة ${plate} في ${day}.`,
@@ -58,6 +61,7 @@ export const registrationAnswers = {
   async 'registration.renew'(asking) {
     const { db, userId, locale, mentions } = asking;
     const t = texts[locale];
+    if (!(await hasNationalId(db, userId))) return [t.needsEmiratesId];
     const isFresh = await refreshChecklists(asking, userId);
     const soonest = await db
       .selectFrom('registration_checklists')
