@@ -44,6 +44,10 @@ test('a phone with no push token keeps its own reminder, through an extension an
   await tap('End parking');
   await waitFor(() => expect(minutesToReminders(device)).toEqual([]));
   expect(device.notifications.requestPermission).toHaveBeenCalledTimes(1);
+
+  await act(async () => device.notifications.onOpen.mock.lastCall[0](link));
+  await screen.findByText(/^This session is over/);
+  expect(screen.queryByText('Now paid until')).toBeNull();
 });
 
 test('a phone with a push token leaves the reminder to the server, and is cleared at sign-out', async () => {

@@ -49,7 +49,9 @@ export function ExtendScreen() {
           <>
             <RowGroup>
               <StaySummary item={session} />
-              <Fact label={t.nowPaidUntil} value={format.moment(session.endsAt, serverNow())} />
+              {!lapsed && (
+                <Fact label={t.nowPaidUntil} value={format.moment(session.endsAt, serverNow())} />
+              )}
             </RowGroup>
             {/* It goes past what is left, so that the refusal can say why. */}
             {!lapsed && (
