@@ -123,6 +123,8 @@ export const help = {
       'Too many requests were made in 24 hours',
     ),
     threadFull: refusal(409, 'The request has as many messages as it can take'),
+  },
+  staffRefusals: {
     overRefundLimit: refusal<{ allowedFils: number }>(
       422,
       'The refund is more than this agent may make',

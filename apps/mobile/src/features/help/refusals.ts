@@ -1,5 +1,4 @@
 import type { Explanations } from '@city/client';
-import { unexpected } from '../../api/index.ts';
 
 export const refusals = {
   messageUnfit: {
@@ -16,6 +15,4 @@ export const refusals = {
     en: 'This request cannot take more messages. Start a new one, or call us.',
     ar: 'لا يتسع هذا الطلب لرسائل أخرى. ابدأ طلبًا جديدًا أو اتصل بنا.',
   },
-  overRefundLimit: unexpected,
-  refundAlreadyPassed: unexpected,
 } satisfies Partial<Explanations>;
