@@ -66,7 +66,7 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
   return withStorageUpToAndroid9({
     name: 'City Transport',
     slug: 'city-transport',
-    version: '1.0.0',
+    version: '1.1.0',
     scheme: 'citytransport',
     platforms: ['ios', 'android', 'web'],
     userInterfaceStyle: 'automatic',
@@ -106,6 +106,7 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
         'DOWNLOAD_WITHOUT_NOTIFICATION',
       ].map((name) => `android.permission.${name}`),
     },
+    experiments: { reactCompiler: true },
     web: { output: 'single', favicon: asset('icon.png'), themeColor: NAVY },
     plugins: [
       ['expo-router', { asyncRoutes: false, sitemap: false }],

@@ -1,4 +1,4 @@
-import { hasPassed, SECOND_MS, type Instant } from '@city/domain';
+import { hasPassed, MINUTE_MS, SECOND_MS, type Instant } from '@city/domain';
 import { useSyncExternalStore } from 'react';
 
 const TICK_MS = 250;
@@ -32,11 +32,19 @@ export function expectServerTime() {
   };
 }
 
+/** For effects and handlers. What is drawn asks `useNow`, or the React Compiler keeps its first answer. */
 export const serverNow = (deviceTimeMs = Date.now()) => new Date(deviceTimeMs + offsetMs);
 
+const followers = new Set<() => void>();
+let timer: ReturnType<typeof setInterval>;
+
 function subscribe(onTick: () => void) {
-  const timer = setInterval(onTick, TICK_MS);
-  return () => clearInterval(timer);
+  if (followers.size === 0) timer = setInterval(() => followers.forEach((tell) => tell()), TICK_MS);
+  followers.add(onTick);
+  return () => {
+    followers.delete(onTick);
+    if (followers.size === 0) clearInterval(timer);
+  };
 }
 
 /** Follows the server's time, and renders the component again only when the answer changes. */
@@ -47,7 +55,7 @@ export function useByServerClock<T extends string | number | boolean>(
 }
 
 /** The server's time, rounded down to whole periods. */
-export function useNow(periodMs: number): Date {
+export function useNow(periodMs = MINUTE_MS): Date {
   return new Date(useByServerClock((now) => now.getTime() - (now.getTime() % periodMs)));
 }
 

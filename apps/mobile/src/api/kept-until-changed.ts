@@ -1,9 +1,8 @@
 import { toQueryResult } from '@city/client';
 import type { InputOf, Route } from '@city/contract';
 import { HttpStatusCode, type AxiosRequestConfig } from 'axios';
-import { api } from './api.ts';
 import { passOverUnknown } from './known-values.ts';
-import { etags, opensFromCopy, prepareForStore, readCopy } from './saved-copies.ts';
+import { etags, heldQuery, opensFromCopy, prepareForStore, readCopy } from './saved-copies.ts';
 import type { Services } from './thunks.ts';
 
 const { Ok, NotModified } = HttpStatusCode;
@@ -13,8 +12,6 @@ interface QueryContext {
   extra: unknown;
   getState: () => unknown;
 }
-
-type Endpoints = Record<string, { select(): (state: unknown) => { data?: object } }>;
 
 const unlessStill = (
   held: object | undefined,
@@ -35,7 +32,7 @@ const unlessStill = (
 export function keptUntilChanged<R extends Route>(route: R) {
   async function read({ endpoint, extra, getState }: QueryContext) {
     const { client, parts, storage } = extra as Services;
-    const shown = () => (api.endpoints as Endpoints)[endpoint]?.select()(getState()).data;
+    const shown = () => heldQuery(getState(), endpoint)?.data;
     const held = shown() ?? (await readCopy(storage, endpoint))?.data;
     const options = unlessStill(held as object, (answer) => passOverUnknown(parts, route, answer));
     const changed = await client.call(route, {} as InputOf<R>, options);

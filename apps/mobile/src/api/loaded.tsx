@@ -1,4 +1,4 @@
-import { asFailure, isUnanswered, serverNow } from '@city/client';
+import { asFailure, isUnanswered, serverNow, useNow } from '@city/client';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { createContext, use, type ReactNode } from 'react';
@@ -101,7 +101,7 @@ function AsOf({
   isPartial?: boolean;
 }) {
   const t = useTexts(commonTexts);
-  const moment = useFormat().moment(serverNow(readAtMs), serverNow());
+  const moment = useFormat().moment(serverNow(readAtMs), useNow());
   const asOf = isUnanswered(asFailure(error)) ? t.offlineAsOf(moment) : t.staleAsOf(moment);
   return (
     <Pinned>

@@ -73,6 +73,33 @@ export const rowOf =
   (whole: Whole, { params }: { params: { id: string } }) =>
     rowsOf(whole).find(({ id }) => id === params.id);
 
+type Endpoints = Record<
+  string,
+  {
+    select(): (state: unknown) => {
+      data?: object;
+      isSuccess: boolean;
+      fulfilledTimeStamp?: number;
+    };
+  }
+>;
+
+/** What the store holds for a query that takes no argument. */
+export const heldQuery = (state: unknown, name: string) =>
+  (api.endpoints as Endpoints)[name]?.select()(state);
+
+/** A part of an answer that the server has just given, which is as good as asking again. */
+function findFreshPart(state: unknown, partOf: PartOf, arg: unknown) {
+  for (const [other, pick] of Object.entries(partOf)) {
+    const { data, isSuccess, fulfilledTimeStamp } = heldQuery(state, other) ?? {};
+    const part = isSuccess && fulfilledTimeStamp && pick(data as never, arg as never);
+    if (!part) continue;
+    restoredReadTimes.set(prepareForStore(part), fulfilledTimeStamp);
+    return part;
+  }
+  return undefined;
+}
+
 async function readLatestCopy(storage: Storage, partOf: PartOf, name?: string, arg?: unknown) {
   let latest = await readCopy(storage, name, arg);
   for (const [other, pick] of Object.entries(partOf)) {
@@ -96,11 +123,14 @@ const keepingCopy = (isShownAtOnce: boolean, partOf: PartOf = {}): object => ({
     const isCurrent = () => getCacheEntry().requestId === requestId;
     const isEmpty = () => isCurrent() && getCacheEntry().data === undefined;
 
-    async function restore() {
-      const saved = isEmpty() && (await readLatestCopy(storage, partOf, endpointName, arg));
-      if (!saved || !isEmpty()) return;
-      const entry = { endpointName, arg, value: saved.data };
+    function show(value: unknown) {
+      if (!value || !isEmpty()) return;
+      const entry = { endpointName, arg, value };
       dispatch(api.util.upsertQueryEntries([entry] as never, { keepRequestState: true }));
+    }
+
+    async function restore() {
+      if (isEmpty()) show((await readLatestCopy(storage, partOf, endpointName, arg))?.data);
     }
 
     async function save({ data }: { data: unknown }) {
@@ -118,6 +148,7 @@ const keepingCopy = (isShownAtOnce: boolean, partOf: PartOf = {}): object => ({
       asFailure(error).code === 'notFound' ? storage.remove(copy) : restore();
 
     const isOffline = connectionSlice.selectors.isOffline(getState() as never);
+    if (!isOffline) show(findFreshPart(getState(), partOf, arg));
     // A full disk costs the copy, and must not cost the answer.
     await Promise.allSettled([
       isShownAtOnce || isOffline ? restore() : Promise.resolve(),

@@ -24,6 +24,7 @@ export { Notice } from './feedback/notice.tsx';
 export { Skeleton } from './feedback/skeleton.tsx';
 export { useSpokenChange } from './feedback/use-spoken-change.ts';
 export { preloadLargeLibraries } from './large-libraries.ts';
+export { AfterFirstFrame } from './layout/after-first-frame.tsx';
 export { AppFrame } from './layout/app-frame.tsx';
 export { Card, RowGroup, Section } from './layout/card.tsx';
 export { Column, Row } from './layout/layout.tsx';

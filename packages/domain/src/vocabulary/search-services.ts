@@ -16,10 +16,6 @@ let entries: { service: Service; phrases: string[][] }[] | undefined;
 
 /** Finds the services in whose name, summary or vocabulary every typed word is. */
 export function searchServices(typed: string): Service[] {
-  entries ??= SERVICES.map((service) => ({
-    service,
-    phrases: service.concepts.flatMap((concept) => phrasesIn(SERVICE_WORDS[concept])),
-  }));
   const words = splitWords(typed)
     .filter((word) => !PASSED_OVER.has(word) && !/^\d+$/.test(word))
     .map((word) => {
@@ -33,6 +29,10 @@ export function searchServices(typed: string): Service[] {
   if (words.length === 0)
     return SERVICES.filter(({ name, summary }) => searchFor(typed)(name, summary));
 
+  entries ??= SERVICES.map((service) => ({
+    service,
+    phrases: service.concepts.flatMap((concept) => phrasesIn(SERVICE_WORDS[concept])),
+  }));
   return entries.flatMap(({ service, phrases }) => {
     // A phrase counts only when all of it was typed, or "card" would find whatever has a card.
     const said = phrases

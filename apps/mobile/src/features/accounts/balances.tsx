@@ -1,5 +1,5 @@
 import type { Accounts, LinkedAccount } from '@city/contract';
-import { balanceLevel, MINUTE_MS } from '@city/domain';
+import { balanceLevel } from '@city/domain';
 import { router } from 'expo-router';
 import { useNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
@@ -20,8 +20,7 @@ import { useFreshAccounts } from './use-fresh-accounts.ts';
 
 const MIN_TILE_WIDTH = 150;
 
-const useReadAt = ({ balanceReadAt }: LinkedAccount) =>
-  useFormat().moment(balanceReadAt, useNow(MINUTE_MS));
+const useReadAt = ({ balanceReadAt }: LinkedAccount) => useFormat().moment(balanceReadAt, useNow());
 
 /** A balance never appears without the time at which it was read. */
 export function Balance({ account, large }: { account: LinkedAccount; large?: boolean }) {

@@ -12,7 +12,7 @@ const PROMPTED: Record<Persona, AccountKind[]> = {
   permit: ['fareCard', 'toll'],
 };
 
-export const accountCards: HomeCards = (home, persona) => {
+export const accountCards: HomeCards = (home, { persona }) => {
   const { accounts, openLoads, rewardPoints } = home;
   const isShort = accounts.some(
     (account) => isLowBalance(account) && !openLoads.some(({ kind }) => kind === account.kind),

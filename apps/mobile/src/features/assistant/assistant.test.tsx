@@ -21,7 +21,7 @@ test.each([
   { name: 'parking.start', params: { zone: '../profile' } },
   { name: 'history', params: { redirect: 'elsewhere' } },
 ])('%j gets no button', (action) => {
-  expect(offerOf(parts, action, undefined)).toBeUndefined();
+  expect(offerOf(parts, action, {})).toBeUndefined();
 });
 
 test('a choice of amounts shows both, in the reply’s language', async () => {
@@ -35,17 +35,17 @@ test('a choice of amounts shows both, in the reply’s language', async () => {
 
 test('“Until I leave” is shown, and not extended', () => {
   const home = { activeSessions: [{ id: 'a', meter: {} }] };
-  expect(offerOf(parts, { name: 'parking.extend', params: {} }, home)?.link).toBe(
+  expect(offerOf(parts, { name: 'parking.extend', params: {} }, { home })?.link).toBe(
     '/parking/sessions/a',
   );
 });
 
 test('extending goes straight to the session only when there is just one', () => {
   const extend = { name: 'parking.extend', params: { minutes: 60 } };
-  expect(offerOf(parts, extend, { activeSessions: [{ id: 'a' }] })?.link).toBe(
+  expect(offerOf(parts, extend, { home: { activeSessions: [{ id: 'a' }] } })?.link).toBe(
     '/parking/sessions/a/extend?minutes=60',
   );
-  expect(offerOf(parts, extend, { activeSessions: [{ id: 'a' }, { id: 'b' }] })?.link).toMatch(
-    /^\/parking\/sessions\?/,
-  );
+  expect(
+    offerOf(parts, extend, { home: { activeSessions: [{ id: 'a' }, { id: 'b' }] } })?.link,
+  ).toMatch(/^\/parking\/sessions\?/);
 });

@@ -4,6 +4,7 @@ import { formats, isArabic } from '@city/domain';
 import { router } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import { LocaleContext } from '../../i18n/index.ts';
+import { useNow } from '../../api/index.ts';
 import { Button, Card, Text } from '../../ui/index.ts';
 import { useHome } from '../dashboard/index.ts';
 import type { EntranceParts } from '../services/index.ts';
@@ -41,12 +42,12 @@ export function Bubble({
 
 export function MessageBubble({ message }: { message: ChatMessage }) {
   const parts = useParts<AssistantParts & EntranceParts>();
-  const home = useHome();
+  const situation = { home: useHome(), now: useNow() };
   const { role, text, action, choices } = message;
   const locale = localeOf(text);
   const { money, duration } = formats[locale];
   const offers = (action ? [action] : choices).flatMap((each) => {
-    const offer = offerOf(parts, each, home);
+    const offer = offerOf(parts, each, situation);
     if (!offer) return [];
     // Choices may differ in nothing but their size.
     const { amount, minutes } = action ? {} : each.params;

@@ -6,10 +6,15 @@ export interface Offer {
   link: string;
 }
 
+export interface Situation {
+  home: Dashboard | undefined;
+  now: Date;
+}
+
 export interface AssistantParts {
   /** The button for each action: an entrance of the Services tab, or another screen. */
   offers: Record<
     ActionName,
-    ServiceKey | ((params: Action['params'], home: Dashboard | undefined) => Offer | ServiceKey)
+    ServiceKey | ((params: Action['params'], situation: Situation) => Offer | ServiceKey)
   >;
 }

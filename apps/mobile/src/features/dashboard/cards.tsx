@@ -2,6 +2,7 @@ import { useParts } from '@city/client';
 import type { Dashboard } from '@city/contract';
 import type { Persona } from '@city/domain';
 import { Fragment } from 'react';
+import { useNow } from '../../api/index.ts';
 import type { DashboardParts } from './parts.ts';
 
 /** These lead for everyone: money in the air, then time running, then whatever else needs doing. */
@@ -15,9 +16,10 @@ const ORDERS: Record<Persona, Persona[]> = {
 };
 
 export function Cards({ dashboard, persona }: { dashboard: Dashboard; persona: Persona }) {
+  const now = useNow();
   const places = [...URGENT, ...ORDERS[persona]];
   return useParts<DashboardParts>()
-    .homeCards.flatMap((cardsOf) => cardsOf(dashboard, persona))
+    .homeCards.flatMap((cardsOf) => cardsOf(dashboard, { persona, now }))
     .sort((a, b) => places.indexOf(a.place) - places.indexOf(b.place))
     .map(({ key, content }) => <Fragment key={key}>{content}</Fragment>);
 }

@@ -11,7 +11,7 @@ interface HomeCard {
   content: ReactNode;
 }
 
-export type HomeCards = (home: Dashboard, persona: Persona) => HomeCard[];
+export type HomeCards = (home: Dashboard, viewer: { persona: Persona; now: Date }) => HomeCard[];
 
 export interface DashboardParts {
   homeCards: HomeCards[];

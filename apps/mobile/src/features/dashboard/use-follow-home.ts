@@ -1,6 +1,7 @@
 import { useParts } from '@city/client';
 import { SECOND_MS } from '@city/domain';
 import { usePathname } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { useIsServerTimeKnown, useOnChange, useReadAhead, useRetryWhile } from '../../api/index.ts';
 import type { DashboardParts } from './parts.ts';
 import { useDashboardQuery } from './queries.ts';
@@ -11,7 +12,8 @@ const ASK_TIME_MS = 3 * SECOND_MS;
 export function useFollowHome(): void {
   const { readAhead } = useParts<DashboardParts>();
   const query = useDashboardQuery(undefined, { refetchOnMountOrArgChange: false });
-  useOnChange(usePathname(), query.refetch);
+  // The screen that is opening goes first.
+  useOnChange(useDeferredValue(usePathname()), query.refetch);
   useRetryWhile(!useIsServerTimeKnown(), ASK_TIME_MS, query.refetch);
   useReadAhead(query, async (read, home) => {
     for (const work of readAhead) await work(read, home);

@@ -6,6 +6,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { Loaded, useRefetchOnRevisit } from '../../api/index.ts';
 import { useLocale, useTexts } from '../../i18n/index.ts';
 import {
+  AfterFirstFrame,
   Badge,
   EmptyState,
   IconTile,
@@ -70,7 +71,7 @@ function Groups({ documents, only }: { documents: DocumentSummary[]; only?: Docu
       />
     );
 
-  return groups.map(({ kind, icon, heading, members }) =>
+  const [first, ...rest] = groups.flatMap(({ kind, icon, heading, members }) =>
     members.every(({ facts }) => facts) ? (
       members.map((document) => <DocumentCard key={document.id} document={document} icon={icon} />)
     ) : (
@@ -82,6 +83,12 @@ function Groups({ documents, only }: { documents: DocumentSummary[]; only?: Docu
         </RowGroup>
       </Section>
     ),
+  );
+  return (
+    <>
+      {first}
+      <AfterFirstFrame>{rest}</AfterFirstFrame>
+    </>
   );
 }
 

@@ -11,7 +11,7 @@ import {
 } from '@city/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type PropsWithChildren } from 'react';
-import { asFailure, Loaded, serverNow } from '../../api/index.ts';
+import { asFailure, Loaded, useNow } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import {
   EmptyState,
@@ -37,11 +37,12 @@ const ROWS_AT_A_TIME = 10;
 
 const isUnpaid = ({ status }: Fine) => status === 'unpaid';
 
-const isLatelyCancelled = ({ cancelReason, cancelledAt }: Fine) =>
-  cancelReason && msBetween(cancelledAt ?? serverNow(), serverNow()) < CANCELLATION_SHOWN_MS;
+const isLatelyCancelled = ({ cancelReason, cancelledAt }: Fine, now: Date) =>
+  cancelReason && msBetween(cancelledAt ?? now, now) < CANCELLATION_SHOWN_MS;
 
 export function FinesScreen() {
   const t = useTexts(listTexts);
+  const now = useNow();
   const query = useFines();
   const [linkedPlate = '', setLinkedPlate] = useLinkParam('plate');
   const plate = PLATE_KEY_PATTERN.test(linkedPlate) ? plateOfKey(linkedPlate) : undefined;
@@ -70,9 +71,15 @@ export function FinesScreen() {
       {fines.length === 0 && (
         <EmptyState icon={CircleCheck} tone="good" title={t.none} hint={t.noneHint} />
       )}
-      {fines.filter(isLatelyCancelled).map((fine) => (
-        <CancellationCard key={fine.id} fine={fine} link={linkTo('/fines/:id', { id: fine.id })} />
-      ))}
+      {fines
+        .filter((fine) => isLatelyCancelled(fine, now))
+        .map((fine) => (
+          <CancellationCard
+            key={fine.id}
+            fine={fine}
+            link={linkTo('/fines/:id', { id: fine.id })}
+          />
+        ))}
       {toPay.length > 0 && <FinesToPay fines={toPay} {...ticks} />}
       {toPay.length > 0 && !query.data?.savedAt && <PaymentMethod />}
       <FineGroup title={t.disputed} fines={disputed}>

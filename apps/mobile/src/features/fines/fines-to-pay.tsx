@@ -3,7 +3,7 @@ import { linkTo, MAX_LINES, needsRenewing } from '@city/domain';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { serverNow } from '../../api/index.ts';
+import { useNow } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import {
   Column,
@@ -41,6 +41,7 @@ export function FinesToPay({
   const t = useTexts(listTexts);
   const locale = useLocale();
   const { dateTime, list } = useFormat();
+  const now = useNow();
   const { licenceExpiry, openRenewalId } = useHome() ?? {};
 
   function tickFor(fine: Fine) {
@@ -76,7 +77,7 @@ export function FinesToPay({
           </Row>
         ))}
       </RowGroup>
-      {licenceExpiry && !openRenewalId && needsRenewing(licenceExpiry, serverNow()) ? (
+      {licenceExpiry && !openRenewalId && needsRenewing(licenceExpiry, now) ? (
         <MessageCard
           icon={IdCard}
           tone="primary"

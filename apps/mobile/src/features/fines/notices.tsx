@@ -1,7 +1,7 @@
 import type { Fine } from '@city/contract';
 import { ownDirection } from '@city/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { serverNow } from '../../api/index.ts';
+import { useNow } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { MessageCard, Notice } from '../../ui/index.ts';
 import { texts } from './texts.ts';
@@ -9,7 +9,8 @@ import { texts } from './texts.ts';
 export function SavedNotice({ savedAt }: { savedAt: string | null | undefined }) {
   const t = useTexts(texts);
   const { moment } = useFormat();
-  return savedAt ? <Notice tone="warning" text={t.savedAt(moment(savedAt, serverNow()))} /> : null;
+  const now = useNow();
+  return savedAt ? <Notice tone="warning" text={t.savedAt(moment(savedAt, now))} /> : null;
 }
 
 /** Draws nothing unless it was we who cancelled the fine, or its owner has a refund to ask for. */

@@ -11,7 +11,7 @@ import {
   type Tariff,
 } from '@city/domain';
 import { View } from 'react-native';
-import { serverNow, useByServerClock } from '../../api/index.ts';
+import { useByServerClock, useNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Column, Row, Text, useColors } from '../../ui/index.ts';
 import { OccupancyBadge, occupancyColor } from './levels.tsx';
@@ -56,6 +56,7 @@ interface ChartProps {
 function HourlyChart({ hours, madeAt, firstHour, isStale, isFree }: ChartProps) {
   const t = useTexts(texts);
   const { time, moment } = useFormat();
+  const now = useNow();
   const colors = useColors();
   const hoursGone = Math.max(0, msBetween(startOfHour(madeAt), firstHour) / HOUR_MS);
   const bars = Array.from({ length: FORECAST_HOURS - hoursGone }, (_, ahead) => {
@@ -70,7 +71,7 @@ function HourlyChart({ hours, madeAt, firstHour, isStale, isFree }: ChartProps) 
     };
   });
   const changes = bars.filter(({ name }, index) => name !== bars[index - 1]?.name);
-  const age = isStale ? t.outOfDate(moment(madeAt, serverNow())) : '';
+  const age = isStale ? t.outOfDate(moment(madeAt, now)) : '';
   const summary = [t.byHour, ...changes.map(({ name, start }) => t.from(name, time(start))), age]
     .join(' ')
     .trim();

@@ -1,6 +1,6 @@
 import { hasExpired, needsRenewing } from '@city/domain';
 import IdCard from 'lucide-react-native/icons/id-card';
-import { serverNow } from '../../api/index.ts';
+import { useNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { MessageCard } from '../../ui/index.ts';
 import type { HomeCards } from '../dashboard/index.ts';
@@ -9,8 +9,8 @@ import { LICENCE_LINK, renewalLink } from './links.ts';
 import { useRenewal } from './queries.ts';
 import { texts } from './texts.ts';
 
-export const licenceCards: HomeCards = ({ licenceExpiry, openRenewalId }) => {
-  const expiry = licenceExpiry && needsRenewing(licenceExpiry, serverNow()) && (
+export const licenceCards: HomeCards = ({ licenceExpiry, openRenewalId }, { now }) => {
+  const expiry = licenceExpiry && needsRenewing(licenceExpiry, now) && (
     <ExpiryAlert expiry={licenceExpiry} />
   );
   const content = openRenewalId ? <RenewalAlert id={openRenewalId} /> : expiry;
@@ -20,7 +20,8 @@ export const licenceCards: HomeCards = ({ licenceExpiry, openRenewalId }) => {
 function ExpiryAlert({ expiry }: { expiry: string }) {
   const t = useTexts(texts);
   const day = useFormat().date(expiry);
-  const message = hasExpired(expiry, serverNow())
+  const now = useNow();
+  const message = hasExpired(expiry, now)
     ? ({ tone: 'bad', title: t.licenceExpired, hint: t.expiredOn(day) } as const)
     : ({ tone: 'warning', title: t.licenceExpiring, hint: t.validUntil(day) } as const);
   return <MessageCard {...message} icon={IdCard} link={LICENCE_LINK} />;

@@ -5,13 +5,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import IdCard from 'lucide-react-native/icons/id-card';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import {
-  asFailure,
-  Loaded,
-  serverNow,
-  useFailureText,
-  useRefetchOnRevisit,
-} from '../../api/index.ts';
+import { asFailure, Loaded, useFailureText, useRefetchOnRevisit, useNow } from '../../api/index.ts';
 import { commonTexts, useFormat, useTexts } from '../../i18n/index.ts';
 import {
   EmptyState,
@@ -38,6 +32,7 @@ export function LicenceScreen() {
   const t = useTexts(texts);
   const common = useTexts(commonTexts);
   const { moment, money } = useFormat();
+  const now = useNow();
   const explain = useFailureText();
   const query = useLicenceQuery();
   useRefetchOnRevisit(query);
@@ -71,9 +66,7 @@ export function LicenceScreen() {
 
   const details = licence && (
     <>
-      {isStale && (
-        <Notice tone="warning" text={common.staleAsOf(moment(licence.readAt, serverNow()))} />
-      )}
+      {isStale && <Notice tone="warning" text={common.staleAsOf(moment(licence.readAt, now))} />}
       <LicenceCard licence={licence} />
       {openRenewalId ? <RenewalAlert id={openRenewalId} /> : blocked}
       {canRenew && fines.length > 0 && (

@@ -1,11 +1,12 @@
 import type { Licence } from '@city/contract';
 import { fineTotalFils, MAX_LINES, renewalObstacle, sum } from '@city/domain';
-import { serverNow, useOnChange } from '../../api/index.ts';
+import { useOnChange, useNow } from '../../api/index.ts';
 import { useFinesQuery } from '../fines/index.ts';
 
 /** The fines that one checkout can clear on the way to a renewal, and whatever then still stops it. */
 export function useFinesToPay(licence: Licence | null | undefined) {
-  const obstacle = licence ? renewalObstacle(licence, serverNow()) : undefined;
+  const now = useNow();
+  const obstacle = licence ? renewalObstacle(licence, now) : undefined;
   const owed =
     obstacle?.code === 'finesUnpaid' && licence?.renewal.state === 'finesUnpaid'
       ? licence.renewal

@@ -5,7 +5,7 @@ import {
   openingHoursInWords,
   ownDirection,
 } from '@city/domain';
-import { serverNow } from '../../api/index.ts';
+import { useNow } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { Badge, Fact, Notice, Row, RowGroup, Sheet, Text } from '../../ui/index.ts';
 import { Directions } from './directions.tsx';
@@ -35,7 +35,8 @@ function Hours({ hours, schedule, closures }: Location) {
   const t = useTexts(texts);
   const locale = useLocale();
   const { date, list } = useFormat();
-  const coming = closures.filter((day) => day >= dubaiDate(serverNow())).slice(0, CLOSURES_SHOWN);
+  const now = useNow();
+  const coming = closures.filter((day) => day >= dubaiDate(now)).slice(0, CLOSURES_SHOWN);
   return (
     <RowGroup>
       {schedule ? (

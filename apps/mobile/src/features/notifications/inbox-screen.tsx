@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Settings from 'lucide-react-native/icons/settings';
 import { useEffect } from 'react';
-import { Loaded, serverNow } from '../../api/index.ts';
+import { Loaded, useNow } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import {
   Badge,
@@ -63,6 +63,7 @@ function InboxRow({ text, link, createdAt, isRead }: Notification) {
   const { title, body } = useTexts(text);
   const format = useFormat();
   const locale = useLocale();
+  const now = useNow();
   const button = buttonFor(link);
   // One control, since the button leads where the row does.
   return (
@@ -73,7 +74,7 @@ function InboxRow({ text, link, createdAt, isRead }: Notification) {
       </Row>
       <Text>{body}</Text>
       <Row spread wrap>
-        <Text variant="caption">{format.moment(createdAt, serverNow())}</Text>
+        <Text variant="caption">{format.moment(createdAt, now)}</Text>
         {button && !isRead && (
           <Text variant="strong" color="primary">
             {NOTIFICATION_BUTTONS[button].name[locale]}

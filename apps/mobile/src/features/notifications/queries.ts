@@ -1,5 +1,5 @@
 import type { Channels } from '@city/contract';
-import { api, fallsBackOnCopy, pagedRoute, route, task, type Services } from '../../api/index.ts';
+import { api, opensFromCopy, pagedRoute, route, task, type Services } from '../../api/index.ts';
 import type { NotificationPermission } from '../../device/index.ts';
 
 /** How the user can be reached, as this device and the server know it between them. */
@@ -35,7 +35,7 @@ export const {
 } = api.enhanceEndpoints({ addTagTypes: ['reach'] }).injectEndpoints({
   endpoints: (build) => ({
     // It provides no tag, so that what was new stays marked for as long as the inbox is open.
-    inbox: build.infiniteQuery({ ...pagedRoute('GET /v1/notifications'), ...fallsBackOnCopy() }),
+    inbox: build.infiniteQuery({ ...pagedRoute('GET /v1/notifications'), ...opensFromCopy() }),
     markRead: build.mutation({
       ...route('POST /v1/notifications/read'),
       invalidatesTags: ['home'],

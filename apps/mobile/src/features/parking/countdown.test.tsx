@@ -6,14 +6,14 @@ import { texts as vehicles } from '../vehicles/texts.ts';
 
 const timeLeft = () => screen.getByRole('timer').props.children;
 
-/** A text gets a new style each time that whatever holds it is rendered. */
+/** A text gets new props each time that it is rendered. */
 async function textsRenderedByTick() {
-  const before = new Set(screen.getAllByText(/./).map(({ props }) => props.style));
+  const before = new Set(screen.getAllByText(/./).map(({ props }) => props));
   const shown = timeLeft();
   await waitFor(() => expect(timeLeft()).not.toBe(shown));
   return screen
     .getAllByText(/./)
-    .filter(({ props }) => !before.has(props.style))
+    .filter(({ props }) => !before.has(props))
     .map(({ props }) => props.children);
 }
 
@@ -32,7 +32,7 @@ test('each second renders the countdown and nothing around it', async () => {
   // Tried again, since a reply that arrives in the same second renders more.
   const expectOnlyCountdown = () =>
     waitFor(async () =>
-      expect(await textsRenderedByTick()).toEqual([timeLeft(), expect.stringMatching(/until/)]),
+      expect(await textsRenderedByTick()).toEqual([timeLeft()]),
     );
   await expectOnlyCountdown();
   await tap('Back');

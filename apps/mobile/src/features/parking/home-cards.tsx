@@ -15,7 +15,7 @@ const neverPays = ({ vehicles, permits }: Dashboard) =>
     ),
   );
 
-export const parkingCards: HomeCards = (home, persona) => {
+export const parkingCards: HomeCards = (home, { persona }) => {
   const { activeSessions, openPurchases, outageCovers, vehicles } = home;
   const isPaying = openPurchases.some(
     ({ stage, item }) =>

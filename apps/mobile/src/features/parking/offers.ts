@@ -1,18 +1,18 @@
-import { serverNow } from '@city/client';
 import type { Dashboard, ParkingSession } from '@city/contract';
 import { isCorrectable, linkTo, serviceName, type Localised } from '@city/domain';
 import { extendLink, sessionLink } from './links.ts';
 
-type SessionOffer = (session: ParkingSession) => { name: Localised; link: string };
+type SessionOffer = (session: ParkingSession, now: Date) => { name: Localised; link: string };
 
 /** With several sessions running, the user must say which is meant. */
 const ofOnlySession =
-  (offerFor: SessionOffer) => (_params: object, home: Dashboard | undefined) => {
+  (offerFor: SessionOffer) =>
+  (_params: object, { home, now }: { home?: Dashboard; now: Date }) => {
     const [session, another] = home?.activeSessions ?? [];
-    return session && !another ? offerFor(session) : ('parkingSessions' as const);
+    return session && !another ? offerFor(session, now) : ('parkingSessions' as const);
   };
 
-const show: SessionOffer = ({ id }) => ({
+const show = ({ id }: ParkingSession) => ({
   name: serviceName('parkingSessions'),
   link: sessionLink(id),
 });
@@ -23,8 +23,8 @@ const extend: SessionOffer = (session) =>
     ? show(session)
     : { name: { en: 'Extend parking', ar: 'تمديد الوقوف' }, link: extendLink(session.id) };
 
-const correct: SessionOffer = (session) =>
-  isCorrectable(session, serverNow())
+const correct: SessionOffer = (session, now) =>
+  isCorrectable(session, now)
     ? {
         name: { en: 'Correct the vehicle or zone', ar: 'تصحيح المركبة أو المنطقة' },
         link: linkTo('/parking/sessions/:id/correct', { id: session.id }),

@@ -2,7 +2,7 @@ import { useHasPassed } from '@city/client';
 import type { OutageCover, ParkingSession } from '@city/contract';
 import { defineTexts } from '@city/domain';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { serverNow } from '../../api/index.ts';
+import { useNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { MessageCard } from '../../ui/index.ts';
 import { extendLink, parkingLink } from './links.ts';
@@ -23,12 +23,13 @@ const outageTexts = defineTexts({
 export function OutageCard({ cover, session }: { cover: OutageCover; session?: ParkingSession }) {
   const t = useTexts(outageTexts);
   const { moment } = useFormat();
+  const now = useNow();
   if (useHasPassed(cover.endsAt)) return null;
   return (
     <MessageCard
       icon={ShieldCheck}
       tone="warning"
-      title={t.title(moment(cover.endsAt, serverNow()))}
+      title={t.title(moment(cover.endsAt, now))}
       hint={t.hint}
       link={session ? extendLink(session.id) : parkingLink(cover.zone.id, cover.vehicleId)}
     >

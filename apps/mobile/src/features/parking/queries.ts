@@ -1,5 +1,5 @@
 import type { Dashboard, OutputOf } from '@city/contract';
-import { api, fallsBackOnCopy, opensFromCopy, pagedRoute, route, rowOf } from '../../api/index.ts';
+import { api, opensFromCopy, pagedRoute, route, rowOf } from '../../api/index.ts';
 
 const tags = ['parking', 'payments'] as const;
 
@@ -26,7 +26,7 @@ export const {
     }),
     parkingSessions: build.infiniteQuery({
       ...pagedRoute('GET /v1/parking/sessions'),
-      ...fallsBackOnCopy(),
+      ...opensFromCopy(),
       providesTags: tags,
     }),
     parkingHabits: build.query({

@@ -3,7 +3,7 @@ import { defineTexts, linkTo, reminderTime } from '@city/domain';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { serverNow, useHasPassed } from '../../api/index.ts';
+import { useHasPassed, useNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Icon, ListRow } from '../../ui/index.ts';
 import { useAskForPermissionOnce, useReachQuery } from '../notifications/index.ts';
@@ -26,8 +26,9 @@ const texts = defineTexts({
 /** Says when the reminder comes, and warns when nothing would make the driver notice it. */
 export function ReminderRow({ session }: { session: ParkingSession }) {
   const t = useTexts(texts);
+  const now = useNow();
   const time = reminderTime(session.endsAt);
-  const title = (useHasPassed(time) ? t.past : t.due)(useFormat().moment(time, serverNow()));
+  const title = (useHasPassed(time) ? t.past : t.due)(useFormat().moment(time, now));
   const { data: reach } = useReachQuery(undefined, { refetchOnMountOrArgChange: false });
   useAskForPermissionOnce();
 

@@ -1,6 +1,6 @@
 import type { ParkingSession } from '@city/contract';
 import { router } from 'expo-router';
-import { Loaded, serverNow, useIsServerTimeKnown } from '../../api/index.ts';
+import { Loaded, useIsServerTimeKnown, useNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Badge, List, Row, Screen, Text, Touchable } from '../../ui/index.ts';
 import { sessionLink } from './links.ts';
@@ -37,6 +37,7 @@ const MeterFee = ({ session }: { session: MeteredSession }) =>
 function SessionRow({ session }: { session: ParkingSession }) {
   const t = useTexts(texts);
   const format = useFormat();
+  const now = useNow();
   const status = useSessionStatus(session);
   const isInDoubt = !useIsServerTimeKnown() && status === 'active';
   return (
@@ -55,7 +56,7 @@ function SessionRow({ session }: { session: ParkingSession }) {
           )}
         </Text>
         {isInDoubt ? (
-          <Badge tone="primary" label={t.paidUntil(format.moment(session.endsAt, serverNow()))} />
+          <Badge tone="primary" label={t.paidUntil(format.moment(session.endsAt, now))} />
         ) : (
           <Badge tone={status === 'active' ? 'good' : 'muted'} label={t.statuses[status]} />
         )}

@@ -3,7 +3,7 @@ import type { Purchase } from '@city/contract';
 import { linkTo } from '@city/domain';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { serverNow, useIsOffline } from '../../api/index.ts';
+import { useIsOffline, useNow } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { MessageCard, Notice } from '../../ui/index.ts';
 import type { Attempt, Progress } from './cart-slice.ts';
@@ -51,11 +51,12 @@ export function AttemptNotice({ attempt }: Props) {
 function OutcomeNotice({ answer }: { answer: Purchase }) {
   const t = useTexts(texts);
   const { money, moment } = useFormat();
+  const now = useNow();
   const purchase = useLatest(answer);
   const { icon, tone, title } = usePurchaseMessage(purchase);
   // It can stand above another product's form.
   const name = useTexts(useProductView(purchase.item).name);
-  const hint = t.lastPayment(money(purchase.amountFils), moment(purchase.createdAt, serverNow()));
+  const hint = t.lastPayment(money(purchase.amountFils), moment(purchase.createdAt, now));
   return (
     <MessageCard
       icon={icon}

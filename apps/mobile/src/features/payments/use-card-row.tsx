@@ -1,5 +1,6 @@
 import type { CardUsed, SavedCard } from '@city/contract';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import { useNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { IconTile } from '../../ui/index.ts';
 import { cardTexts } from './card-texts.ts';
@@ -19,6 +20,7 @@ export const cardName = ({ scheme, lastDigits }: CardUsed) =>
 export function useCardRow() {
   const t = useTexts(cardTexts);
   const { code } = useFormat();
+  const now = useNow();
   return (card?: SavedCard) => {
     const leading = <IconTile of={CreditCard} />;
     if (!card) return { leading, title: t.newCard, detail: t.newCardHint };
@@ -26,7 +28,7 @@ export function useCardRow() {
     return {
       leading,
       title: code(cardName(card)),
-      detail: isExpired(card) ? t.expired(month) : t.expires(month),
+      detail: isExpired(card, now) ? t.expired(month) : t.expires(month),
     };
   };
 }

@@ -5,7 +5,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { serverNow, useHasPassed } from '../../api/index.ts';
+import { useHasPassed, useNow } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import type { Glyph, Tone } from '../../ui/index.ts';
 import { useProductView } from './parts.ts';
@@ -23,6 +23,7 @@ export function usePurchaseMessage(purchase: Purchase): PaymentMessage {
   const t = useTexts(texts);
   const locale = useLocale();
   const { money, moment } = useFormat();
+  const now = useNow();
   const amount = money(purchase.amountFils);
   const { waitingTitle, failureTitle } = useProductView(purchase.item);
   const isSlow = useHasPassed(addMinutes(purchase.createdAt, 1));
@@ -33,7 +34,7 @@ export function usePurchaseMessage(purchase: Purchase): PaymentMessage {
     return {
       icon: ShieldCheck,
       tone: 'warning',
-      title: t.excused(moment(excusedUntil, serverNow())),
+      title: t.excused(moment(excusedUntil, now)),
       hint: t.excusedHint,
     };
   if (stage === 'authorised')

@@ -10,7 +10,6 @@ import {
   type Persona,
 } from '@city/domain';
 import BadgePlus from 'lucide-react-native/icons/badge-plus';
-import { serverNow } from '../../api/index.ts';
 import { useLocale, useTexts } from '../../i18n/index.ts';
 import { MessageCard } from '../../ui/index.ts';
 import { useProfile } from '../auth/index.ts';
@@ -40,16 +39,16 @@ function Invitation({ permits, persona }: { permits: PermitSummary[]; persona: P
   );
 }
 
-function placeOf(permit: PermitSummary, persona: Persona) {
-  if (isRenewable(permit, serverNow())) return 'attention' as const;
+function placeOf(permit: PermitSummary, persona: Persona, now: Date) {
+  if (isRenewable(permit, now)) return 'attention' as const;
   // Switching car must need no scrolling, whatever else its holder mostly does.
   return isConcession(permit.type) ? persona : 'permit';
 }
 
-export const permitCards: HomeCards = ({ permits }, persona) => [
+export const permitCards: HomeCards = ({ permits }, { persona, now }) => [
   ...inOrderOfUse(permits).map((permit) => ({
     key: permit.id,
-    place: placeOf(permit, persona),
+    place: placeOf(permit, persona, now),
     content: <PermitCard permit={permit} />,
   })),
   { key: 'apply', place: 'permit', content: <Invitation permits={permits} persona={persona} /> },

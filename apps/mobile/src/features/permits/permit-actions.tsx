@@ -8,7 +8,7 @@ import {
 } from '@city/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { ConfirmRequestSheet, serverNow } from '../../api/index.ts';
+import { ConfirmRequestSheet, useNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Button } from '../../ui/index.ts';
 import { CopyButton } from './copy-button.tsx';
@@ -21,11 +21,12 @@ type Cancellable = keyof typeof SUBJECTS;
 
 export function PermitActions({ permit }: { permit: Permit }) {
   const t = useTexts(texts);
+  const now = useNow();
   const { id, status, renewalId } = permit;
   const [cancelling, setCancelling] = useState<Cancellable>();
   return (
     <>
-      {isRenewable(permit, serverNow()) && <CopyButton id={id} label={t.renew} />}
+      {isRenewable(permit, now) && <CopyButton id={id} label={t.renew} />}
       {renewalId !== null && (
         <Button
           kind="secondary"

@@ -7,7 +7,7 @@ import {
   PERMIT_STATUS_TONES,
 } from '@city/domain';
 import { router } from 'expo-router';
-import { serverNow } from '../../api/index.ts';
+import { useNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Badge, Button, Card, PlateView, Row, Text, Touchable } from '../../ui/index.ts';
 import { CopyButton } from './copy-button.tsx';
@@ -26,8 +26,9 @@ export function PermitHeading({ permit: { type, status } }: { permit: PermitSumm
 export function PermitCard({ permit }: { permit: PermitSummary }) {
   const t = useTexts(texts);
   const { date, code } = useFormat();
+  const now = useNow();
   const { id, status, plate, reference, validFrom, validTo, extendedTo } = permit;
-  const isExpiring = isRenewable(permit, serverNow());
+  const isExpiring = isRenewable(permit, now);
 
   function detail() {
     if (status === 'approved' && validFrom) return t.from(date(validFrom));

@@ -8,7 +8,7 @@ import {
   statusChanges,
 } from '@city/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { Loaded, serverNow } from '../../api/index.ts';
+import { Loaded, useNow } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import {
   Card,
@@ -92,9 +92,10 @@ function PermitDetail({ permit }: { permit: Permit }) {
 function PermitFacts({ permit }: { permit: Permit }) {
   const t = useTexts(texts);
   const { code, date, dateRange, money } = useFormat();
+  const now = useNow();
   const { type, status, plate, zone, validFrom, validTo, fee, reference, renewalId } = permit;
   const isTooEarlyToRenew =
-    status === 'active' && !renewalId && !permit.extendedTo && !isRenewable(permit, serverNow());
+    status === 'active' && !renewalId && !permit.extendedTo && !isRenewable(permit, now);
   return (
     <RowGroup>
       {plate && <Fact label={t.vehicle} value={<PlateView plate={plate} />} />}

@@ -3,7 +3,7 @@ import { DAY_MS, dubaiDate, msBetween } from '@city/domain';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
-import { Loaded, serverNow, useFailureText, useRefetchOnRevisit } from '../../api/index.ts';
+import { Loaded, useFailureText, useRefetchOnRevisit, useNow } from '../../api/index.ts';
 import { commonTexts, useFormat, useTexts } from '../../i18n/index.ts';
 import {
   Badge,
@@ -30,6 +30,7 @@ export function Checklist({ vehicle }: { vehicle: Vehicle }) {
   const t = useTexts(checklistTexts);
   const common = useTexts(commonTexts);
   const { moment } = useFormat();
+  const now = useNow();
   const explain = useFailureText();
   const { query, steps } = useSteps(vehicle);
   useRefetchOnRevisit(query);
@@ -53,9 +54,7 @@ export function Checklist({ vehicle }: { vehicle: Vehicle }) {
               </Text>
               <ExpiryBadge expiry={expiry} />
             </Row>
-            {isStale && (
-              <Notice tone="warning" text={common.staleAsOf(moment(readAt, serverNow()))} />
-            )}
+            {isStale && <Notice tone="warning" text={common.staleAsOf(moment(readAt, now))} />}
             <StepRows steps={steps} />
           </Column>
         );
@@ -135,7 +134,8 @@ function StepMark({ tone, ordinal }: { tone: Tone; ordinal?: number }) {
 function ExpiryBadge({ expiry }: { expiry: string }) {
   const t = useTexts(checklistTexts);
   const { days } = useFormat();
-  const daysLeft = msBetween(dubaiDate(serverNow()), expiry) / DAY_MS;
+  const now = useNow();
+  const daysLeft = msBetween(dubaiDate(now), expiry) / DAY_MS;
   if (daysLeft < 0) return <Badge tone="bad" label={t.expired} />;
   return (
     <Badge tone="warning" label={daysLeft === 0 ? t.expiresToday : t.expiresIn(days(daysLeft))} />

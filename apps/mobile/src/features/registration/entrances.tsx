@@ -1,7 +1,7 @@
 import type { Vehicle } from '@city/contract';
 import { hasExpired, linkTo, needsRenewing, plateKey, plateText } from '@city/domain';
 import CarFront from 'lucide-react-native/icons/car-front';
-import { NotLoaded, serverNow } from '../../api/index.ts';
+import { NotLoaded, useNow } from '../../api/index.ts';
 import { onDemand } from '../../device/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { MessageCard } from '../../ui/index.ts';
@@ -9,13 +9,17 @@ import type { HomeCards } from '../dashboard/index.ts';
 import type { VehicleActions, VehicleTask } from '../vehicles/index.ts';
 import { texts } from './texts.ts';
 
-export const isDue = (vehicle: Vehicle): vehicle is Vehicle & { registrationExpiry: string } =>
-  vehicle.registrationExpiry !== null && needsRenewing(vehicle.registrationExpiry, serverNow());
+export const isDue = (
+  vehicle: Vehicle,
+  now: Date,
+): vehicle is Vehicle & { registrationExpiry: string } =>
+  vehicle.registrationExpiry !== null && needsRenewing(vehicle.registrationExpiry, now);
 
 function ExpiryAlert({ vehicle: { id, plate }, expiry }: { vehicle: Vehicle; expiry: string }) {
   const t = useTexts(texts);
   const { code, date } = useFormat();
-  const isOver = hasExpired(expiry, serverNow());
+  const now = useNow();
+  const isOver = hasExpired(expiry, now);
   return (
     <MessageCard
       icon={CarFront}
@@ -27,12 +31,14 @@ function ExpiryAlert({ vehicle: { id, plate }, expiry }: { vehicle: Vehicle; exp
   );
 }
 
-export const registrationCards: HomeCards = ({ vehicles }) =>
-  vehicles.filter(isDue).map((vehicle) => ({
-    key: `registration ${vehicle.id}`,
-    place: 'attention',
-    content: <ExpiryAlert vehicle={vehicle} expiry={vehicle.registrationExpiry} />,
-  }));
+export const registrationCards: HomeCards = ({ vehicles }, { now }) =>
+  vehicles
+    .filter((vehicle) => isDue(vehicle, now))
+    .map((vehicle) => ({
+      key: `registration ${vehicle.id}`,
+      place: 'attention',
+      content: <ExpiryAlert vehicle={vehicle} expiry={vehicle.registrationExpiry} />,
+    }));
 
 export const showCard: VehicleActions = ({ plate, registrationExpiry }) => {
   const link = linkTo('/documents/:kind/:id', { kind: 'registration', id: plateKey(plate) });

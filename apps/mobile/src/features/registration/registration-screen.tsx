@@ -1,5 +1,6 @@
 import { unmetConditions } from '@city/domain';
 import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useNow } from '../../api/index.ts';
 import { commonTexts, useTexts } from '../../i18n/index.ts';
 import { RowGroup, Screen } from '../../ui/index.ts';
 import { useProfile } from '../auth/index.ts';
@@ -27,7 +28,8 @@ export function RegistrationScreen() {
 /** The checklist until it is complete, and then the checkout. */
 function RenewalForm() {
   const common = useTexts(commonTexts);
-  const choice = useLinkedVehicleChoice(useHome()?.vehicles.find(isDue)?.id);
+  const now = useNow();
+  const choice = useLinkedVehicleChoice(useHome()?.vehicles.find((each) => isDue(each, now))?.id);
   const { vehicle } = choice;
   const query = useRegistrationQuery(vehicle ? { params: { id: vehicle.id } } : skipToken);
   const [delivery, chooseDelivery] = useDelivery('Registration');

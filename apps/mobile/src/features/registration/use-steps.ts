@@ -6,7 +6,7 @@ import {
   unmetConditions,
   type RenewalCondition,
 } from '@city/domain';
-import { serverNow, useFailureText } from '../../api/index.ts';
+import { useFailureText, useNow } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { useNextTest } from '../vehicle-tests/index.ts';
 import { checklistTexts } from './checklist-texts.ts';
@@ -24,6 +24,7 @@ export function useSteps(vehicle: Vehicle) {
   const t = useTexts(checklistTexts);
   const locale = useLocale();
   const { date, list, moment, money } = useFormat();
+  const now = useNow();
   const explain = useFailureText();
   const query = useRegistrationQuery({ params: { id: vehicle.id } });
   const { readAt, renewal } = query.currentData?.registration ?? {};
@@ -31,9 +32,9 @@ export function useSteps(vehicle: Vehicle) {
   const test = useNextTest(checklist?.test === 'needed' ? vehicle.id : undefined);
   if (!checklist || !readAt) return { query, steps: [] };
 
-  const appointment = test && list([moment(test.slot, serverNow()), test.centre.name[locale]]);
+  const appointment = test && list([moment(test.slot, now), test.centre.name[locale]]);
   const done: Record<RenewalCondition, Step> = {
-    fines: { title: t.noFines, detail: t.checked(moment(readAt, serverNow())) },
+    fines: { title: t.noFines, detail: t.checked(moment(readAt, now)) },
     insurance: {
       title: t.insured,
       detail: t.until(date(checklist.insuredUntil ?? checklist.newExpiry)),

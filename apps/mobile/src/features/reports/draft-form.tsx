@@ -1,4 +1,4 @@
-import { addMinutes, hasPassed, MINUTE_MS, type Instant, type ReportType } from '@city/domain';
+import { addMinutes, hasPassed, type Instant, type ReportType } from '@city/domain';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { serverNow, useAppDispatch, useNow } from '../../api/index.ts';
@@ -40,7 +40,7 @@ function newDraft(userId: string, type: ReportType): Draft {
  * until then is opened anew, as if it had been closed.
  */
 export function DraftForm({ type }: { type: ReportType }) {
-  const now = useNow(MINUTE_MS);
+  const now = useNow();
   const [watched, setWatched] = useState({ until: now, absences: 0 });
   if (now > watched.until)
     setWatched({ until: now, absences: watched.absences + Number(isOld(watched.until, now)) });

@@ -1,5 +1,12 @@
 import type { OutputOf } from '@city/contract';
-import { api, fallsBackOnCopy, pagedRoute, route, type ReadAhead } from '../../api/index.ts';
+import {
+  api,
+  fallsBackOnCopy,
+  opensFromCopy,
+  pagedRoute,
+  route,
+  type ReadAhead,
+} from '../../api/index.ts';
 
 const tags = ['reports'] as const;
 
@@ -10,7 +17,7 @@ export const reportsApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndp
   endpoints: (build) => ({
     reports: build.infiniteQuery({
       ...pagedRoute('GET /v1/reports'),
-      ...fallsBackOnCopy(),
+      ...opensFromCopy(),
       providesTags: tags,
     }),
     report: build.query({

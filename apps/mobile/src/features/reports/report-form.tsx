@@ -3,13 +3,14 @@ import {
   descriptionLength,
   MAX_DESCRIPTION_LENGTH,
   REPORT_CATEGORY_NAMES,
+  SECOND_MS,
   type ReportCategory,
 } from '@city/domain';
 import { router } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState, type PropsWithChildren } from 'react';
 import { FormProvider, useController, useWatch } from 'react-hook-form';
-import { serverNow, useAppDispatch, useIsOffline } from '../../api/index.ts';
+import { useAppDispatch, useIsOffline, useNow } from '../../api/index.ts';
 import { useLocale, useTexts } from '../../i18n/index.ts';
 import {
   Button,
@@ -105,9 +106,10 @@ export function ReportForm({ report, children }: PropsWithChildren<{ report: Uns
 function SightingFields({ report }: { report: UnsentReport }) {
   const t = useTexts(formTexts);
   const { value, onChange } = useController<Answers, 'hasPlate'>({ name: 'hasPlate' }).field;
+  const now = useNow(SECOND_MS);
   return (
     <RowGroup>
-      <TimeSeenRow latest={madeAtOf(report, serverNow())} />
+      <TimeSeenRow latest={madeAtOf(report, now)} />
       <Column style={value && { paddingBottom: 12 }}>
         <SwitchRow title={t.hasPlate} isOn={value} onChange={onChange} />
         {value && <PlateFields />}

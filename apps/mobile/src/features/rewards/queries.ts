@@ -1,4 +1,4 @@
-import { api, fallsBackOnCopy, pagedRoute, route } from '../../api/index.ts';
+import { api, opensFromCopy, pagedRoute, route } from '../../api/index.ts';
 
 export const {
   useRewardsInfiniteQuery,
@@ -8,7 +8,7 @@ export const {
   endpoints: (build) => ({
     rewards: build.infiniteQuery({
       ...pagedRoute('GET /v1/rewards'),
-      ...fallsBackOnCopy(),
+      ...opensFromCopy(),
       providesTags: ['payments', 'home'],
     }),
     redeem: build.mutation({

@@ -3,7 +3,7 @@ import { searchServices } from '@city/domain/vocabulary';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useLocale, useTexts } from '../../i18n/index.ts';
-import { EmptyState, Screen, SearchField, Section } from '../../ui/index.ts';
+import { AfterFirstFrame, EmptyState, Screen, SearchField, Section } from '../../ui/index.ts';
 import { ServiceRows } from './service-rows.tsx';
 import { texts } from './texts.ts';
 
@@ -12,10 +12,15 @@ export function ServicesScreen() {
   const locale = useLocale();
   const [typed, setTyped] = useState('');
   const matches = searchServices(typed);
-  const groups = SERVICE_GROUPS.map((group) => ({
-    ...group,
-    services: matches.filter((service) => service.group === group.key),
-  }));
+  const [first, ...rest] = SERVICE_GROUPS.flatMap(({ key, name }) => {
+    const services = matches.filter(({ group }) => group === key);
+    if (services.length === 0) return [];
+    return (
+      <Section key={key} title={name[locale]}>
+        <ServiceRows services={services} />
+      </Section>
+    );
+  });
 
   return (
     <Screen kind="tab" title={t.title}>
@@ -28,13 +33,8 @@ export function ServicesScreen() {
           action={{ label: t.showAll, onPress: () => setTyped('') }}
         />
       )}
-      {groups
-        .filter(({ services }) => services.length > 0)
-        .map((group) => (
-          <Section key={group.key} title={group.name[locale]}>
-            <ServiceRows services={group.services} />
-          </Section>
-        ))}
+      {first}
+      <AfterFirstFrame>{rest}</AfterFirstFrame>
     </Screen>
   );
 }

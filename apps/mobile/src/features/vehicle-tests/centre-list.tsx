@@ -1,6 +1,6 @@
 import type { TestCentre } from '@city/contract';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { Loaded, serverNow } from '../../api/index.ts';
+import { Loaded, useNow } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { EmptyState, ListRow, RowGroup, Section } from '../../ui/index.ts';
 import { Distance, OrderNotice, useNearestFirst } from '../locations/index.ts';
@@ -11,6 +11,7 @@ export function CentreList({ onChoose }: { onChoose: (centre: TestCentre) => voi
   const t = useTexts(texts);
   const locale = useLocale();
   const { moment } = useFormat();
+  const now = useNow();
   const query = useTestCentresQuery();
   const { sorted, status } = useNearestFirst(query.data);
   return (
@@ -26,9 +27,7 @@ export function CentreList({ onChoose }: { onChoose: (centre: TestCentre) => voi
                   key={centre.id}
                   title={centre.name[locale]}
                   detail={
-                    centre.earliestSlot
-                      ? t.earliest(moment(centre.earliestSlot, serverNow()))
-                      : t.noSlots
+                    centre.earliestSlot ? t.earliest(moment(centre.earliestSlot, now)) : t.noSlots
                   }
                   trailing={
                     metres === undefined ? undefined : (

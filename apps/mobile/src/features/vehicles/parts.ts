@@ -16,7 +16,7 @@ export type VehicleRows = Offering<Way & { icon: Glyph; tone?: Tone; detail?: Lo
 
 /** Something that a vehicle needs done. Its next step is the screen's main action. */
 export interface VehicleTask {
-  isDue: (vehicle: Vehicle) => boolean;
+  isDue: (vehicle: Vehicle, now: Date) => boolean;
   Steps: ComponentType<{ vehicle: Vehicle }>;
   NextStep: ComponentType<{ vehicle: Vehicle }>;
 }

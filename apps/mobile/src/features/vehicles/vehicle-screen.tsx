@@ -2,7 +2,7 @@ import { useParts } from '@city/client';
 import type { Vehicle } from '@city/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import { Loaded, useRefetchOnRevisit } from '../../api/index.ts';
+import { Loaded, useRefetchOnRevisit, useNow } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import {
   Badge,
@@ -29,13 +29,14 @@ import { vehicleName } from './vehicle-rows.tsx';
 /** A vehicle's home. It names no service: each declares what it adds. */
 export function VehicleScreen() {
   const t = useTexts(texts);
+  const now = useNow();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useVehiclesQuery();
   useRefetchOnRevisit(query);
   const { vehicleTasks } = useParts<VehicleParts>();
 
   const vehicle = query.data?.find((candidate) => candidate.id === id);
-  const tasks = vehicleTasks.filter(({ isDue }) => vehicle && isDue(vehicle));
+  const tasks = vehicleTasks.filter(({ isDue }) => vehicle && isDue(vehicle, now));
   const NextStep = tasks[0]?.NextStep;
   const content = vehicle && (
     <>

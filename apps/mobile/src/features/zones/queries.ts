@@ -1,8 +1,10 @@
+import type { Zone } from '@city/contract';
 import {
   api,
   fallsBackOnCopy,
   keptUntilChanged,
   route,
+  rowOf,
   task,
   type Services,
 } from '../../api/index.ts';
@@ -17,7 +19,11 @@ const tags = ['prices'] as const;
 const zonesApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
     zones: build.query({ ...keptUntilChanged('GET /v1/zones'), providesTags: tags }),
-    zone: build.query({ ...route('GET /v1/zones/:id'), ...fallsBackOnCopy(), providesTags: tags }),
+    zone: build.query({
+      ...route('GET /v1/zones/:id'),
+      ...fallsBackOnCopy({ zones: rowOf((zones: Zone[]) => zones) }),
+      providesTags: tags,
+    }),
     tariffs: build.query({ ...keptUntilChanged('GET /v1/tariffs'), providesTags: tags }),
     // A query, so that the next screen has Home's fix at once.
     fix: build.query(task(readFix)),

@@ -1,5 +1,5 @@
 import type { Zone } from '@city/contract';
-import { currentRate, MINUTE_MS } from '@city/domain';
+import { currentRate } from '@city/domain';
 import { useNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { texts } from './texts.ts';
@@ -9,7 +9,7 @@ import { useTariffs } from './use-tariffs.ts';
 export function useTariffText() {
   const t = useTexts(texts);
   const { coming, money } = useFormat();
-  const now = useNow(MINUTE_MS);
+  const now = useNow();
   const tariffOf = useTariffs();
 
   function priceOf({ id }: Zone) {

@@ -1,7 +1,7 @@
 import { areasOf } from '@city/client';
 import type { Zone } from '@city/contract';
 import { boundsAround, boundsOf, centreOf, spanOf, type Bounds, type Point } from '@city/domain';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../device/index.ts';
 import { useTexts } from '../../i18n/index.ts';
@@ -40,33 +40,53 @@ interface Props {
   onSelect: (zoneId?: string) => void;
 }
 
-export function ZoneMap({ zones, selected, position, insets, isHidden, onSelect }: Props) {
+/** It follows a tap a frame after the controls do, since it is far slower to draw. */
+export function ZoneMap(props: Props) {
+  const { land } = useColors().map;
+  const shown = useDeferredValue<Props | null>(props, null);
+  const camera = useCamera(shown?.selected, shown?.position);
+  return (
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        props.isHidden ? { display: 'none' } : { backgroundColor: land },
+      ]}
+    >
+      {shown && !shown.isHidden && <Drawing {...shown} camera={camera} />}
+    </View>
+  );
+}
+
+function Drawing({
+  zones,
+  selected,
+  position,
+  insets,
+  camera,
+  onSelect,
+}: Props & { camera: Bounds }) {
   const t = useTexts(texts);
   const { Map } = useDevice();
   const colors = useColors();
   const isDark = useIsDark();
   const occupancy = useComingOccupancy();
-  const camera = useCamera(selected, position);
 
   const areas = useMemo(
     () => areasOf(zones, (id) => colors[occupancyColor(occupancy.get(id))]),
     [zones, colors, occupancy],
   );
 
-  if (isHidden) return null;
   return (
-    <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.map.land }]}>
-      <Map
-        label={t.map}
-        camera={camera}
-        insets={insets}
-        colors={colors.map}
-        isDark={isDark}
-        areas={areas}
-        selectedAreaId={selected?.id}
-        userPosition={position}
-        onPressArea={onSelect}
-      />
-    </View>
+    <Map
+      label={t.map}
+      camera={camera}
+      insets={insets}
+      colors={colors.map}
+      isDark={isDark}
+      areas={areas}
+      selectedAreaId={selected?.id}
+      userPosition={position}
+      onPressArea={onSelect}
+    />
   );
 }

@@ -1,5 +1,5 @@
 import type { Zone } from '@city/contract';
-import { appliesOn, dubaiDate, MINUTE_MS, periodsInWords, termsOn } from '@city/domain';
+import { appliesOn, dubaiDate, periodsInWords, termsOn } from '@city/domain';
 import { useNow } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { Column, Text } from '../../ui/index.ts';
@@ -16,7 +16,7 @@ export function ZonePrices({ zone }: { zone: Zone }) {
   const { duration, date } = useFormat();
   const tariffText = useTariffText();
   const tariff = useTariffs()(zone.id);
-  const today = dubaiDate(useNow(MINUTE_MS));
+  const today = dubaiDate(useNow());
   useFreshPrices(zone.id);
 
   const terms = tariff && termsOn(tariff, today);

@@ -1,4 +1,12 @@
-import { use, useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  use,
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useEndRoom } from '../controls/floating-action.tsx';
 import { flashList } from '../large-libraries.ts';
@@ -6,6 +14,8 @@ import { useIsUndisplayed } from '../navigation/navigation.ts';
 import { metrics } from '../theme.ts';
 import { Card } from './card.tsx';
 import { PullContext } from './screen.tsx';
+
+const DRAW_DISTANCE = 250;
 
 interface Props<Item> {
   items: Item[];
@@ -41,6 +51,8 @@ export function List<Item extends { id: string }>({
   const pull = use(PullContext);
   const endRoom = useEndRoom();
   const isUndisplayed = useIsUndisplayed();
+  // The rows in view are shown before those beyond it are drawn.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   const topRow = useRef(0);
   const [leftAtRow, setLeftAtRow] = useState(0);
   useEffect(() => {
@@ -56,6 +68,7 @@ export function List<Item extends { id: string }>({
       onViewableItemsChanged={({ viewableItems }) => {
         topRow.current = viewableItems[0]?.index ?? topRow.current;
       }}
+      drawDistance={drawDistance}
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (

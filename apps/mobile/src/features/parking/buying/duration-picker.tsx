@@ -1,12 +1,6 @@
 import { useNow } from '@city/client';
 import type { ParkingSession } from '@city/contract';
-import {
-  addMinutes,
-  DAY_MINUTES,
-  MINUTE_MS,
-  minutesLeftToBuy,
-  PARKING_STEP_MINUTES,
-} from '@city/domain';
+import { addMinutes, DAY_MINUTES, minutesLeftToBuy, PARKING_STEP_MINUTES } from '@city/domain';
 import { useState, type PropsWithChildren } from 'react';
 import { useFormat, useTexts } from '../../../i18n/index.ts';
 import { Card, Chips, LinkButton, Row, Stepper, Text } from '../../../ui/index.ts';
@@ -37,7 +31,7 @@ export function DurationPicker({
   const t = useTexts(texts);
   const { upTo, endsBy } = useTexts(meterTexts);
   const format = useFormat();
-  const now = useNow(MINUTE_MS);
+  const now = useNow();
   const [isChoosingEnd, setIsChoosingEnd] = useState(false);
   const [from, boughtMinutes] = [session?.endsAt ?? now, session?.durationMinutes ?? 0];
   const leftMinutes = minutesLeftToBuy(maxMinutes, boughtMinutes);

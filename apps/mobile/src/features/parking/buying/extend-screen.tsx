@@ -1,6 +1,6 @@
 import { fitDuration, LONGEST_STAY_MINUTES } from '@city/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { Loaded, serverNow } from '../../../api/index.ts';
+import { Loaded, useNow } from '../../../api/index.ts';
 import { useFormat, useTexts } from '../../../i18n/index.ts';
 import { Fact, RowGroup, Screen, useLinkParam } from '../../../ui/index.ts';
 import { PayButton, PaymentMethod } from '../../payments/index.ts';
@@ -16,6 +16,7 @@ import { useStayCheckout } from './use-stay-checkout.ts';
 export function ExtendScreen() {
   const t = useTexts(texts);
   const format = useFormat();
+  const now = useNow();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useParkingSessionQuery({ params: { id } });
   const [minutes, chooseMinutes] = useLinkParam('minutes');
@@ -50,7 +51,7 @@ export function ExtendScreen() {
             <RowGroup>
               <StaySummary item={session} />
               {!lapsed && (
-                <Fact label={t.nowPaidUntil} value={format.moment(session.endsAt, serverNow())} />
+                <Fact label={t.nowPaidUntil} value={format.moment(session.endsAt, now)} />
               )}
             </RowGroup>
             {/* It goes past what is left, so that the refusal can say why. */}

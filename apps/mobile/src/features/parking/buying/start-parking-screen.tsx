@@ -27,7 +27,10 @@ export function StartParkingScreen() {
   const vehicleChoice = useLinkedVehicleChoice(habits.lastVehicleId);
   const whereabouts = useWhereabouts();
 
-  const zone = zoneQuery.currentData;
+  const isUnknownZone =
+    zoneQuery.isError &&
+    ['zoneNotFound', 'invalidRequest'].includes(asFailure(zoneQuery.error).code);
+  const zone = isUnknownZone ? undefined : zoneQuery.currentData;
   const { vehicle } = vehicleChoice;
   const duration = useDurationChoice(zone?.maxMinutes ?? LONGEST_STAY_MINUTES, habits.usualMinutes);
   const checkout = useStayCheckout(
@@ -51,9 +54,6 @@ export function StartParkingScreen() {
     return running.wayPast(failure.params.sessionId);
   }
 
-  const isUnknownZone =
-    zoneQuery.isError &&
-    ['zoneNotFound', 'invalidRequest'].includes(asFailure(zoneQuery.error).code);
   const zoneRow = (
     <ZoneChoiceRow
       zone={zone}

@@ -35,7 +35,8 @@ function CorrectionForm({ session }: { session: ParkingSession }) {
   const t = useTexts(correctionTexts);
   const common = useTexts(commonTexts);
   const { money } = useFormat();
-  const [zoneId = session.zone.id, setZoneId] = useLinkParam('zone');
+  const [linkedZoneId, setZoneId] = useLinkParam('zone');
+  const zoneId = linkedZoneId ?? session.zone.id;
   const zoneQuery = useZoneQuery({ params: { id: zoneId } });
   const vehicleChoice = useLinkedVehicleChoice(session.vehicleId);
   const whereabouts = useWhereabouts();

@@ -1,6 +1,6 @@
 import type { CorrectionPlan, ParkingSession } from '@city/contract';
 import { addMinutes } from '@city/domain';
-import { serverNow } from '../../../api/index.ts';
+import { useNow } from '../../../api/index.ts';
 import { useFormat, useTexts } from '../../../i18n/index.ts';
 import { Fact, Notice, RowGroup } from '../../../ui/index.ts';
 import { HoldCard } from '../metered/hold-card.tsx';
@@ -10,12 +10,13 @@ import { correctionTexts } from './texts.ts';
 export function PlanCard({ session, plan }: { session: ParkingSession; plan: CorrectionPlan }) {
   const t = useTexts(correctionTexts);
   const { duration, money, moment } = useFormat();
+  const now = useNow();
   const { durationMinutes, priceFils, differenceFils, kept, meter } = plan;
 
   function timeText() {
     if (durationMinutes === 0) return priceFils === 0 ? t.free : t.holdTooSmall;
     return (meter ? t.limitShortened : t.shortened)(
-      moment(addMinutes(session.startsAt, durationMinutes), serverNow()),
+      moment(addMinutes(session.startsAt, durationMinutes), now),
     );
   }
 

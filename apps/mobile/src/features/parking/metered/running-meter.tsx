@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { FailureNotice, serverNow } from '../../../api/index.ts';
+import { FailureNotice, useNow } from '../../../api/index.ts';
 import { useFormat, useTexts } from '../../../i18n/index.ts';
 import { Badge, Button, Card, Column, ListRow, RowGroup, Text } from '../../../ui/index.ts';
 import { useReceiptsQuery } from '../../history/index.ts';
@@ -19,6 +19,7 @@ interface Props {
 export function RunningMeter({ session }: Props) {
   const t = useTexts(meterTexts);
   const { code, money, moment } = useFormat();
+  const now = useNow();
   const { feeFils, until } = useMeterReading(session);
   const { stoppedAt } = useStop(session);
   const card = useReceiptsQuery({ query: { deliveredId: session.id } }).currentData?.at(-1)?.card;
@@ -32,12 +33,12 @@ export function RunningMeter({ session }: Props) {
           <Badge tone="good" icon={Check} label={t.covered} />
           <TimeParked session={session} centred />
         </Column>
-        <LimitBar session={session} caption={moment(session.startsAt, serverNow())} />
+        <LimitBar session={session} caption={moment(session.startsAt, now)} />
       </Card>
       <RowGroup>
         <ListRow
           title={t.soFar}
-          detail={t.sameUntil(moment(until, serverNow()))}
+          detail={t.sameUntil(moment(until, now))}
           trailing={<Text variant="title">{money(feeFils)}</Text>}
         />
         <ListRow
