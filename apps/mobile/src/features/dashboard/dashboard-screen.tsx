@@ -1,5 +1,5 @@
 import { useParts } from '@city/client';
-import { dubaiHour, linkTo, PERSONAS, quickAccess } from '@city/domain';
+import { dubaiHour, linkTo, PERSONAS } from '@city/domain';
 import { router } from 'expo-router';
 import User from 'lucide-react-native/icons/user';
 import type { PropsWithChildren } from 'react';
@@ -57,7 +57,7 @@ export function DashboardScreen({ children }: PropsWithChildren) {
         {(dashboard) => <Cards dashboard={dashboard} persona={persona} />}
       </Loaded>
       {!query.isLoading && (
-        <QuickAccess services={quickAccess(query.data?.mostUsedServices ?? [], persona)} />
+        <QuickAccess mostUsed={query.data?.mostUsedServices} persona={persona} />
       )}
       {children}
     </Screen>

@@ -6,7 +6,15 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 import { FailureNotice, useAppDispatch } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { Button, ConfirmSheet, IconTile, ListRow, RowGroup, Screen } from '../../ui/index.ts';
+import {
+  AfterFirstFrame,
+  Button,
+  ConfirmSheet,
+  IconTile,
+  ListRow,
+  RowGroup,
+  Screen,
+} from '../../ui/index.ts';
 import { changeLocale, keepProfile, signOut, useProfile } from '../auth/index.ts';
 import { HelpRow } from '../help/index.ts';
 import { SavedCardsRow } from '../payments/index.ts';
@@ -42,26 +50,28 @@ export function ProfileScreen({ signOutWarning }: { signOutWarning: ReactNode })
         onPersona={choosePersona}
         onLocale={(locale) => dispatch(changeLocale(locale))}
       />
-      <RowGroup>
-        <SavedCardsRow />
-        <ListRow
-          leading={<IconTile of={Bell} />}
-          title={t.notifications}
-          onPress={() => router.navigate(linkTo('/notifications/channels'))}
+      <AfterFirstFrame>
+        <RowGroup>
+          <SavedCardsRow />
+          <ListRow
+            leading={<IconTile of={Bell} />}
+            title={t.notifications}
+            onPress={() => router.navigate(linkTo('/notifications/channels'))}
+          />
+          <ListRow
+            leading={<IconTile of={ShieldCheck} />}
+            title={t.privacy}
+            onPress={() => router.navigate(linkTo('/privacy'))}
+          />
+          <HelpRow />
+        </RowGroup>
+        <Button
+          kind="quietDanger"
+          icon={LogOut}
+          label={t.signOut}
+          onPress={() => setIsLeaving(true)}
         />
-        <ListRow
-          leading={<IconTile of={ShieldCheck} />}
-          title={t.privacy}
-          onPress={() => router.navigate(linkTo('/privacy'))}
-        />
-        <HelpRow />
-      </RowGroup>
-      <Button
-        kind="quietDanger"
-        icon={LogOut}
-        label={t.signOut}
-        onPress={() => setIsLeaving(true)}
-      />
+      </AfterFirstFrame>
       {isLeaving && (
         <ConfirmSheet
           title={t.signOutQuestion}

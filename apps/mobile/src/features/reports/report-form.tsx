@@ -13,6 +13,7 @@ import { FormProvider, useController, useWatch } from 'react-hook-form';
 import { useAppDispatch, useIsOffline, useNow } from '../../api/index.ts';
 import { useLocale, useTexts } from '../../i18n/index.ts';
 import {
+  AfterFirstFrame,
   Button,
   Chips,
   Column,
@@ -77,27 +78,29 @@ export function ReportForm({ report, children }: PropsWithChildren<{ report: Uns
             onChange={onChange}
           />
         </Section>
-        <Section title={t.place}>
-          <PlaceField />
-        </Section>
-        {report.type === 'violation' && <SightingFields report={report} />}
-        <Section title={t.photos}>
-          <PhotosField
-            folder={recordOf(report).key}
-            isBusy={isAddingPhotos}
-            onBusy={setIsAddingPhotos}
-          />
-        </Section>
-        <Column gap={4} style={{ marginTop: 8 }}>
-          <TextField
-            control={control}
-            name="description"
-            label={t.description}
-            multiline
-            style={{ minHeight: 112, paddingVertical: 12, verticalAlign: 'top' }}
-          />
-          <Counter />
-        </Column>
+        <AfterFirstFrame>
+          <Section title={t.place}>
+            <PlaceField />
+          </Section>
+          {report.type === 'violation' && <SightingFields report={report} />}
+          <Section title={t.photos}>
+            <PhotosField
+              folder={recordOf(report).key}
+              isBusy={isAddingPhotos}
+              onBusy={setIsAddingPhotos}
+            />
+          </Section>
+          <Column gap={4} style={{ marginTop: 8 }}>
+            <TextField
+              control={control}
+              name="description"
+              label={t.description}
+              multiline
+              style={{ minHeight: 112, paddingVertical: 12, verticalAlign: 'top' }}
+            />
+            <Counter />
+          </Column>
+        </AfterFirstFrame>
       </Screen>
     </FormProvider>
   );

@@ -1,11 +1,11 @@
-import type { Service } from '@city/domain';
+import { quickAccess, type Persona } from '@city/domain';
 import { router } from 'expo-router';
 import { useLocale, useTexts } from '../../i18n/index.ts';
 import { Card, Icon, Row, Section, Text, Touchable, useIsTextLarge } from '../../ui/index.ts';
 import { useEntrances } from './parts.ts';
 import { texts } from './texts.ts';
 
-export function QuickAccess({ services }: { services: readonly Service[] }) {
+export function QuickAccess({ mostUsed = [], persona }: { mostUsed?: string[]; persona: Persona }) {
   const t = useTexts(texts);
   const locale = useLocale();
   const entrances = useEntrances();
@@ -13,7 +13,7 @@ export function QuickAccess({ services }: { services: readonly Service[] }) {
   return (
     <Section title={t.quickAccess}>
       <Row gap={0} wrap style={{ alignItems: 'flex-start', rowGap: 12 }}>
-        {services.map(({ key, name }) => (
+        {quickAccess(mostUsed, persona).map(({ key, name }) => (
           <Touchable
             key={key}
             onPress={() => router.navigate(entrances[key].link)}

@@ -1,10 +1,18 @@
-import { Pressable, type PressableProps, type ViewProps } from 'react-native';
+import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
 import { metrics } from '../theme.ts';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: ViewProps['style'];
   onPress?: () => unknown;
 }
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: metrics.touchTarget,
+    minWidth: metrics.touchTarget,
+    justifyContent: 'center',
+  },
+});
 
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
 export function Touchable({ style, onPress, ...props }: Props) {
@@ -15,11 +23,7 @@ export function Touchable({ style, onPress, ...props }: Props) {
       {...{ delayPressIn: 0 }}
       {...props}
       onPress={() => void onPress?.()}
-      style={({ pressed }) => [
-        { minHeight: metrics.touchTarget, minWidth: metrics.touchTarget, justifyContent: 'center' },
-        style,
-        pressed && { opacity: 0.6 },
-      ]}
+      style={({ pressed }) => [styles.target, style, pressed && { opacity: 0.6 }]}
     />
   );
 }

@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Touchable } from '../controls/touchable.tsx';
 import { Column, Row } from '../layout/layout.tsx';
 import { useIsTextLarge } from '../theme.ts';
@@ -25,18 +26,21 @@ const MIN_WORDS_WIDTH = 96;
 /** Those words beside an icon. What trails the row moves beneath it rather than take this room. */
 const MIN_BODY_WIDTH = 56 + MIN_WORDS_WIDTH;
 
+const styles = StyleSheet.create({
+  row: { paddingVertical: 12, rowGap: 4, justifyContent: 'flex-end' },
+  body: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_BODY_WIDTH, rowGap: 4 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_WORDS_WIDTH },
+  fact: { paddingVertical: 12, rowGap: 2 },
+});
+
 export function ListRow({ leading, title, detail, trailing, mark, onPress }: Props) {
   const isStacked = useIsTextLarge();
-  const flexBasis = isStacked ? '100%' : MIN_WORDS_WIDTH;
   const content = (
-    <Row
-      wrap={Boolean(trailing)}
-      style={{ paddingVertical: 12, rowGap: 4, justifyContent: 'flex-end' }}
-    >
-      <Row wrap style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_BODY_WIDTH, rowGap: 4 }}>
+    <Row wrap={Boolean(trailing)} style={styles.row}>
+      <Row wrap style={styles.body}>
         {leading}
         {title || detail ? (
-          <Column gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
+          <Column gap={0} style={[styles.words, isStacked && { flexBasis: '100%' }]}>
             {title ? <Text variant="strong">{title}</Text> : null}
             {detail ? <Text variant="caption">{detail}</Text> : null}
           </Column>
@@ -52,7 +56,7 @@ export function ListRow({ leading, title, detail, trailing, mark, onPress }: Pro
 
 export function Fact({ label, value }: { label: string; value: ReactNode }) {
   return (
-    <Row spread wrap style={{ paddingVertical: 12, rowGap: 2 }}>
+    <Row spread wrap style={styles.fact}>
       <Text color="muted">{label}</Text>
       {typeof value === 'string' ? <Text variant="strong">{value}</Text> : value}
     </Row>

@@ -18,6 +18,12 @@ const variants = StyleSheet.create({
   },
 });
 
+const flows = StyleSheet.create({
+  ltr: { writingDirection: 'ltr', textAlign: 'start', flexShrink: 1 },
+  rtl: { writingDirection: 'rtl', textAlign: 'start', flexShrink: 1 },
+  centred: { textAlign: 'center' },
+});
+
 /** Text that is large already grows less, as the systems' own headings do. */
 const MAX_SCALE: Partial<Record<keyof typeof variants, number>> = { title: 1.4, display: 1.3 };
 
@@ -49,12 +55,9 @@ export function Text({
       {...{ dir: writingDirection }}
       style={[
         variants[variant],
-        {
-          color: colors[color ?? (variant === 'caption' ? 'muted' : 'text')],
-          textAlign: centred ? 'center' : 'start',
-          writingDirection,
-          flexShrink: 1,
-        },
+        flows[writingDirection],
+        centred && flows.centred,
+        { color: colors[color ?? (variant === 'caption' ? 'muted' : 'text')] },
         style,
         isEnlargedHere && enlarge([variants[variant], style], scale),
       ]}

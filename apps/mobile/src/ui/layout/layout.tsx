@@ -1,5 +1,5 @@
 import type { Locale } from '@city/domain';
-import { Platform, View, type ViewProps, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { useLocale } from '../../i18n/index.ts';
 import { metrics } from '../theme.ts';
 
@@ -15,23 +15,33 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
-export function Column({ gap = metrics.gap, grow, style, ...props }: Props) {
-  return <View {...props} style={[{ gap }, grow && { flex: 1 }, style]} />;
+const styles = StyleSheet.create({
+  gap: { gap: metrics.gap },
+  grow: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+});
+
+const spacing = (gap?: number, grow?: boolean) => [
+  gap === undefined ? styles.gap : gap > 0 && { gap },
+  grow && styles.grow,
+];
+
+export function Column({ gap, grow, style, ...props }: Props) {
+  return <View {...props} style={[spacing(gap, grow), style]} />;
 }
 
 export function Row({
+  gap,
+  grow,
   wrap,
   spread,
   style,
   ...props
 }: Props & { wrap?: boolean; spread?: boolean }) {
-  const flow: ViewStyle = {
-    flexDirection: 'row',
-    alignItems: 'center',
-    flexWrap: wrap ? 'wrap' : 'nowrap',
-    justifyContent: spread ? 'space-between' : 'flex-start',
-  };
-  return <Column {...props} style={[flow, style]} />;
+  const flow = [styles.row, wrap && styles.wrap, spread && styles.spread];
+  return <View {...props} style={[spacing(gap, grow), flow, style]} />;
 }
 
 /** Lays its children out in a language's direction, so that switching needs no restart. */

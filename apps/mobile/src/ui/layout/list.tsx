@@ -16,6 +16,8 @@ import { Card } from './card.tsx';
 import { PullContext } from './screen.tsx';
 
 const DRAW_DISTANCE = 250;
+/** FlashList draws and measures this many rows at a time, until they fill the screen. */
+const ROWS_PER_MEASURING = 4;
 
 interface Props<Item> {
   items: Item[];
@@ -69,6 +71,7 @@ export function List<Item extends { id: string }>({
         topRow.current = viewableItems[0]?.index ?? topRow.current;
       }}
       drawDistance={drawDistance}
+      overrideProps={{ initialDrawBatchSize: ROWS_PER_MEASURING }}
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (

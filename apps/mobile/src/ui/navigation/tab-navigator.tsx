@@ -1,9 +1,10 @@
 import type { Localised } from '@city/domain';
 import { router } from 'expo-router';
-import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { Tabs } from 'expo-router/js-tabs';
 import type { PropsWithChildren } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useLocale } from '../../i18n/index.ts';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTexts } from '../../i18n/index.ts';
 import { DockedAction } from '../controls/floating-action.tsx';
 import { Touchable } from '../controls/touchable.tsx';
 import { Icon, type Glyph } from '../display/icon.tsx';
@@ -23,10 +24,10 @@ export function TabNavigator({ tabs }: { tabs: Tab[] }) {
     <Tabs
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-      tabBar={(props) => (
+      tabBar={({ state }) => (
         <>
           <DockedAction />
-          <TabBar {...props} tabs={tabs} />
+          <TabBar tabs={tabs} openRoute={state.routes[state.index]?.name} />
         </>
       )}
     >
@@ -49,10 +50,9 @@ const roomFor = (name: string) => Math.max(metrics.touchTarget, 8 * name.length)
 /** The names already fill a narrow phone. */
 const maxScaleAt = (width: number) => (width < 375 ? 1 : 1.2);
 
-function TabBar({ tabs, state, insets }: BottomTabBarProps & { tabs: Tab[] }) {
-  const locale = useLocale();
+function TabBar({ tabs, openRoute }: { tabs: Tab[]; openRoute?: string }) {
   const { surface, line } = useColors();
-  const scale = useTextScale(maxScaleAt(useWindowDimensions().width));
+  const { bottom } = useSafeAreaInsets();
   return (
     <Row
       role="tablist"
@@ -61,41 +61,45 @@ function TabBar({ tabs, state, insets }: BottomTabBarProps & { tabs: Tab[] }) {
         backgroundColor: surface,
         borderTopWidth: 1,
         borderTopColor: line,
-        paddingBottom: insets.bottom,
+        paddingBottom: bottom,
       }}
     >
-      {tabs.map(({ route, name, icon }) => {
-        const isOpen = state.routes[state.index]?.name === route;
-        const color = isOpen ? 'primary' : 'muted';
-        return (
-          <Touchable
-            key={route}
-            role="tab"
-            aria-selected={isOpen}
-            onPress={() => router.navigate(route === 'index' ? '/' : `/${route}`)}
-            style={{
-              flex: 1,
-              minWidth: roomFor(name[locale]) * scale,
-              alignItems: 'center',
-              paddingHorizontal: 3,
-              paddingTop: 10,
-              paddingBottom: 6,
-            }}
-          >
-            <Icon of={icon} color={color} size={24} />
-            <Text
-              variant={isOpen ? 'label' : 'caption'}
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={scale}
-              style={{ fontSize: 12 }}
-            >
-              {name[locale]}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {tabs.map((tab) => (
+        <TabButton key={tab.route} {...tab} isOpen={tab.route === openRoute} />
+      ))}
     </Row>
+  );
+}
+
+function TabButton({ route, name, icon, isOpen }: Tab & { isOpen: boolean }) {
+  const label = useTexts(name);
+  const scale = useTextScale(maxScaleAt(useWindowDimensions().width));
+  const color = isOpen ? 'primary' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isOpen}
+      onPress={() => router.navigate(route === 'index' ? '/' : `/${route}`)}
+      style={{
+        flex: 1,
+        minWidth: roomFor(label) * scale,
+        alignItems: 'center',
+        paddingHorizontal: 3,
+        paddingTop: 10,
+        paddingBottom: 6,
+      }}
+    >
+      <Icon of={icon} color={color} size={24} />
+      <Text
+        variant={isOpen ? 'label' : 'caption'}
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={scale}
+        style={{ fontSize: 12 }}
+      >
+        {label}
+      </Text>
+    </Touchable>
   );
 }
