@@ -1,5 +1,6 @@
 const TESTS = '\\.test\\.tsx?$';
-const ENTRANCE = '/features/[^/]+/index\\.ts$';
+/** What needs a form library is exported from form-parts.ts, which Home's script leaves out. */
+const ENTRANCE = '/features/[^/]+/(index|form-parts)\\.ts$';
 const ROUTES = '^apps/mobile/src/app/';
 const DEFINE_FEATURE = '/src/define-feature\\.ts$';
 const HUBS =

@@ -106,7 +106,11 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
         'DOWNLOAD_WITHOUT_NOTIFICATION',
       ].map((name) => `android.permission.${name}`),
     },
-    experiments: { reactCompiler: true },
+    experiments: {
+      reactCompiler: true,
+      // Otherwise whatever two of the screens in routes.tsx share is loaded before Home.
+      chunking: { mode: 'granular' },
+    },
     web: { output: 'single', favicon: asset('icon.png'), themeColor: NAVY },
     plugins: [
       ['expo-router', { asyncRoutes: false, sitemap: false }],

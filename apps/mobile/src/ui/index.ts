@@ -5,8 +5,6 @@ export { FloatingAction, FloatingActionContext } from './controls/floating-actio
 export { Input } from './controls/input.tsx';
 export { SearchField } from './controls/search-field.tsx';
 export { Stepper } from './controls/stepper.tsx';
-export { TextField } from './controls/text-field.tsx';
-export { textRule } from './controls/text-rule.ts';
 export { Touchable } from './controls/touchable.tsx';
 export { Badge } from './display/badge.tsx';
 export { Icon, IconTile, type Glyph } from './display/icon.tsx';

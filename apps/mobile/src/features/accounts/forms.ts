@@ -1,6 +1,6 @@
 import { isTagId, isTollNumber, isTollPin, readRechargeAmount } from '@city/domain';
 import { object } from 'yup';
-import { textRule } from '../../ui/index.ts';
+import { textRule } from '../../ui/forms/index.ts';
 import type { texts } from './texts.ts';
 
 export const fareCardForm = (message: string) => object({ tagId: textRule(message, isTagId) });

@@ -5,6 +5,7 @@ import { useController } from 'react-hook-form';
 import { FailureNotice, useFailureText, useStored } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { defineRecord } from '../../storage/index.ts';
+import { TextField } from '../../ui/forms/index.ts';
 import {
   Button,
   Card,
@@ -16,7 +17,6 @@ import {
   Section,
   Skeleton,
   Text,
-  TextField,
 } from '../../ui/index.ts';
 import { Attachments } from '../files/index.ts';
 import { disputeTexts } from './dispute-texts.ts';

@@ -12,7 +12,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { mixed, object } from 'yup';
 import { useFailureText, useOnChange } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { textRule } from '../../ui/index.ts';
+import { textRule } from '../../ui/forms/index.ts';
 import { useAttachments } from '../files/index.ts';
 import { disputeTexts } from './dispute-texts.ts';
 import { useDisputeMutation } from './queries.ts';

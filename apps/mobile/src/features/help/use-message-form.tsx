@@ -5,7 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { object } from 'yup';
 import { useFailureText, useOnChange, useStored } from '../../api/index.ts';
 import { defineRecord } from '../../storage/index.ts';
-import { TextField, textRule } from '../../ui/index.ts';
+import { TextField, textRule } from '../../ui/forms/index.ts';
 
 /** The id goes with the words, so that sending them again after a lost reply adds nothing. */
 export interface Draft {

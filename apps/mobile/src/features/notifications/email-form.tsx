@@ -6,7 +6,8 @@ import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 import { FailureNotice } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { Button, Card, LinkButton, Text, TextField, textRule } from '../../ui/index.ts';
+import { TextField, textRule } from '../../ui/forms/index.ts';
+import { Button, Card, LinkButton, Text } from '../../ui/index.ts';
 import { channelTexts } from './channel-texts.ts';
 import { useConfirmEmailMutation, useSendEmailCodeMutation } from './queries.ts';
 

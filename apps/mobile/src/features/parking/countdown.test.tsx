@@ -31,9 +31,7 @@ test('each second renders the countdown and nothing around it', async () => {
 
   // Tried again, since a reply that arrives in the same second renders more.
   const expectOnlyCountdown = () =>
-    waitFor(async () =>
-      expect(await textsRenderedByTick()).toEqual([timeLeft()]),
-    );
+    waitFor(async () => expect(await textsRenderedByTick()).toEqual([timeLeft()]));
   await expectOnlyCountdown();
   await tap('Back');
   await tap('Home', 'tab');

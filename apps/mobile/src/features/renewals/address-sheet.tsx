@@ -4,7 +4,8 @@ import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 import { useFailureText } from '../../api/index.ts';
 import { commonTexts, useTexts } from '../../i18n/index.ts';
-import { Button, Card, Sheet, TextField, textRule } from '../../ui/index.ts';
+import { TextField, textRule } from '../../ui/forms/index.ts';
+import { Button, Card, Sheet } from '../../ui/index.ts';
 import { texts } from './texts.ts';
 
 interface Destination {

@@ -1,16 +1,11 @@
 import type { Delivery } from '@city/contract';
-import {
-  DELIVERY_METHODS,
-  DELIVERY_NAMES,
-  deliveryFeeFils,
-  readMobileNumber,
-  type RenewedCard,
-} from '@city/domain';
-import { useState, type ReactNode } from 'react';
+import { DELIVERY_METHODS, DELIVERY_NAMES, deliveryFeeFils, type RenewedCard } from '@city/domain';
+import { useState } from 'react';
 import { Loaded } from '../../api/index.ts';
 import { commonTexts, useFormat, useLocale, useTexts } from '../../i18n/index.ts';
-import { ChoiceRow, LinkButton, ListRow, RowGroup, Section } from '../../ui/index.ts';
+import { ChoiceRow, LinkButton, RowGroup, Section } from '../../ui/index.ts';
 import { useFeesQuery } from '../fees/index.ts';
+import { AddressRow } from './address-row.tsx';
 import { AddressSheet } from './address-sheet.tsx';
 import { texts } from './texts.ts';
 
@@ -68,17 +63,4 @@ export function DeliveryChoice({ card, delivery, onChange }: Props) {
       />
     </Section>
   );
-}
-
-export function AddressRow({
-  address,
-  mobile,
-  trailing,
-}: {
-  address: string;
-  mobile: string;
-  trailing?: ReactNode;
-}) {
-  const number = useFormat().code(readMobileNumber(mobile) ?? mobile);
-  return <ListRow title={address} detail={number} trailing={trailing} />;
 }

@@ -2,7 +2,6 @@ import { DELIVERY_METHODS, RENEWAL_STATUSES } from '@city/domain';
 import { defineFeature } from '../../define-feature.ts';
 import { refusals } from './refusals.ts';
 
-export { DeliveryChoice } from './delivery-choice.tsx';
 export { DoneButton, InProgressAlert, Outcome } from './outcome.tsx';
 export { Terms } from './terms.tsx';
 export { useDelivery } from './use-delivery.ts';

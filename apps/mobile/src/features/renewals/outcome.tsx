@@ -8,7 +8,7 @@ import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Button, EmptyState, Fact, goBack, MessageCard, RowGroup } from '../../ui/index.ts';
 import { ReceiptRows } from '../history/index.ts';
 import { locationsLink } from '../locations/index.ts';
-import { AddressRow } from './delivery-choice.tsx';
+import { AddressRow } from './address-row.tsx';
 import { texts } from './texts.ts';
 
 const LOOKS = {

@@ -12,6 +12,7 @@ import { useState, type PropsWithChildren } from 'react';
 import { FormProvider, useController, useWatch } from 'react-hook-form';
 import { useAppDispatch, useIsOffline, useNow } from '../../api/index.ts';
 import { useLocale, useTexts } from '../../i18n/index.ts';
+import { TextField } from '../../ui/forms/index.ts';
 import {
   AfterFirstFrame,
   Button,
@@ -23,9 +24,8 @@ import {
   Section,
   SwitchRow,
   Text,
-  TextField,
 } from '../../ui/index.ts';
-import { PlateFields } from '../vehicles/index.ts';
+import { PlateFields } from '../vehicles/form-parts.ts';
 import { formTexts } from './form-texts.ts';
 import { reportLink } from './links.ts';
 import { queueReport } from './outbox.ts';

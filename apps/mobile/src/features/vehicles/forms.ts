@@ -7,7 +7,7 @@ import {
   type Plate,
 } from '@city/domain';
 import { boolean, object, string } from 'yup';
-import { textRule } from '../../ui/index.ts';
+import { textRule } from '../../ui/forms/index.ts';
 import type { texts } from './texts.ts';
 
 type Texts = typeof texts.en;

@@ -7,8 +7,6 @@ export { HomeVehicles } from './home-vehicles.tsx';
 export { NoVehicles } from './no-vehicles.tsx';
 export type { VehicleActions, VehicleRows, VehicleTask } from './parts.ts';
 export { useLinkedVehicleChoice, useVehicleChoice } from './use-vehicle-choice.ts';
-
-export { PlateFields, usePlateRules } from './plate-fields.tsx';
 export { VehicleChoiceRow } from './vehicle-choice-row.tsx';
 export { vehicleName } from './vehicle-rows.tsx';
 

@@ -12,7 +12,8 @@ import {
 import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useLocale, useTexts } from '../../i18n/index.ts';
-import { Chips, PlateView, Row, SwitchRow, TextField, useIsTextLarge } from '../../ui/index.ts';
+import { TextField } from '../../ui/forms/index.ts';
+import { Chips, PlateView, Row, SwitchRow, useIsTextLarge } from '../../ui/index.ts';
 import { plateRules } from './forms.ts';
 import { texts } from './texts.ts';
 

@@ -1,9 +1,9 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { Input, type InputProps } from '../controls/input.tsx';
 import { Text } from '../display/text.tsx';
 import { useSpokenAlert } from '../feedback/use-spoken-alert.ts';
 import { Column } from '../layout/layout.tsx';
 import { metrics, useColors } from '../theme.ts';
-import { Input, type InputProps } from './input.tsx';
 
 interface Props<Form extends FieldValues> extends InputProps {
   control: Control<Form>;

@@ -1,0 +1,1 @@
+export { DeliveryChoice } from './delivery-choice.tsx';

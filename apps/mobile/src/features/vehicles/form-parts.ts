@@ -1,0 +1,1 @@
+export { PlateFields, usePlateRules } from './plate-fields.tsx';
