@@ -9,6 +9,9 @@ if (!process.env.RELEASE) throw new Error('Set RELEASE to the version, such as 1
 const city = await startCity();
 try {
   const user = await regularUser(city);
+  // Outside her permit's zone.
+  await user.buy({ ...user.parking(120, 'Z112'), product: 'meteredParking' });
+  const { requests } = await user.call('GET /v1/help/requests');
   const paths = [
     'profile',
     'vehicles',
@@ -23,6 +26,9 @@ try {
     `reports/${user.report.id}`,
     `files/${user.photo.id}`,
     `files/${user.permit.documents[0].id}`,
+    'vehicle-tests',
+    `help/requests/${requests[0].id}`,
+    `help/records/${user.payment.id}`,
     'notifications',
     'notifications/channels',
     'assistant/messages',
