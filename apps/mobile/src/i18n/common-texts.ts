@@ -4,6 +4,7 @@ export const commonTexts = defineTexts({
   en: {
     appName: 'City Transport',
     back: 'Back',
+    allServices: 'See all services',
     close: 'Close',
     change: 'Change',
     clear: 'Clear the search',
@@ -26,6 +27,7 @@ export const commonTexts = defineTexts({
   ar: {
     appName: 'مواصلات المدينة',
     back: 'رجوع',
+    allServices: 'عرض كل الخدمات',
     close: 'إغلاق',
     change: 'تغيير',
     clear: 'مسح البحث',

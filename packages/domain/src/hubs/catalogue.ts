@@ -27,6 +27,15 @@ const ENTRANCES = {
     name: { en: 'History', ar: 'سجل المعاملات' },
     summary: { en: 'Every payment, by type and month', ar: 'كل عمليات الدفع حسب النوع والشهر' },
   },
+  profile: {
+    group: 'records',
+    concepts: ['settings', 'language', 'languageName', 'notifications'],
+    name: { en: 'Profile', ar: 'الملف الشخصي' },
+    summary: {
+      en: 'Language, saved cards, privacy, delete account',
+      ar: 'اللغة والبطاقات المحفوظة والخصوصية وحذف الحساب',
+    },
+  },
 } as const;
 
 export type ServiceKey = keyof typeof ENTRANCES;

@@ -15,6 +15,9 @@ test.each([
   ['الغرامات', ['fines']],
   ['كبار السن', ['applyForPermit']],
   ['I want to recharge salik 100', ['tollRecharge']],
+  ['arabic language', ['profile']],
+  ['delete my account', ['profile']],
+  ['حذف الحساب', ['profile']],
   ['passport', []],
 ])('"%s" finds %j, in either order', (typed, expected) => {
   expect(found(typed)).toEqual(expected);

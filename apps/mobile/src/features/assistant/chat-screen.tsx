@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { ScrollView, View } from 'react-native';
 import { Loaded, useIsOffline } from '../../api/index.ts';
-import { useTexts } from '../../i18n/index.ts';
+import { commonTexts, useTexts } from '../../i18n/index.ts';
 import { Button, IconButton, Input, metrics, Row, Screen } from '../../ui/index.ts';
 import { Bubble, MessageBubble } from './bubble.tsx';
 import { useThreadQuery } from './queries.ts';
@@ -13,6 +13,7 @@ import { END_PADDING, useThreadScroll } from './use-thread-scroll.ts';
 
 export function ChatScreen() {
   const t = useTexts(texts);
+  const common = useTexts(commonTexts);
   const thread = useThreadQuery();
   const { draft, setDraft, send, waitingText, failure } = useComposer();
   const isOffline = useIsOffline();
@@ -86,7 +87,10 @@ export function ChatScreen() {
         {failure && !isOffline && <Bubble role="bot" text={t.busy} />}
         {isOffline && (
           <Bubble role="bot" text={t.offline}>
-            <Button label={t.allServices} onPress={() => router.dismissTo(linkTo('/services'))} />
+            <Button
+              label={common.allServices}
+              onPress={() => router.dismissTo(linkTo('/services'))}
+            />
           </Bubble>
         )}
       </ScrollView>

@@ -16,7 +16,6 @@ export const texts = defineTexts({
     ],
     busy: 'The assistant is busy, please try again.',
     offline: 'I cannot answer without a connection. You can still open any service from the list.',
-    allServices: 'See all services',
   },
   ar: {
     title: 'المساعد',
@@ -33,6 +32,5 @@ export const texts = defineTexts({
     ],
     busy: 'المساعد مشغول، يرجى المحاولة مرة أخرى.',
     offline: 'لا يمكنني الإجابة دون اتصال. يمكنك فتح أي خدمة من القائمة.',
-    allServices: 'عرض كل الخدمات',
   },
 });

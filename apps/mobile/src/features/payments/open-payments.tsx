@@ -1,7 +1,7 @@
 import type { Item, Purchase } from '@city/contract';
 import { hasPassed } from '@city/domain';
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { serverNow } from '../../api/index.ts';
+import { useByServerClock } from '../../api/index.ts';
 import { useHome, type HomeCards } from '../dashboard/index.ts';
 import { AttemptCard } from './attempt-messages.tsx';
 import { PurchaseAlert } from './purchase-alert.tsx';
@@ -12,7 +12,7 @@ import { useShownAttempt } from './use-attempt.ts';
 function useIsExcused(answer: Purchase | null | undefined) {
   const { currentData } = usePurchaseQuery(answer ? { params: { id: answer.id } } : skipToken);
   const until = (currentData ?? answer)?.excusedUntil;
-  return until ? !hasPassed(until, serverNow()) : false;
+  return useByServerClock((now) => (until ? !hasPassed(until, now) : false));
 }
 
 /** The payments that need attention: all of them, or those for the thing on screen. */

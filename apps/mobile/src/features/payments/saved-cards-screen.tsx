@@ -1,9 +1,11 @@
 import type { SavedCard } from '@city/contract';
+import { linkTo } from '@city/domain';
+import { router } from 'expo-router';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { ConfirmRequestSheet, Loaded } from '../../api/index.ts';
-import { useTexts } from '../../i18n/index.ts';
+import { commonTexts, useTexts } from '../../i18n/index.ts';
 import { EmptyState, LinkButton, ListRow, Notice, RowGroup, Screen } from '../../ui/index.ts';
 import { cardTexts } from './card-texts.ts';
 import { useRemoveSavedCardMutation, useSavedCardsQuery } from './queries.ts';
@@ -11,6 +13,10 @@ import { useCardRow } from './use-card-row.tsx';
 
 export function SavedCardsScreen() {
   const t = useTexts(cardTexts);
+  const seeServices = {
+    label: useTexts(commonTexts).allServices,
+    onPress: () => router.dismissTo(linkTo('/services')),
+  };
   const query = useSavedCardsQuery();
   return (
     <Screen title={t.savedCards} onRefresh={query.refetch}>
@@ -23,7 +29,7 @@ export function SavedCardsScreen() {
               ))}
             </RowGroup>
           ) : (
-            <EmptyState icon={CreditCard} title={t.none} hint={t.noneHint} />
+            <EmptyState icon={CreditCard} title={t.none} hint={t.noneHint} action={seeServices} />
           )
         }
       </Loaded>

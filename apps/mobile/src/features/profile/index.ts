@@ -1,11 +1,11 @@
 import { linkTo } from '@city/domain';
+import User from 'lucide-react-native/icons/user';
 import { defineFeature } from '../../define-feature.ts';
 
 export { NeedsEmiratesId } from './needs-emirates-id.tsx';
 export { ProfileGate } from './profile-gate.tsx';
 
 export const profile = defineFeature({
-  offers: {
-    settings: () => ({ name: { en: 'Profile', ar: 'الملف الشخصي' }, link: linkTo('/profile') }),
-  },
+  entrances: { profile: { icon: User, link: linkTo('/profile') } },
+  offers: { settings: 'profile' },
 });

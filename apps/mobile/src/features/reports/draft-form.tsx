@@ -1,6 +1,7 @@
 import { addMinutes, hasPassed, type Instant, type ReportType } from '@city/domain';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
+// oxlint-disable-next-line no-restricted-imports -- It is read once, as a draft is opened.
 import { serverNow, useAppDispatch, useNow } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { LinkButton, ListRow, RowGroup } from '../../ui/index.ts';

@@ -1,4 +1,5 @@
 import { ownDirection, REPORT_CATEGORY_NAMES } from '@city/domain';
+// oxlint-disable-next-line no-restricted-imports -- It is read at a tap.
 import { serverNow } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { Button, Card, Screen, Text } from '../../ui/index.ts';

@@ -1,7 +1,7 @@
 import type { TestBooking } from '@city/contract';
 import { canCancelBooking } from '@city/domain';
 import { useState } from 'react';
-import { ConfirmRequestSheet, FailureNotice, serverNow } from '../../api/index.ts';
+import { ConfirmRequestSheet, FailureNotice, useByServerClock } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Button } from '../../ui/index.ts';
 import { useCancelBookingMutation } from './queries.ts';
@@ -14,8 +14,9 @@ export function CancelButton({ booking }: { booking: TestBooking }) {
   const [send, request] = useCancelBookingMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const cancel = () => send({ params: { id } });
+  const isInTime = useByServerClock((now) => canCancelBooking(booking, now));
   // When it is too late no refund is promised, and the server's refusal states the rule.
-  const begin = () => (canCancelBooking(booking, serverNow()) ? setIsConfirming(true) : cancel());
+  const begin = () => (isInTime ? setIsConfirming(true) : cancel());
   return (
     <>
       {!isConfirming && <FailureNotice error={request.error} />}
