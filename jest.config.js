@@ -1,3 +1,4 @@
+import { RUNS_SWEEPS } from './test/support/sweeps.ts';
 import { WORKERS } from './test/support/workers.ts';
 
 /** Libraries that publish only modules, or React Native's own syntax. */
@@ -40,7 +41,7 @@ const project = (platform) => ({
 });
 
 export default {
-  projects: ['ios', 'android'].map(project),
+  projects: (RUNS_SWEEPS ? ['ios', 'android'] : ['ios']).map(project),
   globalSetup: './test/screens/global-setup.js',
   globalTeardown: './test/screens/global-teardown.js',
   testTimeout: 180_000,

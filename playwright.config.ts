@@ -1,9 +1,10 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './dev/chromium.ts';
+import { RUNS_SWEEPS } from './test/support/sweeps.ts';
 import { WORKERS } from './test/support/workers.ts';
 
-/** A second language doubles a journey's cost, so by default it runs in the one that is likelier to break. */
-const ONLY_IN_ARABIC = process.env.BOTH_LANGUAGES ? undefined : /@bilingual/;
+/** With time for one language only, these run in Arabic, which is the likelier to break. */
+const BILINGUAL = /check \d+:|@bilingual/;
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -33,7 +34,11 @@ export default defineConfig({
     ]),
   },
   projects: [
-    { name: 'en', use: { locale: 'en-GB', colorScheme: 'light' }, grepInvert: ONLY_IN_ARABIC },
-    { name: 'ar', use: { locale: 'ar-AE', colorScheme: 'dark' }, grep: /check \d+:|@bilingual/ },
+    {
+      name: 'en',
+      use: { locale: 'en-GB', colorScheme: 'light' },
+      grepInvert: RUNS_SWEEPS ? undefined : [BILINGUAL, /@sweep/],
+    },
+    { name: 'ar', use: { locale: 'ar-AE', colorScheme: 'dark' }, grep: BILINGUAL },
   ],
 });

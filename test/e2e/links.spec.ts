@@ -16,7 +16,7 @@ const linkTo = (route: string, id: string) =>
 
 test.use({ viewport: { width: 320, height: 640 } });
 
-test('every screen opens by its link, accessible and within the smallest phone', async ({
+test('every screen opens by its link, accessible and within the smallest phone @sweep', async ({
   app,
   city,
 }) => {
@@ -61,7 +61,7 @@ test('every screen opens by its link, accessible and within the smallest phone',
   }
 });
 
-test('a link to nothing says so, and leads Home', async ({ app }) => {
+test('a link to nothing says so, and leads Home @sweep', async ({ app }) => {
   const toMissingRecords = ROUTES.filter((route) => route.includes('[id]')).map((route) =>
     linkTo(route, randomUUID()),
   );

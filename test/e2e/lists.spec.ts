@@ -65,7 +65,7 @@ test('long history: it pages to its end under each filter, and says offline when
   await app.inspect('offline-old-receipt');
 });
 
-test('sessions, points, reports and the inbox each reach their third page', async ({
+test('sessions, points, reports and the inbox each reach their third page @sweep', async ({
   app,
   city,
 }) => {
@@ -96,7 +96,7 @@ test('sessions, points, reports and the inbox each reach their third page', asyn
   }
 });
 
-test('whatever Home and the saved lists show opens with no connection, though never opened before', async ({
+test('whatever Home and the saved lists show opens with no connection, though never opened before @sweep', async ({
   app,
   city,
   page,

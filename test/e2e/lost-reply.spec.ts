@@ -31,52 +31,53 @@ async function cutNextPurchase({ page }: App, { arrives }: { arrives: boolean })
 }
 
 for (const product of PRODUCTS) {
-  test(`lost reply: ${product} is charged once, and its outcome is shown unasked`, async ({
-    app,
-    city,
-    page,
-  }) => {
-    const pay = app.button(/^(Pay|Hold) AED/);
-    const outcome = app.button(/Receipt R-|^Stop and pay/).first();
-    const checking = app.button(texts.en.checking);
-    const buyer = await newApplicant(city, 'driver');
-    await buyer.pay(await buyer.order(buyer.parking(30), { save: true }));
-    const form = await OFFERS[product](city, buyer);
-    const before = charges(city);
-    await app.enter(buyer.key, form);
+  const tag = product === 'parking' ? [] : ['@sweep'];
+  test(
+    `lost reply: ${product} is charged once, and its outcome is shown unasked`,
+    { tag },
+    async ({ app, city, page }) => {
+      const pay = app.button(/^(Pay|Hold) AED/);
+      const outcome = app.button(/Receipt R-|^Stop and pay/).first();
+      const checking = app.button(texts.en.checking);
+      const buyer = await newApplicant(city, 'driver');
+      await buyer.pay(await buyer.order(buyer.parking(30), { save: true }));
+      const form = await OFFERS[product](city, buyer);
+      const before = charges(city);
+      await app.enter(buyer.key, form);
 
-    await test.step('the request is lost, and arrives late', async () => {
-      const arrive = await cutNextPurchase(app, { arrives: false });
-      await pay.click();
-      await expect(app.text(/Do not pay again/)).toBeVisible();
-      await page.unrouteAll();
-      await expect(app.text(texts.en.notCharged)).toBeVisible();
-      expect(await arrive()).toMatchObject({ code: 'idempotencyKeyClosed' });
-      expect(charges(city)).toBe(before);
-    });
+      await test.step('the request is lost, and arrives late', async () => {
+        const arrive = await cutNextPurchase(app, { arrives: false });
+        await pay.click();
+        await expect(app.text(/Do not pay again/)).toBeVisible();
+        await page.unrouteAll();
+        await expect(app.text(texts.en.notCharged)).toBeVisible();
+        expect(await arrive()).toMatchObject({ code: 'idempotencyKeyClosed' });
+        expect(charges(city)).toBe(before);
+      });
 
-    await test.step('the reply is lost, and the connection returns 16 minutes later', async () => {
-      await cutNextPurchase(app, { arrives: true });
-      await pay.click();
-      await expect(app.text(/Do not pay again/)).toBeVisible();
-      await expect(checking).toBeDisabled();
-      await expect(pay).toBeHidden();
-      await city.clock.advance(16);
-      await page.unrouteAll();
-      await expect(outcome).toBeVisible();
-      expect(charges(city)).toBe(before + 1);
-    });
+      await test.step('the reply is lost, and the connection returns 16 minutes later', async () => {
+        await cutNextPurchase(app, { arrives: true });
+        await pay.click();
+        await expect(app.text(/Do not pay again/)).toBeVisible();
+        await expect(checking).toBeDisabled();
+        await expect(pay).toBeHidden();
+        await city.clock.advance(16);
+        await page.unrouteAll();
+        await expect(outcome).toBeVisible();
+        expect(charges(city)).toBe(before + 1);
+      });
 
-    const again = await OFFERS[product](city, buyer);
-    if (!again) return;
-    await test.step('the next Pay is a new purchase', async () => {
-      const soFar = charges(city);
-      await app.open(again);
-      await pay.click();
-      await expect(outcome).toBeVisible();
-      expect(charges(city)).toBe(soFar + 1);
-    });
-  });
+      const again = await OFFERS[product](city, buyer);
+      if (!again) return;
+      await test.step('the next Pay is a new purchase', async () => {
+        const soFar = charges(city);
+        await app.open(again);
+        await pay.click();
+        await expect(outcome).toBeVisible();
+        expect(charges(city)).toBe(soFar + 1);
+      });
+    },
+  );
 }
 
 test('lost reply: checking outlasts another duration, History, Home and a restart @bilingual', async ({
