@@ -42,10 +42,12 @@ export function DocumentsScreen() {
           </>
         )}
       </Loaded>
-      {only && (
-        <LinkButton label={t.showAll} onPress={() => router.setParams({ kind: undefined })} />
-      )}
-      <HistoryRow />
+      <AfterFirstFrame>
+        {only && (
+          <LinkButton label={t.showAll} onPress={() => router.setParams({ kind: undefined })} />
+        )}
+        <HistoryRow />
+      </AfterFirstFrame>
     </Screen>
   );
 }
