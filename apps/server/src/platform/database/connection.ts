@@ -12,12 +12,15 @@ export type Database = Kysely<Tables>;
 
 export function openDatabase(url: string, log: Logger, options: PoolOptions = {}) {
   const pool = openPool(url, log, options);
-  const { connect, readQueueMs } = timeQueue(pool);
-  const db: Database = new WatchedKysely({
-    createDriver: () => createDriver(pool, connect),
-    createAdapter: () => new PostgresAdapter(),
-    createIntrospector: (of) => new PostgresIntrospector(of),
-    createQueryCompiler: () => new PostgresQueryCompiler(),
-  });
+  const { connect, connectForTransaction, readQueueMs } = timeQueue(pool);
+  const db: Database = new WatchedKysely(
+    {
+      createDriver: () => createDriver(pool, connect),
+      createAdapter: () => new PostgresAdapter(),
+      createIntrospector: (of) => new PostgresIntrospector(of),
+      createQueryCompiler: () => new PostgresQueryCompiler(),
+    },
+    createDriver(pool, connectForTransaction),
+  );
   return { db, pool, readQueueMs };
 }

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@city/domain';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { createSemaphore } from '../semaphore.ts';
 
 const types = new pg.TypeOverrides();
 // By default pg turns a date into local midnight, which moves it with the server's time zone.
@@ -9,6 +10,8 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 
 /** The default costs suit spinning disks, and would read and sort all of a user's rows for one page. */
 const PLANNER_SETTINGS = 'set random_page_cost = 1.1; set jit = off';
+
+const CONNECT_DEADLINE_MS = 10 * SECOND_MS;
 
 /** How an API or a worker shows in `pg_stat_activity`. */
 export const SERVER_NAME = 'city-transport';
@@ -27,7 +30,7 @@ export function openPool(url: string, log: Logger, { name, size, deadlineMs = 0 
     min: 1,
     max: size,
     types,
-    connectionTimeoutMillis: 10 * SECOND_MS,
+    connectionTimeoutMillis: CONNECT_DEADLINE_MS,
     // A new connection has to prepare every statement again.
     idleTimeoutMillis: 180 * SECOND_MS,
     keepAlive: true,
@@ -53,18 +56,27 @@ export function openPool(url: string, log: Logger, { name, size, deadlineMs = 0 
 /** Takes connections from the pool, and knows how long the first in its queue has waited. */
 export function timeQueue(pool: pg.Pool) {
   const waiting = new Set<{ sinceMs: number }>();
+  const transactionTurns = createSemaphore(1, CONNECT_DEADLINE_MS);
+
+  function timed(connecting: Promise<pg.PoolClient>) {
+    const waiter = { sinceMs: performance.now() };
+    waiting.add(waiter);
+    return connecting.finally(() => waiting.delete(waiter));
+  }
+
+  async function connectInTurn() {
+    using _turn = await transactionTurns.acquire();
+    return await pool.connect();
+  }
+
   return {
-    connect: () => {
-      const waiter = { sinceMs: performance.now() };
-      waiting.add(waiter);
-      return pool.connect().finally(() => waiting.delete(waiter));
-    },
+    connect: () => timed(pool.connect()),
+    /** Transactions join the pool's queue one at a time, so a lone statement waits behind one at most. */
+    connectForTransaction: () => timed(connectInTurn()),
     readQueueMs: () => {
       const [first] = waiting;
       // A short queue is a hiccup, and clears in a moment.
-      return first && pool.waitingCount >= 2 * pool.options.max
-        ? performance.now() - first.sinceMs
-        : 0;
+      return first && waiting.size >= 2 * pool.options.max ? performance.now() - first.sinceMs : 0;
     },
   };
 }

@@ -28,10 +28,10 @@ export class WatchedKysely<Tables> extends Kysely<Tables> {
   readonly #dialect: Dialect;
   readonly #driver: Driver;
 
-  constructor(dialect: Dialect) {
+  constructor(dialect: Dialect, transactionDriver: Driver) {
     super({ dialect });
     this.#dialect = dialect;
-    this.#driver = dialect.createDriver();
+    this.#driver = transactionDriver;
   }
 
   override transaction() {

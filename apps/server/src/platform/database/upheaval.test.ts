@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { sql } from 'kysely';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { cityForFile, newDriver } from '../../../../../test/support/index.ts';
 import { createLog } from '../log.ts';
 import { openDatabase } from './connection.ts';
@@ -63,6 +63,22 @@ test('no request fails when every table gains a column', async () => {
   for (const { tablename } of rows)
     await sql`alter table ${sql.id(tablename)} add three text`.execute(city.db);
   expect(await (await newDriver(city)).park(30)).toMatchObject({ status: 'active' });
+});
+
+test('a lone statement passes the transactions that queue for a connection, and they keep their order', async () => {
+  const { db, pool } = openDatabase(city.settings.DATABASE_URL, createLog('silent'), { size: 1 });
+  onTestFinished(() => pool.end());
+  const held = await pool.connect();
+  const served = [];
+  const transactions = [1, 2, 3].map((n) => db.transaction().execute(async () => served.push(n)));
+  await vi.waitUntil(() => pool.waitingCount > 0);
+  const read = sql`select`.execute(db).then(() => served.push('read'));
+  await vi.waitUntil(() => pool.waitingCount > 1);
+
+  held.release();
+  await Promise.all([...transactions, read]);
+  expect(served.slice(0, 3)).toContain('read');
+  expect(served.filter((each) => each !== 'read')).toEqual([1, 2, 3]);
 });
 
 test('both sides of a deadlock finish', async () => {
