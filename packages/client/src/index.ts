@@ -1,3 +1,4 @@
+export * from './after-paint.tsx';
 export * from './explanations.ts';
 export * from './failure.ts';
 export * from './locale.ts';

@@ -1,7 +1,6 @@
-import { palettes, type MapProps } from '@city/client';
+import { AfterPaint, palettes, type MapProps } from '@city/client';
 import { Paper, useComputedColorScheme } from '@mantine/core';
 import { lazy } from 'react';
-import { AfterPaint } from './after-paint.tsx';
 
 const MapLibreMap = lazy(() => import('@city/client/maplibre'));
 

@@ -1,4 +1,4 @@
-export { AfterPaint } from './after-paint.tsx';
+export { AfterPaint } from '@city/client';
 export { Appearance, useLanguageSwitch } from './appearance.tsx';
 export { CityMap } from './city-map.tsx';
 export { commonTexts } from './common-texts.ts';

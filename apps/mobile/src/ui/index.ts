@@ -1,3 +1,4 @@
+export { AfterPaint } from '@city/client';
 export { Button, IconButton, LinkButton } from './controls/buttons.tsx';
 export { ChipStrip } from './controls/chip-strip.tsx';
 export { Chips, ChoiceRow, SwitchRow } from './controls/choices.tsx';
@@ -22,7 +23,6 @@ export { Notice } from './feedback/notice.tsx';
 export { Skeleton } from './feedback/skeleton.tsx';
 export { useSpokenChange } from './feedback/use-spoken-change.ts';
 export { preloadLargeLibraries } from './large-libraries.ts';
-export { AfterFirstFrame } from './layout/after-first-frame.tsx';
 export { AppFrame } from './layout/app-frame.tsx';
 export { Card, RowGroup, Section } from './layout/card.tsx';
 export { Column, Row } from './layout/layout.tsx';

@@ -6,7 +6,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { Loaded, useRefetchOnRevisit } from '../../api/index.ts';
 import { useLocale, useTexts } from '../../i18n/index.ts';
 import {
-  AfterFirstFrame,
+  AfterPaint,
   Badge,
   EmptyState,
   IconTile,
@@ -42,12 +42,12 @@ export function DocumentsScreen() {
           </>
         )}
       </Loaded>
-      <AfterFirstFrame>
+      <AfterPaint>
         {only && (
           <LinkButton label={t.showAll} onPress={() => router.setParams({ kind: undefined })} />
         )}
         <HistoryRow />
-      </AfterFirstFrame>
+      </AfterPaint>
     </Screen>
   );
 }
@@ -89,7 +89,7 @@ function Groups({ documents, only }: { documents: DocumentSummary[]; only?: Docu
   return (
     <>
       {first}
-      <AfterFirstFrame>{rest}</AfterFirstFrame>
+      <AfterPaint>{rest}</AfterPaint>
     </>
   );
 }

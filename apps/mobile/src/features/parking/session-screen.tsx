@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { Loaded } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { AfterFirstFrame, EmptyState, Fact, RowGroup, Screen } from '../../ui/index.ts';
+import { AfterPaint, EmptyState, Fact, RowGroup, Screen } from '../../ui/index.ts';
 import { ReceiptRows } from '../history/index.ts';
 import { OpenPayments, useAttempt } from '../payments/index.ts';
 import { PointsFact } from '../rewards/index.ts';
@@ -33,11 +33,11 @@ export function SessionScreen() {
         {(session) => (
           <>
             <SessionFacts session={session} />
-            <AfterFirstFrame>
+            <AfterPaint>
               <CorrectionOffer session={session} />
               <CarRow session={session} />
               <ReceiptRows deliveredId={session.id} awaitsCharge={session.status !== 'active'} />
-            </AfterFirstFrame>
+            </AfterPaint>
           </>
         )}
       </Loaded>

@@ -7,7 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { FailureNotice, useAppDispatch } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import {
-  AfterFirstFrame,
+  AfterPaint,
   Button,
   ConfirmSheet,
   IconTile,
@@ -50,7 +50,7 @@ export function ProfileScreen({ signOutWarning }: { signOutWarning: ReactNode })
         onPersona={choosePersona}
         onLocale={(locale) => dispatch(changeLocale(locale))}
       />
-      <AfterFirstFrame>
+      <AfterPaint>
         <RowGroup>
           <SavedCardsRow />
           <ListRow
@@ -71,7 +71,7 @@ export function ProfileScreen({ signOutWarning }: { signOutWarning: ReactNode })
           label={t.signOut}
           onPress={() => setIsLeaving(true)}
         />
-      </AfterFirstFrame>
+      </AfterPaint>
       {isLeaving && (
         <ConfirmSheet
           title={t.signOutQuestion}

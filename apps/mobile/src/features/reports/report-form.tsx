@@ -14,7 +14,7 @@ import { useAppDispatch, useIsOffline, useNow } from '../../api/index.ts';
 import { useLocale, useTexts } from '../../i18n/index.ts';
 import { TextField } from '../../ui/forms/index.ts';
 import {
-  AfterFirstFrame,
+  AfterPaint,
   Button,
   Chips,
   Column,
@@ -78,7 +78,7 @@ export function ReportForm({ report, children }: PropsWithChildren<{ report: Uns
             onChange={onChange}
           />
         </Section>
-        <AfterFirstFrame>
+        <AfterPaint>
           <Section title={t.place}>
             <PlaceField />
           </Section>
@@ -100,7 +100,7 @@ export function ReportForm({ report, children }: PropsWithChildren<{ report: Uns
             />
             <Counter />
           </Column>
-        </AfterFirstFrame>
+        </AfterPaint>
       </Screen>
     </FormProvider>
   );

@@ -3,7 +3,7 @@ import { searchServices } from '@city/domain/vocabulary';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useLocale, useTexts } from '../../i18n/index.ts';
-import { AfterFirstFrame, EmptyState, Screen, SearchField, Section } from '../../ui/index.ts';
+import { AfterPaint, EmptyState, Screen, SearchField, Section } from '../../ui/index.ts';
 import { ServiceRows } from './service-rows.tsx';
 import { texts } from './texts.ts';
 
@@ -34,7 +34,7 @@ export function ServicesScreen() {
         />
       )}
       {first}
-      <AfterFirstFrame>{rest}</AfterFirstFrame>
+      <AfterPaint>{rest}</AfterPaint>
     </Screen>
   );
 }

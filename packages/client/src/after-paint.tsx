@@ -1,12 +1,12 @@
-import { Suspense, useEffect, useState, type PropsWithChildren } from 'react';
+import { startTransition, Suspense, useEffect, useState, type PropsWithChildren } from 'react';
 
-/** Holds back what is slow to start, such as a map, until the rest of the page has been drawn. */
+/** Holds back what is slow to draw, or starts out of view, until the rest of a screen has been shown. */
 export function AfterPaint({ children }: PropsWithChildren) {
   const [isPainted, setIsPainted] = useState(false);
   useEffect(() => {
-    let timer: number;
+    let timer: ReturnType<typeof setTimeout> | undefined;
     const frame = requestAnimationFrame(() => {
-      timer = window.setTimeout(() => setIsPainted(true));
+      timer = setTimeout(() => startTransition(() => setIsPainted(true)));
     });
     return () => {
       cancelAnimationFrame(frame);
