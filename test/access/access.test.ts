@@ -1,4 +1,4 @@
-import { endpoints } from '@city/contract';
+import { audiencesOf, endpoints } from '@city/contract';
 import { STAFF_ROLES } from '@city/domain';
 import { describe, expect, test } from 'vitest';
 import { withClient } from '../../dev/database.ts';
@@ -77,7 +77,7 @@ const secretsIn = ({ text }) => owner.secrets.filter((secret) => text.includes(s
 
 test('only the listed endpoints are open to all, and only the console’s are the staff’s', () => {
   const routesFor = (...audiences: string[]) =>
-    ROUTES.filter((route) => audiences.includes(endpoints[route].audience));
+    ROUTES.filter((route) => audiencesOf(endpoints[route]).some((one) => audiences.includes(one)));
   expect(routesFor('public').sort()).toEqual(OPEN_TO_ALL);
   expect(routesFor('staff', ...STAFF_ROLES)).toEqual(
     ROUTES.filter((route) => route.includes(' /v1/staff/') && !OPEN_TO_ALL.includes(route)),
@@ -113,7 +113,7 @@ test.each(ROUTES.filter(takesChosenId))('%s cannot take an id of the owner’s',
 
 describe.each(ROUTES.filter((route) => !OPEN_TO_ALL.includes(route)))('%s', (route) => {
   const { audience } = endpoints[route];
-  const admitted = audience === 'staff' ? STAFF_ROLES : [audience];
+  const admitted = audience === 'staff' ? STAFF_ROLES : audiencesOf(endpoints[route]);
   const isForStaff = STAFF_ROLES.includes(admitted[0]);
   const inputs = ownersInputs(route);
 

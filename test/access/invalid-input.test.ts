@@ -1,4 +1,4 @@
-import { endpoints } from '@city/contract';
+import { audiencesOf, endpoints } from '@city/contract';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { cityForFile } from '../support/index.ts';
@@ -93,7 +93,7 @@ const callers = {
   staff: (await signInAsStaff(city, 'supervisor')).headers,
 };
 const sendAsAudience = (route: string, input) =>
-  send(city, route, callers[endpoints[route].audience], input);
+  send(city, route, callers[audiencesOf(endpoints[route])[0]], input);
 
 const takesInput = (route: string) =>
   ['params', 'query', 'body', 'uploads'].some((part) => part in endpoints[route]);

@@ -77,4 +77,12 @@ test('month close: a partial refund has the same figures in History, its credit 
     desk.button(t.creditNotes).click(),
   ]);
   expect(await readFile(await file.path(), 'utf8')).toContain(`3.50,5,0.17,3.33,${receiptRef}`);
+
+  await desk.role('link', money.payments).click();
+  await expect(desk.text(money.noDifferences)).toBeVisible();
+  await desk.role('searchbox').fill(receiptRef);
+  await expect(desk.text(money.creditNote)).toBeVisible();
+  await expect(desk.text(money.askAdministrator).first()).toBeVisible();
+  await expect(desk.role('main').getByRole('button', { name: money.refund })).toHaveCount(0);
+  await desk.inspect('console-payments-for-finance');
 });

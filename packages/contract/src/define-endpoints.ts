@@ -4,8 +4,11 @@ import type { TSchema } from 'typebox';
 /** `staff` is anyone with a role in the console. */
 export type Audience = 'public' | 'user' | 'machine' | 'ticketing' | 'staff' | StaffRole;
 
+/** Any one of them is enough. */
+export type Roles = readonly [StaffRole, ...StaffRole[]];
+
 export interface Endpoint {
-  audience: Audience;
+  audience: Audience | Roles;
   summary: string;
   params?: TSchema;
   query?: TSchema;
@@ -17,6 +20,8 @@ export interface Endpoint {
   downloads?: true;
   redirects?: true;
 }
+
+export const audiencesOf = ({ audience }: Endpoint): Audience[] => [audience].flat();
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 

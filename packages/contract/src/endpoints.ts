@@ -51,7 +51,7 @@ type Endpoints = typeof endpoints;
 type StaticOf<Schema> = Schema extends TSchema ? Static<Schema> : never;
 
 export type Route = keyof Endpoints;
-export type AudienceOf<R extends Route> = Endpoints[R]['audience'];
+export type AudienceOf<R extends Route> = FlatArray<Endpoints[R]['audience'], 1>;
 
 export type InputOf<R extends Route> = {
   [Part in keyof Endpoints[R] & ('params' | 'query' | 'body')]: StaticOf<Endpoints[R][Part]>;

@@ -13,8 +13,8 @@ import classes from './shell.module.css';
 /** An entry of the menu. Its page also answers at `<path>/:id`. */
 export interface Section {
   path: string;
-  /** Without one, it is for all staff. */
-  role?: StaffRole;
+  /** Any one of them is enough. Without them, it is for all staff. */
+  roles?: StaffRole[];
   group?: keyof typeof commonTexts.en.groups;
   /** Someone who has only its role starts here, and not on the Overview. */
   isHomeOfRole?: true;
@@ -36,7 +36,7 @@ export function MenuCount({ count }: { count: string }) {
 }
 
 function homeAmong(sections: Section[]) {
-  const hasOneRole = new Set(sections.flatMap(({ role }) => role ?? [])).size === 1;
+  const hasOneRole = new Set(sections.flatMap(({ roles = [] }) => roles)).size === 1;
   return (
     sections.find(({ isHomeOfRole }) => hasOneRole && isHomeOfRole) ??
     sections.find(({ group }) => !group)

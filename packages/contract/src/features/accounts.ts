@@ -118,7 +118,7 @@ const endpoints = defineEndpoints({
     response: TapStep,
   },
   'GET /v1/staff/loads/in-doubt': {
-    audience: 'administrator',
+    audience: ['finance', 'administrator'],
     summary: 'List the oldest loads that have been in doubt for a day',
     response: Type.Array(LoadInDoubt),
   },

@@ -6,7 +6,7 @@ import { Purchase, Refund } from './payments.ts';
 
 const { id, stage, amountFils, createdAt, receiptRef } = Purchase.properties;
 
-/** A Transaction as an administrator sees it. */
+/** A Transaction as staff see it. */
 const Payment = Type.Object({
   id,
   stage,
@@ -44,19 +44,19 @@ export type OpenedPayment = Static<typeof OpenedPayment>;
 
 export const paymentStaffEndpoints = defineEndpoints({
   'GET /v1/staff/payments': {
-    audience: 'administrator',
+    audience: ['finance', 'administrator'],
     summary:
       'Find a payment by its receipt or credit note number, its id or the acquirer’s reference',
     query: Type.Object({ reference: Text(100) }),
     response: Type.Array(OpenedPayment),
   },
   'GET /v1/staff/payments/overdue': {
-    audience: 'administrator',
+    audience: ['finance', 'administrator'],
     summary: 'List the oldest payments that are still pending after their hold has run out',
     response: Type.Object({ payments: Type.Array(Payment), count: Type.Integer() }),
   },
   'GET /v1/staff/payments/reconciliation': {
-    audience: 'administrator',
+    audience: ['finance', 'administrator'],
     summary: 'List the latest payments on which our records and the acquirer’s still differ',
     response: Type.Object({
       lastDay: Nullable(Type.String()),
@@ -106,7 +106,7 @@ export const paymentStaffEndpoints = defineEndpoints({
     body: Exact({ action: Type.Enum(['retry', 'writeOff']), reason: Text(MAX_NOTE_LENGTH) }),
   },
   'GET /v1/staff/refunds/in-doubt': {
-    audience: 'administrator',
+    audience: ['finance', 'administrator'],
     summary:
       'List the partial refunds that were sent over an hour ago, and that the bank has not confirmed',
     response: Type.Array(

@@ -5,7 +5,7 @@ import { Button, Group } from '@mantine/core';
 import { useState } from 'react';
 import { Loaded } from '../../api/index.ts';
 import { RecordTable, Notice, Panel } from '../../ui/index.ts';
-import { PaymentLink, paymentTexts, ReasonDialog } from '../payments/index.ts';
+import { ForAdministrators, PaymentLink, paymentTexts, ReasonDialog } from '../payments/index.ts';
 import { useLoadsInDoubtQuery, useSettleLoadMutation } from './queries.ts';
 import { texts } from './texts.ts';
 
@@ -39,19 +39,21 @@ function LoadTable({ loads }: { loads: LoadInDoubt[] }) {
     ),
     `${t.accountKinds[load.kind]} ${code(formatAccountNumber(load.number))}`,
     money(load.amountFils),
-    <Group key="verdicts" gap={4} justify="end">
-      <Button size="xs" variant="subtle" onClick={() => setVerdict({ load, hasArrived: true })}>
-        {t.arrived}
-      </Button>
-      <Button
-        size="xs"
-        variant="subtle"
-        color="bad"
-        onClick={() => setVerdict({ load, hasArrived: false })}
-      >
-        {t.neverArrived}
-      </Button>
-    </Group>,
+    <ForAdministrators key="verdicts">
+      <Group gap={4} justify="end">
+        <Button size="xs" variant="subtle" onClick={() => setVerdict({ load, hasArrived: true })}>
+          {t.arrived}
+        </Button>
+        <Button
+          size="xs"
+          variant="subtle"
+          color="bad"
+          onClick={() => setVerdict({ load, hasArrived: false })}
+        >
+          {t.neverArrived}
+        </Button>
+      </Group>
+    </ForAdministrators>,
   ]);
   return (
     <>

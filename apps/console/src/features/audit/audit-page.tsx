@@ -19,7 +19,7 @@ import { texts } from './texts.ts';
 
 export const auditSection: Section = {
   path: '/audit',
-  role: 'administrator',
+  roles: ['administrator'],
   group: 'access',
   name: localise((locale) => texts[locale].auditLog),
   icon: ScrollText,

@@ -17,7 +17,7 @@ const YEARS_OFFERED = 5;
 
 export const statementSection: Section = {
   path: '/statement',
-  role: 'finance',
+  roles: ['finance'],
   group: 'money',
   name: localise((locale) => texts[locale].statement),
   icon: Landmark,

@@ -25,7 +25,7 @@ export function deskSection({
   return {
     path: desk.path,
     kind: desk.kind,
-    role: roleForCase(desk.kind),
+    roles: [roleForCase(desk.kind)],
     group: 'queues',
     name,
     icon,

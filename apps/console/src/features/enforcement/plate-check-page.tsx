@@ -20,7 +20,7 @@ import { CheckFacts, Verdict } from './verdict.tsx';
 
 export const plateCheckSection: Section = {
   path: '/plate-check',
-  role: 'inspector',
+  roles: ['inspector'],
   group: 'checks',
   isHomeOfRole: true,
   name: localise((locale) => texts[locale].plateCheck),

@@ -27,7 +27,7 @@ import { texts } from './texts.ts';
 
 export const feesSection: Section = {
   path: '/fees',
-  role: 'administrator',
+  roles: ['administrator'],
   group: 'money',
   name: localise((locale) => texts[locale].fees),
   icon: Coins,

@@ -10,7 +10,7 @@ import { texts } from './texts.ts';
 
 export const forecastSection: Section = {
   path: '/forecasts',
-  role: 'administrator',
+  roles: ['administrator'],
   group: 'city',
   name: localise((locale) => texts[locale].title),
   icon: ChartColumn,

@@ -9,7 +9,7 @@ import { texts } from './texts.ts';
 
 export const approvalsSection: Section = {
   path: '/refunds',
-  role: 'finance',
+  roles: ['finance'],
   group: 'money',
   name: localise((locale) => texts[locale].approvals),
   icon: Undo2,

@@ -14,7 +14,7 @@ import { texts } from './texts.ts';
 
 export const supportDeskSection: Section = {
   path: '/desk',
-  role: 'support',
+  roles: ['support'],
   group: 'checks',
   isHomeOfRole: true,
   name: localise((locale) => texts[locale].desk),

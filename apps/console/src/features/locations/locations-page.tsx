@@ -29,7 +29,7 @@ import { texts } from './texts.ts';
 
 export const locationsSection: Section = {
   path: '/locations',
-  role: 'administrator',
+  roles: ['administrator'],
   group: 'city',
   name: localise((locale) => texts[locale].locations),
   icon: MapPin,

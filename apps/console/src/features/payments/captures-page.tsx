@@ -33,7 +33,7 @@ const captureTexts = defineTexts({
 
 export const capturesSection: Section = {
   path: '/holds',
-  role: 'finance',
+  roles: ['finance'],
   group: 'money',
   name: localise((locale) => captureTexts[locale].title),
   icon: HandCoins,

@@ -5,6 +5,7 @@ import { refundsInDoubt } from './refunds-in-doubt.tsx';
 import { refusals } from './refusals.ts';
 
 export { DecisionTable } from './decision-table.tsx';
+export { ForAdministrators } from './for-administrators.tsx';
 export { PaymentLink } from './payment-link.tsx';
 export { ReasonDialog } from './reason-dialog.tsx';
 

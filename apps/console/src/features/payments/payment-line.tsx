@@ -4,6 +4,7 @@ import { REFUND_REASON_NAMES, TRANSACTION_KIND_NAMES } from '@city/domain';
 import { Button, Group, Stack, Text } from '@mantine/core';
 import { useState } from 'react';
 import { RecordTable, Fact, Facts } from '../../ui/index.ts';
+import { ForAdministrators } from './for-administrators.tsx';
 import { RefundDialog } from './refund-dialog.tsx';
 import { texts } from './texts.ts';
 
@@ -34,18 +35,22 @@ export function PaymentLine({ payment, line }: { payment: OpenedPayment; line: O
         ])}
       />
       {leftFils > 0 && !isRefundable && <Text c="dimmed">{detail ? t.final : t.payerGone}</Text>}
-      <Group>
-        {isRefundable && (
-          <Button variant="light" color="bad" onClick={() => setDialog('whole')}>
-            {t.refund}
-          </Button>
-        )}
-        {isRefundableInPart && (
-          <Button variant="light" onClick={() => setDialog('part')}>
-            {t.refundPart}
-          </Button>
-        )}
-      </Group>
+      {(isRefundable || isRefundableInPart) && (
+        <ForAdministrators>
+          <Group>
+            {isRefundable && (
+              <Button variant="light" color="bad" onClick={() => setDialog('whole')}>
+                {t.refund}
+              </Button>
+            )}
+            {isRefundableInPart && (
+              <Button variant="light" onClick={() => setDialog('part')}>
+                {t.refundPart}
+              </Button>
+            )}
+          </Group>
+        </ForAdministrators>
+      )}
       {dialog && (
         <RefundDialog
           payment={payment}

@@ -23,7 +23,7 @@ import { texts } from './texts.ts';
 
 export const paymentsSection: Section = {
   path: '/payments',
-  role: 'administrator',
+  roles: ['finance', 'administrator'],
   group: 'money',
   name: localise((locale) => texts[locale].payments),
   icon: ReceiptText,

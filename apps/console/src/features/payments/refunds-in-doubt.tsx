@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@city/domain';
 import { Button } from '@mantine/core';
 import { useState } from 'react';
 import { RecordTable, Panel } from '../../ui/index.ts';
+import { ForAdministrators } from './for-administrators.tsx';
 import { PaymentLink } from './payment-link.tsx';
 import { useRefundsInDoubtQuery, useResendRefundMutation } from './queries.ts';
 import { ReasonDialog } from './reason-dialog.tsx';
@@ -31,9 +32,11 @@ function RefundsInDoubt() {
           </PaymentLink>,
           money(amountFils),
           dateTime(sentAt),
-          <Button key={id} variant="light" size="xs" onClick={() => setChosenId(id)}>
-            {t.resend}
-          </Button>,
+          <ForAdministrators key={id}>
+            <Button variant="light" size="xs" onClick={() => setChosenId(id)}>
+              {t.resend}
+            </Button>
+          </ForAdministrators>,
         ])}
       />
       {chosenId && (

@@ -3,7 +3,8 @@ import { defineTexts, PAYMENT_HOLD_MINUTES } from '@city/domain';
 export const texts = defineTexts({
   en: {
     payments: 'Payments',
-    hint: 'Find a payment to see where its money is, or to refund it.',
+    hint: 'Find a payment to see where its money is. Administrators can refund it.',
+    askAdministrator: 'Ask an administrator to refund or settle it',
     search: 'Receipt number, or the bank’s reference',
     noMatch: 'No payment has this reference',
     noMatchHint:
@@ -80,7 +81,8 @@ export const texts = defineTexts({
     resend: 'إعادة الإرسال',
     resendConsequence: 'إن كان الطلب الأول قد وصل البنك فسيُرد المبلغ مرتين.',
     payments: 'المدفوعات',
-    hint: 'ابحث عن دفعة لمعرفة حالتها أو لردّها.',
+    hint: 'ابحث عن دفعة لمعرفة حالتها. يمكن لمسؤول النظام ردّها.',
+    askAdministrator: 'اطلب من مسؤول النظام ردّها أو تسويتها',
     search: 'رقم الإيصال أو مرجع البنك',
     noMatch: 'لا توجد دفعة بهذا المرجع',
     noMatchHint: 'اكتب المرجع كاملًا كما يظهر على الإيصال. يمكن البحث برقم الإشعار الدائن أيضًا.',

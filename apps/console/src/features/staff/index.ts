@@ -2,7 +2,7 @@ import { defineFeature } from '../../define-feature.ts';
 import { refusals } from './refusals.ts';
 import { staffSection } from './staff-page.tsx';
 
-export { useMembersQuery, useMe } from './queries.ts';
+export { useHasRole, useMembersQuery, useMe } from './queries.ts';
 export { StaffGate } from './staff-gate.tsx';
 export { useDraft, useDraftForm } from './use-draft.ts';
 

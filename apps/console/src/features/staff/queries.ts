@@ -1,4 +1,5 @@
 import { route } from '@city/client';
+import type { StaffRole } from '@city/domain';
 import { api } from '../../api/index.ts';
 
 const tags = ['staff'] as const;
@@ -16,3 +17,5 @@ export const { useMeQuery, useSignOutMutation, useMembersQuery, useAddMemberMuta
 
 /** Reads what `StaffGate` has fetched, so that each row of a queue need not subscribe. */
 export const useMe = () => staffApi.endpoints.me.useQueryState().data;
+
+export const useHasRole = (role: StaffRole) => useMe()?.roles.includes(role) ?? false;

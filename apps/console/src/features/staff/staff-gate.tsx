@@ -12,7 +12,8 @@ export function StaffGate({ sections }: { sections: Section[] }) {
   const [signOut, { isSuccess: hasSignedOut }] = useSignOutMutation();
   const roles = me.data?.roles;
   const own = useMemo(
-    () => sections.filter(({ role }) => !role || roles?.includes(role)),
+    () =>
+      sections.filter((section) => section.roles?.some((role) => roles?.includes(role)) ?? true),
     [sections, roles],
   );
   useEffect(() => {

@@ -12,7 +12,7 @@ import { texts } from './texts.ts';
 
 export const staffSection: Section = {
   path: '/staff',
-  role: 'administrator',
+  roles: ['administrator'],
   group: 'access',
   name: localise((locale) => texts[locale].staff),
   icon: Users,

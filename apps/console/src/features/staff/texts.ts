@@ -25,7 +25,8 @@ export const texts = defineTexts({
       officer: 'Decides cases',
       inspector: 'Checks plates, and checks vehicles in for their test',
       support: 'Answers callers and requests, and makes small refunds',
-      finance: 'Reads the books, approves large refunds, and writes off uncharged holds',
+      finance:
+        'Reads the books and payments, approves large refunds, and writes off uncharged holds',
       administrator: 'Manages zones, fees, payments and staff',
     },
   },
@@ -52,7 +53,8 @@ export const texts = defineTexts({
       support: 'يردّ على المتصلين والطلبات، ويعيد المبالغ الصغيرة',
       officer: 'يبتّ في المعاملات',
       inspector: 'يتحقق من اللوحات ويسجّل حضور المركبات للفحص',
-      finance: 'يطّلع على الحسابات ويعتمد رد المبالغ الكبيرة ويشطب المبالغ المحجوزة غير المخصومة',
+      finance:
+        'يطّلع على الحسابات والمدفوعات ويعتمد رد المبالغ الكبيرة ويشطب المبالغ المحجوزة غير المخصومة',
       administrator: 'يدير المناطق والرسوم والمدفوعات والموظفين',
     },
   },

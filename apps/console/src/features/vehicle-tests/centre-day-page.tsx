@@ -30,7 +30,7 @@ import { texts } from './texts.ts';
 
 export const vehicleTestsSection: Section = {
   path: '/vehicle-tests',
-  role: 'inspector',
+  roles: ['inspector'],
   group: 'checks',
   name: localise((locale) => texts[locale].vehicleTests),
   icon: Wrench,

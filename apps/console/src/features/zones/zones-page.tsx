@@ -24,7 +24,7 @@ import { ZonesMap } from './zones-map.tsx';
 
 export const zonesSection: Section = {
   path: '/zones',
-  role: 'administrator',
+  roles: ['administrator'],
   group: 'city',
   name: localise((locale) => texts[locale].zones),
   icon: MapIcon,

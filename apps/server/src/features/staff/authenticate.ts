@@ -18,7 +18,7 @@ export function createAuthenticator({ db, clock, settings }: Context): Authentic
   const cookie = signInCookie(settings);
   const consoleOrigin = new URL(settings.CONSOLE_URL).origin;
 
-  return async ({ method, headers }, role) => {
+  return async ({ method, headers }, roles) => {
     const token = cookie.read(headers);
     if (!token) throw new Refusal('signInRequired');
     if (!['GET', 'HEAD'].includes(method) && headers.origin !== consoleOrigin)
@@ -29,7 +29,8 @@ export function createAuthenticator({ db, clock, settings }: Context): Authentic
       now: clock.now(),
     }).executeTakeFirst();
     if (!member?.roles.length) throw new Refusal('signInRequired');
-    if (role && !member.roles.includes(role)) throw new Refusal('roleRequired', { role });
+    if (!roles.some((one) => member.roles.includes(one)))
+      throw new Refusal('roleRequired', { role: roles[0] });
     return { staffId: member.id };
   };
 }

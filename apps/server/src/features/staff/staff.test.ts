@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { endpoints } from '@city/contract';
+import { audiencesOf, endpoints } from '@city/contract';
 import { STAFF_ROLES } from '@city/domain';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
@@ -72,10 +72,13 @@ test('every endpoint of the console refuses a resident, and staff without its ro
     / \/v1\/staff\/(?!sign-in|callback)/.test(route),
   );
 
-  for (const [route, { audience }] of guarded) {
+  for (const [route, endpoint] of guarded) {
     await expect(resident.call(route, { params }), route).rejects.toMatchObject({ status: 401 });
-    if (audience === 'staff') continue;
-    for (const { call } of staff.filter(({ roles }) => !roles.includes(audience)))
+    const admitted = audiencesOf(endpoint);
+    if (admitted.includes('staff')) continue;
+    for (const { call } of staff.filter(
+      ({ roles }) => !roles.some((role) => admitted.includes(role)),
+    ))
       await expect(call(route, { params }), route).rejects.toMatchObject({ code: 'roleRequired' });
   }
   await expect(staff[0].call('GET /v1/profile')).rejects.toMatchObject({ status: 401 });

@@ -1,14 +1,15 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import {
+  audiencesOf,
   endpoints,
-  type Audience,
   type AudienceOf,
   type Endpoint,
   type InputOf,
   type OutputOf,
+  type Roles,
   type Route,
 } from '@city/contract';
-import type { StaffRole } from '@city/domain';
+import { STAFF_ROLES, type StaffRole } from '@city/domain';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { whileCallerWaits } from '../waiting-caller.ts';
 import type { Admission } from './admission.ts';
@@ -30,7 +31,7 @@ export interface Authenticators {
   user: (bearerToken: string) => Promise<Callers['user']>;
   machine: (bearerToken: string) => Promise<Callers['machine']>;
   ticketing: (bearerToken: string) => Promise<Callers['ticketing']>;
-  staff: (request: FastifyRequest, role?: StaffRole) => Promise<Callers['staff']>;
+  staff: (request: FastifyRequest, anyOf: Roles) => Promise<Callers['staff']>;
 }
 
 type UploadOf<R extends Route> = (typeof endpoints)[R] extends { uploads: true }
@@ -54,7 +55,7 @@ function schemaOf(endpoint: Endpoint): FastifySchema {
   return {
     summary,
     ...(uploads && { description: 'The body is multipart/form-data with one file.' }),
-    security: audience === 'public' ? [] : [{ [audience]: [] }],
+    security: audience === 'public' ? [] : audiencesOf(endpoint).map((one) => ({ [one]: [] })),
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),
@@ -64,12 +65,13 @@ function schemaOf(endpoint: Endpoint): FastifySchema {
 
 function identify(
   request: FastifyRequest,
-  audience: Exclude<Audience, 'public'>,
+  audience: Exclude<Endpoint['audience'], 'public'>,
   authenticators: Authenticators,
 ): Promise<object> {
   if (audience === 'user' || audience === 'machine' || audience === 'ticketing')
     return authenticators[audience](request.headers.authorization?.replace(/^Bearer /i, '') ?? '');
-  return authenticators.staff(request, audience === 'staff' ? undefined : audience);
+  if (audience === 'staff') return authenticators.staff(request, STAFF_ROLES);
+  return authenticators.staff(request, typeof audience === 'string' ? [audience] : audience);
 }
 
 /** The contract drives registration, so no route exists without an audience and its schemas. */

@@ -18,7 +18,7 @@ import { texts } from './texts.ts';
 
 export const calendarSection: Section = {
   path: '/calendar',
-  role: 'administrator',
+  roles: ['administrator'],
   group: 'city',
   name: localise((locale) => texts[locale].calendar),
   icon: CalendarDays,

@@ -26,7 +26,7 @@ import { texts } from './texts.ts';
 
 export const tariffsSection: Section = {
   path: '/tariffs',
-  role: 'administrator',
+  roles: ['administrator'],
   group: 'city',
   name: localise((locale) => texts[locale].tariffs),
   icon: Tags,

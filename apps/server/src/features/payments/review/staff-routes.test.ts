@@ -45,6 +45,31 @@ test('a refund needs a reason, takes the parking back, and is audited once', asy
   ]);
 });
 
+test('finance read payments and all that is listed beside them, on the record, but move no money there', async () => {
+  const driver = await newDriver(city);
+  const { id, receiptRef } = await driver.buy(driver.parking(60));
+  const finance = await signInAsStaff(city, 'finance');
+  expect(
+    await finance.call('GET /v1/staff/payments', { query: { reference: receiptRef } }),
+  ).toMatchObject([{ id }]);
+  expect(await auditTrail(city, receiptRef)).toMatchObject([{ action: 'paymentOpened' }]);
+
+  for (const list of [
+    'payments/overdue',
+    'payments/reconciliation',
+    'refunds/in-doubt',
+    'loads/in-doubt',
+  ])
+    expect(await finance.call(`GET /v1/staff/${list}`)).toEqual(
+      await call(`GET /v1/staff/${list}`),
+    );
+  for (const change of ['payments/:id/refund', 'refunds/:id/resend', 'loads/:id/settle']) {
+    await expect(
+      finance.call(`POST /v1/staff/${change}`, { params: { id }, body: { reason: 'Agreed' } }),
+    ).rejects.toMatchObject({ code: 'roleRequired' });
+  }
+});
+
 test('a payment is overdue while the bank leaves it open past its hold, and cannot be refunded', async () => {
   const driver = await newDriver(city);
   const purchase = await driver.order(driver.parking(60));
