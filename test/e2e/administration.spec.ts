@@ -32,7 +32,7 @@ test(
     await desk.button(t.import).click();
     await choose(zoneFeature({ ratePerHour: 'four' }));
     await expect(desk.role('alert')).toContainText(
-      desk.t({ en: 'Feature 1 (900A): ratePerHour must', ar: 'الحقل ratePerHour يجب' }),
+      desk.t({ en: 'Feature 1 (900A): “Hourly rate” must', ar: 'الحقل «تعرفة الساعة» يجب' }),
     );
     await choose(zoneFeature(), zoneFeature({ id: 'Z214', ratePerHour: 5 }));
     await expect(desk.text(desk.t(imports).counts(1, 1, 0))).toBeVisible();

@@ -66,7 +66,7 @@ test(
       .locator('input[type=file]')
       .setInputFiles({ name: 'opticians.csv', mimeType: 'text/csv', buffer });
     await expect(desk.role('alert')).toContainText(
-      desk.t({ en: 'Row 3: category is missing', ar: 'الصف 3: الحقل category ناقص' }),
+      desk.t({ en: 'Row 3: “Category” is missing', ar: 'الصف 3: الحقل «الفئة» ناقص' }),
     );
     await desk.field(t.usualCategory).selectOption('eyeTest');
     await expect(desk.text(dialog.counts(1, 1, 0))).toBeVisible();

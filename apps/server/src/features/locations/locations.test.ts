@@ -101,7 +101,7 @@ test('one bad row keeps the whole file out, as does a missing category', async (
   await expect(
     importRows('Good,25.2,55.3,\nBad,55.3,25.2,', '--category', 'kiosk'),
   ).rejects.toThrow('Row 3');
-  await expect(importRows('Good,25.2,55.3,')).rejects.toThrow('category is missing');
+  await expect(importRows('Good,25.2,55.3,')).rejects.toThrow('“Category” is missing');
   await expect(importRows('Good,25.2,55.3,', '--category', 'shop')).rejects.toThrow(
     'must be one of',
   );

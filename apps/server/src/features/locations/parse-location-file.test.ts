@@ -107,18 +107,18 @@ test.each([
   [/^Row 4: .*outside Dubai/, afterClean('Far,,51.5,-0.1,')],
   [/^Row 4: .*over the border/, afterClean('Sharjah,,25.3573,55.3911,')],
   [/^Row 4: .*swapped/, afterClean('Swapped,,55.3,25.25,')],
-  [/^Row 4: nameAr is garbled/, afterClean('Lost,?????,25.25,55.3,')],
+  [/^Row 4: “Name in Arabic” is garbled/, afterClean('Lost,?????,25.25,55.3,')],
   [
-    /^Row 4: nameAr is garbled/,
+    /^Row 4: “Name in Arabic” is garbled/,
     afterClean(`Twice,${Buffer.from('الخور').toString('latin1')},25.25,55.3,`),
   ],
   [
-    /^Row 4: nameAr is garbled/,
+    /^Row 4: “Name in Arabic” is garbled/,
     afterClean(Buffer.from('Windows,\xC7\xE1\xCE,25.25,55.3,', 'latin1')),
   ],
-  [/^Row 4: nameEn is a formula with no result/, afterClean('#REF!,,25.25,55.3,')],
-  [/^Row 4: nameEn is missing/, afterClean(',,25.25,55.3,')],
-  [/^Row 4: lat must be degrees/, afterClean('Vague,,north,55.3,')],
+  [/^Row 4: “Name in English” is a formula with no result/, afterClean('#REF!,,25.25,55.3,')],
+  [/^Row 4: “Name in English” is missing/, afterClean(',,25.25,55.3,')],
+  [/^Row 4: “Latitude” must be degrees/, afterClean('Vague,,north,55.3,')],
   [/^Row 4 has more cells/, afterClean('Split,,25.25,55.3,Mon 08:00-12:00, 14:00-18:00')],
   [/^Row 4 has a quotation mark/, afterClean('"Open,,25.25,55.3,')],
   [
@@ -140,7 +140,7 @@ test.each([
     await writeXlsx({ sheets: [sheet([])], encryption: { password: 'secret', spinCount: 1 } }),
   ],
   [
-    /^Row 2: hours is a formula/,
+    /^Row 2: “Hours” is a formula/,
     await writeXlsx({ sheets: [sheet([['North', 25.25, 55.3, { formula: 'Z1' }]])] }),
   ],
 ])('a file is refused with the cause %s', async (cause, content) => {
@@ -198,12 +198,12 @@ test.each([
 test.each([
   [
     'line_name,stop_name,lat,lng',
-    /Several columns could give nameEn: "line_name", "stop_name"/,
+    /Several columns could give “Name in English”: "line_name", "stop_name"/,
     'name_en=Stop name',
   ],
   ['name,name,lat,lng', /Several columns/, 'nameEn=name #2'],
-  ['line_name,stop,lat,lng', /"line_name" may not give nameEn/, 'nameEn=stop'],
-  ['line,name,north,lng', /No column gives lat/, 'lat=north'],
+  ['line_name,stop,lat,lng', /"line_name" may not give “Name in English”/, 'nameEn=stop'],
+  ['line,name,north,lng', /No column gives “Latitude”/, 'lat=north'],
 ])('under the headings %s, a column has to be chosen', async (header, doubt, choice) => {
   const file = [header, ...['A', 'B', 'C', 'D'].map((stop) => `Red,${stop},25.25,55.3`)].join('\n');
   expect(inEnglish((await parse(file)).problems)).toMatch(doubt);

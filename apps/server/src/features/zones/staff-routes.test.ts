@@ -50,7 +50,9 @@ test('a preview says what would change, and changes nothing', async () => {
 
 test('one bad zone stops the whole import, and is named', async () => {
   const { problems } = await upload(false, { id: 'B1' }, { id: 'B2', ratePerHour: 'free' });
-  expect(problems).toMatchObject([{ en: expect.stringContaining('Feature 2 (B2): ratePerHour') }]);
+  expect(problems).toMatchObject([
+    { en: expect.stringContaining('Feature 2 (B2): “Hourly rate”') },
+  ]);
   await refuses(priceOfAnHour('B1'), 'zoneNotFound');
 });
 

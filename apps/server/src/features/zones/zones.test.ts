@@ -66,7 +66,7 @@ test('a table updates what it has columns for, under the headings that are chose
 test('one bad feature stops the whole import', async () => {
   const file = zoneFile(zoneFeature({ id: '903A' }), zoneFeature({ id: '904A', capacity: -1 }));
   await expect(importFile(file)).rejects.toThrow(
-    'Feature 2 (904A): capacity must be a whole number',
+    'Feature 2 (904A): “Spaces” must be a whole number',
   );
   await expect(readZone('903A')).rejects.toMatchObject({ status: 404 });
 });

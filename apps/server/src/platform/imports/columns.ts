@@ -19,6 +19,9 @@ export interface Field {
 
 export type Fields = Record<string, Field>;
 
+/** A field's name as the console shows it, for use in a sentence. */
+export const quoteName = ({ en, ar }: Localised): Localised => ({ en: `“${en}”`, ar: `«${ar}»` });
+
 /** The headings that an administrator chose, by field. An empty one means that nothing feeds it. */
 export type Choices = ReadonlyMap<string, string>;
 
@@ -95,12 +98,12 @@ interface Match {
 const inDoubt = (doubt: Localised): Match => ({ headings: [], doubt });
 
 /** Columns that never disagree are as good as one. */
-function rivalry(field: string, rivals: string[], rows: Row[]): Match | undefined {
+function rivalry(label: Localised, rivals: string[], rows: Row[]): Match | undefined {
   const agree = (row: Row) => new Set(valuesUnder(rivals, row).map(asText)).size <= 1;
   if (rivals.length < 2 || rows.every(agree)) return undefined;
   return inDoubt({
-    en: `Several columns could give ${field}: ${listHeadings(rivals)}. Choose one.`,
-    ar: `أكثر من عمود يصلح للحقل ${field}: ${ownDirection(listHeadings(rivals))}. اختر أحدها.`,
+    en: `Several columns could give ${label.en}: ${listHeadings(rivals)}. Choose one.`,
+    ar: `أكثر من عمود يصلح للحقل ${label.ar}: ${ownDirection(listHeadings(rivals))}. اختر أحدها.`,
   });
 }
 
@@ -112,7 +115,7 @@ function matchByName(field: string, spec: Field, free: string[], rows: Row[]): M
     const rivals = free.filter(
       (one) => name.test(fold(one)) && unfed.some(({ cells }) => cells.has(one)),
     );
-    const doubtful = rivalry(field, rivals, unfed);
+    const doubtful = rivalry(quoteName(spec.name), rivals, unfed);
     if (doubtful) return doubtful;
     headings.push(...rivals);
   }
@@ -120,24 +123,25 @@ function matchByName(field: string, spec: Field, free: string[], rows: Row[]): M
 }
 
 /** A column whose values mostly repeat tells of a group, such as a metro line, and not of each place. */
-function matchByGuess(field: string, { guess }: Field, free: string[], rows: Row[]): Match {
+function matchByGuess({ name, guess }: Field, free: string[], rows: Row[]): Match {
+  const label = quoteName(name);
   const headings = free.filter((one) => guess?.test(fold(one)));
   const values = rows.flatMap((row) => valuesUnder(headings, row).slice(0, 1));
   const isOfGroups = values.length >= ROWS_TO_JUDGE && new Set(values).size <= values.length / 2;
   const ofGroups = inDoubt({
-    en: `The column ${listHeadings(headings)} may not give ${field}, since its values repeat. Choose it or another.`,
-    ar: `قد لا يصلح العمود ${ownDirection(listHeadings(headings))} للحقل ${field} لأن قيمه تتكرر. اختره أو اختر غيره.`,
+    en: `The column ${listHeadings(headings)} may not give ${label.en}, since its values repeat. Choose it or another.`,
+    ar: `قد لا يصلح العمود ${ownDirection(listHeadings(headings))} للحقل ${label.ar} لأن قيمه تتكرر. اختره أو اختر غيره.`,
   });
-  return rivalry(field, headings, rows) ?? (isOfGroups ? ofGroups : { headings });
+  return rivalry(label, headings, rows) ?? (isOfGroups ? ofGroups : { headings });
 }
 
-function matchByChoice(field: string, chosen: string, headings: string[]): Match {
+function matchByChoice(label: Localised, chosen: string, headings: string[]): Match {
   if (chosen === '') return { headings: [] };
   const heading = findChosen(headings, chosen);
   if (heading !== undefined) return { headings: [heading] };
   return inDoubt({
-    en: `The file has no column "${chosen}" to give ${field}.`,
-    ar: `ليس في الملف عمود "${ownDirection(chosen)}" للحقل ${field}.`,
+    en: `The file has no column "${chosen}" to give ${label.en}.`,
+    ar: `ليس في الملف عمود "${ownDirection(chosen)}" للحقل ${label.ar}.`,
   });
 }
 
@@ -152,21 +156,20 @@ export function matchColumns(rows: Row[], fields: Fields, choices: Choices) {
 
   function match(field: string, spec: Field): Match {
     const chosen = choices.get(field);
-    if (chosen !== undefined) return matchByChoice(field, chosen, headings);
+    if (chosen !== undefined) return matchByChoice(quoteName(spec.name), chosen, headings);
     const named = matchByName(field, spec, free, rows);
-    return named.doubt || named.headings.length > 0
-      ? named
-      : matchByGuess(field, spec, unnamed, rows);
+    return named.doubt || named.headings.length > 0 ? named : matchByGuess(spec, unnamed, rows);
   }
 
   const matches = Object.entries(fields)
     .filter(([, { isCoordinate }]) => !isCoordinate || shapes < rows.length)
     .map(([field, spec]) => {
       const found = match(field, spec);
+      const label = quoteName(spec.name);
       if (found.headings.length === 0 && spec.isKey && !(spec.isCoordinate && shapes > 0))
         found.doubt ??= {
-          en: `No column gives ${field}. Choose one.`,
-          ar: `لا يوجد عمود للحقل ${field}. اختر عمودًا.`,
+          en: `No column gives ${label.en}. Choose one.`,
+          ar: `لا يوجد عمود للحقل ${label.ar}. اختر عمودًا.`,
         };
       return { field, name: spec.name, ...found };
     });

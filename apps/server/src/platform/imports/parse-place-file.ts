@@ -1,5 +1,5 @@
 import { ownDirection } from '@city/domain';
-import { headerTest, matchColumns, type Choices, type Fields } from './columns.ts';
+import { headerTest, matchColumns, quoteName, type Choices, type Fields } from './columns.ts';
 import { foldName, quote } from './fields.ts';
 import { FileError, toHeading } from './formats/contents.ts';
 import { readContents } from './formats/read-contents.ts';
@@ -11,6 +11,9 @@ const EMPTY = {
   en: 'The file holds nothing to import. It must be CSV or a workbook with a header and rows, or GeoJSON, KML or KMZ with features.',
   ar: 'لا يحتوي الملف على ما يُستورد. يجب أن يكون CSV أو جدول بيانات بعناوين وصفوف، أو GeoJSON أو KML أو KMZ فيه عناصر.',
 };
+
+/** The one field that no column feeds. */
+const GEOMETRY = { en: 'Geometry', ar: 'الشكل الجغرافي' };
 
 const TOO_LONG = {
   en: `The file holds more than ${MAX_ENTRIES} entries.`,
@@ -50,7 +53,9 @@ export async function parsePlaceFile<T>(
     if (rows.length > MAX_ENTRIES) throw new FileError(TOO_LONG);
 
     const { entries, columns, problems } = matchColumns(rows, fields, choices);
-    const parsed = problems.length > 0 ? { records: [], problems } : readRecords<T>(entries, read);
+    const nameOf = (field: string) => quoteName(fields[field]?.name ?? GEOMETRY);
+    const parsed =
+      problems.length > 0 ? { records: [], problems } : readRecords<T>(entries, read, nameOf);
     return { ...parsed, columns, remarks };
   } catch (error) {
     return refuseFile(error);

@@ -34,12 +34,14 @@ export function refuseFile(error: unknown): Parsed<never> {
   throw error;
 }
 
-const about = (field: string, fault: Localised): Localised => ({
-  en: `${field} ${fault.en}`,
-  ar: `الحقل ${field} ${fault.ar}`,
+type Fault = [field: string, words: Localised];
+
+const about = (name: Localised, fault: Localised): Localised => ({
+  en: `${name.en} ${fault.en}`,
+  ar: `الحقل ${name.ar} ${fault.ar}`,
 });
 
-function readerOf(values: Map<string, unknown>, faults: Localised[]): FieldReader {
+function readerOf(values: Map<string, unknown>, faults: Fault[]): FieldReader {
   return (name, read, fallback) => {
     const value = values.get(foldName(name));
     try {
@@ -48,33 +50,38 @@ function readerOf(values: Map<string, unknown>, faults: Localised[]): FieldReade
       return fallback;
     } catch (error) {
       if (!(error instanceof ReadError)) throw error;
-      faults.push(about(name, error.words));
+      faults.push([name, error.words]);
       return undefined;
     }
   };
 }
 
 /** Each problem names its entry and field. With any, there are no records. */
-export function readRecords<T>(entries: Entry[], read: RecordReader): Parsed<T> {
+export function readRecords<T>(
+  entries: Entry[],
+  read: RecordReader,
+  nameOf: (field: string) => Localised,
+): Parsed<T> {
   const problems: Localised[] = [];
   const firstUse = new Map<string, Localised>();
   const records = entries.map(({ label, fields }) => {
-    const faults: Localised[] = [];
+    const faults: Fault[] = [];
     const values = new Map(Object.entries(fields).map(([name, value]) => [foldName(name), value]));
     const record = read(readerOf(values, faults), (name) => values.has(foldName(name)));
     const { id } = record;
     const earlier = id && firstUse.get(id);
     if (earlier)
-      faults.push(
-        about('id', {
+      faults.push([
+        'id',
+        {
           en: `is already used by ${earlier.en.toLowerCase()}`,
           ar: `مستخدم من قبل في ${earlier.ar}`,
-        }),
-      );
+        },
+      ]);
     else if (id) firstUse.set(id, label);
 
     const named = (locale: Locale) => (id ? ` (${formats[locale].code(id)})` : '');
-    for (const fault of faults)
+    for (const fault of faults.map(([field, words]) => about(nameOf(field), words)))
       problems.push(localise((locale) => `${label[locale]}${named(locale)}: ${fault[locale]}.`));
     return record;
   });

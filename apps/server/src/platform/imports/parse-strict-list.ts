@@ -1,4 +1,4 @@
-import { ownDirection, type Localised } from '@city/domain';
+import { localise, ownDirection, type Localised } from '@city/domain';
 import { foldName, quote } from './fields.ts';
 import { FileError, numbered } from './formats/contents.ts';
 import { decodeText, parseJson } from './formats/text.ts';
@@ -50,6 +50,8 @@ export function parseStrictList<T>(
     return readRecords(
       entries.map((fields, index) => ({ label: numbered(format.noun, index), fields })),
       format.read,
+      // These files are written under our own keys, so the key is what to look for.
+      (field) => localise(() => field),
     );
   } catch (error) {
     return refuseFile(error);

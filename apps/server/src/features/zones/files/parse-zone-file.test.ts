@@ -58,29 +58,29 @@ test.each(Object.entries(variants))(
 );
 
 test.each([
-  [zoneFeature({ nameAr: null }), 'nameAr is missing'],
-  [zoneFeature({ nameAr: '???????' }), 'nameAr is garbled'],
+  [zoneFeature({ nameAr: null }), '“Name in Arabic” is missing'],
+  [zoneFeature({ nameAr: '???????' }), '“Name in Arabic” is garbled'],
   [
     zoneFeature({}, polygon(ring.map(([east, north]) => [east + 0.1, north + 0.25]))),
     'over the border',
   ],
-  [zoneFeature({ type: 'garage' }), 'type must be one of street, offStreet, not "garage"'],
-  [zoneFeature({ ratePerHour: 3.155 }), 'ratePerHour must be dirhams'],
-  [zoneFeature({ ratePerHour: true }), 'ratePerHour must be dirhams'],
-  [zoneFeature({ capacity: '1,200' }), 'capacity must be a whole number'],
+  [zoneFeature({ type: 'garage' }), '“Type” must be one of street, offStreet, not "garage"'],
+  [zoneFeature({ ratePerHour: 3.155 }), '“Hourly rate” must be dirhams'],
+  [zoneFeature({ ratePerHour: true }), '“Hourly rate” must be dirhams'],
+  [zoneFeature({ capacity: '1,200' }), '“Spaces” must be a whole number'],
   [
     zoneFeature({ tariff: 'Q', ratePerHour: '', maxMinutes: null }),
     'Q, which is not a tariff in force',
   ],
   [
     zoneFeature({ tariff: 'A', maxMinutes: null }),
-    'ratePerHour cannot be given together with tariff',
+    '“Hourly rate” cannot be given together with “Tariff”',
   ],
-  [zoneFeature({ maxMinutes: 15 }), 'maxMinutes must be a whole number from 30'],
-  [zoneFeature({}, { type: 'Point', coordinates: ring[0] }), 'geometry must be a Polygon'],
+  [zoneFeature({ maxMinutes: 15 }), '“Longest stay” must be a whole number from 30'],
+  [zoneFeature({}, { type: 'Point', coordinates: ring[0] }), '“Geometry” must be a Polygon'],
   [
     zoneFeature({}, polygon(ring.slice(0, -1))),
-    'geometry has a ring that does not end where it starts',
+    '“Geometry” has a ring that does not end where it starts',
   ],
   [
     zoneFeature({}, polygon(ring.map((position) => position.toReversed()))),
@@ -109,7 +109,9 @@ test('fields that are not used are accepted, and listed', async () => {
 
 test('a feature’s own id is the code only when that is chosen', async () => {
   const file = zoneFile({ ...zoneFeature({ id: undefined, OBJECTID: 1 }), id: 7 });
-  expect((await parse(file)).problems).toMatchObject([{ en: 'No column gives id. Choose one.' }]);
+  expect((await parse(file)).problems).toMatchObject([
+    { en: 'No column gives “Code”. Choose one.' },
+  ]);
   expect((await parse(file, 'id=feature id')).records).toMatchObject([{ id: '7' }]);
 });
 
@@ -129,13 +131,16 @@ test('a workbook updates zones under its own headings, and a code that is no zon
     { ...stored, capacity: 70 },
   ]);
   expect((await update(headings, ['900A', 70, 4, 120], ['Total', 70])).problems).toMatchObject([
-    { en: expect.stringMatching(/^Row 3 \(TOTAL\): id is not that of any zone/) },
+    { en: expect.stringMatching(/^Row 3 \(TOTAL\): “Code” is not that of any zone/) },
   ]);
 });
 
 test('two features with one code are refused', async () => {
   expect((await parse(zoneFile(clean, zoneFeature({ id: '900-a' })))).problems).toMatchObject([
-    { en: 'Feature 2 (900A): id is already used by feature 1.' },
+    {
+      en: 'Feature 2 (900A): “Code” is already used by feature 1.',
+      ar: expect.stringContaining('الحقل «الرمز» مستخدم'),
+    },
   ]);
 });
 

@@ -1,6 +1,6 @@
 import type { Zone } from '@city/contract';
 import { leftToRight, type WeeklySchedule } from '@city/domain';
-import { NAME_FIELDS, type Fields } from '../../../platform/imports/columns.ts';
+import { NAME_FIELDS, quoteName, type Fields } from '../../../platform/imports/columns.ts';
 import { ReadError, readName, wholeNumber } from '../../../platform/imports/fields.ts';
 import { parsePlaceFile, type ImportFile } from '../../../platform/imports/parse-place-file.ts';
 import type { FieldCheck, FieldReader, Parsed } from '../../../platform/imports/parse-records.ts';
@@ -39,9 +39,11 @@ const FIELDS: Fields = {
   },
 };
 
+const [PAID_HOURS, TARIFF] = [quoteName(factName('paidHours')), quoteName(factName('tariff'))];
+
 const NO_PAID_HOURS = {
-  en: 'No column gives schedule or tariff, so a new zone is paid around the clock.',
-  ar: 'لا يوجد عمود للحقل schedule أو tariff، لذا تكون المنطقة الجديدة مدفوعة على مدار الساعة.',
+  en: `No column is chosen for ${PAID_HOURS.en} or ${TARIFF.en}, so a new zone is paid around the clock.`,
+  ar: `لم يُختر عمود للحقل ${PAID_HOURS.ar} أو ${TARIFF.ar}، لذا تكون المنطقة الجديدة مدفوعة على مدار الساعة.`,
 };
 
 /** By their codes: the tariffs in force, and every zone, retired or not. */
@@ -62,8 +64,8 @@ const tariffAmong = (tariffs: Stored['tariffs']) => (value: unknown) => {
 
 function refuseBesideTariff(): never {
   throw new ReadError({
-    en: 'cannot be given together with tariff',
-    ar: 'لا يُذكر مع الحقل tariff',
+    en: `cannot be given together with ${TARIFF.en}`,
+    ar: `لا يُذكر مع الحقل ${TARIFF.ar}`,
   });
 }
 
