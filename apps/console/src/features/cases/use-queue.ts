@@ -1,8 +1,13 @@
+import type { QueuedCase } from '@city/contract';
 import { QUEUE_VIEWS, type CaseKind } from '@city/domain';
+import { useEffect } from 'react';
 import { useLocation, useNavigate, useParams } from 'react-router';
 import { useAddressState } from '../../ui/index.ts';
 import { useMe } from '../staff/index.ts';
 import { KEEP_FRESH, useQueueInfiniteQuery } from './queries.ts';
+
+const casesOf = (read?: { pages: { cases: QueuedCase[] }[] }) =>
+  read?.pages.flatMap((page) => page.cases) ?? [];
 
 /** The queue that the address describes, and the ways to move through it. */
 export function useQueue({ kind, path }: { kind: CaseKind; path: string }) {
@@ -20,9 +25,16 @@ export function useQueue({ kind, path }: { kind: CaseKind; path: string }) {
   };
   const query = useQueueInfiniteQuery({ params: { kind }, query: filter }, KEEP_FRESH);
 
-  const cases = query.currentData?.pages.flatMap((page) => page.cases) ?? [];
+  const cases = casesOf(query.currentData);
   const place = cases.findIndex(({ id }) => id === openId);
   const linkTo = (id = '') => `${path}/${id}${location.search}`;
+
+  // So that J has somewhere to go from the last case that is shown.
+  const { hasNextPage, fetchNextPage } = query;
+  const isAtEndOfPage = hasNextPage && place === cases.length - 1;
+  useEffect(() => {
+    if (isAtEndOfPage) void fetchNextPage();
+  }, [isAtEndOfPage, fetchNextPage]);
 
   return {
     query,
@@ -34,18 +46,25 @@ export function useQueue({ kind, path }: { kind: CaseKind; path: string }) {
     step: (by: 1 | -1) => {
       const neighbour = cases[place + by];
       if (neighbour) void navigate(linkTo(neighbour.id));
-      if (query.hasNextPage && place + by >= cases.length - 1) void query.fetchNextPage();
     },
     /** Reads the queue again and goes on down it, past what colleagues hold, then from the top. */
     openNext: async () => {
       const passed = new Set(cases.slice(0, place + 1).map(({ id }) => id));
-      const free = ((await query.refetch()).data?.pages ?? [])
-        .flatMap((page) => page.cases)
-        .filter(
-          ({ id, closedAt, assignee }) =>
-            id !== openId && !closedAt && (!assignee || assignee.id === myId),
-        );
-      await navigate(linkTo((free.find(({ id }) => !passed.has(id)) ?? free[0])?.id));
+      const isFree = ({ id, closedAt, assignee }: QueuedCase) =>
+        id !== openId && !closedAt && (!assignee || assignee.id === myId);
+      const isAhead = (queued: QueuedCase) => isFree(queued) && !passed.has(queued.id);
+
+      let read = await query.refetch();
+      // The other views can go on for years of closed cases.
+      while (
+        filter.view === 'waiting' &&
+        read.hasNextPage &&
+        !read.error &&
+        !casesOf(read.data).some(isAhead)
+      )
+        read = await fetchNextPage();
+      const now = casesOf(read.data);
+      await navigate(linkTo((now.find(isAhead) ?? now.find(isFree))?.id));
     },
   };
 }

@@ -1,0 +1,36 @@
+import { texts as reports } from '../../apps/console/src/features/reports/texts.ts';
+import { KARAMA, metresNorth, newReporter, newReportOfficer } from '../support/reports.ts';
+import { expect, test } from './support/fixtures.ts';
+
+test('an officer goes on past the first page of a queue, and past what a colleague holds', async ({
+  desk,
+  city,
+}) => {
+  const colleague = await newReportOfficer(city, 'second-officer');
+  for (let count = 0; count < 28; count += 7) {
+    const reporter = await newReporter(city);
+    for (let more = 0; more < 7; more++)
+      await reporter.report({ point: metresNorth(KARAMA, (count + more) * 100) });
+  }
+  const read = (query = {}) =>
+    colleague.call('GET /v1/staff/queues/:kind', {
+      params: { kind: 'report' },
+      query: { view: 'waiting', ...query },
+    });
+  const { cases: first, nextCursor } = await read();
+  const { cases: second } = await read({ cursor: nextCursor });
+  for (const queued of [...first.slice(1), second[0]]) await colleague.take(queued);
+
+  await desk.enter('officer', `/reports/${first.at(-1).id}`);
+  await expect(desk.text(desk.format.code(second[0].reference))).toBeVisible();
+  await desk.press('j');
+  await expect(desk.page).toHaveURL(new RegExp(second[0].id));
+
+  await desk.open(`/reports/${first[0].id}`);
+  await expect(desk.button(desk.t(reports).start)).toBeVisible();
+  await desk.press('r');
+  await expect(desk.role('dialog')).toBeVisible();
+  await desk.press('1');
+  await desk.press('Enter');
+  await expect(desk.page).toHaveURL(new RegExp(second[1].id));
+});
