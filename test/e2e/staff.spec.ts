@@ -51,6 +51,9 @@ test(
     await expect(desk.text(`+ ${desk.t(STAFF_ROLE_NAMES.inspector)}`)).toBeInViewport({ ratio: 1 });
 
     await desk.button(common.sections).click();
+    await desk.page.route('**/sign-out', (route) => route.abort(), { times: 1 });
+    await desk.button(common.signOut).click();
+    await expect(desk.role('alert')).toHaveText(t.stillSignedIn);
     await desk.button(common.signOut).click();
     await expect(desk.role('link', t.signIn)).toBeVisible();
   },

@@ -8,6 +8,7 @@ import { useLanguageSwitch } from './appearance.tsx';
 import { commonTexts } from './common-texts.ts';
 import { CrashBoundary } from './crash-boundary.tsx';
 import { DeadLink } from './dead-link.tsx';
+import { Notice } from './messages.tsx';
 import classes from './shell.module.css';
 
 /** An entry of the menu. Its page also answers at `<path>/:id`. */
@@ -46,10 +47,11 @@ function homeAmong(sections: Section[]) {
 interface Props {
   sections: Section[];
   staffName: string;
+  signOutProblem: string | false;
   onSignOut: () => unknown;
 }
 
-export function Shell({ sections, staffName, onSignOut }: Props) {
+export function Shell({ sections, staffName, signOutProblem, onSignOut }: Props) {
   const t = useTexts(commonTexts);
   const locale = useLocale();
   const language = useLanguageSwitch();
@@ -100,6 +102,7 @@ export function Shell({ sections, staffName, onSignOut }: Props) {
           <Languages size="1.25rem" />
           {language.children}
         </UnstyledButton>
+        {signOutProblem && <Notice tone="bad">{signOutProblem}</Notice>}
         <UnstyledButton className={classes.entry} onClick={() => void onSignOut()}>
           <LogOut size="1.25rem" />
           {t.signOut}

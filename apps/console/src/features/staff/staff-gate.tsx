@@ -1,15 +1,19 @@
-import { asFailure } from '@city/client';
+import { asFailure, useTexts } from '@city/client';
 import { useEffect, useMemo } from 'react';
 import { Loaded } from '../../api/index.ts';
 import { Shell, type Section } from '../../ui/index.ts';
 import { useMeQuery, useSignOutMutation } from './queries.ts';
 import { SignInPage } from './sign-in-page.tsx';
+import { texts } from './texts.ts';
 import { forgetDrafts } from './use-draft.ts';
+
+const isSignedOut = (error: unknown) => asFailure(error).code === 'signInRequired';
 
 /** The sign-in page has no address, so a link to a case survives it. */
 export function StaffGate({ sections }: { sections: Section[] }) {
+  const t = useTexts(texts);
   const me = useMeQuery(undefined, { refetchOnFocus: true });
-  const [signOut, { isSuccess: hasSignedOut }] = useSignOutMutation();
+  const [signOut, { isSuccess: hasSignedOut, isError: isStillSignedIn }] = useSignOutMutation();
   const roles = me.data?.roles;
   const own = useMemo(
     () =>
@@ -20,12 +24,22 @@ export function StaffGate({ sections }: { sections: Section[] }) {
     for (const { prefetch } of own) prefetch?.();
   }, [own]);
 
-  if (me.error && asFailure(me.error).code === 'signInRequired')
+  const leave = async () => {
+    const { error } = await signOut();
+    if (!error || isSignedOut(error)) forgetDrafts();
+  };
+
+  if (me.error && isSignedOut(me.error))
     return <SignInPage hasExpired={me.data !== undefined && !hasSignedOut} />;
   return (
     <Loaded query={me}>
       {({ name }) => (
-        <Shell sections={own} staffName={name} onSignOut={() => signOut().then(forgetDrafts)} />
+        <Shell
+          sections={own}
+          staffName={name}
+          signOutProblem={isStillSignedIn && t.stillSignedIn}
+          onSignOut={leave}
+        />
       )}
     </Loaded>
   );
