@@ -63,15 +63,43 @@ test('an administrator schedules a price change beside a colleague, assigns zone
   await desk.button(days.add).click();
   await desk.field(general.nameEn).fill('Concert');
   await desk.field(general.nameAr).fill('حفل');
-  for (const day of [days.firstDay, days.lastDay]) await desk.field(day).fill('2030-01-20');
+  await desk.field(days.firstDay).fill('2030-01-20');
+  await desk.field(days.lastDay).fill('2030-01-19');
   await desk.role('radio', days.kinds.event).check();
   await desk.field(general.rateInDirhams).fill('30');
+  await desk.button(common.save).click();
+  await expect(desk.text(days.beforeFirstDay)).toBeInViewport();
+  await expect(desk.field(days.lastDay)).toBeFocused();
+  await desk.field(days.lastDay).fill('2030-01-20');
   await desk.role('checkbox', 'C').check();
   await expect(desk.role('dialog').getByRole('status')).toContainText('11');
   await desk.inspect('console-event');
   await desk.button(common.save).click();
   await expect(desk.button(desk.t({ en: /^Concert/, ar: /^حفل/ }))).toContainText(money(3000));
   await desk.inspect('console-calendar');
+});
+
+test('a tariff page that is left open follows midnight, and a zone that a colleague retires leaves the list', async ({
+  desk,
+  city,
+}) => {
+  const [t, general] = [tariffs, consoleZones].map(desk.t);
+  await city.clock.advance(14 * 60);
+  const { call } = await signInAsStaff(city, 'supervisor');
+  await desk.page.clock.install();
+  await desk.enter('administrator', '/tariffs?tariff=C');
+  await desk.button(t.change).click();
+  await expect(desk.button(t.schedule)).toBeVisible();
+  await city.clock.advance(2 * 60);
+  await desk.page.clock.fastForward('02:00:00');
+  await expect(desk.button(t.applyToday)).toBeVisible();
+
+  await desk.role('link', general.zones).click();
+  await desk.button(/Z118/).click();
+  await call('DELETE /v1/staff/zones/:id', { params: { id: 'Z118' } });
+  await desk.button(general.retire).click();
+  await expect(desk.text(general.notListed(desk.format.code('Z118')))).toBeVisible();
+  await expect(desk.button(/Z118/)).toBeHidden();
 });
 
 test('a driver reads the sign, prices a whole day, and extends past the cap at no charge @bilingual', async ({

@@ -1,4 +1,4 @@
-import { asFailure, type Call } from '@city/client';
+import { asFailure, type Call, type Failure } from '@city/client';
 import type { EditReview, InputOf, OutputOf, Route } from '@city/contract';
 import { revisionOf } from '@city/domain';
 import { useDebouncedValue } from '@mantine/hooks';
@@ -24,6 +24,9 @@ const editApi = api.enhanceEndpoints({ addTagTypes: EDITED }).injectEndpoints({
 
 export const isConflict = (error: unknown) =>
   error !== undefined && asFailure(error).code === 'recordChanged';
+
+/** The record has changed or gone, so the list that it was opened from is out of date. */
+const OUTDATED_CODES: Failure['code'][] = ['recordChanged', 'notFound', 'zoneNotFound'];
 
 export type EditRoute = { [R in Route]: OutputOf<R> extends EditReview ? R : never }[Route];
 export type EditInput<R extends EditRoute> = Omit<InputOf<R>, 'query'>;
@@ -65,15 +68,15 @@ export function useEdit<R extends EditRoute>(
   const effects = isAsked && !review.error ? review.currentData?.effects : undefined;
 
   const dispatch = useDispatch();
-  const hasConflict = isConflict(error);
+  const isOutdated = error !== undefined && OUTDATED_CODES.includes(asFailure(error).code);
   useEffect(() => {
-    if (hasConflict) dispatch(editApi.util.invalidateTags([...EDITED]));
-  }, [hasConflict, dispatch]);
+    if (isOutdated) dispatch(editApi.util.invalidateTags([...EDITED]));
+  }, [isOutdated, dispatch]);
 
   return {
     effects,
     error,
-    hasConflict,
+    hasConflict: isConflict(error),
     readAgain,
     isBusy: saving.isLoading || (input !== undefined && (!isAsked || review.isFetching)),
     /** Resolves to whether it was saved. */

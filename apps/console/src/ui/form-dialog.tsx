@@ -1,7 +1,8 @@
 import { useTexts } from '@city/client';
 import { Button, Group, Modal, Stack } from '@mantine/core';
-import { useEffect, useState, type PropsWithChildren, type SubmitEvent } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { commonTexts } from './common-texts.ts';
+import { Form } from './form.tsx';
 
 interface Props {
   title: string;
@@ -21,10 +22,6 @@ export function FormDialog(props: PropsWithChildren<Props>) {
   const [opener] = useState(() => document.activeElement as HTMLElement | null);
   useEffect(() => () => opener?.focus(), [opener]);
 
-  const submit = (event: SubmitEvent) => {
-    event.preventDefault();
-    if (!isBusy) props.onSubmit();
-  };
   return (
     <Modal
       opened
@@ -35,7 +32,7 @@ export function FormDialog(props: PropsWithChildren<Props>) {
       closeOnClickOutside={false}
       {...{ title, size, onClose }}
     >
-      <form noValidate onSubmit={submit}>
+      <Form onSubmit={() => isBusy || props.onSubmit()}>
         <Stack>
           {props.children}
           <Group justify="end" gap="sm">
@@ -52,7 +49,7 @@ export function FormDialog(props: PropsWithChildren<Props>) {
             </Button>
           </Group>
         </Stack>
-      </form>
+      </Form>
     </Modal>
   );
 }

@@ -1,4 +1,4 @@
-import { serverNow, useFormat, useLocale } from '@city/client';
+import { useFormat, useLocale, useNow } from '@city/client';
 import type { QueuedCase } from '@city/contract';
 import { DAY_MS, HOUR_MS, MINUTE_MS, msBetween } from '@city/domain';
 import { Link } from 'react-router';
@@ -46,7 +46,8 @@ export function QueueRow({
 
 function Age({ since }: { since: string }) {
   const format = useFormat();
-  const ageIn = (unitMs: number) => Math.floor(msBetween(since, serverNow()) / unitMs);
+  const now = useNow();
+  const ageIn = (unitMs: number) => Math.floor(msBetween(since, now) / unitMs);
   const [days, hours] = [ageIn(DAY_MS), ageIn(HOUR_MS)];
   if (days > 0)
     return <Pill tone={days < OVERDUE_DAYS ? 'warning' : 'bad'}>{format.days(days)}</Pill>;

@@ -15,6 +15,7 @@ import { EditReview, Loaded, useEdit } from '../../api/index.ts';
 import {
   announce,
   commonTexts,
+  Form,
   moneyField,
   Page,
   Panel,
@@ -95,7 +96,7 @@ function FeesForm({ fees }: { fees: Fees }) {
   };
 
   return (
-    <form onSubmit={form.onSubmit(save)}>
+    <Form onSubmit={form.onSubmit(save)}>
       <Stack>
         <SimpleGrid cols={{ base: 1, sm: 2 }}>
           {FEE_KEYS.map((key) => (
@@ -119,6 +120,6 @@ function FeesForm({ fees }: { fees: Fees }) {
           </Button>
         </EditReview>
       </Stack>
-    </form>
+    </Form>
   );
 }

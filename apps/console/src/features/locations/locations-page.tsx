@@ -1,7 +1,6 @@
-import { serverNow, useFormat, useLocale, useTexts } from '@city/client';
+import { useFormat, useLocale, useTexts } from '@city/client';
 import type { Location } from '@city/contract';
 import {
-  dubaiDate,
   localise,
   LOCATION_CATEGORIES,
   LOCATION_CATEGORY_NAMES,
@@ -14,13 +13,14 @@ import { MapPin, SearchX } from 'lucide-react';
 import { useState } from 'react';
 import { Loaded, MorePages, RemoveButton, useFirstPages } from '../../api/index.ts';
 import {
-  RecordTable,
   Empty,
   Page,
   Panel,
   Pill,
+  RecordTable,
   SearchBox,
   useAddressState,
+  useToday,
   type Section,
 } from '../../ui/index.ts';
 import { ImportDialog } from '../imports/index.ts';
@@ -74,7 +74,7 @@ function LocationTable({ places }: { places: Location[] }) {
   const t = useTexts(texts);
   const locale = useLocale();
   const { date, list } = useFormat();
-  const today = dubaiDate(serverNow());
+  const today = useToday();
   const pages = useFirstPages(places);
 
   const head = [t.name, t.category, t.hours, t.closures, t.lanes, ''];

@@ -1,9 +1,8 @@
-import { useByServerClock, useFormat, useLocale, useTexts } from '@city/client';
+import { useFormat, useLocale, useTexts } from '@city/client';
 import type { BookingSummary } from '@city/contract';
 import {
   BOOKING_STATUS_NAMES,
   BOOKING_STATUS_TONES,
-  dubaiDate,
   localise,
   MINUTE_MS,
   sortPlaces,
@@ -21,6 +20,7 @@ import {
   Panel,
   Pill,
   PlateView,
+  useToday,
   type Section,
 } from '../../ui/index.ts';
 import { useLocationsQuery } from '../locations/index.ts';
@@ -41,7 +41,7 @@ function CentreDayPage() {
   const t = useTexts(texts);
   const locale = useLocale();
   const query = useLocationsQuery();
-  const today = useByServerClock(dubaiDate);
+  const today = useToday();
   const [day = today, setDay] = useState<string>();
   // A desk stays at its centre.
   const [centreId, setCentreId] = useLocalStorage({ key: 'test-centre' });

@@ -1,4 +1,4 @@
-import { useLocale, useTexts } from '@city/client';
+import { useFormat, useLocale, useTexts } from '@city/client';
 import type { Zone } from '@city/contract';
 import { createZoneSearch, localise } from '@city/domain';
 import { Button, Flex, NavLink, Stack } from '@mantine/core';
@@ -8,6 +8,7 @@ import { Loaded, MorePages, useFirstPages } from '../../api/index.ts';
 import {
   AfterPaint,
   Empty,
+  Notice,
   Page,
   Panel,
   SearchBox,
@@ -67,6 +68,7 @@ function ZonesPage() {
 function ZoneBrowser({ zones }: { zones: Zone[] }) {
   const t = useTexts(texts);
   const locale = useLocale();
+  const format = useFormat();
   const [{ zone: code, search = '' }, setAddress] = useAddressState<'zone' | 'search'>();
   const selected = zones.find(({ id }) => id === code);
   const { data: landmarks } = useLocationsQuery();
@@ -82,6 +84,7 @@ function ZoneBrowser({ zones }: { zones: Zone[] }) {
           onChange={(text) => setAddress({ search: text })}
         />
         {selected && <ZonePanel key={selected.id} zone={selected} />}
+        {code && !selected && <Notice tone="warning">{t.notListed(format.code(code))}</Notice>}
         <Panel p={6} flex="1 1 0px" mih={200} style={{ overflow: 'auto' }}>
           {matches.shown.map(({ id, name }) => (
             <NavLink

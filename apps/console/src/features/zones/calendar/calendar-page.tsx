@@ -5,12 +5,19 @@ import { Button, Group, Text } from '@mantine/core';
 import { randomId } from '@mantine/hooks';
 import { CalendarDays } from 'lucide-react';
 import { Loaded, MorePages, RemoveButton, useFirstPages } from '../../../api/index.ts';
-import { RecordTable, Empty, Page, Panel, Pill, type Section } from '../../../ui/index.ts';
+import {
+  Empty,
+  Page,
+  Panel,
+  Pill,
+  RecordTable,
+  useToday,
+  type Section,
+} from '../../../ui/index.ts';
 import { ImportButton } from '../../imports/index.ts';
 import { useDraft } from '../../staff/index.ts';
 import { useCalendarQuery } from '../queries.ts';
 import { texts as zoneTexts } from '../texts.ts';
-import { today } from '../today.ts';
 import { KIND_TONES, kindOf, useHoursText } from './entries.ts';
 import { EntryDialog } from './entry-dialog.tsx';
 import { MonthGrid } from './month-grid.tsx';
@@ -58,11 +65,12 @@ function CalendarPage() {
 
 function EntryTable({ entries, onOpen }: Parameters<typeof MonthGrid>[0]) {
   const t = useTexts(texts);
+  const today = useToday();
   const { zones } = useTexts(zoneTexts);
   const locale = useLocale();
   const { dateRange, list, code } = useFormat();
   const hoursText = useHoursText();
-  const past = entries.filter(({ lastDay }) => lastDay < today());
+  const past = entries.filter(({ lastDay }) => lastDay < today);
   const pages = useFirstPages([
     ...entries.filter((one) => !past.includes(one)),
     ...past.toReversed(),

@@ -45,7 +45,7 @@ export function EntryDialog({ id, entry, onClose }: Props) {
   const { form, discard, ...reading } = useDraftForm(`entry ${id}`, entry, saved, {
     name: { en: required, ar: required },
     firstDay: required,
-    lastDay: required,
+    lastDay: (day, { firstDay }) => required(day) ?? (day < firstDay ? t.beforeFirstDay : null),
     days: required,
   });
 

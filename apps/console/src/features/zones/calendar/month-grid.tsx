@@ -11,8 +11,7 @@ import {
 import { ActionIcon, Group, Title, UnstyledButton } from '@mantine/core';
 import { ChevronLeft, ChevronRight, type LucideIcon } from 'lucide-react';
 import { useState } from 'react';
-import { Panel } from '../../../ui/index.ts';
-import { today } from '../today.ts';
+import { Panel, useToday } from '../../../ui/index.ts';
 import { KIND_TONES, kindOf, useHoursText } from './entries.ts';
 import classes from './month-grid.module.css';
 import { texts } from './texts.ts';
@@ -26,6 +25,7 @@ interface Props {
 
 export function MonthGrid({ entries, onOpen }: Props) {
   const t = useTexts(texts);
+  const today = useToday();
   const locale = useLocale();
   const format = useFormat();
   const hoursText = useHoursText();
@@ -43,7 +43,7 @@ export function MonthGrid({ entries, onOpen }: Props) {
   );
   const renderDay = (day: string) => (
     <>
-      <time dateTime={day} aria-current={day === today() ? 'date' : undefined}>
+      <time dateTime={day} aria-current={day === today ? 'date' : undefined}>
         {Number(day.slice(8))}
       </time>
       {entries

@@ -9,16 +9,17 @@ import {
   announce,
   commonTexts,
   DAY_FIELD,
+  Form,
   moneyField,
   Page,
   Panel,
   Pill,
+  useToday,
   wholeNumberField,
 } from '../../../ui/index.ts';
 import { useDraftForm } from '../../staff/index.ts';
 import { NameFields } from '../name-fields.tsx';
 import { texts as zoneTexts } from '../texts.ts';
-import { today } from '../today.ts';
 import { isWeek, toSchedule, toWeek, useLongestStayRule, WeekFields } from '../week-fields.tsx';
 import { isStep, StepsEditor, toStep, toStepRow, usePriceRule } from './steps-editor.tsx';
 import { TermsView } from './terms-view.tsx';
@@ -62,6 +63,7 @@ interface Props {
 
 export function DraftPage({ versions, base, comingDay, onClose }: Props) {
   const t = useTexts(texts);
+  const today = useToday();
   const general = useTexts(zoneTexts);
   const common = useTexts(commonTexts);
   const format = useFormat();
@@ -72,14 +74,14 @@ export function DraftPage({ versions, base, comingDay, onClose }: Props) {
     isZoneCode(code) && !versions.some((one) => one.tariffId === code);
 
   const own = versions.filter(({ tariffId }) => tariffId === base?.tariffId);
-  const isComing = base !== undefined && base.firstDay > today();
+  const isComing = base !== undefined && base.firstDay > today;
   const saved = toValues(
-    isComing ? base : { ...(base ?? BLANK), firstDay: comingDay ?? addDays(today(), base ? 1 : 0) },
+    isComing ? base : { ...(base ?? BLANK), firstDay: comingDay ?? addDays(today, base ? 1 : 0) },
   );
   const { form, discard, ...reading } = useDraftForm(`tariff ${saved.code}`, own, saved, {
     code: (typed) => (base || isFree(normaliseCode(typed)) ? null : t.badCode),
     name: { en: required, ar: required },
-    firstDay: (day) => (day >= today() ? null : t.badDay),
+    firstDay: (day) => (day >= today ? null : t.badDay),
     cap: capRule,
     stay: stayRule,
   });
@@ -124,7 +126,7 @@ export function DraftPage({ versions, base, comingDay, onClose }: Props) {
       actions={actions}
     >
       <TermsView tariffId={params.id} terms={terms} before={versionOn(own, firstDay)} />
-      <form noValidate onSubmit={form.onSubmit(save)}>
+      <Form onSubmit={form.onSubmit(save)}>
         <Stack>
           <Panel title={t.newVersion}>
             <SimpleGrid cols={{ base: 1, sm: 3 }} mb="lg">
@@ -139,7 +141,7 @@ export function DraftPage({ versions, base, comingDay, onClose }: Props) {
               <NameFields form={form} />
               <TextInput
                 {...DAY_FIELD}
-                min={today()}
+                min={today}
                 disabled={isComing}
                 label={t.firstDay}
                 {...form.getInputProps('firstDay')}
@@ -167,11 +169,11 @@ export function DraftPage({ versions, base, comingDay, onClose }: Props) {
           </Panel>
           <EditReview edit={edit}>
             <Button type="submit" loading={edit.isBusy}>
-              {firstDay === today() ? t.applyToday : t.schedule}
+              {firstDay === today ? t.applyToday : t.schedule}
             </Button>
           </EditReview>
         </Stack>
-      </form>
+      </Form>
     </Page>
   );
 }

@@ -15,9 +15,8 @@ import {
 } from '@city/domain';
 import { Group, NativeSelect, Text, TextInput } from '@mantine/core';
 import { useInputState } from '@mantine/hooks';
-import { DAY_FIELD, Panel } from '../../../ui/index.ts';
+import { DAY_FIELD, Panel, useToday } from '../../../ui/index.ts';
 import { useTariffsQuery } from '../queries.ts';
-import { today } from '../today.ts';
 import { texts } from './texts.ts';
 
 export interface Comparison {
@@ -29,17 +28,18 @@ export interface Comparison {
 
 export function StayCalculator({ tariffId, terms, before }: Comparison) {
   const t = useTexts(texts);
+  const today = useToday();
   const locale = useLocale();
   const { money, duration, list } = useFormat();
   const [chosenDay, setDay] = useInputState<string | null>(null);
-  const typedDay = chosenDay ?? (terms.firstDay > today() ? terms.firstDay : today());
+  const typedDay = chosenDay ?? (terms.firstDay > today ? terms.firstDay : today);
   const [time, setTime] = useInputState('15:00');
   const [wantedMinutes, setMinutes] = useInputState('120');
   const exceptions = (useTariffsQuery().data?.exceptions ?? []).filter(
     ({ zoneIds, tariffIds }) => tariffIds?.includes(tariffId) ?? !zoneIds,
   );
 
-  const day = typedDay >= EARLIEST_DAY && typedDay <= DAY_FIELD.max ? typedDay : today();
+  const day = typedDay >= EARLIEST_DAY && typedDay <= DAY_FIELD.max ? typedDay : today;
   const start = addMinutes(startOfDubaiDay(day), minuteOfDay(time));
   const minutes = fitDuration(Number(wantedMinutes), terms.maxMinutes);
   const priceUnder = (version: Terms) =>

@@ -5,9 +5,8 @@ import { Button, Group } from '@mantine/core';
 import { useState } from 'react';
 import { Link } from 'react-router';
 import { ConfirmEditDialog } from '../../../api/index.ts';
-import { Page, Toggle, useAddressState } from '../../../ui/index.ts';
+import { Page, Toggle, useAddressState, useToday } from '../../../ui/index.ts';
 import { useDraft } from '../../staff/index.ts';
-import { today } from '../today.ts';
 import { DraftPage } from './draft-page.tsx';
 import { TariffZones } from './tariff-zones.tsx';
 import { TermsView } from './terms-view.tsx';
@@ -16,10 +15,11 @@ import { texts } from './texts.ts';
 /** One tariff, given by its versions, of which there is at least one. */
 export function TariffPage({ versions }: { versions: TariffVersion[] }) {
   const t = useTexts(texts);
+  const today = useToday();
   const { code, date, dateRange } = useFormat();
   const [address, setAddress] = useAddressState<'tariff' | 'version'>();
-  const inForce = versionOn(versions, today());
-  const shown = (versionOn(versions, address.version ?? today()) ?? versions[0]) as TariffVersion;
+  const inForce = versionOn(versions, today);
+  const shown = (versionOn(versions, address.version ?? today) ?? versions[0]) as TariffVersion;
   const { tariffId, firstDay } = shown;
   const name = useTexts(shown.name);
   const [draftedFrom, setDraftedFrom] = useDraft<string | null>(`tariff ${tariffId}`, null);
@@ -29,8 +29,8 @@ export function TariffPage({ versions }: { versions: TariffVersion[] }) {
     return (
       <DraftPage
         versions={versions}
-        base={versionOn(versions, draftedFrom > today() ? draftedFrom : today()) ?? shown}
-        comingDay={draftedFrom > today() ? draftedFrom : undefined}
+        base={versionOn(versions, draftedFrom > today ? draftedFrom : today) ?? shown}
+        comingDay={draftedFrom > today ? draftedFrom : undefined}
         onClose={(saved) => {
           setDraftedFrom(null);
           if (saved) setAddress(saved);
@@ -42,11 +42,11 @@ export function TariffPage({ versions }: { versions: TariffVersion[] }) {
   function labelOf(version: TariffVersion, index: number) {
     const next = versions[index + 1];
     if (version === inForce) return t.since(date(version.firstDay));
-    return next && version.firstDay < today()
+    return next && version.firstDay < today
       ? dateRange(version.firstDay, addDays(next.firstDay, -1))
       : t.from(date(version.firstDay));
   }
-  const isComing = firstDay > today();
+  const isComing = firstDay > today;
   const actions = (
     <Group gap="xs">
       <Button variant="subtle" component={Link} to="/tariffs">

@@ -6,12 +6,13 @@ import { Tags } from 'lucide-react';
 import { Link } from 'react-router';
 import { Loaded } from '../../../api/index.ts';
 import {
-  RecordTable,
   Empty,
   Notice,
   Page,
   Panel,
+  RecordTable,
   useAddressState,
+  useToday,
   ZoneSign,
   type Section,
 } from '../../../ui/index.ts';
@@ -19,7 +20,6 @@ import { ImportButton } from '../../imports/index.ts';
 import { useDraft } from '../../staff/index.ts';
 import { useTariffsQuery, useZonesQuery } from '../queries.ts';
 import { texts as zoneTexts } from '../texts.ts';
-import { today } from '../today.ts';
 import { DraftPage } from './draft-page.tsx';
 import { TariffPage } from './tariff-page.tsx';
 import { texts } from './texts.ts';
@@ -79,6 +79,7 @@ function TariffsPage() {
 
 function TariffTable({ versions }: { versions: TariffVersion[] }) {
   const t = useTexts(texts);
+  const today = useToday();
   const general = useTexts(zoneTexts);
   const locale = useLocale();
   const { money, duration, date } = useFormat();
@@ -86,9 +87,8 @@ function TariffTable({ versions }: { versions: TariffVersion[] }) {
 
   const body = [...new Set(versions.map(({ tariffId }) => tariffId))].map((code) => {
     const own = versions.filter(({ tariffId }) => tariffId === code);
-    const next = own.find(({ firstDay }) => firstDay > today());
-    const { name, prices, capFils, maxMinutes } = (versionOn(own, today()) ??
-      next) as TariffVersion;
+    const next = own.find(({ firstDay }) => firstDay > today);
+    const { name, prices, capFils, maxMinutes } = (versionOn(own, today) ?? next) as TariffVersion;
     return [
       <ZoneSign key="code" code={code} />,
       <Anchor key="name" component={Link} to={`?tariff=${code}`} fw={600}>
