@@ -1,6 +1,6 @@
 export * from './endpoints.ts';
 export * from './refusals.ts';
-export { audiencesOf, type Audience, type Endpoint, type Roles } from './define-endpoints.ts';
+export { audiencesOf, type Endpoint, type Roles } from './define-endpoints.ts';
 export { CardBytes } from './features/accounts.ts';
 export { RegisteredFine } from './features/fines.ts';
 export { RegisteredLicence } from './features/licence.ts';
