@@ -14,6 +14,8 @@ test('registration: the checklist leads through a fine and a test to the new car
   const back = app.button(app.t(commonTexts).back);
   const owner = await newOwner(city, { expiresInDays: 19, needsTest: true, isUninsured: true });
   await owner.fine('speeding');
+  // Home goes by the registry, and not by what has been added in the app.
+  await owner.call('DELETE /v1/vehicles/:id', { params: { id: owner.vehicle.id } });
 
   await app.enter(owner.key);
   await app.button(new RegExp(app.t(texts).expiring)).click();

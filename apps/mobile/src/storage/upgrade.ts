@@ -6,7 +6,14 @@ type Row = Record<string, unknown>;
 /** Gives the API's saved answers the fields that it has gained. */
 function addFields(_name: string, value: unknown): unknown {
   const row = (value ?? {}) as Row;
-  if (row.openPurchases) return { failedPurchases: [], outageCovers: [], unpaidFines: [], ...row };
+  if (row.openPurchases)
+    return {
+      failedPurchases: [],
+      outageCovers: [],
+      unpaidFines: [],
+      unlistedDueVehicles: [],
+      ...row,
+    };
   if (row.entries && 'points' in row)
     return { pendingPoints: 0, terms: null, redemptions: [], ...row };
   if (row.timeline && 'renewalStartsOn' in row) return { spareVehicleIds: [], ...row };

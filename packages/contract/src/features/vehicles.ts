@@ -55,7 +55,11 @@ const endpoints = defineEndpoints({
 
 export const vehicles = {
   endpoints,
-  home: { vehicles: Type.Array(Vehicle) },
+  home: {
+    vehicles: Type.Array(Vehicle),
+    /** Registered to the user and due for renewal, but not on their list. */
+    unlistedDueVehicles: Type.Array(RegisteredVehicle),
+  },
   refusals: {
     invalidPlate: refusal(422, 'That emirate issues no such plate'),
     nicknameTooLong: refusal<{ maxLength: number }>(422, 'The nickname is too long'),

@@ -1,44 +1,70 @@
-import type { Vehicle } from '@city/contract';
+import type { RegisteredVehicle, Vehicle } from '@city/contract';
 import { hasExpired, linkTo, needsRenewing, plateKey, plateText } from '@city/domain';
+import { router } from 'expo-router';
 import CarFront from 'lucide-react-native/icons/car-front';
-import { NotLoaded, useNow } from '../../api/index.ts';
+import { FailureNotice, NotLoaded, useNow } from '../../api/index.ts';
 import { onDemand } from '../../device/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { MessageCard } from '../../ui/index.ts';
 import type { HomeCards } from '../dashboard/index.ts';
-import type { VehicleActions, VehicleTask } from '../vehicles/index.ts';
+import { useAddVehicleMutation, type VehicleActions, type VehicleTask } from '../vehicles/index.ts';
 import { texts } from './texts.ts';
 
-export const isDue = (
-  vehicle: Vehicle,
-  now: Date,
-): vehicle is Vehicle & { registrationExpiry: string } =>
+type Due = Pick<RegisteredVehicle, 'plate' | 'registrationExpiry'>;
+
+export const isDue = (vehicle: Vehicle, now: Date): vehicle is Vehicle & Due =>
   vehicle.registrationExpiry !== null && needsRenewing(vehicle.registrationExpiry, now);
 
-function ExpiryAlert({ vehicle: { id, plate }, expiry }: { vehicle: Vehicle; expiry: string }) {
+function useExpiryMessage({ plate, registrationExpiry: expiry }: Due) {
   const t = useTexts(texts);
   const { code, date } = useFormat();
-  const now = useNow();
-  const isOver = hasExpired(expiry, now);
+  const isOver = hasExpired(expiry, useNow());
+  return {
+    icon: CarFront,
+    tone: isOver ? 'bad' : 'warning',
+    title: isOver ? t.expired : t.expiring,
+    hint: t.lastDay(code(plateText(plate)), date(expiry)),
+  } as const;
+}
+
+const vehicleLink = (id: string) => linkTo('/vehicles/:id', { id });
+
+function ExpiryAlert({ vehicle }: { vehicle: Vehicle & Due }) {
+  return <MessageCard {...useExpiryMessage(vehicle)} link={vehicleLink(vehicle.id)} />;
+}
+
+/** A renewal is for a vehicle on the user's list, so opening this one puts it there. */
+export function UnlistedAlert({
+  vehicle,
+  onAdded,
+}: {
+  vehicle: Due;
+  onAdded: (id: string) => void;
+}) {
+  const [add, { data: added, error, isLoading }] = useAddVehicleMutation();
+  const open = async () => {
+    const listed = added ?? (await add({ body: { plate: vehicle.plate } })).data;
+    if (listed) onAdded(listed.id);
+  };
   return (
-    <MessageCard
-      icon={CarFront}
-      tone={isOver ? 'bad' : 'warning'}
-      title={isOver ? t.expired : t.expiring}
-      hint={t.lastDay(code(plateText(plate)), date(expiry))}
-      link={linkTo('/vehicles/:id', { id })}
-    />
+    <>
+      <MessageCard {...useExpiryMessage(vehicle)} onPress={() => isLoading || open()} />
+      <FailureNotice error={error} />
+    </>
   );
 }
 
-export const registrationCards: HomeCards = ({ vehicles }, { now }) =>
-  vehicles
-    .filter((vehicle) => isDue(vehicle, now))
-    .map((vehicle) => ({
-      key: `registration ${vehicle.id}`,
-      place: 'attention',
-      content: <ExpiryAlert vehicle={vehicle} expiry={vehicle.registrationExpiry} />,
-    }));
+export const registrationCards: HomeCards = ({ vehicles, unlistedDueVehicles }, { now }) =>
+  [...vehicles.filter((vehicle) => isDue(vehicle, now)), ...unlistedDueVehicles].map((vehicle) => ({
+    key: `registration ${plateKey(vehicle.plate)}`,
+    place: 'attention',
+    content:
+      'id' in vehicle ? (
+        <ExpiryAlert vehicle={vehicle} />
+      ) : (
+        <UnlistedAlert vehicle={vehicle} onAdded={(id) => router.navigate(vehicleLink(id))} />
+      ),
+  }));
 
 export const showCard: VehicleActions = ({ plate, registrationExpiry }) => {
   const link = linkTo('/documents/:kind/:id', { kind: 'registration', id: plateKey(plate) });

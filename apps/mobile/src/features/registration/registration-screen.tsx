@@ -1,4 +1,4 @@
-import { unmetConditions } from '@city/domain';
+import { plateKey, unmetConditions } from '@city/domain';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useNow } from '../../api/index.ts';
 import { commonTexts, useTexts } from '../../i18n/index.ts';
@@ -10,7 +10,7 @@ import { NeedsEmiratesId } from '../profile/index.ts';
 import { DeliveryChoice } from '../renewals/form-parts.ts';
 import { Terms, useDelivery } from '../renewals/index.ts';
 import { useLinkedVehicleChoice, VehicleChoiceRow } from '../vehicles/index.ts';
-import { isDue, renewalTask } from './entrances.tsx';
+import { isDue, renewalTask, UnlistedAlert } from './entrances.tsx';
 import { useRegistrationQuery } from './queries.ts';
 import { texts } from './texts.ts';
 
@@ -30,7 +30,8 @@ export function RegistrationScreen() {
 function RenewalForm() {
   const common = useTexts(commonTexts);
   const now = useNow();
-  const choice = useLinkedVehicleChoice(useHome()?.vehicles.find((each) => isDue(each, now))?.id);
+  const home = useHome();
+  const choice = useLinkedVehicleChoice(home?.vehicles.find((each) => isDue(each, now))?.id);
   const { vehicle } = choice;
   const query = useRegistrationQuery(vehicle ? { params: { id: vehicle.id } } : skipToken);
   const [delivery, chooseDelivery] = useDelivery('Registration');
@@ -59,6 +60,9 @@ function RenewalForm() {
         )
       }
     >
+      {home?.unlistedDueVehicles.map((due) => (
+        <UnlistedAlert key={plateKey(due.plate)} vehicle={due} onAdded={choice.choose} />
+      ))}
       <RowGroup>
         <VehicleChoiceRow choice={choice} />
       </RowGroup>

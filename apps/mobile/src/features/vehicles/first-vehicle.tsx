@@ -1,4 +1,4 @@
-import { plateKey } from '@city/domain';
+import { plateKey, type Plate } from '@city/domain';
 import CarFront from 'lucide-react-native/icons/car-front';
 import { FailureNotice } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
@@ -7,13 +7,22 @@ import { useProfile } from '../auth/index.ts';
 import { useAddVehicleMutation, useVehicleOffersQuery } from './queries.ts';
 import { texts } from './texts.ts';
 
+interface Props {
+  onAdded: (id: string) => void;
+  onAddAnother: () => void;
+}
+
 /** For a form whose user has no vehicle yet. One that is registered to them takes a single tap. */
-export function FirstVehicle({ onAddAnother }: { onAddAnother: () => void }) {
+export function FirstVehicle({ onAdded, onAddAnother }: Props) {
   const t = useTexts(texts);
   const { data: offers = [] } = useVehicleOffersQuery(undefined, {
     skip: useProfile().nationalId === null,
   });
   const [add, { error, isLoading, isSuccess }] = useAddVehicleMutation();
+  const take = async (plate: Plate) => {
+    const { data } = await add({ body: { plate } });
+    if (data) onAdded(data.id);
+  };
   return (
     <>
       {offers.map(({ plate, make }) => (
@@ -26,7 +35,7 @@ export function FirstVehicle({ onAddAnother }: { onAddAnother: () => void }) {
               {t.useOffer}
             </Text>
           }
-          onPress={() => isLoading || isSuccess || add({ body: { plate } })}
+          onPress={() => isLoading || isSuccess || take(plate)}
         />
       ))}
       <FailureNotice error={error} />

@@ -34,7 +34,7 @@ export function VehicleChoiceRow({
   if (!query.data?.length) {
     return (
       <Loaded query={query} asRow>
-        {() => <FirstVehicle onAddAnother={addAnother} />}
+        {() => <FirstVehicle onAdded={choose} onAddAnother={addAnother} />}
       </Loaded>
     );
   }

@@ -11,17 +11,27 @@ interface Props {
   title: string;
   hint: string;
   link?: string;
+  /** In place of a link, where something must be done before the screen can open. */
+  onPress?: () => unknown;
 }
 
 /** Says how something stands, and opens the screen that deals with it. */
-export function MessageCard({ icon, tone, title, hint, link, children }: PropsWithChildren<Props>) {
+export function MessageCard({
+  icon,
+  tone,
+  title,
+  hint,
+  link,
+  onPress,
+  children,
+}: PropsWithChildren<Props>) {
   return (
     <RowGroup>
       <ListRow
         leading={<IconTile of={icon} tone={tone} />}
         title={title}
         detail={hint}
-        onPress={link ? () => router.navigate(link) : undefined}
+        onPress={link ? () => router.navigate(link) : onPress}
       />
       {children}
     </RowGroup>

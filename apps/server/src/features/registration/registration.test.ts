@@ -133,3 +133,28 @@ test('the reminder opens the vehicle’s own screen', async () => {
     { link: `/vehicles/${owner.vehicle.id}` },
   ]);
 });
+
+test('a due vehicle that is not on the list is on Home and reminded of once, until it is added', async () => {
+  const [due, other] = ['61', '62'].map((number) => ({ emirate: 'dubai', code: 'U', number }));
+  const { call } = await signIn(city, {
+    vehicles: [
+      { plate: other, make: 'Kia Rio', expiresInDays: 31 },
+      { plate: due, make: 'Kia Soul', expiresInDays: 30 },
+    ],
+  });
+  const unlisted = async () => (await call('GET /v1/dashboard')).unlistedDueVehicles;
+  await city.pass(1);
+  await city.pass(60);
+  expect(await unlisted()).toEqual([
+    { plate: due, make: 'Kia Soul', registrationExpiry: inDays(30) },
+  ]);
+
+  const { id } = await call('POST /v1/vehicles', { body: { plate: due } });
+  expect(await unlisted()).toEqual([]);
+  await city.pass(60);
+  expect((await call('GET /v1/notifications')).notifications).toMatchObject([
+    { link: '/registration' },
+  ]);
+  await call('DELETE /v1/vehicles/:id', { params: { id } });
+  expect(await unlisted()).toHaveLength(1);
+});

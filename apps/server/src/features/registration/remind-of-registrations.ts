@@ -21,6 +21,6 @@ export const remindOfRegistrations = (context: Context) =>
     (await claimExpiringRegistrations(tx, today)).map(({ vehicleId, userId, plate, expiry }) => ({
       userId,
       text: registrationReminder(plate, expiry),
-      link: linkTo('/vehicles/:id', { id: vehicleId }),
+      link: vehicleId ? linkTo('/vehicles/:id', { id: vehicleId }) : linkTo('/registration'),
     })),
   );

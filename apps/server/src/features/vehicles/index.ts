@@ -3,7 +3,7 @@ import { ownRows } from '../../platform/database/owners.ts';
 import { homeList } from '../dashboard/index.ts';
 import { listRegistrationPapers } from './paper.ts';
 import { selectVehicles } from './read-vehicles.ts';
-import { refreshRegistrations } from './registrations.ts';
+import { refreshRegistrations, selectUnlistedDueVehicles } from './registrations.ts';
 import { routes } from './routes.ts';
 
 export { listOwnerIds, saveExpiries, selectDrivers } from './owners.ts';
@@ -14,7 +14,10 @@ export { claimExpiringRegistrations, refreshRegistrations, wasOwnedBy } from './
 
 export const vehicles = defineFeature({
   routes: [routes],
-  home: { vehicles: homeList(selectVehicles) },
+  home: {
+    vehicles: homeList(selectVehicles),
+    unlistedDueVehicles: homeList(selectUnlistedDueVehicles),
+  },
   documents: { registration: listRegistrationPapers },
   registryCopies: [refreshRegistrations],
   answers: {

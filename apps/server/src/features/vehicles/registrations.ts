@@ -1,7 +1,9 @@
 import { addDays, EXPIRY_NOTICE_DAYS, type Plate } from '@city/domain';
 import { sql, type Expression } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
-import { claimBatch } from '../../platform/jobs/sweeps.ts';
+import { dubaiDay } from '../../platform/database/expressions.ts';
+import type { OwnerAsOf } from '../../platform/database/owners.ts';
+import { lockBatch } from '../../platform/jobs/sweeps.ts';
 import { unlessOutage } from '../../platform/outside-service.ts';
 import { requireNationalId } from '../profile/index.ts';
 import type { RefreshCopy } from '../registry/index.ts';
@@ -50,21 +52,30 @@ export const refreshRegistrations: RefreshCopy = async (context, userId) => {
   return rows.map(({ expiry }) => expiry);
 };
 
-/** Of vehicles on their users' lists. Each remembers which expiry it announced, so a renewal is claimed anew. */
+/** Null unless the registration's vehicle is on its user's list. */
+const listedVehicleId = sql<string | null>`(
+  select id from vehicles where ${isRegistrationOfVehicle} and removed_at is null)`;
+
+export const selectUnlistedDueVehicles = (db: Database, { userId, now }: OwnerAsOf) =>
+  db
+    .selectFrom('registrations')
+    .select(['plate', 'make', 'expiry as registrationExpiry'])
+    .where('user_id', '=', userId)
+    .where('expiry', '<=', sql<string>`${dubaiDay(now)} + ${sql.lit(EXPIRY_NOTICE_DAYS)}`)
+    .where(listedVehicleId, 'is', null)
+    .orderBy('expiry');
+
+/** Each remembers which expiry it announced, so a renewal is claimed anew. */
 export function claimExpiringRegistrations(tx: Database, today: string) {
   const due = tx
     .selectFrom('registrations')
-    .innerJoin('vehicles', (join) => join.on(isRegistrationOfVehicle))
-    .select('id')
+    .select(['user_id', 'plate'])
     .where((eb) => eb.between('expiry', today, addDays(today, EXPIRY_NOTICE_DAYS)))
-    .whereRef('reminded_of_expiry', 'is distinct from', 'expiry')
-    .where('removed_at', 'is', null);
+    .whereRef('reminded_of_expiry', 'is distinct from', 'expiry');
   return tx
     .updateTable('registrations')
-    .from('vehicles')
     .set((eb) => ({ reminded_of_expiry: eb.ref('expiry') }))
-    .where(isRegistrationOfVehicle)
-    .where('id', '=', claimBatch(due))
-    .returning(['id as vehicleId', 'vehicles.user_id as userId', 'plate', 'expiry'])
+    .where(sql<boolean>`(user_id, plate) in ${lockBatch(due)}`)
+    .returning([listedVehicleId.as('vehicleId'), 'user_id as userId', 'plate', 'expiry'])
     .execute();
 }

@@ -6,11 +6,17 @@ import type { Database } from '../database/connection.ts';
 const BATCH_SIZE = 500;
 const CALLS_AT_ONCE = 8;
 
-/** The keys of one batch of due rows, for an update to claim. Rows that others hold are passed over. */
-export const claimBatch = <Tables, From extends keyof Tables, Row>(
+/** One batch of due rows. Rows that others hold are passed over. */
+export const lockBatch = <Tables, From extends keyof Tables, Row>(
   due: SelectQueryBuilder<Tables, From, Row>,
   size = BATCH_SIZE,
-) => sql<string>`any(array${due.limit(sql.lit(size)).forNoKeyUpdate().skipLocked()})`;
+) => due.limit(sql.lit(size)).forNoKeyUpdate().skipLocked();
+
+/** The keys of such a batch, for an update to claim. */
+export const claimBatch = <Tables, From extends keyof Tables, Row>(
+  due: SelectQueryBuilder<Tables, From, Row>,
+  size?: number,
+) => sql<string>`any(array${lockBatch(due, size)})`;
 
 /** When to ask again: after a twentieth of the row's age, counted from `column`, within bounds. */
 export function nextCheckByAge(column: string, now: Date, soonestMs: number, latestMs: number) {
