@@ -1,4 +1,5 @@
 import { PERMIT_NAMES } from '@city/domain';
+import { texts as accounts } from '../../apps/mobile/src/features/accounts/texts.ts';
 import { texts as payments } from '../../apps/mobile/src/features/payments/texts.ts';
 import { applyTexts } from '../../apps/mobile/src/features/permits/apply/apply-texts.ts';
 import { texts } from '../../apps/mobile/src/features/permits/texts.ts';
@@ -22,6 +23,9 @@ test(
 
     await app.enter(holder.key);
     await app.inspect('home-qualifies');
+    await expect(app.role('main')).toContainText(
+      new RegExp(`${t.qualifies}.*${app.t(accounts).kinds.toll.link}`),
+    );
     await app.button(new RegExp(t.qualifies)).click();
     await expect(app.text(form.saved)).toBeVisible();
     await app.text(form.allConfirmed).scrollIntoViewIfNeeded();

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import Nfc from 'lucide-react-native/icons/nfc';
 import { useState } from 'react';
 import { useTexts } from '../../i18n/index.ts';
-import { Button, Card, Column, LinkButton, Notice } from '../../ui/index.ts';
+import { Button, Card, Column, LinkButton, Notice, useIsTextLarge } from '../../ui/index.ts';
 import { Balance } from './balances.tsx';
 import { rechargeLink } from './kinds.ts';
 import { AccountSummary } from './product-view.tsx';
@@ -19,15 +19,14 @@ export function AccountCard({ account }: { account: LinkedAccount }) {
   const canTap = useHasNfc() && account.kind === 'fareCard';
   const [isUnlinking, setIsUnlinking] = useState(false);
   const recharge = (method?: LoadMethod) => router.navigate(rechargeLink(account.kind, { method }));
+  // In a stacked row it would be the first thing to tap, above the balance.
+  const isUnlinkLast = useIsTextLarge();
+  const unlink = (
+    <LinkButton label={t.unlink} spokenLabel={words.unlink} onPress={() => setIsUnlinking(true)} />
+  );
   return (
     <Card style={{ paddingTop: 4, gap: 8 }}>
-      <AccountSummary item={account}>
-        <LinkButton
-          label={t.unlink}
-          spokenLabel={words.unlink}
-          onPress={() => setIsUnlinking(true)}
-        />
-      </AccountSummary>
+      <AccountSummary item={account}>{isUnlinkLast ? undefined : unlink} </AccountSummary>
       <Balance account={account} large />
       {account.balanceFils < 0 && <Notice tone="bad" text={effectOfDebt} />}
       {account.isStale && <Notice tone="warning" text={words.stale} />}
@@ -38,6 +37,7 @@ export function AccountCard({ account }: { account: LinkedAccount }) {
           label={words.rechargeByNumber}
           onPress={() => recharge('number')}
         />
+        {isUnlinkLast && unlink}
       </Column>
       {isUnlinking && <UnlinkSheet account={account} onClose={() => setIsUnlinking(false)} />}
     </Card>

@@ -51,5 +51,10 @@ export const permitCards: HomeCards = ({ permits }, { persona, now }) => [
     place: placeOf(permit, persona, now),
     content: <PermitCard permit={permit} />,
   })),
-  { key: 'apply', place: 'permit', content: <Invitation permits={permits} persona={persona} /> },
+  // Beside the prompt to pay for parking, which it would spare them.
+  {
+    key: 'apply',
+    place: persona === 'permit' ? 'permit' : 'driver',
+    content: <Invitation permits={permits} persona={persona} />,
+  },
 ];

@@ -35,6 +35,19 @@ async function openApply() {
   await tap(texts.en.apply);
 }
 
+test('a draft that was left with no vehicle takes the offered one in a single tap', async () => {
+  const { device, quit } = await launchSignedIn();
+  await openApply();
+  await tap(new RegExp(PERMIT_NAMES.resident.en), 'radio');
+  await screen.findByText(applyTexts.en.saved);
+  await quit();
+
+  await launch(device);
+  await openApply();
+  await tap(new RegExp(vehicles.en.useOffer));
+  expect(await screen.findByRole('button', { name: vehicles.en.change })).toBeOnTheScreen();
+});
+
 test('a form outlives the app being killed under its camera, and is then paid for and cancelled', async () => {
   const { device, quit } = await launchSignedIn(createTestDevice());
   await openApply();

@@ -43,6 +43,13 @@ export function TypeChoice({ offers, value, onChange, onCheckAgain }: Props) {
   );
   return (
     <>
+      {/* First, or someone who is owed a free permit sees only those that cost money. */}
+      {offers.some(({ isEligible }) => isEligible === null) && (
+        <>
+          <Notice tone="warning" text={t.notChecked} />
+          <Button kind="secondary" label={t.checkAgain} onPress={onCheckAgain} />
+        </>
+      )}
       {available.length > 0 && (
         <RowGroup role="radiogroup" aria-label={t.type}>
           {available.map((offer) => (
@@ -61,12 +68,6 @@ export function TypeChoice({ offers, value, onChange, onCheckAgain }: Props) {
           tone="muted"
           text={`${reasons.length > 1 ? t.notOffered.both : reasons[0]} ${t.ifWrong}`}
         />
-      )}
-      {offers.some(({ isEligible }) => isEligible === null) && (
-        <>
-          <Notice tone="warning" text={t.notChecked} />
-          <Button kind="secondary" label={t.checkAgain} onPress={onCheckAgain} />
-        </>
       )}
     </>
   );
