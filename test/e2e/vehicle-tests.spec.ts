@@ -40,6 +40,14 @@ test('check 7: a booking 20 hours ahead cannot be cancelled, though one 48 hours
   await chooseSlot(app, city, 48);
   await pay(app);
   await app.button(t.cancel).click();
+  await app.page.route(
+    '**/v1/vehicle-tests/*/cancel',
+    async (route) => {
+      await expect(app.button(t.keep)).toBeDisabled();
+      await route.continue();
+    },
+    { times: 1 },
+  );
   await app.button(t.cancelNow).click();
   await expect(app.text(t.meanings.cancelled)).toBeVisible();
 

@@ -101,7 +101,12 @@ export function ConfirmSheet({
       <Text>{consequence}</Text>
       {children}
       <Button kind="danger" {...confirm} isBusy={sheet.isBusy} />
-      <Button kind="secondary" label={keepLabel} onPress={sheet.onClose} />
+      <Button
+        kind="secondary"
+        label={keepLabel}
+        isDisabled={sheet.isBusy}
+        onPress={sheet.onClose}
+      />
     </Sheet>
   );
 }
