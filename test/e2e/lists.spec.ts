@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { texts as parking } from '../../apps/mobile/src/features/parking/texts.ts';
 import { commonTexts } from '../../apps/mobile/src/i18n/common-texts.ts';
 import { newNumber } from '../support/account-holders.ts';
 import { newDriver } from '../support/drivers.ts';
@@ -120,4 +121,42 @@ test('whatever Home and the saved lists show opens with no connection, though ne
     await app.open(link);
     await expect(app.text(words).first(), link).toBeVisible();
   }
+});
+
+test('with a slow server, no list denies what was just paid for, and old data gives its time', async ({
+  app,
+  city,
+  page,
+}) => {
+  const [none, updating] = [app.text(parking.en.none), app.text('Still updating. Shown as of')];
+  const back = app.button(commonTexts.en.back);
+  await app.enter((await newDriver(city)).key, '/parking/sessions');
+  await expect(none).toBeVisible();
+  await expect.poll(() => app.storedKeys()).toContain('parkingSessions');
+
+  await page.route('**/v1/parking/sessions', () => undefined);
+  await page.reload();
+  await expect(updating).toBeVisible();
+  await page.unrouteAll();
+
+  const replies = Promise.withResolvers<void>();
+  await page.route('**/v1/parking/sessions', async (route) => {
+    if (city.standIns.acquirer.orders.all().length > 0) await replies.promise;
+    await route.continue();
+  });
+  await app.open('/parking/start?zone=Z214');
+  await app.answerPopup(app.payButton(400), 'pay');
+  await expect(app.role('timer')).toBeVisible();
+  await back.click();
+  await app.button('My parking').click();
+  await expect(app.role('progressbar')).toBeVisible();
+  await expect(none).toBeHidden();
+  replies.resolve();
+  await expect(app.role('progressbar')).toBeHidden();
+
+  await app.button(/Z214/).click();
+  await app.button('Extend').click();
+  await page.route('**/v1/parking/sessions/*', () => undefined);
+  await app.answerPopup(app.button(/^Pay AED/), 'pay');
+  await expect(updating).toBeVisible();
 });

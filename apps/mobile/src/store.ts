@@ -4,6 +4,8 @@ import {
   connectionSlice,
   createClient,
   createConnection,
+  lastWriteSlice,
+  noteOtherWrites,
   type Services,
 } from './api/index.ts';
 import type { Device } from './device/index.ts';
@@ -27,14 +29,22 @@ export function createStore(device: Device) {
     client: createClient(device, connection, () => void store.dispatch(signInLost())),
   };
   const store = configureStore({
-    reducer: combineSlices(api, connectionSlice, updateSlice, sessionSlice, cartSlice, outboxSlice),
+    reducer: combineSlices(
+      api,
+      connectionSlice,
+      lastWriteSlice,
+      updateSlice,
+      sessionSlice,
+      cartSlice,
+      outboxSlice,
+    ),
     // The two checks walk the whole state at each action, zone outlines included.
     middleware: (defaults) =>
       defaults({
         thunk: { extraArgument: services },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware),
+      }).concat(noteOtherWrites, api.middleware),
   });
   return store;
 }

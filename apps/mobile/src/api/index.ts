@@ -11,7 +11,7 @@ export {
   useNow,
   type Failure,
 } from '@city/client';
-export { api, task } from './api.ts';
+export { api, noteOtherWrites, task } from './api.ts';
 export { createClient } from './client.ts';
 export { ConfirmRequestSheet } from './confirm-request-sheet.tsx';
 export { createConnection } from './connection.ts';
@@ -21,10 +21,17 @@ export { FailureNotice } from './failure-notice.tsx';
 export { unexpected, useFailureText, type RefusalParts } from './failure-texts.ts';
 export { keptUntilChanged } from './kept-until-changed.ts';
 export type { KnownValueParts } from './known-values.ts';
+export { lastWriteSlice } from './last-write.ts';
 export { Loaded, NotLoaded } from './loaded.tsx';
 export { useReadAhead, type ReadAhead } from './read-ahead.ts';
 export { useRefetchOnReturn } from './refetch-on-return.ts';
-export { fallsBackOnCopy, opensFromCopy, rowOf, savedClockOffsetMs } from './saved-copies.ts';
+export {
+  fallsBackOnCopy,
+  opensFromCopy,
+  opensFromCopyUntilWrite,
+  rowOf,
+  savedClockOffsetMs,
+} from './saved-copies.ts';
 export { useAppDispatch, type AppDispatch, type Services, type Thunk } from './thunks.ts';
 export { useOnChange } from './use-on-change.ts';
 export { useRefetchOnRevisit } from './use-refetch-on-revisit.ts';

@@ -1,8 +1,10 @@
 import { asFailure, isUnanswered, serverNow, useNow } from '@city/client';
+import { SECOND_MS } from '@city/domain';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { useSelector } from 'react-redux';
 import { commonTexts, useFormat, useTexts } from '../i18n/index.ts';
 import {
   DeadLink,
@@ -15,6 +17,7 @@ import {
 } from '../ui/index.ts';
 import { useIsOffline } from './connection-slice.ts';
 import { useFailureText } from './failure-texts.ts';
+import { hasWrittenSince } from './last-write.ts';
 import { readTimeOf } from './saved-copies.ts';
 
 interface Props<T> {
@@ -22,6 +25,7 @@ interface Props<T> {
     currentData?: T;
     error?: unknown;
     fulfilledTimeStamp?: number;
+    isFetching?: boolean;
     hasNextPage?: boolean;
     refetch(): unknown;
   };
@@ -38,20 +42,42 @@ const NO_SUCH_RECORD = ['notFound', 'invalidRequest'];
 /** A read inside another does not say again that the screen is out of date. */
 const IsDatedContext = createContext(false);
 
+/** What may be out of date stands unremarked for this long. */
+const SLOW_MS = 2 * SECOND_MS;
+
+function useIsSlow(isWaiting: boolean) {
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    if (!isWaiting) return undefined;
+    const timer = setTimeout(() => setIsSlow(true), SLOW_MS);
+    return () => {
+      clearTimeout(timer);
+      setIsSlow(false);
+    };
+  }, [isWaiting]);
+  return isWaiting && isSlow;
+}
+
 /** The loading, failed and offline states of any read. The caller adds the empty and full ones. */
 export function Loaded<T>({ query, asRow, fallback, children }: Props<T>) {
   const data = query.currentData;
   const error = useIsOffline() ? { code: 'offline' } : query.error;
   const readAtMs = readTimeOf(query);
   const isDated = use(IsDatedContext);
+  const { isFetching = false, fulfilledTimeStamp: answeredAtMs } = query;
+  const isAwaitingNewer = useSelector(
+    (state) => isFetching && (!answeredAtMs || hasWrittenSince(state, answeredAtMs)),
+  );
+  const isSlow = useIsSlow(data !== undefined && isAwaitingNewer);
+  const isOld = Boolean(error) || isSlow;
 
   if (data !== undefined) {
     return (
       <>
-        {error && readAtMs && !asRow && !isDated ? (
+        {isOld && readAtMs && !asRow && !isDated ? (
           <AsOf readAtMs={readAtMs} error={error} isPartial={query.hasNextPage} />
         ) : null}
-        <IsDatedContext value={isDated || Boolean(error)}>{children(data)}</IsDatedContext>
+        <IsDatedContext value={isDated || isOld}>{children(data)}</IsDatedContext>
       </>
     );
   }
@@ -105,7 +131,15 @@ function AsOf({
   const asOf = isUnanswered(asFailure(error)) ? t.offlineAsOf(moment) : t.staleAsOf(moment);
   return (
     <Pinned>
-      <Notice tone="warning" icon={WifiOff} text={isPartial ? `${asOf} ${t.partialList}` : asOf} />
+      {error ? (
+        <Notice
+          tone="warning"
+          icon={WifiOff}
+          text={isPartial ? `${asOf} ${t.partialList}` : asOf}
+        />
+      ) : (
+        <Notice tone="muted" text={t.updatingAsOf(moment)} />
+      )}
     </Pinned>
   );
 }

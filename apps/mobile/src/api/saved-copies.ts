@@ -5,6 +5,7 @@ import type { InfiniteData } from '@reduxjs/toolkit/query/react';
 import { defineCopy, defineRecord, type Copy, type Storage } from '../storage/index.ts';
 import { api } from './api.ts';
 import { connectionSlice } from './connection-slice.ts';
+import { hasWrittenSince } from './last-write.ts';
 import type { Services } from './thunks.ts';
 
 const SAVED_PAGES = 20;
@@ -79,6 +80,7 @@ type Endpoints = Record<
     select(): (state: unknown) => {
       data?: object;
       isSuccess: boolean;
+      startedTimeStamp?: number;
       fulfilledTimeStamp?: number;
     };
   }
@@ -91,7 +93,13 @@ export const heldQuery = (state: unknown, name: string) =>
 /** A part of an answer that the server has just given, which is as good as asking again. */
 function findFreshPart(state: unknown, partOf: PartOf, arg: unknown) {
   for (const [other, pick] of Object.entries(partOf)) {
-    const { data, isSuccess, fulfilledTimeStamp } = heldQuery(state, other) ?? {};
+    const {
+      data,
+      isSuccess,
+      startedTimeStamp = 0,
+      fulfilledTimeStamp,
+    } = heldQuery(state, other) ?? {};
+    if (hasWrittenSince(state, startedTimeStamp)) continue;
     const part = isSuccess && fulfilledTimeStamp && pick(data as never, arg as never);
     if (!part) continue;
     restoredReadTimes.set(prepareForStore(part), fulfilledTimeStamp);
@@ -112,8 +120,10 @@ async function readLatestCopy(storage: Storage, partOf: PartOf, name?: string, a
   return latest;
 }
 
+type ShownAtOnce = 'always' | 'untilWrite' | 'never';
+
 /** Typed as `object`, or a query would infer its argument and answer from it as unknown. */
-const keepingCopy = (isShownAtOnce: boolean, partOf: PartOf = {}): object => ({
+const keepingCopy = (shownAtOnce: ShownAtOnce, partOf: PartOf = {}): object => ({
   async onQueryStarted(arg: unknown, lifecycle: Lifecycle): Promise<void> {
     const { dispatch, getState, getCacheEntry, queryFulfilled, requestId } = lifecycle;
     const { storage } = lifecycle.extra as Services;
@@ -129,8 +139,10 @@ const keepingCopy = (isShownAtOnce: boolean, partOf: PartOf = {}): object => ({
       dispatch(api.util.upsertQueryEntries([entry] as never, { keepRequestState: true }));
     }
 
-    async function restore() {
-      if (isEmpty()) show((await readLatestCopy(storage, partOf, endpointName, arg))?.data);
+    async function restore({ evenIfOutdated = true } = {}) {
+      const saved = isEmpty() && (await readLatestCopy(storage, partOf, endpointName, arg));
+      if (saved && (evenIfOutdated || !hasWrittenSince(getState(), saved.readAtMs)))
+        show(saved.data);
     }
 
     async function save({ data }: { data: unknown }) {
@@ -151,14 +163,19 @@ const keepingCopy = (isShownAtOnce: boolean, partOf: PartOf = {}): object => ({
     if (!isOffline) show(findFreshPart(getState(), partOf, arg));
     // A full disk costs the copy, and must not cost the answer.
     await Promise.allSettled([
-      isShownAtOnce || isOffline ? restore() : Promise.resolve(),
+      isOffline || shownAtOnce !== 'never'
+        ? restore({ evenIfOutdated: isOffline || shownAtOnce === 'always' })
+        : Promise.resolve(),
       queryFulfilled.then(save, recover),
     ]);
   },
 });
 
 /** Spread into a query: it shows its last answer at once, from a cold start too, and then refreshes. */
-export const opensFromCopy = (partOf?: PartOf) => keepingCopy(true, partOf);
+export const opensFromCopy = (partOf?: PartOf) => keepingCopy('always', partOf);
+
+/** The same, but not from a copy that is older than the user's own last change, which it could deny. */
+export const opensFromCopyUntilWrite = (partOf?: PartOf) => keepingCopy('untilWrite', partOf);
 
 /** Spread into a query: it shows its last answer only when no new one can be had. */
-export const fallsBackOnCopy = (partOf?: PartOf) => keepingCopy(false, partOf);
+export const fallsBackOnCopy = (partOf?: PartOf) => keepingCopy('never', partOf);

@@ -20,7 +20,11 @@ const accountsApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints(
       ...fallsBackOnCopy({ dashboard: openLoad, accounts: openLoad }),
       providesTags: tags,
     }),
-    refreshBalances: build.mutation({ ...route('POST /v1/accounts/refresh'), invalidatesTags }),
+    refreshBalances: build.mutation({
+      ...route('POST /v1/accounts/refresh'),
+      extraOptions: { isIncidental: true },
+      invalidatesTags,
+    }),
     linkFareCard: build.mutation({ ...route('POST /v1/accounts/fare-card'), invalidatesTags }),
     linkToll: build.mutation({ ...route('POST /v1/accounts/toll'), invalidatesTags }),
     unlinkAccount: build.mutation({ ...route('DELETE /v1/accounts/:id'), invalidatesTags }),

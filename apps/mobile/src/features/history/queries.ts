@@ -1,6 +1,13 @@
 import type { InputOf } from '@city/contract';
 import { exportFileName, type HistoryFilter } from '@city/domain';
-import { api, opensFromCopy, pagedRoute, route, task, type Services } from '../../api/index.ts';
+import {
+  api,
+  opensFromCopyUntilWrite,
+  pagedRoute,
+  route,
+  task,
+  type Services,
+} from '../../api/index.ts';
 
 type Export = InputOf<'GET /v1/history/export'>;
 
@@ -27,13 +34,13 @@ export const {
   endpoints: (build) => ({
     history: build.infiniteQuery({
       ...pages,
-      ...opensFromCopy(),
+      ...opensFromCopyUntilWrite(),
       infiniteQueryOptions: { ...pages.infiniteQueryOptions, refetchCachedPages: false },
       providesTags: tags,
     }),
     receipts: build.query({
       ...route('GET /v1/history/receipts'),
-      ...opensFromCopy(),
+      ...opensFromCopyUntilWrite(),
       providesTags: tags,
     }),
     shareExport: build.mutation(task(shareExport)),

@@ -38,6 +38,7 @@ export const {
     inbox: build.infiniteQuery({ ...pagedRoute('GET /v1/notifications'), ...opensFromCopy() }),
     markRead: build.mutation({
       ...route('POST /v1/notifications/read'),
+      extraOptions: { isIncidental: true },
       invalidatesTags: ['home'],
     }),
     reach: build.query({ ...task(readReach), providesTags: ['reach'] }),

@@ -1,5 +1,5 @@
 import type { Dashboard, OutputOf } from '@city/contract';
-import { api, opensFromCopy, pagedRoute, route, rowOf } from '../../api/index.ts';
+import { api, opensFromCopyUntilWrite, pagedRoute, route, rowOf } from '../../api/index.ts';
 
 const tags = ['parking', 'payments'] as const;
 
@@ -18,7 +18,7 @@ export const {
   endpoints: (build) => ({
     parkingSession: build.query({
       ...route('GET /v1/parking/sessions/:id'),
-      ...opensFromCopy({
+      ...opensFromCopyUntilWrite({
         dashboard: rowOf((home: Dashboard) => home.activeSessions),
         parkingSessions: rowOf(({ pages }: SessionList) => pages.flatMap((page) => page.sessions)),
       }),
@@ -26,7 +26,7 @@ export const {
     }),
     parkingSessions: build.infiniteQuery({
       ...pagedRoute('GET /v1/parking/sessions'),
-      ...opensFromCopy(),
+      ...opensFromCopyUntilWrite(),
       providesTags: tags,
     }),
     parkingHabits: build.query({

@@ -1,4 +1,4 @@
-import { api, fallsBackOnCopy, opensFromCopy, route } from '../../api/index.ts';
+import { api, fallsBackOnCopy, opensFromCopyUntilWrite, route } from '../../api/index.ts';
 
 const tags = ['permits', 'payments'] as const;
 const changes = { invalidatesTags: ['permits', 'home', 'documents'] } as const;
@@ -20,7 +20,11 @@ export const {
   useListVehicleMutation,
 } = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
-    permits: build.query({ ...route('GET /v1/permits'), ...opensFromCopy(), providesTags: tags }),
+    permits: build.query({
+      ...route('GET /v1/permits'),
+      ...opensFromCopyUntilWrite(),
+      providesTags: tags,
+    }),
     permit: build.query({
       ...route('GET /v1/permits/:id'),
       ...fallsBackOnCopy(),

@@ -2,7 +2,7 @@ import type { OutputOf } from '@city/contract';
 import {
   api,
   fallsBackOnCopy,
-  opensFromCopy,
+  opensFromCopyUntilWrite,
   pagedRoute,
   route,
   type ReadAhead,
@@ -17,7 +17,7 @@ export const reportsApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndp
   endpoints: (build) => ({
     reports: build.infiniteQuery({
       ...pagedRoute('GET /v1/reports'),
-      ...opensFromCopy(),
+      ...opensFromCopyUntilWrite(),
       providesTags: tags,
     }),
     report: build.query({

@@ -1,4 +1,4 @@
-import { api, opensFromCopy, pagedRoute, route } from '../../api/index.ts';
+import { api, opensFromCopyUntilWrite, pagedRoute, route } from '../../api/index.ts';
 
 export const {
   useRewardsInfiniteQuery,
@@ -8,7 +8,7 @@ export const {
   endpoints: (build) => ({
     rewards: build.infiniteQuery({
       ...pagedRoute('GET /v1/rewards'),
-      ...opensFromCopy(),
+      ...opensFromCopyUntilWrite(),
       providesTags: ['payments', 'home'],
     }),
     redeem: build.mutation({

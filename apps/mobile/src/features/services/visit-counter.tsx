@@ -5,7 +5,12 @@ import { api, route } from '../../api/index.ts';
 import { useEntrances } from './parts.ts';
 
 const { useCountVisitMutation } = api.injectEndpoints({
-  endpoints: (build) => ({ countVisit: build.mutation(route('POST /v1/services/visits')) }),
+  endpoints: (build) => ({
+    countVisit: build.mutation({
+      ...route('POST /v1/services/visits'),
+      extraOptions: { isIncidental: true },
+    }),
+  }),
 });
 
 /** Reports each arrival at a service that only shows things, by whatever way the user came. */

@@ -1,5 +1,5 @@
 import type { TestBooking } from '@city/contract';
-import { api, fallsBackOnCopy, opensFromCopy, route, rowOf } from '../../api/index.ts';
+import { api, fallsBackOnCopy, opensFromCopyUntilWrite, route, rowOf } from '../../api/index.ts';
 
 const tags = ['vehicleTests', 'payments'] as const;
 
@@ -18,7 +18,7 @@ export const {
     otherTests: build.query(route('GET /v1/vehicles/:id/other-tests')),
     bookings: build.query({
       ...route('GET /v1/vehicle-tests'),
-      ...opensFromCopy(),
+      ...opensFromCopyUntilWrite(),
       providesTags: tags,
     }),
     booking: build.query({
