@@ -46,6 +46,10 @@ test('plates and amounts are isolated inside Arabic, so that their order holds',
   expect(formats.ar.money(12_050)).toBe('\u2066120.50\u2069\u00A0د.إ');
 });
 
+test('a phone number stays on one line, in its order', () => {
+  expect(formats.ar.phone('800 0901')).toBe('\u2066800\u00A00901\u2069');
+});
+
 test('an amount is grouped in thousands, and stays on one line with its currency', () => {
   expect([99_999, 240_000, -123_456_789].map(formats.en.money)).toEqual([
     'AED\u00A0999.99',

@@ -99,6 +99,7 @@ function createFormat(words: typeof vocabulary.en) {
 
   return {
     code: words.code,
+    phone: (number: string) => words.code(number.replaceAll(' ', '\u00A0')),
     days: words.days,
     months: (count: number) => (count % 12 === 0 ? words.years(count / 12) : words.months(count)),
     time,

@@ -64,7 +64,7 @@ export function DisputeStanding({ dispute }: { dispute: Dispute }) {
 export function WayToDispute({ fine }: { fine: Fine }) {
   const t = useTexts(pageTexts);
   const { name, phone } = fine.issuer;
-  const askIssuer = t.askIssuer(useTexts(name), useFormat().code(phone));
+  const askIssuer = t.askIssuer(useTexts(name), useFormat().phone(phone));
   const obstacle = disputeObstacle(fine);
 
   if (obstacle === 'notOursToJudge') {

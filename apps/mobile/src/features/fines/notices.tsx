@@ -17,13 +17,13 @@ export function SavedNotice({ savedAt }: { savedAt: string | null | undefined })
 export function CancellationCard({ fine, link }: { fine: Fine; link?: string }) {
   const t = useTexts(texts);
   const locale = useLocale();
-  const { code, money } = useFormat();
+  const { money, phone } = useFormat();
   const { cancelReason, issuer, status, wasPaidElsewhere } = fine;
   if (!cancelReason && !(wasPaidElsewhere && status === 'cancelled')) return null;
 
   const ourTitle = status === 'cancelled' ? t.weCancelled : t.weAreCancelling;
   const toDo = wasPaidElsewhere
-    ? t.paidElsewhere(issuer.name[locale], code(issuer.phone))
+    ? t.paidElsewhere(issuer.name[locale], phone(issuer.phone))
     : t.nothingToDo;
   return (
     <MessageCard

@@ -46,12 +46,12 @@ export function HelpScreen() {
 
 function CallRow({ number }: { number: string }) {
   const t = useTexts(texts);
-  const { code } = useFormat();
+  const { phone } = useFormat();
   const [hasFailed, setHasFailed] = useState(false);
   return (
     <ListRow
       leading={<IconTile of={Phone} />}
-      title={t.call(code(number))}
+      title={t.call(phone(number))}
       detail={hasFailed ? t.cannotCall : t.callHint}
       onPress={() =>
         Linking.openURL(`tel:${number.replaceAll(' ', '')}`).catch(() => setHasFailed(true))

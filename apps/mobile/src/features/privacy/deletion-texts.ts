@@ -17,7 +17,7 @@ export const deletionTexts = defineTexts({
     },
     untouched: {
       title: 'Not affected',
-      detail: 'Your UAE PASS, licence and registrations, and your nol and Salik balances.',
+      detail: 'Your UAE PASS, licence, registrations and fines, and your nol and Salik balances.',
     },
     delete: 'Delete my account',
     question: 'Delete your account for good?',
@@ -42,7 +42,7 @@ export const deletionTexts = defineTexts({
     },
     untouched: {
       title: 'لا يتأثر',
-      detail: 'هويتك الرقمية ورخصتك وملكية مركباتك، ورصيدك في نول وسالك.',
+      detail: 'هويتك الرقمية ورخصتك وملكية مركباتك ومخالفاتك، ورصيدك في نول وسالك.',
     },
     delete: 'حذف حسابي',
     question: 'هل تريد حذف حسابك نهائيًا؟',
