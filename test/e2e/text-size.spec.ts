@@ -1,3 +1,4 @@
+import { texts as accounts } from '../../apps/mobile/src/features/accounts/texts.ts';
 import { texts as assistant } from '../../apps/mobile/src/features/assistant/texts.ts';
 import { texts } from '../../apps/mobile/src/features/parking/texts.ts';
 import { newDriver } from '../support/drivers.ts';
@@ -27,4 +28,10 @@ test('text follows the browser’s font size, and the smallest phone still has r
 
   await app.open('/accounts/fare-card/link');
   await expect(app.page.getByText('••• ••• ••••')).toHaveCSS('font-size', '16px');
+
+  await app.role('textbox').fill('0123456789');
+  await app.button(accounts.en.linkCard).click();
+  await expect(app.button(accounts.en.linkCard)).toBeHidden();
+  await app.open('/accounts');
+  await expect(app.role('main')).toContainText(/AED\s10.00.*Recharge.*Unlink/);
 });

@@ -26,7 +26,7 @@ export function AccountCard({ account }: { account: LinkedAccount }) {
   );
   return (
     <Card style={{ paddingTop: 4, gap: 8 }}>
-      <AccountSummary item={account}>{isUnlinkLast ? undefined : unlink} </AccountSummary>
+      <AccountSummary item={account}>{isUnlinkLast ? undefined : unlink}</AccountSummary>
       <Balance account={account} large />
       {account.balanceFils < 0 && <Notice tone="bad" text={effectOfDebt} />}
       {account.isStale && <Notice tone="warning" text={words.stale} />}
