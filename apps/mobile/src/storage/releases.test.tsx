@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 import { createTestDevice, launch, tap } from '../../../../test/screens/index.tsx';
+import { texts as documents } from '../features/documents/texts.ts';
 import { alertTexts } from '../features/reports/alert-texts.ts';
 import { texts as reports } from '../features/reports/texts.ts';
 
@@ -22,6 +23,8 @@ test.each(readdirSync(RELEASES))(
 
     await tap('Documents', 'tab');
     await tap(/Driving licence/);
+    // 1.0.0 saved only the PDF, which therefore opens by itself.
+    if (release !== '1.0.0') await tap(documents.en.showPdf);
     expect(await screen.findByLabelText('file:///Driving-licence.pdf')).toBeVisible();
     await tap('Back');
     await tap(/^History/);
