@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   answerInBrowser,
   createTestDevice,
@@ -56,20 +56,21 @@ test('a cold start with no connection stays signed in, and shows Home as it was 
 test('signing out shows Welcome only once unsent work is wiped', async () => {
   const { device } = await launchSignedIn();
   const draft = defineUnsent(JSON.parse(device.readStores().secrets.profile).id, 'draft');
-  await createStorage(device).write(draft, 'A pothole');
-  const remove = device.localDatabase.remove.bind(null);
-  const wipedBeforeWelcome = [];
-  device.localDatabase.remove = async (key) => {
-    await new Promise((resolve) => setTimeout(resolve, 20));
-    if (!screen.queryByText('Sign in with UAE PASS')) wipedBeforeWelcome.push(key);
-    await remove(key);
-  };
+  const storage = createStorage(device);
+  await storage.write(draft, 'A pothole');
+  const { remove } = device.localDatabase;
+  const disk = Promise.withResolvers();
+  device.localDatabase.remove = jest.fn((key) => disk.promise.then(() => remove(key)));
 
   await tap('Profile');
   await tap('Sign out');
   await fireEvent.press((await screen.findAllByRole('button', { name: 'Sign out' })).at(-1));
+  await waitFor(() => expect(device.localDatabase.remove).toHaveBeenCalledWith(draft.key));
+  expect(screen.queryByText('Sign in with UAE PASS')).toBeNull();
+
+  disk.resolve();
   expect(await screen.findByText('Sign in with UAE PASS')).toBeVisible();
-  expect(wipedBeforeWelcome).toContain(draft.key);
+  expect(await storage.read(draft)).toBeUndefined();
 });
 
 test('a sign-in that the server has ended leads to Welcome, with the reason and nothing kept', async () => {
