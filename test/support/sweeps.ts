@@ -1,2 +1,2 @@
-/** Repeats the tests in the second language, on the second phone, and for every route and product. */
+/** Repeats checks in the second language, on the second phone, and for every route, state and field. */
 export const RUNS_SWEEPS = Boolean(process.env.SWEEPS);

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, type Page } from '@playwright/test';
+import { RUNS_SWEEPS } from '../../support/sweeps.ts';
 
 const AXE = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
 
@@ -58,7 +59,7 @@ async function transitionsEnded() {
   await Promise.allSettled(finite.map(({ finished }) => finished));
 }
 
-/** Holds the screen to WCAG 2.2 AA and to its safe area. Saves a picture in SCREENSHOTS, if set. */
+/** Holds the screen to its safe area and, in sweeps, to WCAG 2.2 AA. Saves a picture in SCREENSHOTS, if set. */
 export async function inspect(page: Page, name: string) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await page.evaluate(transitionsEnded);
@@ -68,6 +69,7 @@ export async function inspect(page: Page, name: string) {
   }
   expect.soft(await page.evaluate(wordsCutOff), name).toEqual([]);
   expect.soft(await page.evaluate(outsideSafeArea), name).toEqual([]);
+  if (!RUNS_SWEEPS) return;
   if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE);
   expect.soft(await page.evaluate(wcagViolations), name).toEqual([]);
 }

@@ -7,6 +7,7 @@ import {
   newRider,
   RETURN_URL,
 } from '../../../../../test/support/index.ts';
+import { RUNS_SWEEPS } from '../../../../../test/support/sweeps.ts';
 import { relay } from '../../../../mobile/src/features/accounts/relay.ts';
 
 const city = await cityForFile();
@@ -16,7 +17,7 @@ afterAll(client.close);
 
 /** A whole write is six calls to the server and five to the card. Each has a way there and a way back. */
 const LEGS = 2 * (6 + 5);
-const RUNS = 1000;
+const RUNS = RUNS_SWEEPS ? 1000 : 200;
 const LANES = 4;
 const LOAD_FILS = 2000;
 const CUT = new Error('cut');
