@@ -89,8 +89,12 @@ export function readLine(value: unknown, maxLength: number): string {
 
 export const readName = (value: unknown) => readLine(value, MAX_NAME_LENGTH);
 
+/** A count has no fraction, so `1,250` can only mean thousands. `80,000` could also mean 80. */
+const IN_THOUSANDS = /^(?!\d+,000$)\d{1,3}([, \u066C]\d{3})+$/;
+
 export const wholeNumber = (least: number, most: number) => (value: unknown) => {
-  const number = asNumber(value);
+  const text = normaliseDigits(asText(value)).trim();
+  const number = asNumber(IN_THOUSANDS.test(text) ? text.replace(/\D/g, '') : value);
   const isInRange = Number.isInteger(number) && number >= least && number <= most;
   return isInRange
     ? number

@@ -57,6 +57,11 @@ test.each(Object.entries(variants))(
   },
 );
 
+test.each(['1,250', '1 250', '1\u202F250', '١٬٢٥٠'])('%s spaces are 1250', async (capacity) => {
+  const { records } = await parse(zoneFile(zoneFeature({ capacity })));
+  expect(records).toMatchObject([{ capacity: 1250 }]);
+});
+
 test.each([
   [zoneFeature({ nameAr: null }), '“Name in Arabic” is missing'],
   [zoneFeature({ nameAr: '???????' }), '“Name in Arabic” is garbled'],
@@ -67,7 +72,7 @@ test.each([
   [zoneFeature({ type: 'garage' }), '“Type” must be one of street, offStreet, not "garage"'],
   [zoneFeature({ ratePerHour: 3.155 }), '“Hourly rate” must be dirhams'],
   [zoneFeature({ ratePerHour: true }), '“Hourly rate” must be dirhams'],
-  [zoneFeature({ capacity: '1,200' }), '“Spaces” must be a whole number'],
+  [zoneFeature({ capacity: '80,000' }), '“Spaces” must be a whole number'],
   [
     zoneFeature({ tariff: 'Q', ratePerHour: '', maxMinutes: null }),
     'Q, which is not a tariff in force',
