@@ -10,7 +10,7 @@ import {
 } from '@city/domain';
 import { expect, test } from 'vitest';
 import { linkToll } from '../../../../../test/support/account-holders.ts';
-import { newOwner, registrationOrder } from '../../../../../test/support/fines.ts';
+import { fineOrder, newOwner, registrationOrder } from '../../../../../test/support/fines.ts';
 import { cityForFile, extension, newDriver, signIn } from '../../../../../test/support/index.ts';
 import { newApplicant, newOfficer } from '../../../../../test/support/permits.ts';
 import {
@@ -188,4 +188,35 @@ test('it says what a vehicle test needs, and whether this booking can be cancell
   expect((await ask(driver, 'can I cancel my car test')).text).toMatch(/^It is too late/);
   await city.db.updateTable('test_bookings').set({ has_centre_moved: true }).execute();
   expect((await ask(driver, 'can I cancel my car test')).text).toMatch(/^The centre .* has moved/);
+});
+
+test('it tells what was paid in the period asked about, by Dubai’s calendar', async () => {
+  await city.clock.advance(
+    msBetween(city.clock.now(), new Date('2030-12-31T23:30+04:00')) / MINUTE_MS,
+  );
+  const owner = await newOwner(city);
+  const { buy, parking } = owner;
+  await buy(parking(60));
+  await city.clock.advance(60);
+  await buy(parking(30));
+  await buy(fineOrder(await owner.fine('speeding')));
+
+  const lines = async (message: string) => (await ask(owner, message)).text.split('\n');
+  expect((await lines('how much did I pay for parking today')).slice(0, -1)).toEqual([
+    'Today (1 Jan 2031), you paid AED 322.00 for all services:',
+    'Fine · AED 320.00',
+    'Parking · AED 2.00',
+  ]);
+  for (const [message, opening] of [
+    ['and yesterday?', 'Yesterday (31 Dec 2030), you paid AED 4.00 '],
+    ['what did I spend this week', 'This week (30 Dec 2030 – 1 Jan 2031), you paid AED 326.00 '],
+    ['my spending last week', 'Last week (23 Dec 2030 – 29 Dec 2030), you paid nothing.'],
+    ['how much did I pay last month', 'Last month (Dec 2030), you paid AED 4.00 '],
+    ['how much did I pay in fines this year', 'This year (2031), you paid AED 322.00 '],
+    ['how much have I spent', 'This month (Jan 2031), you paid AED 322.00 '],
+    ['كم دفعت للمواقف أمس', 'دفعت أمس (31 ديسمبر 2030) \u20664.00'],
+    ['كم دفعت أول أمس', 'لم تدفع شيئًا أول أمس (30 ديسمبر 2030).'],
+    ['كم صرفت السنة الماضية', 'دفعت السنة الماضية (2030) \u20664.00'],
+  ])
+    expect((await lines(message))[0]).toContain(opening);
 });

@@ -5,6 +5,7 @@ import { createRuleAssistant } from './rule-assistant.ts';
 
 export type { ChatAssistant } from './chat-assistant.ts';
 export type { Answers, Asking } from './parts.ts';
+export type { Period } from './vocabulary/periods.ts';
 
 export const assistant = defineFeature({
   routes: [(context) => routes({ ...context, assistant: createRuleAssistant(context) })],

@@ -49,6 +49,7 @@ export {
   selectMatching,
   selectReceipts,
   selectTotal,
+  listTotalsByKind,
   type ListedLine,
   type Receipt,
 } from './records/read-payments.ts';

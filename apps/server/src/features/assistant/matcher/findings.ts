@@ -1,5 +1,6 @@
 import { isRechargeAmount, PARKING_STEP_MINUTES } from '@city/domain';
 import type { Finding, Situation } from '../rules/rule.ts';
+import type { Period } from '../vocabulary/periods.ts';
 import { tellsSeniorAge } from './age.ts';
 import { amountsIn, minutesFor } from './parameters.ts';
 import type { CastQuantity } from './roles.ts';
@@ -11,7 +12,7 @@ const LARGEST_LIKELY_AMOUNT = 1000;
 const QUESTION_OPENING = /^(is|are|am|do|does|will|should|هل|في|فيه)( |$)/;
 
 /** What can be said of a message besides the concepts in it. */
-export function findingsOf(terms: Term[], quantities: CastQuantity[]): string[] {
+export function findingsOf(terms: Term[], quantities: CastQuantity[], periods: Period[]): string[] {
   const zoneCodes = new Set(terms.flatMap(({ zoneCode }) => zoneCode ?? []));
   const durations = minutesFor(undefined, quantities);
   const words = terms.filter(
@@ -30,6 +31,7 @@ export function findingsOf(terms: Term[], quantities: CastQuantity[]): string[] 
     seniorAge: tellsSeniorAge(terms),
     zoneCode: zoneCodes.size > 0,
     twoZones: zoneCodes.size > 1,
+    period: periods.length > 0,
     brief: words.length <= BRIEF_WORDS,
     yesOrNo: QUESTION_OPENING.test(
       terms.find((term) => !means(term, 'but', 'greeting'))?.text ?? '',

@@ -5,10 +5,12 @@ import type { Situation } from '../rules/rule.ts';
 import { RULES } from '../rules/services.ts';
 import { days } from '../vocabulary/days.ts';
 import type { Concept } from '../vocabulary/index.ts';
+import type { Period } from '../vocabulary/periods.ts';
 import { findingsOf } from './findings.ts';
 import { withoutRetracted } from './negation.ts';
 import { minutesFor, withParameters } from './parameters.ts';
 import { compileRules } from './patterns.ts';
+import { periodsIn } from './periods.ts';
 import { requestsIn } from './requests.ts';
 import { castQuantities } from './roles.ts';
 import { countUnknown, means, termsOf, type Term } from './terms.ts';
@@ -18,6 +20,7 @@ export interface Understanding {
   actions: Action[];
   mentions: (...concepts: Concept[]) => boolean;
   zoneCode: string | undefined;
+  periods: Period[];
   isEmergency: boolean;
   /** The duration that was asked for is not one that is sold. */
   isRoundedUp: boolean;
@@ -32,7 +35,8 @@ const fragmentRules = compileRules(FRAGMENT_RULES);
 
 function createReading(terms: Term[], situations: Situation[]) {
   const quantities = castQuantities(terms);
-  const findings = findingsOf(terms, quantities);
+  const periods = periodsIn(terms);
+  const findings = findingsOf(terms, quantities, periods);
   const facts = new Set([...terms.flatMap(({ concepts }) => concepts), ...findings, ...situations]);
   const unknown = countUnknown(terms);
 
@@ -46,6 +50,7 @@ function createReading(terms: Term[], situations: Situation[]) {
         : options.flat(),
       mentions: (...concepts) => concepts.some((concept) => facts.has(concept)),
       zoneCode: terms.findLast(({ zoneCode }) => zoneCode)?.zoneCode,
+      periods,
       isEmergency: facts.has('emergency'),
       isRoundedUp: minutesFor(names[0], quantities).some((each) => each % PARKING_STEP_MINUTES > 0),
     };
@@ -97,6 +102,8 @@ export function understand(
     JSON.stringify(together.actions) !== JSON.stringify(before.actions) ||
     (before.mentions('free', 'paidHours') &&
       (alone.zoneCode !== undefined || alone.mentions(...keysOf(days)))) ||
+    (before.actions[0]?.name === 'history' && alone.periods.length > 0) ||
     alone.mentions('howMuch', 'cost', 'requirements');
-  return addsSomething && together.actions.length > 0 ? together : alone;
+  if (!addsSomething || together.actions.length === 0) return alone;
+  return alone.periods.length > 0 ? { ...together, periods: alone.periods } : together;
 }

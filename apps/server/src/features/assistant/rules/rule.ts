@@ -17,6 +17,7 @@ export const FINDINGS = {
   seniorAge: 'an age of 60 or more',
   zoneCode: 'a zone’s code',
   twoZones: 'two different ones',
+  period: 'a period that a total can be given for, such as today or last month',
   brief: 'only a few words',
   yesOrNo: 'a question that wants a yes or a no',
   paidInVain: 'a payment, and then something that did not happen',

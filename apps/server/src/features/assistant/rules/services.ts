@@ -38,6 +38,11 @@ export const RULES: Rule[] = [
     'parking.session',
     'parkingRunning howMuch|cost soFar brief !fine !points !toll !fareCard !paid ~0',
   ],
+  // Fines and permits have answers of their own, which are about what is still to pay.
+  [
+    'history',
+    'howMuch paid period fine|permit|licence|registration|vehicleTest !pay !owing !remaining !timeLeft !renew !but ~0',
+  ],
   [
     'fines',
     'blackPoints',
@@ -280,7 +285,12 @@ export const RULES: Rule[] = [
     'documents my ~1',
     'documents my|vehicle show|copy|where ~2',
   ],
-  ['history', 'history brief !vehicle !where ~0', 'payments brief !failed !change ~0'],
+  [
+    'history',
+    'history brief !vehicle !where ~0',
+    'payments brief !failed !change ~0',
+    'paid period !duration !statedDuration !negative ~0',
+  ],
   ['report.new', 'report ~0', 'report fault|new|apply ~1'],
   [
     'test.list',

@@ -74,13 +74,17 @@ export const selectReceipts = (db: Database, userId: string) =>
 
 export type Receipt = InferResult<ReturnType<typeof selectReceipts>>[number];
 
+type Span = ReturnType<typeof periodOfMonth>;
+
+const isDatedIn = ({ from, until }: Span) =>
+  sql<boolean>`dated_at >= ${from} and dated_at < ${until}`;
+
 /** The kind is a literal, because a prepared plan can use a partial index only when it sees the value. */
 function matches({ kind, month, plate }: HistoryFilter) {
-  const period = month && periodOfMonth(month);
   const conditions = [
     sql`true`,
     kind && sql`kind = ${sql.lit(kind)}`,
-    period && sql`dated_at >= ${period.from} and dated_at < ${period.until}`,
+    month && isDatedIn(periodOfMonth(month)),
     plate && sql`plate = ${plateOfKey(plate)}`,
   ];
   return sql<boolean>`${sql.join(conditions.filter(Boolean), sql` and `)}`;
@@ -113,10 +117,21 @@ const ownLines = (db: Database, userId: string) =>
   db.selectFrom('transaction_lines as line').where('user_id', '=', userId);
 
 /** What was paid and not refunded. */
+const totalFils = sql<number>`sum(${leftFilsOfLine})::bigint`;
+
 export const selectTotal = (db: Database, userId: string, filter: HistoryFilter) =>
+  ownLines(db, userId).select(totalFils.as('fils')).where(matches(filter));
+
+/** The largest first, without the kinds that nothing was paid for. */
+export const listTotalsByKind = (db: Database, userId: string, span: Span) =>
   ownLines(db, userId)
-    .select(sql<number>`sum(${leftFilsOfLine})::bigint`.as('fils'))
-    .where(matches(filter));
+    .select(['kind', totalFils.as('fils')])
+    .where(isDatedIn(span))
+    .groupBy('kind')
+    .having(totalFils, '>', 0)
+    .orderBy('fils', 'desc')
+    .orderBy('kind')
+    .execute();
 
 export const selectFirstPaymentTime = (db: Database, userId: string) =>
   ownLines(db, userId).select('dated_at').orderBy('dated_at').limit(sql.lit(1));
