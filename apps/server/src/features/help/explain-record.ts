@@ -1,5 +1,13 @@
 import type { RecordAccount } from '@city/contract';
-import { defineTexts, dubaiDate, formats, linkTo, localise, type Localised } from '@city/domain';
+import {
+  arabicPlural,
+  defineTexts,
+  dubaiDate,
+  formats,
+  linkTo,
+  localise,
+  type Localised,
+} from '@city/domain';
 import type { OwnedKey } from '../../platform/database/owners.ts';
 import { found } from '../../platform/refusal.ts';
 import { listPaymentsAround } from '../payments/index.ts';
@@ -8,6 +16,7 @@ import { describeOpenly } from './confidential.ts';
 
 const texts = defineTexts({
   en: {
+    paymentFor: (count: number) => `One payment for ${count} items`,
     onlyCharge: (amount: string, moment: string) => `One charge of ${amount}, on ${moment}.`,
     charge: (amount: string, moment: string, what: string) =>
       `A charge of ${amount} on ${moment}: ${what}.`,
@@ -29,6 +38,14 @@ const texts = defineTexts({
       `${amount} went back to your card on ${day}. Your bank can take some days to show it.`,
   },
   ar: {
+    paymentFor: arabicPlural({
+      zero: 'دفعة واحدة عن # بند',
+      one: 'دفعة واحدة عن بند واحد',
+      two: 'دفعة واحدة عن بندين',
+      few: 'دفعة واحدة عن # بنود',
+      many: 'دفعة واحدة عن # بندًا',
+      other: 'دفعة واحدة عن # بند',
+    }),
     onlyCharge: (amount, moment) => `عملية خصم واحدة بمبلغ ${amount} في ${moment}.`,
     charge: (amount, moment, what) => `خُصم ${amount} في ${moment}: ${what}.`,
     otherCharge: (amount, moment, what) =>
@@ -92,24 +109,56 @@ async function readOwnRecord(context: HelpContext, key: OwnedKey) {
   return records.find(Boolean);
 }
 
+const receiptOf = ({ purchaseId }: Line) =>
+  linkTo('/documents/:kind/:id', { kind: 'receipt', id: purchaseId });
+
+/** What a line bought, as its service tells it, or else as its receipt does. */
+async function explainItem(context: HelpContext, userId: string, line: Line) {
+  const record = await readOwnRecord(context, { userId, id: line.deliveredId ?? line.id });
+  const title = localise((locale) => describeOpenly(context, line, locale).title);
+  return record ?? { title, link: receiptOf(line), findings: [] };
+}
+
+/** A payment for several things is about all of them, and tells of each in turn. */
+async function explainSubject(context: HelpContext, key: OwnedKey, ownLines: Line[]) {
+  const [first] = ownLines;
+  if (!first) return found(await readOwnRecord(context, key));
+  // The lines of a session and its extensions are all for one thing.
+  if (ownLines.length === 1 || first.deliveredId === key.id)
+    return explainItem(context, key.userId, first);
+
+  const findings = ownLines.map(async (line) => {
+    const { title, findings: own } = await explainItem(context, key.userId, line);
+    return localise((locale) => {
+      const told = own.map((finding) => finding[locale]).join(' ');
+      return `${title[locale]}: ${told || formats[locale].money(line.amountFils)}`;
+    });
+  });
+  return {
+    title: localise((locale) => texts[locale].paymentFor(ownLines.length)),
+    link: receiptOf(first),
+    findings: await Promise.all(findings),
+  };
+}
+
 /** For the id of a payment, or of anything that a service keeps. */
 export async function explainRecord(context: HelpContext, key: OwnedKey): Promise<RecordAccount> {
   const lines = await listPaymentsAround(context.db, key);
-  const own = lines.find(({ isOwn }) => isOwn);
-  const record = await readOwnRecord(context, { ...key, id: own?.deliveredId ?? key.id });
+  const subject = await explainSubject(
+    context,
+    key,
+    lines.filter(({ isOwn }) => isOwn),
+  );
 
   const ownFirst = lines.toSorted((a, b) => Number(b.isOwn) - Number(a.isOwn));
   const payments = [...Map.groupBy(ownFirst, ({ purchaseId }) => purchaseId).values()];
   const isOnlyCharge = payments.filter(([line]) => line?.receiptRef).length === 1;
   return {
+    ...subject,
     id: key.id,
-    title: record?.title ?? localise((locale) => describeOpenly(context, found(own), locale).title),
-    link:
-      record?.link ??
-      linkTo('/documents/:kind/:id', { kind: 'receipt', id: found(own).purchaseId }),
     findings: [
       ...payments.flatMap((each) => explainPayment(context, each, isOnlyCharge)),
-      ...(record?.findings ?? []),
+      ...subject.findings,
     ],
   };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { SAMPLE_PDF, uploadFile } from '../../../../../../test/support/files.ts';
+import { fineOrder, newOwner } from '../../../../../../test/support/fines.ts';
 import { cityForFile, newDriver, runAdmin } from '../../../../../../test/support/index.ts';
 import { signInAsStaff } from '../../../../../../test/support/staff.ts';
 
@@ -48,6 +49,25 @@ test('our records tell a charge from a declined try, and say when a refund goes'
       'Dubai D 12345 is covered in zone Z214 for 7 Jan 2030, 09:02 – 10:32.',
     ]);
   }
+});
+
+test('a request from a receipt for two fines is about both, and one from a fine about that one', async () => {
+  const owner = await newOwner(city);
+  const fines = [await owner.fine('speeding'), await owner.fine('overstay')];
+  const payment = await owner.buy(fines.map(fineOrder));
+
+  const { about } = await write(owner, { recordId: payment.id });
+  expect(about).toMatchObject({
+    title: { en: 'One payment for 2 items' },
+    link: `/documents/receipt/${payment.id}`,
+  });
+  expect(about.findings.map(({ en }) => plain(en))).toEqual([
+    expect.stringMatching(/^One charge of AED 440.00/),
+    expect.stringContaining(`Fine ${fines[0].number}: A fine of AED 320.00`),
+    expect.stringContaining(`Fine ${fines[1].number}: A fine of AED 120.00`),
+  ]);
+  const single = await write(owner, { recordId: fines[1].id });
+  expect(single.about.title.en).toBe(`Fine ${fines[1].number}`);
 });
 
 test('a reply that is sent again after a lost answer reaches the user once', async () => {
