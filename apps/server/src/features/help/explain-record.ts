@@ -124,7 +124,7 @@ async function explainSubject(context: HelpContext, key: OwnedKey, ownLines: Lin
   const [first] = ownLines;
   if (!first) return found(await readOwnRecord(context, key));
   // The lines of a session and its extensions are all for one thing.
-  if (ownLines.length === 1 || first.deliveredId === key.id)
+  if (ownLines.length === 1 || ownLines.every(({ deliveredId }) => deliveredId === key.id))
     return explainItem(context, key.userId, first);
 
   const findings = ownLines.map(async (line) => {

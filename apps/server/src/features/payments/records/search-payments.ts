@@ -114,7 +114,8 @@ export function listPaymentsAround(db: Database, { userId, id }: OwnedKey) {
     ])
     .where('line.id', '=', nearbyIds)
     .orderBy('dated_at')
-    .orderBy('line.id')
+    .orderBy('transaction_id')
+    .orderBy('position')
     .execute();
 }
 
