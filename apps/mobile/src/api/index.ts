@@ -12,6 +12,7 @@ export {
   type Failure,
 } from '@city/client';
 export { api, noteOtherWrites, task } from './api.ts';
+export { catchUpWithPayment } from './catch-up.ts';
 export { createClient } from './client.ts';
 export { ConfirmRequestSheet } from './confirm-request-sheet.tsx';
 export { createConnection } from './connection.ts';

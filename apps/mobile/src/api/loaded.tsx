@@ -1,5 +1,4 @@
 import { asFailure, isUnanswered, serverNow, useNow } from '@city/client';
-import { SECOND_MS } from '@city/domain';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
@@ -15,6 +14,7 @@ import {
   Pinned,
   Skeleton,
 } from '../ui/index.ts';
+import { SLOW_MS } from './catch-up.ts';
 import { useIsOffline } from './connection-slice.ts';
 import { useFailureText } from './failure-texts.ts';
 import { hasWrittenSince } from './last-write.ts';
@@ -24,6 +24,7 @@ interface Props<T> {
   query: {
     currentData?: T;
     error?: unknown;
+    startedTimeStamp?: number;
     fulfilledTimeStamp?: number;
     isFetching?: boolean;
     hasNextPage?: boolean;
@@ -42,19 +43,18 @@ const NO_SUCH_RECORD = ['notFound', 'invalidRequest'];
 /** A read inside another does not say again that the screen is out of date. */
 const IsDatedContext = createContext(false);
 
-/** What may be out of date stands unremarked for this long. */
-const SLOW_MS = 2 * SECOND_MS;
-
-function useIsSlow(isWaiting: boolean) {
+/** Counts from the start of the read, which can be before this screen opened. */
+function useIsSlow(isWaiting: boolean, startedAtMs: number | undefined) {
   const [isSlow, setIsSlow] = useState(false);
   useEffect(() => {
     if (!isWaiting) return undefined;
-    const timer = setTimeout(() => setIsSlow(true), SLOW_MS);
+    const waitedMs = startedAtMs ? Date.now() - startedAtMs : 0;
+    const timer = setTimeout(() => setIsSlow(true), SLOW_MS - waitedMs);
     return () => {
       clearTimeout(timer);
       setIsSlow(false);
     };
-  }, [isWaiting]);
+  }, [isWaiting, startedAtMs]);
   return isWaiting && isSlow;
 }
 
@@ -68,7 +68,7 @@ export function Loaded<T>({ query, asRow, fallback, children }: Props<T>) {
   const isAwaitingNewer = useSelector(
     (state) => isFetching && (!answeredAtMs || hasWrittenSince(state, answeredAtMs)),
   );
-  const isSlow = useIsSlow(data !== undefined && isAwaitingNewer);
+  const isSlow = useIsSlow(data !== undefined && isAwaitingNewer, query.startedTimeStamp);
   const isOld = Boolean(error) || isSlow;
 
   if (data !== undefined) {

@@ -1,5 +1,6 @@
 import { formats, LOCALES } from '@city/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Axios } from 'axios';
 import { AccessibilityInfo, Platform } from 'react-native';
 import {
   answerInBrowser,
@@ -14,10 +15,30 @@ import { texts as vehicles } from '../vehicles/texts.ts';
 import { texts as zones } from '../zones/texts.ts';
 import { texts } from './texts.ts';
 
+// oxlint-disable-next-line typescript/unbound-method -- It is called with its `this`.
+const { request } = Axios.prototype;
+
+/** Call it before the launch. What it returns holds back reads of a session, until they are let go. */
+function interceptSessionReads() {
+  let held: Promise<void> | undefined;
+  jest.spyOn(Axios.prototype, 'request').mockImplementation(async function (config) {
+    if (/\/parking\/sessions\/[^/]+$/.test(config.url)) await held;
+    return request.call(this, config);
+  });
+  return () => {
+    const { promise, resolve } = Promise.withResolvers<void>();
+    held = promise;
+    return resolve;
+  };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
 test.each(LOCALES)(
   'from the map to a session that is paid, extended and ended (%s)',
   async (locale) => {
     const [t, { money }] = [texts[locale], formats[locale]];
+    const holdSessionReads = interceptSessionReads();
     const { device } = await launchSignedIn(createTestDevice(locale));
     await tap({ en: 'Parking', ar: 'المواقف' }[locale], 'tab');
     await fireEvent.press(await screen.findByLabelText('Area Z214'));
@@ -38,8 +59,13 @@ test.each(LOCALES)(
     expect(await screen.findByText(/^1:29:\d\d$/)).toBeVisible();
 
     await tap(t.extend);
+    const letGo = holdSessionReads();
     await tap(payments[locale].payAmount(money(200)));
     await answerInBrowser(device, { choice: 'pay' });
+    // The time from before the payment is never shown as if it were current.
+    await screen.findByRole('button', { name: t.endEarly });
+    expect(screen.getByText({ en: /^Still updating/, ar: /^جارٍ التحديث/ }[locale])).toBeVisible();
+    letGo();
     expect(await screen.findByText(/^1:5\d:\d\d$/)).toBeVisible();
 
     await tap(t.endEarly);

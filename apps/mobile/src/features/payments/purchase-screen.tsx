@@ -1,18 +1,19 @@
+import { useParts } from '@city/client';
 import type { Purchase } from '@city/contract';
 import { isFulfilled } from '@city/domain';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
-import { Loaded } from '../../api/index.ts';
+import { catchUpWithPayment, Loaded, useAppDispatch, useOnChange } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { EmptyState, Fact, LinkButton, RowGroup, Screen } from '../../ui/index.ts';
 import { openReceipt, SavedEntry, useSavedEntry } from '../history/index.ts';
 import { useRefetchWhileUndecided } from './follow-payments.ts';
-import { useProductView } from './parts.ts';
+import type { PaymentParts } from './parts.ts';
 import { PaymentMethod } from './payment-method.tsx';
 import { canBeRetried, PurchaseActions } from './purchase-actions.tsx';
 import { ItemSummary } from './purchase-alert.tsx';
 import { isBatch, LineRow } from './purchase-lines.tsx';
-import { usePurchaseQuery } from './queries.ts';
+import { paymentsChanged, usePurchaseQuery } from './queries.ts';
 import { texts } from './texts.ts';
 import { useShownAttempt } from './use-attempt.ts';
 import { usePurchaseMessage } from './use-purchase-message.ts';
@@ -20,12 +21,17 @@ import { usePurchaseMessage } from './use-purchase-message.ts';
 /** Follows any payment to its end, and gives way to what was bought. */
 export function PurchaseScreen() {
   const t = useTexts(texts);
+  const dispatch = useAppDispatch();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = usePurchaseQuery({ params: { id } });
   const attempt = useShownAttempt((shown) => shown.purchase?.id === id);
   const purchase = query.currentData ?? attempt?.purchase ?? undefined;
   const entry = useSavedEntry(id);
   useRefetchWhileUndecided(purchase ? [purchase] : [], query.refetch);
+  // This screen hears of it before Home does.
+  useOnChange(purchase?.stage, () => dispatch(paymentsChanged()));
+  // Only once the server has answered, or "Paid" could give way to a screen that cannot load.
+  useGiveWay(query.isSuccess ? purchase : undefined);
 
   return (
     <Screen title={t.payment} footer={purchase && <PurchaseActions purchase={purchase} />}>
@@ -35,19 +41,26 @@ export function PurchaseScreen() {
       >
         {(loaded) => <PurchaseProgress purchase={loaded} />}
       </Loaded>
-      {/* Only once the server has answered, or "Paid" could give way to a screen that cannot load. */}
-      {query.isSuccess && purchase && !isBatch(purchase) && <GiveWay purchase={purchase} />}
     </Screen>
   );
 }
 
-function GiveWay({ purchase: { stage, deliveredId, item } }: { purchase: Purchase }) {
+/** What was bought may be open underneath, still as it was before: unpaid, or not extended. */
+function useGiveWay(purchase: Purchase | undefined) {
+  const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
-  const { destination } = useProductView(item);
+  const { products } = useParts<PaymentParts>();
+  const link =
+    purchase?.deliveredId && isFulfilled(purchase.stage) && !isBatch(purchase)
+      ? products[purchase.item.product].destination(purchase.deliveredId)
+      : undefined;
+
   useEffect(() => {
-    if (isFocused && isFulfilled(stage) && deliveredId) router.dismissTo(destination(deliveredId));
-  }, [isFocused, stage, deliveredId, destination]);
-  return null;
+    if (!isFocused || !link) return undefined;
+    const left = new AbortController();
+    void dispatch(catchUpWithPayment).then(() => left.signal.aborted || router.dismissTo(link));
+    return () => left.abort();
+  }, [isFocused, link, dispatch]);
 }
 
 function PurchaseProgress({ purchase }: { purchase: Purchase }) {
