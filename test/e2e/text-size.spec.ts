@@ -13,7 +13,8 @@ test('text follows the browser’s font size, and the smallest phone still has r
 }) => {
   const settings = await context.newCDPSession(app.page);
   await settings.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
-  await app.enter((await newDriver(city)).key);
+  const driver = await newDriver(city);
+  await app.enter(driver.key);
   await expect(app.text(texts.en.start)).toHaveCSS('font-size', '32px');
   await app.inspect('home-large-text');
 
@@ -34,4 +35,14 @@ test('text follows the browser’s font size, and the smallest phone still has r
   await expect(app.button(accounts.en.linkCard)).toBeHidden();
   await app.open('/accounts');
   await expect(app.role('main')).toContainText(/AED\s10.00.*Recharge.*Unlink/);
+
+  const expectOnOneLine = async (code: string | RegExp) => {
+    const { height } = await app.page.getByText(code, { exact: true }).boundingBox();
+    expect(height).toBeLessThanOrEqual(48);
+  };
+  const { deliveredId, receiptRef } = await driver.buy(driver.parking(60));
+  await app.open(`/parking/sessions/${deliveredId}`);
+  await expectOnOneLine(receiptRef);
+  await app.open('/profile');
+  await expectOnOneLine(/^784-/);
 });

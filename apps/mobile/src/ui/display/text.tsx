@@ -2,6 +2,7 @@ import { use } from 'react';
 import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { useIsRightToLeft } from '../../i18n/index.ts';
 import { fonts, TextScaleContext, useColors, useTextScale, type ColorName } from '../theme.ts';
+import { keepReferencesWhole } from './keep-references-whole.tsx';
 
 const variants = StyleSheet.create({
   caption: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 21 },
@@ -39,6 +40,7 @@ export function Text({
   centred,
   maxFontSizeMultiplier,
   style,
+  children,
   ...props
 }: Props) {
   const colors = useColors();
@@ -61,7 +63,11 @@ export function Text({
         style,
         isEnlargedHere && enlarge([variants[variant], style], scale),
       ]}
-    />
+    >
+      {scale > 1 && typeof children === 'string'
+        ? keepReferencesWhole(children, props.selectable)
+        : children}
+    </NativeText>
   );
 }
 
