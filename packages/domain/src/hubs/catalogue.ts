@@ -9,6 +9,7 @@ export const SERVICE_GROUPS = [
   { key: 'driving', name: { en: 'Drivers and vehicles', ar: 'السائقون والمركبات' } },
   { key: 'reports', name: { en: 'Reports', ar: 'البلاغات' } },
   { key: 'records', name: { en: 'My records', ar: 'سجلاتي' } },
+  { key: 'support', name: { en: 'Help and settings', ar: 'المساعدة والإعدادات' } },
 ] satisfies { key: ServiceGroup; name: Localised }[];
 
 const ENTRANCES = {
@@ -28,7 +29,7 @@ const ENTRANCES = {
     summary: { en: 'Every payment, by type and month', ar: 'كل عمليات الدفع حسب النوع والشهر' },
   },
   profile: {
-    group: 'records',
+    group: 'support',
     concepts: ['settings', 'language', 'languageName', 'notifications'],
     name: { en: 'Profile', ar: 'الملف الشخصي' },
     summary: {

@@ -1,7 +1,7 @@
 import type { Localised } from '../basics/language.ts';
 import type { ServiceConcept } from '../vocabulary/service-words.ts';
 
-export type ServiceGroup = 'parking' | 'accounts' | 'driving' | 'reports' | 'records';
+export type ServiceGroup = 'parking' | 'accounts' | 'driving' | 'reports' | 'records' | 'support';
 
 export interface Entrance {
   group: ServiceGroup;

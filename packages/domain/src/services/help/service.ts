@@ -10,7 +10,7 @@ export const help = defineService({
   },
   entrances: {
     help: {
-      group: 'records',
+      group: 'support',
       concepts: ['help', 'human', 'refund', 'twice', 'overcharged', 'speak'],
       onlyShows: true,
       name: { en: 'Help', ar: 'المساعدة' },
