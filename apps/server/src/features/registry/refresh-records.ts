@@ -4,10 +4,10 @@ import {
   DAY_MS,
   EXPIRY_NOTICE_DAYS,
   hasPassed,
-  HOUR_MS,
   msBetween,
   nextDubaiBoundary,
 } from '@city/domain';
+import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
 import { defineJob } from '../../platform/jobs/job.ts';
 import { claimBatch, processBatches } from '../../platform/jobs/sweeps.ts';
@@ -63,6 +63,10 @@ export async function refreshIfAged(context: RefreshContext, userId: string): Pr
   return true;
 }
 
+/** A new account has no copies yet, and its owner is waiting, so it is tried again sooner. */
+const retryTime = (now: Date) => sql<Date>`date_trunc('second', ${now}::timestamptz
+  + least(greatest((${now} - created_at) / 20, interval '1 minute'), interval '1 hour'))`;
+
 /** Keeps our copies fresh for those who never look. The claim is also the retry after an outage. */
 export function refreshRecords(context: RefreshContext): Promise<void> {
   const { db, clock } = context;
@@ -72,14 +76,13 @@ export function refreshRecords(context: RefreshContext): Promise<void> {
     .select('id')
     .where('records_due_at', '<=', now)
     .where('encrypted_national_id', 'is not', null);
-  const retryAt = addMs(now, HOUR_MS);
   const claim = db
     .updateTable('users')
-    .set({ records_due_at: retryAt })
+    .set({ records_due_at: retryTime(now) })
     .where('id', '=', claimBatch(due))
-    .returning('id');
+    .returning(['id', 'records_due_at as retryAt']);
 
-  return processBatches(claim, async ({ id }) => {
+  return processBatches(claim, async ({ id, retryAt }) => {
     const expiries = await refreshCopies(context, id);
     if (!expiries) return;
     await db
