@@ -1,5 +1,4 @@
 import type { Explanations } from '@city/client';
-import { serverNow } from '../../api/index.ts';
 
 export const refusals = {
   zoneNotFound: {
@@ -24,10 +23,10 @@ export const refusals = {
     ar: 'لهذه المركبة جلسة وقوف سارية. مدّدها، أو أنهِها للوقوف في مكان آخر.',
   },
   permitInUse: {
-    en: ({ until }, { coming }) =>
-      `This permit pays for part of the parking that is running on its present vehicle. Switch after ${coming(until, serverNow())}, or end that parking first in My parking.`,
-    ar: ({ until }, { coming }) =>
-      `يغطي هذا التصريح جزءًا من جلسة وقوف سارية لمركبته الحالية. بدّل المركبة بعد ${coming(until, serverNow())}، أو أنهِ الجلسة أولًا من «جلسات الوقوف».`,
+    en: ({ until }, { dateTime }) =>
+      `This permit pays for part of the parking that is running on its present vehicle. Switch after ${dateTime(until)}, or end that parking first in My parking.`,
+    ar: ({ until }, { dateTime }) =>
+      `يغطي هذا التصريح جزءًا من جلسة وقوف سارية لمركبته الحالية. بدّل المركبة بعد ${dateTime(until)}، أو أنهِ الجلسة أولًا من «جلسات الوقوف».`,
   },
   sessionNotActive: {
     en: 'This session is over. Start a new one to stay covered.',

@@ -1,7 +1,5 @@
 import type { ParkingSession } from '@city/contract';
 import { permitDaysFor, withPermits, type Tariff } from '@city/domain';
-import { useCallback } from 'react';
-import { serverNow } from '../../api/index.ts';
 import { useHome } from '../dashboard/index.ts';
 import { useTariffs } from '../zones/index.ts';
 
@@ -9,11 +7,8 @@ import { useTariffs } from '../zones/index.ts';
 export function useSessionTariffs(): (session: ParkingSession) => Tariff | undefined {
   const tariffOf = useTariffs();
   const permits = useHome()?.permits;
-  return useCallback(
-    (session) => {
-      const tariff = tariffOf(session.zone.id);
-      return tariff && withPermits(tariff, permitDaysFor(session, permits ?? [], serverNow()));
-    },
-    [tariffOf, permits],
-  );
+  return (session) => {
+    const tariff = tariffOf(session.zone.id);
+    return tariff && withPermits(tariff, permitDaysFor(session, permits ?? [], session.startsAt));
+  };
 }
