@@ -32,5 +32,6 @@ export { Screen } from './layout/screen.tsx';
 export { ConfirmSheet, Sheet } from './layout/sheet.tsx';
 export { goBack } from './navigation/navigation.ts';
 export { TabNavigator, type Tab } from './navigation/tab-navigator.tsx';
+export { useAllServicesAction } from './navigation/use-all-services-action.ts';
 export { useLinkParam } from './navigation/use-link-param.ts';
 export { metrics, useColors, useIsDark, useIsTextLarge, useTextScale, type Tone } from './theme.ts';

@@ -1,10 +1,17 @@
-import { linkTo, MAX_CHAT_MESSAGE_LENGTH } from '@city/domain';
-import { router } from 'expo-router';
+import { MAX_CHAT_MESSAGE_LENGTH } from '@city/domain';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { ScrollView, View } from 'react-native';
 import { Loaded, useIsOffline } from '../../api/index.ts';
-import { commonTexts, useTexts } from '../../i18n/index.ts';
-import { Button, IconButton, Input, metrics, Row, Screen } from '../../ui/index.ts';
+import { useTexts } from '../../i18n/index.ts';
+import {
+  Button,
+  IconButton,
+  Input,
+  metrics,
+  Row,
+  Screen,
+  useAllServicesAction,
+} from '../../ui/index.ts';
 import { Bubble, MessageBubble } from './bubble.tsx';
 import { useThreadQuery } from './queries.ts';
 import { texts } from './texts.ts';
@@ -13,7 +20,7 @@ import { END_PADDING, useThreadScroll } from './use-thread-scroll.ts';
 
 export function ChatScreen() {
   const t = useTexts(texts);
-  const common = useTexts(commonTexts);
+  const seeServices = useAllServicesAction();
   const thread = useThreadQuery();
   const { draft, setDraft, send, waitingText, failure } = useComposer();
   const isOffline = useIsOffline();
@@ -87,10 +94,7 @@ export function ChatScreen() {
         {failure && !isOffline && <Bubble role="bot" text={t.busy} />}
         {isOffline && (
           <Bubble role="bot" text={t.offline}>
-            <Button
-              label={common.allServices}
-              onPress={() => router.dismissTo(linkTo('/services'))}
-            />
+            <Button {...seeServices} />
           </Bubble>
         )}
       </ScrollView>

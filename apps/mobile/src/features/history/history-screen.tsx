@@ -1,6 +1,5 @@
 import {
   dubaiMonth,
-  linkTo,
   MONTH_PATTERN,
   monthsBetween,
   PLATE_KEY_PATTERN,
@@ -11,7 +10,6 @@ import {
   TRANSACTION_KINDS,
   type HistoryFilter,
 } from '@city/domain';
-import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
@@ -27,6 +25,7 @@ import {
   Row,
   Screen,
   Text,
+  useAllServicesAction,
   useLinkParam,
 } from '../../ui/index.ts';
 import { AttemptCard, useShownAttempt } from '../payments/index.ts';
@@ -53,10 +52,7 @@ export function HistoryScreen() {
     plate: linkedPlate?.match(PLATE_KEY_PATTERN)?.[0],
   };
   const query = useHistory(filter);
-  const seeServices = {
-    label: t.seeServices,
-    onPress: () => router.dismissTo(linkTo('/services')),
-  };
+  const seeServices = useAllServicesAction();
   // Until a payment is answered, only the phone may know of it.
   const attempt = useShownAttempt(({ purchase }) => !purchase);
   const showAll = () =>

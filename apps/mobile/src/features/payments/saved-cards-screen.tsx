@@ -1,22 +1,25 @@
 import type { SavedCard } from '@city/contract';
-import { linkTo } from '@city/domain';
-import { router } from 'expo-router';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { ConfirmRequestSheet, Loaded } from '../../api/index.ts';
-import { commonTexts, useTexts } from '../../i18n/index.ts';
-import { EmptyState, LinkButton, ListRow, Notice, RowGroup, Screen } from '../../ui/index.ts';
+import { useTexts } from '../../i18n/index.ts';
+import {
+  EmptyState,
+  LinkButton,
+  ListRow,
+  Notice,
+  RowGroup,
+  Screen,
+  useAllServicesAction,
+} from '../../ui/index.ts';
 import { cardTexts } from './card-texts.ts';
 import { useRemoveSavedCardMutation, useSavedCardsQuery } from './queries.ts';
 import { useCardRow } from './use-card-row.tsx';
 
 export function SavedCardsScreen() {
   const t = useTexts(cardTexts);
-  const seeServices = {
-    label: useTexts(commonTexts).allServices,
-    onPress: () => router.dismissTo(linkTo('/services')),
-  };
+  const seeServices = useAllServicesAction();
   const query = useSavedCardsQuery();
   return (
     <Screen title={t.savedCards} onRefresh={query.refetch}>

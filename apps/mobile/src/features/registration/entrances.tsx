@@ -7,7 +7,7 @@ import { onDemand } from '../../device/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { MessageCard } from '../../ui/index.ts';
 import type { HomeCards } from '../dashboard/index.ts';
-import { useAddVehicleMutation, type VehicleActions, type VehicleTask } from '../vehicles/index.ts';
+import { useAddRegistered, type VehicleActions, type VehicleTask } from '../vehicles/index.ts';
 import { texts } from './texts.ts';
 
 type Due = Pick<RegisteredVehicle, 'plate' | 'registrationExpiry'>;
@@ -41,14 +41,10 @@ export function UnlistedAlert({
   vehicle: Due;
   onAdded: (id: string) => void;
 }) {
-  const [add, { data: added, error, isLoading }] = useAddVehicleMutation();
-  const open = async () => {
-    const listed = added ?? (await add({ body: { plate: vehicle.plate } })).data;
-    if (listed) onAdded(listed.id);
-  };
+  const { add, error } = useAddRegistered(onAdded);
   return (
     <>
-      <MessageCard {...useExpiryMessage(vehicle)} onPress={() => isLoading || open()} />
+      <MessageCard {...useExpiryMessage(vehicle)} onPress={() => add(vehicle.plate)} />
       <FailureNotice error={error} />
     </>
   );

@@ -1,11 +1,12 @@
-import { plateKey, type Plate } from '@city/domain';
+import { plateKey } from '@city/domain';
 import CarFront from 'lucide-react-native/icons/car-front';
 import { FailureNotice } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { IconTile, ListRow, PlateView, Text } from '../../ui/index.ts';
 import { useProfile } from '../auth/index.ts';
-import { useAddVehicleMutation, useVehicleOffersQuery } from './queries.ts';
+import { useVehicleOffersQuery } from './queries.ts';
 import { texts } from './texts.ts';
+import { useAddRegistered } from './use-add-registered.ts';
 
 interface Props {
   onAdded: (id: string) => void;
@@ -18,11 +19,7 @@ export function FirstVehicle({ onAdded, onAddAnother }: Props) {
   const { data: offers = [] } = useVehicleOffersQuery(undefined, {
     skip: useProfile().nationalId === null,
   });
-  const [add, { error, isLoading, isSuccess }] = useAddVehicleMutation();
-  const take = async (plate: Plate) => {
-    const { data } = await add({ body: { plate } });
-    if (data) onAdded(data.id);
-  };
+  const { add, error } = useAddRegistered(onAdded);
   return (
     <>
       {offers.map(({ plate, make }) => (
@@ -35,7 +32,7 @@ export function FirstVehicle({ onAdded, onAddAnother }: Props) {
               {t.useOffer}
             </Text>
           }
-          onPress={() => isLoading || isSuccess || take(plate)}
+          onPress={() => add(plate)}
         />
       ))}
       <FailureNotice error={error} />

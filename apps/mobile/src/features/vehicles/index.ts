@@ -6,7 +6,7 @@ import { refusals } from './refusals.ts';
 export { HomeVehicles } from './home-vehicles.tsx';
 export { NoVehicles } from './no-vehicles.tsx';
 export type { VehicleActions, VehicleRows, VehicleTask } from './parts.ts';
-export { useAddVehicleMutation } from './queries.ts';
+export { useAddRegistered } from './use-add-registered.ts';
 export { useLinkedVehicleChoice, useVehicleChoice } from './use-vehicle-choice.ts';
 export { VehicleChoiceRow } from './vehicle-choice-row.tsx';
 export { vehicleName } from './vehicle-rows.tsx';
