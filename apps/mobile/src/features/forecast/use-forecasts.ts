@@ -1,6 +1,5 @@
 import type { Forecasts, OccupancyForecast } from '@city/contract';
 import { comingHour, isForecastFresh, MINUTE_MS } from '@city/domain';
-import { useMemo } from 'react';
 import { api, opensFromCopy, route, useByServerClock } from '../../api/index.ts';
 
 const { useCityForecastQuery, useZoneForecastQuery } = api.injectEndpoints({
@@ -25,10 +24,7 @@ function useWhileFresh(answer: Forecasts | undefined): OccupancyForecast[] {
 /** The coming hour's percentage, by zone. A zone that is absent has no prediction. */
 export function useComingOccupancy(): Map<string, number> {
   const forecasts = useWhileFresh(useCityForecastQuery(undefined, POLLING).data);
-  return useMemo(
-    () => new Map(forecasts.map(({ zoneId, predictedPct }) => [zoneId, predictedPct])),
-    [forecasts],
-  );
+  return new Map(forecasts.map(({ zoneId, predictedPct }) => [zoneId, predictedPct]));
 }
 
 export function useZoneHours(zoneId: string) {

@@ -18,10 +18,7 @@ interface Props {
 export function LocationMap({ places, here, selectedId, onSelect }: Props) {
   const t = useTexts(texts);
   const locale = useLocale();
-  const pins = useMemo(
-    () => places.map(({ id, point, name }) => ({ id, point, label: name[locale] })),
-    [places, locale],
-  );
+  const pins = places.map(({ id, point, name }) => ({ id, point, label: name[locale] }));
   const camera = useMemo(() => {
     const points = places.map(({ point }) => point);
     return boundsOfPoints(here ? points.slice(0, NEAREST_IN_VIEW) : points);

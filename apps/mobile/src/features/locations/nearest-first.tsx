@@ -1,6 +1,6 @@
 import type { Place } from '@city/contract';
 import { sortPlaces } from '@city/domain';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import type { PositionReading } from '../../device/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { Badge, Column, Notice, Text, useIsTextLarge } from '../../ui/index.ts';
@@ -18,7 +18,7 @@ export function useNearestFirst<T extends Place>(places: T[] | undefined) {
   if (mayAsk && reading && reading.status !== 'found') setMayAsk(false);
 
   const here = reading?.status === 'found' ? reading.point : undefined;
-  const sorted = useMemo(() => sortPlaces(places ?? [], here, locale), [places, here, locale]);
+  const sorted = sortPlaces(places ?? [], here, locale);
   const status: PositionStatus = reading?.status ?? 'searching';
   return { sorted, here, status };
 }

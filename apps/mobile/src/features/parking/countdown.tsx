@@ -2,7 +2,6 @@ import type { ParkingSession } from '@city/contract';
 import { formatCountdown, MINUTE_MS, msBetween, SECOND_MS } from '@city/domain';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
-import { memo } from 'react';
 import { useIsServerTimeKnown, useNow } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
 import { Badge, Card, ProgressBar, ProgressRing, Text } from '../../ui/index.ts';
@@ -65,14 +64,14 @@ export function CountdownBar({ session }: Props) {
   );
 }
 
-const CoverBadge = memo(function CoverBadge({ isEndingSoon }: { isEndingSoon: boolean }) {
+function CoverBadge({ isEndingSoon }: { isEndingSoon: boolean }) {
   const t = useTexts(texts);
   return isEndingSoon ? (
     <Badge tone="warning" icon={Clock} label={t.endingSoon} />
   ) : (
     <Badge tone="good" icon={Check} label={t.covered} />
   );
-});
+}
 
 export function CountdownRing({ session }: Props) {
   const { fraction, isEndingSoon, isKnown } = useTimeLeft(session);

@@ -9,7 +9,6 @@ import {
   type Point,
 } from '@city/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useMemo } from 'react';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { IconTile, List, ListRow, Notice, Text, useSpokenChange } from '../../ui/index.ts';
 import { useLocationsQuery } from '../locations/index.ts';
@@ -23,17 +22,14 @@ const AS_SAVED = { refetchOnMountOrArgChange: false, refetchOnFocus: false };
 function useLandmarks() {
   const zones = useZonesQuery(undefined, AS_SAVED).data;
   const locations = useLocationsQuery(undefined, AS_SAVED).data;
-  return useMemo(
-    () => [
-      ...(zones ?? []).map(({ id, name, polygon }) => ({
-        id,
-        name,
-        point: centreOf(boundsOf(polygon)),
-      })),
-      ...(locations ?? []),
-    ],
-    [zones, locations],
-  );
+  return [
+    ...(zones ?? []).map(({ id, name, polygon }) => ({
+      id,
+      name,
+      point: centreOf(boundsOf(polygon)),
+    })),
+    ...(locations ?? []),
+  ];
 }
 
 export function LandmarkList({
@@ -67,7 +63,7 @@ export function PlaceInWords({ point }: { point: Point }) {
   const locale = useLocale();
   const { distance } = useFormat();
   const landmarks = useLandmarks();
-  const nearest = useMemo(() => nearestTo(point, landmarks), [point, landmarks]);
+  const nearest = nearestTo(point, landmarks);
 
   function describe() {
     if (!nearest) return '';

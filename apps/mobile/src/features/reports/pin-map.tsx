@@ -12,7 +12,7 @@ export const streetView = (point: Point) => boundsAround(point, 0.004);
 type Props = Pick<MapProps, 'camera' | 'onPressPoint'> & { point: Point | undefined };
 
 export function PinMap({ point, ...map }: Props) {
-  const pins = useMemo(() => (point ? [{ id: 'report', point, label: '' }] : []), [point]);
+  const pins = point ? [{ id: 'report', point, label: '' }] : [];
   return <MapCard {...map} label={useTexts(texts).map} pins={pins} selectedPinId="report" />;
 }
 

@@ -1,6 +1,5 @@
 import { msBetween, SECOND_MS, zoneAt, type Fix } from '@city/domain';
 import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
 import { serverNow, useByServerClock } from '../../api/index.ts';
 import { useFixQuery, useZonesQuery } from './queries.ts';
 
@@ -23,7 +22,7 @@ function useFreshFix(): Fix | undefined {
 export function useWhereabouts() {
   const fix = useFreshFix();
   const { data: zones } = useZonesQuery(undefined, { skip: !fix });
-  const zoneHere = useMemo(() => fix && zones && zoneAt(zones, fix), [fix, zones]);
+  const zoneHere = fix && zones && zoneAt(zones, fix);
   return { fix, zoneHere };
 }
 

@@ -1,7 +1,7 @@
 import { areasOf } from '@city/client';
 import type { Zone } from '@city/contract';
 import { boundsAround, boundsOf, centreOf, spanOf, type Bounds, type Point } from '@city/domain';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../device/index.ts';
 import { useTexts } from '../../i18n/index.ts';
@@ -71,10 +71,7 @@ function Drawing({
   const isDark = useIsDark();
   const occupancy = useComingOccupancy();
 
-  const areas = useMemo(
-    () => areasOf(zones, (id) => colors[occupancyColor(occupancy.get(id))]),
-    [zones, colors, occupancy],
-  );
+  const areas = areasOf(zones, (id) => colors[occupancyColor(occupancy.get(id))]);
 
   return (
     <Map
