@@ -58,14 +58,15 @@ test('signing out shows Welcome only once unsent work is wiped', async () => {
   const draft = defineUnsent(JSON.parse(device.readStores().secrets.profile).id, 'draft');
   const storage = createStorage(device);
   await storage.write(draft, 'A pothole');
-  const { remove } = device.localDatabase;
+  const remove = device.localDatabase.remove.bind(null);
   const disk = Promise.withResolvers();
-  device.localDatabase.remove = jest.fn((key) => disk.promise.then(() => remove(key)));
+  const removeOnceFree = jest.fn((key) => disk.promise.then(() => remove(key)));
+  device.localDatabase.remove = removeOnceFree;
 
   await tap('Profile');
   await tap('Sign out');
   await fireEvent.press((await screen.findAllByRole('button', { name: 'Sign out' })).at(-1));
-  await waitFor(() => expect(device.localDatabase.remove).toHaveBeenCalledWith(draft.key));
+  await waitFor(() => expect(removeOnceFree).toHaveBeenCalledWith(draft.key));
   expect(screen.queryByText('Sign in with UAE PASS')).toBeNull();
 
   disk.resolve();
