@@ -1,5 +1,7 @@
+import { texts as cases } from '../../apps/console/src/features/cases/texts.ts';
 import { texts as reports } from '../../apps/console/src/features/reports/texts.ts';
 import { KARAMA, metresNorth, newReporter, newReportOfficer } from '../support/reports.ts';
+import { auditTrail } from '../support/staff.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test('an officer goes on past the first page of a queue, and past what a colleague holds', async ({
@@ -33,4 +35,13 @@ test('an officer goes on past the first page of a queue, and past what a colleag
   await desk.press('1');
   await desk.press('Enter');
   await expect(desk.page).toHaveURL(new RegExp(second[1].id));
+
+  // Back in the tab, the queue is read again, but not the case, which would be audited.
+  await expect(desk.role('article', second[1].reference)).toBeVisible();
+  await colleague.take(second[1]);
+  const trail = await auditTrail(city, second[1].reference);
+  await desk.page.evaluate(() => dispatchEvent(new Event('focus')));
+  const theirs = desk.t(cases).withColleague(colleague.name);
+  await expect(desk.page.locator('main a[aria-current]')).toContainText(theirs);
+  expect(await auditTrail(city, second[1].reference)).toEqual(trail);
 });

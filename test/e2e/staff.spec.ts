@@ -3,13 +3,14 @@ import { texts as audit } from '../../apps/console/src/features/audit/texts.ts';
 import { texts as fees } from '../../apps/console/src/features/fees/texts.ts';
 import { texts } from '../../apps/console/src/features/staff/texts.ts';
 import { commonTexts } from '../../apps/console/src/ui/common-texts.ts';
+import { signInAsStaff } from '../support/staff.ts';
 import { createDeskDriver } from './support/desk-driver.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test(
   'an administrator adds a colleague, changes a fee and finds both in the audit log',
   { tag: '@bilingual' },
-  async ({ desk }) => {
+  async ({ desk, city }) => {
     const [t, common] = [desk.t(texts), desk.t(commonTexts)];
     await desk.enter('new-colleague');
     await expect(desk.role('alert')).toHaveText(t.notStaff);
@@ -37,7 +38,11 @@ test(
     await desk.inspect('console-fees');
     await fee.fill('١٬٢٥٠٫٥');
     await expect(desk.text(desk.format.money(125_050))).toBeVisible();
+    const colleague = await signInAsStaff(city, 'supervisor');
+    await colleague.call('PATCH /v1/staff/fees', { body: { residentPermitFeeFils: 90_000 } });
     await desk.press('Enter');
+    await desk.button(common.goOnFromTheirs).click();
+    await desk.button(common.save).click();
     await expect(fee).toHaveValue('1250.50');
 
     await desk.role('link', desk.t(audit).auditLog).click();

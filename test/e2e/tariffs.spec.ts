@@ -1,11 +1,15 @@
+import { writeFile } from 'node:fs/promises';
+import type { Route } from '@playwright/test';
 import { texts as calendar } from '../../apps/console/src/features/zones/calendar/texts.ts';
 import { texts as tariffs } from '../../apps/console/src/features/zones/tariffs/texts.ts';
 import { texts as consoleZones } from '../../apps/console/src/features/zones/texts.ts';
 import { commonTexts } from '../../apps/console/src/ui/common-texts.ts';
 import { texts as parking } from '../../apps/mobile/src/features/parking/texts.ts';
 import { texts as zones } from '../../apps/mobile/src/features/zones/texts.ts';
+import { runAdmin } from '../support/admin.ts';
 import { newDriver } from '../support/drivers.ts';
 import { signInAsStaff } from '../support/staff.ts';
+import { zoneFeature, zoneFile } from '../support/zone-files.ts';
 import { expect, test } from './support/fixtures.ts';
 
 /** What a colleague does meanwhile. */
@@ -19,6 +23,12 @@ async function changeTariff(city, id: string, changes: object) {
     params: { id, firstDay: '2030-01-07' },
     body: { name, prices, schedule, maxMinutes, capFils, ...changes },
   });
+}
+
+async function importZone(city, id: string) {
+  const file = test.info().outputPath('zones.geojson');
+  await writeFile(file, zoneFile(zoneFeature({ id })));
+  await runAdmin(city, 'import-zones', file);
 }
 
 test('an administrator schedules a price change beside a colleague, assigns zones and adds an event @bilingual', async ({
@@ -42,7 +52,14 @@ test('an administrator schedules a price change beside a colleague, assigns zone
   await desk.inspect('console-tariff-draft');
 
   await changeTariff(city, 'C', { maxMinutes: 300 });
+  const reread = Promise.withResolvers<Route>();
+  await desk.page.route('**/v1/tariffs', reread.resolve, { times: 1 });
   await desk.button(t.schedule).click();
+  const slowRead = await reread.promise;
+  // Their version is not offered before it has arrived.
+  await expect(desk.button(t.schedule)).toBeDisabled();
+  await expect(desk.button(common.goOnFromTheirs)).toBeHidden();
+  await slowRead.continue();
   await expect(desk.role('alert')).toContainText(duration(300));
   await desk.inspect('console-conflict');
   await desk.button(common.goOnFromTheirs).click();
@@ -79,7 +96,7 @@ test('an administrator schedules a price change beside a colleague, assigns zone
   await desk.inspect('console-calendar');
 });
 
-test('a tariff page that is left open follows midnight, and a zone that a colleague retires leaves the list', async ({
+test('a tariff page that is left open follows midnight, and the lists follow a colleague’s changes', async ({
   desk,
   city,
 }) => {
@@ -100,6 +117,17 @@ test('a tariff page that is left open follows midnight, and a zone that a collea
   await desk.button(general.retire).click();
   await expect(desk.text(general.notListed(desk.format.code('Z118')))).toBeVisible();
   await expect(desk.button(/Z118/)).toBeHidden();
+
+  const returnToTab = () => desk.page.evaluate(() => dispatchEvent(new Event('focus')));
+  await importZone(city, '900A');
+  await returnToTab();
+  await expect(desk.button(/900A/)).toBeVisible();
+
+  await desk.role('link', desk.t(calendar).calendar).click();
+  await expect(desk.button(desk.t(calendar).add)).toBeVisible();
+  await importZone(city, '901A');
+  await desk.role('link', general.zones).click();
+  await expect(desk.button(/901A/)).toBeVisible();
 });
 
 test('a driver reads the sign, prices a whole day, and extends past the cap at no charge @bilingual', async ({

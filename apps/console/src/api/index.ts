@@ -1,10 +1,11 @@
-export { api, REMEMBERED, store } from './api.ts';
+export { api, HELD_STILL, store } from './api.ts';
 export { ConfirmDialog } from './confirm-dialog.tsx';
 export { download } from './download.ts';
 export { ConfirmEditDialog, EditDialog } from './edit-dialog.tsx';
 export { EditReview, Effects } from './edit-review.tsx';
 export type { RefusalParts } from './failure-texts.ts';
 export { FailureNotice, Loaded, MorePages } from './loaded.tsx';
+export { remembered } from './remembered.ts';
 export { RemoveButton } from './remove-button.tsx';
 export { EDITED, isConflict, useEdit, useReading } from './use-edit.ts';
 export { useFirstPages } from './use-first-pages.ts';

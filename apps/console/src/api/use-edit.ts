@@ -2,31 +2,42 @@ import { asFailure, type Call, type Failure } from '@city/client';
 import type { EditReview, InputOf, OutputOf, Route } from '@city/contract';
 import { revisionOf } from '@city/domain';
 import { useDebouncedValue } from '@mantine/hooks';
-import { skipToken } from '@reduxjs/toolkit/query/react';
-import { useEffect, useMemo, useState } from 'react';
-import { useDispatch } from 'react-redux';
-import { api } from './api.ts';
+import { skipToken, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
+import { useMemo, useState } from 'react';
+import { api, baseQuery, HELD_STILL } from './api.ts';
+import { reread } from './reread.ts';
 
 const TYPING_PAUSE_MS = 300;
 
 /** What edits change. Only the open page's queries are read again, so all can be outdated. */
 export const EDITED = ['zones', 'locations', 'fees', 'staff'] as const;
 
-const editApi = api.enhanceEndpoints({ addTagTypes: EDITED }).injectEndpoints({
-  endpoints: (build) => ({
-    reviewEdit: build.query<EditReview, Call>({ query: (call) => call }),
-    saveEdit: build.mutation<EditReview, Call>({
-      query: (call) => call,
-      invalidatesTags: (review) => (review ? [...EDITED, 'me'] : []),
-    }),
-  }),
-});
-
 export const isConflict = (error: unknown) =>
   error !== undefined && asFailure(error).code === 'recordChanged';
 
 /** The record has changed or gone, so the list that it was opened from is out of date. */
 const OUTDATED_CODES: Failure['code'][] = ['recordChanged', 'notFound', 'zoneNotFound'];
+
+/**
+ * A refusal for being out of date is held back until the lists have been read again, so that whoever
+ * is offered a colleague's version can go on from it. If they cannot be read, that is the failure.
+ */
+async function sendEdit(call: Call, context: BaseQueryApi) {
+  const { data, error } = await baseQuery(call, context, {});
+  if (!error) return { data: data as EditReview };
+  const failure = OUTDATED_CODES.includes(error.code) ? await reread(EDITED) : undefined;
+  return { error: failure ?? error };
+}
+
+const editApi = api.enhanceEndpoints({ addTagTypes: EDITED }).injectEndpoints({
+  endpoints: (build) => ({
+    reviewEdit: build.query<EditReview, Call>({ queryFn: sendEdit }),
+    saveEdit: build.mutation<EditReview, Call>({
+      queryFn: sendEdit,
+      invalidatesTags: (review) => (review ? [...EDITED, 'me'] : []),
+    }),
+  }),
+});
 
 export type EditRoute = { [R in Route]: OutputOf<R> extends EditReview ? R : never }[Route];
 export type EditInput<R extends EditRoute> = Omit<InputOf<R>, 'query'>;
@@ -60,18 +71,16 @@ export function useEdit<R extends EditRoute>(
   const typed = JSON.stringify(input);
   const [settled] = useDebouncedValue(typed, TYPING_PAUSE_MS);
   const isAsked = input !== undefined && typed === settled;
-  const review = editApi.useReviewEditQuery(isAsked ? callOf(true) : skipToken);
+  const review = editApi.useReviewEditQuery(isAsked ? callOf(true) : skipToken, {
+    ...HELD_STILL,
+    // A form that is drawn anew, because its record has changed, must not take over the old answer.
+    refetchOnMountOrArgChange: true,
+  });
   const [send, saving] = editApi.useSaveEditMutation();
 
   const wasSent = JSON.stringify(saving.originalArgs) === JSON.stringify(callOf(false));
   const error = (wasSent ? saving.error : undefined) ?? (isAsked ? review.error : undefined);
   const effects = isAsked && !review.error ? review.currentData?.effects : undefined;
-
-  const dispatch = useDispatch();
-  const isOutdated = error !== undefined && OUTDATED_CODES.includes(asFailure(error).code);
-  useEffect(() => {
-    if (isOutdated) dispatch(editApi.util.invalidateTags([...EDITED]));
-  }, [isOutdated, dispatch]);
 
   return {
     effects,

@@ -10,7 +10,8 @@ export function useCounts(
 ): Record<QueueView, string> {
   const { currentData: data } = useQueueCountsQuery(
     { params: { kind }, query: { category, search } },
-    KEEP_FRESH,
+    // The menu holds the same counts, which would lag behind a queue that has just been read.
+    { ...KEEP_FRESH, refetchOnMountOrArgChange: true },
   );
   return { waiting: show(data?.waiting), mine: show(data?.mine), decided: '', all: '' };
 }

@@ -7,7 +7,7 @@ import {
   type DisputeOutcome,
 } from '@city/domain';
 import { Box, Stack } from '@mantine/core';
-import { FailureNotice, Loaded } from '../../api/index.ts';
+import { FailureNotice, HELD_STILL, Loaded } from '../../api/index.ts';
 import { Fact, Notice, Pill, PlateView, ZoneSign, UserTextPanel } from '../../ui/index.ts';
 import { CaseView, DecisionButtons, NoteDialog, TakeButton, useDecision } from '../cases/index.ts';
 import { FileViewer } from '../files/index.ts';
@@ -22,7 +22,7 @@ import { READY_NOTES } from './ready-notes.ts';
 import { texts } from './texts.ts';
 
 export function DisputeCase({ id }: { id: string }) {
-  const query = useDisputeQuery({ params: { id } });
+  const query = useDisputeQuery({ params: { id } }, HELD_STILL);
   return <Loaded query={query}>{(opened) => <Review {...opened} />}</Loaded>;
 }
 

@@ -9,7 +9,7 @@ import {
 import { Anchor, Box, Button, Group, Paper, Stack, Text, Textarea } from '@mantine/core';
 import { MessagesSquare } from 'lucide-react';
 import { Link } from 'react-router';
-import { FailureNotice, Loaded } from '../../api/index.ts';
+import { FailureNotice, HELD_STILL, Loaded } from '../../api/index.ts';
 import { Fact, Panel } from '../../ui/index.ts';
 import { CaseView, deskSection, TakeButton, useDecision } from '../cases/index.ts';
 import { FileViewer } from '../files/index.ts';
@@ -33,7 +33,7 @@ export const requestsSection = deskSection({
 });
 
 function RequestCase({ id }: { id: string }) {
-  const query = useRequestCaseQuery({ params: { id } });
+  const query = useRequestCaseQuery({ params: { id } }, HELD_STILL);
   return <Loaded query={query}>{(opened) => <OpenRequest {...opened} />}</Loaded>;
 }
 

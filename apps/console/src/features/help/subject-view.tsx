@@ -3,7 +3,7 @@ import type { Sighting } from '@city/contract';
 import { PLATE_KEY_PATTERN, plateOfKey, TIMELINE_GROUPS } from '@city/domain';
 import { Box, Group, Stack, TextInput } from '@mantine/core';
 import { useState } from 'react';
-import { Loaded, MorePages } from '../../api/index.ts';
+import { HELD_STILL, Loaded, MorePages } from '../../api/index.ts';
 import { DAY_FIELD, Panel, PlateView, Toggle } from '../../ui/index.ts';
 import { CoverQuestion } from './cover-question.tsx';
 import { EventList } from './event-list.tsx';
@@ -19,10 +19,13 @@ export function SubjectView({ subject, hidesPeople }: { subject: string; hidesPe
   const [group, setGroup] = useState<(typeof GROUPS)[number]>('all');
   const [day, setDay] = useState('');
   const [sighting, setSighting] = useState<Sighting>();
-  const query = useTimelineInfiniteQuery({
-    params: { subject },
-    query: { group: group === 'all' ? undefined : group, day: day || undefined },
-  });
+  const query = useTimelineInfiniteQuery(
+    {
+      params: { subject },
+      query: { group: group === 'all' ? undefined : group, day: day || undefined },
+    },
+    HELD_STILL,
+  );
   const people = query.data?.pages[0]?.people ?? [];
   const plates = PLATE_KEY_PATTERN.test(subject)
     ? [plateOfKey(subject)]

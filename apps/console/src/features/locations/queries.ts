@@ -1,11 +1,10 @@
-import { route } from '@city/client';
-import { api, REMEMBERED, store } from '../../api/index.ts';
+import { api, remembered, store } from '../../api/index.ts';
 
 const tags = ['locations'] as const;
 
 const locationsApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
-    locations: build.query({ ...route('GET /v1/locations'), ...REMEMBERED, providesTags: tags }),
+    locations: build.query({ ...remembered('GET /v1/locations'), providesTags: tags }),
   }),
 });
 

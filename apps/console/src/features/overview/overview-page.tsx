@@ -18,7 +18,7 @@ export const overviewSection: Section = {
 function OverviewPage() {
   const t = useTexts(texts);
   const views = useParts<OverviewParts>().overview;
-  const query = useOverviewQuery(undefined, { pollingInterval: MINUTE_MS, refetchOnFocus: true });
+  const query = useOverviewQuery(undefined, { pollingInterval: MINUTE_MS });
 
   return (
     <Page title={t.overview} hint={t.hint}>

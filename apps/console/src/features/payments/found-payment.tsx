@@ -2,7 +2,7 @@ import { useFormat, useLocale, useTexts, type Tone } from '@city/client';
 import type { OpenedPayment } from '@city/contract';
 import type { PurchaseStage } from '@city/domain';
 import { SearchX } from 'lucide-react';
-import { Loaded } from '../../api/index.ts';
+import { HELD_STILL, Loaded } from '../../api/index.ts';
 import { Empty, Fact, Facts, Panel, Pill } from '../../ui/index.ts';
 import { PaymentLine } from './payment-line.tsx';
 import { usePaymentSearchQuery } from './queries.ts';
@@ -21,7 +21,7 @@ const TONES: Record<PurchaseStage, Tone> = {
 
 export function FoundPayment({ reference }: { reference: string }) {
   const t = useTexts(texts);
-  const query = usePaymentSearchQuery({ query: { reference } });
+  const query = usePaymentSearchQuery({ query: { reference } }, HELD_STILL);
   return (
     <Panel>
       <Loaded query={query}>

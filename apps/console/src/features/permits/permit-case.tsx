@@ -1,6 +1,6 @@
 import { useFormat, useTexts } from '@city/client';
 import { Text } from '@mantine/core';
-import { FailureNotice, Loaded } from '../../api/index.ts';
+import { FailureNotice, HELD_STILL, Loaded } from '../../api/index.ts';
 import { Notice } from '../../ui/index.ts';
 import { CaseView, DecisionButtons, NoteDialog, TakeButton, useDecision } from '../cases/index.ts';
 import { FileViewer } from '../files/index.ts';
@@ -16,7 +16,7 @@ import {
 import { REJECTION_REASONS, texts } from './texts.ts';
 
 export function PermitCase({ id }: { id: string }) {
-  const query = useApplicationQuery({ params: { id } });
+  const query = useApplicationQuery({ params: { id } }, HELD_STILL);
   return <Loaded query={query}>{(application) => <Review application={application} />}</Loaded>;
 }
 

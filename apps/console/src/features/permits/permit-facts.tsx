@@ -1,6 +1,7 @@
 import { useFormat, useLocale, useTexts } from '@city/client';
 import { formatEmiratesId, isConcession } from '@city/domain';
 import { Button } from '@mantine/core';
+import { HELD_STILL } from '../../api/index.ts';
 import { Fact, Pill, PlateView, ZoneSign } from '../../ui/index.ts';
 import { Deadline } from './due-renewals.tsx';
 import { useRegistryCheckQuery, type Application } from './queries.ts';
@@ -13,7 +14,7 @@ export function PermitFacts({ application }: { application: Application }) {
   const { id, type, plate, zone, fee, termMonths, renewalStartsOn, validFrom, validTo } =
     application.permit;
   const { renews, formerVehicles } = application;
-  const registry = useRegistryCheckQuery({ params: { id } });
+  const registry = useRegistryCheckQuery({ params: { id } }, HELD_STILL);
 
   function registrySays(question: 'isEligible' | 'ownsVehicle', yes: string, no: string) {
     if (registry.isFetching) return <Pill tone="muted">{t.asking}</Pill>;

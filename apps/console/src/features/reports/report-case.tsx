@@ -2,7 +2,7 @@ import { useFormat, useTexts } from '@city/client';
 import { REPORT_TYPE_NAMES, typeOfReport, type ReportOutcome } from '@city/domain';
 import { Box, Stack } from '@mantine/core';
 import { useState } from 'react';
-import { FailureNotice, Loaded } from '../../api/index.ts';
+import { FailureNotice, HELD_STILL, Loaded } from '../../api/index.ts';
 import { Fact, Notice, PlateView, UserTextPanel } from '../../ui/index.ts';
 import { CaseView, DecisionButtons, NoteDialog, TakeButton, useDecision } from '../cases/index.ts';
 import { FileViewer } from '../files/index.ts';
@@ -17,7 +17,7 @@ import { NearbyReports, SurroundingsMap } from './surroundings.tsx';
 import { texts } from './texts.ts';
 
 export function ReportCase({ id }: { id: string }) {
-  const query = useReportQuery({ params: { id } });
+  const query = useReportQuery({ params: { id } }, HELD_STILL);
   return <Loaded query={query}>{(opened) => <Review {...opened} />}</Loaded>;
 }
 

@@ -12,7 +12,7 @@ const isSignedOut = (error: unknown) => asFailure(error).code === 'signInRequire
 /** The sign-in page has no address, so a link to a case survives it. */
 export function StaffGate({ sections }: { sections: Section[] }) {
   const t = useTexts(texts);
-  const me = useMeQuery(undefined, { refetchOnFocus: true });
+  const me = useMeQuery();
   const [signOut, { isSuccess: hasSignedOut, isError: isStillSignedIn }] = useSignOutMutation();
   const roles = me.data?.roles;
   const own = useMemo(

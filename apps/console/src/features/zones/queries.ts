@@ -1,12 +1,12 @@
 import { route } from '@city/client';
 import { zoneSignFileName } from '@city/domain';
-import { api, download, REMEMBERED, store } from '../../api/index.ts';
+import { api, download, remembered, store } from '../../api/index.ts';
 
 const tags = ['zones'] as const;
 
 const zonesApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
-    zones: build.query({ ...route('GET /v1/zones'), ...REMEMBERED, providesTags: tags }),
+    zones: build.query({ ...remembered('GET /v1/zones'), providesTags: tags }),
     tariffs: build.query({ ...route('GET /v1/tariffs'), providesTags: tags }),
     calendar: build.query({ ...route('GET /v1/staff/tariff-exceptions'), providesTags: tags }),
     printSign: build.mutation(
