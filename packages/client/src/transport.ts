@@ -28,6 +28,8 @@ export function createTransport(apiUrl: string, appVersion?: string) {
     headers: { 'app-version': appVersion },
     baseURL: apiUrl,
     timeout: TIMEOUT_MS,
+    // No server of ours sets that cookie, and looking for it holds each request until a page is drawn.
+    withXSRFToken: false,
     transitional: { clarifyTimeoutError: true },
   });
   axiosRetry(http, { retries: 0 });
