@@ -12,6 +12,9 @@ setWorkerUrl('/workers/maplibre-gl-worker.mjs');
 
 const MARGIN = 24;
 
+/** Taking a map apart is slow, so the screen that follows it is drawn first. */
+const REMOVAL_DELAY_MS = 200;
+
 const viewOf = ({ camera, insets }: Pick<MapProps, 'camera' | 'insets'>) => ({
   bounds: [camera.west, camera.south, camera.east, camera.north] as [
     number,
@@ -82,7 +85,9 @@ export default function MapLibreMap(props: MapProps) {
     sizes.observe(container.current);
     return () => {
       sizes.disconnect();
-      created.remove();
+      // A screen that is only hidden keeps its container, for the next map to be made in.
+      if (created.getContainer().isConnected) created.remove();
+      else setTimeout(() => created.remove(), REMOVAL_DELAY_MS);
     };
   }, []);
 
