@@ -162,7 +162,8 @@ test(
     await expect(app.text(t.renewalWaits)).toBeVisible();
     await desk.enter('officer', '/permits');
     await desk.role('link', new RegExp(app.t(PERMIT_NAMES.senior))).click();
-    await expect(desk.text(officer.wasDue(app.format.date(permit.validTo)))).toHaveCount(2);
+    // At the head of the queue, in its row, and among its facts.
+    await expect(desk.text(officer.wasDue(app.format.date(permit.validTo)))).toHaveCount(3);
     await desk.inspect('console-renewal');
     await desk.button(officer.approve).click();
     await expect(desk.field(officer.firstDay)).toHaveValue('2035-01-09');

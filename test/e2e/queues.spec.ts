@@ -44,4 +44,11 @@ test('an officer goes on past the first page of a queue, and past what a colleag
   const theirs = desk.t(cases).withColleague(colleague.name);
   await expect(desk.page.locator('main a[aria-current]')).toContainText(theirs);
   expect(await auditTrail(city, second[1].reference)).toEqual(trail);
+
+  // Pressing a row starts its reading ahead of the page, which must not read it a second time.
+  const { id, reference } = first[1];
+  const earlier = await auditTrail(city, reference);
+  await desk.page.locator(`section a[href$="${id}"]`).first().click();
+  await expect(desk.role('article', reference)).toBeVisible();
+  expect(await auditTrail(city, reference)).toHaveLength(earlier.length + 1);
 });

@@ -94,10 +94,11 @@ test('a page that crashes says so, leaves the menu working, and starts again @bi
   await expect(desk.role('alert')).toContainText(common.crashed);
   await desk.inspect('console-crash');
 
-  await page.route('**/fees', (route) => route.fulfill({ status: 503 }), { times: 1 });
+  await page.route('**/fees', (route) => route.fulfill({ status: 503 }));
   await desk.role('link', desk.t(fees).fees).click();
   await expect(desk.role('alert')).toContainText(common.notLoaded);
   await desk.inspect('console-not-loaded');
+  await page.unroute('**/fees');
   await desk.button(common.tryAgain).click();
   await expect(desk.button(common.save)).toBeVisible();
   await page.goBack();

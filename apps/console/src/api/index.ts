@@ -5,6 +5,7 @@ export { ConfirmEditDialog, EditDialog } from './edit-dialog.tsx';
 export { EditReview, Effects } from './edit-review.tsx';
 export type { RefusalParts } from './failure-texts.ts';
 export { FailureNotice, Loaded, MorePages } from './loaded.tsx';
+export { readAhead, type Endpoint } from './read-ahead.ts';
 export { remembered } from './remembered.ts';
 export { RemoveButton } from './remove-button.tsx';
 export { EDITED, isConflict, useEdit, useReading } from './use-edit.ts';

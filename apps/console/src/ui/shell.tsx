@@ -26,6 +26,8 @@ export interface Section {
   Count?: ComponentType;
   /** Fetches what the page would wait long for, as soon as it is in the menu. */
   prefetch?: () => unknown;
+  /** Starts the page's first reads as its entry is pressed. None may be audited. */
+  readAhead?: () => void;
 }
 
 export function MenuCount({ count }: { count: string }) {
@@ -62,8 +64,14 @@ export function Shell({ sections, staffName, signOutProblem, onSignOut }: Props)
   const entriesOf = (group: Section['group']) =>
     sections
       .filter((section) => section.group === group)
-      .map(({ path, name, icon: Icon, Count }) => (
-        <NavLink key={path} to={path} className={classes.entry} onClick={() => setIsOpen(false)}>
+      .map(({ path, name, icon: Icon, Count, readAhead }) => (
+        <NavLink
+          key={path}
+          to={path}
+          className={classes.entry}
+          onPointerDown={readAhead}
+          onClick={() => setIsOpen(false)}
+        >
           <Icon size="1.25rem" />
           {name[locale]}
           {Count && <Count />}

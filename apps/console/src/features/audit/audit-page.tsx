@@ -3,7 +3,7 @@ import type { AuditEntry } from '@city/contract';
 import { AUDIT_ACTION_NAMES, AUDIT_ACTIONS, localise } from '@city/domain';
 import { NativeSelect, SimpleGrid } from '@mantine/core';
 import { ScrollText } from 'lucide-react';
-import { Loaded, MorePages } from '../../api/index.ts';
+import { Loaded, MorePages, readAhead } from '../../api/index.ts';
 import {
   RecordTable,
   Empty,
@@ -14,7 +14,7 @@ import {
   type Section,
 } from '../../ui/index.ts';
 import { useMembersQuery } from '../staff/index.ts';
-import { useAuditLogInfiniteQuery } from './queries.ts';
+import { auditApi, useAuditLogInfiniteQuery } from './queries.ts';
 import { texts } from './texts.ts';
 
 export const auditSection: Section = {
@@ -24,6 +24,7 @@ export const auditSection: Section = {
   name: localise((locale) => texts[locale].auditLog),
   icon: ScrollText,
   Page: AuditPage,
+  readAhead: () => readAhead(auditApi.endpoints.auditLog, {}),
 };
 
 function AuditPage() {

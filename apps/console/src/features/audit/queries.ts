@@ -4,10 +4,12 @@ import { api } from '../../api/index.ts';
 
 const LOG = 'GET /v1/staff/audit';
 
-export const { useAuditLogInfiniteQuery } = api.injectEndpoints({
+export const auditApi = api.injectEndpoints({
   endpoints: (build) => ({
     auditLog: build.infiniteQuery(
       pagedRoute(LOG, (query: InputOf<typeof LOG>['query']) => ({ query })),
     ),
   }),
 });
+
+export const { useAuditLogInfiniteQuery } = auditApi;

@@ -1,10 +1,11 @@
-import { useByServerClock, useFormat, useTexts } from '@city/client';
+import { serverNow, useByServerClock, useFormat, useTexts } from '@city/client';
 import { dubaiMonth, localise, monthsBetween } from '@city/domain';
 import { Button, Group, NativeSelect } from '@mantine/core';
 import { Download, Landmark } from 'lucide-react';
-import { FailureNotice, Loaded } from '../../api/index.ts';
+import { FailureNotice, Loaded, readAhead } from '../../api/index.ts';
 import { Empty, Page, useAddressState, type Section } from '../../ui/index.ts';
 import {
+  booksApi,
   useExportCreditNotesMutation,
   useExportInvoicesMutation,
   useStatementQuery,
@@ -22,6 +23,8 @@ export const statementSection: Section = {
   name: localise((locale) => texts[locale].statement),
   icon: Landmark,
   Page: StatementPage,
+  readAhead: () =>
+    readAhead(booksApi.endpoints.statement, { params: { month: dubaiMonth(serverNow()) } }),
 };
 
 function StatementPage() {

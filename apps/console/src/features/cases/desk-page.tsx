@@ -5,13 +5,15 @@ import { useDocumentTitle } from '@mantine/hooks';
 import { ArrowLeft, ArrowRight, Keyboard } from 'lucide-react';
 import { useRef } from 'react';
 import { Link } from 'react-router';
+import { readAhead } from '../../api/index.ts';
 import { Empty, MenuCount, useKeys, type Section } from '../../ui/index.ts';
 import classes from './cases.module.css';
 import { DeskContext, type Desk } from './desk.ts';
+import { casesApi } from './queries.ts';
 import { QueuePane } from './queue-pane.tsx';
 import { texts } from './texts.ts';
 import { useCounts } from './use-counts.ts';
-import { useQueue } from './use-queue.ts';
+import { useQueue, USUAL_FILTER } from './use-queue.ts';
 
 export type DeskSection = Section & Pick<Desk, 'kind'>;
 
@@ -31,6 +33,10 @@ export function deskSection({
     icon,
     Count,
     Page: () => <DeskPage desk={desk} />,
+    readAhead() {
+      readAhead(casesApi.endpoints.queue, { params: { kind: desk.kind }, query: USUAL_FILTER });
+      desk.readAhead?.(USUAL_FILTER);
+    },
   };
 }
 
@@ -58,7 +64,7 @@ function BackToQueue({ link }: { link: string }) {
 
 function DeskPage({ desk }: { desk: Desk }) {
   const queue = useQueue(desk);
-  const { filter, linkTo, openId, openNext, step } = queue;
+  const { filter, linkTo, myId, openId, openNext, step } = queue;
   const { OpenCase, Overview = KeysHint } = desk;
   useDocumentTitle(useTexts(desk.title));
   useKeys({ J: () => step(1), K: () => step(-1) });
@@ -66,7 +72,7 @@ function DeskPage({ desk }: { desk: Desk }) {
   const pane = useRef<HTMLDivElement>(null);
   const showPane = () => pane.current?.scrollIntoView();
   return (
-    <DeskContext value={{ ...desk, filter, linkTo, openNext, showPane }}>
+    <DeskContext value={{ ...desk, filter, linkTo, myId, openNext, showPane }}>
       <div className={classes.desk} data-has-case={Boolean(openId)}>
         <QueuePane queue={queue} />
         <div className={classes.pane} ref={pane}>

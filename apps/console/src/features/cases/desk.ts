@@ -1,6 +1,8 @@
 import type { Tone } from '@city/client';
+import type { QueueFilter } from '@city/contract';
 import type { CaseKind, Localised } from '@city/domain';
 import { createContext, use, type ComponentType } from 'react';
+import type { Endpoint } from '../../api/index.ts';
 import type { Queue } from './use-queue.ts';
 
 /** What a feature says about its kind of case. The queue, its address and its keys follow from it. */
@@ -14,8 +16,12 @@ export interface Desk {
   statusTones: Record<string, Tone>;
   /** Reads one case and shows it in a `CaseView`. */
   OpenCase: ComponentType<{ id: string }>;
+  /** What `OpenCase` reads. */
+  caseEndpoint: Endpoint<{ params: { id: string } }>;
   /** Shown while no case is open. */
   Overview?: ComponentType;
+  /** Starts what `Overview` reads, as the menu's entry is pressed. */
+  readAhead?: (filter: QueueFilter) => void;
   /** Shown beneath the queue's filters. */
   Tools?: ComponentType;
   /** Shown in an open case's row, beneath its reference. */
@@ -23,7 +29,7 @@ export interface Desk {
 }
 
 type OpenDesk = Desk &
-  Pick<Queue, 'filter' | 'linkTo' | 'openNext'> & {
+  Pick<Queue, 'filter' | 'linkTo' | 'myId' | 'openNext'> & {
     /** In a narrow window it lies beneath the queue. */
     showPane: () => void;
   };

@@ -2,6 +2,7 @@ import { useLocale, useTexts } from '@city/client';
 import { QUEUE_VIEWS } from '@city/domain';
 import { Button, Group, NativeSelect, Stack, Title } from '@mantine/core';
 import { Inbox } from 'lucide-react';
+import { useDeferredValue } from 'react';
 import { Loaded, MorePages } from '../../api/index.ts';
 import { Empty, SearchBox, Toggle } from '../../ui/index.ts';
 import classes from './cases.module.css';
@@ -10,6 +11,9 @@ import { QueueRow } from './queue-row.tsx';
 import { texts } from './texts.ts';
 import { useCounts } from './use-counts.ts';
 import type { Queue } from './use-queue.ts';
+
+/** Enough to fill a window. The rest of the page follows once these are shown. */
+const FIRST_ROWS = 10;
 
 export function QueuePane({
   queue: { query, cases, filter, setFilter, linkTo, openId },
@@ -67,14 +71,7 @@ export function QueuePane({
                 action={isFiltered && clearFilters}
               />
             ) : (
-              cases.map((queued) => (
-                <QueueRow
-                  key={queued.id}
-                  queued={queued}
-                  link={linkTo(queued.id)}
-                  isOpen={queued.id === openId}
-                />
-              ))
+              <Rows cases={cases} linkTo={linkTo} openId={openId} />
             )
           }
         </Loaded>
@@ -82,4 +79,18 @@ export function QueuePane({
       </div>
     </section>
   );
+}
+
+function Rows({ cases, linkTo, openId }: Pick<Queue, 'cases' | 'linkTo' | 'openId'>) {
+  const count = useDeferredValue(Infinity, FIRST_ROWS);
+  return cases
+    .slice(0, count)
+    .map((queued) => (
+      <QueueRow
+        key={queued.id}
+        queued={queued}
+        link={linkTo(queued.id)}
+        isOpen={queued.id === openId}
+      />
+    ));
 }

@@ -1,7 +1,9 @@
 import { useFormat, useLocale, useNow } from '@city/client';
 import type { QueuedCase } from '@city/contract';
 import { DAY_MS, HOUR_MS, MINUTE_MS, msBetween } from '@city/domain';
+import type { MouseEvent } from 'react';
 import { Link } from 'react-router';
+import { readAhead } from '../../api/index.ts';
 import { Pill } from '../../ui/index.ts';
 import classes from './cases.module.css';
 import { useDesk } from './desk.ts';
@@ -24,12 +26,18 @@ export function QueueRow({
 }) {
   const locale = useLocale();
   const { code } = useFormat();
-  const { categoryNames, RowNote } = useDesk();
+  const { categoryNames, caseEndpoint, RowNote } = useDesk();
   const holder = useHolderText(queued);
+  // Each reading is audited, so it starts only with a click that opens the case in this tab.
+  const startReading = ({ altKey, ctrlKey, metaKey, shiftKey }: MouseEvent) => {
+    if (!(isOpen || altKey || ctrlKey || metaKey || shiftKey))
+      readAhead(caseEndpoint, { params: { id: queued.id } });
+  };
   return (
     <Link
       to={link}
       className={classes.row}
+      onClick={startReading}
       {...(isOpen && { 'aria-current': true, ref: keepInView })}
     >
       <div>

@@ -1,7 +1,6 @@
 import { useLocale, useTexts } from '@city/client';
 import type { QueuedCase } from '@city/contract';
 import { Pill } from '../../ui/index.ts';
-import { useMe } from '../staff/index.ts';
 import { useDesk } from './desk.ts';
 import { texts } from './texts.ts';
 
@@ -14,7 +13,7 @@ export function StatusPill({ status }: { status: string }) {
 /** Who has an open case, if anyone does. */
 export function useHolderText({ assignee, closedAt }: QueuedCase): string | undefined {
   const t = useTexts(texts);
-  const myId = useMe()?.id;
+  const { myId } = useDesk();
   if (!assignee || closedAt) return undefined;
   return assignee.id === myId ? t.withYou : t.withColleague(assignee.name);
 }

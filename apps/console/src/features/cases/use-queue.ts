@@ -6,6 +6,8 @@ import { useAddressState } from '../../ui/index.ts';
 import { useMe } from '../staff/index.ts';
 import { KEEP_FRESH, useQueueInfiniteQuery } from './queries.ts';
 
+export const USUAL_FILTER = { view: 'waiting' } as const;
+
 const casesOf = (read?: { pages: { cases: QueuedCase[] }[] }) =>
   read?.pages.flatMap((page) => page.cases) ?? [];
 
@@ -19,7 +21,7 @@ export function useQueue({ kind, path }: { kind: CaseKind; path: string }) {
     'view' | 'category' | 'search'
   >();
   const filter = {
-    view: QUEUE_VIEWS.find((view) => view === typed.view) ?? 'waiting',
+    view: QUEUE_VIEWS.find((view) => view === typed.view) ?? USUAL_FILTER.view,
     category,
     search,
   };
@@ -40,6 +42,7 @@ export function useQueue({ kind, path }: { kind: CaseKind; path: string }) {
     query,
     cases,
     openId,
+    myId,
     filter,
     setFilter,
     linkTo,

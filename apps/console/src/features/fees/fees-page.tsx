@@ -11,7 +11,7 @@ import {
 } from '@city/domain';
 import { Button, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { Coins } from 'lucide-react';
-import { EditReview, Loaded, useEdit } from '../../api/index.ts';
+import { EditReview, Loaded, readAhead, useEdit } from '../../api/index.ts';
 import {
   announce,
   commonTexts,
@@ -23,7 +23,7 @@ import {
   type Section,
 } from '../../ui/index.ts';
 import { useDraftForm } from '../staff/index.ts';
-import { useFeesQuery } from './queries.ts';
+import { feesApi, useFeesQuery } from './queries.ts';
 import { texts } from './texts.ts';
 
 export const feesSection: Section = {
@@ -33,6 +33,7 @@ export const feesSection: Section = {
   name: localise((locale) => texts[locale].fees),
   icon: Coins,
   Page: FeesPage,
+  readAhead: () => readAhead(feesApi.endpoints.fees, undefined),
 };
 
 const fieldOf = (key: FeeKey) =>

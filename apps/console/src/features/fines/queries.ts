@@ -4,14 +4,15 @@ import { casesApi, DECISION, OPEN_CASE } from '../cases/index.ts';
 
 export type OpenedDispute = OutputOf<'GET /v1/staff/disputes/:id'>;
 
-export const { useDisputeQuery, useTakeDisputeMutation, useCloseDisputeMutation } =
-  casesApi.injectEndpoints({
-    endpoints: (build) => ({
-      dispute: build.query({ ...route('GET /v1/staff/disputes/:id'), ...OPEN_CASE }),
-      takeDispute: build.mutation({
-        ...route('POST /v1/staff/disputes/:id/take'),
-        invalidatesTags: ['cases', 'openCase'],
-      }),
-      closeDispute: build.mutation({ ...route('POST /v1/staff/disputes/:id/close'), ...DECISION }),
+export const finesApi = casesApi.injectEndpoints({
+  endpoints: (build) => ({
+    dispute: build.query({ ...route('GET /v1/staff/disputes/:id'), ...OPEN_CASE }),
+    takeDispute: build.mutation({
+      ...route('POST /v1/staff/disputes/:id/take'),
+      invalidatesTags: ['cases', 'openCase'],
     }),
-  });
+    closeDispute: build.mutation({ ...route('POST /v1/staff/disputes/:id/close'), ...DECISION }),
+  }),
+});
+
+export const { useDisputeQuery, useTakeDisputeMutation, useCloseDisputeMutation } = finesApi;

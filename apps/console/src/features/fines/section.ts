@@ -3,6 +3,7 @@ import { DISPUTE_STATUS_NAMES, DISPUTE_STATUS_TONES, type Localised } from '@cit
 import { Scale } from 'lucide-react';
 import { deskSection } from '../cases/index.ts';
 import { DisputeCase } from './dispute-case.tsx';
+import { finesApi } from './queries.ts';
 
 const GROUND_NAMES: Record<Dispute['ground'], Localised> = {
   hadPaid: { en: 'Had paid', ar: 'سبق الدفع' },
@@ -29,4 +30,5 @@ export const disputesSection = deskSection({
   statusNames: DISPUTE_STATUS_NAMES,
   statusTones: DISPUTE_STATUS_TONES,
   OpenCase: DisputeCase,
+  caseEndpoint: finesApi.endpoints.dispute,
 });

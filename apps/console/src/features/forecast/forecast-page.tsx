@@ -3,9 +3,9 @@ import type { ForecastAccuracy } from '@city/contract';
 import { localise } from '@city/domain';
 import { Stack } from '@mantine/core';
 import { ChartColumn } from 'lucide-react';
-import { Loaded } from '../../api/index.ts';
+import { Loaded, readAhead } from '../../api/index.ts';
 import { DataTable, Empty, Fact, Facts, Page, Panel, type Section } from '../../ui/index.ts';
-import { useForecastAccuracyQuery } from './queries.ts';
+import { forecastApi, useForecastAccuracyQuery } from './queries.ts';
 import { texts } from './texts.ts';
 
 export const forecastSection: Section = {
@@ -15,6 +15,7 @@ export const forecastSection: Section = {
   name: localise((locale) => texts[locale].title),
   icon: ChartColumn,
   Page: ForecastPage,
+  readAhead: () => readAhead(forecastApi.endpoints.forecastAccuracy, undefined),
 };
 
 function ForecastPage() {

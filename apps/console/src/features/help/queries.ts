@@ -5,17 +5,7 @@ import { casesApi, OPEN_CASE } from '../cases/index.ts';
 const TIMELINE = 'GET /v1/staff/desk/timelines/:subject';
 const tags = ['desk'] as const;
 
-export const {
-  useDeskSearchMutation,
-  useTimelineInfiniteQuery,
-  useAskAboutCoverMutation,
-  useAgentRefundMutation,
-  useWaitingRefundsQuery,
-  useDecideRefundMutation,
-  useRequestCaseQuery,
-  useTakeRequestMutation,
-  useReplyMutation,
-} = casesApi.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
+export const helpApi = casesApi.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
     deskSearch: build.mutation(route('POST /v1/staff/desk/searches')),
     timeline: build.infiniteQuery({
@@ -44,3 +34,15 @@ export const {
     }),
   }),
 });
+
+export const {
+  useDeskSearchMutation,
+  useTimelineInfiniteQuery,
+  useAskAboutCoverMutation,
+  useAgentRefundMutation,
+  useWaitingRefundsQuery,
+  useDecideRefundMutation,
+  useRequestCaseQuery,
+  useTakeRequestMutation,
+  useReplyMutation,
+} = helpApi;

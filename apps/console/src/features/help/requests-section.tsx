@@ -15,7 +15,12 @@ import { CaseView, deskSection, TakeButton, useDecision } from '../cases/index.t
 import { FileViewer } from '../files/index.ts';
 import { useDraft } from '../staff/index.ts';
 import { timelineLink } from './person-panel.tsx';
-import { useReplyMutation, useRequestCaseQuery, useTakeRequestMutation } from './queries.ts';
+import {
+  helpApi,
+  useReplyMutation,
+  useRequestCaseQuery,
+  useTakeRequestMutation,
+} from './queries.ts';
 import { SubjectView } from './subject-view.tsx';
 import { texts } from './texts.ts';
 
@@ -30,6 +35,7 @@ export const requestsSection = deskSection({
   statusNames: REQUEST_STATUS_NAMES,
   statusTones: REQUEST_STATUS_TONES,
   OpenCase: RequestCase,
+  caseEndpoint: helpApi.endpoints.requestCase,
 });
 
 function RequestCase({ id }: { id: string }) {

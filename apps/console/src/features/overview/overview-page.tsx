@@ -2,10 +2,10 @@ import { useParts, useTexts } from '@city/client';
 import { keysOf, localise, MINUTE_MS } from '@city/domain';
 import { Group } from '@mantine/core';
 import { LayoutDashboard } from 'lucide-react';
-import { Loaded } from '../../api/index.ts';
+import { Loaded, readAhead } from '../../api/index.ts';
 import { Page, type Section } from '../../ui/index.ts';
 import type { OverviewParts } from './parts.ts';
-import { useOverviewQuery } from './queries.ts';
+import { overviewApi, useOverviewQuery } from './queries.ts';
 import { texts } from './texts.ts';
 
 export const overviewSection: Section = {
@@ -13,6 +13,7 @@ export const overviewSection: Section = {
   name: localise((locale) => texts[locale].overview),
   icon: LayoutDashboard,
   Page: OverviewPage,
+  readAhead: () => readAhead(overviewApi.endpoints.overview, undefined),
 };
 
 function OverviewPage() {

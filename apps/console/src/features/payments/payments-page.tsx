@@ -3,7 +3,7 @@ import type { Payment } from '@city/contract';
 import { localise, MINUTE_MS, TRANSACTION_KIND_NAMES } from '@city/domain';
 import { Stack } from '@mantine/core';
 import { ReceiptText } from 'lucide-react';
-import { Loaded } from '../../api/index.ts';
+import { Loaded, readAhead } from '../../api/index.ts';
 import {
   RecordTable,
   MenuCount,
@@ -18,7 +18,7 @@ import { Differences } from './differences.tsx';
 import { FoundPayment } from './found-payment.tsx';
 import type { PaymentParts } from './parts.ts';
 import { PaymentLink } from './payment-link.tsx';
-import { useOverduePaymentsQuery, useReconciliationQuery } from './queries.ts';
+import { paymentsApi, useOverduePaymentsQuery, useReconciliationQuery } from './queries.ts';
 import { texts } from './texts.ts';
 
 export const paymentsSection: Section = {
@@ -28,6 +28,7 @@ export const paymentsSection: Section = {
   name: localise((locale) => texts[locale].payments),
   icon: ReceiptText,
   Page: PaymentsPage,
+  readAhead: () => readAhead(paymentsApi.endpoints.reconciliation, undefined),
   Count: OverdueCount,
 };
 

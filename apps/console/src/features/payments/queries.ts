@@ -3,16 +3,7 @@ import { api } from '../../api/index.ts';
 
 const tags = ['payments'] as const;
 
-export const {
-  usePaymentSearchQuery,
-  useOverduePaymentsQuery,
-  useReconciliationQuery,
-  useRefundMutation,
-  useRefundsInDoubtQuery,
-  useResendRefundMutation,
-  useFailedCapturesQuery,
-  useResolveCaptureMutation,
-} = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
+export const paymentsApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
     paymentSearch: build.query({ ...route('GET /v1/staff/payments'), providesTags: tags }),
     overduePayments: build.query(route('GET /v1/staff/payments/overdue')),
@@ -36,3 +27,14 @@ export const {
     }),
   }),
 });
+
+export const {
+  usePaymentSearchQuery,
+  useOverduePaymentsQuery,
+  useReconciliationQuery,
+  useRefundMutation,
+  useRefundsInDoubtQuery,
+  useResendRefundMutation,
+  useFailedCapturesQuery,
+  useResolveCaptureMutation,
+} = paymentsApi;

@@ -4,7 +4,7 @@ import { casesApi, DECISION, OPEN_CASE } from '../cases/index.ts';
 
 export type Application = OutputOf<'GET /v1/staff/permits/:id'>;
 
-const permitsApi = casesApi.injectEndpoints({
+export const permitsApi = casesApi.injectEndpoints({
   endpoints: (build) => ({
     application: build.query({ ...route('GET /v1/staff/permits/:id'), ...OPEN_CASE }),
     registryCheck: build.query(route('GET /v1/staff/permits/:id/registry')),

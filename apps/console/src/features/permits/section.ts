@@ -10,6 +10,7 @@ import { BadgeCheck } from 'lucide-react';
 import { deskSection } from '../cases/index.ts';
 import { DueRenewals, RenewalDeadline } from './due-renewals.tsx';
 import { PermitCase } from './permit-case.tsx';
+import { permitsApi } from './queries.ts';
 import { texts } from './texts.ts';
 
 const RENEWAL_NAMES = Object.fromEntries(
@@ -30,6 +31,7 @@ export const permitsSection = deskSection({
   statusNames: PERMIT_STATUS_NAMES,
   statusTones: PERMIT_STATUS_TONES,
   OpenCase: PermitCase,
+  caseEndpoint: permitsApi.endpoints.application,
   Tools: DueRenewals,
   RowNote: RenewalDeadline,
 });

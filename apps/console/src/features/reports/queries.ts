@@ -6,13 +6,7 @@ import { casesApi, DECISION, OPEN_CASE } from '../cases/index.ts';
 
 export type OpenedReport = OutputOf<'GET /v1/staff/reports/:id'>;
 
-export const {
-  useReportQuery,
-  useOpenPlacesQuery,
-  useTakeReportMutation,
-  useCloseReportsMutation,
-  useExportReportsMutation,
-} = casesApi.injectEndpoints({
+export const reportsApi = casesApi.injectEndpoints({
   endpoints: (build) => ({
     report: build.query({ ...route('GET /v1/staff/reports/:id'), ...OPEN_CASE }),
     openPlaces: build.query({ ...route('GET /v1/staff/reports/map'), providesTags: ['cases'] }),
@@ -26,3 +20,11 @@ export const {
     ),
   }),
 });
+
+export const {
+  useReportQuery,
+  useOpenPlacesQuery,
+  useTakeReportMutation,
+  useCloseReportsMutation,
+  useExportReportsMutation,
+} = reportsApi;

@@ -1,7 +1,9 @@
 import { REPORT_CATEGORY_NAMES, REPORT_STATUS_NAMES, REPORT_STATUS_TONES } from '@city/domain';
 import { Megaphone } from 'lucide-react';
+import { readAhead } from '../../api/index.ts';
 import { deskSection } from '../cases/index.ts';
 import { OpenReportsMap } from './open-reports-map.tsx';
+import { reportsApi } from './queries.ts';
 import { QueueTools } from './queue-tools.tsx';
 import { ReportCase } from './report-case.tsx';
 
@@ -18,6 +20,8 @@ export const reportsSection = deskSection({
   statusNames: REPORT_STATUS_NAMES,
   statusTones: REPORT_STATUS_TONES,
   OpenCase: ReportCase,
+  caseEndpoint: reportsApi.endpoints.report,
   Overview: OpenReportsMap,
+  readAhead: (query) => readAhead(reportsApi.endpoints.openPlaces, { query }),
   Tools: QueueTools,
 });

@@ -4,7 +4,7 @@ import { api } from '../../api/index.ts';
 
 const tags = ['staff'] as const;
 
-const staffApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
+export const staffApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
     me: build.query({ ...route('GET /v1/staff/me'), providesTags: ['me'] }),
     signOut: build.mutation({ ...route('POST /v1/staff/sign-out'), invalidatesTags: ['me'] }),
@@ -15,7 +15,7 @@ const staffApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
 
 export const { useMeQuery, useSignOutMutation, useMembersQuery, useAddMemberMutation } = staffApi;
 
-/** Reads what `StaffGate` has fetched, so that each row of a queue need not subscribe. */
+/** Reads what `StaffGate` has fetched, without subscribing to it. */
 export const useMe = () => staffApi.endpoints.me.useQueryState().data;
 
 export const useHasRole = (role: StaffRole) => useMe()?.roles.includes(role) ?? false;

@@ -4,10 +4,10 @@ import { localise, STAFF_ROLE_NAMES, STAFF_ROLES, type StaffRole } from '@city/d
 import { Button, Checkbox, Text } from '@mantine/core';
 import { Users } from 'lucide-react';
 import { useState } from 'react';
-import { ConfirmEditDialog, Loaded, RemoveButton } from '../../api/index.ts';
+import { ConfirmEditDialog, Loaded, readAhead, RemoveButton } from '../../api/index.ts';
 import { RecordTable, Page, Panel, type Section } from '../../ui/index.ts';
 import { AddMemberDialog } from './add-member-dialog.tsx';
-import { useMembersQuery } from './queries.ts';
+import { staffApi, useMembersQuery } from './queries.ts';
 import { texts } from './texts.ts';
 
 export const staffSection: Section = {
@@ -17,6 +17,7 @@ export const staffSection: Section = {
   name: localise((locale) => texts[locale].staff),
   icon: Users,
   Page: StaffPage,
+  readAhead: () => readAhead(staffApi.endpoints.members, undefined),
 };
 
 function StaffPage() {

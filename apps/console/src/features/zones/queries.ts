@@ -4,7 +4,7 @@ import { api, download, remembered, store } from '../../api/index.ts';
 
 const tags = ['zones'] as const;
 
-const zonesApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
+export const zonesApi = api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
   endpoints: (build) => ({
     zones: build.query({ ...remembered('GET /v1/zones'), providesTags: tags }),
     tariffs: build.query({ ...route('GET /v1/tariffs'), providesTags: tags }),

@@ -4,7 +4,7 @@ import { localise, WEEKDAY_NAMES } from '@city/domain';
 import { Button, Group, Text } from '@mantine/core';
 import { randomId } from '@mantine/hooks';
 import { CalendarDays } from 'lucide-react';
-import { Loaded, MorePages, RemoveButton, useFirstPages } from '../../../api/index.ts';
+import { Loaded, MorePages, readAhead, RemoveButton, useFirstPages } from '../../../api/index.ts';
 import {
   Empty,
   Page,
@@ -16,7 +16,7 @@ import {
 } from '../../../ui/index.ts';
 import { ImportButton } from '../../imports/index.ts';
 import { useDraft } from '../../staff/index.ts';
-import { useCalendarQuery } from '../queries.ts';
+import { useCalendarQuery, zonesApi } from '../queries.ts';
 import { texts as zoneTexts } from '../texts.ts';
 import { KIND_TONES, kindOf, useHoursText } from './entries.ts';
 import { EntryDialog } from './entry-dialog.tsx';
@@ -30,6 +30,7 @@ export const calendarSection: Section = {
   name: localise((locale) => texts[locale].calendar),
   icon: CalendarDays,
   Page: CalendarPage,
+  readAhead: () => readAhead(zonesApi.endpoints.calendar, undefined),
 };
 
 function CalendarPage() {

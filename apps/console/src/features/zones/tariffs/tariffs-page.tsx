@@ -4,7 +4,7 @@ import { firstHourFils, localise, versionOn } from '@city/domain';
 import { Anchor, Button, Group } from '@mantine/core';
 import { Tags } from 'lucide-react';
 import { Link } from 'react-router';
-import { Loaded } from '../../../api/index.ts';
+import { Loaded, readAhead } from '../../../api/index.ts';
 import {
   Empty,
   Notice,
@@ -18,7 +18,7 @@ import {
 } from '../../../ui/index.ts';
 import { ImportButton } from '../../imports/index.ts';
 import { useDraft } from '../../staff/index.ts';
-import { useTariffsQuery, useZonesQuery } from '../queries.ts';
+import { useTariffsQuery, useZonesQuery, zonesApi } from '../queries.ts';
 import { texts as zoneTexts } from '../texts.ts';
 import { DraftPage } from './draft-page.tsx';
 import { TariffPage } from './tariff-page.tsx';
@@ -31,6 +31,7 @@ export const tariffsSection: Section = {
   name: localise((locale) => texts[locale].tariffs),
   icon: Tags,
   Page: TariffsPage,
+  readAhead: () => readAhead(zonesApi.endpoints.tariffs, undefined),
 };
 
 function TariffsPage() {
