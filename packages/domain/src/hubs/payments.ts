@@ -12,6 +12,11 @@ export const TRANSACTION_KIND_NAMES = recordOf(
   (kind): Localised => DECLARED.transactionKinds[kind].name,
 );
 
+export const TRANSACTION_KIND_CONCEPTS = recordOf(
+  TRANSACTION_KINDS,
+  (kind) => DECLARED.transactionKinds[kind].concepts,
+);
+
 /** An `authorised` amount is held on the card. It ends as `paid`, or `released` with nothing charged. */
 export const TRANSACTION_STATUSES = [
   'pending',

@@ -13,6 +13,13 @@ export interface Entrance {
   onlyShows?: true;
 }
 
+interface TransactionKindDeclaration {
+  name: Localised;
+  initialVatPercent: number;
+  /** What names it in a question to the assistant. */
+  concepts: readonly ServiceConcept[];
+}
+
 export const FEE_LIMITS = {
   fils: { min: 0, max: 10_000_000 },
   minutes: { min: 0, max: 1440 },
@@ -41,7 +48,7 @@ interface Declaration {
   /** Each screen's path, with the parameters that its link may add. */
   screens: Record<`/${string}`, readonly string[]>;
   entrances: Record<string, Entrance>;
-  transactionKinds?: Record<string, { name: Localised; initialVatPercent: number }>;
+  transactionKinds?: Record<string, TransactionKindDeclaration>;
   /** They appear in the console by themselves. */
   fees?: Record<string, FeeSetting>;
   /** What the assistant can offer, with the check of each thing that it may fill in. */

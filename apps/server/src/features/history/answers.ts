@@ -4,10 +4,13 @@ import {
   endOfDubaiDay,
   startOfDubaiDay,
   sum,
+  TRANSACTION_KIND_CONCEPTS,
   TRANSACTION_KIND_NAMES,
+  TRANSACTION_KINDS,
+  type TransactionKind,
 } from '@city/domain';
 import type { Answers, Asking, Period } from '../assistant/index.ts';
-import { listTotalsByKind } from '../payments/index.ts';
+import { findLastPaid, listTotalsByKind } from '../payments/index.ts';
 import { daysOf } from './periods.ts';
 
 const texts = defineTexts({
@@ -23,6 +26,8 @@ const texts = defineTexts({
     lastYear: 'Last year',
     paid: (period: string, amount: string) => `${period}, you paid ${amount} for all services:`,
     paidNothing: (period: string) => `${period}, you paid nothing.`,
+    lastPaid: (amount: string, day: string) => `you last paid ${amount}, on ${day}.`,
+    neverPaid: 'you have paid nothing in this app.',
     leftOut: 'Refunds, and amounts that are only held, are not counted.',
     contents: 'History has every payment, with its receipt and each month’s total.',
   },
@@ -38,6 +43,8 @@ const texts = defineTexts({
     lastYear: 'السنة الماضية',
     paid: (period, amount) => `دفعت ${period} ${amount} لجميع الخدمات:`,
     paidNothing: (period) => `لم تدفع شيئًا ${period}.`,
+    lastPaid: (amount, day) => `آخر ما دفعته ${amount} في ${day}.`,
+    neverPaid: 'لم تدفع شيئًا عبر هذا التطبيق.',
     leftOut: 'لا تُحتسب المبالغ المستردة ولا المحجوزة.',
     contents: 'في السجل كل مدفوعاتك مع إيصالاتها ومجموع كل شهر.',
   },
@@ -63,13 +70,29 @@ async function tellSpending({ db, clock, userId, locale, format }: Asking, perio
   ];
 }
 
+async function tellLastPaid({ db, userId, locale, format }: Asking, kind: TransactionKind) {
+  const t = texts[locale];
+  const last = await findLastPaid(db, userId, kind);
+  const told = last
+    ? t.lastPaid(format.money(last.fils), format.date(dubaiDate(last.datedAt)))
+    : t.neverPaid;
+  return `${TRANSACTION_KIND_NAMES[kind][locale]}: ${told}`;
+}
+
 export const historyAnswers = {
   async history(asking) {
     const { locale, mentions, periods } = asking;
     const { contents, leftOut } = texts[locale];
-    if (periods.length === 0 && !mentions('howMuch', 'paid')) return [contents];
-    const asked = periods.length > 0 ? periods : UNLESS_ASKED;
-    const spending = await Promise.all(asked.map((period) => tellSpending(asking, period)));
-    return [...spending.flat(), `${leftOut} ${contents}`];
+    const hasPeriod = periods.length > 0;
+    if (!hasPeriod && !mentions('howMuch', 'paid', 'whatWasPaid')) return [contents];
+    // A permit or a licence was seldom paid for within the last two months.
+    const kinds = hasPeriod
+      ? []
+      : TRANSACTION_KINDS.filter((kind) => mentions(...TRANSACTION_KIND_CONCEPTS[kind]));
+    const lines = await Promise.all([
+      ...kinds.map((kind) => tellLastPaid(asking, kind)),
+      ...(hasPeriod ? periods : UNLESS_ASKED).map((period) => tellSpending(asking, period)),
+    ]);
+    return [...lines.flat(), `${leftOut} ${contents}`];
   },
 } satisfies Partial<Answers>;

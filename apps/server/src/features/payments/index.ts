@@ -50,6 +50,7 @@ export {
   selectReceipts,
   selectTotal,
   listTotalsByKind,
+  findLastPaid,
   type ListedLine,
   type Receipt,
 } from './records/read-payments.ts';

@@ -37,8 +37,16 @@ export const accounts = defineService({
     },
   },
   transactionKinds: {
-    recharge: { name: { en: 'nol recharge', ar: 'تعبئة نول' }, initialVatPercent: 0 },
-    toll: { name: { en: 'Salik recharge', ar: 'تعبئة سالك' }, initialVatPercent: 0 },
+    recharge: {
+      name: { en: 'nol recharge', ar: 'تعبئة نول' },
+      initialVatPercent: 0,
+      concepts: ['fareCard'],
+    },
+    toll: {
+      name: { en: 'Salik recharge', ar: 'تعبئة سالك' },
+      initialVatPercent: 0,
+      concepts: ['toll'],
+    },
   },
   actions: {
     'fareCard.recharge': { amount },

@@ -14,7 +14,9 @@ export const fines = defineService({
       summary: { en: 'See, pay or dispute a fine', ar: 'عرض مخالفة أو دفعها أو الاعتراض عليها' },
     },
   },
-  transactionKinds: { fine: { name: { en: 'Fine', ar: 'مخالفة' }, initialVatPercent: 0 } },
+  transactionKinds: {
+    fine: { name: { en: 'Fine', ar: 'مخالفة' }, initialVatPercent: 0, concepts: ['fine'] },
+  },
   actions: { fines: {} },
   helpTopics: ['paidYetFined'],
   auditActions: {

@@ -14,7 +14,11 @@ export const licence = defineService({
     },
   },
   transactionKinds: {
-    licence: { name: { en: 'Licence', ar: 'رخصة القيادة' }, initialVatPercent: 0 },
+    licence: {
+      name: { en: 'Licence', ar: 'رخصة القيادة' },
+      initialVatPercent: 0,
+      concepts: ['licence'],
+    },
   },
   fees: {
     digitalLicenceFeeFils: {

@@ -41,7 +41,13 @@ export const parking = defineService({
       summary: { en: 'Running and past sessions', ar: 'جلسات الوقوف الحالية والسابقة' },
     },
   },
-  transactionKinds: { parking: { name: { en: 'Parking', ar: 'المواقف' }, initialVatPercent: 5 } },
+  transactionKinds: {
+    parking: {
+      name: { en: 'Parking', ar: 'المواقف' },
+      initialVatPercent: 5,
+      concepts: ['parking'],
+    },
+  },
   fees: {
     longestMeteredMinutes: {
       unit: 'minutes',

@@ -29,7 +29,9 @@ export const permits = defineService({
       },
     },
   },
-  transactionKinds: { permit: { name: { en: 'Permit', ar: 'تصريح' }, initialVatPercent: 5 } },
+  transactionKinds: {
+    permit: { name: { en: 'Permit', ar: 'تصريح' }, initialVatPercent: 5, concepts: ['permit'] },
+  },
   fees: {
     residentPermitFeeFils: {
       unit: 'fils',

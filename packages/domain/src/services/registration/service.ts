@@ -14,7 +14,11 @@ export const registration = defineService({
     },
   },
   transactionKinds: {
-    registration: { name: { en: 'Registration', ar: 'ملكية المركبة' }, initialVatPercent: 0 },
+    registration: {
+      name: { en: 'Registration', ar: 'ملكية المركبة' },
+      initialVatPercent: 0,
+      concepts: ['registration'],
+    },
   },
   fees: {
     digitalRegistrationFeeFils: {

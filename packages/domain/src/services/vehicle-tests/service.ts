@@ -22,7 +22,11 @@ export const vehicleTests = defineService({
     },
   },
   transactionKinds: {
-    test: { name: { en: 'Vehicle test', ar: 'الفحص الفني' }, initialVatPercent: 0 },
+    test: {
+      name: { en: 'Vehicle test', ar: 'الفحص الفني' },
+      initialVatPercent: 0,
+      concepts: ['test', 'vehicleTest'],
+    },
   },
   fees: {
     vehicleTestFeeFils: {

@@ -4,6 +4,7 @@ import type { Period } from '../vocabulary/periods.ts';
 import { tellsSeniorAge } from './age.ts';
 import { amountsIn, minutesFor } from './parameters.ts';
 import type { CastQuantity } from './roles.ts';
+import { asksWhatWasPaid } from './spending.ts';
 import { means, type Term } from './terms.ts';
 
 const BRIEF_WORDS = 4;
@@ -32,6 +33,7 @@ export function findingsOf(terms: Term[], quantities: CastQuantity[], periods: P
     zoneCode: zoneCodes.size > 0,
     twoZones: zoneCodes.size > 1,
     period: periods.length > 0,
+    whatWasPaid: asksWhatWasPaid(terms),
     brief: words.length <= BRIEF_WORDS,
     yesOrNo: QUESTION_OPENING.test(
       terms.find((term) => !means(term, 'but', 'greeting'))?.text ?? '',

@@ -1,7 +1,7 @@
 import { keysOf, PARKING_STEP_MINUTES, type Action } from '@city/domain';
 import { FRAGMENT_RULES } from '../rules/fragments.ts';
 import { OVERRIDING_RULES } from '../rules/overriding.ts';
-import type { Situation } from '../rules/rule.ts';
+import type { Finding, Situation } from '../rules/rule.ts';
 import { RULES } from '../rules/services.ts';
 import { days } from '../vocabulary/days.ts';
 import type { Concept } from '../vocabulary/index.ts';
@@ -18,7 +18,7 @@ import { countUnknown, means, termsOf, type Term } from './terms.ts';
 export interface Understanding {
   /** One when it is sure, two or three when it is not, and none when the request is not ours. */
   actions: Action[];
-  mentions: (...concepts: Concept[]) => boolean;
+  mentions: (...concepts: (Concept | Finding)[]) => boolean;
   zoneCode: string | undefined;
   periods: Period[];
   isEmergency: boolean;

@@ -18,6 +18,7 @@ export const FINDINGS = {
   zoneCode: 'a zone’s code',
   twoZones: 'two different ones',
   period: 'a period that a total can be given for, such as today or last month',
+  whatWasPaid: 'a question about what the user paid, as in "how much did I pay"',
   brief: 'only a few words',
   yesOrNo: 'a question that wants a yes or a no',
   paidInVain: 'a payment, and then something that did not happen',

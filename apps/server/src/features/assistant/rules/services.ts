@@ -39,9 +39,10 @@ export const RULES: Rule[] = [
     'parking.session',
     'parkingRunning howMuch|cost soFar brief !fine !points !toll !fareCard !paid ~0',
   ],
-  // Fines and permits have answers of their own, which are about what is still to pay.
+  // Each service's own answer is about its prices, or what is still to pay.
   [
     'history',
+    'whatWasPaid fine|permit|licence|registration|test|vehicleTest|vehicle|parking|toll|fareCard !owing !remaining !timeLeft !points !zone !hour !minute !time !duration ~1',
     'howMuch paid period fine|permit|licence|registration|vehicleTest !pay !owing !remaining !timeLeft !renew !but ~0',
   ],
   [

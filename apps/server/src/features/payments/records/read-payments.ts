@@ -1,4 +1,10 @@
-import { periodOfMonth, plateOfKey, type HistoryFilter, type Plate } from '@city/domain';
+import {
+  periodOfMonth,
+  plateOfKey,
+  type HistoryFilter,
+  type Plate,
+  type TransactionKind,
+} from '@city/domain';
 import { sql, type InferResult, type NotNull } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../../platform/database/connection.ts';
@@ -132,6 +138,17 @@ export const listTotalsByKind = (db: Database, userId: string, span: Span) =>
     .orderBy('fils', 'desc')
     .orderBy('kind')
     .execute();
+
+/** The last payment for that kind of which something was kept. */
+export const findLastPaid = (db: Database, userId: string, kind: TransactionKind) =>
+  ownLines(db, userId)
+    .select(['dated_at as datedAt', totalFils.as('fils')])
+    .where(matches({ kind }))
+    .groupBy(['dated_at', 'transaction_id'])
+    .having(totalFils, '>', 0)
+    .orderBy('dated_at', 'desc')
+    .limit(1)
+    .executeTakeFirst();
 
 export const selectFirstPaymentTime = (db: Database, userId: string) =>
   ownLines(db, userId).select('dated_at').orderBy('dated_at').limit(sql.lit(1));

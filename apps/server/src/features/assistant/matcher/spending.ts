@@ -1,0 +1,18 @@
+import { means, type Term } from './terms.ts';
+
+const WHAT = /^(what|شو|ايش|وش|شنو)$/;
+const I_PAID =
+  /^(money )?(did (i|we) (pay|spend)|((have|was|were) )?(i|we) (paid|spent|(been )?charged)|did (my|the) .*cost)\b/;
+const I_PAID_IN_ARABIC = /^(المبلغ )?(اللي |الذي )?(دفعت|صرفت|انفقت|سددت|كلفني|كلفتني)/;
+
+const textOf = (terms: Term[]) => terms.map(({ text }) => text).join(' ');
+
+/** It goes by the order of the words, since "I paid for the test, how much is the renewal" asks a price. */
+export function asksWhatWasPaid(terms: Term[]): boolean {
+  const at = terms.findIndex((term) => means(term, 'howMuch') || WHAT.test(term.text));
+  const rest = terms.slice(at + 1);
+  if (at < 0 || rest.some((term) => means(term, 'want'))) return false;
+  // Some dialects put the verb first: "دفعت كام".
+  const arabic = at === 1 && means(terms[0], 'paid') ? terms : rest;
+  return I_PAID.test(textOf(rest)) || I_PAID_IN_ARABIC.test(textOf(arabic));
+}
