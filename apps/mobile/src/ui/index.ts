@@ -30,7 +30,7 @@ export { List } from './layout/list.tsx';
 export { Pinned } from './layout/pinned.tsx';
 export { Screen } from './layout/screen.tsx';
 export { ConfirmSheet, Sheet } from './layout/sheet.tsx';
-export { goBack } from './navigation/navigation.ts';
+export { goBack, useIfStillHere } from './navigation/navigation.ts';
 export { TabNavigator, type Tab } from './navigation/tab-navigator.tsx';
 export { useAllServicesAction } from './navigation/use-all-services-action.ts';
 export { useLinkParam } from './navigation/use-link-param.ts';

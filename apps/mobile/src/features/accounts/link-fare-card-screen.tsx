@@ -4,7 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { FailureNotice, useFailureText } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { TextField } from '../../ui/forms/index.ts';
-import { Button, Card, goBack, Screen, Text } from '../../ui/index.ts';
+import { Button, Card, goBack, Screen, Text, useIfStillHere } from '../../ui/index.ts';
 import { fareCardForm } from './forms.ts';
 import { useLinkFareCardMutation } from './queries.ts';
 import { CardPicture, TapButton } from './tap-parts.tsx';
@@ -15,6 +15,7 @@ export function LinkFareCardScreen() {
   const t = useTexts(texts);
   const explain = useFailureText();
   const hasNfc = useHasNfc();
+  const ifStillHere = useIfStillHere();
   const [linkCard, { error, isLoading }] = useLinkFareCardMutation();
   const { control, handleSubmit, setValue } = useForm({
     resolver: yupResolver(fareCardForm(explain({ code: 'invalidTagId' }))),
@@ -24,7 +25,7 @@ export function LinkFareCardScreen() {
   const tap = useTap((tagId) => setValue('tagId', tagId, { shouldValidate: true }));
 
   const link = handleSubmit(async (body) => {
-    if ((await linkCard({ body })).data) goBack();
+    if ((await linkCard({ body })).data) ifStillHere(goBack);
   });
 
   return (

@@ -4,13 +4,14 @@ import { useForm } from 'react-hook-form';
 import { FailureNotice } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { TextField } from '../../ui/forms/index.ts';
-import { Button, Card, goBack, Notice, Screen } from '../../ui/index.ts';
+import { Button, Card, goBack, Notice, Screen, useIfStillHere } from '../../ui/index.ts';
 import { tollForm } from './forms.ts';
 import { useLinkTollMutation } from './queries.ts';
 import { texts } from './texts.ts';
 
 export function LinkTollScreen() {
   const t = useTexts(texts);
+  const ifStillHere = useIfStillHere();
   const [linkAccount, { error, isLoading }] = useLinkTollMutation();
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(tollForm(t)),
@@ -18,7 +19,7 @@ export function LinkTollScreen() {
   });
 
   const link = handleSubmit(async (body) => {
-    if ((await linkAccount({ body })).data) goBack();
+    if ((await linkAccount({ body })).data) ifStillHere(goBack);
   });
 
   return (

@@ -13,6 +13,7 @@ import { mixed, object } from 'yup';
 import { useFailureText, useOnChange } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { textRule } from '../../ui/forms/index.ts';
+import { useIfStillHere } from '../../ui/index.ts';
 import { useAttachments } from '../files/index.ts';
 import { disputeTexts } from './dispute-texts.ts';
 import { useDisputeMutation } from './queries.ts';
@@ -55,12 +56,13 @@ export function useDisputeForm({ fine, draft, onDraft }: FormProps) {
 
   const attachments = useAttachments();
 
+  const ifStillHere = useIfStillHere();
   const [dispute, request] = useDisputeMutation();
   const send = handleSubmit(async (valid) => {
     const body = { ...valid, fileIds: attachments.files.map(({ id }) => id) };
     if ((await dispute({ params: { id: fine.id }, body })).error) return;
     onDraft(undefined);
-    showFine(fine);
+    ifStillHere(() => showFine(fine));
   });
   return { control, attachments, request, send };
 }

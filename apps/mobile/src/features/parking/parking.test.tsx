@@ -1,6 +1,5 @@
 import { formats, LOCALES } from '@city/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Axios } from 'axios';
 import { AccessibilityInfo, Platform } from 'react-native';
 import {
   answerInBrowser,
@@ -9,28 +8,12 @@ import {
   tap,
   type,
 } from '../../../../../test/screens/index.tsx';
+import { interceptRequests } from '../../../../../test/screens/intercept-requests.ts';
 import { commonTexts } from '../../i18n/index.ts';
 import { texts as payments } from '../payments/texts.ts';
 import { texts as vehicles } from '../vehicles/texts.ts';
 import { texts as zones } from '../zones/texts.ts';
 import { texts } from './texts.ts';
-
-// oxlint-disable-next-line typescript/unbound-method -- It is called with its `this`.
-const { request } = Axios.prototype;
-
-/** Call it before the launch. What it returns holds back reads of a session, until they are let go. */
-function interceptSessionReads() {
-  let held: Promise<void> | undefined;
-  jest.spyOn(Axios.prototype, 'request').mockImplementation(async function (config) {
-    if (/\/parking\/sessions\/[^/]+$/.test(config.url)) await held;
-    return request.call(this, config);
-  });
-  return () => {
-    const { promise, resolve } = Promise.withResolvers<void>();
-    held = promise;
-    return resolve;
-  };
-}
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -38,7 +21,7 @@ test.each(LOCALES)(
   'from the map to a session that is paid, extended and ended (%s)',
   async (locale) => {
     const [t, { money }] = [texts[locale], formats[locale]];
-    const holdSessionReads = interceptSessionReads();
+    const holdSessionReads = interceptRequests(/\/parking\/sessions\/[^/]+$/);
     const { device } = await launchSignedIn(createTestDevice(locale));
     await tap({ en: 'Parking', ar: 'المواقف' }[locale], 'tab');
     await fireEvent.press(await screen.findByLabelText('Area Z214'));

@@ -5,7 +5,7 @@ import { useCallback, useState } from 'react';
 import { FailureNotice } from '../../api/index.ts';
 import { useDevice } from '../../device/index.ts';
 import { useTexts } from '../../i18n/index.ts';
-import { Button, goBack, Notice } from '../../ui/index.ts';
+import { Button, goBack, Notice, useIfStillHere } from '../../ui/index.ts';
 import { useProductView } from './parts.ts';
 import { PayButton } from './pay-button.tsx';
 import { isBatch, lineTexts } from './purchase-lines.tsx';
@@ -76,9 +76,10 @@ function Retry({ purchase: { id, order, item, lines } }: Props) {
 
 function Acknowledge({ purchase: { id } }: Props) {
   const t = useTexts(texts);
+  const ifStillHere = useIfStillHere();
   const [acknowledge, { error, isLoading }] = useAcknowledgeMutation();
   const dismiss = async () => {
-    if (!(await acknowledge({ params: { id } })).error) goBack();
+    if (!(await acknowledge({ params: { id } })).error) ifStillHere(goBack);
   };
   return (
     <>

@@ -1,23 +1,11 @@
 import type { Permit, Vehicle } from '@city/contract';
 import { isConcession, isPermitGranted, MAX_PERMIT_VEHICLES, plateText } from '@city/domain';
-import { Redirect, useLocalSearchParams, useNavigation } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { ConfirmRequestSheet, FailureNotice, Loaded } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import {
-  Badge,
-  Button,
-  Card,
-  goBack,
-  LinkButton,
-  ListRow,
-  PlateView,
-  Row,
-  Screen,
-  Section,
-  Text,
-} from '../../ui/index.ts';
+import { Badge, Button, Card, goBack, LinkButton, ListRow, PlateView, Row, Screen, Section, Text, useIfStillHere } from '../../ui/index.ts';
 import { useVehicleChoice, vehicleName } from '../vehicles/index.ts';
 import { permitLink } from './links.ts';
 import { useListVehicleMutation, usePermitQuery, useSwitchVehicleMutation } from './queries.ts';
@@ -84,7 +72,7 @@ function VehicleCard({
 }) {
   const t = useTexts(vehicleTexts);
   const { code } = useFormat();
-  const navigation = useNavigation();
+  const ifStillHere = useIfStillHere();
   const [switchVehicle, switching] = useSwitchVehicleMutation();
   const [list, listing] = useListVehicleMutation();
   const [isAsking, setIsAsking] = useState(false);
@@ -95,7 +83,7 @@ function VehicleCard({
 
   const choose = async () => {
     const { error } = await switchVehicle({ params, body: { vehicleId } });
-    if (!error && navigation.isFocused()) goBack();
+    if (!error) ifStillHere(goBack);
   };
   const toggle = canSwitch && (
     <LinkButton

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { FailureNotice } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { Button, Fact, RowGroup, Sheet, Text } from '../../ui/index.ts';
+import { Button, Fact, RowGroup, Sheet, Text, useIfStillHere } from '../../ui/index.ts';
 import { useRedeemMutation } from './queries.ts';
 import { rewardTexts } from './reward-texts.ts';
 import { texts } from './texts.ts';
@@ -26,13 +26,14 @@ export function RedeemSheet({ reward: { points, creditFils }, cardNumber, onClos
   const general = useTexts(texts);
   const { code, money } = useFormat();
   const [idempotencyKey] = useState(randomUUID);
+  const ifStillHere = useIfStillHere();
   const [redeem, { error, isLoading }] = useRedeemMutation();
 
   const confirm = async () => {
     const { data: load } = await redeem({ body: { idempotencyKey, points, creditFils } });
     if (!load) return;
     onClose();
-    router.navigate(linkTo('/accounts/loads/:id', { id: load.id }));
+    ifStillHere(() => router.navigate(linkTo('/accounts/loads/:id', { id: load.id })));
   };
 
   return (

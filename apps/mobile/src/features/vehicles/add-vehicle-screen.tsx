@@ -4,7 +4,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { FailureNotice } from '../../api/index.ts';
 import { useTexts } from '../../i18n/index.ts';
 import { TextField } from '../../ui/forms/index.ts';
-import { Button, Card, goBack, Screen, Section } from '../../ui/index.ts';
+import { Button, Card, goBack, Screen, Section, useIfStillHere } from '../../ui/index.ts';
 import { vehicleForm } from './forms.ts';
 import { PlateFields } from './plate-fields.tsx';
 import { useAddVehicleMutation } from './queries.ts';
@@ -13,6 +13,7 @@ import { VehicleOffers } from './vehicle-offers.tsx';
 
 export function AddVehicleScreen() {
   const t = useTexts(texts);
+  const ifStillHere = useIfStillHere();
   const [addVehicle, { error, isLoading }] = useAddVehicleMutation();
   const form = useForm({
     resolver: yupResolver(vehicleForm(t)),
@@ -21,7 +22,7 @@ export function AddVehicleScreen() {
   const { control, handleSubmit } = form;
 
   const add = async (plate: Plate, nickname?: string) => {
-    if (!isLoading && (await addVehicle({ body: { plate, nickname } })).data) goBack();
+    if (!isLoading && (await addVehicle({ body: { plate, nickname } })).data) ifStillHere(goBack);
   };
 
   return (

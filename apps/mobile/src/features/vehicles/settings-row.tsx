@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { ConfirmRequestSheet, FailureNotice } from '../../api/index.ts';
 import { commonTexts, useTexts } from '../../i18n/index.ts';
 import { TextField } from '../../ui/forms/index.ts';
-import { Button, Card, goBack, IconTile, ListRow, Sheet } from '../../ui/index.ts';
+import { Button, Card, goBack, IconTile, ListRow, Sheet, useIfStillHere } from '../../ui/index.ts';
 import { nicknameForm } from './forms.ts';
 import { useRemoveVehicleMutation, useUpdateVehicleMutation } from './queries.ts';
 import { texts } from './texts.ts';
@@ -58,9 +58,10 @@ export function SettingsRow({ vehicle }: { vehicle: Vehicle }) {
 
 function RemovalSheet({ id, onClose }: { id: string; onClose: () => void }) {
   const t = useTexts(texts);
+  const ifStillHere = useIfStillHere();
   const [removeVehicle, request] = useRemoveVehicleMutation();
   const remove = async () => {
-    if (!(await removeVehicle({ params: { id } })).error) goBack();
+    if (!(await removeVehicle({ params: { id } })).error) ifStillHere(goBack);
   };
   return (
     <ConfirmRequestSheet

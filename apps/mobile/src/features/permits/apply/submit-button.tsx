@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { asFailure, FailureNotice, type Failure } from '../../../api/index.ts';
 import { commonTexts, useTexts } from '../../../i18n/index.ts';
-import { Button, Notice } from '../../../ui/index.ts';
+import { Button, Notice, useIfStillHere } from '../../../ui/index.ts';
 import { PayButton, useCheckout } from '../../payments/index.ts';
 import { applyTexts } from './apply-texts.ts';
 import { permitLink } from '../links.ts';
@@ -21,6 +21,7 @@ export function SubmitButton({
   onPriceChange,
 }: Props) {
   const t = useTexts(applyTexts);
+  const ifStillHere = useIfStillHere();
   const [submit, { error, isLoading }] = useSubmitPermitMutation();
   const [wasPressed, setWasPressed] = useState(false);
   // A draft that is being paid for cannot be saved, and the pay button leads back to that payment.
@@ -47,7 +48,7 @@ export function SubmitButton({
   const press = async () => {
     if (missing) return setWasPressed(true);
     const result = await submit({ params: { id }, query: { shown } });
-    if (result.data) router.replace(permitLink(id));
+    if (result.data) ifStillHere(() => router.replace(permitLink(id)));
     else if (asFailure(result.error).code === 'priceChanged') onPriceChange();
   };
   return (
