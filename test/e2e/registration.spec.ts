@@ -40,6 +40,21 @@ test('registration: the checklist leads through a fine and a test to the new car
   await app.button(t.chooseDelivery).click();
   await expect(app.text(date('2031-01-26'))).toBeVisible();
   await app.inspect('registration');
+
+  // A fine that comes at the last moment is not held against the renewal once it is paid.
+  await app.page.route(
+    '**/v1/purchases',
+    (route) => owner.fine('overstay').then(() => route.continue()),
+    { times: 1 },
+  );
+  await app.payButton(37_000).click();
+  await app.button(t.payFines).click();
+  await app.answerPopup(app.payButton(12_000), 'pay');
+  await expect(app.button(/R-1/)).toBeVisible();
+  await back.click();
+  await expect(app.payButton(37_000)).toBeEnabled();
+  await expect(app.role('alert')).toBeHidden();
+
   await app.answerPopup(app.payButton(37_000), 'pay');
   await expect(app.text(app.t(texts).outcomes.renewed)).toBeVisible();
   await expect(app.button(/R-1/)).toBeVisible();

@@ -31,6 +31,8 @@ export function useCheckout(order: Order | undefined, ...moreOrders: Order[]) {
   const pricingFailure =
     pricing.error && !pricing.isFetching ? asFailure(pricing.error) : undefined;
   const quote = pricingFailure ? undefined : pricing.currentData;
+  // Or it would come back with the price, after its cause has been dealt with.
+  if (refused && (pricingFailure || refused.orderText !== orderText)) setRefused(undefined);
 
   // A price can follow the clock, as at the end of free hours, so a quote lasts only its minute.
   const { refetch, fulfilledTimeStamp } = pricing;
@@ -70,7 +72,7 @@ export function useCheckout(order: Order | undefined, ...moreOrders: Order[]) {
 
   return {
     quote,
-    failure: pricingFailure ?? (refused?.orderText === orderText ? refused?.failure : undefined),
+    failure: pricingFailure ?? refused?.failure,
     isBusy: card.isLoading || (order !== undefined && !quote && !pricingFailure),
     isPaying: own?.step === 'sending' || Boolean(own?.purchase),
     pay,

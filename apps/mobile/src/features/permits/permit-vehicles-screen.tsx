@@ -5,7 +5,20 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { ConfirmRequestSheet, FailureNotice, Loaded } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { Badge, Button, Card, goBack, LinkButton, ListRow, PlateView, Row, Screen, Section, Text, useIfStillHere } from '../../ui/index.ts';
+import {
+  Badge,
+  Button,
+  Card,
+  goBack,
+  LinkButton,
+  ListRow,
+  PlateView,
+  Row,
+  Screen,
+  Section,
+  Text,
+  useIfStillHere,
+} from '../../ui/index.ts';
 import { useVehicleChoice, vehicleName } from '../vehicles/index.ts';
 import { permitLink } from './links.ts';
 import { useListVehicleMutation, usePermitQuery, useSwitchVehicleMutation } from './queries.ts';
