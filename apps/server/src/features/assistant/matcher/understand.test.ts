@@ -60,6 +60,8 @@ test.each([
   ['how much did my car test cost', 'history'],
   ['كم دفعت لتجديد الرخصة', 'history'],
   ['دفعت كام في التصريح', 'history'],
+  ['how much did I top up nol', 'history'],
+  ['I paid for parking, how much to extend', 'parking.extend'],
   ['how much do I pay for a permit', 'permit.apply'],
   ['I paid my fine, how much do I still owe', 'fines'],
   ['كم الخصم على المخالفات', 'fines'],
