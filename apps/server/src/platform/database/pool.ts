@@ -13,6 +13,9 @@ const PLANNER_SETTINGS = 'set random_page_cost = 1.1; set jit = off';
 
 const CONNECT_DEADLINE_MS = 10 * SECOND_MS;
 
+/** What a short pause leaves behind at a busy hour. It clears by itself, sooner than a retry would come. */
+const HICCUP = { waiters: 200, ms: SECOND_MS };
+
 /** How an API or a worker shows in `pg_stat_activity`. */
 export const SERVER_NAME = 'city-transport';
 
@@ -75,8 +78,9 @@ export function timeQueue(pool: pg.Pool) {
     connectForTransaction: () => timed(connectInTurn()),
     readQueueMs: () => {
       const [first] = waiting;
-      // A short queue is a hiccup, and clears in a moment.
-      return first && waiting.size >= 2 * pool.options.max ? performance.now() - first.sinceMs : 0;
+      if (!first || waiting.size < 2 * pool.options.max) return 0;
+      const waitedMs = performance.now() - first.sinceMs;
+      return waiting.size < HICCUP.waiters && waitedMs < HICCUP.ms ? 0 : waitedMs;
     },
   };
 }

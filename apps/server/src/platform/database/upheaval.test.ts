@@ -81,6 +81,27 @@ test('a lone statement passes the transactions that queue for a connection, and 
   expect(served.filter((each) => each !== 'read')).toEqual([1, 2, 3]);
 });
 
+test.each([
+  ['a brief one is a hiccup', 50, 400, 0],
+  ['a brief one that is very long counts', 250, 400, 400],
+  ['one that lasts counts', 50, 1200, 1200],
+])('of queues for a connection, %s', async (_, length, waitedMs, queueMs) => {
+  const { db, pool, readQueueMs } = openDatabase(city.settings.DATABASE_URL, createLog('silent'), {
+    size: 1,
+  });
+  onTestFinished(() => pool.end());
+  const held = await pool.connect();
+  using now = vi.spyOn(performance, 'now').mockReturnValue(0);
+  const reads = Array.from({ length }, () => sql`select`.execute(db));
+  await vi.waitUntil(() => pool.waitingCount === length);
+
+  now.mockReturnValue(waitedMs);
+  const seenMs = readQueueMs();
+  held.release();
+  await Promise.all(reads);
+  expect(seenMs).toBe(queueMs);
+});
+
 test('both sides of a deadlock finish', async () => {
   const taken = [Promise.withResolvers(), Promise.withResolvers()];
   let attempts = 0;
