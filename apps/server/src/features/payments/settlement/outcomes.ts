@@ -55,16 +55,19 @@ export async function recordPayment(
   if (transaction.paid_at) return;
 
   const objection = objectionTo(payment, locked);
-  const refunds: RefundOrder[] = [];
-  for (const line of lines) {
-    const delivery = objection ? undefined : await deliver(locked, line);
-    if (!delivery) refunds.push({ lineId: line.id, reason: objection ?? 'undeliverable' });
-    await recordDelivery(locked, line, delivery, {
-      vatKey: `${line.kind}VatPercent`,
-      dated_at: now,
-    });
-  }
-  await releaseHold(locked, asPaid(now, settings));
+  const outcomes = await Array.fromAsync(lines, async (line) => ({
+    line,
+    delivery: objection ? undefined : await deliver(locked, line),
+  }));
+  await Promise.all([
+    ...outcomes.map(({ line, delivery }) =>
+      recordDelivery(locked, line, delivery, { vatKey: `${line.kind}VatPercent`, dated_at: now }),
+    ),
+    releaseHold(locked, asPaid(now, settings)),
+  ]);
+  const refunds = outcomes
+    .filter(({ delivery }) => !delivery)
+    .map(({ line }): RefundOrder => ({ lineId: line.id, reason: objection ?? 'undeliverable' }));
   await orderRefunds(tx, refunds, now);
 }
 
