@@ -125,16 +125,22 @@ test('of two officers who close one pair from opposite ends, the second gets a c
   expect(outcomes.flatMap(({ reason }) => reason?.code ?? [])).toEqual(['caseChanged']);
 });
 
-test('the map shows the open reports of the filtered queue', async () => {
+test('the map shows the open reports of the filtered queue, and follows it', async () => {
   const [open, closed] = [
     await newReport({ category: 'lighting' }),
     await newReport({ category: 'lighting' }),
   ];
   await officer.close(closed);
   const query = { view: 'all', category: 'lighting' };
-  expect(await officer.call('GET /v1/staff/reports/map', { query })).toEqual([
-    { id: open.id, category: 'lighting', point: KARAMA },
-  ]);
+  const map = () => officer.call('GET /v1/staff/reports/map', { query });
+  const pinOf = ({ id }) => ({ id, category: 'lighting', point: KARAMA });
+  expect([await map(), await map()]).toEqual([[pinOf(open)], [pinOf(open)]]);
+
+  const next = await newReport({ category: 'lighting' });
+  await officer.close(open);
+  expect(await map()).toEqual([pinOf(next)]);
+  await officer.close(next);
+  expect(await map()).toEqual([]);
 });
 
 test('the export follows the filter, keeps users’ text as text, and is audited', async () => {

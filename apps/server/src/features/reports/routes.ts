@@ -4,13 +4,14 @@ import type { Routes } from '../../platform/http/routes.ts';
 import { openAttachment } from '../cases/index.ts';
 import { closeReports, reopenReport, takeReport } from './change-status.ts';
 import { exportReports } from './export-reports.ts';
-import { mapReports } from './map-reports.ts';
+import { createReportMap } from './map-reports.ts';
 import { openReport } from './open-report.ts';
 import { listReports, readReport } from './read-reports.ts';
 import { submitReport } from './submit-report.ts';
 
 export function routes(context: Context & { fileStore: FileStore }): Partial<Routes> {
   const { db } = context;
+  const mapReports = createReportMap(db);
   return {
     'GET /v1/reports': ({ userId, query }) => listReports(db, userId, query.cursor),
     'GET /v1/reports/:id': ({ userId, params: { id } }) => readReport(db, { userId, id }),
@@ -19,7 +20,7 @@ export function routes(context: Context & { fileStore: FileStore }): Partial<Rou
     'POST /v1/reports/:id/reopen': ({ userId, params: { id } }) =>
       reopenReport(context, { userId, id }),
 
-    'GET /v1/staff/reports/map': ({ staffId, query }) => mapReports(db, { ...query, staffId }),
+    'GET /v1/staff/reports/map': ({ staffId, query }) => mapReports({ ...query, staffId }),
     'GET /v1/staff/reports/export': ({ staffId, query }) =>
       exportReports(context, { ...query, staffId }, query.locale),
     'GET /v1/staff/reports/:id': ({ staffId, params: { id } }) =>
