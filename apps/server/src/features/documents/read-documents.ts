@@ -2,6 +2,7 @@ import { Id, type DocumentKey } from '@city/contract';
 import { sql } from 'kysely';
 import { Value } from 'typebox/value';
 import type { Context } from '../../platform/context.ts';
+import { compileOnce, type Params } from '../../platform/database/compile-once.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { selectCreditNotes, selectReceipts, type PaymentParts } from '../payments/index.ts';
 import { readProfile } from '../profile/index.ts';
@@ -15,6 +16,14 @@ export type DocumentsContext = RegistryContext & RegistryParts & DocumentParts &
 
 const RECENT_RECEIPTS = 10;
 
+const selectRecentReceipts = compileOnce((db, { userId }: Params<{ userId: string }>) =>
+  selectReceipts(db, userId).where('receipt_ref', 'is not', null).limit(sql.lit(RECENT_RECEIPTS)),
+);
+
+const selectRecentCreditNotes = compileOnce((db, { userId }: Params<{ userId: string }>) =>
+  selectCreditNotes(db, userId).limit(sql.lit(RECENT_RECEIPTS)),
+);
+
 async function holderOf({ db, clock }: Context, userId: string): Promise<Holder> {
   return { userId, name: (await readProfile(db, userId)).name, now: clock.now() };
 }
@@ -25,14 +34,16 @@ export async function listDocuments(context: DocumentsContext, userId: string) {
     refreshIfAged(context, userId),
     holderOf(context, userId),
   ]);
-  const [receipts, creditNotes, ...held] = await Promise.all([
-    selectReceipts(db, userId)
-      .where('receipt_ref', 'is not', null)
-      .limit(sql.lit(RECENT_RECEIPTS))
-      .execute(),
-    selectCreditNotes(db, userId).limit(sql.lit(RECENT_RECEIPTS)).execute(),
-    ...Object.values(context.documents).map((list) => list(db, holder)),
-  ]);
+  // In a transaction, these share one connection and one round trip.
+  const [receipts, creditNotes, ...held] = await db
+    .transaction()
+    .execute((tx) =>
+      Promise.all([
+        selectRecentReceipts(tx, { userId }),
+        selectRecentCreditNotes(tx, { userId }),
+        ...Object.values(context.documents).map((list) => list(tx, holder)),
+      ]),
+    );
   const papers = [
     ...held.flat(),
     ...receipts.map((receipt) => receiptPaper(products, receipt, holder.now)),

@@ -1,5 +1,6 @@
 import type { RegisteredLicence } from '@city/contract';
 import { defineTexts, formats, localise } from '@city/domain';
+import { compileOnce, type Params } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import {
   paperTexts,
@@ -60,7 +61,11 @@ function licencePaper(
   };
 }
 
+const selectLicences = compileOnce((db, owner: Params<{ userId: string }>) =>
+  selectLicenceExpiry(db, owner).select(['number', 'class']),
+);
+
 export async function listLicencePapers(db: Database, holder: Holder): Promise<Paper[]> {
-  const licences = await selectLicenceExpiry(db, holder).select(['number', 'class']).execute();
+  const licences = await selectLicences(db, holder);
   return licences.map((licence) => licencePaper(licence, holder));
 }

@@ -10,6 +10,7 @@ import {
   plateName,
   type Standing,
 } from '@city/domain';
+import { compileOnce, type Params } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import {
   paperTexts,
@@ -78,7 +79,11 @@ function permitPapers(permit: PermitSummary, { name, now }: Holder): Paper[] {
   return [paper];
 }
 
+const selectPermits = compileOnce((db, owner: Params<{ userId: string; now: Date }>) =>
+  selectCurrentPermits(db, owner),
+);
+
 export async function listPermitPapers(db: Database, holder: Holder): Promise<Paper[]> {
-  const permits = await selectCurrentPermits(db, holder).execute();
+  const permits = await selectPermits(db, holder);
   return permits.flatMap((permit) => permitPapers(permit, holder));
 }

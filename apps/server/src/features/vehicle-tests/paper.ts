@@ -9,6 +9,7 @@ import {
   plateFact,
   plateName,
 } from '@city/domain';
+import { compileOnce, type Params } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { paperTexts, revisionOf, type Holder, type Paper } from '../documents/index.ts';
 import { selectComingTests } from './read-bookings.ts';
@@ -63,5 +64,9 @@ function passPaper(pass: BookingSummary & { qrCode: string }): Paper {
   };
 }
 
+const selectPasses = compileOnce((db, owner: Params<{ userId: string; now: Date }>) =>
+  selectComingTests(db, owner).select('qr_code as qrCode'),
+);
+
 export const listPasses = async (db: Database, holder: Holder) =>
-  (await selectComingTests(db, holder).select('qr_code as qrCode').execute()).map(passPaper);
+  (await selectPasses(db, holder)).map(passPaper);

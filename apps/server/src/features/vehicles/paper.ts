@@ -1,5 +1,6 @@
 import type { RegisteredVehicle } from '@city/contract';
 import { defineTexts, formats, localise, plateFact, plateKey, plateName } from '@city/domain';
+import { compileOnce, type Params } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import {
   paperTexts,
@@ -45,12 +46,15 @@ function registrationPaper(vehicle: RegisteredVehicle, { name, now }: Holder): P
   };
 }
 
-export async function listRegistrationPapers(db: Database, holder: Holder): Promise<Paper[]> {
-  const registrations = await db
+const selectRegistrations = compileOnce((db, { userId }: Params<{ userId: string }>) =>
+  db
     .selectFrom('registrations')
     .select(['make', 'plate', 'expiry as registrationExpiry'])
-    .where('user_id', '=', holder.userId)
-    .orderBy('position')
-    .execute();
+    .where('user_id', '=', userId)
+    .orderBy('position'),
+);
+
+export async function listRegistrationPapers(db: Database, holder: Holder): Promise<Paper[]> {
+  const registrations = await selectRegistrations(db, holder);
   return registrations.map((vehicle) => registrationPaper(vehicle, holder));
 }

@@ -8,7 +8,7 @@ import {
 import { sql, type InferResult, type NotNull } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../../platform/database/connection.ts';
-import { isoText } from '../../../platform/database/expressions.ts';
+import { isoText, type Operand } from '../../../platform/database/expressions.ts';
 import { leftFilsOfLine, selectLines, statusOfLine } from './lines.ts';
 import { selectRefundsOf } from './read-refunds.ts';
 
@@ -57,7 +57,7 @@ export const listPaymentsFor = (db: Database, userId: string, deliveredId: strin
     .execute();
 
 /** Whole Transactions, the latest first. */
-export const selectReceipts = (db: Database, userId: string) =>
+export const selectReceipts = (db: Database, userId: Operand<string>) =>
   db
     .selectFrom('transaction_lines as first')
     .innerJoin('transactions as receipt', 'receipt.id', 'first.id')

@@ -23,7 +23,7 @@ export const selectRefundsOf = (db: Database, lineId: Operand<string>) =>
     .orderBy('refunds.position');
 
 /** The latest first. */
-export const selectCreditNotes = (db: Database, userId: string) =>
+export const selectCreditNotes = (db: Database, userId: Operand<string>) =>
   selectRefunds(db)
     .select([
       'refunds.id',
