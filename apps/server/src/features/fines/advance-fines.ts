@@ -82,13 +82,15 @@ const forgetIfUnneeded = (tx: Database, id: string) =>
 const advanceFine = (context: FinesContext, id: string) =>
   withFine(context, id, async (tx, unexamined, now) => {
     await examineFine({ ...context, db: tx }, unexamined, now);
-    await followReinstatement(tx, id);
-    const fine = found(await lockRow(tx, id));
+    const [, examined] = await Promise.all([followReinstatement(tx, id), lockRow(tx, id)]);
+    const fine = found(examined);
     await (fine.status === 'cancelled' ? followCancellation : announceIssue)(tx, fine, now);
-    await updateFine(tx, id)
-      .set({ due_at: nextExamination(fine, now) })
-      .execute();
-    await forgetIfUnneeded(tx, id);
+    await Promise.all([
+      updateFine(tx, id)
+        .set({ due_at: nextExamination(fine, now) })
+        .execute(),
+      forgetIfUnneeded(tx, id),
+    ]);
   });
 
 /** Everyone's that are due, or one user's. The claim is also the retry after a failure. */

@@ -17,7 +17,7 @@ export const advanceSoon = (tx: Database) => advanceJob.enqueue(tx, null, {});
  * Keeps the latest revision of each, in whatever order replies come. One that has changed falls due.
  * One that becomes paid counts as paid elsewhere, until the registry confirms a payment of ours.
  */
-export async function saveFines(tx: Database, fines: RegisteredFine[], now: Date): Promise<void> {
+async function keepLatest(tx: Database, fines: RegisteredFine[], now: Date) {
   const given = fines.map(({ revision, status, ...details }) => ({ revision, status, details }));
   const { numAffectedRows } = await sql`
     insert into fines (number, revision, status, details, due_at, was_paid_elsewhere)
@@ -31,7 +31,11 @@ export async function saveFines(tx: Database, fines: RegisteredFine[], now: Date
           else excluded.was_paid_elsewhere end
     where fines.revision < excluded.revision
   `.execute(tx);
-  if (numAffectedRows) await advanceSoon(tx);
+  return { isAnyDue: Boolean(numAffectedRows) };
+}
+
+export async function saveFines(tx: Database, fines: RegisteredFine[], now: Date): Promise<void> {
+  if ((await keepLatest(tx, fines, now)).isAnyDue) await advanceSoon(tx);
 }
 
 /** Makes these the user's fines, and no others. `askedAt` keeps a slow reply from replacing a later one. */
@@ -50,7 +54,7 @@ async function assignFines(tx: Database, userId: string, numbers: string[], aske
     .where((eb) => eb('listed_at', 'is', null).or('listed_at', '<=', askedAt))
     .returning('announced')
     .execute();
-  if (assigned.some(({ announced }) => !announced)) await advanceSoon(tx);
+  return { isAnyDue: assigned.some(({ announced }) => !announced) };
 }
 
 /** A fine is a user's only by being listed under their Emirates ID, and never by its plate. */
@@ -63,9 +67,13 @@ export const refreshFines: RefreshCopy = async (context, userId) => {
   );
   if (!listed) return undefined;
   const numbers = listed.map(({ number }) => number);
-  await inUserTransaction(db, userId, (tx) =>
-    Promise.all([saveFines(tx, listed, askedAt), assignFines(tx, userId, numbers, askedAt)]),
-  );
+  await inUserTransaction(db, userId, async (tx) => {
+    const changes = await Promise.all([
+      keepLatest(tx, listed, askedAt),
+      assignFines(tx, userId, numbers, askedAt),
+    ]);
+    if (changes.some(({ isAnyDue }) => isAnyDue)) await advanceSoon(tx);
+  });
   return [];
 };
 
