@@ -1,15 +1,16 @@
 import type { Profile } from '@city/contract';
 import { sql, type Expression, type InferResult } from 'kysely';
 import type { Context } from '../../platform/context.ts';
+import { compileOnce, type Params } from '../../platform/database/compile-once.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import type { Owner } from '../../platform/database/owners.ts';
 import { found } from '../../platform/refusal.ts';
 
-const selectUser = (db: Database, { userId }: Owner) =>
-  db.selectFrom('users').selectAll().where('id', '=', userId);
+const selectUser = compileOnce((db, { userId }: Params<{ userId: string }>) =>
+  db.selectFrom('users').selectAll().where('id', '=', userId),
+);
 
 const readUser = async (db: Database, userId: string) =>
-  found(await selectUser(db, { userId }).executeTakeFirst());
+  found((await selectUser(db, { userId }))[0]);
 
 function toProfile(user: Awaited<ReturnType<typeof readUser>>): Omit<Profile, 'nationalId'> {
   return {
