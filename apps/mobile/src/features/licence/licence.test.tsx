@@ -8,15 +8,19 @@ import {
   tap,
   type,
 } from '../../../../../test/screens/index.tsx';
+import { interceptRequests } from '../../../../../test/screens/intercept-requests.ts';
 import { commonTexts } from '../../i18n/index.ts';
 import { texts as locations } from '../locations/texts.ts';
 import { texts as payments } from '../payments/texts.ts';
 import { texts } from '../renewals/texts.ts';
 
+afterEach(() => jest.restoreAllMocks());
+
 test('a courier’s address outlasts a decline, a licence is renewed for collection, and with no position kiosks are listed by name', async () => {
   const device = createTestDevice();
   device.position.read = device.position.readIfAllowed = async () => ({ status: 'unavailable' });
   device.network = createSwitchedNetwork(device.network);
+  const holdHome = interceptRequests(/\/dashboard$/);
   await launchSignedIn(device);
   await tap('Services', 'tab');
   await tap(/^Renew licence/);
@@ -28,6 +32,8 @@ test('a courier’s address outlasts a decline, a licence is renewed for collect
   device.network.setCut(true);
   expect(await screen.findAllByText(/You are offline/)).toHaveLength(1);
   device.network.setCut(false);
+  // The second payment does not wait for Home to hear of the first.
+  const letGo = holdHome();
   await tap(payments.en.payAmount(formats.en.money(34_000)));
   await answerInBrowser(device, { choice: 'decline' });
   await tap(payments.en.changeOrder);
@@ -38,6 +44,7 @@ test('a courier’s address outlasts a decline, a licence is renewed for collect
   await tap(new RegExp(DELIVERY_NAMES.kiosk.en), 'radio');
   await tap(payments.en.payAmount(formats.en.money(32_000)));
   await answerInBrowser(device, { choice: 'pay' });
+  letGo();
   await tap(texts.en.kiosks);
 
   expect(await screen.findByText(locations.en.byName.unavailable)).toBeOnTheScreen();

@@ -114,6 +114,8 @@ export const checkOut =
     const page = 'savedId' in request.card ? undefined : externalPages.reserve();
     let payUrl: string | null | undefined;
     try {
+      // Its outcome stood above the button, though Home may not have heard of it yet.
+      if (earlier) await dispatch(spendKey(earlier));
       payUrl = (await dispatch(send(attempt, request)))?.payUrl;
     } catch (refusal) {
       dispatch(attemptEnded(attempt));
