@@ -12,4 +12,6 @@ export const createThreadPool = <Task, Result>(moduleUrl: string, idleMs: number
     // Otherwise the thread's event loop never turns, and a native library's buffers are never freed.
     atomics: 'disabled',
     resourceLimits: { maxYoungGenerationSizeMb: 4 },
-  });
+  })
+    // A library can still throw after its task. That ends the thread, and must not end the process.
+    .on('error', (error: Error) => process.emitWarning(error));
