@@ -2,7 +2,7 @@ import { means, type Term } from './terms.ts';
 
 const WHAT = /^(what|شو|ايش|وش|شنو)$/;
 const I_PAID =
-  /^(money )?(did (i|we) (pay|spend|top up|recharge)|((have|was|were) )?(i|we) (paid|spent|topped up|recharged|(been )?charged)|did (my|the) .*cost)\b/;
+  /^(money )?(did (i|we) (pay|spend|top up|recharge)|((have|was|were) )?(i|we) (paid|spent|topped up|recharged|(been )?charged)|(was|has been) paid for|did (my|the) .*cost)\b/;
 const I_PAID_IN_ARABIC = /^(المبلغ )?(اللي |الذي )?(دفعت|صرفت|انفقت|سددت|شحنت|عبيت|كلفني|كلفتني)/;
 
 const textOf = (terms: Term[]) => terms.map(({ text }) => text).join(' ');

@@ -72,6 +72,7 @@ export const PARKING_RULES: Rule[] = [
     'remaining time isThere|own !errand !notSize !timer ~0',
     'when|timeLeft|yesOrNo vehicle reschedule|returning ~1',
     'howMuch minute own|remaining ~0',
+    'howMuch hour|minute paid !duration ~0',
     'parkingRunning remaining|timeLeft|expired|end|current|droveOff brief ~0',
   ],
   [

@@ -207,7 +207,7 @@ export const RULES: Rule[] = [
     'history|paid|payments fareCard|toll !amount !recharge !link !add !remaining !balance',
     'history|past recharge fareCard|toll !amount !want !arrived !balance !remaining !low',
     'history parking !duration !vehicle',
-    'paid howMuch|show|where|copy !pay !remaining !zone !extend ~1',
+    'paid howMuch|show|where|copy !pay !remaining !zone !extend !hour !minute ~1',
     'payments my|show|want|copy !cost !redeem !start !duration !zoneCode !change !cancel ~0',
     'parking session past !extend',
   ],
