@@ -1,7 +1,10 @@
+import type { Route } from '@playwright/test';
 import { texts as cases } from '../../apps/console/src/features/cases/texts.ts';
 import { texts as reports } from '../../apps/console/src/features/reports/texts.ts';
+import { commonTexts } from '../../apps/console/src/ui/common-texts.ts';
 import { KARAMA, metresNorth, newReporter, newReportOfficer } from '../support/reports.ts';
 import { auditTrail } from '../support/staff.ts';
+import { createDeskDriver } from './support/desk-driver.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test('an officer goes on past the first page of a queue, and past what a colleague holds', async ({
@@ -23,6 +26,7 @@ test('an officer goes on past the first page of a queue, and past what a colleag
   const { cases: second } = await read({ cursor: nextCursor });
   for (const queued of [...first.slice(1), second[0]]) await colleague.take(queued);
 
+  await desk.page.clock.install();
   await desk.enter('officer', `/reports/${first.at(-1).id}`);
   await expect(desk.text(desk.format.code(second[0].reference))).toBeVisible();
   await desk.press('j');
@@ -36,11 +40,12 @@ test('an officer goes on past the first page of a queue, and past what a colleag
   await desk.press('Enter');
   await expect(desk.page).toHaveURL(new RegExp(second[1].id));
 
-  // Back in the tab, the queue is read again, but not the case, which would be audited.
+  // Back in the tab or online, the queue is read again, but not the case, which would be audited.
   await expect(desk.role('article', second[1].reference)).toBeVisible();
   await colleague.take(second[1]);
   const trail = await auditTrail(city, second[1].reference);
-  await desk.page.evaluate(() => dispatchEvent(new Event('focus')));
+  await desk.returnToTab();
+  await desk.reconnect();
   const theirs = desk.t(cases).withColleague(colleague.name);
   await expect(desk.page.locator('main a[aria-current]')).toContainText(theirs);
   expect(await auditTrail(city, second[1].reference)).toEqual(trail);
@@ -48,7 +53,34 @@ test('an officer goes on past the first page of a queue, and past what a colleag
   // Pressing a row starts its reading ahead of the page, which must not read it a second time.
   const { id, reference } = first[1];
   const earlier = await auditTrail(city, reference);
+  const reading = Promise.withResolvers<Route>();
+  await desk.page.route(`**/v1/staff/reports/${id}`, reading.resolve, { times: 1 });
   await desk.page.locator(`section a[href$="${id}"]`).first().click();
+  await expect(desk.role('progressbar')).toBeVisible();
+  await (await reading.promise).continue();
   await expect(desk.role('article', reference)).toBeVisible();
   expect(await auditTrail(city, reference)).toHaveLength(earlier.length + 1);
+  await desk.page.clock.fastForward(1000);
+
+  // A case that could not be read is read on reconnecting.
+  await desk.page.route(`**/v1/staff/reports/${first[2].id}`, (route) => route.abort(), {
+    times: 1,
+  });
+  await desk.press('j');
+  await expect(desk.text(desk.t(commonTexts).notLoaded)).toBeVisible();
+  await desk.reconnect();
+  await expect(desk.role('article', first[2].reference)).toBeVisible();
+
+  // What was read ahead is not shown again on coming straight back.
+  await desk.press('k');
+  await expect(desk.role('article', reference)).toBeVisible();
+  expect(await auditTrail(city, reference)).toHaveLength(earlier.length + 2);
+
+  // Someone else signs in from another tab, and sees the case only by an audited reading of their own.
+  const browser = desk.page.context();
+  await browser.clearCookies();
+  await createDeskDriver(await browser.newPage(), city, desk.locale).enter('supervisor');
+  await desk.returnToTab();
+  await expect.poll(() => auditTrail(city, reference)).toHaveLength(earlier.length + 3);
+  await expect(desk.role('article', reference)).toBeVisible();
 });

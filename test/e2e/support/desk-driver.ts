@@ -13,6 +13,8 @@ export function createDeskDriver(page: Page, city: City, locale: Locale) {
     ...driver,
     open,
     press: (key: string) => page.keyboard.press(key),
+    returnToTab: () => page.evaluate(() => dispatchEvent(new Event('focus'))),
+    reconnect: () => page.evaluate(() => dispatchEvent(new Event('online'))),
     field: (label: string) => page.getByLabel(label, { exact: true }),
 
     /** Opens a link, and signs in as the employee with that key. */

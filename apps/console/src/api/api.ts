@@ -28,10 +28,11 @@ export const api = createApi({
 });
 
 /**
- * Options for a read that is not repeated on returning to the tab: the server audits each one, or
- * someone is about to decide on what it showed.
+ * Options for a read that is not repeated unasked: the server audits each one, or someone is about
+ * to decide on what it showed. A number is the age that counts as old, so reconnecting repeats only
+ * a read that has brought nothing yet.
  */
-export const HELD_STILL = { refetchOnFocus: false };
+export const HELD_STILL = { refetchOnFocus: false, refetchOnReconnect: Infinity };
 
 export const store = configureStore({
   reducer: { api: api.reducer },

@@ -1,4 +1,5 @@
 import { asFailure, useTexts } from '@city/client';
+import { usePrevious } from '@mantine/hooks';
 import { useEffect, useMemo } from 'react';
 import { Loaded } from '../../api/index.ts';
 import { Shell, type Section } from '../../ui/index.ts';
@@ -23,6 +24,13 @@ export function StaffGate({ sections }: { sections: Section[] }) {
   useEffect(() => {
     for (const { prefetch } of own) prefetch?.();
   }, [own]);
+
+  // Tabs share the sign-in. What this one has read and holds belongs to whoever had it then.
+  const id = me.data?.id;
+  const earlierId = usePrevious(id);
+  useEffect(() => {
+    if (earlierId && id !== earlierId) location.reload();
+  }, [id, earlierId]);
 
   const leave = async () => {
     const { error } = await signOut();
