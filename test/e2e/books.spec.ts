@@ -32,6 +32,9 @@ test('month close: a partial refund has the same figures in History, its credit 
   await desk.button(money.refundPart).click();
   await desk.field(money.amountToRefund).fill('3.5');
   await desk.field(money.reason).fill('The bay was blocked');
+  await desk.page.reload();
+  await desk.button(money.refundPart).click();
+  await expect(desk.field(money.amountToRefund)).toHaveValue('3.5');
   await desk.inspect('console-refund-part');
   await desk.button(money.refundAmount(aed(350))).click();
   await expect(desk.text(money.dueOn(app.format.date('2030-01-08')))).toBeVisible();

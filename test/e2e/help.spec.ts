@@ -50,6 +50,9 @@ test('help: from a receipt to an agent’s partial refund and reply @bilingual',
   await desk.button(words.refund).click();
   await desk.field(desk.t(payments).amountToRefund).fill('4');
   await desk.field(desk.t(payments).reason).fill('Roadworks');
+  await desk.page.reload();
+  await desk.button(words.refund).click();
+  await expect(desk.field(desk.t(payments).amountToRefund)).toHaveValue('4');
   await desk.inspect('console-agent-refund');
   await desk.button(desk.t(payments).refundAmount(money(400))).click();
   await expect(desk.role('dialog')).toBeHidden();

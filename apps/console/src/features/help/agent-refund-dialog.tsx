@@ -1,9 +1,9 @@
 import { asFailure, useFormat, useTexts } from '@city/client';
 import type { TimelineEvent } from '@city/contract';
 import { TextInput } from '@mantine/core';
-import { useState } from 'react';
 import { commonTexts, moneyField } from '../../ui/index.ts';
 import { paymentTexts, ReasonDialog } from '../payments/index.ts';
+import { useDraft } from '../staff/index.ts';
 import { useAgentRefundMutation } from './queries.ts';
 import { texts } from './texts.ts';
 
@@ -15,7 +15,10 @@ export function AgentRefundDialog({ lineId, leftFils, onClose }: Props) {
   const { between } = useTexts(commonTexts);
   const { money } = useFormat();
   const [refund, { error, originalArgs: tried }] = useAgentRefundMutation();
-  const [typed, setTyped] = useState(moneyField.write(leftFils));
+  const [typed, setTyped] = useDraft(
+    `agent's amount ${lineId} ${leftFils}`,
+    moneyField.write(leftFils),
+  );
   const amountFils = moneyField.read(typed);
   const isValid = amountFils > 0 && amountFils <= leftFils;
   const isForFinance =

@@ -4,6 +4,7 @@ import { dubaiDate, settlementDay } from '@city/domain';
 import { TextInput } from '@mantine/core';
 import { useState } from 'react';
 import { commonTexts, moneyField, Notice } from '../../ui/index.ts';
+import { useDraft } from '../staff/index.ts';
 import { useRefundMutation } from './queries.ts';
 import { ReasonDialog } from './reason-dialog.tsx';
 import { texts } from './texts.ts';
@@ -23,7 +24,7 @@ export function RefundDialog({ payment: { id, paidAt }, line, isPart, onClose }:
   const [refund] = useRefundMutation();
   // As it stood on opening, so that sending again after a lost reply cannot refund twice.
   const [leftFils] = useState(line.leftFils);
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useDraft(`amount ${line.id} ${leftFils}`, '');
   const [wasSent, setWasSent] = useState(false);
 
   const amountFils = isPart ? moneyField.read(typed) : leftFils;
