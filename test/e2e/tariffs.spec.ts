@@ -42,6 +42,8 @@ test('an administrator schedules a price change beside a colleague, assigns zone
   await desk.role('link', desk.t({ en: 'Street', ar: 'شارع' })).click();
   await desk.button(t.change).click();
   await desk.field(t.firstDay).fill('2030-03-04');
+  await desk.field(general.nameEn).fill('Kerbside');
+  await expect(desk.field(general.nameEn)).toHaveValue('Kerbside');
   await desk.field(t.stepTotal).nth(0).fill('3');
   await desk.field(t.stepTotal).nth(1).fill('٦');
   const calculator = desk.role('region', t.tryStay);
@@ -51,7 +53,7 @@ test('an administrator schedules a price change beside a colleague, assigns zone
   ).toBeVisible();
   await desk.inspect('console-tariff-draft');
 
-  await changeTariff(city, 'C', { maxMinutes: 300 });
+  await changeTariff(city, 'C', { maxMinutes: 360 });
   const reread = Promise.withResolvers<Route>();
   await desk.page.route('**/v1/tariffs', reread.resolve, { times: 1 });
   await desk.button(t.schedule).click();
@@ -59,7 +61,16 @@ test('an administrator schedules a price change beside a colleague, assigns zone
   // Their version is not offered before it has arrived.
   await expect(desk.button(t.schedule)).toBeDisabled();
   await expect(desk.button(common.goOnFromTheirs)).toBeHidden();
-  await slowRead.continue();
+  await slowRead.abort();
+  await expect(desk.role('alert')).toContainText(
+    desk.t({ en: 'cannot be reached', ar: 'تعذّر الوصول' }),
+  );
+  await expect(desk.button(common.goOnFromTheirs)).toBeHidden();
+  await desk.button(t.schedule).click();
+  await expect(desk.role('alert')).toContainText(duration(360));
+  // The version that is offered is the one that is described.
+  await changeTariff(city, 'C', { maxMinutes: 300 });
+  await desk.returnToTab();
   await expect(desk.role('alert')).toContainText(duration(300));
   await desk.inspect('console-conflict');
   await desk.button(common.goOnFromTheirs).click();
@@ -118,9 +129,8 @@ test('a tariff page that is left open follows midnight, and the lists follow a c
   await expect(desk.text(general.notListed(desk.format.code('Z118')))).toBeVisible();
   await expect(desk.button(/Z118/)).toBeHidden();
 
-  const returnToTab = () => desk.page.evaluate(() => dispatchEvent(new Event('focus')));
   await importZone(city, '900A');
-  await returnToTab();
+  await desk.returnToTab();
   await expect(desk.button(/900A/)).toBeVisible();
 
   await desk.role('link', desk.t(calendar).calendar).click();

@@ -33,7 +33,7 @@ export function EditReview({ edit, children }: PropsWithChildren<{ edit: Edit }>
     <>
       <FailureNotice error={edit.error} />
       {edit.hasConflict ? (
-        <Button variant="light" onClick={edit.readAgain}>
+        <Button variant="light" loading={edit.isBusy} onClick={edit.readAgain}>
           {t.goOnFromTheirs}
         </Button>
       ) : (

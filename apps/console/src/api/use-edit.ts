@@ -39,6 +39,8 @@ const editApi = api.enhanceEndpoints({ addTagTypes: EDITED }).injectEndpoints({
   }),
 });
 
+const { reviewEdit } = editApi.endpoints;
+
 export type EditRoute = { [R in Route]: OutputOf<R> extends EditReview ? R : never }[Route];
 export type EditInput<R extends EditRoute> = Omit<InputOf<R>, 'query'>;
 
@@ -66,32 +68,33 @@ export function useEdit<R extends EditRoute>(
   const revision = useMemo(() => revisionOf(read), [read]);
   const callOf = (isDryRun: boolean) => ({
     route,
-    input: { ...input, query: { isDryRun, revision } },
+    // A copy, since the store freezes what it is given, and the form goes on changing its values.
+    input: { ...structuredClone(input), query: { isDryRun, revision } },
   });
   const typed = JSON.stringify(input);
   const [settled] = useDebouncedValue(typed, TYPING_PAUSE_MS);
   const isAsked = input !== undefined && typed === settled;
-  const review = editApi.useReviewEditQuery(isAsked ? callOf(true) : skipToken, {
-    ...HELD_STILL,
-    // A form that is drawn anew, because its record has changed, must not take over the old answer.
-    refetchOnMountOrArgChange: true,
-  });
+  const asked = isAsked ? callOf(true) : skipToken;
+  const review = reviewEdit.useQueryState(asked);
   const [send, saving] = editApi.useSaveEditMutation();
 
   const wasSent = JSON.stringify(saving.originalArgs) === JSON.stringify(callOf(false));
-  const error = (wasSent ? saving.error : undefined) ?? (isAsked ? review.error : undefined);
+  const error = (isAsked ? review.error : undefined) ?? (wasSent ? saving.error : undefined);
+  const hasConflict = isConflict(error);
   const effects = isAsked && !review.error ? review.currentData?.effects : undefined;
+  // A conflict describes the version that it offers, so it is read again whenever the lists are.
+  const { refetch } = reviewEdit.useQuerySubscription(asked, hasConflict ? {} : HELD_STILL);
 
   return {
     effects,
     error,
-    hasConflict: isConflict(error),
+    hasConflict,
     readAgain,
     isBusy: saving.isLoading || (input !== undefined && (!isAsked || review.isFetching)),
     /** Resolves to whether it was saved. */
     save: async () => {
       if (effects) return !(await send(callOf(false))).error;
-      if (isAsked) void review.refetch();
+      if (isAsked) void refetch();
       return false;
     },
   };

@@ -10,6 +10,7 @@ import {
   type Fees,
 } from '@city/domain';
 import { Button, SimpleGrid, Stack, TextInput } from '@mantine/core';
+import { useDidUpdate } from '@mantine/hooks';
 import { Coins } from 'lucide-react';
 import { EditReview, Loaded, readAhead, useEdit } from '../../api/index.ts';
 import {
@@ -55,9 +56,7 @@ function FeesPage() {
   return (
     <Page title={t.fees} hint={t.hint}>
       <Panel maw={820} p="lg">
-        <Loaded query={query}>
-          {(fees) => <FeesForm key={JSON.stringify(fees)} fees={fees} />}
-        </Loaded>
+        <Loaded query={query}>{(fees) => <FeesForm fees={fees} />}</Loaded>
       </Panel>
     </Page>
   );
@@ -68,7 +67,7 @@ function FeesForm({ fees }: { fees: Fees }) {
   const common = useTexts(commonTexts);
   const locale = useLocale();
   const saved = byKey((key) => writeFee(key, fees[key]));
-  const { form, edits, discard, ...reading } = useDraftForm(
+  const { form, edits, discard, follow, ...reading } = useDraftForm(
     'fees',
     fees,
     saved,
@@ -79,6 +78,7 @@ function FeesForm({ fees }: { fees: Fees }) {
         : common.between(writeFee(key, min), writeFee(key, max));
     }),
   );
+  useDidUpdate(follow, [fees]);
 
   // Only what was edited is sent, so that a colleague's change to another field stands.
   const edited = FEE_KEYS.filter((key) => key in edits);

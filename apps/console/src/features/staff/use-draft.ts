@@ -32,9 +32,11 @@ function merge<T>(base: T, mine: T, theirs: T): T {
 export function useDraftForm<Read, Values extends Record<string, unknown>>(
   recordId: string,
   record: Read,
-  saved: Values,
+  stored: Values,
   validate: NonNullable<UseFormInput<Values>['validate']>,
 ) {
+  // What was read is frozen, and a form cannot set a field inside a frozen value.
+  const saved = structuredClone(stored);
   type Draft = { read: Read; edits: object };
   const [draft, setDraft, discard] = useDraft<Draft | null>(`edits ${recordId}`, null);
   const [shown, setShown] = useState({ record, values: saved });
@@ -54,7 +56,13 @@ export function useDraftForm<Read, Values extends Record<string, unknown>>(
     setShown({ record, values: saved });
     keep({ read: record, edits: recordOf(Object.keys(edits), (name) => merged[name]) });
   };
-  return { form, edits, discard, read, readAgain };
+  /** Shows the record as it is now around the edits, which still rest on what was read before. */
+  const follow = () => {
+    form.setValues({ ...saved, ...edits });
+    setShown({ record, values: saved });
+    setDraft(draft);
+  };
+  return { form, edits, discard, follow, read, readAgain };
 }
 
 export const forgetDrafts = () => sessionStorage.clear();
