@@ -30,6 +30,20 @@ test(
     await expect(inspector).toBeChecked();
     await desk.inspect('console-staff');
 
+    // A question stays about the same person when a colleague's change moves the rows.
+    const colleague = await signInAsStaff(city, 'supervisor');
+    await desk
+      .role('row', /new-colleague/)
+      .getByText(common.remove)
+      .click();
+    await colleague.call('POST /v1/staff/members', {
+      body: { email: 'aaa@authority.example', roles: ['inspector'] },
+    });
+    await desk.returnToTab();
+    await expect(desk.page.getByText('aaa@authority.example').first()).toBeAttached();
+    await expect(desk.role('dialog', 'new-colleague@authority.example')).toBeVisible();
+    await desk.button(common.cancel).click();
+
     await desk.role('link', desk.t(fees).fees).click();
     const fee = desk.page.getByLabel(desk.t(FEE_SETTINGS.residentPermitFeeFils.name));
     await fee.fill('1.005');
@@ -38,7 +52,12 @@ test(
     await desk.inspect('console-fees');
     await fee.fill('١٬٢٥٠٫٥');
     await expect(desk.text(desk.format.money(125_050))).toBeVisible();
-    const colleague = await signInAsStaff(city, 'supervisor');
+    await colleague.call('PATCH /v1/staff/fees', { body: { kioskLicenceFeeFils: 77_700 } });
+    await desk.returnToTab();
+    await expect(desk.page.getByLabel(desk.t(FEE_SETTINGS.kioskLicenceFeeFils.name))).toHaveValue(
+      '777.00',
+    );
+    await expect(fee).toBeFocused();
     await colleague.call('PATCH /v1/staff/fees', { body: { residentPermitFeeFils: 90_000 } });
     await desk.press('Enter');
     await desk.button(common.goOnFromTheirs).click();

@@ -8,6 +8,8 @@ interface Props {
   hint?: string;
   head?: ReactNode[];
   body: ReactNode[][];
+  /** Needed where rows hold controls, so that focus and dialogs follow a record that moves. */
+  rowIds?: string[];
   /** Shown in place of a table with no rows. */
   empty?: ReactNode;
   maxHeight?: number;
@@ -17,7 +19,7 @@ interface Props {
  * In a narrow window it scrolls sideways, by keyboard too, so that the page need not. Its cells are
  * plain elements, since hundreds of Mantine's are slow to draw.
  */
-export function DataTable({ hint, head, body, empty, maxHeight }: Props) {
+export function DataTable({ hint, head, body, rowIds, empty, maxHeight }: Props) {
   if (body.length === 0) return empty;
   const minWidth = Math.min(520, LEAST_COLUMN_WIDTH * (body[0]?.length ?? 0));
   return (
@@ -40,7 +42,7 @@ export function DataTable({ hint, head, body, empty, maxHeight }: Props) {
           )}
           <tbody>
             {body.map((cells, row) => (
-              <tr key={row}>
+              <tr key={rowIds?.[row] ?? row}>
                 {cells.map((cell, column) => (
                   <td key={column}>{cell}</td>
                 ))}

@@ -7,7 +7,7 @@ type Props = Omit<ComponentProps<typeof DataTable>, 'head' | 'maxHeight'> & { he
 
 /** A table too wide for a phone, where each row becomes a list of facts so that none is off screen. */
 export function RecordTable(props: Props) {
-  const { hint, head, body } = props;
+  const { hint, head, body, rowIds } = props;
   const isNarrow = useMatches({ base: true, sm: false }, { getInitialValueInEffect: false });
   if (!isNarrow || body.length === 0) return <DataTable {...props} />;
 
@@ -15,7 +15,7 @@ export function RecordTable(props: Props) {
     <Stack gap="xs">
       {hint && <Text c="dimmed">{hint}</Text>}
       {body.map((cells, row) => (
-        <Paper key={row} p="sm" bg="var(--background)">
+        <Paper key={rowIds?.[row] ?? row} p="sm" bg="var(--background)">
           <Facts>
             {head.map(
               (label, column) =>

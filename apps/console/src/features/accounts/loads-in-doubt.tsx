@@ -61,6 +61,7 @@ function LoadTable({ loads }: { loads: LoadInDoubt[] }) {
         hint={t.inDoubtHint}
         head={[t.paid, t.account, t.amount, t.action]}
         body={body}
+        rowIds={loads.map(({ id }) => id)}
         empty={<Notice tone="good">{t.noneInDoubt}</Notice>}
       />
       {verdict && <VerdictDialog {...verdict} onClose={() => setVerdict(undefined)} />}

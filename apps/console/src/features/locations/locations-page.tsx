@@ -103,6 +103,7 @@ function LocationTable({ places }: { places: Location[] }) {
       <RecordTable
         head={head}
         body={pages.shown.map(toCells)}
+        rowIds={pages.shown.map(({ id }) => id)}
         empty={<Empty icon={SearchX} title={t.noMatch} />}
       />
       <MorePages query={pages} />

@@ -49,6 +49,7 @@ export function DecisionTable<Row extends { id: string }, Action extends string>
       <RecordTable
         head={head}
         body={rows.map((row) => [...cellsOf(row), buttonsFor(row)])}
+        rowIds={rows.map(({ id }) => id)}
         empty={<Notice tone="good">{none}</Notice>}
       />
       {chosen && (

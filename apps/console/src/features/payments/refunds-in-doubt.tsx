@@ -38,6 +38,7 @@ function RefundsInDoubt() {
             </Button>
           </ForAdministrators>,
         ])}
+        rowIds={refunds.map(({ id }) => id)}
       />
       {chosenId && (
         <ReasonDialog

@@ -74,7 +74,11 @@ function MemberTable({ members }: { members: StaffMember[] }) {
   ]);
   return (
     <>
-      <RecordTable head={[t.member, ...roleNames, t.lastSignIn, t.action]} body={body} />
+      <RecordTable
+        head={[t.member, ...roleNames, t.lastSignIn, t.action]}
+        body={body}
+        rowIds={members.map(({ id }) => id)}
+      />
       {change && member && (
         <ConfirmEditDialog
           title={`${member.name}: ${STAFF_ROLE_NAMES[change.role][locale]}`}

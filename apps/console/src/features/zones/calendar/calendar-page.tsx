@@ -116,6 +116,7 @@ function EntryTable({ entries, onOpen }: Parameters<typeof MonthGrid>[0]) {
       <RecordTable
         head={[t.name, t.dates, t.hours, zones, '']}
         body={pages.shown.map(toCells)}
+        rowIds={pages.shown.map(({ id }) => id)}
         empty={<Empty icon={CalendarDays} title={t.none} />}
       />
       <MorePages query={pages} />
