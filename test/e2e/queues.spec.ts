@@ -60,21 +60,16 @@ test('an officer goes on past the first page of a queue, and past what a colleag
   await (await reading.promise).continue();
   await expect(desk.role('article', reference)).toBeVisible();
   expect(await auditTrail(city, reference)).toHaveLength(earlier.length + 1);
-  await desk.page.clock.fastForward(1000);
 
-  // A case that could not be read is read on reconnecting.
-  await desk.page.route(`**/v1/staff/reports/${first[2].id}`, (route) => route.abort(), {
-    times: 1,
-  });
+  // Nor is it shown from memory on coming straight back. This time the read fails, until reconnecting.
+  await desk.page.clock.fastForward(1000);
+  await desk.page.route(`**/v1/staff/reports/${id}`, (route) => route.abort(), { times: 1 });
   await desk.press('j');
+  await desk.role('article', first[2].reference).waitFor();
+  await desk.press('k');
   await expect(desk.text(desk.t(commonTexts).notLoaded)).toBeVisible();
   await desk.reconnect();
-  await expect(desk.role('article', first[2].reference)).toBeVisible();
-
-  // What was read ahead is not shown again on coming straight back.
-  await desk.press('k');
   await expect(desk.role('article', reference)).toBeVisible();
-  expect(await auditTrail(city, reference)).toHaveLength(earlier.length + 2);
 
   // Someone else signs in from another tab, and sees the case only by an audited reading of their own.
   const browser = desk.page.context();
