@@ -50,6 +50,16 @@ test('an officer goes on past the first page of a queue, and past what a colleag
   await expect(desk.page.locator('main a[aria-current]')).toContainText(theirs);
   expect(await auditTrail(city, second[1].reference)).toEqual(trail);
 
+  // Taking a case does not read the one that was just left.
+  const { length: looks } = await auditTrail(city, first[3].reference);
+  await desk.page.locator(`section a[href$="${first[3].id}"]`).first().click();
+  await desk.role('article', first[3].reference).waitFor();
+  await desk.press('j');
+  await desk.role('article', first[4].reference).waitFor();
+  await desk.press('t');
+  await expect(desk.role('article')).toContainText(desk.t(cases).withYou);
+  expect(await auditTrail(city, first[3].reference)).toHaveLength(looks + 1);
+
   // Pressing a row starts its reading ahead of the page, which must not read it a second time.
   const { id, reference } = first[1];
   const earlier = await auditTrail(city, reference);

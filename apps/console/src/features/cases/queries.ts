@@ -7,13 +7,26 @@ const QUEUE = 'GET /v1/staff/queues/:kind';
 
 export const KEEP_FRESH = { pollingInterval: 15 * SECOND_MS, skipPollingIfUnfocused: true };
 
+type OfCase = { params: { id: string } };
+
+const caseTag = (_answer: unknown, _failure: unknown, { params: { id } }: OfCase) =>
+  [{ type: 'openCase', id }] as const;
+
 /** Spread into the endpoint that reads a case. */
-export const OPEN_CASE = { providesTags: ['openCase'] } as const;
+export const OPEN_CASE = { providesTags: caseTag };
+
+/** Spread into an endpoint after which the case stays open, and is read again. */
+export const STEP = {
+  invalidatesTags: (...outcome: Parameters<typeof caseTag>) =>
+    ['cases', ...caseTag(...outcome)] as const,
+};
 
 /** Spread into an endpoint that closes a case. Each reading is audited, so only a conflict causes one. */
 export const DECISION = {
-  invalidatesTags: (_: unknown, failure?: Failure) =>
-    failure?.code === 'caseChanged' ? (['cases', 'openCase'] as const) : (['cases'] as const),
+  invalidatesTags: (answer: unknown, failure: Failure | undefined, input: OfCase) =>
+    failure?.code === 'caseChanged'
+      ? STEP.invalidatesTags(answer, failure, input)
+      : (['cases'] as const),
 };
 
 const queuePages = pagedRoute(QUEUE, (input: InputOf<typeof QUEUE>) => input);

@@ -1,6 +1,6 @@
 import { pagedRoute, route } from '@city/client';
 import type { InputOf } from '@city/contract';
-import { casesApi, OPEN_CASE } from '../cases/index.ts';
+import { casesApi, OPEN_CASE, STEP } from '../cases/index.ts';
 
 const TIMELINE = 'GET /v1/staff/desk/timelines/:subject';
 const tags = ['desk'] as const;
@@ -24,14 +24,8 @@ export const helpApi = casesApi.enhanceEndpoints({ addTagTypes: tags }).injectEn
       invalidatesTags: tags,
     }),
     requestCase: build.query({ ...route('GET /v1/staff/requests/:id'), ...OPEN_CASE }),
-    takeRequest: build.mutation({
-      ...route('POST /v1/staff/requests/:id/take'),
-      invalidatesTags: ['cases', 'openCase'],
-    }),
-    reply: build.mutation({
-      ...route('POST /v1/staff/requests/:id/reply'),
-      invalidatesTags: ['cases', 'openCase'],
-    }),
+    takeRequest: build.mutation({ ...route('POST /v1/staff/requests/:id/take'), ...STEP }),
+    reply: build.mutation({ ...route('POST /v1/staff/requests/:id/reply'), ...STEP }),
   }),
 });
 

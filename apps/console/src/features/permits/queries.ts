@@ -1,6 +1,6 @@
 import { route } from '@city/client';
 import type { OutputOf } from '@city/contract';
-import { casesApi, DECISION, OPEN_CASE } from '../cases/index.ts';
+import { casesApi, DECISION, OPEN_CASE, STEP } from '../cases/index.ts';
 
 export type Application = OutputOf<'GET /v1/staff/permits/:id'>;
 
@@ -12,16 +12,13 @@ export const permitsApi = casesApi.injectEndpoints({
       ...route('GET /v1/staff/permits/renewals'),
       providesTags: ['cases'],
     }),
-    takePermit: build.mutation({
-      ...route('POST /v1/staff/permits/:id/take'),
-      invalidatesTags: ['cases', 'openCase'],
-    }),
+    takePermit: build.mutation({ ...route('POST /v1/staff/permits/:id/take'), ...STEP }),
     approvePermit: build.mutation({
       ...route('POST /v1/staff/permits/:id/approve'),
-      invalidatesTags: (answer, failure) =>
+      invalidatesTags: (answer, failure, input) =>
         failure?.code === 'permitZoneRetired'
-          ? ['cases', 'openCase']
-          : DECISION.invalidatesTags(answer, failure),
+          ? STEP.invalidatesTags(answer, failure, input)
+          : DECISION.invalidatesTags(answer, failure, input),
     }),
     rejectPermit: build.mutation({ ...route('POST /v1/staff/permits/:id/reject'), ...DECISION }),
   }),
