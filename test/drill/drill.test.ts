@@ -19,11 +19,15 @@ test('every dirham is accounted for after killed processes, cut connections and 
   expect(Object.keys(drill.faults)).toHaveLength(9);
 });
 
+// Timing decides which records the drill makes first, so none of these may rely on their kind.
 test.for([
   ['charged twice', ({ charges }) => charges.push(charges[0])],
-  ['charged an amount that was not asked', ({ charges }) => charges[0].amount.value++],
-  ['neither delivered nor refunded', ({ deliveries }) => deliveries.pop()],
-  ['delivered twice', ({ deliveries }) => deliveries.push(deliveries[0])],
+  [
+    'charged an amount that was not asked',
+    ({ transactions }) => transactions.forEach((each) => each.amount_fils++),
+  ],
+  ['neither delivered nor refunded', ({ deliveries }) => deliveries.splice(0)],
+  ['delivered twice', ({ deliveries }) => deliveries.push(...deliveries)],
   ['delivered unpaid', ({ charges }) => charges.splice(0)],
   ['in another state at the bank', ({ transactions }) => (transactions[0].status = 'pending')],
   ['refunds never made', ({ creditNotes }) => (creditNotes[0].credit_note_ref = null)],
@@ -33,7 +37,10 @@ test.for([
   ['wrong fines left standing', ({ wrongFines }) => wrongFines.push({ status: 'unpaid' })],
   ['slots overbooked', ({ slots }) => slots.push({ bookings: 3, lanes: 2 })],
   ['cards credited wrongly', ({ chips }) => chips[0].creditedFils++],
-  ['points that do not add up', ({ creditedRewards }) => creditedRewards.pop()],
+  [
+    'points that do not add up',
+    ({ creditedRewards, points }) => creditedRewards.push({ user_id: points[0].id, points: 1 }),
+  ],
   ['points that do not add up', ({ points }) => points[0].points++],
 ])('the audit notices: %s', ([name, tamper]) => {
   const books = structuredClone(drill.books);
