@@ -131,6 +131,10 @@ export const paymentEndpoints = defineEndpoints({
     audience: 'user',
     summary: 'Take the notice of a refund or a failure off the dashboard',
     params: ById,
+    query: Type.Object({
+      /** For a buyer who saw the failure, and not a refund that may have followed it since. */
+      isFailureOnly: Type.Optional(Type.Boolean()),
+    }),
   },
   'GET /v1/purchases/:id/return': {
     audience: 'public',

@@ -60,7 +60,12 @@ function Retry({ purchase: { id, order, item, lines } }: Props) {
   const t = useTexts(texts);
   const [acknowledge] = useAcknowledgeMutation();
   // Home tells of a failure only until it has been seen here.
-  useFocusEffect(useCallback(() => void acknowledge({ params: { id } }), [acknowledge, id]));
+  useFocusEffect(
+    useCallback(
+      () => void acknowledge({ params: { id }, query: { isFailureOnly: true } }),
+      [acknowledge, id],
+    ),
+  );
   const { form } = useProductView(item);
   const formLink = useCardChoice().withChoice(form(order));
   return (
@@ -79,7 +84,7 @@ function Acknowledge({ purchase: { id } }: Props) {
   const ifStillHere = useIfStillHere();
   const [acknowledge, { error, isLoading }] = useAcknowledgeMutation();
   const dismiss = async () => {
-    if (!(await acknowledge({ params: { id } })).error) ifStillHere(goBack);
+    if (!(await acknowledge({ params: { id }, query: {} })).error) ifStillHere(goBack);
   };
   return (
     <>

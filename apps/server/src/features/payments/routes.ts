@@ -37,8 +37,8 @@ export function routes(context: PaymentsContext): Partial<Routes> {
     },
     'POST /v1/purchases/:id/cancel': ({ userId, params }) =>
       cancelPurchase(context, userId, params.id),
-    'POST /v1/purchases/:id/acknowledge': ({ userId, params }) =>
-      acknowledge(context, userId, params.id),
+    'POST /v1/purchases/:id/acknowledge': ({ userId, params, query }) =>
+      acknowledge(context, userId, params.id, query),
     'GET /v1/purchases/:id/return': async ({ params }) => {
       const transaction = found(await findTransaction(db, { id: params.id }));
       await settleOrLeaveToPoller(context, transaction);

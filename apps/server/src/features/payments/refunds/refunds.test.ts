@@ -94,6 +94,9 @@ describe('giving up', () => {
       { id: purchase.id, stage: 'refunded', refundReason: 'tooLate' },
     ]);
 
+    const sawOnlyFailure = { params: purchase, query: { isFailureOnly: true } };
+    await driver.call('POST /v1/purchases/:id/acknowledge', sawOnlyFailure);
+    expect(await openPurchases(driver)).toHaveLength(1);
     await driver.call('POST /v1/purchases/:id/acknowledge', { params: purchase });
     expect(await openPurchases(driver)).toEqual([]);
   });
