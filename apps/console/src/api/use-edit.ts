@@ -82,6 +82,8 @@ export function useEdit<R extends EditRoute>(
   const error = (isAsked ? review.error : undefined) ?? (wasSent ? saving.error : undefined);
   const hasConflict = isConflict(error);
   const effects = isAsked && !review.error ? review.currentData?.effects : undefined;
+  // The request starts only after the render that first asks for it.
+  const isReviewing = !isAsked || review.isUninitialized || review.isFetching;
   // A conflict describes the version that it offers, so it is read again whenever the lists are.
   const { refetch } = reviewEdit.useQuerySubscription(asked, hasConflict ? {} : HELD_STILL);
 
@@ -90,7 +92,7 @@ export function useEdit<R extends EditRoute>(
     error,
     hasConflict,
     readAgain,
-    isBusy: saving.isLoading || (input !== undefined && (!isAsked || review.isFetching)),
+    isBusy: saving.isLoading || (input !== undefined && isReviewing),
     /** Resolves to whether it was saved. */
     save: async () => {
       if (effects) return !(await send(callOf(false))).error;
