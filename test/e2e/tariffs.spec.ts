@@ -105,6 +105,45 @@ test('an administrator schedules a price change beside a colleague, assigns zone
   await desk.button(common.save).click();
   await expect(desk.button(desk.t({ en: /^Concert/, ar: /^حفل/ }))).toContainText(money(3000));
   await desk.inspect('console-calendar');
+
+  await desk.button(desk.t({ en: /^Concert/, ar: /^حفل/ })).click();
+  const colleague = await signInAsStaff(city, 'supervisor');
+  const entries = await colleague.call('GET /v1/staff/tariff-exceptions');
+  const { id } = entries.find(({ name }) => name.en === 'Concert');
+  await colleague.call('DELETE /v1/staff/tariff-exceptions/:id', { params: { id } });
+  await desk.page.reload();
+  await expect(desk.text(days.wasRemoved)).toBeVisible();
+  await expect(desk.field(days.lastDay)).toHaveValue('2030-01-20');
+  await desk.inspect('console-event-removed');
+  await desk.button(common.save).click();
+  await expect(desk.role('dialog')).toBeHidden();
+  await expect(desk.button(desk.t({ en: /^Concert/, ar: /^حفل/ }))).toContainText(money(3000));
+});
+
+test('Save stays busy from the first key until the server has said whom the edit affects', async ({
+  desk,
+  city,
+}) => {
+  await importZone(city, '900A');
+  await desk.enter('administrator', '/zones?zone=900A');
+  await desk.button(desk.t(consoleZones).editRate).click();
+  const save = desk.button(desk.t(commonTexts).save);
+  await expect(save).toBeEnabled();
+
+  const review = Promise.withResolvers<Route>();
+  await desk.page.route(/isDryRun=true/, review.resolve);
+  const states = await save.evaluateHandle((button) => {
+    const wasDisabled = [];
+    new MutationObserver((changes) =>
+      wasDisabled.push(...changes.map(({ oldValue }) => oldValue !== null)),
+    ).observe(button, { attributeFilter: ['disabled'], attributeOldValue: true });
+    return wasDisabled;
+  });
+  await desk.field(desk.t(consoleZones).rateInDirhams).first().fill('7');
+  const request = await review.promise;
+  expect(await states.jsonValue()).toEqual([false]);
+  await request.continue();
+  await expect(save).toBeEnabled();
 });
 
 test('a tariff page that is left open follows midnight, and the lists follow a colleague’s changes', async ({

@@ -19,7 +19,7 @@ import { useDraft } from '../../staff/index.ts';
 import { useCalendarQuery, zonesApi } from '../queries.ts';
 import { texts as zoneTexts } from '../texts.ts';
 import { KIND_TONES, kindOf, useHoursText } from './entries.ts';
-import { EntryDialog } from './entry-dialog.tsx';
+import { EntryDialog, type OpenEntry } from './entry-dialog.tsx';
 import { MonthGrid } from './month-grid.tsx';
 import { texts } from './texts.ts';
 
@@ -36,11 +36,13 @@ export const calendarSection: Section = {
 function CalendarPage() {
   const t = useTexts(texts);
   const query = useCalendarQuery();
-  const [openId, setOpenId] = useDraft<string | null>('calendar', null);
+  const [open, setOpen] = useDraft<OpenEntry | null>('calendar entry', null);
+  const find = (id: string) => query.data?.find((entry) => entry.id === id) ?? null;
+  const openEntry = (id: string) => setOpen({ id, asOpened: find(id) });
   const actions = (
     <Group gap="xs">
       <ImportButton subject="tariff-exceptions" title={t.import} fileLabel={t.file} />
-      <Button onClick={() => setOpenId(randomId('entry-'))}>{t.add}</Button>
+      <Button onClick={() => openEntry(randomId('entry-'))}>{t.add}</Button>
     </Group>
   );
   return (
@@ -48,15 +50,9 @@ function CalendarPage() {
       <Loaded query={query}>
         {(entries) => (
           <>
-            <MonthGrid entries={entries} onOpen={setOpenId} />
-            <EntryTable entries={entries} onOpen={setOpenId} />
-            {openId !== null && (
-              <EntryDialog
-                id={openId}
-                entry={entries.find(({ id }) => id === openId) ?? null}
-                onClose={() => setOpenId(null)}
-              />
-            )}
+            <MonthGrid entries={entries} onOpen={openEntry} />
+            <EntryTable entries={entries} onOpen={openEntry} />
+            {open && <EntryDialog {...open} entry={find(open.id)} onClose={() => setOpen(null)} />}
           </>
         )}
       </Loaded>

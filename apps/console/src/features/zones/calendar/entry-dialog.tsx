@@ -4,7 +4,7 @@ import { WEEKDAYS } from '@city/domain';
 import { Checkbox, Group, Radio, SimpleGrid, TextInput } from '@mantine/core';
 import { isNotEmpty } from '@mantine/form';
 import { EditDialog, useEdit } from '../../../api/index.ts';
-import { commonTexts, DAY_FIELD } from '../../../ui/index.ts';
+import { commonTexts, DAY_FIELD, Notice } from '../../../ui/index.ts';
 import { useDraftForm } from '../../staff/index.ts';
 import { DaysField, HoursEditor } from '../hours-editor.tsx';
 import { EVENT_HOURS, isComplete, toPeriod, toRow, USUAL_HOURS } from '../hours-rows.ts';
@@ -28,17 +28,24 @@ const toValues = (entry: TariffException | null) => ({
 
 const orAll = (codes: string[]) => (codes.length > 0 ? codes : null);
 
-interface Props {
+export interface OpenEntry {
   id: string;
+  /** Null for a new one. */
+  asOpened: TariffException | null;
+}
+
+interface Props extends OpenEntry {
+  /** As it is stored now. */
   entry: TariffException | null;
   onClose: () => void;
 }
 
-export function EntryDialog({ id, entry, onClose }: Props) {
+export function EntryDialog({ id, asOpened, entry, onClose }: Props) {
   const t = useTexts(texts);
   const general = useTexts(zoneTexts);
   const common = useTexts(commonTexts);
-  const saved = toValues(entry);
+  const lastKnown = entry ?? asOpened;
+  const saved = toValues(lastKnown);
   const title = useTexts(saved.name) || t.add;
   const tariffs = new Set(useTariffsQuery().data?.versions.map(({ tariffId }) => tariffId));
   const required = isNotEmpty(general.required);
@@ -51,7 +58,7 @@ export function EntryDialog({ id, entry, onClose }: Props) {
 
   const { kind, rows, eventRows, days, zones, tariffIds, ...typed } = form.values;
   // A file can give one entry both other hours and an event.
-  const hasEvents = kind === 'event' || Boolean(entry?.periods && entry.events.length > 0);
+  const hasEvents = kind === 'event' || Boolean(lastKnown?.periods && lastKnown.events.length > 0);
   const [paid, events] = [kind === 'season' ? rows : [], hasEvents ? eventRows : []];
   const body = {
     ...typed,
@@ -81,6 +88,7 @@ export function EntryDialog({ id, entry, onClose }: Props) {
         onClose();
       }}
     >
+      {asOpened && !entry && <Notice tone="warning">{t.wasRemoved}</Notice>}
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
         <NameFields form={form} />
         <TextInput {...DAY_FIELD} label={t.firstDay} {...form.getInputProps('firstDay')} />
