@@ -64,7 +64,7 @@ function BackToQueue({ link }: { link: string }) {
 
 function DeskPage({ desk }: { desk: Desk }) {
   const queue = useQueue(desk);
-  const { filter, linkTo, myId, openId, openNext, step } = queue;
+  const { filter, linkTo, openId, openNext, step } = queue;
   const { OpenCase, Overview = KeysHint } = desk;
   useDocumentTitle(useTexts(desk.title));
   useKeys({ J: () => step(1), K: () => step(-1) });
@@ -72,7 +72,7 @@ function DeskPage({ desk }: { desk: Desk }) {
   const pane = useRef<HTMLDivElement>(null);
   const showPane = () => pane.current?.scrollIntoView();
   return (
-    <DeskContext value={{ ...desk, filter, linkTo, myId, openNext, showPane }}>
+    <DeskContext value={{ ...desk, filter, linkTo, openNext, showPane }}>
       <div className={classes.desk} data-has-case={Boolean(openId)}>
         <QueuePane queue={queue} />
         <div className={classes.pane} ref={pane}>

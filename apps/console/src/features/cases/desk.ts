@@ -29,7 +29,7 @@ export interface Desk {
 }
 
 type OpenDesk = Desk &
-  Pick<Queue, 'filter' | 'linkTo' | 'myId' | 'openNext'> & {
+  Pick<Queue, 'filter' | 'linkTo' | 'openNext'> & {
     /** In a narrow window it lies beneath the queue. */
     showPane: () => void;
   };

@@ -1,6 +1,7 @@
 import { useLocale, useTexts } from '@city/client';
 import type { QueuedCase } from '@city/contract';
 import { Pill } from '../../ui/index.ts';
+import { useMe } from '../staff/index.ts';
 import { useDesk } from './desk.ts';
 import { texts } from './texts.ts';
 
@@ -13,7 +14,7 @@ export function StatusPill({ status }: { status: string }) {
 /** Who has an open case, if anyone does. */
 export function useHolderText({ assignee, closedAt }: QueuedCase): string | undefined {
   const t = useTexts(texts);
-  const { myId } = useDesk();
+  const me = useMe();
   if (!assignee || closedAt) return undefined;
-  return assignee.id === myId ? t.withYou : t.withColleague(assignee.name);
+  return assignee.id === me?.id ? t.withYou : t.withColleague(assignee.name);
 }

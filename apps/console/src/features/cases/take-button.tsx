@@ -2,7 +2,7 @@ import { useTexts } from '@city/client';
 import type { Case } from '@city/contract';
 import { Button } from '@mantine/core';
 import { useKeys } from '../../ui/index.ts';
-import { useDesk } from './desk.ts';
+import { useMe } from '../staff/index.ts';
 import { texts } from './texts.ts';
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 
 export function TakeButton({ case: { assignee }, label, onTake }: Props) {
   const t = useTexts(texts);
-  const isMine = useDesk().myId === assignee?.id;
+  const isMine = useMe()?.id === assignee?.id;
   useKeys({ T: isMine ? undefined : onTake });
   if (isMine) return null;
   return (

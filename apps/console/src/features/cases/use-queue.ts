@@ -42,7 +42,6 @@ export function useQueue({ kind, path }: { kind: CaseKind; path: string }) {
     query,
     cases,
     openId,
-    myId,
     filter,
     setFilter,
     linkTo,
