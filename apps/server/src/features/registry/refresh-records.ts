@@ -4,13 +4,15 @@ import {
   DAY_MS,
   EXPIRY_NOTICE_DAYS,
   hasPassed,
+  HOUR_MS,
+  MINUTE_MS,
   msBetween,
   nextDubaiBoundary,
 } from '@city/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
 import { defineJob } from '../../platform/jobs/job.ts';
-import { claimBatch, processBatches } from '../../platform/jobs/sweeps.ts';
+import { claimBatch, nextCheckByAge, processBatches } from '../../platform/jobs/sweeps.ts';
 import { found } from '../../platform/refusal.ts';
 import type { RegistryContext, RegistryParts } from './parts.ts';
 
@@ -64,8 +66,9 @@ export async function refreshIfAged(context: RefreshContext, userId: string): Pr
 }
 
 /** A new account has no copies yet, and its owner is waiting, so it is tried again sooner. */
-const retryTime = (now: Date) => sql<Date>`date_trunc('second', ${now}::timestamptz
-  + least(greatest((${now} - created_at) / 20, interval '1 minute'), interval '1 hour'))`;
+const retryTime = (now: Date) =>
+  // Cut to what a `Date` can hold, since the claim is later known by this time.
+  sql<Date>`date_trunc('second', ${nextCheckByAge('created_at', now, MINUTE_MS, HOUR_MS)})`;
 
 /** Keeps our copies fresh for those who never look. The claim is also the retry after an outage. */
 export function refreshRecords(context: RefreshContext): Promise<void> {
