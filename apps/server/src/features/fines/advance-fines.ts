@@ -1,5 +1,6 @@
 import { addMinutes, DAY_MS, linkTo, msBetween } from '@city/domain';
 import { sql } from 'kysely';
+import pMap from 'p-map';
 import type { Database } from '../../platform/database/connection.ts';
 import { claimBatch, processBatches } from '../../platform/jobs/sweeps.ts';
 import { found } from '../../platform/refusal.ts';
@@ -93,19 +94,28 @@ const advanceFine = (context: FinesContext, id: string) =>
     ]);
   });
 
-/** Everyone's that are due, or one user's. The claim is also the retry after a failure. */
-export function advanceFines(context: FinesContext, { userId }: { userId?: string } = {}) {
+/** The claim is also the retry after a failure. */
+export function advanceDueFines(context: FinesContext) {
   const { db, clock } = context;
   const now = clock.now();
-  const due = db
-    .selectFrom('fines')
-    .select('id')
-    .where('due_at', '<=', now)
-    .where((eb) => eb.and({ user_id: userId }));
+  const due = db.selectFrom('fines').select('id').where('due_at', '<=', now);
   const claim = db
     .updateTable('fines')
     .set({ due_at: addMinutes(now, 1) })
     .where('id', '=', claimBatch(due))
     .returning('id');
   return processBatches(claim, ({ id }) => advanceFine(context, id), FINES_AT_ONCE);
+}
+
+/** Also those that are new to the user, which a worker may have claimed and not yet examined. */
+export async function advanceOwnFines(context: FinesContext, userId: string): Promise<void> {
+  const fines = await context.db
+    .selectFrom('fines')
+    .select('id')
+    .where('user_id', '=', userId)
+    .where(
+      sql<boolean>`(due_at <= ${context.clock.now()} or announced is null and cancel_reason is null)`,
+    )
+    .execute();
+  await pMap(fines, ({ id }) => advanceFine(context, id), { concurrency: FINES_AT_ONCE });
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { defineFeature } from '../../define-feature.ts';
 import { NOBODY, ownRows, rowsThrough } from '../../platform/database/owners.ts';
 import { homeList } from '../dashboard/index.ts';
-import { advanceFines } from './advance-fines.ts';
+import { advanceDueFines } from './advance-fines.ts';
 import { fineAnswers } from './answers.ts';
 import { cancellations } from './cancel-fine.ts';
 import { fetchChanges, fetchJob } from './fetch-changes.ts';
@@ -22,7 +22,7 @@ export const fines = defineFeature({
   answers: fineAnswers,
   schedules: [
     { ...fetchJob.handle(fetchChanges), everyMs: MINUTE_MS },
-    { ...advanceJob.handle(advanceFines), everyMs: 10 * SECOND_MS },
+    { ...advanceJob.handle(advanceDueFines), everyMs: 10 * SECOND_MS },
   ],
   deliveries: [payments, cancellations],
   products: { fine: fineProduct },

@@ -1,7 +1,7 @@
 import type { Routes } from '../../platform/http/routes.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { openAttachment } from '../cases/index.ts';
-import { advanceFines } from './advance-fines.ts';
+import { advanceOwnFines } from './advance-fines.ts';
 import type { FinesContext } from './context.ts';
 import { closeDispute, takeDispute } from './disputes/decide-dispute.ts';
 import { openDispute, openPhoto } from './disputes/open-dispute.ts';
@@ -19,7 +19,7 @@ export function routes(context: FinesContext): Partial<Routes> {
       const savedAt = isFresh ? null : await findCopyTime(db, userId);
       if (!isFresh && !savedAt) throw new Refusal('registryUnavailable');
       // So that a wrong fine which has only now arrived is not offered for payment.
-      await advanceFines(context, { userId });
+      await advanceOwnFines(context, userId);
       return { fines: await listFines(db, userId), savedAt };
     },
     'GET /v1/fines/:id/photo': async ({ userId, params: { id } }) =>
