@@ -7,5 +7,6 @@ export * from './map/map.ts';
 export * from './palettes.ts';
 export * from './parts.ts';
 export * from './queries.ts';
+export * from './references.ts';
 export * from './server-clock.ts';
 export * from './transport.ts';

@@ -8,6 +8,7 @@ export { DeadLink } from './dead-link.tsx';
 export { Figure, PanelRow } from './figures.tsx';
 export { Form } from './form.tsx';
 export { FormDialog } from './form-dialog.tsx';
+export { keepReferencesWhole } from './keep-references-whole.tsx';
 export { Empty, Fact, Facts, Page, Panel } from './layout.tsx';
 export { announce, Notice, Pill } from './messages.tsx';
 export { NoteField } from './note-field.tsx';

@@ -4,7 +4,7 @@ import { dubaiDate } from '@city/domain';
 import { Box, Button, Group, Stack, Text, Title } from '@mantine/core';
 import { History } from 'lucide-react';
 import { useState } from 'react';
-import { Empty, Pill } from '../../ui/index.ts';
+import { Empty, keepReferencesWhole, Pill } from '../../ui/index.ts';
 import { AgentRefundDialog } from './agent-refund-dialog.tsx';
 import { texts } from './texts.ts';
 
@@ -37,7 +37,7 @@ export function EventList({ events, onAsk }: Props) {
       <Box flex="1 1 12rem">
         <Text fw={600}>{title[locale]}</Text>
         <Text c="dimmed" fz="sm" style={{ overflowWrap: 'anywhere' }}>
-          {detail[locale]}
+          {keepReferencesWhole(detail[locale])}
         </Text>
       </Box>
       <Group gap="xs" ms="auto">

@@ -1,8 +1,7 @@
+import { REFERENCE } from '@city/client';
 import type { ReactNode } from 'react';
 import { Platform, Text, type TextStyle } from 'react-native';
 
-/** As in `R-10000001` and `RP-6C3R-HXX4`. */
-const REFERENCE = /\b([A-Z]{1,2}(?:-[A-Z\d]{4,})+)\b/g;
 const WORD_JOINER = '\u2060';
 
 const ONE_BLOCK = { display: 'inline-block' } as unknown as TextStyle;
