@@ -41,10 +41,14 @@ export function UnlistedAlert({
   vehicle: Due;
   onAdded: (id: string) => void;
 }) {
-  const { add, error } = useAddRegistered(onAdded);
+  const { add, isAdding, error } = useAddRegistered(onAdded);
   return (
     <>
-      <MessageCard {...useExpiryMessage(vehicle)} onPress={() => add(vehicle.plate)} />
+      <MessageCard
+        {...useExpiryMessage(vehicle)}
+        onPress={() => add(vehicle.plate)}
+        isBusy={isAdding(vehicle.plate)}
+      />
       <FailureNotice error={error} />
     </>
   );

@@ -19,7 +19,7 @@ export function FirstVehicle({ onAdded, onAddAnother }: Props) {
   const { data: offers = [] } = useVehicleOffersQuery(undefined, {
     skip: useProfile().nationalId === null,
   });
-  const { add, error } = useAddRegistered(onAdded);
+  const { add, isAdding, error } = useAddRegistered(onAdded);
   return (
     <>
       {offers.map(({ plate, make }) => (
@@ -33,6 +33,7 @@ export function FirstVehicle({ onAdded, onAddAnother }: Props) {
             </Text>
           }
           onPress={() => add(plate)}
+          isBusy={isAdding(plate)}
         />
       ))}
       <FailureNotice error={error} />

@@ -1,9 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Touchable } from '../controls/touchable.tsx';
 import { Column, Row } from '../layout/layout.tsx';
-import { useIsTextLarge } from '../theme.ts';
+import { useColors, useIsTextLarge } from '../theme.ts';
 import { Icon } from './icon.tsx';
 import { Text } from './text.tsx';
 
@@ -19,6 +19,8 @@ interface Props extends RowContent {
   /** A drawing at the row's end. With neither, a row that can be pressed shows an arrow. */
   mark?: ReactNode;
   onPress?: () => unknown;
+  /** What a press began is still under way. */
+  isBusy?: boolean;
 }
 
 /** Below this width the words move under what leads the row, rather than being squeezed. */
@@ -33,8 +35,11 @@ const styles = StyleSheet.create({
   fact: { paddingVertical: 12, rowGap: 2 },
 });
 
-export function ListRow({ leading, title, detail, trailing, mark, onPress }: Props) {
+const Spinner = () => <ActivityIndicator aria-hidden color={useColors().primary} />;
+
+export function ListRow({ leading, title, detail, trailing, mark, onPress, isBusy }: Props) {
   const isStacked = useIsTextLarge();
+  const arrow = onPress && !trailing && <Icon of={ChevronRight} size={20} directional />;
   const content = (
     <Row wrap={Boolean(trailing)} style={styles.row}>
       <Row wrap style={styles.body}>
@@ -48,10 +53,16 @@ export function ListRow({ leading, title, detail, trailing, mark, onPress }: Pro
         {isStacked && trailing}
       </Row>
       {!isStacked && trailing}
-      {mark ?? (onPress && !trailing && <Icon of={ChevronRight} size={20} directional />)}
+      {isBusy ? <Spinner /> : (mark ?? arrow)}
     </Row>
   );
-  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+  return onPress ? (
+    <Touchable onPress={onPress} aria-busy={isBusy}>
+      {content}
+    </Touchable>
+  ) : (
+    content
+  );
 }
 
 export function Fact({ label, value }: { label: string; value: ReactNode }) {

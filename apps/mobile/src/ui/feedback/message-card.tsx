@@ -13,6 +13,7 @@ interface Props {
   link?: string;
   /** In place of a link, where something must be done before the screen can open. */
   onPress?: () => unknown;
+  isBusy?: boolean;
 }
 
 /** Says how something stands, and opens the screen that deals with it. */
@@ -23,6 +24,7 @@ export function MessageCard({
   hint,
   link,
   onPress,
+  isBusy,
   children,
 }: PropsWithChildren<Props>) {
   return (
@@ -32,6 +34,7 @@ export function MessageCard({
         title={title}
         detail={hint}
         onPress={link ? () => router.navigate(link) : onPress}
+        isBusy={isBusy}
       />
       {children}
     </RowGroup>
