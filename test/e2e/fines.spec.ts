@@ -63,6 +63,24 @@ test('fines: two are ticked and paid at once, and the last with the licence @bil
   await expect(app.text(app.t(licence).outcomes.renewed)).toBeVisible();
 });
 
+test('a fine that is paid elsewhere as Pay is pressed says that nothing was charged @bilingual', async ({
+  app,
+  city,
+}) => {
+  const owner = await newOwner(city);
+  const fine = await owner.fine('speeding');
+  await app.enter(owner.key, `/fines/${fine.id}`);
+  await app.page.route('**/v1/purchases', async (route) => {
+    await city.standIns.registry.fines.change(fine.number, { status: 'paid' });
+    await route.continue();
+  });
+
+  await app.payButton(32_000).click();
+  await expect(app.text(app.t(FINE_STATUS_NAMES.paid)).first()).toBeVisible();
+  await expect(app.text(app.t(payments).otherFailure.hint)).toBeVisible();
+  await app.inspect('fine-refused');
+});
+
 test('wrong fine: one issued from a plate check of a paid car cancels itself @bilingual', async ({
   app,
   city,

@@ -1,3 +1,4 @@
+import { texts as payments } from '../../apps/mobile/src/features/payments/texts.ts';
 import { checklistTexts } from '../../apps/mobile/src/features/registration/checklist-texts.ts';
 import { texts } from '../../apps/mobile/src/features/registration/texts.ts';
 import { texts as renewals } from '../../apps/mobile/src/features/renewals/texts.ts';
@@ -18,7 +19,12 @@ test('registration: the checklist leads through a fine and a test to the new car
   await owner.call('DELETE /v1/vehicles/:id', { params: { id: owner.vehicle.id } });
 
   await app.enter(owner.key);
-  await app.button(new RegExp(app.t(texts).expiring)).click();
+  const alert = app.button(new RegExp(app.t(texts).expiring));
+  const adding = Promise.withResolvers();
+  await app.page.route('**/v1/vehicles', (route) => adding.promise.then(() => route.continue()));
+  await alert.click();
+  await expect(alert).toHaveAttribute('aria-busy', 'true');
+  adding.resolve();
   await expect(app.text(t.insure)).toBeVisible();
   await app.inspect('vehicle-home');
   await app.button(t.payFines).click();
@@ -48,6 +54,9 @@ test('registration: the checklist leads through a fine and a test to the new car
     { times: 1 },
   );
   await app.payButton(37_000).click();
+  await expect(app.button(t.payFines)).toBeVisible();
+  await expect(app.text(app.t(payments).otherFailure.hint)).toBeVisible();
+  await app.inspect('registration-refused');
   await app.button(t.payFines).click();
   await app.answerPopup(app.payButton(12_000), 'pay');
   await expect(app.button(/R-1/)).toBeVisible();

@@ -15,7 +15,7 @@ export function FineScreen() {
   const t = useTexts(pageTexts);
   const { query, fine, absence } = useLinkedFine();
   const isUnpaid = fine?.status === 'unpaid';
-  const footer = usePayFooter(isUnpaid ? [fine] : [], query);
+  const footer = usePayFooter(isUnpaid ? [fine] : undefined, query);
 
   // Read again when it is cancelled, which brings a refund.
   const receiptAndHelp = fine && <ReceiptRows key={fine.status} deliveredId={fine.id} />;
@@ -38,7 +38,7 @@ export function FineScreen() {
   );
 
   return (
-    <Screen title={t.fine} onRefresh={query.refetch} footer={isUnpaid && footer}>
+    <Screen title={t.fine} onRefresh={query.refetch} footer={footer}>
       {page ? <Loaded query={query}>{() => page}</Loaded> : absence}
     </Screen>
   );

@@ -53,7 +53,7 @@ export function FinesScreen() {
   const undisputed = fines.filter((fine) => !isWithOfficer(fine));
   const toPay = undisputed.filter(isUnpaid);
   const ticks = useTicks(toPay);
-  const footer = usePayFooter(ticks.ticked, query);
+  const footer = usePayFooter(toPay.length > 0 ? ticks.ticked : undefined, query);
 
   const content = (
     <>
@@ -91,11 +91,7 @@ export function FinesScreen() {
 
   const hasNoId = query.isError && asFailure(query.error).code === 'emiratesIdRequired';
   return (
-    <Screen
-      title={useTexts(serviceName('fines'))}
-      onRefresh={query.refetch}
-      footer={toPay.length > 0 && footer}
-    >
+    <Screen title={useTexts(serviceName('fines'))} onRefresh={query.refetch} footer={footer}>
       {hasNoId ? <NeedsEmiratesId /> : <Loaded query={query}>{() => content}</Loaded>}
     </Screen>
   );

@@ -4,7 +4,7 @@ import { Loaded, useOnChange, useRefetchOnRevisit } from '../../api/index.ts';
 import { commonTexts, useTexts } from '../../i18n/index.ts';
 import { Button, DeadLink, Skeleton } from '../../ui/index.ts';
 import { useHome } from '../dashboard/index.ts';
-import { PayButton, useCheckout } from '../payments/index.ts';
+import { PayButton, RefusedNotice, useCheckout } from '../payments/index.ts';
 import { orderFor } from './product-view.tsx';
 import { useFinesQuery } from './queries.ts';
 
@@ -29,14 +29,15 @@ export function useLinkedFine() {
   };
 }
 
-/** The footer that pays these fines in one charge. */
+/** The footer that pays these fines in one charge. Give no list where there is none to choose. */
 export function usePayFooter(
-  fines: Fine[],
+  fines: Fine[] | undefined,
   { data, refetch, isFetching }: ReturnType<typeof useFines>,
 ) {
   const common = useTexts(commonTexts);
-  const [first, ...more] = data?.savedAt ? [] : fines.map(orderFor);
+  const [first, ...more] = fines && !data?.savedAt ? fines.map(orderFor) : [];
   const checkout = useCheckout(first, ...more);
+  if (!fines) return checkout.wasRefused && <RefusedNotice />;
   if (data?.savedAt)
     return <Button label={common.tryAgain} onPress={refetch} isBusy={isFetching} />;
   const refresh = {

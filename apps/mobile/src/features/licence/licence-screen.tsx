@@ -19,7 +19,7 @@ import {
 } from '../../ui/index.ts';
 import { FineRow, orderFor } from '../fines/index.ts';
 import { locationsLink } from '../locations/index.ts';
-import { PayButton, PaymentMethod, useCheckout } from '../payments/index.ts';
+import { PayButton, PaymentMethod, RefusedNotice, useCheckout } from '../payments/index.ts';
 import { NeedsEmiratesId } from '../profile/index.ts';
 import { DeliveryChoice } from '../renewals/form-parts.ts';
 import { Terms, useDelivery } from '../renewals/index.ts';
@@ -96,7 +96,13 @@ export function LicenceScreen() {
     <Screen
       title={t.renewal}
       onRefresh={query.refetch}
-      footer={canRenew && <PayButton checkout={checkout} wayOn={checkout.failure && tryAgain} />}
+      footer={
+        canRenew ? (
+          <PayButton checkout={checkout} wayOn={checkout.failure && tryAgain} />
+        ) : (
+          checkout.wasRefused && <RefusedNotice />
+        )
+      }
     >
       {hasNoId ? <NeedsEmiratesId /> : <Loaded query={query}>{() => details ?? noLicence}</Loaded>}
     </Screen>

@@ -13,6 +13,7 @@ export { knownPurchases, type ProductView } from './parts.ts';
 export { PayButton } from './pay-button.tsx';
 export { PaymentMethod } from './payment-method.tsx';
 export { PurchaseAlert } from './purchase-alert.tsx';
+export { RefusedNotice } from './refused-notice.tsx';
 export { SavedCardsRow } from './saved-cards-row.tsx';
 export { useShownAttempt } from './use-attempt.ts';
 export { useCardChoice } from './use-card-choice.ts';

@@ -27,6 +27,9 @@ export function useCheckout(order: Order | undefined, ...moreOrders: Order[]) {
   const card = useCardChoice();
   const orderText = JSON.stringify(basket);
   const [refused, setRefused] = useState<{ orderText: string; failure: Failure }>();
+  // It outlasts the order, which the cause of a refusal can change or take away.
+  const [wasRefused, setWasRefused] = useState(false);
+  if (wasRefused && !isFocused) setWasRefused(false);
 
   const pricingFailure =
     pricing.error && !pricing.isFetching ? asFailure(pricing.error) : undefined;
@@ -54,6 +57,7 @@ export function useCheckout(order: Order | undefined, ...moreOrders: Order[]) {
   const pay = async () => {
     if (!basket || !quote || !userId) return;
     setRefused(undefined);
+    setWasRefused(false);
     const shown = {
       userId,
       formId,
@@ -67,12 +71,14 @@ export function useCheckout(order: Order | undefined, ...moreOrders: Order[]) {
       );
     } catch (error) {
       setRefused({ orderText, failure: asFailure(error) });
+      setWasRefused(true);
     }
   };
 
   return {
     quote,
     failure: pricingFailure ?? refused?.failure,
+    wasRefused,
     isBusy: card.isLoading || (order !== undefined && !quote && !pricingFailure),
     isPaying: own?.step === 'sending' || Boolean(own?.purchase),
     pay,

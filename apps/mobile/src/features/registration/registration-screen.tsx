@@ -5,7 +5,7 @@ import { commonTexts, useTexts } from '../../i18n/index.ts';
 import { RowGroup, Screen } from '../../ui/index.ts';
 import { useProfile } from '../auth/index.ts';
 import { useHome } from '../dashboard/index.ts';
-import { PayButton, PaymentMethod, useCheckout } from '../payments/index.ts';
+import { PayButton, PaymentMethod, RefusedNotice, useCheckout } from '../payments/index.ts';
 import { NeedsEmiratesId } from '../profile/index.ts';
 import { DeliveryChoice } from '../renewals/form-parts.ts';
 import { Terms, useDelivery } from '../renewals/index.ts';
@@ -56,7 +56,12 @@ function RenewalForm() {
         canRenew ? (
           <PayButton checkout={checkout} wayOn={wayOn} />
         ) : (
-          vehicle && <NextStep vehicle={vehicle} />
+          vehicle && (
+            <>
+              {checkout.wasRefused && <RefusedNotice />}
+              <NextStep vehicle={vehicle} />
+            </>
+          )
         )
       }
     >
