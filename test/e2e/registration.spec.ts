@@ -73,3 +73,35 @@ test('registration: the checklist leads through a fine and a test to the new car
   await expect(app.text(app.t(vehicles).registeredUntil(date('2031-01-26')))).toBeVisible();
   await expect(app.button(t.chooseDelivery)).toBeHidden();
 });
+
+test('a checklist that is come back to shows what changed while its last read was on its way', async ({
+  app,
+  city,
+}) => {
+  const t = app.t(checklistTexts);
+  const back = app.button(app.t(commonTexts).back);
+  const owner = await newOwner(city, { expiresInDays: 19, needsTest: true });
+  await app.enter(owner.key, `/vehicles/${owner.vehicle.id}`);
+  await app.button(t.bookTest).click();
+
+  const answered = Promise.withResolvers();
+  await app.page.route(
+    '**/v1/vehicles/*/registration',
+    async (route) => {
+      const response = await route.fetch();
+      answered.resolve(() => route.fulfill({ response }));
+    },
+    { times: 1 },
+  );
+  await back.click();
+  const deliver = await answered.promise;
+  await app.button(t.bookTest).click();
+  await city.standIns.registry.registrations.change(owner.person, owner.plate, {
+    testPassedOn: '2030-01-07',
+  });
+  await back.click();
+  await expect(app.button(t.bookTest)).toBeVisible();
+
+  await deliver();
+  await expect(app.text(t.tests.passed)).toBeVisible();
+});
