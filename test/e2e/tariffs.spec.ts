@@ -161,7 +161,11 @@ test('a tariff page that is left open follows midnight, and the lists follow a c
   await desk.page.clock.fastForward('02:00:00');
   await expect(desk.button(t.applyToday)).toBeVisible();
 
-  await desk.role('link', general.zones).click();
+  // The list shows from memory at first, and its own read must not be what finds the zone gone.
+  await Promise.all([
+    desk.page.waitForResponse('**/v1/zones'),
+    desk.role('link', general.zones).click(),
+  ]);
   await desk.button(/Z118/).click();
   await call('DELETE /v1/staff/zones/:id', { params: { id: 'Z118' } });
   await desk.button(general.retire).click();
