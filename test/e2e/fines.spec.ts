@@ -77,7 +77,7 @@ test('a fine that is paid elsewhere as Pay is pressed says that nothing was char
 
   await app.payButton(32_000).click();
   await expect(app.text(app.t(FINE_STATUS_NAMES.paid)).first()).toBeVisible();
-  await expect(app.text(app.t(payments).otherFailure.hint)).toBeVisible();
+  await expect(app.text(app.t(payments).lastRefused)).toBeVisible();
   await app.inspect('fine-refused');
 });
 

@@ -1,4 +1,6 @@
+import type { Route } from '@playwright/test';
 import { texts } from '../../apps/mobile/src/features/payments/texts.ts';
+import { commonTexts } from '../../apps/mobile/src/i18n/common-texts.ts';
 import { Order } from '../../packages/contract/src/products.ts';
 import { returningDriver } from '../support/drivers.ts';
 import { newApplicant } from '../support/permits.ts';
@@ -111,6 +113,33 @@ test('lost reply: checking outlasts another duration, History, Home and a restar
   await app.open();
   await expect(app.role('timer')).toBeVisible();
   await expect(app.text(t.paidHint(app.format.money(400)))).toBeHidden();
+});
+
+test('late reply: a refusal that comes after the form was left is told on Home @bilingual', async ({
+  app,
+  city,
+  page,
+}) => {
+  const t = app.t(texts);
+  const driver = await returningDriver(city);
+  await app.enter(driver.key, '/parking/start?zone=Z214&minutes=60');
+  const sent = Promise.withResolvers<Route>();
+  await page.route('**/v1/purchases', sent.resolve, { times: 1 });
+  await app.payButton(400).click();
+  await app.button(app.t(commonTexts).back).click();
+  await expect(app.text(t.checking)).toBeVisible();
+
+  // As if the price had moved while the request was on its way.
+  const route = await sent.promise;
+  await route.continue({ postData: { ...route.request().postDataJSON(), amountFils: 300 } });
+  await expect(app.text(t.refusedHint(app.format.money(400)))).toBeVisible();
+  await app.inspect('refused-home');
+  expect(charges(city)).toBe(1);
+
+  await app.open('/parking/start?zone=Z214&minutes=60');
+  await app.payButton(400).click();
+  await expect(app.role('timer')).toBeVisible();
+  expect(charges(city)).toBe(2);
 });
 
 test('lost reply: a proxy’s error page is no answer either', async ({ app, city, page }) => {

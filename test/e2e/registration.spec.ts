@@ -55,7 +55,7 @@ test('registration: the checklist leads through a fine and a test to the new car
   );
   await app.payButton(37_000).click();
   await expect(app.button(t.payFines)).toBeVisible();
-  await expect(app.text(app.t(payments).otherFailure.hint)).toBeVisible();
+  await expect(app.text(app.t(payments).lastRefused)).toBeVisible();
   await app.inspect('registration-refused');
   await app.button(t.payFines).click();
   await app.answerPopup(app.payButton(12_000), 'pay');

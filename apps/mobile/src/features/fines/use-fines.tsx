@@ -37,12 +37,20 @@ export function usePayFooter(
   const common = useTexts(commonTexts);
   const [first, ...more] = fines && !data?.savedAt ? fines.map(orderFor) : [];
   const checkout = useCheckout(first, ...more);
-  if (!fines) return checkout.wasRefused && <RefusedNotice />;
-  if (data?.savedAt)
-    return <Button label={common.tryAgain} onPress={refetch} isBusy={isFetching} />;
+  const notice = checkout.refusedOrder && <RefusedNotice />;
+  if (!fines) return notice;
   const refresh = {
     label: common.tryAgain,
     onPress: () => Promise.all([refetch(), checkout.priceAgain()]),
   };
-  return <PayButton checkout={checkout} wayOn={checkout.failure && refresh} />;
+  return (
+    <>
+      {notice}
+      {data?.savedAt ? (
+        <Button label={common.tryAgain} onPress={refetch} isBusy={isFetching} />
+      ) : (
+        <PayButton checkout={checkout} wayOn={checkout.failure && refresh} />
+      )}
+    </>
+  );
 }

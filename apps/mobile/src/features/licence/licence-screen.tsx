@@ -97,10 +97,11 @@ export function LicenceScreen() {
       title={t.renewal}
       onRefresh={query.refetch}
       footer={
-        canRenew ? (
-          <PayButton checkout={checkout} wayOn={checkout.failure && tryAgain} />
-        ) : (
-          checkout.wasRefused && <RefusedNotice />
+        (canRenew || checkout.refusedOrder) && (
+          <>
+            {checkout.refusedOrder && <RefusedNotice />}
+            {canRenew && <PayButton checkout={checkout} wayOn={checkout.failure && tryAgain} />}
+          </>
         )
       }
     >

@@ -3,7 +3,7 @@ import type { Purchase } from '@city/contract';
 import { linkTo } from '@city/domain';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { useIsOffline, useNow } from '../../api/index.ts';
+import { useFailureText, useIsOffline, useNow } from '../../api/index.ts';
 import { useFormat, useLocale, useTexts } from '../../i18n/index.ts';
 import { MessageCard, Notice } from '../../ui/index.ts';
 import type { Attempt, Progress } from './cart-slice.ts';
@@ -18,17 +18,27 @@ interface Props {
 }
 
 /** For an attempt that has no purchase: not yet, or not at all. */
-function useAttemptMessage({ step, amountFils, item }: Attempt & Progress): PaymentMessage {
+function useAttemptMessage({
+  step,
+  amountFils,
+  item,
+  refusal,
+}: Attempt & Progress): PaymentMessage {
   const locale = useLocale();
   const { products } = useParts<PaymentParts>();
   const view = item && products[item.product];
   const t = useTexts(texts);
   const amount = useFormat().money(amountFils);
-  const hint = useIsOffline() ? t.checkingOfflineHint : t.checkingHint;
+  const checkingHint = useIsOffline() ? t.checkingOfflineHint : t.checkingHint;
+  const explain = useFailureText();
+  if (refusal) {
+    const hint = `${t.refusedHint(amount)} ${explain(refusal)}`;
+    return { icon: CircleX, tone: 'bad', title: t.otherFailure.title, hint };
+  }
   const subject = view ? `${(view.failureTitle ?? view.name)[locale]}. ` : '';
   return step === 'answered'
     ? { icon: CircleX, tone: 'bad', title: t.notCharged, hint: subject + t.notChargedHint(amount) }
-    : { icon: Hourglass, tone: 'warning', title: t.checking, hint: hint(amount) };
+    : { icon: Hourglass, tone: 'warning', title: t.checking, hint: checkingHint(amount) };
 }
 
 /** The answer was a moment's, and the payment may have moved on. */

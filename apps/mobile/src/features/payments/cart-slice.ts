@@ -1,6 +1,7 @@
 import type { Item, Purchase } from '@city/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
+import type { Failure } from '../../api/index.ts';
 import { sessionSlice } from '../auth/index.ts';
 
 /** A purchase that was sent. It is kept until its outcome has been shown, and no other is sent before. */
@@ -15,10 +16,10 @@ export interface Attempt {
   formerRevision?: string;
 }
 
-/** An answer with no purchase means that the request never arrived, and now never will. */
+/** An answer with no purchase means that the request was refused, or never arrived and now never will. */
 export type Progress =
-  | { step: 'sending' | 'asking'; purchase?: undefined }
-  | { step: 'answered'; purchase: Purchase | null };
+  | { step: 'sending' | 'asking'; purchase?: undefined; refusal?: undefined }
+  | { step: 'answered'; purchase: Purchase | null; refusal?: Failure };
 
 interface Cart {
   attempt?: Attempt & Progress;

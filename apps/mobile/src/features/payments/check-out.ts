@@ -117,11 +117,17 @@ export const checkOut =
       // Its outcome stood above the button, though Home may not have heard of it yet.
       if (earlier) await dispatch(spendKey(earlier));
       payUrl = (await dispatch(send(attempt, request)))?.payUrl;
-    } catch (refusal) {
-      dispatch(attemptEnded(attempt));
+    } catch (error) {
       dispatch(paymentsChanged());
-      await dispatch(spendKey(attempt));
-      throw refusal;
+      if (isPayerWaiting()) {
+        dispatch(attemptEnded(attempt));
+        await dispatch(spendKey(attempt));
+        throw error;
+      }
+      // The form cannot say it, so it stays as the attempt's outcome until another screen has.
+      const { idempotencyKey } = attempt;
+      const refusal = asFailure(error);
+      dispatch(attemptProgressed({ idempotencyKey, step: 'answered', purchase: null, refusal }));
     } finally {
       // Where the page cannot open, the payment screen offers to open it again.
       if (payUrl && isPayerWaiting())

@@ -9,7 +9,6 @@ import { AttemptNotice } from './attempt-messages.tsx';
 import { GuardedButton } from './guarded-button.tsx';
 import { NothingToPayNotice } from './nothing-to-pay.tsx';
 import type { PaymentParts } from './parts.ts';
-import { RefusedNotice } from './refused-notice.tsx';
 import { texts } from './texts.ts';
 import { useShownAttempt } from './use-attempt.ts';
 import type { Checkout } from './use-checkout.ts';
@@ -45,7 +44,7 @@ export function PayButton(props: Props) {
 
 /** The price, or the reason why it cannot be paid. */
 function Offer({
-  checkout: { quote, failure, wasRefused, isBusy, pay, priceAgain },
+  checkout: { quote, failure, isBusy, pay, priceAgain },
   wayOn,
   isRetry,
   isAfterOutcome,
@@ -88,7 +87,6 @@ function Offer({
     <>
       {/* Beneath "Paid", a refusal to buy it again would read as the outcome. */}
       {!(isAfterOutcome && instead && instead === wayOn) && <FailureNotice error={failure} />}
-      {wasRefused && !failure && <RefusedNotice />}
       {instead ? (
         <Button {...instead} isBusy={isBusy} />
       ) : (

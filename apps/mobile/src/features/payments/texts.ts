@@ -42,6 +42,9 @@ export const texts = defineTexts({
     notCharged: 'Nothing was charged',
     notChargedHint: (amount: string) =>
       `Your payment of ${amount} did not reach us, so nothing was bought.`,
+    refusedHint: (amount: string) =>
+      `Your payment of ${amount} was not taken, so nothing was bought.`,
+    lastRefused: 'Your last attempt to pay here was not accepted, so it charged nothing.',
     lastPayment: (amount: string, moment: string) => `Your last payment: ${amount} · ${moment}`,
     returnedOn: (moment: string) => `Returned ${moment}`,
     paidHint: (amount: string) => `Your payment of ${amount} went through.`,
@@ -111,6 +114,8 @@ export const texts = defineTexts({
       `لم يصلنا رد بشأن مبلغ ${amount} بعد. لا تدفع مرة أخرى، فسنسأل عنه فور عودة الاتصال.`,
     notCharged: 'لم يُخصم أي مبلغ',
     notChargedHint: (amount) => `لم تصلنا دفعتك بمبلغ ${amount}، فلم يتم الشراء.`,
+    refusedHint: (amount) => `لم تُخصم دفعتك بمبلغ ${amount}، فلم يتم الشراء.`,
+    lastRefused: 'لم تُقبل آخر محاولة دفع منك هنا، فلم يُخصم عنها أي مبلغ.',
     lastPayment: (amount, moment) => `دفعتك الأخيرة: ${amount} · ${moment}`,
     returnedOn: (moment) => `أُعيد في ${moment}`,
     paidHint: (amount) => `تم دفع ${amount} بنجاح.`,

@@ -27,9 +27,8 @@ export function useCheckout(order: Order | undefined, ...moreOrders: Order[]) {
   const card = useCardChoice();
   const orderText = JSON.stringify(basket);
   const [refused, setRefused] = useState<{ orderText: string; failure: Failure }>();
-  // It outlasts the order, which the cause of a refusal can change or take away.
-  const [wasRefused, setWasRefused] = useState(false);
-  if (wasRefused && !isFocused) setWasRefused(false);
+  const [refusedOrder, setRefusedOrder] = useState<Order>();
+  if (refusedOrder && !isFocused) setRefusedOrder(undefined);
 
   const pricingFailure =
     pricing.error && !pricing.isFetching ? asFailure(pricing.error) : undefined;
@@ -57,7 +56,7 @@ export function useCheckout(order: Order | undefined, ...moreOrders: Order[]) {
   const pay = async () => {
     if (!basket || !quote || !userId) return;
     setRefused(undefined);
-    setWasRefused(false);
+    setRefusedOrder(undefined);
     const shown = {
       userId,
       formId,
@@ -71,14 +70,16 @@ export function useCheckout(order: Order | undefined, ...moreOrders: Order[]) {
       );
     } catch (error) {
       setRefused({ orderText, failure: asFailure(error) });
-      setWasRefused(true);
+      setRefusedOrder(basket.order);
     }
   };
 
+  const failure = pricingFailure ?? refused?.failure;
   return {
     quote,
-    failure: pricingFailure ?? refused?.failure,
-    wasRefused,
+    failure,
+    /** What Pay was last refused for, once no failure says so. */
+    refusedOrder: failure ? undefined : refusedOrder,
     isBusy: card.isLoading || (order !== undefined && !quote && !pricingFailure),
     isPaying: own?.step === 'sending' || Boolean(own?.purchase),
     pay,

@@ -43,6 +43,9 @@ function RenewalForm() {
   const checkout = useCheckout(
     canRenew ? { product: 'registrationRenewal', vehicleId: vehicle.id, delivery } : undefined,
   );
+  const { refusedOrder } = checkout;
+  const wasRefused =
+    refusedOrder?.product === 'registrationRenewal' && refusedOrder.vehicleId === vehicle?.id;
   const wayOn = checkout.failure && {
     label: common.tryAgain,
     onPress: () => Promise.all([query.refetch(), checkout.priceAgain()]),
@@ -53,15 +56,15 @@ function RenewalForm() {
       title={useTexts(texts).renewal}
       onRefresh={vehicle && query.refetch}
       footer={
-        canRenew ? (
-          <PayButton checkout={checkout} wayOn={wayOn} />
-        ) : (
-          vehicle && (
-            <>
-              {checkout.wasRefused && <RefusedNotice />}
+        vehicle && (
+          <>
+            {wasRefused && <RefusedNotice />}
+            {canRenew ? (
+              <PayButton checkout={checkout} wayOn={wayOn} />
+            ) : (
               <NextStep vehicle={vehicle} />
-            </>
-          )
+            )}
+          </>
         )
       }
     >
