@@ -142,6 +142,28 @@ test('late reply: a refusal that comes after the form was left is told on Home @
   expect(charges(city)).toBe(2);
 });
 
+test('a payment on another phone that held Pay back tells its outcome before Pay returns @bilingual', async ({
+  app,
+  city,
+}) => {
+  const t = app.t(texts);
+  const driver = await returningDriver(city);
+  const { id } = await driver.park(30);
+  const elsewhere = await driver.order({
+    product: 'parkingExtension',
+    sessionId: id,
+    durationMinutes: 30,
+  });
+  await app.enter(driver.key, `/parking/sessions/${id}/extend`);
+  await expect(app.button(t.seeOpenPayment)).toBeVisible();
+  await app.page.waitForResponse('**/v1/dashboard');
+
+  await driver.pay(elsewhere);
+  await expect(app.payButton(200)).toBeVisible();
+  await expect(app.button(new RegExp(`: ${t.paid}`))).toBeVisible();
+  await app.inspect('earlier-payment');
+});
+
 test('lost reply: a proxy’s error page is no answer either', async ({ app, city, page }) => {
   await app.enter((await returningDriver(city)).key, '/parking/start?zone=Z214&minutes=60');
   await page.route('**/v1/purchases', (route) =>

@@ -47,7 +47,7 @@ const useLatest = (purchase: Purchase) =>
 
 export function AttemptNotice({ attempt }: Props) {
   const { icon, tone, title, hint } = useAttemptMessage(attempt);
-  if (attempt.purchase) return <OutcomeNotice answer={attempt.purchase} />;
+  if (attempt.purchase) return <AnswerNotice answer={attempt.purchase} />;
   // While it is being checked, the button beneath says so.
   return (
     <Notice
@@ -58,11 +58,20 @@ export function AttemptNotice({ attempt }: Props) {
   );
 }
 
-function OutcomeNotice({ answer }: { answer: Purchase }) {
+const AnswerNotice = ({ answer }: { answer: Purchase }) => (
+  <OutcomeNotice purchase={useLatest(answer)} />
+);
+
+/** For a payment that was made elsewhere, such as on another phone. */
+export function EarlierPaymentNotice({ id }: { id: string }) {
+  const { currentData } = usePurchaseQuery({ params: { id } });
+  return currentData ? <OutcomeNotice purchase={currentData} /> : null;
+}
+
+function OutcomeNotice({ purchase }: { purchase: Purchase }) {
   const t = useTexts(texts);
   const { money, moment } = useFormat();
   const now = useNow();
-  const purchase = useLatest(answer);
   const { icon, tone, title } = usePurchaseMessage(purchase);
   // It can stand above another product's form.
   const name = useTexts(useProductView(purchase.item).name);

@@ -5,7 +5,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { FailureNotice, isTransient, useIsOffline } from '../../api/index.ts';
 import { commonTexts, useFormat, useTexts } from '../../i18n/index.ts';
 import { Button, Notice } from '../../ui/index.ts';
-import { AttemptNotice } from './attempt-messages.tsx';
+import { AttemptNotice, EarlierPaymentNotice } from './attempt-messages.tsx';
 import { GuardedButton } from './guarded-button.tsx';
 import { NothingToPayNotice } from './nothing-to-pay.tsx';
 import type { PaymentParts } from './parts.ts';
@@ -24,19 +24,21 @@ interface Props {
 export function PayButton(props: Props) {
   const t = useTexts(texts);
   const pathname = usePathname();
-  const { isPaying } = props.checkout;
+  const { isBusy, isPaying, earlierId } = props.checkout;
   const attempt = useShownAttempt(
     ({ purchase }) =>
       !isPaying && pathname !== (purchase && linkTo('/payments/:id', { id: purchase.id })),
   );
+  const isAfterEarlier = earlierId !== undefined && !attempt && !isPaying && !isBusy;
 
   return (
     <>
       {attempt && <AttemptNotice attempt={attempt} />}
+      {isAfterEarlier && <EarlierPaymentNotice id={earlierId} />}
       {isPaying || (attempt && attempt.step !== 'answered') ? (
         <Button label={t.checking} onPress={props.checkout.pay} isBusy />
       ) : (
-        <Offer {...props} isAfterOutcome={Boolean(attempt?.purchase)} />
+        <Offer {...props} isAfterOutcome={Boolean(attempt?.purchase) || isAfterEarlier} />
       )}
     </>
   );

@@ -11,6 +11,7 @@ import { useAttempt } from './cart-slice.ts';
 import { checkOut } from './check-out.ts';
 import { useQuoteQuery } from './queries.ts';
 import { useCardChoice } from './use-card-choice.ts';
+import { useEarlierPayment } from './use-earlier-payment.ts';
 
 /** Prices an order on the server and pays for it. Give no order while the form is incomplete. */
 export function useCheckout(order: Order | undefined, ...moreOrders: Order[]) {
@@ -35,6 +36,9 @@ export function useCheckout(order: Order | undefined, ...moreOrders: Order[]) {
   const quote = pricingFailure ? undefined : pricing.currentData;
   // Or it would come back with the price, after its cause has been dealt with.
   if (refused && (pricingFailure || refused.orderText !== orderText)) setRefused(undefined);
+
+  const failure = pricingFailure ?? refused?.failure;
+  const earlierId = useEarlierPayment(failure, orderText);
 
   // A price can follow the clock, as at the end of free hours, so a quote lasts only its minute.
   const { refetch, fulfilledTimeStamp } = pricing;
@@ -74,12 +78,12 @@ export function useCheckout(order: Order | undefined, ...moreOrders: Order[]) {
     }
   };
 
-  const failure = pricingFailure ?? refused?.failure;
   return {
     quote,
     failure,
     /** What Pay was last refused for, once no failure says so. */
     refusedOrder: failure ? undefined : refusedOrder,
+    earlierId,
     isBusy: card.isLoading || (order !== undefined && !quote && !pricingFailure),
     isPaying: own?.step === 'sending' || Boolean(own?.purchase),
     pay,
