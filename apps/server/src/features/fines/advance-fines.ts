@@ -9,6 +9,7 @@ import { refundWithdrawn } from '../payments/index.ts';
 import type { FinesContext } from './context.ts';
 import { overtakeCase } from './disputes/file-case.ts';
 import { examineFine, nextExamination } from './examine-fine.ts';
+import { refreshFines } from './fine-copies.ts';
 import { lockRow, updateFine, withFine, type FineRow } from './lock-fine.ts';
 import { cancelledNews, issuedNews } from './news.ts';
 import { readFine } from './read-fines.ts';
@@ -108,7 +109,7 @@ export function advanceDueFines(context: FinesContext) {
 }
 
 /** Also those that are new to the user, which a worker may have claimed and not yet examined. */
-export async function advanceOwnFines(context: FinesContext, userId: string): Promise<void> {
+async function advanceOwnFines(context: FinesContext, userId: string): Promise<void> {
   const fines = await context.db
     .selectFrom('fines')
     .select('id')
@@ -118,4 +119,14 @@ export async function advanceOwnFines(context: FinesContext, userId: string): Pr
     )
     .execute();
   await pMap(fines, ({ id }) => advanceFine(context, id), { concurrency: FINES_AT_ONCE });
+}
+
+/**
+ * Reads the user's fines from the registry and examines the new ones, so that a wrong fine which has
+ * only now arrived is not shown as owed. Resolves to false while the registry does not answer.
+ */
+export async function catchUpWithFines(context: FinesContext, userId: string): Promise<boolean> {
+  const isFresh = (await refreshFines(context, userId)) !== undefined;
+  await advanceOwnFines(context, userId);
+  return isFresh;
 }

@@ -14,6 +14,8 @@ import { routes } from './routes.ts';
 import { payments } from './send-payment.ts';
 import { support } from './support.ts';
 
+export { catchUpWithFines } from './advance-fines.ts';
+export type { FinesContext } from './context.ts';
 export { hasFinesOnTheirWay, sumFinesOnTheirWay } from './read-fines.ts';
 
 export const fines = defineFeature({

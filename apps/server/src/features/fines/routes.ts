@@ -1,13 +1,13 @@
 import type { Routes } from '../../platform/http/routes.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { openAttachment } from '../cases/index.ts';
-import { advanceOwnFines } from './advance-fines.ts';
+import { catchUpWithFines } from './advance-fines.ts';
 import type { FinesContext } from './context.ts';
 import { closeDispute, takeDispute } from './disputes/decide-dispute.ts';
 import { openDispute, openPhoto } from './disputes/open-dispute.ts';
 import { listNearbySessions, submitDispute } from './disputes/submit-dispute.ts';
 import { fetchJob } from './fetch-changes.ts';
-import { findCopyTime, refreshFines } from './fine-copies.ts';
+import { findCopyTime } from './fine-copies.ts';
 import { listFines, readFine } from './read-fines.ts';
 import { sendPhoto } from './send-photo.ts';
 
@@ -15,11 +15,9 @@ export function routes(context: FinesContext): Partial<Routes> {
   const { db } = context;
   return {
     'GET /v1/fines': async ({ userId }) => {
-      const isFresh = (await refreshFines(context, userId)) !== undefined;
+      const isFresh = await catchUpWithFines(context, userId);
       const savedAt = isFresh ? null : await findCopyTime(db, userId);
       if (!isFresh && !savedAt) throw new Refusal('registryUnavailable');
-      // So that a wrong fine which has only now arrived is not offered for payment.
-      await advanceOwnFines(context, userId);
       return { fines: await listFines(db, userId), savedAt };
     },
     'GET /v1/fines/:id/photo': async ({ userId, params: { id } }) =>
