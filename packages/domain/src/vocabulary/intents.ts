@@ -161,7 +161,7 @@ export const intents = {
     طلعني من حسابي, خرجني, اخرجني`,
 
   howMuch: `how much, how many, magkano, kitna, kam, adesh, 2adesh, addeish, 2adde, adde, 2addesh
-    cham, shgad, how much is salik
+    cham, shgad, how much is salik, how much is paid parking
     كم, جم, چم, كام, بكم, بكام, قديش, أديش, قد إيه, شكثر, شقد, كم باقي, كم بقي, كم تبقى
     فاضل قد إيه, قديش باقي, قديش ضايل, كم صار علي`,
   cost: `cost, fee, price, rate, tariff, fare, how much is salik, how much are tolls

@@ -6,7 +6,7 @@ export const subjects = {
     paid parking stop, paid parking begin, is parking paid, is paid parking, paid hours
     leave my car, leave the car, leave car, leave my vehicle, leave the vehicle, keep my car
     keep the car, drop my car, until i leave, leaving the car, leaving my car, stop charging me
-    does paid parking, for paid parking, of paid parking
+    does paid parking, for paid parking, of paid parking, how much is paid parking
     paid bay, cover my car, paid parking day, am i covered, am i still covered, keep me covered
     dont let my parking, dont let the parking
     موقف, مواقف, وقوف, باركنج, باركينج, باركنغ, باركينغ, باركنق, باركن, باركين, بركن, بركنج, ركنة

@@ -223,6 +223,7 @@ test('it tells what was paid in the period asked about, by Dubai’s calendar', 
   for (const [message, opening] of [
     ['how much did I pay for my fine', 'Fine: you last paid AED 320.00, on 1 Jan 2031.'],
     ['what did I pay for parking', 'Parking: you last paid AED 2.00, on 1 Jan 2031.'],
+    ['how much did I pay to extend', 'Parking: you last paid AED 2.00, on 1 Jan 2031.'],
     ['how much did my permit cost', 'Permit: you have paid nothing in this app.'],
   ])
     expect((await lines(message))[0]).toBe(opening);

@@ -4,7 +4,7 @@ import type { Period } from '../vocabulary/periods.ts';
 import { tellsSeniorAge } from './age.ts';
 import { amountsIn, minutesFor } from './parameters.ts';
 import type { CastQuantity } from './roles.ts';
-import { asksWhatWasPaid } from './spending.ts';
+import { asksWhatParkingCost, asksWhatWasPaid } from './spending.ts';
 import { means, type Term } from './terms.ts';
 
 const BRIEF_WORDS = 4;
@@ -34,6 +34,7 @@ export function findingsOf(terms: Term[], quantities: CastQuantity[], periods: P
     twoZones: zoneCodes.size > 1,
     period: periods.length > 0,
     whatWasPaid: asksWhatWasPaid(terms),
+    whatParkingCost: asksWhatParkingCost(terms, quantities),
     brief: words.length <= BRIEF_WORDS,
     yesOrNo: QUESTION_OPENING.test(
       terms.find((term) => !means(term, 'but', 'greeting'))?.text ?? '',
@@ -44,5 +45,6 @@ export function findingsOf(terms: Term[], quantities: CastQuantity[], periods: P
         .slice(payment + 1)
         .some((term) => means(term, 'not', 'negative', 'notArrived', 'failed')),
   };
-  return Object.entries(findings).flatMap(([name, holds]) => (holds ? name : []));
+  const found = Object.entries(findings).flatMap(([name, holds]) => (holds ? name : []));
+  return findings.whatParkingCost ? [...found, 'parking'] : found;
 }

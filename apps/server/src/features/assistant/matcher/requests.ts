@@ -29,7 +29,7 @@ const QUESTIONS: Concept[] = [
   'requirements',
 ];
 
-const subjectsOf = (terms: Term[]) =>
+export const subjectsOf = (terms: Term[]) =>
   SUBJECTS.filter((subject) => terms.some((term) => means(term, ...subject)));
 
 const isOrder = (term: Term | undefined) =>

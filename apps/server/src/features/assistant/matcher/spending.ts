@@ -1,3 +1,5 @@
+import { subjectsOf } from './requests.ts';
+import type { CastQuantity } from './roles.ts';
 import { means, type Term } from './terms.ts';
 
 const WHAT = /^(what|شو|ايش|وش|شنو)$/;
@@ -15,4 +17,20 @@ export function asksWhatWasPaid(terms: Term[]): boolean {
   // Some dialects put the verb first: "دفعت كام".
   const arabic = at === 1 && means(terms[0], 'paid') ? terms : rest;
   return I_PAID.test(textOf(rest)) || I_PAID_IN_ARABIC.test(textOf(arabic));
+}
+
+/** Only parking is bought by the hour, extended or sold by zone, so a question need not name it. */
+export function asksWhatParkingCost(terms: Term[], quantities: CastQuantity[]): boolean {
+  const question = terms.slice(terms.findLastIndex((term) => means(term, 'but')) + 1);
+  if (!asksWhatWasPaid(question)) return false;
+  // A bare unit after the verb is what is being counted: "كم دفعت ساعة" asks how many hours.
+  const isCounted = ({ from, to }: CastQuantity) =>
+    to - from === 1 &&
+    means(terms[from], 'hour', 'minute') &&
+    means(terms[from - 1], 'paid', 'howMuch');
+  return (
+    subjectsOf(question).every((subject) => subject.includes('parking')) &&
+    (question.some((term) => means(term, 'extend') || term.zoneCode) ||
+      quantities.some((quantity) => quantity.unitMinutes && !isCounted(quantity)))
+  );
 }

@@ -3,6 +3,8 @@ import type { Rule } from './rule.ts';
 /** "Parking" is also said of fines, permits and points, so these come after the rules for those. */
 export const PARKING_RULES: Rule[] = [
   ['parking.session', 'parking end|cancel refund ~2'],
+  // The price of a stay, though the words for it also name the paid hours.
+  ['parking.start', 'paidHours howMuch|cost duration !extend !more'],
   [
     'parking.map',
     'parking|zone|zoneCode paidHours',

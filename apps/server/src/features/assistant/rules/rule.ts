@@ -19,6 +19,7 @@ export const FINDINGS = {
   twoZones: 'two different ones',
   period: 'a period that a total can be given for, such as today or last month',
   whatWasPaid: 'a question about what the user paid, as in "how much did I pay"',
+  whatParkingCost: 'one about a duration, an extension or a zone, which also counts as `parking`',
   brief: 'only a few words',
   yesOrNo: 'a question that wants a yes or a no',
   paidInVain: 'a payment, and then something that did not happen',

@@ -43,6 +43,7 @@ export const RULES: Rule[] = [
   [
     'history',
     'whatWasPaid fine|permit|licence|registration|test|vehicleTest|vehicle|parking|toll|fareCard !owing !remaining !timeLeft !points !zone !hour !minute !time !duration ~1',
+    'whatParkingCost !remaining !timeLeft !points ~1',
     'howMuch paid period fine|permit|licence|registration|vehicleTest !pay !owing !remaining !timeLeft !renew !but ~0',
   ],
   [
