@@ -59,9 +59,9 @@ test('check 3: extending 180 minutes by 90 is refused, stating the maximum', asy
 });
 
 test(
-  'ending early warns that nothing is refunded, and the session stays in the list',
+  'ending early warns that nothing is refunded, and no countdown outlasts a lost reply',
   { tag: '@bilingual' },
-  async ({ app, city }) => {
+  async ({ app, city, page }) => {
     const t = app.t(texts);
     const driver = await newDriver(city);
     const session = await driver.park(60);
@@ -70,7 +70,19 @@ test(
     await app.button(t.endEarly).click();
     await expect(app.role('dialog')).toContainText(t.endConsequence);
     await app.inspect('end-early');
+    const replyLost = Promise.withResolvers<void>();
+    await page.route('**/stop', async (route) => {
+      await route.fetch();
+      await page.route(/\/(v1|health)/, (later) => later.abort());
+      await route.abort();
+      replyLost.resolve();
+    });
     await app.button(t.endNow).click();
+    await replyLost.promise;
+    await expect(app.text(t.endUnsent)).toBeVisible();
+    await expect(app.role('timer')).toBeHidden();
+    await app.inspect('end-unconfirmed');
+    await page.unrouteAll();
     await expect(app.text(t.over.ended)).toBeVisible();
     await app.inspect('session-ended');
 

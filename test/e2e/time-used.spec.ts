@@ -48,11 +48,13 @@ test('wrong zone: a cheaper one returns the difference, and a dearer one asks fo
 test('the next zone’s form moves a new session there, or ends an older one, of either kind', async ({
   app,
   city,
+  page,
 }) => {
   const driver = await returningDriver(city);
   const first = await driver.park(60);
   await app.enter(driver.key, '/parking/start?zone=Z318&minutes=60');
   await app.button('Move the session to Z318').click();
+  await expect(app.text(correctionTexts.en.endStays(app.format.time(first.endsAt)))).toBeVisible();
   await app.button(correctionTexts.en.confirm).click();
   await expect(app.text(correctionTexts.en.corrected)).toBeVisible();
 
@@ -69,7 +71,10 @@ test('the next zone’s form moves a new session there, or ends an older one, of
   await expect(app.button(/Active/)).toContainText(app.format.money(400));
   await app.open('/parking/start?zone=Z318&minutes=30');
   await app.button('End parking in Z214').click();
+  await page.route('**/stop', (route) => route.abort());
   await app.button(meterTexts.en.stopAndPay(app.format.money(400))).click();
+  await expect(app.role('dialog')).toContainText(meterTexts.en.stopUnsent);
+  await page.unrouteAll();
   await app.payButton(200).click();
   await expect(app.text(parking.en.covered)).toBeVisible();
   expect((await driver.sessions()).slice(0, 3)).toMatchObject([
@@ -77,6 +82,35 @@ test('the next zone’s form moves a new session there, or ends an older one, of
     { status: 'ended', zone: { id: 'Z214' }, feeFils: 400 },
     { status: 'ended', id: first.id },
   ]);
+});
+
+test('a move that is paid too late leads on to a new session, and a hold that buys nothing is released', async ({
+  app,
+  city,
+  page,
+}) => {
+  const driver = await returningDriver(city);
+  const first = await driver.park(60);
+  await app.enter(driver.key, `/parking/sessions/${first.id}/correct?zone=Z112`);
+  await page.route('**/v1/purchases', async (route) => {
+    await city.clock.advance(6);
+    await route.continue();
+  });
+  await app.payButton(200).click();
+  await expect(app.button('End parking in Z214')).toBeVisible();
+  await app.inspect('correction-closed');
+  await app.button('End parking in Z214').click();
+  await app.role('dialog').getByRole('button', { name: parking.en.endNow }).click();
+  await app.button(parking.en.start).click();
+  await expect(page).toHaveURL(/parking\/start\?zone=Z112/);
+
+  const { deliveredId } = await driver.buy({ ...driver.parking(30), product: 'meteredParking' });
+  await driver.call('POST /v1/parking/sessions/:id/correct', {
+    params: { id: deliveredId },
+    body: { zoneId: 'Z112' },
+  });
+  await app.open(`/parking/sessions/${deliveredId}`);
+  await expect(app.text(meterTexts.en.released(app.format.money(200)))).toBeVisible();
 });
 
 test('until I leave: a Stop with no signal outlasts a restart, and only the time used is charged @bilingual', async ({

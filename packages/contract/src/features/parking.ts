@@ -179,7 +179,7 @@ const endpoints = defineEndpoints({
   },
   'POST /v1/parking/sessions/:id/stop': {
     audience: 'user',
-    summary: 'End an “Until I leave” session as of a tap, which can lie up to 15 minutes back',
+    summary: 'End a session. “Until I leave” ends as of the tap, up to 15 minutes back',
     params: ById,
     body: Exact({ tappedAt: Moment }),
     response: ParkingSession,

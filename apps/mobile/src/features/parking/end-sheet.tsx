@@ -1,34 +1,46 @@
 import type { ParkingSession } from '@city/contract';
 import { ConfirmRequestSheet } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { useStop } from './metered/stops.ts';
+import { Sheet } from '../../ui/index.ts';
 import { meterTexts } from './metered/texts.ts';
 import { isMetered, useMeterReading, type MeteredSession } from './metered/use-meter-reading.ts';
-import { useEndSessionMutation } from './queries.ts';
+import { useStop, useStoppedAt } from './stops.ts';
 import { texts } from './texts.ts';
+import { UnsentStop } from './unsent-stop.tsx';
 
 interface Props<Session = ParkingSession> {
   session: Session;
   onClose: () => void;
 }
 
-/** Asks before a running session of either kind is ended. */
-export const EndSheet = ({ session, onClose }: Props) =>
-  isMetered(session) ? (
+/** Asks before a running session of either kind is ended, and then says how that stands. */
+export function EndSheet({ session, onClose }: Props) {
+  const t = useTexts(texts);
+  const { code } = useFormat();
+  const stoppedAt = useStoppedAt(session);
+  if (stoppedAt) {
+    return (
+      <Sheet title={t.endIn(code(session.zone.id))} onClose={onClose}>
+        <UnsentStop session={session} stoppedAt={stoppedAt} />
+      </Sheet>
+    );
+  }
+  return isMetered(session) ? (
     <StopSheet session={session} onClose={onClose} />
   ) : (
     <EndEarlySheet session={session} onClose={onClose} />
   );
+}
 
-function EndEarlySheet({ session: { id, zone }, onClose }: Props) {
+function EndEarlySheet({ session, onClose }: Props) {
   const t = useTexts(texts);
   const { code } = useFormat();
-  const [end, request] = useEndSessionMutation();
+  const { stop, request } = useStop(session);
   return (
     <ConfirmRequestSheet
-      title={t.endQuestion(code(zone.id))}
+      title={t.endQuestion(code(session.zone.id))}
       consequence={t.endConsequence}
-      confirm={{ label: t.endNow, onPress: () => end({ params: { id } }) }}
+      confirm={{ label: t.endNow, onPress: stop }}
       keepLabel={t.keepParking}
       request={request}
       onClose={onClose}

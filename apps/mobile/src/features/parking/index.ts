@@ -4,11 +4,11 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Timer from 'lucide-react-native/icons/timer';
 import { defineFeature, running } from '../../define-feature.ts';
 import { parkingCards } from './home-cards.tsx';
-import { useSendStops } from './metered/stops.ts';
 import { offers } from './offers.ts';
 import { correctionView, extensionView, meteredView, parkingView } from './product-views.ts';
 import { sessionPages } from './queries.ts';
 import { refusals } from './refusals.ts';
+import { useSendStops } from './stops.ts';
 import { useLocalReminders } from './use-local-reminders.ts';
 import { parkingActions } from './vehicle-actions.ts';
 

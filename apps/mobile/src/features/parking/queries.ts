@@ -13,7 +13,6 @@ export const {
   useCorrectionPlanQuery,
   useCorrectSessionMutation,
   useExtendSessionMutation,
-  useEndSessionMutation,
 } = api.enhanceEndpoints({ addTagTypes: ['parking', 'vehicles'] }).injectEndpoints({
   endpoints: (build) => ({
     parkingSession: build.query({
@@ -45,10 +44,6 @@ export const {
     extendSession: build.mutation({
       ...route('POST /v1/parking/sessions/:id/extend'),
       invalidatesTags: ['parking', 'home'],
-    }),
-    endSession: build.mutation({
-      ...route('POST /v1/parking/sessions/:id/end'),
-      invalidatesTags: tags,
     }),
   }),
 });

@@ -19,8 +19,8 @@ export const refusals = {
         : 'لا يمكن إضافة وقت آخر.'),
   },
   vehicleAlreadyParked: {
-    en: 'This vehicle already has a running session. Extend it, or end it to park elsewhere.',
-    ar: 'لهذه المركبة جلسة وقوف سارية. مدّدها، أو أنهِها للوقوف في مكان آخر.',
+    en: 'This vehicle already has a running session. Extend it, move it in its first 5 minutes, or end it to park elsewhere.',
+    ar: 'لهذه المركبة جلسة وقوف سارية. مدّدها، أو انقلها خلال أول 5 دقائق، أو أنهِها للوقوف في مكان آخر.',
   },
   permitInUse: {
     en: ({ until }, { dateTime }) =>

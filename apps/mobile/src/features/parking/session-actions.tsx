@@ -8,6 +8,7 @@ import { EndSheet } from './end-sheet.tsx';
 import { extendLink, parkAgainLink } from './links.ts';
 import { StopButton } from './metered/running-meter.tsx';
 import { isMetered } from './metered/use-meter-reading.ts';
+import { useStoppedAt } from './stops.ts';
 import { texts } from './texts.ts';
 import { useSequel } from './use-sequel.ts';
 import { useSessionStatus } from './use-session-status.ts';
@@ -16,6 +17,7 @@ export function SessionActions({ session }: { session: ParkingSession }) {
   const t = useTexts(texts);
   const { code } = useFormat();
   const sequel = useSequel(session);
+  const stoppedAt = useStoppedAt(session);
   const [isEnding, setIsEnding] = useState(false);
 
   if (useSessionStatus(session) !== 'active') {
@@ -26,6 +28,7 @@ export function SessionActions({ session }: { session: ParkingSession }) {
       />
     );
   }
+  if (stoppedAt) return <Button label={t.unconfirmed} onPress={() => {}} isBusy />;
   if (isMetered(session)) return <StopButton session={session} />;
 
   return (

@@ -10,7 +10,9 @@ import { extendLink, sessionLink } from './links.ts';
 import { MeterCard } from './metered/meter-card.tsx';
 import { isMetered } from './metered/use-meter-reading.ts';
 import { StaySummary } from './stay-summary.tsx';
+import { useStoppedAt } from './stops.ts';
 import { texts } from './texts.ts';
+import { UnsentStop } from './unsent-stop.tsx';
 import { useSequel } from './use-sequel.ts';
 import { useSessionStatus } from './use-session-status.ts';
 
@@ -18,6 +20,7 @@ import { useSessionStatus } from './use-session-status.ts';
 export function SessionCard({ session }: { session: ParkingSession }) {
   const t = useTexts(texts);
   const sequel = useSequel(session);
+  const stoppedAt = useStoppedAt(session);
   const open = () => router.navigate(sessionLink(session.id));
 
   if (useSessionStatus(session) !== 'active') {
@@ -33,6 +36,7 @@ export function SessionCard({ session }: { session: ParkingSession }) {
       </RowGroup>
     );
   }
+  if (stoppedAt) return <UnsentStop session={session} stoppedAt={stoppedAt} />;
   if (isMetered(session)) return <MeterCard session={session} />;
   return (
     <HeroCard

@@ -16,7 +16,9 @@ import { useParkingSessionQuery } from './queries.ts';
 import { ReminderRow } from './reminder-row.tsx';
 import { SessionActions } from './session-actions.tsx';
 import { StaySummary } from './stay-summary.tsx';
+import { useStoppedAt } from './stops.ts';
 import { texts } from './texts.ts';
+import { UnsentStop } from './unsent-stop.tsx';
 import { useSessionStatus } from './use-session-status.ts';
 
 export function SessionScreen() {
@@ -49,6 +51,7 @@ function SessionFacts({ session }: { session: ParkingSession }) {
   const t = useTexts(texts);
   const format = useFormat();
   const status = useSessionStatus(session);
+  const stoppedAt = useStoppedAt(session);
   const isExtension = (item: Item) =>
     item.product === 'parkingExtension' && item.vehicleId === session.vehicleId;
   const { item, step, purchase } = useAttempt() ?? {};
@@ -57,6 +60,8 @@ function SessionFacts({ session }: { session: ParkingSession }) {
   const isCorrection = (each: Item) =>
     each.product === 'parkingCorrection' && each.formerVehicleId === session.vehicleId;
 
+  if (stoppedAt && status === 'active')
+    return <UnsentStop session={session} stoppedAt={stoppedAt} />;
   if (isMetered(session) && status === 'active') return <RunningMeter session={session} />;
   return (
     <>

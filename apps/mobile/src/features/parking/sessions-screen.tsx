@@ -8,6 +8,7 @@ import { isMetered, useMeterReading, type MeteredSession } from './metered/use-m
 import { NoParking } from './no-parking.tsx';
 import { useParkingSessionsInfiniteQuery } from './queries.ts';
 import { StaySummary } from './stay-summary.tsx';
+import { useStoppedAt } from './stops.ts';
 import { texts } from './texts.ts';
 import { useSessionStatus } from './use-session-status.ts';
 
@@ -39,7 +40,16 @@ function SessionRow({ session }: { session: ParkingSession }) {
   const format = useFormat();
   const now = useNow();
   const status = useSessionStatus(session);
-  const isInDoubt = !useIsServerTimeKnown() && status === 'active';
+  const stoppedAt = useStoppedAt(session);
+  const isTimeKnown = useIsServerTimeKnown();
+
+  function badge() {
+    if (status !== 'active') return <Badge tone="muted" label={t.statuses[status]} />;
+    if (stoppedAt) return <Badge tone="warning" label={t.ending} />;
+    if (isTimeKnown) return <Badge tone="good" label={t.statuses.active} />;
+    return <Badge tone="primary" label={t.paidUntil(format.moment(session.endsAt, now))} />;
+  }
+
   return (
     <Touchable
       onPress={() => router.navigate(sessionLink(session.id))}
@@ -55,11 +65,7 @@ function SessionRow({ session }: { session: ParkingSession }) {
             format.money(session.feeFils)
           )}
         </Text>
-        {isInDoubt ? (
-          <Badge tone="primary" label={t.paidUntil(format.moment(session.endsAt, now))} />
-        ) : (
-          <Badge tone={status === 'active' ? 'good' : 'muted'} label={t.statuses[status]} />
-        )}
+        {badge()}
       </Row>
     </Touchable>
   );

@@ -43,6 +43,10 @@ export const texts = defineTexts({
     endConsequence: 'The vehicle stops being covered at once. Unused time is not refunded.',
     endNow: 'End parking',
     keepParking: 'Keep parking',
+    ending: 'Ending parking',
+    endUnsent:
+      'The session may have ended already, so do not rely on it. We will confirm this as soon as there is a connection.',
+    unconfirmed: 'Awaiting confirmation',
   },
   ar: {
     start: 'بدء الوقوف',
@@ -86,5 +90,8 @@ export const texts = defineTexts({
     endConsequence: 'يصبح وقوف المركبة غير مدفوع فورًا، ولا تُسترد قيمة الوقت المتبقي.',
     endNow: 'إنهاء الوقوف',
     keepParking: 'متابعة الوقوف',
+    ending: 'جارٍ إنهاء الوقوف',
+    endUnsent: 'ربما انتهت الجلسة بالفعل، فلا تعتمد عليها. سنؤكد إنهاءها فور توفر الاتصال.',
+    unconfirmed: 'بانتظار التأكيد',
   },
 });

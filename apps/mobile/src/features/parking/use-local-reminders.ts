@@ -14,7 +14,7 @@ import { useDevice } from '../../device/index.ts';
 import { useLocale } from '../../i18n/index.ts';
 import { useHome } from '../dashboard/index.ts';
 import { useReachQuery } from '../notifications/index.ts';
-import { useUnsentStops } from './metered/stops.ts';
+import { useUnsentStops } from './stops.ts';
 import { useSessionTariffs } from './use-session-tariffs.ts';
 
 function remindersOf(session: ParkingSession, tariff: Tariff | undefined) {

@@ -1,9 +1,9 @@
-import { isCorrectable, linkTo } from '@city/domain';
+import { linkTo } from '@city/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useByServerClock } from '../../../api/index.ts';
 import { useFormat, useTexts } from '../../../i18n/index.ts';
 import { useHome } from '../../dashboard/index.ts';
+import { useIsCorrectable } from '../correction/use-is-correctable.ts';
 import { EndSheet } from '../end-sheet.tsx';
 import { sessionLink } from '../links.ts';
 import { texts } from '../texts.ts';
@@ -13,7 +13,7 @@ export function useRunningSession(vehicleId: string | undefined, zoneId: string 
   const t = useTexts(texts);
   const { code } = useFormat();
   const session = useHome()?.activeSessions.find((each) => each.vehicleId === vehicleId);
-  const canMove = useByServerClock((now) => session !== undefined && isCorrectable(session, now));
+  const canMove = useIsCorrectable(session);
   const [endingId, setEndingId] = useState<string>();
 
   function wayPast(id: string) {

@@ -1,17 +1,17 @@
 import type { ParkingSession } from '@city/contract';
-import { correctionDeadline, isCorrectable, linkTo } from '@city/domain';
+import { correctionDeadline, linkTo } from '@city/domain';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useByServerClock } from '../../../api/index.ts';
 import { useFormat, useTexts } from '../../../i18n/index.ts';
 import { Fact, IconTile, ListRow, RowGroup } from '../../../ui/index.ts';
 import { correctionTexts } from './texts.ts';
+import { useIsCorrectable } from './use-is-correctable.ts';
 
 /** Offers the correction while it is open, and afterwards says when it was made. */
 export function CorrectionOffer({ session }: { session: ParkingSession }) {
   const t = useTexts(correctionTexts);
   const format = useFormat();
-  const isOpen = useByServerClock((now) => isCorrectable(session, now));
+  const isOpen = useIsCorrectable(session);
   if (!isOpen && !session.correctedAt) return null;
   return (
     <RowGroup>

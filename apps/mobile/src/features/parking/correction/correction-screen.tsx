@@ -17,7 +17,9 @@ import {
 } from '../queries.ts';
 import { useHabits } from '../use-habits.ts';
 import { PlanCard } from './plan-card.tsx';
+import { StartAgain } from './start-again.tsx';
 import { correctionTexts } from './texts.ts';
+import { useIsCorrectable } from './use-is-correctable.ts';
 
 export function CorrectionScreen() {
   const t = useTexts(correctionTexts);
@@ -51,7 +53,8 @@ function CorrectionForm({ session }: { session: ParkingSession }) {
   const planning = useCorrectionPlanQuery(
     isOnScreen && !isUnchanged ? { params, query: wanted } : skipToken,
   );
-  const plan = planning.isError ? undefined : planning.currentData;
+  const isOpen = useIsCorrectable(session) && asFailure(planning.error).code !== 'correctionClosed';
+  const plan = isOpen && !planning.isError ? planning.currentData : undefined;
   const isDearer = plan !== undefined && plan.differenceFils > 0;
   const checkout = useCheckout(
     isDearer ? { product: 'parkingCorrection', sessionId: session.id, ...wanted } : undefined,
@@ -67,14 +70,17 @@ function CorrectionForm({ session }: { session: ParkingSession }) {
   }, [wasMade, nextLink]);
 
   const refundFils = Math.abs(plan?.differenceFils ?? 0);
+  const formLink = parkingLink(zoneId, wanted.vehicleId);
   const save = () => {
     const mustStartAgain = plan?.durationMinutes === 0 && plan.priceFils > 0;
-    setNextLink(mustStartAgain ? parkingLink(zoneId, wanted.vehicleId) : sessionLink(session.id));
+    setNextLink(mustStartAgain ? formLink : sessionLink(session.id));
     return correct({ params, body: { ...wanted, refundFils } });
   };
 
   function footer() {
     if (isDearer || checkout.isPaying) return <PayButton checkout={checkout} />;
+    if (!isOpen && !isLoading && !wasMade)
+      return <StartAgain session={session} checkout={checkout} formLink={formLink} />;
     const plainLabel = plan?.durationMinutes === 0 ? t.confirmEnd : t.confirm;
     return (
       <>
@@ -111,7 +117,7 @@ function CorrectionForm({ session }: { session: ParkingSession }) {
       <PositionWarning {...whereabouts} zone={zoneQuery.currentData} onChoose={setZoneId} />
       {plan && <PlanCard session={session} plan={plan} />}
       {isDearer && <PaymentMethod />}
-      <Notice tone="primary" text={t.rules} />
+      {isOpen && <Notice tone="primary" text={t.rules} />}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import type { CorrectionPlan, ParkingSession } from '@city/contract';
 import { addMinutes } from '@city/domain';
 import { useNow } from '../../../api/index.ts';
 import { useFormat, useTexts } from '../../../i18n/index.ts';
-import { Fact, Notice, RowGroup } from '../../../ui/index.ts';
+import { Fact, ListRow, Notice, RowGroup } from '../../../ui/index.ts';
 import { HoldCard } from '../metered/hold-card.tsx';
 import { correctionTexts } from './texts.ts';
 
@@ -12,18 +12,21 @@ export function PlanCard({ session, plan }: { session: ParkingSession; plan: Cor
   const { duration, money, moment } = useFormat();
   const now = useNow();
   const { durationMinutes, priceFils, differenceFils, kept, meter } = plan;
+  const end = moment(addMinutes(session.startsAt, durationMinutes), now);
 
   function timeText() {
     if (durationMinutes === 0) return priceFils === 0 ? t.free : t.holdTooSmall;
-    return (meter ? t.limitShortened : t.shortened)(
-      moment(addMinutes(session.startsAt, durationMinutes), now),
-    );
+    return (meter ? t.limitShortened : t.shortened)(end);
   }
 
   return (
     <>
-      {durationMinutes < session.durationMinutes && (
+      {durationMinutes < session.durationMinutes ? (
         <Notice tone={priceFils === 0 ? 'good' : 'warning'} text={timeText()} />
+      ) : (
+        <RowGroup>
+          <ListRow title={(meter ? t.limitStays : t.endStays)(end)} detail={t.addsNoTime} />
+        </RowGroup>
       )}
       {kept && <Notice tone="warning" text={t.kept[kept.reason](money(kept.amountFils))} />}
       {meter && durationMinutes > 0 && <HoldCard {...meter} />}

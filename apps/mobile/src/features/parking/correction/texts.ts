@@ -15,6 +15,9 @@ export const correctionTexts = defineTexts({
     price: (duration: string) => `${duration} there costs`,
     toPay: 'Left to pay',
     toReturn: 'Back to your card',
+    endStays: (time: string) => `It will be paid until ${time}`,
+    limitStays: (time: string) => `It will end by ${time}`,
+    addsNoTime: 'Moving a session adds no time.',
     shortened: (time: string) =>
       `That zone allows a shorter stay, so your parking will end at ${time}.`,
     limitShortened: (time: string) =>
@@ -43,6 +46,9 @@ export const correctionTexts = defineTexts({
     price: (duration) => `سعر ${duration} هناك`,
     toPay: 'المتبقي للدفع',
     toReturn: 'يُعاد إلى بطاقتك',
+    endStays: (time) => `سيكون الوقوف مدفوعًا حتى ${time}`,
+    limitStays: (time) => `سينتهي الوقوف على الأكثر ${time}`,
+    addsNoTime: 'نقل الجلسة لا يزيد مدتها.',
     shortened: (time) => `مدة الوقوف المسموحة في تلك المنطقة أقصر، لذا ينتهي وقوفك الساعة ${time}.`,
     limitShortened: (time) => `تغطيك هذه الجلسة هناك حتى الساعة ${time} على الأكثر.`,
     free: 'وقوف هذه المركبة هناك مجاني في هذه المدة، لذا تنتهي الجلسة.',

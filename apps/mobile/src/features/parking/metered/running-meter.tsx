@@ -1,14 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import { FailureNotice, useNow } from '../../../api/index.ts';
 import { useFormat, useTexts } from '../../../i18n/index.ts';
-import { Badge, Button, Card, Column, ListRow, RowGroup, Text } from '../../../ui/index.ts';
+import { Badge, Card, Column, ListRow, RowGroup, Text } from '../../../ui/index.ts';
 import { useReceiptsQuery } from '../../history/index.ts';
 import { cardName, GuardedButton } from '../../payments/index.ts';
 import { ReminderRow } from '../reminder-row.tsx';
 import { StaySummary } from '../stay-summary.tsx';
-import { UnsentStop } from './meter-card.tsx';
+import { useStop } from '../stops.ts';
 import { LimitBar, TimeParked } from './meter-clock.tsx';
-import { useStop } from './stops.ts';
 import { meterTexts } from './texts.ts';
 import { useMeterReading, type MeteredSession } from './use-meter-reading.ts';
 
@@ -21,10 +20,8 @@ export function RunningMeter({ session }: Props) {
   const { code, money, moment } = useFormat();
   const now = useNow();
   const { feeFils, until } = useMeterReading(session);
-  const { stoppedAt } = useStop(session);
   const card = useReceiptsQuery({ query: { deliveredId: session.id } }).currentData?.at(-1)?.card;
 
-  if (stoppedAt) return <UnsentStop session={session} stoppedAt={stoppedAt} />;
   return (
     <>
       <Card fill="hero" style={{ gap: 20 }}>
@@ -56,8 +53,7 @@ export function StopButton({ session }: Props) {
   const t = useTexts(meterTexts);
   const { money } = useFormat();
   const { feeFils } = useMeterReading(session);
-  const { stop, stoppedAt, request } = useStop(session);
-  if (stoppedAt) return <Button label={t.stopping} onPress={stop} isBusy />;
+  const { stop, request } = useStop(session);
   return (
     <>
       <FailureNotice error={request.error} />
@@ -76,6 +72,7 @@ export function ChargeRow({ session }: Props) {
   const { duration, money } = useFormat();
   const { feeFils, minutes } = useMeterReading(session);
   const { heldFils } = session.meter;
+  if (feeFils === 0) return <ListRow title={t.notCharged} detail={t.released(money(heldFils))} />;
   return (
     <ListRow
       title={t.charge(duration(minutes))}

@@ -1,3 +1,4 @@
+import { asFailure, isUnanswered } from '@city/client';
 import type { ParkingSession } from '@city/contract';
 import { SECOND_MS } from '@city/domain';
 import { skipToken } from '@reduxjs/toolkit/query/react';
@@ -8,9 +9,9 @@ import {
   useAppDispatch,
   useRetryWhile,
   type Thunk,
-} from '../../../api/index.ts';
-import { defineUnsent } from '../../../storage/index.ts';
-import { useSession } from '../../auth/index.ts';
+} from '../../api/index.ts';
+import { defineUnsent } from '../../storage/index.ts';
+import { useSession } from '../auth/index.ts';
 
 const SEND_AGAIN_MS = 3 * SECOND_MS;
 
@@ -44,13 +45,19 @@ export function useUnsentStops() {
     .data;
 }
 
-/** A Stop is stored first and sent from there, so that it outlasts a lost signal and a restart. */
+/** When the driver ended the session, for as long as the server has not confirmed it. */
+export const useStoppedAt = (session: ParkingSession | undefined) =>
+  useUnsentStops()?.find(({ id }) => id === session?.id)?.tappedAt;
+
+/**
+ * Ends a session of either kind. The request is stored first and sent from there, so that it
+ * outlasts a lost signal, a lost reply and a restart.
+ */
 export function useStop({ id }: ParkingSession) {
   const userId = useSession().profile?.id;
   const [keep, request] = stopsApi.useKeepStopMutation();
   return {
     request,
-    stoppedAt: useUnsentStops()?.find((stop) => stop.id === id)?.tappedAt,
     stop: () => userId && keep({ userId, id, tappedAt: serverNow().toISOString() }),
   };
 }
@@ -61,7 +68,8 @@ const sendStop =
     await client.call('POST /v1/parking/sessions/:id/stop', { params: { id }, body: { tappedAt } });
     dispatch(stopsApi.util.invalidateTags(['payments']));
     // Until the screens have read the session again, only the record says that it has stopped.
-    await Promise.all(dispatch(stopsApi.util.getRunningQueriesThunk()));
+    const reads = await Promise.all(dispatch(stopsApi.util.getRunningQueriesThunk()));
+    if (reads.some(({ error }) => error && isUnanswered(asFailure(error)))) return;
     await storage.remove(recordOf(userId, id));
     dispatch(stopsApi.util.invalidateTags(['stops']));
   };
