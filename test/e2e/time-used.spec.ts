@@ -98,6 +98,7 @@ test('a move that is paid too late leads on to a new session, and a hold that bu
   });
   await app.payButton(200).click();
   await expect(app.button('End parking in Z214')).toBeVisible();
+  await expect(app.text(payments.en.lastRefused)).toBeVisible();
   await app.inspect('correction-closed');
   await app.button('End parking in Z214').click();
   await app.role('dialog').getByRole('button', { name: parking.en.endNow }).click();

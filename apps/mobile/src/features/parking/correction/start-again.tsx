@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { FailureNotice } from '../../../api/index.ts';
 import { useFormat, useTexts } from '../../../i18n/index.ts';
-import { PayButton, type useCheckout } from '../../payments/index.ts';
+import { PayButton, RefusedNotice, type useCheckout } from '../../payments/index.ts';
 import { EndSheet } from '../end-sheet.tsx';
 import { texts } from '../texts.ts';
 import { useSessionStatus } from '../use-session-status.ts';
@@ -27,6 +27,7 @@ export function StartAgain({ session, checkout, formLink }: Props) {
   return (
     <>
       <FailureNotice error={{ code: isActive ? 'correctionClosed' : 'sessionNotActive' }} />
+      {isActive && checkout.refusedOrder && <RefusedNotice />}
       <PayButton checkout={checkout} wayOn={wayOn} />
       {isActive && isEnding && <EndSheet session={session} onClose={() => setIsEnding(false)} />}
     </>
