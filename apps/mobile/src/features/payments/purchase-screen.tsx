@@ -2,10 +2,10 @@ import { useParts } from '@city/client';
 import type { Purchase } from '@city/contract';
 import { isFulfilled } from '@city/domain';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { catchUpWithPayment, Loaded, useAppDispatch, useOnChange } from '../../api/index.ts';
 import { useFormat, useTexts } from '../../i18n/index.ts';
-import { EmptyState, Fact, LinkButton, RowGroup, Screen } from '../../ui/index.ts';
+import { EmptyState, Fact, LinkButton, RowGroup, Screen, useIfStillHere } from '../../ui/index.ts';
 import { openReceipt, SavedEntry, useSavedEntry } from '../history/index.ts';
 import { useRefetchWhileUndecided } from './follow-payments.ts';
 import type { PaymentParts } from './parts.ts';
@@ -49,6 +49,7 @@ export function PurchaseScreen() {
 function useGiveWay(purchase: Purchase | undefined) {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
+  const ifStillHere = useEffectEvent(useIfStillHere());
   const { products } = useParts<PaymentParts>();
   const link =
     purchase?.deliveredId && isFulfilled(purchase.stage) && !isBatch(purchase)
@@ -56,10 +57,8 @@ function useGiveWay(purchase: Purchase | undefined) {
       : undefined;
 
   useEffect(() => {
-    if (!isFocused || !link) return undefined;
-    const left = new AbortController();
-    void dispatch(catchUpWithPayment).then(() => left.signal.aborted || router.dismissTo(link));
-    return () => left.abort();
+    if (!isFocused || !link) return;
+    void dispatch(catchUpWithPayment).then(() => ifStillHere(() => router.dismissTo(link)));
   }, [isFocused, link, dispatch]);
 }
 
