@@ -6,6 +6,7 @@ import { runAdmin } from '../support/admin.ts';
 import { newDriver } from '../support/drivers.ts';
 import { submitForm } from '../support/pages.ts';
 import { expect, test } from './support/fixtures.ts';
+import { holdReply } from './support/hold-reply.ts';
 
 test('a late approval reaches Accounts and the saved history, and shows on its account meanwhile', async ({
   app,
@@ -36,9 +37,15 @@ test('a refund takes its points off every screen', async ({ app, city }) => {
   const { receiptRef } = await driver.buy(driver.parking(90));
   await app.enter(driver.key, '/accounts');
   await expect(app.text('6 points')).toBeVisible();
+
+  // Home's read from before the refund is still on its way when Accounts opens.
+  const home = await holdReply(app.page, '**/v1/dashboard');
   await app.role('tab', 'Services').click();
+  await home.answered;
   await runAdmin(city, 'refund', receiptRef);
   await app.role('tab', 'Accounts').click();
+  await expect(app.text('6 points')).toBeVisible();
+  home.deliver();
   await expect(app.text('0 points')).toBeVisible();
 });
 

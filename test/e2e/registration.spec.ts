@@ -1,3 +1,4 @@
+import { pageTexts as finePage } from '../../apps/mobile/src/features/fines/page-texts.ts';
 import { texts as payments } from '../../apps/mobile/src/features/payments/texts.ts';
 import { checklistTexts } from '../../apps/mobile/src/features/registration/checklist-texts.ts';
 import { texts } from '../../apps/mobile/src/features/registration/texts.ts';
@@ -6,6 +7,7 @@ import { texts as vehicles } from '../../apps/mobile/src/features/vehicles/texts
 import { commonTexts } from '../../apps/mobile/src/i18n/common-texts.ts';
 import { newOwner } from '../support/fines.ts';
 import { expect, test } from './support/fixtures.ts';
+import { holdReply } from './support/hold-reply.ts';
 
 test('registration: the checklist leads through a fine and a test to the new card @bilingual', async ({
   app,
@@ -13,6 +15,11 @@ test('registration: the checklist leads through a fine and a test to the new car
 }) => {
   const [t, { date }] = [app.t(checklistTexts), app.format];
   const back = app.button(app.t(commonTexts).back);
+  async function payFine(fils: number) {
+    await app.answerPopup(app.payButton(fils), 'pay');
+    await expect(app.role('heading', app.t(finePage).fine)).toBeVisible();
+    await back.click();
+  }
   const owner = await newOwner(city, { expiresInDays: 19, needsTest: true, isUninsured: true });
   await owner.fine('speeding');
   // Home goes by the registry, and not by what has been added in the app.
@@ -28,9 +35,7 @@ test('registration: the checklist leads through a fine and a test to the new car
   await expect(app.text(t.insure)).toBeVisible();
   await app.inspect('vehicle-home');
   await app.button(t.payFines).click();
-  await app.answerPopup(app.payButton(32_000), 'pay');
-  await expect(app.button(/R-1/)).toBeVisible();
-  await back.click();
+  await payFine(32_000);
 
   await expect(app.text(t.noFines).first()).toBeVisible();
   await app.button(t.bookTest).click();
@@ -58,9 +63,7 @@ test('registration: the checklist leads through a fine and a test to the new car
   await expect(app.text(app.t(payments).lastRefused)).toBeVisible();
   await app.inspect('registration-refused');
   await app.button(t.payFines).click();
-  await app.answerPopup(app.payButton(12_000), 'pay');
-  await expect(app.button(/R-1/)).toBeVisible();
-  await back.click();
+  await payFine(12_000);
   await expect(app.payButton(37_000)).toBeEnabled();
   await expect(app.role('alert')).toBeHidden();
 
@@ -84,17 +87,9 @@ test('a checklist that is come back to shows what changed while its last read wa
   await app.enter(owner.key, `/vehicles/${owner.vehicle.id}`);
   await app.button(t.bookTest).click();
 
-  const answered = Promise.withResolvers();
-  await app.page.route(
-    '**/v1/vehicles/*/registration',
-    async (route) => {
-      const response = await route.fetch();
-      answered.resolve(() => route.fulfill({ response }));
-    },
-    { times: 1 },
-  );
+  const checklist = await holdReply(app.page, '**/v1/vehicles/*/registration');
   await back.click();
-  const deliver = await answered.promise;
+  await checklist.answered;
   await app.button(t.bookTest).click();
   await city.standIns.registry.registrations.change(owner.person, owner.plate, {
     testPassedOn: '2030-01-07',
@@ -102,6 +97,6 @@ test('a checklist that is come back to shows what changed while its last read wa
   await back.click();
   await expect(app.button(t.bookTest)).toBeVisible();
 
-  await deliver();
+  checklist.deliver();
   await expect(app.text(t.tests.passed)).toBeVisible();
 });

@@ -35,6 +35,6 @@ export {
 } from './saved-copies.ts';
 export { useAppDispatch, type AppDispatch, type Services, type Thunk } from './thunks.ts';
 export { useOnChange } from './use-on-change.ts';
-export { useRefetchOnRevisit } from './use-refetch-on-revisit.ts';
+export { useRefetchOnChange, useRefetchOnRevisit } from './use-refetch.ts';
 export { useRetryWhile } from './use-retry.ts';
 export { useStored } from './use-stored.ts';

@@ -1,6 +1,6 @@
 import type { Fine } from '@city/contract';
 import { useLocalSearchParams } from 'expo-router';
-import { Loaded, useOnChange, useRefetchOnRevisit } from '../../api/index.ts';
+import { Loaded, useRefetchOnChange, useRefetchOnRevisit } from '../../api/index.ts';
 import { commonTexts, useTexts } from '../../i18n/index.ts';
 import { Button, DeadLink, Skeleton } from '../../ui/index.ts';
 import { useHome } from '../dashboard/index.ts';
@@ -12,7 +12,7 @@ import { useFinesQuery } from './queries.ts';
 export function useFines() {
   const query = useFinesQuery();
   useRefetchOnRevisit(query);
-  useOnChange(JSON.stringify(useHome()?.unpaidFines), query.refetch);
+  useRefetchOnChange(JSON.stringify(useHome()?.unpaidFines), query);
   return query;
 }
 

@@ -1,6 +1,6 @@
 import type { Licence } from '@city/contract';
 import { fineTotalFils, MAX_LINES, renewalObstacle, sum } from '@city/domain';
-import { useOnChange, useNow } from '../../api/index.ts';
+import { useRefetchOnChange, useNow } from '../../api/index.ts';
 import { useFinesQuery } from '../fines/index.ts';
 
 /** The fines that one checkout can clear on the way to a renewal, and whatever then still stops it. */
@@ -12,7 +12,7 @@ export function useFinesToPay(licence: Licence | null | undefined) {
       ? licence.renewal
       : undefined;
   const query = useFinesQuery(undefined, { skip: !owed?.offer });
-  useOnChange(owed && `${owed.finesFils}`, () => !query.isUninitialized && query.refetch());
+  useRefetchOnChange(owed && `${owed.finesFils}`, query);
 
   const fines = query.currentData?.fines.filter(({ status }) => status === 'unpaid') ?? [];
   const finesFils = sum(fines.map(fineTotalFils));
