@@ -19,6 +19,7 @@ export { MenuCount, Shell, type Section } from './shell.tsx';
 export { PlateView, ZoneSign } from './signs.tsx';
 export { Toggle } from './toggle.tsx';
 export { useAddressState } from './use-address-state.ts';
+export { useIsStillHere } from './use-is-still-here.ts';
 export { useKeys } from './use-keys.ts';
 export { useToday } from './use-today.ts';
 export { UserTextPanel } from './user-text-panel.tsx';

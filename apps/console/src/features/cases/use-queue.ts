@@ -2,7 +2,7 @@ import type { QueuedCase } from '@city/contract';
 import { QUEUE_VIEWS, type CaseKind } from '@city/domain';
 import { useEffect } from 'react';
 import { useLocation, useNavigate, useParams } from 'react-router';
-import { useAddressState } from '../../ui/index.ts';
+import { useAddressState, useIsStillHere } from '../../ui/index.ts';
 import { useMe } from '../staff/index.ts';
 import { KEEP_FRESH, useQueueInfiniteQuery } from './queries.ts';
 
@@ -16,6 +16,7 @@ export function useQueue({ kind, path }: { kind: CaseKind; path: string }) {
   const { id: openId } = useParams();
   const location = useLocation();
   const navigate = useNavigate();
+  const isStillHere = useIsStillHere();
   const myId = useMe()?.id;
   const [{ category, search, ...typed }, setFilter] = useAddressState<
     'view' | 'category' | 'search'
@@ -49,8 +50,12 @@ export function useQueue({ kind, path }: { kind: CaseKind; path: string }) {
       const neighbour = cases[place + by];
       if (neighbour) void navigate(linkTo(neighbour.id));
     },
-    /** Reads the queue again and goes on down it, past what colleagues hold, then from the top. */
+    /**
+     * Reads the queue again and goes on down it, past what colleagues hold, then from the top.
+     * Someone who has moved on by themselves stays where they are.
+     */
     openNext: async () => {
+      if (!isStillHere()) return;
       const passed = new Set(cases.slice(0, place + 1).map(({ id }) => id));
       const isFree = ({ id, closedAt, assignee }: QueuedCase) =>
         id !== openId && !closedAt && (!assignee || assignee.id === myId);
@@ -59,6 +64,7 @@ export function useQueue({ kind, path }: { kind: CaseKind; path: string }) {
       let read = await query.refetch();
       // The other views can go on for years of closed cases.
       while (
+        isStillHere() &&
         filter.view === 'waiting' &&
         read.hasNextPage &&
         !read.error &&
@@ -66,7 +72,7 @@ export function useQueue({ kind, path }: { kind: CaseKind; path: string }) {
       )
         read = await fetchNextPage();
       const now = casesOf(read.data);
-      await navigate(linkTo((now.find(isAhead) ?? now.find(isFree))?.id));
+      if (isStillHere()) await navigate(linkTo((now.find(isAhead) ?? now.find(isFree))?.id));
     },
   };
 }
