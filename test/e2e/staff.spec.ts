@@ -61,7 +61,9 @@ test(
     await colleague.call('PATCH /v1/staff/fees', { body: { residentPermitFeeFils: 90_000 } });
     await desk.press('Enter');
     await desk.button(common.goOnFromTheirs).click();
-    await desk.button(common.save).click();
+    const release = await desk.hold(/isDryRun=false/, () => desk.button(common.save).click());
+    await expect(fee).toBeDisabled();
+    await release();
     await expect(fee).toHaveValue('1250.50');
 
     await desk.role('link', desk.t(audit).auditLog).click();
@@ -78,8 +80,12 @@ test(
     await desk.page.route('**/sign-out', (route) => route.abort(), { times: 1 });
     await desk.button(common.signOut).click();
     await expect(desk.role('alert')).toHaveText(t.stillSignedIn);
+    const countDrafts = () => desk.page.evaluate(() => sessionStorage.length);
+    expect(await countDrafts()).toBeGreaterThan(0);
+    await desk.loseReply('**/sign-out');
     await desk.button(common.signOut).click();
     await expect(desk.role('link', t.signIn)).toBeVisible();
+    await expect.poll(countDrafts).toBe(0);
   },
 );
 

@@ -13,14 +13,14 @@ import { zoneFeature, zoneFile } from '../support/zone-files.ts';
 import { expect, test } from './support/fixtures.ts';
 
 /** What a colleague does meanwhile. */
-async function changeTariff(city, id: string, changes: object) {
+async function changeTariff(city, id: string, changes: object, firstDay = '2030-01-07') {
   const { call } = await signInAsStaff(city, 'supervisor');
   const { versions } = await call('GET /v1/tariffs');
   const { name, prices, schedule, maxMinutes, capFils } = versions.find(
     (one) => one.tariffId === id,
   );
   await call('PUT /v1/staff/tariffs/:id/versions/:firstDay', {
-    params: { id, firstDay: '2030-01-07' },
+    params: { id, firstDay },
     body: { name, prices, schedule, maxMinutes, capFils, ...changes },
   });
 }
@@ -83,6 +83,8 @@ test('an administrator schedules a price change beside a colleague, assigns zone
   await desk.button(t.assign).click();
   await desk.role('searchbox').fill('Z11');
   await desk.button(t.chooseMatches(3)).click();
+  await desk.page.reload();
+  await expect(desk.button(t.assignNow(3))).toBeEnabled();
   await desk.inspect('console-assign');
   await desk.button(t.assignNow(3)).click();
   await expect(desk.role('region', t.zones(11))).toBeVisible();
@@ -109,15 +111,78 @@ test('an administrator schedules a price change beside a colleague, assigns zone
   await desk.button(desk.t({ en: /^Concert/, ar: /^حفل/ })).click();
   const colleague = await signInAsStaff(city, 'supervisor');
   const entries = await colleague.call('GET /v1/staff/tariff-exceptions');
-  const { id } = entries.find(({ name }) => name.en === 'Concert');
+  const { id, ...entry } = entries.find(({ name }) => name.en === 'Concert');
+  await desk.field(general.rateInDirhams).fill('35');
+  await colleague.call('PUT /v1/staff/tariff-exceptions/:id', {
+    params: { id },
+    body: { ...entry, lastDay: '2030-01-21' },
+  });
+  await desk.page.reload();
+  await expect(desk.button(common.goOnFromTheirs)).toBeVisible();
   await colleague.call('DELETE /v1/staff/tariff-exceptions/:id', { params: { id } });
   await desk.page.reload();
   await expect(desk.text(days.wasRemoved)).toBeVisible();
-  await expect(desk.field(days.lastDay)).toHaveValue('2030-01-20');
+  await expect(desk.field(days.lastDay)).toHaveValue('2030-01-21');
   await desk.inspect('console-event-removed');
-  await desk.button(common.save).click();
+  const release = await desk.hold(/isDryRun=false/, () => desk.button(common.save).click());
+  await expect(desk.field(days.lastDay)).toBeDisabled();
+  await desk.press('Escape');
+  await expect(desk.role('dialog')).toBeVisible();
+  await release();
   await expect(desk.role('dialog')).toBeHidden();
-  await expect(desk.button(desk.t({ en: /^Concert/, ar: /^حفل/ }))).toContainText(money(3000));
+  await expect(desk.button(desk.t({ en: /^Concert/, ar: /^حفل/ })).first()).toContainText(
+    money(3500),
+  );
+});
+
+test('a tariff draft keeps what a colleague has scheduled, and finds a save whose reply was lost @bilingual', async ({
+  desk,
+  city,
+}) => {
+  const [t, general, common] = [tariffs, consoleZones, commonTexts].map(desk.t);
+  const [stay, totals] = [desk.field(general.longestStayInMinutes), desk.field(t.stepTotal)];
+  await changeTariff(city, 'C', { maxMinutes: 360 }, '2030-01-08');
+  await desk.enter('administrator', '/tariffs?tariff=C');
+  await desk.button(t.change).click();
+  await expect(stay).toHaveValue('360');
+  await totals.first().fill('3');
+  await desk.field(t.firstDay).fill('2030-01-07');
+  await expect(stay).toHaveValue('240');
+  await desk.field(t.firstDay).fill('2030-01-08');
+  await desk.text(t.replacesScheduled).scrollIntoViewIfNeeded();
+  await desk.inspect('console-tariff-replaces');
+
+  const prices = [200, 500, 800, 1500].map((totalFils, at) => ({
+    minutes: 60 * (at + 1),
+    totalFils,
+  }));
+  await changeTariff(city, 'C', { prices, maxMinutes: 300 }, '2030-01-08');
+  await desk.page.reload();
+  await desk.button(common.goOnFromTheirs).click();
+  await expect(stay).toHaveValue('300');
+  await expect(totals.first()).toHaveValue('3');
+  await expect(totals.last()).toHaveValue('15.00');
+  const release = await desk.hold(/isDryRun=false/, () => desk.button(t.schedule).click());
+  await desk.role('link', t.tariffs).click();
+  await release();
+  await expect(desk.text(common.saved)).toBeVisible();
+
+  await desk.button(t.add).click();
+  await desk.field(t.code).fill('Q');
+  await desk.page.reload();
+  await desk.field(general.nameEn).fill('Quay');
+  await desk.field(general.nameAr).fill('رصيف');
+  await expect(desk.button(t.applyToday)).toBeEnabled();
+  await desk.loseReply(/isDryRun=false/);
+  await desk.press('Enter');
+  await expect(desk.role('alert')).toBeVisible();
+  // The field has the focus back.
+  await expect(desk.field(general.nameAr)).toBeFocused();
+  await desk.press('Enter');
+  await desk.text(t.exists(desk.format.code('Q'))).scrollIntoViewIfNeeded();
+  await desk.inspect('console-tariff-exists');
+  await desk.button(t.openExisting).click();
+  await expect(desk.button(t.change)).toBeVisible();
 });
 
 test('Save stays busy from the first key until the server has said whom the edit affects', async ({

@@ -1,5 +1,5 @@
 import type { Locale } from '@city/domain';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type Route } from '@playwright/test';
 import { texts as staff } from '../../../apps/console/src/features/staff/texts.ts';
 import type { City } from '../../support/start-city.ts';
 import { createAppDriver } from './app-driver.ts';
@@ -16,6 +16,19 @@ export function createDeskDriver(page: Page, city: City, locale: Locale) {
     returnToTab: () => page.evaluate(() => dispatchEvent(new Event('focus'))),
     reconnect: () => page.evaluate(() => dispatchEvent(new Event('online'))),
     field: (label: string) => page.getByLabel(label, { exact: true }),
+
+    /** The next such request reaches the server, and its reply is lost. */
+    loseReply: (url: string | RegExp) =>
+      page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 }),
+
+    /** Holds the request that `act` causes, and gives the function that lets it go. */
+    async hold(url: string | RegExp, act: () => Promise<unknown>) {
+      const request = Promise.withResolvers<Route>();
+      await page.route(url, request.resolve, { times: 1 });
+      await act();
+      const route = await request.promise;
+      return () => route.continue();
+    },
 
     /** Opens a link, and signs in as the employee with that key. */
     async enter(employee: string, path?: string) {

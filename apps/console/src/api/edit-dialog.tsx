@@ -5,7 +5,7 @@ import { announce, commonTexts, FormDialog } from '../ui/index.ts';
 import { EditReview } from './edit-review.tsx';
 import { useEdit, useReading, type Edit, type EditInput, type EditRoute } from './use-edit.ts';
 
-type DialogProps = Omit<ComponentProps<typeof FormDialog>, 'isBusy' | 'onSubmit'>;
+type DialogProps = Omit<ComponentProps<typeof FormDialog>, 'isBusy' | 'isReviewing' | 'onSubmit'>;
 
 /** A form that says whom it affects before it saves. `validate` marks the fields that stop it. */
 export function EditDialog({
@@ -24,7 +24,8 @@ export function EditDialog({
   return (
     <FormDialog
       {...dialog}
-      isBusy={edit.isBusy}
+      isBusy={edit.isSaving}
+      isReviewing={edit.isBusy}
       isDisabled={edit.hasConflict || dialog.isDisabled}
       onSubmit={submit}
     >

@@ -76,9 +76,11 @@ export function useEdit<R extends EditRoute>(
   const isAsked = input !== undefined && typed === settled;
   const asked = isAsked ? callOf(true) : skipToken;
   const review = reviewEdit.useQueryState(asked);
-  const [send, saving] = editApi.useSaveEditMutation();
+  // The key keeps a save under way for someone who leaves the form and comes back.
+  const [send, saving] = editApi.useSaveEditMutation({ fixedCacheKey: route });
+  const [sent, setSent] = useState<string>();
 
-  const wasSent = JSON.stringify(saving.originalArgs) === JSON.stringify(callOf(false));
+  const wasSent = sent === JSON.stringify(callOf(false));
   const error = (isAsked ? review.error : undefined) ?? (wasSent ? saving.error : undefined);
   const hasConflict = isConflict(error);
   const effects = isAsked && !review.error ? review.currentData?.effects : undefined;
@@ -92,10 +94,14 @@ export function useEdit<R extends EditRoute>(
     error,
     hasConflict,
     readAgain,
+    isSaving: saving.isLoading,
     isBusy: saving.isLoading || (input !== undefined && isReviewing),
     /** Resolves to whether it was saved. */
     save: async () => {
-      if (effects) return !(await send(callOf(false))).error;
+      if (effects) {
+        setSent(JSON.stringify(callOf(false)));
+        return !(await send(callOf(false))).error;
+      }
       if (isAsked) void refetch();
       return false;
     },

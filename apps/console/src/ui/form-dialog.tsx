@@ -9,7 +9,10 @@ interface Props {
   submitLabel: string;
   onSubmit: () => unknown;
   onClose: () => void;
+  /** Its request is under way. It cannot be changed or closed until the reply. */
   isBusy: boolean;
+  /** The server has yet to say what submitting would do. Typing can go on. */
+  isReviewing?: boolean;
   isDisabled?: boolean;
   isDangerous?: boolean;
   size?: 'md' | 'lg' | 'xl' | `${number}rem`;
@@ -17,7 +20,8 @@ interface Props {
 
 /** It is open for as long as it is rendered. Enter submits it and Escape closes it. */
 export function FormDialog(props: PropsWithChildren<Props>) {
-  const { title, size, onClose, isBusy, isDisabled } = props;
+  const { title, size, onClose, isBusy, isReviewing, isDisabled } = props;
+  const isWaiting = isBusy || isReviewing;
   const t = useTexts(commonTexts);
   const [opener] = useState(() => document.activeElement as HTMLElement | null);
   useEffect(() => () => opener?.focus(), [opener]);
@@ -30,9 +34,10 @@ export function FormDialog(props: PropsWithChildren<Props>) {
       padding="lg"
       withCloseButton={false}
       closeOnClickOutside={false}
+      closeOnEscape={!isBusy}
       {...{ title, size, onClose }}
     >
-      <Form onSubmit={() => isBusy || props.onSubmit()}>
+      <Form isSaving={isBusy} onSubmit={() => isWaiting || props.onSubmit()}>
         <Stack>
           {props.children}
           <Group justify="end" gap="sm">
@@ -42,7 +47,7 @@ export function FormDialog(props: PropsWithChildren<Props>) {
             <Button
               type="submit"
               color={props.isDangerous ? 'bad' : 'primary'}
-              loading={isBusy}
+              loading={isWaiting}
               disabled={isDisabled}
             >
               {props.submitLabel}

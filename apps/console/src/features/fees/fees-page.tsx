@@ -10,8 +10,8 @@ import {
   type Fees,
 } from '@city/domain';
 import { Button, SimpleGrid, Stack, TextInput } from '@mantine/core';
-import { useDidUpdate } from '@mantine/hooks';
 import { Coins } from 'lucide-react';
+import { useEffect, useEffectEvent } from 'react';
 import { EditReview, Loaded, readAhead, useEdit } from '../../api/index.ts';
 import {
   announce,
@@ -78,7 +78,8 @@ function FeesForm({ fees }: { fees: Fees }) {
         : common.between(writeFee(key, min), writeFee(key, max));
     }),
   );
-  useDidUpdate(follow, [fees]);
+  const onRead = useEffectEvent(follow);
+  useEffect(() => onRead(fees), [fees]);
 
   // Only what was edited is sent, so that a colleague's change to another field stands.
   const edited = FEE_KEYS.filter((key) => key in edits);
@@ -97,7 +98,7 @@ function FeesForm({ fees }: { fees: Fees }) {
   };
 
   return (
-    <Form onSubmit={form.onSubmit(save)}>
+    <Form isSaving={edit.isSaving} onSubmit={form.onSubmit(save)}>
       <Stack>
         <SimpleGrid cols={{ base: 1, sm: 2 }}>
           {FEE_KEYS.map((key) => (

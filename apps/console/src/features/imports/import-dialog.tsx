@@ -72,7 +72,8 @@ export function ImportDialog({
       size={columns ? '72rem' : 'xl'}
       title={title}
       submitLabel={t.apply}
-      isBusy={preview.isLoading || saving.isLoading}
+      isBusy={saving.isLoading}
+      isReviewing={preview.isLoading}
       isDangerous={review?.needsConfirmation}
       isDisabled={!hasChanges || (review?.needsConfirmation && !isConfirmed)}
       onSubmit={submit}

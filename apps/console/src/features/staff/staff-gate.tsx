@@ -1,6 +1,6 @@
 import { asFailure, useTexts } from '@city/client';
 import { usePrevious } from '@mantine/hooks';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Loaded } from '../../api/index.ts';
 import { Shell, type Section } from '../../ui/index.ts';
 import { useMeQuery, useSignOutMutation } from './queries.ts';
@@ -14,7 +14,8 @@ const isSignedOut = (error: unknown) => asFailure(error).code === 'signInRequire
 export function StaffGate({ sections }: { sections: Section[] }) {
   const t = useTexts(texts);
   const me = useMeQuery();
-  const [signOut, { isSuccess: hasSignedOut, isError: isStillSignedIn }] = useSignOutMutation();
+  const [signOut, { isError: isStillSignedIn }] = useSignOutMutation();
+  const [hasSignedOut, setHasSignedOut] = useState(false);
   const roles = me.data?.roles;
   const own = useMemo(
     () =>
@@ -34,7 +35,10 @@ export function StaffGate({ sections }: { sections: Section[] }) {
 
   const leave = async () => {
     const { error } = await signOut();
-    if (!error || isSignedOut(error)) forgetDrafts();
+    // The reply can be lost after the sign-in has ended.
+    if (error && !isSignedOut((await me.refetch()).error)) return;
+    forgetDrafts();
+    setHasSignedOut(true);
   };
 
   if (me.error && isSignedOut(me.error))

@@ -1,4 +1,3 @@
-import { recordOf } from '@city/domain';
 import { useForm, type UseFormInput } from '@mantine/form';
 import { useSessionStorage } from '@mantine/hooks';
 import { useState } from 'react';
@@ -14,6 +13,9 @@ export const useDraft = <Draft>(recordId: string, blank: Draft) =>
 
 const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
 
+const differences = (values: object, base: Record<string, unknown>) =>
+  Object.fromEntries(Object.entries(values).filter(([name, value]) => !isSame(value, base[name])));
+
 /** Takes from `theirs` whatever `mine` left as it was, down to a row's cell where the shapes agree. */
 function merge<T>(base: T, mine: T, theirs: T): T {
   if (isSame(mine, base)) return theirs;
@@ -26,8 +28,8 @@ function merge<T>(base: T, mine: T, theirs: T): T {
 }
 
 /**
- * Only edited fields are kept, with the record as it was when they were typed. The rest show
- * whatever a colleague has saved meanwhile.
+ * A draft keeps the record that it began from and that record's values, so that it can tell its own
+ * edits from what a colleague has saved meanwhile, after a reload too.
  */
 export function useDraftForm<Read, Values extends Record<string, unknown>>(
   recordId: string,
@@ -37,32 +39,41 @@ export function useDraftForm<Read, Values extends Record<string, unknown>>(
 ) {
   // What was read is frozen, and a form cannot set a field inside a frozen value.
   const saved = structuredClone(stored);
-  type Draft = { read: Read; edits: object };
-  const [draft, setDraft, discard] = useDraft<Draft | null>(`edits ${recordId}`, null);
-  const [shown, setShown] = useState({ record, values: saved });
-  const { read, edits } = draft ?? { read: shown.record, edits: {} };
-  const keep = (next: Draft) => setDraft(Object.keys(next.edits).length > 0 ? next : null);
+  type Draft = { read: Read; base: Values; edits: object };
+  const [kept, setKept, discard] = useDraft<Draft | null>(`form ${recordId}`, null);
+  const [unedited, setUnedited] = useState<Draft>({ read: record, base: saved, edits: {} });
+  const { read, base, edits } = kept ?? unedited;
+  const keep = (draft: Draft) => setKept(Object.keys(draft.edits).length > 0 ? draft : null);
 
-  const isEdited = ([name, value]: [string, unknown]) => !isSame(value, shown.values[name]);
   const form = useForm<Values>({
-    initialValues: { ...saved, ...edits },
+    initialValues: { ...base, ...edits },
     validate,
-    onValuesChange: (values) =>
-      keep({ read, edits: Object.fromEntries(Object.entries(values).filter(isEdited)) }),
+    onValuesChange: (values) => keep({ read, base, edits: differences(values, base) }),
   });
-  const readAgain = () => {
-    const merged = merge(shown.values, form.values, saved);
-    form.setValues(merged);
-    setShown({ record, values: saved });
-    keep({ read: record, edits: recordOf(Object.keys(edits), (name) => merged[name]) });
+  const show = (draft: Draft) => {
+    form.setValues({ ...draft.base, ...draft.edits });
+    setUnedited({ ...draft, edits: {} });
+    keep(draft);
   };
-  /** Shows the record as it is now around the edits, which still rest on what was read before. */
-  const follow = () => {
-    form.setValues({ ...saved, ...edits });
-    setShown({ record, values: saved });
-    setDraft(draft);
+  /** Carries the edits over to other values, which come from `source`. */
+  const rebase = (source: Read, values: Partial<Values>) => {
+    const theirs = { ...base, ...structuredClone(values) };
+    const merged = merge(base, form.getValues(), theirs);
+    show({ read: source, base: theirs, edits: differences(merged, theirs) });
   };
-  return { form, edits, discard, follow, read, readAgain };
+  return {
+    form,
+    edits,
+    discard,
+    read,
+    rebase,
+    readAgain: () => rebase(record, saved),
+    /** Shows the record as it is now around the edits, which still rest on what was read before. */
+    follow: (current: Read) => {
+      show({ read: current, base: saved, edits });
+      if (kept) keep({ ...kept, base: saved });
+    },
+  };
 }
 
 export const forgetDrafts = () => sessionStorage.clear();

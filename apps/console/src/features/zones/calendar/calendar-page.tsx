@@ -19,7 +19,7 @@ import { useDraft } from '../../staff/index.ts';
 import { useCalendarQuery, zonesApi } from '../queries.ts';
 import { texts as zoneTexts } from '../texts.ts';
 import { KIND_TONES, kindOf, useHoursText } from './entries.ts';
-import { EntryDialog, type OpenEntry } from './entry-dialog.tsx';
+import { EntryDialog } from './entry-dialog.tsx';
 import { MonthGrid } from './month-grid.tsx';
 import { texts } from './texts.ts';
 
@@ -36,9 +36,7 @@ export const calendarSection: Section = {
 function CalendarPage() {
   const t = useTexts(texts);
   const query = useCalendarQuery();
-  const [open, setOpen] = useDraft<OpenEntry | null>('calendar entry', null);
-  const find = (id: string) => query.data?.find((entry) => entry.id === id) ?? null;
-  const openEntry = (id: string) => setOpen({ id, asOpened: find(id) });
+  const [openId, openEntry] = useDraft<string | null>('open entry', null);
   const actions = (
     <Group gap="xs">
       <ImportButton subject="tariff-exceptions" title={t.import} fileLabel={t.file} />
@@ -52,7 +50,14 @@ function CalendarPage() {
           <>
             <MonthGrid entries={entries} onOpen={openEntry} />
             <EntryTable entries={entries} onOpen={openEntry} />
-            {open && <EntryDialog {...open} entry={find(open.id)} onClose={() => setOpen(null)} />}
+            {openId && (
+              <EntryDialog
+                key={openId}
+                id={openId}
+                entry={entries.find(({ id }) => id === openId) ?? null}
+                onClose={() => openEntry(null)}
+              />
+            )}
           </>
         )}
       </Loaded>

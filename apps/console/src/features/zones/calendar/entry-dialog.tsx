@@ -3,9 +3,10 @@ import type { TariffException } from '@city/contract';
 import { WEEKDAYS } from '@city/domain';
 import { Checkbox, Group, Radio, SimpleGrid, TextInput } from '@mantine/core';
 import { isNotEmpty } from '@mantine/form';
+import { useEffect, useEffectEvent } from 'react';
 import { EditDialog, useEdit } from '../../../api/index.ts';
 import { commonTexts, DAY_FIELD, Notice } from '../../../ui/index.ts';
-import { useDraftForm } from '../../staff/index.ts';
+import { useDraft, useDraftForm } from '../../staff/index.ts';
 import { DaysField, HoursEditor } from '../hours-editor.tsx';
 import { EVENT_HOURS, isComplete, toPeriod, toRow, USUAL_HOURS } from '../hours-rows.ts';
 import { NameFields } from '../name-fields.tsx';
@@ -28,23 +29,19 @@ const toValues = (entry: TariffException | null) => ({
 
 const orAll = (codes: string[]) => (codes.length > 0 ? codes : null);
 
-export interface OpenEntry {
+interface Props {
   id: string;
-  /** Null for a new one. */
-  asOpened: TariffException | null;
-}
-
-interface Props extends OpenEntry {
-  /** As it is stored now. */
+  /** As it is stored now. Null if it is new, or has been removed. */
   entry: TariffException | null;
   onClose: () => void;
 }
 
-export function EntryDialog({ id, asOpened, entry, onClose }: Props) {
+export function EntryDialog({ id, entry, onClose }: Props) {
   const t = useTexts(texts);
   const general = useTexts(zoneTexts);
   const common = useTexts(commonTexts);
-  const lastKnown = entry ?? asOpened;
+  const [lastSeen, setLastSeen, forget] = useDraft<TariffException | null>(`seen ${id}`, null);
+  const lastKnown = entry ?? lastSeen;
   const saved = toValues(lastKnown);
   const title = useTexts(saved.name) || t.add;
   const tariffs = new Set(useTariffsQuery().data?.versions.map(({ tariffId }) => tariffId));
@@ -55,6 +52,13 @@ export function EntryDialog({ id, asOpened, entry, onClose }: Props) {
     lastDay: (day, { firstDay }) => required(day) ?? (day < firstDay ? t.beforeFirstDay : null),
     days: required,
   });
+
+  // A removal leaves no version to choose, so the form goes on from the last one unasked.
+  const onRead = useEffectEvent((stored: TariffException | null) => {
+    if (stored) setLastSeen(stored);
+    else if (lastSeen) reading.readAgain();
+  });
+  useEffect(() => onRead(entry), [entry]);
 
   const { kind, rows, eventRows, days, zones, tariffIds, ...typed } = form.values;
   // A file can give one entry both other hours and an event.
@@ -85,10 +89,11 @@ export function EntryDialog({ id, asOpened, entry, onClose }: Props) {
       validate={form.validate}
       onClose={() => {
         discard();
+        forget();
         onClose();
       }}
     >
-      {asOpened && !entry && <Notice tone="warning">{t.wasRemoved}</Notice>}
+      {lastSeen && !entry && <Notice tone="warning">{t.wasRemoved}</Notice>}
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
         <NameFields form={form} />
         <TextInput {...DAY_FIELD} label={t.firstDay} {...form.getInputProps('firstDay')} />

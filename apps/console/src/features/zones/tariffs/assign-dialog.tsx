@@ -3,8 +3,9 @@ import type { Zone } from '@city/contract';
 import { createZoneSearch, withoutOutline } from '@city/domain';
 import { Box, Button, Checkbox, Group, Text, TextInput } from '@mantine/core';
 import { useInputState } from '@mantine/hooks';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { EditDialog, MorePages, useEdit, useFirstPages, useReading } from '../../../api/index.ts';
+import { useDraft } from '../../staff/index.ts';
 import { texts as zoneTexts } from '../texts.ts';
 import { texts } from './texts.ts';
 
@@ -21,7 +22,7 @@ export function AssignDialog({ tariffId, zones, onClose }: Props) {
   const { code } = useFormat();
   const { read, readAgain } = useReading(zones);
   const [search, setSearch] = useInputState('');
-  const [ticked, setTicked] = useState<string[]>([]);
+  const [ticked, setTicked, discard] = useDraft<string[]>(`zones for ${tariffId}`, []);
 
   const others = useMemo(() => read.filter((zone) => zone.tariffId !== tariffId), [read, tariffId]);
   const matches = useMemo(() => createZoneSearch(others), [others])(search);
@@ -51,7 +52,10 @@ export function AssignDialog({ tariffId, zones, onClose }: Props) {
       submitLabel={t.assignNow(chosen.length)}
       edit={edit}
       isDisabled={chosen.length === 0}
-      onClose={onClose}
+      onClose={() => {
+        discard();
+        onClose();
+      }}
     >
       <TextInput
         data-autofocus

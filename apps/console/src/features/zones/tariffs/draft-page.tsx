@@ -1,9 +1,9 @@
 import { useFormat, useTexts } from '@city/client';
 import type { TariffVersion } from '@city/contract';
-import { addDays, isZoneCode, normaliseCode, versionOn, type Terms } from '@city/domain';
+import { addDays, isZoneCode, localise, normaliseCode, versionOn, type Terms } from '@city/domain';
 import { Button, Flex, Group, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { isNotEmpty } from '@mantine/form';
-import { useState } from 'react';
+import { useState, type ChangeEvent } from 'react';
 import { EditReview, useEdit } from '../../../api/index.ts';
 import {
   announce,
@@ -11,9 +11,11 @@ import {
   DAY_FIELD,
   Form,
   moneyField,
+  Notice,
   Page,
   Panel,
   Pill,
+  useIsStillHere,
   useToday,
   wholeNumberField,
 } from '../../../ui/index.ts';
@@ -34,10 +36,9 @@ const BLANK = {
   capFils: null,
 };
 
-const toValues = (version: Omit<TariffVersion, 'versionId'>) => ({
+const toValues = (version: Omit<TariffVersion, 'versionId' | 'firstDay'>) => ({
   code: version.tariffId,
   name: version.name,
-  firstDay: version.firstDay,
   steps: version.prices.map(toStepRow),
   cap: version.capFils ? moneyField.write(version.capFils) : '',
   stay: String(version.maxMinutes),
@@ -54,32 +55,38 @@ const toCharges = ({ steps, cap, stay, week }: ReturnType<typeof toValues>) => (
 interface Props {
   /** Every tariff's. */
   versions: TariffVersion[];
-  /** The version that the draft starts from. A new tariff has none. */
+  /** The version in force, or the coming one that is being edited. A new tariff has none. */
   base: TariffVersion | undefined;
   /** The day of the coming version that is being edited. It holds even if a colleague calls that off. */
   comingDay?: string;
-  onClose: (saved?: { tariff: string; version: string }) => void;
+  onClose: (next?: { tariff: string; version?: string }) => void;
 }
 
 export function DraftPage({ versions, base, comingDay, onClose }: Props) {
   const t = useTexts(texts);
   const today = useToday();
+  const isStillHere = useIsStillHere();
   const general = useTexts(zoneTexts);
   const common = useTexts(commonTexts);
   const format = useFormat();
   const [priceRule, stayRule] = [usePriceRule(), useLongestStayRule()];
   const capRule = (typed: string) => (typed.trim() ? priceRule(typed) : null);
   const required = isNotEmpty(general.required);
-  const isFree = (code: string) =>
-    isZoneCode(code) && !versions.some((one) => one.tariffId === code);
+  const isTaken = (code: string) => !base && versions.some((one) => one.tariffId === code);
+  const codeRule = (code: string) => {
+    if (isTaken(code)) return t.codeTaken;
+    return isZoneCode(code) ? null : t.badCode;
+  };
 
   const own = versions.filter(({ tariffId }) => tariffId === base?.tariffId);
   const isComing = base !== undefined && base.firstDay > today;
-  const saved = toValues(
-    isComing ? base : { ...(base ?? BLANK), firstDay: comingDay ?? addDays(today, base ? 1 : 0) },
-  );
-  const { form, discard, ...reading } = useDraftForm(`tariff ${saved.code}`, own, saved, {
-    code: (typed) => (base || isFree(normaliseCode(typed)) ? null : t.badCode),
+  /** Fields that are left alone keep what would be in force on the draft's day. */
+  const valuesOn = (day: string, among: TariffVersion[]) =>
+    toValues(versionOn(among, day > today ? day : today) ?? base ?? BLANK);
+  const usualDay = isComing ? base.firstDay : (comingDay ?? addDays(today, base ? 1 : 0));
+  const saved = { ...valuesOn(usualDay, own), firstDay: usualDay };
+  const { form, discard, read, rebase } = useDraftForm(`tariff ${saved.code}`, own, saved, {
+    code: (typed) => codeRule(normaliseCode(typed)),
     name: { en: required, ar: required },
     firstDay: (day) => (day >= today ? null : t.badDay),
     cap: capRule,
@@ -98,8 +105,19 @@ export function DraftPage({ versions, base, comingDay, onClose }: Props) {
   const edit = useEdit(
     'PUT /v1/staff/tariffs/:id/versions/:firstDay',
     isTyped && form.isValid() ? { params, body: { name, ...toCharges(form.values) } } : undefined,
-    reading,
+    { read, readAgain: () => rebase(own, valuesOn(firstDay, own)) },
   );
+  const chooseDay = ({ target: { value: day } }: ChangeEvent<HTMLInputElement>) => {
+    form.setFieldValue('firstDay', day);
+    if (day >= today) rebase(read, valuesOn(day, read));
+  };
+  const replacesAnother =
+    !comingDay && firstDay > today && read.some((version) => version.firstDay === firstDay);
+  const effects =
+    edit.effects && replacesAnother
+      ? [...edit.effects, localise((locale) => texts[locale].replacesScheduled)]
+      : edit.effects;
+
   const close: Props['onClose'] = (address) => {
     discard();
     onClose(address);
@@ -107,14 +125,14 @@ export function DraftPage({ versions, base, comingDay, onClose }: Props) {
   const save = async () => {
     if (!(await edit.save())) return;
     announce(common.saved);
-    close({ tariff: params.id, version: firstDay });
+    close(isStillHere() ? { tariff: params.id, version: firstDay } : undefined);
   };
 
-  const baseName = useTexts(saved.name);
+  const baseName = useTexts((base ?? BLANK).name);
   const actions = (
     <Group gap="xs">
       {firstDay && <Pill tone="primary">{t.draft(format.date(firstDay))}</Pill>}
-      <Button variant="subtle" color="bad" onClick={() => close()}>
+      <Button variant="subtle" color="bad" disabled={edit.isSaving} onClick={() => close()}>
         {t.discard}
       </Button>
     </Group>
@@ -126,7 +144,7 @@ export function DraftPage({ versions, base, comingDay, onClose }: Props) {
       actions={actions}
     >
       <TermsView tariffId={params.id} terms={terms} before={versionOn(own, firstDay)} />
-      <Form onSubmit={form.onSubmit(save)}>
+      <Form isSaving={edit.isSaving} onSubmit={form.onSubmit(save)}>
         <Stack>
           <Panel title={t.newVersion}>
             <SimpleGrid cols={{ base: 1, sm: 3 }} mb="lg">
@@ -145,6 +163,7 @@ export function DraftPage({ versions, base, comingDay, onClose }: Props) {
                 disabled={isComing}
                 label={t.firstDay}
                 {...form.getInputProps('firstDay')}
+                onChange={chooseDay}
               />
               <TextInput
                 inputMode="decimal"
@@ -167,7 +186,17 @@ export function DraftPage({ versions, base, comingDay, onClose }: Props) {
               </Stack>
             </Flex>
           </Panel>
-          <EditReview edit={edit}>
+          {isTaken(params.id) && (
+            <Notice tone="warning">
+              <Group justify="space-between">
+                {t.exists(format.code(params.id))}
+                <Button variant="light" onClick={() => close({ tariff: params.id })}>
+                  {t.openExisting}
+                </Button>
+              </Group>
+            </Notice>
+          )}
+          <EditReview edit={{ ...edit, effects }}>
             <Button type="submit" loading={edit.isBusy}>
               {firstDay === today ? t.applyToday : t.schedule}
             </Button>

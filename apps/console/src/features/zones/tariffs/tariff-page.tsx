@@ -31,9 +31,9 @@ export function TariffPage({ versions }: { versions: TariffVersion[] }) {
         versions={versions}
         base={versionOn(versions, draftedFrom > today ? draftedFrom : today) ?? shown}
         comingDay={draftedFrom > today ? draftedFrom : undefined}
-        onClose={(saved) => {
+        onClose={(next) => {
           setDraftedFrom(null);
-          if (saved) setAddress(saved);
+          if (next) setAddress(next);
         }}
       />
     );

@@ -47,9 +47,9 @@ function TariffsPage() {
       <DraftPage
         versions={query.data.versions}
         base={undefined}
-        onClose={(saved) => {
+        onClose={(next) => {
           setIsAdding(false);
-          setAddress({ ...saved });
+          if (next) setAddress(next);
         }}
       />
     );
