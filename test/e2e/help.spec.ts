@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { texts as cases } from '../../apps/console/src/features/cases/texts.ts';
 import { texts as agentTexts } from '../../apps/console/src/features/help/texts.ts';
 import { texts as enforcement } from '../../apps/console/src/features/enforcement/texts.ts';
@@ -7,6 +8,7 @@ import { problemTexts } from '../../apps/mobile/src/features/help/problem-texts.
 import { texts } from '../../apps/mobile/src/features/help/texts.ts';
 import { newDriver } from '../support/drivers.ts';
 import { newPatrol } from '../support/patrol.ts';
+import { signInAsStaff } from '../support/staff.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test('help: from a receipt to an agent’s partial refund and reply @bilingual', async ({
@@ -83,4 +85,62 @@ test('help: from a receipt to an agent’s partial refund and reply @bilingual',
   await app.inspect('help');
   await app.button(app.t({ en: /charged twice/, ar: /مرتين/ })).click();
   await app.inspect('help-answer');
+});
+
+test('an agent’s reply outlasts a slow answer, a lost one and a colleague, and goes once @bilingual', async ({
+  city,
+  desk,
+}) => {
+  const t = desk.t(agentTexts);
+  const { call } = await newDriver(city);
+  const write = () =>
+    call('PUT /v1/help/requests/:id', {
+      params: { id: randomUUID() },
+      body: { text: 'Help', fileIds: [] },
+    });
+  const [first, , third] = [await write(), await write(), await write()];
+  const params = { id: third.id };
+  const open = async ({ reference }) => {
+    await desk.role('link', new RegExp(reference)).click();
+    await expect(desk.role('article', reference)).toBeVisible();
+  };
+  const box = desk.field(t.reply);
+
+  await desk.enter('support', `/requests/${first.id}`);
+  await box.fill('Done');
+  const release = await desk.hold('**/reply', () => desk.button(t.send).click());
+  await open(third);
+  await open(first);
+  await expect(box).toBeDisabled();
+  await open(third);
+  await release();
+  await expect(desk.role('link', new RegExp(first.reference))).toBeHidden();
+  await box.fill('My answer');
+  await expect(desk.role('article', third.reference)).toBeVisible();
+
+  const colleague = await signInAsStaff(city, 'supervisor');
+  await colleague.call('POST /v1/staff/requests/:id/reply', {
+    params,
+    body: { version: 1, text: 'Their answer', isFinal: true },
+  });
+  await desk.button(t.send).click();
+  await expect(desk.field(t.unsent)).toBeVisible();
+  await desk.page.reload();
+  await expect(desk.field(t.unsent)).toHaveValue('My answer');
+  await desk.inspect('console-unsent-reply');
+
+  const writeAgain = async (text: string) => {
+    await call('POST /v1/help/requests/:id/messages', {
+      params,
+      body: { messageId: randomUUID(), text },
+    });
+    await desk.page.reload();
+  };
+  await writeAgain('And another thing');
+  await desk.loseReply('**/reply');
+  await desk.button(t.send).click();
+  await expect(desk.role('alert')).toBeVisible();
+  await writeAgain('Thank you');
+  await expect(box).toHaveValue('');
+  await expect(desk.text('My answer')).toBeVisible();
 });

@@ -110,7 +110,12 @@ const endpoints = defineEndpoints({
     audience: 'support',
     summary: 'Reply to a request, and close it or keep it',
     params: ById,
-    body: Exact({ version: CaseVersion, text, isFinal: Type.Boolean() }),
+    body: Exact({
+      version: CaseVersion,
+      messageId: Type.Optional(Id),
+      text,
+      isFinal: Type.Boolean(),
+    }),
   },
 });
 

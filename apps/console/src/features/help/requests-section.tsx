@@ -6,21 +6,16 @@ import {
   REQUEST_STATUS_NAMES,
   REQUEST_STATUS_TONES,
 } from '@city/domain';
-import { Anchor, Box, Button, Group, Paper, Stack, Text, Textarea } from '@mantine/core';
+import { Anchor, Box, Paper, Stack, Text } from '@mantine/core';
 import { MessagesSquare } from 'lucide-react';
 import { Link } from 'react-router';
 import { FailureNotice, HELD_STILL, Loaded } from '../../api/index.ts';
 import { Fact, Panel } from '../../ui/index.ts';
 import { CaseView, deskSection, TakeButton, useDecision } from '../cases/index.ts';
 import { FileViewer } from '../files/index.ts';
-import { useDraft } from '../staff/index.ts';
 import { timelineLink } from './person-panel.tsx';
-import {
-  helpApi,
-  useReplyMutation,
-  useRequestCaseQuery,
-  useTakeRequestMutation,
-} from './queries.ts';
+import { helpApi, useRequestCaseQuery, useTakeRequestMutation } from './queries.ts';
+import { ReplyBox } from './reply-box.tsx';
 import { SubjectView } from './subject-view.tsx';
 import { texts } from './texts.ts';
 
@@ -48,18 +43,9 @@ function OpenRequest({ case: shown, userId, request }: OutputOf<'GET /v1/staff/r
   const locale = useLocale();
   const decision = useDecision();
   const [take] = useTakeRequestMutation();
-  const [reply] = useReplyMutation();
-  const { id, version, reference, resident } = shown;
+  const { id, version, resident } = shown;
   const { about, files, messages } = request;
-  const [text, setText] = useDraft(id, '');
 
-  const send = (isFinal: boolean) => () => ({
-    unwrap: () =>
-      reply({ params: { id }, body: { version, text, isFinal } })
-        .unwrap()
-        .then(() => setText('')),
-  });
-  const button = { disabled: !text.trim() || decision.dialogProps.isBusy };
   return (
     <CaseView
       case={shown}
@@ -104,33 +90,7 @@ function OpenRequest({ case: shown, userId, request }: OutputOf<'GET /v1/staff/r
                 author={message.isFromStaff ? t.support : resident.name[locale]}
               />
             ))}
-            {!shown.closedAt && (
-              <>
-                <Textarea
-                  rows={3}
-                  label={t.reply}
-                  description={t.theirLanguage(LANGUAGE_NAMES[resident.locale])}
-                  attributes={{ input: { dir: 'auto' } }}
-                  value={text}
-                  onChange={({ target }) => setText(target.value)}
-                />
-                <Group justify="end">
-                  <Button
-                    {...button}
-                    variant="light"
-                    onClick={() => void decision.change(send(false))}
-                  >
-                    {t.sendAndKeep}
-                  </Button>
-                  <Button
-                    {...button}
-                    onClick={() => void decision.close(send(true), t.answered(reference))}
-                  >
-                    {t.send}
-                  </Button>
-                </Group>
-              </>
-            )}
+            <ReplyBox case={shown} messages={messages} decision={decision} />
           </Stack>
         </Panel>
         {files.length > 0 && (

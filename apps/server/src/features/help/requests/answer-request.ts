@@ -18,19 +18,26 @@ export const takeRequest = (context: Context, decision: Decision) =>
     return { action: 'caseTaken' };
   });
 
+interface Message {
+  /** Lets the console find its reply in the conversation. */
+  messageId?: string;
+  text: string;
+}
+
 async function addReply(
   tx: Database,
   { id, userId, now }: OwnedKey & { now: Date },
   staffId: string,
-  text: string,
+  { messageId, text }: Message,
 ) {
   const { reference, messages } = await readRequest(tx, { userId, id });
   const last = messages.at(-1);
   // An agent who never heard that it arrived sends it again.
   if (last?.isFromStaff && last.text === text) return;
+  if (messages.some((message) => message.id === messageId)) return;
   await tx
     .insertInto('help_messages')
-    .values({ request_id: id, staff_id: staffId, text, at: now })
+    .values({ id: messageId, request_id: id, staff_id: staffId, text, at: now })
     .execute();
   await notify(tx, {
     userId,
@@ -42,11 +49,11 @@ async function addReply(
 
 export const replyToRequest = (
   context: Context,
-  { text, isFinal, ...decision }: Decision & { text: string; isFinal: boolean },
+  { messageId, text, isFinal, ...decision }: Decision & Message & { isFinal: boolean },
 ) =>
   decideCase(context, 'request', decision, async (tx, { id, userId, now }) => {
     const { staffId } = decision;
-    await addReply(tx, { id, userId, now }, staffId, readMessage(text));
+    await addReply(tx, { id, userId, now }, staffId, { messageId, text: readMessage(text) });
     await recordStep(tx, id, {
       now,
       staffId,

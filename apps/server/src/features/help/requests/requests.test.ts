@@ -19,10 +19,10 @@ const add = ({ call }, { id }, messageId = randomUUID()) =>
     params: { id },
     body: { messageId, text: 'More' },
   });
-const reply = ({ id }, version: number, isFinal = true) =>
+const reply = ({ id }, version: number, isFinal = true, messageId?: string) =>
   agent.call('POST /v1/staff/requests/:id/reply', {
     params: { id },
-    body: { version, text: 'Done', isFinal },
+    body: { version, messageId, text: 'Done', isFinal },
   });
 
 test('the answers quote today’s figures', async () => {
@@ -68,6 +68,18 @@ test('a request from a receipt for two fines is about both, and one from a fine 
   ]);
   const single = await write(owner, { recordId: fines[1].id });
   expect(single.about.title.en).toBe(`Fine ${fines[1].number}`);
+});
+
+test('a reply keeps the id that it was sent with, and is not added again after the user has written', async () => {
+  const driver = await newDriver(city);
+  const [request, id] = [await write(driver), randomUUID()];
+  await reply(request, 1, true, id);
+  await add(driver, request);
+  await reply(request, 3, true, id);
+
+  expect(await driver.call('GET /v1/help/requests/:id', { params: request })).toMatchObject({
+    messages: [{ text: 'Help' }, { id, text: 'Done' }, { text: 'More' }],
+  });
 });
 
 test('a reply that is sent again after a lost answer reaches the user once', async () => {
