@@ -2,18 +2,14 @@ import { useTexts } from '@city/client';
 import type { Case, HelpRequest } from '@city/contract';
 import { LANGUAGE_NAMES } from '@city/domain';
 import { Button, Group, Textarea } from '@mantine/core';
+// `crypto.randomUUID` is missing on plain HTTP.
+import { v4 as uuid } from 'uuid';
 import type { useDecision } from '../cases/index.ts';
 import { useDraft } from '../staff/index.ts';
 import { useReplyMutation } from './queries.ts';
 import { texts } from './texts.ts';
 
 const BLANK = { messageId: '', text: '' };
-
-/** `crypto.randomUUID` is missing on plain HTTP, and this need only be unique in its request. */
-const newId = () =>
-  'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replaceAll('x', () =>
-    Math.floor(Math.random() * 16).toString(16),
-  );
 
 interface Props {
   case: Case;
@@ -49,7 +45,7 @@ export function ReplyBox({ case: shown, messages, decision }: Props) {
         disabled={isSending}
         readOnly={Boolean(closedAt)}
         value={text}
-        onChange={({ target }) => setDraft({ messageId: newId(), text: target.value })}
+        onChange={({ target }) => setDraft({ messageId: uuid(), text: target.value })}
       />
       {!closedAt && (
         <Group justify="end">
