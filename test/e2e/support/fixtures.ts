@@ -25,7 +25,13 @@ async function watch(context: BrowserContext) {
 }
 
 const NOTCH_AND_HOME_BAR = { top: 59, bottom: 34 };
-const DESKTOP = { viewport: { width: 1440, height: 800 }, isMobile: false, hasTouch: false };
+const DESKTOP = {
+  viewport: { width: 1440, height: 800 },
+  isMobile: false,
+  hasTouch: false,
+  // A toast fades on a timer of its own, and axe would measure its contrast halfway.
+  reducedMotion: 'reduce',
+} as const;
 
 export const test = base.extend<{ city: City; app: App; desk: Desk }>({
   // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
