@@ -8,6 +8,7 @@ import { KARAMA } from '../support/reports.ts';
 import type { City } from '../support/start-city.ts';
 import type { App } from './support/app-driver.ts';
 import { expect, test } from './support/fixtures.ts';
+import { holdReply } from './support/hold-reply.ts';
 
 /** Scrolls as a thumb would, until the words are on screen. */
 async function scrollTo(app: App, words: string | RegExp) {
@@ -17,6 +18,13 @@ async function scrollTo(app: App, words: string | RegExp) {
     await expect(app.text(words)).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [50], timeout: 30_000 });
 }
+
+/** Runs in the page. */
+const isScrolledToEnd = () =>
+  [...document.querySelectorAll('main *')].some(
+    ({ scrollTop, clientHeight, scrollHeight }) =>
+      scrollTop > 0 && scrollTop + clientHeight >= scrollHeight - 1,
+  );
 
 /** Parks so many times: first for 2 hours in Z318, and then for 30 minutes in Z214. */
 async function frequentDriver(city: City, times: number) {
@@ -64,6 +72,28 @@ test('long history: it pages to its end under each filter, and says offline when
   await app.text(/Z318/).click();
   await expect(app.text(/^R-\d+$/)).toBeVisible();
   await app.inspect('offline-old-receipt');
+});
+
+test('a list whose end is reached during a refresh goes on to its next page', async ({
+  app,
+  city,
+  page,
+}) => {
+  const driver = await frequentDriver(city, 31);
+  await app.enter(driver.key, '/history');
+  await expect(app.text('AED 68.00')).toBeVisible();
+
+  const refresh = await holdReply(page, '**/v1/history*');
+  await app.button('Refresh').click();
+  await page.mouse.move(195, 600);
+  await expect
+    .poll(async () => {
+      await page.mouse.wheel(0, 5000);
+      return page.evaluate(isScrolledToEnd);
+    })
+    .toBe(true);
+  refresh.deliver();
+  await scrollTo(app, /Z318/);
 });
 
 test('sessions, points, reports and the inbox each reach their third page @sweep', async ({

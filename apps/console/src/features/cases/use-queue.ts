@@ -33,11 +33,12 @@ export function useQueue({ kind, path }: { kind: CaseKind; path: string }) {
   const linkTo = (id = '') => `${path}/${id}${location.search}`;
 
   // So that J has somewhere to go from the last case that is shown.
-  const { hasNextPage, fetchNextPage } = query;
-  const isAtEndOfPage = hasNextPage && place === cases.length - 1;
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+  // Asking during a refresh would only join that refresh.
+  const needsNextPage = hasNextPage && place === cases.length - 1 && !isFetching && !isError;
   useEffect(() => {
-    if (isAtEndOfPage) void fetchNextPage();
-  }, [isAtEndOfPage, fetchNextPage]);
+    if (needsNextPage) void fetchNextPage();
+  }, [needsNextPage, fetchNextPage]);
 
   return {
     query,

@@ -24,7 +24,7 @@ export function RequestsScreen() {
             empty={
               <EmptyState icon={MessagesSquare} title={t.none} hint={t.noneHint} action={write} />
             }
-            onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+            paged={query}
           />
         )}
       </Loaded>

@@ -111,7 +111,7 @@ export function HistoryScreen() {
                 <EmptyState icon={ReceiptText} title={t.none} {...whenEmpty} />
               )
             }
-            onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+            paged={query}
           />
         )}
       </Loaded>

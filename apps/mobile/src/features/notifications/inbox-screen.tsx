@@ -50,7 +50,7 @@ export function InboxScreen() {
                 action={{ ...openChannels, label: t.chooseChannels }}
               />
             }
-            onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+            paged={query}
           />
         )}
       </Loaded>

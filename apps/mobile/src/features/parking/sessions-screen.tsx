@@ -23,7 +23,7 @@ export function SessionsScreen() {
             items={pages.flatMap((page) => page.sessions)}
             renderRow={(session) => <SessionRow session={session} />}
             empty={<NoParking />}
-            onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+            paged={query}
           />
         )}
       </Loaded>

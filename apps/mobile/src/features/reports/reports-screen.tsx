@@ -41,7 +41,7 @@ export function ReportsScreen() {
         items={reports}
         renderRow={(report) => <ReportRow report={report} />}
         header={header}
-        onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+        paged={query}
       />
     </Screen>
   );

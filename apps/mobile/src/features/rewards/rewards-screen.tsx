@@ -53,7 +53,7 @@ export function RewardsScreen() {
               .sort((a, b) => Number(b.id) - Number(a.id))}
             renderRow={(entry) => <EntryRow entry={entry} />}
             empty={<EmptyState icon={Gift} title={t.none} hint={t.noneHint} action={action} />}
-            onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+            paged={query}
           />
         )}
       </Loaded>

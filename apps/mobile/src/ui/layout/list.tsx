@@ -14,6 +14,7 @@ import { useIsUndisplayed } from '../navigation/navigation.ts';
 import { metrics } from '../theme.ts';
 import { Card } from './card.tsx';
 import { PullContext } from './screen.tsx';
+import { useNextPage, type PagedQuery } from './use-next-page.ts';
 
 const DRAW_DISTANCE = 250;
 /** FlashList draws and measures this many rows at a time, until they fill the screen. */
@@ -25,7 +26,8 @@ interface Props<Item> {
   /** It scrolls with the rows. */
   header?: ReactElement;
   empty?: ReactElement;
-  onEndReached?: () => unknown;
+  /** Where more rows come from, as the end is reached. */
+  paged?: PagedQuery;
 }
 
 /**
@@ -47,10 +49,11 @@ export function List<Item extends { id: string }>({
   renderRow,
   header,
   empty,
-  onEndReached,
+  paged,
 }: Props<Item>) {
   const FlashList = flashList.useCode().code?.FlashList;
   const pull = use(PullContext);
+  const onEndReached = useNextPage(paged);
   const endRoom = useEndRoom();
   const isUndisplayed = useIsUndisplayed();
   // The rows in view are shown before those beyond it are drawn.
