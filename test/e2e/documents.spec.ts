@@ -50,6 +50,8 @@ test.describe(() => {
     await app.answerPopup(payButton(app), 'pay');
     await expect(app.button(/R-\d+/)).toBeVisible();
     await expect.poll(() => storedFiles(app)).toMatch(/Driving-licence.*Receipt-/);
+    for (const copy of ['zones/', 'tariffs/', 'history/', 'dashboard/'])
+      await expect.poll(() => app.storedKeys()).toContain(copy);
     await page.evaluate(() => navigator.serviceWorker.ready);
 
     await context.setOffline(true);
