@@ -1,6 +1,6 @@
 import { useParts } from '@city/client';
 import type { Purchase } from '@city/contract';
-import { linkTo } from '@city/domain';
+import { isFulfilled, linkTo } from '@city/domain';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useFailureText, useIsOffline, useNow } from '../../api/index.ts';
@@ -62,10 +62,10 @@ const AnswerNotice = ({ answer }: { answer: Purchase }) => (
   <OutcomeNotice purchase={useLatest(answer)} />
 );
 
-/** For a payment that was made elsewhere, such as on another phone. */
+/** Only if it succeeded: after a failure, another phone may have tried again. */
 export function EarlierPaymentNotice({ id }: { id: string }) {
   const { currentData } = usePurchaseQuery({ params: { id } });
-  return currentData ? <OutcomeNotice purchase={currentData} /> : null;
+  return currentData && isFulfilled(currentData.stage) && <OutcomeNotice purchase={currentData} />;
 }
 
 function OutcomeNotice({ purchase }: { purchase: Purchase }) {

@@ -38,7 +38,7 @@ export function PayButton(props: Props) {
       {isPaying || (attempt && attempt.step !== 'answered') ? (
         <Button label={t.checking} onPress={props.checkout.pay} isBusy />
       ) : (
-        <Offer {...props} isAfterOutcome={Boolean(attempt?.purchase) || isAfterEarlier} />
+        <Offer {...props} isAfterOutcome={Boolean(attempt?.purchase)} />
       )}
     </>
   );
