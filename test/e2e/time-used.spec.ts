@@ -114,6 +114,29 @@ test('a move that is paid too late leads on to a new session, and a hold that bu
   await expect(app.text(meterTexts.en.released(app.format.money(200)))).toBeVisible();
 });
 
+test('a move that is being paid for elsewhere shows its payment, and then that it is done @bilingual', async ({
+  app,
+  city,
+}) => {
+  const driver = await returningDriver(city);
+  const { id: sessionId, vehicleId } = await driver.park(60);
+  const move = await driver.order({
+    product: 'parkingCorrection',
+    sessionId,
+    zoneId: 'Z112',
+    vehicleId,
+  });
+  await app.enter(driver.key, `/parking/sessions/${sessionId}/correct?zone=Z112`);
+  await expect(app.text(app.t({ en: 'Not moved yet', ar: 'لم يتم النقل بعد' }))).toBeVisible();
+  await app.inspect('correction-waiting');
+
+  await driver.pay(move);
+  await expect(app.text(app.t(correctionTexts).alreadyCorrected)).toBeVisible();
+  await app.inspect('correction-done');
+  await app.button(app.t(parking).seeSession).click();
+  await expect(app.text(app.t(parking).covered)).toBeVisible();
+});
+
 test('until I leave: a Stop with no signal outlasts a restart, and only the time used is charged @bilingual', async ({
   app,
   city,

@@ -6,7 +6,8 @@ import { useEffect, useState } from 'react';
 import { FailureNotice, Loaded } from '../../../api/index.ts';
 import { commonTexts, useFormat, useTexts } from '../../../i18n/index.ts';
 import { Button, Notice, RowGroup, Screen, useLinkParam } from '../../../ui/index.ts';
-import { PayButton, PaymentMethod, useCheckout } from '../../payments/index.ts';
+import { useHome } from '../../dashboard/index.ts';
+import { PayButton, PaymentMethod, PurchaseAlert, useCheckout } from '../../payments/index.ts';
 import { useLinkedVehicleChoice, VehicleChoiceRow } from '../../vehicles/index.ts';
 import { PositionWarning, useWhereabouts, useZoneQuery, ZoneChoiceRow } from '../../zones/index.ts';
 import { parkingLink, sessionLink } from '../links.ts';
@@ -16,6 +17,7 @@ import {
   useParkingSessionQuery,
 } from '../queries.ts';
 import { useHabits } from '../use-habits.ts';
+import { AlreadyCorrected } from './already-corrected.tsx';
 import { PlanCard } from './plan-card.tsx';
 import { StartAgain } from './start-again.tsx';
 import { correctionTexts } from './texts.ts';
@@ -59,6 +61,13 @@ function CorrectionForm({ session }: { session: ParkingSession }) {
   const checkout = useCheckout(
     isDearer ? { product: 'parkingCorrection', sessionId: session.id, ...wanted } : undefined,
   );
+  // It can have begun on another phone, and it holds even once the five minutes are over.
+  const otherPayment = useHome()?.openPurchases.find(
+    ({ item, stage }) =>
+      stage === 'waiting' &&
+      item.product === 'parkingCorrection' &&
+      item.formerVehicleId === session.vehicleId,
+  );
   const [correct, { error, isLoading, isSuccess, originalArgs }] = useCorrectSessionMutation();
   const [nextLink, setNextLink] = useState<string>();
   const wasTried = isWanted(originalArgs?.body);
@@ -79,6 +88,9 @@ function CorrectionForm({ session }: { session: ParkingSession }) {
 
   function footer() {
     if (isDearer || checkout.isPaying) return <PayButton checkout={checkout} />;
+    if (otherPayment) return <PurchaseAlert purchase={otherPayment} />;
+    if (session.correctedAt && isUnchanged && !wasMade)
+      return <AlreadyCorrected session={session} />;
     if (!isOpen && !isLoading && !wasMade)
       return <StartAgain session={session} checkout={checkout} formLink={formLink} />;
     const plainLabel = plan?.durationMinutes === 0 ? t.confirmEnd : t.confirm;

@@ -17,6 +17,7 @@ export const correctionTexts = defineTexts({
     toReturn: 'Back to your card',
     endStays: (time: string) => `It will be paid until ${time}`,
     limitStays: (time: string) => `It will end by ${time}`,
+    alreadyCorrected: 'The session has been corrected to this zone and vehicle.',
     addsNoTime: 'Moving a session adds no time.',
     shortened: (time: string) =>
       `That zone allows a shorter stay, so your parking will end at ${time}.`,
@@ -48,6 +49,7 @@ export const correctionTexts = defineTexts({
     toReturn: 'يُعاد إلى بطاقتك',
     endStays: (time) => `سيكون الوقوف مدفوعًا حتى ${time}`,
     limitStays: (time) => `سينتهي الوقوف على الأكثر ${time}`,
+    alreadyCorrected: 'صُحّحت الجلسة إلى هذه المنطقة وهذه المركبة.',
     addsNoTime: 'نقل الجلسة لا يزيد مدتها.',
     shortened: (time) => `مدة الوقوف المسموحة في تلك المنطقة أقصر، لذا ينتهي وقوفك الساعة ${time}.`,
     limitShortened: (time) => `تغطيك هذه الجلسة هناك حتى الساعة ${time} على الأكثر.`,
