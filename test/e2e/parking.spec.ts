@@ -2,6 +2,7 @@ import { texts } from '../../apps/mobile/src/features/parking/texts.ts';
 import { texts as payments } from '../../apps/mobile/src/features/payments/texts.ts';
 import { texts as zones } from '../../apps/mobile/src/features/zones/texts.ts';
 import { commonTexts } from '../../apps/mobile/src/i18n/common-texts.ts';
+import { texts as profile } from '../../apps/mobile/src/features/profile/texts.ts';
 import { newDriver } from '../support/drivers.ts';
 import { expect, test } from './support/fixtures.ts';
 
@@ -82,11 +83,16 @@ test(
     await expect(app.text(t.endUnsent)).toBeVisible();
     await expect(app.role('timer')).toBeHidden();
     await app.inspect('end-unconfirmed');
+    await app.open('/profile');
+    await app.button(app.t(profile).signOut).click();
+    await expect(app.role('dialog')).toContainText(t.signOutWarning);
+    await app.inspect('end-unconfirmed-sign-out');
     await page.unrouteAll();
+    await app.open(`/parking/sessions/${session.id}`);
     await expect(app.text(t.over.ended)).toBeVisible();
     await app.inspect('session-ended');
 
-    await app.button(app.t(commonTexts).back).click();
+    await app.open('/parking/sessions');
     await expect(app.button(/Z214/)).toContainText(t.statuses.ended);
 
     await app.open(`/parking/sessions/${session.id}/extend`);

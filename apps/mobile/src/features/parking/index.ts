@@ -14,6 +14,8 @@ import { parkingActions } from './vehicle-actions.ts';
 
 const session = { status: SESSION_STATUSES };
 
+export { UnsentStopWarning } from './unsent-stop-warning.tsx';
+
 export const parking = defineFeature({
   products: {
     parking: parkingView,

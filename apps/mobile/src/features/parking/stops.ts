@@ -1,4 +1,4 @@
-import { asFailure, isUnanswered } from '@city/client';
+import { asFailure, isTransient } from '@city/client';
 import type { ParkingSession } from '@city/contract';
 import { SECOND_MS } from '@city/domain';
 import { skipToken } from '@reduxjs/toolkit/query/react';
@@ -69,7 +69,7 @@ const sendStop =
     dispatch(stopsApi.util.invalidateTags(['payments']));
     // Until the screens have read the session again, only the record says that it has stopped.
     const reads = await Promise.all(dispatch(stopsApi.util.getRunningQueriesThunk()));
-    if (reads.some(({ error }) => error && isUnanswered(asFailure(error)))) return;
+    if (reads.some(({ error }) => error && isTransient(asFailure(error)))) return;
     await storage.remove(recordOf(userId, id));
     dispatch(stopsApi.util.invalidateTags(['stops']));
   };

@@ -46,6 +46,8 @@ export const texts = defineTexts({
     ending: 'Ending parking',
     endUnsent:
       'The session may have ended already, so do not rely on it. We will confirm this as soon as there is a connection.',
+    signOutWarning:
+      'The end of your parking is not confirmed yet. If you sign out now, the session may keep running and charging.',
     unconfirmed: 'Awaiting confirmation',
   },
   ar: {
@@ -92,6 +94,8 @@ export const texts = defineTexts({
     keepParking: 'متابعة الوقوف',
     ending: 'جارٍ إنهاء الوقوف',
     endUnsent: 'ربما انتهت الجلسة بالفعل، فلا تعتمد عليها. سنؤكد إنهاءها فور توفر الاتصال.',
+    signOutWarning:
+      'لم يتأكد إنهاء وقوفك بعد. إن سجّلت الخروج الآن فقد تستمر الجلسة ويستمر احتساب رسومها.',
     unconfirmed: 'بانتظار التأكيد',
   },
 });

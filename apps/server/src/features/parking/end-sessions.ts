@@ -1,5 +1,5 @@
 import type { ParkingSession } from '@city/contract';
-import { stopTime } from '@city/domain';
+import { msBetween, stopTime } from '@city/domain';
 import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { inUserTransaction } from '../../platform/database/locks.ts';
@@ -8,7 +8,20 @@ import { chargeMeter } from './metered/run-meters.ts';
 import { isRecordedActive, readSession } from './read-sessions.ts';
 import { updateSession } from './update-session.ts';
 
-/** A session that is already over stays as it is, so a repeated request does no harm. */
+async function hasChangedSince(tx: Database, session: ParkingSession, tappedAt: string) {
+  const extension = await tx
+    .selectFrom('parking_extensions')
+    .select('extended_at')
+    .where('session_id', '=', session.id)
+    .where('extended_at', '>', new Date(tappedAt))
+    .executeTakeFirst();
+  return extension !== undefined || msBetween(tappedAt, session.correctedAt ?? tappedAt) > 0;
+}
+
+/**
+ * A session that is already over stays as it is, so a repeated request does no harm. So does one that
+ * was extended or corrected after the tap, since its driver has chosen to park on.
+ */
 export function endSession(
   { db, clock }: Context,
   userId: string,
@@ -18,6 +31,7 @@ export function endSession(
   return inUserTransaction(db, userId, async (tx) => {
     const now = clock.now();
     const session = await readSession(tx, userId, id, now);
+    if (tappedAt && (await hasChangedSince(tx, session, tappedAt))) return session;
     if (session.status === 'active') {
       const endedAt =
         session.meter && tappedAt

@@ -10,6 +10,32 @@ const addRental = ({ call }) =>
   call('POST /v1/vehicles', { body: { plate: { emirate: 'dubai', code: 'R', number: '777' } } });
 const lastNews = async ({ call }) => (await call('GET /v1/notifications')).notifications[0];
 
+test('an End that arrives late leaves alone what was paid for after its tap', async () => {
+  const driver = await newDriver(city);
+  const { id } = await driver.park(60);
+  const stop = (tappedAt: Date) =>
+    driver.call('POST /v1/parking/sessions/:id/stop', {
+      params: { id },
+      body: { tappedAt: tappedAt.toISOString() },
+    });
+
+  const beforeMove = city.clock.now();
+  await city.pass(1);
+  await driver.buy({
+    product: 'parkingCorrection',
+    sessionId: id,
+    zoneId: 'Z112',
+    vehicleId: driver.vehicle.id,
+  });
+  expect(await stop(beforeMove)).toMatchObject({ status: 'active' });
+
+  const beforeExtension = city.clock.now();
+  await city.pass(20);
+  await driver.buy({ product: 'parkingExtension', sessionId: id, durationMinutes: 60 });
+  expect(await stop(beforeExtension)).toMatchObject({ status: 'active', durationMinutes: 120 });
+  expect(await stop(city.clock.now())).toMatchObject({ status: 'ended' });
+});
+
 test('habits give the first purchase and the car last parked, until another is made the default', async () => {
   const driver = await newDriver(city);
   const rental = await addRental(driver);
