@@ -83,8 +83,6 @@ test('an administrator schedules a price change beside a colleague, assigns zone
   await desk.button(t.assign).click();
   await desk.role('searchbox').fill('Z11');
   await desk.button(t.chooseMatches(3)).click();
-  await desk.page.reload();
-  await expect(desk.button(t.assignNow(3))).toBeEnabled();
   await desk.inspect('console-assign');
   await desk.button(t.assignNow(3)).click();
   await expect(desk.role('region', t.zones(11))).toBeVisible();
@@ -148,6 +146,11 @@ test('a tariff draft keeps what a colleague has scheduled, and finds a save whos
   await totals.first().fill('3');
   await desk.field(t.firstDay).fill('2030-01-07');
   await expect(stay).toHaveValue('240');
+  // What was typed stays, though a day that is passed through already has it.
+  await stay.fill('360');
+  await desk.field(t.firstDay).fill('2030-01-09');
+  await desk.field(t.firstDay).fill('2030-01-07');
+  await expect(stay).toHaveValue('360');
   await desk.field(t.firstDay).fill('2030-01-08');
   await desk.text(t.replacesScheduled).scrollIntoViewIfNeeded();
   await desk.inspect('console-tariff-replaces');

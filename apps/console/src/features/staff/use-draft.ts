@@ -55,19 +55,22 @@ export function useDraftForm<Read, Values extends Record<string, unknown>>(
     setUnedited({ ...draft, edits: {} });
     keep(draft);
   };
-  /** Carries the edits over to other values, which come from `source`. */
-  const rebase = (source: Read, values: Partial<Values>) => {
+  /** Goes on from the record as it is now, and carries the edits over to these values of it. */
+  const mergeInto = (values: Partial<Values>) => {
     const theirs = { ...base, ...structuredClone(values) };
     const merged = merge(base, form.getValues(), theirs);
-    show({ read: source, base: theirs, edits: differences(merged, theirs) });
+    show({ read: record, base: theirs, edits: differences(merged, theirs) });
   };
   return {
     form,
     edits,
     discard,
     read,
-    rebase,
-    readAgain: () => rebase(record, saved),
+    readAgain: () => mergeInto(saved),
+    mergeInto,
+    /** Makes an edit that gives the unedited fields other values. An edited one stays whole. */
+    editAndRebase: (edit: Partial<Values>, values: Partial<Values>) =>
+      show({ read, base: { ...base, ...structuredClone(values) }, edits: { ...edits, ...edit } }),
     /** Shows the record as it is now around the edits, which still rest on what was read before. */
     follow: (current: Read) => {
       show({ read: current, base: saved, edits });

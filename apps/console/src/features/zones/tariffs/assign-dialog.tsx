@@ -3,9 +3,8 @@ import type { Zone } from '@city/contract';
 import { createZoneSearch, withoutOutline } from '@city/domain';
 import { Box, Button, Checkbox, Group, Text, TextInput } from '@mantine/core';
 import { useInputState } from '@mantine/hooks';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { EditDialog, MorePages, useEdit, useFirstPages, useReading } from '../../../api/index.ts';
-import { useDraft } from '../../staff/index.ts';
 import { texts as zoneTexts } from '../texts.ts';
 import { texts } from './texts.ts';
 
@@ -22,7 +21,7 @@ export function AssignDialog({ tariffId, zones, onClose }: Props) {
   const { code } = useFormat();
   const { read, readAgain } = useReading(zones);
   const [search, setSearch] = useInputState('');
-  const [ticked, setTicked, discard] = useDraft<string[]>(`zones for ${tariffId}`, []);
+  const [ticked, setTicked] = useState<string[]>([]);
 
   const others = useMemo(() => read.filter((zone) => zone.tariffId !== tariffId), [read, tariffId]);
   const matches = useMemo(() => createZoneSearch(others), [others])(search);
@@ -52,10 +51,7 @@ export function AssignDialog({ tariffId, zones, onClose }: Props) {
       submitLabel={t.assignNow(chosen.length)}
       edit={edit}
       isDisabled={chosen.length === 0}
-      onClose={() => {
-        discard();
-        onClose();
-      }}
+      onClose={onClose}
     >
       <TextInput
         data-autofocus

@@ -85,13 +85,18 @@ export function DraftPage({ versions, base, comingDay, onClose }: Props) {
     toValues(versionOn(among, day > today ? day : today) ?? base ?? BLANK);
   const usualDay = isComing ? base.firstDay : (comingDay ?? addDays(today, base ? 1 : 0));
   const saved = { ...valuesOn(usualDay, own), firstDay: usualDay };
-  const { form, discard, read, rebase } = useDraftForm(`tariff ${saved.code}`, own, saved, {
-    code: (typed) => codeRule(normaliseCode(typed)),
-    name: { en: required, ar: required },
-    firstDay: (day) => (day >= today ? null : t.badDay),
-    cap: capRule,
-    stay: stayRule,
-  });
+  const { form, discard, read, mergeInto, editAndRebase } = useDraftForm(
+    `tariff ${saved.code}`,
+    own,
+    saved,
+    {
+      code: (typed) => codeRule(normaliseCode(typed)),
+      name: { en: required, ar: required },
+      firstDay: (day) => (day >= today ? null : t.badDay),
+      cap: capRule,
+      stay: stayRule,
+    },
+  );
 
   // The picture holds still while a field is half typed.
   const { code, name, firstDay, steps, cap, stay, week } = form.values;
@@ -105,11 +110,11 @@ export function DraftPage({ versions, base, comingDay, onClose }: Props) {
   const edit = useEdit(
     'PUT /v1/staff/tariffs/:id/versions/:firstDay',
     isTyped && form.isValid() ? { params, body: { name, ...toCharges(form.values) } } : undefined,
-    { read, readAgain: () => rebase(own, valuesOn(firstDay, own)) },
+    { read, readAgain: () => mergeInto(valuesOn(firstDay, own)) },
   );
   const chooseDay = ({ target: { value: day } }: ChangeEvent<HTMLInputElement>) => {
-    form.setFieldValue('firstDay', day);
-    if (day >= today) rebase(read, valuesOn(day, read));
+    form.clearFieldError('firstDay');
+    editAndRebase({ firstDay: day }, day >= today ? valuesOn(day, read) : {});
   };
   const replacesAnother =
     !comingDay && firstDay > today && read.some((version) => version.firstDay === firstDay);

@@ -1,9 +1,9 @@
 import { useLocale, useTexts } from '@city/client';
 import { Anchor, Button, Group, Text } from '@mantine/core';
+import { useState } from 'react';
 import { Link } from 'react-router';
 import { Loaded, MorePages, useFirstPages } from '../../../api/index.ts';
 import { Panel, ZoneSign } from '../../../ui/index.ts';
-import { useDraft } from '../../staff/index.ts';
 import { useZonesQuery } from '../queries.ts';
 import { AssignDialog } from './assign-dialog.tsx';
 import { texts } from './texts.ts';
@@ -14,7 +14,7 @@ export function TariffZones({ tariffId, isInForce }: { tariffId: string; isInFor
   const query = useZonesQuery();
   const own = query.data?.filter((zone) => zone.tariffId === tariffId) ?? [];
   const pages = useFirstPages(own);
-  const [isAssigning, setIsAssigning] = useDraft(`assigning ${tariffId}`, false);
+  const [isAssigning, setIsAssigning] = useState(false);
 
   return (
     <Loaded query={query}>

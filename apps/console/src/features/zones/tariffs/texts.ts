@@ -17,7 +17,7 @@ export const texts = defineTexts({
     badCode: 'Up to 12 Latin letters and digits.',
     codeTaken: 'A tariff with this code already exists.',
     exists: (code: string) =>
-      `Tariff ${code} already exists. If you have just tried to save it, that try did arrive.`,
+      `Tariff ${code} already exists. It is either a colleague’s, or an earlier try of yours that arrived. Check its prices.`,
     openExisting: 'Discard the draft and open it',
     name: 'Name',
     firstHour: 'First hour',
@@ -35,7 +35,7 @@ export const texts = defineTexts({
     badDay: 'Choose today or a later day.',
     schedule: 'Schedule the change',
     replacesScheduled:
-      'It replaces the change already scheduled for that day, and keeps what you have not edited.',
+      'It replaces the change already scheduled for that day. Check every price before you save.',
     applyToday: 'Apply it now',
     discard: 'Discard the draft',
     week: 'The week',
@@ -87,7 +87,8 @@ export const texts = defineTexts({
     code: 'الرمز',
     badCode: 'أحرف لاتينية وأرقام لا تتجاوز 12 خانة.',
     codeTaken: 'توجد تعرفة بهذا الرمز بالفعل.',
-    exists: (code) => `التعرفة ${code} موجودة بالفعل. إن كنت حاولت حفظها للتو فقد وصلت محاولتك.`,
+    exists: (code) =>
+      `التعرفة ${code} موجودة بالفعل، فإما أن زميلًا أنشأها أو أن محاولة سابقة منك وصلت. راجع أسعارها.`,
     openExisting: 'تجاهل المسودة وفتح التعرفة',
     name: 'الاسم',
     firstHour: 'الساعة الأولى',
@@ -104,7 +105,7 @@ export const texts = defineTexts({
     firstDay: 'تاريخ السريان',
     badDay: 'اختر اليوم أو يومًا لاحقًا.',
     schedule: 'جدولة التغيير',
-    replacesScheduled: 'يحل هذا محل التغيير المجدول لذلك اليوم، ويُبقي منه ما لم تعدّله.',
+    replacesScheduled: 'يحل هذا محل التغيير المجدول لذلك اليوم. راجع كل الأسعار قبل الحفظ.',
     applyToday: 'تطبيقه الآن',
     discard: 'تجاهل المسودة',
     week: 'الأسبوع',
