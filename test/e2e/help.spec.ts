@@ -111,7 +111,7 @@ test('an agent’s reply outlasts a slow answer, a lost one and a colleague, and
   const release = await desk.hold('**/reply', () => desk.button(t.send).click());
   await open(third);
   await open(first);
-  await expect(box).toBeDisabled();
+  await expect(box).not.toBeEditable();
   await open(third);
   await release();
   await expect(desk.role('link', new RegExp(first.reference))).toBeHidden();

@@ -77,7 +77,8 @@ export function useEdit<R extends EditRoute>(
   const asked = isAsked ? callOf(true) : skipToken;
   const review = reviewEdit.useQueryState(asked);
   // The key keeps a save under way for someone who leaves the form and comes back.
-  const [send, saving] = editApi.useSaveEditMutation({ fixedCacheKey: route });
+  const fixedCacheKey = JSON.stringify([route, input && 'params' in input && input.params]);
+  const [send, saving] = editApi.useSaveEditMutation({ fixedCacheKey });
   const [sent, setSent] = useState<string>();
 
   const wasSent = sent === JSON.stringify(callOf(false));

@@ -9,7 +9,7 @@ interface Props {
   submitLabel: string;
   onSubmit: () => unknown;
   onClose: () => void;
-  /** Its request is under way. It cannot be changed or closed until the reply. */
+  /** A request is under way. If it is the dialog's own, it cannot be changed or closed until the reply. */
   isBusy: boolean;
   /** The server has yet to say what submitting would do. Typing can go on. */
   isReviewing?: boolean;
@@ -22,6 +22,13 @@ interface Props {
 export function FormDialog(props: PropsWithChildren<Props>) {
   const { title, size, onClose, isBusy, isReviewing, isDisabled } = props;
   const isWaiting = isBusy || isReviewing;
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const isSaving = isBusy && wasSubmitted;
+  const submit = () => {
+    if (isWaiting) return;
+    setWasSubmitted(true);
+    props.onSubmit();
+  };
   const t = useTexts(commonTexts);
   const [opener] = useState(() => document.activeElement as HTMLElement | null);
   useEffect(() => () => opener?.focus(), [opener]);
@@ -34,10 +41,10 @@ export function FormDialog(props: PropsWithChildren<Props>) {
       padding="lg"
       withCloseButton={false}
       closeOnClickOutside={false}
-      closeOnEscape={!isBusy}
+      closeOnEscape={!isSaving}
       {...{ title, size, onClose }}
     >
-      <Form isSaving={isBusy} onSubmit={() => isWaiting || props.onSubmit()}>
+      <Form isSaving={isSaving} onSubmit={submit}>
         <Stack>
           {props.children}
           <Group justify="end" gap="sm">

@@ -45,6 +45,7 @@ export function useDecision<Dialog extends string>() {
     close: (send: () => Request, done: string) =>
       attempt(async () => {
         await send().unwrap();
+        setDialog(undefined);
         announce(done);
         await openNext();
       }),

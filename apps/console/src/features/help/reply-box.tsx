@@ -42,8 +42,8 @@ export function ReplyBox({ case: shown, messages, decision }: Props) {
         label={closedAt ? t.unsent : t.reply}
         description={closedAt ? t.closedFirst : t.theirLanguage(LANGUAGE_NAMES[resident.locale])}
         attributes={{ input: { dir: 'auto' } }}
-        disabled={isSending}
-        readOnly={Boolean(closedAt)}
+        // A disabled box would leave what is typed to the queue's shortcuts.
+        readOnly={isSending || Boolean(closedAt)}
         value={text}
         onChange={({ target }) => setDraft({ messageId: uuid(), text: target.value })}
       />
