@@ -16,11 +16,12 @@ export interface PagedQuery {
 export function useNextPage(query: PagedQuery | undefined) {
   const { data, fulfilledTimeStamp, hasNextPage, isFetching, isError, fetchNextPage } = query ?? {};
   const pageCount = data?.pages.length;
+  const answeredAtMs = isFetching || isError ? undefined : fulfilledTimeStamp;
   const wantedAfter = useRef(0);
   useEffect(() => {
     if (wantedAfter.current !== pageCount) wantedAfter.current = 0;
-    else if (hasNextPage && !isFetching && !isError) fetchNextPage?.();
-  }, [pageCount, fulfilledTimeStamp, hasNextPage, isFetching, isError, fetchNextPage]);
+    else if (hasNextPage && answeredAtMs) fetchNextPage?.();
+  }, [pageCount, answeredAtMs, hasNextPage, fetchNextPage]);
 
   if (!hasNextPage) return undefined;
   return () => {
